@@ -1,0 +1,3 @@
+import type { Glance } from "@packages/platform/glance";
+
+export const createGlance = (): Glance => ({}); // SLOT

@@ -1,0 +1,3 @@
+import type { Incoming } from "@packages/platform/incoming";
+
+export const createIncoming = (): Incoming => ({}); // SLOT

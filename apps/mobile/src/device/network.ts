@@ -1,0 +1,3 @@
+import type { Network } from "@packages/platform/network";
+
+export const createNetwork = (): Network => ({}); // SLOT

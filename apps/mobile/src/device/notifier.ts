@@ -1,0 +1,3 @@
+import type { Notifier } from "@packages/platform/notifier";
+
+export const createNotifier = (): Notifier => ({}); // SLOT

@@ -1,0 +1,3 @@
+import type { Player } from "@packages/platform/player";
+
+export const createPlayer = (): Player => ({}); // SLOT

@@ -1,0 +1,3 @@
+import type { Recorder } from "@packages/platform/recorder";
+
+export const createRecorder = (): Recorder => ({}); // SLOT

@@ -1,0 +1,3 @@
+import type { Sharing } from "@packages/platform/sharing";
+
+export const createSharing = (): Sharing => ({}); // SLOT

@@ -1,0 +1,3 @@
+import type { Transcriber } from "@packages/platform/transcriber";
+
+export const createTranscriber = (): Transcriber => ({}); // SLOT

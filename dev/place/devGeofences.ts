@@ -1,0 +1,3 @@
+import type { Geofences } from "@packages/platform/geofences";
+
+export const devGeofences: Geofences = {}; // SLOT

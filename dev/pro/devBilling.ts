@@ -1,0 +1,3 @@
+import type { Billing } from "@packages/platform/billing";
+
+export const devBilling: Billing = {}; // SLOT

@@ -1,0 +1,3 @@
+import type { Organizer } from "@packages/platform/organizer";
+
+export const devOrganizer: Organizer = {}; // SLOT

@@ -1,0 +1,59 @@
+import {
+  type AttachmentDraft,
+  attachmentDraftSchema,
+} from "@packages/domain/attachment/attachmentSchema";
+import { and, eq } from "drizzle-orm";
+
+import { indexAttachments } from "../search/searchIndex";
+import type { Tx } from "../store/store";
+import { recordChanges } from "../task/taskHistory";
+import { requireTask, updateTask } from "../task/taskRows";
+import { insertAttachments } from "./attachmentRows";
+import { attachments } from "./attachmentTables";
+
+const editSchema = attachmentDraftSchema.omit({ kind: true }).partial();
+
+const touchTask = async (tx: Tx, taskId: string) =>
+  updateTask(tx, await requireTask(tx.db, taskId), {});
+
+/** A task has one photo, one proof photo and any number of memos, so a photo replaces the one before. */
+export async function addAttachment(
+  tx: Tx,
+  taskId: string,
+  input: AttachmentDraft,
+): Promise<string> {
+  const draft = attachmentDraftSchema.parse(input);
+  await touchTask(tx, taskId);
+  if (draft.kind !== "voiceMemo") {
+    await tx.db
+      .delete(attachments)
+      .where(and(eq(attachments.taskId, taskId), eq(attachments.kind, draft.kind)));
+  }
+  const [id] = await insertAttachments(tx, [{ ...draft, taskId }]);
+  await recordChanges(tx, [{ taskId, change: { kind: `${draft.kind}Added` } }], "app");
+  return id as string;
+}
+
+/** Does nothing when the attachment is gone: a slow reading may finish after its photo was replaced. */
+export async function editAttachment(
+  tx: Tx,
+  id: string,
+  edit: Partial<Omit<AttachmentDraft, "kind">>,
+): Promise<void> {
+  const [row] = await tx.db
+    .update(attachments)
+    .set(editSchema.parse(edit))
+    .where(eq(attachments.id, id))
+    .returning();
+  if (!row) return;
+  await indexAttachments(tx, [row]);
+  await touchTask(tx, row.taskId);
+}
+
+export async function removeAttachment(tx: Tx, id: string): Promise<void> {
+  const [row] = await tx.db
+    .delete(attachments)
+    .where(eq(attachments.id, id))
+    .returning({ taskId: attachments.taskId });
+  if (row) await touchTask(tx, row.taskId);
+}

@@ -1,0 +1,12 @@
+import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
+
+export const lists = sqliteTable("lists", {
+  id: text("id").primaryKey(),
+  name: text("name").notNull(),
+  colorHex: text("color_hex").notNull(),
+  sortIndex: integer("sort_index").notNull(),
+  isInbox: integer("is_inbox", { mode: "boolean" }).notNull().default(false),
+  createdAt: integer("created_at").notNull(),
+});
+
+export type List = typeof lists.$inferSelect;

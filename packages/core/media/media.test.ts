@@ -1,0 +1,47 @@
+import { INBOX_ID } from "@packages/domain/list/listSchema";
+import { DAY_MS } from "@packages/domain/time/wallTime";
+import { describe, expect, it } from "vitest";
+
+import { launchTestApp, relaunch } from "../../../test/testApp";
+import { createTask } from "../task/createTasks";
+import { deleteTasks } from "../task/deleteTasks";
+import { findTask } from "../task/taskRows";
+import { storePhoto } from "./storePhoto";
+
+const shoot = async (app) => storePhoto(app, await app.ports.photos.shoot("Pay rent"));
+
+async function filesAfterSweep(app) {
+  await app.runner.reconcile(["sweep"]);
+  return app.ports.files.list("media");
+}
+
+describe("media files", () => {
+  it("are kept while a draft holds them, and swept once it was abandoned", async () => {
+    const app = await launchTestApp();
+    await shoot(app);
+    expect(await filesAfterSweep(app)).toHaveLength(2);
+    expect(await filesAfterSweep(await relaunch(app))).toEqual([]);
+  });
+
+  it("stay with a deleted task for 30 days, and then go with it", async () => {
+    const first = await launchTestApp();
+    const attachments = [{ kind: "photo", ...(await shoot(first)) }];
+    const id = await first.write((tx) => createTask(tx, { title: "Pay rent", attachments }));
+    await first.write((tx) => deleteTasks(tx, [{ id, listId: INBOX_ID }]));
+
+    const app = await relaunch(first);
+    app.ports.clock.advance(30 * DAY_MS);
+    expect(await filesAfterSweep(app)).toHaveLength(2);
+    app.ports.clock.advance(1);
+    expect(await filesAfterSweep(app)).toEqual([]);
+    expect(await app.read((db) => findTask(db, id))).toBeNull();
+  });
+
+  it("are refused when storage is low, or the file is no image", async () => {
+    const app = await launchTestApp();
+    await expect(storePhoto(app, import.meta.url)).rejects.toThrow("capture.notAnImage");
+    app.ports.files.setFreeBytes(1_000_000);
+    await expect(shoot(app)).rejects.toThrow("capture.storageLow");
+    expect(await app.ports.files.list("media")).toEqual([]);
+  });
+});

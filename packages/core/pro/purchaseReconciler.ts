@@ -1,0 +1,7 @@
+import type { Core } from "../core";
+import type { Reconciler } from "../reconcile/reconcilerRunner";
+
+export const createPurchaseReconciler = (_core: Core): Reconciler => ({
+  tables: [],
+  run: async () => {},
+}); // SLOT

@@ -1,0 +1,96 @@
+import { nextMidnight } from "@packages/domain/time/timeZone";
+import type { Unsubscribe } from "@packages/platform/subscription";
+import { type Table, getTableName } from "drizzle-orm";
+
+import type { Core } from "../core";
+import { createEmitter } from "../emitter";
+import { currentMoment } from "../store/store";
+import { coalesce } from "./coalesce";
+
+/** Keeps something outside the database in step with it. `run` is safe at any time, and twice. */
+export type Reconciler = {
+  /** A commit to one of these calls for a run. */
+  tables: Table[];
+  run(): Promise<void>;
+  /** Subscribes to outside events that call for a run. */
+  listen?(wake: () => void): Unsubscribe;
+};
+
+// Screens read first after a commit, and a burst of edits needs one run.
+const QUIET_MS = 150;
+
+export function createReconcilerRunner<Name extends string>(
+  { ports, store }: Core,
+  reconcilers: Record<Name, Reconciler>,
+) {
+  const { clock, lifecycle } = ports;
+  const names = Object.keys(reconcilers) as Name[];
+  const runs = new Map(names.map((name) => [name, coalesce(() => reconcilers[name].run())]));
+  const failures = createEmitter<unknown>();
+  const waiting = new Set<Name>();
+  let subscriptions: Unsubscribe[] = [];
+  let cancelQuiet: Unsubscribe | undefined;
+  let cancelMidnight: Unsubscribe | undefined;
+
+  /** Runs now. One failure doesn't stop the others, and is thrown when all have ended. */
+  async function reconcile(wanted: readonly Name[] = names): Promise<void> {
+    for (const name of wanted) waiting.delete(name);
+    const results = await Promise.allSettled(wanted.map((name) => runs.get(name)?.()));
+    for (const result of results) if (result.status === "rejected") throw result.reason;
+  }
+
+  /** Runs those that are waiting, and those that their writes wake, without the quiet time. */
+  async function settle(): Promise<void> {
+    if (waiting.size > 0) await reconcile([...waiting]).finally(settle);
+  }
+
+  const settleUnwatched = () => void settle().catch(failures.emit);
+
+  function wake(woken: readonly Name[]): void {
+    if (woken.length === 0) return;
+    for (const name of woken) waiting.add(name);
+    cancelQuiet?.();
+    cancelQuiet = clock.after(QUIET_MS, settleUnwatched);
+    // Timers stand still in the background.
+    if (!lifecycle.isForeground()) settleUnwatched();
+  }
+
+  function wakeAll(): void {
+    wake(names);
+    cancelMidnight?.();
+    const now = currentMoment(clock);
+    cancelMidnight = clock.after(nextMidnight(now) - now.instant, wakeAll);
+  }
+
+  const stopWatchingStore = store.onChange((changed) =>
+    wake(
+      names.filter((name) =>
+        reconcilers[name].tables.some((table) => changed.has(getTableName(table))),
+      ),
+    ),
+  );
+
+  return {
+    reconcile,
+    settle,
+    /** Failures of runs that nobody awaited. */
+    onFailure: failures.subscribe,
+    /** Runs everything soon, and from then on at midnight, in the foreground and on outside events. */
+    start(): void {
+      if (subscriptions.length > 0) return;
+      subscriptions = [
+        clock.onJump(wakeAll),
+        lifecycle.onForegroundChange((isForeground) =>
+          isForeground ? wakeAll() : settleUnwatched(),
+        ),
+        ...names.flatMap((name) => reconcilers[name].listen?.(() => wake([name])) ?? []),
+      ];
+      wakeAll();
+    },
+    stop(): void {
+      for (const cancel of [...subscriptions, stopWatchingStore, cancelQuiet, cancelMidnight])
+        cancel?.();
+      waiting.clear();
+    },
+  };
+}

@@ -1,0 +1,8 @@
+// SQLite takes 32,766 parameters in a statement, and the widest table has under 30 columns.
+const BATCH_SIZE = 500;
+
+/** Splits rows or ids into statement-sized groups. An empty list gives none. */
+export const batches = <Item>(items: readonly Item[]): Item[][] =>
+  Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, index) =>
+    items.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
+  );

@@ -1,0 +1,92 @@
+CREATE TABLE `attachments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`task_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`file_path` text NOT NULL,
+	`thumbnail_path` text,
+	`marked_path` text,
+	`marked_thumbnail_path` text,
+	`width` integer,
+	`height` integer,
+	`duration_sec` integer,
+	`created_at` integer NOT NULL,
+	`transcript` text,
+	`ocr_text` text,
+	`ocr_lines` text,
+	`markup_json` text,
+	FOREIGN KEY (`task_id`) REFERENCES `tasks`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `attachments_by_task` ON `attachments` (`task_id`,`kind`);--> statement-breakpoint
+CREATE TABLE `lists` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`color_hex` text NOT NULL,
+	`sort_index` integer NOT NULL,
+	`is_inbox` integer DEFAULT false NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `purchases` (
+	`product_id` text PRIMARY KEY NOT NULL,
+	`unlocked` integer NOT NULL,
+	`verified_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `reminders` (
+	`id` text PRIMARY KEY NOT NULL,
+	`task_id` text NOT NULL,
+	`offset_minutes` integer NOT NULL,
+	`nag_every_minutes` integer,
+	FOREIGN KEY (`task_id`) REFERENCES `tasks`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `reminders_by_task` ON `reminders` (`task_id`);--> statement-breakpoint
+CREATE TABLE `search_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`task_id` text NOT NULL,
+	`attachment_id` text,
+	`folded` text NOT NULL,
+	FOREIGN KEY (`task_id`) REFERENCES `tasks`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`attachment_id`) REFERENCES `attachments`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `search_entries_by_task` ON `search_entries` (`task_id`);--> statement-breakpoint
+CREATE INDEX `search_entries_by_attachment` ON `search_entries` (`attachment_id`);--> statement-breakpoint
+CREATE TABLE `settings` (
+	`key` text PRIMARY KEY NOT NULL,
+	`value` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `task_events` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`task_id` text NOT NULL,
+	`change` text NOT NULL,
+	`source` text NOT NULL,
+	`at` integer NOT NULL,
+	FOREIGN KEY (`task_id`) REFERENCES `tasks`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `task_events_by_task` ON `task_events` (`task_id`);--> statement-breakpoint
+CREATE TABLE `tasks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`list_id` text NOT NULL,
+	`title` text NOT NULL,
+	`due_at` text,
+	`status` text DEFAULT 'open' NOT NULL,
+	`completed_at` integer,
+	`deleted_at` integer,
+	`postponed_count` integer DEFAULT 0 NOT NULL,
+	`require_proof` integer DEFAULT false NOT NULL,
+	`repeat_rule` text,
+	`sort_index` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	`notes` text DEFAULT '' NOT NULL,
+	FOREIGN KEY (`list_id`) REFERENCES `lists`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `tasks_by_due` ON `tasks` (`status`,`due_at`,`sort_index`);--> statement-breakpoint
+CREATE INDEX `tasks_by_list` ON `tasks` (`list_id`,`status`,`sort_index`,`due_at`);--> statement-breakpoint
+CREATE INDEX `tasks_by_completion` ON `tasks` (`status`,`completed_at`);--> statement-breakpoint
+CREATE INDEX `tasks_by_deletion` ON `tasks` (`status`,`deleted_at`);

@@ -1,0 +1,53 @@
+import { type Moment, momentAt } from "@packages/domain/time/timeZone";
+import type { Clock } from "@packages/platform/clock";
+import type { SqlConnection } from "@packages/platform/database";
+import { type SqliteRemoteDatabase, drizzle } from "drizzle-orm/sqlite-proxy";
+
+import { createEmitter } from "../emitter";
+import { inTransaction } from "./inTransaction";
+import { createTurnQueue } from "./turnQueue";
+
+export type Db = SqliteRemoteDatabase;
+/** What a command works with: one open transaction, and one "now" for all of it. */
+export type Tx = { db: Db; now: Moment };
+export type Query<Result> = (db: Db) => Promise<Result>;
+export type Command<Result> = (tx: Tx) => Promise<Result>;
+export type Store = ReturnType<typeof createStore>;
+
+// Drizzle quotes every table name and sends values as parameters, so its SQL shows which tables it uses.
+const TABLES_READ = /\b(?:from|join) "(\w+)"/g;
+const TABLES_WRITTEN = /\b(?:insert into|update|delete from) "(\w+)"/g;
+
+export const currentMoment = (clock: Clock): Moment => momentAt(clock.now(), clock.timeZone());
+
+export function createStore(connection: SqlConnection, clock: Clock) {
+  const queue = createTurnQueue();
+  const changes = createEmitter<ReadonlySet<string>>();
+
+  const recordingDb = (pattern: RegExp, tables: Set<string>): Db =>
+    drizzle(async (sql, params, method) => {
+      for (const [, table] of sql.matchAll(pattern)) if (table) tables.add(table);
+      const rows = await connection.query(sql, params);
+      return { rows: method === "get" ? (rows[0] as unknown[]) : rows };
+    });
+
+  return {
+    /** Sees one committed state. The names of the tables that it read are added to `tables`. */
+    read: <Result>(query: Query<Result>, tables = new Set<string>()) =>
+      queue.shared(() => query(recordingDb(TABLES_READ, tables))),
+
+    /** Runs a command as one transaction. It must not wait for another `read` or `write`. */
+    async write<Result>(command: Command<Result>): Promise<Result> {
+      const tables = new Set<string>();
+      const db = recordingDb(TABLES_WRITTEN, tables);
+      const result = await queue.alone(() =>
+        inTransaction(connection, () => command({ db, now: currentMoment(clock) })),
+      );
+      if (tables.size > 0) changes.emit(tables);
+      return result;
+    },
+
+    onChange: changes.subscribe,
+    close: () => queue.alone(() => connection.close()),
+  };
+}

@@ -1,0 +1,80 @@
+import { INBOX_ID } from "@packages/domain/list/listSchema";
+import type { ChangeSource } from "@packages/domain/task/taskHistory";
+import { type TaskDraft, taskDraftSchema } from "@packages/domain/task/taskSchema";
+import { and, eq, inArray, min } from "drizzle-orm";
+import { v4 as newId } from "uuid";
+
+import { insertAttachments } from "../attachment/attachmentRows";
+import { readLists } from "../list/listQueries";
+import { batches } from "../store/batches";
+import type { Db, Tx } from "../store/store";
+import { recordChanges } from "./taskHistory";
+import { insertTasks } from "./taskRows";
+import { tasks } from "./taskTables";
+
+async function alreadySaved(db: Db, drafts: TaskDraft[]): Promise<Set<string>> {
+  const saved = new Set<string>();
+  for (const ids of batches(drafts.flatMap((draft) => draft.id ?? []))) {
+    for (const { id } of await db
+      .select({ id: tasks.id })
+      .from(tasks)
+      .where(inArray(tasks.id, ids)))
+      saved.add(id);
+  }
+  return saved;
+}
+
+async function topSortIndex(db: Db, listIds: string[]): Promise<number> {
+  const [top] = await db
+    .select({ sortIndex: min(tasks.sortIndex) })
+    .from(tasks)
+    .where(and(inArray(tasks.listId, [...new Set(listIds)]), eq(tasks.status, "open")));
+  return top?.sortIndex ?? 0;
+}
+
+/** Puts the tasks, in order, at the top of their lists. One whose list is gone goes to the Inbox. */
+export async function createTasks(
+  tx: Tx,
+  input: TaskDraft[],
+  source: ChangeSource = "app",
+): Promise<string[]> {
+  const knownLists = new Set((await readLists(tx.db)).map((list) => list.id));
+  const drafts = input.map((each) => {
+    const { id = newId(), listId, ...draft } = taskDraftSchema.parse(each);
+    return { ...draft, id, listId: knownLists.has(listId) ? listId : INBOX_ID };
+  });
+  const saved = await alreadySaved(tx.db, input);
+  const fresh = drafts.filter((draft) => !saved.has(draft.id));
+  const firstIndex =
+    (await topSortIndex(
+      tx.db,
+      fresh.map((draft) => draft.listId),
+    )) - fresh.length;
+
+  await insertTasks(
+    tx,
+    fresh.map((draft, position) => ({
+      ...draft,
+      sortIndex: firstIndex + position,
+      createdAt: tx.now.instant,
+      updatedAt: tx.now.instant,
+    })),
+  );
+  await insertAttachments(
+    tx,
+    fresh.flatMap(({ id, attachments }) =>
+      attachments.map((attachment) => ({ ...attachment, taskId: id })),
+    ),
+  );
+  await recordChanges(
+    tx,
+    fresh.map(({ id }) => ({ taskId: id, change: { kind: "created" } })),
+    source,
+  );
+  return drafts.map((draft) => draft.id);
+}
+
+export async function createTask(tx: Tx, draft: TaskDraft, source?: ChangeSource): Promise<string> {
+  const [id] = await createTasks(tx, [draft], source);
+  return id as string;
+}

@@ -1,0 +1,56 @@
+import { type Due, allDay, dueSchema, dueToText } from "@packages/domain/task/due";
+import { and, eq, lt, sql } from "drizzle-orm";
+
+import type { Tx } from "../store/store";
+import { recordChanges } from "./taskHistory";
+import { requireTask, updateTasks } from "./taskRows";
+import { tasks } from "./taskTables";
+
+/** A task and a due date: where it goes, or for Undo, where it came from. */
+export type DueMove = { id: string; listId: string; due: Due | null };
+
+async function applyMoves(
+  tx: Tx,
+  moves: DueMove[],
+  kind: "postponed" | "rescheduled",
+): Promise<void> {
+  const byDue = new Map<string, DueMove[]>();
+  for (const move of moves) {
+    const key = move.due ? dueToText(move.due) : "";
+    const group = byDue.get(key) ?? [];
+    group.push(move);
+    byDue.set(key, group);
+  }
+  const postponedCount = sql`max(0, ${tasks.postponedCount} + ${kind === "postponed" ? 1 : -1})`;
+  for (const group of byDue.values())
+    await updateTasks(tx, group, { due: group[0]?.due, postponedCount });
+  await recordChanges(
+    tx,
+    moves.map(({ id, due }) => ({ taskId: id, change: { kind, due } })),
+    "app",
+  );
+}
+
+export async function postponeTask(tx: Tx, taskId: string, to: Due): Promise<DueMove[]> {
+  const { id, listId, due } = await requireTask(tx.db, taskId);
+  await applyMoves(tx, [{ id, listId, due: dueSchema.parse(to) }], "postponed");
+  return [{ id, listId, due }];
+}
+
+/** Each task keeps its time of day. */
+export async function moveOverdueToToday(tx: Tx): Promise<DueMove[]> {
+  const { date } = tx.now;
+  const overdue = await tx.db
+    .select({ id: tasks.id, listId: tasks.listId, due: tasks.due })
+    .from(tasks)
+    .where(and(eq(tasks.status, "open"), lt(tasks.due, allDay(date))));
+  await applyMoves(
+    tx,
+    overdue.map((task) => ({ ...task, due: { date, time: task.due?.time ?? null } })),
+    "postponed",
+  );
+  return overdue;
+}
+
+export const undoPostpone = (tx: Tx, before: DueMove[]): Promise<void> =>
+  applyMoves(tx, before, "rescheduled");

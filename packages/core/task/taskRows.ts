@@ -1,0 +1,59 @@
+import { eq, inArray } from "drizzle-orm";
+import type { SQLiteUpdateSetSource } from "drizzle-orm/sqlite-core";
+
+import { refusal } from "../refusal";
+import { indexTasks } from "../search/searchIndex";
+import { queueShareChanges } from "../share/shareOutbox";
+import { batches } from "../store/batches";
+import type { Db, Tx } from "../store/store";
+import { type Task, tasks } from "./taskTables";
+
+// Commands write task rows only through this file, which keeps the search index and the outbox in step.
+
+export type NewTask = typeof tasks.$inferInsert;
+
+export async function findTask(db: Db, id: string): Promise<Task | null> {
+  const [task] = await db.select().from(tasks).where(eq(tasks.id, id));
+  return task ?? null;
+}
+
+export async function requireTask(db: Db, id: string): Promise<Task> {
+  const task = await findTask(db, id);
+  if (!task) throw refusal("task.gone");
+  return task;
+}
+
+export async function insertTasks(tx: Tx, rows: NewTask[]): Promise<void> {
+  for (const batch of batches(rows)) await tx.db.insert(tasks).values(batch);
+  await indexTasks(tx, rows);
+  await queueShareChanges(
+    tx,
+    rows.map((row) => row.listId),
+  );
+}
+
+export async function updateTask(tx: Tx, task: Task, patch: Partial<Task>): Promise<void> {
+  const { title = task.title, notes = task.notes } = patch;
+  await updateTasks(tx, [task], patch);
+  if (title !== task.title || notes !== task.notes)
+    await indexTasks(tx, [{ id: task.id, title, notes }]);
+}
+
+/** The same change to many tasks. Titles and notes change one at a time, through `updateTask`. */
+export async function updateTasks(
+  tx: Tx,
+  targets: Pick<Task, "id" | "listId">[],
+  patch: Omit<SQLiteUpdateSetSource<typeof tasks>, "title" | "notes">,
+): Promise<void> {
+  for (const ids of batches(targets.map((task) => task.id))) {
+    await tx.db
+      .update(tasks)
+      .set({ updatedAt: tx.now.instant, ...patch })
+      .where(inArray(tasks.id, ids));
+  }
+  const listIds = targets.map((task) => task.listId);
+  await queueShareChanges(
+    tx,
+    typeof patch.listId === "string" ? [...listIds, patch.listId] : listIds,
+  );
+}

@@ -1,0 +1,26 @@
+import { z } from "zod";
+
+import { paragraphsSchema } from "../text/typedText";
+import { recognizedLineSchema } from "./recognizedLine";
+
+const READ_TEXT_MAX = 1_000_000;
+const readTextSchema = paragraphsSchema(READ_TEXT_MAX, "task.textTooLong");
+
+export const attachmentDraftSchema = z.object({
+  kind: z.enum(["photo", "proofPhoto", "voiceMemo"]),
+  /** Relative to the app's folder, which iOS moves on update. */
+  filePath: z.string(),
+  thumbnailPath: z.string().nullish(),
+  width: z.int().nullish(),
+  height: z.int().nullish(),
+  markupJson: z.string().nullish(),
+  /** The flattened copy with the marks drawn in. */
+  markedPath: z.string().nullish(),
+  markedThumbnailPath: z.string().nullish(),
+  ocrText: readTextSchema.nullish(),
+  ocrLines: z.array(recognizedLineSchema).nullish(),
+  transcript: readTextSchema.nullish(),
+  durationSec: z.int().nullish(),
+});
+export type AttachmentDraft = z.infer<typeof attachmentDraftSchema>;
+export type AttachmentKind = AttachmentDraft["kind"];

@@ -1,0 +1,63 @@
+import backup from "./backup.json";
+import calendar from "./calendar.json";
+import capture from "./capture.json";
+import common from "./common.json";
+import draft from "./draft.json";
+import due from "./due.json";
+import focus from "./focus.json";
+import glance from "./glance.json";
+import history from "./history.json";
+import incoming from "./incoming.json";
+import launch from "./launch.json";
+import lists from "./lists.json";
+import markup from "./markup.json";
+import memo from "./memo.json";
+import place from "./place.json";
+import pro from "./pro.json";
+import proof from "./proof.json";
+import quickAdd from "./quickAdd.json";
+import reminder from "./reminder.json";
+import repeat from "./repeat.json";
+import review from "./review.json";
+import search from "./search.json";
+import settings from "./settings.json";
+import share from "./share.json";
+import split from "./split.json";
+import sync from "./sync.json";
+import tabs from "./tabs.json";
+import task from "./task.json";
+import template from "./template.json";
+import today from "./today.json";
+
+export const de = {
+  backup,
+  calendar,
+  capture,
+  common,
+  draft,
+  due,
+  focus,
+  glance,
+  history,
+  incoming,
+  launch,
+  lists,
+  markup,
+  memo,
+  place,
+  pro,
+  proof,
+  quickAdd,
+  reminder,
+  repeat,
+  review,
+  search,
+  settings,
+  share,
+  split,
+  sync,
+  tabs,
+  task,
+  template,
+  today,
+};

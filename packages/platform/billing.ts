@@ -1,0 +1,1 @@
+export type Billing = Record<never, never>; // SLOT

@@ -1,0 +1,1 @@
+export type Geofences = Record<never, never>; // SLOT

@@ -1,0 +1,1 @@
+export type Glance = Record<never, never>; // SLOT

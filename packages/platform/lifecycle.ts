@@ -1,0 +1,6 @@
+import type { Subscribe } from "./subscription";
+
+export type Lifecycle = {
+  isForeground(): boolean;
+  onForegroundChange: Subscribe<boolean>;
+};

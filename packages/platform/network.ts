@@ -1,0 +1,1 @@
+export type Network = Record<never, never>; // SLOT

@@ -1,0 +1,1 @@
+export type Organizer = Record<never, never>; // SLOT

@@ -1,0 +1,1 @@
+export type Player = Record<never, never>; // SLOT

@@ -1,0 +1,1 @@
+export type Recorder = Record<never, never>; // SLOT

@@ -1,0 +1,1 @@
+export type Transcriber = Record<never, never>; // SLOT

@@ -1,0 +1,5 @@
+import type { Recorder } from "@packages/platform/recorder";
+
+import type { FakePhone } from "./fakePhone";
+
+export const createFakeRecorder = (_phone: FakePhone): Recorder => ({}); // SLOT

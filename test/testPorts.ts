@@ -1,0 +1,60 @@
+import { join } from "node:path";
+
+import { dueFromText } from "@packages/domain/task/due";
+import { instantOf } from "@packages/domain/time/timeZone";
+import type { Ports } from "@packages/platform/ports";
+
+import { createFakeBilling } from "./fakeBilling";
+import { createFakeClock } from "./fakeClock";
+import { createFakeGeofences } from "./fakeGeofences";
+import { createFakeGlance } from "./fakeGlance";
+import { createFakeIncoming } from "./fakeIncoming";
+import { createFakeLifecycle } from "./fakeLifecycle";
+import { createFakeNetwork } from "./fakeNetwork";
+import { createFakeNotifier } from "./fakeNotifier";
+import { createFakeOrganizer } from "./fakeOrganizer";
+import { createFakePermissions } from "./fakePermissions";
+import { createFakePhotos, createFakeRecognizer } from "./fakePhotos";
+import { createFakePlayer } from "./fakePlayer";
+import { createFakeRecorder } from "./fakeRecorder";
+import { createFakeSharing } from "./fakeSharing";
+import { createFakeTranscriber } from "./fakeTranscriber";
+import { createNodeDatabase } from "./nodeDatabase";
+import { createNodeFiles } from "./nodeFiles";
+
+/** `now` is the wall time in `zone`. */
+export type TestPhoneOptions = { now?: string; zone?: string; locale?: string };
+
+export type TestPorts = ReturnType<typeof createTestPorts>;
+
+/** Real SQLite and real files in `folder`, and a fake for every other port. */
+export function createTestPorts(
+  folder: string,
+  { now = "2027-01-07T09:30", zone = "Europe/Berlin", locale = "en-GB" }: TestPhoneOptions = {},
+) {
+  const { date, time } = dueFromText(now);
+  const phone = {
+    clock: createFakeClock(instantOf({ date, time: time ?? "00:00" }, zone), zone),
+    lifecycle: createFakeLifecycle(),
+    permissions: createFakePermissions(),
+    files: createNodeFiles(join(folder, "documents")),
+  };
+  return {
+    ...phone,
+    region: () => ({ tag: locale, uses24Hours: true, firstWeekday: 1 }),
+    database: createNodeDatabase(join(folder, "shuttertick.db")),
+    photos: createFakePhotos(folder),
+    recognizer: createFakeRecognizer(),
+    notifier: createFakeNotifier(phone),
+    recorder: createFakeRecorder(phone),
+    player: createFakePlayer(phone),
+    transcriber: createFakeTranscriber(phone),
+    network: createFakeNetwork(phone),
+    sharing: createFakeSharing(phone),
+    billing: createFakeBilling(phone),
+    geofences: createFakeGeofences(phone),
+    organizer: createFakeOrganizer(phone),
+    glance: createFakeGlance(phone),
+    incoming: createFakeIncoming(phone),
+  } satisfies Ports;
+}

@@ -1,0 +1,10 @@
+import { defineConfig } from "vitest/config";
+
+export default defineConfig({
+  test: {
+    include: ["{apps,packages,dev,scripts,test}/**/*.test.ts"],
+    setupFiles: ["test/seedProperties.ts"],
+    testTimeout: 120_000,
+    hookTimeout: 60_000,
+  },
+});
