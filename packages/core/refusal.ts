@@ -20,6 +20,10 @@ export const isDiskFull = (error: unknown): boolean =>
   error instanceof Error &&
   (DISK_FULL.test(`${error.name} ${error.message}`) || isDiskFull(error.cause));
 
+/** A failure that has its own message, as opposed to a fault of the app. */
+export const isExpected = (error: unknown): boolean =>
+  error instanceof ZodError || isRefusal(error) || isDiskFull(error);
+
 /** Words for any failure. Schemas in `domain` carry message keys as their error texts. */
 export function describeFailure(error: unknown, t: Translate): string {
   const key =

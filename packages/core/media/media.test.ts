@@ -39,7 +39,10 @@ describe("media files", () => {
 
   it("are refused when storage is low, or the file is no image", async () => {
     const app = await launchTestApp();
-    await expect(storePhoto(app, import.meta.url)).rejects.toThrow("capture.notAnImage");
+    await (await app.ports.files.openWriter("empty.jpg")).close();
+    await expect(storePhoto(app, await app.ports.files.uriOf("empty.jpg"))).rejects.toThrow(
+      "capture.notAnImage",
+    );
     app.ports.files.setFreeBytes(1_000_000);
     await expect(shoot(app)).rejects.toThrow("capture.storageLow");
     expect(await app.ports.files.list("media")).toEqual([]);

@@ -16,7 +16,7 @@ export type StoredPhoto = {
 export const isStorageLow = async ({ ports }: Core): Promise<boolean> =>
   (await ports.files.freeBytes()) < MIN_FREE_BYTES;
 
-/** Keeps an upright, shrunken copy of an image and its thumbnail. The source stays where it is. */
+/** Keeps an upright, shrunken copy of an image and its thumbnail. */
 export async function storePhoto(core: Core, uri: string): Promise<StoredPhoto> {
   if (await isStorageLow(core)) throw refusal("capture.storageLow");
   const { photos, files } = core.ports;
@@ -31,5 +31,7 @@ export async function storePhoto(core: Core, uri: string): Promise<StoredPhoto> 
   const filePath = core.media.newPath("jpg");
   const thumbnailPath = core.media.newPath("thumb.jpg");
   await Promise.all([files.adopt(photo.uri, filePath), files.adopt(thumbnail.uri, thumbnailPath)]);
+  // The camera's own copy is large, and may say where it was taken.
+  await files.discard(uri);
   return { filePath, thumbnailPath, width: photo.width, height: photo.height };
 }

@@ -1,0 +1,15 @@
+import { expect, it } from "vitest";
+
+import { pastedLines } from "./pastedLines";
+
+it.each([
+  "Milk\nEggs",
+  "\ufeffMilk\r\n\r\n  Eggs \r\n",
+  "- Milk\n•Eggs",
+  "1. Milk\r2) Eggs",
+  "- [ ] Milk\n☐ Eggs",
+])("reads %j as two items", (text) => expect(pastedLines(text)).toEqual(["Milk", "Eggs"]));
+
+it("keeps numbers that belong to the text", () => {
+  expect(pastedLines("3. März Miete\n-5 degrees")).toEqual(["3. März Miete", "-5 degrees"]);
+});
