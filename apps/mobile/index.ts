@@ -1,0 +1,27 @@
+import "./src/device/hermesGaps";
+
+import { createElement } from "react";
+
+import { registerRootComponent } from "expo";
+
+import { registerGlanceWork } from "./src/background/glanceWork";
+import { registerNotificationWork } from "./src/background/notificationWork";
+import { registerPlaceWork } from "./src/background/placeWork";
+import { registerRefreshWork } from "./src/background/refreshWork";
+import { createDevicePorts } from "./src/device/devicePorts";
+import { App } from "./src/launch/App";
+import { coreFor } from "./src/launch/coreFor";
+
+const ports = createDevicePorts();
+
+// The system can start these with no screen, so they are registered outside React.
+for (const register of [
+  registerRefreshWork,
+  registerNotificationWork,
+  registerPlaceWork,
+  registerGlanceWork,
+]) {
+  register(() => coreFor(ports));
+}
+
+registerRootComponent(() => createElement(App, { ports }));

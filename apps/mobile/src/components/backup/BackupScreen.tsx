@@ -1,0 +1,1 @@
+export const BackupScreen = () => null; // SLOT

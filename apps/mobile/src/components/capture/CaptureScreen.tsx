@@ -1,0 +1,23 @@
+import Keyboard from "lucide-react-native/icons/keyboard";
+import Lock from "lucide-react-native/icons/lock";
+
+import { useWording } from "../../hooks/useWording";
+import type { ScreenProps } from "../../navigation/routes";
+import { IconButton } from "../common/IconButton";
+import { CameraPage } from "./CameraPage";
+
+export function CaptureScreen({ route, navigation }: ScreenProps<"Capture">) {
+  const { t } = useWording();
+  const review = (imageUri?: string) =>
+    navigation.replace("ReviewCapture", { imageUri, listId: route.params?.listId });
+  return (
+    <CameraPage onPhoto={review} hint={{ icon: Lock, text: t("capture.private") }}>
+      <IconButton
+        icon={Keyboard}
+        label={t("capture.type")}
+        onPress={() => review()}
+        className="h-13 w-13 bg-card"
+      />
+    </CameraPage>
+  );
+}

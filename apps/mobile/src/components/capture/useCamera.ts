@@ -1,0 +1,68 @@
+import { useCallback, useEffect, useRef, useState } from "react";
+
+import { isStorageLow } from "@packages/core/media/storePhoto";
+import { refusal } from "@packages/core/refusal";
+
+import type { Shutter } from "../../device/Viewfinder";
+import { useCore } from "../../hooks/useCore";
+import { usePermission } from "../../hooks/usePermission";
+import { useSingleRun } from "../../hooks/useSingleRun";
+import { useWhileVisible } from "../../hooks/useWhileVisible";
+import { attempt } from "../common/toast";
+
+export type Obstacle = "storageLow" | "denied" | "missing";
+
+export function useCamera(onPhoto: (uri: string) => unknown) {
+  const core = useCore();
+  const { state, request, openSettings } = usePermission("camera");
+  const { run, isBusy } = useSingleRun();
+  const shutter = useRef<Shutter>(null);
+  const [lens, setLens] = useState<"starting" | "ready" | "missing">("starting");
+  const [isFull, setIsFull] = useState(false);
+
+  useEffect(() => void attempt(request), [request]);
+  useWhileVisible(
+    useCallback(() => {
+      const check = () => attempt(async () => setIsFull(await isStorageLow(core)));
+      check();
+      return core.ports.lifecycle.onForegroundChange((isForeground) => {
+        if (!isForeground) return;
+        check();
+        setLens((current) => (current === "missing" ? "starting" : current));
+      });
+    }, [core]),
+  );
+
+  function findObstacle(): Obstacle | null {
+    if (isFull) return "storageLow";
+    if (state === "denied") return "denied";
+    return state === "unavailable" || lens === "missing" ? "missing" : null;
+  }
+  const obstacle = findObstacle();
+  const isLive = state === "granted" && !obstacle;
+
+  return {
+    obstacle,
+    isLive,
+    isBusy,
+    canShoot: isLive && lens === "ready",
+    openSettings,
+    viewfinder: {
+      ref: shutter,
+      // A browser reports "ready" after a failure too.
+      onReady: () => setLens((current) => (current === "missing" ? current : "ready")),
+      onUnavailable: () => setLens("missing"),
+    },
+    shoot: () =>
+      run(async () => {
+        const uri = await shutter.current?.shoot();
+        if (uri) await onPhoto(uri);
+      }),
+    pick: () =>
+      run(async () => {
+        const picked = await core.ports.photos.pickFromGallery();
+        if (picked === "notAnImage") throw refusal("capture.notAnImage");
+        if (picked !== "cancelled") await onPhoto(picked.uri);
+      }),
+  };
+}

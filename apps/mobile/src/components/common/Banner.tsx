@@ -1,0 +1,43 @@
+import type { LucideIcon } from "lucide-react-native";
+import X from "lucide-react-native/icons/x";
+import { View } from "react-native";
+
+import { useWording } from "../../hooks/useWording";
+import { Icon } from "./Icon";
+import { IconButton } from "./IconButton";
+import { Tap } from "./Tap";
+import { Text } from "./Text";
+
+type Props = {
+  icon: LucideIcon;
+  message: string;
+  action?: { label: string; onPress(): void };
+  onDismiss?(): void;
+  className?: string;
+};
+
+export function Banner({ icon, message, action, onDismiss, className = "" }: Props) {
+  const { t } = useWording();
+  return (
+    <View className={`flex-row items-start rounded-md bg-wash ${className}`}>
+      <View className={`flex-1 flex-row gap-3 px-3.5 pt-3 ${action ? "" : "pb-3"}`}>
+        <Icon as={icon} tone="accent" />
+        <View className="flex-1 items-start">
+          <Text size="detail" aria-live="polite" className="max-w-full">
+            {message}
+          </Text>
+          {action && (
+            <Tap onPress={action.onPress} className="-mt-1.5 max-w-full justify-center">
+              <Text size="detail" weight="semibold" tone="accent">
+                {action.label}
+              </Text>
+            </Tap>
+          )}
+        </View>
+      </View>
+      {onDismiss && (
+        <IconButton icon={X} tone="muted" label={t("common.dismiss")} onPress={onDismiss} />
+      )}
+    </View>
+  );
+}

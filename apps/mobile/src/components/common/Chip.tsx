@@ -1,0 +1,47 @@
+import type { LucideIcon } from "lucide-react-native";
+import Check from "lucide-react-native/icons/check";
+import X from "lucide-react-native/icons/x";
+import { type PressableProps, View, type ViewProps } from "react-native";
+
+import { Icon } from "./Icon";
+import { Tap } from "./Tap";
+import { Text } from "./Text";
+
+type Props = Omit<PressableProps, "children"> & {
+  label?: string;
+  icon?: LucideIcon;
+  /** Given, it makes the chip a choice; left out, the chip is a button. */
+  isChosen?: boolean;
+  /** Something in force that a tap takes away. */
+  isRemovable?: boolean;
+};
+
+export function Chip({ label, icon, isChosen, isRemovable, ...props }: Props) {
+  const isLit = isChosen || isRemovable;
+  const tone = isLit ? "accent" : "ink";
+  const glyph = icon ?? (isChosen ? Check : undefined);
+  return (
+    <Tap
+      role={isChosen === undefined ? "button" : "radio"}
+      aria-checked={isChosen}
+      className="max-w-full justify-center py-1"
+      {...props}
+    >
+      <View
+        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3 ${isLit ? "border-amber bg-wash" : "border-line bg-card"}`}
+      >
+        {glyph && <Icon as={glyph} tone={tone} size={16} />}
+        {label ? (
+          <Text size="detail" weight="medium" tone={tone} numberOfLines={1} className="shrink">
+            {label}
+          </Text>
+        ) : null}
+        {isRemovable && <Icon as={X} tone={tone} size={14} />}
+      </View>
+    </Tap>
+  );
+}
+
+export const Chips = ({ className = "", ...props }: ViewProps) => (
+  <View className={`flex-row flex-wrap gap-x-2 ${className}`} {...props} />
+);

@@ -1,0 +1,34 @@
+import type { Ref } from "react";
+
+import { Text, TextInput, type TextInputProps, View } from "react-native";
+
+import { useColors } from "../../theme/Theme";
+import { type Typeface, typefaceClasses } from "./Text";
+
+export type InputProps = TextInputProps & Typeface & { label: string; ref?: Ref<TextInput> };
+
+/** Bare editable text. With `multiline` it grows with what is typed. */
+export function Input({ label, size, weight, tone, className = "", ...props }: InputProps) {
+  const text = `${typefaceClasses({ size, weight, tone })} min-h-11 px-0 py-2.5`;
+  const input = (
+    <TextInput
+      aria-label={label}
+      placeholderTextColor={useColors().muted}
+      selectionColor={useColors().amber}
+      textAlignVertical={props.multiline ? "top" : "center"}
+      scrollEnabled={!props.multiline}
+      className={`${text} web:outline-none ${props.multiline ? "absolute inset-0 h-full overflow-hidden" : className}`}
+      {...props}
+    />
+  );
+  if (!props.multiline) return input;
+  return (
+    <View className={className}>
+      {/* An unseen copy of the text gives the field its height, the same way on every platform. */}
+      <Text aria-hidden className={`${text} opacity-0 web:invisible`}>
+        {`${props.value || props.placeholder || ""}\u200b`}
+      </Text>
+      {input}
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import { Image, type ImageContentFit } from "expo-image";
+import ImageOff from "lucide-react-native/icons/image-off";
+import { StyleSheet, View } from "react-native";
+
+import { useMediaUri } from "../../hooks/useMediaUri";
+import { useWording } from "../../hooks/useWording";
+import { Icon } from "./Icon";
+
+type Props = { path: string; label: string; fit?: ImageContentFit; className?: string };
+
+/** A stored photo. Its classes give it a size. */
+export function MediaImage({ path, label, fit = "cover", className = "" }: Props) {
+  const { t } = useWording();
+  const uri = useMediaUri(path);
+  return (
+    <View
+      className={`items-center justify-center overflow-hidden ${fit === "cover" ? "bg-line" : ""} ${className}`}
+    >
+      {uri ? (
+        <Image
+          source={uri}
+          recyclingKey={path}
+          cachePolicy="memory"
+          accessibilityLabel={label}
+          contentFit={fit}
+          draggable={false}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+      {uri === null && (
+        <View role="img" aria-label={t("common.photoMissing")}>
+          <Icon as={ImageOff} tone="muted" />
+        </View>
+      )}
+    </View>
+  );
+}

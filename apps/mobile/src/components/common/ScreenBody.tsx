@@ -1,0 +1,14 @@
+import type { ReactNode } from "react";
+
+import { ScrollView } from "react-native";
+
+/** Scrolling content of a bounded length. What can grow goes in a `LongList`. */
+export const ScreenBody = ({ children }: { children: ReactNode }) => (
+  <ScrollView
+    className="flex-1"
+    contentContainerClassName="gap-3 px-4 pb-6"
+    keyboardShouldPersistTaps="handled"
+  >
+    {children}
+  </ScrollView>
+);

@@ -1,0 +1,41 @@
+import { useState } from "react";
+
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import ScanText from "lucide-react-native/icons/scan-text";
+import { View } from "react-native";
+
+import { useWording } from "../../hooks/useWording";
+import { Icon } from "../common/Icon";
+import { Input } from "../common/Input";
+import { Row } from "../common/Row";
+
+export function DraftText({ text, onChange }: { text: string; onChange(text: string): void }) {
+  const { t } = useWording();
+  const [isOpen, setIsOpen] = useState(false);
+  const count = text.split("\n").filter((line) => line.trim()).length;
+  return (
+    <>
+      <Row
+        icon={ScanText}
+        label={t("draft.text")}
+        value={t("draft.lines", { count })}
+        aria-expanded={isOpen}
+        onPress={() => setIsOpen(!isOpen)}
+      >
+        <Icon as={isOpen ? ChevronUp : ChevronDown} tone="muted" />
+      </Row>
+      {isOpen && (
+        <View className="mb-4 rounded-md bg-page px-3">
+          <Input
+            label={t("draft.text")}
+            size="detail"
+            multiline
+            value={text}
+            onChangeText={onChange}
+          />
+        </View>
+      )}
+    </>
+  );
+}

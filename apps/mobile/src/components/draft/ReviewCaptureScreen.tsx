@@ -1,0 +1,76 @@
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+
+import { useLeaveGuard } from "../../hooks/useLeaveGuard";
+import { useNow } from "../../hooks/useNow";
+import { useWording } from "../../hooks/useWording";
+import type { ScreenProps } from "../../navigation/routes";
+import { Button } from "../common/Button";
+import { ButtonRow } from "../common/ButtonRow";
+import { IconButton } from "../common/IconButton";
+import { RowCard } from "../common/Row";
+import { Screen } from "../common/Screen";
+import { ScreenBody } from "../common/ScreenBody";
+import { StackHeader } from "../common/StackHeader";
+import { ListRow } from "../list/ListRow";
+import { DraftReminderRow } from "../reminder/DraftReminderRow";
+import { SplitDraftButton } from "../split/SplitDraftButton";
+import { DraftDue } from "./DraftDue";
+import { DraftPhoto } from "./DraftPhoto";
+import { DraftText } from "./DraftText";
+import { DraftTitle } from "./DraftTitle";
+import { ReadingNotice } from "./ReadingNotice";
+import { useDraft } from "./useDraft";
+import { useSaveDraft } from "./useSaveDraft";
+
+export function ReviewCaptureScreen({
+  route: { params: source },
+  navigation,
+}: ScreenProps<"ReviewCapture">) {
+  const { t } = useWording();
+  const now = useNow();
+  const state = useDraft(source);
+  const { draft, reading, choose } = state;
+  const imageUri = reading.status === "notStored" ? undefined : source.imageUri;
+
+  const allowLeaving = useLeaveGuard(state.isTouched || Boolean(imageUri || source.memo), {
+    title: t("draft.discardTitle"),
+    body: t("draft.discardBody"),
+    confirmLabel: t("draft.discard"),
+    cancelLabel: t("draft.keep"),
+  });
+  const { save, isSaving, titleError } = useSaveDraft(source, state, (taskId) => {
+    allowLeaving();
+    navigation.replace("TaskDetail", { taskId });
+  });
+  const retake = () => {
+    if (!state.isTouched) allowLeaving();
+    navigation.replace("Capture", { listId: draft.listId });
+  };
+
+  return (
+    <Screen>
+      <StackHeader title={t("draft.heading")} exit="close">
+        {source.imageUri ? (
+          <IconButton icon={RotateCcw} label={t("draft.retake")} onPress={retake} />
+        ) : null}
+      </StackHeader>
+      <ScreenBody>
+        {imageUri ? <DraftPhoto imageUri={imageUri} state={state} /> : null}
+        <ReadingNotice reading={reading} onRetry={state.retry} onRetake={retake} />
+        <DraftTitle state={state} error={titleError} autoFocus={!source.imageUri && !source.text} />
+        <DraftDue state={state} today={now.date} />
+        <RowCard>
+          <ListRow listId={draft.listId} onChange={(listId) => choose({ listId })} />
+          <DraftReminderRow draft={draft} now={now} onChange={choose} />
+          {imageUri || source.text ? (
+            <DraftText text={state.text} onChange={state.setText} />
+          ) : null}
+        </RowCard>
+      </ScreenBody>
+      <ButtonRow className="px-4 pt-2 pb-4">
+        <SplitDraftButton draft={draft} reading={reading} />
+        <Button label={t("draft.save")} isBusy={isSaving} onPress={save} className="grow-[8]" />
+      </ButtonRow>
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import { type Due, allDay, isSameDue } from "@packages/domain/task/due";
+import { type WallDate, addDays } from "@packages/domain/time/wallTime";
+
+import type { DraftState } from "./useDraft";
+
+const dueCandidates = ({ suggestion }: DraftState) =>
+  [suggestion.due ?? [], suggestion.otherDues].flat();
+
+/** Where in the text the draft's date came from, unless the person picked their own. */
+export const chosenDueCandidate = (state: DraftState) =>
+  dueCandidates(state).find(({ due }) => isSameDue(due, state.draft.due));
+
+export const chosenTitleCandidate = ({ suggestion, draft }: DraftState) =>
+  [suggestion.title, ...suggestion.otherTitles].find(
+    (candidate) => candidate?.text === draft.title,
+  );
+
+/** The dates in the text, or today and tomorrow when it has none, and the one that was picked. */
+export function dueChoices(state: DraftState, today: WallDate): Due[] {
+  const found = dueCandidates(state).map((candidate) => candidate.due);
+  const offered = found.length > 0 ? found : [allDay(today), allDay(addDays(today, 1))];
+  const { due } = state.draft;
+  return due && !offered.some((each) => isSameDue(each, due)) ? [due, ...offered] : offered;
+}

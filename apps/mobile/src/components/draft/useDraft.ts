@@ -1,0 +1,50 @@
+import { useDeferredValue, useMemo, useState } from "react";
+
+import { currentMoment } from "@packages/core/store/store";
+import { textOfLines } from "@packages/domain/attachment/recognizedLine";
+import { INBOX_ID } from "@packages/domain/list/listSchema";
+import { suggestTask } from "@packages/domain/suggestion/suggestTask";
+import type { TaskDraft } from "@packages/domain/task/taskSchema";
+import { v4 as newId } from "uuid";
+
+import { useCore } from "../../hooks/useCore";
+import { useWording } from "../../hooks/useWording";
+import type { DraftSource } from "../../navigation/routes";
+import { usePhotoReading } from "./usePhotoReading";
+
+export type DraftState = ReturnType<typeof useDraft>;
+
+/** What the person chose lies over what was suggested, so a late suggestion never replaces it. */
+export function useDraft(source: DraftSource) {
+  const { clock } = useCore().ports;
+  const locale = useWording().region.tag;
+  const photoReading = usePhotoReading(source.imageUri);
+  const { lines } = photoReading.reading;
+  const [{ id, now }] = useState(() => ({ id: newId(), now: currentMoment(clock) }));
+  const [chosen, setChosen] = useState<Partial<TaskDraft>>({});
+  const [editedText, setText] = useState<string>();
+
+  const text = editedText ?? (lines?.length ? textOfLines(lines) : (source.text ?? ""));
+  const input = useDeferredValue(useMemo(() => ({ text, lines }), [text, lines]));
+  const suggestion = useMemo(() => suggestTask(input, { now, locale }), [input, now, locale]);
+
+  const draft = {
+    id,
+    title: suggestion.title?.text ?? "",
+    due: suggestion.due?.due ?? null,
+    listId: source.listId ?? INBOX_ID,
+    notes: source.notes,
+    ...chosen,
+  } satisfies TaskDraft;
+
+  return {
+    ...photoReading,
+    draft,
+    suggestion,
+    text,
+    setText,
+    isTextEdited: editedText !== undefined,
+    isTouched: editedText !== undefined || Object.keys(chosen).length > 0,
+    choose: (change: Partial<TaskDraft>) => setChosen((before) => ({ ...before, ...change })),
+  };
+}

@@ -1,0 +1,46 @@
+import { useState } from "react";
+
+import { keepReading } from "@packages/core/media/readPhoto";
+import { describeFailure } from "@packages/core/refusal";
+import { createTask } from "@packages/core/task/createTasks";
+import type { AttachmentDraft } from "@packages/domain/attachment/attachmentSchema";
+import { titleSchema } from "@packages/domain/task/taskSchema";
+
+import { useCore } from "../../hooks/useCore";
+import { useSingleRun } from "../../hooks/useSingleRun";
+import { useWording } from "../../hooks/useWording";
+import type { DraftSource } from "../../navigation/routes";
+import { attempt } from "../common/toast";
+import type { DraftState } from "./useDraft";
+
+export function useSaveDraft(
+  { memo }: DraftSource,
+  { draft, text, isTextEdited, reading, work }: DraftState,
+  onSaved: (taskId: string) => void,
+) {
+  const core = useCore();
+  const { t } = useWording();
+  const { run, isBusy } = useSingleRun();
+  const [hasTried, setHasTried] = useState(false);
+  const { error } = titleSchema.safeParse(draft.title);
+
+  async function save() {
+    setHasTried(true);
+    if (error) return;
+    const photo = reading.status === "notStored" ? undefined : await work?.photo;
+    const attachments: AttachmentDraft[] = [];
+    if (photo)
+      attachments.push({ kind: "photo", ...photo, ocrText: text || null, ocrLines: reading.lines });
+    if (memo) attachments.push(isTextEdited ? { ...memo, transcript: text } : memo);
+
+    onSaved(await core.store.write((tx) => createTask(tx, { ...draft, attachments })));
+    if (photo && work && reading.status === "reading")
+      attempt(() => keepReading(core, photo, work.lines));
+  }
+
+  return {
+    save: () => run(save),
+    isSaving: isBusy,
+    titleError: hasTried && error ? describeFailure(error, t) : undefined,
+  };
+}

@@ -1,0 +1,73 @@
+import { useState } from "react";
+
+import { type Due, allDay } from "@packages/domain/task/due";
+import { addToDate } from "@packages/domain/time/wallTime";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { View } from "react-native";
+
+import { useNow } from "../../hooks/useNow";
+import { useWording } from "../../hooks/useWording";
+import { Button } from "../common/Button";
+import { ButtonRow } from "../common/ButtonRow";
+import { IconButton } from "../common/IconButton";
+import { Sheet } from "../common/Sheet";
+import { closeSheet } from "../common/sheets";
+import { Text } from "../common/Text";
+import { MonthGrid } from "./MonthGrid";
+import { TimeChips } from "./TimeChips";
+
+type Props = { value: Due | null; onPick(due: Due): void; onClear?(): void };
+
+export function DueSheet({ value, onPick, onClear }: Props) {
+  const { t, formats } = useWording();
+  const today = useNow().date;
+  const [due, setDue] = useState(value ?? allDay(today));
+  const [month, setMonth] = useState(due.date);
+  const clear = value ? onClear : undefined;
+  const closeAnd = (then?: () => void) => () => {
+    closeSheet();
+    then?.();
+  };
+
+  return (
+    <Sheet title={t("due.pick")} subtitle={formats.due(due, today, "long")}>
+      <View>
+        <View className="flex-row items-center">
+          <IconButton
+            icon={ChevronLeft}
+            label={t("due.previousMonth")}
+            onPress={() => setMonth(addToDate(month, -1, "month"))}
+          />
+          <Text weight="semibold" aria-live="polite" className="flex-1 text-center">
+            {formats.date(month, "month")}
+          </Text>
+          <IconButton
+            icon={ChevronRight}
+            label={t("due.nextMonth")}
+            onPress={() => setMonth(addToDate(month, 1, "month"))}
+          />
+        </View>
+        {/* Room for six weeks, so that the arrows stay under the thumb from month to month. */}
+        <View className="min-h-72">
+          <MonthGrid
+            month={month}
+            today={today}
+            selected={due.date}
+            onSelect={(date) => setDue({ ...due, date })}
+          />
+        </View>
+      </View>
+      <TimeChips value={due.time} onChange={(time) => setDue({ ...due, time })} />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t(clear ? "due.none" : "common.cancel")}
+          onPress={closeAnd(clear)}
+          className="grow"
+        />
+        <Button label={t("due.set")} onPress={closeAnd(() => onPick(due))} className="grow" />
+      </ButtonRow>
+    </Sheet>
+  );
+}

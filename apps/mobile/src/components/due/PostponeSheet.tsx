@@ -1,0 +1,75 @@
+import { postponeTask, undoPostpone } from "@packages/core/task/postponeTasks";
+import type { Task } from "@packages/core/task/taskTables";
+import type { Due } from "@packages/domain/task/due";
+import { type PostponeOption, postponeOptions } from "@packages/domain/task/postponeOptions";
+import Calendar from "lucide-react-native/icons/calendar";
+import CalendarArrowUp from "lucide-react-native/icons/calendar-arrow-up";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Sunrise from "lucide-react-native/icons/sunrise";
+import Sunset from "lucide-react-native/icons/sunset";
+
+import { useCore } from "../../hooks/useCore";
+import { useNow } from "../../hooks/useNow";
+import { useWording } from "../../hooks/useWording";
+import { Icon } from "../common/Icon";
+import { Row, Rows } from "../common/Row";
+import { Sheet } from "../common/Sheet";
+import { closeSheet, openSheet } from "../common/sheets";
+import { attempt, showUndo } from "../common/toast";
+import { DueSheet } from "./DueSheet";
+
+const ICONS = { laterToday: Sunset, tomorrow: Sunrise, nextWeek: CalendarArrowUp };
+
+export function PostponeSheet({
+  task,
+  onPostponed,
+}: {
+  task: Pick<Task, "id" | "title" | "due">;
+  onPostponed?(): void;
+}) {
+  const { store } = useCore();
+  const { t, formats } = useWording();
+  const now = useNow();
+
+  const postpone = (due: Due) =>
+    attempt(async () => {
+      const before = await store.write((tx) => postponeTask(tx, task.id, due));
+      showUndo(t("due.postponed", { when: formats.due(due, now.date) }), () =>
+        store.write((tx) => undoPostpone(tx, before)),
+      );
+      onPostponed?.();
+    });
+
+  const choose = (due: Due) => {
+    closeSheet();
+    postpone(due);
+  };
+  const pickDate = () => {
+    closeSheet();
+    const start = task.due && task.due.date < now.date ? { ...task.due, date: now.date } : task.due;
+    openSheet(<DueSheet value={start} onPick={postpone} />);
+  };
+  const describe = ({ kind, due }: PostponeOption) =>
+    [kind !== "laterToday" && formats.date(due.date, "medium"), due.time && formats.time(due.time)]
+      .filter(Boolean)
+      .join(", ");
+
+  return (
+    <Sheet title={t("due.postpone")} subtitle={task.title}>
+      <Rows>
+        {postponeOptions(task.due, now).map((option) => (
+          <Row
+            key={option.kind}
+            icon={ICONS[option.kind]}
+            label={t(`due.${option.kind}`)}
+            value={describe(option)}
+            onPress={() => choose(option.due)}
+          />
+        ))}
+        <Row icon={Calendar} label={t("due.pick")} onPress={pickDate}>
+          <Icon as={ChevronRight} tone="muted" />
+        </Row>
+      </Rows>
+    </Sheet>
+  );
+}

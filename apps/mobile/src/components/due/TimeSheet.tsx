@@ -1,0 +1,35 @@
+import { useState } from "react";
+
+import type { WallTime } from "@packages/domain/time/wallTime";
+
+import { useWording } from "../../hooks/useWording";
+import { Button } from "../common/Button";
+import { ButtonRow } from "../common/ButtonRow";
+import { Sheet } from "../common/Sheet";
+import { closeSheet } from "../common/sheets";
+import { TimeGrid } from "./TimeGrid";
+
+type Props = { title?: string; value: WallTime; onPick(time: WallTime): void };
+
+export function TimeSheet({ title, value, onPick }: Props) {
+  const { t } = useWording();
+  const [time, setTime] = useState(value);
+  const pick = () => {
+    closeSheet();
+    onPick(time);
+  };
+  return (
+    <Sheet title={title ?? t("due.time")}>
+      <TimeGrid value={time} onChange={setTime} />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t("common.cancel")}
+          onPress={closeSheet}
+          className="grow"
+        />
+        <Button label={t("due.setTime")} onPress={pick} className="grow" />
+      </ButtonRow>
+    </Sheet>
+  );
+}

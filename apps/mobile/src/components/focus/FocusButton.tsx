@@ -1,0 +1,1 @@
+export const FocusButton = () => null; // SLOT

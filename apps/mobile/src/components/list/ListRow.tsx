@@ -1,0 +1,34 @@
+import { listLabel } from "@packages/core/list/listLabel";
+import { readLists } from "@packages/core/list/listQueries";
+import ListIcon from "lucide-react-native/icons/list";
+import { View } from "react-native";
+
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useWording } from "../../hooks/useWording";
+import { Row } from "../common/Row";
+import { openSheet } from "../common/sheets";
+import { Text } from "../common/Text";
+import { ListDot } from "./ListDot";
+import { type ListChoice, ListPickerSheet } from "./ListPickerSheet";
+
+/** Shows which list a task or a draft is in, and changes it. */
+export function ListRow({ listId, onChange }: ListChoice) {
+  const { t } = useWording();
+  const list = useLiveQuery(readLists)?.find((each) => each.id === listId);
+  return (
+    <Row
+      icon={ListIcon}
+      label={t("task.list")}
+      onPress={() => openSheet(<ListPickerSheet listId={listId} onChange={onChange} />)}
+    >
+      {list && (
+        <View className="max-w-[60%] flex-row items-center gap-1.5">
+          <ListDot colorHex={list.colorHex} />
+          <Text tone="muted" numberOfLines={1} className="shrink">
+            {listLabel(list, t)}
+          </Text>
+        </View>
+      )}
+    </Row>
+  );
+}

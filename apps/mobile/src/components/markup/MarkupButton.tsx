@@ -1,0 +1,3 @@
+import type { Attachment } from "@packages/core/attachment/attachmentTables";
+
+export const MarkupButton = (_props: { photo: Attachment }) => null; // SLOT

@@ -1,0 +1,1 @@
+export const DictateButton = (_props: { listId?: string }) => null; // SLOT

@@ -1,0 +1,32 @@
+import { addAttachment } from "@packages/core/attachment/attachmentCommands";
+import { keepReading, readPhoto } from "@packages/core/media/readPhoto";
+import { storePhoto } from "@packages/core/media/storePhoto";
+import { readTaskDetail } from "@packages/core/task/taskDetailQuery";
+
+import { useCore } from "../../hooks/useCore";
+import { useWording } from "../../hooks/useWording";
+import type { ScreenProps } from "../../navigation/routes";
+import { CameraPage } from "../capture/CameraPage";
+import { attempt } from "../common/toast";
+import { offerAttachmentBack } from "../task/offerAttachmentBack";
+
+/** Gives an existing task a photo, or another one. */
+export function AddPhotoScreen({ route, navigation }: ScreenProps<"AddPhoto">) {
+  const core = useCore();
+  const { t } = useWording();
+  const { taskId } = route.params;
+
+  async function attach(uri: string) {
+    const photo = await storePhoto(core, uri);
+    const replaced = await core.store.write(async (tx) => {
+      const before = await readTaskDetail(tx.db, taskId);
+      await addAttachment(tx, taskId, { kind: "photo", ...photo });
+      return before?.photo;
+    });
+    if (navigation.isFocused()) navigation.goBack();
+    if (replaced) offerAttachmentBack(core, replaced, t("task.photoReplaced"));
+    attempt(() => keepReading(core, photo, readPhoto(core, photo)));
+  }
+
+  return <CameraPage onPhoto={attach} />;
+}

@@ -1,0 +1,19 @@
+import { hasPro } from "@packages/core/pro/proGate";
+import { View } from "react-native";
+
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useWording } from "../../hooks/useWording";
+import { Text } from "../common/Text";
+
+/** Marks a Pro feature, until Pro is bought. */
+export function ProBadge() {
+  const { t } = useWording();
+  if (useLiveQuery(hasPro) !== false) return null;
+  return (
+    <View className="rounded-xs bg-wash px-1.5 py-0.5">
+      <Text size="caption" weight="bold" tone="accent">
+        {t("common.pro")}
+      </Text>
+    </View>
+  );
+}

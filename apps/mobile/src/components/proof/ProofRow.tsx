@@ -1,0 +1,3 @@
+import type { TaskDetail } from "@packages/core/task/taskDetailQuery";
+
+export const ProofRow = (_props: { task: TaskDetail }) => null; // SLOT

@@ -1,0 +1,3 @@
+export type ProofParams = { taskId: string };
+
+export const ProofScreen = () => null; // SLOT

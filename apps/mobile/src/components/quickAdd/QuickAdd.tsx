@@ -1,0 +1,92 @@
+import ArrowUp from "lucide-react-native/icons/arrow-up";
+import Calendar from "lucide-react-native/icons/calendar";
+import Plus from "lucide-react-native/icons/plus";
+import { Platform, ScrollView, type TextInputKeyPressEvent, View } from "react-native";
+
+import { useWording } from "../../hooks/useWording";
+import { Button } from "../common/Button";
+import { ButtonRow } from "../common/ButtonRow";
+import { Chip, Chips } from "../common/Chip";
+import { FieldError } from "../common/FieldError";
+import { Icon } from "../common/Icon";
+import { Input } from "../common/Input";
+import { Tap } from "../common/Tap";
+import { DictateButton } from "../memo/DictateButton";
+import { type QuickAddTarget, useQuickAdd } from "./useQuickAdd";
+
+export function QuickAdd(target: QuickAddTarget) {
+  const { t, formats } = useWording();
+  const { text, error, lineCount, due, dismissDue, onChangeText, addAsOne, submit } =
+    useQuickAdd(target);
+  const when = due && formats.due(due, target.now.date);
+
+  // The field is multiline so that pasted lines survive. A browser knows no `submitBehavior`.
+  const submitOnEnter = (event: TextInputKeyPressEvent) => {
+    if (Platform.OS !== "web" || event.nativeEvent.key !== "Enter") return;
+    event.preventDefault();
+    submit();
+  };
+
+  return (
+    <View className="gap-1">
+      <View
+        className={`flex-row items-center gap-3 rounded-md border bg-card pr-0.5 pl-3.5 ${error ? "border-danger" : "border-line"}`}
+      >
+        <Icon as={Plus} tone="muted" />
+        <ScrollView className="max-h-40 flex-1" keyboardShouldPersistTaps="always">
+          <Input
+            label={t("quickAdd.label")}
+            placeholder={t("quickAdd.placeholder")}
+            value={text}
+            onChangeText={onChangeText}
+            multiline
+            submitBehavior="submit"
+            enterKeyHint="done"
+            onSubmitEditing={submit}
+            onKeyPress={submitOnEnter}
+            className="my-0.5"
+          />
+        </ScrollView>
+        {lineCount === 0 && <DictateButton listId={target.listId} />}
+        {lineCount === 1 && (
+          <Tap
+            aria-label={t("quickAdd.submit")}
+            onPress={submit}
+            className="items-center justify-center"
+          >
+            <View className="h-8 w-8 items-center justify-center rounded-full bg-ink">
+              <Icon as={ArrowUp} tone="inverse" size={18} />
+            </View>
+          </Tap>
+        )}
+      </View>
+      <FieldError message={error} />
+      {when ? (
+        <Chips>
+          <Chip
+            icon={Calendar}
+            label={when}
+            isRemovable
+            aria-label={t("quickAdd.dismissDate", { when })}
+            onPress={dismissDue}
+          />
+        </Chips>
+      ) : null}
+      {lineCount > 1 && (
+        <ButtonRow className="py-1">
+          <Button
+            variant="secondary"
+            label={t("quickAdd.asOne")}
+            onPress={addAsOne}
+            className="grow"
+          />
+          <Button
+            label={t("quickAdd.asMany", { count: lineCount })}
+            onPress={submit}
+            className="grow"
+          />
+        </ButtonRow>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,77 @@
+import { useMemo, useState } from "react";
+
+import { describeFailure } from "@packages/core/refusal";
+import { createTasks } from "@packages/core/task/createTasks";
+import { readTypedTask } from "@packages/domain/suggestion/readTypedTask";
+import { type Due, allDay, isSameDue } from "@packages/domain/task/due";
+import type { TaskDraft } from "@packages/domain/task/taskSchema";
+import { pastedLines } from "@packages/domain/text/pastedLines";
+import type { Moment } from "@packages/domain/time/timeZone";
+import type { WallDate } from "@packages/domain/time/wallTime";
+
+import { useCore } from "../../hooks/useCore";
+import { useWording } from "../../hooks/useWording";
+import { openScreen } from "../../navigation/routes";
+import { showToast } from "../common/toast";
+
+const MAX_LINES = 500;
+
+/** `date` is the day that a task gets when its text names none. */
+export type QuickAddTarget = { now: Moment; listId?: string; date?: WallDate };
+
+export function useQuickAdd({ now, listId, date }: QuickAddTarget) {
+  const { store } = useCore();
+  const { t, region } = useWording();
+  const [text, setText] = useState("");
+  const [dismissed, setDismissed] = useState<Due | null>(null);
+  const [error, setError] = useState<string>();
+
+  const lines = useMemo(() => pastedLines(text), [text]);
+  const read = (line: string) => readTypedTask(line, { now, locale: region.tag });
+  const typed = lines.length === 1 ? read(text) : null;
+  const found = typed?.due && !isSameDue(typed.due, dismissed) ? typed : null;
+
+  async function add(entries: TaskDraft[]) {
+    // The field clears first, so that a second Return adds nothing and typing can go on.
+    setText("");
+    setDismissed(null);
+    try {
+      const drafts = entries.map((entry) => ({
+        ...entry,
+        listId,
+        due: entry.due ?? (date ? allDay(date) : null),
+      }));
+      const [taskId, ...others] = await store.write((tx) => createTasks(tx, drafts));
+      if (!taskId || others.length > 0)
+        return showToast({ message: t("quickAdd.addedMany", { count: drafts.length }) });
+      const action = { label: t("common.open"), run: () => openScreen("TaskDetail", { taskId }) };
+      showToast({ message: t("quickAdd.added", { title: drafts[0]?.title }), action });
+    } catch (failure) {
+      setText((typedSince) => text + typedSince);
+      setError(describeFailure(failure, t));
+    }
+  }
+
+  const addAsOne = () => add([found ?? { title: text }]);
+  const addEachLine = () =>
+    lines.length > MAX_LINES
+      ? setError(t("quickAdd.tooManyLines", { max: MAX_LINES }))
+      : add(lines.map(read));
+
+  return {
+    text,
+    error,
+    lineCount: lines.length,
+    due: found?.due,
+    dismissDue: () => setDismissed(found?.due ?? null),
+    onChangeText(next: string) {
+      setText(next);
+      setError(undefined);
+    },
+    addAsOne,
+    submit() {
+      if (lines.length === 1) addAsOne();
+      if (lines.length > 1) addEachLine();
+    },
+  };
+}

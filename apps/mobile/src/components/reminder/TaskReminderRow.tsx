@@ -1,0 +1,4 @@
+import type { TaskDetail } from "@packages/core/task/taskDetailQuery";
+import type { Moment } from "@packages/domain/time/timeZone";
+
+export const TaskReminderRow = (_props: { task: TaskDetail; now: Moment }) => null; // SLOT

@@ -1,0 +1,1 @@
+export const ShareListButton = (_props: { listId: string }) => null; // SLOT

@@ -1,0 +1,1 @@
+export const ShareStatus = (_props: { listId: string }) => null; // SLOT

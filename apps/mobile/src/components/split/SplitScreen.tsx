@@ -1,0 +1,3 @@
+export type SplitParams = undefined;
+
+export const SplitScreen = () => null; // SLOT

@@ -1,0 +1,53 @@
+import { restoreTask } from "@packages/core/task/deleteTasks";
+import type { Task } from "@packages/core/task/taskTables";
+import Check from "lucide-react-native/icons/check";
+import Clock from "lucide-react-native/icons/clock";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+
+import { useCore } from "../../hooks/useCore";
+import { useWording } from "../../hooks/useWording";
+import { Button } from "../common/Button";
+import { ButtonRow } from "../common/ButtonRow";
+import { openSheet } from "../common/sheets";
+import { attempt } from "../common/toast";
+import { PostponeSheet } from "../due/PostponeSheet";
+import { useCompletion } from "./useCompletion";
+
+export function TaskActions({ task, onFinished }: { task: Task; onFinished(): void }) {
+  const { store } = useCore();
+  const { t } = useWording();
+  const { complete, reopen } = useCompletion();
+  const finish = async () => {
+    if (await complete(task)) onFinished();
+  };
+  const restore = () => attempt(() => store.write((tx) => restoreTask(tx, task.id)));
+
+  return (
+    <ButtonRow className="px-4 pt-2 pb-4">
+      {task.status === "open" && (
+        <>
+          <Button
+            variant="secondary"
+            icon={Clock}
+            label={t("due.postpone")}
+            onPress={() => openSheet(<PostponeSheet task={task} />)}
+            className="grow"
+          />
+          <Button icon={Check} label={t("task.done")} onPress={finish} className="grow-[8]" />
+        </>
+      )}
+      {task.status === "done" && (
+        <Button
+          variant="secondary"
+          icon={RotateCcw}
+          label={t("task.reopen")}
+          onPress={() => reopen(task)}
+          className="grow"
+        />
+      )}
+      {task.status === "deleted" && (
+        <Button icon={RotateCcw} label={t("task.restore")} onPress={restore} className="grow" />
+      )}
+    </ButtonRow>
+  );
+}

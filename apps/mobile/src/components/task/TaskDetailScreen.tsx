@@ -1,0 +1,87 @@
+import { readTaskDetail } from "@packages/core/task/taskDetailQuery";
+import { momentAt } from "@packages/domain/time/timeZone";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import SearchX from "lucide-react-native/icons/search-x";
+import Trash from "lucide-react-native/icons/trash";
+import { View } from "react-native";
+
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useNow } from "../../hooks/useNow";
+import { useWording } from "../../hooks/useWording";
+import type { ScreenProps } from "../../navigation/routes";
+import { Banner } from "../common/Banner";
+import { EmptyState } from "../common/EmptyState";
+import { IconButton } from "../common/IconButton";
+import { Screen } from "../common/Screen";
+import { ScreenBody } from "../common/ScreenBody";
+import { StackHeader } from "../common/StackHeader";
+import { openSheet } from "../common/sheets";
+import { Text } from "../common/Text";
+import { TaskMemos } from "../memo/TaskMemos";
+import { ProofPhoto } from "../proof/ProofPhoto";
+import { CatchUpBanner } from "../repeat/CatchUpBanner";
+import { TaskActions } from "./TaskActions";
+import { TaskHistory } from "./TaskHistory";
+import { TaskMenuSheet } from "./TaskMenuSheet";
+import { TaskOptions } from "./TaskOptions";
+import { TaskPhoto } from "./TaskPhoto";
+import { TaskTexts } from "./TaskTexts";
+import { TickCircle } from "./TickCircle";
+
+export function TaskDetailScreen({ route, navigation }: ScreenProps<"TaskDetail">) {
+  const { t, formats } = useWording();
+  const now = useNow();
+  const task = useLiveQuery(readTaskDetail, route.params.taskId);
+  const leave = () => {
+    if (navigation.isFocused()) navigation.goBack();
+  };
+
+  if (!task) {
+    return (
+      <Screen>
+        <StackHeader />
+        {task === null && (
+          <EmptyState icon={SearchX} title={t("task.gone")} body={t("task.goneBody")} />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <StackHeader>
+        {task.status !== "deleted" && (
+          <IconButton
+            icon={Ellipsis}
+            label={t("task.more")}
+            onPress={() => openSheet(<TaskMenuSheet task={task} onDeleted={leave} />)}
+          />
+        )}
+      </StackHeader>
+      <ScreenBody>
+        {task.status === "deleted" && <Banner icon={Trash} message={t("task.isDeleted")} />}
+        {task.completedAt !== null && (
+          <View className="flex-row items-center gap-2 px-1">
+            <TickCircle isTicked />
+            <Text weight="semibold" tone="done" className="shrink">
+              {t("task.completedAt", {
+                when: formats.due(momentAt(task.completedAt, now.zone), now.date),
+              })}
+            </Text>
+          </View>
+        )}
+        <TaskTexts task={task} />
+        {(task.photo || task.proofPhoto || task.status === "done") && (
+          <View className="flex-row gap-3">
+            {task.photo && <TaskPhoto photo={task.photo} />}
+            <ProofPhoto task={task} />
+          </View>
+        )}
+        <CatchUpBanner task={task} now={now} />
+        <TaskOptions task={task} now={now} />
+        <TaskMemos task={task} />
+        <TaskHistory taskId={task.id} now={now} />
+      </ScreenBody>
+      <TaskActions task={task} onFinished={leave} />
+    </Screen>
+  );
+}

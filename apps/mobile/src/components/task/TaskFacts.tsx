@@ -1,0 +1,67 @@
+import { listLabel } from "@packages/core/list/listLabel";
+import type { Wording } from "@packages/core/settings/wording";
+import type { TaskSummary } from "@packages/core/task/taskSummary";
+import { isOverdue } from "@packages/domain/task/due";
+import { type Moment, momentAt } from "@packages/domain/time/timeZone";
+import type { LucideIcon } from "lucide-react-native";
+import BellRing from "lucide-react-native/icons/bell-ring";
+import Camera from "lucide-react-native/icons/camera";
+import Repeat from "lucide-react-native/icons/repeat";
+import { View } from "react-native";
+
+import { useWording } from "../../hooks/useWording";
+import { Icon } from "../common/Icon";
+import { Text } from "../common/Text";
+import { ListDot } from "../list/ListDot";
+
+type Props = { task: TaskSummary; now: Moment; isUnderItsDay?: boolean };
+
+function describeWhen(
+  { task: { completedAt, due }, now, isUnderItsDay }: Props,
+  { formats }: Wording,
+): string | null {
+  if (completedAt !== null) return formats.due(momentAt(completedAt, now.zone), now.date, "short");
+  if (!due) return null;
+  if (isUnderItsDay) return due.time && formats.time(due.time);
+  return formats.due(due, now.date, "short");
+}
+
+const Sign = ({ icon, label }: { icon: LucideIcon; label: string }) => (
+  <View role="img" aria-label={label}>
+    <Icon as={icon} tone="muted" size={14} />
+  </View>
+);
+
+/** The line under a task's title: its list, when it is due or was done, and how it behaves. */
+export function TaskFacts(props: Props) {
+  const wording = useWording();
+  const { t } = wording;
+  const { task, now } = props;
+  const when = describeWhen(props, wording);
+  const isOpen = task.status === "open";
+  const isLate = isOpen && task.due !== null && isOverdue(task.due, now);
+
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-1.5">
+      <View className="max-w-full flex-row items-center gap-1.5">
+        <ListDot colorHex={task.list.colorHex} />
+        <Text size="detail" tone="muted" numberOfLines={1} className="shrink">
+          {listLabel(task.list, t)}
+        </Text>
+        {when ? (
+          <Text aria-hidden size="detail" tone="muted">
+            ·
+          </Text>
+        ) : null}
+      </View>
+      {when ? (
+        <Text size="detail" tone={isLate ? "danger" : "muted"} className="max-w-full">
+          {when}
+        </Text>
+      ) : null}
+      {isOpen && task.nags && <Sign icon={BellRing} label={t("task.nags")} />}
+      {task.repeatRule && <Sign icon={Repeat} label={t("task.repeats")} />}
+      {isOpen && task.requireProof && <Sign icon={Camera} label={t("task.needsProof")} />}
+    </View>
+  );
+}

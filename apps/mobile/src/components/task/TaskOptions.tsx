@@ -1,0 +1,62 @@
+import { editTask } from "@packages/core/task/editTask";
+import type { TaskDetail } from "@packages/core/task/taskDetailQuery";
+import { isOverdue } from "@packages/domain/task/due";
+import type { TaskEdit } from "@packages/domain/task/taskSchema";
+import type { Moment } from "@packages/domain/time/timeZone";
+import Calendar from "lucide-react-native/icons/calendar";
+import ImagePlus from "lucide-react-native/icons/image-plus";
+
+import { useCore } from "../../hooks/useCore";
+import { useWording } from "../../hooks/useWording";
+import { openScreen } from "../../navigation/routes";
+import { Row, RowCard } from "../common/Row";
+import { openSheet } from "../common/sheets";
+import { attempt } from "../common/toast";
+import { DueSheet } from "../due/DueSheet";
+import { ListRow } from "../list/ListRow";
+import { PlaceRow } from "../place/PlaceRow";
+import { ProofRow } from "../proof/ProofRow";
+import { TaskReminderRow } from "../reminder/TaskReminderRow";
+import { RepeatRow } from "../repeat/RepeatRow";
+import { SyncOriginRow } from "../sync/SyncOriginRow";
+
+export function TaskOptions({ task, now }: { task: TaskDetail; now: Moment }) {
+  const { store } = useCore();
+  const { t, formats } = useWording();
+  const edit = (change: TaskEdit) =>
+    attempt(() => store.write((tx) => editTask(tx, task.id, change)));
+  const isLate = task.status === "open" && task.due !== null && isOverdue(task.due, now);
+
+  return (
+    <RowCard>
+      <Row
+        icon={Calendar}
+        label={t("task.due")}
+        value={task.due ? formats.due(task.due, now.date) : t("due.none")}
+        valueTone={isLate ? "danger" : "muted"}
+        onPress={() =>
+          openSheet(
+            <DueSheet
+              value={task.due}
+              onPick={(due) => edit({ due })}
+              onClear={() => edit({ due: null })}
+            />,
+          )
+        }
+      />
+      <TaskReminderRow task={task} now={now} />
+      <RepeatRow task={task} now={now} />
+      <ListRow listId={task.listId} onChange={(listId) => edit({ listId })} />
+      <PlaceRow task={task} />
+      <ProofRow task={task} />
+      <SyncOriginRow task={task} />
+      {!task.photo && (
+        <Row
+          icon={ImagePlus}
+          label={t("task.addPhoto")}
+          onPress={() => openScreen("AddPhoto", { taskId: task.id })}
+        />
+      )}
+    </RowCard>
+  );
+}

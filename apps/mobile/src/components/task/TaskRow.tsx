@@ -1,0 +1,100 @@
+import { type ReactNode, memo } from "react";
+
+import type { TaskSummary } from "@packages/core/task/taskSummary";
+import type { Moment } from "@packages/domain/time/timeZone";
+import { dequal } from "dequal";
+import Check from "lucide-react-native/icons/check";
+import Clock from "lucide-react-native/icons/clock";
+import { View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated from "react-native-reanimated";
+
+import { useWording } from "../../hooks/useWording";
+import { openScreen } from "../../navigation/routes";
+import { Icon } from "../common/Icon";
+import { openSheet } from "../common/sheets";
+import { Tap } from "../common/Tap";
+import { Text } from "../common/Text";
+import { PostponeSheet } from "../due/PostponeSheet";
+import { TaskFacts } from "./TaskFacts";
+import { TaskTiles } from "./TaskTiles";
+import { TickCircle } from "./TickCircle";
+import { useCompletion } from "./useCompletion";
+import { type Side, useSwipe } from "./useSwipe";
+
+function SwipeHint({ toward }: { toward: Side }) {
+  const { t } = useWording();
+  const isDone = toward === "right";
+  const tone = isDone ? "inverse" : "on-amber";
+  return (
+    <View
+      aria-hidden
+      className={`absolute inset-0 flex-row items-center gap-2 rounded-lg px-4 ${isDone ? "bg-done" : "justify-end bg-amber"}`}
+    >
+      <Icon as={isDone ? Check : Clock} tone={tone} />
+      <Text weight="semibold" tone={tone}>
+        {t(isDone ? "task.done" : "due.postpone")}
+      </Text>
+    </View>
+  );
+}
+
+type Props = {
+  task: TaskSummary;
+  now: Moment;
+  /** Under a heading that names the day, only the time is shown. */
+  isUnderItsDay?: boolean;
+  /** A control at the end of the row, such as a drag handle. */
+  trailing?: ReactNode;
+};
+
+function SwipeableTaskRow({ task, now, isUnderItsDay, trailing }: Props) {
+  const { t } = useWording();
+  const { complete, reopen } = useCompletion();
+  const isOpen = task.status === "open";
+  const postpone = () => openSheet(<PostponeSheet task={task} />);
+  const swipe = useSwipe(isOpen, (toward) => (toward === "right" ? complete(task) : postpone()));
+
+  return (
+    <View className="mb-2 overflow-hidden rounded-lg bg-card shadow-soft">
+      {swipe.toward && <SwipeHint toward={swipe.toward} />}
+      <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
+        <Animated.View style={swipe.style}>
+          <View className="min-h-16 flex-row rounded-lg bg-card">
+            <Tap
+              role="checkbox"
+              aria-checked={!isOpen}
+              aria-label={t(isOpen ? "task.complete" : "task.reopenNamed", { title: task.title })}
+              onPress={swipe.unlessSwiping(() => (isOpen ? complete(task) : reopen(task)))}
+              className="justify-center pr-3 pl-3.5"
+            >
+              <TickCircle isTicked={!isOpen} />
+            </Tap>
+            <Tap
+              onPress={swipe.unlessSwiping(() => openScreen("TaskDetail", { taskId: task.id }))}
+              accessibilityActions={isOpen ? [{ name: "postpone", label: t("due.postpone") }] : []}
+              onAccessibilityAction={postpone}
+              className="flex-1 flex-row items-center gap-2 py-2.5 pr-3"
+            >
+              <View className="flex-1">
+                <Text weight="medium" numberOfLines={2}>
+                  {task.title}
+                </Text>
+                <TaskFacts task={task} now={now} isUnderItsDay={isUnderItsDay} />
+              </View>
+              <TaskTiles task={task} />
+            </Tap>
+            {trailing}
+          </View>
+        </Animated.View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+// Each answer of a query is made of new objects, and a tick changes only one of them.
+export const TaskRow = memo(
+  SwipeableTaskRow,
+  ({ trailing: oldTrailing, ...before }, { trailing, ...after }) =>
+    oldTrailing === trailing && dequal(before, after),
+);

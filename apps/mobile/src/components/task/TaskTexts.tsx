@@ -1,0 +1,36 @@
+import { editTask } from "@packages/core/task/editTask";
+import type { Task } from "@packages/core/task/taskTables";
+import { View } from "react-native";
+
+import { useCore } from "../../hooks/useCore";
+import { useSavedText } from "../../hooks/useSavedText";
+import { useWording } from "../../hooks/useWording";
+import { FieldError } from "../common/FieldError";
+import { Input } from "../common/Input";
+import { TitleInput } from "./TitleInput";
+
+export function TaskTexts({ task }: { task: Task }) {
+  const { store } = useCore();
+  const { t } = useWording();
+  const title = useSavedText(task.title, (text) =>
+    store.write((tx) => editTask(tx, task.id, { title: text })),
+  );
+  const notes = useSavedText(task.notes, (text) =>
+    store.write((tx) => editTask(tx, task.id, { notes: text })),
+  );
+  return (
+    <View className="-my-2 px-1">
+      <TitleInput {...title.input} />
+      <FieldError message={title.error} />
+      <Input
+        label={t("task.notes")}
+        placeholder={t("task.addNotes")}
+        tone="muted"
+        multiline
+        className={title.error ? "" : "-mt-3"}
+        {...notes.input}
+      />
+      <FieldError message={notes.error} />
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export const SaveAsTemplateRow = (_props: { listId: string }) => null; // SLOT

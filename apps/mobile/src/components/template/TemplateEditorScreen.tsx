@@ -1,0 +1,3 @@
+export type TemplateEditorParams = undefined;
+
+export const TemplateEditorScreen = () => null; // SLOT

@@ -1,0 +1,24 @@
+import { useMemo } from "react";
+
+import { readToday } from "@packages/core/today/todayQuery";
+
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useNow } from "../../hooks/useNow";
+import { usePaging } from "../../hooks/usePaging";
+import { useWording } from "../../hooks/useWording";
+import { todayItems } from "./todayItems";
+
+export function useToday() {
+  const { t, formats } = useWording();
+  const now = useNow();
+  const { limit, showMore } = usePaging();
+  const today = useLiveQuery(readToday, now.date, limit);
+  const date = formats.date(now.date, "long");
+
+  return {
+    now,
+    items: useMemo(() => today && todayItems(today, now.date), [today, now.date]),
+    subtitle: today?.toDoCount ? `${date} · ${t("today.toDo", { count: today.toDoCount })}` : date,
+    showMore: () => showMore(today?.dated.length ?? 0),
+  };
+}

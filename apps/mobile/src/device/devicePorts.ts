@@ -1,0 +1,43 @@
+import type { Ports } from "@packages/platform/ports";
+
+import { createBilling } from "./billing";
+import { createClock } from "./clock";
+import { createDatabase } from "./database";
+import { createFiles } from "./files";
+import { createGeofences } from "./geofences";
+import { createGlance } from "./glance";
+import { createIncoming } from "./incoming";
+import { createLifecycle } from "./lifecycle";
+import { createNetwork } from "./network";
+import { createNotifier } from "./notifier";
+import { createOrganizer } from "./organizer";
+import { createPermissions } from "./permissions";
+import { createPhotos } from "./photos";
+import { createPlayer } from "./player";
+import { createRecognizer } from "./recognizer";
+import { createRecorder } from "./recorder";
+import { readRegion } from "./region";
+import { createSharing } from "./sharing";
+import { createTranscriber } from "./transcriber";
+
+export const createDevicePorts = (): Ports => ({
+  region: readRegion,
+  clock: createClock(),
+  lifecycle: createLifecycle(),
+  database: createDatabase(),
+  files: createFiles(),
+  permissions: createPermissions(),
+  photos: createPhotos(),
+  recognizer: createRecognizer(),
+  notifier: createNotifier(),
+  recorder: createRecorder(),
+  player: createPlayer(),
+  transcriber: createTranscriber(),
+  network: createNetwork(),
+  sharing: createSharing(),
+  billing: createBilling(),
+  geofences: createGeofences(),
+  organizer: createOrganizer(),
+  glance: createGlance(),
+  incoming: createIncoming(),
+});

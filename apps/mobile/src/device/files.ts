@@ -1,0 +1,63 @@
+import type { Files } from "@packages/platform/files";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
+
+const fileAt = (path: string) => new File(Paths.document, path);
+
+function prepared(path: string): File {
+  const file = fileAt(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+const existing = (path: string) => {
+  const file = fileAt(path);
+  return file.exists ? file : null;
+};
+
+export const createFiles = (): Files => ({
+  adopt: async (uri, path) => new File(uri).move(prepared(path)),
+  async discard(uri) {
+    const file = uri.startsWith(Paths.cache.uri) ? new File(uri) : null;
+    if (file?.exists) file.delete();
+  },
+  uriOf: async (path) => existing(path)?.uri ?? null,
+  sizeOf: async (path) => existing(path)?.size ?? null,
+  async openReader(path) {
+    const file = existing(path);
+    if (!file) return null;
+    const handle = file.open(FileMode.ReadOnly);
+    return {
+      size: file.size,
+      async read(offset, length) {
+        handle.offset = offset;
+        return handle.readBytes(length);
+      },
+      close: async () => handle.close(),
+    };
+  },
+  async openWriter(path) {
+    const file = prepared(path);
+    file.create({ overwrite: true });
+    const handle = file.open(FileMode.ReadWrite);
+    let end = 0;
+    return {
+      async write(bytes, offset = end) {
+        handle.offset = offset;
+        handle.writeBytes(bytes);
+        end = Math.max(end, offset + bytes.length);
+      },
+      close: async () => handle.close(),
+    };
+  },
+  move: async (from, to) => fileAt(from).move(prepared(to), { overwrite: true }),
+  async list(folder) {
+    const directory = new Directory(Paths.document, folder);
+    const entries = directory.exists ? directory.list() : [];
+    return entries.filter((entry) => entry instanceof File).map((file) => `${folder}/${file.name}`);
+  },
+  async remove(path) {
+    const { exists, isDirectory } = Paths.info(Paths.join(Paths.document, path));
+    if (exists) (isDirectory ? new Directory(Paths.document, path) : fileAt(path)).delete();
+  },
+  freeBytes: async () => Paths.availableDiskSpace,
+});

@@ -1,0 +1,5 @@
+import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
+
+/** A phone without a motor refuses, which nobody needs to hear about. */
+export const buzzSuccess = () =>
+  void notificationAsync(NotificationFeedbackType.Success).catch(() => {});

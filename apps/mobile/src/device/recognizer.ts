@@ -1,0 +1,6 @@
+import type { Recognizer } from "@packages/platform/recognizer";
+
+export const createRecognizer = (): Recognizer => ({
+  warmUp: async () => {},
+  recognize: async () => [],
+}); // SLOT

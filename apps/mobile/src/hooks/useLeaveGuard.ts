@@ -1,0 +1,25 @@
+import { useRef } from "react";
+
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+
+import { type Question, confirm } from "../components/common/confirm";
+
+/**
+ * Asks before the person leaves a screen that has unsaved work, by its button or a back gesture.
+ * Call the returned function first where leaving is meant, as after saving.
+ */
+export function useLeaveGuard(hasUnsavedWork: boolean, question: Question): () => void {
+  const navigation = useNavigation();
+  const isAllowed = useRef(false);
+
+  usePreventRemove(hasUnsavedWork, async ({ data }) => {
+    // A screen on top of this one, such as Split, closes both when it has saved the work itself.
+    const isFinishedAbove = !navigation.isFocused();
+    if (isAllowed.current || isFinishedAbove || (await confirm(question)))
+      navigation.dispatch(data.action);
+  });
+
+  return () => {
+    isAllowed.current = true;
+  };
+}

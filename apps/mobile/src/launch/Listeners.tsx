@@ -1,0 +1,32 @@
+import { useEffect } from "react";
+
+import { showFailure } from "../components/common/toast";
+import { useGlanceRequests } from "../components/glance/useGlanceRequests";
+import { useIncoming } from "../components/incoming/useIncoming";
+import { useNotificationResponses } from "../components/reminder/useNotificationResponses";
+import { useSyncQuestions } from "../components/sync/useSyncQuestions";
+import { useCore } from "../hooks/useCore";
+
+// Long enough for Today to be read and drawn before other work competes with it.
+const HEAD_START_MS = 600;
+
+/** What the open app answers to on every screen. It mounts once navigation is ready. */
+export function Listeners() {
+  const { ports, runner } = useCore();
+
+  useEffect(() => runner.onFailure(showFailure), [runner]);
+  useEffect(
+    () =>
+      ports.clock.after(HEAD_START_MS, () => {
+        runner.start();
+        void ports.recognizer.warmUp(ports.region().tag);
+      }),
+    [ports, runner],
+  );
+
+  useNotificationResponses();
+  useIncoming();
+  useGlanceRequests();
+  useSyncQuestions();
+  return null;
+}

@@ -1,0 +1,38 @@
+import { useState } from "react";
+
+import { appearanceSetting, languageSetting } from "@packages/core/settings/displaySettings";
+import { KeyboardAvoidingView, View } from "react-native";
+
+import { SheetHost } from "../components/common/SheetHost";
+import { useHasOpenSheet } from "../components/common/sheets";
+import { ToastHost } from "../components/common/ToastHost";
+import { useCore } from "../hooks/useCore";
+import { useSetting } from "../hooks/useSetting";
+import { Navigation } from "../navigation/Navigation";
+import { Listeners } from "./Listeners";
+import { Presentation } from "./Presentation";
+
+export function Shell() {
+  const { ports } = useCore();
+  const [appearance] = useSetting(appearanceSetting);
+  const [language] = useSetting(languageSetting);
+  const [canNavigate, setCanNavigate] = useState(false);
+  const hasOpenSheet = useHasOpenSheet();
+
+  if (!appearance || !language) return null;
+  return (
+    <Presentation ports={ports} appearance={appearance} language={language}>
+      {/* Screens, sheets and the toast all make room for the keyboard here, once. */}
+      <KeyboardAvoidingView behavior="padding" className="flex-1">
+        <View className="flex-1 overflow-hidden">
+          <View className="flex-1" aria-hidden={hasOpenSheet}>
+            <Navigation onReady={setCanNavigate} />
+          </View>
+          <SheetHost />
+          <ToastHost />
+        </View>
+      </KeyboardAvoidingView>
+      {canNavigate && <Listeners />}
+    </Presentation>
+  );
+}

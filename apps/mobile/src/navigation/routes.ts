@@ -1,0 +1,75 @@
+import type { AttachmentDraft } from "@packages/domain/attachment/attachmentSchema";
+import {
+  type NavigatorScreenParams,
+  StackActions,
+  createNavigationContainerRef,
+} from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+import { closeAllSheets } from "../components/common/sheets";
+import type { ProofParams } from "../components/proof/ProofScreen";
+import type { SplitParams } from "../components/split/SplitScreen";
+import type { TemplateEditorParams } from "../components/template/TemplateEditorScreen";
+
+export type TabRoutes = {
+  Today: undefined;
+  Lists: undefined;
+  Calendar: undefined;
+  Review: undefined;
+};
+
+/** What a new task starts from. With nothing, it is typed. */
+export type DraftSource = {
+  /** A temporary image, which is stored and read. */
+  imageUri?: string;
+  /** Text to suggest from, such as something shared or a memo's transcript. */
+  text?: string;
+  notes?: string;
+  memo?: AttachmentDraft;
+  listId?: string;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Capture: { listId?: string } | undefined;
+  ReviewCapture: DraftSource;
+  TaskDetail: { taskId: string };
+  AddPhoto: { taskId: string };
+  PhotoViewer: { path: string };
+  Proof: ProofParams;
+  Markup: { attachmentId: string };
+  ListDetail: { listId: string };
+  Search: undefined;
+  RecentlyDeleted: undefined;
+  Settings: undefined;
+  About: undefined;
+  Backup: undefined;
+  SyncSettings: undefined;
+  WidgetHelp: undefined;
+  Split: SplitParams;
+  Focus: undefined;
+  Templates: undefined;
+  TemplateEditor: TemplateEditorParams;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export const navigationRef = createNavigationContainerRef<StackRoutes>();
+
+type Destination = {
+  [Name in keyof StackRoutes]: undefined extends StackRoutes[Name]
+    ? [Name, StackRoutes[Name]?]
+    : [Name, StackRoutes[Name]];
+}[keyof StackRoutes];
+
+/** Opens a screen on top, from anywhere: a row, a sheet, a notification. A double tap opens one. */
+export function openScreen(...[name, params]: Destination): void {
+  closeAllSheets();
+  const current = navigationRef.getCurrentRoute();
+  const isShowing =
+    current?.name === name && JSON.stringify(current.params) === JSON.stringify(params);
+  if (!isShowing)
+    navigationRef.dispatch(
+      name === "Tabs" ? StackActions.popTo(name, params) : StackActions.push(name, params),
+    );
+}
