@@ -1,0 +1,38 @@
+import { createDatabase } from "@apps/mobile/src/device/database";
+import { createPhotos } from "@apps/mobile/src/device/photos";
+import type { Ports } from "@packages/platform/ports";
+
+import { devSharing } from "./backup/devSharing";
+import { devGlance } from "./glance/devGlance";
+import { devIncoming } from "./incoming/devIncoming";
+import { devPlayer } from "./memo/devPlayer";
+import { devRecorder } from "./memo/devRecorder";
+import { devTranscriber } from "./memo/devTranscriber";
+import { readBrowserRegion } from "./phone/browserRegion";
+import { devPhone } from "./phone/devPhone";
+import { devGeofences } from "./place/devGeofences";
+import { devBilling } from "./pro/devBilling";
+import { devRecognizer } from "./recognition/devRecognizer";
+import { devNotifier } from "./reminder/devNotifier";
+import { devNetwork } from "./share/devNetwork";
+import { devOrganizer } from "./sync/devOrganizer";
+
+/** The phone's own adapters where they work in a browser, and a stand-in for each of the rest. */
+export const devPorts: Ports = {
+  ...devPhone,
+  region: readBrowserRegion,
+  database: createDatabase(),
+  photos: createPhotos(),
+  recognizer: devRecognizer,
+  notifier: devNotifier,
+  recorder: devRecorder,
+  player: devPlayer,
+  transcriber: devTranscriber,
+  network: devNetwork,
+  sharing: devSharing,
+  billing: devBilling,
+  geofences: devGeofences,
+  organizer: devOrganizer,
+  glance: devGlance,
+  incoming: devIncoming,
+};

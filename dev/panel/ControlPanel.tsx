@@ -1,0 +1,33 @@
+import { GlanceControls } from "../glance/GlanceControls";
+import { IncomingControls } from "../incoming/IncomingControls";
+import { MemoControls } from "../memo/MemoControls";
+import { ClockControls } from "../phone/ClockControls";
+import { PhoneControls } from "../phone/PhoneControls";
+import { PlaceControls } from "../place/PlaceControls";
+import { ProControls } from "../pro/ProControls";
+import { ReminderControls } from "../reminder/ReminderControls";
+import { SampleControls } from "../samples/SampleControls";
+import { ShareControls } from "../share/ShareControls";
+import { SyncControls } from "../sync/SyncControls";
+
+export const ControlPanel = () => (
+  <aside className="panel" aria-label="Control panel">
+    <header>
+      <h1>Control panel</h1>
+      <p>Plays the parts of a phone that a browser lacks. None of it ships.</p>
+    </header>
+    <div className="panel-sections">
+      <SampleControls />
+      <ClockControls />
+      <PhoneControls />
+      <ReminderControls />
+      <MemoControls />
+      <ShareControls />
+      <ProControls />
+      <PlaceControls />
+      <SyncControls />
+      <GlanceControls />
+      <IncomingControls />
+    </div>
+  </aside>
+);

@@ -1,0 +1,104 @@
+import type { Files } from "@packages/platform/files";
+
+const LOW_BYTES = 1024 * 1024;
+
+function nullIfMissing(error: unknown): null {
+  if (error instanceof DOMException && error.name === "NotFoundError") return null;
+  throw error;
+}
+
+async function folderAt(names: string[], create: boolean) {
+  let folder = await navigator.storage.getDirectory();
+  for (const name of ["documents", ...names])
+    folder = await folder.getDirectoryHandle(name, { create });
+  return folder;
+}
+
+async function locate(path: string, create = false) {
+  const names = path.split("/");
+  const name = names.pop() ?? "";
+  return { folder: await folderAt(names, create), name };
+}
+
+async function handleAt(path: string, create = false) {
+  const { folder, name } = await locate(path, create);
+  return folder.getFileHandle(name, { create });
+}
+
+const fileAt = (path: string) =>
+  handleAt(path)
+    .then((handle) => handle.getFile())
+    .catch(nullIfMissing);
+
+async function store(path: string, content: Blob): Promise<void> {
+  await content.stream().pipeTo(await (await handleAt(path, true)).createWritable());
+}
+
+/** The app's folder, in the browser's private file system. */
+export function createBrowserFiles(isStorageLow: () => boolean): Files {
+  const addresses = new Map<string, string>();
+
+  async function remove(path: string): Promise<void> {
+    for (const known of addresses.keys())
+      if (`${known}/`.startsWith(`${path}/`)) addresses.delete(known);
+    await locate(path)
+      .then(({ folder, name }) => folder.removeEntry(name, { recursive: true }))
+      .catch(nullIfMissing);
+  }
+
+  return {
+    remove,
+    async adopt(uri, path) {
+      await store(path, await (await fetch(uri)).blob());
+      addresses.delete(path);
+    },
+    discard: async () => {},
+    async uriOf(path) {
+      const file = addresses.has(path) ? null : await fileAt(path);
+      if (file) addresses.set(path, URL.createObjectURL(file));
+      return addresses.get(path) ?? null;
+    },
+    sizeOf: async (path) => (await fileAt(path))?.size ?? null,
+    async openReader(path) {
+      const file = await fileAt(path);
+      return (
+        file && {
+          size: file.size,
+          read: async (offset, length) =>
+            new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+          close: async () => {},
+        }
+      );
+    },
+    async openWriter(path) {
+      const stream = await (await handleAt(path, true)).createWritable();
+      let end = 0;
+      return {
+        write(bytes, position = end) {
+          end = Math.max(end, position + bytes.length);
+          return stream.write({ type: "write", position, data: bytes as Uint8Array<ArrayBuffer> });
+        },
+        async close() {
+          await stream.close();
+          addresses.delete(path);
+        },
+      };
+    },
+    async move(from, to) {
+      await store(to, await (await handleAt(from)).getFile());
+      addresses.delete(to);
+      await remove(from);
+    },
+    async list(path) {
+      const paths: string[] = [];
+      const folder = await folderAt(path.split("/"), false).catch(nullIfMissing);
+      for await (const entry of folder?.values() ?? [])
+        if (entry.kind === "file") paths.push(`${path}/${entry.name}`);
+      return paths;
+    },
+    async freeBytes() {
+      const { quota = 0, usage = 0 } = await navigator.storage.estimate();
+      return isStorageLow() ? LOW_BYTES : quota - usage;
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import type { Recognizer } from "@packages/platform/recognizer";
+
+export const devRecognizer: Recognizer = { warmUp: async () => {}, recognize: async () => [] }; // SLOT

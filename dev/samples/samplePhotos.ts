@@ -1,0 +1,14 @@
+/** Drawn by `npm run pictures`. */
+export const SAMPLE_PHOTOS = {
+  "rent-note": "Sticky note",
+  "water-bill": "Water bill",
+  "school-letter": "School letter",
+  "dentist-card": "German appointment card",
+  "weekend-list": "Handwritten list",
+  plant: "Plant, with no text",
+  parcel: "Parcel, with no text",
+} as const;
+
+export type SamplePhoto = keyof typeof SAMPLE_PHOTOS;
+
+export const samplePhotoUrl = (name: SamplePhoto) => `/samples/${name}.jpg`;
