@@ -1,0 +1,21 @@
+import { test as base, expect } from "@playwright/test";
+
+import { type AppDriver, driveApp } from "./appDriver";
+
+export { expect };
+
+/** Any test fails on an error in the console, or on a request that leaves the machine. */
+export const test = base.extend<{ app: AppDriver; expectedErrors: RegExp | null }>({
+  expectedErrors: [null, { option: true }],
+  async app({ page, context, expectedErrors }, use) {
+    const problems: string[] = [];
+    page.on("pageerror", (error) => problems.push(error.stack ?? error.message));
+    page.on("console", (message) => message.type() === "error" && problems.push(message.text()));
+    context.on("request", (request) => {
+      if (/^https?:\/\/(?!localhost:|127\.0\.0\.1:)/.test(request.url()))
+        problems.push(`Request to ${request.url()}`);
+    });
+    await use(driveApp(page));
+    expect(problems.filter((problem) => !expectedErrors?.test(problem))).toEqual([]);
+  },
+});

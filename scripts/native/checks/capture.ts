@@ -1,0 +1,9 @@
+import type { NativeCheck } from "../generatedProjects";
+
+export const check: NativeCheck = (projects) => {
+  projects.requireUsageText("NSCameraUsageDescription");
+  projects.requireUsageText("NSPhotoLibraryUsageDescription");
+  projects.requirePermission("CAMERA");
+  for (const name of ["READ_EXTERNAL_STORAGE", "WRITE_EXTERNAL_STORAGE", "SYSTEM_ALERT_WINDOW"])
+    projects.forbidPermission(name);
+};

@@ -1,0 +1,3 @@
+import type { NativeCheck } from "../generatedProjects";
+
+export const check: NativeCheck = () => {}; // SLOT
