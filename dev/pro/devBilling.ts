@@ -1,3 +1,10 @@
-import type { Billing } from "@packages/platform/billing";
+import { rememberedState } from "../panel/rememberedState";
+import { usePhoneState } from "../phone/devPhone";
+import { NEW_ACCOUNT, createFakeBilling } from "./fakeBilling";
 
-export const devBilling: Billing = {}; // SLOT
+export const useStoreAccount = rememberedState("billing", NEW_ACCOUNT);
+
+export const devBilling = createFakeBilling({
+  account: useStoreAccount,
+  isOffline: () => usePhoneState.getState().isOffline,
+});

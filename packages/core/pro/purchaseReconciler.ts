@@ -1,7 +1,10 @@
 import type { Core } from "../core";
 import type { Reconciler } from "../reconcile/reconcilerRunner";
+import { verifyPro } from "./purchase";
 
-export const createPurchaseReconciler = (_core: Core): Reconciler => ({
+/** Picks up what happened outside the Pro sheet: an approval, a refund, a reinstall. */
+export const createPurchaseReconciler = (core: Core): Reconciler => ({
   tables: [],
-  run: async () => {},
-}); // SLOT
+  listen: (wake) => core.ports.billing.onChange(wake),
+  run: async () => void (await verifyPro(core)),
+});

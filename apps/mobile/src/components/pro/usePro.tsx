@@ -1,10 +1,20 @@
 import { type ProFeature, hasPro } from "@packages/core/pro/proGate";
 
+import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { openSheet } from "../common/sheets";
+import { attempt } from "../common/toast";
+import { ProSheet } from "./ProSheet";
 
 export function usePro() {
+  const { store } = useCore();
   const isPro = useLiveQuery(hasPro);
   /** Runs `action` now with Pro; otherwise shows the Pro sheet, and runs it after a purchase. */
-  const withPro = (_feature: ProFeature, action: () => unknown): void => void (isPro && action()); // SLOT
+  const withPro = (feature: ProFeature, action: () => unknown): void =>
+    void attempt(async () =>
+      (isPro ?? (await store.read(hasPro)))
+        ? action()
+        : openSheet(<ProSheet feature={feature} onUnlocked={action} />),
+    );
   return { isPro, withPro };
 }

@@ -1,0 +1,64 @@
+import type { ProFeature } from "@packages/core/pro/proGate";
+import { View } from "react-native";
+
+import { useWording } from "../../hooks/useWording";
+import { Button } from "../common/Button";
+import { Icon } from "../common/Icon";
+import { Mark } from "../common/Mark";
+import { Sheet } from "../common/Sheet";
+import { Text } from "../common/Text";
+import { PRO_FEATURES } from "./proFeatures";
+import { usePurchase } from "./usePurchase";
+
+type Props = { feature?: ProFeature; onUnlocked?(): unknown };
+
+export function ProSheet({ feature, onUnlocked }: Props) {
+  const { t } = useWording();
+  const { price, waitingFor, notice, ask } = usePurchase(onUnlocked);
+  const withoutPrice = t(waitingFor === "price" ? "pro.asking" : "common.retry");
+
+  return (
+    <Sheet title={t("pro.name")} subtitle={t("pro.promise")} leading={<Mark size={52} />}>
+      <View role="list">
+        {PRO_FEATURES.map(({ name, icon }) => (
+          <View
+            key={name}
+            role="listitem"
+            aria-current={name === feature}
+            className={`flex-row items-center gap-3 rounded-md px-2.5 py-2.5 ${name === feature ? "bg-wash" : ""}`}
+          >
+            <Icon as={icon} tone="accent" />
+            <Text weight={name === feature ? "semibold" : "regular"} className="flex-1">
+              {t(`pro.features.${name}`)}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {notice && (
+        <Text
+          role="alert"
+          size="detail"
+          tone={notice === "pending" || notice === "lateAnswer" ? "muted" : "danger"}
+          className="text-center"
+        >
+          {t(`pro.notices.${notice}`)}
+        </Text>
+      )}
+      <Button
+        variant="amber"
+        label={price ? t("pro.buy", { price }) : withoutPrice}
+        isBusy={waitingFor === "price" || waitingFor === "buy"}
+        disabled={waitingFor !== null}
+        onPress={() => ask(price ? "buy" : "price")}
+      />
+      <Button
+        variant="quiet"
+        label={t("pro.restore")}
+        isBusy={waitingFor === "restore"}
+        disabled={waitingFor !== null}
+        onPress={() => ask("restore")}
+        className="-my-2"
+      />
+    </Sheet>
+  );
+}
