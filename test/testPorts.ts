@@ -4,7 +4,7 @@ import { dueFromText } from "@packages/domain/task/due";
 import { instantOf } from "@packages/domain/time/timeZone";
 import type { Ports } from "@packages/platform/ports";
 
-import { createFakeBilling } from "./fakeBilling";
+import { createFakeBilling } from "../dev/pro/fakeBilling";
 import { createFakeClock } from "./fakeClock";
 import { createFakeGeofences } from "./fakeGeofences";
 import { createFakeGlance } from "./fakeGlance";
@@ -51,7 +51,7 @@ export function createTestPorts(
     transcriber: createFakeTranscriber(phone),
     network: createFakeNetwork(phone),
     sharing: createFakeSharing(phone),
-    billing: createFakeBilling(phone),
+    billing: createFakeBilling(),
     geofences: createFakeGeofences(phone),
     organizer: createFakeOrganizer(phone),
     glance: createFakeGlance(phone),
