@@ -1,0 +1,60 @@
+import type { Outline } from "@packages/domain/attachment/lineOutline";
+import { shrunkTo } from "@packages/domain/attachment/photoSize";
+import * as ort from "onnxruntime-web/wasm";
+import { DetectionService, Image, type OrtModule, RecognitionService } from "paddleocr";
+
+import { ENGINE_PATH, PADDLE_FILES } from "./engineFiles";
+import { loadOnce } from "./loadOnce";
+import { drawnAt, pixelsOf } from "./pixels";
+
+const DETECTION_SIDE = 800;
+// The detector takes sides that are multiples of this.
+const DETECTION_STEP = 32;
+
+const runtime = ort as unknown as OrtModule;
+
+async function download(name: string): Promise<Response> {
+  const response = await fetch(`${ENGINE_PATH}/${name}`);
+  if (!response.ok) throw new Error(`${name} did not load`);
+  return response;
+}
+
+const openModel = async (name: string) =>
+  runtime.InferenceSession.create(await (await download(name)).arrayBuffer());
+
+export const loadDetector = loadOnce<void, DetectionService>(
+  async () => new DetectionService(runtime, await openModel(PADDLE_FILES.detector)),
+);
+
+const loadReader = loadOnce<void, RecognitionService>(async () => {
+  const alphabet = await (await download(PADDLE_FILES.alphabet)).text();
+  return new RecognitionService(runtime, await openModel(PADDLE_FILES.reader), {
+    charactersDictionary: [...alphabet.split("\n"), " "],
+  });
+});
+
+const asImage = ({ width, height, data }: ImageData) =>
+  new Image(width, height, 4, new Uint8Array(data.buffer));
+
+/** Where the photo has text. Each outline starts at the photo's top left, not yet at the text's. */
+export async function findLines(photo: ImageBitmap): Promise<Outline[]> {
+  const small = shrunkTo(photo, DETECTION_SIDE);
+  const stepped = (side: number) => Math.ceil(side / DETECTION_STEP) * DETECTION_STEP;
+  const size = { width: stepped(small.width), height: stepped(small.height) };
+  const boxes = await (await loadDetector()).run(asImage(pixelsOf(drawnAt(photo, size))));
+  return boxes.map(
+    ({ points }) =>
+      points?.map(({ x, y }) => ({
+        x: (x * photo.width) / size.width,
+        y: (y * photo.height) / size.height,
+      })) as Outline,
+  );
+}
+
+export async function readWithPaddle(line: ImageData) {
+  const whole = { x: 0, y: 0, width: line.width, height: line.height };
+  const [read] = await (await loadReader()).run(asImage(line), [whole]);
+  // The model also knows Chinese, whose wide punctuation it mixes in.
+  const text = read?.text.normalize("NFKC").replace(/\p{Script=Han}/gu, "") ?? "";
+  return { text: text.trim(), confidence: read?.confidence ?? 0 };
+}
