@@ -1,0 +1,50 @@
+import { isUtf8 } from "node:buffer";
+import { readFile } from "node:fs/promises";
+import { dirname, resolve } from "node:path";
+
+import { textOfLines } from "@packages/domain/attachment/recognizedLine";
+import { suggestTask } from "@packages/domain/suggestion/suggestTask";
+
+import type { PhotoReader } from "./photoReader";
+import { type SuggestionCase, parseCase } from "./suggestionCase";
+
+function stop(message: string): never {
+  console.error(message);
+  process.exit(1);
+}
+
+const [name, ...extra] = process.argv.slice(2);
+if (!name || extra.length > 0) stop("Usage: npm run -s suggest -- FILE.jsonl");
+// npm runs a script in the project's root, wherever it was called from.
+const file = resolve(process.env.INIT_CWD ?? "", name);
+const bytes = await readFile(file).catch((error) => stop(`Can't read ${name}: ${error.message}`));
+if (!isUtf8(bytes)) stop(`${name} is not UTF-8. Save it again as UTF-8.`);
+
+let photoReader: PhotoReader | undefined;
+
+async function contentOf({ text, photo, locale }: SuggestionCase) {
+  if (!photo) return { text: text ?? "" };
+  // A file of texts needs no browser.
+  photoReader ??= await (await import("./photoReader")).openPhotoReader();
+  const lines = await photoReader.read(resolve(dirname(file), photo), locale);
+  return { text: textOfLines(lines), lines };
+}
+
+for (const [index, line] of bytes
+  .toString()
+  .split(/\r\n?|\n/)
+  .entries()) {
+  // Trimming also drops a byte order mark.
+  const json = line.trim();
+  if (!json) continue;
+  try {
+    const input = parseCase(json);
+    const { title, due } = suggestTask(await contentOf(input), input);
+    const { date = null, time = null } = due?.due ?? {};
+    console.log(JSON.stringify({ id: input.id, title: title?.text ?? "", date, time }));
+  } catch (error) {
+    console.error(`${name}, line ${index + 1}: ${(error as Error).message}`);
+    process.exitCode = 1;
+  }
+}
+await photoReader?.close();
