@@ -1,5 +1,46 @@
+import { createEmitter } from "@packages/core/emitter";
+import { requestOver } from "@packages/core/share/requestOver";
 import type { Network } from "@packages/platform/network";
 
-import type { FakePhone } from "./fakePhone";
+type Internet = (request: Request) => Response | Promise<Response>;
 
-export const createFakeNetwork = (_phone: FakePhone): Network => ({}); // SLOT
+export type FakeNetwork = Network & {
+  /** Chooses what answers the phone's requests. At first nothing does. */
+  routeTo(internet: Internet): void;
+  /** Going offline also breaks the requests that are under way. */
+  setOnline(isOnline: boolean): void;
+};
+
+/** What a hotel's Wi-Fi answers to everything until its guest signs in. */
+export const hotelPortal: Internet = () =>
+  new Response("<h1>Welcome! Enter your room number.</h1>", {
+    headers: { "Content-Type": "text/html" },
+  });
+
+export function createFakeNetwork(_phone?: unknown): FakeNetwork {
+  const connections = createEmitter();
+  let signalLoss = new AbortController();
+  let internet: Internet = () => Promise.reject(new Error("Nothing answers"));
+
+  return {
+    serverUrl: "https://share.example",
+    request: requestOver((url, init) => {
+      const signal = AbortSignal.any([signalLoss.signal, init.signal as AbortSignal]);
+      return new Promise((resolve, reject) => {
+        signal.throwIfAborted();
+        signal.addEventListener("abort", reject);
+        Promise.resolve(internet(new Request(url, { ...init, signal }))).then(resolve, reject);
+      });
+    }),
+    onConnected: connections.subscribe,
+    routeTo(next) {
+      internet = next;
+    },
+    setOnline(isOnline) {
+      if (!isOnline) return signalLoss.abort();
+      if (!signalLoss.signal.aborted) return;
+      signalLoss = new AbortController();
+      connections.emit();
+    },
+  };
+}

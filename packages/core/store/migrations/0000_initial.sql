@@ -58,6 +58,35 @@ CREATE TABLE `settings` (
 	`value` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `share_changes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`share_id` text NOT NULL,
+	`payload` text NOT NULL,
+	`sent_at` integer,
+	FOREIGN KEY (`share_id`) REFERENCES `shares`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `share_changes_once` ON `share_changes` (`share_id`,`payload`);--> statement-breakpoint
+CREATE TABLE `share_ticks` (
+	`share_id` text NOT NULL,
+	`task_id` text NOT NULL,
+	`id` text NOT NULL,
+	PRIMARY KEY(`task_id`, `share_id`, `id`),
+	FOREIGN KEY (`share_id`) REFERENCES `shares`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`task_id`) REFERENCES `tasks`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `share_ticks_by_share` ON `share_ticks` (`share_id`,`id`);--> statement-breakpoint
+CREATE TABLE `shares` (
+	`id` text PRIMARY KEY NOT NULL,
+	`list_id` text,
+	`secret` text NOT NULL,
+	`state` text NOT NULL,
+	`seq` integer DEFAULT 0 NOT NULL,
+	`confirmed_seq` integer DEFAULT 0 NOT NULL,
+	FOREIGN KEY (`list_id`) REFERENCES `lists`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
 CREATE TABLE `task_events` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`task_id` text NOT NULL,

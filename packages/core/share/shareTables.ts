@@ -1,0 +1,57 @@
+import { index, integer, primaryKey, sqliteTable, text, unique } from "drizzle-orm/sqlite-core";
+
+import { lists } from "../list/listTables";
+import { tasks } from "../task/taskTables";
+
+/** `resuming` and `revoking` are the owner's wishes, until the server has heard them. */
+export type ShareState = "active" | "paused" | "resuming" | "revoking" | "revoked";
+
+export const shares = sqliteTable("shares", {
+  id: text("id").primaryKey(),
+  /** Null for a link that has outlived its list, and is kept only to be revoked. */
+  listId: text("list_id").references(() => lists.id, { onDelete: "set null" }),
+  secret: text("secret").notNull(),
+  state: text("state").$type<ShareState>().notNull(),
+  /** The highest that this phone has sent, whether or not it arrived. */
+  seq: integer("seq").notNull().default(0),
+  /** The highest that the server has shown; 0 until it has the list. */
+  confirmedSeq: integer("confirmed_seq").notNull().default(0),
+});
+
+export type Share = typeof shares.$inferSelect;
+
+const shareId = () =>
+  text("share_id")
+    .notNull()
+    .references(() => shares.id, { onDelete: "cascade" });
+
+/** The live ticks that this phone has made or seen. Reopening a task retracts exactly these. */
+export const shareTicks = sqliteTable(
+  "share_ticks",
+  {
+    shareId: shareId(),
+    taskId: text("task_id")
+      .notNull()
+      .references(() => tasks.id, { onDelete: "cascade" }),
+    id: text("id").notNull(),
+  },
+  (tick) => [
+    primaryKey({ columns: [tick.taskId, tick.shareId, tick.id] }),
+    index("share_ticks_by_share").on(tick.shareId, tick.id),
+  ],
+);
+
+/** Tick ids. With neither kind, a change says only that the name, titles or order may differ. */
+export type SharePayload = { ticks: string[]; retract: string[] };
+
+/** The outbox. A row stays until an answer of the server confirms it. */
+export const shareChanges = sqliteTable(
+  "share_changes",
+  {
+    id: text("id").primaryKey(),
+    shareId: shareId(),
+    payload: text("payload", { mode: "json" }).$type<SharePayload>().notNull(),
+    sentAt: integer("sent_at"),
+  },
+  (change) => [unique("share_changes_once").on(change.shareId, change.payload)],
+);
