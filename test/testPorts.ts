@@ -49,7 +49,7 @@ export function createTestPorts(
     recorder: createFakeRecorder(phone),
     player: createFakePlayer(phone),
     transcriber: createFakeTranscriber(phone),
-    network: createFakeNetwork(phone),
+    network: createFakeNetwork(),
     sharing: createFakeSharing(phone),
     billing: createFakeBilling(),
     geofences: createFakeGeofences(phone),

@@ -1,34 +1,23 @@
-import { useSyncExternalStore } from "react";
-
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Camera from "lucide-react-native/icons/camera";
 import Images from "lucide-react-native/icons/images";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import Sun from "lucide-react-native/icons/sun";
-import { Keyboard, View } from "react-native";
+import { View } from "react-native";
 
 import { Icon } from "../components/common/Icon";
 import { Tap } from "../components/common/Tap";
 import { Text } from "../components/common/Text";
+import { useIsTyping } from "../hooks/useIsTyping";
 import { useWording } from "../hooks/useWording";
 import { type TabRoutes, openScreen } from "./routes";
 
 const ICONS = { Today: Sun, Lists: ListChecks, Calendar: CalendarDays, Review: Images };
 
-function onKeyboardChange(listener: () => void) {
-  const subscriptions = [
-    Keyboard.addListener("keyboardDidShow", listener),
-    Keyboard.addListener("keyboardDidHide", listener),
-  ];
-  return () => {
-    for (const subscription of subscriptions) subscription.remove();
-  };
-}
-
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useWording();
-  const isTyping = useSyncExternalStore(onKeyboardChange, () => Keyboard.isVisible());
+  const isTyping = useIsTyping();
 
   const tab = (name: keyof TabRoutes) => {
     const isCurrent = state.routes[state.index]?.name === name;
