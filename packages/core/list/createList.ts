@@ -1,7 +1,14 @@
-import { INBOX_ID, PRESET_COLORS, listNameSchema } from "@packages/domain/list/listSchema";
+import {
+  INBOX_ID,
+  type ListDraft,
+  PRESET_COLORS,
+  isPresetColor,
+  listDraftSchema,
+} from "@packages/domain/list/listSchema";
 import { max } from "drizzle-orm";
 import { v4 as newId } from "uuid";
 
+import { requirePro } from "../pro/proGate";
 import type { Tx } from "../store/store";
 import { lists } from "./listTables";
 
@@ -19,18 +26,13 @@ export async function ensureInbox({ db, now }: Tx): Promise<void> {
     .onConflictDoNothing();
 }
 
-export async function createList(
-  { db, now }: Tx,
-  draft: { name: string; colorHex: string },
-): Promise<string> {
+export async function createList({ db, now }: Tx, input: ListDraft): Promise<string> {
+  const draft = listDraftSchema.parse(input);
+  if (!isPresetColor(draft.colorHex)) await requirePro(db, "customise");
   const id = newId();
   const [last] = await db.select({ sortIndex: max(lists.sortIndex) }).from(lists);
-  await db.insert(lists).values({
-    id,
-    name: listNameSchema.parse(draft.name),
-    colorHex: draft.colorHex,
-    sortIndex: (last?.sortIndex ?? 0) + 1,
-    createdAt: now.instant,
-  });
+  await db
+    .insert(lists)
+    .values({ ...draft, id, sortIndex: (last?.sortIndex ?? 0) + 1, createdAt: now.instant });
   return id;
 }

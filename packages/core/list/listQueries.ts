@@ -1,5 +1,58 @@
+import type { TaskOrder } from "@packages/domain/list/listSchema";
+import { allDay } from "@packages/domain/task/due";
+import type { WallDate } from "@packages/domain/time/wallTime";
+import { type Column, and, eq, getTableColumns, lt, sql } from "drizzle-orm";
+
+import { refusal } from "../refusal";
 import type { Db } from "../store/store";
+import { selectTaskSummaries } from "../task/taskSummary";
+import { tasks } from "../task/taskTables";
 import { type List, lists } from "./listTables";
 
 export const readLists = (db: Db): Promise<List[]> =>
   db.select().from(lists).orderBy(lists.sortIndex);
+
+export async function findList(db: Db, id: string): Promise<List | null> {
+  const [list] = await db.select().from(lists).where(eq(lists.id, id));
+  return list ?? null;
+}
+
+export async function requireList(db: Db, id: string): Promise<List> {
+  const list = await findList(db, id);
+  if (!list) throw refusal("lists.gone");
+  return list;
+}
+
+export const openIn = (listId: string | Column) =>
+  and(eq(tasks.listId, listId), eq(tasks.status, "open"));
+
+/** A task that came from another list can share its `sortIndex`, so both orders break ties. */
+export const ORDER_BY = {
+  manual: sql`${tasks.sortIndex}, ${tasks.due}, ${tasks}.rowid`,
+  due: sql`${tasks.due} nulls last, ${tasks.sortIndex}, ${tasks}.rowid`,
+} satisfies Record<TaskOrder, unknown>;
+
+export type CountedList = List & { openCount: number; overdueCount: number };
+
+export const readCountedLists = (db: Db, today: WallDate): Promise<CountedList[]> =>
+  db
+    .select({
+      ...getTableColumns(lists),
+      openCount: db.$count(tasks, openIn(lists.id)),
+      overdueCount: db.$count(tasks, and(openIn(lists.id), lt(tasks.due, allDay(today)))),
+    })
+    .from(lists)
+    .orderBy(lists.sortIndex);
+
+export async function readListDetail(db: Db, listId: string, limit: number) {
+  const list = await findList(db, listId);
+  if (!list) return null;
+  const [open, openCount, doneCount] = await Promise.all([
+    selectTaskSummaries(db).where(openIn(listId)).orderBy(ORDER_BY[list.taskOrder]).limit(limit),
+    db.$count(tasks, openIn(listId)),
+    db.$count(tasks, and(eq(tasks.listId, listId), eq(tasks.status, "done"))),
+  ]);
+  return { ...list, tasks: open, openCount, doneCount };
+}
+
+export type ListDetail = NonNullable<Awaited<ReturnType<typeof readListDetail>>>;

@@ -1,3 +1,4 @@
+import type { TaskOrder } from "@packages/domain/list/listSchema";
 import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 export const lists = sqliteTable("lists", {
@@ -6,6 +7,7 @@ export const lists = sqliteTable("lists", {
   colorHex: text("color_hex").notNull(),
   sortIndex: integer("sort_index").notNull(),
   isInbox: integer("is_inbox", { mode: "boolean" }).notNull().default(false),
+  taskOrder: text("task_order").$type<TaskOrder>().notNull().default("manual"),
   createdAt: integer("created_at").notNull(),
 });
 

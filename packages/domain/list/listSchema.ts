@@ -1,3 +1,5 @@
+import { z } from "zod";
+
 import { lineSchema } from "../text/typedText";
 
 /** The same on every phone, so a backup's Inbox is the Inbox. */
@@ -17,3 +19,18 @@ export const listNameSchema = lineSchema(LIST_NAME_MAX, {
   empty: "lists.nameEmpty",
   tooLong: "lists.nameTooLong",
 });
+
+export const isPresetColor = (colorHex: string): boolean =>
+  Object.values<string>(PRESET_COLORS).includes(colorHex);
+
+export const listDraftSchema = z.object({
+  name: listNameSchema,
+  colorHex: z
+    .string()
+    .toLowerCase()
+    .regex(/^#[0-9a-f]{6}$/, "lists.colorInvalid"),
+});
+export type ListDraft = z.input<typeof listDraftSchema>;
+
+export const TASK_ORDERS = ["manual", "due"] as const;
+export type TaskOrder = (typeof TASK_ORDERS)[number];

@@ -24,6 +24,7 @@ CREATE TABLE `lists` (
 	`color_hex` text NOT NULL,
 	`sort_index` integer NOT NULL,
 	`is_inbox` integer DEFAULT false NOT NULL,
+	`task_order` text DEFAULT 'manual' NOT NULL,
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint

@@ -1,1 +1,81 @@
-export const ListDetailScreen = () => null; // SLOT
+import Camera from "lucide-react-native/icons/camera";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import ListChecks from "lucide-react-native/icons/list-checks";
+import ListX from "lucide-react-native/icons/list-x";
+import { View } from "react-native";
+
+import { useNow } from "../../hooks/useNow";
+import { useWording } from "../../hooks/useWording";
+import { type ScreenProps, openScreen } from "../../navigation/routes";
+import { Button } from "../common/Button";
+import { EmptyState } from "../common/EmptyState";
+import { IconButton } from "../common/IconButton";
+import { Screen } from "../common/Screen";
+import { StackHeader } from "../common/StackHeader";
+import { openSheet } from "../common/sheets";
+import { QuickAdd } from "../quickAdd/QuickAdd";
+import { ShareListButton } from "../share/ShareListButton";
+import { TaskRow } from "../task/TaskRow";
+import { ListHeading } from "./ListHeading";
+import { ListMenuSheet } from "./ListMenuSheet";
+import { OrderChoices } from "./OrderChoices";
+import { SortableList } from "./sortable/SortableList";
+import { useListDetail } from "./useListDetail";
+
+export function ListDetailScreen({ route, navigation }: ScreenProps<"ListDetail">) {
+  const { listId } = route.params;
+  const { t } = useWording();
+  const now = useNow();
+  const { list, showMore, orderBy, move } = useListDetail(listId);
+  const openCamera = () => openScreen("Capture", { listId });
+  const leave = () => navigation.goBack();
+
+  if (!list)
+    return (
+      <Screen>
+        <StackHeader />
+        {list === null && (
+          <EmptyState icon={ListX} title={t("lists.gone")} body={t("task.goneBody")} />
+        )}
+      </Screen>
+    );
+
+  return (
+    <Screen>
+      <StackHeader>
+        <IconButton icon={Camera} label={t("lists.capture")} onPress={openCamera} />
+        <ShareListButton listId={listId} />
+        <IconButton
+          icon={Ellipsis}
+          label={t("task.more")}
+          onPress={() => openSheet(<ListMenuSheet list={list} onLeave={leave} />)}
+        />
+      </StackHeader>
+      <View className="gap-3 px-4 pb-1">
+        <ListHeading list={list} />
+        <QuickAdd now={now} listId={listId} />
+      </View>
+      <SortableList
+        data={list.tasks}
+        count={list.openCount}
+        onMove={move}
+        renderRow={(task) => (
+          <TaskRow task={task} now={now} isInItsList isMovable={list.taskOrder === "manual"} />
+        )}
+        onEndReached={showMore}
+        ListHeaderComponent={
+          list.openCount > 0 ? <OrderChoices list={list} onChange={orderBy} /> : null
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon={ListChecks}
+            title={t(list.doneCount > 0 ? "lists.allDone" : "lists.emptyTitle")}
+            body={t("lists.emptyBody")}
+          >
+            <Button variant="amber" icon={Camera} label={t("capture.open")} onPress={openCamera} />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

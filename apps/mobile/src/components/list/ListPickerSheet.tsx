@@ -1,13 +1,15 @@
 import { listLabel } from "@packages/core/list/listLabel";
 import { readLists } from "@packages/core/list/listQueries";
+import Plus from "lucide-react-native/icons/plus";
 
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useWording } from "../../hooks/useWording";
 import { ChoiceRow } from "../common/ChoiceRow";
-import { Rows } from "../common/Row";
+import { Row, Rows } from "../common/Row";
 import { Sheet } from "../common/Sheet";
-import { closeSheet } from "../common/sheets";
+import { closeSheet, openSheet } from "../common/sheets";
 import { ListDot } from "./ListDot";
+import { ListEditorSheet } from "./ListEditorSheet";
 
 export type ListChoice = { listId: string; onChange(listId: string): void };
 
@@ -16,6 +18,10 @@ export function ListPickerSheet({ listId, onChange }: ListChoice) {
   const choose = (id: string) => {
     closeSheet();
     onChange(id);
+  };
+  const create = () => {
+    closeSheet();
+    openSheet(<ListEditorSheet onCreated={onChange} />);
   };
   return (
     <Sheet title={t("task.list")}>
@@ -29,6 +35,7 @@ export function ListPickerSheet({ listId, onChange }: ListChoice) {
             onPress={() => choose(list.id)}
           />
         ))}
+        <Row icon={Plus} label={t("lists.new")} onPress={create} />
       </Rows>
     </Sheet>
   );

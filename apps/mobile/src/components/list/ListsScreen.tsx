@@ -1,1 +1,77 @@
-export const ListsScreen = () => null; // SLOT
+import { useMemo } from "react";
+
+import { readCountedLists } from "@packages/core/list/listQueries";
+import { placeList } from "@packages/core/list/reorder";
+import ListPlus from "lucide-react-native/icons/list-plus";
+import Plus from "lucide-react-native/icons/plus";
+import Search from "lucide-react-native/icons/search";
+import Trash from "lucide-react-native/icons/trash";
+import { View } from "react-native";
+
+import { useCore } from "../../hooks/useCore";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useNow } from "../../hooks/useNow";
+import { useWording } from "../../hooks/useWording";
+import { openScreen } from "../../navigation/routes";
+import { IconButton } from "../common/IconButton";
+import { Row, RowCard } from "../common/Row";
+import { Screen } from "../common/Screen";
+import { openSheet } from "../common/sheets";
+import { TabHeader } from "../common/TabHeader";
+import { TemplatesRow } from "../template/TemplatesRow";
+import { ListCard } from "./ListCard";
+import { ListEditorSheet } from "./ListEditorSheet";
+import { SortableList } from "./sortable/SortableList";
+
+const startList = () => openSheet(<ListEditorSheet />);
+
+function MoreRows({ hasOwnLists }: { hasOwnLists: boolean }) {
+  const { t } = useWording();
+  return (
+    <View className="pt-3">
+      <RowCard>
+        {!hasOwnLists && (
+          <Row
+            icon={ListPlus}
+            label={t("lists.first")}
+            detail={t("lists.firstHint")}
+            onPress={startList}
+          />
+        )}
+        <TemplatesRow />
+        <Row
+          icon={Trash}
+          label={t("review.deleted")}
+          onPress={() => openScreen("RecentlyDeleted")}
+        />
+      </RowCard>
+    </View>
+  );
+}
+
+export function ListsScreen() {
+  const { store } = useCore();
+  const { t } = useWording();
+  const lists = useLiveQuery(readCountedLists, useNow().date);
+  const inbox = lists?.find((list) => list.isInbox);
+  const own = useMemo(() => lists?.filter((list) => !list.isInbox) ?? [], [lists]);
+
+  return (
+    <Screen>
+      <TabHeader title={t("tabs.Lists")}>
+        <IconButton icon={Search} label={t("today.search")} onPress={() => openScreen("Search")} />
+        <IconButton icon={Plus} label={t("lists.new")} onPress={startList} />
+      </TabHeader>
+      {inbox && (
+        <SortableList
+          data={own}
+          count={own.length}
+          onMove={(id, position) => store.write((tx) => placeList(tx, id, position))}
+          renderRow={(list) => <ListCard list={list} />}
+          ListHeaderComponent={<ListCard list={inbox} />}
+          ListFooterComponent={<MoreRows hasOwnLists={own.length > 0} />}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,1 +1,79 @@
-export const SettingsScreen = () => null; // SLOT
+import type { ReactNode } from "react";
+
+import { appearanceSetting, languageSetting } from "@packages/core/settings/displaySettings";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Languages from "lucide-react-native/icons/languages";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import SunMoon from "lucide-react-native/icons/sun-moon";
+import { View } from "react-native";
+
+import { useWording } from "../../hooks/useWording";
+import { openScreen } from "../../navigation/routes";
+import { BackupSettingsRow } from "../backup/BackupSettingsRow";
+import { Icon } from "../common/Icon";
+import { Row, RowCard } from "../common/Row";
+import { Screen } from "../common/Screen";
+import { ScreenBody } from "../common/ScreenBody";
+import { SectionLabel } from "../common/SectionLabel";
+import { StackHeader } from "../common/StackHeader";
+import { GlanceSettingsRows } from "../glance/GlanceSettingsRows";
+import { ProSettingsCard } from "../pro/ProSettingsCard";
+import { ReminderSettingsRows } from "../reminder/ReminderSettingsRows";
+import { SyncSettingsRow } from "../sync/SyncSettingsRow";
+import { ChoiceSettingRow } from "./ChoiceSettingRow";
+import { PermissionRows } from "./PermissionRows";
+
+const Section = ({ label, children }: { label: string; children: ReactNode }) => (
+  <View>
+    <SectionLabel label={label} />
+    <RowCard>{children}</RowCard>
+  </View>
+);
+
+export function SettingsScreen() {
+  const { t } = useWording();
+  const system = t("settings.system");
+  return (
+    <Screen>
+      <StackHeader title={t("today.settings")} />
+      <ScreenBody>
+        <ProSettingsCard />
+        <Section label={t("settings.reminders")}>
+          <ReminderSettingsRows />
+        </Section>
+        <Section label={t("settings.display")}>
+          <ChoiceSettingRow
+            icon={SunMoon}
+            label={t("settings.appearance")}
+            setting={appearanceSetting}
+            choices={{ system, light: t("settings.light"), dark: t("settings.dark") }}
+          />
+          {/* Each language in its own words, so that anyone can find the way back. */}
+          <ChoiceSettingRow
+            icon={Languages}
+            label={t("settings.language")}
+            setting={languageSetting}
+            choices={{ system, en: "English", de: "Deutsch" }}
+          />
+        </Section>
+        <Section label={t("settings.beyond")}>
+          <SyncSettingsRow />
+          <GlanceSettingsRows />
+        </Section>
+        <Section label={t("settings.data")}>
+          <BackupSettingsRow />
+          <Row
+            icon={ShieldCheck}
+            label={t("settings.about.title")}
+            onPress={() => openScreen("About")}
+          >
+            <Icon as={ChevronRight} tone="muted" />
+          </Row>
+        </Section>
+        <Section label={t("settings.permissions")}>
+          <PermissionRows />
+        </Section>
+      </ScreenBody>
+    </Screen>
+  );
+}

@@ -14,7 +14,7 @@ import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { ListDot } from "../list/ListDot";
 
-type Props = { task: TaskSummary; now: Moment; isUnderItsDay?: boolean };
+type Props = { task: TaskSummary; now: Moment; isUnderItsDay?: boolean; isInItsList?: boolean };
 
 function describeWhen(
   { task: { completedAt, due }, now, isUnderItsDay }: Props,
@@ -36,24 +36,26 @@ const Sign = ({ icon, label }: { icon: LucideIcon; label: string }) => (
 export function TaskFacts(props: Props) {
   const wording = useWording();
   const { t } = wording;
-  const { task, now } = props;
+  const { task, now, isInItsList } = props;
   const when = describeWhen(props, wording);
   const isOpen = task.status === "open";
   const isLate = isOpen && task.due !== null && isOverdue(task.due, now);
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-1.5">
-      <View className="max-w-full flex-row items-center gap-1.5">
-        <ListDot colorHex={task.list.colorHex} />
-        <Text size="detail" tone="muted" numberOfLines={1} className="shrink">
-          {listLabel(task.list, t)}
-        </Text>
-        {when ? (
-          <Text aria-hidden size="detail" tone="muted">
-            ·
+      {!isInItsList && (
+        <View className="max-w-full flex-row items-center gap-1.5">
+          <ListDot colorHex={task.list.colorHex} />
+          <Text size="detail" tone="muted" numberOfLines={1} className="shrink">
+            {listLabel(task.list, t)}
           </Text>
-        ) : null}
-      </View>
+          {when ? (
+            <Text aria-hidden size="detail" tone="muted">
+              ·
+            </Text>
+          ) : null}
+        </View>
+      )}
       {when ? (
         <Text size="detail" tone={isLate ? "danger" : "muted"} className="max-w-full">
           {when}

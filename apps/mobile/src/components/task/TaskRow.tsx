@@ -1,4 +1,4 @@
-import { type ReactNode, memo } from "react";
+import { memo } from "react";
 
 import type { TaskSummary } from "@packages/core/task/taskSummary";
 import type { Moment } from "@packages/domain/time/timeZone";
@@ -16,6 +16,7 @@ import { openSheet } from "../common/sheets";
 import { Tap } from "../common/Tap";
 import { Text } from "../common/Text";
 import { PostponeSheet } from "../due/PostponeSheet";
+import { DragHandle } from "../list/sortable/DragHandle";
 import { TaskFacts } from "./TaskFacts";
 import { TaskTiles } from "./TaskTiles";
 import { TickCircle } from "./TickCircle";
@@ -44,11 +45,13 @@ type Props = {
   now: Moment;
   /** Under a heading that names the day, only the time is shown. */
   isUnderItsDay?: boolean;
-  /** A control at the end of the row, such as a drag handle. */
-  trailing?: ReactNode;
+  /** On its list's own screen, the list is not named. */
+  isInItsList?: boolean;
+  /** In a `SortableList`, shows the handle. */
+  isMovable?: boolean;
 };
 
-function SwipeableTaskRow({ task, now, isUnderItsDay, trailing }: Props) {
+function SwipeableTaskRow({ task, isMovable, ...placing }: Props) {
   const { t } = useWording();
   const { complete, reopen } = useCompletion();
   const isOpen = task.status === "open";
@@ -74,17 +77,17 @@ function SwipeableTaskRow({ task, now, isUnderItsDay, trailing }: Props) {
               onPress={swipe.unlessSwiping(() => openScreen("TaskDetail", { taskId: task.id }))}
               accessibilityActions={isOpen ? [{ name: "postpone", label: t("due.postpone") }] : []}
               onAccessibilityAction={postpone}
-              className="flex-1 flex-row items-center gap-2 py-2.5 pr-3"
+              className={`flex-1 flex-row items-center gap-2 py-2.5 ${isMovable ? "" : "pr-3"}`}
             >
               <View className="flex-1">
                 <Text weight="medium" numberOfLines={2}>
                   {task.title}
                 </Text>
-                <TaskFacts task={task} now={now} isUnderItsDay={isUnderItsDay} />
+                <TaskFacts task={task} {...placing} />
               </View>
               <TaskTiles task={task} />
             </Tap>
-            {trailing}
+            {isMovable && <DragHandle id={task.id} name={task.title} />}
           </View>
         </Animated.View>
       </GestureDetector>
@@ -93,8 +96,4 @@ function SwipeableTaskRow({ task, now, isUnderItsDay, trailing }: Props) {
 }
 
 // Each answer of a query is made of new objects, and a tick changes only one of them.
-export const TaskRow = memo(
-  SwipeableTaskRow,
-  ({ trailing: oldTrailing, ...before }, { trailing, ...after }) =>
-    oldTrailing === trailing && dequal(before, after),
-);
+export const TaskRow = memo(SwipeableTaskRow, dequal);

@@ -1,0 +1,43 @@
+import { memo } from "react";
+
+import { listLabel } from "@packages/core/list/listLabel";
+import type { CountedList } from "@packages/core/list/listQueries";
+import { dequal } from "dequal";
+import { View } from "react-native";
+
+import { useWording } from "../../hooks/useWording";
+import { openScreen } from "../../navigation/routes";
+import { Card } from "../common/Card";
+import { Tap } from "../common/Tap";
+import { Text } from "../common/Text";
+import { ShareStatus } from "../share/ShareStatus";
+import { ListBadge } from "./ListBadge";
+import { DragHandle } from "./sortable/DragHandle";
+
+export const ListCard = memo(function ListCard({ list }: { list: CountedList }) {
+  const { t } = useWording();
+  const name = listLabel(list, t);
+  return (
+    <Card className="mb-2 min-h-16 flex-row">
+      <Tap
+        onPress={() => openScreen("ListDetail", { listId: list.id })}
+        className={`flex-1 flex-row items-center gap-3 py-2.5 pl-3.5 ${list.isInbox ? "pr-11" : ""}`}
+      >
+        <ListBadge list={list} />
+        <View className="flex-1">
+          <Text weight="medium" numberOfLines={2}>
+            {name}
+          </Text>
+          {list.overdueCount > 0 && (
+            <Text size="detail" tone="danger">
+              {t("lists.overdue", { count: list.overdueCount })}
+            </Text>
+          )}
+          <ShareStatus listId={list.id} />
+        </View>
+        <Text tone="muted">{list.openCount}</Text>
+      </Tap>
+      {!list.isInbox && <DragHandle id={list.id} name={name} />}
+    </Card>
+  );
+}, dequal);

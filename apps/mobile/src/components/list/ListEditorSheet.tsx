@@ -1,0 +1,42 @@
+import { useWording } from "../../hooks/useWording";
+import { Button } from "../common/Button";
+import { ButtonRow } from "../common/ButtonRow";
+import { Field } from "../common/Field";
+import { Sheet } from "../common/Sheet";
+import { closeSheet } from "../common/sheets";
+import { ColorChoices } from "./ColorChoices";
+import { ListBadge } from "./ListBadge";
+import { type ListEditing, useListEditor } from "./useListEditor";
+
+export function ListEditorSheet({ list, onCreated }: ListEditing) {
+  const { t } = useWording();
+  const { name, colorHex, error, setColor, rename, save } = useListEditor({ list, onCreated });
+  return (
+    <Sheet
+      title={t(list ? "lists.edit" : "lists.new")}
+      leading={<ListBadge list={{ ...list, colorHex }} />}
+    >
+      {!list?.isInbox && (
+        <Field
+          label={t("lists.name")}
+          value={name}
+          error={error}
+          onChangeText={rename}
+          autoFocus={!list}
+          enterKeyHint="done"
+          onSubmitEditing={save}
+        />
+      )}
+      <ColorChoices colorHex={colorHex} onChange={setColor} />
+      <ButtonRow className="mt-1">
+        <Button
+          variant="secondary"
+          label={t("common.cancel")}
+          onPress={closeSheet}
+          className="grow"
+        />
+        <Button label={t(list ? "common.save" : "lists.create")} onPress={save} className="grow" />
+      </ButtonRow>
+    </Sheet>
+  );
+}

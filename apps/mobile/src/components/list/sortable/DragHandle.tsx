@@ -1,0 +1,52 @@
+import { use, useMemo } from "react";
+
+import GripVertical from "lucide-react-native/icons/grip-vertical";
+import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { useSharedValue } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+
+import { useWording } from "../../../hooks/useWording";
+import { IconButton } from "../../common/IconButton";
+import { SortingContext } from "./sortingContext";
+
+// Less than a scroll view needs, so that the handle wins.
+const START_DISTANCE = 4;
+
+/** Drag it to move its row; a tap offers the same moves as buttons. */
+export function DragHandle({ id, name }: { id: string; name: string }) {
+  const { t } = useWording();
+  const sorting = use(SortingContext);
+  if (!sorting) throw new Error("DragHandle needs a SortableList above it");
+  const { travel, lift, drop, offerMoves } = sorting;
+  const touchedAt = useSharedValue(0);
+
+  // Measured against the window, because the row itself scrolls and is recycled during a drag.
+  const gesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .activeOffsetY([-START_DISTANCE, START_DISTANCE])
+        .onBegin(({ absoluteY }) => touchedAt.set(absoluteY))
+        .onStart(({ absoluteY }) => {
+          travel.set(absoluteY - touchedAt.get());
+          scheduleOnRN(lift, id);
+        })
+        .onUpdate(({ absoluteY }) => travel.set(absoluteY - touchedAt.get()))
+        .onEnd((_event, wasReleased) => scheduleOnRN(drop, wasReleased)),
+    [id, travel, touchedAt, lift, drop],
+  );
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false}>
+        <IconButton
+          icon={GripVertical}
+          tone="faint"
+          label={t("lists.move", { name })}
+          onPress={() => offerMoves(id, name)}
+          className="grow"
+        />
+      </View>
+    </GestureDetector>
+  );
+}

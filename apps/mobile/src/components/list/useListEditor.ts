@@ -1,0 +1,58 @@
+import { useState } from "react";
+
+import { createList } from "@packages/core/list/createList";
+import { editList } from "@packages/core/list/editList";
+import { readLists } from "@packages/core/list/listQueries";
+import type { List } from "@packages/core/list/listTables";
+import { describeFailure } from "@packages/core/refusal";
+import { PRESET_COLORS, listNameSchema } from "@packages/domain/list/listSchema";
+import { Keyboard } from "react-native";
+
+import { useCore } from "../../hooks/useCore";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useSingleRun } from "../../hooks/useSingleRun";
+import { useWording } from "../../hooks/useWording";
+import { closeSheet } from "../common/sheets";
+
+/** With no `list`, it makes a new one. */
+export type ListEditing = { list?: List; onCreated?(listId: string): void };
+
+const unusedColor = (lists: List[] = []): string =>
+  Object.values(PRESET_COLORS).find((color) => lists.every((list) => list.colorHex !== color)) ??
+  PRESET_COLORS.amber;
+
+export function useListEditor({ list, onCreated }: ListEditing) {
+  const { store } = useCore();
+  const { t } = useWording();
+  const { run } = useSingleRun();
+  const [name, setName] = useState(list?.name ?? "");
+  const [chosenColor, setColor] = useState(list?.colorHex);
+  const [error, setError] = useState<string>();
+  const lists = useLiveQuery(readLists);
+  const colorHex = chosenColor ?? unusedColor(lists);
+
+  async function save() {
+    const checked = listNameSchema.safeParse(name);
+    if (!checked.success) return setError(describeFailure(checked.error, t));
+    setColor(colorHex);
+    if (list) await store.write((tx) => editList(tx, list.id, { name, colorHex }));
+    else {
+      const listId = await store.write((tx) => createList(tx, { name, colorHex }));
+      onCreated?.(listId);
+    }
+    Keyboard.dismiss();
+    closeSheet();
+  }
+
+  return {
+    name,
+    colorHex,
+    error,
+    setColor,
+    rename(next: string) {
+      setName(next);
+      setError(undefined);
+    },
+    save: () => run(save),
+  };
+}

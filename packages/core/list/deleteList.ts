@@ -1,0 +1,48 @@
+import { INBOX_ID } from "@packages/domain/list/listSchema";
+import { eq, max, sql } from "drizzle-orm";
+
+import { refusal } from "../refusal";
+import { queueShareChanges } from "../share/shareOutbox";
+import type { Tx } from "../store/store";
+import { deleteTasks } from "../task/deleteTasks";
+import { recordChanges } from "../task/taskHistory";
+import { updateTasks } from "../task/taskRows";
+import { tasks } from "../task/taskTables";
+import { openIn } from "./listQueries";
+import { lists } from "./listTables";
+
+export type TasksFate = "moveToInbox" | "delete";
+
+/** Deleted tasks pass to the Inbox too, which is where restoring one then puts it. */
+export async function deleteList(tx: Tx, listId: string, fate: TasksFate): Promise<void> {
+  if (listId === INBOX_ID) throw refusal("lists.inboxStays");
+  const held = await tx.db
+    .select({
+      id: tasks.id,
+      listId: tasks.listId,
+      status: tasks.status,
+      sortIndex: tasks.sortIndex,
+    })
+    .from(tasks)
+    .where(eq(tasks.listId, listId))
+    .orderBy(tasks.sortIndex);
+  const living = held.filter((task) => task.status !== "deleted");
+  if (fate === "delete") await deleteTasks(tx, living);
+  else
+    await recordChanges(
+      tx,
+      living.map(({ id }) => ({ taskId: id, change: { kind: "moved" } })),
+      "app",
+    );
+
+  // They keep their order, below what the Inbox already holds.
+  const [inbox] = await tx.db
+    .select({ last: max(tasks.sortIndex) })
+    .from(tasks)
+    .where(openIn(INBOX_ID));
+  const shift = (inbox?.last ?? 0) + 1 - (held[0]?.sortIndex ?? 0);
+  await updateTasks(tx, held, { listId: INBOX_ID, sortIndex: sql`${tasks.sortIndex} + ${shift}` });
+
+  await tx.db.delete(lists).where(eq(lists.id, listId));
+  await queueShareChanges(tx, [listId]);
+}

@@ -1,0 +1,46 @@
+import { INBOX_ID } from "@packages/domain/list/listSchema";
+import { and, eq, gt, ne, sql } from "drizzle-orm";
+
+import { refusal } from "../refusal";
+import type { Tx } from "../store/store";
+import { requireTask, updateTasks } from "../task/taskRows";
+import { tasks } from "../task/taskTables";
+import { ORDER_BY, openIn, readLists } from "./listQueries";
+import { lists } from "./listTables";
+
+/** Position 0 is the first place under the Inbox, which stays on top. */
+export async function placeList({ db }: Tx, listId: string, position: number): Promise<void> {
+  if (listId === INBOX_ID) throw refusal("lists.inboxStays");
+  const others = (await readLists(db)).filter((list) => list.id !== listId);
+  const above = others.slice(0, position + 1).at(-1)?.sortIndex ?? 0;
+  await db
+    .update(lists)
+    .set({ sortIndex: sql`${lists.sortIndex} + 1` })
+    .where(gt(lists.sortIndex, above));
+  await db
+    .update(lists)
+    .set({ sortIndex: above + 1 })
+    .where(eq(lists.id, listId));
+}
+
+/** Gives a task its position among the open tasks of its list, counted from 0. */
+export async function placeTask(tx: Tx, taskId: string, position: number): Promise<void> {
+  const task = await requireTask(tx.db, taskId);
+  const others = await tx.db
+    .select({ id: tasks.id, listId: tasks.listId, sortIndex: tasks.sortIndex })
+    .from(tasks)
+    .where(and(openIn(task.listId), ne(tasks.id, taskId)))
+    .orderBy(ORDER_BY.manual)
+    .limit(Math.max(position, 1));
+  const neighbour = others.at(-1);
+  if (!neighbour) return;
+
+  // A new order is no edit: sync and repeats compare `updatedAt`.
+  const updatedAt = sql`${tasks.updatedAt}`;
+  // Lifting those above by two opens a gap even between equal indexes.
+  await updateTasks(tx, others.slice(0, position), {
+    sortIndex: sql`${tasks.sortIndex} - 2`,
+    updatedAt,
+  });
+  await updateTasks(tx, [task], { sortIndex: neighbour.sortIndex - 1, updatedAt });
+}
