@@ -1,5 +1,30 @@
+import type { Files } from "@packages/platform/files";
 import type { Sharing } from "@packages/platform/sharing";
 
 import type { FakePhone } from "./fakePhone";
 
-export const createFakeSharing = (_phone: FakePhone): Sharing => ({}); // SLOT
+/** A file outside the app, which any pretend phone can pick. */
+export type KeptFile = { files: Files; path: string };
+
+export function createFakeSharing({ files }: FakePhone) {
+  const shared: (KeptFile & { name: string; mimeType: string })[] = [];
+  let choice: KeptFile | null = null;
+
+  const sharing: Sharing = {
+    async shareFile({ uri, name, mimeType }) {
+      const path = `outgoing/${shared.length}/${name}`;
+      await files.adopt(uri, path);
+      shared.push({ files, path, name, mimeType });
+    },
+    pickDocument: async () => (await choice?.files.openReader(choice.path)) ?? "cancelled",
+  };
+
+  return {
+    ...sharing,
+    shared,
+    /** What the user picks from now on; null closes the picker. */
+    choose(file: KeptFile | null): void {
+      choice = file;
+    },
+  };
+}

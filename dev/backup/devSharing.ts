@@ -1,3 +1,21 @@
 import type { Sharing } from "@packages/platform/sharing";
+import { getDocumentAsync } from "expo-document-picker";
 
-export const devSharing: Sharing = {}; // SLOT
+import { readerOf } from "../phone/browserFiles";
+import { devPhone } from "../phone/devPhone";
+
+// A download reads on after the click, when the caller may have deleted its file.
+const OUTGOING_PATH = "outgoing/download";
+
+/** A download in place of the share sheet, and the browser's own file chooser. */
+export const devSharing: Sharing = {
+  async shareFile({ uri, name }) {
+    await devPhone.files.adopt(uri, OUTGOING_PATH);
+    const href = await devPhone.files.uriOf(OUTGOING_PATH);
+    Object.assign(document.createElement("a"), { href, download: name }).click();
+  },
+  async pickDocument() {
+    const { assets } = await getDocumentAsync({ base64: false });
+    return assets?.[0]?.file ? readerOf(assets[0].file) : "cancelled";
+  },
+};

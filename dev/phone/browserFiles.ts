@@ -1,4 +1,4 @@
-import type { Files } from "@packages/platform/files";
+import type { FileReader, Files } from "@packages/platform/files";
 
 const LOW_BYTES = 1024 * 1024;
 
@@ -34,6 +34,13 @@ async function store(path: string, content: Blob): Promise<void> {
   await content.stream().pipeTo(await (await handleAt(path, true)).createWritable());
 }
 
+export const readerOf = (file: Blob): FileReader => ({
+  size: file.size,
+  read: async (offset, length) =>
+    new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+  close: async () => {},
+});
+
 /** The app's folder, in the browser's private file system. */
 export function createBrowserFiles(isStorageLow: () => boolean): Files {
   const addresses = new Map<string, string>();
@@ -61,14 +68,7 @@ export function createBrowserFiles(isStorageLow: () => boolean): Files {
     sizeOf: async (path) => (await fileAt(path))?.size ?? null,
     async openReader(path) {
       const file = await fileAt(path);
-      return (
-        file && {
-          size: file.size,
-          read: async (offset, length) =>
-            new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
-          close: async () => {},
-        }
-      );
+      return file && readerOf(file);
     },
     async openWriter(path) {
       const stream = await (await handleAt(path, true)).createWritable();

@@ -1,1 +1,14 @@
-export type Sharing = Record<never, never>; // SLOT
+import type { FileReader } from "./files";
+
+/** `name` is what the receiver sees, with its extension. */
+export type OutgoingFile = { uri: string; name: string; mimeType: string };
+
+export type Sharing = {
+  /**
+   * Takes over a temporary file and offers it in the share sheet. Resolves when the sheet has
+   * closed; neither system says whether the file went anywhere.
+   */
+  shareFile(file: OutgoingFile): Promise<void>;
+  /** Lets the user choose a file of any kind. The original is only ever read. */
+  pickDocument(): Promise<FileReader | "cancelled">;
+};

@@ -1,4 +1,4 @@
-import type { Files } from "@packages/platform/files";
+import type { FileReader, Files } from "@packages/platform/files";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 
 const fileAt = (path: string) => new File(Paths.document, path);
@@ -14,6 +14,18 @@ const existing = (path: string) => {
   return file.exists ? file : null;
 };
 
+export function readerOf(file: File): FileReader {
+  const handle = file.open(FileMode.ReadOnly);
+  return {
+    size: file.size,
+    async read(offset, length) {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    },
+    close: async () => handle.close(),
+  };
+}
+
 export const createFiles = (): Files => ({
   adopt: async (uri, path) => new File(uri).move(prepared(path)),
   async discard(uri) {
@@ -24,16 +36,7 @@ export const createFiles = (): Files => ({
   sizeOf: async (path) => existing(path)?.size ?? null,
   async openReader(path) {
     const file = existing(path);
-    if (!file) return null;
-    const handle = file.open(FileMode.ReadOnly);
-    return {
-      size: file.size,
-      async read(offset, length) {
-        handle.offset = offset;
-        return handle.readBytes(length);
-      },
-      close: async () => handle.close(),
-    };
+    return file && readerOf(file);
   },
   async openWriter(path) {
     const file = prepared(path);
