@@ -8,6 +8,7 @@ export type KeptFile = { files: Files; path: string };
 
 export function createFakeSharing({ files }: FakePhone) {
   const shared: (KeptFile & { name: string; mimeType: string })[] = [];
+  const sharedTexts: string[] = [];
   let choice: KeptFile | null = null;
 
   const sharing: Sharing = {
@@ -16,12 +17,14 @@ export function createFakeSharing({ files }: FakePhone) {
       await files.adopt(uri, path);
       shared.push({ files, path, name, mimeType });
     },
+    shareText: async (text) => void sharedTexts.push(text),
     pickDocument: async () => (await choice?.files.openReader(choice.path)) ?? "cancelled",
   };
 
   return {
     ...sharing,
     shared,
+    sharedTexts,
     /** What the user picks from now on; null closes the picker. */
     choose(file: KeptFile | null): void {
       choice = file;

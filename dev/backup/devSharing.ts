@@ -1,3 +1,4 @@
+import { showToast } from "@apps/mobile/src/components/common/toast";
 import type { Sharing } from "@packages/platform/sharing";
 import { getDocumentAsync } from "expo-document-picker";
 
@@ -14,6 +15,7 @@ export const devSharing: Sharing = {
     const href = await devPhone.files.uriOf(OUTGOING_PATH);
     Object.assign(document.createElement("a"), { href, download: name }).click();
   },
+  shareText: async (text) => showToast({ message: `A phone’s share sheet would send: ${text}` }),
   async pickDocument() {
     const { assets } = await getDocumentAsync({ base64: false });
     return assets?.[0]?.file ? readerOf(assets[0].file) : "cancelled";

@@ -9,6 +9,7 @@ export type Sharing = {
    * closed; neither system says whether the file went anywhere.
    */
   shareFile(file: OutgoingFile): Promise<void>;
+  shareText(text: string): Promise<void>;
   /** Lets the user choose a file of any kind. The original is only ever read. */
   pickDocument(): Promise<FileReader | "cancelled">;
 };

@@ -3,7 +3,7 @@ import type { Sharing } from "@packages/platform/sharing";
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { Platform } from "react-native";
+import { Platform, Share } from "react-native";
 
 import { readerOf } from "./files";
 
@@ -37,6 +37,7 @@ export const createSharing = (): Sharing => ({
     await shareAsync(named.uri, { mimeType });
     if (Platform.OS === "ios" && named.exists) named.delete();
   },
+  shareText: async (message) => void (await Share.share({ message })),
   async pickDocument() {
     // The picker's own copying runs on the main thread, where a large file would freeze the app.
     const { assets } = await getDocumentAsync({ copyToCacheDirectory: false });
