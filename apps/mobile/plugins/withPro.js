@@ -1,1 +1,20 @@
-module.exports = (config) => config; // SLOT
+const { withPlugins } = require("expo/config-plugins");
+
+module.exports = (config) =>
+  withPlugins(config, [
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission:
+          "Shuttertick uses your position to set a place for a reminder. It stays on this phone.",
+        locationAlwaysAndWhenInUsePermission:
+          "Shuttertick reminds you when you arrive or leave, also while the app is closed. Your position stays on this phone.",
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        // expo-location refuses to start geofencing on iOS without this background mode.
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: false,
+      },
+    ],
+  ]);
