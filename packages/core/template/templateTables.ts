@@ -1,0 +1,15 @@
+import type { TemplateItem } from "@packages/domain/template/templateSchema";
+import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
+
+export const templates = sqliteTable(
+  "templates",
+  {
+    id: text("id").primaryKey(),
+    name: text("name").notNull(),
+    createdAt: integer("created_at").notNull(),
+    items: text("items", { mode: "json" }).$type<TemplateItem[]>().notNull(),
+  },
+  (template) => [index("templates_by_time").on(template.createdAt)],
+);
+
+export type Template = typeof templates.$inferSelect;
