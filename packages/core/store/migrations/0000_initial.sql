@@ -28,6 +28,24 @@ CREATE TABLE `lists` (
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `places` (
+	`task_id` text PRIMARY KEY NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`radius_m` integer NOT NULL,
+	`fires_on` text NOT NULL,
+	`label` text NOT NULL,
+	`saved_at` integer NOT NULL,
+	FOREIGN KEY (`task_id`) REFERENCES `tasks`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `places_by_time` ON `places` (`saved_at`);--> statement-breakpoint
+CREATE TABLE `watched_regions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`task_id` text NOT NULL,
+	`is_inside` integer
+);
+--> statement-breakpoint
 CREATE TABLE `purchases` (
 	`product_id` text PRIMARY KEY NOT NULL,
 	`unlocked` integer NOT NULL,
@@ -119,4 +137,12 @@ CREATE TABLE `tasks` (
 CREATE INDEX `tasks_by_due` ON `tasks` (`status`,`due_at`,`sort_index`);--> statement-breakpoint
 CREATE INDEX `tasks_by_list` ON `tasks` (`list_id`,`status`,`sort_index`,`due_at`);--> statement-breakpoint
 CREATE INDEX `tasks_by_completion` ON `tasks` (`status`,`completed_at`);--> statement-breakpoint
-CREATE INDEX `tasks_by_deletion` ON `tasks` (`status`,`deleted_at`);
+CREATE INDEX `tasks_by_deletion` ON `tasks` (`status`,`deleted_at`);--> statement-breakpoint
+CREATE TABLE `templates` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`items` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `templates_by_time` ON `templates` (`created_at`);
