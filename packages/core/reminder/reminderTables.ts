@@ -1,6 +1,6 @@
 import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
-import { tasks } from "../task/taskTables";
+import { dueColumn, tasks } from "../task/taskTables";
 
 export const reminders = sqliteTable(
   "reminders",
@@ -14,3 +14,13 @@ export const reminders = sqliteTable(
   },
   (reminder) => [index("reminders_by_task").on(reminder.taskId)],
 );
+
+export const snoozes = sqliteTable("snoozes", {
+  taskId: text("task_id")
+    .primaryKey()
+    .references(() => tasks.id, { onDelete: "cascade" }),
+  occurrence: text("occurrence"),
+  until: integer("until").notNull(),
+  /** The snooze holds only while this is the task's due date: a postponement ends it, and its Undo brings it back. */
+  taskDue: dueColumn("task_due"),
+});

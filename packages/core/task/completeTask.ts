@@ -1,31 +1,58 @@
+import { successorSlot } from "@packages/domain/repeat/occurrences";
 import type { ChangeSource } from "@packages/domain/task/taskHistory";
+import { momentAt } from "@packages/domain/time/timeZone";
 import type { Instant, WallDate } from "@packages/domain/time/wallTime";
 
-import type { Tx } from "../store/store";
+import { createSuccessor, findSuccessor } from "../repeat/successor";
+import type { Db, Tx } from "../store/store";
 import { recordChanges } from "./taskHistory";
-import { findTask, updateTask } from "./taskRows";
+import { eraseTask, findTask, updateTask } from "./taskRows";
+import type { Task } from "./taskTables";
 
 export type Completion = {
   source?: ChangeSource;
   /** When the tap happened, for one that arrives later. */
   at?: Instant;
   /** The day of the occurrence that was ticked, in a fixed repeat. */
-  occurrence?: WallDate;
+  occurrence?: WallDate | null;
 };
+
+/**
+ * The open task that an action from outside means. A notification or widget names the instance
+ * that it was made from, and the series may have moved on since. Null when it is dealt with.
+ */
+export async function findOpenInstance(
+  db: Db,
+  taskId: string,
+  occurrence?: WallDate | null,
+): Promise<Task | null> {
+  let task = await findTask(db, taskId);
+  while (occurrence && task?.due && task.repeatRule?.mode === "fixed") {
+    const { due, repeatSlot, status } = task;
+    if (occurrence < due.date && occurrence < (repeatSlot ?? due).date) return null;
+    if (status !== "done" || occurrence <= due.date) break;
+    task = await findSuccessor(db, task);
+  }
+  return task?.status === "open" ? task : null;
+}
 
 /** False when the task was not open, so the same tick from two sources counts once. */
 export async function completeTask(
   tx: Tx,
   taskId: string,
-  { source = "app", at = tx.now.instant }: Completion = {},
+  { source = "app", at = tx.now.instant, occurrence }: Completion = {},
 ): Promise<boolean> {
-  const task = await findTask(tx.db, taskId);
-  if (task?.status !== "open") return false;
-  await updateTask(tx, task, { status: "done", completedAt: at });
-  await recordChanges(tx, [{ taskId, change: { kind: "completed" }, at }], source);
+  const task = await findOpenInstance(tx.db, taskId, occurrence);
+  if (!task) return false;
+  const slot = successorSlot(task, momentAt(at, tx.now.zone).date, occurrence);
+  const kept = await findSuccessor(tx.db, task);
+  const successorId = kept?.id ?? (slot && (await createSuccessor(tx, task, slot)));
+  await updateTask(tx, task, { status: "done", completedAt: at, successorId });
+  await recordChanges(tx, [{ taskId: task.id, change: { kind: "completed" }, at }], source);
   return true;
 }
 
+/** Takes the successor back too, unless that has been touched. */
 export async function reopenTask(
   tx: Tx,
   taskId: string,
@@ -33,7 +60,10 @@ export async function reopenTask(
 ): Promise<boolean> {
   const task = await findTask(tx.db, taskId);
   if (task?.status !== "done") return false;
-  await updateTask(tx, task, { status: "open", completedAt: null });
+  const successor = await findSuccessor(tx.db, task);
+  if (successor?.isUntouchedSuccessor) await eraseTask(tx, successor);
+  const successorId = successor && !successor.isUntouchedSuccessor ? successor.id : null;
+  await updateTask(tx, task, { status: "open", completedAt: null, successorId });
   await recordChanges(tx, [{ taskId, change: { kind: "reopened" } }], source);
   return true;
 }

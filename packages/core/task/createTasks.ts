@@ -1,4 +1,7 @@
 import { INBOX_ID } from "@packages/domain/list/listSchema";
+import { NO_REMINDERS } from "@packages/domain/reminder/reminderSet";
+import { firstSeriesDate, slotAt } from "@packages/domain/repeat/seriesDates";
+import { allDay } from "@packages/domain/task/due";
 import type { ChangeSource } from "@packages/domain/task/taskHistory";
 import { type TaskDraft, taskDraftSchema } from "@packages/domain/task/taskSchema";
 import { and, eq, inArray, min } from "drizzle-orm";
@@ -6,6 +9,8 @@ import { v4 as newId } from "uuid";
 
 import { insertAttachments } from "../attachment/attachmentRows";
 import { readLists } from "../list/listQueries";
+import { insertReminders, requireProForCustom } from "../reminder/reminderRows";
+import { readDefaultReminders } from "../reminder/reminderSettings";
 import { batches } from "../store/batches";
 import type { Db, Tx } from "../store/store";
 import { recordChanges } from "./taskHistory";
@@ -39,10 +44,20 @@ export async function createTasks(
   source: ChangeSource = "app",
 ): Promise<string[]> {
   const knownLists = new Set((await readLists(tx.db)).map((list) => list.id));
+  const defaults = await readDefaultReminders(tx.db);
   const drafts = input.map((each) => {
     const { id = newId(), listId, ...draft } = taskDraftSchema.parse(each);
-    return { ...draft, id, listId: knownLists.has(listId) ? listId : INBOX_ID };
+    const { repeatRule } = draft;
+    const due = draft.due ?? (repeatRule && allDay(firstSeriesDate(repeatRule, tx.now.date)));
+    // What sync brings in is already announced by the app that it came from.
+    const reminders = draft.reminders ?? (due && source !== "sync" ? defaults : NO_REMINDERS);
+    return { ...draft, id, due, reminders, listId: knownLists.has(listId) ? listId : INBOX_ID };
   });
+  await requireProForCustom(
+    tx.db,
+    drafts.map((draft) => draft.reminders),
+    defaults,
+  );
   const saved = await alreadySaved(tx.db, input);
   const fresh = drafts.filter((draft) => !saved.has(draft.id));
   const firstIndex =
@@ -55,11 +70,13 @@ export async function createTasks(
     tx,
     fresh.map((draft, position) => ({
       ...draft,
+      repeatSlot: draft.repeatRule && draft.due && slotAt(draft.due),
       sortIndex: firstIndex + position,
       createdAt: tx.now.instant,
       updatedAt: tx.now.instant,
     })),
   );
+  await insertReminders(tx, fresh);
   await insertAttachments(
     tx,
     fresh.flatMap(({ id, attachments }) =>

@@ -1,20 +1,34 @@
-import { isSameDue } from "@packages/domain/task/due";
+import { movedSlot } from "@packages/domain/repeat/occurrences";
+import { firstSeriesDate } from "@packages/domain/repeat/seriesDates";
+import { allDay, isSameDue } from "@packages/domain/task/due";
 import type { ChangeSource, TaskChange } from "@packages/domain/task/taskHistory";
 import { type TaskEdit, taskEditSchema } from "@packages/domain/task/taskSchema";
 
+import { giveDefaultReminders } from "../reminder/giveDefaultReminders";
+import { replaceReminders } from "../reminder/reminderRows";
 import type { Tx } from "../store/store";
 import { readHistory, recordChanges } from "./taskHistory";
 import { requireTask, updateTask } from "./taskRows";
+import type { Task } from "./taskTables";
 
+/** A new due date or rule moves the whole series. A date that comes from sync brings no reminder. */
 export async function editTask(
   tx: Tx,
   taskId: string,
   input: TaskEdit,
   source: ChangeSource = "app",
 ): Promise<void> {
-  const edit = taskEditSchema.parse(input);
+  const { reminders, ...edit } = taskEditSchema.parse(input);
   const task = await requireTask(tx.db, taskId);
-  const { title = task.title, listId = task.listId, due = task.due } = edit;
+  const patch: Partial<Task> = edit;
+  if (edit.repeatRule && !edit.due && !task.due)
+    patch.due = allDay(firstSeriesDate(edit.repeatRule, tx.now.date));
+  const { title = task.title, listId = task.listId, due = task.due } = patch;
+  const { repeatRule = task.repeatRule } = patch;
+  const isRescheduled = !isSameDue(due, task.due);
+  const isNewRule = JSON.stringify(repeatRule) !== JSON.stringify(task.repeatRule);
+  if (isRescheduled || isNewRule)
+    patch.repeatSlot = repeatRule && due && movedSlot(task.repeatSlot, due);
 
   const changes: TaskChange[] = [];
   if (title !== task.title) {
@@ -24,9 +38,12 @@ export async function editTask(
       changes.push({ kind: "renamed" });
   }
   if (listId !== task.listId) changes.push({ kind: "moved" });
-  if (!isSameDue(due, task.due)) changes.push({ kind: "rescheduled", due });
+  if (isRescheduled) changes.push({ kind: "rescheduled", due });
+  if (isNewRule) changes.push({ kind: repeatRule ? "repeatSet" : "repeatEnded" });
 
-  await updateTask(tx, task, edit);
+  await updateTask(tx, task, patch);
+  if (reminders) await replaceReminders(tx, taskId, reminders);
+  else if (due && !task.due && source !== "sync") await giveDefaultReminders(tx, taskId);
   await recordChanges(
     tx,
     changes.map((change) => ({ taskId, change })),

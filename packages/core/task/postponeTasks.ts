@@ -1,6 +1,7 @@
 import { type Due, allDay, dueSchema, dueToText } from "@packages/domain/task/due";
 import { and, eq, lt, sql } from "drizzle-orm";
 
+import { giveDefaultReminders } from "../reminder/giveDefaultReminders";
 import type { Tx } from "../store/store";
 import { recordChanges } from "./taskHistory";
 import { requireTask, updateTasks } from "./taskRows";
@@ -9,6 +10,7 @@ import { tasks } from "./taskTables";
 /** A task and a due date: where it goes, or for Undo, where it came from. */
 export type DueMove = { id: string; listId: string; due: Due | null };
 
+// A repeat's slot is left alone, so neither a postponement nor its Undo shifts the series.
 async function applyMoves(
   tx: Tx,
   moves: DueMove[],
@@ -34,6 +36,7 @@ async function applyMoves(
 export async function postponeTask(tx: Tx, taskId: string, to: Due): Promise<DueMove[]> {
   const { id, listId, due } = await requireTask(tx.db, taskId);
   await applyMoves(tx, [{ id, listId, due: dueSchema.parse(to) }], "postponed");
+  if (!due) await giveDefaultReminders(tx, id);
   return [{ id, listId, due }];
 }
 

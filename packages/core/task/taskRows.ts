@@ -32,6 +32,12 @@ export async function insertTasks(tx: Tx, rows: NewTask[]): Promise<void> {
   );
 }
 
+/** Gone at once, without a stay in Recently deleted. */
+export async function eraseTask(tx: Tx, task: Task): Promise<void> {
+  await tx.db.delete(tasks).where(eq(tasks.id, task.id));
+  await queueShareChanges(tx, [task.listId]);
+}
+
 export async function updateTask(tx: Tx, task: Task, patch: Partial<Task>): Promise<void> {
   const { title = task.title, notes = task.notes } = patch;
   await updateTasks(tx, [task], patch);
@@ -48,7 +54,7 @@ export async function updateTasks(
   for (const ids of batches(targets.map((task) => task.id))) {
     await tx.db
       .update(tasks)
-      .set({ updatedAt: tx.now.instant, ...patch })
+      .set({ updatedAt: tx.now.instant, isUntouchedSuccessor: false, ...patch })
       .where(inArray(tasks.id, ids));
   }
   const listIds = targets.map((task) => task.listId);

@@ -20,6 +20,8 @@ export const selectTaskSummaries = (db: Db) =>
       deletedAt: tasks.deletedAt,
       requireProof: tasks.requireProof,
       repeatRule: tasks.repeatRule,
+      repeatSlot: tasks.repeatSlot,
+      successorId: tasks.successorId,
       list: { id: lists.id, name: lists.name, colorHex: lists.colorHex, isInbox: lists.isInbox },
       // "proofPhoto" sorts after "photo", so a done task shows its proof.
       thumbnailPath: sql<string | null>`(
@@ -28,7 +30,7 @@ export const selectTaskSummaries = (db: Db) =>
       hasMemo: sql`exists (select 1 ${ofThisTask} and ${attachments.kind} = 'voiceMemo')`.mapWith(
         Boolean,
       ),
-      nags: sql`exists (select 1 from ${reminders}
+      nags: sql`${tasks.due} is not null and exists (select 1 from ${reminders}
         where ${reminders.taskId} = ${tasks.id} and ${reminders.nagEveryMinutes} is not null)`.mapWith(
         Boolean,
       ),

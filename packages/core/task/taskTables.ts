@@ -1,4 +1,5 @@
 import type { RepeatRule } from "@packages/domain/repeat/repeatRule";
+import type { RepeatSlot } from "@packages/domain/repeat/seriesDates";
 import { type Due, dueFromText, dueToText } from "@packages/domain/task/due";
 import type { ChangeSource, TaskChange } from "@packages/domain/task/taskHistory";
 import type { TaskStatus } from "@packages/domain/task/taskSchema";
@@ -6,7 +7,7 @@ import { customType, index, integer, sqliteTable, text } from "drizzle-orm/sqlit
 
 import { lists } from "../list/listTables";
 
-const dueColumn = customType<{ data: Due; driverData: string }>({
+export const dueColumn = customType<{ data: Due; driverData: string }>({
   dataType: () => "text",
   toDriver: dueToText,
   fromDriver: dueFromText,
@@ -27,6 +28,12 @@ export const tasks = sqliteTable(
     postponedCount: integer("postponed_count").notNull().default(0),
     requireProof: integer("require_proof", { mode: "boolean" }).notNull().default(false),
     repeatRule: text("repeat_rule", { mode: "json" }).$type<RepeatRule>(),
+    repeatSlot: text("repeat_slot", { mode: "json" }).$type<RepeatSlot>(),
+    /** The next instance, which completing this one made. */
+    successorId: text("successor_id"),
+    isUntouchedSuccessor: integer("is_untouched_successor", { mode: "boolean" })
+      .notNull()
+      .default(false),
     sortIndex: integer("sort_index").notNull(),
     createdAt: integer("created_at").notNull(),
     updatedAt: integer("updated_at").notNull(),

@@ -6,6 +6,6 @@ export type ChangeSource =
 
 export type TaskChange =
   | { kind: "created" | "completed" | "reopened" | "deleted" | "restored" }
-  | { kind: "renamed" | "moved" }
+  | { kind: "renamed" | "moved" | "repeated" | "repeatSet" | "repeatEnded" }
   | { kind: "photoAdded" | "proofPhotoAdded" | "voiceMemoAdded" }
   | { kind: "rescheduled" | "postponed"; due: Due | null };

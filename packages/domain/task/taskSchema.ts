@@ -2,6 +2,8 @@ import { z } from "zod";
 
 import { attachmentDraftSchema } from "../attachment/attachmentSchema";
 import { INBOX_ID } from "../list/listSchema";
+import { reminderSetSchema } from "../reminder/reminderSet";
+import { repeatRuleSchema } from "../repeat/repeatRule";
 import { lineSchema, paragraphsSchema } from "../text/typedText";
 import { dueSchema } from "./due";
 
@@ -24,6 +26,9 @@ export const taskDraftSchema = z.object({
   listId: z.uuid().default(INBOX_ID),
   due: dueSchema.nullable().default(null),
   requireProof: z.boolean().default(false),
+  /** Left out, a task with a due date gets the default from Settings. */
+  reminders: reminderSetSchema.optional(),
+  repeatRule: repeatRuleSchema.nullable().default(null),
   attachments: z.array(attachmentDraftSchema).default([]),
 });
 export type TaskDraft = z.input<typeof taskDraftSchema>;
@@ -35,6 +40,8 @@ export const taskEditSchema = z
     listId: z.uuid(),
     due: dueSchema.nullable(),
     requireProof: z.boolean(),
+    reminders: reminderSetSchema,
+    repeatRule: repeatRuleSchema.nullable(),
   })
   .partial();
 export type TaskEdit = z.input<typeof taskEditSchema>;

@@ -1,0 +1,47 @@
+import { type ReminderSet, addsCustomValue } from "@packages/domain/reminder/reminderSet";
+import { eq } from "drizzle-orm";
+import { v4 as newId } from "uuid";
+
+import { requirePro } from "../pro/proGate";
+import { batches } from "../store/batches";
+import type { Db, Tx } from "../store/store";
+import { reminders } from "./reminderTables";
+
+export async function readReminders(db: Db, taskId: string): Promise<ReminderSet> {
+  const rows = await db
+    .select()
+    .from(reminders)
+    .where(eq(reminders.taskId, taskId))
+    .orderBy(reminders.offsetMinutes);
+  return {
+    offsets: rows.map((row) => row.offsetMinutes),
+    nagEveryMinutes: rows[0]?.nagEveryMinutes ?? null,
+  };
+}
+
+/** A row for each offset. The main reminder's row holds the nag. */
+export async function insertReminders(
+  { db }: Tx,
+  owners: { id: string; reminders: ReminderSet }[],
+): Promise<void> {
+  const rows = owners.flatMap(({ id, reminders: { offsets, nagEveryMinutes } }) =>
+    offsets.map((offsetMinutes) => ({
+      id: newId(),
+      taskId: id,
+      offsetMinutes,
+      nagEveryMinutes: offsetMinutes === 0 ? nagEveryMinutes : null,
+    })),
+  );
+  for (const batch of batches(rows)) await db.insert(reminders).values(batch);
+}
+
+/** Without Pro, a custom value that is `held` may stay or go, but no other may come. */
+export async function requireProForCustom(db: Db, wanted: ReminderSet[], held: ReminderSet) {
+  if (wanted.some((set) => addsCustomValue(set, held))) await requirePro(db, "customise");
+}
+
+export async function replaceReminders(tx: Tx, id: string, next: ReminderSet): Promise<void> {
+  await requireProForCustom(tx.db, [next], await readReminders(tx.db, id));
+  await tx.db.delete(reminders).where(eq(reminders.taskId, id));
+  await insertReminders(tx, [{ id, reminders: next }]);
+}

@@ -1,0 +1,54 @@
+import type { RepeatSlot } from "@packages/domain/repeat/seriesDates";
+import { v4 as newId } from "uuid";
+
+import { insertAttachments, readAttachments } from "../attachment/attachmentRows";
+import { insertReminders, readReminders } from "../reminder/reminderRows";
+import { readSnooze, saveSnooze } from "../reminder/snoozeRows";
+import type { Db, Tx } from "../store/store";
+import { recordChanges } from "../task/taskHistory";
+import { findTask, insertTasks } from "../task/taskRows";
+import type { Task } from "../task/taskTables";
+
+/** A successor that was deleted no longer carries the series. */
+export async function findSuccessor(db: Db, { successorId }: Task): Promise<Task | null> {
+  const successor = successorId ? await findTask(db, successorId) : null;
+  return successor?.status === "deleted" ? null : successor;
+}
+
+/** It copies rows rather than calling commands, so what needed Pro is inherited after a refund too. */
+export async function createSuccessor(tx: Tx, task: Task, slot: RepeatSlot): Promise<string> {
+  const { title, notes, listId, requireProof, repeatRule, sortIndex } = task;
+  const id = newId();
+  const due = { date: slot.date, time: slot.time };
+  const [attachments, reminders, snooze] = await Promise.all([
+    readAttachments(tx.db, task.id),
+    readReminders(tx.db, task.id),
+    readSnooze(tx.db, task.id),
+  ]);
+
+  await insertTasks(tx, [
+    {
+      id,
+      title,
+      notes,
+      listId,
+      requireProof,
+      repeatRule,
+      sortIndex,
+      due,
+      repeatSlot: slot,
+      isUntouchedSuccessor: true,
+      createdAt: tx.now.instant,
+      updatedAt: tx.now.instant,
+    },
+  ]);
+  await insertAttachments(
+    tx,
+    attachments.filter(({ kind }) => kind !== "proofPhoto").map((row) => ({ ...row, taskId: id })),
+  );
+  await insertReminders(tx, [{ id, reminders }]);
+  if (snooze?.occurrence && snooze.occurrence >= due.date && repeatRule?.mode === "fixed")
+    await saveSnooze(tx, { id, due }, snooze);
+  await recordChanges(tx, [{ taskId: id, change: { kind: "repeated" } }], "app");
+  return id;
+}

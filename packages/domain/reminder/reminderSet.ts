@@ -1,0 +1,39 @@
+import { z } from "zod";
+
+export const HOUR_MINUTES = 60;
+export const DAY_MINUTES = 24 * HOUR_MINUTES;
+export const WEEK_MINUTES = 7 * DAY_MINUTES;
+
+export const PRESET_OFFSETS = [0, 5, 15, 30, HOUR_MINUTES, DAY_MINUTES, WEEK_MINUTES];
+export const PRESET_NAGS = [5, 10, 15, 30, HOUR_MINUTES, DAY_MINUTES];
+
+const OFFSETS_MAX = 10;
+const BAD_SPAN = "reminder.invalidSpan";
+
+export const spanSchema = z
+  .int(BAD_SPAN)
+  .min(1, BAD_SPAN)
+  .max(365 * DAY_MINUTES, BAD_SPAN);
+
+export const reminderSetSchema = z
+  .object({
+    /** Minutes before the due time; 0 is the main reminder. */
+    offsets: z.array(spanSchema.or(z.literal(0))),
+    /** Repeats the main reminder until the task is done, and so brings one with it. */
+    nagEveryMinutes: spanSchema.nullable(),
+  })
+  .overwrite(({ offsets, nagEveryMinutes }) => ({
+    offsets: [...new Set(nagEveryMinutes ? [0, ...offsets] : offsets)].sort((a, b) => a - b),
+    nagEveryMinutes,
+  }))
+  .refine(({ offsets }) => offsets.filter(Boolean).length <= OFFSETS_MAX, "reminder.tooMany");
+
+/** All the reminders of one task. */
+export type ReminderSet = z.infer<typeof reminderSetSchema>;
+
+export const NO_REMINDERS: ReminderSet = { offsets: [], nagEveryMinutes: null };
+
+/** Whether `next` has a value that is neither a preset nor already `held`. That takes Pro. */
+export const addsCustomValue = (next: ReminderSet, held: ReminderSet): boolean =>
+  next.offsets.some((offset) => ![...PRESET_OFFSETS, ...held.offsets].includes(offset)) ||
+  ![null, ...PRESET_NAGS, held.nagEveryMinutes].includes(next.nagEveryMinutes);
