@@ -61,6 +61,14 @@ CREATE TABLE `reminders` (
 );
 --> statement-breakpoint
 CREATE INDEX `reminders_by_task` ON `reminders` (`task_id`);--> statement-breakpoint
+CREATE TABLE `snoozes` (
+	`task_id` text PRIMARY KEY NOT NULL,
+	`occurrence` text,
+	`until` integer NOT NULL,
+	`task_due` text,
+	FOREIGN KEY (`task_id`) REFERENCES `tasks`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `search_entries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`task_id` text NOT NULL,
@@ -127,6 +135,9 @@ CREATE TABLE `tasks` (
 	`postponed_count` integer DEFAULT 0 NOT NULL,
 	`require_proof` integer DEFAULT false NOT NULL,
 	`repeat_rule` text,
+	`repeat_slot` text,
+	`successor_id` text,
+	`is_untouched_successor` integer DEFAULT false NOT NULL,
 	`sort_index` integer NOT NULL,
 	`created_at` integer NOT NULL,
 	`updated_at` integer NOT NULL,
