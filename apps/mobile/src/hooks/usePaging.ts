@@ -6,5 +6,5 @@ export function usePaging(pageSize = 40) {
   /** Pass how many rows were read: fewer than the limit means that there are no more. */
   const showMore = (rowCount: number) =>
     setLimit(rowCount < limit ? limit : limit + Math.max(pageSize, Math.floor(limit / 2)));
-  return { limit, showMore };
+  return { limit, showMore, restart: () => setLimit(pageSize) };
 }
