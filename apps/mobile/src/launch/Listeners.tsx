@@ -15,14 +15,7 @@ export function Listeners() {
   const { ports, runner } = useCore();
 
   useEffect(() => runner.onFailure(showFailure), [runner]);
-  useEffect(
-    () =>
-      ports.clock.after(HEAD_START_MS, () => {
-        runner.start();
-        void ports.recognizer.warmUp(ports.region().tag);
-      }),
-    [ports, runner],
-  );
+  useEffect(() => ports.clock.after(HEAD_START_MS, runner.start), [ports, runner]);
 
   useNotificationResponses();
   useIncoming();
