@@ -1,0 +1,79 @@
+import { useState } from "react";
+
+import type { ImageFile } from "@packages/platform/photos";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Redo from "lucide-react-native/icons/redo-2";
+import Undo from "lucide-react-native/icons/undo-2";
+import { View } from "react-native";
+
+import { useSize } from "../../hooks/useSize";
+import { useWording } from "../../hooks/useWording";
+import { Banner } from "../common/Banner";
+import { Button } from "../common/Button";
+import { IconButton } from "../common/IconButton";
+import { NightScreen } from "../common/NightScreen";
+import { useZoom } from "../photo/useZoom";
+import { FlatCopy } from "./FlatCopy";
+import { MarkupCanvas } from "./MarkupCanvas";
+import { MarkupTools } from "./MarkupTools";
+import type { Pen } from "./useDrawing";
+import { useMarks } from "./useMarks";
+import { useSaveMarkup } from "./useSaveMarkup";
+
+type Props = { attachmentId: string; photo: ImageFile; markupJson: string | null };
+
+export function MarkupEditor({ attachmentId, photo, markupJson }: Props) {
+  const { t } = useWording();
+  const { size: frame, onLayout } = useSize();
+  const zoom = useZoom(frame);
+  const [pen, setPen] = useState<Pen>({ tool: "stroke", color: "red" });
+  const { marks, ...history } = useMarks(markupJson);
+  const { save, isSaving, flattening } = useSaveMarkup(attachmentId, marks, history.isChanged);
+
+  return (
+    <NightScreen
+      actions={
+        <>
+          <IconButton
+            icon={Undo}
+            label={t("common.undo")}
+            disabled={!history.canUndo || isSaving}
+            onPress={history.undo}
+          />
+          <IconButton
+            icon={Redo}
+            label={t("markup.redo")}
+            disabled={!history.canRedo || isSaving}
+            onPress={history.redo}
+          />
+          <Button
+            variant="amber"
+            label={t("common.save")}
+            isBusy={isSaving}
+            onPress={save}
+            className="!py-2 mx-2"
+          />
+        </>
+      }
+    >
+      {history.wasUnreadable && (
+        <Banner icon={CircleAlert} message={t("markup.unreadable")} className="mx-4 mb-2" />
+      )}
+      <View className="flex-1 overflow-hidden" onLayout={onLayout}>
+        {flattening && <FlatCopy photo={photo} marks={marks} flattening={flattening} />}
+        {frame && (
+          <MarkupCanvas
+            photo={photo}
+            frame={frame}
+            zoom={zoom}
+            pen={isSaving ? { ...pen, tool: "move" } : pen}
+            marks={marks}
+            onAdd={history.add}
+            onRemove={history.remove}
+          />
+        )}
+      </View>
+      <MarkupTools pen={pen} onChange={setPen} onZoom={zoom.zoomBy} />
+    </NightScreen>
+  );
+}

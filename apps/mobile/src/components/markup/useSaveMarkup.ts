@@ -1,0 +1,39 @@
+import { useState } from "react";
+
+import { saveMarkup } from "@packages/core/markup/saveMarkup";
+import type { Mark } from "@packages/domain/markup/markupSchema";
+import { useNavigation } from "@react-navigation/native";
+
+import { useCore } from "../../hooks/useCore";
+import { useLeaveGuard } from "../../hooks/useLeaveGuard";
+import { useSingleRun } from "../../hooks/useSingleRun";
+import { useWording } from "../../hooks/useWording";
+import type { Flattening } from "./FlatCopy";
+
+/** While `flattening` is set, the editor has to render a `FlatCopy`, which answers it. */
+export function useSaveMarkup(attachmentId: string, marks: Mark[], isChanged: boolean) {
+  const core = useCore();
+  const { t } = useWording();
+  const navigation = useNavigation();
+  const { run, isBusy } = useSingleRun();
+  const [flattening, setFlattening] = useState<Flattening>();
+  const allowLeaving = useLeaveGuard(isChanged, {
+    title: t("markup.discardTitle"),
+    body: t("markup.discardBody"),
+    confirmLabel: t("markup.discard"),
+    cancelLabel: t("markup.keep"),
+  });
+
+  const flatten = () =>
+    new Promise<string>((resolve, reject) => setFlattening({ resolve, reject })).finally(() =>
+      setFlattening(undefined),
+    );
+
+  async function save() {
+    if (isChanged) await saveMarkup(core, attachmentId, marks, flatten);
+    allowLeaving();
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return { save: () => run(save), isSaving: isBusy, flattening };
+}

@@ -1,0 +1,45 @@
+import type { Mark, Point } from "./markupSchema";
+
+const BARB_ANGLE = Math.PI / 6;
+const BARB_WIDTHS = 6;
+
+export const distance = (a: Point, b: Point): number => Math.hypot(a[0] - b[0], a[1] - b[1]);
+
+function arrowHead(from: Point, tip: Point, width: number): Point[] {
+  const back = Math.atan2(from[1] - tip[1], from[0] - tip[0]);
+  const length = Math.min(width * BARB_WIDTHS, distance(from, tip) / 2);
+  const barb = (angle: number): Point => [
+    tip[0] + length * Math.cos(angle),
+    tip[1] + length * Math.sin(angle),
+  ];
+  return [barb(back - BARB_ANGLE), tip, barb(back + BARB_ANGLE)];
+}
+
+/** The lines that a mark is made of, each as the points that it joins. */
+export function linesOf(mark: Mark): Point[][] {
+  if (mark.kind === "stroke") return [mark.points];
+  const { from, to } = mark;
+  return mark.kind === "arrow"
+    ? [[from, to], arrowHead(from, to, mark.width)]
+    : [[from, [to[0], from[1]], to, [from[0], to[1]], from]];
+}
+
+/** Curves from midpoint to midpoint, bent by the points between, so that a stroke has no corners. */
+function smoothPath(points: Point[]): string {
+  const pieces = points.map(([x, y], index) => {
+    const next = points[index + 1];
+    // The last hair's breadth makes a single point show as a dot on every platform.
+    return next
+      ? `Q${x},${y} ${((x + next[0]) / 2).toFixed(2)},${((y + next[1]) / 2).toFixed(2)}`
+      : `L${x},${y}h0.01`;
+  });
+  return `M${points[0]}${pieces.join("")}`;
+}
+
+/** SVG path data. */
+export const pathOf = (mark: Mark): string =>
+  mark.kind === "stroke"
+    ? smoothPath(mark.points)
+    : linesOf(mark)
+        .map((line) => `M${line.join("L")}`)
+        .join("");
