@@ -1,3 +1,29 @@
+import assert from "node:assert/strict";
+import { readFileSync } from "node:fs";
+
 import type { NativeCheck } from "../generatedProjects";
 
-export const check: NativeCheck = () => {}; // SLOT
+const IOS_RECOGNIZER = new URL(
+  "../../../node_modules/expo-speech-recognition/ios/ExpoSpeechRecognizer.swift",
+  import.meta.url,
+);
+
+export const check: NativeCheck = (projects) => {
+  projects.requireUsageText("NSMicrophoneUsageDescription");
+  projects.requireUsageText("NSSpeechRecognitionUsageDescription");
+  projects.requirePermission("RECORD_AUDIO");
+  assert(
+    projects.manifest.includes("android.speech.RecognitionService"),
+    "Android can't see its speech service",
+  );
+  assert(
+    !String(projects.infoPlist.UIBackgroundModes).includes("audio"),
+    "iOS declares background audio, which the app doesn't use",
+  );
+  assert(
+    readFileSync(IOS_RECOGNIZER, "utf8").includes(
+      "recognizer.supportsOnDeviceRecognition || !options.requiresOnDeviceRecognition",
+    ),
+    "expo-speech-recognition is unpatched, and could send a memo to Apple",
+  );
+};

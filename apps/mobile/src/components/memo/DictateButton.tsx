@@ -1,1 +1,21 @@
-export const DictateButton = (_props: { listId?: string }) => null; // SLOT
+import Mic from "lucide-react-native/icons/mic";
+
+import { useCore } from "../../hooks/useCore";
+import { useSingleRun } from "../../hooks/useSingleRun";
+import { useWording } from "../../hooks/useWording";
+import { IconButton } from "../common/IconButton";
+import { recordMemo } from "./recordMemo";
+
+export function DictateButton({ listId }: { listId?: string }) {
+  const core = useCore();
+  const { t } = useWording();
+  const { run } = useSingleRun();
+  return (
+    <IconButton
+      icon={Mic}
+      tone="muted"
+      label={t("memo.dictate")}
+      onPress={() => run(() => recordMemo(core, { listId }))}
+    />
+  );
+}

@@ -1,3 +1,29 @@
 import type { TaskDetail } from "@packages/core/task/taskDetailQuery";
+import Mic from "lucide-react-native/icons/mic";
 
-export const TaskMemos = (_props: { task: TaskDetail }) => null; // SLOT
+import { useCore } from "../../hooks/useCore";
+import { useSingleRun } from "../../hooks/useSingleRun";
+import { useWording } from "../../hooks/useWording";
+import { Row, RowCard } from "../common/Row";
+import { MemoCard } from "./MemoCard";
+import { recordMemo } from "./recordMemo";
+
+export function TaskMemos({ task }: { task: TaskDetail }) {
+  const core = useCore();
+  const { t } = useWording();
+  const { run } = useSingleRun();
+  return (
+    <>
+      {task.memos.map((memo) => (
+        <MemoCard key={memo.id} memo={memo} />
+      ))}
+      <RowCard>
+        <Row
+          icon={Mic}
+          label={t("memo.record")}
+          onPress={() => run(() => recordMemo(core, { taskId: task.id }))}
+        />
+      </RowCard>
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { useEffect } from "react";
+
+import { forgetRecording } from "@packages/core/memo/recordingCommands";
+import type { AttachmentDraft } from "@packages/domain/attachment/attachmentSchema";
+import { useNavigation } from "@react-navigation/native";
+
+import { useCore } from "../../hooks/useCore";
+import type { ScreenProps } from "../../navigation/routes";
+import { Text } from "../common/Text";
+import { attempt } from "../common/toast";
+import { MemoPlayer } from "./MemoPlayer";
+import { TranscriptionNotice } from "./TranscriptionNotice";
+import { useTranscription } from "./useTranscription";
+
+/** The memo on Review Capture. Its transcript becomes that screen's `text`, whenever it arrives. */
+export function DraftMemo({ memo, text }: { memo: AttachmentDraft; text: string }) {
+  const { ports, store } = useCore();
+  const navigation = useNavigation<ScreenProps<"ReviewCapture">["navigation"]>();
+  const transcription = useTranscription(memo.filePath);
+
+  useEffect(() => {
+    if (transcription.text) navigation.setParams({ text: transcription.text });
+  }, [navigation, transcription.text]);
+
+  useEffect(
+    () => () => {
+      // In the background it is the system that closes the screen, and the memo is to be recovered.
+      if (ports.lifecycle.isForeground())
+        attempt(() => store.write((tx) => forgetRecording(tx, memo.filePath)));
+    },
+    [ports, store, memo.filePath],
+  );
+
+  return (
+    <MemoPlayer memo={memo}>
+      {text ? (
+        <Text tone="muted" numberOfLines={3} className="my-2.5">
+          {text}
+        </Text>
+      ) : (
+        <TranscriptionNotice transcription={transcription} />
+      )}
+    </MemoPlayer>
+  );
+}

@@ -1,0 +1,52 @@
+import { editAttachment, removeAttachment } from "@packages/core/attachment/attachmentCommands";
+import type { Attachment } from "@packages/core/attachment/attachmentTables";
+import Trash from "lucide-react-native/icons/trash";
+
+import { useCore } from "../../hooks/useCore";
+import { useSavedText } from "../../hooks/useSavedText";
+import { useWording } from "../../hooks/useWording";
+import { FieldError } from "../common/FieldError";
+import { IconButton } from "../common/IconButton";
+import { Input } from "../common/Input";
+import { attempt } from "../common/toast";
+import { offerAttachmentBack } from "../task/offerAttachmentBack";
+import { MemoPlayer } from "./MemoPlayer";
+import { TranscriptionNotice } from "./TranscriptionNotice";
+import { useTranscription } from "./useTranscription";
+
+export function MemoCard({ memo }: { memo: Attachment }) {
+  const core = useCore();
+  const { t } = useWording();
+  const transcription = useTranscription(memo.filePath);
+  const { input, error } = useSavedText(memo.transcript || transcription.text, (transcript) =>
+    core.store.write((tx) => editAttachment(tx, memo.id, { transcript })),
+  );
+
+  async function remove() {
+    await core.store.write((tx) => removeAttachment(tx, memo.id));
+    offerAttachmentBack(core, memo, t("memo.deleted"));
+  }
+
+  return (
+    <MemoPlayer
+      memo={memo}
+      action={
+        <IconButton
+          icon={Trash}
+          tone="muted"
+          label={t("memo.delete")}
+          onPress={() => attempt(remove)}
+        />
+      }
+    >
+      <Input
+        label={t("memo.transcript")}
+        placeholder={t("memo.typeTranscript")}
+        multiline
+        {...input}
+      />
+      <FieldError message={error} />
+      {input.value === "" && <TranscriptionNotice transcription={transcription} />}
+    </MemoPlayer>
+  );
+}

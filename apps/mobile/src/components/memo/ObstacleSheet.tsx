@@ -1,0 +1,36 @@
+import type { RecordingObstacle } from "@packages/core/memo/startRecording";
+
+import { useCore } from "../../hooks/useCore";
+import { useWording } from "../../hooks/useWording";
+import { Button } from "../common/Button";
+import { ButtonRow } from "../common/ButtonRow";
+import { Sheet } from "../common/Sheet";
+import { closeSheet } from "../common/sheets";
+import { Text } from "../common/Text";
+import { attempt } from "../common/toast";
+
+/** Why nothing could be recorded. */
+export function ObstacleSheet({ obstacle }: { obstacle: RecordingObstacle }) {
+  const { permissions } = useCore().ports;
+  const { t } = useWording();
+  const openSettings = () => {
+    closeSheet();
+    attempt(permissions.openSettings);
+  };
+  return (
+    <Sheet title={t(`memo.obstacle.${obstacle}.title`)}>
+      <Text tone="muted">{t(`memo.obstacle.${obstacle}.body`)}</Text>
+      <ButtonRow className="mt-2">
+        <Button
+          variant="secondary"
+          label={t("common.close")}
+          onPress={closeSheet}
+          className="grow"
+        />
+        {obstacle === "denied" && (
+          <Button label={t("common.openSettings")} onPress={openSettings} className="grow" />
+        )}
+      </ButtonRow>
+    </Sheet>
+  );
+}

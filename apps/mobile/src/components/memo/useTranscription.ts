@@ -1,0 +1,31 @@
+import { findTranscription } from "@packages/core/memo/memoQueries";
+import { dropTranscription, requestTranscript } from "@packages/core/memo/transcriptionCommands";
+
+import { useCore } from "../../hooks/useCore";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useSingleRun } from "../../hooks/useSingleRun";
+import { attempt } from "../common/toast";
+
+export type TranscriptionState = ReturnType<typeof useTranscription>;
+
+export function useTranscription(filePath: string) {
+  const core = useCore();
+  const { permissions, region, transcriber } = core.ports;
+  const row = useLiveQuery(findTranscription, filePath);
+  const installing = useSingleRun();
+
+  return {
+    /** Null when none is under way, and undefined until that is known. */
+    status: row === null ? null : row?.status,
+    text: row?.text ?? "",
+    isInstalling: installing.isBusy,
+    start: () => attempt(() => requestTranscript(core, filePath)),
+    drop: () => attempt(() => core.store.write((tx) => dropTranscription(tx, filePath))),
+    openSettings: () => attempt(permissions.openSettings),
+    installLanguage: () =>
+      installing.run(async () => {
+        await transcriber.installLanguage(region().tag);
+        await requestTranscript(core, filePath);
+      }),
+  };
+}

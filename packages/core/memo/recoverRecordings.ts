@@ -1,0 +1,38 @@
+import { addAttachment } from "../attachment/attachmentCommands";
+import type { Core } from "../core";
+import { readWording } from "../settings/wording";
+import { createTask } from "../task/createTasks";
+import { findTask } from "../task/taskRows";
+import { memoInFile } from "./memoFile";
+import { readMemosWithFile } from "./memoQueries";
+import { recordings } from "./memoTables";
+import { forgetRecording } from "./recordingCommands";
+import { oweTranscript } from "./transcriptionCommands";
+
+/** Puts what an earlier launch left behind on its task, or on a new one when it had none. */
+export async function recoverRecordings({ ports, store, media }: Core): Promise<void> {
+  const unsaved = await store.read((db) => db.select().from(recordings));
+
+  for (const { filePath, taskId, listId } of unsaved) {
+    // Only the launch that started a recording holds its file.
+    if (media.isHeld(filePath)) continue;
+    const memo = await memoInFile(ports.files, filePath);
+
+    await store.write(async (tx) => {
+      await forgetRecording(tx, filePath);
+      if (!memo || (await readMemosWithFile(tx.db, filePath)).length > 0) return;
+      const task = taskId ? await findTask(tx.db, taskId) : null;
+      if (task) {
+        await addAttachment(tx, task.id, memo);
+      } else {
+        const { t } = await readWording(tx.db, ports.region());
+        await createTask(tx, {
+          title: t("memo.recovered"),
+          listId: listId ?? undefined,
+          attachments: [memo],
+        });
+      }
+      await oweTranscript(tx, filePath);
+    });
+  }
+}
