@@ -28,6 +28,19 @@ CREATE TABLE `lists` (
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `recordings` (
+	`file_path` text PRIMARY KEY NOT NULL,
+	`task_id` text,
+	`list_id` text
+);
+--> statement-breakpoint
+CREATE TABLE `transcriptions` (
+	`file_path` text PRIMARY KEY NOT NULL,
+	`status` text NOT NULL,
+	`attempts` integer NOT NULL,
+	`text` text
+);
+--> statement-breakpoint
 CREATE TABLE `places` (
 	`task_id` text PRIMARY KEY NOT NULL,
 	`lat` real NOT NULL,
