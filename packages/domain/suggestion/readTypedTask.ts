@@ -1,13 +1,17 @@
 import type { Due } from "../task/due";
-import type { WallClock } from "../time/wallTime";
-import { suggestTask } from "./suggestTask";
+import { type ReadingContext, readText } from "./readText";
+import { SEARCHED_CHARACTERS, tidyLine } from "./text/tidyText";
+import { spansWithout, textOfSpans } from "./titles/withoutDate";
 
 /** One typed line, split into its date and the rest. Unlike a suggested title, the rest is never cut. */
 export function readTypedTask(
   text: string,
-  context: { now: WallClock; locale: string },
+  context: ReadingContext,
 ): { title: string; due: Due | null } {
-  const { due } = suggestTask({ text }, context);
-  const title = due ? text.replace(due.phrase, "").trim() : "";
-  return due && title ? { title, due: due.due } : { title: text, due: null };
+  const line = tidyLine(text);
+  const { dates } = readText(line.slice(0, SEARCHED_CHARACTERS), context);
+  const date = dates.find(({ isProposed }) => isProposed);
+  const title =
+    date && textOfSpans(line, spansWithout(line, { start: 0, end: line.length }, date.phrases));
+  return title ? { title, due: date.due } : { title: text, due: null };
 }

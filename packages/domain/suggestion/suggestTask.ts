@@ -1,8 +1,11 @@
-import { casual } from "chrono-node/en";
-
 import type { Box, RecognizedLine } from "../attachment/recognizedLine";
-import type { Due } from "../task/due";
-import { type WallClock, wallFromMillis, wallToMillis } from "../time/wallTime";
+import { type Due, dueToText } from "../task/due";
+import { type ReadingContext, readText } from "./readText";
+import { locator } from "./text/photoBoxes";
+import { tidyText } from "./text/tidyText";
+import { findTitles } from "./titles/findTitles";
+import { shorten } from "./titles/shorten";
+import { textOfSpans } from "./titles/withoutDate";
 
 /** `boxes` say where on the photo it stands; they are empty without recognised lines. */
 export type TitleCandidate = { text: string; boxes: Box[] };
@@ -15,29 +18,51 @@ export type Suggestion = {
   otherDues: DueCandidate[];
 };
 
+const MAX_TITLES = 4;
+const MAX_DUES = 4;
+
+function firstDistinct<Item>(items: Item[], count: number, keyOf: (item: Item) => string): Item[] {
+  const seen = new Set<string>();
+  return items.filter(
+    (item) => seen.size < count && !seen.has(keyOf(item)) && seen.add(keyOf(item)),
+  );
+}
+
+/** `lines` are what was recognised on a photo; `text` may have been edited since. */
 export function suggestTask(
-  { text }: { text: string; lines?: RecognizedLine[] },
-  { now }: { now: WallClock; locale: string },
+  { text, lines = [] }: { text: string; lines?: RecognizedLine[] },
+  context: ReadingContext,
 ): Suggestion {
-  const reference = { instant: new Date(wallToMillis(now)), timezone: 0 };
-  const [found] = casual.parse(text, reference, { forwardDate: true });
-  const wall = found && wallFromMillis(found.date().getTime());
-  const line =
-    text
-      .replace(found?.text ?? "", "")
-      .trim()
-      .split("\n")[0] ?? "";
-  const title = line.replace(/ (by|on|at)\s*$/i, "").slice(0, 80);
+  const tidied = tidyText(text);
+  const locate = locator(tidied, lines);
+  const { page, dates } = readText(tidied, context);
+  const proposed = dates.find((date) => date.isProposed);
+
+  const dues = firstDistinct(dates, MAX_DUES, ({ due }) => dueToText(due)).map(
+    ({ due, phrases }) => ({
+      due,
+      phrase: textOfSpans(
+        tidied,
+        phrases.map(({ first, last }) => ({ start: first.start, end: last.end })),
+      ),
+      boxes: phrases.flatMap(({ core, last }) => locate({ start: core.start, end: last.end })),
+    }),
+  );
+  const found = findTitles(page, proposed?.phrases ?? [], locate);
+  const titles = firstDistinct(found, MAX_TITLES, (title) => title.text.toLowerCase()).map(
+    (title) => ({
+      text: title.text,
+      boxes: title.spans.flatMap(locate),
+    }),
+  );
+  // A bare link, or emoji alone, is still better than no title.
+  const wordless =
+    page.words.length === 0 && lines.length === 0 && shorten(tidied.split("\n", 1).join());
+
   return {
-    title: title ? { text: title, boxes: [] } : null,
-    due: wall
-      ? {
-          due: { date: wall.date, time: found.start.isCertain("hour") ? wall.time : null },
-          phrase: found.text,
-          boxes: [],
-        }
-      : null,
-    otherTitles: [],
-    otherDues: [],
+    title: titles[0] ?? (wordless ? { text: wordless, boxes: [] } : null),
+    due: (proposed && dues[0]) ?? null,
+    otherTitles: titles.slice(1),
+    otherDues: proposed ? dues.slice(1) : dues,
   };
 }

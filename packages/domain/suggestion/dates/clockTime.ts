@@ -1,0 +1,134 @@
+import {
+  type Read,
+  type Word,
+  endsClause,
+  numberOf,
+  readNumber,
+  skip,
+  startsLine,
+} from "../text/word";
+import { continuesSomething, countsSomething, isHouseNumber } from "./otherNumbers";
+import { type Clock, type Part, type PartContext, namesDay } from "./phrase";
+
+/** "sure" is "14:30" or "3pm", "likely" is "14.30" or "half three", and "bare" is "3". */
+type Form = "sure" | "likely" | "bare";
+type Time = { clock: Clock; last: Word; form: Form } | undefined;
+
+/** What stands before the hour: "ten past", "halb", "vijf voor half". */
+function readMinutesFirst(word: Word): Read<number> {
+  const count = readNumber(word);
+  const sign =
+    count && count.value % 5 === 0 && count.value <= 25
+      ? numberOf(count.last.next, "minutesFirst")
+      : undefined;
+  if (!count || !sign || (word.digits && sign.last.is.to)) return numberOf(word, "beforeHour");
+  const half = numberOf(sign.last.next, "beforeHour");
+  return { value: count.value * sign.value + (half?.value ?? 0), last: (half ?? sign).last };
+}
+
+/** What stands after it: "y media", "moins dix", or the "30" of "14h30". */
+function readMinutesLast(word: Word): Read<number> {
+  if (!/^ ?$/.test(word.gap)) return;
+  const named = numberOf(word, "afterHour");
+  const sign = numberOf(word, "minutesLast");
+  const count = readNumber(sign?.last.next ?? word);
+  if (
+    named ||
+    !count ||
+    count.value > 59 ||
+    (count.value < 5 && count.last.text.length !== 2) ||
+    count.value === 1
+  )
+    return named;
+  const isOtherNumber =
+    countsSomething(count.last) ||
+    count.last.next.is.month ||
+    count.last.next.is.oClock ||
+    /^[./:]$/.test(count.last.next.gap);
+  if (isOtherNumber || !(sign || word.previous.ends.oClock)) return;
+  return { value: count.value * (sign?.value ?? 1), last: count.last };
+}
+
+const isMinutes = ({ gap, text }: Word) => /^(?: ?: ?|\.)$/.test(gap) && /^[0-5]\d$/.test(text);
+
+function readTime(word: Word, { language }: PartContext): Time {
+  const before = readMinutesFirst(word);
+  const first = before?.last.next ?? word;
+  const named = numberOf(first, "namedHour");
+  const hour = named ?? readNumber(first);
+  if (!hour || (first.digits === undefined && first.text.length <= 2)) return;
+  // "930am" and "1430 hrs".
+  const isRunTogether =
+    /^\d\d?[0-5]\d$/.test(first.text) && (first.next.is.meridiem || first.next.is.oClock);
+
+  const clock: Clock = isRunTogether
+    ? { hour: Math.floor(hour.value / 100), minutes: hour.value % 100, afternoonUpTo: 0 }
+    : { hour: hour.value, minutes: before?.value ?? 0, afternoonUpTo: 6 };
+  let { last } = hour;
+  let form: Form = named || before ? "likely" : "bare";
+  const hasMinutes = first.digits !== undefined && isMinutes(last.next);
+  if (hasMinutes) {
+    last = last.next;
+    clock.minutes = Number(last.text);
+    form = last.gap === "." ? "likely" : "sure";
+    if (last.next.gap === ":" && isMinutes(last.next)) last = last.next;
+  }
+  const oClock = /^ ?$/.test(last.next.gap) ? last.next.is.oClock : undefined;
+  if (oClock) {
+    last = oClock.last;
+    // "2h" and "deux heures" can say how long, too.
+    const canBeLength =
+      !hasMinutes &&
+      (last.is.unit || last.text.length === 1) &&
+      (clock.hour < 8 || clock.hour === 24 || last.text.length > 1);
+    form = canBeLength ? "likely" : "sure";
+  }
+  const after = hasMinutes || before ? undefined : readMinutesLast(last.next);
+  if (after) {
+    [clock.minutes, last] = [after.value, after.last];
+    if (form === "bare") form = "likely";
+  }
+  const meridiem = /^\s?$/.test(last.next.gap) ? last.next.is.meridiem : undefined;
+  if (meridiem) [clock.meridiem, last, form] = [meridiem.value, meridiem.last, "sure"];
+
+  if (first.text.startsWith("0")) clock.afternoonUpTo = 0;
+  else if (!language.hasTwelveHourClock && first.digits && (hasMinutes || oClock))
+    clock.afternoonUpTo = 4;
+  return clock.hour <= 24 ? { clock, last, form } : undefined;
+}
+
+/** "2–4pm" and "von 8 bis 12 Uhr" are due at their start. */
+function withEnd(start: NonNullable<Time>, context: PartContext): NonNullable<Time> {
+  const { next } = start.last;
+  const word = skip(context.lead.from ? skip(next, "and") : next, "to");
+  const end = word !== next || /^ ?[-–—] ?$/.test(next.gap) ? readTime(word, context) : undefined;
+  if (!end || startsLine(next) || end.last.next.is.month) return start;
+  const sharesMeridiem = start.clock.hour % 12 <= end.clock.hour % 12;
+  const meridiem = start.clock.meridiem ?? (sharesMeridiem ? end.clock.meridiem : undefined);
+  const isWindow = end.form === "bare" && namesDay(context.said) && endsClause(end.last);
+  const form = start.form === "sure" ? "sure" : isWindow ? "likely" : end.form;
+  return { clock: { ...start.clock, meridiem }, last: end.last, form };
+}
+
+export function readClockTime(word: Word, context: PartContext): Part {
+  const start = readTime(word, context);
+  const { lead, said } = context;
+  if (!start || (continuesSomething(word) && !(said.calendar && /^[,-]?$/.test(word.gap)))) return;
+  // "Morgen Mittag um eins" names the part of the day.
+  if (word.is.dayPart && word.next.is.at) return;
+  const { clock, last, form } = withEnd(start, context);
+  if (/^[./,:-]$/.test(last.next.gap) && last.next.digits !== undefined) return;
+  const part = { parts: { clock }, last };
+  if (form === "sure") return part;
+  if (countsSomething(last)) return;
+  if (form === "likely") return { ...part, isDoubtful: !(lead.at || lead.by) };
+
+  const hasDayPart = said.dayPart || skip(last.next, "filler").is.dayPart || last.next.is.dayPart;
+  const isSpeltOne = word.digits === undefined && clock.hour === 1;
+  if (isHouseNumber(last) || (isSpeltOne && !endsClause(last) && !hasDayPart)) return;
+  if (lead.at) return { ...part, isDoubtful: !endsClause(last) || !word.digits };
+  const isBesideDayPart = said.dayPart ? endsClause(last) && !startsLine(word) : hasDayPart;
+  return isBesideDayPart || (lead.by && endsClause(last))
+    ? { ...part, isDoubtful: true }
+    : undefined;
+}

@@ -1,0 +1,69 @@
+import type { Due } from "../../task/due";
+import type { Page } from "../text/page";
+import { startsLine } from "../text/word";
+import { findPhrases } from "./findPhrases";
+import { type Judged, judgePhrases } from "./judgePhrases";
+import { type DateContext, type Phrase, namesDay } from "./phrase";
+import { resolveTime } from "./resolvePhrase";
+import { runsTo, wordsBefore } from "./surroundings";
+
+/** A date, and the phrases that say it: a card gives the day and the time in two places. */
+export type FoundDate = { due: Due; phrases: Phrase[]; isProposed: boolean };
+
+const LINES_APART = 3;
+/** On anything longer, a time without a day is a stamp or a timetable. */
+const LINES_FOR_TIME_ALONE = 4;
+
+const sharesSentence = (a: Phrase, b: Phrase) =>
+  a.last.sentence === b.first.sentence ||
+  a.first.sentence === b.last.sentence ||
+  a.core.line === b.core.line;
+
+/** "Time: 9:45", or a time that has its line to itself. */
+const isTimeField = (time: Phrase) =>
+  (startsLine(time.first) && (startsLine(time.last.next) || !/\n./.test(time.first.gap))) ||
+  wordsBefore(time).some((word) => word.ends.timeLabel);
+
+/** The day that a time without one belongs to: in its sentence, or else a few lines away. */
+function dayOf(time: Phrase, neighbours: (Judged | undefined)[]): Judged | undefined {
+  const days = neighbours.flatMap((each) => (each && namesDay(each.phrase.parts) ? each : []));
+  return (
+    days.find(({ phrase }) => sharesSentence(phrase, time)) ??
+    days.find(
+      ({ phrase }) =>
+        Math.abs(phrase.core.line - time.core.line) <= LINES_APART && isTimeField(time),
+    )
+  );
+}
+
+/** The dates worth offering: those of something to do first, and each kind from the earliest. */
+export function findDates(page: Page, context: DateContext): FoundDate[] {
+  const judged = judgePhrases(page, findPhrases(page.words, context), context);
+  const hasDay = judged.some(({ phrase }) => namesDay(phrase.parts));
+  const allowsTimeAlone =
+    !hasDay && (page.kind === "chat" || page.lines.length <= LINES_FOR_TIME_ALONE);
+
+  const dates = new Map<Judged | undefined, FoundDate>();
+  for (const each of judged) {
+    const { phrase, due, verdict } = each;
+    if (due && verdict !== "none" && (allowsTimeAlone || namesDay(phrase.parts)))
+      dates.set(each, { due, phrases: [phrase], isProposed: verdict === "due" });
+  }
+  judged.forEach(({ phrase, verdict }, index) => {
+    const before = judged[index - 1];
+    if (namesDay(phrase.parts)) {
+      if (before && runsTo(before.phrase.last, phrase)) dates.get(before)?.phrases.push(phrase);
+      return;
+    }
+    const day = dayOf(phrase, [before, judged[index + 1]]);
+    const date = dates.get(day);
+    if (!date || date.due.time || verdict === "none") return;
+    date.due = { ...date.due, time: resolveTime({ ...day?.phrase.parts, ...phrase.parts }) };
+    date.phrases.push(phrase);
+  });
+
+  // Of two mentions of a day, the one with a time says more.
+  const rank = ({ isProposed, due }: FoundDate) =>
+    `${isProposed ? 0 : 1} ${due.date} ${due.time ?? "24"}`;
+  return [...dates.values()].sort((a, b) => Number(rank(a) > rank(b)) - Number(rank(a) < rank(b)));
+}

@@ -1,0 +1,93 @@
+import { type Word, endsClause, isLowerCase, startsLine, wordsFrom } from "../text/word";
+import { readClockTime } from "./clockTime";
+import { readNumericDate } from "./numericDate";
+import { type DateContext, type PartContext, type Parts, type Phrase, namesDay } from "./phrase";
+import { readDayPart, readNamedDay, readOffset, readWeekday } from "./relativeDate";
+import { readWrittenDate } from "./writtenDate";
+
+const READERS = [
+  readOffset,
+  readNamedDay,
+  readWrittenDate,
+  readNumericDate,
+  readWeekday,
+  readClockTime,
+  readDayPart,
+];
+const LEADS = ["by", "on", "at", "from", "filler"] as const;
+const MAX_LEADS = 4;
+
+/** One part that the phrase lacks so far, after any words that lead up to it. */
+function readPart(first: Word, said: Parts, { now, language, isMonthFirst }: DateContext) {
+  const lead: PartContext["lead"] = { at: first.gap.includes("@") };
+  const context = { now, language, isMonthFirst, lead, said };
+  let core = first;
+  for (let count = 0; count <= MAX_LEADS && !core.is.notADate; count++) {
+    for (const read of READERS) {
+      const part = read(core, context);
+      if (part && !Object.keys(part.parts).some((key) => key in said)) return { ...part, core };
+    }
+    const lasts = LEADS.flatMap((kind) => core.is[kind]?.last ?? []);
+    // The "T" of "2027-09-10T12:00", and the "próximo" of "el próximo 3 de mayo".
+    if ((core.text === "t" && core.gap === "") || (count > 0 && core.is.which?.value === "coming"))
+      lasts.push(core);
+    const [last] = lasts.sort((a, b) => b.end - a.end);
+    if (!last || /[,;!?]|\.\n/.test(last.next.gap)) return;
+    lead.at = false;
+    for (const kind of LEADS) lead[kind] ||= core.is[kind]?.last === last;
+    core = last.next;
+  }
+}
+
+/** On a new line or after a dash, only what completes the phrase belongs to it. */
+function belongsTo({ parts, last }: Phrase, part: { parts: Parts; core: Word; last: Word }) {
+  const { next } = last;
+  if (
+    /[!?;]|\n./.test(next.gap) ||
+    (/\.\s/.test(next.gap) &&
+      next.sentence > last.sentence &&
+      next.digits === undefined &&
+      !last.is.shortWeekday)
+  )
+    return false;
+  const isSecondDay = namesDay(parts) && namesDay(part.parts);
+  if (isSecondDay && next !== part.core && (next.is.to || next.is.by)) return false;
+  // "Tomorrow morning run" has a part of the day, "tomorrow: morning run" has not.
+  if (part.parts.dayPart && !namesDay(part.parts) && /[:\n]/.test(next.gap)) return false;
+  if (!startsLine(next) || isLowerCase(next)) return true;
+  return isSecondDay ? Boolean(parts.weekday && part.parts.calendar) : endsClause(part.last);
+}
+
+function readPhrase(first: Word, context: DateContext): Phrase | undefined {
+  const opening = readPart(first, {}, context);
+  if (!opening) return;
+  const phrase: Phrase = { parts: opening.parts, first, core: opening.core, last: opening.last };
+  let { isDoubtful } = opening;
+  for (;;) {
+    const part = readPart(phrase.last.next, phrase.parts, context);
+    if (!part || !belongsTo(phrase, part)) break;
+    Object.assign(phrase.parts, part.parts);
+    phrase.last = part.last;
+    isDoubtful = false;
+  }
+  if (isDoubtful || !(namesDay(phrase.parts) || phrase.parts.clock)) return;
+  const { next } = phrase.last;
+  return next.is.tail && !startsLine(next) ? { ...phrase, last: next.is.tail.last } : phrase;
+}
+
+/** Every run of words that could say when, in reading order. */
+export function findPhrases(words: Word[], context: DateContext): Phrase[] {
+  const phrases: Phrase[] = [];
+  let readUpTo = 0;
+  for (const word of words) {
+    if (word.start < readUpTo) continue;
+    const phrase = readPhrase(word, context);
+    if (phrase) phrases.push(phrase);
+    // Stepping over whole idioms keeps "tomorrow" out of "guten Morgen" and "por la mañana".
+    readUpTo = (phrase ?? word.is.notADate ?? word.is.dayPart)?.last.end ?? 0;
+  }
+  return phrases;
+}
+
+export const isLedBy = ({ first, core }: Phrase, kind: (typeof LEADS)[number]): boolean =>
+  first !== core && wordsFrom(first, core.previous).some((word) => word.is[kind]);

@@ -1,0 +1,28 @@
+import { type Word, startsLine } from "../text/word";
+
+const GLUE = /^[.,/:_-]?$/;
+
+/** "£4.10", "room 2.10", "KF-20-12": the number belongs to what stands before it. */
+export function continuesSomething({ gap, previous }: Word): boolean {
+  if (/[£$€#§№+] ?$/.test(gap) && !gap.endsWith("\n+ ")) return true;
+  if (gap.includes("\n")) return false;
+  if (previous.ends.reference && !/[,–—]| -/.test(gap)) return true;
+  // A lost space glues a number to the word before it, and a code has capitals.
+  const isCode = previous.text.length <= 3 && Object.keys(previous.ends).length === 0;
+  return GLUE.test(gap) && (previous.digits !== undefined || isCode || /[/_]/.test(gap));
+}
+
+/** "3/4 inch", "4.10 €", "2-3 days": the number counts what stands after it. */
+export function countsSomething({ next }: Word): boolean {
+  if (/^ ?[%°"″]|^ ?[£$€](?!$)/.test(next.gap) && !(/[£$€] $/.test(next.gap) && next.digits))
+    return true;
+  const isUnit = next.is.unit && !next.is.oClock && !next.is.at && !next.is.timeLabel;
+  return /^ ?$/.test(next.gap) && Boolean(next.is.measure || isUnit);
+}
+
+/** "12 High Street". */
+export const isHouseNumber = ({ next }: Word): boolean =>
+  next.gap === " " &&
+  !next.is.joiner &&
+  !startsLine(next.next) &&
+  Boolean(next.next.is.streetAfter);

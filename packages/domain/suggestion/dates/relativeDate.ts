@@ -1,0 +1,99 @@
+import type { Unit } from "../languages/language";
+import {
+  type Read,
+  type Word,
+  isLowerCase,
+  numberOf,
+  readNumber,
+  skip,
+  startsLine,
+} from "../text/word";
+import type { Offset, Part, PartContext } from "./phrase";
+
+/** "Tonight" and "Samstagabend" name a day and a part of it at once. */
+const dayPartIn = ({ is: { dayPart } }: Word, last: Word) =>
+  dayPart?.last === last ? { dayPart: dayPart.value } : {};
+
+export function readNamedDay(word: Word): Part {
+  const { namedDay, week, periodEnd } = word.is;
+  if (periodEnd) return { parts: { periodEnd: periodEnd.value }, last: periodEnd.last };
+  if (week) return { parts: { week: Number(week.value) }, last: week.last };
+  if (!namedDay) return;
+  return {
+    parts: { namedDay: namedDay.value, ...dayPartIn(word, namedDay.last) },
+    last: namedDay.last,
+  };
+}
+
+export function readDayPart({ is: { dayPart } }: Word): Part {
+  return dayPart && { parts: { dayPart: dayPart.value }, last: dayPart.last, isDoubtful: true };
+}
+
+export function readWeekday(first: Word, { lead, language, said }: PartContext): Part {
+  const word = skip(first, "which");
+  const name = numberOf(word, "weekday") ?? numberOf(word, "shortWeekday");
+  if (!name) return;
+  const { next } = name.last;
+  const canFollow =
+    next.gap === " " && !next.is.week && !next.is.namedDay && !language.hasTwelveHourClock;
+  const trailing = canFollow ? next.is.which : undefined;
+  const which = (first.is.which ?? trailing)?.value;
+  const last = trailing?.last ?? name.last;
+  const parts = { weekday: { day: name.value, which }, ...dayPartIn(word, name.last) };
+  if (word.is.weekday) return { parts, last };
+
+  // Short names are words too: "sat", "so", "mar".
+  if (said.namedDay || (said.calendar && !word.gap.includes("("))) return;
+  const isLabel = startsLine(word) && /^\.?:/.test(next.gap);
+  const isLastWord =
+    startsLine(next) &&
+    language.hasTwelveHourClock &&
+    !(isLowerCase(word) && name.value > 5) &&
+    !word.previous.is.joiner;
+  return {
+    parts,
+    last,
+    isDoubtful: !(lead.by || lead.on || first.is.which || isLabel || isLastWord),
+  };
+}
+
+function readLength(word: Word): Read<Offset> {
+  const minutes = numberOf(word, "duration");
+  if (minutes) return { value: { amount: minutes.value, unit: "minute" }, last: minutes.last };
+  const count = readNumber(word);
+  if (!count || count.value > 999) return;
+  // Contracts say it twice: "thirty (30) days".
+  const { next } = count.last;
+  const { unit } = (next.digits === count.value ? next.next : next).is;
+  return unit && { value: { amount: count.value, unit: unit.value as Unit }, last: unit.last };
+}
+
+/** "In 3 days", "within two weeks", "30 minutes later", and the start of "a week from Friday". */
+export function readOffset(word: Word): Part {
+  const opening = word.is.within ?? word.is.in;
+  const length = readLength(opening?.last.next ?? word);
+  if (!length) return;
+  const more = readLength(skip(length.last.next, "and"));
+  const { last } = more ?? length;
+  const { later, after, before, on } = last.next.is;
+  const link = after ?? before ?? (length.value.unit === "week" ? on : undefined);
+  const isLater = later && (!link || later.last.end >= link.last.end);
+  // In "in 3 days before lunch" only the days count.
+  const from = link && skip(link.last.next, "filler");
+  const isLinked =
+    !isLater &&
+    from &&
+    (!opening || (after && (from.is.namedDay || from.is.weekday || from.digits)));
+  if (!opening && !isLater && !isLinked) return;
+
+  const sign = isLinked && link === before ? -1 : 1;
+  const steps = [length.value, more?.value ?? []]
+    .flat()
+    .map(({ amount, unit }) => ({ amount: amount * sign, unit }));
+  return {
+    parts: {
+      offset: { steps, isFromPaper: Boolean(word.is.within), needsDay: !opening && !isLater },
+    },
+    last: isLater ? later.last : isLinked ? link.last : last,
+  };
+}

@@ -1,0 +1,111 @@
+import { casual } from "chrono-node/en";
+
+import type { Due } from "../../task/due";
+import {
+  type WallClock,
+  type WallDate,
+  type WallTime,
+  addDays,
+  addMinutes,
+  addToDate,
+  startOfWeek,
+  wallFromMillis,
+  weekdayOf,
+} from "../../time/wallTime";
+import type { CalendarDate, Offset, Parts } from "./phrase";
+
+const WEEKDAYS = ["monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"];
+/** Enough to reach the next 29 February, or the next month that has a 31st. */
+const TRIES = 9;
+
+/** Days and months past their end run over, so day 0 is the last of the month before. */
+const dateOf = (year: number, month: number, day: number): WallDate =>
+  wallFromMillis(Date.UTC(year, month - 1, day)).date;
+const yearAndMonth = (date: WallDate) =>
+  [Number(date.slice(0, 4)), Number(date.slice(5, 7))] as const;
+
+/** chrono-node knows what "next Friday" means on a Sunday. Noon keeps it clear of clock changes. */
+function askChrono(english: string, from: WallDate): WallDate | undefined {
+  const found = casual.parseDate(english, new Date(`${from}T12:00`), { forwardDate: true });
+  return found ? dateOf(found.getFullYear(), found.getMonth() + 1, found.getDate()) : undefined;
+}
+
+/** Without a year, the next occurrence. Nothing for a day that doesn't exist. */
+function resolveCalendar({ day, month, year }: CalendarDate, from: WallDate): WallDate | undefined {
+  if (month !== undefined && (month < 1 || month > 12)) return;
+  const [thisYear, thisMonth] = yearAndMonth(from);
+  for (let step = 0; step < TRIES; step++) {
+    const [y, m] = month ? [year ?? thisYear + step, month] : [thisYear, thisMonth + step];
+    const date = day === "last" ? dateOf(y, m + 1, 0) : dateOf(y, m, day);
+    const exists = day === "last" || Number(date.slice(8)) === day;
+    if (exists && (year || date >= from)) return date;
+  }
+}
+
+function resolveRelative({ namedDay, weekday, week, periodEnd, offset }: Parts, today: WallDate) {
+  const [year, month] = yearAndMonth(today);
+  if (namedDay) return askChrono(namedDay, today);
+  if (periodEnd === "week") return askChrono("friday", today);
+  if (periodEnd === "year") return dateOf(year, 12, 31);
+  if (periodEnd) return dateOf(year, month + (periodEnd === "month" ? 1 : 2), 0);
+  // "Friday in two weeks" counts from this week's Friday.
+  if (week !== undefined || (weekday && offset && !offset.needsDay))
+    return addDays(startOfWeek(today, 1), 7 * (week ?? 0) + (weekday?.day ?? 1) - 1);
+  if (!weekday) return today;
+  const name = WEEKDAYS[weekday.day - 1] ?? "";
+  if (weekday.which === "last") return askChrono(name, addDays(today, -7));
+  if (weekday.which === "coming") return askChrono(name, addDays(today, 1));
+  return askChrono(weekday.which === "next" ? `next ${name}` : name, today);
+}
+
+export function resolveTime({ clock, dayPart }: Parts): WallTime | null {
+  if (!clock) return null;
+  const { hour, minutes, meridiem, afternoonUpTo } = clock;
+  // "By midnight on Friday" is still Friday.
+  if (minutes === 0 && (hour === 24 || (hour === 12 && dayPart === "night"))) return "23:59";
+  const isLate =
+    dayPart === "night"
+      ? hour > 5
+      : dayPart
+        ? dayPart !== "morning"
+        : hour > 0 && hour <= afternoonUpTo;
+  const hours =
+    meridiem && hour <= 12
+      ? (hour % 12) + (meridiem === "pm" ? 12 : 0)
+      : hour + (isLate && hour < 12 ? 12 : 0);
+  return wallFromMillis(Date.UTC(2000, 0, 1, hours, minutes)).time;
+}
+
+function addWorkdays(from: WallDate, amount: number): WallDate {
+  const step = Math.sign(amount);
+  const weeks = Math.trunc((amount - step) / 5);
+  let date = addDays(from, weeks * 7);
+  for (let left = Math.abs(amount - weeks * 5); left > 0;) {
+    date = addDays(date, step);
+    if (weekdayOf(date) % 6 !== 0) left--;
+  }
+  return date;
+}
+
+function addOffset({ date, time }: Due, { amount, unit }: Offset, now: WallClock): Due {
+  if (unit === "minute" || unit === "hour")
+    return addMinutes({ date, time: time ?? now.time }, unit === "hour" ? amount * 60 : amount);
+  if (unit === "workday") return { date: addWorkdays(date, amount), time };
+  if (unit === "fortnight") return { date: addDays(date, amount * 14), time };
+  return { date: addToDate(date, amount, unit), time };
+}
+
+/** The date and time that a phrase means, on a paper written on `written`. It may be past. */
+export function resolvePhrase(parts: Parts, now: WallClock, written = now.date): Due | undefined {
+  const { calendar, offset, weekday, namedDay, week, periodEnd } = parts;
+  const date = calendar
+    ? resolveCalendar(calendar, written)
+    : resolveRelative(parts, offset?.isFromPaper ? written : now.date);
+  if (!date) return;
+  const due = { date, time: resolveTime(parts) };
+  if (offset) return offset.steps.reduce((sum, step) => addOffset(sum, step, now), due);
+
+  const hasPassed = date === now.date && due.time !== null && due.time < now.time;
+  const isFixed = calendar || namedDay || periodEnd || week !== undefined;
+  return hasPassed && !isFixed ? { ...due, date: addDays(date, weekday ? 7 : 1) } : due;
+}

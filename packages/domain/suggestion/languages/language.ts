@@ -1,0 +1,117 @@
+/**
+ * Words and phrases, separated by commas. Letter case, accents and punctuation don't matter.
+ * "*rechnung" stands for every word that ends so.
+ */
+type Words = string;
+/** Words in counting order, from one. "|" separates the spellings of one entry. */
+type Counted = string;
+
+export type DayPart = "morning" | "afternoon" | "evening" | "night";
+export type Unit = "minute" | "hour" | "day" | "workday" | "week" | "fortnight" | "month" | "year";
+
+export type Vocabulary = {
+  month: Counted;
+  /** From Monday. */
+  weekday: Counted;
+  shortWeekday: Counted;
+  number: Counted;
+  ordinal: Counted;
+  ordinalEnding: Words;
+  /** Each key says the same in English that chrono-node understands. */
+  namedDay: Record<"today" | "tomorrow" | "in 2 days" | "yesterday" | "saturday", Words>;
+  /** Each key counts from this week. */
+  week: Record<"-1" | "0" | "1" | "2", Words>;
+  periodEnd: Record<"week" | "month" | "nextMonth" | "year", Words>;
+  partOfMonth: Record<"1" | "15" | "last", Words>;
+  /** Each key is a month and a day. */
+  holiday: Record<string, Words>;
+  /** Beside a weekday. "coming" is the first after today; "next" is the one in next week. */
+  which: Partial<Record<"this" | "coming" | "next" | "last", Words>>;
+  unit: Partial<Record<Unit, Words>>;
+  /** Each key is a number of minutes. */
+  duration: Record<string, Words>;
+  in: Words;
+  within: Words;
+  later: Words;
+  after: Words;
+  before: Words;
+
+  dayPart: Record<DayPart, Words>;
+  /** Written in one word with a weekday: "Samstagabend". */
+  joinedDayPart?: Partial<Record<DayPart, Words>>;
+  meridiem?: Record<"am" | "pm", Words>;
+  namedHour: Record<"12" | "24", Words>;
+  oClock: Words;
+  /** Each key is the minutes that the words add to the hour after them: "halb drei". */
+  beforeHour?: Record<string, Words>;
+  /** The same, to the hour before them: "ocho y media". */
+  afterHour?: Record<string, Words>;
+  /** "Ten past three" and "ten to three". */
+  minutesFirst?: Record<"1" | "-1", Words>;
+  /** "Tres y diez" and "tres menos diez". */
+  minutesLast?: Record<"1" | "-1", Words>;
+
+  /** These lead up to a date or time, and leave the title with it. */
+  by: Words;
+  on: Words;
+  at: Words;
+  from: Words;
+  filler: Words;
+  /** These follow one, and leave with it too. */
+  tail: Words;
+  of: Words;
+  to: Words;
+  and: Words;
+
+  /** Near a date, these say that it is of something to do, */
+  deadline: Words;
+  /** the day on which the paper was written, */
+  issued: Words;
+  /** something that has happened, */
+  past: Words;
+  /** or mere information. */
+  aside: Words;
+  noAction: Words;
+  openingHours: Words;
+  timeLabel: Words;
+  /** These say nothing without their date, so they are no part of a title. */
+  dateLabel: Words;
+  /** A number after one of these is no date, */
+  reference: Words;
+  /** nor is a number before one of these. */
+  measure: Words;
+  notADate: Words;
+  /** Days and months that are also first names. */
+  name?: Words;
+
+  salutation: Words;
+  greeting: Words;
+  closing: Words;
+  subjectLabel: Words;
+  /** What letters are about. */
+  subject: Words;
+  honorific: Words;
+  addressee: Words;
+  organisation: Words;
+  streetBefore: Words;
+  streetAfter?: Words;
+  /** Headings and screen furniture that say nothing about the task. */
+  boilerplate: Words;
+  /** How a dictated task starts. */
+  request: Words;
+  /** A sentence can't end with one of these, so it goes on in the next line. */
+  joiner: Words;
+  /** Further everyday words, by which the language is told from the others. */
+  common: Words;
+};
+
+export type Tag = keyof Vocabulary;
+
+export type Language = {
+  code: string;
+  hasTwelveHourClock?: boolean;
+  /** "14.1." and "am 14." are dates. */
+  hasOrdinalDot?: boolean;
+  capitalisesNouns?: boolean;
+  words: Vocabulary;
+};

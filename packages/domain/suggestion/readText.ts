@@ -1,0 +1,37 @@
+import type { WallClock } from "../time/wallTime";
+import { type FoundDate, findDates } from "./dates/findDates";
+import { chooseLanguages } from "./languages/chooseLanguages";
+import type { Language } from "./languages/language";
+import { blankChatClocks } from "./text/chatClocks";
+import { type Page, readPage } from "./text/page";
+import { splitWords } from "./text/splitWords";
+import { blankLinks } from "./text/tidyText";
+import type { Word } from "./text/word";
+
+export type ReadingContext = { now: WallClock; locale: string };
+
+const MONTH_FIRST_LOCALE = /^en(?:[-_]CA)?$|[-_](?:US|PH|PR|GU|AS|VI|MP|UM|FM|MH)(?:[-_]|$)/i;
+
+/** A tidied text's words and dates, in its own language or, failing that, the device's. */
+export function readText(
+  tidied: string,
+  { now, locale }: ReadingContext,
+): { page: Page; dates: FoundDate[] } {
+  const withoutLinks = blankLinks(tidied);
+  const chat = blankChatClocks(withoutLinks);
+  const text = chat ?? withoutLinks;
+  const isMonthFirst = MONTH_FIRST_LOCALE.test(locale);
+
+  function readIn(language: Language | undefined, words: Word[]) {
+    const page = readPage(text, words, language, chat !== undefined);
+    return { page, dates: language ? findDates(page, { now, language, isMonthFirst }) : [] };
+  }
+
+  const words = splitWords(text);
+  const [likeliest, device] = chooseLanguages(words, locale);
+  const reading = readIn(likeliest, words);
+  // A few words can be taken for the wrong language, but not a whole letter.
+  if (reading.dates.length > 0 || !device || reading.page.lines.length > 1) return reading;
+  const second = readIn(device, splitWords(text));
+  return second.dates.length > 0 ? second : reading;
+}

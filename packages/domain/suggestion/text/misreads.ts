@@ -1,0 +1,46 @@
+import { LANGUAGES } from "../languages/languages";
+import { calendarWordsOf, foldWord, lexiconOf } from "../languages/lexicon";
+
+/** The same for all spellings that a camera confuses. */
+const shapeOf = (text: string) =>
+  text.replace(/[1i]/g, "l").replace(/0/g, "o").replace(/5/g, "s").replace(/rn/g, "m");
+
+let byShape: Map<string, string> | undefined;
+
+/** The month or day that this looks like: "april" for "apri1". */
+export function calendarWordLike(text: string): string | undefined {
+  byShape ??= new Map(LANGUAGES.flatMap(calendarWordsOf).map((word) => [shapeOf(word), word]));
+  return byShape.get(shapeOf(text));
+}
+
+const isKnown = (letters: string) =>
+  LANGUAGES.some((language) => lexiconOf(language).has(foldWord(letters)));
+
+const asDigits = (letters: string) =>
+  letters
+    .replace(/o/gi, "0")
+    .replace(/[lI|]/g, "1")
+    .replace(/S/g, "5")
+    .replace(/B/g, "8")
+    .replace(/Z/g, "2");
+
+/** In letters and digits run together, makes digits of the letters that stand for them: "1Oh3O". */
+export const restoreDigits = (chunk: string): string =>
+  chunk.replace(/\D+/g, (letters, at: number) => {
+    const [followsDigit, leadsDigit] = [at > 0, at + letters.length < chunk.length];
+    const lookalikes = followsDigit ? /^[OolISBZ]+$/ : /^(?!Il)[OolIZ]+$/;
+    if (lookalikes.test(letters)) return chunk === "1o" ? letters : asDigits(letters);
+    if (isKnown(letters)) return letters;
+    if (followsDigit && /^[OlI]/.test(letters) && isKnown(letters.slice(1)))
+      return letters.replace(/^./, asDigits);
+    const head = followsDigit ? letters.replace(/^[OlI]{1,2}/, asDigits) : letters;
+    const mended =
+      leadsDigit || /^\d*h[OlI]+$/.test(head) ? head.replace(/[OlI]{1,2}$/, asDigits) : head;
+    return isKnown(mended.replace(/\d/g, "")) ? mended : letters;
+  });
+
+const LOST_NUMBERS =
+  /\b[lIO]{1,2}(?=[./:][\dOl][\dO./])|\d[./:][lIO]{1,2}(?=\b|[ap]m)|\b[lI]O(?=\b|[ap]m|h)|\|(?=\d[\s./:])|\bl(?=st\b|er\b)/g;
+
+/** Numbers of which no digit is left, as in "lO March" and "9:OO". The length stays the same. */
+export const restoreNumbers = (text: string): string => text.replace(LOST_NUMBERS, asDigits);

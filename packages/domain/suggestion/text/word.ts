@@ -1,0 +1,55 @@
+import type { Tag } from "../languages/language";
+
+/** Offsets into the tidied text. */
+export type Span = { start: number; end: number };
+
+/** A run of letters or of digits. Past either end of the text stands an empty word, for ever. */
+export type Word = Span & {
+  raw: string;
+  /** Without letter case, accents and misreads. */
+  text: string;
+  digits: number | undefined;
+  /** The spaces and punctuation in front of it. */
+  gap: string;
+  line: number;
+  sentence: number;
+  previous: Word;
+  next: Word;
+  /** The phrases of the language's file that start here, */
+  is: Partial<Record<Tag, { value: string; last: Word }>>;
+  /** and the first words of those that end here. */
+  ends: Partial<Record<Tag, Word>>;
+};
+
+/** Something read from a run of words, and the last of them. */
+export type Read<Value> = { value: Value; last: Word } | undefined;
+
+export const isLowerCase = ({ raw }: Word): boolean =>
+  raw.charAt(0) !== raw.charAt(0).toUpperCase();
+
+/** "Friday", but neither "friday" nor "FRIDAY". */
+export const isCapitalised = (word: Word): boolean =>
+  !isLowerCase(word) && word.raw !== word.raw.toUpperCase();
+
+export const startsLine = (word: Word): boolean => word.text === "" || word.gap.includes("\n");
+
+export const endsClause = ({ next }: Word): boolean =>
+  startsLine(next) || /[,;:!?.()]|\s[-–—]/.test(next.gap);
+
+/** The word after the phrase of this kind, or the word itself where none starts. */
+export const skip = (word: Word, tag: Tag): Word => word.is[tag]?.last.next ?? word;
+
+export function wordsFrom(first: Word, last: Word): Word[] {
+  const words: Word[] = [];
+  for (let word = first; word.text && word.start <= last.start; word = word.next) words.push(word);
+  return words;
+}
+
+export function numberOf(word: Word, tag: Tag): Read<number> {
+  const meaning = word.is[tag];
+  return meaning && { value: Number(meaning.value), last: meaning.last };
+}
+
+/** In digits or spelt out. */
+export const readNumber = (word: Word): Read<number> =>
+  word.digits === undefined ? numberOf(word, "number") : { value: word.digits, last: word };

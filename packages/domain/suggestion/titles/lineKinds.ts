@@ -1,0 +1,44 @@
+import { type Line, hasTag, isWholly } from "../text/page";
+import type { Word } from "../text/word";
+
+const POSTCODE =
+  /(?:^|[ ,-])\d{5}(?: \p{Lu}|$|-\d{4})|\b\d{4} ?[A-Z]{2} \p{Lu}|\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b/u;
+const PRICE = /[£$€] ?\d|\d ?(?:€|EUR|CHF)|\d[.,]\d\d$/;
+const GREETING_WORDS = 3;
+
+export const isAddress = (line: Line): boolean =>
+  POSTCODE.test(line.text) ||
+  (/\d/.test(line.text) && (hasTag(line, "streetBefore") || hasTag(line, "streetAfter")));
+
+export const hasPrice = (line: Line): boolean => PRICE.test(line.text);
+
+/** "Hi Sam!" or "Good morning", with nothing more to it. */
+export function isGreeting(words: Word[]): boolean {
+  const opening = words[0]?.is.greeting ?? words[0]?.is.salutation ?? words[0]?.is.closing;
+  const rest = words.filter((word) => opening && word.start > opening.last.start);
+  return (
+    Boolean(opening) &&
+    words.length <= GREETING_WORDS + 1 &&
+    rest.length <= 1 &&
+    words[0]?.is.dayPart?.last.next.gap !== " "
+  );
+}
+
+const saysNothing = ({ is, ends, digits, text }: Word) =>
+  digits !== undefined ||
+  (text.length < 2 && text < "\u0250") ||
+  ends.dateLabel ||
+  is.shortWeekday ||
+  is.month ||
+  is.meridiem;
+
+/** Whether a line could name a task: not a bare heading, greeting, number or speck of dirt. */
+export const isMeaningful = (line: Line): boolean =>
+  !isWholly(line, "boilerplate") &&
+  !isGreeting(line.words) &&
+  !line.words.every(saysNothing) &&
+  !(
+    line.first.is.reference &&
+    line.first.next.digits !== undefined &&
+    line.words.slice(1).every((word) => word.digits !== undefined || word.text.length <= 3)
+  );
