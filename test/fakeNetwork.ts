@@ -17,7 +17,7 @@ export const hotelPortal: Internet = () =>
     headers: { "Content-Type": "text/html" },
   });
 
-export function createFakeNetwork(_phone?: unknown): FakeNetwork {
+export function createFakeNetwork(): FakeNetwork {
   const connections = createEmitter();
   let signalLoss = new AbortController();
   let internet: Internet = () => Promise.reject(new Error("Nothing answers"));

@@ -1,0 +1,52 @@
+import { html, raw } from "hono/html";
+
+import { listPath } from "@packages/domain/share/shareIdentity";
+import type { PublicView } from "@packages/domain/share/shareProtocol";
+
+import { layout, liveScript } from "./layout";
+import { message } from "./messagePage";
+import { type Language, PAGE_TEXTS } from "./pageTexts";
+import type { OwnTick } from "./tickForm";
+
+type Item = PublicView["items"][number];
+
+const hiddenUnless = (isShown: boolean) => !isShown && raw(" hidden");
+
+function row({ id, title, done }: Item, ownTick?: OwnTick) {
+  const doneAction = id === ownTick?.itemId ? ' form="take-back"' : " disabled";
+  return html`<li><button role="checkbox" aria-checked="${String(done)}" name="itemId" value="${id}"${done && raw(doneAction)}><span dir="auto">${title}</span></button></li>`;
+}
+
+/** Complete as a form. `assets/page.js` takes the same elements over and keeps them live. */
+export function listPage({ shareId, name, items }: PublicView, language: Language, ownTick?: OwnTick) {
+  const texts = PAGE_TEXTS[language];
+  const path = listPath(shareId);
+  const open = items.filter((item) => !item.done);
+  const done = items.filter((item) => item.done);
+  const hasItems = items.length > 0;
+  const progress = texts.live.progress
+    .replace("{done}", String(done.length))
+    .replace("{total}", String(items.length));
+
+  return layout(
+    language,
+    name,
+    html`<main data-path="${path}" data-texts="${JSON.stringify(texts.live)}">
+<h1 dir="auto">${name}</h1>
+<p class="summary"><span id="count"${hiddenUnless(hasItems)}>${progress}</span><span id="status" role="status"><a href="${path}">${texts.refresh}</a></span></p>
+<progress aria-labelledby="count" max="${items.length}" value="${done.length}"${hiddenUnless(hasItems)}></progress>
+<div id="empty" class="card"${hiddenUnless(!hasItems)}><strong>${texts.empty.title}</strong><p>${texts.empty.body}</p></div>
+<div id="all-done" class="card"${hiddenUnless(hasItems && open.length === 0)}><strong>${texts.allDone}</strong></div>
+<form method="post" action="${path}/ticks">
+<ul id="open">${open.map((item) => row(item))}</ul>
+<h2${hiddenUnless(done.length > 0)}>${texts.done}</h2>
+<ul id="done">${done.map((item) => row(item, ownTick))}</ul>
+</form>
+${ownTick && html`<form id="take-back" method="post" action="${path}/ticks"><input type="hidden" name="takeBack" value="${ownTick.tickId}"></form>`}
+<p id="note" role="alert"></p>
+</main>
+<template id="row">${row({ id: "", title: "", done: false })}</template>
+<template id="revoked">${message(texts.revoked)}</template>
+${liveScript}`,
+  );
+}

@@ -1,0 +1,108 @@
+import { type Context, Hono, type MiddlewareHandler } from "hono";
+import { bodyLimit } from "hono/body-limit";
+
+import { zValidator } from "@hono/zod-validator";
+import { isShareId, listPath, secretHashOf, shareIdOf } from "@packages/domain/share/shareIdentity";
+import {
+  publicationSchema,
+  tickRequestSchema,
+} from "@packages/domain/share/shareProtocol";
+
+import type { Limits } from "../../config";
+import { createClientAddress } from "../../middleware/clientAddress";
+import { createRateLimit } from "../../middleware/rateLimit";
+import { answerRead } from "./answerRead";
+import { tickFormSchema } from "./page/tickForm";
+import { answer } from "./shareAnswer";
+import { shareError } from "./shareError";
+import type { Owner, ShareUsecase } from "./shareUsecase";
+import { viewOf } from "./shareViews";
+
+const KIB = 1024;
+const WRITES_PER_NEW_LIST = 5;
+
+const atMost = (maxSize: number) =>
+  bodyLimit({
+    maxSize,
+    onError() {
+      throw shareError("too_large");
+    },
+  });
+
+function refuseMalformed({ success }: { success: boolean }): void {
+  if (!success) throw shareError("malformed");
+}
+
+function shareIdIn(c: Context): string {
+  const shareId = c.req.param("shareId") ?? "";
+  if (!isShareId(shareId)) throw shareError("unknown_list");
+  return shareId;
+}
+
+export function createShareRoute(shares: ShareUsecase, limits: Limits) {
+  const clientOf = createClientAddress(limits.TRUSTED_PROXIES);
+  const admitWrite = createRateLimit(limits.RATE_LIMIT_PER_MINUTE);
+  const admitList = createRateLimit(Math.ceil(limits.RATE_LIMIT_PER_MINUTE / WRITES_PER_NEW_LIST));
+
+  function ownerIn(c: Context): Owner {
+    const shareId = shareIdIn(c);
+    const [, secret] = c.req.header("Authorization")?.match(/^Bearer +(\S+)$/i) ?? [];
+    if (!secret) throw shareError("no_secret");
+    if (shareIdOf(secret) !== shareId) throw shareError("wrong_secret");
+    const client = clientOf(c);
+    return { shareId, secretHash: secretHashOf(secret), admitNewList: () => admitList(client) };
+  }
+
+  const limited: MiddlewareHandler = (c, next) => {
+    admitWrite(clientOf(c));
+    return next();
+  };
+
+  const owned: MiddlewareHandler<{ Variables: { owner: Owner } }> = (c, next) => {
+    c.set("owner", ownerIn(c));
+    return next();
+  };
+
+  /** The page without its script. The redirect names the tick, so that it can be taken back. */
+  const tickByForm: MiddlewareHandler = async (c, next) => {
+    if (!c.req.header("Content-Type")?.startsWith("application/x-www-form-urlencoded"))
+      return next();
+    const { data: tick } = tickFormSchema.safeParse(await c.req.parseBody());
+    if (!tick) throw shareError("malformed");
+    await shares.tick(shareIdIn(c), tick);
+    const query = tick.done ? `?itemId=${tick.itemId}&tickId=${tick.tickId}` : "";
+    return c.redirect(listPath(shareIdIn(c)) + query, 303);
+  };
+
+  return new Hono()
+    .get("/:shareId", (c) => {
+      const owner = /^Bearer/i.test(c.req.header("Authorization") ?? "") ? ownerIn(c) : undefined;
+      return answerRead(c, shares, shareIdIn(c), owner);
+    })
+    .put(
+      "/:shareId",
+      limited,
+      owned,
+      atMost(KIB * KIB),
+      zValidator("json", publicationSchema, refuseMalformed),
+      async (c) => {
+        const list = await shares.publish(c.var.owner, c.req.valid("json"));
+        return answer(c, viewOf(shareIdIn(c), list, "owner"));
+      },
+    )
+    .post(
+      "/:shareId/ticks",
+      limited,
+      atMost(KIB),
+      tickByForm,
+      zValidator("json", tickRequestSchema, refuseMalformed),
+      async (c) => {
+        const list = await shares.tick(shareIdIn(c), c.req.valid("json"));
+        return answer(c, viewOf(shareIdIn(c), list, "public"));
+      },
+    )
+    .delete("/:shareId", limited, owned, async (c) => {
+      await shares.revoke(c.var.owner);
+      return c.body(null, 204);
+    });
+}

@@ -1,0 +1,45 @@
+import type { Hono } from "hono";
+
+import { once } from "node:events";
+import type { Server } from "node:http";
+import type { AddressInfo } from "node:net";
+
+import { createAdaptorServer } from "@hono/node-server";
+
+import type { Config } from "./config";
+import type { ShareUsecase } from "./feature/share/shareUsecase";
+import { logFailure } from "./lib/logFailure";
+
+const EXPIRY_EVERY_MS = 60 * 60_000;
+const SHUTDOWN_GRACE_MS = 5000;
+// Longer than proxies keep an idle connection, so that they never reuse one that is closing.
+const KEEP_ALIVE_MS = 130_000;
+// When another copy stops, all of its waiting pages arrive at once.
+const BACKLOG = 4096;
+
+/** Listens, and erases expired lists for as long as it runs. */
+export async function startServer(app: Hono, shares: ShareUsecase, config: Pick<Config, "PORT" | "HOST">) {
+  const server = createAdaptorServer({
+    fetch: app.fetch,
+    serverOptions: { keepAliveTimeout: KEEP_ALIVE_MS },
+  }) as Server;
+  await once(server.listen({ port: config.PORT, host: config.HOST, backlog: BACKLOG }), "listening");
+
+  const expire = () => shares.expire().catch((error) => logFailure("Expiry", error));
+  const expiry = setInterval(expire, EXPIRY_EVERY_MS);
+  void expire();
+
+  return {
+    port: (server.address() as AddressInfo).port,
+    /** Answers waiting requests at once, and gives the others a moment to finish. */
+    async close() {
+      const closed = once(server.close(), "close");
+      shares.stopWaiting();
+      const sweep = setInterval(() => server.closeIdleConnections(), 20);
+      const grace = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+      await closed;
+      for (const timer of [expiry, sweep, grace]) clearTimeout(timer);
+      await shares.close();
+    },
+  };
+}
