@@ -29,5 +29,7 @@ export function readConfig(env: Record<string, string | undefined>): Config {
     Object.fromEntries(Object.entries(env).map(([key, text]) => [key, text?.trim() || undefined])),
   );
   if (data) return data;
-  throw new Error(error.issues.map(({ path, message }) => `${String(path[0])} ${message}`).join("\n"));
+  throw new Error(
+    error.issues.map(({ path, message }) => `${String(path[0])} ${message}`).join("\n"),
+  );
 }

@@ -1,7 +1,7 @@
 import { createApp } from "./app";
-import { createShareUsecase } from "./feature/share/shareUsecase";
 import { readConfig } from "./config";
 import { openPostgresRepository } from "./feature/share/postgresShareRepository";
+import { createShareUsecase } from "./feature/share/shareUsecase";
 import { rootCause } from "./lib/logFailure";
 import { startServer } from "./startServer";
 

@@ -18,12 +18,19 @@ const KEEP_ALIVE_MS = 130_000;
 const BACKLOG = 4096;
 
 /** Listens, and erases expired lists for as long as it runs. */
-export async function startServer(app: Hono, shares: ShareUsecase, config: Pick<Config, "PORT" | "HOST">) {
+export async function startServer(
+  app: Hono,
+  shares: ShareUsecase,
+  config: Pick<Config, "PORT" | "HOST">,
+) {
   const server = createAdaptorServer({
     fetch: app.fetch,
     serverOptions: { keepAliveTimeout: KEEP_ALIVE_MS },
   }) as Server;
-  await once(server.listen({ port: config.PORT, host: config.HOST, backlog: BACKLOG }), "listening");
+  await once(
+    server.listen({ port: config.PORT, host: config.HOST, backlog: BACKLOG }),
+    "listening",
+  );
 
   const expire = () => shares.expire().catch((error) => logFailure("Expiry", error));
   const expiry = setInterval(expire, EXPIRY_EVERY_MS);

@@ -4,7 +4,11 @@ const { path } = $("main").dataset;
 const texts = JSON.parse($("main").dataset.texts);
 const boxes = new Map([...document.querySelectorAll("li button")].map((box) => [box.value, box]));
 
-let items = [...boxes].map(([id, box]) => ({ id, title: box.textContent, done: box.matches("#done *") }));
+let items = [...boxes].map(([id, box]) => ({
+  id,
+  title: box.textContent,
+  done: box.matches("#done *"),
+}));
 let etag = null;
 let failures = 0;
 let isSettled = true;
@@ -60,7 +64,8 @@ function boxFor(id) {
 
 function fill(list, shown) {
   const rows = shown.map(({ id }) => boxFor(id).parentNode);
-  if (rows.length === list.children.length && rows.every((row, at) => row === list.children[at])) return;
+  if (rows.length === list.children.length && rows.every((row, at) => row === list.children[at]))
+    return;
   list.replaceChildren(...rows);
 }
 
@@ -77,10 +82,15 @@ function draw() {
     write(box.firstChild, item.title);
   }
 
-  const [connected, disconnected] = unsent.length ? ["sending", "waiting"] : ["upToDate", "offline"];
+  const [connected, disconnected] = unsent.length
+    ? ["sending", "waiting"]
+    : ["upToDate", "offline"];
   $("#status").dataset.state = failures ? disconnected : connected;
   write($("#status"), texts[$("#status").dataset.state]);
-  write($("#count"), texts.progress.replace("{done}", done.length).replace("{total}", shown.length));
+  write(
+    $("#count"),
+    texts.progress.replace("{done}", done.length).replace("{total}", shown.length),
+  );
   Object.assign($("progress"), { max: shown.length || 1, value: done.length });
   $("progress").hidden = $("#count").hidden = !shown.length;
 

@@ -13,9 +13,9 @@ export async function restoreShares({ db }: { db: Db }, phoneShares: Share[]): P
     .set({ state: "paused" })
     .where(inArray(shares.state, ["active", "resuming"]));
 
-  for (const share of phoneShares) {
-    const revoke = db.insert(shares).values({ ...share, listId: null, state: "revoking" });
-    await (share.state === "revoking"
+  for (const { id, secret, state } of phoneShares) {
+    const revoke = db.insert(shares).values({ id, secret, state: "revoking" });
+    await (state === "revoking"
       ? revoke.onConflictDoUpdate({ target: shares.id, set: { state: "revoking" } })
       : revoke.onConflictDoNothing());
   }

@@ -74,7 +74,8 @@ export function applyTick(
     return done || known.isRetracted ? list : { ...list, ticks: withRetractions(list.ticks, [id]) };
 
   const isFull =
-    list.ticks.length >= TICKS_MAX && list.ticks.filter(isOnPublishedItem(list)).length >= TICKS_MAX;
+    list.ticks.length >= TICKS_MAX &&
+    list.ticks.filter(isOnPublishedItem(list)).length >= TICKS_MAX;
   if (isFull && list.ticks.some((tick) => tick.itemId === itemId)) return "too_large";
   const tick: Tick = done ? { id, itemId } : { id, itemId, isRetracted: true };
   return { ...list, ticks: [...list.ticks, tick] };

@@ -3,10 +3,7 @@ import { bodyLimit } from "hono/body-limit";
 
 import { zValidator } from "@hono/zod-validator";
 import { isShareId, listPath, secretHashOf, shareIdOf } from "@packages/domain/share/shareIdentity";
-import {
-  publicationSchema,
-  tickRequestSchema,
-} from "@packages/domain/share/shareProtocol";
+import { publicationSchema, tickRequestSchema } from "@packages/domain/share/shareProtocol";
 
 import type { Limits } from "../../config";
 import { createClientAddress } from "../../middleware/clientAddress";

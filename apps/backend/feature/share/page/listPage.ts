@@ -18,7 +18,11 @@ function row({ id, title, done }: Item, ownTick?: OwnTick) {
 }
 
 /** Complete as a form. `assets/page.js` takes the same elements over and keeps them live. */
-export function listPage({ shareId, name, items }: PublicView, language: Language, ownTick?: OwnTick) {
+export function listPage(
+  { shareId, name, items }: PublicView,
+  language: Language,
+  ownTick?: OwnTick,
+) {
   const texts = PAGE_TEXTS[language];
   const path = listPath(shareId);
   const open = items.filter((item) => !item.done);

@@ -71,7 +71,8 @@ const de: typeof en = {
     waiting: "Keine Verbindung. Deine Haken werden nachgesendet.",
     notYours: "Das hat jemand anderes abgehakt. Du kannst nur deine eigenen Haken zurücknehmen.",
     removed: "Dieser Eintrag steht nicht mehr auf der Liste.",
-    refused: "Der Haken ließ sich nicht speichern. Sag bitte der Person Bescheid, der die Liste gehört.",
+    refused:
+      "Der Haken ließ sich nicht speichern. Sag bitte der Person Bescheid, der die Liste gehört.",
   },
 };
 

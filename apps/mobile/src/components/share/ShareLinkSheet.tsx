@@ -1,0 +1,116 @@
+import { listPath } from "@packages/domain/share/shareIdentity";
+import Link from "lucide-react-native/icons/link";
+import Link2Off from "lucide-react-native/icons/link-2-off";
+import Pause from "lucide-react-native/icons/pause";
+import Share from "lucide-react-native/icons/share";
+import { View } from "react-native";
+
+import { useCore } from "../../hooks/useCore";
+import { useWording } from "../../hooks/useWording";
+import { Banner } from "../common/Banner";
+import { Button } from "../common/Button";
+import { ButtonRow } from "../common/ButtonRow";
+import { Sheet } from "../common/Sheet";
+import { closeSheet } from "../common/sheets";
+import { Text } from "../common/Text";
+import { attempt } from "../common/toast";
+import { LinkField } from "./LinkField";
+import { QrCode } from "./QrCode";
+import { ShareStatus } from "./ShareStatus";
+import { useShareLink } from "./useShareLink";
+
+function LinkState({
+  listId,
+  link,
+  serverUrl,
+  share,
+  resume,
+  dismiss,
+  stop,
+}: ReturnType<typeof useShareLink> & { listId: string }) {
+  const { sharing } = useCore().ports;
+  const { t } = useWording();
+  const stopButton = (
+    <Button variant="destructive" label={t("share.stop")} onPress={stop} className="grow" />
+  );
+
+  if (!serverUrl)
+    return (
+      <>
+        <Banner icon={Link2Off} message={t("share.noServer")} />
+        <Button variant="secondary" label={t("common.close")} onPress={closeSheet} />
+      </>
+    );
+
+  if (!link || link.status === "revoking" || link.status === "revoked") {
+    const isRevoked = link?.status === "revoked";
+    return (
+      <>
+        {link ? (
+          <Banner icon={Link2Off} message={t(isRevoked ? "share.revoked" : "share.revoking")} />
+        ) : (
+          <Text>{t("share.intro")}</Text>
+        )}
+        <ButtonRow className="mt-2">
+          <Button
+            variant="secondary"
+            label={t(isRevoked ? "common.dismiss" : "common.close")}
+            onPress={isRevoked ? dismiss : closeSheet}
+            className="grow"
+          />
+          <Button
+            icon={Link}
+            label={t(link ? "share.createAgain" : "share.create")}
+            onPress={share}
+            className="grow"
+          />
+        </ButtonRow>
+      </>
+    );
+  }
+
+  if (link.status === "paused")
+    return (
+      <>
+        <Banner icon={Pause} message={t("share.paused")} />
+        <ButtonRow className="mt-2">
+          {stopButton}
+          <Button label={t("share.resume")} onPress={resume} className="grow" />
+        </ButtonRow>
+      </>
+    );
+
+  const url = serverUrl + listPath(link.shareId);
+  return (
+    <>
+      <QrCode text={url} label={t("share.qrCode")} />
+      <View className="items-center">
+        <ShareStatus listId={listId} />
+      </View>
+      <LinkField url={url} />
+      <ButtonRow>
+        {stopButton}
+        <Button
+          icon={Share}
+          label={t("share.send")}
+          onPress={() => attempt(() => sharing.shareText(url))}
+          className="grow-[3]"
+        />
+      </ButtonRow>
+    </>
+  );
+}
+
+export function ShareLinkSheet({ listId }: { listId: string }) {
+  const { t } = useWording();
+  const shareLink = useShareLink(listId);
+  const { name, link } = shareLink;
+  return (
+    <Sheet
+      title={name ? t("share.title", { name }) : t("share.shareList")}
+      subtitle={t("share.visible")}
+    >
+      {link !== undefined && <LinkState listId={listId} {...shareLink} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,78 @@
+import { and, eq, isNotNull } from "drizzle-orm";
+
+import type { Core } from "../core";
+import type { Tx } from "../store/store";
+import { applyLinkTicks } from "./applyLinkTicks";
+import { preparePublication } from "./preparePublication";
+import type { Answer, ShareClient } from "./shareClient";
+import { queueChange } from "./shareOutbox";
+import { findShare, updateShare } from "./shareRows";
+import { shareChanges, shares } from "./shareTables";
+
+// The other phone may have used numbers that never arrived. Leaping past them makes it pause.
+const TAKEOVER_LEAP = 1000;
+
+async function receive(tx: Tx, shareId: string, answer: Answer): Promise<void> {
+  const share = await findShare(tx.db, shareId);
+  if (!share) return;
+  const update = (patch: Partial<typeof share>) => updateShare(tx, shareId, patch);
+
+  if (share.state === "revoking") {
+    if (answer.kind === "revoked") await tx.db.delete(shares).where(eq(shares.id, shareId));
+  } else if (answer.kind === "revoked" || (answer.kind === "unknown" && share.confirmedSeq > 0))
+    return update({ state: "revoked" });
+
+  const seq = answer.kind === "view" ? answer.view.seq : 0;
+  if (share.state === "resuming") {
+    await update({ state: "active", seq: Math.max(seq, share.seq) + TAKEOVER_LEAP });
+    await queueChange(tx, share);
+  } else if (seq > share.seq) {
+    if (share.state === "active") await update({ state: "paused" });
+    return;
+  }
+
+  // A server that was restored from its own backup lacks ticks that nobody took back.
+  if (answer.kind !== "view" || seq < share.confirmedSeq) return;
+  if (seq > share.confirmedSeq) {
+    await update({ confirmedSeq: seq });
+    if (seq === share.seq)
+      await tx.db
+        .delete(shareChanges)
+        .where(and(eq(shareChanges.shareId, shareId), isNotNull(shareChanges.sentAt)));
+  }
+  await applyLinkTicks(tx, share, answer.view);
+}
+
+/**
+ * Brings one link and the server into step, and returns the last answer. It looks before it sends,
+ * so that it collects the ticks on an item or a link that is about to go, and never overwrites a
+ * phone that has taken the link over.
+ */
+export async function exchange(
+  { store, ports }: Core,
+  shareId: string,
+  client: ShareClient,
+): Promise<Answer> {
+  const found = await client.look();
+  if (found.kind === "failed" || found.kind === "unchanged") return found;
+
+  const step = await store.write(async (tx) => {
+    await receive(tx, shareId, found);
+    const share = await findShare(tx.db, shareId);
+    if (share?.state !== "active") return share?.state === "revoking" ? "revoke" : null;
+    return preparePublication(tx, share, found.kind === "view" ? found.view : null, ports.region());
+  });
+  if (!step) return found;
+
+  const sent = await (step === "revoke" ? client.revoke() : client.publish(step));
+  const answer = step === "revoke" ? await confirmRevoke(client, sent) : sent;
+  if (answer.kind !== "failed") await store.write((tx) => receive(tx, shareId, answer));
+  return answer;
+}
+
+/** Anything can answer 204. Only the 410 that follows proves that the server has erased the list. */
+async function confirmRevoke(client: ShareClient, sent: Answer): Promise<Answer> {
+  if (sent.kind === "failed" && sent.retryAfterMs > 0) return sent;
+  const after = await client.look();
+  return after.kind === "revoked" ? after : { kind: "failed", retryAfterMs: 0 };
+}
