@@ -5,6 +5,7 @@ import { completeTask } from "@packages/core/task/completeTask";
 import { createTask, createTasks } from "@packages/core/task/createTasks";
 import type { AttachmentDraft } from "@packages/domain/attachment/attachmentSchema";
 import { PRESET_COLORS } from "@packages/domain/list/listSchema";
+import { DAY_MINUTES } from "@packages/domain/reminder/reminderSet";
 import type { TaskDraft } from "@packages/domain/task/taskSchema";
 import { DAY_MS, addDays } from "@packages/domain/time/wallTime";
 
@@ -50,17 +51,39 @@ export async function addSampleTasks(core: Core): Promise<void> {
         attachments: [letter],
       },
       { title: "Return the parcel", listId: home, due: inDays(0, "12:30") },
-      { title: "Call the insurer", listId: bills, due: inDays(0, "16:00") },
+      {
+        title: "Call the insurer",
+        listId: bills,
+        due: inDays(0, "16:00"),
+        reminders: { offsets: [0, 15], nagEveryMinutes: 10 },
+      },
       {
         title: "Water the plants",
         listId: home,
         due: inDays(0, "18:00"),
         requireProof: true,
+        repeatRule: { mode: "afterCompletion", interval: 3, unit: "day" },
         attachments: [plant],
       },
-      { title: "Bins out", listId: home, due: inDays(1, "07:00") },
-      { title: "Pay rent", due: inDays(55), attachments: [note] },
-      { title: "Your water bill", listId: bills, due: inDays(14), attachments: [bill] },
+      {
+        title: "Bins out",
+        listId: home,
+        due: inDays(1, "07:00"),
+        repeatRule: { mode: "fixed", interval: 1, unit: "week" },
+      },
+      {
+        title: "Pay rent",
+        due: inDays(55),
+        attachments: [note],
+        repeatRule: { mode: "fixed", interval: 1, unit: "month" },
+      },
+      {
+        title: "Your water bill",
+        listId: bills,
+        due: inDays(14),
+        attachments: [bill],
+        reminders: { offsets: [0, DAY_MINUTES], nagEveryMinutes: DAY_MINUTES },
+      },
       { title: "Boiler service", listId: home, due: inDays(14, "09:30") },
       ...["Oat milk", "Tomatoes", "Washing-up liquid", "Birthday candles"].map((title) => ({
         title,

@@ -1,7 +1,91 @@
-import type { Core } from "../core";
-import type { Reconciler } from "../reconcile/reconcilerRunner";
+import { NOTICE_ID } from "@packages/domain/reminder/notificationId";
+import { DAY_MS } from "@packages/domain/time/wallTime";
+import type { LocalNotification, Notifier } from "@packages/platform/notifier";
+import type { Unsubscribe } from "@packages/platform/subscription";
 
-export const createAlertReconciler = (_core: Core): Reconciler => ({
-  tables: [],
-  run: async () => {},
-}); // SLOT
+import type { Core } from "../core";
+import { createEmitter } from "../emitter";
+import type { Reconciler } from "../reconcile/reconcilerRunner";
+import { readSetting } from "../settings/setting";
+import { settings } from "../settings/settingTables";
+import { readWording } from "../settings/wording";
+import { currentMoment } from "../store/store";
+import { tasks } from "../task/taskTables";
+import { readToday } from "../today/todayQuery";
+import { readCurrentIds } from "./currentNotifications";
+import { badgeSetting } from "./reminderSettings";
+import { reminders, snoozes } from "./reminderTables";
+import { notifierLabels } from "./showTaskNotification";
+import { readWantedNotifications } from "./wantedNotifications";
+
+const REFILL_LEAD_MS = 30_000;
+
+const fingerprint = ({ id, at, body }: LocalNotification) =>
+  JSON.stringify([id, at, body.title, body.text, body.needsProof]);
+
+/** Cancels first, so that the system's cap is never passed, then schedules the nearest first. */
+async function applyDifference(
+  notifier: Notifier,
+  pending: LocalNotification[],
+  wanted: LocalNotification[],
+): Promise<void> {
+  const wantedIds = new Set(wanted.map(({ id }) => id));
+  for (const { id } of pending) if (!wantedIds.has(id)) await notifier.cancel(id);
+  const inPlace = new Set(pending.map(fingerprint));
+  for (const { id, at, body } of wanted.filter((each) => !inPlace.has(fingerprint(each))))
+    if ((await notifier.schedule(id, at, body)) === "denied") return;
+}
+
+/** Keeps the pending notifications, the delivered ones and the badge in step with the tasks. */
+export function createAlertReconciler({ ports, store }: Core): Reconciler {
+  const { notifier, clock } = ports;
+  const refills = createEmitter();
+  let cancelRefill: Unsubscribe | undefined;
+
+  /** While the app runs, it fills the slots again before the notice would ask to open it. */
+  function refillBefore(notice: LocalNotification | undefined): void {
+    cancelRefill?.();
+    const wait = (notice?.at ?? 0) - REFILL_LEAD_MS - clock.now();
+    // The run at midnight sees to a later one.
+    if (wait > 0 && wait < 2 * DAY_MS) cancelRefill = clock.after(wait, refills.emit);
+  }
+
+  return {
+    tables: [tasks, reminders, snoozes, settings],
+    listen: refills.subscribe,
+    async run() {
+      // "Now" is taken after these, so one that fires in between is never scheduled again.
+      const [pending, delivered] = await Promise.all([notifier.pending(), notifier.delivered()]);
+      const { t, wanted, late, currentIds, badge } = await store.read(async (db) => {
+        const now = currentMoment(clock);
+        const wording = await readWording(db, ports.region());
+        const late = pending.filter(({ at }) => at <= now.instant);
+        return {
+          t: wording.t,
+          late,
+          wanted: await readWantedNotifications(db, now, wording),
+          currentIds: await readCurrentIds(db, [...delivered, ...late]),
+          badge: (await readSetting(db, badgeSetting))
+            ? (await readToday(db, now.date, 0)).toDoCount
+            : 0,
+        };
+      });
+
+      const isUnseen = ({ id, at }: LocalNotification) =>
+        !delivered.some((shown) => shown.id === id && shown.at === at);
+
+      await notifier.setLabels(notifierLabels(t));
+      // Android holds an inexact alarm back, and loses all in a force stop. Those are shown now.
+      for (const notification of late) {
+        const { id, at, body } = notification;
+        await notifier.cancel(id);
+        if (currentIds.has(id) && isUnseen(notification)) await notifier.schedule(id, at, body);
+      }
+      const waiting = pending.filter((notification) => !late.includes(notification));
+      await applyDifference(notifier, waiting, wanted.filter(isUnseen));
+      for (const { id } of delivered) if (!currentIds.has(id)) await notifier.dismiss(id);
+      await notifier.setBadge(badge);
+      refillBefore(wanted.find(({ id }) => id === NOTICE_ID));
+    },
+  };
+}

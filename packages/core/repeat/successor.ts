@@ -2,6 +2,7 @@ import type { RepeatSlot } from "@packages/domain/repeat/seriesDates";
 import { v4 as newId } from "uuid";
 
 import { insertAttachments, readAttachments } from "../attachment/attachmentRows";
+import { copyPlace } from "../place/placeCommands";
 import { insertReminders, readReminders } from "../reminder/reminderRows";
 import { readSnooze, saveSnooze } from "../reminder/snoozeRows";
 import type { Db, Tx } from "../store/store";
@@ -47,6 +48,7 @@ export async function createSuccessor(tx: Tx, task: Task, slot: RepeatSlot): Pro
     attachments.filter(({ kind }) => kind !== "proofPhoto").map((row) => ({ ...row, taskId: id })),
   );
   await insertReminders(tx, [{ id, reminders }]);
+  await copyPlace(tx, task.id, id);
   if (snooze?.occurrence && snooze.occurrence >= due.date && repeatRule?.mode === "fixed")
     await saveSnooze(tx, { id, due }, snooze);
   await recordChanges(tx, [{ taskId: id, change: { kind: "repeated" } }], "app");

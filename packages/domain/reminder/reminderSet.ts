@@ -1,8 +1,18 @@
 import { z } from "zod";
 
-export const HOUR_MINUTES = 60;
+const HOUR_MINUTES = 60;
 export const DAY_MINUTES = 24 * HOUR_MINUTES;
-export const WEEK_MINUTES = 7 * DAY_MINUTES;
+const WEEK_MINUTES = 7 * DAY_MINUTES;
+
+export const SPAN_UNITS = ["minute", "hour", "day", "week"] as const;
+export type SpanUnit = (typeof SPAN_UNITS)[number];
+export const UNIT_MINUTES = { minute: 1, hour: HOUR_MINUTES, day: DAY_MINUTES, week: WEEK_MINUTES };
+
+/** Minutes in the largest unit that holds them whole. */
+export function spanOf(minutes: number) {
+  const unit = SPAN_UNITS.findLast((each) => minutes % UNIT_MINUTES[each] === 0) ?? "minute";
+  return { count: minutes / UNIT_MINUTES[unit], unit };
+}
 
 export const PRESET_OFFSETS = [0, 5, 15, 30, HOUR_MINUTES, DAY_MINUTES, WEEK_MINUTES];
 export const PRESET_NAGS = [5, 10, 15, 30, HOUR_MINUTES, DAY_MINUTES];

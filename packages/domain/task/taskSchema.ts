@@ -20,7 +20,7 @@ export const notesSchema = paragraphsSchema(NOTES_MAX, "task.notesTooLong");
 
 export const taskDraftSchema = z.object({
   /** A draft that brings its id is saved once, however often it is sent. */
-  id: z.uuid().optional(),
+  id: z.uuid().toLowerCase().optional(),
   title: titleSchema,
   notes: notesSchema.default(""),
   listId: z.uuid().default(INBOX_ID),

@@ -1,3 +1,22 @@
 import type { OpenCore } from "@packages/core/openCore";
+import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
+import { defineTask } from "expo-task-manager";
 
-export function registerRefreshWork(_getCore: () => Promise<OpenCore>): void {} // SLOT
+const TASK = "refresh";
+// The least that Android allows. Both systems take it as a wish.
+const EVERY_MINUTES = 15;
+
+/** The app's one periodic task: it runs every reconciler. */
+export function registerRefreshWork(getCore: () => Promise<OpenCore>): void {
+  defineTask(TASK, async () => {
+    try {
+      const { runner } = await getCore();
+      await runner.reconcile().finally(runner.settle);
+      return BackgroundTaskResult.Success;
+    } catch (error) {
+      console.error(error);
+      return BackgroundTaskResult.Failed;
+    }
+  });
+  registerTaskAsync(TASK, { minimumInterval: EVERY_MINUTES }).catch(console.error);
+}

@@ -1,6 +1,8 @@
+import { describeRepeat } from "@packages/core/repeat/describeRepeat";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Calendar from "lucide-react-native/icons/calendar";
 import Plus from "lucide-react-native/icons/plus";
+import Repeat from "lucide-react-native/icons/repeat";
 import { Platform, ScrollView, type TextInputKeyPressEvent, View } from "react-native";
 
 import { useWording } from "../../hooks/useWording";
@@ -15,10 +17,12 @@ import { DictateButton } from "../memo/DictateButton";
 import { type QuickAddTarget, useQuickAdd } from "./useQuickAdd";
 
 export function QuickAdd(target: QuickAddTarget) {
-  const { t, formats } = useWording();
-  const { text, error, lineCount, due, dismissDue, onChangeText, addAsOne, submit } =
+  const wording = useWording();
+  const { t, formats } = wording;
+  const { text, error, lineCount, found, dismiss, onChangeText, addAsOne, submit } =
     useQuickAdd(target);
-  const when = due && formats.due(due, target.now.date);
+  const when = found?.due && formats.due(found.due, target.now.date);
+  const repeat = found?.repeatRule && describeRepeat(found.repeatRule, wording);
 
   // The field is multiline so that pasted lines survive. A browser knows no `submitBehavior`.
   const submitOnEnter = (event: TextInputKeyPressEvent) => {
@@ -68,8 +72,17 @@ export function QuickAdd(target: QuickAddTarget) {
             label={when}
             isRemovable
             aria-label={t("quickAdd.dismissDate", { when })}
-            onPress={dismissDue}
+            onPress={dismiss}
           />
+          {repeat ? (
+            <Chip
+              icon={Repeat}
+              label={repeat}
+              isRemovable
+              aria-label={t("quickAdd.dismissRepeat", { repeat })}
+              onPress={dismiss}
+            />
+          ) : null}
         </Chips>
       ) : null}
       {lineCount > 1 && (

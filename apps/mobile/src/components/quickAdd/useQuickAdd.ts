@@ -2,12 +2,13 @@ import { useMemo, useState } from "react";
 
 import { describeFailure } from "@packages/core/refusal";
 import { createTasks } from "@packages/core/task/createTasks";
-import { readTypedTask } from "@packages/domain/suggestion/readTypedTask";
-import { type Due, allDay, isSameDue } from "@packages/domain/task/due";
+import { type TypedEntry, readTypedEntry } from "@packages/domain/repeat/readTypedEntry";
+import { allDay } from "@packages/domain/task/due";
 import type { TaskDraft } from "@packages/domain/task/taskSchema";
 import { pastedLines } from "@packages/domain/text/pastedLines";
 import type { Moment } from "@packages/domain/time/timeZone";
 import type { WallDate } from "@packages/domain/time/wallTime";
+import { dequal } from "dequal";
 
 import { useCore } from "../../hooks/useCore";
 import { useWording } from "../../hooks/useWording";
@@ -23,13 +24,15 @@ export function useQuickAdd({ now, listId, date }: QuickAddTarget) {
   const { store } = useCore();
   const { t, region } = useWording();
   const [text, setText] = useState("");
-  const [dismissed, setDismissed] = useState<Due | null>(null);
+  const [dismissed, setDismissed] = useState<TypedEntry | null>(null);
   const [error, setError] = useState<string>();
 
   const lines = useMemo(() => pastedLines(text), [text]);
-  const read = (line: string) => readTypedTask(line, { now, locale: region.tag });
+  const read = (line: string) => readTypedEntry(line, { now, locale: region.tag }, date);
   const typed = lines.length === 1 ? read(text) : null;
-  const found = typed?.due && !isSameDue(typed.due, dismissed) ? typed : null;
+  const isDismissed =
+    dequal(typed?.due, dismissed?.due) && dequal(typed?.repeatRule, dismissed?.repeatRule);
+  const found = typed?.due && !isDismissed ? typed : null;
 
   async function add(entries: TaskDraft[]) {
     // The field clears first, so that a second Return adds nothing and typing can go on.
@@ -62,8 +65,9 @@ export function useQuickAdd({ now, listId, date }: QuickAddTarget) {
     text,
     error,
     lineCount: lines.length,
-    due: found?.due,
-    dismissDue: () => setDismissed(found?.due ?? null),
+    found,
+    /** Keeps the words of the date and the repeat in the title. */
+    dismiss: () => setDismissed(found),
     onChangeText(next: string) {
       setText(next);
       setError(undefined);

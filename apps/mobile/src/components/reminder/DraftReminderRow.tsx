@@ -1,8 +1,22 @@
+import { readDefaultReminders } from "@packages/core/reminder/reminderSettings";
 import type { TaskDraft } from "@packages/domain/task/taskSchema";
 import type { Moment } from "@packages/domain/time/timeZone";
 
-export const DraftReminderRow = (_props: {
-  draft: TaskDraft;
-  now: Moment;
-  onChange(change: Partial<TaskDraft>): void;
-}) => null; // SLOT
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { ReminderRow } from "./ReminderRow";
+
+type Props = { draft: TaskDraft; now: Moment; onChange(change: Partial<TaskDraft>): void };
+
+const NEW_TASK = { repeatRule: null, repeatSlot: null, successorId: null, snooze: null };
+
+export function DraftReminderRow({ draft, now, onChange }: Props) {
+  const defaults = useLiveQuery(readDefaultReminders);
+  return (
+    <ReminderRow
+      task={{ ...NEW_TASK, due: draft.due ?? null }}
+      value={draft.reminders ?? defaults}
+      today={now.date}
+      onChange={onChange}
+    />
+  );
+}

@@ -1,4 +1,18 @@
+import { readReminders } from "@packages/core/reminder/reminderRows";
+import { readSnooze } from "@packages/core/reminder/snoozeRows";
 import type { TaskDetail } from "@packages/core/task/taskDetailQuery";
 import type { Moment } from "@packages/domain/time/timeZone";
 
-export const TaskReminderRow = (_props: { task: TaskDetail; now: Moment }) => null; // SLOT
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useTaskEdit } from "../task/useTaskEdit";
+import { ReminderRow } from "./ReminderRow";
+
+export function TaskReminderRow({ task, now }: { task: TaskDetail; now: Moment }) {
+  const reminders = useLiveQuery(readReminders, task.id);
+  const snooze = useLiveQuery(readSnooze, task.id) ?? null;
+  const edit = useTaskEdit(task.id);
+  if (task.status !== "open") return null;
+  return (
+    <ReminderRow task={{ ...task, snooze }} value={reminders} today={now.date} onChange={edit} />
+  );
+}

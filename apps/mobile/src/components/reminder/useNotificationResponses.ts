@@ -1,1 +1,38 @@
-export function useNotificationResponses(): void {} // SLOT
+import { useEffect, useEffectEvent } from "react";
+
+import { answerNotification } from "@packages/core/reminder/answerNotification";
+import { momentAt } from "@packages/domain/time/timeZone";
+import type { NotificationResponse } from "@packages/platform/notifier";
+
+import { useCore } from "../../hooks/useCore";
+import { useWording } from "../../hooks/useWording";
+import { openScreen } from "../../navigation/routes";
+import { attempt, showToast } from "../common/toast";
+import { useCompletion } from "../task/useCompletion";
+
+/** Answers taps on notifications and their buttons, including the one that launched the app. */
+export function useNotificationResponses(): void {
+  const core = useCore();
+  const { t, formats } = useWording();
+  const { offerUndo } = useCompletion();
+
+  const answer = useEffectEvent(async (response: NotificationResponse) => {
+    const outcome = await answerNotification(core, response);
+    if (outcome.kind === "nothing") return;
+    if (outcome.kind === "open") return openScreen("TaskDetail", { taskId: outcome.taskId });
+
+    const { id: taskId, title } = outcome.task;
+    if (outcome.kind === "snoozed") {
+      const time = formats.time(momentAt(outcome.until, core.ports.clock.timeZone()).time);
+      return showToast({ message: t("reminder.snoozed", { time, title }) });
+    }
+    if (outcome.kind === "completed") return offerUndo(title, { taskId });
+    const occurrence = response.notification.body.target?.occurrence;
+    openScreen("Proof", { taskId, source: "notification", occurrence });
+  });
+
+  useEffect(
+    () => core.ports.notifier.onResponse((response) => attempt(() => answer(response))),
+    [core],
+  );
+}

@@ -1,0 +1,37 @@
+import { removeAttachment } from "@packages/core/attachment/attachmentCommands";
+import type { Attachment } from "@packages/core/attachment/attachmentTables";
+import Camera from "lucide-react-native/icons/camera";
+import ImageMinus from "lucide-react-native/icons/image-minus";
+
+import { useCore } from "../../hooks/useCore";
+import { useWording } from "../../hooks/useWording";
+import { Row, Rows } from "../common/Row";
+import { Sheet } from "../common/Sheet";
+import { closeSheet } from "../common/sheets";
+import { attempt } from "../common/toast";
+import { offerAttachmentBack } from "../task/offerAttachmentBack";
+
+export function ProofMenuSheet({ proof, onReplace }: { proof: Attachment; onReplace?(): void }) {
+  const core = useCore();
+  const { t } = useWording();
+
+  async function remove() {
+    closeSheet();
+    await core.store.write((tx) => removeAttachment(tx, proof.id));
+    offerAttachmentBack(core, proof, t("proof.removed"));
+  }
+
+  return (
+    <Sheet title={t("proof.photo")}>
+      <Rows>
+        {onReplace && <Row icon={Camera} label={t("proof.replace")} onPress={onReplace} />}
+        <Row
+          icon={ImageMinus}
+          label={t("proof.remove")}
+          isDestructive
+          onPress={() => attempt(remove)}
+        />
+      </Rows>
+    </Sheet>
+  );
+}

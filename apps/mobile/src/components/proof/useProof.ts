@@ -1,0 +1,48 @@
+import { type StoredPhoto, storePhoto } from "@packages/core/media/storePhoto";
+import { completeWithProof } from "@packages/core/proof/proofCommands";
+import { findOpenInstance } from "@packages/core/task/completeTask";
+import { findTask } from "@packages/core/task/taskRows";
+import { dequal } from "dequal";
+
+import { useCore } from "../../hooks/useCore";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useWording } from "../../hooks/useWording";
+import type { ScreenProps } from "../../navigation/routes";
+import { attempt } from "../common/toast";
+import { offerAttachmentBack } from "../task/offerAttachmentBack";
+import { useCompletion } from "../task/useCompletion";
+
+export function useProof({ route, navigation }: ScreenProps<"Proof">) {
+  const core = useCore();
+  const { t } = useWording();
+  const { offerUndo } = useCompletion();
+  const { taskId, ...completion } = route.params;
+  const title = useLiveQuery(findTask, taskId)?.title ?? "";
+  const isOpen = Boolean(useLiveQuery(findOpenInstance, taskId, completion.occurrence));
+
+  /** A new photo is shown on its task, except in Focus, which moves on to the next one. */
+  function showPhotoOf(params: { taskId: string }): void {
+    const below = navigation.getState().routes.at(-2);
+    if (below?.name === "Focus" || dequal(below?.params, params)) navigation.goBack();
+    else navigation.replace("TaskDetail", params);
+  }
+
+  async function finish(photo: StoredPhoto | null): Promise<void> {
+    // Closing the camera leaves the task as it is, even while the photo is being stored.
+    if (!navigation.isFocused()) return;
+    const tick = await core.store.write((tx) => completeWithProof(tx, taskId, photo, completion));
+    if (tick.didComplete) offerUndo(title, tick);
+    else if (tick.replacedProof) offerAttachmentBack(core, tick.replacedProof, t("proof.replaced"));
+
+    if (!navigation.isFocused()) return;
+    if (photo) showPhotoOf({ taskId: tick.taskId });
+    else navigation.goBack();
+  }
+
+  return {
+    title,
+    isOpen,
+    keepPhoto: async (uri: string) => finish(await storePhoto(core, uri)),
+    skipPhoto: () => attempt(() => finish(null)),
+  };
+}

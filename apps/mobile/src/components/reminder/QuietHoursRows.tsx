@@ -1,0 +1,54 @@
+import { setQuietHours } from "@packages/core/reminder/reminderSettings";
+import type { QuietHours } from "@packages/domain/reminder/quietHours";
+import Moon from "lucide-react-native/icons/moon";
+import Sunrise from "lucide-react-native/icons/sunrise";
+import Sunset from "lucide-react-native/icons/sunset";
+
+import { useCore } from "../../hooks/useCore";
+import { useWording } from "../../hooks/useWording";
+import { SwitchRow } from "../common/SwitchRow";
+import { attempt } from "../common/toast";
+import { ProBadge } from "../pro/ProBadge";
+import { usePro } from "../pro/usePro";
+import { TimeRow } from "./TimeRow";
+
+const NIGHT = { from: "22:00", to: "07:00" };
+
+export function QuietHoursRows({ hours }: { hours: QuietHours | null }) {
+  const { store } = useCore();
+  const { t } = useWording();
+  const { withPro } = usePro();
+  const save = (next: QuietHours | null) =>
+    attempt(() => store.write((tx) => setQuietHours(tx, next)));
+  const saveWithPro = (next: QuietHours) => withPro("customise", () => save(next));
+
+  return (
+    <>
+      <SwitchRow
+        icon={Moon}
+        label={t("reminder.quiet.title")}
+        detail={t("reminder.quiet.hint")}
+        isOn={hours !== null}
+        onChange={(isOn) => (isOn ? saveWithPro(NIGHT) : save(null))}
+      >
+        <ProBadge />
+      </SwitchRow>
+      {hours && (
+        <>
+          <TimeRow
+            icon={Sunset}
+            label={t("reminder.quiet.from")}
+            time={hours.from}
+            onPick={(from) => saveWithPro({ ...hours, from })}
+          />
+          <TimeRow
+            icon={Sunrise}
+            label={t("reminder.quiet.to")}
+            time={hours.to}
+            onPick={(to) => saveWithPro({ ...hours, to })}
+          />
+        </>
+      )}
+    </>
+  );
+}

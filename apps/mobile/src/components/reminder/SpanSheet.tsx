@@ -1,0 +1,63 @@
+import { useState } from "react";
+
+import { describeFailure } from "@packages/core/refusal";
+import {
+  SPAN_UNITS,
+  type SpanUnit,
+  UNIT_MINUTES,
+  spanSchema,
+} from "@packages/domain/reminder/reminderSet";
+
+import { useWording } from "../../hooks/useWording";
+import { Button } from "../common/Button";
+import { ButtonRow } from "../common/ButtonRow";
+import { Sheet } from "../common/Sheet";
+import { closeSheet } from "../common/sheets";
+import { CountField, readCount } from "../repeat/CountField";
+import { Segments } from "../repeat/Segments";
+
+type Props = { kind: "customOffset" | "customNag"; onPick(minutes: number): void };
+
+export function SpanSheet({ kind, onPick }: Props) {
+  const { t } = useWording();
+  const [text, setText] = useState("2");
+  const [unit, setUnit] = useState<SpanUnit>("hour");
+  const minutes = readCount(text) * UNIT_MINUTES[unit];
+  const { error } = spanSchema.safeParse(minutes);
+  const pick = () => {
+    closeSheet();
+    onPick(minutes);
+  };
+
+  return (
+    <Sheet title={t(`reminder.${kind}`)} subtitle={t(`reminder.${kind}Hint`)}>
+      <CountField
+        label={t("reminder.amount")}
+        text={text}
+        error={error && describeFailure(error, t)}
+        onChange={setText}
+      />
+      <Segments
+        label={t("reminder.unit.label")}
+        options={SPAN_UNITS}
+        value={unit}
+        describe={(each) => t(`reminder.unit.${each}`)}
+        onChange={setUnit}
+      />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t("common.cancel")}
+          onPress={closeSheet}
+          className="grow"
+        />
+        <Button
+          label={t("reminder.use")}
+          disabled={Boolean(error)}
+          onPress={pick}
+          className="grow"
+        />
+      </ButtonRow>
+    </Sheet>
+  );
+}

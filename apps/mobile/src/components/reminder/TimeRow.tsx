@@ -1,0 +1,18 @@
+import type { WallTime } from "@packages/domain/time/wallTime";
+import type { LucideIcon } from "lucide-react-native";
+
+import { useWording } from "../../hooks/useWording";
+import { Row } from "../common/Row";
+import { openSheet } from "../common/sheets";
+import { TimeSheet } from "../due/TimeSheet";
+
+type Props = { icon: LucideIcon; label: string; time: WallTime; onPick(time: WallTime): void };
+
+export const TimeRow = ({ icon, label, time, onPick }: Props) => (
+  <Row
+    icon={icon}
+    label={label}
+    value={useWording().formats.time(time)}
+    onPress={() => openSheet(<TimeSheet title={label} value={time} onPick={onPick} />)}
+  />
+);

@@ -1,0 +1,72 @@
+import { describeRepeat } from "@packages/core/repeat/describeRepeat";
+import type { Repeating } from "@packages/domain/repeat/occurrences";
+import { REPEAT_MODES, REPEAT_UNITS, type RepeatRule } from "@packages/domain/repeat/repeatRule";
+import type { WallDate } from "@packages/domain/time/wallTime";
+import CalendarSync from "lucide-react-native/icons/calendar-sync";
+
+import { useWording } from "../../hooks/useWording";
+import { Button } from "../common/Button";
+import { ButtonRow } from "../common/ButtonRow";
+import { Sheet } from "../common/Sheet";
+import { closeSheet } from "../common/sheets";
+import { Outlook } from "../reminder/Outlook";
+import { CountField } from "./CountField";
+import { Segments } from "./Segments";
+import { useRepeatEditor } from "./useRepeatEditor";
+import { WeekdayPicker } from "./WeekdayPicker";
+
+type Props = { task: Repeating; today: WallDate; onPick(rule: RepeatRule | null): void };
+
+export function RepeatSheet({ task, today, onPick }: Props) {
+  const wording = useWording();
+  const { t } = wording;
+  const editor = useRepeatEditor(task, today);
+  const { draft, rule, change } = editor;
+  const pick = (picked: RepeatRule | null) => {
+    closeSheet();
+    onPick(picked);
+  };
+
+  return (
+    <Sheet title={t("repeat.title")} subtitle={rule ? describeRepeat(rule, wording) : " "}>
+      <Segments
+        label={t("repeat.mode.label")}
+        options={REPEAT_MODES}
+        value={draft.mode}
+        describe={(mode) => t(`repeat.mode.${mode}`)}
+        onChange={(mode) => change({ mode })}
+      />
+      <CountField
+        label={t("repeat.interval")}
+        text={editor.intervalText}
+        error={editor.error}
+        onChange={editor.setIntervalText}
+      />
+      <Segments
+        label={t("reminder.unit.label")}
+        options={REPEAT_UNITS}
+        value={draft.unit}
+        describe={(unit) => t(`repeat.unit.${unit}`, { count: rule?.interval ?? 0 })}
+        onChange={(unit) => change({ unit })}
+      />
+      {draft.mode === "fixed" && draft.unit === "week" && (
+        <WeekdayPicker chosen={editor.weekdays} onToggle={editor.toggleWeekday} />
+      )}
+      {editor.dates ? <Outlook icon={CalendarSync} text={editor.dates} /> : null}
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t(task.repeatRule ? "repeat.stop" : "common.cancel")}
+          onPress={task.repeatRule ? () => pick(null) : closeSheet}
+          className="grow"
+        />
+        <Button
+          label={t("repeat.set")}
+          disabled={!rule}
+          onPress={() => rule && pick(rule)}
+          className="grow"
+        />
+      </ButtonRow>
+    </Sheet>
+  );
+}

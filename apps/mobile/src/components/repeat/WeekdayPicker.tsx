@@ -1,0 +1,41 @@
+import { namedWeekdays } from "@packages/core/repeat/describeRepeat";
+import { View } from "react-native";
+
+import { useWording } from "../../hooks/useWording";
+import { Tap } from "../common/Tap";
+import { Text } from "../common/Text";
+
+type Props = { chosen: number[]; onToggle(weekday: number): void };
+
+export function WeekdayPicker({ chosen, onToggle }: Props) {
+  const wording = useWording();
+  return (
+    <View
+      role="group"
+      aria-label={wording.t("repeat.weekdays")}
+      className="-mx-3.5 flex-row flex-wrap justify-evenly"
+    >
+      {namedWeekdays(wording).map(({ weekday, name, shortName }) => {
+        const isChosen = chosen.includes(weekday);
+        return (
+          <Tap
+            key={weekday}
+            role="checkbox"
+            aria-label={name}
+            aria-checked={isChosen}
+            onPress={() => onToggle(weekday)}
+            className="p-0.5"
+          >
+            <View
+              className={`min-h-10 min-w-10 items-center justify-center rounded-full border ${isChosen ? "border-amber bg-wash" : "border-line"}`}
+            >
+              <Text size="detail" weight="medium" tone={isChosen ? "accent" : "ink"}>
+                {shortName}
+              </Text>
+            </View>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+import { useState } from "react";
+
+import { describeFailure } from "@packages/core/refusal";
+import {
+  type Repeating,
+  movedSlot,
+  occurrenceAfter,
+  successorSlot,
+} from "@packages/domain/repeat/occurrences";
+import { type RepeatRule, repeatRuleSchema } from "@packages/domain/repeat/repeatRule";
+import { firstSeriesDate } from "@packages/domain/repeat/seriesDates";
+import { type Due, allDay } from "@packages/domain/task/due";
+import { type WallDate, weekdayOf } from "@packages/domain/time/wallTime";
+import { dequal } from "dequal";
+
+import { useWording } from "../../hooks/useWording";
+import { readCount } from "./CountField";
+
+const WEEKLY: RepeatRule = { mode: "fixed", interval: 1, unit: "week" };
+const DATES_SHOWN = 4;
+
+export function useRepeatEditor(task: Repeating, today: WallDate) {
+  const { t, formats } = useWording();
+  const [draft, setDraft] = useState(task.repeatRule ?? WEEKLY);
+  const [intervalText, setIntervalText] = useState(String(draft.interval));
+  const { data: rule, error } = repeatRuleSchema.safeParse({
+    ...draft,
+    interval: readCount(intervalText),
+  });
+  const slot = dequal(rule, task.repeatRule) ? task.repeatSlot : null;
+  const weekdays = draft.weekdays ?? [weekdayOf((slot ?? task.due)?.date ?? today)];
+  const change = (patch: Partial<RepeatRule>) => setDraft({ ...draft, ...patch });
+
+  function describeDates(repeatRule: RepeatRule): string {
+    const due = task.due ?? allDay(firstSeriesDate(repeatRule, today));
+    const repeatSlot = slot ?? movedSlot(task.repeatSlot, due);
+    const series = { due, repeatRule, repeatSlot, successorId: null };
+    if (repeatRule.mode === "afterCompletion") {
+      const next = successorSlot(series, today);
+      return t("repeat.ifDoneToday", { when: next && formats.due(next, today) });
+    }
+    const dates: string[] = [];
+    for (let next: Due | null = due; next && dates.length < DATES_SHOWN;) {
+      dates.push(formats.day(next.date, today));
+      next = occurrenceAfter(series, next.date);
+    }
+    return t("repeat.dates", { dates: dates.join(" · ") });
+  }
+
+  return {
+    draft,
+    rule,
+    weekdays,
+    intervalText,
+    setIntervalText,
+    change,
+    error: error && describeFailure(error, t),
+    dates: rule && describeDates(rule),
+    toggleWeekday(weekday: number) {
+      const others = weekdays.filter((each) => each !== weekday);
+      if (others.length > 0)
+        change({ weekdays: weekdays.includes(weekday) ? others : [...others, weekday] });
+    },
+  };
+}

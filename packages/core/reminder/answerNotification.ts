@@ -1,0 +1,52 @@
+import { type Instant, MINUTE_MS } from "@packages/domain/time/wallTime";
+import type { NotificationResponse } from "@packages/platform/notifier";
+
+import type { Core } from "../core";
+import type { Tx } from "../store/store";
+import { completeTask, findOpenInstance } from "../task/completeTask";
+import type { Task } from "../task/taskTables";
+import { showTaskNotification } from "./showTaskNotification";
+import { saveSnooze } from "./snoozeRows";
+
+const SNOOZE_MS = 10 * MINUTE_MS;
+
+/** What is left for the screen to do or say. */
+export type Outcome =
+  | { kind: "nothing" }
+  | { kind: "open"; taskId: string }
+  | { kind: "needsProof" | "completed"; task: Task }
+  | { kind: "snoozed"; task: Task; until: Instant };
+
+async function carryOut(tx: Tx, response: NotificationResponse): Promise<Outcome> {
+  const { notification, action, tappedAt } = response;
+  if (!notification.body.target) return { kind: "nothing" };
+  const { taskId, occurrence } = notification.body.target;
+  const task = await findOpenInstance(tx.db, taskId, occurrence);
+  if (action === "open") return { kind: "open", taskId: task?.id ?? taskId };
+  if (!task) return { kind: "nothing" };
+  if (action === "snooze") {
+    const until = tappedAt + SNOOZE_MS;
+    await saveSnooze(tx, task, { occurrence, until });
+    return { kind: "snoozed", task, until };
+  }
+  if (task.requireProof) return { kind: "needsProof", task };
+  await completeTask(tx, task.id, { source: "notification", at: tappedAt, occurrence });
+  return { kind: "completed", task };
+}
+
+/** Safe to call twice: Android can hand one tap to both the background task and the open app. */
+export async function answerNotification(
+  { store, ports }: Core,
+  response: NotificationResponse,
+): Promise<Outcome> {
+  const outcome = await store.write((tx) => carryOut(tx, response));
+  await ports.notifier.dismiss(response.notification.id);
+  return outcome;
+}
+
+/** With no screen there is no camera, so a task that has come to ask for proof is shown again. */
+export async function answerInBackground(core: Core, response: NotificationResponse) {
+  const outcome = await answerNotification(core, response);
+  if (outcome.kind === "needsProof")
+    await showTaskNotification(core, outcome.task, (t) => t("proof.needed"));
+}
