@@ -1,1 +1,39 @@
-export const RecentlyDeletedScreen = () => null; // SLOT
+import { DAYS_IN_RECENTLY_DELETED } from "@packages/core/media/mediaSweep";
+import Trash from "lucide-react-native/icons/trash";
+
+import { useNow } from "../../hooks/useNow";
+import { useWording } from "../../hooks/useWording";
+import { EmptyState } from "../common/EmptyState";
+import { LongList } from "../common/LongList";
+import { Screen } from "../common/Screen";
+import { SectionLabel } from "../common/SectionLabel";
+import { StackHeader } from "../common/StackHeader";
+import { DeletedTaskRow } from "./DeletedTaskRow";
+import { useRecentlyDeleted } from "./useRecentlyDeleted";
+
+export function RecentlyDeletedScreen() {
+  const { t } = useWording();
+  const now = useNow();
+  const { deleted, restore, eraseAll, showMore } = useRecentlyDeleted();
+  return (
+    <Screen>
+      <StackHeader title={t("review.deleted")} />
+      {deleted && (
+        <LongList
+          data={deleted.tasks}
+          keyExtractor={(task) => task.id}
+          renderItem={({ item }) => <DeletedTaskRow task={item} now={now.instant} onRestore={() => restore(item)} />}
+          onEndReached={showMore}
+          ListHeaderComponent={
+            deleted.count > 0 ? (
+              <SectionLabel label={t("calendar.tasks", { count: deleted.count })} action={{ label: t("review.eraseAll"), onPress: eraseAll }} />
+            ) : null
+          }
+          ListEmptyComponent={
+            <EmptyState icon={Trash} title={t("review.deletedEmptyTitle")} body={t("review.deletedEmptyBody", { days: DAYS_IN_RECENTLY_DELETED })} />
+          }
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,28 +1,35 @@
-import { readArchive } from "@packages/core/review/archiveQuery";
+import { useState } from "react";
 
-import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useNow } from "../../hooks/useNow";
-import { usePaging } from "../../hooks/usePaging";
+import Share from "lucide-react-native/icons/share";
+import Trash from "lucide-react-native/icons/trash";
+
 import { useWording } from "../../hooks/useWording";
-import { LongList } from "../common/LongList";
+import { openScreen } from "../../navigation/routes";
+import { IconButton } from "../common/IconButton";
 import { Screen } from "../common/Screen";
+import { openSheet } from "../common/sheets";
 import { TabHeader } from "../common/TabHeader";
-import { TaskRow } from "../task/TaskRow";
+import { Archive } from "./Archive";
+import { Segments } from "./Segments";
+import { useWeek } from "./useWeek";
+import { WeekPictureSheet } from "./WeekPictureSheet";
+import { WeekReview } from "./WeekReview";
 
 export function ReviewScreen() {
   const { t } = useWording();
-  const now = useNow();
-  const { limit, showMore } = usePaging();
-  const tasks = useLiveQuery(readArchive, limit) ?? [];
+  const [page, setPage] = useState<"week" | "archive">("week");
+  const { week, ...paging } = useWeek();
   return (
     <Screen>
-      <TabHeader title={t("tabs.Review")} />
-      <LongList
-        data={tasks}
-        keyExtractor={(task) => task.id}
-        renderItem={({ item }) => <TaskRow task={item} now={now} />}
-        onEndReached={() => showMore(tasks.length)}
-      />
+      <TabHeader title={t("tabs.Review")}>
+        {page === "archive" ? (
+          <IconButton icon={Trash} label={t("review.deleted")} onPress={() => openScreen("RecentlyDeleted")} />
+        ) : (
+          <IconButton icon={Share} label={t("review.shareWeek")} disabled={!week?.count} onPress={() => week && openSheet(<WeekPictureSheet week={week} />)} />
+        )}
+      </TabHeader>
+      <Segments labels={{ week: t("review.week"), archive: t("review.archive") }} value={page} onChange={setPage} />
+      {page === "archive" ? <Archive /> : week && <WeekReview week={week} {...paging} />}
     </Screen>
   );
 }

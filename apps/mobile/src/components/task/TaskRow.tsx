@@ -1,5 +1,6 @@
 import { memo } from "react";
 
+import type { Match } from "@packages/core/search/describeMatches";
 import type { TaskSummary } from "@packages/core/task/taskSummary";
 import type { Moment } from "@packages/domain/time/timeZone";
 import { dequal } from "dequal";
@@ -17,6 +18,8 @@ import { Tap } from "../common/Tap";
 import { Text } from "../common/Text";
 import { PostponeSheet } from "../due/PostponeSheet";
 import { DragHandle } from "../list/sortable/DragHandle";
+import { ExcerptLine } from "../search/ExcerptLine";
+import { MarkedText } from "../search/MarkedText";
 import { TaskFacts } from "./TaskFacts";
 import { TaskTiles } from "./TaskTiles";
 import { TickCircle } from "./TickCircle";
@@ -41,7 +44,7 @@ function SwipeHint({ toward }: { toward: Side }) {
 }
 
 type Props = {
-  task: TaskSummary;
+  task: TaskSummary & { match?: Match };
   now: Moment;
   /** Under a heading that names the day, only the time is shown. */
   isUnderItsDay?: boolean;
@@ -81,9 +84,10 @@ function SwipeableTaskRow({ task, isMovable, ...placing }: Props) {
             >
               <View className="flex-1">
                 <Text weight="medium" numberOfLines={2}>
-                  {task.title}
+{task.match ? <MarkedText pieces={task.match.title} /> : task.title}
                 </Text>
                 <TaskFacts task={task} {...placing} />
+{task.match?.excerpts.map((excerpt) => <ExcerptLine key={excerpt.word} excerpt={excerpt} />)}
               </View>
               <TaskTiles task={task} />
             </Tap>

@@ -1,0 +1,35 @@
+import { daysUntilErased } from "@packages/core/review/recentlyDeleted";
+import type { TaskSummary } from "@packages/core/task/taskSummary";
+import type { Instant } from "@packages/domain/time/wallTime";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import { View } from "react-native";
+
+import { useWording } from "../../hooks/useWording";
+import { openScreen } from "../../navigation/routes";
+import { Card } from "../common/Card";
+import { IconButton } from "../common/IconButton";
+import { Tap } from "../common/Tap";
+import { Text } from "../common/Text";
+import { TaskTiles } from "../task/TaskTiles";
+
+type Props = { task: TaskSummary; now: Instant; onRestore(): void };
+
+export function DeletedTaskRow({ task, now, onRestore }: Props) {
+  const { t } = useWording();
+  return (
+    <Card className="mb-2 min-h-16 flex-row gap-1 pr-1">
+      <Tap onPress={() => openScreen("TaskDetail", { taskId: task.id })} className="flex-1 flex-row items-center gap-2 py-2.5 pl-4">
+        <View className="flex-1">
+          <Text weight="medium" numberOfLines={2}>
+            {task.title}
+          </Text>
+          <Text size="detail" tone="muted">
+            {t("review.daysLeft", { count: daysUntilErased(task.deletedAt ?? now, now) })}
+          </Text>
+        </View>
+        <TaskTiles task={task} />
+      </Tap>
+      <IconButton icon={RotateCcw} tone="accent" label={t("review.restore", { title: task.title })} onPress={onRestore} />
+    </Card>
+  );
+}

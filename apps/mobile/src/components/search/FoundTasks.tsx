@@ -1,0 +1,55 @@
+import { type ReactElement, useEffect, useRef } from "react";
+
+import type { FoundTask } from "@packages/core/search/describeMatches";
+import type { Moment } from "@packages/domain/time/timeZone";
+import type { FlashListRef } from "@shopify/flash-list";
+import SearchX from "lucide-react-native/icons/search-x";
+
+import { useStable } from "../../hooks/useStable";
+import { useWording } from "../../hooks/useWording";
+import { EmptyState } from "../common/EmptyState";
+import { LongList } from "../common/LongList";
+import { SectionLabel } from "../common/SectionLabel";
+import { TaskRow } from "../task/TaskRow";
+import type { Search } from "./useSearch";
+
+type Props = {
+  search: Search;
+  now: Moment;
+  headingOf(task: FoundTask): string;
+  /** Shown when nothing is typed and nothing is listed. */
+  blank: ReactElement;
+};
+
+export function FoundTasks({ search: { result, showMore }, now, headingOf, blank }: Props) {
+  const { t } = useWording();
+  const list = useRef<FlashListRef<FoundTask>>(null);
+  const words = useStable(result?.words);
+  useEffect(() => {
+    if (words) list.current?.scrollToTop();
+  }, [words]);
+
+  if (!result) return null;
+  return (
+    <LongList
+      ref={list}
+      data={result.tasks}
+      keyExtractor={(task) => task.id}
+      renderItem={({ item, index }) => {
+        const above = result.tasks[index - 1];
+        const heading = headingOf(item);
+        return (
+          <>
+            {(!above || headingOf(above) !== heading) && <SectionLabel label={heading} />}
+            <TaskRow task={item} now={now} />
+          </>
+        );
+      }}
+      onEndReached={showMore}
+      keyboardDismissMode="interactive"
+      ListEmptyComponent={
+        result.words.length === 0 ? blank : <EmptyState icon={SearchX} title={t("search.nothingTitle")} body={t("search.nothingBody")} />
+      }
+    />
+  );
+}

@@ -1,0 +1,14 @@
+import type { Piece } from "@packages/domain/search/markMatches";
+import { Text as NativeText } from "react-native";
+
+/** Goes inside a `Text`, whose size it takes. */
+export const MarkedText = ({ pieces }: { pieces: Piece[] }) =>
+  pieces.map(({ start, text, isMatch }) =>
+    isMatch ? (
+      <NativeText key={start} testID="match" className="rounded-xs bg-highlight font-semibold text-ink">
+        {text}
+      </NativeText>
+    ) : (
+      text
+    ),
+  );

@@ -1,0 +1,26 @@
+import { useState } from "react";
+
+import { type SearchScope, searchTasks } from "@packages/core/search/searchQuery";
+
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { usePaging } from "../../hooks/usePaging";
+
+const PAGE_SIZE = 20;
+
+export type Search = ReturnType<typeof useSearch>;
+
+/** `whileBlank` is what is listed before anything is typed. */
+export function useSearch(scope: SearchScope, whileBlank: SearchScope) {
+  const [query, setQuery] = useState("");
+  const { limit, showMore, restart } = usePaging(PAGE_SIZE);
+  const result = useLiveQuery(searchTasks, query, query.trim() ? scope : whileBlank, limit);
+  return {
+    query,
+    result,
+    changeQuery(next: string) {
+      setQuery(next);
+      restart();
+    },
+    showMore: () => showMore(result?.tasks.length ?? 0),
+  };
+}

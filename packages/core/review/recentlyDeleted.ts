@@ -1,0 +1,26 @@
+import { DAY_MS, type Instant } from "@packages/domain/time/wallTime";
+import { desc, eq } from "drizzle-orm";
+
+import { DAYS_IN_RECENTLY_DELETED } from "../media/mediaSweep";
+import type { Db, Tx } from "../store/store";
+import { selectTaskSummaries } from "../task/taskSummary";
+import { tasks } from "../task/taskTables";
+
+const isDeleted = eq(tasks.status, "deleted");
+
+export async function readRecentlyDeleted(db: Db, limit: number) {
+  const [newest, count] = await Promise.all([
+    selectTaskSummaries(db).where(isDeleted).orderBy(desc(tasks.deletedAt)).limit(limit),
+    db.$count(tasks, isDeleted),
+  ]);
+  return { tasks: newest, count };
+}
+
+/** Whole days, the one that has begun included. */
+export const daysUntilErased = (deletedAt: Instant, now: Instant): number =>
+  Math.max(1, DAYS_IN_RECENTLY_DELETED - Math.trunc((now - deletedAt) / DAY_MS));
+
+/** Their files go with the next sweep. */
+export async function eraseDeletedTasks({ db }: Tx): Promise<void> {
+  await db.delete(tasks).where(isDeleted);
+}

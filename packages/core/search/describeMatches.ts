@@ -1,0 +1,58 @@
+import type { AttachmentKind } from "@packages/domain/attachment/attachmentSchema";
+import { foldText } from "@packages/domain/search/foldText";
+import { type Piece, excerptAround, markMatches } from "@packages/domain/search/markMatches";
+import { and, eq, inArray, or, sql } from "drizzle-orm";
+
+import { attachments } from "../attachment/attachmentTables";
+import { batches } from "../store/batches";
+import type { Db } from "../store/store";
+import type { TaskSummary } from "../task/taskSummary";
+import { tasks } from "../task/taskTables";
+import { searchEntries } from "./searchTables";
+
+const MAX_EXCERPTS = 2;
+
+/** `word` is the one that the excerpt was chosen for. */
+export type Excerpt = { word: string; source: AttachmentKind | "notes"; pieces: Piece[] };
+export type Match = { title: Piece[]; excerpts: Excerpt[] };
+export type FoundTask = TaskSummary & { match: Match };
+
+/** Unlike LIKE, `instr` gives no character a special meaning. */
+export const entryHolds = (word: string) => sql`instr(${searchEntries.folded}, ${word}) > 0`;
+
+const readMatchingTexts = (db: Db, taskIds: string[], words: string[]) =>
+  db
+    .select({
+      taskId: searchEntries.taskId,
+      kind: attachments.kind,
+      text: sql<string>`coalesce(${attachments.ocrText}, ${attachments.transcript}, ${tasks.notes})`,
+    })
+    .from(searchEntries)
+    .innerJoin(tasks, eq(tasks.id, searchEntries.taskId))
+    .leftJoin(attachments, eq(attachments.id, searchEntries.attachmentId))
+    .where(and(inArray(searchEntries.taskId, taskIds), or(...words.map(entryHolds))));
+
+function missingFrom(text: string, words: string[]): string[] {
+  const folded = foldText(text);
+  return words.filter((word) => !folded.includes(word));
+}
+
+/** Marks the words in each title, and adds excerpts for those that stand somewhere else. */
+export async function describeMatches(db: Db, found: TaskSummary[], words: string[]): Promise<FoundTask[]> {
+  const ids = found.filter((task) => missingFrom(task.title, words).length > 0).map((task) => task.id);
+  const texts = (await Promise.all(batches(ids).map((batch) => readMatchingTexts(db, batch, words)))).flat();
+
+  return found.map((task) => {
+    const excerpts: Excerpt[] = [];
+    let unshown = missingFrom(task.title, words);
+    for (const word of words) {
+      if (!unshown.includes(word) || excerpts.length === MAX_EXCERPTS) continue;
+      const holder = texts.find(({ taskId, text }) => taskId === task.id && foldText(text).includes(word));
+      if (!holder) continue;
+      const line = excerptAround(holder.text, word);
+      excerpts.push({ word, source: holder.kind ?? "notes", pieces: markMatches(line, words) });
+      unshown = missingFrom(line, unshown);
+    }
+    return { ...task, match: { title: markMatches(task.title, words), excerpts } };
+  });
+}
