@@ -34,13 +34,20 @@ const countOf = (condition?: SQL) => sql<number>`count(*) filter (where ${condit
 const inOrderDone = (done: TaskSummary[], zone: string): DoneTask[] =>
   done
     .sort((a, b) => Number(a.completedAt) - Number(b.completedAt))
-    .map(({ id, title, thumbnailPath, completedAt }) => ({ id, title, thumbnailPath, date: momentAt(Number(completedAt), zone).date }));
+    .map(({ id, title, thumbnailPath, completedAt }) => ({
+      id,
+      title,
+      thumbnailPath,
+      date: momentAt(Number(completedAt), zone).date,
+    }));
 
 export async function readWeek(db: Db, span: WeekSpan, limit: number): Promise<Week> {
   const dates = daysOfWeek(span.first);
   const columns: Record<WallDate | "proof", SQL<number>> = {
     proof: countOf(has("proofPhoto")),
-    ...Object.fromEntries(dates.map((first) => [first, countOf(doneWithin({ ...span, first }, 1))])),
+    ...Object.fromEntries(
+      dates.map((first) => [first, countOf(doneWithin({ ...span, first }, 1))]),
+    ),
   };
   const [[counts], done] = await Promise.all([
     db.select(columns).from(tasks).where(doneWithin(span, 7)),
@@ -57,7 +64,11 @@ export async function readWeek(db: Db, span: WeekSpan, limit: number): Promise<W
 }
 
 /** What the week's picture has room for: proofs before other photos, and those before plain tasks. */
-export async function readWeekHighlights(db: Db, span: WeekSpan, limit: number): Promise<DoneTask[]> {
+export async function readWeekHighlights(
+  db: Db,
+  span: WeekSpan,
+  limit: number,
+): Promise<DoneTask[]> {
   const chosen = await selectTaskSummaries(db)
     .where(doneWithin(span, 7))
     .orderBy(desc(has("proofPhoto")), desc(has("photo")), tasks.completedAt)

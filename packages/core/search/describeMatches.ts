@@ -38,16 +38,26 @@ function missingFrom(text: string, words: string[]): string[] {
 }
 
 /** Marks the words in each title, and adds excerpts for those that stand somewhere else. */
-export async function describeMatches(db: Db, found: TaskSummary[], words: string[]): Promise<FoundTask[]> {
-  const ids = found.filter((task) => missingFrom(task.title, words).length > 0).map((task) => task.id);
-  const texts = (await Promise.all(batches(ids).map((batch) => readMatchingTexts(db, batch, words)))).flat();
+export async function describeMatches(
+  db: Db,
+  found: TaskSummary[],
+  words: string[],
+): Promise<FoundTask[]> {
+  const ids = found
+    .filter((task) => missingFrom(task.title, words).length > 0)
+    .map((task) => task.id);
+  const texts = (
+    await Promise.all(batches(ids).map((batch) => readMatchingTexts(db, batch, words)))
+  ).flat();
 
   return found.map((task) => {
     const excerpts: Excerpt[] = [];
     let unshown = missingFrom(task.title, words);
     for (const word of words) {
       if (!unshown.includes(word) || excerpts.length === MAX_EXCERPTS) continue;
-      const holder = texts.find(({ taskId, text }) => taskId === task.id && foldText(text).includes(word));
+      const holder = texts.find(
+        ({ taskId, text }) => taskId === task.id && foldText(text).includes(word),
+      );
       if (!holder) continue;
       const line = excerptAround(holder.text, word);
       excerpts.push({ word, source: holder.kind ?? "notes", pieces: markMatches(line, words) });

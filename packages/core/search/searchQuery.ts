@@ -23,26 +23,45 @@ const FEW = 500;
  */
 async function fewCandidates(db: Db, words: string[]): Promise<string[] | null> {
   for (const word of words) {
-    const entries = await db.select({ taskId: searchEntries.taskId }).from(searchEntries).where(entryHolds(word)).limit(FEW);
+    const entries = await db
+      .select({ taskId: searchEntries.taskId })
+      .from(searchEntries)
+      .where(entryHolds(word))
+      .limit(FEW);
     if (entries.length < FEW) return entries.map((entry) => entry.taskId);
   }
   return null;
 }
 
-export async function searchTasks(db: Db, query: string, scope: SearchScope, limit: number): Promise<SearchResult> {
+export async function searchTasks(
+  db: Db,
+  query: string,
+  scope: SearchScope,
+  limit: number,
+): Promise<SearchResult> {
   const words = searchWords(query).sort((a, b) => b.length - a.length);
   const candidates = await fewCandidates(db, words);
   const holdsEveryWord = words.map((word) =>
-    exists(db.select({ one: sql`1` }).from(searchEntries).where(and(eq(searchEntries.taskId, tasks.id), entryHolds(word)))),
+    exists(
+      db
+        .select({ one: sql`1` })
+        .from(searchEntries)
+        .where(and(eq(searchEntries.taskId, tasks.id), entryHolds(word))),
+    ),
   );
 
   const found: TaskSummary[] = [];
   for (const status of scope) {
     if (found.length === limit) break;
     // The plus keeps SQLite from choosing the index on status over the few ids.
-    const inScope = candidates ? sql`${inArray(tasks.id, candidates)} and +${tasks.status} = ${status}` : eq(tasks.status, status);
+    const inScope = candidates
+      ? sql`${inArray(tasks.id, candidates)} and +${tasks.status} = ${status}`
+      : eq(tasks.status, status);
     found.push(
-      ...(await selectTaskSummaries(db).where(and(inScope, ...holdsEveryWord)).orderBy(ORDERS[status]).limit(limit - found.length)),
+      ...(await selectTaskSummaries(db)
+        .where(and(inScope, ...holdsEveryWord))
+        .orderBy(ORDERS[status])
+        .limit(limit - found.length)),
     );
   }
   return { words, tasks: await describeMatches(db, found, words) };

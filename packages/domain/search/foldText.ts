@@ -15,7 +15,16 @@ const KATAKANA_TO_HIRAGANA = -0x60;
 
 /** Letters that Unicode does not take apart, though people type them as these. */
 const PLAIN_FORMS: Record<string, string> = {
-  ς: "σ", ø: "o", ł: "l", đ: "d", ð: "d", ħ: "h", ŧ: "t", æ: "ae", œ: "oe", þ: "th",
+  ς: "σ",
+  ø: "o",
+  ł: "l",
+  đ: "d",
+  ð: "d",
+  ħ: "h",
+  ŧ: "t",
+  æ: "ae",
+  œ: "oe",
+  þ: "th",
 };
 const WITH_PLAIN_FORM = new RegExp(`[${Object.keys(PLAIN_FORMS).join("")}]`, "g");
 

@@ -1,1 +1,68 @@
-export const CalendarScreen = () => null; // SLOT
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Repeat from "lucide-react-native/icons/repeat";
+import { View } from "react-native";
+
+import { useIsTyping } from "../../hooks/useIsTyping";
+import { useWording } from "../../hooks/useWording";
+import { IconButton } from "../common/IconButton";
+import { LongList } from "../common/LongList";
+import { Screen } from "../common/Screen";
+import { SectionLabel } from "../common/SectionLabel";
+import { TabHeader } from "../common/TabHeader";
+import { Text } from "../common/Text";
+import { QuickAdd } from "../quickAdd/QuickAdd";
+import { TaskRow } from "../task/TaskRow";
+import { FaintRow } from "./FaintRow";
+import { MonthCard } from "./MonthCard";
+import { useCalendar } from "./useCalendar";
+
+export function CalendarScreen() {
+  const { t, formats } = useWording();
+  const { now, calendar, items, choose, turn, showMore } = useCalendar();
+  const isTyping = useIsTyping();
+  if (!calendar) return null;
+  const backToToday = { label: t("calendar.backToToday"), onPress: () => choose(now.date) };
+
+  return (
+    <Screen>
+      <TabHeader title={formats.date(calendar.date, "month")}>
+        <IconButton icon={ChevronLeft} label={t("due.previousMonth")} onPress={() => turn(-1)} />
+        <IconButton icon={ChevronRight} label={t("due.nextMonth")} onPress={() => turn(1)} />
+      </TabHeader>
+      <LongList
+        data={items}
+        keyExtractor={({ kind, task }) => `${kind} ${task.id}`}
+        getItemType={({ kind }) => kind}
+        renderItem={({ item: { kind, task } }) =>
+          kind === "task" ? (
+            <TaskRow task={task} now={now} isUnderItsDay />
+          ) : (
+            <FaintRow task={task} icon={Repeat} note={t("calendar.comingRepeat")} />
+          )
+        }
+        onEndReached={showMore}
+        ListHeaderComponent={
+          <View className="pb-2">
+            {/* The month makes way for the keyboard, which would cover the field. */}
+            {!isTyping && (
+              <MonthCard calendar={calendar} today={now.date} onSelect={choose} onTurn={turn} />
+            )}
+            <View className="min-h-11 justify-end">
+              <SectionLabel
+                label={formats.date(calendar.date, "long")}
+                action={calendar.date === now.date ? undefined : backToToday}
+              />
+            </View>
+            <QuickAdd now={now} date={calendar.date} />
+          </View>
+        }
+        ListEmptyComponent={
+          <Text tone="muted" className="py-6 text-center">
+            {t("calendar.nothing")}
+          </Text>
+        }
+      />
+    </Screen>
+  );
+}

@@ -14,12 +14,24 @@ export function Archive() {
   const search = useSearch(["done"], ["done"]);
   return (
     <>
-      <SearchField label={t("review.searchArchive")} value={search.query} onChangeText={search.changeQuery} />
+      <SearchField
+        label={t("review.searchArchive")}
+        value={search.query}
+        onChangeText={search.changeQuery}
+      />
       <FoundTasks
         search={search}
         now={now}
-        headingOf={(task) => formats.date(momentAt(task.completedAt ?? now.instant, now.zone).date, "month")}
-        blank={<EmptyState icon={ArchiveIcon} title={t("review.archiveEmptyTitle")} body={t("review.archiveEmptyBody")} />}
+        headingOf={(task) =>
+          formats.date(momentAt(task.completedAt ?? now.instant, now.zone).date, "month")
+        }
+        blank={
+          <EmptyState
+            icon={ArchiveIcon}
+            title={t("review.archiveEmptyTitle")}
+            body={t("review.archiveEmptyBody")}
+          />
+        }
       />
     </>
   );

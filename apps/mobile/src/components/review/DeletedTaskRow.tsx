@@ -18,7 +18,10 @@ export function DeletedTaskRow({ task, now, onRestore }: Props) {
   const { t } = useWording();
   return (
     <Card className="mb-2 min-h-16 flex-row gap-1 pr-1">
-      <Tap onPress={() => openScreen("TaskDetail", { taskId: task.id })} className="flex-1 flex-row items-center gap-2 py-2.5 pl-4">
+      <Tap
+        onPress={() => openScreen("TaskDetail", { taskId: task.id })}
+        className="flex-1 flex-row items-center gap-2 py-2.5 pl-4"
+      >
         <View className="flex-1">
           <Text weight="medium" numberOfLines={2}>
             {task.title}
@@ -29,7 +32,12 @@ export function DeletedTaskRow({ task, now, onRestore }: Props) {
         </View>
         <TaskTiles task={task} />
       </Tap>
-      <IconButton icon={RotateCcw} tone="accent" label={t("review.restore", { title: task.title })} onPress={onRestore} />
+      <IconButton
+        icon={RotateCcw}
+        tone="accent"
+        label={t("review.restore", { title: task.title })}
+        onPress={onRestore}
+      />
     </Card>
   );
 }

@@ -22,15 +22,24 @@ export function RecentlyDeletedScreen() {
         <LongList
           data={deleted.tasks}
           keyExtractor={(task) => task.id}
-          renderItem={({ item }) => <DeletedTaskRow task={item} now={now.instant} onRestore={() => restore(item)} />}
+          renderItem={({ item }) => (
+            <DeletedTaskRow task={item} now={now.instant} onRestore={() => restore(item)} />
+          )}
           onEndReached={showMore}
           ListHeaderComponent={
             deleted.count > 0 ? (
-              <SectionLabel label={t("calendar.tasks", { count: deleted.count })} action={{ label: t("review.eraseAll"), onPress: eraseAll }} />
+              <SectionLabel
+                label={t("calendar.tasks", { count: deleted.count })}
+                action={{ label: t("review.eraseAll"), onPress: eraseAll }}
+              />
             ) : null
           }
           ListEmptyComponent={
-            <EmptyState icon={Trash} title={t("review.deletedEmptyTitle")} body={t("review.deletedEmptyBody", { days: DAYS_IN_RECENTLY_DELETED })} />
+            <EmptyState
+              icon={Trash}
+              title={t("review.deletedEmptyTitle")}
+              body={t("review.deletedEmptyBody", { days: DAYS_IN_RECENTLY_DELETED })}
+            />
           }
         />
       )}

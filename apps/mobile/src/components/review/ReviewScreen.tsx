@@ -23,12 +23,25 @@ export function ReviewScreen() {
     <Screen>
       <TabHeader title={t("tabs.Review")}>
         {page === "archive" ? (
-          <IconButton icon={Trash} label={t("review.deleted")} onPress={() => openScreen("RecentlyDeleted")} />
+          <IconButton
+            icon={Trash}
+            label={t("review.deleted")}
+            onPress={() => openScreen("RecentlyDeleted")}
+          />
         ) : (
-          <IconButton icon={Share} label={t("review.shareWeek")} disabled={!week?.count} onPress={() => week && openSheet(<WeekPictureSheet week={week} />)} />
+          <IconButton
+            icon={Share}
+            label={t("review.shareWeek")}
+            disabled={!week?.count}
+            onPress={() => week && openSheet(<WeekPictureSheet week={week} />)}
+          />
         )}
       </TabHeader>
-      <Segments labels={{ week: t("review.week"), archive: t("review.archive") }} value={page} onChange={setPage} />
+      <Segments
+        labels={{ week: t("review.week"), archive: t("review.archive") }}
+        value={page}
+        onChange={setPage}
+      />
       {page === "archive" ? <Archive /> : week && <WeekReview week={week} {...paging} />}
     </Screen>
   );

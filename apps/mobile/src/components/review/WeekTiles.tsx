@@ -16,14 +16,28 @@ import type { WeekRow } from "./weekRows";
 const tile = (task: DoneTask | undefined, column: number) => (
   <View key={column} className="flex-1">
     {task && (
-      <Tap aria-label={task.title} onPress={() => openScreen("TaskDetail", { taskId: task.id })} className="aspect-square overflow-hidden rounded-md">
-        {task.thumbnailPath ? <MediaImage path={task.thumbnailPath} label={task.title} className="absolute inset-0" /> : <TitleTile title={task.title} />}
+      <Tap
+        aria-label={task.title}
+        onPress={() => openScreen("TaskDetail", { taskId: task.id })}
+        className="aspect-square overflow-hidden rounded-md"
+      >
+        {task.thumbnailPath ? (
+          <MediaImage path={task.thumbnailPath} label={task.title} className="absolute inset-0" />
+        ) : (
+          <TitleTile title={task.title} />
+        )}
       </Tap>
     )}
   </View>
 );
 
-export const WeekTiles = memo(function WeekTiles({ row: { day, tasks }, columns }: { row: WeekRow; columns: number }) {
+export const WeekTiles = memo(function WeekTiles({
+  row: { day, tasks },
+  columns,
+}: {
+  row: WeekRow;
+  columns: number;
+}) {
   const { t, formats } = useWording();
   return (
     <View className={`flex-row gap-2 bg-card px-4 ${day ? "pt-3" : "pt-2"}`}>

@@ -1,5 +1,5 @@
-import type { DateFormats } from "@packages/i18n/dateFormats";
 import { type WallDate, addDays } from "@packages/domain/time/wallTime";
+import type { DateFormats } from "@packages/i18n/dateFormats";
 
 /** The year is left out when it is that of `today`. */
 export function weekLabel(first: WallDate, formats: DateFormats, today?: WallDate): string {

@@ -48,7 +48,15 @@ export function FoundTasks({ search: { result, showMore }, now, headingOf, blank
       onEndReached={showMore}
       keyboardDismissMode="interactive"
       ListEmptyComponent={
-        result.words.length === 0 ? blank : <EmptyState icon={SearchX} title={t("search.nothingTitle")} body={t("search.nothingBody")} />
+        result.words.length === 0 ? (
+          blank
+        ) : (
+          <EmptyState
+            icon={SearchX}
+            title={t("search.nothingTitle")}
+            body={t("search.nothingBody")}
+          />
+        )
       }
     />
   );

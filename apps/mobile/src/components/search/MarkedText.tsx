@@ -5,7 +5,11 @@ import { Text as NativeText } from "react-native";
 export const MarkedText = ({ pieces }: { pieces: Piece[] }) =>
   pieces.map(({ start, text, isMatch }) =>
     isMatch ? (
-      <NativeText key={start} testID="match" className="rounded-xs bg-highlight font-semibold text-ink">
+      <NativeText
+        key={start}
+        testID="match"
+        className="rounded-xs bg-highlight font-semibold text-ink"
+      >
         {text}
       </NativeText>
     ) : (

@@ -9,7 +9,12 @@ import { Input } from "../common/Input";
 
 const QUERY_MAX = 200;
 
-type Props = { label: string; value: string; onChangeText(text: string): void; autoFocus?: boolean };
+type Props = {
+  label: string;
+  value: string;
+  onChangeText(text: string): void;
+  autoFocus?: boolean;
+};
 
 export function SearchField(props: Props) {
   const { t } = useWording();
@@ -25,7 +30,14 @@ export function SearchField(props: Props) {
         className="min-w-0 flex-1"
         {...props}
       />
-      {props.value !== "" && <IconButton icon={X} tone="muted" label={t("search.clear")} onPress={() => props.onChangeText("")} />}
+      {props.value !== "" && (
+        <IconButton
+          icon={X}
+          tone="muted"
+          label={t("search.clear")}
+          onPress={() => props.onChangeText("")}
+        />
+      )}
     </View>
   );
 }

@@ -15,12 +15,23 @@ export function SearchScreen() {
   return (
     <Screen>
       <StackHeader title={t("today.search")} />
-      <SearchField label={t("search.label")} value={search.query} onChangeText={search.changeQuery} autoFocus />
+      <SearchField
+        label={t("search.label")}
+        value={search.query}
+        onChangeText={search.changeQuery}
+        autoFocus
+      />
       <FoundTasks
         search={search}
         now={useNow()}
         headingOf={(task) => t(task.status === "open" ? "search.toDo" : "task.done")}
-        blank={<EmptyState icon={ScanSearch} title={t("search.blankTitle")} body={t("search.blankBody")} />}
+        blank={
+          <EmptyState
+            icon={ScanSearch}
+            title={t("search.blankTitle")}
+            body={t("search.blankBody")}
+          />
+        }
       />
     </Screen>
   );

@@ -84,10 +84,12 @@ function SwipeableTaskRow({ task, isMovable, ...placing }: Props) {
             >
               <View className="flex-1">
                 <Text weight="medium" numberOfLines={2}>
-{task.match ? <MarkedText pieces={task.match.title} /> : task.title}
+                  {task.match ? <MarkedText pieces={task.match.title} /> : task.title}
                 </Text>
                 <TaskFacts task={task} {...placing} />
-{task.match?.excerpts.map((excerpt) => <ExcerptLine key={excerpt.word} excerpt={excerpt} />)}
+                {task.match?.excerpts.map((excerpt) => (
+                  <ExcerptLine key={excerpt.word} excerpt={excerpt} />
+                ))}
               </View>
               <TaskTiles task={task} />
             </Tap>

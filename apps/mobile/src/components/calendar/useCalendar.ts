@@ -1,0 +1,43 @@
+import { useMemo, useState } from "react";
+
+import { type Calendar, readCalendar } from "@packages/core/calendar/calendarQuery";
+import type { TaskSummary } from "@packages/core/task/taskSummary";
+import { startOfMonth } from "@packages/domain/time/monthWeeks";
+import { type WallDate, addToDate } from "@packages/domain/time/wallTime";
+
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useNow } from "../../hooks/useNow";
+import { usePaging } from "../../hooks/usePaging";
+
+type DayItem = { kind: "task" | "coming"; task: TaskSummary };
+
+const dayItems = ({ tasks, coming }: Calendar): DayItem[] => [
+  ...tasks.map((task) => ({ kind: "task" as const, task })),
+  ...coming.map((task) => ({ kind: "coming" as const, task })),
+];
+
+export function useCalendar() {
+  const now = useNow();
+  // With no choice the calendar follows today, also past midnight.
+  const [chosen, setChosen] = useState<WallDate>();
+  const date = chosen ?? now.date;
+  const { limit, showMore, restart } = usePaging();
+  const calendar = useLiveQuery(readCalendar, date, now.date, limit);
+
+  function choose(next: WallDate) {
+    setChosen(next === now.date ? undefined : next);
+    restart();
+  }
+
+  return {
+    now,
+    calendar,
+    items: useMemo(() => calendar && dayItems(calendar), [calendar]),
+    choose,
+    turn(months: number) {
+      const first = addToDate(startOfMonth(date), months, "month");
+      choose(first === startOfMonth(now.date) ? now.date : first);
+    },
+    showMore: () => showMore(calendar?.tasks.length ?? 0),
+  };
+}

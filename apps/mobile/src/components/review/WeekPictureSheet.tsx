@@ -1,0 +1,47 @@
+import type { Week } from "@packages/core/review/weekQuery";
+import Share from "lucide-react-native/icons/share";
+import { View } from "react-native";
+
+import { useWording } from "../../hooks/useWording";
+import { Button } from "../common/Button";
+import { ButtonRow } from "../common/ButtonRow";
+import { Sheet } from "../common/Sheet";
+import { closeSheet } from "../common/sheets";
+import { useWeekPicture } from "./useWeekPicture";
+import { WeekPoster } from "./WeekPoster";
+
+/** Shows the picture first: a week's photos can be private letters. */
+export function WeekPictureSheet({ week }: { week: Week }) {
+  const { t } = useWording();
+  const { poster, highlights, isDrawn, isBusy, onPhotoSettled, share } = useWeekPicture(week);
+  return (
+    <Sheet title={t("review.shareWeek")}>
+      {highlights && (
+        <View className="w-full max-w-96 self-center overflow-hidden rounded-xl">
+          <WeekPoster
+            ref={poster}
+            week={week}
+            highlights={highlights}
+            onPhotoSettled={onPhotoSettled}
+          />
+        </View>
+      )}
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t("common.close")}
+          onPress={closeSheet}
+          className="grow"
+        />
+        <Button
+          icon={Share}
+          label={t("review.sharePicture")}
+          disabled={!isDrawn}
+          isBusy={isBusy}
+          onPress={share}
+          className="grow"
+        />
+      </ButtonRow>
+    </Sheet>
+  );
+}
