@@ -22,6 +22,7 @@ test("check 3: a swipe right completes a task into the Archive, and Undo restore
   await app.swipe("Return the parcel", "right");
   await expect(app.text("Nothing due — snap a note")).toBeVisible();
   await app.openTab("Review");
+  await app.openTab("Archive");
   await expect(app.row("Return the parcel")).toContainText("Today, 09:30");
 
   await app.button("Undo").click();

@@ -6,7 +6,7 @@ import { Text } from "../common/Text";
 type Props<Value extends string> = {
   labels: Record<Value, string>;
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 };
 
 export const Segments = <Value extends string>({ labels, value, onChange }: Props<Value>) => (

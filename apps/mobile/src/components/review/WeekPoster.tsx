@@ -21,15 +21,23 @@ type Props = {
 export function WeekPoster({ ref, week, highlights, onPhotoSettled }: Props) {
   const { t, formats } = useWording();
   const moreCount = week.count - highlights.length;
+  const dates = weekLabel(week.first, formats);
   return (
-    <View ref={ref} collapsable={false} className="bg-amber p-2.5">
+    <View
+      ref={ref}
+      collapsable={false}
+      accessible
+      role="img"
+      aria-label={`${t("review.myWeek")}, ${dates}: ${highlights.map((task) => task.title).join(", ")}`}
+      className="bg-amber p-2.5"
+    >
       <View className="gap-2 rounded-lg bg-card p-4">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           <Text size="heading" weight="bold" maxFontSizeMultiplier={1}>
             {t("review.myWeek")}
           </Text>
           <Text size="detail" tone="muted" maxFontSizeMultiplier={1}>
-            {weekLabel(week.first, formats)}
+            {dates}
           </Text>
         </View>
         <WeekFigures week={week} />

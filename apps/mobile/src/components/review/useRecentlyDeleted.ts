@@ -32,7 +32,7 @@ export function useRecentlyDeleted() {
       });
       if (!isConfirmed) return;
       await store.write(eraseDeletedTasks);
-      await runner.reconcile("sweep");
+      await runner.reconcile(["sweep"]);
     });
 
   return { deleted, restore, eraseAll, showMore: () => showMore(deleted?.tasks.length ?? 0) };

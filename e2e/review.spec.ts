@@ -1,0 +1,106 @@
+import { readFileSync } from "node:fs";
+
+import { PNG } from "pngjs";
+
+import { expect, test } from "./support/test";
+import { topToBottom } from "./support/topToBottom";
+
+const archived = (app) => topToBottom(app.screen.getByRole("checkbox"));
+
+test("archive: newest first, searched without accents, reopened, deleted and erased", async ({
+  app,
+}) => {
+  await app.launch({ instant: "2027-03-05T09:30+01:00", isTicking: false });
+  for (const title of ["Order piñata", "Update résumé"]) {
+    await app.addTask(title);
+    await app.tick(title);
+    await app.pressControl("+5 min");
+  }
+  await app.setClock("2027-03-10T12:00");
+  await app.openTab("Review");
+  await app.openTab("Archive");
+  await expect.poll(() => archived(app)).toEqual(["Reopen Update résumé", "Reopen Order piñata"]);
+  await expect(app.row("Update résumé")).toContainText("5 Mar, 09:35");
+
+  await app.field("Search the Archive").fill("pinata");
+  await expect.poll(() => archived(app)).toEqual(["Reopen Order piñata"]);
+  await app.field("Search the Archive").fill("resume");
+  await expect.poll(() => archived(app)).toEqual(["Reopen Update résumé"]);
+  await app.screen.getByRole("checkbox").click();
+  await expect(app.text("Nothing found")).toBeVisible();
+  await app.button("Clear the search").click();
+
+  await app.row("Order piñata").click();
+  await app.button("More actions").click();
+  await app.button("Delete task").click();
+  await app.button("Delete").click();
+  await app.button("Recently deleted").click();
+  await expect(app.row("Order piñata")).toContainText("30 days left");
+  await app.button("Erase all").click();
+  await app.button("Erase").click();
+  await expect(app.text("Nothing deleted")).toBeVisible();
+  await app.button("Back").click();
+  await app.openTab("Today");
+  await expect(app.row("Update résumé")).toBeVisible();
+});
+
+test("archive: scrolling pages back to the oldest task", async ({ app, page }) => {
+  await app.launch();
+  await app.pressControl("Add 100 tasks");
+  await app.openTab("Review");
+  await app.openTab("Archive");
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 4000);
+    await expect(app.text("January 2025")).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+  expect(await app.screen.getByRole("checkbox").count()).toBeLessThan(40);
+});
+
+/** The colour at a point given in fractions of the picture. */
+function colorAt({ width, height, data }, x, y) {
+  const offset = 4 * (Math.floor(y * height) * width + Math.floor(x * width));
+  return [...data.subarray(offset, offset + 3)];
+}
+
+test("weekly: photos and tiles by day, earlier weeks, and a picture that matches its preview", async ({
+  app,
+  page,
+}) => {
+  await app.launch();
+  await app.pressControl("Add sample tasks");
+  await app.setClock("2027-01-12T09:00");
+  await app.openTab("Review");
+  await expect(app.text("Your week in pictures")).toBeVisible();
+  await expect(app.button("Share this week")).toBeDisabled();
+
+  await app.button("Previous week").click();
+  await expect(app.screen).toContainText("4 Jan – 10 Jan6done · 2 with proof");
+  await expect
+    .poll(() => topToBottom(app.screen.getByRole("heading", { level: 2 })))
+    .toEqual(["Mon", "Tue", "Wed", "Thu"]);
+  await expect(app.button("Repot the fern").locator("img")).toBeVisible();
+  await expect(app.button("Run 5 km")).toHaveText("Run 5 km");
+
+  await app.button("Share this week").click();
+  const downloading = page.waitForEvent("download");
+  await app.button("Share picture").click();
+  const download = await downloading;
+  expect(download.suggestedFilename()).toBe("shuttertick-week-2027-01-04.png");
+
+  const picture = PNG.sync.read(readFileSync(await download.path()));
+  const preview = PNG.sync.read(
+    await app.sheet.getByRole("img", { name: /^My week/ }).screenshot(),
+  );
+  const steps = Array.from({ length: 60 }, (_, step) => (step + 0.5) / 60);
+  const points = steps.flatMap((x) =>
+    steps.map((y) => [colorAt(picture, x, y), colorAt(preview, x, y)]),
+  );
+  const alike = points.filter(([a, b]) =>
+    a.every((value, channel) => Math.abs(value - b[channel]) < 32),
+  );
+  const fern = points.filter(([[red, green, blue]]) => green > red + 40 && green > blue + 20);
+  expect(colorAt(picture, 0, 0)).toEqual([245, 158, 11]);
+  expect(alike.length / points.length).toBeGreaterThan(0.95);
+  expect(fern.length).toBeGreaterThan(25);
+});
