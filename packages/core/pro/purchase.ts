@@ -1,21 +1,14 @@
 import { PRO_PRODUCT_ID } from "@packages/domain/pro/proProduct";
-import type { Clock } from "@packages/platform/clock";
 
 import type { Core } from "../core";
 import type { Tx } from "../store/store";
+import { within } from "../within";
 import { hasPro } from "./proGate";
 import { purchases } from "./proTables";
 
 const ANSWER_TIMEOUT_MS = 15_000;
 // Buying and restoring wait for the person too, who may be typing a password.
 const DIALOG_TIMEOUT_MS = 60_000;
-
-/** The work goes on after the timeout, so a late answer is still recorded. */
-const within = <Answer>(clock: Clock, milliseconds: number, work: () => Promise<Answer>) =>
-  new Promise<Answer | "timeout">((resolve, reject) => {
-    const cancel = clock.after(milliseconds, () => resolve("timeout"));
-    work().then(resolve, reject).finally(cancel);
-  });
 
 async function recordPurchase({ db, now }: Tx, unlocked: boolean): Promise<void> {
   const answer = { unlocked, verifiedAt: now.instant };
