@@ -1,1 +1,14 @@
-export type Geofences = Record<never, never>; // SLOT
+import type { Position } from "@packages/domain/place/placeSchema";
+
+export type Geofence = Position & { id: string; radiusM: number };
+
+/** Where the phone is, not that it moved: the system also reports on registering, and repeats itself. */
+export type GeofenceReport = { id: string; isInside: boolean };
+
+/** Reports reach the app through its background task, which hands them to `hearGeofence`. */
+export type Geofences = {
+  /** Replaces all that are watched. It takes 20 at most, and any at all only with "always" permission. */
+  watch(geofences: Geofence[]): Promise<"watching" | "unavailable">;
+  /** Asks for the "while using" permission if it must. It may hang where there is no signal. */
+  locate(): Promise<(Position & { accuracyM: number }) | "denied" | "unavailable">;
+};

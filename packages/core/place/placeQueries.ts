@@ -3,7 +3,7 @@ import { and, desc, eq, isNull } from "drizzle-orm";
 
 import type { Db } from "../store/store";
 import { tasks } from "../task/taskTables";
-import { places } from "./placeTables";
+import { places, watchedRegions } from "./placeTables";
 
 const RECENT_SHOWN = 5;
 const RECENT_READ = 200;
@@ -26,8 +26,12 @@ export const readActivePlaces = (db: Db) =>
 export async function readPlace(db: Db, taskId: string) {
   const place = await findPlace(db, taskId);
   if (!place) return null;
-  const active = await readActivePlaces(db);
-  return { ...place, hasRegion: active.some((each) => each.taskId === taskId) };
+  const [active, [region]] = await Promise.all([
+    readActivePlaces(db),
+    db.select().from(watchedRegions).where(eq(watchedRegions.taskId, taskId)),
+  ]);
+  const isWaiting = !active.some((each) => each.taskId === taskId);
+  return { ...place, isWaiting, isRefused: region?.isRefused ?? false };
 }
 
 /** The newest place of each name. */

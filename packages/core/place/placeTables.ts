@@ -24,4 +24,6 @@ export const watchedRegions = sqliteTable("watched_regions", {
   id: text("id").primaryKey(),
   taskId: text("task_id").notNull(),
   isInside: integer("is_inside", { mode: "boolean" }),
+  /** The system would not take it, as when location is switched off. */
+  isRefused: integer("is_refused", { mode: "boolean" }).notNull().default(false),
 });

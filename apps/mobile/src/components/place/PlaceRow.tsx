@@ -1,3 +1,42 @@
 import type { TaskDetail } from "@packages/core/task/taskDetailQuery";
+import MapPin from "lucide-react-native/icons/map-pin";
+import MapPinOff from "lucide-react-native/icons/map-pin-off";
 
-export const PlaceRow = (_props: { task: TaskDetail }) => null; // SLOT
+import { useWording } from "../../hooks/useWording";
+import { Row } from "../common/Row";
+import { openSheet } from "../common/sheets";
+import { ProBadge } from "../pro/ProBadge";
+import { usePro } from "../pro/usePro";
+import { PlaceSheet } from "./PlaceSheet";
+import { PlaceWarning } from "./PlaceWarning";
+import { usePlace } from "./usePlace";
+
+export function PlaceRow({ task }: { task: TaskDetail }) {
+  const { t } = useWording();
+  const { isPro, withPro } = usePro();
+  const { place, hindrance } = usePlace(task);
+  const open = () => openSheet(<PlaceSheet taskId={task.id} saved={place ?? undefined} />);
+
+  if (!place)
+    return (
+      <Row
+        icon={MapPin}
+        label={t("place.title")}
+        value={isPro && place === null ? t("common.none") : undefined}
+        onPress={() => withPro("places", open)}
+      >
+        <ProBadge />
+      </Row>
+    );
+  return (
+    <>
+      <Row
+        icon={hindrance ? MapPinOff : MapPin}
+        label={t("place.title")}
+        value={t(`place.summary.${place.on}`, { label: place.label })}
+        onPress={open}
+      />
+      {hindrance && <PlaceWarning hindrance={hindrance} />}
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import { useRef, useState } from "react";
+
+import { locatePhone } from "@packages/core/place/locatePhone";
+import { removePlace, setPlace } from "@packages/core/place/placeCommands";
+import { describeFailure } from "@packages/core/refusal";
+import { readCoordinates, writeCoordinates } from "@packages/domain/place/coordinates";
+import { type Place, placeSchema } from "@packages/domain/place/placeSchema";
+
+import { useCore } from "../../hooks/useCore";
+import { useSingleRun } from "../../hooks/useSingleRun";
+import { useWording } from "../../hooks/useWording";
+import { confirm } from "../common/confirm";
+import { closeSheet } from "../common/sheets";
+import { showUndo } from "../common/toast";
+import { usePro } from "../pro/usePro";
+import { useActivation } from "./useActivation";
+
+// Worse than this, as with "approximate location", a position would put the region somewhere else.
+const ACCURACY_MAX_M = 200;
+
+type Form = Pick<Place, "on" | "radiusM" | "label"> & { coordinates: string };
+
+const EMPTY: Form = { on: "arrive", radiusM: 200, label: "", coordinates: "" };
+const formOf = (place: Place): Form => ({ ...place, coordinates: writeCoordinates(place) });
+
+export type PlaceForm = ReturnType<typeof usePlaceForm>;
+
+export function usePlaceForm(taskId: string, saved?: Place) {
+  const core = useCore();
+  const { t, region } = useWording();
+  const { isPro } = usePro();
+  const activate = useActivation();
+  const [locating, writing] = [useSingleRun(), useSingleRun()];
+  const [form, setForm] = useState(saved ? formOf(saved) : EMPTY);
+  const [hasTried, setHasTried] = useState(false);
+  const [notLocated, setNotLocated] = useState<"denied" | "unavailable" | "vague">();
+  const wantsPosition = useRef(false);
+
+  const position = readCoordinates(form.coordinates, region.tag);
+  const problem = typeof position === "string" && (form.coordinates.trim() ? position : "nowhere");
+  const labelError = placeSchema.shape.label.safeParse(form.label).error;
+
+  function change(patch: Partial<Form>) {
+    if (patch.coordinates !== undefined) {
+      wantsPosition.current = false;
+      setNotLocated(undefined);
+    }
+    setForm((before) => ({ ...before, ...patch }));
+  }
+
+  async function locate() {
+    wantsPosition.current = true;
+    setNotLocated(undefined);
+    const here = await locatePhone(core);
+    if (!wantsPosition.current) return;
+    if (typeof here === "string") setNotLocated(here);
+    else if (here.accuracyM > ACCURACY_MAX_M) setNotLocated("vague");
+    else change({ coordinates: writeCoordinates(here) });
+  }
+
+  const write = (place: Place) => core.store.write((tx) => setPlace(tx, taskId, place));
+
+  async function save() {
+    setHasTried(true);
+    if (typeof position === "string" || labelError) return;
+    await write({ ...form, ...position });
+    closeSheet();
+    await activate();
+  }
+
+  async function remove(place: Place) {
+    // Without Pro it can't be put back, so there is a question in place of Undo.
+    const question = {
+      title: t("place.removeTitle"),
+      body: t("place.removeBody", { label: place.label }),
+      confirmLabel: t("common.remove"),
+    };
+    closeSheet();
+    if (!isPro && !(await confirm(question))) return;
+    await core.store.write((tx) => removePlace(tx, taskId));
+    if (isPro) showUndo(t("place.removed"), () => write(place));
+  }
+
+  return {
+    ...form,
+    isReadOnly: isPro === false,
+    isLocating: locating.isBusy,
+    notLocated,
+    coordinatesError: hasTried && problem ? t(`place.${problem}`) : undefined,
+    labelError: hasTried && labelError ? describeFailure(labelError, t) : undefined,
+    change,
+    takeRecent: (place: Place) => change({ ...formOf(place), on: form.on }),
+    locate: () => locating.run(locate),
+    save: () => writing.run(save),
+    remove: saved && (() => writing.run(() => remove(saved))),
+  };
+}
