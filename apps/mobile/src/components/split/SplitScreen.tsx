@@ -1,3 +1,63 @@
-export type SplitParams = undefined;
+import type { SplitBase } from "@packages/core/split/splitPhoto";
+import Plus from "lucide-react-native/icons/plus";
+import { View } from "react-native";
 
-export const SplitScreen = () => null; // SLOT
+import { useNow } from "../../hooks/useNow";
+import { useWording } from "../../hooks/useWording";
+import type { ScreenProps } from "../../navigation/routes";
+import { Button } from "../common/Button";
+import { LongList } from "../common/LongList";
+import { Row, RowCard } from "../common/Row";
+import { Screen } from "../common/Screen";
+import { StackHeader } from "../common/StackHeader";
+import { ListRow } from "../list/ListRow";
+import { BlockCard } from "./BlockCard";
+import { SplitHeader } from "./SplitHeader";
+import type { SplitPhoto } from "./useBlocks";
+import { useSplit } from "./useSplit";
+
+export type SplitParams = { photo: SplitPhoto; base: SplitBase };
+
+export function SplitScreen({ route, navigation }: ScreenProps<"Split">) {
+  const { t } = useWording();
+  const today = useNow().date;
+  const { photo, base } = route.params;
+  // The screen that the photo came from closes too, so that the new tasks are in view.
+  const split = useSplit(photo, base, () => navigation.pop(2));
+  const { count, actions } = split;
+
+  const footer = (
+    <RowCard>
+      <Row icon={Plus} label={t("split.add")} onPress={actions.add} />
+      <ListRow listId={split.listId} onChange={split.setListId} />
+    </RowCard>
+  );
+  return (
+    <Screen>
+      <StackHeader title={t("split.title")} exit="close" />
+      <LongList
+        ref={split.list}
+        data={split.blocks}
+        keyExtractor={(block) => String(block.id)}
+        renderItem={({ item, index }) => (
+          <BlockCard
+            block={item}
+            actions={actions}
+            today={today}
+            isFirst={index === 0}
+            showsError={split.hasTried}
+          />
+        )}
+        ListHeaderComponent={<SplitHeader photo={photo} split={split} />}
+        ListFooterComponent={split.status === "reading" ? null : footer}
+      />
+      <View className="px-4 pt-2 pb-4">
+        <Button
+          label={count > 0 ? t("pro.create", { count }) : t("split.nothingMarked")}
+          disabled={count === 0}
+          onPress={split.save}
+        />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,109 @@
+import { memo } from "react";
+
+import { describeFailure } from "@packages/core/refusal";
+import { type Block, titleErrorOf, valuesOf } from "@packages/domain/split/splitBlocks";
+import type { WallDate } from "@packages/domain/time/wallTime";
+import ArrowUpToLine from "lucide-react-native/icons/arrow-up-to-line";
+import Calendar from "lucide-react-native/icons/calendar";
+import Check from "lucide-react-native/icons/check";
+import UnfoldVertical from "lucide-react-native/icons/unfold-vertical";
+import { View } from "react-native";
+
+import { useWording } from "../../hooks/useWording";
+import { Chip, Chips } from "../common/Chip";
+import { FieldError } from "../common/FieldError";
+import { Icon } from "../common/Icon";
+import { openSheet } from "../common/sheets";
+import { Tap } from "../common/Tap";
+import { Text } from "../common/Text";
+import { DueSheet } from "../due/DueSheet";
+import { TitleInput } from "../task/TitleInput";
+import type { BlockActions } from "./useBlocks";
+
+type Props = {
+  block: Block;
+  actions: BlockActions;
+  today: WallDate;
+  isFirst: boolean;
+  showsError: boolean;
+};
+
+function BlockFields({ block, actions, today, isFirst, showsError }: Props) {
+  const { t, formats } = useWording();
+  const { id, lines } = block;
+  const { title, due } = valuesOf(block);
+  const error = showsError && titleErrorOf(block);
+  const pickDue = () =>
+    openSheet(
+      <DueSheet
+        value={due}
+        onPick={(picked) => actions.edit(id, { due: picked })}
+        onClear={() => actions.edit(id, { due: null })}
+      />,
+    );
+
+  return (
+    <View className="flex-1 pb-1.5">
+      <TitleInput
+        size="body"
+        weight="medium"
+        value={title}
+        autoFocus={lines.length === 0 && title === ""}
+        onChangeText={(text) => actions.edit(id, { title: text })}
+      />
+      <FieldError message={error ? describeFailure(error, t) : undefined} />
+      <Chips className="-mt-1">
+        <Chip
+          icon={Calendar}
+          label={due ? formats.due(due, today) : t("due.none")}
+          onPress={pickDue}
+        />
+        {!isFirst && (
+          <Chip icon={ArrowUpToLine} label={t("split.join")} onPress={() => actions.join(id)} />
+        )}
+        {lines.length > 1 && (
+          <Chip
+            icon={UnfoldVertical}
+            label={t("split.separate")}
+            onPress={() => actions.separate(id)}
+          />
+        )}
+      </Chips>
+    </View>
+  );
+}
+
+export const BlockCard = memo(function BlockCard(props: Props) {
+  const { t } = useWording();
+  const { id, isMarked } = props.block;
+  const title = valuesOf(props.block).title || t("draft.heading");
+
+  return (
+    <View
+      role="group"
+      aria-label={title}
+      className={`mb-2 flex-row items-start rounded-lg border pr-3 ${isMarked ? "border-card bg-card" : "border-faint border-dashed"}`}
+    >
+      <Tap
+        role="checkbox"
+        aria-checked={isMarked}
+        aria-label={title}
+        onPress={() => props.actions.toggle(id)}
+        className={`flex-row gap-3 px-3 py-2.5 ${isMarked ? "" : "flex-1"}`}
+      >
+        <View
+          className={`h-6 w-6 items-center justify-center rounded-sm border-2 ${isMarked ? "border-amber bg-amber" : "border-faint"}`}
+        >
+          {isMarked && <Icon as={Check} tone="on-amber" size={16} strokeWidth={3} />}
+        </View>
+        {!isMarked && (
+          <Text tone="muted" numberOfLines={2} className="flex-1">
+            {title}
+          </Text>
+        )}
+      </Tap>
+      {/* The key keeps a recycled row from carrying its keyboard focus over to another block. */}
+      {isMarked && <BlockFields key={id} {...props} />}
+    </View>
+  );
+});

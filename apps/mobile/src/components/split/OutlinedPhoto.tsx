@@ -1,0 +1,48 @@
+import type { Box } from "@packages/domain/attachment/recognizedLine";
+import type { Block } from "@packages/domain/split/splitBlocks";
+import { Pressable, View } from "react-native";
+
+import { useSize } from "../../hooks/useSize";
+import { useWording } from "../../hooks/useWording";
+import { MediaImage } from "../common/MediaImage";
+import { boxStyle, frameAround } from "../photo/photoLayout";
+import { type SplitPhoto, sizeOf } from "./useBlocks";
+
+function outlineOf({ lines }: Block): Box {
+  const x = Math.min(...lines.map(({ box }) => box.x));
+  const y = Math.min(...lines.map(({ box }) => box.y));
+  const right = Math.max(...lines.map(({ box }) => box.x + box.width));
+  const bottom = Math.max(...lines.map(({ box }) => box.y + box.height));
+  return { x, y, width: right - x, height: bottom - y };
+}
+
+type Props = { photo: SplitPhoto; blocks: Block[]; onToggle(id: number): void };
+
+/** The outlines are a shortcut. The list below does the same with full-size, labelled controls. */
+export function OutlinedPhoto({ photo, blocks, onToggle }: Props) {
+  const { t } = useWording();
+  const { size, onLayout } = useSize();
+  const outlined = blocks.filter((block) => block.lines.length > 0);
+
+  return (
+    <View onLayout={onLayout} className="h-60 overflow-hidden rounded-lg bg-line">
+      {size && (
+        <View
+          className="absolute"
+          style={frameAround(outlined.map(outlineOf), sizeOf(photo), size)}
+        >
+          <MediaImage path={photo.filePath} label={t("task.photo")} fit="fill" className="flex-1" />
+          {outlined.map((block) => (
+            <View key={block.id} aria-hidden style={boxStyle(outlineOf(block))}>
+              <Pressable
+                tabIndex={-1}
+                onPress={() => onToggle(block.id)}
+                className={`absolute -inset-0.5 rounded-xs ${block.isMarked ? "border-2 border-amber bg-highlight" : "border border-faint border-dashed"}`}
+              />
+            </View>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}

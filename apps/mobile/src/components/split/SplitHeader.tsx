@@ -1,0 +1,46 @@
+import ScanText from "lucide-react-native/icons/scan-text";
+import { View } from "react-native";
+
+import { useWording } from "../../hooks/useWording";
+import { Banner } from "../common/Banner";
+import { SectionLabel } from "../common/SectionLabel";
+import { Spinner } from "../common/Spinner";
+import { Text } from "../common/Text";
+import { OutlinedPhoto } from "./OutlinedPhoto";
+import type { SplitPhoto } from "./useBlocks";
+import type { Split } from "./useSplit";
+
+function Guidance({ split: { status, blocks, count, actions, readAgain } }: { split: Split }) {
+  const { t } = useWording();
+  if (status === "reading")
+    return (
+      <View className="flex-row items-center justify-center gap-2 py-8">
+        <Spinner />
+        <Text tone="muted">{t("draft.reading")}</Text>
+      </View>
+    );
+  if (blocks.length === 0) {
+    const retry = { label: t("common.retry"), onPress: readAgain };
+    return (
+      <Banner
+        icon={ScanText}
+        message={t(status === "read" ? "split.noText" : "split.unreadable")}
+        action={status === "read" ? undefined : retry}
+        className="my-3"
+      />
+    );
+  }
+  const areAllMarked = count === blocks.length;
+  const markAll = {
+    label: t(areAllMarked ? "split.markNone" : "split.markAll"),
+    onPress: () => actions.markAll(!areAllMarked),
+  };
+  return <SectionLabel label={t("split.hint")} action={markAll} />;
+}
+
+export const SplitHeader = ({ photo, split }: { photo: SplitPhoto; split: Split }) => (
+  <>
+    <OutlinedPhoto photo={photo} blocks={split.blocks} onToggle={split.actions.toggle} />
+    <Guidance split={split} />
+  </>
+);

@@ -1,0 +1,66 @@
+import { useEffect, useMemo, useState } from "react";
+
+import { readPhoto } from "@packages/core/media/readPhoto";
+import { currentMoment } from "@packages/core/store/store";
+import type { AttachmentDraft } from "@packages/domain/attachment/attachmentSchema";
+import {
+  type Block,
+  type BlockValues,
+  addBlock,
+  joinWithAbove,
+  separateLines,
+  startBlocks,
+} from "@packages/domain/split/splitBlocks";
+
+import { useCore } from "../../hooks/useCore";
+
+export type SplitPhoto = Omit<AttachmentDraft, "kind">;
+export type BlockActions = ReturnType<typeof useBlocks>["actions"];
+
+export const sizeOf = ({ width, height }: SplitPhoto) => ({
+  width: width ?? 1,
+  height: height ?? 1,
+});
+
+/** The photo's blocks, and what can be done to them. A photo that brings no lines is read first. */
+export function useBlocks(photo: SplitPhoto) {
+  const core = useCore();
+  const { clock, region } = core.ports;
+  const [context] = useState(() => ({ now: currentMoment(clock), locale: region().tag }));
+  const [blocks, setBlocks] = useState(() => startBlocks(photo.ocrLines ?? [], context));
+  const [status, setStatus] = useState<"reading" | "read" | "unreadable">(
+    photo.ocrLines ? "read" : "reading",
+  );
+  const [isTouched, setIsTouched] = useState(false);
+
+  useEffect(() => {
+    if (status !== "reading") return;
+    readPhoto(core, { filePath: photo.filePath, ...sizeOf(photo) }).then(
+      (lines) => {
+        setBlocks(startBlocks(lines, context));
+        setStatus("read");
+      },
+      () => setStatus("unreadable"),
+    );
+  }, [core, photo, context, status]);
+
+  const actions = useMemo(() => {
+    const change = (update: (before: Block[]) => Block[]) => {
+      setIsTouched(true);
+      setBlocks(update);
+    };
+    const patch = (id: number, patchOf: (block: Block) => Partial<Block>) =>
+      change((all) => all.map((each) => (each.id === id ? { ...each, ...patchOf(each) } : each)));
+    return {
+      add: () => change(addBlock),
+      join: (id: number) => change((all) => joinWithAbove(all, id, context)),
+      separate: (id: number) => change((all) => separateLines(all, id, context)),
+      toggle: (id: number) => patch(id, ({ isMarked }) => ({ isMarked: !isMarked })),
+      markAll: (isMarked: boolean) => change((all) => all.map((each) => ({ ...each, isMarked }))),
+      edit: (id: number, values: Partial<BlockValues>) =>
+        patch(id, ({ edits }) => ({ edits: { ...edits, ...values } })),
+    };
+  }, [context]);
+
+  return { blocks, status, isTouched, actions, readAgain: () => setStatus("reading") };
+}

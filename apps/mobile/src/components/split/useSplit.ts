@@ -1,0 +1,50 @@
+import { useRef, useState } from "react";
+
+import { type SplitBase, splitPhoto } from "@packages/core/split/splitPhoto";
+import { INBOX_ID } from "@packages/domain/list/listSchema";
+import { type Block, partsOf, titleErrorOf } from "@packages/domain/split/splitBlocks";
+import type { FlashListRef } from "@shopify/flash-list";
+
+import { useCore } from "../../hooks/useCore";
+import { useLeaveGuard } from "../../hooks/useLeaveGuard";
+import { useSingleRun } from "../../hooks/useSingleRun";
+import { useWording } from "../../hooks/useWording";
+import { showCreated } from "../pro/showCreated";
+import { type SplitPhoto, useBlocks } from "./useBlocks";
+
+export type Split = ReturnType<typeof useSplit>;
+
+export function useSplit(photo: SplitPhoto, base: SplitBase, onSaved: () => void) {
+  const core = useCore();
+  const { t } = useWording();
+  const { run } = useSingleRun();
+  const list = useRef<FlashListRef<Block>>(null);
+  const { isTouched, ...state } = useBlocks(photo);
+  const { blocks } = state;
+  const [listId, setListId] = useState(base.listId ?? INBOX_ID);
+  const [hasTried, setHasTried] = useState(false);
+
+  const allowLeaving = useLeaveGuard(isTouched, {
+    title: t("split.discardTitle"),
+    body: t("split.discardBody"),
+    confirmLabel: t("draft.discard"),
+    cancelLabel: t("draft.keep"),
+  });
+
+  async function save() {
+    const index = blocks.findIndex((block) => block.isMarked && titleErrorOf(block));
+    if (index >= 0) {
+      setHasTried(true);
+      return void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    }
+    const taskIds = await core.store.write((tx) =>
+      splitPhoto(tx, photo, partsOf(blocks), { ...base, listId }),
+    );
+    allowLeaving();
+    onSaved();
+    showCreated(core, taskIds);
+  }
+
+  const count = blocks.filter((block) => block.isMarked).length;
+  return { ...state, list, count, listId, setListId, hasTried, save: () => run(save) };
+}

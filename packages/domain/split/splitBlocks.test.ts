@@ -1,0 +1,89 @@
+import { expect, it } from "vitest";
+
+import { joinWithAbove, partsOf, separateLines, startBlocks } from "./splitBlocks";
+
+const CONTEXT = { now: { date: "2027-01-07", time: "09:30" }, locale: "en-GB" };
+
+/** Lines as they would lie on a page; an empty one is a gap. */
+const blocksOf = (...texts) =>
+  startBlocks(
+    texts
+      .map((text, row) => ({
+        text,
+        box: { x: 0.1, y: row * 0.05, width: text.length * 0.012, height: 0.04 },
+      }))
+      .filter((line) => line.text),
+    CONTEXT,
+  );
+const titlesOf = (blocks) => partsOf(blocks).map((part) => part.title);
+
+it.each([
+  [["Saturday", "- Buy paint", "-Buy brushes"]],
+  [["To do", "Buy paint", "• Buy brushes"]],
+  [["For the shed:", "Buy paint", "Buy brushes"]],
+  [["Einkaufsliste", "☐ Buy paint", "☑ Buy tape", "[ ] Buy brushes"]],
+  [["1. Buy paint", "2) Buy brushes", "—"]],
+  [["Buy paint", "Buy brushes"]],
+])("marks the open items of %j", (texts) => {
+  expect(titlesOf(blocksOf(...texts))).toEqual(["Buy paint", "Buy brushes"]);
+});
+
+it("gives each item its own date, and Search its own words with the heading", () => {
+  expect(partsOf(blocksOf("House jobs", "Order firewood by 18 Jan", "Clean the oven"))).toEqual([
+    {
+      title: "Order firewood",
+      due: { date: "2027-01-18", time: null },
+      notes: "",
+      ocrText: "House jobs\nOrder firewood by 18 Jan",
+    },
+    { title: "Clean the oven", due: null, notes: "", ocrText: "House jobs\nClean the oven" },
+  ]);
+});
+
+it("keeps a number that is a date or an amount", () => {
+  const texts = ["3. März Zahnarzt", "5. März Elternabend", "1.5 kg Mehl", "-18 Grad einstellen"];
+  expect(blocksOf(...texts).map((block) => block.lines[0].text)).toEqual(texts);
+});
+
+it("keeps an item that wraps together", () => {
+  const blocks = blocksOf("- Ask Jo about the", "spare keys", "- Buy paint");
+  expect(titlesOf(blocks)).toEqual(["Ask Jo about the spare keys", "Buy paint"]);
+});
+
+it("groups a letter into paragraphs, and marks only its list", () => {
+  const paragraph = [
+    "The class will go to the coast for a day, and we ask",
+    "you to make sure that your child has all of these",
+    "things:",
+  ];
+  const blocks = blocksOf("Dear parents,", "", ...paragraph, "• Raincoat", "• Packed lunch");
+  expect(blocks.map((block) => block.lines.length)).toEqual([1, 3, 1, 1]);
+  expect(titlesOf(blocks)).toEqual(["Raincoat", "Packed lunch"]);
+  expect(partsOf([{ ...blocks[1], isMarked: true }])[0].notes).toBe(paragraph.join(" "));
+});
+
+it("marks nothing on a receipt", () => {
+  expect(titlesOf(blocksOf("Corner Café", "Tea 2.80", "Scone 3.10", "Total 5.90"))).toEqual([]);
+});
+
+it("reads joined lines as one, and separates them again", () => {
+  const joined = joinWithAbove(blocksOf("Pay rent by", "3 March", "Buy paint"), 1, CONTEXT);
+  expect(partsOf(joined)).toMatchObject([
+    { title: "Pay rent", due: { date: "2027-03-03" } },
+    { title: "Buy paint" },
+  ]);
+  const separated = separateLines(joined, 0, CONTEXT);
+  expect(new Set(separated.map((block) => block.id)).size).toBe(3);
+});
+
+it("keeps what was typed and picked when blocks are joined", () => {
+  const [first, second] = blocksOf("Buy pant", "Brushes");
+  const due = { date: "2027-02-01", time: null };
+  const edited = [
+    { ...first, edits: { title: "Buy paint," } },
+    { ...second, edits: { due } },
+  ];
+  expect(partsOf(joinWithAbove(edited, 1, CONTEXT))).toMatchObject([
+    { title: "Buy paint, Brushes", due },
+  ]);
+});

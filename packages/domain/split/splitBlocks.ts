@@ -1,0 +1,87 @@
+import { type RecognizedLine, textOfLines } from "../attachment/recognizedLine";
+import { suggestTask } from "../suggestion/suggestTask";
+import type { Due } from "../task/due";
+import { titleSchema } from "../task/taskSchema";
+import type { WallClock } from "../time/wallTime";
+import { type FoundBlock, findBlocks } from "./findBlocks";
+
+// A suggested title is cut at this length.
+const SUGGESTED_TITLE_MAX = 80;
+
+type Context = { now: WallClock; locale: string };
+export type BlockValues = { title: string; due: Due | null };
+
+/** `edits` are the person's, and lie over what the block's text suggests. */
+export type Block = FoundBlock & {
+  id: number;
+  suggested: BlockValues;
+  edits: Partial<BlockValues>;
+};
+
+/** One task of a split. `ocrText` is what Search finds it by. */
+export type SplitPart = BlockValues & { notes: string; ocrText: string };
+
+const textOfBlock = ({ lines }: FoundBlock) => lines.map((line) => line.text).join(" ");
+
+function withSuggestion(block: Omit<Block, "suggested">, context: Context): Block {
+  const text = textOfBlock(block);
+  const { title, due } = suggestTask({ text }, context);
+  return { ...block, suggested: { title: title?.text ?? text, due: due?.due ?? null } };
+}
+
+export const startBlocks = (lines: RecognizedLine[], context: Context): Block[] =>
+  findBlocks(lines).map((block, id) => withSuggestion({ ...block, id, edits: {} }, context));
+
+export const valuesOf = ({ suggested, edits }: Block): BlockValues => ({ ...suggested, ...edits });
+
+export const titleErrorOf = (block: Block) => titleSchema.safeParse(valuesOf(block).title).error;
+
+const unusedId = (blocks: Block[]) => Math.max(-1, ...blocks.map((block) => block.id)) + 1;
+
+/** For something on the photo that has no words. */
+export const addBlock = (blocks: Block[]): Block[] => [
+  ...blocks,
+  {
+    id: unusedId(blocks),
+    lines: [],
+    isMarked: true,
+    suggested: { title: "", due: null },
+    edits: {},
+  },
+];
+
+/** What was typed or picked for either block is kept. */
+export function joinWithAbove(blocks: Block[], id: number, context: Context): Block[] {
+  const index = blocks.findIndex((block) => block.id === id);
+  const [above, below] = [blocks[index - 1], blocks[index]];
+  if (!above || !below) return blocks;
+  const edits = { ...below.edits, ...above.edits };
+  if (edits.title !== undefined)
+    edits.title = `${valuesOf(above).title} ${valuesOf(below).title}`.trim();
+  const lines = [...above.lines, ...below.lines];
+  const joined = withSuggestion({ id: above.id, lines, isMarked: true, edits }, context);
+  return blocks.filter((block) => block !== below).map((each) => (each === above ? joined : each));
+}
+
+/** Makes a block of each line. The first keeps the edits. */
+export const separateLines = (blocks: Block[], id: number, context: Context): Block[] =>
+  blocks.flatMap((block) =>
+    block.id === id && block.lines.length > 1
+      ? block.lines.map((line, index) => {
+          const fresh = index > 0 && { id: unusedId(blocks) + index, edits: {} };
+          return withSuggestion({ ...block, ...fresh, lines: [line] }, context);
+        })
+      : block,
+  );
+
+export const partsOf = (blocks: Block[]): SplitPart[] =>
+  blocks
+    .filter((block) => block.isMarked)
+    .map((block) => ({
+      ...valuesOf(block),
+      notes: textOfBlock(block).length > SUGGESTED_TITLE_MAX ? textOfBlock(block) : "",
+      // A heading belongs to every task, but a search for one item should not find the others.
+      ocrText: textOfLines(
+        blocks.flatMap((each) => (each === block || !each.isMarked ? each.lines : [])),
+      ),
+    }));
