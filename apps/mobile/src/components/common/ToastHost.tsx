@@ -11,6 +11,7 @@ import { useHasOpenSheet } from "./sheets";
 import { Tap } from "./Tap";
 import { Text } from "./Text";
 import { attempt, hideToast, useToast } from "./toast";
+import { useExtraLift } from "./useToastLift";
 
 const VISIBLE_MS = 5000;
 // Clear of the tab bar's camera button, and of a screen's row of buttons.
@@ -21,6 +22,7 @@ export function ToastHost() {
   const { top, bottom } = useSafeAreaInsets();
   const toast = useToast((state) => state.toast);
   const hasOpenSheet = useHasOpenSheet();
+  const extraLift = useExtraLift((state) => state.points);
 
   useEffect(() => {
     if (!toast) return;
@@ -37,7 +39,7 @@ export function ToastHost() {
   return (
     <View
       className="absolute w-full max-w-content self-center px-4"
-      style={hasOpenSheet ? { top: top + 8 } : { bottom: bottom + LIFT }}
+      style={hasOpenSheet ? { top: top + 8 } : { bottom: bottom + LIFT + extraLift }}
     >
       <View
         role={isFailure ? "alert" : "status"}

@@ -1,1 +1,18 @@
-export const FocusButton = () => null; // SLOT
+import Focus from "lucide-react-native/icons/focus";
+
+import { useWording } from "../../hooks/useWording";
+import { openScreen } from "../../navigation/routes";
+import { IconButton } from "../common/IconButton";
+import { usePro } from "../pro/usePro";
+
+export function FocusButton() {
+  const { t } = useWording();
+  const { withPro } = usePro();
+  return (
+    <IconButton
+      icon={Focus}
+      label={t("focus.title")}
+      onPress={() => withPro("focus", () => openScreen("Focus"))}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import type { Task } from "@packages/core/task/taskTables";
+import Camera from "lucide-react-native/icons/camera";
+import Check from "lucide-react-native/icons/check";
+import Clock from "lucide-react-native/icons/clock";
+import SkipForward from "lucide-react-native/icons/skip-forward";
+import { View } from "react-native";
+
+import { useWording } from "../../hooks/useWording";
+import { Button } from "../common/Button";
+import { ButtonRow } from "../common/ButtonRow";
+import { openSheet } from "../common/sheets";
+import { useToastLift } from "../common/useToastLift";
+import { PostponeSheet } from "../due/PostponeSheet";
+import { useCompletion } from "../task/useCompletion";
+
+const DONE_ROW_HEIGHT = 56;
+
+export function FocusActions({ task, onSkip }: { task: Task; onSkip(): void }) {
+  const { t } = useWording();
+  const { complete } = useCompletion();
+  useToastLift(DONE_ROW_HEIGHT);
+  return (
+    <View className="gap-3 px-4 pt-2 pb-4">
+      <Button
+        variant="amber"
+        icon={task.requireProof ? Camera : Check}
+        label={t("task.done")}
+        onPress={() => complete(task)}
+        className="min-h-14"
+      />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon={Clock}
+          label={t("due.postpone")}
+          onPress={() => openSheet(<PostponeSheet task={task} />)}
+          className="min-w-[45%] grow"
+        />
+        <Button
+          variant="secondary"
+          icon={SkipForward}
+          label={t("focus.skip")}
+          onPress={onSkip}
+          className="min-w-[45%] grow"
+        />
+      </ButtonRow>
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import { ScrollView } from "react-native";
+
+import { useWording } from "../../hooks/useWording";
+import { Button } from "../common/Button";
+import { EmptyState } from "../common/EmptyState";
+
+const OUTCOMES = ["done", "postponed", "skipped"] as const;
+
+type Props = {
+  counts: Record<(typeof OUTCOMES)[number], number>;
+  onRevisit(): void;
+  onLookAhead?(): void;
+  onClose(): void;
+};
+
+export function FocusEnd({ counts, onRevisit, onLookAhead, onClose }: Props) {
+  const { t } = useWording();
+  const tally = OUTCOMES.filter((outcome) => counts[outcome] > 0)
+    .map((outcome) => t(`focus.tally.${outcome}`, { count: counts[outcome] }))
+    .join(" · ");
+
+  return (
+    <ScrollView contentContainerClassName="grow justify-center pb-24">
+      <EmptyState
+        title={t(tally ? "focus.finished" : "focus.empty")}
+        body={tally || t("focus.emptyBody")}
+      >
+        {counts.skipped > 0 ? (
+          <Button label={t("focus.revisit", { count: counts.skipped })} onPress={onRevisit} />
+        ) : (
+          onLookAhead && <Button label={t("focus.lookAhead")} onPress={onLookAhead} />
+        )}
+        <Button variant="quiet" label={t("focus.close")} onPress={onClose} />
+      </EmptyState>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,67 @@
+import { listLabel } from "@packages/core/list/listLabel";
+import { readLists } from "@packages/core/list/listQueries";
+import { describeRepeat } from "@packages/core/repeat/describeRepeat";
+import type { TaskDetail } from "@packages/core/task/taskDetailQuery";
+import { isOverdue } from "@packages/domain/task/due";
+import type { Moment } from "@packages/domain/time/timeZone";
+import { ScrollView, View } from "react-native";
+
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useWording } from "../../hooks/useWording";
+import { openScreen } from "../../navigation/routes";
+import { MediaImage } from "../common/MediaImage";
+import { Tap } from "../common/Tap";
+import { Text } from "../common/Text";
+import { ListDot } from "../list/ListDot";
+
+export function FocusTask({ task, now }: { task: TaskDetail; now: Moment }) {
+  const wording = useWording();
+  const { t, formats } = wording;
+  const list = useLiveQuery(readLists)?.find(({ id }) => id === task.listId);
+  const path = task.photo?.markedPath ?? task.photo?.filePath;
+
+  return (
+    <ScrollView key={task.id} contentContainerClassName="grow justify-center gap-5 px-4 pt-3 pb-16">
+      {path ? (
+        <Tap
+          aria-label={t("task.viewPhoto")}
+          onPress={() => openScreen("PhotoViewer", { path })}
+          className="min-h-48 flex-1"
+        >
+          <MediaImage path={path} label={t("task.photo")} className="flex-1 rounded-xl" />
+        </Tap>
+      ) : null}
+      <Tap
+        accessibilityHint={t("focus.openTask")}
+        onPress={() => openScreen("TaskDetail", { taskId: task.id })}
+        className="items-center gap-1.5 px-2"
+      >
+        <Text aria-live="polite" size="title" weight="bold" className="max-w-full text-center">
+          {task.title}
+        </Text>
+        <View className="max-w-full flex-row items-center gap-1.5">
+          {list && <ListDot colorHex={list.colorHex} />}
+          <Text tone="muted" className="shrink text-center">
+            {list && listLabel(list, t)}
+            {task.due && " · "}
+            {task.due && (
+              <Text tone={isOverdue(task.due, now) ? "danger" : "muted"}>
+                {formats.due(task.due, now.date)}
+              </Text>
+            )}
+          </Text>
+        </View>
+        {task.repeatRule && (
+          <Text size="detail" tone="muted" className="max-w-full text-center">
+            {describeRepeat(task.repeatRule, wording)}
+          </Text>
+        )}
+        {task.notes ? (
+          <Text tone="muted" numberOfLines={path ? 3 : 8} className="mt-2 max-w-full text-center">
+            {task.notes}
+          </Text>
+        ) : null}
+      </Tap>
+    </ScrollView>
+  );
+}
