@@ -56,7 +56,8 @@ CREATE INDEX `places_by_time` ON `places` (`saved_at`);--> statement-breakpoint
 CREATE TABLE `watched_regions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`task_id` text NOT NULL,
-	`is_inside` integer
+	`is_inside` integer,
+	`is_refused` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `purchases` (

@@ -1,3 +1,88 @@
-export type TemplateEditorParams = undefined;
+import type { TemplateItem } from "@packages/domain/template/templateSchema";
+import CopyPlus from "lucide-react-native/icons/copy-plus";
+import SearchX from "lucide-react-native/icons/search-x";
+import Trash from "lucide-react-native/icons/trash";
+import { View } from "react-native";
 
-export const TemplateEditorScreen = () => null; // SLOT
+import { useWording } from "../../hooks/useWording";
+import type { ScreenProps } from "../../navigation/routes";
+import { Button } from "../common/Button";
+import { EmptyState } from "../common/EmptyState";
+import { FieldError } from "../common/FieldError";
+import { IconButton } from "../common/IconButton";
+import { LongList } from "../common/LongList";
+import { Screen } from "../common/Screen";
+import { StackHeader } from "../common/StackHeader";
+import { openSheet } from "../common/sheets";
+import { Text } from "../common/Text";
+import { ReadOnlyBanner } from "../pro/ReadOnlyBanner";
+import { usePro } from "../pro/usePro";
+import { TitleInput } from "../task/TitleInput";
+import { AddItems } from "./AddItems";
+import { ItemCard } from "./ItemCard";
+import { ItemSheet } from "./ItemSheet";
+import { UseTemplateSheet } from "./UseTemplateSheet";
+import { useTemplateEditor } from "./useTemplateEditor";
+
+export type TemplateEditorParams = { templateId: string };
+
+export function TemplateEditorScreen({ route, navigation }: ScreenProps<"TemplateEditor">) {
+  const { t } = useWording();
+  const { isPro, withPro } = usePro();
+  const { templateId } = route.params;
+  const { template, name, ...editor } = useTemplateEditor(templateId, () => navigation.goBack());
+
+  const offerUse = () => openSheet(<UseTemplateSheet templateId={templateId} />);
+  const edit = (item: TemplateItem) =>
+    openSheet(<ItemSheet item={item} onSave={editor.saveItem} onRemove={editor.removeItem} />);
+
+  if (!template)
+    return (
+      <Screen>
+        <StackHeader />
+        {template === null && <EmptyState icon={SearchX} title={t("template.gone")} />}
+      </Screen>
+    );
+  return (
+    <Screen>
+      <StackHeader title={t("template.one")}>
+        <IconButton icon={Trash} label={t("template.delete")} onPress={editor.askAndDelete} />
+      </StackHeader>
+      <View className="gap-1 px-4 pb-3">
+        <TitleInput
+          aria-label={t("template.name")}
+          placeholder={t("template.name")}
+          readOnly={!isPro}
+          className="mx-1"
+          {...name.input}
+        />
+        <FieldError message={name.error} />
+        {isPro === false ? (
+          <ReadOnlyBanner feature="templates" />
+        ) : (
+          <AddItems onAdd={editor.addItems} />
+        )}
+      </View>
+      <LongList
+        data={template.items}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => (
+          <ItemCard item={item} onPress={() => withPro("templates", () => edit(item))} />
+        )}
+        ListEmptyComponent={
+          <Text tone="muted" className="px-6 py-8 text-center">
+            {t("template.noItems")}
+          </Text>
+        }
+      />
+      <View className="px-4 pt-2 pb-4">
+        <Button
+          icon={CopyPlus}
+          label={t("template.use")}
+          disabled={template.items.length === 0}
+          onPress={() => withPro("templates", offerUse)}
+        />
+      </View>
+    </Screen>
+  );
+}

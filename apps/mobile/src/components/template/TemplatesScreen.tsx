@@ -1,1 +1,89 @@
-export const TemplatesScreen = () => null; // SLOT
+import { type TemplateSummary, readTemplates } from "@packages/core/template/templateQueries";
+import CopyPlus from "lucide-react-native/icons/copy-plus";
+import Plus from "lucide-react-native/icons/plus";
+import { View } from "react-native";
+
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { usePaging } from "../../hooks/usePaging";
+import { useWording } from "../../hooks/useWording";
+import { openScreen } from "../../navigation/routes";
+import { Button } from "../common/Button";
+import { Card } from "../common/Card";
+import { Chip } from "../common/Chip";
+import { EmptyState } from "../common/EmptyState";
+import { Icon } from "../common/Icon";
+import { IconButton } from "../common/IconButton";
+import { LongList } from "../common/LongList";
+import { Screen } from "../common/Screen";
+import { StackHeader } from "../common/StackHeader";
+import { openSheet } from "../common/sheets";
+import { Tap } from "../common/Tap";
+import { Text } from "../common/Text";
+import { usePro } from "../pro/usePro";
+import { NewTemplateSheet } from "./NewTemplateSheet";
+import { UseTemplateSheet } from "./UseTemplateSheet";
+
+function TemplateCard({ template, onUse }: { template: TemplateSummary; onUse(): void }) {
+  const { t } = useWording();
+  const { id, name, itemCount } = template;
+  return (
+    <Card className="mb-2 flex-row items-center pr-3">
+      <Tap
+        onPress={() => openScreen("TemplateEditor", { templateId: id })}
+        className="flex-1 flex-row items-center gap-3 p-3"
+      >
+        <View className="h-10 w-10 items-center justify-center rounded-md bg-wash">
+          <Icon as={CopyPlus} tone="accent" />
+        </View>
+        <View className="flex-1">
+          <Text weight="medium" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text size="detail" tone="muted">
+            {t("template.tasks", { count: itemCount })}
+          </Text>
+        </View>
+      </Tap>
+      {itemCount > 0 && (
+        <Chip
+          label={t("template.use")}
+          aria-label={t("template.useNamed", { name })}
+          onPress={onUse}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function TemplatesScreen() {
+  const { t } = useWording();
+  const { withPro } = usePro();
+  const { limit, showMore } = usePaging();
+  const templates = useLiveQuery(readTemplates, limit);
+  const startNew = () => withPro("templates", () => openSheet(<NewTemplateSheet />));
+  const offerUse = (templateId: string) =>
+    withPro("templates", () => openSheet(<UseTemplateSheet templateId={templateId} />));
+
+  return (
+    <Screen>
+      <StackHeader title={t("template.title")}>
+        <IconButton icon={Plus} label={t("template.new")} onPress={startNew} />
+      </StackHeader>
+      {templates && (
+        <LongList
+          data={templates}
+          keyExtractor={(template) => template.id}
+          renderItem={({ item }) => (
+            <TemplateCard template={item} onUse={() => offerUse(item.id)} />
+          )}
+          onEndReached={() => showMore(templates.length)}
+          ListEmptyComponent={
+            <EmptyState icon={CopyPlus} title={t("template.none")} body={t("template.noneBody")}>
+              <Button label={t("template.first")} onPress={startNew} />
+            </EmptyState>
+          }
+        />
+      )}
+    </Screen>
+  );
+}

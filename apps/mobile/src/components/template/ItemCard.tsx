@@ -1,0 +1,38 @@
+import { listLabel } from "@packages/core/list/listLabel";
+import type { List } from "@packages/core/list/listTables";
+import type { TemplateItem } from "@packages/domain/template/templateSchema";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { View } from "react-native";
+
+import { useWording } from "../../hooks/useWording";
+import { Card } from "../common/Card";
+import { Icon } from "../common/Icon";
+import { Tap } from "../common/Tap";
+import { Text } from "../common/Text";
+import { ListDot } from "../list/ListDot";
+
+type Props = { item: TemplateItem & { list: List }; onPress(): void };
+
+export function ItemCard({ item: { title, list, offsetDays, time }, onPress }: Props) {
+  const { t, formats } = useWording();
+  const day = offsetDays === null ? t("due.none") : t("template.after", { count: offsetDays });
+  return (
+    <Card className="mb-2">
+      <Tap onPress={onPress} className="flex-row items-center gap-2 py-3 pr-3 pl-4">
+        <View className="flex-1">
+          <Text weight="medium" numberOfLines={2}>
+            {title}
+          </Text>
+          <View className="flex-row items-center gap-1.5">
+            <ListDot colorHex={list.colorHex} />
+            <Text size="detail" tone="muted" className="shrink">
+              {listLabel(list, t)} · {day}
+              {time && `, ${formats.time(time)}`}
+            </Text>
+          </View>
+        </View>
+        <Icon as={ChevronRight} tone="muted" />
+      </Tap>
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import { useState } from "react";
+
+import { describeFailure } from "@packages/core/refusal";
+import { createTemplate } from "@packages/core/template/templateCommands";
+import { templateNameSchema } from "@packages/domain/template/templateSchema";
+
+import { useCore } from "../../hooks/useCore";
+import { useSingleRun } from "../../hooks/useSingleRun";
+import { useWording } from "../../hooks/useWording";
+import { openScreen } from "../../navigation/routes";
+import { Field } from "../common/Field";
+import { Sheet } from "../common/Sheet";
+import { SheetButtons } from "../common/SheetButtons";
+
+export function NewTemplateSheet() {
+  const { store } = useCore();
+  const { t } = useWording();
+  const { run } = useSingleRun();
+  const [name, setName] = useState("");
+  const [hasTried, setHasTried] = useState(false);
+  const { error } = templateNameSchema.safeParse(name);
+
+  const create = () =>
+    run(async () => {
+      if (error) return setHasTried(true);
+      const templateId = await store.write((tx) => createTemplate(tx, name));
+      openScreen("TemplateEditor", { templateId });
+    });
+
+  return (
+    <Sheet title={t("template.new")}>
+      <Field
+        label={t("template.name")}
+        placeholder={t("template.nameExample")}
+        value={name}
+        error={hasTried && error ? describeFailure(error, t) : undefined}
+        onChangeText={setName}
+        onSubmitEditing={create}
+        autoFocus
+      />
+      <SheetButtons label={t("template.create")} onPress={create} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,55 @@
+import { applyTemplate } from "@packages/core/template/templateCommands";
+import { findTemplate } from "@packages/core/template/templateQueries";
+import { dueOfItem } from "@packages/domain/template/templateSchema";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+
+import { useCore } from "../../hooks/useCore";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useNow } from "../../hooks/useNow";
+import { usePaging } from "../../hooks/usePaging";
+import { useSingleRun } from "../../hooks/useSingleRun";
+import { useWording } from "../../hooks/useWording";
+import { openScreen } from "../../navigation/routes";
+import { Row, Rows } from "../common/Row";
+import { Sheet } from "../common/Sheet";
+import { SheetButtons } from "../common/SheetButtons";
+import { showCreated } from "../pro/showCreated";
+
+const ROWS_AT_FIRST = 8;
+
+export function UseTemplateSheet({ templateId }: { templateId: string }) {
+  const core = useCore();
+  const { t, formats } = useWording();
+  const today = useNow().date;
+  const { run } = useSingleRun();
+  const { limit, showMore } = usePaging(ROWS_AT_FIRST);
+  const template = useLiveQuery(findTemplate, templateId);
+
+  async function create() {
+    const taskIds = await core.store.write((tx) => applyTemplate(tx, templateId));
+    openScreen("Tabs", { screen: "Today" });
+    showCreated(core, taskIds);
+  }
+
+  if (!template) return null;
+  const count = template.items.length;
+  return (
+    <Sheet title={template.name} subtitle={t("template.fromToday")}>
+      <Rows>
+        {template.items.slice(0, limit).map((item) => {
+          const due = dueOfItem(item, today);
+          const when = due ? formats.due(due, today) : t("due.none");
+          return <Row key={item.id} label={item.title} value={when} />;
+        })}
+        {count > limit && (
+          <Row
+            icon={ChevronDown}
+            label={t("template.more", { count: count - limit })}
+            onPress={() => showMore(limit)}
+          />
+        )}
+      </Rows>
+      <SheetButtons label={t("pro.create", { count })} onPress={() => run(create)} />
+    </Sheet>
+  );
+}

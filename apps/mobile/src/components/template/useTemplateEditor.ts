@@ -1,0 +1,59 @@
+import {
+  deleteTemplate,
+  removeTemplateItem,
+  renameTemplate,
+  saveTemplateItems,
+} from "@packages/core/template/templateCommands";
+import { readTemplateDetail } from "@packages/core/template/templateQueries";
+import type { TemplateItem, TemplateItemDraft } from "@packages/domain/template/templateSchema";
+import { v4 as newId } from "uuid";
+
+import { useCore } from "../../hooks/useCore";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useSavedText } from "../../hooks/useSavedText";
+import { useWording } from "../../hooks/useWording";
+import { confirm } from "../common/confirm";
+import { attempt, showUndo } from "../common/toast";
+
+export function useTemplateEditor(id: string, onDeleted: () => void) {
+  const { store } = useCore();
+  const { t } = useWording();
+  const template = useLiveQuery(readTemplateDetail, id);
+  const name = useSavedText(template?.name ?? "", (text) =>
+    store.write((tx) => renameTemplate(tx, id, text)),
+  );
+
+  const saveItems = (items: TemplateItemDraft[]) =>
+    store.write((tx) => saveTemplateItems(tx, id, items));
+
+  /** New items go where the last one goes, on its day. */
+  function addItems(titles: string[]) {
+    const { listId, offsetDays } = template?.items.at(-1) ?? {};
+    return saveItems(titles.map((title) => ({ id: newId(), title, listId, offsetDays })));
+  }
+
+  async function removeItem(item: TemplateItem) {
+    await store.write((tx) => removeTemplateItem(tx, id, item.id));
+    showUndo(t("template.itemRemoved", { title: item.title }), () => saveItems([item]));
+  }
+
+  async function askAndDelete() {
+    const isConfirmed = await confirm({
+      title: t("template.deleteTitle"),
+      body: t("template.deleteBody", { name: template?.name }),
+      confirmLabel: t("common.delete"),
+    });
+    if (!isConfirmed) return;
+    await store.write((tx) => deleteTemplate(tx, id));
+    onDeleted();
+  }
+
+  return {
+    template,
+    name,
+    addItems,
+    removeItem,
+    saveItem: (item: TemplateItem) => saveItems([item]),
+    askAndDelete: () => attempt(askAndDelete),
+  };
+}
