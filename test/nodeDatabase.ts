@@ -1,20 +1,45 @@
-import type { Database } from "@packages/platform/database";
+import { cpSync, renameSync } from "node:fs";
+import { dirname, join } from "node:path";
+
+import type { Database, SqlConnection, SqlValue } from "@packages/platform/database";
 import Sqlite from "libsql";
 
-/** Real SQLite, in a file. */
-export function createNodeDatabase(path: string): Database {
+const CONNECTION_PRAGMAS = ["foreign_keys", "secure_delete"];
+
+// libsql lacks SQLite's backup API. Between transactions, copying the file gives the same pages.
+function connectTo(file: string, appFolder: string): SqlConnection {
+  let sqlite = new Sqlite(file);
+  function run(sql: string, params: SqlValue[] = []): unknown[][] {
+    const statement = sqlite.prepare(sql);
+    if (statement.columns().length > 0) return statement.raw(true).all(params) as unknown[][];
+    statement.run(params);
+    return [];
+  }
+
   return {
-    async open() {
-      const sqlite = new Sqlite(path);
-      return {
-        async query(sql, params = []) {
-          const statement = sqlite.prepare(sql);
-          if (statement.columns().length > 0) return statement.raw(true).all(params) as unknown[][];
-          statement.run(params);
-          return [];
-        },
-        close: async () => void sqlite.close(),
-      };
+    query: async (sql, params) => run(sql, params),
+    async copyTo(path) {
+      // Like the backup API, this fails on a file that is no database at all.
+      run("pragma user_version");
+      cpSync(file, join(appFolder, path));
     },
+    async replaceFrom(path) {
+      const pragmas = CONNECTION_PRAGMAS.map((name) => `pragma ${name} = ${run(`pragma ${name}`)}`);
+      cpSync(join(appFolder, path), `${file}.next`);
+      sqlite.close();
+      renameSync(`${file}.next`, file);
+      sqlite = new Sqlite(file);
+      for (const pragma of pragmas) run(pragma);
+    },
+    close: async () => void sqlite.close(),
   };
 }
+
+/** Real SQLite, in a file. */
+export const createNodeDatabase = (
+  file: string,
+  appFolder = join(dirname(file), "documents"),
+): Database => ({
+  open: async () => connectTo(file, appFolder),
+  openFile: async (path) => connectTo(join(appFolder, path), appFolder),
+});

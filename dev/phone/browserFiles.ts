@@ -2,6 +2,11 @@ import type { FileReader, Files } from "@packages/platform/files";
 
 const LOW_BYTES = 1024 * 1024;
 
+// Every current browser has `move`; TypeScript's types lack it.
+type MovableHandle = FileSystemFileHandle & {
+  move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
+};
+
 function nullIfMissing(error: unknown): null {
   if (error instanceof DOMException && error.name === "NotFoundError") return null;
   throw error;
@@ -85,9 +90,10 @@ export function createBrowserFiles(isStorageLow: () => boolean): Files {
       };
     },
     async move(from, to) {
-      await store(to, await (await handleAt(from)).getFile());
+      const { folder, name } = await locate(to, true);
+      await ((await handleAt(from)) as MovableHandle).move(folder, name);
+      addresses.delete(from);
       addresses.delete(to);
-      await remove(from);
     },
     async list(path) {
       const paths: string[] = [];

@@ -4,6 +4,8 @@ import { refusal } from "../refusal";
 import { inTransaction } from "./inTransaction";
 import bundled from "./migrations/bundled.json";
 
+export const SCHEMA_VERSION = bundled.length;
+
 /** Brings a database up to date in one transaction. SQLite's `user_version` counts the steps applied. */
 export async function migrate(
   connection: SqlConnection,
@@ -22,4 +24,6 @@ export async function migrate(
     });
   }
   await connection.query("pragma foreign_keys = on");
+  // Erased text would otherwise linger in free pages, and travel with every backup.
+  await connection.query("pragma secure_delete = on");
 }

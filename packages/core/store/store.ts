@@ -47,6 +47,23 @@ export function createStore(connection: SqlConnection, clock: Clock) {
       return result;
     },
 
+    /** Saves one committed state as a database file. */
+    copyTo: (path: string) => queue.alone(() => connection.copyTo(path)),
+
+    /**
+     * Takes on all the content of a database file that has the same tables, in one step.
+     * `prepare` sees the last state before it: no write comes between the two.
+     */
+    async replaceFrom(path: string, prepare: Query<void>): Promise<void> {
+      const tables = await queue.alone(async () => {
+        const names = await connection.query("select name from sqlite_master where type = 'table'");
+        await prepare(recordingDb(TABLES_READ, new Set()));
+        await connection.replaceFrom(path);
+        return new Set(names.map(([name]) => String(name)));
+      });
+      changes.emit(tables);
+    },
+
     onChange: changes.subscribe,
     close: () => queue.alone(() => connection.close()),
   };

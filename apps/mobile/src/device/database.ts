@@ -1,20 +1,51 @@
 import type { Database, SqlConnection } from "@packages/platform/database";
-import { type SQLiteDatabase, openDatabaseAsync } from "expo-sqlite";
+import { Paths } from "expo-file-system";
+import { type SQLiteDatabase, backupDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
-const connectionTo = (sqlite: SQLiteDatabase): SqlConnection => ({
-  async query(sql, params = []) {
-    const statement = await sqlite.prepareAsync(sql);
-    try {
-      // Rows as objects would lose one of two joined columns with the same name.
-      const result = await statement.executeForRawResultAsync<Record<string, unknown>>(params);
-      return await result.getAllAsync();
-    } finally {
-      await statement.finalizeAsync();
-    }
-  },
-  close: () => sqlite.closeAsync(),
-});
+export type OpenSqlite = { sqlite: SQLiteDatabase; close(): Promise<void> };
 
-export const createDatabase = (): Database => ({
-  open: async () => connectionTo(await openDatabaseAsync("shuttertick.db")),
-});
+async function openOnDisk(name: string, folder?: string): Promise<OpenSqlite> {
+  const sqlite = await openDatabaseAsync(name, {}, folder);
+  return { sqlite, close: () => sqlite.closeAsync() };
+}
+
+export function createDatabase(
+  openFile = (path: string) => openOnDisk(path, Paths.document.uri),
+): Database {
+  const connectionTo = ({ sqlite, close }: OpenSqlite): SqlConnection => ({
+    async query(sql, params = []) {
+      const statement = await sqlite.prepareAsync(sql);
+      try {
+        // Rows as objects would lose one of two joined columns with the same name.
+        const result = await statement.executeForRawResultAsync<Record<string, unknown>>(params);
+        return await result.getAllAsync();
+      } finally {
+        await statement.finalizeAsync();
+      }
+    },
+    async copyTo(path) {
+      const file = await openFile(path);
+      await backupDatabaseAsync({ sourceDatabase: sqlite, destDatabase: file.sqlite }).finally(
+        file.close,
+      );
+    },
+    async replaceFrom(path) {
+      const file = await openFile(path);
+      try {
+        // Opening a file that is gone makes an empty database, which must never replace a real one.
+        if (!(await file.sqlite.getFirstAsync("select 1 from sqlite_master")))
+          throw new Error(`There is no database at ${path}`);
+        await backupDatabaseAsync({ sourceDatabase: file.sqlite, destDatabase: sqlite });
+      } finally {
+        // Once the pages are in, a failure to close their source must not read as "nothing changed".
+        await file.close().catch(() => {});
+      }
+    },
+    close,
+  });
+
+  return {
+    open: async () => connectionTo(await openOnDisk("shuttertick.db")),
+    openFile: async (path) => connectionTo(await openFile(path)),
+  };
+}

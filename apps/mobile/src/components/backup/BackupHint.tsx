@@ -1,1 +1,26 @@
-export const BackupHint = () => null; // SLOT
+import { dismissBackupHint, isBackupDue } from "@packages/core/backup/backupHint";
+import Archive from "lucide-react-native/icons/archive";
+
+import { useCore } from "../../hooks/useCore";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useNow } from "../../hooks/useNow";
+import { useWording } from "../../hooks/useWording";
+import { openScreen } from "../../navigation/routes";
+import { Banner } from "../common/Banner";
+import { attempt } from "../common/toast";
+
+export function BackupHint() {
+  const { t } = useWording();
+  const { store } = useCore();
+  const isDue = useLiveQuery(isBackupDue, useNow().instant);
+  if (!isDue) return null;
+  return (
+    <Banner
+      icon={Archive}
+      message={t("backup.hint")}
+      action={{ label: t("backup.hintAction"), onPress: () => openScreen("Backup") }}
+      onDismiss={() => attempt(() => store.write(dismissBackupHint))}
+      className="mt-2"
+    />
+  );
+}

@@ -1,3 +1,34 @@
+import { exportBackup, rescueBackup } from "@packages/core/backup/exportBackup";
 import type { Ports } from "@packages/platform/ports";
+import Share from "lucide-react-native/icons/share";
 
-export const RescueBackup = (_props: { ports: Ports }) => null; // SLOT
+import { useWording } from "../../hooks/useWording";
+import { coreFor } from "../../launch/coreFor";
+import { Button } from "../common/Button";
+import { BackupOutcome } from "./BackupOutcome";
+import { BackupProgress } from "./BackupProgress";
+import { useBackupJob } from "./useBackupJob";
+
+export function RescueBackup({ ports }: { ports: Ports }) {
+  const { t } = useWording();
+  const { progress, outcome, run, cancel } = useBackupJob();
+
+  const save = () =>
+    run("exportFailed", async ({ begin }) => {
+      const onProgress = begin("exporting");
+      // When only a screen has crashed, the core is open and may be writing.
+      const backup = await coreFor(ports).then(
+        (core) => exportBackup(core, onProgress),
+        () => rescueBackup(ports, onProgress),
+      );
+      return { kind: "made", backup };
+    });
+
+  if (progress) return <BackupProgress {...progress} onCancel={cancel} />;
+  return (
+    <>
+      <Button variant="secondary" icon={Share} label={t("backup.rescue")} onPress={save} />
+      {outcome && <BackupOutcome outcome={outcome} />}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import type { MadeBackup } from "@packages/core/backup/exportBackup";
+import { describeFailure } from "@packages/core/refusal";
+import type { Wording } from "@packages/core/settings/wording";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { View } from "react-native";
+
+import { useWording } from "../../hooks/useWording";
+import { Card } from "../common/Card";
+import { Icon } from "../common/Icon";
+import { Tap } from "../common/Tap";
+import { Text } from "../common/Text";
+import type { Outcome } from "./useBackupJob";
+
+function describeBackup(
+  { name, size, missingFiles, database }: MadeBackup,
+  { t, language }: Wording,
+): string[] {
+  const megabytes = (Math.ceil(size / 1e5) / 10).toLocaleString(language);
+  const lines = [`${name} · ${megabytes}\u00a0MB`];
+  if (missingFiles > 0) lines.push(t("backup.missingOnPhone", { count: missingFiles }));
+  if (database !== "sound") lines.push(t(`backup.database.${database}`));
+  return lines;
+}
+
+function describeOutcome(outcome: Outcome, wording: Wording): string[] {
+  if (outcome.kind === "made") return describeBackup(outcome.backup, wording);
+  if (outcome.kind === "restored") return [wording.t("backup.afterwards")];
+  return [describeFailure(outcome.error, wording.t)];
+}
+
+/** Stays on the page, unlike a toast: the person may have looked away during a long wait. */
+export function BackupOutcome({ outcome }: { outcome: Outcome }) {
+  const wording = useWording();
+  const { t } = wording;
+  const hasFailed = "error" in outcome;
+  return (
+    <Card className="w-full flex-row gap-3 p-4">
+      <Icon
+        as={hasFailed ? TriangleAlert : CircleCheck}
+        tone={hasFailed ? "danger" : "done"}
+        size={22}
+      />
+      <View className="flex-1">
+        <View role="alert" aria-live="polite" className="gap-1">
+          <Text weight="semibold">{t(`backup.${outcome.kind}`)}</Text>
+          {describeOutcome(outcome, wording).map((line) => (
+            <Text key={line} size="detail" tone="muted">
+              {line}
+            </Text>
+          ))}
+        </View>
+        {outcome.kind === "made" && outcome.onNotSaved && (
+          <Tap onPress={outcome.onNotSaved} className="-mb-3 justify-center">
+            <Text size="detail" weight="semibold" tone="accent">
+              {t("backup.notSaved")}
+            </Text>
+          </Tap>
+        )}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,40 @@
+import { useKeepAwake } from "expo-keep-awake";
+import { View } from "react-native";
+
+import { useWording } from "../../hooks/useWording";
+import { Button } from "../common/Button";
+import { Card } from "../common/Card";
+import { Text } from "../common/Text";
+import type { Progress } from "./useBackupJob";
+
+export function BackupProgress({ step, percent, onCancel }: Progress & { onCancel(): void }) {
+  const { t } = useWording();
+  // A locked phone suspends the app, and a large backup takes longer than the screen stays on.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const label = t(`backup.${step}`);
+  return (
+    <Card className="w-full gap-3 p-4">
+      <View className="flex-row justify-between gap-3">
+        <Text weight="semibold" aria-live="polite" className="shrink">
+          {label}
+        </Text>
+        <Text tone="muted">{t("backup.percent", { percent })}</Text>
+      </View>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        className="h-1.5 overflow-hidden rounded-full bg-line"
+      >
+        <View className="h-full rounded-full bg-amber" style={{ width: `${percent}%` }} />
+      </View>
+      <Text size="detail" tone="muted">
+        {t("backup.keepOpen")}
+      </Text>
+      <Button variant="secondary" label={t("common.cancel")} onPress={onCancel} />
+    </Card>
+  );
+}

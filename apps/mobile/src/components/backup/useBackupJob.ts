@@ -1,0 +1,68 @@
+import { useEffect, useRef, useState } from "react";
+
+import type { MadeBackup } from "@packages/core/backup/exportBackup";
+import type { OnProgress } from "@packages/core/backup/progress";
+import { isExpected, isRefusal, refusal } from "@packages/core/refusal";
+
+const DRAW_EVERY_MS = 50;
+
+export type Progress = { step: "exporting" | "checking" | "restoring"; percent: number };
+
+export type Outcome =
+  | { kind: "made"; backup: MadeBackup; onNotSaved?(): void }
+  | { kind: "restored" }
+  | { kind: "exportFailed" | "importFailed"; error: unknown };
+
+export type Job = {
+  signal: AbortSignal;
+  /** Shows a step's bar, and gives the function that moves it. */
+  begin(step: Progress["step"]): OnProgress;
+};
+
+/** One export or import at a time, with its progress and outcome. Leaving the screen cancels it. */
+export function useBackupJob() {
+  const running = useRef<AbortController | null>(null);
+  const [progress, setProgress] = useState<Progress | null>(null);
+  const [outcome, setOutcome] = useState<Outcome | null>(null);
+  useEffect(() => () => running.current?.abort(), []);
+
+  function begin(step: Progress["step"]): OnProgress {
+    setProgress({ step, percent: 0 });
+    let drawnAt = performance.now();
+    return async (fraction) => {
+      if (fraction === 1 || performance.now() - drawnAt > DRAW_EVERY_MS) {
+        const percent = Math.floor(fraction * 100);
+        setProgress((shown) => (shown?.percent === percent ? shown : { step, percent }));
+        // A phone's file calls never leave the JavaScript thread, so drawing and taps need this turn.
+        await new Promise((resolve) => setTimeout(resolve, 0));
+        drawnAt = performance.now();
+      }
+      if (running.current?.signal.aborted) throw refusal("backup.cancelled");
+    };
+  }
+
+  async function run(
+    failure: "exportFailed" | "importFailed",
+    work: (job: Job) => Promise<Outcome | null>,
+  ): Promise<void> {
+    if (running.current) return;
+    running.current = new AbortController();
+    setOutcome(null);
+    try {
+      setOutcome(await work({ signal: running.current.signal, begin }));
+    } catch (error) {
+      if (!isExpected(error)) console.error(error);
+      if (!isRefusal(error, "backup.cancelled")) setOutcome({ kind: failure, error });
+    }
+    running.current = null;
+    setProgress(null);
+  }
+
+  return {
+    progress,
+    outcome,
+    run,
+    cancel: () => running.current?.abort(),
+    dismiss: () => setOutcome(null),
+  };
+}

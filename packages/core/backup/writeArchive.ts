@@ -1,0 +1,63 @@
+import {
+  BACKUP_FORMAT,
+  type Counts,
+  MANIFEST_PATH,
+  type Manifest,
+} from "@packages/domain/backup/manifest";
+import type { Instant } from "@packages/domain/time/wallTime";
+import type { Files } from "@packages/platform/files";
+
+import { type OnProgress, trackProgress } from "./progress";
+import { requireSpace } from "./workFolder";
+import { createZip, sourceOf } from "./zipFile";
+
+/** `from` is a path in the app's folder, and `path` its name in the zip. */
+type Contents = {
+  createdAt: Instant;
+  counts: Counts | null;
+  parts: { from: string; path: string }[];
+};
+
+/** Writes the zip, one piece of one file at a time. A part whose file is gone is left out and counted. */
+export async function writeArchive(
+  files: Files,
+  zipPath: string,
+  { createdAt, counts, parts }: Contents,
+  onProgress?: OnProgress,
+): Promise<{ size: number; missingFiles: number }> {
+  let expectedSize = 0;
+  for (const { from } of parts) {
+    expectedSize += (await files.sizeOf(from)) ?? 0;
+    await onProgress?.(0);
+  }
+  await requireSpace(files, expectedSize);
+
+  const manifest: Manifest = {
+    app: "Shuttertick",
+    format: BACKUP_FORMAT,
+    createdAt: new Date(createdAt).toISOString(),
+    counts,
+    entries: [],
+  };
+  const advance = trackProgress(expectedSize, onProgress);
+  const writer = await files.openWriter(zipPath);
+  let size = 0;
+  const zip = createZip(async (bytes) => {
+    await writer.write(bytes);
+    size += bytes.length;
+    await advance(bytes.length);
+  }, new Date(createdAt));
+
+  try {
+    for (const { from, path } of parts) {
+      const reader = await files.openReader(from);
+      if (reader) manifest.entries.push(await zip.add(path, reader).finally(reader.close));
+    }
+    const text = JSON.stringify(manifest, null, 2);
+    await zip.add(MANIFEST_PATH, sourceOf(new TextEncoder().encode(text)));
+    await zip.finish();
+  } finally {
+    await writer.close();
+  }
+  return { size, missingFiles: parts.length - manifest.entries.length };
+}

@@ -1,0 +1,88 @@
+import type { ManifestEntry } from "@packages/domain/backup/manifest";
+import type { FileReader } from "@packages/platform/files";
+// This build inflates in plain JavaScript: Hermes has neither WebAssembly nor DecompressionStream.
+import {
+  ERR_ENCRYPTED,
+  type EntryMetaData,
+  Reader,
+  ZipReader,
+  ZipWriter,
+} from "@zip.js/zip.js/lib/zip-core-native.js";
+
+import { refusal } from "../refusal";
+
+type Source = Pick<FileReader, "size" | "read">;
+type Sink = (bytes: Uint8Array) => void | Promise<void>;
+
+/** `read` rejects unless the bytes have the stated size and checksum. */
+export type ZipEntry = ManifestEntry & { read(sink: Sink): Promise<void> };
+
+const SAME_EVERYWHERE = { useWebWorkers: false, useCompressionStream: false };
+
+export const sourceOf = (bytes: Uint8Array): Source => ({
+  size: bytes.length,
+  read: async (offset, length) => bytes.slice(offset, offset + length),
+});
+
+const zipReaderOf = ({ size, read }: Source) =>
+  Object.assign(new Reader(null), {
+    size,
+    // A damaged header can ask for gigabytes.
+    readUint8Array: (offset: number, length: number) =>
+      read(offset, Math.max(0, Math.min(length, size - offset))),
+  });
+
+const describe = (entry: EntryMetaData): ManifestEntry => ({
+  // Windows PowerShell zips with backslashes.
+  path: entry.filename.replaceAll("\\", "/"),
+  size: entry.uncompressedSize,
+  crc32: (entry.crc32 ?? 0).toString(16).padStart(8, "0"),
+});
+
+/** Streams a zip to `sink`. Entries are stored as they are, since photos don't get any smaller. */
+export function createZip(sink: Sink, lastModDate: Date) {
+  const options = { ...SAME_EVERYWHERE, level: 0, lastModDate };
+  const zip = new ZipWriter(new WritableStream({ write: (bytes) => sink(bytes) }), options);
+  return {
+    add: async (path: string, source: Source) => describe(await zip.add(path, zipReaderOf(source))),
+    finish: async () => void (await zip.close()),
+  };
+}
+
+/** Lists a zip's files. What is wrong with the zip is a refusal; any other failure stays as it is. */
+export async function openZip(source: Source): Promise<ZipEntry[]> {
+  const startsLikeZip = "PK".startsWith(String.fromCharCode(...(await source.read(0, 2))));
+  let outsideFailure: unknown;
+
+  async function outside<Result>(work: () => Result | Promise<Result>): Promise<Result> {
+    try {
+      return await work();
+    } catch (error) {
+      outsideFailure = error;
+      throw error;
+    }
+  }
+  function explain(error: Error): never {
+    if (outsideFailure) throw outsideFailure;
+    if (error.message === ERR_ENCRYPTED) throw refusal("backup.encrypted");
+    throw refusal(startsLikeZip ? "backup.damaged" : "backup.notABackup");
+  }
+
+  const reader = zipReaderOf({
+    size: source.size,
+    read: (offset, length) => outside(() => source.read(offset, length)),
+  });
+  // zip.js itself rejects a zip with an absolute path or `..` in any name.
+  const zip = new ZipReader(reader, { ...SAME_EVERYWHERE, checkCrc32: true });
+  const entries = await zip.getEntries().catch(explain);
+
+  return entries
+    .filter((entry) => !entry.directory)
+    .map((entry) => ({
+      ...describe(entry),
+      async read(sink) {
+        const stream = new WritableStream({ write: (bytes) => outside(() => sink(bytes)) });
+        await entry.getData(stream).catch(explain);
+      },
+    }));
+}
