@@ -1,3 +1,4 @@
+import { watchedRegions } from "../place/placeTables";
 import { purchases } from "../pro/proTables";
 import { restoreShares } from "../share/restoreShares";
 import { readShares } from "../share/shareRows";
@@ -13,8 +14,12 @@ const keepPurchase: RestoreStep = async ({ db }, phone) => {
     await db.insert(purchases).values(purchase);
 };
 
+/** Where another phone once was must not fire a place reminder on this one. */
+const forgetRegions: RestoreStep = async ({ db }) => void (await db.delete(watchedRegions));
+
 /** Every table comes back as it was saved, except for what these carry over or reset. */
 export const RESTORE_STEPS: RestoreStep[] = [
   keepPurchase,
+  forgetRegions,
   async (backup, phone) => restoreShares(backup, await readShares(phone)),
 ];
