@@ -1,7 +1,7 @@
-import { createDatabase } from "@apps/mobile/src/device/database";
 import { createPhotos } from "@apps/mobile/src/device/photos";
 import type { Ports } from "@packages/platform/ports";
 
+import { devDatabase } from "./backup/devDatabase";
 import { devSharing } from "./backup/devSharing";
 import { devGlance } from "./glance/devGlance";
 import { devIncoming } from "./incoming/devIncoming";
@@ -21,7 +21,7 @@ import { devOrganizer } from "./sync/devOrganizer";
 export const devPorts: Ports = {
   ...devPhone,
   region: readBrowserRegion,
-  database: createDatabase(),
+  database: devDatabase,
   photos: createPhotos(),
   recognizer: devRecognizer,
   notifier: devNotifier,

@@ -5,6 +5,7 @@ import { writeSetting } from "@packages/core/settings/setting";
 import { completeTask } from "@packages/core/task/completeTask";
 import { createTask } from "@packages/core/task/createTasks";
 import { deleteTasks } from "@packages/core/task/deleteTasks";
+import { requireTask } from "@packages/core/task/taskRows";
 import { PRESET_COLORS } from "@packages/domain/list/listSchema";
 import { type Mark, marksToJson } from "@packages/domain/markup/markupSchema";
 import type { Files } from "@packages/platform/files";
@@ -55,9 +56,8 @@ export async function addHousehold(core: Core): Promise<void> {
     const due = { date: "2028-03-03", time: "08:30" };
     await createTask(tx, { title: "Buy paint", due, notes: "“Moss”, 2½ l", attachments: [note] });
     await createTask(tx, { title: "Buy brushes", listId, attachments: [note] });
-    await deleteTasks(tx, [
-      await createTask(tx, { title: "Return ladder", attachments: [receipt] }),
-    ]);
+    const id = await createTask(tx, { title: "Return ladder", attachments: [receipt] });
+    await deleteTasks(tx, [await requireTask(tx.db, id)]);
     await writeSetting(tx, appearanceSetting, "dark");
   });
 }

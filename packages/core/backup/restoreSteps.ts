@@ -1,3 +1,6 @@
+import type { SQLiteTable } from "drizzle-orm/sqlite-core";
+
+import { recordings } from "../memo/memoTables";
 import { watchedRegions } from "../place/placeTables";
 import { purchases } from "../pro/proTables";
 import { restoreShares } from "../share/restoreShares";
@@ -5,21 +8,22 @@ import { readShares } from "../share/shareRows";
 import type { Db, Tx } from "../store/store";
 
 /** Edits the backup's database just before it replaces the phone's, which it may read. */
-type RestoreStep = (backup: Tx, phone: Db) => Promise<void>;
+type RestoreStep = (backup: Tx, phone: Db) => Promise<unknown>;
 
-/** Pro belongs to the store account, so a file neither grants it nor takes it away. */
-const keepPurchase: RestoreStep = async ({ db }, phone) => {
-  await db.delete(purchases);
-  for (const purchase of await phone.select().from(purchases))
-    await db.insert(purchases).values(purchase);
-};
-
-/** Where another phone once was must not fire a place reminder on this one. */
-const forgetRegions: RestoreStep = async ({ db }) => void (await db.delete(watchedRegions));
+const keepPhones =
+  (table: SQLiteTable): RestoreStep =>
+  async ({ db }, phone) => {
+    await db.delete(table);
+    for (const row of await phone.select().from(table)) await db.insert(table).values(row);
+  };
 
 /** Every table comes back as it was saved, except for what these carry over or reset. */
 export const RESTORE_STEPS: RestoreStep[] = [
-  keepPurchase,
-  forgetRegions,
+  // Pro belongs to the store account, so a file neither grants it nor takes it away.
+  keepPhones(purchases),
+  // Sound that is on no task yet exists only on the phone that recorded it.
+  keepPhones(recordings),
+  // Where a phone once was must not fire a place reminder now.
+  async ({ db }) => db.delete(watchedRegions),
   async (backup, phone) => restoreShares(backup, await readShares(phone)),
 ];

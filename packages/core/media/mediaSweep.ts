@@ -2,6 +2,7 @@ import { DAY_MS } from "@packages/domain/time/wallTime";
 import { and, eq, lt } from "drizzle-orm";
 
 import { readMediaPaths } from "../attachment/attachmentRows";
+import { removeLeftovers } from "../backup/workFolder";
 import type { Core } from "../core";
 import type { Reconciler } from "../reconcile/reconcilerRunner";
 import { tasks } from "../task/taskTables";
@@ -30,6 +31,7 @@ export function createMediaSweep({ ports, store, media }: Core): Reconciler {
       for (const path of candidates) {
         if (!used.has(path) && !media.isHeld(path)) await ports.files.remove(path);
       }
+      await removeLeftovers(ports.files);
     },
   };
 }
