@@ -25,8 +25,9 @@ export function occurrenceAfter(task: Repeating, after: WallDate): Due | null {
 
 /** A fixed repeat's occurrences from `from` to `to`, both included, without its own due date. */
 export function comingOccurrences(task: Repeating, from: WallDate, to: WallDate): Due[] {
+  if (!task.repeatRule || !task.due || task.due.date >= to) return [];
   const found: Due[] = [];
-  let next = task.repeatRule && occurrenceAfter(task, addDays(from, -1));
+  let next = occurrenceAfter(task, addDays(from, -1));
   for (; next && next.date <= to; next = occurrenceAfter(task, next.date)) found.push(next);
   return found;
 }

@@ -5,14 +5,15 @@ import { MONDAY_TO_FRIDAY, type RepeatRule, repeatRuleSchema } from "./repeatRul
 export type RepeatPhrase = { rule: RepeatRule; rest: string; time?: WallTime; dayOfMonth?: number };
 
 const WEEKDAYS = [
-  "sun(?:day)?|sonntag|so",
-  "mon(?:day|tag)?|mo",
-  "tue(?:s|sday)?|dienstag|di",
-  "wed(?:nesday)?|mittwoch|mi",
-  "thu(?:rs?|rsday)?|donnerstag|do",
-  "fri(?:day)?|freitag|fr",
-  "sat(?:urday)?|samstag|sonnabend|sa",
+  "sun(?:day)?|sonntag",
+  "mon(?:day|tag)?",
+  "tue(?:s|sday)?|dienstag",
+  "wed(?:nesday)?|mittwoch",
+  "thu(?:rs?|rsday)?|donnerstag",
+  "fri(?:day)?|freitag",
+  "sat(?:urday)?|samstag|sonnabend",
 ];
+const GERMAN_SHORT_DAYS = ["so", "mo", "di", "mi", "do", "fr", "sa"];
 // From two upwards.
 const COUNTS = [
   "two|other|second|zwei(?:te[ns]?)?",
@@ -45,13 +46,15 @@ const PERIODS: [nouns: string, adverbs: string, Period][] = [
   ["evening|night|abend", "evenings|nightly", { unit: "day", time: "19:00" }],
 ];
 
-const END = "(?![\\p{L}\\d’'-])";
+const END = "(?![a-zß-ÿ\\d’'-])";
 const listOf = (item: string) => `${item}(?:(?:, ?|,? (?:and|und) | ?[&/+] ?)${item}){0,6}`;
-const DAY = `(?:${WEEKDAYS.join("|")})s?${END}\\.?`;
+// "So" and "do" are English words too, so these need a German start before them.
+const SHORT_DAY = `(?<=(?:jeden?|alle|lich) .{0,40})(?:${GERMAN_SHORT_DAYS.join("|")})`;
+const DAY = `(?:(?:${WEEKDAYS.join("|")})s?|${SHORT_DAY})${END}\\.?`;
 const PLURAL_DAY = `(?:(?:sun|mon|tues|wednes|thurs|fri|satur)days|(?:sonn|mon|diens|donners|frei|sams)tags|mittwochs)${END}`;
 const COUNT = `\\d{1,4}(?:nd|\\.)?|${COUNTS.join("|")}`;
 
-const EVERY = `(?:every|each|alle|jede[ns]?) (?:(?<count>${COUNT}) )?`;
+const EVERY = `(?:every|each|alle(?= (?:${COUNT}) )|jede[ns]?) (?:(?<count>${COUNT}) )?`;
 const NOUN = `(?<noun>${PERIODS.map(([nouns]) => nouns).join("|")})${END}`;
 // "Weekly" is an adjective too, so it counts only where no noun follows. German inflects its adjectives.
 const ADVERB = `(?<adverb>${PERIODS.map(([, adverbs]) => adverbs).join("|")})${END}`;
@@ -62,20 +65,24 @@ const PHRASE = new RegExp(
     `(?: (?:on|am) (?<onDays>${listOf(DAY)})| (?:on the|am) (?<dayOfMonth>0?[1-9]|[12]\\d|3[01])(?:st|nd|rd|th|\\.)(?= |$))?` +
     `(?<after>,? (?:after (?:completion|(?:it['’]s |it is )?done)|nach (?:der )?erledigung)${END})?` +
     "(?: (?:starting(?: on)?|from|ab(?: dem)?)(?= (?:\\d|to(?:day|morrow)|next|heute|morgen|nächst)))?",
-  "giu",
+  "gi",
 );
 // Rhythms that a rule can't hold. No repeat is better than a wrong one.
 const UNSUPPORTED =
   /\b(?:of (?:the|each|every) month|im Monat|(?:des|jeden) Monats|except|außer|twice|times|\w*mal|\dx)\b/i;
 
-const isWord = (pattern: string, word = "") => new RegExp(`^(?:${pattern})$`, "iu").test(word);
+const isWord = (pattern: string, word = "") => new RegExp(`^(?:${pattern})$`, "i").test(word);
 
 const readCount = (word: string | undefined) =>
   word ? Number(word.match(/\d+/) ?? COUNTS.findIndex((pattern) => isWord(pattern, word)) + 2) : 1;
 
 const readWeekdays = (list: string) =>
   WEEKDAYS.flatMap((pattern, weekday) =>
-    list.split(/[^a-z]+/i).some((word) => isWord(`(?:${pattern})s?`, word)) ? weekday : [],
+    list
+      .split(/[^a-z]+/i)
+      .some((word) => isWord(`(?:${pattern})s?|${GERMAN_SHORT_DAYS[weekday]}`, word))
+      ? weekday
+      : [],
   );
 
 /** Finds "every Monday", "alle 3 Tage" and their kind in one typed line. */

@@ -1,5 +1,5 @@
 import type { Due } from "../task/due";
-import { DAY_MS, type WallDate, addDays, daysBetween, weekdayOf } from "../time/wallTime";
+import { DAY_MS, type WallDate, addDays, wallFromMillis, weekdayOf } from "../time/wallTime";
 import type { RepeatRule } from "./repeatRule";
 
 /**
@@ -10,7 +10,7 @@ export type RepeatSlot = Due & { anchorDay: number };
 
 export const slotAt = (due: Due): RepeatSlot => ({ ...due, anchorDay: Number(due.date.slice(8)) });
 
-const LAST_DATE = "9999-12-31";
+const END_OF_CALENDAR = Date.parse("9999-12-31");
 
 // Each of these counts days from the slot, and gives the series' first day past `passed`.
 
@@ -50,8 +50,10 @@ export function seriesDateAfter(
   slot: RepeatSlot,
   after: WallDate,
 ): WallDate | null {
-  const day = nextDay(rule, slot, Math.max(0, daysBetween(slot.date, after)));
-  return day > daysBetween(slot.date, LAST_DATE) ? null : addDays(slot.date, day);
+  const start = Date.parse(slot.date);
+  const passed = after > slot.date ? (Date.parse(after) - start) / DAY_MS : 0;
+  const millis = start + nextDay(rule, slot, passed) * DAY_MS;
+  return millis > END_OF_CALENDAR ? null : wallFromMillis(millis).date;
 }
 
 /** Where a new series starts: on `from`, or on the first of its weekdays from then on. */

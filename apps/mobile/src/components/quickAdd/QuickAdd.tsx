@@ -3,7 +3,7 @@ import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Calendar from "lucide-react-native/icons/calendar";
 import Plus from "lucide-react-native/icons/plus";
 import Repeat from "lucide-react-native/icons/repeat";
-import { Platform, ScrollView, type TextInputKeyPressEvent, View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { useWording } from "../../hooks/useWording";
 import { Button } from "../common/Button";
@@ -24,13 +24,6 @@ export function QuickAdd(target: QuickAddTarget) {
   const when = found?.due && formats.due(found.due, target.now.date);
   const repeat = found?.repeatRule && describeRepeat(found.repeatRule, wording);
 
-  // The field is multiline so that pasted lines survive. A browser knows no `submitBehavior`.
-  const submitOnEnter = (event: TextInputKeyPressEvent) => {
-    if (Platform.OS !== "web" || event.nativeEvent.key !== "Enter") return;
-    event.preventDefault();
-    submit();
-  };
-
   return (
     <View className="gap-1">
       <View
@@ -43,11 +36,11 @@ export function QuickAdd(target: QuickAddTarget) {
             placeholder={t("quickAdd.placeholder")}
             value={text}
             onChangeText={onChangeText}
+            // So that pasted lines survive.
             multiline
             submitBehavior="submit"
             enterKeyHint="done"
             onSubmitEditing={submit}
-            onKeyPress={submitOnEnter}
             className="my-0.5"
           />
         </ScrollView>
