@@ -10,6 +10,7 @@ import type { Word } from "./text/word";
 
 export type ReadingContext = { now: WallClock; locale: string };
 
+const SHORT_WORD = 4;
 const MONTH_FIRST_LOCALE = /^en(?:[-_]CA)?$|[-_](?:US|PH|PR|GU|AS|VI|MP|UM|FM|MH)(?:[-_]|$)/i;
 
 /** A tidied text's words and dates, in its own language or, failing that, the device's. */
@@ -33,5 +34,8 @@ export function readText(
   // A few words can be taken for the wrong language, but not a whole letter.
   if (reading.dates.length > 0 || !device || reading.page.lines.length > 1) return reading;
   const second = readIn(device, splitWords(text));
-  return second.dates.length > 0 ? second : reading;
+  const isBeyondDoubt = second.dates.some(({ phrases }) =>
+    phrases.some(({ core, last }) => last.end - core.start > SHORT_WORD),
+  );
+  return isBeyondDoubt ? second : reading;
 }

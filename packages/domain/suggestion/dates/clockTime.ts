@@ -7,12 +7,16 @@ import {
   skip,
   startsLine,
 } from "../text/word";
-import { continuesSomething, countsSomething, isHouseNumber } from "./otherNumbers";
+import { continuesSomething, countsSomething, isHouseNumber, isReference } from "./otherNumbers";
 import { type Clock, type Part, type PartContext, namesDay } from "./phrase";
 
 /** "sure" is "14:30" or "3pm", "likely" is "14.30" or "half three", and "bare" is "3". */
 type Form = "sure" | "likely" | "bare";
 type Time = { clock: Clock; last: Word; form: Form } | undefined;
+
+/** "At six" is in the evening, but "6:00 Uhr" is not. */
+export const CASUAL_AFTERNOON = 6;
+const FORMAL_AFTERNOON = 4;
 
 /** What stands before the hour: "ten past", "halb", "vijf voor half". */
 function readMinutesFirst(word: Word): Read<number> {
@@ -51,7 +55,7 @@ function readMinutesLast(word: Word): Read<number> {
 
 const isMinutes = ({ gap, text }: Word) => /^(?: ?: ?|\.)$/.test(gap) && /^[0-5]\d$/.test(text);
 
-function readTime(word: Word, { language }: PartContext): Time {
+function readTime(word: Word, { language, lead }: PartContext): Time {
   const before = readMinutesFirst(word);
   const first = before?.last.next ?? word;
   const named = numberOf(first, "namedHour");
@@ -63,14 +67,20 @@ function readTime(word: Word, { language }: PartContext): Time {
 
   const clock: Clock = isRunTogether
     ? { hour: Math.floor(hour.value / 100), minutes: hour.value % 100, afternoonUpTo: 0 }
-    : { hour: hour.value, minutes: before?.value ?? 0, afternoonUpTo: 6 };
+    : { hour: hour.value, minutes: before?.value ?? 0, afternoonUpTo: CASUAL_AFTERNOON };
   let { last } = hour;
   let form: Form = named || before ? "likely" : "bare";
-  const hasMinutes = first.digits !== undefined && isMinutes(last.next);
+  const hasComma = lead.at && last.next.gap === "," && /^[0-5][05]$/.test(last.next.text);
+  const hasMinutes = first.digits !== undefined && (isMinutes(last.next) || hasComma);
   if (hasMinutes) {
     last = last.next;
     clock.minutes = Number(last.text);
-    form = last.gap === "." ? "likely" : "sure";
+    // "John 3:16" and "scale 1:50".
+    const isOdd =
+      first.text.length === 1 &&
+      (clock.minutes % 5 !== 0 || isReference(first)) &&
+      !first.previous.ends.timeLabel;
+    form = last.gap.includes(":") && !isOdd ? "sure" : "likely";
     if (last.next.gap === ":" && isMinutes(last.next)) last = last.next;
   }
   const oClock = /^ ?$/.test(last.next.gap) ? last.next.is.oClock : undefined;
@@ -91,9 +101,11 @@ function readTime(word: Word, { language }: PartContext): Time {
   const meridiem = /^\s?$/.test(last.next.gap) ? last.next.is.meridiem : undefined;
   if (meridiem) [clock.meridiem, last, form] = [meridiem.value, meridiem.last, "sure"];
 
+  // A handwritten 1 is often read as a 7.
+  if (meridiem && /^7[012]$/.test(first.text)) clock.hour -= 60;
   if (first.text.startsWith("0")) clock.afternoonUpTo = 0;
   else if (!language.hasTwelveHourClock && first.digits && (hasMinutes || oClock))
-    clock.afternoonUpTo = 4;
+    clock.afternoonUpTo = FORMAL_AFTERNOON;
   return clock.hour <= 24 ? { clock, last, form } : undefined;
 }
 
@@ -113,7 +125,7 @@ function withEnd(start: NonNullable<Time>, context: PartContext): NonNullable<Ti
 export function readClockTime(word: Word, context: PartContext): Part {
   const start = readTime(word, context);
   const { lead, said } = context;
-  if (!start || (continuesSomething(word) && !(said.calendar && /^[,-]?$/.test(word.gap)))) return;
+  if (!start || (continuesSomething(word) && !(said.calendar && /^[.,-]?$/.test(word.gap)))) return;
   // "Morgen Mittag um eins" names the part of the day.
   if (word.is.dayPart && word.next.is.at) return;
   const { clock, last, form } = withEnd(start, context);
@@ -121,7 +133,9 @@ export function readClockTime(word: Word, context: PartContext): Part {
   const part = { parts: { clock }, last };
   if (form === "sure") return part;
   if (countsSomething(last)) return;
-  if (form === "likely") return { ...part, isDoubtful: !(lead.at || lead.by) };
+  const isLabelled = word.previous.ends.timeLabel;
+  if (form === "likely") return { ...part, isDoubtful: !(lead.at || lead.by || isLabelled) };
+  if (last !== start.last) return lead.from || lead.at ? { ...part, isDoubtful: true } : undefined;
 
   const hasDayPart = said.dayPart || skip(last.next, "filler").is.dayPart || last.next.is.dayPart;
   const isSpeltOne = word.digits === undefined && clock.hour === 1;

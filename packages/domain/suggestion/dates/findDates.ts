@@ -1,8 +1,10 @@
 import type { Due } from "../../task/due";
-import type { Page } from "../text/page";
+import { type Page, hasTag } from "../text/page";
 import { startsLine } from "../text/word";
+import { CASUAL_AFTERNOON } from "./clockTime";
 import { findPhrases } from "./findPhrases";
 import { type Judged, judgePhrases } from "./judgePhrases";
+import { withoutLookalikes } from "./lookalikes";
 import { type DateContext, type Phrase, namesDay } from "./phrase";
 import { resolveTime } from "./resolvePhrase";
 import { runsTo, wordsBefore } from "./surroundings";
@@ -10,6 +12,7 @@ import { runsTo, wordsBefore } from "./surroundings";
 /** A date, and the phrases that say it: a card gives the day and the time in two places. */
 export type FoundDate = { due: Due; phrases: Phrase[]; isProposed: boolean };
 
+const LATE_EVENING = 9;
 const LINES_APART = 3;
 /** On anything longer, a time without a day is a stamp or a timetable. */
 const LINES_FOR_TIME_ALONE = 4;
@@ -38,7 +41,13 @@ function dayOf(time: Phrase, neighbours: (Judged | undefined)[]): Judged | undef
 
 /** The dates worth offering: those of something to do first, and each kind from the earliest. */
 export function findDates(page: Page, context: DateContext): FoundDate[] {
-  const judged = judgePhrases(page, findPhrases(page.words, context), context);
+  const phrases = withoutLookalikes(findPhrases(page.words, context), page, context);
+  if (page.kind !== "letter" && hasTag(page, "evening"))
+    for (const {
+      parts: { clock },
+    } of phrases)
+      if (clock?.afternoonUpTo === CASUAL_AFTERNOON) clock.afternoonUpTo = LATE_EVENING;
+  const judged = judgePhrases(page, phrases, context);
   const hasDay = judged.some(({ phrase }) => namesDay(phrase.parts));
   const allowsTimeAlone =
     !hasDay && (page.kind === "chat" || page.lines.length <= LINES_FOR_TIME_ALONE);
@@ -55,9 +64,12 @@ export function findDates(page: Page, context: DateContext): FoundDate[] {
       if (before && runsTo(before.phrase.last, phrase)) dates.get(before)?.phrases.push(phrase);
       return;
     }
-    const day = dayOf(phrase, [before, judged[index + 1]]);
+    // "Doors 19:00, start 20:00".
+    const followsDoors =
+      before?.phrase.first.previous.ends.notBefore && !namesDay(before.phrase.parts);
+    const day = dayOf(phrase, [followsDoors ? judged[index - 2] : before, judged[index + 1]]);
     const date = dates.get(day);
-    if (!date || date.due.time || verdict === "none") return;
+    if (!date || (date.due.time && !followsDoors) || verdict === "none") return;
     date.due = { ...date.due, time: resolveTime({ ...day?.phrase.parts, ...phrase.parts }) };
     date.phrases.push(phrase);
   });

@@ -60,7 +60,10 @@ function belongsTo({ parts, last }: Phrase, part: { parts: Parts; core: Word; la
 
 function readPhrase(first: Word, context: DateContext): Phrase | undefined {
   const opening = readPart(first, {}, context);
-  if (!opening) return;
+  // The "on" of "put the heating on tomorrow" and the "A" of "vitamina A" belong to the title.
+  const isInitial = /^[A-Z]$/.test(first.raw) && first.gap === " " && isLowerCase(first.previous);
+  if (!opening || isInitial || (opening.parts.namedDay && first !== opening.core && first.is.on))
+    return;
   const phrase: Phrase = { parts: opening.parts, first, core: opening.core, last: opening.last };
   let { isDoubtful } = opening;
   for (;;) {

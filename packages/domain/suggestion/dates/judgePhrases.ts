@@ -1,11 +1,12 @@
-import { type Due, isOverdue } from "../../task/due";
-import { type WallClock, addDays, daysBetween } from "../../time/wallTime";
+import type { Due } from "../../task/due";
+import { daysBetween } from "../../time/wallTime";
 import { type Page, hasTag } from "../text/page";
-import { startsLine } from "../text/word";
+import { wordsFrom } from "../text/word";
 import { isLedBy } from "./findPhrases";
+import { findOwnDate } from "./ownDate";
 import { type DateContext, type Phrase, namesDay } from "./phrase";
 import { resolvePhrase } from "./resolvePhrase";
-import { cueOf, isPartOfName, linesOfOpeningHours, runsTo, wordsBefore } from "./surroundings";
+import { cueOf, runsTo } from "./surroundings";
 
 /** "due" can be proposed, "aside" is only offered as a chip, and "none" is neither. */
 type Verdict = "due" | "aside" | "none";
@@ -13,99 +14,85 @@ export type Judged = { phrase: Phrase; due: Due | undefined; verdict: Verdict };
 
 /** A longer stretch is a billing period or a term; a shorter one is a trip or an event. */
 const PERIOD_DAYS = 27;
-/** A date without a year that would be further off than this more likely lies just behind. */
-const FAR_DAYS = { letter: 270, afterPastWords: 60 };
-/** Letters are sometimes dated ahead, for the post. */
-const POSTDATED_DAYS = 2;
-
-const standsAlone = ({ first, last }: Phrase) => startsLine(first) && startsLine(last.next);
-
-/** The paper's own date: the first that is called so, or that heads a letter and has come. */
-function findOwnDate(page: Page, phrases: Phrase[], now: WallClock) {
-  for (const phrase of phrases) {
-    const due = phrase.parts.calendar?.year ? resolvePhrase(phrase.parts, now) : undefined;
-    if (!due || daysBetween(due.date, now.date) > 365) continue;
-    const cue = cueOf(phrase);
-    const isInHead = phrase.last.end < (page.salutation?.start ?? 0);
-    const hasCome = due.time
-      ? isOverdue(due, now)
-      : due.date <= addDays(now.date, isInHead ? POSTDATED_DAYS : 0);
-    const isDateline =
-      startsLine(phrase.last.next) &&
-      wordsBefore(phrase).length <= 6 &&
-      !phrase.core.gap.includes("-");
-    if (hasCome && (cue === "issued" || (!cue && isDateline && page.lines.length > 3)))
-      return { phrase, date: due.date };
-  }
-}
+/** A date without a year that would be further off than this may well lie just behind. */
+const FAR_DAYS = 250;
 
 /** Decides for each phrase, by the words around it, whether it is the date of something to do. */
-export function judgePhrases(
-  page: Page,
-  found: Phrase[],
-  { now, language }: DateContext,
-): Judged[] {
-  const openingHours = linesOfOpeningHours(page.words);
-  const phrases = found.filter((phrase) => {
-    const { calendar, offset, namedDay } = phrase.parts;
-    const isHours = openingHours.has(phrase.core.line) && !(calendar || offset || namedDay);
-    const isChatDivider =
-      page.kind === "chat" &&
-      standsAlone(phrase) &&
-      phrase.first === phrase.core &&
-      namedDay !== "tomorrow";
-    return !isHours && !isChatDivider && !isPartOfName(phrase, language.capitalisesNouns);
-  });
+export function judgePhrases(page: Page, phrases: Phrase[], { now }: DateContext): Judged[] {
   const own = findOwnDate(page, phrases, now);
   const isLetter = page.kind === "letter";
   const asksNothing = isLetter && hasTag(page, "noAction");
+  const cues = phrases.map(cueOf);
   const dues = phrases.map(({ parts }) =>
     resolvePhrase(parts, now, isLetter || parts.offset ? own?.date : undefined),
   );
+  const lastDeadline = dues.reduce(
+    (last, due, index) => (due && cues[index] === "deadline" && due.date > last ? due.date : last),
+    "",
+  );
 
-  function startsPeriod(index: number): boolean {
+  /** The length of the stretch that a phrase starts, if it starts one. */
+  function daysFrom(index: number): number | undefined {
     const [start, end, from, to] = [
       phrases[index],
       phrases[index + 1],
       dues[index],
       dues[index + 1],
     ];
-    if (!start?.parts.calendar || !end || !from || !to || !runsTo(start.last, end)) return false;
-    return Math.abs(daysBetween(from.date, to.date)) >= PERIOD_DAYS;
+    if (start && end && from && to && runsTo(start.last, end))
+      return Math.abs(daysBetween(from.date, to.date));
+  }
+
+  function judgeCalendarDate(phrase: Phrase, { date, time }: Due, index: number): Verdict {
+    const { first, core, last, parts } = phrase;
+    const cue = cues[index];
+    const isOver = cue === "past" || cue === "issued";
+    // The end of a time to pay in, or of a permit that is running.
+    const isWindowEnd =
+      cues[index - 1] === "deadline" || (!isLetter && (dues[index - 1]?.date ?? date) <= now.date);
+    if ((daysFrom(index) ?? (isWindowEnd ? 0 : daysFrom(index - 1)) ?? 0) >= PERIOD_DAYS)
+      return "aside";
+    // "From 11 March", today's date on a slip and a mere mention give way to a later deadline.
+    const isFirstDay =
+      first.is.notBefore ||
+      first.ends.notBefore ||
+      first.previous.ends.notBefore ||
+      (isLetter && isLedBy(phrase, "from") && daysFrom(index) === undefined);
+    const isStamp =
+      date === now.date && first === core && cue !== "deadline" && page.lines.length > 2;
+    const isMention = isLetter && !cue && !time && !parts.weekday;
+    if (lastDeadline > date && (isStamp || isMention || (isFirstDay && !(isLetter && time))))
+      return "aside";
+    if ((isOver && date === now.date) || (isLetter && cue === "issued")) return "aside";
+    if (parts.calendar?.year) return "due";
+
+    // In print, a bare "1/2" is a page or a quantity.
+    if (isLetter && !cue && !time && wordsFrom(first, last).every((word) => word.digits))
+      return "none";
+    return (isOver || isLetter) && daysBetween(now.date, date) > FAR_DAYS ? "aside" : "due";
+  }
+
+  function judgeRelativeDate(phrase: Phrase, { time }: Due, index: number): Verdict {
+    const { offset, weekday, namedDay } = phrase.parts;
+    const cue = cues[index];
+    const isOver = cue === "past" || cue === "issued";
+    if (!namesDay(phrase.parts)) return isOver && !isLedBy(phrase, "at") ? "none" : "due";
+    // "Get the car serviced Friday" is a task, and a remark below one tells what has happened.
+    if (isOver && weekday && !weekday.which && !time && phrase.core.sentence > 0) return "aside";
+    if (!isLetter) return "due";
+    // In a letter "call us today" and "within 24 hours" are figures of speech.
+    if (offset) return time ? "none" : "due";
+    const isMeant =
+      namedDay !== "today" && (isLedBy(phrase, "by") || (weekday && cue === "deadline"));
+    return time || isMeant ? "due" : "aside";
   }
 
   function judge(phrase: Phrase, index: number): Verdict {
-    const due = dues[index];
+    const [due, cue] = [dues[index], cues[index]];
     if (!due || due.date < now.date || phrase === own?.phrase) return "none";
-    const { calendar, offset, weekday, clock, namedDay } = phrase.parts;
-    const cue = cueOf(phrase);
-    if (startsPeriod(index) || startsPeriod(index - 1)) return "aside";
-    if ((cue === "aside" && page.lines.length > 1) || (asksNothing && cue !== "deadline"))
-      return "aside";
-
-    const isOver = cue === "past" || cue === "issued";
-    if (calendar) {
-      const daysOff = daysBetween(now.date, due.date);
-      if (isOver && (daysOff === 0 || (!calendar.year && daysOff > FAR_DAYS.afterPastWords)))
-        return "aside";
-      if (cue === "issued" && isLetter) return "aside";
-      const isFar = isLetter && !calendar.year && daysOff > FAR_DAYS.letter;
-      return isFar ? "aside" : "due";
-    }
-    if (!namesDay(phrase.parts)) return isOver ? "none" : "due";
-    const { ends } = phrase.first.previous;
-    if (
-      isOver &&
-      weekday &&
-      !weekday.which &&
-      (ends.past || ends.issued || phrase.core.previous.ends.past)
-    )
-      return "aside";
-    if (!isLetter) return "due";
-    // In a letter "call us today" and "within 24 hours" are figures of speech.
-    if (offset) return due.time ? "none" : "due";
-    const isMeant = clock || isLedBy(phrase, "by") || (weekday && cue === "deadline");
-    return isMeant && (clock || namedDay !== "today") ? "due" : "aside";
+    const isAside = cue === "replaced" || (cue === "aside" && page.lines.length > 2);
+    if (isAside || (asksNothing && cue !== "deadline")) return "aside";
+    return (phrase.parts.calendar ? judgeCalendarDate : judgeRelativeDate)(phrase, due, index);
   }
 
   return phrases.map((phrase, index) => ({

@@ -1,5 +1,5 @@
 import { type Word, endsClause, startsLine } from "../text/word";
-import { continuesSomething, countsSomething } from "./otherNumbers";
+import { continuesSomething, countsSomething, isReference, isVersion } from "./otherNumbers";
 import { type CalendarDate, type Part, type PartContext, namesDay } from "./phrase";
 
 const YEARS_AHEAD = 25;
@@ -19,7 +19,7 @@ const separatorOf = (word: Word) =>
 const runsOn = ({ next }: Word, separator: string) =>
   next.digits === undefined
     ? next.gap === "" && next.text.length < 2 && next.text !== "t"
-    : next.gap === separator || next.gap === ":";
+    : next.gap === ":" || (next.gap === separator && next.next.gap !== ":");
 
 function inRegionOrder(first: Word, { isMonthFirst }: PartContext, canSwap: boolean): CalendarDate {
   const [a = 0, b = 0] = [first.digits, first.next.digits];
@@ -29,11 +29,13 @@ function inRegionOrder(first: Word, { isMonthFirst }: PartContext, canSwap: bool
 
 function withYear(first: Word, context: PartContext): Part {
   const [second, last] = [first.next, first.next.next];
-  const isSpaced = second.gap === " " && last.gap === " " && (context.lead.by || context.lead.on);
+  const isLed = context.lead.by || context.lead.on;
+  const isSpaced = second.gap === " " && last.gap === " " && isLed;
   const marks = isSpaced ? "  " : `${separatorOf(second)}${separatorOf(last)}`;
   const isMisread = /^(?:[.,]{2}| {2})$/.test(marks) && last.text.length === 4;
   if (!(isMisread || /^([./-])\1$/.test(marks)) || !isSmall(second)) return;
   if (runsOn(last, marks.charAt(0))) return;
+  if (last.text.length < 4 && (isReference(first) || (!isLed && isVersion(first, last)))) return;
 
   const { date: today } = context.now;
   if (first.text.length === 4 && isSmall(last) && fullYear(first, today)) {
@@ -57,7 +59,7 @@ function withoutYear(first: Word, context: PartContext): Part {
   const last = first.next;
   const separator = separatorOf(last);
   if (!separator || separator === "," || !isSmall(first) || !isSmall(last)) return;
-  if (runsOn(last, separator) || countsSomething(last)) return;
+  if (isReference(first) || runsOn(last, separator) || countsSomething(last)) return;
 
   const isLed = Boolean(lead.by || lead.on);
   const calendar = inRegionOrder(first, context, isLed && separator === "/");
@@ -79,6 +81,7 @@ function withoutYear(first: Word, context: PartContext): Part {
     separator === "/"
       ? written !== "24/7" && (!isFraction || endsClause(last))
       : /^\d\d-0\d$|^0\d-\d\d$/.test(written) ||
+        (separator === "-" && Number(first.text) > 12 && endsClause(last)) ||
         (language.hasOrdinalDot && /^\d\d\.0\d$/.test(written));
   return { parts: { calendar }, last, isDoubtful: !isLed && !isPlain };
 }

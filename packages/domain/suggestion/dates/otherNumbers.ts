@@ -2,11 +2,22 @@ import { type Word, startsLine } from "../text/word";
 
 const GLUE = /^[.,/:_-]?$/;
 
-/** "£4.10", "room 2.10", "KF-20-12": the number belongs to what stands before it. */
+/** "Room 2.10" or "Ref: 12/03". */
+export const isReference = ({ gap, previous }: Word): boolean =>
+  Boolean(previous.ends.reference) && !/[\n,–—]| -/.test(gap);
+
+/** "Install Blender 4.2.28", or "Router auf 7.5.27 aktualisieren". */
+export function isVersion(first: Word, last: Word): boolean {
+  const near = [last.next];
+  for (let word = first.previous; near.length <= 5; word = word.previous) near.push(word);
+  return last.gap === "." && near.some((word) => word.line === first.line && word.ends.software);
+}
+
+/** "£4.10" or "KF-20-12": the number belongs to what stands before it. */
 export function continuesSomething({ gap, previous }: Word): boolean {
   if (/[£$€#§№+] ?$/.test(gap) && !gap.endsWith("\n+ ")) return true;
   if (gap.includes("\n")) return false;
-  if (previous.ends.reference && !/[,–—]| -/.test(gap)) return true;
+
   // A lost space glues a number to the word before it, and a code has capitals.
   const isCode = previous.text.length <= 3 && Object.keys(previous.ends).length === 0;
   return GLUE.test(gap) && (previous.digits !== undefined || isCode || /[/_]/.test(gap));

@@ -40,21 +40,22 @@ export function readWeekday(first: Word, { lead, language, said }: PartContext):
   const which = (first.is.which ?? trailing)?.value;
   const last = trailing?.last ?? name.last;
   const parts = { weekday: { day: name.value, which }, ...dayPartIn(word, name.last) };
-  if (word.is.weekday) return { parts, last };
+  if (word.is.weekday || (word.is.dayPart && !(word.is.homonym && isLowerCase(word))))
+    return { parts, last };
 
   // Short names are words too: "sat", "so", "mar".
   if (said.namedDay || (said.calendar && !word.gap.includes("("))) return;
-  const isLabel = startsLine(word) && /^\.?:/.test(next.gap);
-  const isLastWord =
-    startsLine(next) &&
-    language.hasTwelveHourClock &&
-    !(isLowerCase(word) && name.value > 5) &&
-    !word.previous.is.joiner;
-  return {
-    parts,
-    last,
-    isDoubtful: !(lead.by || lead.on || first.is.which || isLabel || isLastWord),
-  };
+  const { homonym, name: firstName } = word.is;
+  const isOtherWord = homonym && isLowerCase(word) && !next.gap.startsWith(". ");
+  const isLed = lead.by || lead.on || first.is.which;
+  const opensLine =
+    startsLine(word) && !startsLine(next) && (!homonym || /^\.?(?::| [-–])/.test(next.gap));
+  const endsLine =
+    startsLine(next) && !word.previous.is.joiner && (word.text.length > 2 || !startsLine(word));
+  const isSure = isLed
+    ? !isOtherWord || language.hasTwelveHourClock
+    : (opensLine || endsLine) && !isOtherWord && !firstName;
+  return { parts, last, isDoubtful: !isSure };
 }
 
 function readLength(word: Word): Read<Offset> {
@@ -76,7 +77,9 @@ export function readOffset(word: Word): Part {
   const more = readLength(skip(length.last.next, "and"));
   const { last } = more ?? length;
   const { later, after, before, on } = last.next.is;
-  const link = after ?? before ?? (length.value.unit === "week" ? on : undefined);
+  // "A week on Friday" and "a week today".
+  const weekLink = on ?? (last.next.is.namedDay && { last });
+  const link = after ?? before ?? (length.value.unit === "week" ? weekLink : undefined);
   const isLater = later && (!link || later.last.end >= link.last.end);
   // In "in 3 days before lunch" only the days count.
   const from = link && skip(link.last.next, "filler");

@@ -8,6 +8,7 @@ import {
   addDays,
   addMinutes,
   addToDate,
+  daysBetween,
   startOfWeek,
   wallFromMillis,
   weekdayOf,
@@ -17,6 +18,7 @@ import type { CalendarDate, Offset, Parts } from "./phrase";
 const WEEKDAYS = ["monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"];
 /** Enough to reach the next 29 February, or the next month that has a 31st. */
 const TRIES = 9;
+const RECENT_DAYS = 120;
 
 /** Days and months past their end run over, so day 0 is the last of the month before. */
 const dateOf = (year: number, month: number, day: number): WallDate =>
@@ -102,6 +104,15 @@ export function resolvePhrase(parts: Parts, now: WallClock, written = now.date):
     ? resolveCalendar(calendar, written)
     : resolveRelative(parts, offset?.isFromPaper ? written : now.date);
   if (!date) return;
+  // The weekday can show that a date without a year has just gone by.
+  const yearBefore = calendar?.month && !calendar.year && weekday && addToDate(date, -1, "year");
+  if (
+    yearBefore &&
+    weekdayOf(yearBefore) === weekday.day % 7 &&
+    daysBetween(yearBefore, written) < RECENT_DAYS
+  )
+    return { date: yearBefore, time: null };
+
   const due = { date, time: resolveTime(parts) };
   if (offset) return offset.steps.reduce((sum, step) => addOffset(sum, step, now), due);
 

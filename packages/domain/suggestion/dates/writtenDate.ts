@@ -9,7 +9,7 @@ import {
   startsLine,
 } from "../text/word";
 import { fullYear } from "./numericDate";
-import { continuesSomething, countsSomething } from "./otherNumbers";
+import { continuesSomething, countsSomething, isReference } from "./otherNumbers";
 import type { CalendarDate, Part, PartContext } from "./phrase";
 
 const GAP_IN_DATE = /^ ?[.,/°-]?\s?$/;
@@ -21,7 +21,12 @@ const startsTime = ({ next }: Word) =>
 /** "3", "3rd", "third" or "three". */
 function readDay(word: Word): (Read<number> & { isOrdinal: boolean }) | undefined {
   const ordinal = numberOf(word, "ordinal");
-  const day = ordinal ?? readNumber(word);
+  // A camera can put a space into a number: "by 2 5 March".
+  const isSpaced =
+    /^[12] \d$|^3 [01]$/.test(word.text + word.next.gap + word.next.text) && word.previous.ends.by;
+  const day = isSpaced
+    ? { value: Number(word.text + word.next.text), last: word.next }
+    : (ordinal ?? readNumber(word));
   const isArticle = word.digits === undefined && word.text.length <= 2;
   if (!day || isArticle || day.value > 39 || (word.digits && word.text.length > 2)) return;
   const { next } = day.last;
@@ -73,11 +78,18 @@ function dayThenMonth(word: Word, context: PartContext): Part {
   // "Grade 4" above "January 5": the month has a day of its own.
   const other = monthThenDay(month.last, context);
   if (other && (startsLine(next) || (context.isMonthFirst && !day.isOrdinal))) return;
-  // "Bay 2 may need paint".
+  if (startsLine(next) && isReference(word)) return;
+  // "Bay 2 may need paint", "comprare 2 set di lenzuola".
   const { by, on, from } = context.lead;
-  const isVerb =
-    month.last.raw === "may" && !endsClause(month.last) && isLowerCase(month.last.next);
-  return { ...date, isDoubtful: isVerb && !(by || on || from || day.isOrdinal) };
+  const isOtherWord =
+    month.last.is.homonym &&
+    (isLowerCase(month.last) || !context.language.hasTwelveHourClock) &&
+    !endsClause(month.last) &&
+    isLowerCase(month.last.next);
+  return {
+    ...date,
+    isDoubtful: isOtherWord && !(by || on || from || day.isOrdinal || startsLine(word)),
+  };
 }
 
 function monthThenDay(word: Word, context: PartContext): Part {
@@ -103,7 +115,10 @@ function monthThenDay(word: Word, context: PartContext): Part {
     context.lead.by ||
     context.lead.on ||
     day.isOrdinal ||
-    endsClause(date.last) ||
+    (endsClause(date.last) &&
+      (context.language.hasTwelveHourClock ||
+        word.next.gap !== " " ||
+        (!isLowerCase(word) && isLowerCase(word.previous)))) ||
     date.parts.calendar?.year;
   const isUsual =
     context.language.hasTwelveHourClock &&
@@ -140,6 +155,8 @@ function dayAlone(word: Word, { lead, said, language }: PartContext): Part {
     (next.digits !== undefined && !/\s/.test(next.gap))
   )
     return;
+  if (next.is.ofMonth)
+    return { parts: { calendar: { day: day.value } }, last: next.is.ofMonth.last };
   const hasDot = language.hasOrdinalDot && word.digits && next.gap.startsWith(".");
   const isOrdinal = day.isOrdinal || hasDot;
   const isClosed = hasDot

@@ -5,6 +5,7 @@ import { lexiconOf } from "./lexicon";
 
 const SAMPLE_WORDS = 200;
 const DEVICE_HEAD_START = 0.75;
+const FOREIGN_WEIGHT = 3;
 const FOREIGN_LETTER = /[ãõåøðþý\u0100-\u0131\u0134-\u0151\u0154-\u1fff\u3040-\ud7af]/;
 
 function evidenceFor(language: Language, words: Word[]): number {
@@ -27,9 +28,9 @@ export function chooseLanguages(words: Word[], locale: string): Language[] {
   const device = LANGUAGES.find(({ code }) => code === locale.toLowerCase().split(/[-_]/)[0]);
 
   // A word with a capital may be a name, and names come from everywhere.
-  let most = sample.filter(
-    ({ raw }) => FOREIGN_LETTER.test(raw) && raw === raw.toLowerCase(),
-  ).length;
+  let most =
+    FOREIGN_WEIGHT *
+    sample.filter(({ raw }) => FOREIGN_LETTER.test(raw) && raw === raw.toLowerCase()).length;
   if (!device) most += DEVICE_HEAD_START;
   let best: Language | undefined;
   for (const language of LANGUAGES) {

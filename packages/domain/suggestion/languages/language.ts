@@ -37,7 +37,7 @@ export type Vocabulary = {
   before: Words;
 
   dayPart: Record<DayPart, Words>;
-  /** Written in one word with a weekday: "Samstagabend". */
+  /** Straight after a day, or in one word with it: "Friday night", "Samstagabend". */
   joinedDayPart?: Partial<Record<DayPart, Words>>;
   meridiem?: Record<"am" | "pm", Words>;
   namedHour: Record<"12" | "24", Words>;
@@ -60,6 +60,7 @@ export type Vocabulary = {
   /** These follow one, and leave with it too. */
   tail: Words;
   of: Words;
+  ofMonth: Words;
   to: Words;
   and: Words;
 
@@ -69,20 +70,32 @@ export type Vocabulary = {
   issued: Words;
   /** something that has happened, */
   past: Words;
+  /** a date that no longer holds, */
+  replaced: Words;
   /** or mere information. */
   aside: Words;
+  /** The first day on which something can be done, which gives way to the last. */
+  notBefore: Words;
   noAction: Words;
   openingHours: Words;
+  /** These mean opening hours only straight before a day or time. */
+  open: Words;
   timeLabel: Words;
+  /** With one of these, "at 7" is in the evening. */
+  evening: Words;
   /** These say nothing without their date, so they are no part of a title. */
   dateLabel: Words;
   /** A number after one of these is no date, */
   reference: Words;
   /** nor is a number before one of these. */
   measure: Words;
+  /** Near one of these, "4.2.28" is a version. */
+  software: Words;
   notADate: Words;
   /** Days and months that are also first names. */
   name?: Words;
+  /** Months and short weekdays that are everyday words too. */
+  homonym?: Words;
 
   salutation: Words;
   greeting: Words;
@@ -101,6 +114,9 @@ export type Vocabulary = {
   request: Words;
   /** A sentence can't end with one of these, so it goes on in the next line. */
   joiner: Words;
+  article: Words;
+  /** What people write down to do. */
+  verb: Words;
   /** Further everyday words, by which the language is told from the others. */
   common: Words;
 };

@@ -32,7 +32,9 @@ function buildLexicon({ words }: Language): Lexicon {
     if (typeof lists === "string") addList(tag as Tag, lists);
     else for (const [key, list] of Object.entries(lists)) addList(tag as Tag, list, key);
   }
-  for (const day of entriesOf(`${words.weekday}, ${words.namedDay.tomorrow}`).flat())
+  for (const day of entriesOf(
+    [words.weekday, words.shortWeekday, words.namedDay.tomorrow].join(),
+  ).flat())
     for (const [part, endings] of Object.entries(words.joinedDayPart ?? {}))
       for (const ending of entriesOf(endings).flat())
         for (const phrase of [day + ending, `${day} ${ending}`])

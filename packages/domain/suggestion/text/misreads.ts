@@ -16,6 +16,23 @@ export function calendarWordLike(text: string): string | undefined {
 const isKnown = (letters: string) =>
   LANGUAGES.some((language) => lexiconOf(language).has(foldWord(letters)));
 
+const isPreposition = (text: string) =>
+  LANGUAGES.some((language) =>
+    lexiconOf(language)
+      .get(text)
+      ?.some(([tag]) => tag === "by" || tag === "on"),
+  );
+
+/** Where "byfriday" or "ammontag" should have a space. */
+const lostSpaceIn = (text: string): number | undefined =>
+  [2, 3, 4].find(
+    (at) =>
+      text.length >= at + 5 &&
+      calendarWordLike(text.slice(at)) &&
+      isPreposition(text.slice(0, at)) &&
+      !isKnown(text),
+  );
+
 const asDigits = (letters: string) =>
   letters
     .replace(/o/gi, "0")
@@ -25,7 +42,7 @@ const asDigits = (letters: string) =>
     .replace(/Z/g, "2");
 
 /** In letters and digits run together, makes digits of the letters that stand for them: "1Oh3O". */
-export const restoreDigits = (chunk: string): string =>
+const restoreDigits = (chunk: string): string =>
   chunk.replace(/\D+/g, (letters, at: number) => {
     const [followsDigit, leadsDigit] = [at > 0, at + letters.length < chunk.length];
     const lookalikes = followsDigit ? /^[OolISBZ]+$/ : /^(?!Il)[OolIZ]+$/;
@@ -38,6 +55,31 @@ export const restoreDigits = (chunk: string): string =>
       leadsDigit || /^\d*h[OlI]+$/.test(head) ? head.replace(/[OlI]{1,2}$/, asDigits) : head;
     return isKnown(mended.replace(/\d/g, "")) ? mended : letters;
   });
+
+const part = (written: string, text = foldWord(written) || written) => ({
+  text,
+  length: written.length,
+});
+
+/** The words and numbers in a run of letters and digits, and how many characters each takes up. */
+export function readChunk(chunk: string): { text: string; length: number }[] {
+  const { text } = part(chunk);
+  if (!/\D/.test(chunk)) return [part(chunk, chunk)];
+  const meant = calendarWordLike(text);
+  if (!/\d/.test(chunk)) {
+    // Short words look like too many others: "mal" is not "Mai".
+    if (meant && text.length > 3 && !isKnown(text)) return [part(chunk, meant)];
+    const at = lostSpaceIn(text);
+    return at ? [part(chunk.slice(0, at)), part(chunk.slice(at))] : [part(chunk, text)];
+  }
+  if (meant) return [part(chunk, meant)];
+
+  const [, day = "", middle = "", year] = /^(\d\d?)(\D.{2,8}?)(20\d\d)?$/.exec(chunk) ?? [];
+  const month = calendarWordLike(foldWord(middle));
+  if (month) return [part(day), part(middle, month), ...(year ? [part(year)] : [])];
+  const runs = restoreDigits(chunk).match(/\d+|\D+/g) ?? [];
+  return runs.map((run) => (/^[ap]rn$/.test(run) ? part(run, shapeOf(run)) : part(run)));
+}
 
 const LOST_NUMBERS =
   /\b[lIO]{1,2}(?=[./:][\dOl][\dO./])|\d[./:][lIO]{1,2}(?=\b|[ap]m)|\b[lI]O(?=\b|[ap]m|h)|\|(?=\d[\s./:])|\bl(?=st\b|er\b)/g;

@@ -1,6 +1,7 @@
 import type { Language, Tag } from "../languages/language";
+import { mendNearMisses } from "./nearMisses";
 import { tagWords } from "./tagWords";
-import { type Span, type Word, startsLine } from "./word";
+import { type Span, type Word, isLowerCase, startsLine } from "./word";
 
 /** A line that has words. */
 export type Line = Span & { text: string; words: Word[]; first: Word; last: Word };
@@ -24,8 +25,14 @@ export const hasTag = ({ words }: { words: Word[] }, tag: Tag): boolean =>
 export const isWholly = (line: Line, tag: Tag): boolean => line.first.is[tag]?.last === line.last;
 
 /** "Subject:" and its like. */
-export const hasSubjectLabel = ({ first }: Line): boolean =>
-  /^\.? ?:|^\. /.test(first.is.subjectLabel?.last.next.gap ?? "");
+export function hasSubjectLabel({ first }: Line): boolean {
+  const next = first.is.subjectLabel?.last.next;
+  if (!next) return false;
+  return (
+    /^\.? ?:|^\. /.test(next.gap) ||
+    (first.line > 0 && first.text.length > 4 && !isLowerCase(first) && !isLowerCase(next))
+  );
+}
 
 function linesOf(text: string, words: Word[]): Line[] {
   return words.filter(startsLine).map((first) => {
@@ -58,6 +65,7 @@ export function readPage(
   language: Language | undefined,
   isChat: boolean,
 ): Page {
+  if (language) mendNearMisses(words, language);
   tagWords(words, language);
   const lines = linesOf(text, words);
   const salutation = findSalutation(lines.slice(0, -1));
@@ -70,6 +78,11 @@ export function readPage(
     salutation && salutation !== lines[0],
   ].filter(Boolean);
   const isFriendly = salutation === lines[0] && lines.length < LETTER_LINES;
-  const kind = isChat ? "chat" : signsOfLetter.length >= 2 && !isFriendly ? "letter" : "note";
+  const isList = lines.filter(({ start, first }) => start < first.start).length > lines.length / 2;
+  const kind = isChat
+    ? "chat"
+    : signsOfLetter.length >= 2 && !isFriendly && !isList
+      ? "letter"
+      : "note";
   return { text, words, lines, kind, salutation };
 }

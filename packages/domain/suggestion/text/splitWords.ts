@@ -1,24 +1,16 @@
-import { foldWord } from "../languages/lexicon";
-import { calendarWordLike, restoreDigits, restoreNumbers } from "./misreads";
+import { calendarWordLike, readChunk, restoreNumbers } from "./misreads";
 import type { Span, Word } from "./word";
 
 type Piece = Span & { text: string };
 
-const MISREAD_LENGTH = 5;
+const JOINED_LENGTHS = { min: 5, max: 12 };
 
 function piecesOf(chunk: string, start: number): Piece[] {
-  const text = foldWord(chunk) || chunk;
-  const whole = { text, start, end: start + chunk.length };
-  if (!/\D/.test(chunk)) return [whole];
-  const hasDigit = /\d/.test(chunk);
-  // Short words look like too many others: "mal" is not "Mai".
-  const meant = hasDigit || text.length >= MISREAD_LENGTH ? calendarWordLike(text) : undefined;
-  if (meant || !hasDigit) return [{ ...whole, text: meant ?? text }];
-  return [...restoreDigits(chunk).matchAll(/\d+|\D+/g)].map(({ 0: run, index }) => ({
-    text: foldWord(run) || run,
-    start: start + index,
-    end: start + index + run.length,
-  }));
+  let end = start;
+  return readChunk(chunk).map(({ text, length }) => {
+    end += length;
+    return { text, start: end - length, end };
+  });
 }
 
 /** "feb-" and "braio" on two lines, or "Sep tember". */
@@ -27,7 +19,7 @@ function isOneWord(head: Piece, rest: Piece, text: string): boolean {
   const joined = head.text + rest.text;
   if (/\d/.test(head.text.slice(-1) + rest.text)) return false;
   if (gap === "-\n" && /\p{Ll}/u.test(text.charAt(rest.start))) return true;
-  const isLongEnough = joined.length >= MISREAD_LENGTH && joined.length <= 12;
+  const isLongEnough = joined.length >= JOINED_LENGTHS.min && joined.length <= JOINED_LENGTHS.max;
   return isLongEnough && /^-?\s?$/.test(gap) && calendarWordLike(joined) === joined;
 }
 

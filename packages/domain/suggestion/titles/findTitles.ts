@@ -2,29 +2,59 @@ import type { Phrase } from "../dates/phrase";
 import { type Line, type Page, hasSubjectLabel } from "../text/page";
 import type { Locate } from "../text/photoBoxes";
 import type { Span } from "../text/word";
-import { findSubject } from "./letterSubject";
-import { isMeaningful } from "./lineKinds";
+import { findSubject, printSizeOf } from "./letterSubject";
+import { isAddress, isMeaningful } from "./lineKinds";
 import { passageAt, spanOfWords } from "./passages";
 import { shorten } from "./shorten";
 import { spansWithout, textOfSpans } from "./withoutDate";
 
 const LINES_TRIED = 8;
 const MESSAGE_WORDS = 3;
+const MESSAGE_LINES = 2;
+const HEADLINE_SIZE = 1.7;
+
+/** The first line of the message that holds a line. A chat starts with the other person's name. */
+function messageStart(line: Line, lines: Line[]): Line {
+  const index = lines.indexOf(line);
+  let start = line;
+  for (const above of lines.slice(Math.max(0, index - MESSAGE_LINES), index).reverse()) {
+    const isName = above === lines[0] && above.words.length < MESSAGE_WORDS;
+    if (isName || above.words.length === 1 || above.first.line + 1 < start.first.line) break;
+    start = above;
+  }
+  return start;
+}
+
+/** On a label or a ticket, a line near the top in much larger print than the first. */
+function headline([first, ...others]: Line[], locate: Locate): Line | undefined {
+  const size = first ? printSizeOf(first, locate) : 0;
+  return others
+    .slice(0, 2)
+    .find((line) => size > 0 && printSizeOf(line, locate) > size * HEADLINE_SIZE);
+}
 
 /** The lines that a title could start on, likeliest first. */
 function titleLines(page: Page, dateLine: Line | undefined, locate: Locate): (Line | undefined)[] {
   const { lines, kind, salutation } = page;
-  const meaningful = lines.filter((line) => line !== salutation && isMeaningful(line));
-  // A chat starts with the other person's name.
-  if (kind === "chat")
+  const meaningful = lines.filter(
+    (line) => (kind !== "letter" || line !== salutation) && isMeaningful(line),
+  );
+  if (kind === "chat") {
+    const messages = meaningful.filter(({ words }) => words.length >= MESSAGE_WORDS);
     return [
-      dateLine,
-      ...meaningful.filter(({ words }) => words.length >= MESSAGE_WORDS),
-      ...meaningful,
+      dateLine && messageStart(dateLine, lines),
+      ...messages,
+      ...meaningful.slice(1),
+      meaningful[0],
     ];
-  if (kind === "note") return [lines.find(hasSubjectLabel), ...meaningful];
-  const opening = salutation && meaningful.find(({ start }) => start > salutation.start);
-  return [findSubject(page, locate) ?? opening, meaningful[0]];
+  }
+  if (kind === "letter") {
+    const opening = salutation && meaningful.find(({ start }) => start > salutation.start);
+    return [findSubject(page, locate) ?? opening, meaningful[0]];
+  }
+  const hasLetterhead = lines.slice(1, -2).some(isAddress);
+  const subject = hasLetterhead ? findSubject(page, locate) : lines.find(hasSubjectLabel);
+  return [subject ?? headline(meaningful, locate), ...meaningful];
 }
 
 /** Titles without the due date's phrases, best first, and the parts of the text that make them. */
@@ -42,7 +72,8 @@ export function findTitles(
     .slice(0, LINES_TRIED)
     .flatMap((line) => (line ? passageAt(line, page, phrases) : []));
   // What a letter asks for is the next best thing to its subject: "Please pay £84.20".
-  if (page.kind === "letter" && first && last) passages.splice(1, 0, spanOfWords(first, last));
+  if (first && last && sentence.length > MESSAGE_WORDS)
+    passages.splice(page.kind === "letter" ? 1 : 3, 0, spanOfWords(first, last));
 
   const toTitles = (spansTried: Span[]) =>
     spansTried

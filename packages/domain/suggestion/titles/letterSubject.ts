@@ -1,7 +1,15 @@
 import { type Line, type Page, hasSubjectLabel, hasTag } from "../text/page";
 import type { Locate } from "../text/photoBoxes";
 import { isLowerCase } from "../text/word";
-import { hasPrice, isAddress, isMeaningful } from "./lineKinds";
+import {
+  endsInDate,
+  hasPostcode,
+  hasPrice,
+  hasReferenceNumber,
+  isAddress,
+  isDetail,
+  isMeaningful,
+} from "./lineKinds";
 
 const HEAD_LINES = 30;
 const MAX_WORDS = 12;
@@ -9,21 +17,10 @@ const LARGE_PRINT = 1.15;
 const MIN_SCORE = 2;
 
 /** A tilted line's box is taller than its letters, so their width tells the size better. */
-function printSizeOf(line: Line, locate: Locate): number {
+export function printSizeOf(line: Line, locate: Locate): number {
   const [box] = locate(line);
-  return box ? box.width / line.text.length : 0;
+  return box ? Math.max(box.width, box.height) / line.text.length : 0;
 }
-
-const hasReferenceNumber = ({ words }: Line) =>
-  words.some(
-    (word) =>
-      word.digits !== undefined &&
-      (word.previous.ends.reference || (word.text.length >= 4 && !/^20\d\d$/.test(word.text))),
-  );
-
-const endsInDate = ({ last, text }: Line) =>
-  /\d[./-]\d\d?[./-]\d{2,4}$/.test(text) ||
-  (last.digits !== undefined && /\d\S{0,2},? (?:de )?\S+ (?:de )?\d{4}$|\d, \d{4}$/.test(text));
 
 /** The line that says what a letter is about: labelled so, or else the most like a heading. */
 export function findSubject({ lines, salutation }: Page, locate: Locate): Line | undefined {
@@ -34,6 +31,7 @@ export function findSubject({ lines, salutation }: Page, locate: Locate): Line |
 
   const sizes = head.map((line) => printSizeOf(line, locate));
   const usualSize = [...sizes].sort((a, b) => a - b)[sizes.length >> 1] ?? 0;
+  const pricesAt = head.findIndex(hasPrice);
   const greetsAt = salutation ? lines.indexOf(salutation) : Number.NaN;
 
   function scoreOf(line: Line, index: number): number {
@@ -42,13 +40,19 @@ export function findSubject({ lines, salutation }: Page, locate: Locate): Line |
     const namesSubject = hasTag(line, "subject");
     const isProse =
       /[.,]$/.test(line.text) || line.words.length > MAX_WORDS || isLowerCase(line.first);
+    const names = line.words.filter(({ text, is }) => /^\D{3}/.test(text) && !is.reference);
+    const isReference = hasReferenceNumber(line) && (names.length <= 1 || !namesSubject);
+    const above = lines[index - 1];
+    const isTown = above && isAddress(above) && !hasPostcode(above) && line.words.length <= 2;
+    const isRecipient = line.words.length <= 3 && line.last.text === salutation?.last.text;
     const runsOn = line.last.next.sentence === line.last.sentence;
     const signs: [unknown, number][] = [
-      [namesSubject, 4],
-      [index === greetsAt - 1, 3],
+      [namesSubject, line.first.is.subject ? 5 : 4],
+      [index === greetsAt - 1, isReference ? 1 : 3],
+      [index < greetsAt - 1 && lines.slice(index + 1, greetsAt).every(isDetail), 2],
       [
         index === greetsAt + 1,
-        runsOn || (/[.:?!]( |$)/.test(line.text) && line.words.length > 6) ? -4 : 2.5,
+        runsOn || (/[.:?!]( |$)/.test(line.text) && line.words.length > 6) ? -4 : 2.8,
       ],
       [usualSize > 0 && (sizes[index] ?? 0) > usualSize * LARGE_PRINT, salutation ? 2 : 1],
       [line.text === line.text.toUpperCase(), 0.5],
@@ -58,12 +62,14 @@ export function findSubject({ lines, salutation }: Page, locate: Locate): Line |
       [below && isAddress(below) && !isAddress(line), namesSubject ? -1 : -2],
       [line.first.is.honorific || line.first.is.addressee, namesSubject ? -2 : -6],
       [hasTag(line, "organisation"), -1],
-      [hasReferenceNumber(line), line.words.length <= 4 || !namesSubject ? -2.5 : -1.5],
+      [!namesSubject && (isTown || isRecipient), -3],
+      [hasReferenceNumber(line), isReference ? -3.5 : -1.5],
       [
         endsInDate(line),
         namesSubject && !hasTag(line, "issued") && !hasTag(line, "dateLabel") ? -1.5 : -6,
       ],
       [hasPrice(line), -3],
+      [!salutation && pricesAt >= 0 && index > pricesAt, line.words.length < 3 ? -4 : -1],
     ];
     return signs.reduce((sum, [applies, points]) => sum + (applies ? points : 0), 0);
   }

@@ -6,11 +6,28 @@ const POSTCODE =
 const PRICE = /[£$€] ?\d|\d ?(?:€|EUR|CHF)|\d[.,]\d\d$/;
 const GREETING_WORDS = 3;
 
+export const hasPostcode = (line: Line): boolean => POSTCODE.test(line.text);
+
 export const isAddress = (line: Line): boolean =>
-  POSTCODE.test(line.text) ||
+  hasPostcode(line) ||
   (/\d/.test(line.text) && (hasTag(line, "streetBefore") || hasTag(line, "streetAfter")));
 
 export const hasPrice = (line: Line): boolean => PRICE.test(line.text);
+
+export const hasReferenceNumber = ({ words }: Line): boolean =>
+  words.some(
+    (word) =>
+      word.digits !== undefined &&
+      (word.previous.ends.reference || (word.text.length >= 4 && !/^20\d\d$/.test(word.text))),
+  );
+
+export const endsInDate = ({ last, text }: Line): boolean =>
+  /\d[./-]\d\d?[./-]\d{2,4}$/.test(text) ||
+  (last.digits !== undefined && /\d\S{0,2},? (?:de )?\S+ (?:de )?\d{4}$|\d, \d{4}$/.test(text));
+
+/** A date or a customer number, as they stand between a heading and the salutation. */
+export const isDetail = (line: Line): boolean =>
+  endsInDate(line) || (hasReferenceNumber(line) && (hasTag(line, "reference") || !isAddress(line)));
 
 /** "Hi Sam!" or "Good morning", with nothing more to it. */
 export function isGreeting(words: Word[]): boolean {
@@ -24,9 +41,9 @@ export function isGreeting(words: Word[]): boolean {
   );
 }
 
-const saysNothing = ({ is, ends, digits, text }: Word) =>
+const saysNothing = ({ is, ends, digits, text, raw }: Word) =>
   digits !== undefined ||
-  (text.length < 2 && text < "\u0250") ||
+  (text.length < 3 && !/^[A-Z]{2}$/.test(raw) && text < "\u0250") ||
   ends.dateLabel ||
   is.shortWeekday ||
   is.month ||

@@ -1,33 +1,11 @@
 import type { Phrase } from "../dates/phrase";
 import { type Line, type Page, hasSubjectLabel, hasTag } from "../text/page";
-import { type Span, type Word, isLowerCase, startsLine, wordsFrom } from "../text/word";
+import { type Span, type Word, startsLine, wordsFrom } from "../text/word";
 import { isGreeting } from "./lineKinds";
+import { lastLineOf } from "./wrappedLines";
 
-const MAX_LINES = 4;
 /** A passage up to this long is read at a glance, even if it holds two sentences. */
 const GLANCE = 50;
-/** A line this long that ends in mid-sentence was wrapped by the margin. */
-const FULL_LINE = 40;
-
-/** Whether the sentence of one line goes on in the next, which could also be a remark or an item. */
-function wraps(line: Line, below: Line, further: Line | undefined, dateWords: Set<Word>): boolean {
-  if (/[.!?:]$/.test(line.text) || !/\n[£$€]?$/.test(below.first.gap)) return false;
-  if (line.last.ends.joiner || /[&+]$|\p{L}-$/u.test(line.text)) return true;
-  const rest = below.words.filter((word) => !dateWords.has(word));
-  const [next] = rest;
-  if (!next || !isLowerCase(next) || hasTag(below, "past") || hasTag(below, "issued")) return false;
-  if (dateWords.has(line.last)) return dateWords.has(below.first) && rest.length === 1;
-  if (next.is.joiner && next === below.first) return true;
-  if (line.text.length >= FULL_LINE) return true;
-  const isList =
-    isLowerCase(line.first) ||
-    (further &&
-      isLowerCase(further.first) &&
-      !further.first.is.joiner &&
-      !dateWords.has(further.first) &&
-      !dateWords.has(further.last));
-  return !isList && (line.words.length === 1 || rest.length === 1);
-}
 
 /** Past list numbers and openings such as "Reminder:", "Hi Sam," and "remind me to". */
 function skipOpening(line: Line): Word {
@@ -37,7 +15,9 @@ function skipOpening(line: Line): Word {
   if (first.is.request) return first.is.request.last.next;
   const isListNumber =
     /^\d$/.test(first.text) && /^(?:\.?\)|\.) $/.test(first.next.gap) && !first.next.is.month;
-  if (isListNumber || /^\[x\]/i.test(line.text)) return first.next;
+  // A camera reads an empty tick box as "O", "0" or "[J".
+  const isTickBox = /^(?:\[[xX]\]|\[?[O0oJ]{1,2}\]? (?=\p{Lu}\p{Ll}))/u.test(line.text);
+  if (isListNumber || isTickBox) return first.next;
   const pause = words.slice(0, 5).findIndex((word, index) => index > 0 && /[,!.]/.test(word.gap));
   return (pause > 0 && isGreeting(words.slice(0, pause)) && words[pause]) || first;
 }
@@ -52,21 +32,17 @@ export function spanOfWords(first: Word, last: Word): Span {
 }
 
 /** The words that a title starting on this line is made from. */
-export function passageAt(line: Line, { lines }: Page, phrases: Phrase[]): Span {
+export function passageAt(line: Line, page: Page, phrases: Phrase[]): Span {
   const dateWords = new Set(phrases.flatMap(({ first, last }) => wordsFrom(first, last)));
-  const index = lines.indexOf(line);
-  let lastLine = line;
-  for (const [step, below] of lines.slice(index + 1, index + MAX_LINES).entries()) {
-    if (!wraps(lastLine, below, lines[index + step + 2], dateWords)) break;
-    lastLine = below;
-  }
-
-  const words = wordsFrom(skipOpening(line), lastLine.last);
-  const [first = line.first] = words;
+  const words = wordsFrom(skipOpening(line), lastLineOf(line, page, dateWords).last);
   const said = words.filter((word) => !dateWords.has(word));
   const isLong = said.reduce((length, word) => length + word.raw.length + 1, 0) > GLANCE;
+
   // A first sentence of a word or two ("Good news!") needs the next one.
-  const lastSentence = isLong ? said[2]?.sentence : undefined;
-  const kept = words.filter((word) => word.sentence <= (lastSentence ?? word.sentence));
-  return spanOfWords(first, kept.at(-1) ?? line.last);
+  const opening = words.filter((word) => word.sentence <= (said[2] ?? word).sentence);
+  const dated = words.filter((word) => word.sentence === phrases[0]?.core.sentence);
+  const isSmallTalk =
+    !hasTag({ words: opening }, "subject") && !hasTag({ words: opening }, "deadline");
+  const kept = !isLong ? words : isSmallTalk && dated.length - dateWords.size > 4 ? dated : opening;
+  return spanOfWords(kept[0] ?? line.first, kept.at(-1) ?? line.last);
 }

@@ -1,0 +1,43 @@
+import { isOverdue } from "../../task/due";
+import { type WallClock, type WallDate, addDays, daysBetween } from "../../time/wallTime";
+import type { Page } from "../text/page";
+import { startsLine } from "../text/word";
+import type { Phrase } from "./phrase";
+import { resolvePhrase } from "./resolvePhrase";
+import { cueOf, runsTo, wordsBefore } from "./surroundings";
+
+/** Letters are sometimes dated ahead, for the post. */
+const POSTDATED_DAYS = 2;
+const OLDEST_DAYS = 365;
+const DATELINE_WORDS = 6;
+
+/** The day on which a paper was written: the first that is called so, or that heads it and has come. */
+export function findOwnDate(
+  page: Page,
+  phrases: Phrase[],
+  now: WallClock,
+): { phrase: Phrase; date: WallDate } | undefined {
+  for (const [index, phrase] of phrases.entries()) {
+    const due = phrase.parts.calendar?.year ? resolvePhrase(phrase.parts, now) : undefined;
+    const before = phrases[index - 1];
+    if (
+      !due ||
+      daysBetween(due.date, now.date) > OLDEST_DAYS ||
+      (before && runsTo(before.last, phrase))
+    )
+      continue;
+
+    const cue = cueOf(phrase);
+    const isInHead = phrase.last.end < (page.salutation?.start ?? 0);
+    const hasCome = due.time
+      ? isOverdue(due, now)
+      : due.date <= addDays(now.date, isInHead ? POSTDATED_DAYS : 0);
+    // On a card, today's date can be that of the appointment.
+    const canBeUnlabelled =
+      page.kind === "letter" || (page.lines.length > 2 && isOverdue(due, now));
+    const isDateline =
+      !cue && startsLine(phrase.last.next) && wordsBefore(phrase).length <= DATELINE_WORDS;
+    if (hasCome && (cue === "issued" || (isDateline && canBeUnlabelled)))
+      return { phrase, date: due.date };
+  }
+}
