@@ -2,7 +2,7 @@ import { likelyLanguage } from "@packages/domain/attachment/readingLanguage";
 import { inReadingOrder } from "@packages/domain/attachment/readingOrder";
 import type { RecognizedLine } from "@packages/domain/attachment/recognizedLine";
 
-import { loadDetector } from "./paddle";
+import { loadPaddle } from "./paddle";
 import { openPhoto } from "./pixels";
 import { readPage } from "./readPage";
 import { loadTesseract } from "./tesseract";
@@ -13,7 +13,7 @@ export type EngineReply = { lines: RecognizedLine[] } | { error: string };
 
 async function recognize({ locale, uri }: EngineRequest): Promise<RecognizedLine[]> {
   const language = likelyLanguage(locale);
-  await Promise.all([loadDetector(), loadTesseract(language)]);
+  await Promise.all([loadPaddle(), loadTesseract(language)]);
   if (!uri) return [];
   const photo = await openPhoto(uri);
   try {

@@ -4,8 +4,9 @@ import * as ort from "onnxruntime-web/wasm";
 import { DetectionService, Image, type OrtModule, RecognitionService } from "paddleocr";
 
 import { ENGINE_PATH, PADDLE_FILES } from "./engineFiles";
+import type { Reading } from "./lineReading";
 import { loadOnce } from "./loadOnce";
-import { drawnAt, pixelsOf } from "./pixels";
+import { drawnAt, evenlyLit } from "./pixels";
 
 const DETECTION_SIDE = 800;
 // The detector takes sides that are multiples of this.
@@ -22,16 +23,26 @@ async function download(name: string): Promise<Response> {
 const openModel = async (name: string) =>
   runtime.InferenceSession.create(await (await download(name)).arrayBuffer());
 
-export const loadDetector = loadOnce<void, DetectionService>(
-  async () => new DetectionService(runtime, await openModel(PADDLE_FILES.detector)),
-);
+const openDetector = async () =>
+  // Looser than the defaults, which lose handwriting and cut off its loops.
+  new DetectionService(runtime, await openModel(PADDLE_FILES.detector), {
+    boxScoreThreshold: 0.4,
+    unclipRatio: 1.8,
+  });
 
-const loadReader = loadOnce<void, RecognitionService>(async () => {
+async function openReader() {
   const alphabet = await (await download(PADDLE_FILES.alphabet)).text();
   return new RecognitionService(runtime, await openModel(PADDLE_FILES.reader), {
     charactersDictionary: [...alphabet.split("\n"), " "],
   });
-});
+}
+
+type Paddle = { detector: DetectionService; reader: RecognitionService };
+
+export const loadPaddle = loadOnce<void, Paddle>(async () => ({
+  detector: await openDetector(),
+  reader: await openReader(),
+}));
 
 const asImage = ({ width, height, data }: ImageData) =>
   new Image(width, height, 4, new Uint8Array(data.buffer));
@@ -41,7 +52,8 @@ export async function findLines(photo: ImageBitmap): Promise<Outline[]> {
   const small = shrunkTo(photo, DETECTION_SIDE);
   const stepped = (side: number) => Math.ceil(side / DETECTION_STEP) * DETECTION_STEP;
   const size = { width: stepped(small.width), height: stepped(small.height) };
-  const boxes = await (await loadDetector()).run(asImage(pixelsOf(drawnAt(photo, size))));
+  const { detector } = await loadPaddle();
+  const boxes = await detector.run(asImage(evenlyLit(drawnAt(photo, size))));
   return boxes.map(
     ({ points }) =>
       points?.map(({ x, y }) => ({
@@ -51,9 +63,10 @@ export async function findLines(photo: ImageBitmap): Promise<Outline[]> {
   );
 }
 
-export async function readWithPaddle(line: ImageData) {
+export async function readWithPaddle(line: ImageData): Promise<Reading> {
   const whole = { x: 0, y: 0, width: line.width, height: line.height };
-  const [read] = await (await loadReader()).run(asImage(line), [whole]);
+  const { reader } = await loadPaddle();
+  const [read] = await reader.run(asImage(line), [whole]);
   // The model also knows Chinese, whose wide punctuation it mixes in.
   const text = read?.text.normalize("NFKC").replace(/\p{Script=Han}/gu, "") ?? "";
   return { text: text.trim(), confidence: read?.confidence ?? 0 };

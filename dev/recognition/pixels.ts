@@ -8,6 +8,11 @@ import type { Size } from "@packages/domain/attachment/photoSize";
 
 // What both readers' models take.
 const LINE_HEIGHT = 48;
+// Wider than a letter, and narrower than the edge of a shadow.
+const LIGHT_PATCH = 48;
+const PAPER = 200;
+// Keeps the grain of dark areas from being blown up.
+const NOISE = 16;
 
 export const openPhoto = async (uri: string): Promise<ImageBitmap> =>
   createImageBitmap(await (await fetch(uri)).blob());
@@ -21,15 +26,30 @@ function whiteSheet({ width, height }: Size) {
   return sheet;
 }
 
-export type Sheet = ReturnType<typeof whiteSheet>;
+type Sheet = ReturnType<typeof whiteSheet>;
 
-export const pixelsOf = (sheet: Sheet): ImageData =>
+const pixelsOf = (sheet: Sheet): ImageData =>
   sheet.getImageData(0, 0, sheet.canvas.width, sheet.canvas.height);
 
-export function drawnAt(photo: ImageBitmap, size: Size): Sheet {
+export function drawnAt(photo: CanvasImageSource, size: Size): Sheet {
   const sheet = whiteSheet(size);
   sheet.drawImage(photo, 0, 0, size.width, size.height);
   return sheet;
+}
+
+/** Divides each pixel by the brightness around it, so that paper in a shadow is like paper beside it. */
+export function evenlyLit(sheet: Sheet): ImageData {
+  const { width, height } = sheet.canvas;
+  const patches = {
+    width: Math.ceil(width / LIGHT_PATCH),
+    height: Math.ceil(height / LIGHT_PATCH),
+  };
+  const light = pixelsOf(drawnAt(drawnAt(sheet.canvas, patches).canvas, sheet.canvas)).data;
+  const image = pixelsOf(sheet);
+  const { data } = image;
+  for (let at = 0; at < data.length; at++)
+    if (at % 4 < 3) data[at] = (PAPER * ((data[at] ?? 0) + NOISE)) / ((light[at] ?? 0) + NOISE);
+  return image;
 }
 
 /** One line of the photo, cut out and laid straight. */
@@ -39,5 +59,5 @@ export function straightened(photo: ImageBitmap, outline: Outline): ImageData {
   sheet.scale(scale, scale);
   sheet.rotate(-directionOf([outline]));
   sheet.drawImage(photo, -outline[0].x, -outline[0].y);
-  return pixelsOf(sheet);
+  return evenlyLit(sheet);
 }

@@ -2,61 +2,66 @@ import { type Outline, lengthOf, thicknessOf } from "@packages/domain/attachment
 import type { ReadingLanguage } from "@packages/domain/attachment/readingLanguage";
 import type { FoundText } from "@packages/domain/attachment/readingOrder";
 
+import { type Reading, type WordedReading, combined, isSure } from "./lineReading";
 import { findLines, readWithPaddle } from "./paddle";
 import { straightened } from "./pixels";
 import { readWithTesseract } from "./tesseract";
 
-const SURE = 0.7;
+const TRIAL_LINES = 2;
 const BELIEVABLE = 0.6;
-const TRIAL_LINES = 3;
+// In line heights. On longer lines Paddle is slow, and drops letters.
+const SHORT_LINE = 12;
 
-type Reading = FoundText & { confidence: number };
+type Line = WordedReading & { corners: Outline; pixels: ImageData };
 
 const quarterTurned = ([a, b, c, d]: Outline): Outline => [b, c, d, a];
 const upsideDown = ([a, b, c, d]: Outline): Outline => [c, d, a, b];
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
-const confidenceIn = (readings: Reading[]) =>
-  sum(readings.map(({ confidence }) => confidence)) / readings.length;
+const confidenceIn = (lines: Reading[]) => sum(lines.map(({ confidence }) => confidence));
 
-// A leaf or a crease is read as a stray letter or two.
+// A leaf or a crease is read as a stray letter.
 const isText = ({ text, confidence }: Reading) =>
   confidence >= BELIEVABLE && /[\p{L}\p{N}].*[\p{L}\p{N}]/u.test(text);
+
+const isInDoubt = (line: Line) =>
+  !isSure(line) ||
+  (line.pixels.width < SHORT_LINE * line.pixels.height && !line.words.every(isSure));
+
+async function withSecondOpinion(readings: Promise<Line>[]): Promise<Line[]> {
+  const lines: Line[] = [];
+  for (const line of await Promise.all(readings))
+    lines.push(
+      isInDoubt(line) ? { ...line, ...combined(line, await readWithPaddle(line.pixels)) } : line,
+    );
+  return lines;
+}
 
 /** Paddle finds the lines, Tesseract reads them, and Paddle reads again where Tesseract is unsure. */
 export async function readPage(
   photo: ImageBitmap,
   language: ReadingLanguage,
 ): Promise<FoundText[]> {
-  const read = (outlines: Outline[]): Promise<Reading[]> =>
-    Promise.all(
-      outlines.map(async (corners) => ({
-        corners,
-        ...(await readWithTesseract(straightened(photo, corners), language)),
-      })),
+  const read = (outlines: Outline[]) =>
+    withSecondOpinion(
+      outlines.map(async (corners) => {
+        const pixels = straightened(photo, corners);
+        return { corners, pixels, ...(await readWithTesseract(pixels, language)) };
+      }),
     );
 
-  /** The longest lines show which way up the page is. */
-  async function readRightWayUp(outlines: Outline[]): Promise<Reading[]> {
-    const rest = outlines.toSorted((a, b) => lengthOf(b) - lengthOf(a));
-    const longest = rest.splice(0, TRIAL_LINES);
-    const trial = await read(longest);
-    if (confidenceIn(trial) < SURE) {
-      const turned = await read(longest.map(upsideDown));
-      if (confidenceIn(await reread(turned)) > confidenceIn(await reread(trial)))
-        return [...turned, ...(await reread(await read(rest.map(upsideDown))))];
-    }
-    return reread([...trial, ...(await read(rest))]);
-  }
+  const found = await findLines(photo);
+  const isSideways = sum(found.map(thicknessOf)) > sum(found.map(lengthOf));
+  const rest = (isSideways ? found.map(quarterTurned) : found).sort(
+    (a, b) => lengthOf(b) - lengthOf(a),
+  );
 
-  async function reread(readings: Reading[]): Promise<Reading[]> {
-    for (const reading of readings.filter(({ confidence }) => confidence < SURE)) {
-      const second = await readWithPaddle(straightened(photo, reading.corners));
-      if (second.confidence > reading.confidence) Object.assign(reading, second);
-    }
-    return readings;
-  }
-
-  const outlines = await findLines(photo);
-  const isSideways = sum(outlines.map(thicknessOf)) > sum(outlines.map(lengthOf));
-  return (await readRightWayUp(isSideways ? outlines.map(quarterTurned) : outlines)).filter(isText);
+  // The longest lines show which way up the page is.
+  const longest = rest.splice(0, TRIAL_LINES);
+  const asFound = await read(longest);
+  const turned = asFound.every(isSure) ? [] : await read(longest.map(upsideDown));
+  const lines =
+    confidenceIn(turned) > confidenceIn(asFound)
+      ? [...turned, ...(await read(rest.map(upsideDown)))]
+      : [...asFound, ...(await read(rest))];
+  return lines.filter(isText);
 }

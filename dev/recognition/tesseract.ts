@@ -1,10 +1,14 @@
 import type { ReadingLanguage } from "@packages/domain/attachment/readingLanguage";
-import { OEM, PSM, createWorker } from "tesseract.js";
+import { OEM, PSM, createScheduler, createWorker } from "tesseract.js";
 
 import { ENGINE_PATH, TESSERACT_LANGUAGES } from "./engineFiles";
+import type { Reading, WordedReading } from "./lineReading";
 import { loadOnce } from "./loadOnce";
 
-export const loadTesseract = loadOnce(async (language: ReadingLanguage) => {
+// A letter has dozens of lines, which can be read side by side.
+const WORKERS = 2;
+
+async function startWorker(language: ReadingLanguage) {
   const worker = await new Promise<Tesseract.Worker>((resolve, reject) => {
     createWorker(TESSERACT_LANGUAGES[language], OEM.LSTM_ONLY, {
       // Without these three paths it calls a CDN.
@@ -19,6 +23,13 @@ export const loadTesseract = loadOnce(async (language: ReadingLanguage) => {
   });
   await worker.setParameters({ tessedit_pageseg_mode: PSM.SINGLE_LINE, user_defined_dpi: "300" });
   return worker;
+}
+
+export const loadTesseract = loadOnce(async (language: ReadingLanguage) => {
+  const scheduler = createScheduler();
+  const starts = Array.from({ length: WORKERS }, () => startWorker(language));
+  for (const worker of await Promise.all(starts)) scheduler.addWorker(worker);
+  return scheduler;
 });
 
 /** A grey PGM file, which unlike a PNG costs nothing to write or to open. */
@@ -27,7 +38,20 @@ function asGreyFile({ width, height, data }: ImageData): Blob {
   return new Blob([`P5 ${width} ${height} 255\n`, greens]);
 }
 
-export async function readWithTesseract(line: ImageData, language: ReadingLanguage) {
-  const { data } = await (await loadTesseract(language)).recognize(asGreyFile(line));
-  return { text: data.text.trim(), confidence: data.confidence / 100 };
+const asReading = ({ text, confidence }: Reading): Reading => ({
+  text: text.trim(),
+  confidence: confidence / 100,
+});
+
+export async function readWithTesseract(
+  line: ImageData,
+  language: ReadingLanguage,
+): Promise<WordedReading> {
+  const scheduler = await loadTesseract(language);
+  const { data } = await scheduler.addJob("recognize", asGreyFile(line), {}, { blocks: true });
+  const words = (data.blocks ?? [])
+    .flatMap((block) => block.paragraphs)
+    .flatMap((paragraph) => paragraph.lines)
+    .flatMap((each) => each.words);
+  return { ...asReading(data), words: words.map(asReading) };
 }
