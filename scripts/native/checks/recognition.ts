@@ -1,3 +1,24 @@
+import assert from "node:assert/strict";
+
 import type { NativeCheck } from "../generatedProjects";
 
-export const check: NativeCheck = () => {}; // SLOT
+const METRICS_COMPONENTS = [
+  "TransportBackendDiscovery",
+  "JobInfoSchedulerService",
+  "AlarmManagerSchedulerBroadcastReceiver",
+];
+
+export const check: NativeCheck = ({ read, manifest }) => {
+  assert(
+    /^ENV\['EXPO_MLKIT_OCR_DISABLE_MLKIT'\] = '1'$/m.test(read("ios/Podfile")),
+    "iOS would link ML Kit instead of using Vision",
+  );
+  for (const name of METRICS_COMPONENTS)
+    assert(manifest.includes(`.${name}" tools:node="remove"`), `Android keeps ML Kit's ${name}`);
+  assert(
+    JSON.parse(read("package.json")).expo?.autolinking?.android?.buildFromSource?.includes(
+      "expo-image-manipulator",
+    ),
+    "Android would link the prebuilt expo-image-manipulator, which lacks our patch",
+  );
+};

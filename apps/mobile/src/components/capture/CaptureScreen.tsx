@@ -1,6 +1,9 @@
+import { useEffect } from "react";
+
 import Keyboard from "lucide-react-native/icons/keyboard";
 import Lock from "lucide-react-native/icons/lock";
 
+import { useCore } from "../../hooks/useCore";
 import { useWording } from "../../hooks/useWording";
 import type { ScreenProps } from "../../navigation/routes";
 import { IconButton } from "../common/IconButton";
@@ -8,6 +11,10 @@ import { CameraPage } from "./CameraPage";
 
 export function CaptureScreen({ route, navigation }: ScreenProps<"Capture">) {
   const { t } = useWording();
+  const { recognizer, region } = useCore().ports;
+  // The models load while the person aims, so a launch that only ticks a task never pays for them.
+  useEffect(() => void recognizer.warmUp(region().tag), [recognizer, region]);
+
   const review = (imageUri?: string) =>
     navigation.replace("ReviewCapture", { imageUri, listId: route.params?.listId });
   return (
