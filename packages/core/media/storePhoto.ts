@@ -1,8 +1,8 @@
+import { PHOTO_SIDE, THUMBNAIL_SIDE } from "@packages/domain/attachment/photoSize";
+
 import type { Core } from "../core";
 import { refusal } from "../refusal";
 
-const PHOTO_SIDE = 2048;
-const THUMBNAIL_SIDE = 320;
 const MIN_FREE_BYTES = 50 * 1024 * 1024;
 
 /** Spread it into an attachment draft. */

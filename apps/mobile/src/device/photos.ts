@@ -1,10 +1,26 @@
+import { JPEG_QUALITY, shrunkTo } from "@packages/domain/attachment/photoSize";
 import type { Photos } from "@packages/platform/photos";
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { Image } from "expo-image";
+import { ImageManipulator, type ImageRef, SaveFormat } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
 
-const JPEG_QUALITY = 0.85;
 // The picker's errors for a file that it cannot decode, on the web, iOS and Android.
 const UNREADABLE = /unsupported file type|failed to read|cannot handle/i;
+
+// expo-image shrinks while it decodes. The manipulator alone takes 200 MB for 50 megapixels.
+async function decode(uri: string, longestSide: number): Promise<ImageRef> {
+  const source = await Image.loadAsync(uri, { maxWidth: longestSide, maxHeight: longestSide });
+  const context = ImageManipulator.manipulate(source);
+  try {
+    if (Math.max(source.width, source.height) > longestSide)
+      context.resize(shrunkTo(source, longestSide));
+    return await context.renderAsync();
+  } finally {
+    // The garbage collector doesn't see how large decoded pixels are.
+    context.release();
+    source.release();
+  }
+}
 
 export const createPhotos = (): Photos => ({
   // The system's picker hands over one photo, and needs no permission.
@@ -22,21 +38,14 @@ export const createPhotos = (): Photos => ({
 
   // Decoding turns the pixels upright, and encoding writes none of the source's metadata.
   async shrink(uri, longestSide) {
-    const context = ImageManipulator.manipulate(uri);
-    let image = await context.renderAsync().catch(() => null);
+    const image = await decode(uri, longestSide).catch(() => null);
+    if (!image) return "notAnImage";
     try {
-      if (!image) return "notAnImage";
-      if (Math.max(image.width, image.height) > longestSide) {
-        const size = image.width >= image.height ? { width: longestSide } : { height: longestSide };
-        const original = image;
-        image = await context.resize(size).renderAsync();
-        original.release();
-      }
       return await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
     } finally {
-      // A decoded photo takes hundreds of megabytes that the garbage collector doesn't see.
-      image?.release();
-      context.release();
+      image.release();
+      // The loader keeps a copy of what it read, which would outlive the task.
+      await Image.clearDiskCache();
     }
   },
 });

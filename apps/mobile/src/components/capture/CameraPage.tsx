@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from "react";
 
-import { useIsFocused } from "@react-navigation/native";
 import type { LucideIcon } from "lucide-react-native";
 import CameraOff from "lucide-react-native/icons/camera-off";
 import HardDrive from "lucide-react-native/icons/hard-drive";
@@ -38,7 +37,6 @@ type Props = {
 export function CameraPage({ onPhoto, hint, children }: Props) {
   const { t } = useWording();
   const camera = useCamera(onPhoto);
-  const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const obstacle = camera.obstacle && OBSTACLES[camera.obstacle];
 
@@ -55,7 +53,7 @@ export function CameraPage({ onPhoto, hint, children }: Props) {
   return (
     <NightScreen actions={camera.isLive && torch}>
       <View className="flex-1 overflow-hidden">
-        {camera.isLive && isFocused && <Viewfinder isTorchOn={isTorchOn} {...camera.viewfinder} />}
+        {camera.isLive && <Viewfinder isTorchOn={isTorchOn} {...camera.viewfinder} />}
         {camera.isLive && hint && (
           <View className="absolute bottom-4 max-w-[90%] flex-row items-center gap-1.5 self-center rounded-lg bg-scrim px-3 py-1.5">
             <Icon as={hint.icon} tone="on-night" size={14} />

@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef, useState } from "react";
 
 import { isStorageLow } from "@packages/core/media/storePhoto";
 import { refusal } from "@packages/core/refusal";
+import { useIsFocused } from "@react-navigation/native";
 
 import type { Shutter } from "../../device/Viewfinder";
 import { useCore } from "../../hooks/useCore";
@@ -39,7 +40,9 @@ export function useCamera(onPhoto: (uri: string) => unknown) {
     return state === "unavailable" || lens === "missing" ? "missing" : null;
   }
   const obstacle = findObstacle();
-  const isLive = state === "granted" && !obstacle;
+  const isLive = useIsFocused() && state === "granted" && !obstacle;
+  // A viewfinder that comes back has to start again before the shutter works.
+  if (!isLive && lens === "ready") setLens("starting");
 
   return {
     obstacle,
@@ -49,8 +52,7 @@ export function useCamera(onPhoto: (uri: string) => unknown) {
     openSettings,
     viewfinder: {
       ref: shutter,
-      // A browser reports "ready" after a failure too.
-      onReady: () => setLens((current) => (current === "missing" ? current : "ready")),
+      onReady: () => setLens("ready"),
       onUnavailable: () => setLens("missing"),
     },
     shoot: () =>
