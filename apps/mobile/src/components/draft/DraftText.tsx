@@ -10,7 +10,9 @@ import { Icon } from "../common/Icon";
 import { Input } from "../common/Input";
 import { Row } from "../common/Row";
 
-export function DraftText({ text, onChange }: { text: string; onChange(text: string): void }) {
+type Props = { label: string; text: string; onChange(text: string): void };
+
+export function DraftText({ label, text, onChange }: Props) {
   const { t } = useWording();
   const [isOpen, setIsOpen] = useState(false);
   const count = text.split("\n").filter((line) => line.trim()).length;
@@ -18,7 +20,7 @@ export function DraftText({ text, onChange }: { text: string; onChange(text: str
     <>
       <Row
         icon={ScanText}
-        label={t("draft.text")}
+        label={label}
         value={t("draft.lines", { count })}
         aria-expanded={isOpen}
         onPress={() => setIsOpen(!isOpen)}
@@ -27,13 +29,7 @@ export function DraftText({ text, onChange }: { text: string; onChange(text: str
       </Row>
       {isOpen && (
         <View className="mb-4 rounded-md bg-page px-3">
-          <Input
-            label={t("draft.text")}
-            size="detail"
-            multiline
-            value={text}
-            onChangeText={onChange}
-          />
+          <Input label={label} size="detail" multiline value={text} onChangeText={onChange} />
         </View>
       )}
     </>

@@ -12,6 +12,7 @@ import { Screen } from "../common/Screen";
 import { ScreenBody } from "../common/ScreenBody";
 import { StackHeader } from "../common/StackHeader";
 import { ListRow } from "../list/ListRow";
+import { DraftMemo } from "../memo/DraftMemo";
 import { DraftReminderRow } from "../reminder/DraftReminderRow";
 import { SplitDraftButton } from "../split/SplitDraftButton";
 import { DraftDue } from "./DraftDue";
@@ -55,15 +56,24 @@ export function ReviewCaptureScreen({
         ) : null}
       </StackHeader>
       <ScreenBody>
+        {source.memo && <DraftMemo memo={source.memo} text={state.text} />}
         {imageUri ? <DraftPhoto imageUri={imageUri} state={state} /> : null}
         <ReadingNotice reading={reading} onRetry={state.retry} onRetake={retake} />
-        <DraftTitle state={state} error={titleError} autoFocus={!source.imageUri && !source.text} />
+        <DraftTitle
+          state={state}
+          error={titleError}
+          autoFocus={!(source.imageUri || source.text || source.memo)}
+        />
         <DraftDue state={state} today={now.date} />
         <RowCard>
           <ListRow listId={draft.listId} onChange={(listId) => choose({ listId })} />
           <DraftReminderRow draft={draft} now={now} onChange={choose} />
           {imageUri || source.text ? (
-            <DraftText text={state.text} onChange={state.setText} />
+            <DraftText
+              label={t(source.memo ? "memo.transcript" : "draft.text")}
+              text={state.text}
+              onChange={state.setText}
+            />
           ) : null}
         </RowCard>
       </ScreenBody>
