@@ -61,12 +61,14 @@ const isWeekday = ({ is }: Word) => Boolean(is.weekday || is.shortWeekday);
 function linesOfOpeningHours(words: Word[]): Set<number> {
   const lines = new Set<number>();
   for (const word of words) {
-    const other = skip(word.next, "to");
+    const other = skip(skip(word.next, "to"), "and");
     const isRange =
       isWeekday(word) &&
       isWeekday(other) &&
       other.line === word.line &&
-      (runsTo(word, { first: other, core: other }) || isWeekday(other.next));
+      (runsTo(word, { first: other, core: other }) ||
+        isWeekday(other.next) ||
+        (word.line > 0 && other.next.digits && /^ ?[-–]/.test(other.next.next.gap)));
     const isNextRow = startsLine(word) && isWeekday(word) && lines.has(word.line - 1);
     if (isRange || isNextRow || word.is.openingHours) lines.add(word.line);
   }

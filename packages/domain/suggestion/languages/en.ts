@@ -198,8 +198,8 @@ export const en: Language = {
       collect, pick, sign, print, write, read, file, check, change, replace, chase, pack, fetch,
       find, give, use, keep, try, go, do, leave, move, sort, tidy, empty, mow, mail, thank,
       invite, confirm, apply, register, schedule, arrange, prepare, charge, fill, sell, need,
-      needs`,
+      needs, water, iron, bake, cook, defrost, top up`,
     common: `is, are, it, you, we, i, me, will, be, not, can, have, this, that, up, out, off,
-      water, dentist, doctor, vet, lunch, dinner, party, birthday, car, mum, mom, dad`,
+      dentist, doctor, vet, lunch, dinner, party, birthday, car, mum, mom, dad`,
   },
 };

@@ -10,7 +10,9 @@ function startsSentence(word: Word): boolean {
   if (!previous.text || /[!?;]\s|\n[^(£$€]/.test(gap)) return true;
   if (isLowerCase(word)) return false;
   const isAbbreviation =
-    previous.text.length <= 2 || previous.ends.honorific || previous.is.shortWeekday;
+    (previous.text.length <= (isLowerCase(previous) ? 1 : 2) && !previous.ends.meridiem) ||
+    previous.ends.honorific ||
+    previous.is.shortWeekday;
   const isInsideDate = previous.digits ? word.is.month : previous.is.month && word.digits;
   if (isInsideDate) return false;
   if (!startsLine(word))

@@ -69,7 +69,7 @@ export function findSubject({ lines, salutation }: Page, locate: Locate): Line |
         namesSubject && !hasTag(line, "issued") && !hasTag(line, "dateLabel") ? -1.5 : -6,
       ],
       [hasPrice(line), -3],
-      [!salutation && pricesAt >= 0 && index > pricesAt, line.words.length < 3 ? -4 : -1],
+      [!salutation && pricesAt >= 0 && index > pricesAt, line.words.length < 3 ? -6 : -2],
     ];
     return signs.reduce((sum, [applies, points]) => sum + (applies ? points : 0), 0);
   }

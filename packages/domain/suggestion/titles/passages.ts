@@ -1,6 +1,6 @@
 import type { Phrase } from "../dates/phrase";
 import { type Line, type Page, hasSubjectLabel, hasTag } from "../text/page";
-import { type Span, type Word, startsLine, wordsFrom } from "../text/word";
+import { type Span, type Word, skip, startsLine, wordsFrom } from "../text/word";
 import { isGreeting } from "./lineKinds";
 import { lastLineOf } from "./wrappedLines";
 
@@ -10,7 +10,8 @@ const GLANCE = 50;
 /** Past list numbers and openings such as "Reminder:", "Hi Sam," and "remind me to". */
 function skipOpening(line: Line): Word {
   const { first, words } = line;
-  const label = hasSubjectLabel(line) ? first.is.subjectLabel : first.is.boilerplate;
+  if (hasSubjectLabel(line)) return skip(first, "subjectLabel");
+  const label = first.is.boilerplate;
   if (label && /[:!]|^\. | [-–—]/.test(label.last.next.gap)) return label.last.next;
   if (first.is.request) return first.is.request.last.next;
   const isListNumber =
@@ -39,10 +40,20 @@ export function passageAt(line: Line, page: Page, phrases: Phrase[]): Span {
   const isLong = said.reduce((length, word) => length + word.raw.length + 1, 0) > GLANCE;
 
   // A first sentence of a word or two ("Good news!") needs the next one.
-  const opening = words.filter((word) => word.sentence <= (said[2] ?? word).sentence);
+  const isTask = hasTag(
+    { words: said.filter((word) => word.sentence === said[0]?.sentence) },
+    "verb",
+  );
+  const opening = words.filter((word) => word.sentence <= (said[isTask ? 1 : 2] ?? word).sentence);
   const dated = words.filter((word) => word.sentence === phrases[0]?.core.sentence);
   const isSmallTalk =
-    !hasTag({ words: opening }, "subject") && !hasTag({ words: opening }, "deadline");
-  const kept = !isLong ? words : isSmallTalk && dated.length - dateWords.size > 4 ? dated : opening;
+    !isTask && !hasTag({ words: opening }, "subject") && !hasTag({ words: opening }, "deadline");
+  const isComplete = isTask || opening.some((word) => dateWords.has(word));
+  const kept =
+    !isLong && !isComplete
+      ? words
+      : isSmallTalk && dated.length - dateWords.size > 4
+        ? dated
+        : opening;
   return spanOfWords(kept[0] ?? line.first, kept.at(-1) ?? line.last);
 }
