@@ -2,6 +2,7 @@ import type { AttachmentDraft } from "@packages/domain/attachment/attachmentSche
 import { eq } from "drizzle-orm";
 import { v4 as newId } from "uuid";
 
+import { recordings } from "../memo/memoTables";
 import { indexAttachments } from "../search/searchIndex";
 import { batches } from "../store/batches";
 import type { Db, Tx } from "../store/store";
@@ -30,11 +31,14 @@ export async function findAttachment(db: Db, id: string): Promise<Attachment | n
   return attachment ?? null;
 }
 
-/** Every media file that a row refers to, deleted tasks included. */
+/** Every media file that a row refers to, deleted tasks and unsaved recordings included. */
 export async function readMediaPaths(db: Db): Promise<Set<string>> {
   const { filePath, thumbnailPath, markedPath, markedThumbnailPath } = attachments;
   const rows = await db
     .select({ filePath, thumbnailPath, markedPath, markedThumbnailPath })
     .from(attachments);
-  return new Set(rows.flatMap((row) => Object.values(row).filter((path) => path !== null)));
+  const unsaved = await db.select({ filePath: recordings.filePath }).from(recordings);
+  return new Set(
+    [...rows, ...unsaved].flatMap((row) => Object.values(row).filter((path) => path !== null)),
+  );
 }

@@ -1,0 +1,19 @@
+import { attachments } from "@packages/core/attachment/attachmentTables";
+import { type RecordingTarget, startRecording } from "@packages/core/memo/startRecording";
+import { createTask } from "@packages/core/task/createTasks";
+import { vi } from "vitest";
+
+import { type TestApp, launchTestApp } from "./testApp";
+
+export async function launchWithTask() {
+  const app = await launchTestApp();
+  return { app, taskId: await app.write((tx) => createTask(tx, { title: "Fix shelf" })) };
+}
+
+export async function openMicrophone(app: TestApp, target: RecordingTarget) {
+  const recording = startRecording(app, target);
+  await vi.waitUntil(app.ports.recorder.isOpen, { interval: 1, timeout: 30_000 });
+  return recording;
+}
+
+export const readMemos = (app: TestApp) => app.read((db) => db.select().from(attachments));
