@@ -2,6 +2,8 @@ import type { Mark, Point } from "./markupSchema";
 
 const BARB_ANGLE = Math.PI / 6;
 const BARB_WIDTHS = 6;
+// Each path is a native view, so fewer open faster. But a new mark has its whole path parsed again.
+const MARKS_PER_PATH = 20;
 
 export const distance = (a: Point, b: Point): number => Math.hypot(a[0] - b[0], a[1] - b[1]);
 
@@ -24,22 +26,40 @@ export function linesOf(mark: Mark): Point[][] {
     : [[from, [to[0], from[1]], to, [from[0], to[1]], from]];
 }
 
+const halfway = (a: number, b: number) => Math.round((a + b) * 10) / 20;
+
 /** Curves from midpoint to midpoint, bent by the points between, so that a stroke has no corners. */
 function smoothPath(points: Point[]): string {
   const pieces = points.map(([x, y], index) => {
     const next = points[index + 1];
     // The last hair's breadth makes a single point show as a dot on every platform.
-    return next
-      ? `Q${x},${y} ${((x + next[0]) / 2).toFixed(2)},${((y + next[1]) / 2).toFixed(2)}`
-      : `L${x},${y}h0.01`;
+    return next ? `Q${x},${y} ${halfway(x, next[0])},${halfway(y, next[1])}` : `L${x},${y}h0.01`;
   });
   return `M${points[0]}${pieces.join("")}`;
 }
 
-/** SVG path data. */
-export const pathOf = (mark: Mark): string =>
+const pathOf = (mark: Mark): string =>
   mark.kind === "stroke"
     ? smoothPath(mark.points)
     : linesOf(mark)
         .map((line) => `M${line.join("L")}`)
         .join("");
+
+export type InkPath = Pick<Mark, "color" | "width"> & { data: string };
+
+const knownPaths = new WeakMap<Mark, string>();
+
+/** SVG paths that draw the marks, bottom first. Neighbours from the same pen share one. */
+export function inkPathsOf(marks: Mark[]): InkPath[] {
+  const paths: InkPath[] = [];
+  marks.forEach((mark, index) => {
+    const { color, width } = mark;
+    const data = knownPaths.get(mark) ?? pathOf(mark);
+    knownPaths.set(mark, data);
+    const last = paths.at(-1);
+    if (last?.color === color && last.width === width && index % MARKS_PER_PATH > 0)
+      last.data += data;
+    else paths.push({ color, width, data });
+  });
+  return paths;
+}

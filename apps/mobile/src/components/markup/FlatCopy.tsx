@@ -1,11 +1,11 @@
-import { useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 
 import { refusal } from "@packages/core/refusal";
 import type { Mark } from "@packages/domain/markup/markupSchema";
 import type { ImageFile } from "@packages/platform/photos";
 import { Image } from "expo-image";
 import { PixelRatio, StyleSheet, View } from "react-native";
-import { captureRef } from "react-native-view-shot";
+import { captureRef, releaseCapture } from "react-native-view-shot";
 
 import { MarkLayer } from "./MarkLayer";
 
@@ -13,13 +13,22 @@ export type Flattening = { resolve(uri: string): void; reject(error: unknown): v
 
 type Props = { photo: ImageFile; marks: Mark[]; flattening: Flattening };
 
-/** Lays the photo and its marks out behind the editor, pixel for pixel, and takes a picture of them. */
+/**
+ * Lays the photo and its marks out behind the editor, pixel for pixel, and takes a picture of them.
+ * The picture's file lasts as long as this is rendered.
+ */
 export function FlatCopy({ photo, marks, flattening: { resolve, reject } }: Props) {
   const view = useRef<View>(null);
   const size = { width: photo.width / PixelRatio.get(), height: photo.height / PixelRatio.get() };
-  // iOS's other way to draw a view gives a blank picture when the view is larger than the screen.
-  const capture = () =>
-    captureRef(view, { format: "jpg", quality: 1, useRenderInContext: true }).then(resolve, reject);
+  const [picture, setPicture] = useState<string>();
+  useEffect(() => (picture ? () => releaseCapture(picture) : undefined), [picture]);
+
+  async function capture() {
+    // iOS's other way to draw a view gives a blank picture when the view is larger than the screen.
+    const uri = await captureRef(view, { format: "jpg", quality: 1, useRenderInContext: true });
+    setPicture(uri);
+    resolve(uri);
+  }
 
   return (
     <View ref={view} aria-hidden collapsable={false} className="absolute" style={size}>
@@ -29,7 +38,7 @@ export function FlatCopy({ photo, marks, flattening: { resolve, reject } }: Prop
         cachePolicy="none"
         allowDownscaling={false}
         style={StyleSheet.absoluteFill}
-        onDisplay={capture}
+        onDisplay={() => capture().catch(reject)}
         onError={() => reject(refusal("common.photoMissing"))}
       />
       <MarkLayer photo={photo} size={size} marks={marks} />

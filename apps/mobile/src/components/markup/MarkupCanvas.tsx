@@ -1,5 +1,3 @@
-import type { ComponentProps } from "react";
-
 import type { ImageFile } from "@packages/platform/photos";
 import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
@@ -14,16 +12,22 @@ import type { useZoom } from "../photo/useZoom";
 import { MarkLayer } from "./MarkLayer";
 import { type Drawing, useDrawing } from "./useDrawing";
 
-type TouchedProps = ComponentProps<typeof MarkLayer> & {
+type TouchedProps = {
+  photo: Size;
+  size: Size;
+  tint?: string;
   store: ReturnType<typeof useDrawing>["touched"];
 };
 
 /** A layer of its own, so that the marks below it aren't painted again on every move. */
-const TouchedMark = ({ store, ...layer }: TouchedProps) => (
-  <View className="absolute inset-0 web:will-change-[opacity]">
-    <MarkLayer {...layer} touched={useStore(store, (state) => state.mark)} />
-  </View>
-);
+function TouchedMark({ store, ...layer }: TouchedProps) {
+  const mark = useStore(store, (state) => state.mark);
+  return (
+    <View className="absolute inset-0 web:will-change-[opacity]">
+      <MarkLayer {...layer} marks={mark ? [mark] : []} />
+    </View>
+  );
+}
 
 type Props = Drawing & { photo: ImageFile; frame: Size; zoom: ReturnType<typeof useZoom> };
 

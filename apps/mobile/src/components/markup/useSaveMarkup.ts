@@ -25,12 +25,11 @@ export function useSaveMarkup(attachmentId: string, marks: Mark[], isChanged: bo
   });
 
   const flatten = () =>
-    new Promise<string>((resolve, reject) => setFlattening({ resolve, reject })).finally(() =>
-      setFlattening(undefined),
-    );
+    new Promise<string>((resolve, reject) => setFlattening({ resolve, reject }));
 
   async function save() {
-    if (isChanged) await saveMarkup(core, attachmentId, marks, flatten);
+    if (isChanged)
+      await saveMarkup(core, attachmentId, marks, flatten).finally(() => setFlattening(undefined));
     allowLeaving();
     if (navigation.isFocused()) navigation.goBack();
   }
