@@ -1,6 +1,11 @@
-import { type Outline, lengthOf, thicknessOf } from "@packages/domain/attachment/lineOutline";
+import {
+  type Outline,
+  lengthOf,
+  outlineAround,
+  thicknessOf,
+} from "@packages/domain/attachment/lineOutline";
 import type { ReadingLanguage } from "@packages/domain/attachment/readingLanguage";
-import type { FoundText } from "@packages/domain/attachment/readingOrder";
+import { type FoundText, groupIntoLines } from "@packages/domain/attachment/readingOrder";
 
 import { type Reading, type WordedReading, combined, isSure } from "./lineReading";
 import { findLines, readWithPaddle } from "./paddle";
@@ -18,6 +23,15 @@ const quarterTurned = ([a, b, c, d]: Outline): Outline => [b, c, d, a];
 const upsideDown = ([a, b, c, d]: Outline): Outline => [c, d, a, b];
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 const confidenceIn = (lines: Reading[]) => sum(lines.map(({ confidence }) => confidence));
+
+/** Paddle finds large words one by one, with an overlap that would be read twice. */
+function wholeLines(found: Outline[]): Outline[] {
+  const isSideways = sum(found.map(thicknessOf)) > sum(found.map(lengthOf));
+  const pieces = found.map((corners) => ({
+    corners: isSideways ? quarterTurned(corners) : corners,
+  }));
+  return groupIntoLines(pieces).map((line) => outlineAround(line.map(({ corners }) => corners)));
+}
 
 // A leaf or a crease is read as a stray letter.
 const isText = ({ text, confidence }: Reading) =>
@@ -49,12 +63,7 @@ export async function readPage(
       }),
     );
 
-  const found = await findLines(photo);
-  const isSideways = sum(found.map(thicknessOf)) > sum(found.map(lengthOf));
-  const rest = (isSideways ? found.map(quarterTurned) : found).sort(
-    (a, b) => lengthOf(b) - lengthOf(a),
-  );
-
+  const rest = wholeLines(await findLines(photo)).sort((a, b) => lengthOf(b) - lengthOf(a));
   // The longest lines show which way up the page is.
   const longest = rest.splice(0, TRIAL_LINES);
   const asFound = await read(longest);

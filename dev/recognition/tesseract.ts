@@ -21,7 +21,12 @@ async function startWorker(language: ReadingLanguage) {
       errorHandler: reject,
     }).then(resolve, reject);
   });
-  await worker.setParameters({ tessedit_pageseg_mode: PSM.SINGLE_LINE, user_defined_dpi: "300" });
+  await worker.setParameters({
+    tessedit_pageseg_mode: PSM.SINGLE_LINE,
+    user_defined_dpi: "300",
+    // It prints statistics about an empty line as errors.
+    debug_file: "/dev/null",
+  });
   return worker;
 }
 
