@@ -21,6 +21,8 @@ export const attachmentDraftSchema = z.object({
   ocrLines: z.array(recognizedLineSchema).nullish(),
   transcript: readTextSchema.nullish(),
   durationSec: z.int().nullish(),
+  /** Given by Undo, so that a memo comes back in its place. */
+  createdAt: z.int().optional(),
 });
 export type AttachmentDraft = z.infer<typeof attachmentDraftSchema>;
 export type AttachmentKind = AttachmentDraft["kind"];

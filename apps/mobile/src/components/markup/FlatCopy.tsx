@@ -20,15 +20,15 @@ type Props = { photo: ImageFile; marks: Mark[]; flattening: Flattening };
 export function FlatCopy({ photo, marks, flattening: { resolve, reject } }: Props) {
   const view = useRef<View>(null);
   const size = { width: photo.width / PixelRatio.get(), height: photo.height / PixelRatio.get() };
-  const [picture, setPicture] = useState<string>();
-  useEffect(() => (picture ? () => releaseCapture(picture) : undefined), [picture]);
+  const [isDisplayed, setIsDisplayed] = useState(false);
 
-  async function capture() {
+  useEffect(() => {
+    if (!isDisplayed) return;
     // iOS's other way to draw a view gives a blank picture when the view is larger than the screen.
-    const uri = await captureRef(view, { format: "jpg", quality: 1, useRenderInContext: true });
-    setPicture(uri);
-    resolve(uri);
-  }
+    const picture = captureRef(view, { format: "jpg", quality: 1, useRenderInContext: true });
+    picture.then(resolve, reject);
+    return () => void picture.then(releaseCapture, reject);
+  }, [isDisplayed, resolve, reject]);
 
   return (
     <View ref={view} aria-hidden collapsable={false} className="absolute" style={size}>
@@ -38,7 +38,7 @@ export function FlatCopy({ photo, marks, flattening: { resolve, reject } }: Prop
         cachePolicy="none"
         allowDownscaling={false}
         style={StyleSheet.absoluteFill}
-        onDisplay={() => capture().catch(reject)}
+        onDisplay={() => setIsDisplayed(true)}
         onError={() => reject(refusal("common.photoMissing"))}
       />
       <MarkLayer photo={photo} size={size} marks={marks} />
