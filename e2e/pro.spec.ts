@@ -38,7 +38,9 @@ test("check 7: Split asks a free user to buy, then makes several tasks that shar
   await app.row("Call the plumber").click();
   await app.button("More actions").click();
   await app.button(/^Split photo into tasks/).click();
-  await block(/to do/i).getByRole("checkbox").click({ timeout: 60_000 });
+  await block(/to ?do/i)
+    .getByRole("checkbox")
+    .click({ timeout: 60_000 });
   await app.button("Create 5 tasks").click();
   await expect(app.row("Call the plumber")).toHaveCount(2);
   await app.button("Undo").click();

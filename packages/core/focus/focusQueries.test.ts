@@ -7,7 +7,7 @@ import { completeTask, reopenTask } from "../task/completeTask";
 import { createTasks } from "../task/createTasks";
 import { deleteTasks } from "../task/deleteTasks";
 import { postponeTask, undoPostpone } from "../task/postponeTasks";
-import { readFocus, readFocusRounds } from "./focusQueries";
+import { readFocus, readFocusRound } from "./focusQueries";
 
 it("follows its tasks through Done, Postpone, Skip, Undo and deletion", async () => {
   const app = await launchTestApp();
@@ -22,9 +22,11 @@ it("follows its tasks through Done, Postpone, Skip, Undo and deletion", async ()
       { title: "Undated" },
     ]),
   );
-  const rounds = await app.read((db) => readFocusRounds(db, "2027-01-07"));
-  const standing = (skipped = []) => app.read((db) => readFocus(db, rounds.due, skipped));
-  expect(rounds.ahead.map((entry) => entry.id)).toEqual(later);
+  const first = await app.read((db) => readFocusRound(db, "2027-01-07"));
+  const second = await app.read((db) => readFocusRound(db, "2027-01-07", first.entries));
+  const standing = (skipped = []) => app.read((db) => readFocus(db, first.entries, skipped));
+  expect(second.entries.map((entry) => entry.id)).toEqual(later);
+  expect([first.hasNext, second.hasNext]).toEqual([true, false]);
   expect(await standing()).toMatchObject({ task: { id: form }, handled: 0, total: 3 });
 
   await app.write((tx) => completeTask(tx, form));

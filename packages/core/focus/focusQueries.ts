@@ -10,15 +10,20 @@ import { readToday } from "../today/todayQuery";
 
 const ROUND_MAX = 200;
 
-/** In Today's order: what is overdue or due today, and the rest of what Today shows. */
-export async function readFocusRounds(db: Db, today: WallDate) {
+/**
+ * What is overdue or due today, in Today's order. A later round leaves out the tasks of earlier
+ * ones, and goes on to the rest of what Today shows once nothing else is due.
+ */
+export async function readFocusRound(db: Db, today: WallDate, earlier?: RoundEntry[]) {
   await requirePro(db, "focus");
-  const { dated, previews } = await readToday(db, today, ROUND_MAX);
-  const entries = [...dated, ...previews.flatMap((preview) => preview.tasks)].map(
-    ({ id, due }): RoundEntry => ({ id, due }),
-  );
-  const isDue = ({ due }: RoundEntry) => due !== null && due.date <= today;
-  return { due: entries.filter(isDue), ahead: entries.filter((entry) => !isDue(entry)) };
+  const { dated, previews, hasMoreDated } = await readToday(db, today, ROUND_MAX);
+  const seen = new Set(earlier?.map((entry) => entry.id));
+  const unseen = [...dated, ...previews.flatMap((preview) => preview.tasks)]
+    .filter((task) => !seen.has(task.id))
+    .map(({ id, due }): RoundEntry => ({ id, due }));
+  const dueNow = unseen.filter(({ due }) => due !== null && due.date <= today);
+  const entries = earlier && dueNow.length === 0 ? unseen : dueNow;
+  return { entries, hasNext: hasMoreDated || unseen.length > entries.length };
 }
 
 export async function readFocus(db: Db, round: RoundEntry[] | undefined, skippedIds: string[]) {

@@ -6,7 +6,7 @@ import { expect, it } from "vitest";
 import { HOME } from "../../../test/fakeGeofences";
 import { launchTestApp } from "../../../test/testApp";
 import { refundPro, unlockPro } from "../../../test/unlockPro";
-import { readFocusRounds } from "../focus/focusQueries";
+import { readFocusRound } from "../focus/focusQueries";
 import { createList } from "../list/createList";
 import { setPlace } from "../place/placeCommands";
 import { splitPhoto } from "../split/splitPhoto";
@@ -27,7 +27,7 @@ const remind = (offset, nagEveryMinutes) => ({ reminders: { offsets: [offset], n
 
 const COMMANDS = {
   splitting: (tx) => splitPhoto(tx, { filePath: "media/a.jpg" }, [{ title: "Buy paint" }]),
-  focusing: (tx) => readFocusRounds(tx.db, tx.now.date),
+  focusing: (tx) => readFocusRound(tx.db, tx.now.date),
   "a list of any colour": (tx) => createList(tx, { name: "Garden", colorHex: "#0ea5e9" }),
   "any reminder offset": (tx, { taskId }) => editTask(tx, taskId, remind(7, null)),
   "any nag rhythm": (tx, { taskId }) => editTask(tx, taskId, remind(0, 7)),

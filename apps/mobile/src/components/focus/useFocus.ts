@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
-import { readFocus, readFocusRounds } from "@packages/core/focus/focusQueries";
+import { readFocus, readFocusRound } from "@packages/core/focus/focusQueries";
 import type { RoundEntry } from "@packages/domain/focus/focusRound";
 import type { WallDate } from "@packages/domain/time/wallTime";
 
@@ -8,29 +8,26 @@ import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { attempt } from "../common/toast";
 
-/** A round is fixed when it begins, so a repeat's successor or a task postponed to tonight ends it. */
+/** A round is fixed when it begins, so that it ends even when its tasks repeat or stay due today. */
 export function useFocus(today: WallDate) {
   const { store } = useCore();
-  const [round, setRound] = useState<RoundEntry[]>();
-  const [ahead, setAhead] = useState<RoundEntry[]>([]);
+  const [rounds, setRounds] = useState<RoundEntry[][]>([]);
+  const [hasNext, setHasNext] = useState(false);
   const [skippedIds, setSkippedIds] = useState<string[]>([]);
 
-  const begin = useEffectEvent(async () => {
-    const rounds = await store.read((db) => readFocusRounds(db, today));
-    setRound(rounds.due);
-    setAhead(rounds.ahead);
-  });
-  useEffect(() => void attempt(() => begin()), []);
-
-  function lookAhead() {
-    setRound(ahead);
-    setAhead([]);
-  }
+  const beginRound = (earlier?: RoundEntry[]) =>
+    attempt(async () => {
+      const round = await store.read((db) => readFocusRound(db, today, earlier));
+      setRounds([...rounds, round.entries]);
+      setHasNext(round.hasNext);
+    });
+  const beginFirstRound = useEffectEvent(() => void beginRound());
+  useEffect(() => beginFirstRound(), []);
 
   return {
-    standing: useLiveQuery(readFocus, round, skippedIds),
+    standing: useLiveQuery(readFocus, rounds.at(-1), skippedIds),
     skip: (taskId: string) => setSkippedIds((before) => [...before, taskId]),
     revisitSkipped: () => setSkippedIds([]),
-    lookAhead: ahead.length > 0 ? lookAhead : undefined,
+    lookAhead: hasNext ? () => beginRound(rounds.flat()) : undefined,
   };
 }
