@@ -24,7 +24,7 @@ export function Shell() {
     <Presentation ports={ports} appearance={appearance} language={language}>
       {/* Screens, sheets and the toast all make room for the keyboard here, once. */}
       <KeyboardAvoidingView behavior="padding" className="flex-1">
-        <View className="flex-1 overflow-hidden">
+        <View className="flex-1 overflow-hidden web:overflow-clip">
           <View className="flex-1" aria-hidden={hasOpenSheet}>
             <Navigation onReady={setCanNavigate} />
           </View>
