@@ -1,11 +1,11 @@
 import { type Context, Hono, type MiddlewareHandler } from "hono";
-import { bodyLimit } from "hono/body-limit";
 
 import { zValidator } from "@hono/zod-validator";
 import { isShareId, listPath, secretHashOf, shareIdOf } from "@packages/domain/share/shareIdentity";
 import { publicationSchema, tickRequestSchema } from "@packages/domain/share/shareProtocol";
 
 import type { Limits } from "../../config";
+import { bodyAtMost } from "../../middleware/bodyAtMost";
 import { createClientAddress } from "../../middleware/clientAddress";
 import { createRateLimit } from "../../middleware/rateLimit";
 import { answerRead } from "./answerRead";
@@ -17,14 +17,6 @@ import { viewOf } from "./shareViews";
 
 const KIB = 1024;
 const WRITES_PER_NEW_LIST = 5;
-
-const atMost = (maxSize: number) =>
-  bodyLimit({
-    maxSize,
-    onError() {
-      throw shareError("too_large");
-    },
-  });
 
 function refuseMalformed({ success }: { success: boolean }): void {
   if (!success) throw shareError("malformed");
@@ -80,7 +72,7 @@ export function createShareRoute(shares: ShareUsecase, limits: Limits) {
       "/:shareId",
       limited,
       owned,
-      atMost(KIB * KIB),
+      bodyAtMost(KIB * KIB),
       zValidator("json", publicationSchema, refuseMalformed),
       async (c) => {
         const list = await shares.publish(c.var.owner, c.req.valid("json"));
@@ -90,7 +82,7 @@ export function createShareRoute(shares: ShareUsecase, limits: Limits) {
     .post(
       "/:shareId/ticks",
       limited,
-      atMost(KIB),
+      bodyAtMost(KIB),
       tickByForm,
       zValidator("json", tickRequestSchema, refuseMalformed),
       async (c) => {
