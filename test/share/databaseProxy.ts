@@ -11,9 +11,16 @@ export async function startDatabaseProxy(databaseUrl: string) {
   const server = createServer((client) => {
     if (isCut) return client.resetAndDestroy();
     const database = connect(target);
-    for (const [from, to] of [[client, database], [database, client]] as const) {
+    for (const [from, to] of [
+      [client, database],
+      [database, client],
+    ] as const) {
       sockets.add(from);
-      from.setNoDelay().on("error", () => {}).on("close", () => to.destroy()).pipe(to);
+      from
+        .setNoDelay()
+        .on("error", () => {})
+        .on("close", () => to.destroy())
+        .pipe(to);
     }
   });
   await once(server.listen(0, "127.0.0.1"), "listening");

@@ -17,12 +17,24 @@ export async function launchSharingApp(drafts: TaskDraft[], options?: TestPhoneO
   let internet: (request: Request) => Response | Promise<Response> = server.answer;
   app.ports.network.routeTo(async (request) => {
     const { method, url, headers } = request;
-    sent.push({ method, url, headers: Object.fromEntries(headers), body: await request.clone().text() });
+    sent.push({
+      method,
+      url,
+      headers: Object.fromEntries(headers),
+      body: await request.clone().text(),
+    });
     return internet(request);
   });
 
-  const listId = await app.write((tx) => createList(tx, { name: "Picnic", colorHex: PRESET_COLORS.green }));
-  const ids = await app.write((tx) => createTasks(tx, drafts.map((draft) => ({ listId, ...draft }))));
+  const listId = await app.write((tx) =>
+    createList(tx, { name: "Picnic", colorHex: PRESET_COLORS.green }),
+  );
+  const ids = await app.write((tx) =>
+    createTasks(
+      tx,
+      drafts.map((draft) => ({ listId, ...draft })),
+    ),
+  );
   const shareId = await app.write((tx) => shareList(tx, listId));
   await app.runner.settle();
 
@@ -42,6 +54,7 @@ export async function launchSharingApp(drafts: TaskDraft[], options?: TestPhoneO
       await app.runner.settle();
     },
     link: () => app.read((db) => readListLink(db, listId)),
-    statuses: () => app.read((db) => Promise.all(ids.map(async (id) => (await requireTask(db, id)).status))),
+    statuses: () =>
+      app.read((db) => Promise.all(ids.map(async (id) => (await requireTask(db, id)).status))),
   };
 }

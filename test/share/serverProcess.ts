@@ -1,13 +1,21 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 
-export const FROM_SOURCE = ["--import", "tsx", "apps/backend/server.ts"];
-
 /** Runs Node with `args` as a server on a free loopback port. If it exits, the error is its log. */
-export async function startServerProcess(args: string[], env: Record<string, string>, cwd?: string) {
+export async function startServerProcess(
+  args: string[],
+  env: Record<string, string>,
+  cwd?: string,
+) {
   const child = spawn(process.execPath, args, {
     cwd,
-    env: { ...process.env, HOST: "127.0.0.1", PORT: "0", RATE_LIMIT_PER_MINUTE: "10000000", ...env },
+    env: {
+      ...process.env,
+      HOST: "127.0.0.1",
+      PORT: "0",
+      RATE_LIMIT_PER_MINUTE: "10000000",
+      ...env,
+    },
   });
   const exit = once(child, "close");
   let log = "";

@@ -53,7 +53,10 @@ function contract(openRepository) {
     const tickId = randomUUID();
     await list.tick(0, tickId);
     const newer = await list.put(5, { name: "Beach", items: list.items.toReversed() });
-    expect(newer.json).toMatchObject({ name: "Beach", items: [{ title: "Blanket" }, { done: true }] });
+    expect(newer.json).toMatchObject({
+      name: "Beach",
+      items: [{ title: "Blanket" }, { done: true }],
+    });
     for (const seq of [4, 5])
       expect((await list.put(seq, { retract: [tickId] })).json).toEqual(newer.json);
   });
@@ -98,8 +101,16 @@ function contract(openRepository) {
     const stranger = { Authorization: `Bearer ${unpublished().secret}` };
     for (const list of [await published(), unpublished()]) {
       const before = (await list.getAsOwner()).json;
-      const answers = [list.put(2, {}, {}), list.revoke({}), list.put(2, {}, stranger), list.revoke(stranger), list.get(stranger)];
-      expect((await Promise.all(answers)).map(({ status }) => status)).toEqual([401, 401, 403, 403, 403]);
+      const answers = [
+        list.put(2, {}, {}),
+        list.revoke({}),
+        list.put(2, {}, stranger),
+        list.revoke(stranger),
+        list.get(stranger),
+      ];
+      expect((await Promise.all(answers)).map(({ status }) => status)).toEqual([
+        401, 401, 403, 403, 403,
+      ]);
       expect((await list.getAsOwner()).json).toEqual(before);
     }
     expect((await unpublished().tick(0)).status).toBe(404);
@@ -149,7 +160,10 @@ function contract(openRepository) {
 
     const [ticked] = await Promise.all([list.waitPast(first), list.get().then(() => list.tick(0))]);
     expect(doneIn(ticked)).toEqual([true, false]);
-    const [revoked] = await Promise.all([list.waitPast(ticked), list.get().then(() => list.revoke())]);
+    const [revoked] = await Promise.all([
+      list.waitPast(ticked),
+      list.get().then(() => list.revoke()),
+    ]);
     expect(revoked.status).toBe(410);
   }, 20_000);
 
@@ -165,8 +179,14 @@ function contract(openRepository) {
   });
 
   test("the page is small and private, speaks the reader's language and keeps titles as text", async () => {
-    const list = await published(['<img src=x onerror="go()">', ...Array.from({ length: 199 }, (_, n) => `Thing ${n}`)]);
-    const { text, headers } = await list.get({ ...BROWSER, "Accept-Language": "fr,en;q=0.5,de-AT;q=0.8" });
+    const list = await published([
+      '<img src=x onerror="go()">',
+      ...Array.from({ length: 199 }, (_, n) => `Thing ${n}`),
+    ]);
+    const { text, headers } = await list.get({
+      ...BROWSER,
+      "Accept-Language": "fr,en;q=0.5,de-AT;q=0.8",
+    });
     expect(text).toContain("0 von 200 erledigt");
     expect(text).toContain("&lt;img src=x onerror=&quot;go()&quot;&gt;");
     expect(gzipSync(text).length).toBeLessThan(15_000);
@@ -178,7 +198,10 @@ function contract(openRepository) {
     expect(headers.has("Set-Cookie")).toBe(false);
 
     const unknown = await unpublished().get(BROWSER);
-    expect([unknown.status, unknown.text]).toEqual([404, expect.stringContaining("This link is unavailable")]);
+    expect([unknown.status, unknown.text]).toEqual([
+      404,
+      expect.stringContaining("This link is unavailable"),
+    ]);
   });
 }
 

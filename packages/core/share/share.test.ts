@@ -33,15 +33,21 @@ test("a recipient's tick stops the reminders, continues the repeat and is named 
       requireProof: true,
     },
   ]);
-  const reminderTimes = async () => (await app.ports.notifier.pending()).map(({ at }) => new Date(at).toISOString());
+  const reminderTimes = async () =>
+    (await app.ports.notifier.pending()).map(({ at }) => new Date(at).toISOString());
   app.ports.permissions.set("notifications", "granted");
   const tickId = crypto.randomUUID();
   await app.server.tick(app.shareId, app.ids[0], tickId);
   await app.comeBack();
 
-  expect(await app.read((db) => readHistory(db, app.ids[0], 1))).toMatchObject([{ change: { kind: "completed" }, source: "link" }]);
+  expect(await app.read((db) => readHistory(db, app.ids[0], 1))).toMatchObject([
+    { change: { kind: "completed" }, source: "link" },
+  ]);
   expect(await reminderTimes()).toEqual(["2027-01-10T17:00:00.000Z"]);
-  expect((await onPage(app)).sort()).toEqual([["Water the plants", false], ["Water the plants", true]]);
+  expect((await onPage(app)).sort()).toEqual([
+    ["Water the plants", false],
+    ["Water the plants", true],
+  ]);
 
   await app.server.tick(app.shareId, app.ids[0], tickId, false);
   await app.comeBack();
@@ -75,9 +81,19 @@ test("nothing but the name, titles, ticks and ids ever leaves the phone", async 
   // Every byte is accounted for: what remains after the random ids is spelled out here.
   const put = (seq, ticks, retract) =>
     `{"v":1,"seq":${seq},"name":"Picnic","items":[{"id":ID,"title":"Lemonade","ticks":[${ticks}]}],"retract":[${retract}]}`;
-  expect(app.sent.flatMap(({ body }) => body.replace(/"[\da-f-]{36}"/g, "ID") || [])).toEqual([put(1, "", ""), put(2, "ID", ""), put(3, "", "ID")]);
-  expect(new Set(app.sent.map(({ url }) => url))).toEqual(new Set([`https://share.example/lists/${app.shareId}`]));
-  const headers = app.sent.flatMap((request) => Object.entries(request.headers).map((header) => header.join(": ").replace(/[\w-]{22,}/, "HASH")));
+  expect(app.sent.flatMap(({ body }) => body.replace(/"[\da-f-]{36}"/g, "ID") || [])).toEqual([
+    put(1, "", ""),
+    put(2, "ID", ""),
+    put(3, "", "ID"),
+  ]);
+  expect(new Set(app.sent.map(({ url }) => url))).toEqual(
+    new Set([`https://share.example/lists/${app.shareId}`]),
+  );
+  const headers = app.sent.flatMap((request) =>
+    Object.entries(request.headers).map((header) =>
+      header.join(": ").replace(/[\w-]{22,}/, "HASH"),
+    ),
+  );
   expect([...new Set(headers)].sort()).toEqual([
     "accept: application/json",
     "authorization: Bearer HASH",
@@ -126,15 +142,23 @@ test("a new name reaches the link, and done tasks leave it after seven days but 
   await app.runner.settle();
   app.ports.clock.advance(7 * DAY + 1);
   await app.comeBack();
-  expect(await app.server.view(app.shareId)).toMatchObject({ name: "Beach", items: [{ title: "Blanket" }] });
+  expect(await app.server.view(app.shareId)).toMatchObject({
+    name: "Beach",
+    items: [{ title: "Blanket" }],
+  });
 
   await app.write((tx) => reopenTask(tx, app.ids[0]));
   await app.runner.settle();
-  expect(await onPage(app)).toEqual([["Lemonade", false], ["Blanket", false]]);
+  expect(await onPage(app)).toEqual([
+    ["Lemonade", false],
+    ["Blanket", false],
+  ]);
 });
 
 test("a list past 500 tasks says how many are left out, and open tasks get the room", async () => {
-  const app = await launchSharingApp(Array.from({ length: 502 }, (_, n) => ({ title: `Box ${n}` })));
+  const app = await launchSharingApp(
+    Array.from({ length: 502 }, (_, n) => ({ title: `Box ${n}` })),
+  );
   expect(await app.link()).toMatchObject({ status: "upToDate", leftOut: 2 });
   await app.write((tx) => completeTask(tx, app.ids[0]));
   await app.runner.settle();

@@ -11,7 +11,8 @@ import { readShares, updateShare } from "./shareRows";
 import { shares } from "./shareTables";
 
 const TWO = [{ title: "Lemonade" }, { title: "Blanket" }];
-const doneOnPage = async (app) => (await app.server.view(app.shareId)).items.map(({ done }) => done);
+const doneOnPage = async (app) =>
+  (await app.server.view(app.shareId)).items.map(({ done }) => done);
 
 async function complete(app, index) {
   await app.write((tx) => completeTask(tx, app.ids[index]));
@@ -30,8 +31,14 @@ test.each([
   ["a hotel's portal", hotelPortal],
   ["a proxy's 404", () => new Response("Not found", { status: 404 })],
   ["a bare 204", () => new Response(null, { status: 204 })],
-  ["a 410 for another list", () => Response.json({ v: 1, shareId: "other", error: "revoked" }, { status: 410 })],
-  ["another list's view", () => Response.json({ v: 1, shareId: "other", seq: 2, name: "Other", items: [] })],
+  [
+    "a 410 for another list",
+    () => Response.json({ v: 1, shareId: "other", error: "revoked" }, { status: 410 }),
+  ],
+  [
+    "another list's view",
+    () => Response.json({ v: 1, shareId: "other", seq: 2, name: "Other", items: [] }),
+  ],
 ])("%s neither empties the queue nor counts as a revoke", async (_name, impostor) => {
   const app = await launchSharingApp(TWO);
   app.answerWith(impostor);
@@ -97,7 +104,10 @@ test("a server that went back to an older copy reopens nothing, and gets the tic
   await complete(app, 0);
   await repository.replace(app.shareId, (await repository.find(app.shareId)).revision, older);
   await app.comeBack();
-  expect([await app.statuses(), await doneOnPage(app)]).toEqual([["done", "open"], [true, false]]);
+  expect([await app.statuses(), await doneOnPage(app)]).toEqual([
+    ["done", "open"],
+    [true, false],
+  ]);
 });
 
 test("a phone that finds a higher seq pauses, until its owner resumes", async () => {
@@ -129,7 +139,11 @@ test("a restore pauses the backup's links, keeps queued revokes and revokes link
   });
   await app.runner.settle();
   expect(await app.read(readShares)).toMatchObject([{ id: app.shareId, state: "paused" }]);
-  expect(await Promise.all([app.shareId, stopped, newer].map(app.server.view))).toMatchObject([{ name: "Picnic" }, { error: "revoked" }, { error: "revoked" }]);
+  expect(await Promise.all([app.shareId, stopped, newer].map(app.server.view))).toMatchObject([
+    { name: "Picnic" },
+    { error: "revoked" },
+    { error: "revoked" },
+  ]);
 });
 
 test("with many links only three requests wait, which leaves the phone room to send", async () => {

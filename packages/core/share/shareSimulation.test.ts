@@ -44,7 +44,10 @@ async function simulate({ steps, fates, meanwhile }) {
   const write = (command, ...input) => app.store.write((tx) => command(tx, ...input));
 
   const listId = await write(createList, { name: "Picnic", colorHex: "#16a34a" });
-  const taskIds = await write(createTasks, ["Cups", "Rug"].map((title) => ({ title, listId })));
+  const taskIds = await write(
+    createTasks,
+    ["Cups", "Rug"].map((title) => ({ title, listId })),
+  );
   const shareId = await write(shareList, listId);
 
   // What people did and saw, kept without the app's or the server's help.
@@ -87,7 +90,9 @@ async function simulate({ steps, fates, meanwhile }) {
     rename: (item, pick) => write(editTask, item.id, { title: `Thing ${pick}` }),
     deleteOrRestore(item) {
       item.isDeleted = !item.isDeleted;
-      return item.isDeleted ? write(deleteTasks, [{ id: item.id, listId }]) : write(restoreTask, item.id);
+      return item.isDeleted
+        ? write(deleteTasks, [{ id: item.id, listId }])
+        : write(restoreTask, item.id);
     },
     tick(item) {
       item.ticks.push({ id: crypto.randomUUID() });
@@ -121,10 +126,14 @@ async function simulate({ steps, fates, meanwhile }) {
   const tasks = await Promise.all(taskIds.map((id) => app.store.read((db) => requireTask(db, id))));
   const onPhone = tasks.map(({ id, title, status }) => ({ id, title, done: status === "done" }));
   expect(onPhone.map((item) => item.done)).toEqual(
-    truth.map((item) => item.isOwnerDone || item.ticks.some((tick) => tick.isAccepted && !tick.isRetracted)),
+    truth.map(
+      (item) => item.isOwnerDone || item.ticks.some((tick) => tick.isAccepted && !tick.isRetracted),
+    ),
   );
   expect((await server.view(shareId)).items).toEqual(onPhone);
-  expect(await app.store.read((db) => readListLink(db, listId))).toMatchObject({ status: "upToDate" });
+  expect(await app.store.read((db) => readListLink(db, listId))).toMatchObject({
+    status: "upToDate",
+  });
   await app.store.close();
 }
 
