@@ -35,7 +35,7 @@ test("check 8: a tick on the shared link shows as done in the app, until the lin
   await app.button("Copy link").click();
   await expect(app.sheet).toContainText("Copied");
   const link = await app.page.evaluate(() => navigator.clipboard.readText());
-  await app.button("Close").click({ position: { x: 20, y: 20 } });
+  await app.button("Dismiss").click({ position: { x: 20, y: 20 } });
 
   const recipient = await (
     await browser.newContext({ viewport: { width: 1280, height: 800 } })
