@@ -1,4 +1,5 @@
-import { expect, samplePhoto, test } from "./support/test";
+import { samplePhoto } from "./support/appDriver";
+import { expect, test } from "./support/test";
 
 const BUY = "Unlock for €9.99";
 
