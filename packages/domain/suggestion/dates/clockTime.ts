@@ -32,7 +32,7 @@ function readMinutesFirst(word: Word): Read<number> {
 
 /** What stands after it: "y media", "moins dix", or the "30" of "14h30". */
 function readMinutesLast(word: Word): Read<number> {
-  if (!/^ ?$/.test(word.gap)) return;
+  if (!/^ ?$/.test(word.gap) && !(word.gap === "-" && word.is.afterHour)) return;
   const named = numberOf(word, "afterHour");
   const sign = numberOf(word, "minutesLast");
   const count = readNumber(sign?.last.next ?? word);
@@ -44,6 +44,8 @@ function readMinutesLast(word: Word): Read<number> {
     count.value === 1
   )
     return named;
+  if (sign && count.last.next.is.unit?.value === "minute")
+    return { value: count.value * sign.value, last: count.last.next };
   const isOtherNumber =
     countsSomething(count.last) ||
     count.last.next.is.month ||
@@ -104,7 +106,7 @@ function readTime(word: Word, { language, lead }: PartContext): Time {
   // A handwritten 1 is often read as a 7.
   if (meridiem && /^7[012]$/.test(first.text)) clock.hour -= 60;
   if (first.text.startsWith("0")) clock.afternoonUpTo = 0;
-  else if (!language.hasTwelveHourClock && first.digits && (hasMinutes || oClock))
+  else if (!language.hasEnglishHabits && first.digits && (hasMinutes || oClock))
     clock.afternoonUpTo = FORMAL_AFTERNOON;
   return clock.hour <= 24 ? { clock, last, form } : undefined;
 }
@@ -134,13 +136,19 @@ export function readClockTime(word: Word, context: PartContext): Part {
   if (form === "sure") return part;
   if (countsSomething(last)) return;
   const isLabelled = word.previous.ends.timeLabel;
-  if (form === "likely") return { ...part, isDoubtful: !(lead.at || lead.by || isLabelled) };
+  const isPriceLike =
+    last.gap === "." && (clock.minutes % 5 !== 0 || clock.minutes === 50) && word.line === 0;
+  if (form === "likely")
+    return { ...part, isDoubtful: isPriceLike || !(lead.at || lead.by || isLabelled) };
   if (last !== start.last) return lead.from || lead.at ? { ...part, isDoubtful: true } : undefined;
 
   const hasDayPart = said.dayPart || skip(last.next, "filler").is.dayPart || last.next.is.dayPart;
   const isSpeltOne = word.digits === undefined && clock.hour === 1;
   if (isHouseNumber(last) || (isSpeltOne && !endsClause(last) && !hasDayPart)) return;
-  if (lead.at) return { ...part, isDoubtful: !endsClause(last) || !word.digits };
+  // "Um 19" is a time, but "at 19" and "à 19" can be anything.
+  const isVague = clock.hour > 12 && word.previous.is.at && word.previous.is.joiner;
+  if (lead.at)
+    return { ...part, isDoubtful: Boolean(isVague) || !endsClause(last) || !word.digits };
   const isBesideDayPart = said.dayPart ? endsClause(last) && !startsLine(word) : hasDayPart;
   return isBesideDayPart || (lead.by && endsClause(last))
     ? { ...part, isDoubtful: true }

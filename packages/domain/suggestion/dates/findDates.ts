@@ -1,6 +1,6 @@
 import type { Due } from "../../task/due";
 import { type Page, hasTag } from "../text/page";
-import { startsLine } from "../text/word";
+import { startsLine, wordsFrom } from "../text/word";
 import { CASUAL_AFTERNOON } from "./clockTime";
 import { findPhrases } from "./findPhrases";
 import { type Judged, judgePhrases } from "./judgePhrases";
@@ -27,6 +27,15 @@ const isTimeField = (time: Phrase) =>
   (startsLine(time.first) && (startsLine(time.last.next) || !/\n./.test(time.first.gap))) ||
   wordsBefore(time).some((word) => word.ends.timeLabel);
 
+/** A time without any day is a task's when it stands in its line, or is said to be: "at 14:00". */
+function meansToday({ first, core, last }: Phrase, { kind, lines }: Page): boolean {
+  const isRange = wordsFrom(core.next, last).some(({ gap, is }) => is.to || /[-–]/.test(gap));
+  const isOfTask =
+    core.line === lines[0]?.first.line ||
+    (!isRange && (first !== core || startsLine(first) || Boolean(lines[0]?.first.is.boilerplate)));
+  return kind === "chat" || (lines.length <= LINES_FOR_TIME_ALONE && isOfTask);
+}
+
 /** The day that a time without one belongs to: in its sentence, or else a few lines away. */
 function dayOf(time: Phrase, neighbours: (Judged | undefined)[]): Judged | undefined {
   const days = neighbours.flatMap((each) => (each && namesDay(each.phrase.parts) ? each : []));
@@ -49,13 +58,15 @@ export function findDates(page: Page, context: DateContext): FoundDate[] {
       if (clock?.afternoonUpTo === CASUAL_AFTERNOON) clock.afternoonUpTo = LATE_EVENING;
   const judged = judgePhrases(page, phrases, context);
   const hasDay = judged.some(({ phrase }) => namesDay(phrase.parts));
-  const allowsTimeAlone =
-    !hasDay && (page.kind === "chat" || page.lines.length <= LINES_FOR_TIME_ALONE);
 
   const dates = new Map<Judged | undefined, FoundDate>();
   for (const each of judged) {
     const { phrase, due, verdict } = each;
-    if (due && verdict !== "none" && (allowsTimeAlone || namesDay(phrase.parts)))
+    if (
+      due &&
+      verdict !== "none" &&
+      (namesDay(phrase.parts) || (!hasDay && meansToday(phrase, page)))
+    )
       dates.set(each, { due, phrases: [phrase], isProposed: verdict === "due" });
   }
   judged.forEach(({ phrase, verdict }, index) => {

@@ -1,5 +1,7 @@
 import { type Word, endsClause, isLowerCase, startsLine, wordsFrom } from "../text/word";
 import { readClockTime } from "./clockTime";
+import { readDayOfMonth } from "./dayOfMonth";
+import { readHoliday, readNthWeekday } from "./holidays";
 import { readNumericDate } from "./numericDate";
 import { type DateContext, type PartContext, type Parts, type Phrase, namesDay } from "./phrase";
 import { readDayPart, readNamedDay, readOffset, readWeekday } from "./relativeDate";
@@ -8,7 +10,10 @@ import { readWrittenDate } from "./writtenDate";
 const READERS = [
   readOffset,
   readNamedDay,
+  readHoliday,
+  readNthWeekday,
   readWrittenDate,
+  readDayOfMonth,
   readNumericDate,
   readWeekday,
   readClockTime,
@@ -40,7 +45,10 @@ function readPart(first: Word, said: Parts, { now, language, isMonthFirst }: Dat
 }
 
 /** On a new line or after a dash, only what completes the phrase belongs to it. */
-function belongsTo({ parts, last }: Phrase, part: { parts: Parts; core: Word; last: Word }) {
+function belongsTo(
+  { parts, first, core, last }: Phrase,
+  part: { parts: Parts; core: Word; last: Word },
+) {
   const { next } = last;
   if (
     /[!?;]|\n./.test(next.gap) ||
@@ -55,7 +63,13 @@ function belongsTo({ parts, last }: Phrase, part: { parts: Parts; core: Word; la
   // "Tomorrow morning run" has a part of the day, "tomorrow: morning run" has not.
   if (part.parts.dayPart && !namesDay(part.parts) && /[:\n]/.test(next.gap)) return false;
   if (!startsLine(next) || isLowerCase(next)) return true;
-  return isSecondDay ? Boolean(parts.weekday && part.parts.calendar) : endsClause(part.last);
+  const isSurname =
+    first === core &&
+    (core.previous.ends.honorific || core.previous.previous.ends.honorific) &&
+    !startsLine(core);
+  return isSecondDay
+    ? Boolean(parts.weekday && part.parts.calendar && !isSurname)
+    : endsClause(part.last);
 }
 
 function readPhrase(first: Word, context: DateContext): Phrase | undefined {
@@ -71,7 +85,8 @@ function readPhrase(first: Word, context: DateContext): Phrase | undefined {
     if (!part || !belongsTo(phrase, part)) break;
     Object.assign(phrase.parts, part.parts);
     phrase.last = part.last;
-    isDoubtful = false;
+    // Two doubtful numbers are still only numbers: "2.10 by 1.12".
+    isDoubtful &&= part.isDoubtful && !phrase.parts.weekday && !phrase.parts.dayPart;
   }
   if (isDoubtful || !(namesDay(phrase.parts) || phrase.parts.clock)) return;
   const { next } = phrase.last;
@@ -83,11 +98,12 @@ export function findPhrases(words: Word[], context: DateContext): Phrase[] {
   const phrases: Phrase[] = [];
   let readUpTo = 0;
   for (const word of words) {
-    if (word.start < readUpTo) continue;
+    const isUnknown = word.digits === undefined && Object.keys(word.is).length === 0;
+    if (word.start < readUpTo || isUnknown) continue;
     const phrase = readPhrase(word, context);
     if (phrase) phrases.push(phrase);
     // Stepping over whole idioms keeps "tomorrow" out of "guten Morgen" and "por la mañana".
-    readUpTo = (phrase ?? word.is.notADate ?? word.is.dayPart)?.last.end ?? 0;
+    readUpTo = (phrase ?? word.is.notADate ?? word.is.holiday ?? word.is.dayPart)?.last.end ?? 0;
   }
   return phrases;
 }

@@ -1,59 +1,9 @@
 import { type Page, hasTag } from "../text/page";
-import {
-  type Word,
-  endsClause,
-  isCapitalised,
-  isLowerCase,
-  skip,
-  startsLine,
-  wordsFrom,
-} from "../text/word";
+import { type Word, skip, startsLine, wordsFrom } from "../text/word";
 import { isLedBy } from "./findPhrases";
+import { isPartOfName } from "./names";
 import type { DateContext, Phrase } from "./phrase";
 import { runsTo } from "./surroundings";
-
-/** "14 August Lane", "rue du 8 Mai", "Frau Freitag", "the Sunday Times", "Friday's notes". */
-function isPartOfName(phrase: Phrase, capitalisesNouns = false): boolean {
-  const { parts, first, core, last } = phrase;
-  const { next } = last;
-  const isLed = isLedBy(phrase, "by") || isLedBy(phrase, "on");
-  const describesNoun =
-    core.previous.is.article &&
-    core.gap === " " &&
-    next.gap === " " &&
-    !next.is.joiner &&
-    !next.is.common;
-  if (describesNoun && !isLed && !last.is.month && Object.keys(parts).length === 1) return true;
-  if (parts.clock || parts.offset) return false;
-  if (parts.calendar) {
-    const followsStreet =
-      first.previous.ends.streetBefore &&
-      first.gap === " " &&
-      !isLed &&
-      !(first.previous.is.homonym && isLowerCase(last));
-    const leadsStreet =
-      last.is.month &&
-      /^[ -]$/.test(next.gap) &&
-      next.is.streetAfter &&
-      !isLowerCase(next) &&
-      !parts.weekday &&
-      (capitalisesNouns ? next.gap === "-" : endsClause(next) || !isLed);
-    return Boolean((followsStreet && !parts.weekday && !/^[./-]$/.test(last.gap)) || leadsStreet);
-  }
-  if (/^['’]$/.test(next.gap) && next.text === "s") return !isLed;
-  if (next.gap === "-" && next.digits === undefined) return true;
-  if (isLed || !isCapitalised(core) || core.sentence !== core.previous.sentence) return false;
-  if (core.previous.ends.honorific || (core.is.name && core === last)) return true;
-  if (capitalisesNouns || next.is.joiner) return false;
-  const followsCapital = isCapitalised(core.previous) && !startsLine(core.previous);
-  // "The Day After Tomorrow".
-  if (followsCapital && core.previous.is.article) return true;
-  if (next.gap !== " " || next.digits !== undefined) return false;
-  // "Sunday Times" and "Sunday lunch", but not "Dentist Friday bring card".
-  return isLowerCase(next)
-    ? !next.is.verb && (followsCapital || Boolean(core.previous.is.verb)) && !next.is.deadline
-    : !followsCapital && isCapitalised(next) && !next.is.honorific;
-}
 
 const isWeekday = ({ is }: Word) => Boolean(is.weekday || is.shortWeekday);
 
@@ -107,6 +57,6 @@ export function withoutLookalikes(
       openingHours.add(phrase.core.line);
     if (openingHours.has(phrase.core.line) && !isOneDay) return false;
     if (page.kind === "chat" && isChatDivider(phrase, page)) return false;
-    return !isPartOfName(phrase, language.capitalisesNouns);
+    return !isPartOfName(phrase, language);
   });
 }

@@ -1,5 +1,11 @@
 import { type Word, endsClause, startsLine } from "../text/word";
-import { continuesSomething, countsSomething, isReference, isVersion } from "./otherNumbers";
+import {
+  continuesSomething,
+  countsSomething,
+  isAmongDigits,
+  isReference,
+  isVersion,
+} from "./otherNumbers";
 import { type CalendarDate, type Part, type PartContext, namesDay } from "./phrase";
 
 const YEARS_AHEAD = 25;
@@ -35,7 +41,11 @@ function withYear(first: Word, context: PartContext): Part {
   const isMisread = /^(?:[.,]{2}| {2})$/.test(marks) && last.text.length === 4;
   if (!(isMisread || /^([./-])\1$/.test(marks)) || !isSmall(second)) return;
   if (runsOn(last, marks.charAt(0))) return;
-  if (last.text.length < 4 && (isReference(first) || (!isLed && isVersion(first, last)))) return;
+  if (
+    last.text.length < 4 &&
+    (isReference(first) || isAmongDigits(first, last) || (!isLed && isVersion(first, last)))
+  )
+    return;
 
   const { date: today } = context.now;
   if (first.text.length === 4 && isSmall(last) && fullYear(first, today)) {
@@ -59,7 +69,13 @@ function withoutYear(first: Word, context: PartContext): Part {
   const last = first.next;
   const separator = separatorOf(last);
   if (!separator || separator === "," || !isSmall(first) || !isSmall(last)) return;
-  if (isReference(first) || runsOn(last, separator) || countsSomething(last)) return;
+  if (
+    isReference(first) ||
+    isAmongDigits(first, last) ||
+    runsOn(last, separator) ||
+    countsSomething(last)
+  )
+    return;
 
   const isLed = Boolean(lead.by || lead.on);
   const calendar = inRegionOrder(first, context, isLed && separator === "/");

@@ -31,6 +31,16 @@ export function countsSomething({ next }: Word): boolean {
   return /^ ?$/.test(next.gap) && Boolean(next.is.measure || isUnit);
 }
 
+/** Part of a phone or account number: more groups of digits stand beside it. */
+export function isAmongDigits({ previous, gap }: Word, { next }: Word): boolean {
+  const isGroup = (word: Word) => word.digits !== undefined && word.gap === " ";
+  const isLongGroup = (word: Word) => word.digits !== undefined && /^0\d\d|\d{5}/.test(word.text);
+  return (
+    (gap === " " && isLongGroup(previous)) ||
+    (isGroup(next) && (isGroup(next.next) || isLongGroup(next)))
+  );
+}
+
 /** "12 High Street". */
 export const isHouseNumber = ({ next }: Word): boolean =>
   next.gap === " " &&

@@ -35,7 +35,7 @@ export function readWeekday(first: Word, { lead, language, said }: PartContext):
   if (!name) return;
   const { next } = name.last;
   const canFollow =
-    next.gap === " " && !next.is.week && !next.is.namedDay && !language.hasTwelveHourClock;
+    next.gap === " " && !next.is.week && !next.is.namedDay && !language.hasEnglishHabits;
   const trailing = canFollow ? next.is.which : undefined;
   const which = (first.is.which ?? trailing)?.value;
   const last = trailing?.last ?? name.last;
@@ -53,7 +53,7 @@ export function readWeekday(first: Word, { lead, language, said }: PartContext):
   const endsLine =
     startsLine(next) && !word.previous.is.joiner && (word.text.length > 2 || !startsLine(word));
   const isSure = isLed
-    ? !isOtherWord || language.hasTwelveHourClock
+    ? !isOtherWord || language.hasEnglishHabits
     : (opensLine || endsLine) && !isOtherWord && !firstName;
   return { parts, last, isDoubtful: !isSure };
 }
@@ -61,6 +61,12 @@ export function readWeekday(first: Word, { lead, language, said }: PartContext):
 function readLength(word: Word): Read<Offset> {
   const minutes = numberOf(word, "duration");
   if (minutes) return { value: { amount: minutes.value, unit: "minute" }, last: minutes.last };
+  const isHalf =
+    word.digits !== undefined &&
+    /^[.,]5$/.test(word.next.gap + word.next.text) &&
+    word.next.next.is.unit?.value === "hour";
+  if (isHalf && word.text.length < 3)
+    return { value: { amount: Number(word.text) * 60 + 30, unit: "minute" }, last: word.next.next };
   const count = readNumber(word);
   if (!count || count.value > 999) return;
   // Contracts say it twice: "thirty (30) days".

@@ -1,5 +1,3 @@
-import { casual } from "chrono-node/en";
-
 import type { Due } from "../../task/due";
 import {
   type WallClock,
@@ -13,51 +11,41 @@ import {
   wallFromMillis,
   weekdayOf,
 } from "../../time/wallTime";
+import { calendarOf, dateOf, weekdayFrom } from "./calendar";
 import type { CalendarDate, Offset, Parts } from "./phrase";
+import { resolveWeekday } from "./resolveWeekday";
 
-const WEEKDAYS = ["monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"];
+const FROM_YESTERDAY = ["yesterday", "today", "tomorrow", "dayAfterTomorrow"];
+const [FRIDAY, SATURDAY] = [5, 6];
 /** Enough to reach the next 29 February, or the next month that has a 31st. */
 const TRIES = 9;
 const RECENT_DAYS = 120;
 
-/** Days and months past their end run over, so day 0 is the last of the month before. */
-const dateOf = (year: number, month: number, day: number): WallDate =>
-  wallFromMillis(Date.UTC(year, month - 1, day)).date;
-const yearAndMonth = (date: WallDate) =>
-  [Number(date.slice(0, 4)), Number(date.slice(5, 7))] as const;
-
-/** chrono-node knows what "next Friday" means on a Sunday. Noon keeps it clear of clock changes. */
-function askChrono(english: string, from: WallDate): WallDate | undefined {
-  const found = casual.parseDate(english, new Date(`${from}T12:00`), { forwardDate: true });
-  return found ? dateOf(found.getFullYear(), found.getMonth() + 1, found.getDate()) : undefined;
-}
-
 /** Without a year, the next occurrence. Nothing for a day that doesn't exist. */
 function resolveCalendar({ day, month, year }: CalendarDate, from: WallDate): WallDate | undefined {
   if (month !== undefined && (month < 1 || month > 12)) return;
-  const [thisYear, thisMonth] = yearAndMonth(from);
+  const { year: thisYear, month: thisMonth } = calendarOf(from);
   for (let step = 0; step < TRIES; step++) {
     const [y, m] = month ? [year ?? thisYear + step, month] : [thisYear, thisMonth + step];
     const date = day === "last" ? dateOf(y, m + 1, 0) : dateOf(y, m, day);
-    const exists = day === "last" || Number(date.slice(8)) === day;
+    const exists = day === "last" || calendarOf(date).day === day;
     if (exists && (year || date >= from)) return date;
   }
 }
 
 function resolveRelative({ namedDay, weekday, week, periodEnd, offset }: Parts, today: WallDate) {
-  const [year, month] = yearAndMonth(today);
-  if (namedDay) return askChrono(namedDay, today);
-  if (periodEnd === "week") return askChrono("friday", today);
+  const { year, month } = calendarOf(today);
+  if (namedDay === "weekend") return weekdayOf(today) === 0 ? today : weekdayFrom(today, SATURDAY);
+  if (namedDay) return addDays(today, FROM_YESTERDAY.indexOf(namedDay) - 1);
+  if (periodEnd === "week") return weekdayFrom(today, FRIDAY);
   if (periodEnd === "year") return dateOf(year, 12, 31);
   if (periodEnd) return dateOf(year, month + (periodEnd === "month" ? 1 : 2), 0);
   // "Friday in two weeks" counts from this week's Friday.
-  if (week !== undefined || (weekday && offset && !offset.needsDay))
+  const fromNow = offset?.needsDay === false ? offset.steps[0]?.unit : undefined;
+  if (week !== undefined || (weekday && fromNow === "week"))
     return addDays(startOfWeek(today, 1), 7 * (week ?? 0) + (weekday?.day ?? 1) - 1);
-  if (!weekday) return today;
-  const name = WEEKDAYS[weekday.day - 1] ?? "";
-  if (weekday.which === "last") return askChrono(name, addDays(today, -7));
-  if (weekday.which === "coming") return askChrono(name, addDays(today, 1));
-  return askChrono(weekday.which === "next" ? `next ${name}` : name, today);
+  if (!weekday || fromNow) return today;
+  return resolveWeekday(weekday, today);
 }
 
 export function resolveTime({ clock, dayPart }: Parts): WallTime | null {
@@ -104,6 +92,8 @@ export function resolvePhrase(parts: Parts, now: WallClock, written = now.date):
     ? resolveCalendar(calendar, written)
     : resolveRelative(parts, offset?.isFromPaper ? written : now.date);
   if (!date) return;
+  // "Friday the 13th" is no date when the next 13th is not a Friday.
+  if (calendar && !calendar.month && weekday && weekdayOf(date) !== weekday.day % 7) return;
   // The weekday can show that a date without a year has just gone by.
   const yearBefore = calendar?.month && !calendar.year && weekday && addToDate(date, -1, "year");
   if (

@@ -3,14 +3,17 @@ import { isLedBy } from "./findPhrases";
 import type { Phrase } from "./phrase";
 
 const CUES = ["deadline", "issued", "past", "replaced", "aside"] as const;
-type Cue = (typeof CUES)[number];
+export type Cue = (typeof CUES)[number];
 
 const REACH = 8;
 
 /** The words of its sentence before a phrase, nearest first, or else of the label above it. */
 export function wordsBefore({ first, core }: Phrase): Word[] {
   const hasLabelAbove =
-    startsLine(first) && (first.gap.includes(":") || CUES.some((cue) => first.previous.ends[cue]));
+    startsLine(first) &&
+    (first.gap.includes(":") ||
+      first.previous.ends.dateLabel ||
+      CUES.some((cue) => first.previous.ends[cue]));
   const { sentence } = hasLabelAbove ? first.previous : first;
   const words: Word[] = [];
   for (

@@ -1,42 +1,10 @@
-import {
-  type Read,
-  type Word,
-  endsClause,
-  isLowerCase,
-  numberOf,
-  readNumber,
-  skip,
-  startsLine,
-} from "../text/word";
+import { type Word, endsClause, isLowerCase, numberOf, skip, startsLine } from "../text/word";
+import { readDay, startsTime } from "./dayOfMonth";
 import { fullYear } from "./numericDate";
 import { continuesSomething, countsSomething, isReference } from "./otherNumbers";
 import type { CalendarDate, Part, PartContext } from "./phrase";
 
 const GAP_IN_DATE = /^ ?[.,/°-]?\s?$/;
-
-const startsTime = ({ next }: Word) =>
-  (/^[:.]$/.test(next.gap) && /^\d\d$/.test(next.text)) ||
-  (!startsLine(next) && Boolean(next.is.meridiem || next.is.oClock));
-
-/** "3", "3rd", "third" or "three". */
-function readDay(word: Word): (Read<number> & { isOrdinal: boolean }) | undefined {
-  const ordinal = numberOf(word, "ordinal");
-  // A camera can put a space into a number: "by 2 5 March".
-  const isSpaced =
-    /^[12] \d$|^3 [01]$/.test(word.text + word.next.gap + word.next.text) && word.previous.ends.by;
-  const day = isSpaced
-    ? { value: Number(word.text + word.next.text), last: word.next }
-    : (ordinal ?? readNumber(word));
-  const isArticle = word.digits === undefined && word.text.length <= 2;
-  if (!day || isArticle || day.value > 39 || (word.digits && word.text.length > 2)) return;
-  const { next } = day.last;
-  const hasEnding = next.is.ordinalEnding && (/^\.?$/.test(next.gap) || next.next.is.month);
-  return {
-    value: day.value,
-    last: hasEnding ? next : day.last,
-    isOrdinal: Boolean(ordinal || hasEnding),
-  };
-}
 
 function withYear(date: CalendarDate, last: Word, { now }: PartContext): NonNullable<Part> {
   const word = skip(last.next, "of");
@@ -83,7 +51,7 @@ function dayThenMonth(word: Word, context: PartContext): Part {
   const { by, on, from } = context.lead;
   const isOtherWord =
     month.last.is.homonym &&
-    (isLowerCase(month.last) || !context.language.hasTwelveHourClock) &&
+    (isLowerCase(month.last) || !context.language.hasEnglishHabits) &&
     !endsClause(month.last) &&
     isLowerCase(month.last.next);
   return {
@@ -116,12 +84,12 @@ function monthThenDay(word: Word, context: PartContext): Part {
     context.lead.on ||
     day.isOrdinal ||
     (endsClause(date.last) &&
-      (context.language.hasTwelveHourClock ||
+      (context.language.hasEnglishHabits ||
         word.next.gap !== " " ||
         (!isLowerCase(word) && isLowerCase(word.previous)))) ||
     date.parts.calendar?.year;
   const isUsual =
-    context.language.hasTwelveHourClock &&
+    context.language.hasEnglishHabits &&
     word.next.digits &&
     (!word.is.name || startsLine(word) || !isLowerCase(date.last.next) || date.last.next.is.joiner);
   return { ...date, isDoubtful: !isSure && !isUsual };
@@ -144,47 +112,8 @@ function partOfMonth(word: Word, context: PartContext): Part {
   return withYear({ day, month: month.value }, month.last, context);
 }
 
-/** "On the 4th" and "Friday 26", but not "on the 4th floor". */
-function dayAlone(word: Word, { lead, said, language }: PartContext): Part {
-  const day = readDay(word);
-  if (!day || day.value > 31 || startsLine(word) || continuesSomething(word)) return;
-  const { next } = day.last;
-  if (
-    startsTime(day.last) ||
-    countsSomething(day.last) ||
-    (next.digits !== undefined && !/\s/.test(next.gap))
-  )
-    return;
-  if (next.is.ofMonth)
-    return { parts: { calendar: { day: day.value } }, last: next.is.ofMonth.last };
-  const hasDot = language.hasOrdinalDot && word.digits && next.gap.startsWith(".");
-  const isOrdinal = day.isOrdinal || hasDot;
-  const isClosed = hasDot
-    ? startsLine(next) || isLowerCase(next) || next.digits
-    : endsClause(day.last) || next.is.at;
-  // Where days are not ordinals, an article marks them: "el 15".
-  const isPlainDay = !language.hasOrdinalDot && !language.hasTwelveHourClock && word.digits;
-  const isDay = said.weekday
-    ? isOrdinal || (isPlainDay && !lead.at && isClosed)
-    : isClosed &&
-      (isOrdinal
-        ? lead.on || lead.by
-        : isPlainDay && (lead.on || (lead.by && word.previous.is.of) || (said.clock && lead.from)));
-  return isDay ? { parts: { calendar: { day: day.value } }, last: day.last } : undefined;
-}
-
-/** "Before Christmas", but not "Christmas cards". */
-function holiday(word: Word, { lead }: PartContext): Part {
-  if (!word.is.holiday || !(lead.by || lead.on)) return;
-  const { value, last } = word.is.holiday;
-  const [month, day = 0] = value.split("-").map(Number);
-  return { parts: { calendar: { day, month } }, last, isDoubtful: !endsClause(last) };
-}
-
 export const readWrittenDate = (word: Word, context: PartContext): Part =>
   dayThenMonth(word, context) ??
   monthThenDay(word, context) ??
   yearFirst(word, context) ??
-  partOfMonth(word, context) ??
-  holiday(word, context) ??
-  dayAlone(word, context);
+  partOfMonth(word, context);

@@ -16,9 +16,9 @@ export const es: Language = {
     namedDay: {
       today: "hoy, hoy mismo, esta mañana, esta tarde, esta noche",
       tomorrow: "mañana",
-      "in 2 days": "pasado mañana",
+      dayAfterTomorrow: "pasado mañana",
       yesterday: "ayer, anteayer, anoche",
-      saturday: "este fin de semana, el fin de semana, este finde",
+      weekend: "este fin de semana, el fin de semana, este finde",
     },
     week: {
       "-1": "semana pasada",
@@ -40,6 +40,9 @@ export const es: Language = {
       "1-1": "año nuevo",
       "1-6": "día de reyes",
       "2-14": "san valentín",
+      "5-1": "día del trabajador, día del trabajo, día internacional de los trabajadores",
+      "11-1": "día de todos los santos",
+      "easter 0": "pascua, domingo de pascua",
     },
     which: { this: "este", coming: "próximo, que viene", last: "pasado, último" },
     unit: {
@@ -79,7 +82,10 @@ export const es: Language = {
     filler: "para, la, al, a, en",
     tail: "como muy tarde, a más tardar, inclusive, sin falta",
     of: "de, del",
-    ofMonth: "del mes, de este mes, de cada mes",
+    ofMonth: {
+      this: "del mes, de este mes, de cada mes",
+      next: "del mes que viene, del próximo mes",
+    },
     to: "a, al, hasta, hasta el, a las",
     and: "y, y las",
 
@@ -107,11 +113,12 @@ export const es: Language = {
     dateLabel: "fecha, fecha límite, plazo, vence, cuándo, hora",
     reference: `nº, n, núm, número, ref, referencia, versión, v, ios, tel, tfno, teléfono, fax,
       sala, aula, habitación, página, páginas, pág, capítulo, tema, ejercicios, talla, lote,
-      código, piso, puerta, fila, asiento, expediente, dni, nif, iban, nota, precio, total`,
+      código, piso, puerta, fila, asiento, expediente, dni, nif, iban, nota, precio, total,
+      taquilla, candado, línea, lección, ejercicio, apartado, resultado, ip`,
     software: "versión, actualizar, actualización, instalar, firmware, app",
     measure: `euro, euros, eur, pesos, céntimos, mm, cm, m, km, kg, kilo, kilos, g, l, litro,
       litros, ml, personas, piezas, botellas, docena, grados, veces, x, pulgadas, de kilo,
-      de litro`,
+      de litro, ghz, mhz, gb, mb, volt, watt, kw, kwh`,
     notADate: "a domingo, con domingo, santo domingo, viernes santo",
     homonym: "mar, hospital",
     name: "domingo, julio, abril, mayo, mar",

@@ -17,13 +17,12 @@ export type Vocabulary = {
   number: Counted;
   ordinal: Counted;
   ordinalEnding: Words;
-  /** Each key says the same in English that chrono-node understands. */
-  namedDay: Record<"today" | "tomorrow" | "in 2 days" | "yesterday" | "saturday", Words>;
+  namedDay: Record<"yesterday" | "today" | "tomorrow" | "dayAfterTomorrow" | "weekend", Words>;
   /** Each key counts from this week. */
   week: Record<"-1" | "0" | "1" | "2", Words>;
   periodEnd: Record<"week" | "month" | "nextMonth" | "year", Words>;
   partOfMonth: Record<"1" | "15" | "last", Words>;
-  /** Each key is a month and a day. */
+  /** Each key is a rule of `holidays.ts`. */
   holiday: Record<string, Words>;
   /** Beside a weekday. "coming" is the first after today; "next" is the one in next week. */
   which: Partial<Record<"this" | "coming" | "next" | "last", Words>>;
@@ -60,7 +59,7 @@ export type Vocabulary = {
   /** These follow one, and leave with it too. */
   tail: Words;
   of: Words;
-  ofMonth: Words;
+  ofMonth: Record<"this" | "next", Words>;
   to: Words;
   and: Words;
 
@@ -125,7 +124,8 @@ export type Tag = keyof Vocabulary;
 
 export type Language = {
   code: string;
-  hasTwelveHourClock?: boolean;
+  /** A twelve-hour clock, "March 3" as well as "3 March", and "the 3rd" for a day alone. */
+  hasEnglishHabits?: boolean;
   /** "14.1." and "am 14." are dates. */
   hasOrdinalDot?: boolean;
   capitalisesNouns?: boolean;

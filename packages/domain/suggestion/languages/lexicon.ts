@@ -6,8 +6,11 @@ type Meanings = [Tag, string][];
 /** The first words of each longer phrase are keys too, so a lookup knows when to read on. */
 type Lexicon = Map<string, Meanings>;
 
+const SHORTEST_ENDING = 3;
+const LONGEST_ENDING = 16;
+
 export const foldWord = (text: string): string =>
-  /^\w*$/.test(text) ? text.toLowerCase() : foldText(text).replaceAll("ß", "ss");
+  /^[\s!-~]*$/.test(text) ? text.toLowerCase() : foldText(text).replaceAll("ß", "ss");
 
 const entriesOf = (list: string): string[][] =>
   foldWord(list)
@@ -18,9 +21,14 @@ const entriesOf = (list: string): string[][] =>
 function buildLexicon({ words }: Language): Lexicon {
   const lexicon: Lexicon = new Map();
   function add(phrase: string, ...meanings: Meanings) {
-    lexicon.set(phrase, [...(lexicon.get(phrase) ?? []), ...meanings]);
-    if (phrase.startsWith("*")) add(phrase.slice(1), ...meanings);
-    if (phrase.includes(" ")) add(phrase.slice(0, phrase.lastIndexOf(" ")));
+    const known = lexicon.get(phrase);
+    if (known) known.push(...meanings);
+    else lexicon.set(phrase, meanings);
+    if (phrase.startsWith("*")) {
+      add(phrase.slice(1), ...meanings);
+      add(`-${phrase.slice(-SHORTEST_ENDING)}`);
+    }
+    if (!known && phrase.includes(" ")) add(phrase.slice(0, phrase.lastIndexOf(" ")));
   }
   function addList(tag: Tag, list: string, key?: string) {
     entriesOf(list).forEach((spellings, index) => {
@@ -42,15 +50,26 @@ function buildLexicon({ words }: Language): Lexicon {
   return lexicon;
 }
 
-const lexicons = new Map<Language, Lexicon>();
+/** Worked out on first use, so that the word lists cost nothing at launch. */
+function oncePerLanguage<Value>(build: (language: Language) => Value) {
+  const built = new Map<Language, Value>();
+  return (language: Language): Value => {
+    const value = built.get(language) ?? build(language);
+    built.set(language, value);
+    return value;
+  };
+}
 
-/** Built on first use, so that the word lists cost nothing at launch. */
-export function lexiconOf(language: Language): Lexicon {
-  const lexicon = lexicons.get(language) ?? buildLexicon(language);
-  lexicons.set(language, lexicon);
-  return lexicon;
+export const lexiconOf = oncePerLanguage(buildLexicon);
+
+/** The keys under which a compound word may be listed: "*rechnung" for "stromrechnung". */
+export function endingsOf(text: string, lexicon: Lexicon): string[] {
+  if (!lexicon.has(`-${text.slice(-SHORTEST_ENDING)}`)) return [];
+  const length = Math.min(LONGEST_ENDING, text.length - SHORTEST_ENDING) - SHORTEST_ENDING + 1;
+  return Array.from({ length }, (_, extra) => `*${text.slice(-SHORTEST_ENDING - extra)}`);
 }
 
 /** The names of months and days. */
-export const calendarWordsOf = ({ words }: Language): string[] =>
-  entriesOf([words.month, words.weekday, ...Object.values(words.namedDay)].join()).flat();
+export const calendarWordsOf = oncePerLanguage(({ words }) =>
+  entriesOf([words.month, words.weekday, ...Object.values(words.namedDay)].join()).flat(),
+);

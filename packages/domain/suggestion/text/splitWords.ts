@@ -3,6 +3,7 @@ import type { Span, Word } from "./word";
 
 type Piece = Span & { text: string };
 
+const LONGEST_WORD = 40;
 const JOINED_LENGTHS = { min: 5, max: 12 };
 
 function piecesOf(chunk: string, start: number): Piece[] {
@@ -15,6 +16,7 @@ function piecesOf(chunk: string, start: number): Piece[] {
 
 /** "feb-" and "braio" on two lines, or "Sep tember". */
 function isOneWord(head: Piece, rest: Piece, text: string): boolean {
+  if (head.text.length > LONGEST_WORD) return false;
   const gap = text.slice(head.end, rest.start);
   const joined = head.text + rest.text;
   if (/\d/.test(head.text.slice(-1) + rest.text)) return false;

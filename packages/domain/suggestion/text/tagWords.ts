@@ -1,8 +1,7 @@
 import type { Language } from "../languages/language";
-import { lexiconOf } from "../languages/lexicon";
+import { endingsOf, lexiconOf } from "../languages/lexicon";
 import { type Word, isLowerCase, startsLine } from "./word";
 
-const ENDING_LENGTHS = { min: 3, max: 16 };
 const GAP_IN_PHRASE = /^[.'’`´/-]?\s?$|^ & $/;
 
 function startsSentence(word: Word): boolean {
@@ -40,9 +39,7 @@ export function tagWords(words: Word[], language: Language | undefined) {
 
   let sentence = -1;
   for (const word of words) {
-    const longest = Math.min(ENDING_LENGTHS.max, word.text.length - ENDING_LENGTHS.min);
-    for (let length = ENDING_LENGTHS.min; length <= longest; length++)
-      tag(word, word, `*${word.text.slice(-length)}`);
+    if (lexicon) for (const ending of endingsOf(word.text, lexicon)) tag(word, word, ending);
 
     let [last, phrase] = [word, word.text];
     while (tag(word, last, phrase) && GAP_IN_PHRASE.test(last.next.gap)) {

@@ -57,6 +57,10 @@ function titleLines(page: Page, dateLine: Line | undefined, locate: Locate): (Li
   return [subject ?? headline(meaningful, locate), ...meaningful];
 }
 
+/** What is left of "Tomorrow call Ann" starts a sentence now. "iPhone" and "eBay" stay as they are. */
+const withCapital = (title: string) =>
+  title.replace(/^[a-zà-ÿ](?=[\p{Ll} '’])/u, (letter) => letter.toUpperCase());
+
 /** Titles without the due date's phrases, best first, and the parts of the text that make them. */
 export function findTitles(
   page: Page,
@@ -78,7 +82,7 @@ export function findTitles(
   const toTitles = (spansTried: Span[]) =>
     spansTried
       .map((passage) => spansWithout(page.text, passage, phrases))
-      .map((spans) => ({ text: shorten(textOfSpans(page.text, spans)), spans }))
+      .map((spans) => ({ text: shorten(withCapital(textOfSpans(page.text, spans))), spans }))
       .filter(({ text }) => /[\p{L}\d]/u.test(text));
   const titles = toTitles(passages);
   return titles.length > 0 ? titles : toTitles(page.lines.slice(0, LINES_TRIED));

@@ -32,28 +32,37 @@ export function spanOfWords(first: Word, last: Word): Span {
   return { start: first.start - opening.length, end: last.end + (isFullStop ? 0 : closing.length) };
 }
 
+/** Split at punctuation only, since the lines are already known to run on. */
+function sentencesOf(words: Word[]): Word[][] {
+  const sentences: Word[][] = [];
+  for (const word of words) {
+    const isNew = word.sentence > word.previous.sentence && /[.!?;]/.test(word.gap);
+    if (isNew || sentences.length === 0) sentences.push([]);
+    sentences.at(-1)?.push(word);
+  }
+  return sentences;
+}
+
 /** The words that a title starting on this line is made from. */
 export function passageAt(line: Line, page: Page, phrases: Phrase[]): Span {
   const dateWords = new Set(phrases.flatMap(({ first, last }) => wordsFrom(first, last)));
-  const words = wordsFrom(skipOpening(line), lastLineOf(line, page, dateWords).last);
-  const said = words.filter((word) => !dateWords.has(word));
-  const isLong = said.reduce((length, word) => length + word.raw.length + 1, 0) > GLANCE;
+  const said = (words: Word[]) => words.filter((word) => !dateWords.has(word));
+  const hasDate = (words: Word[]) => words.some((word) => dateWords.has(word));
+  const all = wordsFrom(skipOpening(line), lastLineOf(line, page, dateWords).last);
+  const sentences = sentencesOf(all);
+  const [first = [], second = []] = sentences;
 
-  // A first sentence of a word or two ("Good news!") needs the next one.
-  const isTask = hasTag(
-    { words: said.filter((word) => word.sentence === said[0]?.sentence) },
-    "verb",
-  );
-  const opening = words.filter((word) => word.sentence <= (said[isTask ? 1 : 2] ?? word).sentence);
-  const dated = words.filter((word) => word.sentence === phrases[0]?.core.sentence);
-  const isSmallTalk =
-    !isTask && !hasTag({ words: opening }, "subject") && !hasTag({ words: opening }, "deadline");
-  const isComplete = isTask || opening.some((word) => dateWords.has(word));
-  const kept =
-    !isLong && !isComplete
-      ? words
-      : isSmallTalk && dated.length - dateWords.size > 4
-        ? dated
-        : opening;
+  function choose(): Word[] {
+    if (hasTag({ words: first }, "verb") && said(first).length > 1) return first;
+    // A first sentence of a word or two ("Good news!") needs the next one.
+    const words = said(first).length > 2 ? first : [...first, ...second];
+    if (hasDate(words)) return words;
+    if (said(all).reduce((length, { raw }) => length + raw.length + 1, 0) <= GLANCE) return all;
+    const dated = sentences.find(hasDate) ?? [];
+    const isSmallTalk = !hasTag({ words }, "subject") && !hasTag({ words }, "deadline");
+    return isSmallTalk && said(dated).length > 4 ? dated : words;
+  }
+
+  const kept = choose();
   return spanOfWords(kept[0] ?? line.first, kept.at(-1) ?? line.last);
 }

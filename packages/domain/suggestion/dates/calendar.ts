@@ -1,0 +1,14 @@
+import { type WallDate, addDays, wallFromMillis, weekdayOf } from "../../time/wallTime";
+
+/** Days and months past their end run over, so day 0 is the last of the month before. */
+export const dateOf = (year: number, month: number, day: number): WallDate =>
+  wallFromMillis(Date.UTC(year, month - 1, day)).date;
+
+export const calendarOf = (date: WallDate) => ({
+  year: Number(date.slice(0, 4)),
+  month: Number(date.slice(5, 7)),
+  day: Number(date.slice(8)),
+});
+
+export const weekdayFrom = (date: WallDate, weekday: number): WallDate =>
+  addDays(date, (weekday - weekdayOf(date) + 7) % 7);

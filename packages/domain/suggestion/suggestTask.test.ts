@@ -1,0 +1,227 @@
+import { describe, expect, it } from "vitest";
+
+import { textOfLines } from "../attachment/recognizedLine";
+import { dueToText } from "../task/due";
+import { suggestTask } from "./suggestTask";
+
+// A Wednesday.
+const contextOf = (locale = "en-GB", date = "2027-03-10") => ({
+  now: { date, time: "09:30" },
+  locale,
+});
+
+function suggest(text, locale = "en-GB", today = "2027-03-10") {
+  const { title, due } = suggestTask({ text }, contextOf(locale, today));
+  return [title?.text, due && dueToText(due.due)];
+}
+
+describe("reading dates", () => {
+  it("check 2: a note's date and its preposition leave the title", () => {
+    expect(suggest("Pay rent by\n3 March", "en-GB", "2027-01-07")).toEqual([
+      "Pay rent",
+      "2027-03-03",
+    ]);
+  });
+
+  it("does not take the verb for the month", () => {
+    expect(suggest("Gutter may need cleaning", "en-GB", "2027-03-08")).toEqual([
+      "Gutter may need cleaning",
+      null,
+    ]);
+  });
+
+  it("offers nothing for a day that does not exist", () => {
+    const suggestion = suggestTask(
+      { text: "Renew permit by 31.04.2027" },
+      contextOf("en-GB", "2027-04-01"),
+    );
+    expect(suggestion).toMatchObject({ due: null, otherDues: [] });
+  });
+
+  it("orders day and month by the phone's region", () => {
+    expect(suggest("Boiler service 03/09/2027", "en-GB", "2027-02-01")[1]).toBe("2027-09-03");
+    expect(suggest("Boiler service 03/09/2027", "en-US", "2027-02-01")[1]).toBe("2027-03-09");
+  });
+
+  it.each([
+    "FLU JAB BY 15 OCTOBER",
+    "Flu jab by l5 0ctober",
+    "Flu jab by15October",
+    "Flu jab by 15 Octoher",
+    "Flu jab by 15 Oc-\r\ntober",
+    "Flu jab by 1 5 Octo ber",
+    "\ufeffFlu\u00a0jab  by\t15.1O.2O27\r\n",
+  ])("reads %j like clean text", (text) => {
+    const [title, due] = suggest(text);
+    expect([title?.toLowerCase(), due]).toEqual(["flu jab", "2027-10-15"]);
+  });
+
+  it("searches the first 20,000 characters only", () => {
+    const note = (length) => `Call Ann\n${"x".repeat(length)}\ntomorrow`;
+    expect(suggest(note(19_900))).toEqual(["Call Ann", "2027-03-11"]);
+    expect(suggest(note(20_000))).toEqual(["Call Ann", null]);
+  });
+});
+
+describe("kinds of paper", () => {
+  it.each([
+    [
+      "a wrapped note",
+      "Take the cat to the\nvet on Monday",
+      "Take the cat to the vet",
+      "2027-03-15",
+    ],
+    [
+      "a note whose verb comes last",
+      "Den Wagen zur\nInspektion bringen\nam 22.4.",
+      "Den Wagen zur Inspektion bringen",
+      "2027-04-22",
+    ],
+    [
+      "a note with a remark",
+      "Return boots\nbought 2 March, return by 30 March",
+      "Return boots",
+      "2027-03-30",
+    ],
+    ["a list", "To do\n- Buy paint\n- Call the plumber Friday", "Buy paint", "2027-03-12"],
+    [
+      "an appointment card",
+      "Snips Hair Studio\nDate: 23/03/2027\nTime: 11.15\nMon-Fri 9am-5pm",
+      "Snips Hair Studio",
+      "2027-03-23T11:15",
+    ],
+    [
+      "a parcel slip",
+      "Sorry we missed you\nDate 10/03/2027 Time 08:42\nCollect by 28 March",
+      "Sorry we missed you",
+      "2027-03-28",
+    ],
+    [
+      "a label",
+      "Chicken thighs\nPacked 09 MAR\nUse by 14 MAR\n£4.10",
+      "Chicken thighs",
+      "2027-03-14",
+    ],
+    [
+      "a receipt",
+      "Corner Shop\n10/03/2027 08:14\nMilk\n1.20\nTax\n0.10\nTotal\n1.30",
+      "Corner Shop",
+      null,
+    ],
+    [
+      "a chat",
+      "11:47\nPriya\nToday\nBring the big\nladder on Saturday\n11:31\nOK\n11:33",
+      "Bring the big ladder",
+      "2027-03-13",
+    ],
+    [
+      "a copied message",
+      "[09/03/27, 18:02] Jo: Hi Sam! Feed the fish on Friday",
+      "Feed the fish",
+      "2027-03-12",
+    ],
+    ["a link", "https://a.example/2027/04/12\nHow to prune roses", "How to prune roses", null],
+    ["a bare link", "https://a.example/2027/04/12", "https://a.example/2027/04/12", null],
+    [
+      "a transcript",
+      "Remind me to call the dentist tomorrow at 3 p.m. Ask about the crown.",
+      "Call the dentist",
+      "2027-03-11T15:00",
+    ],
+    ["nothing", " \n", undefined, null],
+  ])("reads %s", (_kind, text, title, due) => {
+    expect(suggest(text)).toEqual([title, due]);
+  });
+});
+
+describe("letters", () => {
+  const letter = (...body) =>
+    [
+      "Homesafe Insurance",
+      "PO Box 12, Leeds LS1 1AA",
+      "Ms A Friday",
+      "2 May Road",
+      "York YO1 7HH",
+      "3 March 2027",
+      "Your cover",
+      "Policy number 2027-04-12",
+      "Dear Ms Friday,",
+      ...body,
+      "Yours sincerely",
+    ].join("\n");
+
+  it("take the heading as the title, and no date from the head", () => {
+    expect(suggest(letter("Thank you."))).toEqual(["Your cover", null]);
+    expect(suggest(letter("Thank you."), "en-GB", "2027-03-03")).toEqual(["Your cover", null]);
+  });
+
+  it("prefer a labelled subject", () => {
+    expect(suggest(letter("Subject: Storm damage", "Thank you."))[0]).toBe("Storm damage");
+  });
+
+  it("count 'within 14 days' from their own date", () => {
+    expect(suggest(letter("Please reply within 14 days."))[1]).toBe("2027-03-17");
+  });
+
+  it.each([
+    "Date of birth: 14/03/1980",
+    "Your cover runs from 2 April 2027 to 1 April 2028.",
+    "Lines are open Monday to Friday, 9am to 5pm.",
+    "You told us on 20 February.",
+    "Call us today.",
+    "Please pay by 8 March.",
+  ])("propose nothing for %j", (sentence) => {
+    expect(suggest(letter(sentence))[1]).toBeNull();
+  });
+
+  it("propose the earliest date of something to do, and offer the others", () => {
+    const text = letter(
+      "Our new office opens on 15 March.",
+      "Please pay £212 by 1 April.",
+      "Return the form by 25 March.",
+    );
+    const { due, otherDues, otherTitles } = suggestTask({ text }, contextOf());
+    expect(due?.phrase).toBe("by 25 March");
+    expect(otherDues.map((other) => other.due.date)).toEqual(["2027-04-01", "2027-03-15"]);
+    expect(otherTitles.map((other) => other.text)).toEqual([
+      "Return the form",
+      "Homesafe Insurance",
+    ]);
+  });
+});
+
+describe("recognised lines", () => {
+  const line = (text, y, letterWidth = 0.03) => ({
+    text,
+    box: { x: 0.1, y, width: text.length * letterWidth, height: letterWidth * 2 },
+  });
+  const lines = [line("Send the deed by 14 August", 0.2), line("Use the brown envelope", 0.4)];
+
+  it("give the title and the date each their part of a line", () => {
+    const { title, due } = suggestTask({ text: textOfLines(lines), lines }, contextOf());
+    expect(title?.boxes).toMatchObject([{ x: 0.1, y: 0.2, width: expect.closeTo(0.39, 1) }]);
+    expect(due?.boxes).toMatchObject([
+      { x: expect.closeTo(0.61, 1), y: 0.2, width: expect.closeTo(0.27, 1) },
+    ]);
+  });
+
+  it("keep their boxes when other lines are edited", () => {
+    const { title, due } = suggestTask(
+      { text: `Ring the notary\n${textOfLines(lines)}`, lines },
+      contextOf(),
+    );
+    expect(title).toEqual({ text: "Ring the notary", boxes: [] });
+    expect(due?.boxes).toMatchObject([{ y: 0.2 }]);
+  });
+
+  it("make large print the title", () => {
+    const label = [
+      line("Hillside Farm", 0.1, 0.015),
+      line("Double Cream", 0.2, 0.05),
+      line("Use by 14 MAR", 0.5),
+    ];
+    expect(suggestTask({ text: textOfLines(label), lines: label }, contextOf()).title?.text).toBe(
+      "Double Cream",
+    );
+  });
+});
