@@ -23,10 +23,7 @@ export async function editList(tx: Tx, listId: string, edit: Partial<ListDraft>)
   if (name !== list.name) await queueShareChanges(tx, [listId]);
 }
 
-export async function setTaskOrder(
-  { db }: Tx,
-  listId: string,
-  taskOrder: TaskOrder,
-): Promise<void> {
-  await db.update(lists).set({ taskOrder }).where(eq(lists.id, listId));
+export async function setTaskOrder(tx: Tx, listId: string, taskOrder: TaskOrder): Promise<void> {
+  await tx.db.update(lists).set({ taskOrder }).where(eq(lists.id, listId));
+  await queueShareChanges(tx, [listId]);
 }

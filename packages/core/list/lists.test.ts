@@ -118,7 +118,9 @@ describe("order", () => {
     const app = await launchTestApp();
     const letters = [..."abcde"];
     const taskIds = await addTasks(app, INBOX_ID, letters);
-    await app.write(({ db }) => db.update(tasks).set({ sortIndex: 0, updatedAt: 1 }));
+    await app.write(({ db }) =>
+      db.update(tasks).set({ sortIndex: 0, updatedAt: 1, isUntouchedSuccessor: true }),
+    );
     const listIds = [];
     for (const letter of letters) listIds.push(await addList(app, letter));
 
@@ -135,9 +137,13 @@ describe("order", () => {
       }),
       { numRuns: 50 },
     );
-    expect(await app.read((db) => db.selectDistinct({ at: tasks.updatedAt }).from(tasks))).toEqual([
-      { at: 1 },
-    ]);
+    expect(
+      await app.read((db) =>
+        db
+          .selectDistinct({ at: tasks.updatedAt, isUntouched: tasks.isUntouchedSuccessor })
+          .from(tasks),
+      ),
+    ).toEqual([{ at: 1, isUntouched: true }]);
   });
 
   it("by due date puts undated tasks last, and keeps the manual order for later", async () => {

@@ -23,6 +23,9 @@ export async function placeList({ db }: Tx, listId: string, position: number): P
     .where(eq(lists.id, listId));
 }
 
+// Sync and repeats ask whether a task was edited, and a new order is no edit.
+const UNEDITED = { updatedAt: tasks.updatedAt, isUntouchedSuccessor: tasks.isUntouchedSuccessor };
+
 /** Gives a task its position among the open tasks of its list, counted from 0. */
 export async function placeTask(tx: Tx, taskId: string, position: number): Promise<void> {
   const task = await requireTask(tx.db, taskId);
@@ -35,12 +38,10 @@ export async function placeTask(tx: Tx, taskId: string, position: number): Promi
   const neighbour = others.at(-1);
   if (!neighbour) return;
 
-  // A new order is no edit: sync and repeats compare `updatedAt`.
-  const updatedAt = sql`${tasks.updatedAt}`;
   // Lifting those above by two opens a gap even between equal indexes.
   await updateTasks(tx, others.slice(0, position), {
     sortIndex: sql`${tasks.sortIndex} - 2`,
-    updatedAt,
+    ...UNEDITED,
   });
-  await updateTasks(tx, [task], { sortIndex: neighbour.sortIndex - 1, updatedAt });
+  await updateTasks(tx, [task], { sortIndex: neighbour.sortIndex - 1, ...UNEDITED });
 }

@@ -1,11 +1,13 @@
 import { type TasksFate, deleteList } from "@packages/core/list/deleteList";
 import type { ListDetail } from "@packages/core/list/listQueries";
 import { DAYS_IN_RECENTLY_DELETED } from "@packages/core/media/mediaSweep";
+import { readListLink } from "@packages/core/share/shareQueries";
 import { INBOX_ID } from "@packages/domain/list/listSchema";
 import Inbox from "lucide-react-native/icons/inbox";
 import Trash from "lucide-react-native/icons/trash";
 
 import { useCore } from "../../hooks/useCore";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useWording } from "../../hooks/useWording";
 import { Button } from "../common/Button";
 import { ButtonRow } from "../common/ButtonRow";
@@ -14,12 +16,18 @@ import { Sheet } from "../common/Sheet";
 import { closeSheet } from "../common/sheets";
 import { Text } from "../common/Text";
 import { attempt, showToast } from "../common/toast";
-import { ShareStatus } from "../share/ShareStatus";
+
+function useIsShared(listId: string): boolean {
+  const status = useLiveQuery(readListLink, listId)?.status ?? "revoked";
+  return status !== "revoked" && status !== "revoking";
+}
 
 export function DeleteListSheet({ list, onLeave }: { list: ListDetail; onLeave(): void }) {
   const { store } = useCore();
   const { t } = useWording();
   const { name, openCount: open, doneCount: done } = list;
+  const isShared = useIsShared(list.id);
+  const isInboxShared = useIsShared(INBOX_ID);
   const isEmpty = open + done === 0;
 
   const remove = (fate: TasksFate) => () =>
@@ -31,7 +39,10 @@ export function DeleteListSheet({ list, onLeave }: { list: ListDetail; onLeave()
     });
 
   return (
-    <Sheet title={t("lists.deleteTitle", { name })}>
+    <Sheet
+      title={t("lists.deleteTitle", { name })}
+      subtitle={isShared ? t("lists.linkEnds") : undefined}
+    >
       <Text tone="muted">
         {isEmpty ? t("lists.deleteEmpty") : t("lists.deleteBody", { open, done })}
       </Text>
@@ -40,11 +51,9 @@ export function DeleteListSheet({ list, onLeave }: { list: ListDetail; onLeave()
           <Row
             icon={Inbox}
             label={t("lists.moveToInbox")}
-            detail={t("lists.moveToInboxHint")}
+            detail={t(isInboxShared ? "lists.inboxIsShared" : "lists.moveToInboxHint")}
             onPress={remove("moveToInbox")}
-          >
-            <ShareStatus listId={INBOX_ID} />
-          </Row>
+          />
           <Row
             icon={Trash}
             isDestructive

@@ -8,6 +8,10 @@ import { ColorChoices } from "./ColorChoices";
 import { ListBadge } from "./ListBadge";
 import { type ListEditing, useListEditor } from "./useListEditor";
 
+// With `autoFocus`, a browser scrolls to the field while the sheet is still below the screen.
+const focusInPlace = (input: { focus(options: { preventScroll: true }): void } | null) =>
+  input?.focus({ preventScroll: true });
+
 export function ListEditorSheet({ list, onCreated }: ListEditing) {
   const { t } = useWording();
   const { name, colorHex, error, setColor, rename, save } = useListEditor({ list, onCreated });
@@ -22,7 +26,7 @@ export function ListEditorSheet({ list, onCreated }: ListEditing) {
           value={name}
           error={error}
           onChangeText={rename}
-          autoFocus={!list}
+          ref={list ? undefined : focusInPlace}
           enterKeyHint="done"
           onSubmitEditing={save}
         />

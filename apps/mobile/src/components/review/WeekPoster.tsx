@@ -31,7 +31,7 @@ export function WeekPoster({ ref, week, highlights, onPhotoSettled }: Props) {
       aria-label={`${t("review.myWeek")}, ${dates}: ${highlights.map((task) => task.title).join(", ")}`}
       className="bg-amber p-2.5"
     >
-      <View className="gap-2 rounded-lg bg-card p-4">
+      <View className="gap-3 rounded-lg bg-card p-4">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           <Text size="heading" weight="bold" maxFontSizeMultiplier={1}>
             {t("review.myWeek")}

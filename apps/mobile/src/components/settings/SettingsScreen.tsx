@@ -22,6 +22,7 @@ import { ReminderSettingsRows } from "../reminder/ReminderSettingsRows";
 import { SyncSettingsRow } from "../sync/SyncSettingsRow";
 import { ChoiceSettingRow } from "./ChoiceSettingRow";
 import { PermissionRows } from "./PermissionRows";
+import { StorageRow } from "./StorageRow";
 
 const Section = ({ label, children }: { label: string; children: ReactNode }) => (
   <View>
@@ -62,6 +63,7 @@ export function SettingsScreen() {
         </Section>
         <Section label={t("settings.data")}>
           <BackupSettingsRow />
+          <StorageRow />
           <Row
             icon={ShieldCheck}
             label={t("settings.about.title")}
