@@ -151,3 +151,8 @@
     height: 100%;
   }
 }
+
+/* html2canvas finds a font's baseline with an inline image, which Tailwind's reset makes a block. */
+body > div > img {
+  display: inline;
+}
