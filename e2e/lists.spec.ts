@@ -54,7 +54,7 @@ test("lists: create, drag, rename, and delete with or without the tasks", async 
   await app.reload();
   await app.openTab("Lists");
   await expect.poll(() => listOrder(app)).toEqual(["Home", "Garden", "Bills"]);
-  await expect(app.row("Inbox")).toHaveText("Inbox6");
+  await expect(app.row("Inbox")).toHaveText("Inbox1 overdue6");
   await app.row("Inbox").click();
   await app.button("More actions").click();
   await expect(app.button("Change colour")).toBeVisible();

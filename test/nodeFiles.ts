@@ -47,6 +47,11 @@ export function createNodeFiles(root: string): Files & { setFreeBytes(bytes: num
     },
     remove: async (path) => fs.rmSync(at(path), { recursive: true, force: true }),
     discard: async (uri) => fs.rmSync(fileURLToPath(uri), { force: true }),
+    folderBytes: async (folder) =>
+      (fs.existsSync(at(folder)) ? fs.readdirSync(at(folder)) : []).reduce(
+        (bytes, name) => bytes + (sizeOf(`${folder}/${name}`) ?? 0),
+        0,
+      ),
     freeBytes: async () => free,
     setFreeBytes(bytes) {
       free = bytes;

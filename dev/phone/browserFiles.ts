@@ -102,6 +102,13 @@ export function createBrowserFiles(isStorageLow: () => boolean): Files {
         if (entry.kind === "file") paths.push(`${path}/${entry.name}`);
       return paths;
     },
+    async folderBytes(path) {
+      let bytes = 0;
+      const folder = await folderAt(path.split("/"), false).catch(nullIfMissing);
+      for await (const name of folder?.keys() ?? [])
+        bytes += (await fileAt(`${path}/${name}`))?.size ?? 0;
+      return bytes;
+    },
     async freeBytes() {
       const { quota = 0, usage = 0 } = await navigator.storage.estimate();
       return isStorageLow() ? LOW_BYTES : quota - usage;

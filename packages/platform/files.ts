@@ -29,5 +29,7 @@ export type Files = {
   list(folder: string): Promise<string[]>;
   /** Removes a file or a whole folder, if it is there. */
   remove(path: string): Promise<void>;
+  /** The size of the files in a folder; 0 when it is missing. */
+  folderBytes(folder: string): Promise<number>;
   freeBytes(): Promise<number>;
 };

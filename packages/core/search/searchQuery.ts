@@ -1,5 +1,5 @@
 import { searchWords } from "@packages/domain/search/foldText";
-import { and, desc, eq, exists, inArray, sql } from "drizzle-orm";
+import { and, desc, eq, inArray, sql } from "drizzle-orm";
 
 import { ORDER_BY } from "../list/listQueries";
 import type { Db } from "../store/store";
@@ -15,22 +15,40 @@ export type SearchScope = (keyof typeof ORDERS)[];
 export type SearchResult = { words: string[]; tasks: FoundTask[] };
 
 const FEW = 500;
+const SAMPLE_STEP = 16;
+
+const taskHolds = (word: string) =>
+  sql`exists (select 1 from ${searchEntries} where ${searchEntries.taskId} = ${tasks.id} and ${entryHolds(word)})`;
+
+/** Judged by a sample of the entries. */
+async function rarestFirst(db: Db, words: string[]): Promise<string[]> {
+  if (words.length < 2) return words;
+  const tallies = sql.join(
+    words.map((word) => sql`total(${entryHolds(word)})`),
+    sql`, `,
+  );
+  const counts = await db.get<number[]>(
+    sql`select ${tallies} from ${searchEntries} where rowid % ${SAMPLE_STEP} = 0`,
+  );
+  const countOf = (word: string) => counts[words.indexOf(word)] ?? 0;
+  return [...words].sort((a, b) => countOf(a) - countOf(b));
+}
 
 /**
- * The browser's SQLite has no full-text index, and one would not find the middle of a word. A rare
- * word is found fastest in one pass over all entries. For a common one this gives null: walking the
+ * The browser's SQLite has no full-text index, and one would not find the middle of a word. A few
+ * matches are found fastest in one pass over the entries. With many this gives null: walking the
  * tasks in their order then fills a page sooner.
  */
-async function fewCandidates(db: Db, words: string[]): Promise<string[] | null> {
-  for (const word of words) {
-    const entries = await db
-      .select({ taskId: searchEntries.taskId })
-      .from(searchEntries)
-      .where(entryHolds(word))
-      .limit(FEW);
-    if (entries.length < FEW) return entries.map((entry) => entry.taskId);
-  }
-  return null;
+async function fewMatches(db: Db, words: string[]): Promise<string[] | null> {
+  const [rarest, ...others] = await rarestFirst(db, words);
+  if (!rarest) return null;
+  const matches = await db
+    .select({ id: tasks.id })
+    .from(searchEntries)
+    .crossJoin(tasks)
+    .where(and(entryHolds(rarest), eq(tasks.id, searchEntries.taskId), ...others.map(taskHolds)))
+    .limit(FEW);
+  return matches.length < FEW ? matches.map((match) => match.id) : null;
 }
 
 export async function searchTasks(
@@ -39,30 +57,22 @@ export async function searchTasks(
   scope: SearchScope,
   limit: number,
 ): Promise<SearchResult> {
+  // The longest word says most, so it gets the first excerpt.
   const words = searchWords(query).sort((a, b) => b.length - a.length);
-  const candidates = await fewCandidates(db, words);
-  const holdsEveryWord = words.map((word) =>
-    exists(
-      db
-        .select({ one: sql`1` })
-        .from(searchEntries)
-        .where(and(eq(searchEntries.taskId, tasks.id), entryHolds(word))),
-    ),
-  );
+  const ids = await fewMatches(db, words);
 
   const found: TaskSummary[] = [];
   for (const status of scope) {
-    if (found.length === limit) break;
+    if (found.length === limit || found.length === ids?.length) break;
     // The plus keeps SQLite from choosing the index on status over the few ids.
-    const inScope = candidates
-      ? sql`${inArray(tasks.id, candidates)} and +${tasks.status} = ${status}`
-      : eq(tasks.status, status);
-    found.push(
-      ...(await selectTaskSummaries(db)
-        .where(and(inScope, ...holdsEveryWord))
-        .orderBy(ORDERS[status])
-        .limit(limit - found.length)),
-    );
+    const isFound = ids
+      ? and(inArray(tasks.id, ids), sql`+${tasks.status} = ${status}`)
+      : and(eq(tasks.status, status), ...words.map(taskHolds));
+    const page = await selectTaskSummaries(db)
+      .where(isFound)
+      .orderBy(ORDERS[status])
+      .limit(limit - found.length);
+    found.push(...page);
   }
   return { words, tasks: await describeMatches(db, found, words) };
 }

@@ -62,5 +62,9 @@ export const createFiles = (): Files => ({
     const { exists, isDirectory } = Paths.info(Paths.join(Paths.document, path));
     if (exists) (isDirectory ? new Directory(Paths.document, path) : fileAt(path)).delete();
   },
+  async folderBytes(folder) {
+    const directory = new Directory(Paths.document, folder);
+    return directory.exists ? (directory.size ?? 0) : 0;
+  },
   freeBytes: async () => Paths.availableDiskSpace,
 });
