@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { showFailure } from "../components/common/toast";
 import { useGlanceRequests } from "../components/glance/useGlanceRequests";
 import { useIncoming } from "../components/incoming/useIncoming";
+import { useNotificationPermission } from "../components/reminder/useNotificationPermission";
 import { useNotificationResponses } from "../components/reminder/useNotificationResponses";
 import { useSyncQuestions } from "../components/sync/useSyncQuestions";
 import { useCore } from "../hooks/useCore";
@@ -17,6 +18,7 @@ export function Listeners() {
   useEffect(() => runner.onFailure(showFailure), [runner]);
   useEffect(() => ports.clock.after(HEAD_START_MS, runner.start), [ports, runner]);
 
+  useNotificationPermission();
   useNotificationResponses();
   useIncoming();
   useGlanceRequests();

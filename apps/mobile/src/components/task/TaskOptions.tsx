@@ -1,17 +1,13 @@
-import { editTask } from "@packages/core/task/editTask";
 import type { TaskDetail } from "@packages/core/task/taskDetailQuery";
 import { isOverdue } from "@packages/domain/task/due";
-import type { TaskEdit } from "@packages/domain/task/taskSchema";
 import type { Moment } from "@packages/domain/time/timeZone";
 import Calendar from "lucide-react-native/icons/calendar";
 import ImagePlus from "lucide-react-native/icons/image-plus";
 
-import { useCore } from "../../hooks/useCore";
 import { useWording } from "../../hooks/useWording";
 import { openScreen } from "../../navigation/routes";
 import { Row, RowCard } from "../common/Row";
 import { openSheet } from "../common/sheets";
-import { attempt } from "../common/toast";
 import { DueSheet } from "../due/DueSheet";
 import { ListRow } from "../list/ListRow";
 import { PlaceRow } from "../place/PlaceRow";
@@ -19,12 +15,11 @@ import { ProofRow } from "../proof/ProofRow";
 import { TaskReminderRow } from "../reminder/TaskReminderRow";
 import { RepeatRow } from "../repeat/RepeatRow";
 import { SyncOriginRow } from "../sync/SyncOriginRow";
+import { useTaskEdit } from "./useTaskEdit";
 
 export function TaskOptions({ task, now }: { task: TaskDetail; now: Moment }) {
-  const { store } = useCore();
   const { t, formats } = useWording();
-  const edit = (change: TaskEdit) =>
-    attempt(() => store.write((tx) => editTask(tx, task.id, change)));
+  const edit = useTaskEdit(task.id);
   const isLate = task.status === "open" && task.due !== null && isOverdue(task.due, now);
 
   return (
