@@ -3,7 +3,7 @@ const PLAIN_ASCII = /^[\n -~]*$/;
 // Marks that writers leave out at will: accents, Hebrew and Arabic vowel points, the Hindi nukta,
 // and emoji presentation. Other marks make another word, as Japanese voicing and Thai vowels do.
 const OPTIONAL_MARKS =
-  /(?=\p{M})[\u0300-\u074a\u1ab0-\u1aff\u1dc0-\u1dff\u20d0-\u20ff\ufe00-\ufe2f]|\u093c/gu;
+  /(?=[\u0300-\u074a\u1ab0-\u1aff\u1dc0-\u1dff\u20d0-\u20ff\ufe00-\ufe2f])\p{M}|\u093c/gu;
 // Soft hyphens, direction marks, Arabic's stretching stroke, and what SQLite cannot store.
 const UNSEEN = /[\p{Cf}\p{Cs}\u0640\0]/gu;
 // Keyboards choose among these by themselves.

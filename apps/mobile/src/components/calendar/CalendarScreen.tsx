@@ -1,36 +1,33 @@
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Repeat from "lucide-react-native/icons/repeat";
 import { View } from "react-native";
 
 import { useIsTyping } from "../../hooks/useIsTyping";
+import { useTopOnChange } from "../../hooks/useTopOnChange";
 import { useWording } from "../../hooks/useWording";
-import { IconButton } from "../common/IconButton";
 import { LongList } from "../common/LongList";
 import { Screen } from "../common/Screen";
 import { SectionLabel } from "../common/SectionLabel";
-import { TabHeader } from "../common/TabHeader";
 import { Text } from "../common/Text";
 import { QuickAdd } from "../quickAdd/QuickAdd";
 import { TaskRow } from "../task/TaskRow";
 import { FaintRow } from "./FaintRow";
 import { MonthCard } from "./MonthCard";
-import { useCalendar } from "./useCalendar";
+import { MonthHeader } from "./MonthHeader";
+import { type DayItem, useCalendar } from "./useCalendar";
 
 export function CalendarScreen() {
   const { t, formats } = useWording();
   const { now, calendar, items, choose, turn, showMore } = useCalendar();
   const isTyping = useIsTyping();
+  const list = useTopOnChange<DayItem>(calendar?.date.slice(0, 7));
   if (!calendar) return null;
   const backToToday = { label: t("calendar.backToToday"), onPress: () => choose(now.date) };
 
   return (
     <Screen>
-      <TabHeader title={formats.date(calendar.date, "month")}>
-        <IconButton icon={ChevronLeft} label={t("due.previousMonth")} onPress={() => turn(-1)} />
-        <IconButton icon={ChevronRight} label={t("due.nextMonth")} onPress={() => turn(1)} />
-      </TabHeader>
+      <MonthHeader month={calendar.date} onTurn={turn} />
       <LongList
+        ref={list}
         data={items}
         keyExtractor={({ kind, task }) => `${kind} ${task.id}`}
         getItemType={({ kind }) => kind}

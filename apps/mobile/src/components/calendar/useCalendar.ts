@@ -9,7 +9,7 @@ import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useNow } from "../../hooks/useNow";
 import { usePaging } from "../../hooks/usePaging";
 
-type DayItem = { kind: "task" | "coming"; task: TaskSummary };
+export type DayItem = { kind: "task" | "coming"; task: TaskSummary };
 
 const dayItems = ({ tasks, coming }: Calendar): DayItem[] => [
   ...tasks.map((task) => ({ kind: "task" as const, task })),

@@ -1,11 +1,11 @@
-import { type ReactElement, useEffect, useRef } from "react";
+import type { ReactElement } from "react";
 
 import type { FoundTask } from "@packages/core/search/describeMatches";
 import type { Moment } from "@packages/domain/time/timeZone";
-import type { FlashListRef } from "@shopify/flash-list";
 import SearchX from "lucide-react-native/icons/search-x";
+import { Keyboard } from "react-native";
 
-import { useStable } from "../../hooks/useStable";
+import { useTopOnChange } from "../../hooks/useTopOnChange";
 import { useWording } from "../../hooks/useWording";
 import { EmptyState } from "../common/EmptyState";
 import { LongList } from "../common/LongList";
@@ -23,11 +23,7 @@ type Props = {
 
 export function FoundTasks({ search: { result, showMore }, now, headingOf, blank }: Props) {
   const { t } = useWording();
-  const list = useRef<FlashListRef<FoundTask>>(null);
-  const words = useStable(result?.words);
-  useEffect(() => {
-    if (words) list.current?.scrollToTop();
-  }, [words]);
+  const list = useTopOnChange<FoundTask>(result?.words.join(" "));
 
   if (!result) return null;
   return (
@@ -46,7 +42,7 @@ export function FoundTasks({ search: { result, showMore }, now, headingOf, blank
         );
       }}
       onEndReached={showMore}
-      keyboardDismissMode="interactive"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       ListEmptyComponent={
         result.words.length === 0 ? (
           blank

@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import { type SearchScope, searchTasks } from "@packages/core/search/searchQuery";
+import { searchWords } from "@packages/domain/search/foldText";
 
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { usePaging } from "../../hooks/usePaging";
@@ -13,7 +14,8 @@ export type Search = ReturnType<typeof useSearch>;
 export function useSearch(scope: SearchScope, whileBlank: SearchScope) {
   const [query, setQuery] = useState("");
   const { limit, showMore, restart } = usePaging(PAGE_SIZE);
-  const result = useLiveQuery(searchTasks, query, query.trim() ? scope : whileBlank, limit);
+  const isBlank = searchWords(query).length === 0;
+  const result = useLiveQuery(searchTasks, query, isBlank ? whileBlank : scope, limit);
   return {
     query,
     result,
