@@ -1,13 +1,19 @@
 import { type OpenSqlite, createDatabase } from "@apps/mobile/src/device/database";
-import { deserializeDatabaseAsync } from "expo-sqlite";
+import { backupDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
 import { devPhone } from "../phone/devPhone";
 
 /** A browser's SQLite can't see the app's folder, so a file is worked on in memory and written back. */
 async function openInMemory(path: string): Promise<OpenSqlite> {
+  const sqlite = await openDatabaseAsync(":memory:", { useNewConnection: true });
   const reader = await devPhone.files.openReader(path);
-  const bytes = (await reader?.read(0, reader.size)) ?? new Uint8Array();
-  const sqlite = await deserializeDatabaseAsync(bytes);
+  if (reader) {
+    // On the web a deserialized database is not safe to write to, so its pages are copied out.
+    const saved = await deserializeDatabaseAsync(await reader.read(0, reader.size));
+    await backupDatabaseAsync({ sourceDatabase: saved, destDatabase: sqlite }).finally(() =>
+      saved.closeAsync(),
+    );
+  }
   return {
     sqlite,
     async close() {

@@ -12,7 +12,6 @@ import {
   lastShared,
   onDisk,
   stageBytes,
-  unzip,
 } from "../../../test/backup/backupDriver";
 import {
   FENCE_MARKS,
@@ -20,6 +19,7 @@ import {
   addHousehold,
   addMedia,
 } from "../../../test/backup/household";
+import { unzip } from "../../../test/backup/zips";
 import { launchTestApp, relaunch } from "../../../test/testApp";
 import { unlockPro } from "../../../test/unlockPro";
 import { attachments } from "../attachment/attachmentTables";

@@ -3,17 +3,9 @@ import { readdirSync } from "node:fs";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import {
-  everything,
-  exportBytes,
-  importBytes,
-  unzip,
-  withDatabase,
-  withManifest,
-  withSql,
-  zip,
-} from "../../../test/backup/backupDriver";
+import { everything, exportBytes, importBytes } from "../../../test/backup/backupDriver";
 import { addHousehold, addMedia } from "../../../test/backup/household";
+import { unzip, withDatabase, withManifest, withSql, zip } from "../../../test/backup/zips";
 import { launchTestApp } from "../../../test/testApp";
 import { createTasks } from "../task/createTasks";
 

@@ -2,16 +2,9 @@ import { readFileSync, writeFileSync } from "node:fs";
 
 import { describe, expect, it } from "vitest";
 
-import {
-  everything,
-  importBytes,
-  lastShared,
-  onDisk,
-  unzip,
-  withSql,
-  zip,
-} from "../../../test/backup/backupDriver";
+import { everything, importBytes, lastShared, onDisk } from "../../../test/backup/backupDriver";
 import { addHousehold } from "../../../test/backup/household";
+import { unzip, withSql, zip } from "../../../test/backup/zips";
 import { kill, launchOn, launchTestApp } from "../../../test/testApp";
 import { SCHEMA_VERSION } from "../store/migrate";
 import { rescueBackup } from "./exportBackup";

@@ -32,8 +32,7 @@ async function ownCopyOf(uri: string): Promise<File> {
 export const createSharing = (): Sharing => ({
   async shareFile({ uri, name, mimeType }) {
     const named = new File(outgoingFolder(), name);
-    // A view's snapshot comes as a bare path on iOS.
-    await new File(uri.startsWith("/") ? `file://${uri}` : uri).move(named, { overwrite: true });
+    await new File(uri).move(named, { overwrite: true });
     await shareAsync(named.uri, { mimeType });
     if (Platform.OS === "ios" && named.exists) named.delete();
   },

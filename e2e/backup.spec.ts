@@ -1,0 +1,197 @@
+import { readFileSync } from "node:fs";
+
+import { PHONE } from "../scripts/browser/chromium";
+import { rowsIn, unzip, zip } from "../test/backup/zips";
+import { driveApp, samplePhoto } from "./support/appDriver";
+import { expect, test } from "./support/test";
+
+const outcome = (app) => app.screen.getByRole("alert");
+const canvas = (app) => app.screen.getByRole("img", { name: /^Photo with/ });
+const rowsBesidesLastBackup = (files) => rowsIn(files).filter(({ key }) => key !== "lastBackupAt");
+
+async function openBackup(app) {
+  await app.button("Settings").click();
+  await app.button(/^Backup/).click();
+}
+
+async function backToToday(app) {
+  await app.button("Back").click();
+  await expect(app.button(/^Backup/)).toBeVisible();
+  await app.button("Back").click();
+}
+
+async function download(app, button = "Export a backup") {
+  const [file] = await Promise.all([app.page.waitForEvent("download"), app.button(button).click()]);
+  expect(file.suggestedFilename()).toMatch(/^shuttertick-backup-2027-\d\d-\d\d\.zip$/);
+  await expect(outcome(app)).toContainText("Backup made");
+  return readFileSync(await file.path());
+}
+
+async function pick(app, buffer) {
+  const chooser = app.page.waitForEvent("filechooser");
+  await app.button(/^Import a backup/).click();
+  await (await chooser).setFiles({
+    name: "renamed (1)",
+    mimeType: "application/octet-stream",
+    buffer,
+  });
+}
+
+/** Read from the browser's storage, not through the app. */
+const mediaHashes = ({ page }) =>
+  page.evaluate(async () => {
+    const documents = await (await navigator.storage.getDirectory()).getDirectoryHandle(
+      "documents",
+    );
+    const hashes = {};
+    for await (const [name, handle] of await documents.getDirectoryHandle("media")) {
+      const bytes = await (await handle.getFile()).arrayBuffer();
+      hashes[name] = new Uint8Array(await crypto.subtle.digest("SHA-256", bytes)).join();
+    }
+    return hashes;
+  });
+
+test.beforeEach(({ app }) => app.launch());
+
+test("check 9: after a reinstall, a backup brings back all lists, tasks, photos and memos", async ({
+  app,
+  browser,
+  baseURL,
+}) => {
+  await app.pressControl("Add sample tasks");
+  await app.controls((panel) => panel.getByLabel("Words heard").fill("Pack a lunch"));
+  await app.row("Sign the school trip form").click();
+  await app.button("Markup").click();
+  await app.drag(canvas(app), { x: 80, y: 40 });
+  await app.button("Save").click();
+  await app.button("Record a voice memo").click();
+  await expect(app.sheet.getByRole("timer")).toHaveText(/[1-9]/);
+  await app.button("Stop").click();
+  await expect(app.field("Transcript")).toHaveValue("Pack a lunch");
+  await app.button("Back").click();
+  await openBackup(app);
+  const backup = await download(app);
+
+  const profile = await browser.newContext({ ...PHONE, baseURL });
+  const fresh = driveApp(await profile.newPage());
+  await fresh.launch();
+  await openBackup(fresh);
+  await pick(fresh, backup);
+  await expect(fresh.text(/^Backup from 7 Jan 2027, 09:3\d$/)).toBeVisible();
+  await expect(fresh.screen.getByRole("group")).toHaveText([
+    "Lists15",
+    "Tasks018",
+    "Photos05",
+    "Memos01",
+  ]);
+  await fresh.button("Replace").click();
+  await expect(outcome(fresh)).toContainText("Backup restored");
+
+  const restoredRows = rowsBesidesLastBackup(await unzip(await download(fresh)));
+  expect(restoredRows).toEqual(rowsBesidesLastBackup(await unzip(backup)));
+  expect(Object.keys(await mediaHashes(fresh))).toHaveLength(13);
+  expect(await mediaHashes(fresh)).toEqual(await mediaHashes(app));
+
+  await backToToday(fresh);
+  await expect(fresh.row("Sign the school trip form")).toBeVisible();
+  await fresh.reload();
+  await fresh.row("Sign the school trip form").click();
+  await expect(fresh.field("Transcript")).toHaveValue("Pack a lunch");
+  await fresh.button("Markup").click();
+  await expect(canvas(fresh)).toHaveAccessibleName(/with 1 mark/);
+  await fresh.screen.getByRole("radio", { name: "Erase" }).click();
+  await fresh.drag(canvas(fresh), { x: 20, y: 10 });
+  await expect(canvas(fresh)).toHaveAccessibleName(/with 0 marks/);
+  await profile.close();
+});
+
+test("backup: a bad file or a no changes nothing, and a re-zipped one applies without a restart", async ({
+  app,
+}) => {
+  const backup = readFileSync("test/backup/fixtures/1.0.0/backup.zip");
+  await app.addTask("Only here");
+  await openBackup(app);
+  await pick(app, readFileSync(samplePhoto("plant")));
+  await expect(outcome(app)).toContainText("This file is not a Shuttertick backup");
+  await pick(app, backup.subarray(0, -100));
+  await expect(outcome(app)).toContainText("damaged or cut short");
+  await pick(app, backup);
+  await expect(app.text(/^1 task was added or changed after this backup/)).toBeVisible();
+  await app.button("Cancel").click();
+  await backToToday(app);
+  await expect(app.row("Only here")).toBeVisible();
+
+  await openBackup(app);
+  await pick(app, await zip(await unzip(backup)));
+  await app.button("Replace").click();
+  // The backup's owner had chosen the dark appearance.
+  await expect(app.text("Backup restored")).toHaveCSS("color", "rgb(250, 250, 249)");
+  await backToToday(app);
+  await expect(app.row("Buy paint")).toBeVisible();
+  await expect(app.row("Only here")).toHaveCount(0);
+  await app.addTask("Afterwards");
+});
+
+test("backup: Today's hint stays until an export is finished and saved", async ({ app, page }) => {
+  await app.pressControl("Add sample tasks");
+  await app.setClock("2027-02-07T10:00");
+  await app.button("Back up now").click();
+
+  // The disk stalls until the test lets it go on.
+  const disk = await page.evaluateHandle(() => {
+    const { promise, resolve } = Promise.withResolvers();
+    const { write } = FileSystemWritableFileStream.prototype;
+    FileSystemWritableFileStream.prototype.write = function (data) {
+      return promise.then(() => write.call(this, data));
+    };
+    return { resume: resolve };
+  });
+  await app.button("Export a backup").click();
+  await expect(app.screen.getByRole("progressbar", { name: "Making the backup…" })).toBeVisible();
+  await app.button("Cancel").click();
+  await disk.evaluate(({ resume }) => resume());
+  await expect(app.button("Export a backup")).toBeVisible();
+  await expect(app.text("No backup yet")).toBeVisible();
+
+  await download(app);
+  await app.button("I didn’t save the file").click();
+  await app.button("Back").click();
+  await app.button("Back up now").click();
+  await download(app);
+  await expect(app.screen.getByRole("heading", { name: /^Today, 10:0\d$/ })).toBeVisible();
+  await app.button("Back").click();
+  await expect(app.field("Add a task")).toBeVisible();
+  await expect(app.button("Back up now")).toHaveCount(0);
+});
+
+test.describe(() => {
+  test.use({ expectedErrors: /newerDatabase/ });
+
+  test("backup: the error screen saves a database that is too new to open", async ({
+    app,
+    page,
+  }) => {
+    await app.pressControl("Add sample tasks");
+    await page.goto("/samples/plant.jpg");
+    // expo-sqlite keeps a database behind a header of 4,096 bytes, and SQLite its version at byte 60.
+    const raiseVersion = async () => {
+      const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(
+        "expo-sqlite",
+      );
+      for await (const handle of folder.values()) {
+        if ((await handle.getFile()).size <= 4096) continue;
+        const stream = await handle.createWritable({ keepExistingData: true });
+        await stream.write({ type: "write", position: 4096 + 60, data: Uint8Array.of(1) });
+        await stream.close();
+      }
+    };
+    await expect(() => page.evaluate(raiseVersion)).toPass();
+    await page.goto("/");
+
+    await expect(app.text(/saved by a newer version/)).toBeVisible();
+    const files = await unzip(await download(app, "Save a backup"));
+    expect(rowsIn(files).filter(({ table }) => table === "tasks")).toHaveLength(18);
+    expect(Object.keys(files).filter((name) => name.startsWith("media/"))).toHaveLength(10);
+    await page.screenshot({ path: "/tmp/shots-backup/en19.png" });
+  });
+});
