@@ -192,6 +192,5 @@ test.describe(() => {
     const files = await unzip(await download(app, "Save a backup"));
     expect(rowsIn(files).filter(({ table }) => table === "tasks")).toHaveLength(18);
     expect(Object.keys(files).filter((name) => name.startsWith("media/"))).toHaveLength(10);
-    await page.screenshot({ path: "/tmp/shots-backup/en19.png" });
   });
 });
