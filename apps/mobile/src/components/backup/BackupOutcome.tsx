@@ -1,6 +1,7 @@
 import type { MadeBackup } from "@packages/core/backup/exportBackup";
 import { describeFailure } from "@packages/core/refusal";
 import type { Wording } from "@packages/core/settings/wording";
+import { formatBytes } from "@packages/i18n/formatBytes";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { View } from "react-native";
@@ -16,8 +17,7 @@ function describeBackup(
   { name, size, missingFiles, database }: MadeBackup,
   { t, language }: Wording,
 ): string[] {
-  const megabytes = (Math.ceil(size / 1e5) / 10).toLocaleString(language);
-  const lines = [`${name} · ${megabytes}\u00a0MB`];
+  const lines = [`${name} (${formatBytes(size, language)})`];
   if (missingFiles > 0) lines.push(t("backup.missingOnPhone", { count: missingFiles }));
   if (database !== "sound") lines.push(t(`backup.database.${database}`));
   return lines;
@@ -33,12 +33,15 @@ function describeOutcome(outcome: Outcome, wording: Wording): string[] {
 export function BackupOutcome({ outcome }: { outcome: Outcome }) {
   const wording = useWording();
   const { t } = wording;
-  const hasFailed = "error" in outcome;
+  const needsAttention =
+    outcome.kind === "made"
+      ? outcome.backup.missingFiles > 0 || outcome.backup.database === "missing"
+      : outcome.kind !== "restored";
   return (
     <Card className="w-full flex-row gap-3 p-4">
       <Icon
-        as={hasFailed ? TriangleAlert : CircleCheck}
-        tone={hasFailed ? "danger" : "done"}
+        as={needsAttention ? TriangleAlert : CircleCheck}
+        tone={needsAttention ? "danger" : "done"}
         size={22}
       />
       <View className="flex-1">

@@ -34,7 +34,12 @@ export function BackupProgress({ step, percent, onCancel }: Progress & { onCance
       <Text size="detail" tone="muted">
         {t("backup.keepOpen")}
       </Text>
-      <Button variant="secondary" label={t("common.cancel")} onPress={onCancel} />
+      <Button
+        variant="secondary"
+        label={t("common.cancel")}
+        disabled={percent === 100}
+        onPress={onCancel}
+      />
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 
 import { lastBackupSetting } from "@packages/core/backup/backupHint";
 import { countChangedSince, readCounts } from "@packages/core/backup/backupQueries";
@@ -10,7 +10,9 @@ import { useCore } from "../../hooks/useCore";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useSetting } from "../../hooks/useSetting";
+import { useWhileVisible } from "../../hooks/useWhileVisible";
 import { useWording } from "../../hooks/useWording";
+import { closeAllSheets } from "../common/sheets";
 import { attempt, hideToast } from "../common/toast";
 import { type Job, type Outcome, useBackupJob } from "./useBackupJob";
 
@@ -28,7 +30,10 @@ export function useBackup() {
   const [lastBackupAt, setLastBackupAt] = useSetting(lastBackupSetting);
   const [offer, setOffer] = useState<RestoreOffer | null>(null);
 
-  useLeaveGuard(progress !== null && offer === null, {
+  const canStop = progress !== null && progress.percent < 100;
+  // The question whether to stop must not outlive the work.
+  useWhileVisible(useCallback(() => () => canStop && closeAllSheets(), [canStop]));
+  useLeaveGuard(canStop, {
     title: t("backup.stopTitle"),
     body: t("backup.stopBody"),
     confirmLabel: t("backup.stop"),

@@ -6,6 +6,7 @@ import { isExpected, isRefusal, refusal } from "@packages/core/refusal";
 
 const DRAW_EVERY_MS = 50;
 
+/** At 100 percent the work is past stopping: the file is being handed over, or the data switched. */
 export type Progress = { step: "exporting" | "checking" | "restoring"; percent: number };
 
 export type Outcome =
