@@ -18,6 +18,7 @@ test("check 4: a swipe opens the camera, and the shot shows on the task; Undo ta
   await app.swipe("Lock up", "right");
   await app.button("Close").click();
   await app.swipe("Lock up", "right");
+  await expect(app.screen.locator("video")).toHaveJSProperty("readyState", 4);
   await app.button("Take photo").click();
   await expect(app.button("View proof photo").locator("img")).toBeVisible();
   await expect(app.text("Done · Today, 09:30")).toBeVisible();

@@ -83,6 +83,7 @@ it.each([
   const seed = fc.readConfigureGlobal().seed + run;
   let undo = null;
   let mostPending = 0;
+  let owedCount = 0;
 
   for (const step of fc.sample(anyStep, { seed, numRuns: 100, unbiased: true })) {
     const { act, offsets, nagEveryMinutes, repeatDays, mode } = step;
@@ -122,10 +123,12 @@ it.each([
         .map((at) => `${each.id} ${at}`),
     );
 
+    owedCount += owed.length;
     expect(keys(fired.filter(({ body }) => body.text.startsWith("Due")))).toEqual(owed.sort());
     expect(new Set(keys(fired)).size).toBe(fired.length);
     for (const { taskId, occurrence } of fired.map(({ body }) => body.target))
       expect(open.some(({ id, due }) => id === taskId && due.date <= occurrence)).toBe(true);
   }
+  expect(owedCount).toBeGreaterThan(20);
   expect(mostPending).toBe(64);
 });

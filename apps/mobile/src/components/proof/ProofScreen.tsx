@@ -22,7 +22,7 @@ export function ProofScreen(screen: ScreenProps<"Proof">) {
       {isOpen && (
         <Tap
           onPress={skipPhoto}
-          className="max-w-full justify-center rounded-lg bg-card px-3 py-1.5"
+          className="max-w-[90%] justify-center rounded-lg bg-card px-3 py-1.5"
         >
           <Text size="detail" weight="medium" className="text-center">
             {t("proof.skip")}
