@@ -36,8 +36,8 @@ test("proof: Done on a notification opens the camera; denied, the photo can be s
   await app.setPermission("camera", "denied");
   await app.row("Lock up").click();
   await app.pressControl("Skip to the next notification");
-  await app.screen
-    .getByRole("region", { name: "Notification" })
+  await app.page
+    .getByRole("region", { name: "Notification", exact: true })
     .getByRole("button", { name: "Done" })
     .click();
   await expect(app.text("Camera access is off")).toBeVisible();

@@ -1,6 +1,6 @@
 import { expect, test } from "./support/test";
 
-const banner = (app) => app.screen.getByRole("region", { name: "Notification" });
+const banner = (app) => app.page.getByRole("region", { name: "Notification", exact: true });
 const choice = (app, role, name) => app.sheet.getByRole(role, { name, exact: true });
 const pending = (panel) =>
   panel.getByRole("list", { name: "Pending notifications" }).getByRole("listitem");
@@ -58,7 +58,7 @@ test("reminders: a draft saves with notifications denied; once allowed it fires,
   await app.setPermission("notifications", "granted");
   await expect(app.text(/^Notifications are off/)).toHaveCount(0);
   await skipTo(app, "2027-01-20 09:00");
-  await app.button("Snooze 10 min").click();
+  await banner(app).getByRole("button", { name: "Snooze" }).click();
   await expect(app.toast).toContainText("Snoozed until 09:10");
   await skipTo(app, "2027-01-20 09:10");
   await banner(app).getByRole("button", { name: "Due: Tomorrow" }).click();

@@ -28,10 +28,12 @@ function Phone() {
       </p>
     );
   return (
-    <main className="phone">
-      <App ports={devPorts} />
+    <div className="phone">
+      <main>
+        <App ports={devPorts} />
+      </main>
       <NotificationBanners />
-    </main>
+    </div>
   );
 }
 

@@ -14,12 +14,14 @@
     system-ui,
     sans-serif;
 }
-.phone {
+.phone,
+.phone > main {
   position: relative;
   display: flex;
   flex: 1;
   flex-direction: column;
   min-width: 0;
+  min-height: 0;
   overflow: clip;
 }
 /*

@@ -11,7 +11,7 @@ import {
 } from "../../../test/reminder/remindingApp";
 import { kill, launchOn, relaunch } from "../../../test/testApp";
 import { completeTask } from "../task/completeTask";
-import { createTask } from "../task/createTasks";
+import { createTask, createTasks } from "../task/createTasks";
 import { editTask } from "../task/editTask";
 import { postponeTask, undoPostpone } from "../task/postponeTasks";
 import { answerInBackground, answerNotification } from "./answerNotification";
@@ -90,6 +90,31 @@ describe("what fires", () => {
         .sort(),
     ).toEqual(titles.sort());
     expect(fired.map(({ text }) => text)).toContain("Open Shuttertick to keep reminders coming");
+  });
+
+  it("finds the near warning of a far task behind more reminders than fit", async () => {
+    const app = await launchReminding();
+    const drafts = Array(70).fill({ title: "Soon", due: dueFromText("2027-01-10") });
+    await app.write((tx) => createTasks(tx, drafts));
+    await addTask(app, "Far", "2027-01-15", {
+      reminders: { offsets: [0, 10_080], nagEveryMinutes: null },
+    });
+    expect(await pendingTimes(app)).toEqual([
+      "2027-01-08T09:00",
+      ...Array(64).fill("2027-01-10T09:00"),
+    ]);
+  });
+
+  it("nags on without a gap or the notice while the app stays open", async () => {
+    const app = await launchReminding();
+    await addTask(app, "Call", "2027-01-07T09:30", {
+      reminders: { offsets: [0], nagEveryMinutes: 5 },
+    });
+    for (let step = 0; step < 100 * 20; step++) {
+      await app.runner.settle();
+      app.ports.clock.advance(15_000);
+    }
+    expect(app.ports.notifier.fired.map(({ body }) => body.title)).toEqual(Array(100).fill("Call"));
   });
 
   it("shows a reminder that Android is holding back, once, rather than cancel it", async () => {

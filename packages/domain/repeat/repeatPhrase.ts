@@ -69,7 +69,7 @@ const PHRASE = new RegExp(
 );
 // Rhythms that a rule can't hold. No repeat is better than a wrong one.
 const UNSUPPORTED =
-  /\b(?:of (?:the|each|every) month|im Monat|(?:des|jeden) Monats|except|außer|twice|times|\w*mal|\dx)\b/i;
+  /\b(?:of (?:the|each|every) month|im Monat|(?:des|jeden) Monats|except|außer|until|bis(?! \S+ ?Uhr)|twice|(?:\d|three|four) times|(?:\d-?|zwei|drei|vier)mal|[2-9]x)\b/i;
 
 const isWord = (pattern: string, word = "") => new RegExp(`^(?:${pattern})$`, "i").test(word);
 

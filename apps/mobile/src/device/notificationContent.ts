@@ -7,6 +7,8 @@ import type {
 import type * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
+export const CHANNEL = "reminders";
+
 type Action = NotificationResponse["action"];
 
 /** Only Android hands a button's tap to a closed app. Elsewhere the app opens, so that it isn't lost. */

@@ -5,9 +5,14 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
 import { exactAlarms } from "../../modules/exact-alarms";
-import { opensApp, packContent, unpackRequest, unpackResponse } from "./notificationContent";
+import {
+  CHANNEL,
+  opensApp,
+  packContent,
+  unpackRequest,
+  unpackResponse,
+} from "./notificationContent";
 
-const CHANNEL = "reminders";
 // iOS throws on a time that has just passed, and Android drops it.
 const TOO_SOON_MS = 2000;
 

@@ -13,9 +13,16 @@ import {
   requestBackgroundPermissionsAsync,
   requestForegroundPermissionsAsync,
 } from "expo-location";
-import { getPermissionsAsync, requestPermissionsAsync } from "expo-notifications";
+import {
+  AndroidImportance,
+  getNotificationChannelAsync,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+} from "expo-notifications";
 import { ExpoSpeechRecognitionModule } from "expo-speech-recognition";
 import { Platform } from "react-native";
+
+import { CHANNEL } from "./notificationContent";
 
 type Answer = { granted: boolean; status: string };
 type Asker = Record<"status" | "request", () => Promise<Answer>>;
@@ -25,13 +32,25 @@ const microphone: Asker = {
   request: () => requestRecordingPermissionsAsync(),
 };
 
+/** On Android the reminders' channel can be switched off while the app's permission stands. */
+async function unlessChannelIsOff(answer: Answer): Promise<Answer> {
+  if (Platform.OS !== "android") return answer;
+  const channel = await getNotificationChannelAsync(CHANNEL);
+  return channel?.importance === AndroidImportance.NONE
+    ? { granted: false, status: "denied" }
+    : answer;
+}
+
 const ASKERS: Record<PermissionKind, Asker | undefined> = {
   microphone,
   camera: {
     status: () => Camera.getCameraPermissionsAsync(),
     request: () => Camera.requestCameraPermissionsAsync(),
   },
-  notifications: { status: () => getPermissionsAsync(), request: () => requestPermissionsAsync() },
+  notifications: {
+    status: () => getPermissionsAsync().then(unlessChannelIsOff),
+    request: () => requestPermissionsAsync().then(unlessChannelIsOff),
+  },
   calendar: { status: () => getCalendarPermissions(), request: () => requestCalendarPermissions() },
   reminders: Platform.select({
     ios: { status: () => getRemindersPermissions(), request: () => requestRemindersPermissions() },

@@ -18,6 +18,7 @@ import { readCount } from "./CountField";
 
 const WEEKLY: RepeatRule = { mode: "fixed", interval: 1, unit: "week" };
 const DATES_SHOWN = 4;
+const NO_BREAK_SPACE = "\u00a0";
 
 export function useRepeatEditor(task: Repeating, today: WallDate) {
   const { t, formats } = useWording();
@@ -41,7 +42,7 @@ export function useRepeatEditor(task: Repeating, today: WallDate) {
     }
     const dates: string[] = [];
     for (let next: Due | null = due; next && dates.length < DATES_SHOWN;) {
-      dates.push(formats.day(next.date, today));
+      dates.push(formats.day(next.date, today).replaceAll(" ", NO_BREAK_SPACE));
       next = occurrenceAfter(series, next.date);
     }
     return t("repeat.dates", { dates: dates.join(" · ") });
