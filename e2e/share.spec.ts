@@ -5,8 +5,8 @@ import { newItem, wireList } from "../test/share/wireList";
 import { E2E_PORT } from "./support/port";
 import { expect, test } from "./support/test";
 
-// Chromium logs the 404 before a list is published, and the 410 that confirms a revoke.
-test.use({ expectedErrors: /status of (404|410)/ });
+// Chromium logs the 410 that confirms a revoke.
+test.use({ expectedErrors: /status of 410/ });
 
 const box = (page, name) => page.getByRole("checkbox", { name, exact: true });
 const doneOnServer = async (list) => (await list.get()).json.items.map((item) => item.done);

@@ -203,7 +203,7 @@ async function keepInStep() {
 }
 
 $("form").addEventListener("click", onTap);
-addEventListener("online", () => interrupt());
-document.addEventListener("visibilitychange", () => interrupt());
+for (const event of ["online", "offline", "visibilitychange"])
+  addEventListener(event, () => interrupt());
 draw();
 keepInStep();

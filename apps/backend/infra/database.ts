@@ -7,6 +7,7 @@ export const connect = (url: string, connections: number): Sql =>
   postgres(url, {
     max: connections,
     connect_timeout: DEADLINE_SECONDS,
+    keep_alive: 10,
     // The default grows to 20 s, which would outlast the outage.
     backoff: () => 0.1 + Math.random() * 0.2,
     // A connection that is cut during this look-up would end the process, and no column needs it.
@@ -16,8 +17,18 @@ export const connect = (url: string, connections: number): Sql =>
 
 type Db = PostgresJsDatabase & { $client: Sql };
 
-export function openDatabase(url: string) {
-  const newPool = () => drizzle(connect(url, 8));
+/** `onNotice` gets the channel's notifications, and null after a gap in which some may be missed. */
+export function openDatabase(
+  url: string,
+  channel: string,
+  onNotice: (text: string | null) => void,
+) {
+  function newPool(): Db {
+    const sql = connect(url, 8);
+    // postgres.js keeps trying to listen after a failure.
+    sql.listen(channel, onNotice, () => onNotice(null)).catch(() => {});
+    return drizzle(sql);
+  }
   let db = newPool();
 
   return {

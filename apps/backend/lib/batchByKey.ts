@@ -22,7 +22,8 @@ export function batchByKey<Input, Output>(
         );
         for (const [index, output] of outputs.entries()) calls[index]?.resolve(output);
       } catch (error) {
-        for (const call of calls) call.reject(error);
+        // Those in line fail too, or each would sit through another timeout.
+        for (const call of [...calls, ...queue.splice(0)]) call.reject(error);
       }
     }
     queues.delete(key);

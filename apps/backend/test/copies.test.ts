@@ -133,13 +133,23 @@ describeOnPostgres("several copies of the share server", () => {
     WITHOUT_WAITING_OUT,
   );
 
-  test("connections that go silent give a 503, and are replaced", async () => {
-    const { proxy, viaFrail } = await twoCopies();
-    await viaFrail.get();
-    proxy.silence();
-    expect((await viaFrail.tick(0)).status).toBe(503);
-    expect((await viaFrail.tick(0)).status).toBe(200);
-  });
+  test(
+    "connections that go silent give a 503, and are replaced",
+    async () => {
+      const { proxy, viaFrail } = await twoCopies();
+      await viaFrail.waitPast(await viaFrail.get(), 1);
+      proxy.silence();
+      expect((await viaFrail.tick(0)).status).toBe(503);
+      const waiting = viaFrail.waitPast(await viaFrail.tick(0));
+      await viaFrail.get();
+      await viaFrail.tick(1);
+      expect((await waiting).json.items.slice(0, 2)).toMatchObject([
+        { done: true },
+        { done: true },
+      ]);
+    },
+    WITHOUT_WAITING_OUT,
+  );
 
   test(
     "a shutdown answers the waiting requests, and exits cleanly",

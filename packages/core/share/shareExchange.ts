@@ -7,7 +7,7 @@ import { preparePublication } from "./preparePublication";
 import type { Answer, ShareClient } from "./shareClient";
 import { queueChange } from "./shareOutbox";
 import { findShare, updateShare } from "./shareRows";
-import { shareChanges, shares } from "./shareTables";
+import { type Share, shareChanges, shares } from "./shareTables";
 
 // The other phone may have used numbers that never arrived. Leaping past them makes it pause.
 const TAKEOVER_LEAP = 1000;
@@ -15,7 +15,7 @@ const TAKEOVER_LEAP = 1000;
 async function receive(tx: Tx, shareId: string, answer: Answer): Promise<void> {
   const share = await findShare(tx.db, shareId);
   if (!share) return;
-  const update = (patch: Partial<typeof share>) => updateShare(tx, shareId, patch);
+  const update = (patch: Partial<Share>) => updateShare(tx, shareId, patch);
 
   if (share.state === "revoking") {
     if (answer.kind === "revoked") await tx.db.delete(shares).where(eq(shares.id, shareId));
@@ -50,10 +50,11 @@ async function receive(tx: Tx, shareId: string, answer: Answer): Promise<void> {
  */
 export async function exchange(
   { store, ports }: Core,
-  shareId: string,
+  { id: shareId, state, seq }: Share,
   client: ShareClient,
 ): Promise<Answer> {
-  const found = await client.look();
+  const isNew = state === "active" && seq === 0;
+  const found: Answer = isNew ? { kind: "unknown" } : await client.look();
   if (found.kind === "failed" || found.kind === "unchanged") return found;
 
   const step = await store.write(async (tx) => {

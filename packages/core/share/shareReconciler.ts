@@ -57,7 +57,7 @@ export function createShareReconciler(core: Core): Reconciler {
     hangUp(line);
     const { signal } = line.requests;
     const client = createShareClient(core.ports, share, signal);
-    const answer = await exchange(core, share.id, client);
+    const answer = await exchange(core, share, client);
     if (signal.aborted) return;
     if (answer.kind !== "view") return rest(line, answer);
     line.failures = 0;

@@ -23,6 +23,11 @@ export type ShareErrorCode = keyof typeof ERROR_STATUS;
 
 const v = z.literal(1);
 const id = z.guid().toLowerCase();
+// Stops at the first wrong id: describing each of a megabyte of them would stall the server.
+const ids = z
+  .array(z.unknown())
+  .refine((all) => all.every((each) => id.safeParse(each).success))
+  .pipe(z.array(id));
 const seq = z.int().nonnegative();
 
 // PostgreSQL can't hold a NUL or half a surrogate pair.
@@ -33,7 +38,7 @@ const text = (max: number) =>
     .refine((value) => characterCount(value) <= max && !/[\0\p{Cs}]/u.test(value));
 
 const name = text(LIST_NAME_MAX);
-const item = z.object({ id, title: text(TITLE_MAX), ticks: z.array(id) });
+const item = z.object({ id, title: text(TITLE_MAX), ticks: ids });
 
 /** The body of the owner's PUT. */
 export const publicationSchema = z.object({
@@ -44,7 +49,7 @@ export const publicationSchema = z.object({
     .array(item)
     .max(ITEMS_MAX)
     .refine((items) => new Set(items.map((each) => each.id)).size === items.length),
-  retract: z.array(id),
+  retract: ids,
 });
 export type Publication = z.infer<typeof publicationSchema>;
 

@@ -20,20 +20,13 @@ const notification = { notified: sql`pg_notify(${CHANNEL}, ${sharedLists.shareId
 
 export async function openPostgresRepository(url: string): Promise<ShareRepository> {
   await migrateDatabase(url);
-  const database = openDatabase(url);
+  const changes = new EventEmitter();
+  const database = openDatabase(url, CHANNEL, (shareId) => changes.emit("change", shareId));
   const run: typeof database.run = (work) =>
     database.run(work).catch((error) => {
       logFailure("The database", error);
       throw shareError("unavailable", 1);
     });
-
-  const changes = new EventEmitter();
-  const listening = connect(url, 1);
-  await listening.listen(
-    CHANNEL,
-    (shareId) => changes.emit("change", shareId),
-    () => changes.emit("change", null),
-  );
 
   const cache = new LRUCache<string, StoredList>({
     maxSize: CACHED_ITEMS_AND_TICKS,
@@ -109,8 +102,6 @@ export async function openPostgresRepository(url: string): Promise<ShareReposito
 
     eraseUntouchedSince,
     onChange: (listener) => void changes.on("change", listener),
-    async close() {
-      await Promise.all([listening.end({ timeout: 0 }), database.close()]);
-    },
+    close: database.close,
   };
 }
