@@ -4,7 +4,7 @@ import { hotelPortal } from "../../../test/fakeNetwork";
 import { launchSharingApp } from "../../../test/share/launchSharingApp";
 import { createMemoryShareServer } from "../../../test/share/memoryShareServer";
 import { createList } from "../list/createList";
-import { completeTask } from "../task/completeTask";
+import { completeTask, reopenTask } from "../task/completeTask";
 import { restoreShares } from "./restoreShares";
 import { resumeSharing, shareList, stopSharing } from "./shareCommands";
 import { readShares, updateShare } from "./shareRows";
@@ -76,6 +76,23 @@ test("sending backs off, and waits out a Retry-After whatever else happens", asy
   await pass(app, 20_000);
   expect(app.sent.filter(({ method }) => method === "PUT")).toHaveLength(1);
   expect(await doneOnPage(app)).toEqual([true, true]);
+});
+
+test("a PUT that turns up long after a reopen doesn't complete the task again", async () => {
+  const app = await launchSharingApp(TWO);
+  const late = [];
+  app.answerWith((request) => {
+    if (request.method === "GET") return app.server.answer(request);
+    late.push(request);
+    return hotelPortal(request);
+  });
+  await complete(app, 0);
+  app.answerWith(app.server.answer);
+  await app.write((tx) => reopenTask(tx, app.ids[0]));
+  await app.comeBack();
+  await app.server.answer(late[0]);
+  await app.comeBack();
+  expect(await app.statuses()).toEqual(["open", "open"]);
 });
 
 test("a request that hangs is given up, and tried again", async () => {

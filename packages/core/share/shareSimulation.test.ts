@@ -42,6 +42,7 @@ async function simulate({ steps, fates, meanwhile }) {
   let server = createMemoryShareServer();
   let isHealed = true;
   const write = (command, ...input) => app.store.write((tx) => command(tx, ...input));
+  const readTask = (id) => app.store.read((db) => requireTask(db, id));
 
   const listId = await write(createList, { name: "Picnic", colorHex: "#16a34a" });
   const taskIds = await write(
@@ -67,15 +68,15 @@ async function simulate({ steps, fates, meanwhile }) {
     if (!reply) return hotelPortal(request);
     if (!isHealed) await perform(meanwhile.next().value);
     const shown = await reply.clone().text();
-    for (const item of truth.filter(({ isDeleted }) => !isDeleted))
-      for (const tick of item.ticks) tick.isSeen ||= shown.includes(tick.id);
+    for (const item of truth.filter(({ id, isDeleted }) => shown.includes(id) && !isDeleted))
+      for (const tick of item.ticks) tick.isSeen = shown.includes(tick.id);
     return reply;
   });
 
   const sendTick = (item, tick, done) =>
     transmit(async () => {
       if ((await server.tick(shareId, item.id, tick.id, done)) === 200)
-        tick[done ? "isAccepted" : "isRetracted"] = true;
+        tick[done ? "isAccepted" : "isTakenBack"] = true;
     });
 
   const actions = {
@@ -85,7 +86,7 @@ async function simulate({ steps, fates, meanwhile }) {
     async reopen(item) {
       if (!(await write(reopenTask, item.id))) return;
       item.isOwnerDone = false;
-      for (const tick of item.ticks) tick.isRetracted ||= tick.isSeen;
+      for (const tick of item.ticks) tick.isReopened ||= tick.isSeen;
     },
     rename: (item, pick) => write(editTask, item.id, { title: `Thing ${pick}` }),
     deleteOrRestore(item) {
@@ -115,7 +116,14 @@ async function simulate({ steps, fates, meanwhile }) {
 
   await actions.sync();
   isHealed = false;
-  for (const step of steps) await perform(step);
+  for (const step of steps) {
+    await perform(step);
+    // Not even for a moment may the phone forget what its owner did, or what it was shown.
+    for (const { id, isOwnerDone, ticks } of truth.filter(({ isDeleted }) => !isDeleted)) {
+      const isDone = isOwnerDone || ticks.some((tick) => tick.isSeen && !tick.isReopened);
+      expect((await readTask(id)).status).toBe(isDone ? "done" : "open");
+    }
+  }
 
   isHealed = true;
   for (const item of truth) if (item.isDeleted) await actions.deleteOrRestore(item);
@@ -123,11 +131,13 @@ async function simulate({ steps, fates, meanwhile }) {
   for (const deliver of late) await deliver();
   await actions.sync();
 
-  const tasks = await Promise.all(taskIds.map((id) => app.store.read((db) => requireTask(db, id))));
+  const tasks = await Promise.all(taskIds.map(readTask));
   const onPhone = tasks.map(({ id, title, status }) => ({ id, title, done: status === "done" }));
   expect(onPhone.map((item) => item.done)).toEqual(
     truth.map(
-      (item) => item.isOwnerDone || item.ticks.some((tick) => tick.isAccepted && !tick.isRetracted),
+      (item) =>
+        item.isOwnerDone ||
+        item.ticks.some((tick) => tick.isAccepted && !tick.isTakenBack && !tick.isReopened),
     ),
   );
   expect((await server.view(shareId)).items).toEqual(onPhone);

@@ -4,7 +4,7 @@ import { sharedLists } from "@infra/drizzle/schema/sharedLists";
 import { and, eq, inArray, isNotNull, lt, sql } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
 
-import { connect, openDatabase } from "../../infra/database";
+import { openDatabase } from "../../infra/database";
 import { migrateDatabase } from "../../infra/migrateDatabase";
 import { batchByKey } from "../../lib/batchByKey";
 import { logFailure } from "../../lib/logFailure";
