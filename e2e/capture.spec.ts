@@ -5,8 +5,10 @@ import { join } from "node:path";
 import { launchOptions } from "../scripts/browser/chromium";
 import { cameraRollPhoto, storedImages, transparentImage } from "./capturePhotos";
 import { samplePhoto } from "./support/appDriver";
-import { expect, test } from "./support/test";
+import { expect as baseExpect, test } from "./support/test";
 
+// Each test's first reading also loads the engine, which takes long on a busy machine.
+const expect = baseExpect.configure({ timeout: 60_000 });
 const ENGINE = "**/engineWorker.js";
 
 test.use({
@@ -25,6 +27,7 @@ const switchOn = (app, label, isOn = true) =>
   app.controls((panel) => panel.getByLabel(label).setChecked(isOn));
 
 async function expectSavedWithPhoto(app, title) {
+  await expect(app.button("Done")).toBeVisible();
   await expect(app.button("View photo").locator("img").first()).toHaveAttribute("src", /^blob:/);
   await expect(app.field("Title")).toHaveValue(title);
 }

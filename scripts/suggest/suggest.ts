@@ -19,6 +19,8 @@ if (!name || extra.length > 0) stop("Usage: npm run -s suggest -- FILE.jsonl");
 const file = resolve(process.env.INIT_CWD ?? "", name);
 const bytes = await readFile(file).catch((error) => stop(`Can't read ${name}: ${error.message}`));
 if (!isUtf8(bytes)) stop(`${name} is not UTF-8. Save it again as UTF-8.`);
+const content = bytes.toString();
+if (!content.trim()) stop(`${name} is empty.`);
 
 let photoReader: PhotoReader | undefined;
 
