@@ -31,10 +31,14 @@ test("check 7: Split asks a free user to buy, then makes several tasks that shar
 
   await expect(app.toast).toContainText("Created 3 tasks");
   await expect(app.screen.getByRole("heading", { level: 2 })).toHaveText(["Tomorrow", "Inbox"]);
-  const thumbnail = (title) => app.row(title).locator("img");
-  const file = await thumbnail("Buy paint and brushes").getAttribute("src");
+  const photoOf = (title) =>
+    app
+      .row(title)
+      .locator("img")
+      .evaluate(async (image) => (await fetch(image.src)).text());
+  const photo = await photoOf("Buy paint and brushes");
   for (const title of ["Call the plumber", "Return library books"])
-    await expect(thumbnail(title)).toHaveAttribute("src", file);
+    expect(await photoOf(title)).toBe(photo);
 
   await app.row("Call the plumber").click();
   await app.button("More actions").click();

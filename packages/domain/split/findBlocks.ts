@@ -9,8 +9,8 @@ const TICKED = /^(?:[☑☒✓✔✅]|\[[xX]\])\ufe0f?\s*/;
 const NUMBER = /^(\d{1,3})[.)](?!\d)\s*/;
 const LIST_NAME =
   /(?:list[ae]?|lijst(?:je)?|\b(?:to.?dos?|jobs|chores|errands|tasks|aufgaben|faire|tareas|da fare|taken))$|^(?:shopping|groceries|einkauf(?:en)?|courses|compras?|spesa|boodschappen)$/i;
-// Prices, long numbers and addresses: two of them make a receipt or a card.
-const NOT_A_LIST = /\d[.,]\d\d\b(?!\.)|\d{3}[ -]?\d\d|@|www\./;
+// Prices, long numbers, addresses, form fields and time stamps: two make a receipt, a card or a chat.
+const NOT_A_LIST = /\d[.,]\d\d\b(?!\.)|\d{3}[ -]?\d\d|@|www\.|: \d|^\d+:\d\d$/;
 const ITEM_WORDS_MAX = 8;
 
 type Line = RecognizedLine & { hasMark: boolean; isTicked: boolean };

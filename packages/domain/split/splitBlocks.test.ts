@@ -62,9 +62,11 @@ it("groups a letter into paragraphs, and marks only its list", () => {
   expect(partsOf([{ ...blocks[1], isMarked: true }])[0].notes).toBe(paragraph.join(" "));
 });
 
-it("marks nothing on a receipt", () => {
-  expect(titlesOf(blocksOf("Corner Café", "Tea 2.80", "Scone 3.10", "Total 5.90"))).toEqual([]);
-});
+it.each([
+  ["a receipt", ["Corner Café", "Tea 2.80", "Scone 3.10", "Total 5.90"]],
+  ["a card", ["Your next visit", "Date: 4/2/27", "Time: 9:15"]],
+  ["a chat", ["Can you get milk?", "09:12", "Yes", "09:14"]],
+])("marks nothing on %s", (_, texts) => expect(titlesOf(blocksOf(...texts))).toEqual([]));
 
 it("reads joined lines as one, and separates them again", () => {
   const joined = joinWithAbove(blocksOf("Pay rent by", "3 March", "Buy paint"), 1, CONTEXT);

@@ -26,7 +26,8 @@ const textOfBlock = ({ lines }: FoundBlock) => lines.map((line) => line.text).jo
 function withSuggestion(block: Omit<Block, "suggested">, context: Context): Block {
   const text = textOfBlock(block);
   const { title, due } = suggestTask({ text }, context);
-  return { ...block, suggested: { title: title?.text ?? text, due: due?.due ?? null } };
+  const isWhole = !title || (!due && text.length <= SUGGESTED_TITLE_MAX);
+  return { ...block, suggested: { title: isWhole ? text : title.text, due: due?.due ?? null } };
 }
 
 export const startBlocks = (lines: RecognizedLine[], context: Context): Block[] =>

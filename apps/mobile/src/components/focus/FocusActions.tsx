@@ -5,6 +5,7 @@ import Clock from "lucide-react-native/icons/clock";
 import SkipForward from "lucide-react-native/icons/skip-forward";
 import { View } from "react-native";
 
+import { useSize } from "../../hooks/useSize";
 import { useWording } from "../../hooks/useWording";
 import { Button } from "../common/Button";
 import { ButtonRow } from "../common/ButtonRow";
@@ -13,14 +14,16 @@ import { useToastLift } from "../common/useToastLift";
 import { PostponeSheet } from "../due/PostponeSheet";
 import { useCompletion } from "../task/useCompletion";
 
-const DONE_ROW_HEIGHT = 56;
+// The toast clears this much by itself.
+const ONE_ROW_HEIGHT = 88;
 
 export function FocusActions({ task, onSkip }: { task: Task; onSkip(): void }) {
   const { t } = useWording();
   const { complete } = useCompletion();
-  useToastLift(DONE_ROW_HEIGHT);
+  const { size, onLayout } = useSize();
+  useToastLift(size ? size.height - ONE_ROW_HEIGHT : 0);
   return (
-    <View className="gap-3 px-4 pt-2 pb-4">
+    <View onLayout={onLayout} className="gap-3 px-4 pt-2 pb-4">
       <Button
         variant="amber"
         icon={task.requireProof ? Camera : Check}
