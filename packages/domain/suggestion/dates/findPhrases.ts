@@ -1,4 +1,4 @@
-import { type Word, endsClause, isLowerCase, startsLine, wordsFrom } from "../text/word";
+import { type Word, endsClause, isLowerCase, isSurname, startsLine, wordsFrom } from "../text/word";
 import { readClockTime } from "./clockTime";
 import { readDayOfMonth } from "./dayOfMonth";
 import { readHoliday, readNthWeekday } from "./holidays";
@@ -45,10 +45,7 @@ function readPart(first: Word, said: Parts, { now, language, isMonthFirst }: Dat
 }
 
 /** On a new line or after a dash, only what completes the phrase belongs to it. */
-function belongsTo(
-  { parts, first, core, last }: Phrase,
-  part: { parts: Parts; core: Word; last: Word },
-) {
+function belongsTo({ parts, core, last }: Phrase, part: { parts: Parts; core: Word; last: Word }) {
   const { next } = last;
   if (
     /[!?;]|\n./.test(next.gap) ||
@@ -63,12 +60,9 @@ function belongsTo(
   // "Tomorrow morning run" has a part of the day, "tomorrow: morning run" has not.
   if (part.parts.dayPart && !namesDay(part.parts) && /[:\n]/.test(next.gap)) return false;
   if (!startsLine(next) || isLowerCase(next)) return true;
-  const isSurname =
-    first === core &&
-    (core.previous.ends.honorific || core.previous.previous.ends.honorific) &&
-    !startsLine(core);
+
   return isSecondDay
-    ? Boolean(parts.weekday && part.parts.calendar && !isSurname)
+    ? Boolean(parts.weekday && part.parts.calendar && !isSurname(core))
     : endsClause(part.last);
 }
 

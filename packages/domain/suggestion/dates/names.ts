@@ -1,5 +1,12 @@
 import type { Language } from "../languages/language";
-import { type Word, endsClause, isCapitalised, isLowerCase, startsLine } from "../text/word";
+import {
+  type Word,
+  endsClause,
+  isCapitalised,
+  isLowerCase,
+  isSurname,
+  startsLine,
+} from "../text/word";
 import { isLedBy } from "./findPhrases";
 import type { Phrase } from "./phrase";
 
@@ -55,7 +62,7 @@ function isProperName(
   const { next } = last;
   const isOneWord = core === last;
   if (!isCapitalised(core) || core.sentence !== previous.sentence) return false;
-  if (previous.ends.honorific || (core.is.name && isOneWord)) return true;
+  if (isSurname(core) || (core.is.name && isOneWord)) return true;
   const followsNoun = isLowerCase(previous) && core.gap === " " && previous.previous.is.joiner;
   if (parts.namedDay && isOneWord && followsNoun && !hasEnglishHabits) return true;
   if (capitalisesNouns || next.is.joiner) return false;

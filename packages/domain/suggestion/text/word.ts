@@ -36,6 +36,17 @@ export const startsLine = (word: Word): boolean => word.text === "" || word.gap.
 export const endsClause = ({ next }: Word): boolean =>
   startsLine(next) || /[,;:!?.()]|\s[-–—]/.test(next.gap);
 
+/** "Frau Freitag" and "Ms A Friday". */
+export const isSurname = (word: Word): boolean => {
+  const { previous } = word;
+  return (
+    !startsLine(word) &&
+    Boolean(
+      previous.ends.honorific || (previous.raw.length === 1 && previous.previous.ends.honorific),
+    )
+  );
+};
+
 /** The word after the phrase of this kind, or the word itself where none starts. */
 export const skip = (word: Word, tag: Tag): Word => word.is[tag]?.last.next ?? word;
 
