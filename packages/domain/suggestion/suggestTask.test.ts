@@ -155,6 +155,11 @@ describe("letters", () => {
     expect(suggest(letter("Thank you."), "en-GB", "2027-03-03")).toEqual(["Your cover", null]);
   });
 
+  it("offer no part of a period that is over", () => {
+    const text = letter("This covers 1 October to 31 December 2026.");
+    expect(suggestTask({ text }, contextOf())).toMatchObject({ due: null, otherDues: [] });
+  });
+
   it("prefer a labelled subject", () => {
     expect(suggest(letter("Subject: Storm damage", "Thank you."))[0]).toBe("Storm damage");
   });

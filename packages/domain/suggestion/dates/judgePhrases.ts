@@ -33,6 +33,8 @@ export function judgePhrases(page: Page, phrases: Phrase[], { now }: DateContext
 
   const verdicts = found.map(({ phrase, due, cue }, index): Verdict => {
     if (!due || due.date < now.date || phrase === own?.phrase) return "none";
+    // The year of "1 October to 31 December 2026" is that of its start too.
+    if (rangeDays[index] && (found[index + 1]?.due ?? due).date < now.date) return "none";
     const isAside = cue === "replaced" || (cue === "aside" && page.lines.length > 2);
     if (isAside || (asksNothing && cue !== "deadline")) return "aside";
 
