@@ -147,7 +147,7 @@ test("template: it is written, shows its dates, creates its tasks, and Undo take
 test("place: it waits for the permission, then notifies on arrival and not before", async ({
   app,
 }) => {
-  const notification = app.screen.getByText("You have arrived: Office");
+  const notification = app.page.getByText("You have arrived: Office");
   await app.launch();
   await app.pressControl("Unlock Pro");
   await app.setPermission("location", "denied");
