@@ -1,6 +1,8 @@
 import type { FileReader, Files } from "@packages/platform/files";
 
 const LOW_BYTES = 1024 * 1024;
+// Chromium's own copy of a file that is open for writing.
+const BEING_WRITTEN = ".crswap";
 
 // Every current browser has `move`; TypeScript's types lack it.
 type MovableHandle = FileSystemFileHandle & {
@@ -99,7 +101,8 @@ export function createBrowserFiles(isStorageLow: () => boolean): Files {
       const paths: string[] = [];
       const folder = await folderAt(path.split("/"), false).catch(nullIfMissing);
       for await (const entry of folder?.values() ?? [])
-        if (entry.kind === "file") paths.push(`${path}/${entry.name}`);
+        if (entry.kind === "file" && !entry.name.endsWith(BEING_WRITTEN))
+          paths.push(`${path}/${entry.name}`);
       return paths;
     },
     async folderBytes(path) {

@@ -1,3 +1,5 @@
+import { memo } from "react";
+
 import type { Calendar } from "@packages/core/calendar/calendarQuery";
 import type { WallDate } from "@packages/domain/time/wallTime";
 import { View } from "react-native";
@@ -12,15 +14,15 @@ import { useSwipe } from "../task/useSwipe";
 
 const MAX_DOTS = 4;
 
-function Dot({ colorHex, isFaint }: { colorHex: string; isFaint: boolean }) {
+const Dot = memo(function Dot({ colorHex, isFaint }: { colorHex: string; isFaint: boolean }) {
   const { fill } = useListColor(colorHex);
   return (
     <View
       className="h-1.5 w-1.5 rounded-full"
-      style={{ backgroundColor: fill, opacity: isFaint ? 0.35 : 1 }}
+      style={{ backgroundColor: fill, opacity: isFaint ? 0.45 : 1 }}
     />
   );
-}
+});
 
 type Props = {
   calendar: Calendar;

@@ -7,20 +7,23 @@ import { Text } from "../common/Text";
 import { ShareStatus } from "../share/ShareStatus";
 import { ListBadge } from "./ListBadge";
 
+const LONG_NAME = 14;
+
 export function ListHeading({ list }: { list: List }) {
   const { t } = useWording();
+  const name = listLabel(list, t);
   return (
     <View className="flex-row items-center gap-3 px-1">
       <ListBadge list={list} />
       <View className="flex-1">
         <Text
           role="heading"
-          size="title"
+          size={name.length > LONG_NAME ? "heading" : "title"}
           weight="bold"
-          numberOfLines={2}
+          numberOfLines={3}
           maxFontSizeMultiplier={1.3}
         >
-          {listLabel(list, t)}
+          {name}
         </Text>
         <ShareStatus listId={list.id} />
       </View>

@@ -20,7 +20,7 @@ export function WeekFigures({ week: { count, proofCount, days } }: { week: Week 
           {proofCount > 0 ? t("review.doneWithProof", { count: proofCount }) : t("review.done")}
         </Text>
       </View>
-      <View aria-hidden className="min-h-18 flex-row items-end gap-1.5">
+      <View aria-hidden className="min-h-18 flex-row items-end gap-1">
         {days.map((day) => (
           <View key={day.date} className="w-4 items-center gap-1">
             <View
