@@ -3,10 +3,7 @@ import { readFileSync } from "node:fs";
 
 import type { NativeCheck } from "../generatedProjects";
 
-const IOS_RECOGNIZER = new URL(
-  "../../../node_modules/expo-speech-recognition/ios/ExpoSpeechRecognizer.swift",
-  import.meta.url,
-);
+const IOS_RECOGNIZER = "node_modules/expo-speech-recognition/ios/ExpoSpeechRecognizer.swift";
 
 export const check: NativeCheck = (projects) => {
   projects.requireUsageText("NSMicrophoneUsageDescription");
