@@ -1,10 +1,10 @@
 import type { AttachmentDraft } from "@packages/domain/attachment/attachmentSchema";
 import { eq } from "drizzle-orm";
-import { v4 as newId } from "uuid";
 
 import { recordings } from "../memo/memoTables";
 import { indexAttachments } from "../search/searchIndex";
 import { batches } from "../store/batches";
+import { neighbouringIds } from "../store/neighbouringIds";
 import type { Db, Tx } from "../store/store";
 import { type Attachment, attachments } from "./attachmentTables";
 
@@ -13,6 +13,7 @@ export async function insertAttachments(
   tx: Tx,
   drafts: (AttachmentDraft & { taskId: string })[],
 ): Promise<string[]> {
+  const newId = neighbouringIds();
   const rows = drafts.map((draft) => ({ createdAt: tx.now.instant, ...draft, id: newId() }));
   for (const batch of batches(rows)) await tx.db.insert(attachments).values(batch);
   await indexAttachments(tx, rows);
