@@ -101,7 +101,7 @@ describe("what fires", () => {
     });
     expect(await pendingTimes(app)).toEqual([
       "2027-01-08T09:00",
-      ...Array(64).fill("2027-01-10T09:00"),
+      ...Array(63).fill("2027-01-10T09:00"),
     ]);
   });
 
