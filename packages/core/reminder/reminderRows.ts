@@ -1,9 +1,9 @@
 import { type ReminderSet, addsCustomValue } from "@packages/domain/reminder/reminderSet";
 import { eq } from "drizzle-orm";
-import { v4 as newId } from "uuid";
 
 import { requirePro } from "../pro/proGate";
 import { batches } from "../store/batches";
+import { neighbouringIds } from "../store/neighbouringIds";
 import type { Db, Tx } from "../store/store";
 import { reminders } from "./reminderTables";
 
@@ -24,6 +24,7 @@ export async function insertReminders(
   { db }: Tx,
   owners: { id: string; reminders: ReminderSet }[],
 ): Promise<void> {
+  const newId = neighbouringIds();
   const rows = owners.flatMap(({ id, reminders: { offsets, nagEveryMinutes } }) =>
     offsets.map((offsetMinutes) => ({
       id: newId(),

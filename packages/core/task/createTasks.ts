@@ -5,13 +5,13 @@ import { allDay } from "@packages/domain/task/due";
 import type { ChangeSource } from "@packages/domain/task/taskHistory";
 import { type TaskDraft, taskDraftSchema } from "@packages/domain/task/taskSchema";
 import { and, eq, inArray, min } from "drizzle-orm";
-import { v4 as newId } from "uuid";
 
 import { insertAttachments } from "../attachment/attachmentRows";
 import { readLists } from "../list/listQueries";
 import { insertReminders, requireProForCustom } from "../reminder/reminderRows";
 import { readDefaultReminders } from "../reminder/reminderSettings";
 import { batches } from "../store/batches";
+import { neighbouringIds } from "../store/neighbouringIds";
 import type { Db, Tx } from "../store/store";
 import { recordChanges } from "./taskHistory";
 import { insertTasks } from "./taskRows";
@@ -43,6 +43,7 @@ export async function createTasks(
   input: TaskDraft[],
   source: ChangeSource = "app",
 ): Promise<string[]> {
+  const newId = neighbouringIds();
   const knownLists = new Set((await readLists(tx.db)).map((list) => list.id));
   const defaults = await readDefaultReminders(tx.db);
   const drafts = input.map((each) => {
