@@ -27,6 +27,7 @@ describe("a typed line", () => {
     ["en-GB", "Check the dough in 1.5 hours", "Check the dough", "2027-03-10T11:00"],
     ["en-GB", "Chase the bank in 5 working days", "Chase the bank", "2027-03-17"],
     ["en-GB", "Put the heating on tomorrow", "Put the heating on", "2027-03-11"],
+    ["en-GB", "Paint the room 14/04", "Paint the room", "2027-04-14"],
     ["en-GB", "Pay rent on the 1st", "Pay rent", "2027-04-01"],
     ["en-GB", "Renew TV licence (by 1 April)", "Renew TV licence", "2027-04-01"],
     ["en-GB", "Send cards before Easter", "Send cards", "2027-03-28"],

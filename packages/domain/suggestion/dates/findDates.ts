@@ -12,7 +12,7 @@ import { runsTo, wordsBefore } from "./surroundings";
 /** A date, and the phrases that say it: a card gives the day and the time in two places. */
 export type FoundDate = { due: Due; phrases: Phrase[]; isProposed: boolean };
 
-const LATE_EVENING = 9;
+const LATE_EVENING = 8;
 const LINES_APART = 3;
 /** On anything longer, a time without a day is a stamp or a timetable. */
 const LINES_FOR_TIME_ALONE = 4;

@@ -88,7 +88,7 @@ export function isPartOfName(phrase: Phrase, language: Language): boolean {
     return (
       !language.capitalisesNouns &&
       isCapitalised(last) &&
-      !parts.offset.needsDay &&
+      (isCapitalised(first.previous) || Boolean(last.is.later)) &&
       Boolean(last.is.unit || last.is.later) &&
       !startsLine(first)
     );

@@ -2,9 +2,16 @@ import { type Word, startsLine } from "../text/word";
 
 const GLUE = /^[.,/:_-]?$/;
 
-/** "Room 2.10" or "Ref: 12/03". */
-export const isReference = ({ gap, previous }: Word): boolean =>
-  Boolean(previous.ends.reference) && !/[\n,–—]| -/.test(gap);
+/** "Room 2.10" or "Ref: 12/03", but not "paint the room 14/04". */
+export function isReference({ gap, previous, text, next }: Word): boolean {
+  if (!previous.ends.reference || /[\n,–—]| -/.test(gap)) return false;
+  const isObject = previous.previous.is.verb || previous.previous.is.joiner;
+  return !(
+    isObject &&
+    /^ \d\d\/\d\d$/.test(gap + text + next.gap + next.text) &&
+    next.digits !== Number(text) + 1
+  );
+}
 
 /** "Install Blender 4.2.28", or "Router auf 7.5.27 aktualisieren". */
 export function isVersion(first: Word, last: Word): boolean {

@@ -110,7 +110,7 @@ export const en: Language = {
       ahead of, up to, is due, are due, eod, cob, end of day, close of business`,
     on: "on, every, each",
     at: "at, around, at about, at around, approx",
-    from: "from, between, starting, as of",
+    from: "from, after, between, starting, as of",
     filler: "the, for, of",
     tail: "at the latest, latest, sharp, ish, eod, cob, gmt, bst, est, edt, pst, pdt, cet",
     of: "of, the, day of",

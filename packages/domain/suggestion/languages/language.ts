@@ -6,10 +6,10 @@ type Words = string;
 /** Words in counting order, from one. "|" separates the spellings of one entry. */
 type Counted = string;
 
-export type DayPart = "morning" | "afternoon" | "evening" | "night";
+type DayPart = "morning" | "afternoon" | "evening" | "night";
 export type Unit = "minute" | "hour" | "day" | "workday" | "week" | "fortnight" | "month" | "year";
 
-export type Vocabulary = {
+type Vocabulary = {
   month: Counted;
   /** From Monday. */
   weekday: Counted;

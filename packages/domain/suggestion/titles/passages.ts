@@ -15,7 +15,10 @@ function skipOpening(line: Line): Word {
   if (label && /[:!]|^\. | [-–—]/.test(label.last.next.gap)) return label.last.next;
   if (first.is.request) return first.is.request.last.next;
   const isListNumber =
-    /^\d$/.test(first.text) && /^(?:\.?\)|\.) $/.test(first.next.gap) && !first.next.is.month;
+    /^\d$/.test(first.text) &&
+    /^(?:\.?\)|\.) $/.test(first.next.gap) &&
+    !first.next.is.month &&
+    (first.line > 0 || line.last.next.digits === Number(first.text) + 1);
   // A camera reads an empty tick box as "O", "0" or "[J".
   const isTickBox = /^(?:\[[xX]\]|\[?[O0oJ]{1,2}\]? (?=\p{Lu}\p{Ll}))/u.test(line.text);
   if (isListNumber || isTickBox) return first.next;
