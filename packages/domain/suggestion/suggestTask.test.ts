@@ -128,6 +128,7 @@ describe("kinds of paper", () => {
       "Call the dentist",
       "2027-03-11T15:00",
     ],
+    ["markup, as it is", "<b>Ask @sam</b> -> Friday", "<b>Ask @sam</b>", "2027-03-12"],
     ["nothing", " \n", undefined, null],
   ])("reads %s", (_kind, text, title, due) => {
     expect(suggest(text)).toEqual([title, due]);

@@ -28,7 +28,7 @@ function skipOpening(line: Line): Word {
 
 /** From one word to another, with the signs, quotes and emoji that cling to them. */
 export function spanOfWords(first: Word, last: Word): Span {
-  const opening = /[£$€#"“„«'‘(¿¡]{0,3}$/.exec(first.gap.slice(-3))?.[0] ?? "";
+  const opening = /[£$€#"“„«'‘([{<@¿¡]{0,3}$/.exec(first.gap.slice(-3))?.[0] ?? "";
   const { gap } = last.next;
   const closing = gap.slice(0, gap.search(startsLine(last.next) ? /\n/ : /\s|$/));
   const isFullStop = /^\.\s*$/.test(closing) && last.gap !== ".";

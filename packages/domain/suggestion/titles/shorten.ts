@@ -1,4 +1,4 @@
-const MAX_TITLE = 80;
+export const MAX_TITLE = 80;
 
 /** A flag, or a character with its accents, skin tone and whatever is joined to it. */
 const CHARACTER =

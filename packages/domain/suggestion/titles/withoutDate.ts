@@ -1,8 +1,8 @@
 import type { Phrase } from "../dates/phrase";
 import { type Span, startsLine } from "../text/word";
 
-const LOOSE_AT_START = /[\s,;:.!?|·•@>→=–—-]/;
-const LOOSE_AT_END = /[\s,;:|·•@>→=–—-]/;
+const LOOSE_AT_START = /^(?:[\s,;:.!?|·•>→=–—-]|@ )/;
+const LOOSE_AT_END = /(?:[\s,;:|·•@→=–—-]|[\s=-]>)$/;
 
 /** A phrase with the label that would be left dangling: "– deadline 31 January". */
 function spanOf({ first, last }: Phrase): Span {
@@ -14,8 +14,8 @@ function spanOf({ first, last }: Phrase): Span {
 }
 
 function trimmed(text: string, { start, end }: Span): Span {
-  while (start < end && LOOSE_AT_START.test(text.charAt(start))) start++;
-  while (start < end && LOOSE_AT_END.test(text.charAt(end - 1))) end--;
+  while (start < end && LOOSE_AT_START.test(text.slice(start, start + 2))) start++;
+  while (start < end && LOOSE_AT_END.test(text.slice(Math.max(0, end - 2), end))) end--;
   return { start, end };
 }
 
