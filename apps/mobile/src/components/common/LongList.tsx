@@ -5,6 +5,8 @@ import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flas
 const GUTTERS = { paddingHorizontal: 16, paddingBottom: 32 };
 // Left on, it keeps a row that is added at the top out of sight.
 const NO_ANCHOR = { disabled: true };
+// What phones use. In a browser it would be twice as much, and every change redraws those rows.
+const DRAW_DISTANCE = 250;
 
 /** A list that can grow: only the rows on screen are mounted. */
 export const LongList = <Item,>(
@@ -13,6 +15,7 @@ export const LongList = <Item,>(
   <FlashList
     contentContainerStyle={GUTTERS}
     maintainVisibleContentPosition={NO_ANCHOR}
+    drawDistance={DRAW_DISTANCE}
     keyboardShouldPersistTaps="handled"
     {...props}
   />
