@@ -19,16 +19,27 @@ export const DAY_MS = 86_400_000;
 export const wallToMillis = ({ date, time }: WallClock): number =>
   Date.parse(`${date}T${time}:00Z`);
 
+const twoDigits = (value: number) => (value < 10 ? `0${value}` : `${value}`);
+
+// Faster than `toISOString`, and planning reminders calls it thousands of times.
+function dateOf(at: Date): WallDate {
+  const year = String(at.getUTCFullYear()).padStart(4, "0");
+  return `${year}-${twoDigits(at.getUTCMonth() + 1)}-${twoDigits(at.getUTCDate())}`;
+}
+
 export function wallFromMillis(millis: number): WallClock {
-  const iso = new Date(millis).toISOString();
-  return { date: iso.slice(0, 10), time: iso.slice(11, 16) };
+  const at = new Date(millis);
+  return {
+    date: dateOf(at),
+    time: `${twoDigits(at.getUTCHours())}:${twoDigits(at.getUTCMinutes())}`,
+  };
 }
 
 export const addMinutes = (wall: WallClock, minutes: number): WallClock =>
   wallFromMillis(wallToMillis(wall) + minutes * MINUTE_MS);
 
 export const addDays = (date: WallDate, days: number): WallDate =>
-  wallFromMillis(Date.parse(date) + days * DAY_MS).date;
+  dateOf(new Date(Date.parse(date) + days * DAY_MS));
 
 /** A day that the target month lacks becomes its last: 31 January plus a month is 28 February. */
 export const addToDate = (date: WallDate, amount: number, unit: CalendarUnit): WallDate =>
