@@ -101,6 +101,6 @@ test("weekly: photos and tiles by day, earlier weeks, and a picture that matches
   );
   const fern = points.filter(([[red, green, blue]]) => green > red + 40 && green > blue + 20);
   expect(colorAt(picture, 0, 0)).toEqual([245, 158, 11]);
-  expect(alike.length / points.length).toBeGreaterThan(0.95);
+  expect(alike.length / points.length).toBeGreaterThan(0.96);
   expect(fern.length).toBeGreaterThan(25);
 });

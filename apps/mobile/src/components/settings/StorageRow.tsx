@@ -1,11 +1,6 @@
-import { useCallback, useState } from "react";
-
-import { type StorageUse, measureStorage } from "@packages/core/settings/storageUse";
 import { formatBytes } from "@packages/i18n/formatBytes";
-import { useFocusEffect } from "@react-navigation/native";
 import HardDrive from "lucide-react-native/icons/hard-drive";
 
-import { useCore } from "../../hooks/useCore";
 import { useWording } from "../../hooks/useWording";
 import { openScreen } from "../../navigation/routes";
 import { Button } from "../common/Button";
@@ -13,9 +8,10 @@ import { ButtonRow } from "../common/ButtonRow";
 import { Row, Rows } from "../common/Row";
 import { Sheet } from "../common/Sheet";
 import { closeSheet, openSheet } from "../common/sheets";
-import { attempt } from "../common/toast";
+import { useStorageUse } from "./useStorageUse";
 
-function StorageSheet({ bytes }: { bytes: StorageUse }) {
+function StorageSheet() {
+  const bytes = useStorageUse();
   const { t, language } = useWording();
   return (
     <Sheet title={t("settings.storage.title")} subtitle={t("settings.storage.deletedHint")}>
@@ -24,7 +20,7 @@ function StorageSheet({ bytes }: { bytes: StorageUse }) {
           <Row
             key={part}
             label={t(`settings.storage.${part}`)}
-            value={formatBytes(bytes[part], language)}
+            value={bytes && formatBytes(bytes[part], language)}
           />
         ))}
       </Rows>
@@ -46,18 +42,14 @@ function StorageSheet({ bytes }: { bytes: StorageUse }) {
 }
 
 export function StorageRow() {
-  const core = useCore();
   const { t, language } = useWording();
-  const [bytes, setBytes] = useState<StorageUse>();
-  useFocusEffect(
-    useCallback(() => void attempt(async () => setBytes(await measureStorage(core))), [core]),
-  );
+  const bytes = useStorageUse();
   return (
     <Row
       icon={HardDrive}
       label={t("settings.storage.title")}
       value={bytes && formatBytes(bytes.media + bytes.database, language)}
-      onPress={bytes && (() => openSheet(<StorageSheet bytes={bytes} />))}
+      onPress={() => openSheet(<StorageSheet />)}
     />
   );
 }
