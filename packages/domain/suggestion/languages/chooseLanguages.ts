@@ -1,7 +1,7 @@
 import { type Word, isLowerCase } from "../text/word";
 import type { Language } from "./language";
 import { LANGUAGES } from "./languages";
-import { lexiconOf } from "./lexicon";
+import { hasMeaning, lexiconOf } from "./lexicon";
 
 const SAMPLE_WORDS = 200;
 const DEVICE_HEAD_START = 0.75;
@@ -12,10 +12,10 @@ function evidenceFor(language: Language, words: Word[]): number {
   const lexicon = lexiconOf(language);
   let evidence = 0;
   for (const word of words) {
-    const tags = lexicon.get(word.text)?.map(([tag]) => tag);
-    if (!tags || (tags.includes("name") && !isLowerCase(word))) continue;
-    const namesADay = tags.includes("namedDay") || tags.includes("weekday");
-    evidence += namesADay ? 2 : tags.length > 0 && word.text.length > 2 ? 1 : 0.5;
+    const meanings = lexicon.get(word.text);
+    if (!meanings || (hasMeaning(meanings, "name") && !isLowerCase(word))) continue;
+    const namesADay = hasMeaning(meanings, "namedDay") || hasMeaning(meanings, "weekday");
+    evidence += namesADay ? 2 : meanings.length > 0 && word.text.length > 2 ? 1 : 0.5;
   }
   return evidence;
 }

@@ -2,12 +2,15 @@ import { foldText } from "../../search/foldText";
 import type { Language, Tag } from "./language";
 
 /** What a phrase can mean: its key in the language's file, or else its place in the list. */
-type Meanings = [Tag, string][];
+type Meanings = { tag: Tag; value: string }[];
 /** The first words of each longer phrase are keys too, so a lookup knows when to read on. */
 type Lexicon = Map<string, Meanings>;
 
 const SHORTEST_ENDING = 3;
 const LONGEST_ENDING = 16;
+
+export const hasMeaning = (meanings: Meanings | undefined, tag: Tag): boolean =>
+  meanings?.some((each) => each.tag === tag) ?? false;
 
 export const foldWord = (text: string): string =>
   /^[\s!-~]*$/.test(text) ? text.toLowerCase() : foldText(text).replaceAll("ß", "ss");
@@ -32,7 +35,7 @@ function buildLexicon({ words }: Language): Lexicon {
   }
   function addList(tag: Tag, list: string, key?: string) {
     entriesOf(list).forEach((spellings, index) => {
-      for (const phrase of spellings) add(phrase, [tag, key ?? String(index + 1)]);
+      for (const phrase of spellings) add(phrase, { tag, value: key ?? String(index + 1) });
     });
   }
 
@@ -46,7 +49,7 @@ function buildLexicon({ words }: Language): Lexicon {
     for (const [part, endings] of Object.entries(words.joinedDayPart ?? {}))
       for (const ending of entriesOf(endings).flat())
         for (const phrase of [day + ending, `${day} ${ending}`])
-          add(phrase, ...(lexicon.get(day) ?? []), ["dayPart", part]);
+          add(phrase, ...(lexicon.get(day) ?? []), { tag: "dayPart", value: part });
   return lexicon;
 }
 

@@ -7,11 +7,14 @@ const shapeOf = (text: string) =>
 
 let byShape: Map<string, string> | undefined;
 
-/** The month or day that this looks like: "april" for "apri1". */
-export function calendarWordLike(text: string): string | undefined {
+function namesByShape() {
   byShape ??= new Map(LANGUAGES.flatMap(calendarWordsOf).map((word) => [shapeOf(word), word]));
-  return byShape.get(shapeOf(text));
+  return byShape;
 }
+
+/** The month or day that this looks like: "april" for "apri1". */
+export const calendarWordLike = (text: string): string | undefined =>
+  namesByShape().get(shapeOf(text));
 
 const isKnown = (letters: string) =>
   LANGUAGES.some((language) => lexiconOf(language).has(foldWord(letters)));
@@ -20,15 +23,15 @@ const isPreposition = (text: string) =>
   LANGUAGES.some((language) =>
     lexiconOf(language)
       .get(text)
-      ?.some(([tag]) => tag === "by" || tag === "on"),
+      ?.some(({ tag }) => tag === "by" || tag === "on"),
   );
 
 /** Where "byfriday" or "ammontag" should have a space. */
-const lostSpaceIn = (text: string): number | undefined =>
+const lostSpaceIn = (text: string, shape = shapeOf(text)): number | undefined =>
   [2, 3, 4].find(
     (at) =>
       text.length >= at + 5 &&
-      calendarWordLike(text.slice(at)) &&
+      namesByShape().has(shape.slice(at)) &&
       isPreposition(text.slice(0, at)) &&
       !isKnown(text),
   );

@@ -24,7 +24,7 @@ function isWithin(errors: number, a: string, b: string): boolean {
 export function mendNearMisses(words: Word[], language: Language) {
   const lexicon = lexiconOf(language);
   const means = (text: string, ...tags: Tag[]) =>
-    lexicon.get(text)?.some(([tag]) => tags.includes(tag));
+    lexicon.get(text)?.some(({ tag }) => tags.includes(tag));
   const isDay = ({ digits = 0 }: Word) => digits >= 1 && digits <= 31;
   const isLed = ({ previous }: Word) => means(previous.text, "by", "on");
   const names = calendarWordsOf(language).filter(

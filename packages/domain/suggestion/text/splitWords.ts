@@ -27,7 +27,7 @@ function isOneWord(head: Piece, rest: Piece, text: string): boolean {
 
 function newWord({ text, start, end }: Piece, raw: string, gap: string, line: number, edge?: Word) {
   const digits = /^\d+$/.test(text) ? Number(text) : undefined;
-  const [previous, next] = [edge, edge];
+
   return {
     text,
     start,
@@ -37,8 +37,8 @@ function newWord({ text, start, end }: Piece, raw: string, gap: string, line: nu
     gap,
     line,
     sentence: -1,
-    previous,
-    next,
+    previous: edge,
+    next: edge,
     is: {},
     ends: {},
   } as Word;

@@ -30,7 +30,7 @@ export function tagWords(words: Word[], language: Language | undefined) {
   function tag(first: Word, last: Word, phrase: string): boolean {
     const meanings = lexicon?.get(phrase);
     if (!meanings) return false;
-    for (const [name, value] of meanings) {
+    for (const { tag: name, value } of meanings) {
       first.is[name] = { value, last };
       last.ends[name] ??= first;
     }
@@ -41,7 +41,8 @@ export function tagWords(words: Word[], language: Language | undefined) {
   for (const word of words) {
     if (lexicon) for (const ending of endingsOf(word.text, lexicon)) tag(word, word, ending);
 
-    let [last, phrase] = [word, word.text];
+    let last = word;
+    let phrase = word.text;
     while (tag(word, last, phrase) && GAP_IN_PHRASE.test(last.next.gap)) {
       last = last.next;
       phrase += ` ${last.text}`;
