@@ -14,11 +14,12 @@ export type QuietHours = z.infer<typeof quietHoursSchema>;
 export function quietSpellAt(at: Instant, hours: QuietHours | null, zone: string) {
   if (!hours) return undefined;
   const { from, to } = hours;
-  const day = momentAt(at, zone).date;
-  return [addDays(day, -1), day]
-    .map((date) => ({
-      start: instantOf({ date, time: from }, zone),
-      end: instantOf({ date: to < from ? addDays(date, 1) : date, time: to }, zone),
-    }))
-    .find(({ start, end }) => start <= at && at < end);
+  let { date } = momentAt(at, zone);
+  let start = instantOf({ date, time: from }, zone);
+  if (start > at) {
+    date = addDays(date, -1);
+    start = instantOf({ date, time: from }, zone);
+  }
+  const end = instantOf({ date: to < from ? addDays(date, 1) : date, time: to }, zone);
+  return at < end ? { start, end } : undefined;
 }
