@@ -41,9 +41,12 @@ export async function checkZipOnPhone(): Promise<void> {
   const stdin = { contents: ON_THE_PHONE, resolveDir: process.cwd() };
   const [bundle] = buildSync({ stdin, bundle: true, write: false, logLevel: "error" }).outputFiles;
   const streams = readFileSync("node_modules/expo/virtual/streams.js", "utf8");
-  const script = ["delete globalThis.WebAssembly", streams, bundle?.text, "repack(deflated)"].join(
-    "\n;",
-  );
+  const script = [
+    "delete globalThis.WebAssembly; delete globalThis.SharedArrayBuffer",
+    streams,
+    bundle?.text,
+    "repack(deflated)",
+  ].join("\n;");
   const globals = { TextEncoder, setTimeout, clearTimeout, queueMicrotask };
   const repacked = await runInNewContext(script, { ...globals, deflated: await deflating.close() });
 

@@ -7,6 +7,7 @@ import {
   Reader,
   ZipReader,
   ZipWriter,
+  configure,
 } from "@zip.js/zip.js/lib/zip-core-native.js";
 
 import { refusal } from "../refusal";
@@ -17,7 +18,13 @@ type Sink = (bytes: Uint8Array) => void | Promise<void>;
 /** `read` rejects unless the bytes have the stated size and checksum. */
 export type ZipEntry = ManifestEntry & { read(sink: Sink): Promise<void> };
 
-const SAME_EVERYWHERE = { useWebWorkers: false, useCompressionStream: false };
+configure({
+  // Tests and the browser then run the same code as a phone.
+  useWebWorkers: false,
+  useCompressionStream: false,
+  // A stored photo fits in one piece, which saves copying it again.
+  chunkSize: 2 * 1024 * 1024,
+});
 
 export const sourceOf = (bytes: Uint8Array): Source => ({
   size: bytes.length,
@@ -41,7 +48,7 @@ const describe = (entry: EntryMetaData): ManifestEntry => ({
 
 /** Streams a zip to `sink`. Entries are stored as they are, since photos don't get any smaller. */
 export function createZip(sink: Sink, lastModDate: Date) {
-  const options = { ...SAME_EVERYWHERE, level: 0, lastModDate };
+  const options = { level: 0, lastModDate };
   const zip = new ZipWriter(new WritableStream({ write: (bytes) => sink(bytes) }), options);
   return {
     add: async (path: string, source: Source) => describe(await zip.add(path, zipReaderOf(source))),
@@ -73,7 +80,7 @@ export async function openZip(source: Source): Promise<ZipEntry[]> {
     read: (offset, length) => outside(() => source.read(offset, length)),
   });
   // zip.js itself rejects a zip with an absolute path or `..` in any name.
-  const zip = new ZipReader(reader, { ...SAME_EVERYWHERE, checkCrc32: true });
+  const zip = new ZipReader(reader, { checkCrc32: true });
   const entries = await zip.getEntries().catch(explain);
 
   return entries
