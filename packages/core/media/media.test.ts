@@ -1,10 +1,16 @@
+import { readFile, rename, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import { fileURLToPath } from "node:url";
+
 import { INBOX_ID } from "@packages/domain/list/listSchema";
 import { DAY_MS } from "@packages/domain/time/wallTime";
 import { describe, expect, it } from "vitest";
 
-import { launchTestApp, relaunch } from "../../../test/testApp";
+import { createNodeFiles } from "../../../test/nodeFiles";
+import { kill, launchOn, launchTestApp, relaunch } from "../../../test/testApp";
 import { createTask } from "../task/createTasks";
 import { deleteTasks } from "../task/deleteTasks";
+import { readTaskDetail } from "../task/taskDetailQuery";
 import { findTask } from "../task/taskRows";
 import { storePhoto } from "./storePhoto";
 
@@ -35,6 +41,30 @@ describe("media files", () => {
     app.ports.clock.advance(1);
     expect(await filesAfterSweep(app)).toEqual([]);
     expect(await app.read((db) => findTask(db, id))).toBeNull();
+  });
+
+  it("are found, unchanged, after an update has moved the app's folder", async () => {
+    const first = await launchTestApp();
+    const photo = await shoot(first);
+    const memo = { kind: "voiceMemo", filePath: first.media.newPath("wav") };
+    await writeFile(
+      new URL(`../${memo.filePath}`, await first.ports.files.uriOf(photo.filePath)),
+      "sound",
+    );
+    const id = await first.write((tx) =>
+      createTask(tx, { title: "Fix shelf", attachments: [{ kind: "photo", ...photo }, memo] }),
+    );
+    const documents = fileURLToPath(new URL("..", await first.ports.files.uriOf(photo.filePath)));
+    await kill(first);
+
+    const moved = join(documents, "../moved");
+    await rename(documents, moved);
+    const app = await launchOn({ ...first.ports, files: createNodeFiles(moved) });
+    const task = await app.read((db) => readTaskDetail(db, id));
+    const contentOf = async ({ filePath }) =>
+      readFile(new URL(await app.ports.files.uriOf(filePath)), "utf8");
+    expect(await contentOf(task.photo)).toBe("PHOTO\nPay rent");
+    expect(await contentOf(task.memos[0])).toBe("sound");
   });
 
   it("are refused when storage is low, or the file is no image", async () => {
