@@ -1,1 +1,55 @@
-export const SyncControls = () => null; // SLOT
+import type { SyncKind } from "@packages/domain/sync/systemItem";
+
+import type { EMPTY_ORGANIZER } from "../../test/fakeOrganizer";
+import { itemOf } from "../../test/sync/organizerEntry";
+import { Section, Toggle } from "../panel/controls";
+import { devPhone } from "../phone/devPhone";
+import { devOrganizer, useOrganizer } from "./devOrganizer";
+import { EntryRow } from "./EntryRow";
+import { NewEntry } from "./NewEntry";
+
+const SHOWN = 12;
+
+function Entries({ kind }: { kind: SyncKind }) {
+  const { entries, system } = useOrganizer();
+  const clock = { system, zone: devPhone.clock.timeZone() };
+  const own = entries.filter((entry) => entry.isEvent === (kind === "calendar"));
+  return (
+    <>
+      <NewEntry kind={kind} />
+      {own.slice(-SHOWN).map((entry) => (
+        <EntryRow key={`${entry.id} ${entry.occurrence}`} item={itemOf(entry, clock)} />
+      ))}
+      <p>{own.length} in all</p>
+    </>
+  );
+}
+
+function switchTo(patch: Partial<typeof EMPTY_ORGANIZER>): void {
+  useOrganizer.setState(patch);
+  devOrganizer.set(patch);
+}
+
+export function SyncControls() {
+  const { readsFail, readsAreEmpty } = useOrganizer();
+  return (
+    <>
+      <Section title="System calendar">
+        <Toggle
+          label="Reads fail (reminders too)"
+          isOn={readsFail}
+          onChange={(isOn) => switchTo({ readsFail: isOn })}
+        />
+        <Toggle
+          label="Reads are empty (reminders too)"
+          isOn={readsAreEmpty}
+          onChange={(isOn) => switchTo({ readsAreEmpty: isOn })}
+        />
+        <Entries kind="calendar" />
+      </Section>
+      <Section title="System reminders">
+        <Entries kind="reminders" />
+      </Section>
+    </>
+  );
+}

@@ -6,6 +6,7 @@ import { purchases } from "../pro/proTables";
 import { restoreShares } from "../share/restoreShares";
 import { readShares } from "../share/shareRows";
 import type { Db, Tx } from "../store/store";
+import { restoreSync } from "../sync/restoreSync";
 
 /** Edits the backup's database just before it replaces the phone's, which it may read. */
 type RestoreStep = (backup: Tx, phone: Db) => Promise<unknown>;
@@ -26,4 +27,5 @@ export const RESTORE_STEPS: RestoreStep[] = [
   // Where a phone once was must not fire a place reminder now.
   async ({ db }) => db.delete(watchedRegions),
   async (backup, phone) => restoreShares(backup, await readShares(phone)),
+  restoreSync,
 ];

@@ -1,5 +1,5 @@
 import { type RoundEntry, standingOf } from "@packages/domain/focus/focusRound";
-import type { WallDate } from "@packages/domain/time/wallTime";
+import type { WallDate, WallTime } from "@packages/domain/time/wallTime";
 import { inArray } from "drizzle-orm";
 
 import { requirePro } from "../pro/proGate";
@@ -14,9 +14,14 @@ const ROUND_MAX = 200;
  * What is overdue or due today, in Today's order. A later round leaves out the tasks of earlier
  * ones, and goes on to the rest of what Today shows once nothing else is due.
  */
-export async function readFocusRound(db: Db, today: WallDate, earlier?: RoundEntry[]) {
+export async function readFocusRound(
+  db: Db,
+  today: WallDate,
+  earlier?: RoundEntry[],
+  time?: WallTime,
+) {
   await requirePro(db, "focus");
-  const { dated, previews, hasMoreDated } = await readToday(db, today, ROUND_MAX);
+  const { dated, previews, hasMoreDated } = await readToday(db, today, ROUND_MAX, time);
   const seen = new Set(earlier?.map((entry) => entry.id));
   const unseen = [...dated, ...previews.flatMap((preview) => preview.tasks)]
     .filter((task) => !seen.has(task.id))

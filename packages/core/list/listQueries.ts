@@ -1,12 +1,12 @@
 import type { TaskOrder } from "@packages/domain/list/listSchema";
-import { allDay } from "@packages/domain/task/due";
 import type { WallDate } from "@packages/domain/time/wallTime";
-import { type Column, and, eq, getTableColumns, lt, sql } from "drizzle-orm";
+import { type Column, and, eq, getTableColumns, sql } from "drizzle-orm";
 
 import { refusal } from "../refusal";
 import type { Db } from "../store/store";
 import { selectTaskSummaries } from "../task/taskSummary";
 import { tasks } from "../task/taskTables";
+import { toDoBefore } from "../today/toDoBefore";
 import { type List, lists } from "./listTables";
 
 export const readLists = (db: Db): Promise<List[]> =>
@@ -39,7 +39,7 @@ export const readCountedLists = (db: Db, today: WallDate): Promise<CountedList[]
     .select({
       ...getTableColumns(lists),
       openCount: db.$count(tasks, openIn(lists.id)),
-      overdueCount: db.$count(tasks, and(openIn(lists.id), lt(tasks.due, allDay(today)))),
+      overdueCount: db.$count(tasks, and(eq(tasks.listId, lists.id), toDoBefore(today, today))),
     })
     .from(lists)
     .orderBy(lists.sortIndex);

@@ -10,6 +10,7 @@ import { readSetting } from "../settings/setting";
 import { settings } from "../settings/settingTables";
 import { readWording } from "../settings/wording";
 import { currentMoment } from "../store/store";
+import { syncLinks } from "../sync/syncTables";
 import { tasks } from "../task/taskTables";
 import { readToday } from "../today/todayQuery";
 import { readCurrentIds } from "./currentNotifications";
@@ -51,7 +52,7 @@ export function createAlertReconciler({ ports, store }: Core): Reconciler {
   }
 
   return {
-    tables: [tasks, reminders, snoozes, settings],
+    tables: [tasks, reminders, snoozes, settings, syncLinks],
     listen: refills.subscribe,
     async run() {
       // "Now" is taken after these, so one that fires in between is never scheduled again.
@@ -66,7 +67,7 @@ export function createAlertReconciler({ ports, store }: Core): Reconciler {
           wanted: await readWantedNotifications(db, now, wording),
           currentIds: await readCurrentIds(db, [...delivered, ...late]),
           badge: (await readSetting(db, badgeSetting))
-            ? (await readToday(db, now.date, 0)).toDoCount
+            ? (await readToday(db, now.date, 0, now.time)).toDoCount
             : 0,
         };
       });

@@ -5,6 +5,7 @@ import type { LocalNotification } from "@packages/platform/notifier";
 
 import type { Wording } from "../settings/wording";
 import type { Db } from "../store/store";
+import { withoutSystemAlerts } from "../sync/systemAlerts";
 import { readTasksToRemind } from "./remindedTasksQuery";
 import { readAlertTimes } from "./reminderSettings";
 
@@ -16,8 +17,9 @@ export async function readWantedNotifications(
 ): Promise<LocalNotification[]> {
   const [tasks, times] = await Promise.all([readTasksToRemind(db, now.date), readAlertTimes(db)]);
   const { alerts, noticeAt } = planAlerts(tasks, { now, ...times });
+  const own = await withoutSystemAlerts(db, alerts);
 
-  const wanted: LocalNotification[] = alerts.map(({ task, at, due, isNag }) => {
+  const wanted: LocalNotification[] = own.map(({ task, at, due, isNag }) => {
     const target = { taskId: task.id, occurrence: due?.date ?? null };
     const when = due && formats.due(due, momentAt(at, now.zone).date);
     const text = when

@@ -2,7 +2,7 @@
 const BATCH_SIZE = 500;
 
 /** Splits rows or ids into statement-sized groups. An empty list gives none. */
-export const batches = <Item>(items: readonly Item[]): Item[][] =>
-  Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, index) =>
-    items.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
+export const batches = <Item>(items: readonly Item[], size = BATCH_SIZE): Item[][] =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
   );

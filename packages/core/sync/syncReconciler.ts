@@ -1,7 +1,83 @@
-import type { Core } from "../core";
-import type { Reconciler } from "../reconcile/reconcilerRunner";
+import { SYNC_KINDS, type SyncKind } from "@packages/domain/sync/systemItem";
+import { MINUTE_MS } from "@packages/domain/time/wallTime";
+import type { Unsubscribe } from "@packages/platform/subscription";
 
-export const createSyncReconciler = (_core: Core): Reconciler => ({
-  tables: [],
-  run: async () => {},
-}); // SLOT
+import type { Core } from "../core";
+import { createEmitter } from "../emitter";
+import { hasPro } from "../pro/proGate";
+import { purchases } from "../pro/proTables";
+import type { Reconciler } from "../reconcile/reconcilerRunner";
+import { isRefusal } from "../refusal";
+import { readSetting } from "../settings/setting";
+import { settings } from "../settings/settingTables";
+import type { Tx } from "../store/store";
+import { tasks } from "../task/taskTables";
+import { UNDO_MS } from "./carryDeletions";
+import { type SyncChoice, readSyncState, syncSettings, updateSyncState } from "./syncChoice";
+import { syncOnce } from "./syncOnce";
+import type { SyncProblem } from "./syncTables";
+import { forgetSystemAlerts } from "./systemAlerts";
+
+export type SyncProgress = { kind: SyncKind; done: number; total: number };
+
+async function noteOutcome(tx: Tx, kind: SyncKind, problem: SyncProblem | null): Promise<void> {
+  const state = await readSyncState(tx.db, kind);
+  const syncedAt = problem ? state.syncedAt : tx.now.instant - (tx.now.instant % MINUTE_MS);
+  if (problem === state.problem && syncedAt === state.syncedAt) return;
+  await updateSyncState(tx, kind, { problem, syncedAt });
+  if (problem === "paused" || problem === "denied") await forgetSystemAlerts(tx, kind);
+}
+
+/** Keeps the calendar and the system's reminders in step with the tasks, both ways. */
+export function createSyncReconciler(core: Core) {
+  const { store, ports } = core;
+  const progress = createEmitter<SyncProgress | null>();
+  const wakes = createEmitter();
+  let cancelWait: Unsubscribe | undefined;
+  let stopWatching: Unsubscribe | undefined;
+
+  async function sync(kind: SyncKind, choice: SyncChoice): Promise<SyncProblem | null> {
+    if (!(await store.read(hasPro))) return "paused";
+    if ((await ports.permissions.status(kind)) !== "granted") return "denied";
+    // Android refuses an observer until the permission is there.
+    stopWatching ??= ports.organizer.onChange(wakes.emit);
+    try {
+      const { problem, isWaiting } = await syncOnce(core, kind, choice, (done, total) =>
+        progress.emit({ kind, done, total }),
+      );
+      if (isWaiting) {
+        cancelWait?.();
+        cancelWait = ports.clock.after(UNDO_MS, wakes.emit);
+      }
+      return problem;
+    } catch (error) {
+      if (isRefusal(error, "sync.failed")) return "failed";
+      throw error;
+    } finally {
+      progress.emit(null);
+    }
+  }
+
+  const reconciler: Reconciler = {
+    tables: [tasks, settings, purchases],
+    listen(wake) {
+      const unsubscribe = wakes.subscribe(wake);
+      return () => {
+        for (const cancel of [unsubscribe, cancelWait, stopWatching]) cancel?.();
+      };
+    },
+    async run() {
+      for (const kind of SYNC_KINDS) {
+        const choice = await store.read((db) => readSetting(db, syncSettings[kind]));
+        if (!choice.isOn) continue;
+        try {
+          const problem = await sync(kind, choice);
+          await store.write((tx) => noteOutcome(tx, kind, problem));
+        } catch (error) {
+          if (!isRefusal(error, "sync.off")) throw error;
+        }
+      }
+    },
+  };
+  return { ...reconciler, onProgress: progress.subscribe };
+}

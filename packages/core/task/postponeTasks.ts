@@ -1,8 +1,9 @@
-import { type Due, allDay, dueSchema, dueToText } from "@packages/domain/task/due";
-import { and, eq, lt, sql } from "drizzle-orm";
+import { type Due, dueSchema, dueToText } from "@packages/domain/task/due";
+import { sql } from "drizzle-orm";
 
 import { giveDefaultReminders } from "../reminder/giveDefaultReminders";
 import type { Tx } from "../store/store";
+import { toDoBefore } from "../today/toDoBefore";
 import { recordChanges } from "./taskHistory";
 import { requireTask, updateTasks } from "./taskRows";
 import { tasks } from "./taskTables";
@@ -46,7 +47,7 @@ export async function moveOverdueToToday(tx: Tx): Promise<DueMove[]> {
   const overdue = await tx.db
     .select({ id: tasks.id, listId: tasks.listId, due: tasks.due })
     .from(tasks)
-    .where(and(eq(tasks.status, "open"), lt(tasks.due, allDay(date))));
+    .where(toDoBefore(date, date));
   await applyMoves(
     tx,
     overdue.map((task) => ({ ...task, due: { date, time: task.due?.time ?? null } })),

@@ -22,6 +22,7 @@ export const selectTaskSummaries = (db: Db) =>
       repeatRule: tasks.repeatRule,
       repeatSlot: tasks.repeatSlot,
       successorId: tasks.successorId,
+      eventMinutes: tasks.eventMinutes,
       list: { id: lists.id, name: lists.name, colorHex: lists.colorHex, isInbox: lists.isInbox },
       // "proofPhoto" sorts after "photo", so a done task shows its proof.
       thumbnailPath: sql<string | null>`(

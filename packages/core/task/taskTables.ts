@@ -34,13 +34,15 @@ export const tasks = sqliteTable(
     isUntouchedSuccessor: integer("is_untouched_successor", { mode: "boolean" })
       .notNull()
       .default(false),
+    /** Set for a task that came from a calendar: how long its event lasts. */
+    eventMinutes: integer("event_minutes"),
     sortIndex: integer("sort_index").notNull(),
     createdAt: integer("created_at").notNull(),
     updatedAt: integer("updated_at").notNull(),
     notes: text("notes").notNull().default(""),
   },
   (task) => [
-    index("tasks_by_due").on(task.status, task.due, task.sortIndex),
+    index("tasks_by_due").on(task.status, task.due, task.sortIndex, task.eventMinutes),
     index("tasks_by_list").on(task.listId, task.status, task.sortIndex, task.due),
     index("tasks_by_completion").on(task.status, task.completedAt),
     index("tasks_by_deletion").on(task.status, task.deletedAt),

@@ -1,11 +1,12 @@
 import { allDay } from "@packages/domain/task/due";
-import { type WallDate, addDays } from "@packages/domain/time/wallTime";
-import { and, count, eq, gte, isNull, lt, or, sql } from "drizzle-orm";
+import { type WallDate, type WallTime, addDays } from "@packages/domain/time/wallTime";
+import { and, count, eq, gte, isNull, or, sql } from "drizzle-orm";
 
 import { lists } from "../list/listTables";
 import type { Db } from "../store/store";
 import { type TaskSummary, selectTaskSummaries } from "../task/taskSummary";
 import { tasks } from "../task/taskTables";
+import { toDoBefore } from "./toDoBefore";
 
 const TASKS_PER_LIST = 3;
 
@@ -20,8 +21,6 @@ export type Today = {
   /** Overdue and today's tasks. */
   toDoCount: number;
 };
-
-const openBefore = (date: WallDate) => and(eq(tasks.status, "open"), lt(tasks.due, allDay(date)));
 
 async function readPreviews(db: Db, from: WallDate): Promise<ListPreview[]> {
   const laterInList = and(
@@ -51,14 +50,20 @@ async function readPreviews(db: Db, from: WallDate): Promise<ListPreview[]> {
   });
 }
 
-export async function readToday(db: Db, today: WallDate, limit: number): Promise<Today> {
+/** With the `time` of day, it also leaves out the events that ended earlier today. */
+export async function readToday(
+  db: Db,
+  today: WallDate,
+  limit: number,
+  time?: WallTime,
+): Promise<Today> {
   const afterTomorrow = addDays(today, 2);
   const [dated, toDoCount] = await Promise.all([
     selectTaskSummaries(db)
-      .where(openBefore(afterTomorrow))
+      .where(toDoBefore(afterTomorrow, today, time))
       .orderBy(tasks.due, tasks.sortIndex)
       .limit(limit + 1),
-    db.$count(tasks, openBefore(addDays(today, 1))),
+    db.$count(tasks, toDoBefore(addDays(today, 1), today, time)),
   ]);
   const hasMoreDated = dated.length > limit;
   const previews = hasMoreDated ? [] : await readPreviews(db, afterTomorrow);

@@ -24,3 +24,9 @@ export const isSameDue = (a: Due | null, b: Due | null): boolean =>
 
 export const isOverdue = (due: Due, now: WallClock): boolean =>
   due.date < now.date || (due.date === now.date && due.time !== null && due.time < now.time);
+
+/** An event that has passed is not late. */
+export const isLate = (
+  { status, due, eventMinutes }: { status: string; due: Due | null; eventMinutes: number | null },
+  now: WallClock,
+): boolean => status === "open" && eventMinutes === null && due !== null && isOverdue(due, now);

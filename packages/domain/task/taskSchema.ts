@@ -29,6 +29,8 @@ export const taskDraftSchema = z.object({
   /** Left out, a task with a due date gets the default from Settings. */
   reminders: reminderSetSchema.optional(),
   repeatRule: repeatRuleSchema.nullable().default(null),
+  /** For a task that comes from a calendar: how long its event lasts. */
+  eventMinutes: z.int().nullable().default(null),
   attachments: z.array(attachmentDraftSchema).default([]),
 });
 export type TaskDraft = z.input<typeof taskDraftSchema>;

@@ -128,6 +128,47 @@ CREATE TABLE `shares` (
 	FOREIGN KEY (`list_id`) REFERENCES `lists`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
+CREATE TABLE `sync_attempts` (
+	`kind` text NOT NULL,
+	`task_id` text NOT NULL,
+	`synced` text NOT NULL,
+	PRIMARY KEY(`kind`, `task_id`, `synced`)
+);
+--> statement-breakpoint
+CREATE TABLE `sync_links` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`state` text NOT NULL,
+	`origin` text NOT NULL,
+	`task_id` text,
+	`item_id` text NOT NULL,
+	`occurrence` text,
+	`is_stray` integer DEFAULT false NOT NULL,
+	`collection_id` text NOT NULL,
+	`collection_name` text NOT NULL,
+	`is_locked` integer DEFAULT false NOT NULL,
+	`is_provisional` integer DEFAULT false NOT NULL,
+	`alerts_at` text,
+	`rests_from` text,
+	`task_updated_at` integer,
+	`synced` text,
+	FOREIGN KEY (`task_id`) REFERENCES `tasks`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `sync_links_by_item` ON `sync_links` (`kind`,`item_id`);--> statement-breakpoint
+CREATE INDEX `sync_links_by_state` ON `sync_links` (`state`,`kind`);--> statement-breakpoint
+CREATE UNIQUE INDEX `sync_links_by_task` ON `sync_links` (`task_id`,`kind`);--> statement-breakpoint
+CREATE TABLE `sync_states` (
+	`kind` text PRIMARY KEY NOT NULL,
+	`list_id` text,
+	`has_searched` integer DEFAULT false NOT NULL,
+	`may_delete_tasks` integer DEFAULT false NOT NULL,
+	`may_delete_items` integer DEFAULT false NOT NULL,
+	`synced_at` integer,
+	`problem` text,
+	FOREIGN KEY (`list_id`) REFERENCES `lists`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
 CREATE TABLE `task_events` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`task_id` text NOT NULL,
@@ -152,6 +193,7 @@ CREATE TABLE `tasks` (
 	`repeat_slot` text,
 	`successor_id` text,
 	`is_untouched_successor` integer DEFAULT false NOT NULL,
+	`event_minutes` integer,
 	`sort_index` integer NOT NULL,
 	`created_at` integer NOT NULL,
 	`updated_at` integer NOT NULL,
@@ -159,7 +201,7 @@ CREATE TABLE `tasks` (
 	FOREIGN KEY (`list_id`) REFERENCES `lists`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE INDEX `tasks_by_due` ON `tasks` (`status`,`due_at`,`sort_index`);--> statement-breakpoint
+CREATE INDEX `tasks_by_due` ON `tasks` (`status`,`due_at`,`sort_index`,`event_minutes`);--> statement-breakpoint
 CREATE INDEX `tasks_by_list` ON `tasks` (`list_id`,`status`,`sort_index`,`due_at`);--> statement-breakpoint
 CREATE INDEX `tasks_by_completion` ON `tasks` (`status`,`completed_at`);--> statement-breakpoint
 CREATE INDEX `tasks_by_deletion` ON `tasks` (`status`,`deleted_at`);--> statement-breakpoint

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { useWording } from "../../hooks/useWording";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
+import { ProgressBar } from "../common/ProgressBar";
 import { Text } from "../common/Text";
 import type { Progress } from "./useBackupJob";
 
@@ -20,17 +21,7 @@ export function BackupProgress({ step, percent, onCancel }: Progress & { onCance
         </Text>
         <Text tone="muted">{t("backup.percent", { percent })}</Text>
       </View>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        className="h-1.5 overflow-hidden rounded-full bg-line"
-      >
-        <View className="h-full rounded-full bg-amber" style={{ width: `${percent}%` }} />
-      </View>
+      <ProgressBar label={label} percent={percent} />
       <Text size="detail" tone="muted">
         {t("backup.keepOpen")}
       </Text>

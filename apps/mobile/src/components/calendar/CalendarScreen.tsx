@@ -1,3 +1,5 @@
+import type { Moment } from "@packages/domain/time/timeZone";
+import CalendarSync from "lucide-react-native/icons/calendar-sync";
 import Repeat from "lucide-react-native/icons/repeat";
 import { View } from "react-native";
 
@@ -15,6 +17,15 @@ import { MonthCard } from "./MonthCard";
 import { MonthHeader } from "./MonthHeader";
 import { type DayItem, useCalendar } from "./useCalendar";
 
+function DayRow({ kind, task, now }: DayItem & { now: Moment }) {
+  const { t } = useWording();
+  if (kind === "coming")
+    return <FaintRow task={task} icon={Repeat} note={t("calendar.comingRepeat")} />;
+  if (task.eventMinutes !== null && task.status === "open")
+    return <FaintRow task={task} icon={CalendarSync} note={t("sync.event")} />;
+  return <TaskRow task={task} now={now} isUnderItsDay />;
+}
+
 export function CalendarScreen() {
   const { t, formats } = useWording();
   const { now, calendar, items, choose, turn, showMore } = useCalendar();
@@ -31,13 +42,7 @@ export function CalendarScreen() {
         data={items}
         keyExtractor={({ kind, task }) => `${kind} ${task.id}`}
         getItemType={({ kind }) => kind}
-        renderItem={({ item: { kind, task } }) =>
-          kind === "task" ? (
-            <TaskRow task={task} now={now} isUnderItsDay />
-          ) : (
-            <FaintRow task={task} icon={Repeat} note={t("calendar.comingRepeat")} />
-          )
-        }
+        renderItem={({ item }) => <DayRow {...item} now={now} />}
         onEndReached={showMore}
         ListHeaderComponent={
           <View className="pb-2">

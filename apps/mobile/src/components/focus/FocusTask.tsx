@@ -2,7 +2,7 @@ import { listLabel } from "@packages/core/list/listLabel";
 import { readLists } from "@packages/core/list/listQueries";
 import { describeRepeat } from "@packages/core/repeat/describeRepeat";
 import type { TaskDetail } from "@packages/core/task/taskDetailQuery";
-import { isOverdue } from "@packages/domain/task/due";
+import { isLate } from "@packages/domain/task/due";
 import type { Moment } from "@packages/domain/time/timeZone";
 import { ScrollView, View } from "react-native";
 
@@ -45,7 +45,7 @@ export function FocusTask({ task, now }: { task: TaskDetail; now: Moment }) {
             {list && listLabel(list, t)}
             {task.due && " · "}
             {task.due && (
-              <Text tone={isOverdue(task.due, now) ? "danger" : "muted"}>
+              <Text tone={isLate(task, now) ? "danger" : "muted"}>
                 {formats.due(task.due, now.date)}
               </Text>
             )}

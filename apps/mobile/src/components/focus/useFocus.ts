@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
 import { readFocus, readFocusRound } from "@packages/core/focus/focusQueries";
+import { currentMoment } from "@packages/core/store/store";
 import type { RoundEntry } from "@packages/domain/focus/focusRound";
 import type { WallDate } from "@packages/domain/time/wallTime";
 
@@ -10,14 +11,15 @@ import { attempt } from "../common/toast";
 
 /** A round is fixed when it begins, so that it ends even when its tasks repeat or stay due today. */
 export function useFocus(today: WallDate) {
-  const { store } = useCore();
+  const { store, ports } = useCore();
   const [rounds, setRounds] = useState<RoundEntry[][]>([]);
   const [hasNext, setHasNext] = useState(false);
   const [skippedIds, setSkippedIds] = useState<string[]>([]);
 
   const beginRound = (earlier?: RoundEntry[]) =>
     attempt(async () => {
-      const round = await store.read((db) => readFocusRound(db, today, earlier));
+      const { time } = currentMoment(ports.clock);
+      const round = await store.read((db) => readFocusRound(db, today, earlier, time));
       setRounds([...rounds, round.entries]);
       setHasNext(round.hasNext);
     });

@@ -1,3 +1,20 @@
+import { readTaskLinks } from "@packages/core/sync/syncQueries";
 import type { TaskDetail } from "@packages/core/task/taskDetailQuery";
 
-export const SyncOriginRow = (_props: { task: TaskDetail }) => null; // SLOT
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useWording } from "../../hooks/useWording";
+import { Row } from "../common/Row";
+import { SYNC_ICONS } from "./syncIcons";
+
+export function SyncOriginRow({ task }: { task: TaskDetail }) {
+  const { t } = useWording();
+  return useLiveQuery(readTaskLinks, task.id)?.map(({ kind, origin, collectionName, isLocked }) => (
+    <Row
+      key={kind}
+      icon={SYNC_ICONS[kind]}
+      label={t(`sync.${kind}.${origin}`)}
+      value={collectionName}
+      detail={isLocked ? t("sync.locked") : undefined}
+    />
+  ));
+}

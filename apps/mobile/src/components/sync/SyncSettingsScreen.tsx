@@ -1,1 +1,44 @@
-export const SyncSettingsScreen = () => null; // SLOT
+import { readDeletionQuestion } from "@packages/core/sync/deletionQuestions";
+import { SYNC_KINDS } from "@packages/domain/sync/systemItem";
+import Trash from "lucide-react-native/icons/trash";
+
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useWording } from "../../hooks/useWording";
+import { Banner } from "../common/Banner";
+import { Screen } from "../common/Screen";
+import { ScreenBody } from "../common/ScreenBody";
+import { StackHeader } from "../common/StackHeader";
+import { openSheet } from "../common/sheets";
+import { Text } from "../common/Text";
+import { DeletionSheet, questionTitle } from "./DeletionSheet";
+import { SyncActivity } from "./SyncActivity";
+import { SyncCard } from "./SyncCard";
+
+export function SyncSettingsScreen() {
+  const { t } = useWording();
+  const question = useLiveQuery(readDeletionQuestion);
+  return (
+    <Screen>
+      <StackHeader title={t("sync.title")} />
+      <ScreenBody>
+        {question && (
+          <Banner
+            icon={Trash}
+            message={t("sync.waiting")}
+            action={{
+              label: questionTitle(question, t),
+              onPress: () => openSheet(<DeletionSheet question={question} />),
+            }}
+          />
+        )}
+        {SYNC_KINDS.map((kind) => (
+          <SyncCard key={kind} kind={kind} />
+        ))}
+        <Text size="detail" tone="muted" className="px-1 text-center">
+          {t("sync.assurance")}
+        </Text>
+      </ScreenBody>
+      <SyncActivity />
+    </Screen>
+  );
+}

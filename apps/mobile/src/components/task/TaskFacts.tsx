@@ -1,7 +1,7 @@
 import { listLabel } from "@packages/core/list/listLabel";
 import type { Wording } from "@packages/core/settings/wording";
 import type { TaskSummary } from "@packages/core/task/taskSummary";
-import { isOverdue } from "@packages/domain/task/due";
+import { isLate } from "@packages/domain/task/due";
 import { type Moment, momentAt } from "@packages/domain/time/timeZone";
 import type { LucideIcon } from "lucide-react-native";
 import BellRing from "lucide-react-native/icons/bell-ring";
@@ -39,7 +39,6 @@ export function TaskFacts(props: Props) {
   const { task, now, isInItsList } = props;
   const when = describeWhen(props, wording);
   const isOpen = task.status === "open";
-  const isLate = isOpen && task.due !== null && isOverdue(task.due, now);
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-1.5">
@@ -57,7 +56,7 @@ export function TaskFacts(props: Props) {
         </View>
       )}
       {when ? (
-        <Text size="detail" tone={isLate ? "danger" : "muted"} className="max-w-full">
+        <Text size="detail" tone={isLate(task, now) ? "danger" : "muted"} className="max-w-full">
           {when}
         </Text>
       ) : null}

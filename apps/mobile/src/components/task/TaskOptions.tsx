@@ -1,5 +1,5 @@
 import type { TaskDetail } from "@packages/core/task/taskDetailQuery";
-import { isOverdue } from "@packages/domain/task/due";
+import { isLate } from "@packages/domain/task/due";
 import type { Moment } from "@packages/domain/time/timeZone";
 import Calendar from "lucide-react-native/icons/calendar";
 import ImagePlus from "lucide-react-native/icons/image-plus";
@@ -20,7 +20,6 @@ import { useTaskEdit } from "./useTaskEdit";
 export function TaskOptions({ task, now }: { task: TaskDetail; now: Moment }) {
   const { t, formats } = useWording();
   const edit = useTaskEdit(task.id);
-  const isLate = task.status === "open" && task.due !== null && isOverdue(task.due, now);
 
   return (
     <RowCard>
@@ -28,7 +27,7 @@ export function TaskOptions({ task, now }: { task: TaskDetail; now: Moment }) {
         icon={Calendar}
         label={t("task.due")}
         value={task.due ? formats.due(task.due, now.date) : t("due.none")}
-        valueTone={isLate ? "danger" : "muted"}
+        valueTone={isLate(task, now) ? "danger" : "muted"}
         onPress={() =>
           openSheet(
             <DueSheet

@@ -12,7 +12,7 @@ export function useToday() {
   const { t, formats } = useWording();
   const now = useNow();
   const { limit, showMore } = usePaging();
-  const today = useLiveQuery(readToday, now.date, limit);
+  const today = useLiveQuery(readToday, now.date, limit, now.time);
   const date = formats.date(now.date, "long");
 
   return {

@@ -1,0 +1,33 @@
+import CalendarOff from "lucide-react-native/icons/calendar-off";
+
+import { useCore } from "../../hooks/useCore";
+import { useWording } from "../../hooks/useWording";
+import { Banner } from "../common/Banner";
+import { Sheet } from "../common/Sheet";
+import { Spinner } from "../common/Spinner";
+import { ChoiceForm } from "./ChoiceForm";
+import { useAnswer } from "./useAnswer";
+import type { ChoiceProps } from "./useChoiceForm";
+
+function Content(props: Omit<ChoiceProps, "collections">) {
+  const { t } = useWording();
+  const { value, hasFailed, retry } = useAnswer(useCore().ports.organizer[props.kind].collections);
+  if (value?.length) return <ChoiceForm {...props} collections={value} />;
+  if (!value && !hasFailed) return <Spinner />;
+  return (
+    <Banner
+      icon={CalendarOff}
+      message={t(hasFailed ? "sync.failed" : `sync.${props.kind}.none`)}
+      action={{ label: t("common.retry"), onPress: retry }}
+    />
+  );
+}
+
+export function SyncChoiceSheet(props: Omit<ChoiceProps, "collections">) {
+  const { t } = useWording();
+  return (
+    <Sheet title={t(`sync.${props.kind}.setUp`)}>
+      <Content {...props} />
+    </Sheet>
+  );
+}

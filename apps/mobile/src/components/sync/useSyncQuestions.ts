@@ -1,1 +1,0 @@
-export function useSyncQuestions(): void {} // SLOT

@@ -1,0 +1,31 @@
+import { PRESET_COLORS } from "@packages/domain/list/listSchema";
+import { type Instant, MINUTE_MS } from "@packages/domain/time/wallTime";
+import type { Collection } from "@packages/platform/organizer";
+import type { Alarm, ExpoCalendar } from "expo-calendar";
+
+import { createClock } from "../clock";
+
+export const currentZone = (): string => createClock().timeZone();
+
+export const instantFrom = (date: string | Date): Instant => new Date(date).getTime();
+
+export const collectionOf = (calendar: ExpoCalendar): Collection => ({
+  id: calendar.id,
+  name: calendar.title,
+  account: calendar.source.name,
+  colorHex: calendar.color?.slice(0, 7).toLowerCase() ?? PRESET_COLORS.stone,
+  isWritable: calendar.allowsModifications,
+});
+
+/** When an item's alarms ring. One for a place has no time. */
+export const alarmTimes = (alarms: Alarm[] | undefined, due: Instant | null): Instant[] =>
+  (alarms ?? []).flatMap(({ absoluteDate, relativeOffset, structuredLocation }) => {
+    if (absoluteDate) return instantFrom(absoluteDate);
+    return due === null || structuredLocation ? [] : due + (relativeOffset ?? 0) * MINUTE_MS;
+  });
+
+/** Only the system's own "there is none" counts as gone. Any other failure stays a failure. */
+export const nullWhen = (code: string) => (error: Error & { code?: string }) => {
+  if (error.code === code) return null;
+  throw error;
+};

@@ -1,0 +1,139 @@
+import {
+  type EventClock,
+  type EventTimes,
+  allDayZone,
+  eventDue,
+  eventTimes,
+} from "@packages/domain/sync/eventTimes";
+import { splitMark, withMark } from "@packages/domain/sync/mark";
+import type { Span } from "@packages/domain/sync/syncWindow";
+import type { SystemItem } from "@packages/domain/sync/systemItem";
+import type { Due } from "@packages/domain/task/due";
+import { instantOf, momentAt } from "@packages/domain/time/timeZone";
+import { MINUTE_MS } from "@packages/domain/time/wallTime";
+import type { ItemStore } from "@packages/platform/organizer";
+import {
+  Availability,
+  EntityTypes,
+  ExpoCalendar,
+  ExpoCalendarEvent,
+  getCalendars,
+  getDefaultCalendarSync,
+  listEvents,
+} from "expo-calendar";
+import { Platform } from "react-native";
+
+import { alarmTimes, collectionOf, currentZone, instantFrom, nullWhen } from "./calendarParts";
+
+const eventClock = (): EventClock => ({
+  system: Platform.OS === "ios" ? "ios" : "android",
+  zone: currentZone(),
+});
+
+const timesOf = (event: ExpoCalendarEvent): EventTimes => ({
+  start: instantFrom(event.startDate),
+  end: instantFrom(event.endDate),
+  isAllDay: event.allDay,
+});
+
+function itemOf(event: ExpoCalendarEvent, clock = eventClock()): SystemItem {
+  // Each property is a call into native code, so each is read once.
+  const { id, lastModifiedDate } = event;
+  const { start, end, isAllDay } = timesOf(event);
+  const { notes, mark } = splitMark(event.notes ?? "");
+  const recurs = Boolean(event.recurrenceRule || event.isDetached);
+  const slot =
+    recurs && eventDue(instantFrom(event.originalStartDate ?? event.startDate), isAllDay, clock);
+  return {
+    id,
+    occurrence: slot === false ? null : typeof slot === "number" ? String(slot) : slot.date,
+    seriesId: event.originalId ?? (recurs ? id : null),
+    collectionId: event.calendarId,
+    values: {
+      title: event.title ?? "",
+      notes,
+      due: eventDue(start, isAllDay, clock),
+      isDone: false,
+    },
+    mark,
+    editedAt: lastModifiedDate ? instantFrom(lastModifiedDate) : null,
+    completedAt: null,
+    minutes: Math.round((end - start) / MINUTE_MS),
+    // An all-day event's alarms count from local midnight, which on Android is not its start.
+    alertsAt: alarmTimes(event.alarms, isAllDay ? localMidnight(start, clock) : start),
+  };
+}
+
+const localMidnight = (start: number, clock: EventClock) =>
+  instantOf({ ...momentAt(start, allDayZone(clock)), time: "00:00" }, clock.zone);
+
+function timeFields(due: Due, before?: EventTimes) {
+  const clock = eventClock();
+  const { start, end, isAllDay } = eventTimes(due, clock, before);
+  // Android wants UTC for an all-day event; EventKit sets the zone itself.
+  const needsZone = clock.system === "android" && isAllDay !== before?.isAllDay;
+  return {
+    startDate: new Date(start),
+    endDate: new Date(end),
+    allDay: isAllDay,
+    ...(needsZone && { timeZone: isAllDay ? allDayZone(clock) : clock.zone }),
+  };
+}
+
+// The library spells it "canceled" on Android and "cancelled" on iOS.
+const takesPlace = (event: ExpoCalendarEvent) => !event.status?.startsWith("cancel");
+
+// With no ids, the library would read every calendar.
+const eventsIn = async (ids: string[], { from, to }: Span) =>
+  ids.length === 0 ? [] : (await listEvents(ids, new Date(from), new Date(to))).filter(takesPlace);
+
+export const createEventStore = (): ItemStore => ({
+  async collections() {
+    // Android lists no events of a calendar that is hidden.
+    const all = (await getCalendars(EntityTypes.EVENT)).filter((each) => each.isVisible !== false);
+    const hasDefault = Platform.OS === "ios" && all.some((each) => each.allowsModifications);
+    const first = hasDefault ? getDefaultCalendarSync() : all.find((each) => each.isPrimary);
+    return all
+      .map(collectionOf)
+      .sort((a, b) => Number(b.id === first?.id) - Number(a.id === first?.id));
+  },
+  async list(ids, span) {
+    const clock = eventClock();
+    return (await eventsIn(ids, span)).map((event) => itemOf(event, clock));
+  },
+  async listMarked(ids, spans) {
+    const events = (await Promise.all(spans.map((span) => eventsIn(ids, span)))).flat();
+    return events
+      .filter((event) => splitMark(event.notes ?? "").mark)
+      .map((event) => itemOf(event));
+  },
+  async find(id) {
+    const event = await ExpoCalendarEvent.get(id).catch(nullWhen("ERR_EVENT_NOT_FOUND"));
+    return event && takesPlace(event) ? itemOf(event) : null;
+  },
+  async hasInvitees(id) {
+    const event = await ExpoCalendarEvent.get(id);
+    const { ownerAccount } = await ExpoCalendar.get(event.calendarId);
+    // Some accounts list the owner as the only guest of their own event.
+    return (await event.getAttendees()).some(
+      (guest) => !(guest.isCurrentUser || (ownerAccount && guest.email === ownerAccount)),
+    );
+  },
+  async create(collectionId, { title, notes, due }, mark) {
+    const calendar = await ExpoCalendar.get(collectionId);
+    const details = { title, notes: withMark(notes, mark), ...(due && timeFields(due)) };
+    return itemOf(
+      await calendar.createEvent({ ...details, alarms: [], availability: Availability.FREE }),
+    );
+  },
+  async update(id, { title, notes, due }) {
+    const event = await ExpoCalendarEvent.get(id);
+    await event.update({
+      ...(title !== undefined && { title }),
+      ...(notes !== undefined && { notes: withMark(notes, splitMark(event.notes ?? "").mark) }),
+      ...(due && timeFields(due, timesOf(event))),
+    });
+    return itemOf(event);
+  },
+  remove: async (id) => (await ExpoCalendarEvent.get(id)).delete(),
+});

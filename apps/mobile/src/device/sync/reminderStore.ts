@@ -1,0 +1,107 @@
+import { markText, splitMark } from "@packages/domain/sync/mark";
+import type { ItemValues, SystemItem } from "@packages/domain/sync/systemItem";
+import type { Due } from "@packages/domain/task/due";
+import { instantOf, momentAt } from "@packages/domain/time/timeZone";
+import type { Instant } from "@packages/domain/time/wallTime";
+import type { ItemStore } from "@packages/platform/organizer";
+import {
+  EntityTypes,
+  ExpoCalendar,
+  ExpoCalendarReminder,
+  ReminderStatus,
+  getCalendars,
+} from "expo-calendar";
+
+import { alarmTimes, collectionOf, currentZone, instantFrom, nullWhen } from "./calendarParts";
+
+const optionalInstant = (date?: string | Date) => (date ? instantFrom(date) : null);
+
+/** A reminder with no zone of its own is due at a wall time, as a task is. */
+function dueOf(
+  reminder: ExpoCalendarReminder,
+  at: Instant | null,
+  zone: string,
+): ItemValues["due"] {
+  if (at === null || (reminder.timeZone && !reminder.allDay)) return at;
+  const { date, time } = momentAt(at, zone);
+  return { date, time: reminder.allDay ? null : time };
+}
+
+function itemOf(reminder: ExpoCalendarReminder, zone = currentZone()): SystemItem {
+  const dueAt = optionalInstant(reminder.dueDate);
+  const id = reminder.id as string;
+  return {
+    id,
+    occurrence: null,
+    seriesId: reminder.recurrenceRule ? id : null,
+    collectionId: reminder.calendarId as string,
+    values: {
+      title: reminder.title ?? "",
+      notes: reminder.notes ?? "",
+      due: dueOf(reminder, dueAt, zone),
+      isDone: reminder.completed === true,
+    },
+    mark: splitMark(reminder.url ?? "").mark,
+    editedAt: optionalInstant(reminder.lastModifiedDate),
+    completedAt: optionalInstant(reminder.completionDate),
+    minutes: null,
+    alertsAt: alarmTimes(reminder.alarms, dueAt),
+  };
+}
+
+/** The library takes null to clear a date, though its types don't say so. */
+function dueFields(due: Due | null, before?: ExpoCalendarReminder): object {
+  const date = due && new Date(instantOf({ ...due, time: due.time ?? "00:00" }, currentZone()));
+  // iOS refuses a due date without a start date.
+  const fields = { dueDate: date, startDate: date, allDay: due?.time === null };
+  const alarms = before?.alarms ?? [];
+  // The library reads a place's alarm in a form that it can't write back.
+  if (alarms.some((alarm) => alarm.structuredLocation)) return fields;
+
+  // The Reminders app rings through an alarm at the due time, which must move with it.
+  const oldDue = optionalInstant(before?.dueDate);
+  const moved = alarms.flatMap((alarm) => {
+    if (!alarm.absoluteDate || instantFrom(alarm.absoluteDate) !== oldDue) return alarm;
+    return date && due.time ? { absoluteDate: date.toISOString() } : [];
+  });
+  return { ...fields, alarms: moved };
+}
+
+async function remindersIn(ids: string[], status: ReminderStatus | null) {
+  const lists = await Promise.all(ids.map((id) => ExpoCalendar.get(id)));
+  return (await Promise.all(lists.map((list) => list.listReminders(null, null, status)))).flat();
+}
+
+function itemsOf(reminders: ExpoCalendarReminder[]): SystemItem[] {
+  const zone = currentZone();
+  return reminders.map((reminder) => itemOf(reminder, zone));
+}
+
+/** iOS only. The mark goes in the URL field, which the Reminders app doesn't show. */
+export const createReminderStore = (): ItemStore => ({
+  collections: async () => (await getCalendars(EntityTypes.REMINDER)).map(collectionOf),
+  list: async (ids) => itemsOf(await remindersIn(ids, ReminderStatus.INCOMPLETE)),
+  listMarked: async (ids) =>
+    itemsOf((await remindersIn(ids, null)).filter(({ url }) => splitMark(url ?? "").mark)),
+  async find(id) {
+    const reminder = await ExpoCalendarReminder.get(id).catch(nullWhen("ERR_REMINDER_NOT_FOUND"));
+    return reminder && itemOf(reminder);
+  },
+  hasInvitees: async () => false,
+  async create(collectionId, { title, notes, due }, mark) {
+    const list = await ExpoCalendar.get(collectionId);
+    return itemOf(
+      await list.createReminder({ title, notes, url: markText(mark), ...(due && dueFields(due)) }),
+    );
+  },
+  async update(id, { isDone, due, ...texts }) {
+    const reminder = await ExpoCalendarReminder.get(id);
+    await reminder.update({
+      ...texts,
+      ...(isDone !== undefined && { completed: isDone }),
+      ...(due !== undefined && dueFields(due, reminder)),
+    });
+    return itemOf(reminder);
+  },
+  remove: async (id) => (await ExpoCalendarReminder.get(id)).delete(),
+});

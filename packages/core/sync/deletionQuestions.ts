@@ -1,0 +1,70 @@
+import type { SyncKind } from "@packages/domain/sync/systemItem";
+import { and, eq, inArray } from "drizzle-orm";
+
+import { hasPro } from "../pro/proGate";
+import { readSetting } from "../settings/setting";
+import type { Db, Tx } from "../store/store";
+import { deleteTasks } from "../task/deleteTasks";
+import { dropLinks, keepTasksAlone, readSyncTasks, saveLinks } from "./linkRows";
+import { syncSettings, updateSyncState } from "./syncChoice";
+import { syncLinks } from "./syncTables";
+
+const ASKING = ["itemDeleted", "taskDeleted"] as const;
+
+export type DeletionQuestion = {
+  kind: SyncKind;
+  state: (typeof ASKING)[number];
+  entries: { linkId: string; title: string }[];
+};
+
+const readAsking = (db: Db, { kind, state }: Omit<DeletionQuestion, "entries">) =>
+  db
+    .select()
+    .from(syncLinks)
+    .where(and(eq(syncLinks.state, state), eq(syncLinks.kind, kind)));
+
+/** The next question that waits for an answer. None is asked while its sync is off or paused. */
+export async function readDeletionQuestion(db: Db): Promise<DeletionQuestion | null> {
+  const topics = await db
+    .selectDistinct({ kind: syncLinks.kind, state: syncLinks.state })
+    .from(syncLinks)
+    .where(inArray(syncLinks.state, ASKING));
+  for (const topic of topics as Omit<DeletionQuestion, "entries">[]) {
+    if (!(await readSetting(db, syncSettings[topic.kind])).isOn || !(await hasPro(db))) continue;
+    const links = await readAsking(db, topic);
+    const taskIds = links.flatMap((link) => link.taskId ?? []);
+    const tasks = await readSyncTasks(db, taskIds);
+    const entries = links.map(({ id, taskId, synced }) => ({
+      linkId: id,
+      title: tasks.get(taskId ?? "")?.title ?? synced?.app.title ?? "",
+    }));
+    return { ...topic, entries };
+  }
+  return null;
+}
+
+/** It covers only what was shown. After a yes, single deletions of this sort no longer ask. */
+export async function answerDeletion(
+  tx: Tx,
+  question: DeletionQuestion,
+  answer: "delete" | "keep",
+): Promise<void> {
+  const shown = new Set(question.entries.map((entry) => entry.linkId));
+  const links = (await readAsking(tx.db, question)).filter((link) => shown.has(link.id));
+
+  if (question.state === "taskDeleted") {
+    const state = answer === "delete" ? "removing" : "unlinked";
+    await saveLinks(
+      tx,
+      links.map((link) => ({ ...link, state })),
+    );
+    if (answer === "delete") await updateSyncState(tx, question.kind, { mayDeleteItems: true });
+  } else if (answer === "keep") {
+    await keepTasksAlone(tx, links);
+  } else {
+    const taskIds = links.flatMap((link) => link.taskId ?? []);
+    await deleteTasks(tx, [...(await readSyncTasks(tx.db, taskIds)).values()], "sync");
+    await dropLinks(tx, links);
+    await updateSyncState(tx, question.kind, { mayDeleteTasks: true });
+  }
+}

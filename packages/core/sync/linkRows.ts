@@ -1,0 +1,132 @@
+import type { SyncKind, SyncValues } from "@packages/domain/sync/systemItem";
+import { allDay } from "@packages/domain/task/due";
+import type { WallDate } from "@packages/domain/time/wallTime";
+import {
+  type SQL,
+  and,
+  eq,
+  getTableColumns,
+  gt,
+  gte,
+  inArray,
+  isNull,
+  ne,
+  notExists,
+  or,
+  sql,
+} from "drizzle-orm";
+
+import { batches } from "../store/batches";
+import type { Db, Tx } from "../store/store";
+import { type Task, tasks } from "../task/taskTables";
+import { type Link, syncLinks } from "./syncTables";
+
+const { id, listId, title, notes, due, status, updatedAt, eventMinutes, isUntouchedSuccessor } =
+  tasks;
+const TASK = {
+  id,
+  listId,
+  title,
+  notes,
+  due,
+  status,
+  updatedAt,
+  eventMinutes,
+  isUntouchedSuccessor,
+};
+
+export type SyncTask = Pick<Task, keyof typeof TASK>;
+/** The task is null once it has been erased. */
+export type Linked = { link: Link; task: SyncTask | null };
+
+export const valuesOf = (task: SyncTask, kind: SyncKind): SyncValues => ({
+  title: task.title,
+  notes: task.notes,
+  due: task.due,
+  isDone: kind === "reminders" && task.status === "done",
+});
+
+const selectLinked = (db: Db, kind: SyncKind, condition?: SQL): Promise<Linked[]> =>
+  db
+    .select({ link: syncLinks, task: TASK })
+    .from(syncLinks)
+    .leftJoin(tasks, eq(tasks.id, syncLinks.taskId))
+    .where(and(eq(syncLinks.kind, kind), condition));
+
+export function readWatchedLinks(db: Db, kind: SyncKind, today: WallDate): Promise<Linked[]> {
+  const { restsFrom, taskUpdatedAt } = syncLinks;
+  const isWatched = or(isNull(restsFrom), gt(restsFrom, today), ne(taskUpdatedAt, updatedAt));
+  return selectLinked(db, kind, isWatched);
+}
+
+const inBatches = async <Row>(ids: string[], read: (batch: string[]) => Promise<Row[]>) =>
+  (await Promise.all(batches([...new Set(ids)]).map(read))).flat();
+
+export const readLinksBy = (db: Db, kind: SyncKind, column: "itemId" | "taskId", ids: string[]) =>
+  inBatches(ids, (batch) => selectLinked(db, kind, inArray(syncLinks[column], batch)));
+
+export async function readSyncTasks(db: Db, ids: string[]): Promise<Map<string, SyncTask>> {
+  const rows = await inBatches(ids, (batch) =>
+    db.select(TASK).from(tasks).where(inArray(id, batch)),
+  );
+  return new Map(rows.map((task) => [task.id, task]));
+}
+
+/** The app's own open tasks that have no item yet. What came from the system is not passed on. */
+export function readUnsentTasks(db: Db, kind: SyncKind, today: WallDate): Promise<SyncTask[]> {
+  const isSettled = or(eq(syncLinks.isStray, false), eq(syncLinks.state, "unlinked"));
+  const barring = or(eq(syncLinks.origin, "system"), and(eq(syncLinks.kind, kind), isSettled));
+  const links = db
+    .select({ id: syncLinks.id })
+    .from(syncLinks)
+    .where(and(eq(syncLinks.taskId, id), barring));
+  const isWanted = kind === "calendar" ? gte(due, allDay(today)) : undefined;
+  return db
+    .select(TASK)
+    .from(tasks)
+    .where(and(eq(status, "open"), isWanted, notExists(links)));
+}
+
+const EVERY_COLUMN = Object.fromEntries(
+  Object.entries(getTableColumns(syncLinks)).map(([field, { name }]) => [
+    field,
+    sql`excluded.${sql.identifier(name)}`,
+  ]),
+);
+
+export async function saveLinks({ db }: Tx, links: Link[]): Promise<void> {
+  // A task can be erased while the system is being read or written.
+  const rows = links.map((link) => ({
+    ...link,
+    taskId: sql`(select id from tasks where id = ${link.taskId})`,
+  }));
+  for (const batch of batches(rows))
+    await db
+      .insert(syncLinks)
+      .values(batch)
+      .onConflictDoUpdate({ target: syncLinks.id, set: EVERY_COLUMN });
+}
+
+/** A task whose event is gone is an ordinary task, which can be overdue. */
+async function endEvents(db: Db, links: Link[]): Promise<void> {
+  const events = links.filter((link) => link.kind === "calendar" && link.origin === "system");
+  for (const ids of batches(events.flatMap((link) => link.taskId ?? [])))
+    await db.update(tasks).set({ eventMinutes: null }).where(inArray(id, ids));
+}
+
+/** Both sides are gone. A task that is restored after this is written anew. */
+export async function dropLinks({ db }: Tx, links: Link[]): Promise<void> {
+  await endEvents(db, links);
+  for (const ids of batches(links.map((link) => link.id)))
+    await db.delete(syncLinks).where(inArray(syncLinks.id, ids));
+}
+
+/** The items are gone and the tasks stay, without being written again. */
+export async function keepTasksAlone(tx: Tx, links: Link[]): Promise<void> {
+  await endEvents(tx.db, links);
+  const rest = { restsFrom: tx.now.date, taskUpdatedAt: null, alertsAt: null, synced: null };
+  await saveLinks(
+    tx,
+    links.map((link) => ({ ...link, ...rest, state: "unlinked", isStray: true })),
+  );
+}

@@ -1,0 +1,108 @@
+import { dueFromText } from "@packages/domain/task/due";
+import { expect, it } from "vitest";
+
+import { exportBytes, importBytes } from "../../../test/backup/backupDriver";
+import { driveSync, launchSyncing } from "../../../test/sync/syncingApp";
+import { kill, launchOn, newPhone } from "../../../test/testApp";
+import { readSyncSummary } from "./syncQueries";
+
+const ALL = ["Dentist 2027-01-08T10:00", "Passport 2036-05-01", "Pay rent 2027-01-09"];
+
+async function synced(system = "ios") {
+  const app = await launchSyncing({ system });
+  app.addEvent("Dentist", "2027-01-08T10:00");
+  await app.addTask("Pay rent", "2027-01-09");
+  await app.addTask("Passport", "2036-05-01");
+  await app.sync();
+  await app.sync();
+  return app;
+}
+
+async function reinstall(app) {
+  await kill(app);
+  const { organizer, permissions } = app.ports;
+  return driveSync(await launchOn({ ...newPhone(), organizer, permissions }));
+}
+
+it("after a reinstall, the app's own events come back as its own tasks", async () => {
+  const before = await synced();
+  const { id } = await before.task("Pay rent");
+  const app = await reinstall(before);
+  await app.switchOn("calendar");
+  await app.sync();
+  expect(await app.task("Pay rent")).toMatchObject({ id, notes: "", eventMinutes: null });
+  expect(app.inSystem()).toEqual(ALL);
+});
+
+it.each([false, true])(
+  "a restore starts switched off, then links again (empty first read: %s)",
+  async (readsAreEmpty) => {
+    const before = await synced();
+    const backup = await exportBytes(before);
+    for (const { id } of before.system.items()) before.system.edit(id, { id: `new ${id}` });
+    const app = await reinstall(before);
+    await importBytes(app, backup);
+    expect(await app.read(readSyncSummary)).toBe("off");
+
+    app.system.set({ readsAreEmpty });
+    await app.switchOn("calendar");
+    await app.sync();
+    app.system.set({ readsAreEmpty: false });
+    await app.sync();
+    expect([await app.inApp(), app.inSystem()]).toEqual([ALL, ALL]);
+    expect(await app.question()).toBeNull();
+  },
+);
+
+it("another Android phone's ids don't take over this phone's events", async () => {
+  const backup = await exportBytes(await synced("android"));
+  const app = await launchSyncing({ system: "android", kinds: [] });
+  app.addEvent("Wedding", "2027-01-08T14:00");
+  await importBytes(app, backup);
+  await app.switchOn("calendar");
+  await app.sync();
+  expect(await app.inApp()).toEqual([...ALL, "Wedding 2027-01-08T14:00"]);
+  expect(app.system.writes.log).toEqual(["create", "create"]);
+});
+
+it("a copy that a person makes of the app's event is a task of its own", async () => {
+  const app = await synced();
+  app.addEvent("Pay rent", "2027-02-09", {
+    notes: `shuttertick://task/${app.item("Pay rent").mark}`,
+  });
+  await app.sync();
+  expect(await app.inApp()).toEqual([...ALL, "Pay rent 2027-02-09"]);
+  expect(app.inSystem()).toEqual(await app.inApp());
+});
+
+it("occurrences keep their tasks when the series moves or one is edited alone", async () => {
+  const app = await launchSyncing({ system: "android" });
+  const addSeries = (time) => {
+    for (const due of [`2027-01-08T${time}`, `2027-01-15T${time}`, `2027-01-22T${time}`])
+      app.addEvent("Choir", due, { id: "70", occurrence: due });
+  };
+  const taskIds = async () => (await app.allTasks()).map(({ id }) => id);
+  addSeries("18:00");
+  await app.sync();
+  const before = await taskIds();
+
+  app.system.remove("70");
+  addSeries("19:00");
+  await app.sync();
+  app.system.edit(
+    "70",
+    { id: "71", occurrence: null, seriesId: "70", due: dueFromText("2027-01-16T11:00") },
+    "2027-01-15T19:00",
+  );
+  await app.sync();
+  expect(await app.inApp()).toEqual([
+    "Choir 2027-01-08T19:00",
+    "Choir 2027-01-16T11:00",
+    "Choir 2027-01-22T19:00",
+  ]);
+  expect(await taskIds()).toEqual(before);
+
+  app.system.remove("70", "2027-01-22T19:00");
+  await app.sync();
+  expect((await app.question()).entries).toHaveLength(1);
+});

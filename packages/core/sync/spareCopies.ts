@@ -1,0 +1,46 @@
+import type { Synced } from "@packages/domain/sync/mergeValues";
+import { agree, readValues } from "@packages/domain/sync/syncValues";
+import { type SystemItem, itemKey } from "@packages/domain/sync/systemItem";
+
+import type { Sides } from "./gatherSides";
+import type { Linked } from "./linkRows";
+import { linkKey } from "./pairs";
+
+export const isUnedited = (item: SystemItem, synced: Synced | null): boolean =>
+  synced !== null && agree(readValues(item.values, synced.zone), synced.system);
+
+/**
+ * A crash or a restore, followed by a wrongly empty read, makes the app write a task twice. Only a
+ * copy that is exactly as the app wrote it is spare; the link goes over to the one that stays.
+ */
+export function sortOutCopies({ links, items, attempts }: Sides) {
+  const spares: SystemItem[] = [];
+  const attempted = new Set<string | null>(attempts.map(({ taskId }) => taskId));
+  const marked = [...items.values()].filter((item) => attempted.has(item.mark));
+  const owners = new Map(
+    links.flatMap(({ link }) => (link.isStray ? [] : [[linkKey(link), link]])),
+  );
+
+  function settle({ link, task }: Linked): Linked {
+    const written = attempts.flatMap((each) => (each.taskId === link.taskId ? each.synced : []));
+    const writtenAs = (item: SystemItem) => written.find((synced) => isUnedited(item, synced));
+    const isLinked = (item: SystemItem) => owners.get(itemKey(item)) === link;
+    const isAsWritten = (item: SystemItem) =>
+      isLinked(item) ? isUnedited(item, link.synced) : writtenAs(item) !== undefined;
+
+    const copies = marked.filter(
+      (item) => item.mark === link.taskId && (isLinked(item) || !owners.has(itemKey(item))),
+    );
+    const kept = copies.find((item) => !isAsWritten(item)) ?? copies.find(isLinked) ?? copies[0];
+    spares.push(...copies.filter((item) => item !== kept && isAsWritten(item)));
+    if (!kept || copies.some((item) => isLinked(item) && !spares.includes(item)))
+      return { link, task };
+    return {
+      task,
+      link: { ...link, isStray: true, synced: writtenAs(kept) ?? written[0] ?? null },
+    };
+  }
+
+  const settled = links.map((each) => (attempted.has(each.link.taskId) ? settle(each) : each));
+  return { links: settled, spares };
+}

@@ -1,0 +1,54 @@
+import type { SyncKind } from "@packages/domain/sync/systemItem";
+import { eq } from "drizzle-orm";
+import { z } from "zod";
+
+import { requirePro } from "../pro/proGate";
+import { defineSetting, readSetting, writeSetting } from "../settings/setting";
+import type { Db, Tx } from "../store/store";
+import { type SyncState, syncStates } from "./syncTables";
+import { forgetSystemAlerts } from "./systemAlerts";
+
+const choiceSchema = z.object({
+  isOn: z.boolean(),
+  /** The collections whose items become tasks. */
+  readIds: z.array(z.string()),
+  /** The collection that tasks are written to. */
+  writeId: z.string().nullable(),
+});
+
+export type SyncChoice = z.infer<typeof choiceSchema>;
+
+export const NO_SYNC: SyncChoice = { isOn: false, readIds: [], writeId: null };
+
+export const syncSettings = {
+  calendar: defineSetting("calendarSync", choiceSchema, NO_SYNC),
+  reminders: defineSetting("remindersSync", choiceSchema, NO_SYNC),
+};
+
+export const chosenIds = ({ readIds, writeId }: SyncChoice): string[] => [
+  ...new Set(writeId ? [...readIds, writeId] : readIds),
+];
+
+/** Links outlast this, so switching off deletes nothing and switching on again copies nothing. */
+export async function chooseSync(tx: Tx, kind: SyncKind, choice: SyncChoice): Promise<void> {
+  if (choice.isOn) await requirePro(tx.db, "sync");
+  await writeSetting(tx, syncSettings[kind], choice);
+  await updateSyncState(tx, kind, { hasSearched: false, problem: null });
+  await forgetSystemAlerts(tx, kind);
+}
+
+export async function switchSyncOff(tx: Tx, kind: SyncKind): Promise<void> {
+  await chooseSync(tx, kind, { ...(await readSetting(tx.db, syncSettings[kind])), isOn: false });
+}
+
+export async function readSyncState(db: Db, kind: SyncKind): Promise<Partial<SyncState>> {
+  const [state] = await db.select().from(syncStates).where(eq(syncStates.kind, kind));
+  return state ?? {};
+}
+
+export async function updateSyncState({ db }: Tx, kind: SyncKind, patch: Partial<SyncState>) {
+  await db
+    .insert(syncStates)
+    .values({ kind, ...patch })
+    .onConflictDoUpdate({ target: syncStates.kind, set: patch });
+}

@@ -1,0 +1,92 @@
+import type { SyncKind } from "@packages/domain/sync/systemItem";
+import { eq } from "drizzle-orm";
+
+import type { Core } from "../core";
+import { batches } from "../store/batches";
+import { deleteLostTasks, removeLeftItems } from "./carryDeletions";
+import { exportTasks } from "./exportTasks";
+import { importItems } from "./importItems";
+import { type SyncTask, readUnsentTasks, saveLinks } from "./linkRows";
+import { mergePairs } from "./mergePairs";
+import { type Pair, isSameLink, refreshed } from "./pairs";
+import { type Survey, surveySides } from "./surveySides";
+import { type SyncChoice, chosenIds, updateSyncState } from "./syncChoice";
+import { type SyncRun, beginRun, isLocked, isWritable } from "./syncRun";
+import { type SyncProblem, syncAttempts } from "./syncTables";
+
+const IMPORTS_AT_ONCE = 100;
+const EXPORTS_AT_ONCE = 50;
+
+async function readToExport(run: SyncRun, { pairs }: Survey): Promise<SyncTask[]> {
+  if (!isWritable(run, run.choice.writeId)) return [];
+  const paired = new Set(pairs.map(({ link }) => link.taskId));
+  const unsent = await run.read((db) => readUnsentTasks(db, run.kind, run.now.date));
+  return unsent.filter((task) => !paired.has(task.id));
+}
+
+/** How many tasks and items a sync with this choice would create. */
+export async function previewSync(core: Core, kind: SyncKind, choice: SyncChoice) {
+  const run = { ...(await beginRun(core, kind, choice)), state: {} };
+  const survey = await surveySides(run);
+  return { tasks: survey.arrivals.length, items: (await readToExport(run, survey)).length };
+}
+
+/** An item that was kept is followed through a change of id, so that it stays away. */
+async function followUnlinked(run: SyncRun, pairs: Pair[]): Promise<void> {
+  const moved = pairs.flatMap(({ link, item }) => {
+    const next = refreshed(run, link, item, null);
+    return isSameLink(next, link) ? [] : next;
+  });
+  if (moved.length > 0) await run.write((tx) => saveLinks(tx, moved));
+}
+
+async function removeSpares(run: SyncRun, { spares, attempts, isBlind }: Survey): Promise<void> {
+  for (const spare of spares)
+    if ((await isLocked(run, spare)) === false) await run.tolerate(run.system.remove(spare.id));
+  if (attempts.length === 0 || isBlind || run.hasFailed) return;
+  await run.write(async ({ db }) => {
+    await db.delete(syncAttempts).where(eq(syncAttempts.kind, run.kind));
+  });
+}
+
+function problemOf(run: SyncRun): SyncProblem | null {
+  const { choice, collections } = run;
+  if (run.hasFailed) return "failed";
+  const canWrite = choice.writeId === null || isWritable(run, choice.writeId);
+  return canWrite && chosenIds(choice).every((id) => collections.has(id)) ? null : "missing";
+}
+
+export async function syncOnce(
+  core: Core,
+  kind: SyncKind,
+  choice: SyncChoice,
+  onProgress: (done: number, total: number) => void,
+) {
+  const run = await beginRun(core, kind, choice);
+  const survey = await surveySides(run);
+  const isUnlinked = ({ link }: Pair) => link.state === "unlinked";
+  const linked = survey.pairs.filter((pair) => !isUnlinked(pair));
+  await followUnlinked(run, survey.pairs.filter(isUnlinked));
+  await mergePairs(run, linked);
+  await deleteLostTasks(run, survey.lost);
+  const isWaiting = await removeLeftItems(run, linked);
+  await removeSpares(run, survey);
+
+  const unsent = await readToExport(run, survey);
+  const total = survey.arrivals.length + unsent.length;
+  let done = 0;
+  // Each batch goes on top of its list, so the earliest goes last.
+  for (const batch of batches(survey.arrivals, IMPORTS_AT_ONCE).reverse()) {
+    onProgress(done, total);
+    await run.write((tx) => importItems(tx, run, batch, core.ports.region()));
+    done += batch.length;
+  }
+  for (const batch of batches(unsent, EXPORTS_AT_ONCE)) {
+    onProgress(done, total);
+    await exportTasks(run, batch, { collectionId: choice.writeId ?? "", isBlind: survey.isBlind });
+    done += batch.length;
+  }
+  if (!run.state.hasSearched)
+    await run.write((tx) => updateSyncState(tx, kind, { hasSearched: true }));
+  return { problem: problemOf(run), isWaiting };
+}

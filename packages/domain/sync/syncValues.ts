@@ -1,0 +1,42 @@
+import { type Due, isSameDue } from "../task/due";
+import { NOTES_MAX, TITLE_MAX } from "../task/taskSchema";
+import { asLine, asParagraphs } from "../text/typedText";
+import { momentAt } from "../time/timeZone";
+import type { ItemValues, SyncValues } from "./systemItem";
+
+export const FIELDS = ["title", "notes", "due", "isDone"] as const;
+export type Field = (typeof FIELDS)[number];
+
+// It reads the same in every language, so changing the language edits nothing.
+const NO_TITLE = "—";
+
+export function dueIn(due: ItemValues["due"], zone: string): Due | null {
+  if (typeof due !== "number") return due;
+  const { date, time } = momentAt(due, zone);
+  return { date, time };
+}
+
+function fitTitle(text: string): string {
+  const line = asLine(text) || NO_TITLE;
+  return line.length > TITLE_MAX ? [...line].slice(0, TITLE_MAX).join("").trimEnd() : line;
+}
+
+/** An item's values as a task in `zone` would hold them. */
+export const readValues = (values: ItemValues, zone: string): SyncValues => ({
+  title: fitTitle(values.title),
+  notes: asParagraphs(values.notes.slice(0, NOTES_MAX)).replace(/\p{Cs}/gu, ""),
+  due: dueIn(values.due, zone),
+  isDone: values.isDone,
+});
+
+export const agreeOn = (field: Field, a: SyncValues, b: SyncValues): boolean =>
+  field === "due" ? isSameDue(a.due, b.due) : a[field] === b[field];
+
+export const agree = (a: SyncValues, b: SyncValues): boolean =>
+  FIELDS.every((field) => agreeOn(field, a, b));
+
+export const fieldsOf = (patch: Partial<SyncValues>): Field[] =>
+  FIELDS.filter((field) => field in patch);
+
+export const pick = (values: SyncValues, fields: Field[]): Partial<SyncValues> =>
+  Object.fromEntries(fields.map((field) => [field, values[field]]));

@@ -1,0 +1,35 @@
+import type { Due } from "../task/due";
+import type { Instant } from "../time/wallTime";
+
+export const SYNC_KINDS = ["calendar", "reminders"] as const;
+export type SyncKind = (typeof SYNC_KINDS)[number];
+
+export type Side = "app" | "system";
+
+/** What is synced. An event is never done. */
+export type SyncValues = { title: string; notes: string; due: Due | null; isDone: boolean };
+
+/** As the system holds them: a time may be an instant, and a text may break a task's limits. */
+export type ItemValues = Omit<SyncValues, "due"> & { due: Due | Instant | null };
+
+/** An event, one occurrence of a recurring event, or a reminder. */
+export type SystemItem = {
+  id: string;
+  /** Tells apart the occurrences of a recurring event, which share an id. */
+  occurrence: string | null;
+  /** Set for anything that recurs. An occurrence that was edited alone can have an id of its own. */
+  seriesId: string | null;
+  collectionId: string;
+  values: ItemValues;
+  /** The id of the task that the app wrote this for. */
+  mark: string | null;
+  /** Android gives none. */
+  editedAt: Instant | null;
+  completedAt: Instant | null;
+  /** An event's length. */
+  minutes: number | null;
+  alertsAt: Instant[];
+};
+
+export const itemKey = ({ id, occurrence }: Pick<SystemItem, "id" | "occurrence">): string =>
+  occurrence === null ? id : `${id}@${occurrence}`;

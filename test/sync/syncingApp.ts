@@ -1,0 +1,76 @@
+import { answerDeletion, readDeletionQuestion } from "@packages/core/sync/deletionQuestions";
+import { chooseSync } from "@packages/core/sync/syncChoice";
+import { createTask } from "@packages/core/task/createTasks";
+import { deleteTasks } from "@packages/core/task/deleteTasks";
+import { editTask } from "@packages/core/task/editTask";
+import { tasks } from "@packages/core/task/taskTables";
+import { readValues } from "@packages/domain/sync/syncValues";
+import { dueFromText, dueToText } from "@packages/domain/task/due";
+
+import { launchTestApp } from "../testApp";
+import { unlockPro } from "../unlockPro";
+
+export const CHOICES = {
+  calendar: { isOn: true, readIds: ["Personal", "Work", "Holidays"], writeId: "Personal" },
+  reminders: { isOn: true, readIds: ["To do"], writeId: "To do" },
+};
+
+const line = ({ title, due }) => (due ? `${title} ${dueToText(due)}` : title);
+
+/** The app, with the steps that the sync tests share. */
+export function driveSync(app) {
+  const { organizer, permissions, clock } = app.ports;
+  const sync = () => app.runner.reconcile(["sync"]);
+  const allTasks = () => app.read((db) => db.select().from(tasks));
+  const task = async (title) => (await allTasks()).find((each) => each.title === title);
+  const question = () => app.read(readDeletionQuestion);
+
+  return {
+    ...app,
+    system: organizer,
+    sync,
+    allTasks,
+    task,
+    question,
+    item: (title) => organizer.items().find((item) => item.values.title === title),
+    inApp: async () =>
+      (await allTasks())
+        .filter(({ status }) => status !== "deleted")
+        .map(line)
+        .sort(),
+    inSystem: () =>
+      organizer
+        .items()
+        .map((item) => line(readValues(item.values, clock.timeZone())))
+        .sort(),
+    addTask: (title, due?, more?) =>
+      app.write((tx) => createTask(tx, { title, due: due ? dueFromText(due) : null, ...more })),
+    addEvent: (title, due, { into = "Personal", ...more } = {}) =>
+      organizer.add(into, { title, due: dueFromText(due), ...more }),
+    async editTask(title, edit) {
+      const { id } = await task(title);
+      await app.write((tx) => editTask(tx, id, edit));
+    },
+    async deleteTasks(...titles) {
+      const targets = await Promise.all(titles.map(task));
+      await app.write((tx) => deleteTasks(tx, targets));
+    },
+    async switchOn(kind, choice = CHOICES[kind]) {
+      await unlockPro(app);
+      permissions.set(kind, "granted");
+      await app.write((tx) => chooseSync(tx, kind, choice));
+    },
+    async answer(answer) {
+      const asked = await question();
+      await app.write((tx) => answerDeletion(tx, asked, answer));
+      await sync();
+    },
+  };
+}
+
+export async function launchSyncing({ kinds = ["calendar"], system = "ios", ...phone } = {}) {
+  const app = driveSync(await launchTestApp(phone));
+  app.system.set({ system });
+  for (const kind of kinds) await app.switchOn(kind);
+  return app;
+}
