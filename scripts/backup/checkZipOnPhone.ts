@@ -15,7 +15,7 @@ import { buildSync } from "esbuild";
 const ON_THE_PHONE = `
   import { AbortController } from "abort-controller/dist/abort-controller";
   import { TextDecoder } from "expo/src/winter/TextDecoder";
-  import { createZip, openZip, sourceOf } from "./packages/core/backup/zipFile";
+  import { createZip, sourceOf, walkZip } from "./packages/core/backup/zipFile";
 
   Object.assign(globalThis, { AbortController, TextDecoder });
   const into = (all) => (bytes) => bytes.forEach((byte) => all.push(byte));
@@ -23,11 +23,11 @@ const ON_THE_PHONE = `
   globalThis.repack = async (bytes) => {
     const repacked = [];
     const zip = createZip(into(repacked), new Date());
-    for (const entry of await openZip(sourceOf(Uint8Array.from(bytes)))) {
+    await walkZip(sourceOf(Uint8Array.from(bytes)), async (entry) => {
       const content = [];
       await entry.read(into(content));
       await zip.add(entry.path, sourceOf(Uint8Array.from(content)));
-    }
+    });
     await zip.finish();
     return repacked;
   };`;

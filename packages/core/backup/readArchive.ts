@@ -2,19 +2,23 @@ import {
   BACKUP_FORMAT,
   DATABASE_PATH,
   MANIFEST_PATH,
+  type ManifestEntry,
   manifestHeadSchema,
   manifestSchema,
 } from "@packages/domain/backup/manifest";
 import type { FileReader } from "@packages/platform/files";
 
 import { refusal } from "../refusal";
-import { type ZipEntry, openZip } from "./zipFile";
+import type { OnProgress } from "./progress";
+import { type ZipEntry, walkZip } from "./zipFile";
 
 // Room for a quarter of a million files.
 const MAX_MANIFEST_BYTES = 32_000_000;
 
-const named = (entries: ZipEntry[], name: string) =>
-  entries.filter(({ path }) => `/${path}`.endsWith(`/${name}`));
+const isNamed = ({ path }: ZipEntry, name: string) => `/${path}`.endsWith(`/${name}`);
+
+/** Equal only for the same name and the same bytes. */
+const fingerprint = ({ path, size, crc32 }: ManifestEntry) => `${path} ${size} ${crc32}`;
 
 /** Undefined for anything but JSON. */
 async function readJson(entry: ZipEntry): Promise<unknown> {
@@ -32,40 +36,51 @@ async function readJson(entry: ZipEntry): Promise<unknown> {
 }
 
 /** A backup that was unzipped and zipped again may sit in a folder, which is its `root`. */
-async function findManifest(entries: ZipEntry[]) {
-  const databases = named(entries, DATABASE_PATH);
-  if (databases.length > 1) throw refusal("backup.several");
-
-  for (const entry of named(entries, MANIFEST_PATH)) {
+async function findManifest(candidates: ZipEntry[]) {
+  for (const entry of candidates) {
     const json = await readJson(entry);
     const head = manifestHeadSchema.safeParse(json).data;
     if (!head) continue;
     if (head.format !== BACKUP_FORMAT) throw refusal("backup.newer");
     const manifest = manifestSchema.safeParse(json).data;
     if (!manifest) throw refusal("backup.damaged");
-    return { manifest, root: entry.path.slice(0, -MANIFEST_PATH.length) };
+    return { ...manifest, root: entry.path.slice(0, -MANIFEST_PATH.length) };
   }
-  throw refusal(databases.length > 0 ? "backup.damaged" : "backup.notABackup");
+  return null;
 }
 
-/** The files that a backup's manifest lists, each matched with the zip's. Others are ignored. */
-export async function readArchive(file: FileReader) {
-  const zipEntries = await openZip(file);
-  const { manifest, root } = await findManifest(zipEntries);
-  const byPath = new Map(zipEntries.map((entry) => [entry.path, entry]));
-
-  const entries = manifest.entries.map(({ path, size, crc32 }) => {
-    const entry = byPath.get(root + path);
-    if (entry?.size !== size || entry.crc32 !== crc32) throw refusal("backup.damaged");
-    // A path that is listed twice finds nothing the second time.
-    byPath.delete(root + path);
-    return { ...entry, path };
+/** Rejects unless the zip holds every file that its manifest lists. Other files are ignored. */
+export async function readArchive(file: FileReader, onProgress?: OnProgress) {
+  const inZip = new Set<string>();
+  const manifests: ZipEntry[] = [];
+  const databases: ZipEntry[] = [];
+  await walkZip(file, async (entry) => {
+    inZip.add(fingerprint(entry));
+    if (isNamed(entry, MANIFEST_PATH)) manifests.push(entry);
+    if (isNamed(entry, DATABASE_PATH)) databases.push(entry);
+    await onProgress?.(0);
   });
-  const database = entries.find(({ path }) => path === DATABASE_PATH);
-  if (!database) throw refusal("backup.damaged");
+
+  const [database, anotherDatabase] = databases;
+  if (anotherDatabase) throw refusal("backup.several");
+  const manifest = await findManifest(manifests);
+  if (!manifest) throw refusal(database ? "backup.damaged" : "backup.notABackup");
+
+  const listed = new Map(
+    manifest.entries.map((entry) => [manifest.root + fingerprint(entry), entry.path]),
+  );
+  const isWhole = [...listed.keys()].every((wanted) => inZip.has(wanted));
+  if (!isWhole || !database || listed.get(fingerprint(database)) !== DATABASE_PATH)
+    throw refusal("backup.damaged");
+
   return {
     createdAt: Date.parse(manifest.createdAt),
-    database,
-    media: entries.filter((entry) => entry !== database),
+    database: { ...database, path: DATABASE_PATH },
+    media: manifest.entries.filter(({ path }) => path !== DATABASE_PATH),
+    walkMedia: (visit: (entry: ZipEntry) => Promise<void>) =>
+      walkZip(file, async (entry) => {
+        const path = listed.get(fingerprint(entry));
+        if (path && path !== DATABASE_PATH) await visit({ ...entry, path });
+      }),
   };
 }

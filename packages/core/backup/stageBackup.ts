@@ -44,17 +44,17 @@ async function unpack(
   onProgress?: OnProgress,
 ): Promise<StagedBackup> {
   const { files } = core.ports;
-  const { createdAt, database, media } = await readArchive(file);
+  const { createdAt, database, media, walkMedia } = await readArchive(file, onProgress);
   const inBackup = new Set(media.map((entry) => entry.path));
   core.media.hold(inBackup);
 
   // A media file never changes, so one that the phone still has needs no second copy.
-  const fresh: ZipEntry[] = [];
-  const known: ZipEntry[] = [];
-  for (const entry of media) {
-    ((await files.sizeOf(entry.path)) === entry.size ? known : fresh).push(entry);
+  const onPhone = new Set<string>();
+  for (const { path, size } of media) {
+    if ((await files.sizeOf(path)) === size) onPhone.add(path);
     await onProgress?.(0);
   }
+  const fresh = media.filter(({ path }) => !onPhone.has(path));
   await requireSpace(files, totalSize(fresh) + 2 * database.size);
 
   const advance = trackProgress(totalSize(media) + database.size, onProgress);
@@ -67,8 +67,8 @@ async function unpack(
 
   await extract(database);
   const { counts, mediaPaths } = await checkDatabase(core, folder.pathOf(DATABASE_PATH));
-  for (const entry of fresh) await extract(entry);
-  for (const entry of known) await entry.read((bytes) => advance(bytes.length));
+  const onlyVerify = (entry: ZipEntry) => entry.read((bytes) => advance(bytes.length));
+  await walkMedia((entry) => (onPhone.has(entry.path) ? onlyVerify(entry) : extract(entry)));
 
   const missingFiles = mediaPaths.filter((path) => !inBackup.has(path)).length;
   return { folder, createdAt, counts, missingFiles, newMedia: fresh.map((entry) => entry.path) };

@@ -56,8 +56,14 @@ export function createZip(sink: Sink, lastModDate: Date) {
   };
 }
 
-/** Lists a zip's files. What is wrong with the zip is a refusal; any other failure stays as it is. */
-export async function openZip(source: Source): Promise<ZipEntry[]> {
+/**
+ * Visits a zip's files in turn: a list of them would take kilobytes for each. What is wrong with
+ * the zip is a refusal, and any other failure stays as it is.
+ */
+export async function walkZip(
+  source: Source,
+  visit: (entry: ZipEntry) => Promise<void>,
+): Promise<void> {
   const startsLikeZip = "PK".startsWith(String.fromCharCode(...(await source.read(0, 2))));
   let outsideFailure: unknown;
 
@@ -69,9 +75,10 @@ export async function openZip(source: Source): Promise<ZipEntry[]> {
       throw error;
     }
   }
-  function explain(error: Error): never {
+  function explain(error: unknown): never {
     if (outsideFailure) throw outsideFailure;
-    if (error.message === ERR_ENCRYPTED) throw refusal("backup.encrypted");
+    if (error instanceof Error && error.message === ERR_ENCRYPTED)
+      throw refusal("backup.encrypted");
     throw refusal(startsLikeZip ? "backup.damaged" : "backup.notABackup");
   }
 
@@ -81,15 +88,16 @@ export async function openZip(source: Source): Promise<ZipEntry[]> {
   });
   // zip.js itself rejects a zip with an absolute path or `..` in any name.
   const zip = new ZipReader(reader, { checkCrc32: true });
-  const entries = await zip.getEntries().catch(explain);
-
-  return entries
-    .filter((entry) => !entry.directory)
-    .map((entry) => ({
-      ...describe(entry),
-      async read(sink) {
+  try {
+    for await (const entry of zip.getEntriesGenerator()) {
+      if (entry.directory) continue;
+      const read = async (sink: Sink) => {
         const stream = new WritableStream({ write: (bytes) => outside(() => sink(bytes)) });
         await entry.getData(stream).catch(explain);
-      },
-    }));
+      };
+      await outside(() => visit({ ...describe(entry), read }));
+    }
+  } catch (error) {
+    explain(error);
+  }
 }

@@ -27,7 +27,7 @@ export const manifestSchema = manifestHeadSchema.extend({
     z.object({
       path: z.string().refine((path) => path === DATABASE_PATH || isMediaPath(path)),
       size: z.int().nonnegative(),
-      crc32: z.string(),
+      crc32: z.hex().length(8),
     }),
   ),
 });
