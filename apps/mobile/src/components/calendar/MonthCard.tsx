@@ -31,7 +31,7 @@ type Props = {
   onTurn(months: number): void;
 };
 
-export function MonthCard({ calendar, today, onSelect, onTurn }: Props) {
+export const MonthCard = memo(function MonthCard({ calendar, today, onSelect, onTurn }: Props) {
   const { t } = useWording();
   const swipe = useSwipe(true, (toward) => onTurn(toward === "left" ? 1 : -1));
 
@@ -72,4 +72,4 @@ export function MonthCard({ calendar, today, onSelect, onTurn }: Props) {
       </GestureDetector>
     </Card>
   );
-}
+});

@@ -5,6 +5,7 @@ import type { TaskSummary } from "@packages/core/task/taskSummary";
 import { startOfMonth } from "@packages/domain/time/monthWeeks";
 import { type WallDate, addToDate } from "@packages/domain/time/wallTime";
 
+import { useLatestCallback } from "../../hooks/useLatestCallback";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useNow } from "../../hooks/useNow";
 import { usePaging } from "../../hooks/usePaging";
@@ -24,20 +25,22 @@ export function useCalendar() {
   const { limit, showMore, restart } = usePaging();
   const calendar = useLiveQuery(readCalendar, date, now.date, limit);
 
-  function choose(next: WallDate) {
+  // The same functions on every render, so that the month is drawn once, when its answer arrives.
+  const choose = useLatestCallback((next: WallDate) => {
     setChosen(next === now.date ? undefined : next);
     restart();
-  }
+  });
+  const turn = useLatestCallback((months: number) => {
+    const first = addToDate(startOfMonth(date), months, "month");
+    choose(first === startOfMonth(now.date) ? now.date : first);
+  });
 
   return {
     now,
     calendar,
     items: useMemo(() => calendar && dayItems(calendar), [calendar]),
     choose,
-    turn(months: number) {
-      const first = addToDate(startOfMonth(date), months, "month");
-      choose(first === startOfMonth(now.date) ? now.date : first);
-    },
+    turn,
     showMore: () => showMore(calendar?.tasks.length ?? 0),
   };
 }

@@ -1,4 +1,4 @@
-import type { Ref } from "react";
+import { type Ref, useEffect, useState } from "react";
 
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 
@@ -7,16 +7,26 @@ const GUTTERS = { paddingHorizontal: 16, paddingBottom: 32 };
 const NO_ANCHOR = { disabled: true };
 // What phones use. In a browser it would be twice as much, and every change redraws those rows.
 const DRAW_DISTANCE = 250;
+// Rows off screen wait until the first screenful has been drawn, with its thumbnails.
+const OPENING_MS = 200;
 
 /** A list that can grow: only the rows on screen are mounted. */
-export const LongList = <Item,>(
-  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
-) => (
-  <FlashList
-    contentContainerStyle={GUTTERS}
-    maintainVisibleContentPosition={NO_ANCHOR}
-    drawDistance={DRAW_DISTANCE}
-    keyboardShouldPersistTaps="handled"
-    {...props}
-  />
-);
+export function LongList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
+  const [drawDistance, setDrawDistance] = useState(0);
+  const hasRows = Boolean(props.data?.length);
+  useEffect(() => {
+    if (!hasRows) return setDrawDistance(0);
+    const timer = setTimeout(() => setDrawDistance(DRAW_DISTANCE), OPENING_MS);
+    return () => clearTimeout(timer);
+  }, [hasRows]);
+
+  return (
+    <FlashList
+      contentContainerStyle={GUTTERS}
+      maintainVisibleContentPosition={NO_ANCHOR}
+      drawDistance={drawDistance}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
+  );
+}

@@ -8,6 +8,8 @@ import { LongList } from "../../common/LongList";
 import { SortingContext } from "./sortingContext";
 import { type Sortable, useSorting } from "./useSorting";
 
+const GLIDE = { transitionProperty: "transform", transitionDuration: 140 } as const;
+
 type Props<Item> = Sortable<Item> &
   Omit<FlashListProps<Item>, "data" | "renderItem"> & { renderRow(item: Item): ReactElement };
 
@@ -45,8 +47,7 @@ export function SortableList<Item extends { id: string }>({
               style={{
                 opacity: item === liftedItem ? 0 : 1,
                 transform: [{ translateY: shiftOf(index) }],
-                transitionProperty: isGliding ? "transform" : "none",
-                transitionDuration: 140,
+                ...(isGliding && GLIDE),
               }}
             >
               {renderRow(item)}
