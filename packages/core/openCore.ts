@@ -23,6 +23,8 @@ export async function openCore(ports: Ports) {
   const store = createStore(connection, ports.clock);
   try {
     await migrate(connection);
+    // In KiB. The default of 2 MB is less than each search reads after a few years of use.
+    await connection.query("pragma cache_size = -32000");
     await store.write(ensureInbox);
   } catch (error) {
     await store.close();
