@@ -12,7 +12,7 @@ import { readWording } from "../settings/wording";
 import { currentMoment } from "../store/store";
 import { syncLinks } from "../sync/syncTables";
 import { tasks } from "../task/taskTables";
-import { readToday } from "../today/todayQuery";
+import { readDated } from "../today/todayQuery";
 import { readCurrentIds } from "./currentNotifications";
 import { badgeSetting } from "./reminderSettings";
 import { reminders, snoozes } from "./reminderTables";
@@ -67,7 +67,7 @@ export function createAlertReconciler({ ports, store }: Core): Reconciler {
           wanted: await readWantedNotifications(db, now, wording),
           currentIds: await readCurrentIds(db, [...delivered, ...late]),
           badge: (await readSetting(db, badgeSetting))
-            ? (await readToday(db, now.date, 0, now.time)).toDoCount
+            ? (await readDated(db, now.date, 0, now.time)).toDoCount
             : 0,
         };
       });

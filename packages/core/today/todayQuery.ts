@@ -51,21 +51,31 @@ async function readPreviews(db: Db, from: WallDate): Promise<ListPreview[]> {
 }
 
 /** With the `time` of day, it also leaves out the events that ended earlier today. */
+export async function readDated(
+  db: Db,
+  today: WallDate,
+  limit: number,
+  time?: WallTime,
+): Promise<Omit<Today, "previews">> {
+  const [dated, toDoCount] = await Promise.all([
+    selectTaskSummaries(db)
+      .where(toDoBefore(addDays(today, 2), today, time))
+      .orderBy(tasks.due, tasks.sortIndex)
+      .limit(limit + 1),
+    db.$count(tasks, toDoBefore(addDays(today, 1), today, time)),
+  ]);
+  return { dated: dated.slice(0, limit), hasMoreDated: dated.length > limit, toDoCount };
+}
+
 export async function readToday(
   db: Db,
   today: WallDate,
   limit: number,
   time?: WallTime,
 ): Promise<Today> {
-  const afterTomorrow = addDays(today, 2);
-  const [dated, toDoCount] = await Promise.all([
-    selectTaskSummaries(db)
-      .where(toDoBefore(afterTomorrow, today, time))
-      .orderBy(tasks.due, tasks.sortIndex)
-      .limit(limit + 1),
-    db.$count(tasks, toDoBefore(addDays(today, 1), today, time)),
-  ]);
-  const hasMoreDated = dated.length > limit;
-  const previews = hasMoreDated ? [] : await readPreviews(db, afterTomorrow);
-  return { dated: dated.slice(0, limit), hasMoreDated, previews, toDoCount };
+  const dated = await readDated(db, today, limit, time);
+  return {
+    ...dated,
+    previews: dated.hasMoreDated ? [] : await readPreviews(db, addDays(today, 2)),
+  };
 }
