@@ -75,7 +75,7 @@ test("shared page: ticks wait for a signal, outlast the tab, and only one's own 
   await page.goto(list.url);
   await context.setOffline(true);
   await box(page, "Lemonade").check();
-  await expect(page.getByRole("status")).toHaveText("No connection. Your ticks will be sent.");
+  await expect(page.getByRole("status")).toHaveText("Offline, ticks kept");
   await page.close();
   await context.setOffline(false);
   expect(await doneOnServer(list)).toEqual([false, false]);

@@ -30,7 +30,7 @@ const en = {
     upToDate: "Up to date",
     sending: "Sending…",
     offline: "No connection",
-    waiting: "No connection. Your ticks will be sent.",
+    waiting: "Offline, ticks kept",
     notYours: "Someone else ticked this. Only they or the list’s owner can reopen it.",
     removed: "That item is no longer on the list.",
     refused: "That tick couldn’t be saved. Please tell the list’s owner.",
@@ -68,7 +68,7 @@ const de: typeof en = {
     upToDate: "Aktuell",
     sending: "Wird gesendet …",
     offline: "Keine Verbindung",
-    waiting: "Keine Verbindung. Deine Haken werden nachgesendet.",
+    waiting: "Offline, Haken gemerkt",
     notYours: "Das hat jemand anderes abgehakt. Du kannst nur deine eigenen Haken zurücknehmen.",
     removed: "Dieser Eintrag steht nicht mehr auf der Liste.",
     refused:
