@@ -1,5 +1,21 @@
-import type { Incoming } from "@packages/platform/incoming";
+import type { Arrival, Incoming } from "@packages/platform/incoming";
 
-import type { FakePhone } from "./fakePhone";
+/** An arrival waits until the app listens, as it does through a cold start. */
+export function createFakeIncoming() {
+  const waiting: Arrival[] = [];
+  let listener: ((arrival: Arrival) => void) | undefined;
 
-export const createFakeIncoming = (_phone: FakePhone): Incoming => ({}); // SLOT
+  const incoming: Incoming = {
+    onArrival(next) {
+      listener = next;
+      for (const arrival of waiting.splice(0)) next(arrival);
+      return () => {
+        listener = undefined;
+      };
+    },
+  };
+  return {
+    ...incoming,
+    send: (arrival: Arrival) => void (listener ? listener(arrival) : waiting.push(arrival)),
+  };
+}

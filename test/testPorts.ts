@@ -39,13 +39,14 @@ export function createTestPorts(
     permissions: createFakePermissions(),
     files: createNodeFiles(join(folder, "documents")),
   };
+  const notifier = createFakeNotifier(phone);
   return {
     ...phone,
     region: () => ({ tag: locale, uses24Hours: true, firstWeekday: 1 }),
     database: createNodeDatabase(join(folder, "shuttertick.db")),
     photos: createFakePhotos(folder),
     recognizer: createFakeRecognizer(),
-    notifier: createFakeNotifier(phone),
+    notifier,
     recorder: createFakeRecorder(phone),
     player: createFakePlayer(phone),
     transcriber: createFakeTranscriber(phone),
@@ -54,7 +55,7 @@ export function createTestPorts(
     billing: createFakeBilling(),
     geofences: createFakeGeofences(phone),
     organizer: createFakeOrganizer(phone),
-    glance: createFakeGlance(phone),
-    incoming: createFakeIncoming(phone),
+    glance: createFakeGlance(phone, notifier),
+    incoming: createFakeIncoming(),
   } satisfies Ports;
 }

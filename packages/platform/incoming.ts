@@ -1,1 +1,13 @@
-export type Incoming = Record<never, never>; // SLOT
+import type { Subscribe } from "./subscription";
+
+/** A link is text. An image is a temporary copy that the app may delete. */
+export type SharedItem =
+  { kind: "text"; text: string } | { kind: "image"; uri: string } | { kind: "unsupported" };
+
+export type Arrival = { kind: "link"; url: string } | { kind: "share"; items: SharedItem[] };
+
+/** Deep links and the share menu. */
+export type Incoming = {
+  /** Tells of each arrival once, beginning with the one that launched the app. */
+  onArrival: Subscribe<Arrival>;
+};

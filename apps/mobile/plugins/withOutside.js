@@ -1,1 +1,35 @@
-module.exports = (config) => config; // SLOT
+const { withPlugins } = require("expo/config-plugins");
+
+const withOutsideAndroid = require("./withOutsideAndroid");
+const withOutsideIos = require("./withOutsideIos");
+
+// More than the app takes, so that it can say why in place of missing from the menu.
+const OFFERED_FOR_IMAGES = 100;
+
+module.exports = (config) => {
+  const appGroupId = `group.${config.ios.bundleIdentifier}`;
+  return withPlugins(config, [
+    [
+      "expo-sharing",
+      {
+        ios: {
+          enabled: true,
+          appGroupId,
+          extensionBundleIdentifier: `${config.ios.bundleIdentifier}.share`,
+          activationRule: {
+            supportsText: true,
+            supportsWebUrlWithMaxCount: 1,
+            supportsImageWithMaxCount: OFFERED_FOR_IMAGES,
+          },
+        },
+        android: {
+          enabled: true,
+          singleShareMimeTypes: ["text/plain", "image/*"],
+          multipleShareMimeTypes: ["image/*"],
+        },
+      },
+    ],
+    [withOutsideIos, { appGroupId }],
+    withOutsideAndroid,
+  ]);
+};

@@ -1,3 +1,28 @@
 import type { OpenCore } from "@packages/core/openCore";
+import { AppRegistry, AppState, Platform } from "react-native";
 
-export function registerGlanceWork(_getCore: () => Promise<OpenCore>): void {} // SLOT
+import { glanceSurfaces } from "../../modules/glance-surfaces";
+
+// InboxWorker.kt starts it.
+const TASK = "glance-inbox";
+
+/** Applies a tick at once, also when no screen is open. */
+export function registerGlanceWork(getCore: () => Promise<OpenCore>): void {
+  async function applyInbox(): Promise<void> {
+    try {
+      const { runner } = await getCore();
+      await runner.reconcile(["glance"]);
+      // The process may be frozen once this returns.
+      await runner.reconcile(["alerts", "regions", "share", "sync"]);
+    } catch (error) {
+      console.error(error);
+    }
+  }
+
+  if (Platform.OS === "android") AppRegistry.registerHeadlessTask(TASK, () => applyInbox);
+  // iOS launches the app for an action, which is then in the inbox before anything here listens.
+  else if (AppState.currentState === "background") {
+    glanceSurfaces().addListener("onAction", applyInbox);
+    void applyInbox();
+  }
+}

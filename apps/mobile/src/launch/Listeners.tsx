@@ -1,7 +1,6 @@
 import { useEffect } from "react";
 
 import { showFailure } from "../components/common/toast";
-import { useGlanceRequests } from "../components/glance/useGlanceRequests";
 import { useIncoming } from "../components/incoming/useIncoming";
 import { useNotificationPermission } from "../components/reminder/useNotificationPermission";
 import { useNotificationResponses } from "../components/reminder/useNotificationResponses";
@@ -21,7 +20,6 @@ export function Listeners() {
   useNotificationPermission();
   useNotificationResponses();
   useIncoming();
-  useGlanceRequests();
   useSyncQuestions();
   return null;
 }

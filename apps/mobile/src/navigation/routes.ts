@@ -27,6 +27,8 @@ export type DraftSource = {
   notes?: string;
   memo?: AttachmentDraft;
   listId?: string;
+  /** Among several images that were shared at once. */
+  place?: { number: number; total: number };
 };
 
 export type StackRoutes = {

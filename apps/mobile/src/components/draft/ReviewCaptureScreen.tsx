@@ -1,4 +1,6 @@
+import NotepadText from "lucide-react-native/icons/notepad-text";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import ScanText from "lucide-react-native/icons/scan-text";
 
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useNow } from "../../hooks/useNow";
@@ -50,7 +52,10 @@ export function ReviewCaptureScreen({
 
   return (
     <Screen>
-      <StackHeader title={t("draft.heading")} exit="close">
+      <StackHeader
+        title={source.place ? t("incoming.place", source.place) : t("draft.heading")}
+        exit="close"
+      >
         {source.imageUri ? (
           <IconButton icon={RotateCcw} label={t("draft.retake")} onPress={retake} />
         ) : null}
@@ -70,9 +75,18 @@ export function ReviewCaptureScreen({
           <DraftReminderRow draft={draft} now={now} onChange={choose} />
           {imageUri || source.text ? (
             <DraftText
+              icon={ScanText}
               label={t(source.memo ? "memo.transcript" : "draft.text")}
               text={state.text}
               onChange={state.setText}
+            />
+          ) : null}
+          {source.notes ? (
+            <DraftText
+              icon={NotepadText}
+              label={t("task.notes")}
+              text={draft.notes ?? ""}
+              onChange={(notes) => choose({ notes })}
             />
           ) : null}
         </RowCard>

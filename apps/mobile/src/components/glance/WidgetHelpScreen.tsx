@@ -1,1 +1,62 @@
-export const WidgetHelpScreen = () => null; // SLOT
+import { View } from "react-native";
+
+import { useCore } from "../../hooks/useCore";
+import { useWording } from "../../hooks/useWording";
+import { Card } from "../common/Card";
+import { Screen } from "../common/Screen";
+import { ScreenBody } from "../common/ScreenBody";
+import { StackHeader } from "../common/StackHeader";
+import { Text } from "../common/Text";
+import { ProBadge } from "../pro/ProBadge";
+import { HELP_TOPICS, type HelpTopic } from "./helpTopics";
+import { LiveSwitch } from "./LiveSwitch";
+import { Canvas } from "./pictures/shapes";
+
+function Instructions({ topic: { name, isPro } }: { topic: HelpTopic }) {
+  const { t } = useWording();
+  if (name === "live") return <LiveSwitch />;
+  return (
+    <View className="gap-2 py-4">
+      <View className="flex-row items-center gap-2">
+        <Text role="heading" aria-level={2} weight="semibold" className="shrink">
+          {t(`glance.help.${name}.title`)}
+        </Text>
+        {isPro && <ProBadge />}
+      </View>
+      {t(`glance.help.${name}.steps`)
+        .split("\n")
+        .map((step, index) => (
+          <View key={step} className="flex-row gap-2">
+            <Text size="detail" weight="semibold" tone="accent" className="min-w-3">
+              {index + 1}
+            </Text>
+            <Text size="detail" tone="muted" className="flex-1">
+              {step}
+            </Text>
+          </View>
+        ))}
+    </View>
+  );
+}
+
+export function WidgetHelpScreen() {
+  const { glance } = useCore().ports;
+  const { t } = useWording();
+  return (
+    <Screen>
+      <StackHeader title={t("glance.helpTitle")} />
+      <ScreenBody>
+        {HELP_TOPICS[glance.system()].map((topic) => (
+          <Card key={topic.name}>
+            <Canvas>
+              <topic.Picture />
+            </Canvas>
+            <View className="px-4">
+              <Instructions topic={topic} />
+            </View>
+          </Card>
+        ))}
+      </ScreenBody>
+    </Screen>
+  );
+}

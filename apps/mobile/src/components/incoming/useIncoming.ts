@@ -1,1 +1,32 @@
-export function useIncoming(): void {} // SLOT
+import { useEffect, useEffectEvent } from "react";
+
+import { routeArrival } from "@packages/core/incoming/routeArrival";
+import type { Arrival } from "@packages/platform/incoming";
+
+import { useCore } from "../../hooks/useCore";
+import { useWording } from "../../hooks/useWording";
+import { openScreen } from "../../navigation/routes";
+import { attempt, showToast } from "../common/toast";
+import { useDraftQueue } from "./useDraftQueue";
+
+/** Opens the screen for each deep link and share, including the one that launched the app. */
+export function useIncoming(): void {
+  const { ports, store } = useCore();
+  const { t } = useWording();
+  const review = useDraftQueue();
+
+  const open = useEffectEvent(async (arrival: Arrival) => {
+    const route = await store.read((db) => routeArrival(db, arrival));
+    if (route.to === "today") openScreen("Tabs", { screen: "Today" });
+    if (route.to === "capture") openScreen("Capture");
+    if (route.to === "task") openScreen("TaskDetail", { taskId: route.taskId });
+    if (route.to === "proof")
+      openScreen("Proof", { taskId: route.taskId, occurrence: route.occurrence, source: "widget" });
+    if (route.to !== "drafts") return;
+    review(route.drafts);
+    if (route.skippedCount > 0)
+      showToast({ message: t("incoming.skipped", { count: route.skippedCount }), isFailure: true });
+  });
+
+  useEffect(() => ports.incoming.onArrival((arrival) => attempt(() => open(arrival))), [ports]);
+}

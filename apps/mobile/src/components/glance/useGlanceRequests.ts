@@ -1,1 +1,0 @@
-export function useGlanceRequests(): void {} // SLOT

@@ -1,0 +1,32 @@
+import { useEffect, useRef } from "react";
+
+import { type DraftSource, navigationRef, openScreen } from "../../navigation/routes";
+
+// Retake puts the camera in the place of its draft.
+const isDrafting = () =>
+  navigationRef
+    .getRootState()
+    ?.routes.some(({ name }) => name === "ReviewCapture" || name === "Capture");
+
+/** Opens the first draft at once, and each further one when the one before is saved or closed. */
+export function useDraftQueue() {
+  const waiting = useRef<DraftSource[]>([]);
+
+  useEffect(
+    () =>
+      navigationRef.addListener("state", () => {
+        const next = waiting.current.length > 0 && !isDrafting() && waiting.current.shift();
+        if (next) openScreen("ReviewCapture", next);
+      }),
+    [],
+  );
+
+  return (drafts: DraftSource[]): void => {
+    const total = drafts.length;
+    const [first, ...others] = drafts.map((draft, index) =>
+      total > 1 ? { ...draft, place: { number: index + 1, total } } : draft,
+    );
+    waiting.current.unshift(...others);
+    if (first) openScreen("ReviewCapture", first);
+  };
+}

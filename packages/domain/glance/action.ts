@@ -1,0 +1,34 @@
+import { z } from "zod";
+
+import { wallDateSchema } from "../task/due";
+
+const tappedAt = z.int().nonnegative();
+
+export const tickActionSchema = z.object({
+  kind: z.literal("tick"),
+  at: tappedAt,
+  source: z.enum(["widget", "watch"]),
+  taskId: z.uuid(),
+  occurrence: wallDateSchema,
+});
+
+export const addActionSchema = z.object({
+  kind: z.literal("add"),
+  at: tappedAt,
+  text: z.string(),
+});
+
+const actionSchema = z.discriminatedUnion("kind", [tickActionSchema, addActionSchema]);
+
+export type TickAction = z.infer<typeof tickActionSchema>;
+export type AddAction = z.infer<typeof addActionSchema>;
+export type GlanceAction = TickAction | AddAction;
+
+/** Null for a file that holds no action. */
+export function readAction(json: string): GlanceAction | null {
+  try {
+    return actionSchema.parse(JSON.parse(json));
+  } catch {
+    return null;
+  }
+}
