@@ -49,7 +49,7 @@ const countOf = (count: number, { t }: Wording): GlanceCount => ({
 /** When a task turns late, or an event ends and leaves Today. */
 const changesAt = ({ due, eventMinutes }: TaskSummary): number =>
   due?.time
-    ? wallToMillis({ date: due.date, time: due.time }) + ((eventMinutes ?? 0) + 1) * MINUTE_MS
+    ? wallToMillis({ date: due.date, time: due.time }) + (eventMinutes ?? 1) * MINUTE_MS
     : 0;
 
 /** An entry with a message in place of tasks. */
