@@ -38,7 +38,7 @@ test("the share menu takes text, takes images in turn, and explains what it can'
   await expect(app.field("Title")).toHaveValue("Parents’ evening");
   await app.button("Close").click();
 
-  await shareFiles(app, [samplePhoto("SAMPLE1"), samplePhoto("SAMPLE2")]);
+  await shareFiles(app, [samplePhoto("rent-note"), samplePhoto("water-bill")]);
   await expect(app.text("Photo 1 of 2")).toBeVisible();
   await expect(app.field("Title")).toHaveValue("Pay rent", { timeout: 60_000 });
   await app.button("Save task").click();
