@@ -14,7 +14,7 @@ import {
 import type { Wording } from "../settings/wording";
 import type { Db } from "../store/store";
 import type { TaskSummary } from "../task/taskSummary";
-import { readToday } from "../today/todayQuery";
+import { readDated } from "../today/todayQuery";
 
 // A surface shows five at most. The others move up when those are ticked.
 const ROWS = 10;
@@ -70,7 +70,7 @@ export async function readEntries(db: Db, from: WallClock, wording: Wording) {
 
   while (startsAt < end && entries.length < MAX_ENTRIES) {
     const now = wallFromMillis(startsAt);
-    const { dated, hasMoreDated, toDoCount } = await readToday(db, now.date, ROWS, now.time);
+    const { dated, hasMoreDated, toDoCount } = await readDated(db, now.date, ROWS, now.time);
     const rows = dated.flatMap((task) => (task.due ? rowOf(task, task.due, now, wording) : []));
     const length = rows.filter((row) => row.isCounted).length + 1;
     const dayEndsAt = midnightAfter(now.date);

@@ -18,6 +18,12 @@ CREATE TABLE `attachments` (
 );
 --> statement-breakpoint
 CREATE INDEX `attachments_by_task` ON `attachments` (`task_id`,`kind`);--> statement-breakpoint
+CREATE TABLE `settled_actions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`seen_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `settled_actions_by_time` ON `settled_actions` (`seen_at`);--> statement-breakpoint
 CREATE TABLE `lists` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
