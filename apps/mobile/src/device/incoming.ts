@@ -61,8 +61,9 @@ export const createIncoming = (): Incoming => ({
       subscriptions.push(
         AppState.addEventListener("change", (state) => state === "active" && lookForShare()),
       );
-      if (AppState.currentState === "active") lookForShare();
     }
+    // An activity that Android restores gets its share before JavaScript can hear the signal.
+    if (Platform.OS === "android" || AppState.currentState === "active") lookForShare();
     return () => {
       for (const subscription of subscriptions) subscription.remove();
     };
