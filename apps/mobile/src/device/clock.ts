@@ -3,7 +3,16 @@ import { getCalendars } from "expo-localization";
 
 const CHECK_EVERY_MS = 30_000;
 
-const readZone = () => getCalendars()[0].timeZone ?? "UTC";
+let knownZone: string | undefined;
+
+function readZone(): string {
+  const zone = getCalendars()[0].timeZone ?? "UTC";
+  // On iOS, Hermes rejects names that phones really report, such as "US/Pacific", until a
+  // formatter without a zone has shown it that this is the phone's own.
+  if (zone !== knownZone) new Intl.DateTimeFormat();
+  knownZone = zone;
+  return zone;
+}
 
 export const createClock = (): Clock => ({
   now: Date.now,
