@@ -44,12 +44,16 @@ export function createDateFormats(tag: string, uses24Hours: boolean, t: Translat
   const date = (value: WallDate, style: DateStyle) =>
     format(style, STYLES[style], Date.parse(value));
 
+  // Where the phone's clock isn't its country's usual one, Intl writes "24:30" or "0:30 pm".
+  const hourOf = (value: WallTime) =>
+    uses24Hours ? value.slice(0, 2) : String(Number(value.slice(0, 2)) % 12 || 12);
+
   const time = (value: WallTime) =>
     format(
       "time",
-      { hour: uses24Hours ? "2-digit" : "numeric", minute: "2-digit", hour12: !uses24Hours },
+      { hour: "numeric", minute: "2-digit", hour12: !uses24Hours },
       wallToMillis({ date: "2000-01-01", time: value }),
-    );
+    ).replace(/\d+/, hourOf(value));
 
   /** "Tomorrow" for a near day, and the year only when it is another. */
   const day = (value: WallDate, today: WallDate, style: DateStyle = "medium"): string => {
