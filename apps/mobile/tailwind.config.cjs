@@ -8,6 +8,10 @@ const type = (size, lineHeight) => [rem(size), rem(lineHeight)];
 const spacing = Object.fromEntries(
   Array.from({ length: 193 }, (_, half) => [half / 2, `${half * 2}px`]),
 );
+// NativeWind's own shadows are an elevation on Android, which lifts a view over its later siblings,
+// and on iOS `overflow-hidden` cuts them off. React Native's `boxShadow` draws as a browser does.
+const isPhone = ["ios", "android"].includes(process.env.NATIVEWIND_OS);
+const shadow = (value) => (isPhone ? { "-rn-box-shadow": `"${value}"` } : { boxShadow: value });
 
 /** @type {import("tailwindcss").Config} */
 module.exports = {
@@ -47,10 +51,13 @@ module.exports = {
     },
     extend: {
       maxWidth: { content: "768px" },
-      boxShadow: {
-        soft: "0 1px 3px rgba(28, 25, 23, 0.08)",
-        raised: "0 4px 14px rgba(28, 25, 23, 0.2)",
-      },
     },
   },
+  plugins: [
+    ({ addUtilities }) =>
+      addUtilities({
+        ".shadow-soft": shadow("0 1px 3px rgba(28, 25, 23, 0.08)"),
+        ".shadow-raised": shadow("0 4px 14px rgba(28, 25, 23, 0.2)"),
+      }),
+  ],
 };
