@@ -1,16 +1,24 @@
-import { useSyncExternalStore } from "react";
+import { useEffect, useState } from "react";
 
-import { Keyboard } from "react-native";
+import { Keyboard, Platform } from "react-native";
 
-function onKeyboardChange(listener: () => void) {
-  const subscriptions = [
-    Keyboard.addListener("keyboardDidShow", listener),
-    Keyboard.addListener("keyboardDidHide", listener),
-  ];
-  return () => {
-    for (const subscription of subscriptions) subscription.remove();
-  };
+// The moment at which the screens make room, so that everything moves in one step.
+const WHEN = Platform.OS === "ios" ? "Will" : "Did";
+
+export function useIsTyping(): boolean {
+  const [isTyping, setIsTyping] = useState(() => Keyboard.isVisible());
+
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener(`keyboard${WHEN}Show`, () => setIsTyping(true)),
+      Keyboard.addListener("keyboardWillHide", () => setIsTyping(false)),
+      // A screen can open while the keyboard is already on its way out.
+      Keyboard.addListener("keyboardDidHide", () => setIsTyping(false)),
+    ];
+    return () => {
+      for (const subscription of subscriptions) subscription.remove();
+    };
+  }, []);
+
+  return isTyping;
 }
-
-export const useIsTyping = (): boolean =>
-  useSyncExternalStore(onKeyboardChange, () => Keyboard.isVisible());

@@ -24,6 +24,9 @@ import { Tabs } from "./Tabs";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+// From iOS 26 a swipe anywhere would go back, and so take the swipe that completes a task.
+const PUSHED = { headerShown: false, fullScreenGestureEnabled: false };
+
 // These only look like modals: a real one would cover the sheets and the toast on iOS.
 const RISING = {
   animation: "slide_from_bottom",
@@ -33,7 +36,7 @@ const RISING = {
 
 /** `getComponent` leaves a screen's code unloaded until it is first opened. */
 export const RootStack = () => (
-  <Stack.Navigator screenOptions={{ headerShown: false }}>
+  <Stack.Navigator screenOptions={PUSHED}>
     <Stack.Screen name="Tabs" component={Tabs} />
     <Stack.Screen name="TaskDetail" getComponent={() => TaskDetailScreen} />
     <Stack.Screen name="ListDetail" getComponent={() => ListDetailScreen} />

@@ -70,7 +70,7 @@ export function CameraPage({ onPhoto, hint, children }: Props) {
           </ScrollView>
         )}
       </View>
-      <View className="w-full max-w-120 flex-row items-center gap-2 self-center px-3 py-8">
+      <View className="w-full max-w-[480px] flex-row items-center gap-2 self-center px-3 py-8">
         <View className="flex-1 items-center">
           <IconButton
             icon={ImageIcon}

@@ -34,6 +34,8 @@ export function Input({ label, size, weight, tone, className = "", ...props }: I
       scrollEnabled={!props.multiline}
       className={`${text} web:outline-none ${props.multiline ? "absolute inset-0 h-full overflow-hidden" : className}`}
       {...props}
+      // An iPhone has no key that puts the keyboard away, so Return in an empty field does.
+      submitBehavior={props.submitBehavior && !props.value ? "blurAndSubmit" : props.submitBehavior}
     />
   );
   if (!props.multiline) return input;

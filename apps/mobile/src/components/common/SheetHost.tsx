@@ -53,6 +53,7 @@ function SlidingSheet({
 
   return (
     <View
+      collapsable={false}
       aria-hidden={!isOnTop}
       className={`absolute inset-0 items-center ${isOnTop ? "" : "pointer-events-none"}`}
     >
@@ -82,7 +83,9 @@ function SlidingSheet({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ paddingBottom: bottom }}
           >
-            <View className={isOnTop ? "" : "pointer-events-none"}>{content}</View>
+            <View collapsable={false} className={isOnTop ? "" : "pointer-events-none"}>
+              {content}
+            </View>
           </BottomSheetScrollView>
         </BottomSheet>
       </View>

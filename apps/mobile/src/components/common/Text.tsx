@@ -1,5 +1,7 @@
 import { Text as NativeText, type TextProps } from "react-native";
 
+import { Announcement } from "./Announcement";
+
 // Tailwind finds classes by reading the source, so each is written out.
 const SIZES = {
   figure: "text-figure",
@@ -34,8 +36,22 @@ export type Typeface = { size?: keyof typeof SIZES; weight?: keyof typeof WEIGHT
 export const typefaceClasses = ({ size = "body", weight = "regular", tone = "ink" }: Typeface) =>
   `${SIZES[size]} ${WEIGHTS[weight]} ${TONES[tone]}`;
 
-export function Text({ size, weight, tone, className = "", ...props }: TextProps & Typeface) {
+export function Text({
+  size,
+  weight,
+  tone,
+  className = "",
+  children,
+  ...props
+}: TextProps & Typeface) {
+  const isAlert = props.role === "alert";
   return (
-    <NativeText className={`${typefaceClasses({ size, weight, tone })} ${className}`} {...props} />
+    <NativeText className={`${typefaceClasses({ size, weight, tone })} ${className}`} {...props}>
+      {isAlert || props["aria-live"] ? (
+        <Announcement isAlert={isAlert}>{children}</Announcement>
+      ) : (
+        children
+      )}
+    </NativeText>
   );
 }

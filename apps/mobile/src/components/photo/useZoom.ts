@@ -11,9 +11,11 @@ export function useZoom({ width, height }: Size = { width: 0, height: 0 }) {
   const x = useSharedValue(0);
   const y = useSharedValue(0);
 
-  const moveTo = (nextX: number, nextY: number) => {
+  // The scale is handed in, because a button's `set` reaches a phone's UI thread only later.
+  const place = (nextScale: number, nextX: number, nextY: number) => {
     "worklet";
-    const slack = (scale.get() - 1) / 2;
+    const slack = (nextScale - 1) / 2;
+    scale.set(nextScale);
     x.set(clamp(nextX, -slack * width, slack * width));
     y.set(clamp(nextY, -slack * height, slack * height));
   };
@@ -27,8 +29,8 @@ export function useZoom({ width, height }: Size = { width: 0, height: 0 }) {
       (focusX ?? width / 2) - width / 2,
       (focusY ?? height / 2) - height / 2,
     ];
-    scale.set(next);
-    moveTo(
+    place(
+      next,
       fromCentreX + (x.get() - fromCentreX) * change,
       fromCentreY + (y.get() - fromCentreY) * change,
     );
@@ -44,7 +46,7 @@ export function useZoom({ width, height }: Size = { width: 0, height: 0 }) {
     ),
     pan: Gesture.Pan()
       .averageTouches(true)
-      .onChange((event) => moveTo(x.get() + event.changeX, y.get() + event.changeY)),
+      .onChange((event) => place(scale.get(), x.get() + event.changeX, y.get() + event.changeY)),
     style: useAnimatedStyle(() => ({
       transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }],
     })),
