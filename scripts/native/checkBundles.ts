@@ -4,6 +4,25 @@ import { readFileSync, statSync } from "node:fs";
 import { globSync } from "tinyglobby";
 
 import { runExpo } from "../runExpo";
+import { beyondHermes } from "./beyondHermes";
+
+type SourceMap = { sources: string[]; sourcesContent: (string | null)[] };
+
+// Each has been read: it looks before it calls, or the app doesn't use that part.
+const HARMLESS = [
+  "drizzle-orm/cache/core/cache.js",
+  "drizzle-orm/sqlite-core/columns/blob.js",
+  // Without Intl.PluralRules it knows "one" and "other", which is all that English and German need.
+  "i18next/dist/esm/i18next.js",
+  "uuid/dist/v4.js",
+];
+
+const usesBeyondHermes = ({ sources, sourcesContent }: SourceMap): string[] =>
+  sources.flatMap((source, index) =>
+    HARMLESS.some((path) => source.endsWith(path))
+      ? []
+      : beyondHermes(sourcesContent[index] ?? "").map((name) => `${source}: ${name}`),
+  );
 
 /** Bundles the production entry for Hermes, and reads in the source maps what went in. */
 export async function checkBundles(): Promise<void> {
@@ -14,8 +33,8 @@ export async function checkBundles(): Promise<void> {
     const [map] = globSync(`apps/mobile/dist/_expo/static/js/${platform}/*.map`);
     assert(map, `The ${platform} bundle has no source map`);
 
-    const sources: string[] = JSON.parse(readFileSync(map, "utf8")).sources;
-    const ours = sources.filter((source) => !source.includes("node_modules/"));
+    const sourceMap: SourceMap = JSON.parse(readFileSync(map, "utf8"));
+    const ours = sourceMap.sources.filter((source) => !source.includes("node_modules/"));
     assert(
       ours.some((source) => source.endsWith("device/devicePorts.ts")),
       `The ${platform} bundle lacks the real ports`,
@@ -25,6 +44,8 @@ export async function checkBundles(): Promise<void> {
       [],
       `The ${platform} bundle holds development files`,
     );
+    const missing = usesBeyondHermes(sourceMap);
+    assert(missing.length === 0, `A phone lacks what these use:\n${missing.join("\n")}`);
 
     const megabytes = (statSync(map.replace(/\.map$/, "")).size / 1e6).toFixed(1);
     console.log(
