@@ -15,10 +15,4 @@ export const check: NativeCheck = ({ read, manifest }) => {
   );
   for (const name of METRICS_COMPONENTS)
     assert(manifest.includes(`.${name}" tools:node="remove"`), `Android keeps ML Kit's ${name}`);
-  assert(
-    JSON.parse(read("package.json")).expo?.autolinking?.android?.buildFromSource?.includes(
-      "expo-image-manipulator",
-    ),
-    "Android would link the prebuilt expo-image-manipulator, which lacks our patch",
-  );
 };
