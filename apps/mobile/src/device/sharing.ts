@@ -7,7 +7,8 @@ import { Platform, Share } from "react-native";
 
 import { readerOf } from "./files";
 
-// An Android app may go on reading after the sheet has closed, so a file is given a day.
+// A file is given a day: an Android app may go on reading after the sheet has closed, and iOS
+// reports the end when one choice is cancelled, though the sheet stays open for another.
 function outgoingFolder(): Directory {
   const folder = new Directory(Paths.cache, "outgoing");
   folder.create({ idempotent: true });
@@ -34,7 +35,6 @@ export const createSharing = (): Sharing => ({
     const named = new File(outgoingFolder(), name);
     await new File(uri).move(named, { overwrite: true });
     await shareAsync(named.uri, { mimeType });
-    if (Platform.OS === "ios" && named.exists) named.delete();
   },
   shareText: async (message) => void (await Share.share({ message })),
   async pickDocument() {
