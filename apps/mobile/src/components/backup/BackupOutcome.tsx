@@ -7,6 +7,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { View } from "react-native";
 
 import { useWording } from "../../hooks/useWording";
+import { Announcement } from "../common/Announcement";
 import { Card } from "../common/Card";
 import { Icon } from "../common/Icon";
 import { Tap } from "../common/Tap";
@@ -45,8 +46,10 @@ export function BackupOutcome({ outcome }: { outcome: Outcome }) {
         size={22}
       />
       <View className="flex-1">
-        <View role="alert" aria-live="polite" className="gap-1">
-          <Text weight="semibold">{t(`backup.${outcome.kind}`)}</Text>
+        <View role="alert" className="gap-1">
+          <Text weight="semibold">
+            <Announcement isAlert>{t(`backup.${outcome.kind}`)}</Announcement>
+          </Text>
           {describeOutcome(outcome, wording).map((line) => (
             <Text key={line} size="detail" tone="muted">
               {line}
