@@ -4,10 +4,11 @@ import { expect, test } from "./support/test";
 const shareFiles = (app, files) =>
   app.controls((panel) => panel.getByLabel("Share files").setInputFiles(files));
 
-async function openLink(app, link) {
-  await app.controls((panel) => panel.getByLabel("Deep link address").fill(link));
-  await app.pressControl("Open the deep link");
-}
+const openLink = (app, link) =>
+  app.controls(async (panel) => {
+    await panel.getByLabel("Deep link address").fill(link);
+    await panel.getByRole("button", { name: "Open the deep link" }).click();
+  });
 
 test("the share menu brings a link through a cold start once, and keeps it in the notes", async ({
   app,
@@ -19,6 +20,7 @@ test("the share menu brings a link through a cold start once, and keeps it in th
   await page.getByRole("button", { name: "Share a web page" }).click();
   await expect(app.field("Title")).toHaveValue("Renew your parking permit");
   await app.button("Save task").click();
+  await expect(app.button("Done")).toBeVisible();
   await expect(app.field("Notes")).toHaveValue(/https:\/\/example\.org\/permits\/renew/);
 
   await app.reload();

@@ -12,7 +12,7 @@ import {
 } from "@packages/domain/time/wallTime";
 
 import type { Wording } from "../settings/wording";
-import type { Db } from "../store/store";
+import type { Store } from "../store/store";
 import type { TaskSummary } from "../task/taskSummary";
 import { readDated } from "../today/todayQuery";
 
@@ -62,7 +62,7 @@ export const noticeEntry = (startsAt: number, emptyText: string): GlanceEntry =>
 });
 
 /** Today as it is now, and as it will be at each later change if nothing is edited. */
-export async function readEntries(db: Db, from: WallClock, wording: Wording) {
+export async function readEntries(store: Store, from: WallClock, wording: Wording) {
   const { t } = wording;
   const entries: GlanceEntry[] = [];
   const end = midnightAfter(addDays(from.date, DAYS_AHEAD));
@@ -70,7 +70,10 @@ export async function readEntries(db: Db, from: WallClock, wording: Wording) {
 
   while (startsAt < end && entries.length < MAX_ENTRIES) {
     const now = wallFromMillis(startsAt);
-    const { dated, hasMoreDated, toDoCount } = await readDated(db, now.date, ROWS, now.time);
+    // A read each, so that a tap never waits for the whole week. Its write brings another run.
+    const { dated, hasMoreDated, toDoCount } = await store.read((db) =>
+      readDated(db, now.date, ROWS, now.time),
+    );
     const rows = dated.flatMap((task) => (task.due ? rowOf(task, task.due, now, wording) : []));
     const length = rows.filter((row) => row.isCounted).length + 1;
     const dayEndsAt = midnightAfter(now.date);

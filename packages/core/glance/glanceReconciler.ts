@@ -3,7 +3,6 @@ import { purchases } from "../pro/proTables";
 import type { Reconciler } from "../reconcile/reconcilerRunner";
 import { showTaskNotification } from "../reminder/showTaskNotification";
 import { settings } from "../settings/settingTables";
-import { currentMoment } from "../store/store";
 import { tasks } from "../task/taskTables";
 import { applyInbox } from "./applyInbox";
 import { readSnapshots } from "./readSnapshots";
@@ -15,16 +14,13 @@ export function createGlanceReconciler(core: Core): Reconciler {
     tables: [tasks, settings, purchases],
     listen: ports.glance.onAction,
     async run() {
-      const region = ports.region();
       const inbox = await ports.glance.inbox();
       const ids = Object.keys(inbox);
       if (ids.length > 0) {
-        for (const task of await store.write((tx) => applyInbox(tx, inbox, region.tag)))
+        for (const task of await store.write((tx) => applyInbox(tx, inbox, ports.region().tag)))
           await showTaskNotification(core, task, (t) => t("proof.needed"));
       }
-      await ports.glance.publish(
-        await store.read((db) => readSnapshots(db, currentMoment(ports.clock), region, ids)),
-      );
+      await ports.glance.publish(await readSnapshots(core, ids));
     },
   };
 }

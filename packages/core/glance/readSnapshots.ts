@@ -1,22 +1,23 @@
 import { type GlanceSnapshot, SNAPSHOT_VERSION } from "@packages/domain/glance/snapshot";
-import type { WallClock } from "@packages/domain/time/wallTime";
-import type { Region } from "@packages/platform/region";
 
+import type { Core } from "../core";
 import { hasPro } from "../pro/proGate";
 import { readWording } from "../settings/wording";
-import type { Db } from "../store/store";
+import { currentMoment } from "../store/store";
 import { readRecentlySettled } from "./applyInbox";
 import { noticeEntry, readEntries } from "./glanceEntries";
 import { isLiveOn } from "./liveSetting";
 
 /** `appliedIds` are the actions that are applied and still in the inbox. */
-export async function readSnapshots(db: Db, now: WallClock, region: Region, appliedIds: string[]) {
-  const [wording, isPro, isLive, recentIds] = await Promise.all([
-    readWording(db, region),
-    hasPro(db),
-    isLiveOn(db),
-    readRecentlySettled(db),
-  ]);
+export async function readSnapshots({ ports, store }: Core, appliedIds: string[]) {
+  const [wording, isPro, isLive, recentIds] = await store.read((db) =>
+    Promise.all([
+      readWording(db, ports.region()),
+      hasPro(db),
+      isLiveOn(db),
+      readRecentlySettled(db),
+    ]),
+  );
   const { t } = wording;
   const phone: GlanceSnapshot = {
     version: SNAPSHOT_VERSION,
@@ -27,7 +28,7 @@ export async function readSnapshots(db: Db, now: WallClock, region: Region, appl
       liveChannel: t("glance.live"),
       dictationReply: t(isPro ? "glance.dictated" : "pro.needed"),
     },
-    entries: await readEntries(db, now, wording),
+    entries: await readEntries(store, currentMoment(ports.clock), wording),
     isLive,
     canDictate: isPro,
     settledIds: [...new Set([...appliedIds, ...recentIds])].sort(),
