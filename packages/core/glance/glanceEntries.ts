@@ -6,6 +6,7 @@ import { type Due, isLate } from "@packages/domain/task/due";
 import {
   MINUTE_MS,
   type WallClock,
+  type WallDate,
   addDays,
   wallFromMillis,
   wallToMillis,
@@ -22,18 +23,22 @@ const DAYS_AHEAD = 7;
 // iOS draws a widget's whole timeline in advance, within 30 MB.
 const MAX_ENTRIES = 48;
 
-const midnightAfter = (date: string) => wallToMillis({ date: addDays(date, 1), time: "00:00" });
+const midnightAfter = (date: WallDate) => wallToMillis({ date: addDays(date, 1), time: "00:00" });
 
-function rowOf(task: TaskSummary, due: Due, now: WallClock, { t, formats }: Wording): GlanceRow {
+function rowOf(
+  task: TaskSummary,
+  due: Due,
+  today: WallDate,
+  { t, formats }: Wording,
+): Omit<GlanceRow, "isLate"> {
   const target = { taskId: task.id, occurrence: due.date };
   const short = shorten(task.title);
   const title = short === task.title ? short : `${short}…`;
   return {
     ...target,
     title,
-    detail: formats.due(due, now.date, "short"),
-    isLate: isLate(task, now),
-    isCounted: due.date <= now.date,
+    detail: formats.due(due, today, "short"),
+    isCounted: due.date <= today,
     link: taskLink("task", task.id, due.date),
     proofLink: task.requireProof ? taskLink("proof", task.id, due.date) : null,
     tickLabel: t("task.complete", { title }),
@@ -46,11 +51,13 @@ const countOf = (count: number, { t }: Wording): GlanceCount => ({
   summary: count > 0 ? t("today.toDo", { count }) : t("glance.allDone"),
 });
 
-/** When a task turns late, or an event ends and leaves Today. */
-const changesAt = ({ due, eventMinutes }: TaskSummary): number =>
-  due?.time
-    ? wallToMillis({ date: due.date, time: due.time }) + (eventMinutes ?? 1) * MINUTE_MS
-    : 0;
+const minutesAfter = (due: Due | null, minutes: number): number[] =>
+  due?.time ? [wallToMillis({ date: due.date, time: due.time }) + minutes * MINUTE_MS] : [];
+
+const turnsLateAt = ({ due, eventMinutes }: TaskSummary) =>
+  eventMinutes === null ? minutesAfter(due, 1) : [];
+const leavesAt = ({ due, eventMinutes }: TaskSummary) =>
+  eventMinutes === null ? [] : minutesAfter(due, eventMinutes);
 
 /** An entry with a message in place of tasks. */
 export const noticeEntry = (startsAt: number, emptyText: string): GlanceEntry => ({
@@ -61,31 +68,42 @@ export const noticeEntry = (startsAt: number, emptyText: string): GlanceEntry =>
   emptyText,
 });
 
-/** Today as it is now, and as it will be at each later change if nothing is edited. */
-export async function readEntries(store: Store, from: WallClock, wording: Wording) {
-  const { t } = wording;
-  const entries: GlanceEntry[] = [];
-  const end = midnightAfter(addDays(from.date, DAYS_AHEAD));
-  let startsAt = wallToMillis(from);
+/** The entries for as long as Today holds the same tasks: until midnight, or an event's end. */
+async function readStretch(store: Store, from: number, wording: Wording) {
+  const { date, time } = wallFromMillis(from);
+  // A read each, so that a tap never waits for the whole week. Its write brings another run.
+  const { dated, hasMoreDated, toDoCount } = await store.read((db) =>
+    readDated(db, date, ROWS, time),
+  );
+  const dayEndsAt = midnightAfter(date);
+  const until = Math.min(dayEndsAt, ...dated.flatMap(leavesAt).filter((at) => at > from));
+  const lateTimes = dated.flatMap(turnsLateAt).filter((at) => at > from && at < until);
 
-  while (startsAt < end && entries.length < MAX_ENTRIES) {
+  const worded = dated.flatMap((task) =>
+    task.due ? { task, row: rowOf(task, task.due, date, wording) } : [],
+  );
+  const length = worded.filter(({ row }) => row.isCounted).length + 1;
+  const counts = Array.from({ length }, (_, ticks) => countOf(toDoCount - ticks, wording));
+  const emptyText = wording.t(hasMoreDated ? "glance.outdated" : "today.emptyTitle");
+  const entries = [...new Set([from, ...lateTimes])].map((startsAt): GlanceEntry => {
     const now = wallFromMillis(startsAt);
-    // A read each, so that a tap never waits for the whole week. Its write brings another run.
-    const { dated, hasMoreDated, toDoCount } = await store.read((db) =>
-      readDated(db, now.date, ROWS, now.time),
-    );
-    const rows = dated.flatMap((task) => (task.due ? rowOf(task, task.due, now, wording) : []));
-    const length = rows.filter((row) => row.isCounted).length + 1;
-    const dayEndsAt = midnightAfter(now.date);
-    entries.push({
-      // The first also holds after a flight westward, and doesn't change from minute to minute.
-      startsAt: entries.length === 0 ? 0 : startsAt,
-      dayEndsAt,
-      rows,
-      counts: Array.from({ length }, (_, ticks) => countOf(toDoCount - ticks, wording)),
-      emptyText: t(hasMoreDated ? "glance.outdated" : "today.emptyTitle"),
-    });
-    startsAt = Math.min(dayEndsAt, ...dated.map(changesAt).filter((at) => at > startsAt));
+    const rows = worded.map(({ task, row }) => ({ ...row, isLate: isLate(task, now) }));
+    return { startsAt, dayEndsAt, rows, counts, emptyText };
+  });
+  return { entries, until };
+}
+
+/** Today as it is now, and as it will be at each later change if nothing is edited. */
+export async function readEntries(store: Store, now: WallClock, wording: Wording) {
+  const entries: GlanceEntry[] = [];
+  const end = midnightAfter(addDays(now.date, DAYS_AHEAD));
+  let from = wallToMillis(now);
+  while (from < end && entries.length < MAX_ENTRIES - ROWS) {
+    const stretch = await readStretch(store, from, wording);
+    entries.push(...stretch.entries);
+    from = stretch.until;
   }
-  return [...entries, noticeEntry(startsAt, t("glance.outdated"))];
+  entries.push(noticeEntry(from, wording.t("glance.outdated")));
+  // So the first also holds after a flight westward, and doesn't change from minute to minute.
+  return entries.map((entry, index) => (index === 0 ? { ...entry, startsAt: 0 } : entry));
 }

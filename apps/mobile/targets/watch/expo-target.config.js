@@ -2,6 +2,7 @@ const { dark } = require("../../src/theme/palette.json");
 
 const APP_GROUPS = "com.apple.security.application-groups";
 
+/** @type {import("@bacons/apple-targets/app.plugin").ConfigFunction} */
 module.exports = (config) => ({
   type: "watch",
   name: "ShuttertickWatch",

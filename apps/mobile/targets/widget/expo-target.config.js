@@ -3,6 +3,7 @@ const { light, dark } = require("../../src/theme/palette.json");
 const APP_GROUPS = "com.apple.security.application-groups";
 const color = (token) => ({ light: light[token], dark: dark[token] });
 
+/** @type {import("@bacons/apple-targets/app.plugin").ConfigFunction} */
 module.exports = (config) => ({
   type: "widget",
   name: "ShuttertickWidget",
