@@ -1,12 +1,10 @@
 import { type RecognizedLine, textOfLines } from "../attachment/recognizedLine";
 import { suggestTask } from "../suggestion/suggestTask";
+import { MAX_TITLE } from "../suggestion/titles/shorten";
 import type { Due } from "../task/due";
 import { titleSchema } from "../task/taskSchema";
 import type { WallClock } from "../time/wallTime";
 import { type FoundBlock, findBlocks } from "./findBlocks";
-
-// A suggested title is cut at this length.
-const SUGGESTED_TITLE_MAX = 80;
 
 type Context = { now: WallClock; locale: string };
 export type BlockValues = { title: string; due: Due | null };
@@ -26,7 +24,7 @@ const textOfBlock = ({ lines }: FoundBlock) => lines.map((line) => line.text).jo
 function withSuggestion(block: Omit<Block, "suggested">, context: Context): Block {
   const text = textOfBlock(block);
   const { title, due } = suggestTask({ text }, context);
-  const isWhole = !title || (!due && text.length <= SUGGESTED_TITLE_MAX);
+  const isWhole = !title || (!due && text.length <= MAX_TITLE);
   return { ...block, suggested: { title: isWhole ? text : title.text, due: due?.due ?? null } };
 }
 
@@ -80,7 +78,7 @@ export const partsOf = (blocks: Block[]): SplitPart[] =>
     .filter((block) => block.isMarked)
     .map((block) => ({
       ...valuesOf(block),
-      notes: textOfBlock(block).length > SUGGESTED_TITLE_MAX ? textOfBlock(block) : "",
+      notes: textOfBlock(block).length > MAX_TITLE ? textOfBlock(block) : "",
       // A heading belongs to every task, but a search for one item should not find the others.
       ocrText: textOfLines(
         blocks.flatMap((each) => (each === block || !each.isMarked ? each.lines : [])),

@@ -21,7 +21,7 @@ import { TitleInput } from "../task/TitleInput";
 import { AddItems } from "./AddItems";
 import { ItemCard } from "./ItemCard";
 import { ItemSheet } from "./ItemSheet";
-import { UseTemplateSheet } from "./UseTemplateSheet";
+import { offerTemplate } from "./UseTemplateSheet";
 import { useTemplateEditor } from "./useTemplateEditor";
 
 export type TemplateEditorParams = { templateId: string };
@@ -32,7 +32,6 @@ export function TemplateEditorScreen({ route, navigation }: ScreenProps<"Templat
   const { templateId } = route.params;
   const { template, name, ...editor } = useTemplateEditor(templateId, () => navigation.goBack());
 
-  const offerUse = () => openSheet(<UseTemplateSheet templateId={templateId} />);
   const edit = (item: TemplateItem) =>
     openSheet(<ItemSheet item={item} onSave={editor.saveItem} onRemove={editor.removeItem} />);
 
@@ -80,7 +79,7 @@ export function TemplateEditorScreen({ route, navigation }: ScreenProps<"Templat
           icon={CopyPlus}
           label={t("template.use")}
           disabled={template.items.length === 0}
-          onPress={() => withPro("templates", offerUse)}
+          onPress={() => withPro("templates", () => offerTemplate(templateId))}
         />
       </View>
     </Screen>

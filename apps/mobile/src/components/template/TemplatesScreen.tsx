@@ -21,7 +21,7 @@ import { Tap } from "../common/Tap";
 import { Text } from "../common/Text";
 import { usePro } from "../pro/usePro";
 import { NewTemplateSheet } from "./NewTemplateSheet";
-import { UseTemplateSheet } from "./UseTemplateSheet";
+import { offerTemplate } from "./UseTemplateSheet";
 
 function TemplateCard({ template, onUse }: { template: TemplateSummary; onUse(): void }) {
   const { t } = useWording();
@@ -61,8 +61,7 @@ export function TemplatesScreen() {
   const { limit, showMore } = usePaging();
   const templates = useLiveQuery(readTemplates, limit);
   const startNew = () => withPro("templates", () => openSheet(<NewTemplateSheet />));
-  const offerUse = (templateId: string) =>
-    withPro("templates", () => openSheet(<UseTemplateSheet templateId={templateId} />));
+  const offerUse = (templateId: string) => withPro("templates", () => offerTemplate(templateId));
 
   return (
     <Screen>

@@ -13,11 +13,12 @@ import { openScreen } from "../../navigation/routes";
 import { Row, Rows } from "../common/Row";
 import { Sheet } from "../common/Sheet";
 import { SheetButtons } from "../common/SheetButtons";
+import { closeSheet, openSheet } from "../common/sheets";
 import { showCreated } from "../pro/showCreated";
 
 const ROWS_AT_FIRST = 8;
 
-export function UseTemplateSheet({ templateId }: { templateId: string }) {
+function UseTemplateSheet({ templateId, onUsed }: { templateId: string; onUsed(): void }) {
   const core = useCore();
   const { t, formats } = useWording();
   const today = useNow().date;
@@ -27,7 +28,8 @@ export function UseTemplateSheet({ templateId }: { templateId: string }) {
 
   async function create() {
     const taskIds = await core.store.write((tx) => applyTemplate(tx, templateId));
-    openScreen("Tabs", { screen: "Today" });
+    onUsed();
+    closeSheet();
     showCreated(core, taskIds);
   }
 
@@ -52,4 +54,15 @@ export function UseTemplateSheet({ templateId }: { templateId: string }) {
       <SheetButtons label={t("pro.create", { count })} onPress={() => run(create)} />
     </Sheet>
   );
+}
+
+/** Today comes into view once the sheet has gone, so drawing it doesn't hold up the confirmation. */
+export function offerTemplate(templateId: string): void {
+  let isUsed = false;
+  const onUsed = () => {
+    isUsed = true;
+  };
+  openSheet(<UseTemplateSheet templateId={templateId} onUsed={onUsed} />, () => {
+    if (isUsed) openScreen("Tabs", { screen: "Today" });
+  });
 }
