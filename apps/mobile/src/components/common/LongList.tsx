@@ -1,6 +1,7 @@
 import { type Ref, useEffect, useState } from "react";
 
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { Platform } from "react-native";
 
 const GUTTERS = { paddingHorizontal: 16, paddingBottom: 32 };
 // Left on, it keeps a row that is added at the top out of sight.
@@ -9,6 +10,8 @@ const NO_ANCHOR = { disabled: true };
 const DRAW_DISTANCE = 250;
 // Rows off screen wait until the first screenful has been drawn, with its thumbnails.
 const OPENING_MS = 200;
+// An iPhone has no key that hides the keyboard. A browser would leave the field on any scroll.
+const DISMISS_MODE = Platform.OS === "web" ? "none" : "on-drag";
 
 /** A list that can grow: only the rows on screen are mounted. */
 export function LongList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
@@ -25,6 +28,7 @@ export function LongList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashLi
       contentContainerStyle={GUTTERS}
       maintainVisibleContentPosition={NO_ANCHOR}
       drawDistance={drawDistance}
+      keyboardDismissMode={DISMISS_MODE}
       keyboardShouldPersistTaps="handled"
       {...props}
     />

@@ -1,3 +1,5 @@
+import { Platform } from "react-native";
+
 import { useWording } from "../../hooks/useWording";
 import { Button } from "../common/Button";
 import { ButtonRow } from "../common/ButtonRow";
@@ -11,6 +13,7 @@ import { type ListEditing, useListEditor } from "./useListEditor";
 // With `autoFocus`, a browser scrolls to the field while the sheet is still below the screen.
 const focusInPlace = (input: { focus(options: { preventScroll: true }): void } | null) =>
   input?.focus({ preventScroll: true });
+const FOCUSED = Platform.OS === "web" ? { ref: focusInPlace } : { autoFocus: true };
 
 export function ListEditorSheet({ list, onCreated }: ListEditing) {
   const { t } = useWording();
@@ -26,7 +29,7 @@ export function ListEditorSheet({ list, onCreated }: ListEditing) {
           value={name}
           error={error}
           onChangeText={rename}
-          ref={list ? undefined : focusInPlace}
+          {...(!list && FOCUSED)}
           enterKeyHint="done"
           onSubmitEditing={save}
         />

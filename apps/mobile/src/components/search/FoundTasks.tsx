@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 import type { FoundTask } from "@packages/core/search/describeMatches";
 import type { Moment } from "@packages/domain/time/timeZone";
 import SearchX from "lucide-react-native/icons/search-x";
-import { Keyboard } from "react-native";
 
 import { useTopOnChange } from "../../hooks/useTopOnChange";
 import { useWording } from "../../hooks/useWording";
@@ -42,7 +41,6 @@ export function FoundTasks({ search: { result, showMore }, now, headingOf, blank
         );
       }}
       onEndReached={showMore}
-      onScrollBeginDrag={() => Keyboard.dismiss()}
       ListEmptyComponent={
         result.words.length === 0 ? (
           blank
