@@ -20,6 +20,7 @@ export const Segments = <Value extends string>({ labels, value, onChange }: Prop
         className="flex-1 p-1"
       >
         <View
+          collapsable={false}
           className={`grow items-center justify-center rounded-sm ${each === value ? "bg-card" : ""}`}
         >
           <Text weight="medium" tone={each === value ? "ink" : "muted"}>
