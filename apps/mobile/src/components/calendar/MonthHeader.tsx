@@ -26,8 +26,18 @@ export function MonthHeader({ month, onTurn }: { month: WallDate; onTurn(months:
       >
         {formats.date(month, "month")}
       </Text>
-      <IconButton icon={ChevronLeft} label={t("due.previousMonth")} onPress={() => onTurn(-1)} />
-      <IconButton icon={ChevronRight} label={t("due.nextMonth")} onPress={() => onTurn(1)} />
+      <IconButton
+        icon={ChevronLeft}
+        isRepeatable
+        label={t("due.previousMonth")}
+        onPress={() => onTurn(-1)}
+      />
+      <IconButton
+        icon={ChevronRight}
+        isRepeatable
+        label={t("due.nextMonth")}
+        onPress={() => onTurn(1)}
+      />
     </View>
   );
 }

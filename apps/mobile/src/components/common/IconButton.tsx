@@ -1,11 +1,10 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { PressableProps } from "react-native";
 
 import type { ColorToken } from "../../theme/Theme";
 import { Icon } from "./Icon";
-import { Tap } from "./Tap";
+import { Tap, type TapProps } from "./Tap";
 
-type Props = Omit<PressableProps, "children"> & {
+type Props = Omit<TapProps, "children"> & {
   icon: LucideIcon;
   label: string;
   tone?: ColorToken;

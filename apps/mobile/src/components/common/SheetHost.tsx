@@ -9,7 +9,15 @@ import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanima
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useWording } from "../../hooks/useWording";
-import { type OpenSheet, closeSheet, forgetSheet, topSheet, useSheets } from "./sheets";
+import { oncePerDoubleTap } from "./doubleTap";
+import {
+  type OpenSheet,
+  closeSheet,
+  forgetAllSheets,
+  forgetSheet,
+  topSheet,
+  useSheets,
+} from "./sheets";
 
 const MOTION = { duration: 220 };
 
@@ -61,7 +69,7 @@ function SlidingSheet({
         <Pressable
           role="button"
           aria-label={t("common.dismiss")}
-          onPress={closeSheet}
+          onPress={oncePerDoubleTap(closeSheet)}
           className="flex-1 bg-night"
         />
       </Animated.View>
@@ -97,6 +105,8 @@ const styles = StyleSheet.create({ passThrough: { pointerEvents: "box-none" } })
 
 export function SheetHost() {
   const sheets = useSheets((state) => state.sheets);
+  // After a crash the app starts again on Today, and a sheet may have been the cause.
+  useEffect(() => forgetAllSheets, []);
   return sheets.map((sheet) => (
     <SlidingSheet key={sheet.id} sheet={sheet} isOnTop={sheet === topSheet(sheets)} />
   ));

@@ -42,3 +42,7 @@ export function forgetSheet(id: number): void {
   change((sheets) => sheets.filter((sheet) => sheet !== gone));
   gone?.onClosed?.();
 }
+
+export function forgetAllSheets(): void {
+  for (const { id } of useSheets.getState().sheets) forgetSheet(id);
+}

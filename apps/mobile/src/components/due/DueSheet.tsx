@@ -36,6 +36,7 @@ export function DueSheet({ value, onPick, onClear }: Props) {
         <View className="flex-row items-center">
           <IconButton
             icon={ChevronLeft}
+            isRepeatable
             label={t("due.previousMonth")}
             onPress={() => setMonth(addToDate(month, -1, "month"))}
           />
@@ -44,6 +45,7 @@ export function DueSheet({ value, onPick, onClear }: Props) {
           </Text>
           <IconButton
             icon={ChevronRight}
+            isRepeatable
             label={t("due.nextMonth")}
             onPress={() => setMonth(addToDate(month, 1, "month"))}
           />

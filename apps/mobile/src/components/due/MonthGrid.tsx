@@ -5,6 +5,7 @@ import type { WallDate } from "@packages/domain/time/wallTime";
 import { Pressable, View } from "react-native";
 
 import { useWording } from "../../hooks/useWording";
+import { oncePerDoubleTap } from "../common/doubleTap";
 import { Text } from "../common/Text";
 
 type Props = {
@@ -37,7 +38,7 @@ export function MonthGrid({ month, today, selected, onSelect, annotate }: Props)
         role="radio"
         aria-checked={isSelected}
         aria-label={[formats.date(date, "long"), note?.label].filter(Boolean).join(", ")}
-        onPress={() => onSelect(date)}
+        onPress={oncePerDoubleTap(() => onSelect(date))}
         className="min-h-11 flex-1 items-center justify-center active:opacity-60"
       >
         <View

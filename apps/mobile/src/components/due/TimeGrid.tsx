@@ -60,6 +60,7 @@ export function TimeGrid({ value, onChange }: { value: WallTime; onChange(time: 
       <View className="flex-row items-center justify-center gap-4">
         <IconButton
           icon={Minus}
+          isRepeatable
           label={t("due.earlier")}
           onPress={() => nudge(-1)}
           className="bg-page"
@@ -74,6 +75,7 @@ export function TimeGrid({ value, onChange }: { value: WallTime; onChange(time: 
         </Text>
         <IconButton
           icon={Plus}
+          isRepeatable
           label={t("due.later")}
           onPress={() => nudge(1)}
           className="bg-page"

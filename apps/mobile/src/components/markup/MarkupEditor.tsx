@@ -36,12 +36,14 @@ export function MarkupEditor({ attachmentId, photo, markupJson }: Props) {
         <>
           <IconButton
             icon={Undo}
+            isRepeatable
             label={t("common.undo")}
             disabled={!history.canUndo || isSaving}
             onPress={history.undo}
           />
           <IconButton
             icon={Redo}
+            isRepeatable
             label={t("markup.redo")}
             disabled={!history.canRedo || isSaving}
             onPress={history.redo}

@@ -69,6 +69,7 @@ export function PlaceSheet({ taskId, saved }: { taskId: string; saved?: Place })
         <Text className="grow">{t("place.radius")}</Text>
         <IconButton
           icon={Minus}
+          isRepeatable
           label={t("place.smaller")}
           disabled={radiusM - RADIUS_STEP < RADIUS_MIN}
           onPress={() => change({ radiusM: radiusM - RADIUS_STEP })}
@@ -79,6 +80,7 @@ export function PlaceSheet({ taskId, saved }: { taskId: string; saved?: Place })
         </Text>
         <IconButton
           icon={Plus}
+          isRepeatable
           label={t("place.larger")}
           disabled={radiusM + RADIUS_STEP > RADIUS_MAX}
           onPress={() => change({ radiusM: radiusM + RADIUS_STEP })}

@@ -24,6 +24,7 @@ export function CountField({ label, text, error, onChange }: Props) {
         <View className="flex-row items-center gap-2">
           <IconButton
             icon={Minus}
+            isRepeatable
             label={t("reminder.less")}
             disabled={count <= 1}
             onPress={() => onChange(String(count - 1))}
@@ -41,6 +42,7 @@ export function CountField({ label, text, error, onChange }: Props) {
           />
           <IconButton
             icon={Plus}
+            isRepeatable
             label={t("reminder.more")}
             onPress={() => onChange(String(count + 1))}
             className="bg-page"

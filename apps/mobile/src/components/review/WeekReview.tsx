@@ -49,6 +49,7 @@ export function WeekReview({
           <View className="-mx-3 flex-row items-center">
             <IconButton
               icon={ChevronLeft}
+              isRepeatable
               label={t("review.previousWeek")}
               onPress={() => goBack(weeksBack + 1)}
             />
@@ -57,6 +58,7 @@ export function WeekReview({
             </Text>
             <IconButton
               icon={ChevronRight}
+              isRepeatable
               label={t("review.nextWeek")}
               disabled={weeksBack === 0}
               onPress={() => goBack(weeksBack - 1)}

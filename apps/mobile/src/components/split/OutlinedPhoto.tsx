@@ -4,6 +4,7 @@ import { Pressable, View } from "react-native";
 
 import { useSize } from "../../hooks/useSize";
 import { useWording } from "../../hooks/useWording";
+import { oncePerDoubleTap } from "../common/doubleTap";
 import { MediaImage } from "../common/MediaImage";
 import { boxStyle, frameAround } from "../photo/photoLayout";
 import { type SplitPhoto, sizeOf } from "./useBlocks";
@@ -36,7 +37,7 @@ export function OutlinedPhoto({ photo, blocks, onToggle }: Props) {
             <View key={block.id} aria-hidden style={boxStyle(outlineOf(block))}>
               <Pressable
                 tabIndex={-1}
-                onPress={() => onToggle(block.id)}
+                onPress={oncePerDoubleTap(() => onToggle(block.id))}
                 className={`absolute -inset-0.5 rounded-xs ${block.isMarked ? "border-2 border-amber bg-highlight" : "border border-faint border-dashed"}`}
               />
             </View>

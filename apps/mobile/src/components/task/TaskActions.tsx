@@ -1,5 +1,3 @@
-import { useEffect, useState } from "react";
-
 import { restoreTask } from "@packages/core/task/deleteTasks";
 import type { Task } from "@packages/core/task/taskTables";
 import Check from "lucide-react-native/icons/check";
@@ -15,9 +13,6 @@ import { attempt } from "../common/toast";
 import { PostponeSheet } from "../due/PostponeSheet";
 import { useCompletion } from "./useCompletion";
 
-// "Done" appears where "Save task" was, and must not get the second tap of a double tap.
-const DOUBLE_TAP_MS = 400;
-
 export function TaskActions({ task, onFinished }: { task: Task; onFinished(): void }) {
   const { store } = useCore();
   const { t } = useWording();
@@ -27,14 +22,8 @@ export function TaskActions({ task, onFinished }: { task: Task; onFinished(): vo
   };
   const restore = () => attempt(() => store.write((tx) => restoreTask(tx, task.id)));
 
-  const [isNew, setIsNew] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsNew(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   return (
-    <ButtonRow className="px-4 pt-2 pb-4" pointerEvents={isNew ? "none" : "auto"}>
+    <ButtonRow className="px-4 pt-2 pb-4">
       {task.status === "open" && (
         <>
           <Button
