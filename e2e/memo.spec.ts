@@ -119,9 +119,10 @@ test("memo: a spoken task gets its title and date, and survives closing the app"
 
   await speak(app, "Speak a task");
   await app.button("Stop").click();
-  await expect(app.button("Save task")).toBeVisible();
+  await expect(app.field("Title")).toHaveValue("Pay rent");
   await app.reload();
-  await expect(app.row("Recovered voice memo")).toHaveCount(1);
-  await app.row("Pay rent").click();
+  await app.button("Continue").click();
+  await app.button("Save task").click();
+  await expect(app.button("Done")).toBeVisible();
   await expect(app.field("Transcript")).toHaveValue("Pay rent by 3 March");
 });

@@ -1,6 +1,7 @@
 import type { AttachmentDraft } from "@packages/domain/attachment/attachmentSchema";
 import { eq } from "drizzle-orm";
 
+import { readDraftPaths } from "../draft/keptDrafts";
 import { recordings } from "../memo/memoTables";
 import { indexAttachments } from "../search/searchIndex";
 import { batches } from "../store/batches";
@@ -32,14 +33,15 @@ export async function findAttachment(db: Db, id: string): Promise<Attachment | n
   return attachment ?? null;
 }
 
-/** Every media file that a row refers to, deleted tasks and unsaved recordings included. */
+/** Every media file that a row refers to, deleted tasks, drafts and unsaved recordings included. */
 export async function readMediaPaths(db: Db): Promise<Set<string>> {
   const { filePath, thumbnailPath, markedPath, markedThumbnailPath } = attachments;
   const rows = await db
     .select({ filePath, thumbnailPath, markedPath, markedThumbnailPath })
     .from(attachments);
   const unsaved = await db.select({ filePath: recordings.filePath }).from(recordings);
-  return new Set(
-    [...rows, ...unsaved].flatMap((row) => Object.values(row).filter((path) => path !== null)),
+  const paths = [...rows, ...unsaved].flatMap((row) =>
+    Object.values(row).filter((path) => path !== null),
   );
+  return new Set(paths.concat(await readDraftPaths(db)));
 }

@@ -1,5 +1,6 @@
 import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 
+import { drafts } from "../draft/draftTables";
 import { recordings } from "../memo/memoTables";
 import { watchedRegions } from "../place/placeTables";
 import { purchases } from "../pro/proTables";
@@ -22,8 +23,9 @@ const keepPhones =
 export const RESTORE_STEPS: RestoreStep[] = [
   // Pro belongs to the store account, so a file neither grants it nor takes it away.
   keepPhones(purchases),
-  // Sound that is on no task yet exists only on the phone that recorded it.
+  // What is on no task yet exists only on the phone where it was begun.
   keepPhones(recordings),
+  keepPhones(drafts),
   // Where a phone once was must not fire a place reminder now.
   async ({ db }) => db.delete(watchedRegions),
   async (backup, phone) => restoreShares(backup, await readShares(phone)),

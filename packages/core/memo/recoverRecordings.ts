@@ -1,5 +1,6 @@
 import { addAttachment } from "../attachment/attachmentCommands";
 import type { Core } from "../core";
+import { readDraftPaths } from "../draft/keptDrafts";
 import { readWording } from "../settings/wording";
 import { createTask } from "../task/createTasks";
 import { findTask } from "../task/taskRows";
@@ -9,13 +10,14 @@ import { recordings } from "./memoTables";
 import { forgetRecording } from "./recordingCommands";
 import { oweTranscript } from "./transcriptionCommands";
 
-/** Puts what an earlier launch left behind on its task, or on a new one when it had none. */
+/** Puts what an earlier launch left behind on its task, or on a new one. A draft keeps its own. */
 export async function recoverRecordings({ ports, store, media }: Core): Promise<void> {
   const unsaved = await store.read((db) => db.select().from(recordings));
 
   for (const { filePath, taskId, listId } of unsaved) {
     // Only the launch that started a recording holds its file.
     if (media.isHeld(filePath)) continue;
+    if ((await store.read(readDraftPaths)).includes(filePath)) continue;
     const memo = await memoInFile(ports.files, filePath);
 
     await store.write(async (tx) => {

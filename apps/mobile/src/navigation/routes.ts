@@ -1,4 +1,4 @@
-import type { AttachmentDraft } from "@packages/domain/attachment/attachmentSchema";
+import type { KeptDraft } from "@packages/core/draft/draftTables";
 import {
   type NavigatorScreenParams,
   StackActions,
@@ -19,14 +19,9 @@ export type TabRoutes = {
 };
 
 /** What a new task starts from. With nothing, it is typed. */
-export type DraftSource = {
+export type DraftSource = Partial<KeptDraft> & {
   /** A temporary image, which is stored and read. */
   imageUri?: string;
-  /** Text to suggest from, such as something shared or a memo's transcript. */
-  text?: string;
-  notes?: string;
-  memo?: AttachmentDraft;
-  listId?: string;
   /** Among several images that were shared at once. */
   place?: { number: number; total: number };
 };

@@ -18,6 +18,12 @@ CREATE TABLE `attachments` (
 );
 --> statement-breakpoint
 CREATE INDEX `attachments_by_task` ON `attachments` (`task_id`,`kind`);--> statement-breakpoint
+CREATE TABLE `drafts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`content` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `settled_actions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`seen_at` integer NOT NULL

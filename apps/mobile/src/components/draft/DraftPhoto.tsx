@@ -21,7 +21,7 @@ const highlights = (boxes: Box[], label: string) =>
   ));
 
 /** Shows at once from the camera's own file, then with the title's and the date's places marked. */
-export function DraftPhoto({ imageUri, state }: { imageUri: string; state: DraftState }) {
+export function DraftPhoto({ imageUri, state }: { imageUri?: string; state: DraftState }) {
   const { t } = useWording();
   const { size, onLayout } = useSize();
   const { photo, status } = state.reading;
@@ -35,7 +35,7 @@ export function DraftPhoto({ imageUri, state }: { imageUri: string; state: Draft
       onLayout={onLayout}
       className="h-60 overflow-hidden rounded-lg bg-line"
     >
-      {status === "reading" && (
+      {status === "reading" && imageUri !== undefined && (
         <Image
           source={imageUri}
           cachePolicy="none"

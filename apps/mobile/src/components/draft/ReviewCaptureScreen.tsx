@@ -1,4 +1,3 @@
-import NotepadText from "lucide-react-native/icons/notepad-text";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import ScanText from "lucide-react-native/icons/scan-text";
 
@@ -33,9 +32,10 @@ export function ReviewCaptureScreen({
   const now = useNow();
   const state = useDraft(source);
   const { draft, reading, choose } = state;
-  const imageUri = reading.status === "notStored" ? undefined : source.imageUri;
+  const isFromPhoto = reading.status !== "noPhoto";
+  const hasPhoto = isFromPhoto && reading.status !== "notStored";
 
-  const allowLeaving = useLeaveGuard(state.isTouched || Boolean(imageUri || source.memo), {
+  const allowLeaving = useLeaveGuard(state.isTouched || hasPhoto || Boolean(source.memo), {
     title: t("draft.discardTitle"),
     body: t("draft.discardBody"),
     confirmLabel: t("draft.discard"),
@@ -56,37 +56,29 @@ export function ReviewCaptureScreen({
         title={source.place ? t("incoming.place", source.place) : t("draft.heading")}
         exit="close"
       >
-        {source.imageUri ? (
+        {isFromPhoto ? (
           <IconButton icon={RotateCcw} label={t("draft.retake")} onPress={retake} />
         ) : null}
       </StackHeader>
       <ScreenBody>
         {source.memo && <DraftMemo memo={source.memo} text={state.text} />}
-        {imageUri ? <DraftPhoto imageUri={imageUri} state={state} /> : null}
+        {hasPhoto && <DraftPhoto imageUri={source.imageUri} state={state} />}
         <ReadingNotice reading={reading} onRetry={state.retry} onRetake={retake} />
         <DraftTitle
           state={state}
           error={titleError}
-          autoFocus={!(source.imageUri || source.text || source.memo)}
+          autoFocus={!(isFromPhoto || source.text || source.memo)}
         />
         <DraftDue state={state} today={now.date} />
         <RowCard>
           <ListRow listId={draft.listId} onChange={(listId) => choose({ listId })} />
           <DraftReminderRow draft={draft} now={now} onChange={choose} />
-          {imageUri || source.text ? (
+          {hasPhoto || source.text ? (
             <DraftText
               icon={ScanText}
               label={t(source.memo ? "memo.transcript" : "draft.text")}
               text={state.text}
               onChange={state.setText}
-            />
-          ) : null}
-          {source.notes ? (
-            <DraftText
-              icon={NotepadText}
-              label={t("task.notes")}
-              text={draft.notes ?? ""}
-              onChange={(notes) => choose({ notes })}
             />
           ) : null}
         </RowCard>

@@ -10,6 +10,7 @@ import { v4 as newId } from "uuid";
 import { useCore } from "../../hooks/useCore";
 import { useWording } from "../../hooks/useWording";
 import type { DraftSource } from "../../navigation/routes";
+import { useKeptDraft } from "./useKeptDraft";
 import { usePhotoReading } from "./usePhotoReading";
 
 export type DraftState = ReturnType<typeof useDraft>;
@@ -18,11 +19,14 @@ export type DraftState = ReturnType<typeof useDraft>;
 export function useDraft(source: DraftSource) {
   const { clock } = useCore().ports;
   const locale = useWording().region.tag;
-  const photoReading = usePhotoReading(source.imageUri);
-  const { lines } = photoReading.reading;
-  const [{ id, now }] = useState(() => ({ id: newId(), now: currentMoment(clock) }));
-  const [chosen, setChosen] = useState<Partial<TaskDraft>>({});
-  const [editedText, setText] = useState<string>();
+  const photoReading = usePhotoReading(source.photo ?? source.imageUri);
+  const { lines, photo } = photoReading.reading;
+  const [{ id, now }] = useState(() => ({
+    id: source.id ?? newId(),
+    now: source.now ?? currentMoment(clock),
+  }));
+  const [chosen, setChosen] = useState(source.chosen ?? {});
+  const [editedText, setText] = useState(source.editedText);
 
   const text = editedText ?? (lines?.length ? textOfLines(lines) : (source.text ?? ""));
   const input = useDeferredValue(useMemo(() => ({ text, lines }), [text, lines]));
@@ -37,6 +41,14 @@ export function useDraft(source: DraftSource) {
     ...chosen,
   } satisfies TaskDraft;
 
+  const isTouched = editedText !== undefined || Object.keys(chosen).length > 0;
+  const { memo, notes, listId } = source;
+  useKeptDraft(
+    draft.title,
+    { id, now, photo, memo, text: source.text, notes, listId, chosen, editedText },
+    isTouched || Boolean(photo || memo),
+  );
+
   return {
     ...photoReading,
     draft,
@@ -44,7 +56,7 @@ export function useDraft(source: DraftSource) {
     text,
     setText,
     isTextEdited: editedText !== undefined,
-    isTouched: editedText !== undefined || Object.keys(chosen).length > 0,
+    isTouched,
     choose: (change: Partial<TaskDraft>) => setChosen((before) => ({ ...before, ...change })),
   };
 }

@@ -14,21 +14,24 @@ export type Reading = {
   error?: unknown;
 };
 
-function startWork(core: Core, uri: string) {
-  const photo = storePhoto(core, uri);
+function startWork(core: Core, image: string | StoredPhoto) {
+  const photo = typeof image === "string" ? storePhoto(core, image) : Promise.resolve(image);
   return { photo, lines: photo.then((stored) => readPhoto(core, stored)) };
 }
 
-/** Stores a photo and reads it. `work` lets a quick Save wait for the first without the second. */
-export function usePhotoReading(imageUri: string | undefined) {
+/** Stores a new photo, and reads it. `work` lets a quick Save wait for the first without the second. */
+export function usePhotoReading(image: string | StoredPhoto | undefined) {
   const core = useCore();
   const [work, setWork] = useState<ReturnType<typeof startWork>>();
-  const [reading, setReading] = useState<Reading>({ status: imageUri ? "reading" : "noPhoto" });
+  const [reading, setReading] = useState<Reading>({
+    status: image ? "reading" : "noPhoto",
+    photo: typeof image === "string" ? undefined : image,
+  });
   const isToStart = reading.status === "reading" && !work;
 
   useEffect(() => {
-    if (!imageUri || !isToStart) return;
-    const started = startWork(core, imageUri);
+    if (!image || !isToStart) return;
+    const started = startWork(core, image);
     setWork(started);
     started.photo.then(
       (photo) => setReading({ status: "reading", photo }),
@@ -39,7 +42,7 @@ export function usePhotoReading(imageUri: string | undefined) {
       (error) =>
         setReading(({ photo }) => ({ status: photo ? "unreadable" : "notStored", photo, error })),
     );
-  }, [core, imageUri, isToStart]);
+  }, [core, image, isToStart]);
 
   const retry = () => {
     setWork(undefined);

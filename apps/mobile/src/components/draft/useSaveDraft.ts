@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { forgetDraft } from "@packages/core/draft/keptDrafts";
 import { keepReading } from "@packages/core/media/readPhoto";
 import { describeFailure } from "@packages/core/refusal";
 import { createTask } from "@packages/core/task/createTasks";
@@ -33,7 +34,11 @@ export function useSaveDraft(
       attachments.push({ kind: "photo", ...photo, ocrText: text || null, ocrLines: reading.lines });
     if (memo) attachments.push(isTextEdited ? { ...memo, transcript: text } : memo);
 
-    onSaved(await core.store.write((tx) => createTask(tx, { ...draft, attachments })));
+    const taskId = await core.store.write(async (tx) => {
+      await forgetDraft(tx, draft.id);
+      return createTask(tx, { ...draft, attachments });
+    });
+    onSaved(taskId);
     if (photo && work && reading.status === "reading")
       attempt(() => keepReading(core, photo, work.lines));
   }

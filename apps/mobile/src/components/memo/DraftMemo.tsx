@@ -5,6 +5,7 @@ import type { AttachmentDraft } from "@packages/domain/attachment/attachmentSche
 import { useNavigation } from "@react-navigation/native";
 
 import { useCore } from "../../hooks/useCore";
+import { useOnLeave } from "../../hooks/useOnLeave";
 import type { ScreenProps } from "../../navigation/routes";
 import { Text } from "../common/Text";
 import { attempt } from "../common/toast";
@@ -14,7 +15,7 @@ import { useTranscription } from "./useTranscription";
 
 /** The memo on Review Capture. Its transcript becomes that screen's `text`, whenever it arrives. */
 export function DraftMemo({ memo, text }: { memo: AttachmentDraft; text: string }) {
-  const { ports, store } = useCore();
+  const { store } = useCore();
   const navigation = useNavigation<ScreenProps<"ReviewCapture">["navigation"]>();
   const transcription = useTranscription(memo.filePath);
 
@@ -22,14 +23,7 @@ export function DraftMemo({ memo, text }: { memo: AttachmentDraft; text: string 
     if (transcription.text) navigation.setParams({ text: transcription.text });
   }, [navigation, transcription.text]);
 
-  useEffect(
-    () => () => {
-      // In the background it is the system that closes the screen, and the memo is to be recovered.
-      if (ports.lifecycle.isForeground())
-        attempt(() => store.write((tx) => forgetRecording(tx, memo.filePath)));
-    },
-    [ports, store, memo.filePath],
-  );
+  useOnLeave(() => attempt(() => store.write((tx) => forgetRecording(tx, memo.filePath))));
 
   return (
     <MemoPlayer memo={memo}>

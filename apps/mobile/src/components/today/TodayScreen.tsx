@@ -9,6 +9,7 @@ import { IconButton } from "../common/IconButton";
 import { LongList } from "../common/LongList";
 import { Screen } from "../common/Screen";
 import { TabHeader } from "../common/TabHeader";
+import { DraftBanner } from "../draft/DraftBanner";
 import { FocusButton } from "../focus/FocusButton";
 import { QuickAdd } from "../quickAdd/QuickAdd";
 import { ReminderBanner } from "../reminder/ReminderBanner";
@@ -17,6 +18,7 @@ import { useToday } from "./useToday";
 
 const Notices = () => (
   <>
+    <DraftBanner />
     <ReminderBanner />
     <BackupHint />
   </>
