@@ -23,6 +23,18 @@ export async function requireTask(db: Db, id: string): Promise<Task> {
   return task;
 }
 
+/** Where tasks stand: what the Undo of a new date has to find unchanged. */
+export const readStandings = (db: Db, targets: Pick<Task, "id">[]) =>
+  Promise.all(
+    batches(targets.map((task) => task.id)).map((ids) =>
+      db
+        .select({ due: tasks.due, status: tasks.status, listId: tasks.listId })
+        .from(tasks)
+        .where(inArray(tasks.id, ids))
+        .orderBy(tasks.id),
+    ),
+  );
+
 export async function insertTasks(tx: Tx, rows: NewTask[]): Promise<void> {
   for (const batch of batches(rows)) await tx.db.insert(tasks).values(batch);
   await indexTasks(tx, rows);

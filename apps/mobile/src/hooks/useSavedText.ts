@@ -1,15 +1,19 @@
-import { useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { describeFailure } from "@packages/core/refusal";
 
+import { useCore } from "./useCore";
+import { useLeaveGuard } from "./useLeaveGuard";
 import { useWording } from "./useWording";
 
 /** A stored text that is saved as it is typed. Spread `input` on the field, and show `error` by it. */
 export function useSavedText(stored: string, save: (text: string) => Promise<unknown>) {
+  const { lifecycle } = useCore().ports;
   const { t } = useWording();
   const [typed, setTyped] = useState<string>();
   const [error, setError] = useState<string>();
   const beforeEditing = useRef(stored);
+  const latest = useRef(typed);
   const lastSave = useRef(Promise.resolve(true));
 
   async function saveTyped(text: string): Promise<boolean> {
@@ -25,7 +29,18 @@ export function useSavedText(stored: string, save: (text: string) => Promise<unk
       return false;
     }
   }
-  const latest = useRef(typed);
+
+  useLeaveGuard(error !== undefined && Boolean(typed?.trim()), {
+    title: t("common.unsavedTitle"),
+    body: error ?? "",
+    confirmLabel: t("common.leave"),
+    cancelLabel: t("draft.keep"),
+  });
+  // The person may have been away to make room.
+  const saveAgain = useEffectEvent(() => {
+    if (error && typed?.trim()) lastSave.current = saveTyped(typed);
+  });
+  useEffect(() => lifecycle.onForegroundChange(saveAgain), [lifecycle]);
 
   const input = {
     value: typed ?? stored,

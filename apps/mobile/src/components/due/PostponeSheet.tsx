@@ -1,4 +1,6 @@
+import { undoUnlessChanged } from "@packages/core/store/undoUnlessChanged";
 import { postponeTask, undoPostpone } from "@packages/core/task/postponeTasks";
+import { readStandings } from "@packages/core/task/taskRows";
 import type { Task } from "@packages/core/task/taskTables";
 import type { Due } from "@packages/domain/task/due";
 import { type PostponeOption, postponeOptions } from "@packages/domain/task/postponeOptions";
@@ -34,8 +36,13 @@ export function PostponeSheet({
   const postpone = (due: Due) =>
     attempt(async () => {
       const before = await store.write((tx) => postponeTask(tx, task.id, due));
-      showUndo(t("due.postponed", { when: formats.due(due, now.date) }), () =>
-        store.write((tx) => undoPostpone(tx, before)),
+      showUndo(
+        t("due.postponed", { when: formats.due(due, now.date) }),
+        undoUnlessChanged(
+          store,
+          (db) => readStandings(db, before),
+          (tx) => undoPostpone(tx, before),
+        ),
       );
       onPostponed?.();
     });

@@ -2,7 +2,9 @@ import { useRef, useState } from "react";
 
 import { locatePhone } from "@packages/core/place/locatePhone";
 import { removePlace, setPlace } from "@packages/core/place/placeCommands";
+import { findPlace } from "@packages/core/place/placeQueries";
 import { describeFailure } from "@packages/core/refusal";
+import { undoUnlessChanged } from "@packages/core/store/undoUnlessChanged";
 import { readCoordinates, writeCoordinates } from "@packages/domain/place/coordinates";
 import { type Place, placeSchema } from "@packages/domain/place/placeSchema";
 
@@ -58,12 +60,10 @@ export function usePlaceForm(taskId: string, saved?: Place) {
     else change({ coordinates: writeCoordinates(here) });
   }
 
-  const write = (place: Place) => core.store.write((tx) => setPlace(tx, taskId, place));
-
   async function save() {
     setHasTried(true);
     if (typeof position === "string" || labelError) return;
-    await write({ ...form, ...position });
+    await core.store.write((tx) => setPlace(tx, taskId, { ...form, ...position }));
     closeSheet();
     await activate();
   }
@@ -78,7 +78,15 @@ export function usePlaceForm(taskId: string, saved?: Place) {
     closeSheet();
     if (!isPro && !(await confirm(question))) return;
     await core.store.write((tx) => removePlace(tx, taskId));
-    if (isPro) showUndo(t("place.removed"), () => write(place));
+    if (!isPro) return;
+    showUndo(
+      t("place.removed"),
+      undoUnlessChanged(
+        core.store,
+        (db) => findPlace(db, taskId),
+        (tx) => setPlace(tx, taskId, place),
+      ),
+    );
   }
 
   return {

@@ -1,5 +1,7 @@
 import { catchUp, undoCatchUp } from "@packages/core/repeat/catchUp";
+import { undoUnlessChanged } from "@packages/core/store/undoUnlessChanged";
 import type { TaskDetail } from "@packages/core/task/taskDetailQuery";
+import { readStandings } from "@packages/core/task/taskRows";
 import { catchUpDue } from "@packages/domain/repeat/occurrences";
 import type { Moment } from "@packages/domain/time/timeZone";
 import FastForward from "lucide-react-native/icons/fast-forward";
@@ -20,7 +22,14 @@ export function CatchUpBanner({ task, now }: { task: TaskDetail; now: Moment }) 
 
   async function skipAhead() {
     const before = await store.write((tx) => catchUp(tx, task.id));
-    showUndo(t("repeat.caughtUp", { when }), () => store.write((tx) => undoCatchUp(tx, before)));
+    showUndo(
+      t("repeat.caughtUp", { when }),
+      undoUnlessChanged(
+        store,
+        (db) => readStandings(db, [before]),
+        (tx) => undoCatchUp(tx, before),
+      ),
+    );
   }
   return (
     <Banner

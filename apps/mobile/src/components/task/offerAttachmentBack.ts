@@ -1,6 +1,9 @@
 import { addAttachment } from "@packages/core/attachment/attachmentCommands";
+import { readAttachments } from "@packages/core/attachment/attachmentRows";
 import type { Attachment } from "@packages/core/attachment/attachmentTables";
 import type { Core } from "@packages/core/core";
+import type { Db } from "@packages/core/store/store";
+import { undoUnlessChanged } from "@packages/core/store/undoUnlessChanged";
 
 import { showUndo } from "../common/toast";
 
@@ -11,5 +14,12 @@ export function offerAttachmentBack(
   message: string,
 ): void {
   media.hold([gone.filePath, gone.thumbnailPath, gone.markedPath, gone.markedThumbnailPath]);
-  showUndo(message, () => store.write((tx) => addAttachment(tx, gone.taskId, gone)));
+  const readRivals = async (db: Db) =>
+    (await readAttachments(db, gone.taskId))
+      .filter(({ kind }) => kind === gone.kind && kind !== "voiceMemo")
+      .map(({ id, markupJson }) => ({ id, markupJson }));
+  showUndo(
+    message,
+    undoUnlessChanged(store, readRivals, (tx) => addAttachment(tx, gone.taskId, gone)),
+  );
 }

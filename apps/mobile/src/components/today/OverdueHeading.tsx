@@ -1,4 +1,6 @@
+import { undoUnlessChanged } from "@packages/core/store/undoUnlessChanged";
 import { moveOverdueToToday, undoPostpone } from "@packages/core/task/postponeTasks";
+import { readStandings } from "@packages/core/task/taskRows";
 
 import { useCore } from "../../hooks/useCore";
 import { useSingleRun } from "../../hooks/useSingleRun";
@@ -13,8 +15,13 @@ export function OverdueHeading() {
 
   async function moveAll() {
     const before = await store.write(moveOverdueToToday);
-    showUndo(t("today.moved", { count: before.length }), () =>
-      store.write((tx) => undoPostpone(tx, before)),
+    showUndo(
+      t("today.moved", { count: before.length }),
+      undoUnlessChanged(
+        store,
+        (db) => readStandings(db, before),
+        (tx) => undoPostpone(tx, before),
+      ),
     );
   }
   return (
