@@ -47,4 +47,20 @@ describe("the reconciler runner", () => {
     await runner.reconcile();
     expect(await runCounts()).toEqual([3, 3]);
   });
+
+  it("reports one that keeps failing once, and again after it has worked or the app comes back", async () => {
+    const { app, runner, onTasks } = await startRunner();
+    const reported = [];
+    runner.onFailure(({ name }) => reported.push(name));
+    const run = () => runner.reconcile().catch(() => {});
+    onTasks.mockRejectedValue(new Error("away"));
+    await run().then(run);
+    expect(reported).toEqual(["onTasks"]);
+
+    onTasks.mockResolvedValueOnce();
+    await run().then(run);
+    app.ports.lifecycle.setForeground(true);
+    await run();
+    expect(reported).toHaveLength(3);
+  });
 });

@@ -25,12 +25,24 @@ export function createReconcilerRunner<Name extends string>(
 ) {
   const { clock, lifecycle } = ports;
   const names = Object.keys(reconcilers) as Name[];
-  const runs = new Map(names.map((name) => [name, coalesce(() => reconcilers[name].run())]));
-  const failures = createEmitter<unknown>();
+  const runs = new Map(names.map((name) => [name, coalesce(() => runAndReport(name))]));
+  const failures = createEmitter<{ name: Name; error: unknown }>();
+  const failing = new Set<Name>();
   const waiting = new Set<Name>();
   let subscriptions: Unsubscribe[] = [];
   let cancelQuiet: Unsubscribe | undefined;
   let cancelMidnight: Unsubscribe | undefined;
+
+  async function runAndReport(name: Name): Promise<void> {
+    try {
+      await reconcilers[name].run();
+      failing.delete(name);
+    } catch (error) {
+      if (!failing.has(name)) failures.emit({ name, error });
+      failing.add(name);
+      throw error;
+    }
+  }
 
   /** Runs now. One failure doesn't stop the others, and is thrown when all have ended. */
   async function reconcile(wanted: readonly Name[] = names): Promise<void> {
@@ -44,7 +56,8 @@ export function createReconcilerRunner<Name extends string>(
     if (waiting.size > 0) await reconcile([...waiting]).finally(settle);
   }
 
-  const settleUnwatched = () => void settle().catch(failures.emit);
+  // Each failure has been reported by then.
+  const settleUnwatched = () => void settle().catch(() => {});
 
   function wake(woken: readonly Name[]): void {
     if (woken.length === 0) return;
@@ -56,6 +69,7 @@ export function createReconcilerRunner<Name extends string>(
   }
 
   function wakeAll(): void {
+    failing.clear();
     wake(names);
     cancelMidnight?.();
     const now = currentMoment(clock);
@@ -73,7 +87,7 @@ export function createReconcilerRunner<Name extends string>(
   return {
     reconcile,
     settle,
-    /** Failures of runs that nobody awaited. */
+    /** One that keeps failing is reported once, and again each time that the app comes back. */
     onFailure: failures.subscribe,
     /** Runs everything soon, and from then on at midnight, in the foreground and on outside events. */
     start(): void {

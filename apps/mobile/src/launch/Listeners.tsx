@@ -1,6 +1,8 @@
 import { useEffect } from "react";
 
-import { showFailure } from "../components/common/toast";
+import { i18n } from "@packages/i18n/translate";
+
+import { showBackgroundFailure } from "../components/common/toast";
 import { useIncoming } from "../components/incoming/useIncoming";
 import { useNotificationPermission } from "../components/reminder/useNotificationPermission";
 import { useNotificationResponses } from "../components/reminder/useNotificationResponses";
@@ -14,7 +16,13 @@ const HEAD_START_MS = 600;
 export function Listeners() {
   const { ports, runner } = useCore();
 
-  useEffect(() => runner.onFailure(showFailure), [runner]);
+  useEffect(
+    () =>
+      runner.onFailure(({ name, error }) =>
+        showBackgroundFailure(error, i18n.t(`launch.${name}Failed`)),
+      ),
+    [runner],
+  );
   useEffect(() => ports.clock.after(HEAD_START_MS, runner.start), [ports, runner]);
 
   useNotificationPermission();

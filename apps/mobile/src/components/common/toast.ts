@@ -4,10 +4,14 @@ import { create } from "zustand";
 
 type Toast = { message: string; isFailure?: boolean; action?: { label: string; run(): unknown } };
 
-export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+export const useToast = create<{ toast: Toast | null; waiting: Toast[] }>(() => ({
+  toast: null,
+  waiting: [],
+}));
 
 export const showToast = (toast: Toast) => useToast.setState({ toast });
-export const hideToast = () => useToast.setState({ toast: null });
+export const hideToast = () =>
+  useToast.setState(({ waiting: [toast = null, ...waiting] }) => ({ toast, waiting }));
 
 export const showUndo = (message: string, undo: () => Promise<unknown>) =>
   showToast({ message, action: { label: i18n.t("common.undo"), run: undo } });
@@ -15,6 +19,18 @@ export const showUndo = (message: string, undo: () => Promise<unknown>) =>
 export function showFailure(error: unknown): void {
   if (!isExpected(error)) console.error(error);
   showToast({ message: describeFailure(error, i18n.t), isFailure: true });
+}
+
+/** For work that no tap asked for: it says which, and waits its turn so as not to push an Undo away. */
+export function showBackgroundFailure(error: unknown, whatFailed: string): void {
+  if (!isExpected(error)) console.error(error);
+  const message = isExpected(error)
+    ? `${whatFailed} ${describeFailure(error, i18n.t)}`
+    : whatFailed;
+  const { toast, waiting } = useToast.getState();
+  if ([toast, ...waiting].some((each) => each?.message === message)) return;
+  useToast.setState({ waiting: [...waiting, { message, isFailure: true }] });
+  if (!toast) hideToast();
 }
 
 /** Runs what a tap asked for, and tells the person when it fails. Resolves to whether it worked. */
