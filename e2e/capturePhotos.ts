@@ -20,16 +20,17 @@ const EXIF = Buffer.from(
   "hex",
 );
 
-/** The rent note as a phone saves it: 12 megapixels on their side, with a turn and a place in EXIF. */
-export async function cameraRollPhoto(page: Page) {
-  const dataUrl = await page.evaluate(async () => {
+/** The rent note as a phone saves it: on its side, with a turn and a place in EXIF. */
+export async function cameraRollPhoto(page: Page, longestSide = 4000) {
+  const dataUrl = await page.evaluate(async (width) => {
+    const height = width * 0.75;
     const note = await createImageBitmap(await (await fetch("/samples/rent-note.jpg")).blob());
-    const canvas = Object.assign(document.createElement("canvas"), { width: 4000, height: 3000 });
+    const canvas = Object.assign(document.createElement("canvas"), { width, height });
     const context = canvas.getContext("2d");
     context.rotate(-Math.PI / 2);
-    context.drawImage(note, -3000, 0, 3000, 4000);
+    context.drawImage(note, -height, 0, height, width);
     return canvas.toDataURL("image/jpeg");
-  });
+  }, longestSide);
   const { buffer, ...file } = asFile("IMG_0001.jpg", dataUrl);
   return { ...file, buffer: Buffer.concat([buffer.subarray(0, 2), EXIF, buffer.subarray(2)]) };
 }

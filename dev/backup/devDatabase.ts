@@ -1,7 +1,8 @@
 import { type OpenSqlite, createDatabase } from "@apps/mobile/src/device/database";
 import { backupDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
-import { devPhone } from "../phone/devPhone";
+import { fillableDatabase } from "../../test/fullDisk";
+import { devPhone, isDiskFull } from "../phone/devPhone";
 
 /** A browser's SQLite can't see the app's folder, so a file is worked on in memory and written back. */
 async function openInMemory(path: string): Promise<OpenSqlite> {
@@ -25,4 +26,4 @@ async function openInMemory(path: string): Promise<OpenSqlite> {
   };
 }
 
-export const devDatabase = createDatabase(openInMemory);
+export const devDatabase = fillableDatabase(createDatabase(openInMemory), isDiskFull);

@@ -21,7 +21,7 @@ function inSystemSettings(change: () => void): void {
 }
 
 export function PhoneControls() {
-  const { permissions, isStorageLow, isOffline } = usePhoneState();
+  const { permissions, isStorageLow, isDiskFull, isOffline } = usePhoneState();
   return (
     <Section title="Phone settings">
       <Toggle
@@ -33,6 +33,11 @@ export function PhoneControls() {
         label="Storage is low"
         isOn={isStorageLow}
         onChange={(isOn) => inSystemSettings(() => usePhoneState.setState({ isStorageLow: isOn }))}
+      />
+      <Toggle
+        label="Disk is full"
+        isOn={isDiskFull}
+        onChange={(isOn) => inSystemSettings(() => usePhoneState.setState({ isDiskFull: isOn }))}
       />
       {KINDS.map((kind) => (
         <Choice

@@ -3,6 +3,7 @@ import { create } from "zustand";
 import { createFakeLifecycle } from "../../test/fakeLifecycle";
 import { type PermissionStates, createFakePermissions } from "../../test/fakePermissions";
 import type { FakePhone } from "../../test/fakePhone";
+import { fillableFiles } from "../../test/fullDisk";
 import { rememberedState } from "../panel/rememberedState";
 import { createBrowserFiles } from "./browserFiles";
 import { devClock } from "./devClock";
@@ -10,8 +11,11 @@ import { devClock } from "./devClock";
 export const usePhoneState = rememberedState("phone", {
   permissions: {} as PermissionStates,
   isStorageLow: false,
+  isDiskFull: false,
   isOffline: false,
 });
+
+export const isDiskFull = () => usePhoneState.getState().isDiskFull;
 
 /** Whether the control panel covers the app, on a narrow window. */
 export const usePanel = create(() => ({ isOpen: false }));
@@ -27,5 +31,8 @@ export const devPhone: FakePhone = {
     onChange: (permissions) => usePhoneState.setState({ permissions }),
     onOpenSettings: () => usePanel.setState({ isOpen: true }),
   }),
-  files: createBrowserFiles(() => usePhoneState.getState().isStorageLow),
+  files: fillableFiles(
+    createBrowserFiles(() => usePhoneState.getState().isStorageLow),
+    isDiskFull,
+  ),
 };

@@ -4,14 +4,18 @@ export async function inTransaction<Result>(
   connection: SqlConnection,
   work: () => Promise<Result>,
 ): Promise<Result> {
-  await connection.query("begin immediate");
+  const begin = () => connection.query("begin immediate");
+  // On a full disk SQLite has rolled back already, and the first error is the one that matters.
+  const rollBack = () => connection.query("rollback").catch(() => {});
+
+  // A transaction whose rollback failed too is still open, and would block every later one.
+  await begin().catch(() => rollBack().then(begin));
   try {
     const result = await work();
     await connection.query("commit");
     return result;
   } catch (error) {
-    // On a full disk SQLite has rolled back already, and the first error is the one that matters.
-    await connection.query("rollback").catch(() => {});
+    await rollBack();
     throw error;
   }
 }

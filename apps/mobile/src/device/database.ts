@@ -20,7 +20,8 @@ export function createDatabase(
         const result = await statement.executeForRawResultAsync<Record<string, unknown>>(params);
         return await result.getAllAsync();
       } finally {
-        await statement.finalizeAsync();
+        // Finalizing a failed statement fails too, in words that can hide the cause.
+        await statement.finalizeAsync().catch(() => {});
       }
     },
     async copyTo(path) {
