@@ -89,6 +89,18 @@ it("fires on the first arrival when the system made no report on registering", a
   expect(fired(app)).toEqual(["Unpack bag"]);
 });
 
+it("finds out its side of a silent region from the background when it is next opened", async () => {
+  const app = await launchAt(OFFICE);
+  await app.ports.geofences.defineTask((report) => report.isInside && hearGeofence(app, report));
+  app.ports.lifecycle.setForeground(false);
+  await addTask(app, "Unpack bag", ARRIVING_HOME);
+  await app.runner.reconcile();
+  app.ports.lifecycle.setForeground(true);
+  await app.runner.settle();
+  await app.ports.geofences.moveTo(HOME);
+  expect(fired(app)).toEqual(["Unpack bag"]);
+});
+
 it("fires nothing when a place is moved to where the phone is, or its task is reopened there", async () => {
   const app = await launchAt(OFFICE);
   const moved = await addTask(app, "Moved", ARRIVING_HOME);

@@ -65,15 +65,16 @@ export function createRegionReconciler(core: Core): Reconciler {
 
       // The rows come first, because the system reports as soon as it is given a region.
       if (known.join() !== key) await store.write((tx) => keepOnly(tx, wanted));
-      if (registered !== key || known.join() !== key) {
-        const isRefused = (await ports.geofences.watch(wanted)) === "unavailable";
-        registered = key;
-        if (wanted.length > 0)
-          await store.write(({ db }) => db.update(watchedRegions).set({ isRefused }));
-      }
+      else if (registered === key) return;
 
-      const added = wanted.filter((region) => !known.includes(region.id));
-      if (added.length > 0 && ports.lifecycle.isForeground()) await noteFarRegions(core, added);
+      const isRefused = (await ports.geofences.watch(wanted)) === "unavailable";
+      registered = key;
+      if (wanted.length === 0) return;
+      const rows = await store.write(({ db }) =>
+        db.update(watchedRegions).set({ isRefused }).returning(),
+      );
+      const isAnyUnknown = rows.some((row) => row.isInside === null);
+      if (isAnyUnknown && ports.lifecycle.isForeground()) await noteFarRegions(core, wanted);
     },
   };
 }
