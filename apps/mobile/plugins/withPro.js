@@ -10,7 +10,8 @@ module.exports = (config) =>
         locationAlwaysAndWhenInUsePermission:
           "Shuttertick reminds you when you arrive or leave, also while the app is closed. Your position stays on this phone.",
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never shown, but the App Store rejects a build without it, as the library links CoreMotion.
+        motionUsagePermission: "Shuttertick reads no motion or fitness data.",
         // expo-location refuses to start geofencing on iOS without this background mode.
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,

@@ -5,6 +5,7 @@ import type { NativeCheck } from "../generatedProjects";
 export const check: NativeCheck = (projects) => {
   projects.requireUsageText("NSLocationWhenInUseUsageDescription");
   projects.requireUsageText("NSLocationAlwaysAndWhenInUseUsageDescription");
+  projects.requireUsageText("NSMotionUsageDescription");
   assert(
     (projects.infoPlist.UIBackgroundModes as string[]).includes("location"),
     "iOS lacks the background mode that geofencing needs",
