@@ -17,8 +17,9 @@ const linksOf = (all: Linked[]) => all.map(({ link }) => link);
 
 function fateOf({ kind, now }: SyncRun, lost: Lost) {
   const { link, task } = lost;
+  const lastDue = link.synced?.system.due ?? task?.due;
   // Accounts drop old events from the phone, which is nobody's deletion.
-  if (kind === "calendar" && (link.synced?.system.due?.date ?? now.date) < now.date) return "stray";
+  if (kind === "calendar" && lastDue && lastDue.date < now.date) return "stray";
   if (!isLiving(lost)) return "drop";
   // Clearing completed reminders must not empty the Archive.
   return task?.status === "done" || link.state === "unlinked" ? "keep" : "delete";

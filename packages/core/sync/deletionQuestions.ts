@@ -5,7 +5,7 @@ import { hasPro } from "../pro/proGate";
 import { readSetting } from "../settings/setting";
 import type { Db, Tx } from "../store/store";
 import { deleteTasks } from "../task/deleteTasks";
-import { dropLinks, keepTasksAlone, readSyncTasks, saveLinks } from "./linkRows";
+import { dropLinks, keepTasksAlone, readSyncTasks, saveLinks, taskIdsOf } from "./linkRows";
 import { syncSettings, updateSyncState } from "./syncChoice";
 import { syncLinks } from "./syncTables";
 
@@ -32,8 +32,7 @@ export async function readDeletionQuestion(db: Db): Promise<DeletionQuestion | n
   for (const topic of topics as Omit<DeletionQuestion, "entries">[]) {
     if (!(await readSetting(db, syncSettings[topic.kind])).isOn || !(await hasPro(db))) continue;
     const links = await readAsking(db, topic);
-    const taskIds = links.flatMap((link) => link.taskId ?? []);
-    const tasks = await readSyncTasks(db, taskIds);
+    const tasks = await readSyncTasks(db, taskIdsOf(links));
     const entries = links.map(({ id, taskId, synced }) => ({
       linkId: id,
       title: tasks.get(taskId ?? "")?.title ?? synced?.app.title ?? "",
@@ -62,8 +61,7 @@ export async function answerDeletion(
   } else if (answer === "keep") {
     await keepTasksAlone(tx, links);
   } else {
-    const taskIds = links.flatMap((link) => link.taskId ?? []);
-    await deleteTasks(tx, [...(await readSyncTasks(tx.db, taskIds)).values()], "sync");
+    await deleteTasks(tx, [...(await readSyncTasks(tx.db, taskIdsOf(links))).values()], "sync");
     await dropLinks(tx, links);
     await updateSyncState(tx, question.kind, { mayDeleteTasks: true });
   }

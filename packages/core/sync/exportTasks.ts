@@ -1,7 +1,7 @@
 import { syncedAs } from "@packages/domain/sync/mergeValues";
 import { and, eq, inArray } from "drizzle-orm";
 
-import { type SyncTask, saveLinks, valuesOf } from "./linkRows";
+import { type SyncTask, saveLinks, taskIdsOf, valuesOf } from "./linkRows";
 import { newLink, refreshed } from "./pairs";
 import type { SyncRun } from "./syncRun";
 import { type Link, syncAttempts, syncLinks } from "./syncTables";
@@ -29,7 +29,7 @@ export async function exportTasks(run: SyncRun, tasks: SyncTask[], target: Targe
     links.push(refreshed(run, link, item, task));
   }
 
-  const taskIds = links.flatMap((link) => link.taskId ?? []);
+  const taskIds = taskIdsOf(links);
   await run.write(async (tx) => {
     // The new links replace any strays.
     for (const table of target.isBlind ? [syncLinks] : [syncLinks, syncAttempts])

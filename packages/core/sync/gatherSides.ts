@@ -2,6 +2,7 @@ import { importSpan, searchSpans } from "@packages/domain/sync/syncWindow";
 import { type SystemItem, itemKey } from "@packages/domain/sync/systemItem";
 import { eq, sql } from "drizzle-orm";
 
+import { refusal } from "../refusal";
 import type { Db } from "../store/store";
 import {
   type Linked,
@@ -12,7 +13,7 @@ import {
 } from "./linkRows";
 import { linkKey, newLink } from "./pairs";
 import { chosenIds } from "./syncChoice";
-import { type SyncRun, isWritable, needed } from "./syncRun";
+import { type SyncRun, isInReach, isWritable, needed } from "./syncRun";
 import { type Attempt, syncAttempts } from "./syncTables";
 
 /** Looks everywhere for what the app may have written without a record of it. */
@@ -22,6 +23,9 @@ async function searchForMarks(run: SyncRun, attempts: Attempt[]): Promise<System
   const ids = [...run.collections.keys()].filter((id) => isWritable(run, id));
   return needed(run.system.listMarked(ids, searchSpans(run.now.date, dues)));
 }
+
+const isWithinSearch = (run: SyncRun, item: SystemItem) =>
+  item.mark !== null && isWritable(run, item.collectionId) && isInReach(run, item);
 
 /** The watched links, the resting ones that `items` name, and a new one for a marked task with none. */
 async function readLinks(db: Db, run: SyncRun, items: SystemItem[]): Promise<Linked[]> {
@@ -70,6 +74,8 @@ export async function gatherSides(run: SyncRun) {
 
   // An empty search may have missed an item, so what is created now may be a second copy.
   const isBlind = isUnsure && marked.length === 0;
+  if (isBlind && [...items.values()].some((item) => isWithinSearch(run, item)))
+    throw refusal("sync.failed");
   return { listed, items, links, lookedUp, attempts, isBlind };
 }
 

@@ -46,6 +46,8 @@ export const valuesOf = (task: SyncTask, kind: SyncKind): SyncValues => ({
   isDone: kind === "reminders" && task.status === "done",
 });
 
+export const taskIdsOf = (links: Link[]): string[] => links.flatMap((link) => link.taskId ?? []);
+
 const selectLinked = (db: Db, kind: SyncKind, condition?: SQL): Promise<Linked[]> =>
   db
     .select({ link: syncLinks, task: TASK })
@@ -96,10 +98,11 @@ const EVERY_COLUMN = Object.fromEntries(
 
 export async function saveLinks({ db }: Tx, links: Link[]): Promise<void> {
   // A task can be erased while the system is being read or written.
-  const rows = links.map((link) => ({
-    ...link,
-    taskId: sql`(select id from tasks where id = ${link.taskId})`,
-  }));
+  const found = await inBatches(taskIdsOf(links), (ids) =>
+    db.select({ id }).from(tasks).where(inArray(id, ids)),
+  );
+  const existing = new Set<string | null>(found.map((task) => task.id));
+  const rows = links.map((link) => (existing.has(link.taskId) ? link : { ...link, taskId: null }));
   for (const batch of batches(rows))
     await db
       .insert(syncLinks)
@@ -110,7 +113,7 @@ export async function saveLinks({ db }: Tx, links: Link[]): Promise<void> {
 /** A task whose event is gone is an ordinary task, which can be overdue. */
 async function endEvents(db: Db, links: Link[]): Promise<void> {
   const events = links.filter((link) => link.kind === "calendar" && link.origin === "system");
-  for (const ids of batches(events.flatMap((link) => link.taskId ?? [])))
+  for (const ids of batches(taskIdsOf(events)))
     await db.update(tasks).set({ eventMinutes: null }).where(inArray(id, ids));
 }
 

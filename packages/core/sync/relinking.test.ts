@@ -106,3 +106,32 @@ it("occurrences keep their tasks when the series moves or one is edited alone", 
   await app.sync();
   expect((await app.question()).entries).toHaveLength(1);
 });
+
+it("a backup from before a task was written doesn't write it again, even on an empty read", async () => {
+  const app = await launchSyncing();
+  await app.addTask("Pay rent", "2027-01-09");
+  const backup = await exportBytes(app);
+  await app.runner.settle();
+  await importBytes(app, backup);
+  app.system.set({ readsAreEmpty: true });
+  await app.switchOn("calendar");
+  await app.sync();
+  expect(app.system.writes.log).toEqual(["create"]);
+});
+
+it("two copies of a task, written during empty reads and both edited, become one with both edits", async () => {
+  const app = await launchSyncing();
+  await app.addTask("Pay rent", "2027-01-09");
+  app.system.set({ readsAreEmpty: true });
+  app.system.writes.after = () => Promise.reject(new Error("The answer got lost"));
+  await app.sync();
+  app.system.writes.after = async () => {};
+  await app.sync();
+  const [first, second] = app.system.items();
+  app.system.edit(first.id, { title: "Pay the rent" });
+  app.system.edit(second.id, { due: dueFromText("2027-01-10") });
+  app.system.set({ readsAreEmpty: false });
+  await app.runner.settle();
+  expect(app.inSystem()).toEqual(["Pay the rent 2027-01-10"]);
+  expect(await app.inApp()).toEqual(app.inSystem());
+});

@@ -15,6 +15,7 @@ export const isUnedited = (item: SystemItem, synced: Synced | null): boolean =>
  */
 export function sortOutCopies({ links, items, attempts }: Sides) {
   const spares: SystemItem[] = [];
+  const undecided: SystemItem[] = [];
   const attempted = new Set<string | null>(attempts.map(({ taskId }) => taskId));
   const marked = [...items.values()].filter((item) => attempted.has(item.mark));
   const owners = new Map(
@@ -26,15 +27,19 @@ export function sortOutCopies({ links, items, attempts }: Sides) {
     const writtenAs = (item: SystemItem) => written.find((synced) => isUnedited(item, synced));
     const isLinked = (item: SystemItem) => owners.get(itemKey(item)) === link;
     const isAsWritten = (item: SystemItem) =>
-      isLinked(item) ? isUnedited(item, link.synced) : writtenAs(item) !== undefined;
+      writtenAs(item) !== undefined || (isLinked(item) && isUnedited(item, link.synced));
 
     const copies = marked.filter(
       (item) => item.mark === link.taskId && (isLinked(item) || !owners.has(itemKey(item))),
     );
     const kept = copies.find((item) => !isAsWritten(item)) ?? copies.find(isLinked) ?? copies[0];
     spares.push(...copies.filter((item) => item !== kept && isAsWritten(item)));
-    if (!kept || copies.some((item) => isLinked(item) && !spares.includes(item)))
+    const staying = copies.filter((item) => !spares.includes(item));
+    if (!kept || staying.some(isLinked)) {
+      // Both were edited. Once the task has taken the linked one's edits, that one is spare.
+      if (link.state === "linked") undecided.push(...staying.filter((item) => !isLinked(item)));
       return { link, task };
+    }
     return {
       task,
       link: { ...link, isStray: true, synced: writtenAs(kept) ?? written[0] ?? null },
@@ -42,5 +47,5 @@ export function sortOutCopies({ links, items, attempts }: Sides) {
   }
 
   const settled = links.map((each) => (attempted.has(each.link.taskId) ? settle(each) : each));
-  return { links: settled, spares };
+  return { links: settled, spares, undecided };
 }

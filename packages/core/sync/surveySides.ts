@@ -1,28 +1,25 @@
 import { findAgain } from "@packages/domain/sync/findAgain";
-import { dueIn } from "@packages/domain/sync/syncValues";
-import { isInWindow } from "@packages/domain/sync/syncWindow";
 import { type SystemItem, itemKey } from "@packages/domain/sync/systemItem";
 
 import { gatherSides } from "./gatherSides";
 import type { Linked } from "./linkRows";
 import { type Pair, linkKey } from "./pairs";
 import { sortOutCopies } from "./spareCopies";
-import type { SyncRun } from "./syncRun";
+import { type SyncRun, isInReach } from "./syncRun";
 
 /** A link whose item is gone. It is not certain when the item may only be out of sight. */
 export type Lost = Linked & { isCertain: boolean };
 
-const isToImport = ({ kind, choice, now }: SyncRun, item: SystemItem) =>
-  (choice.readIds.includes(item.collectionId) || item.mark !== null) &&
-  (kind === "reminders" || isInWindow(dueIn(item.values.due, now.zone), now.date));
+const isToImport = (run: SyncRun, item: SystemItem) =>
+  (run.choice.readIds.includes(item.collectionId) || item.mark !== null) && isInReach(run, item);
 
 /** Works out what belongs together, what is gone and what is new. It changes nothing. */
 export async function surveySides(run: SyncRun) {
   const sides = await gatherSides(run);
   const { listed, lookedUp, attempts, isBlind } = sides;
-  const { links, spares } = sortOutCopies(sides);
+  const { links, spares, undecided } = sortOutCopies(sides);
   const free = new Map(sides.items);
-  for (const spare of spares) free.delete(itemKey(spare));
+  for (const copy of [...spares, ...undecided]) free.delete(itemKey(copy));
 
   const pairs: Pair[] = [];
   /** Pairs those for which there is an item, and gives the others. */
@@ -47,7 +44,8 @@ export async function surveySides(run: SyncRun) {
   });
 
   const arrivals = listed.filter((item) => free.delete(itemKey(item)) && isToImport(run, item));
-  return { pairs, lost, arrivals, spares, attempts, isBlind };
+  const settlesAttempts = attempts.length > 0 && !isBlind && undecided.length === 0;
+  return { pairs, lost, arrivals, spares, settlesAttempts, isBlind };
 }
 
 export type Survey = Awaited<ReturnType<typeof surveySides>>;

@@ -14,7 +14,7 @@ import { type SyncChoice, chosenIds, updateSyncState } from "./syncChoice";
 import { type SyncRun, beginRun, isLocked, isWritable } from "./syncRun";
 import { type SyncProblem, syncAttempts } from "./syncTables";
 
-const IMPORTS_AT_ONCE = 100;
+const IMPORTS_AT_ONCE = 250;
 const EXPORTS_AT_ONCE = 50;
 
 async function readToExport(run: SyncRun, { pairs }: Survey): Promise<SyncTask[]> {
@@ -40,10 +40,10 @@ async function followUnlinked(run: SyncRun, pairs: Pair[]): Promise<void> {
   if (moved.length > 0) await run.write((tx) => saveLinks(tx, moved));
 }
 
-async function removeSpares(run: SyncRun, { spares, attempts, isBlind }: Survey): Promise<void> {
+async function removeSpares(run: SyncRun, { spares, settlesAttempts }: Survey): Promise<void> {
   for (const spare of spares)
     if ((await isLocked(run, spare)) === false) await run.tolerate(run.system.remove(spare.id));
-  if (attempts.length === 0 || isBlind || run.hasFailed) return;
+  if (!settlesAttempts || run.hasFailed) return;
   await run.write(async ({ db }) => {
     await db.delete(syncAttempts).where(eq(syncAttempts.kind, run.kind));
   });

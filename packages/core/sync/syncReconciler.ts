@@ -25,7 +25,7 @@ async function noteOutcome(tx: Tx, kind: SyncKind, problem: SyncProblem | null):
   const syncedAt = problem ? state.syncedAt : tx.now.instant - (tx.now.instant % MINUTE_MS);
   if (problem === state.problem && syncedAt === state.syncedAt) return;
   await updateSyncState(tx, kind, { problem, syncedAt });
-  if (problem === "paused" || problem === "denied") await forgetSystemAlerts(tx, kind);
+  if (problem && problem !== "failed") await forgetSystemAlerts(tx, kind);
 }
 
 /** Keeps the calendar and the system's reminders in step with the tasks, both ways. */

@@ -1,3 +1,5 @@
+import { dueIn } from "@packages/domain/sync/syncValues";
+import { isInWindow } from "@packages/domain/sync/syncWindow";
 import type { SyncKind, SystemItem } from "@packages/domain/sync/systemItem";
 import type { Moment } from "@packages/domain/time/timeZone";
 import type { Collection, ItemStore } from "@packages/platform/organizer";
@@ -69,3 +71,6 @@ export async function isLocked(run: SyncRun, item: SystemItem): Promise<boolean 
 
 export const isPlainlyLocked = (run: SyncRun, item: SystemItem): boolean =>
   item.seriesId !== null || !isWritable(run, item.collectionId);
+
+export const isInReach = ({ kind, now }: SyncRun, item: SystemItem): boolean =>
+  kind === "reminders" || isInWindow(dueIn(item.values.due, now.zone), now.date);

@@ -36,12 +36,11 @@ const timesOf = (event: ExpoCalendarEvent): EventTimes => ({
   isAllDay: event.allDay,
 });
 
-function itemOf(event: ExpoCalendarEvent, clock = eventClock()): SystemItem {
-  // Each property is a call into native code, so each is read once.
+function itemOf(event: ExpoCalendarEvent, clock = eventClock(), isOneOfMany = false): SystemItem {
   const { id, lastModifiedDate } = event;
   const { start, end, isAllDay } = timesOf(event);
   const { notes, mark } = splitMark(event.notes ?? "");
-  const recurs = Boolean(event.recurrenceRule || event.isDetached);
+  const recurs = isOneOfMany || Boolean(event.recurrenceRule || event.isDetached);
   const slot =
     recurs && eventDue(instantFrom(event.originalStartDate ?? event.startDate), isAllDay, clock);
   return {
@@ -99,7 +98,11 @@ export const createEventStore = (): ItemStore => ({
   },
   async list(ids, span) {
     const clock = eventClock();
-    return (await eventsIn(ids, span)).map((event) => itemOf(event, clock));
+    const events = await eventsIn(ids, span);
+    // A series that is a list of dates has no rule, and shows only by its id coming again.
+    const counts = new Map<string, number>();
+    for (const { id } of events) counts.set(id, (counts.get(id) ?? 0) + 1);
+    return events.map((event) => itemOf(event, clock, counts.get(event.id) !== 1));
   },
   async listMarked(ids, spans) {
     const events = (await Promise.all(spans.map((span) => eventsIn(ids, span)))).flat();
