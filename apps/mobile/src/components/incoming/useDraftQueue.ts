@@ -1,12 +1,10 @@
 import { useEffect, useRef } from "react";
 
 import { type DraftSource, navigationRef, openScreen } from "../../navigation/routes";
+import { hasOpenScreen } from "./hasOpenScreen";
 
 // Retake puts the camera in the place of its draft.
-const isDrafting = () =>
-  navigationRef
-    .getRootState()
-    ?.routes.some(({ name }) => name === "ReviewCapture" || name === "Capture");
+const isDrafting = () => hasOpenScreen("ReviewCapture", "Capture");
 
 /** Opens the first draft at once, and each further one when the one before is saved or closed. */
 export function useDraftQueue() {

@@ -7,6 +7,7 @@ import { useCore } from "../../hooks/useCore";
 import { useWording } from "../../hooks/useWording";
 import { openScreen } from "../../navigation/routes";
 import { attempt, showToast } from "../common/toast";
+import { hasOpenScreen } from "./hasOpenScreen";
 import { useDraftQueue } from "./useDraftQueue";
 
 /** Opens the screen for each deep link and share, including the one that launched the app. */
@@ -17,7 +18,9 @@ export function useIncoming(): void {
 
   const open = useEffectEvent(async (arrival: Arrival) => {
     const route = await store.read((db) => routeArrival(db, arrival));
-    if (route.to === "today") openScreen("Tabs", { screen: "Today" });
+    // Going to Today closes every screen, and unsaved work with it.
+    if (route.to === "today" && !hasOpenScreen("ReviewCapture", "Markup", "Split", "Backup"))
+      openScreen("Tabs", { screen: "Today" });
     if (route.to === "capture") openScreen("Capture");
     if (route.to === "task") openScreen("TaskDetail", { taskId: route.taskId });
     if (route.to === "proof")
