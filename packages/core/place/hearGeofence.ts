@@ -3,27 +3,32 @@ import { eq } from "drizzle-orm";
 
 import type { Core } from "../core";
 import { showTaskNotification } from "../reminder/showTaskNotification";
-import type { Tx } from "../store/store";
+import type { Db } from "../store/store";
 import { findTask } from "../task/taskRows";
 import { findPlace } from "./placeQueries";
 import { watchedRegions } from "./placeTables";
 
-/** Only a change of side is a crossing, so a region's first report and a repeated one are not. */
-async function recordSide({ db }: Tx, { id, isInside }: GeofenceReport) {
-  const [region] = await db.select().from(watchedRegions).where(eq(watchedRegions.id, id));
-  if (!region || region.isInside === isInside) return null;
-  await db.update(watchedRegions).set({ isInside }).where(eq(watchedRegions.id, id));
-  if (region.isInside === null) return null;
-
-  const task = await findTask(db, region.taskId);
-  const place = await findPlace(db, region.taskId);
+async function findAwaited(db: Db, taskId: string, isInside: boolean) {
+  const task = await findTask(db, taskId);
+  const place = await findPlace(db, taskId);
   const isAwaited = task?.status === "open" && place?.on === (isInside ? "arrive" : "leave");
-  return isAwaited ? { task, place } : null;
+  return isAwaited ? { task, place } : undefined;
 }
 
-export async function hearGeofence(core: Core, report: GeofenceReport): Promise<void> {
-  const crossing = await core.store.write((tx) => recordSide(tx, report));
-  if (!crossing) return;
-  const { on, label } = crossing.place;
-  await showTaskNotification(core, crossing.task, (t) => t(`place.notification.${on}`, { label }));
+/** Only a change of side is a crossing, so a region's first report and a repeated one are not. */
+export async function hearGeofence(core: Core, { id, isInside }: GeofenceReport): Promise<void> {
+  let awaited: Awaited<ReturnType<typeof findAwaited>>;
+  const recording = core.store.write(async ({ db }) => {
+    const [region] = await db.select().from(watchedRegions).where(eq(watchedRegions.id, id));
+    if (!region || region.isInside === isInside) return;
+    if (region.isInside !== null) awaited = await findAwaited(db, region.taskId, isInside);
+    await db.update(watchedRegions).set({ isInside }).where(eq(watchedRegions.id, id));
+  });
+
+  // The reminder comes even when a full disk keeps the new side from being recorded.
+  await recording.finally(async () => {
+    if (!awaited) return;
+    const { on, label } = awaited.place;
+    await showTaskNotification(core, awaited.task, (t) => t(`place.notification.${on}`, { label }));
+  });
 }

@@ -3,6 +3,7 @@ import { addDays } from "@packages/domain/time/wallTime";
 import { expect, it, vi } from "vitest";
 
 import { HOME, OFFICE } from "../../../test/fakeGeofences";
+import { fillableDatabase } from "../../../test/fullDisk";
 import { kill, launchTestApp, relaunch } from "../../../test/testApp";
 import { refundPro, unlockPro } from "../../../test/unlockPro";
 import { openCore } from "../openCore";
@@ -57,6 +58,19 @@ it("fires nothing on registering or on a cold start", async () => {
   expect(fired(app)).toEqual([]);
   await app.ports.geofences.moveTo(HOME);
   expect(fired(app).sort()).toEqual(["Take charger", "Unpack bag"]);
+});
+
+it("fires on a full disk", async () => {
+  const app = await launchAt(OFFICE);
+  await addTask(app, "Unpack bag", ARRIVING_HOME);
+  await kill(app);
+  const core = await openCore({
+    ...app.ports,
+    database: fillableDatabase(app.ports.database, () => true),
+  });
+  const [{ id }] = app.ports.geofences.watched();
+  await expect(hearGeofence(core, { id, isInside: true })).rejects.toThrow("disk is full");
+  expect(fired(app)).toEqual(["Unpack bag"]);
 });
 
 it("fires once on arriving with the app closed, however often the system repeats itself", async () => {

@@ -2,6 +2,7 @@ import { type Instant, MINUTE_MS } from "@packages/domain/time/wallTime";
 import type { NotificationResponse } from "@packages/platform/notifier";
 
 import type { Core } from "../core";
+import { describeFailure } from "../refusal";
 import type { Tx } from "../store/store";
 import { completeTask, findOpenInstance } from "../task/completeTask";
 import type { Task } from "../task/taskTables";
@@ -44,9 +45,18 @@ export async function answerNotification(
   return outcome;
 }
 
-/** With no screen there is no camera, so a task that has come to ask for proof is shown again. */
+/** With no screen there is no camera and no toast, so the task is shown again with what is in the way. */
 export async function answerInBackground(core: Core, response: NotificationResponse) {
-  const outcome = await answerNotification(core, response);
-  if (outcome.kind === "needsProof")
-    await showTaskNotification(core, outcome.task, (t) => t("proof.needed"));
+  try {
+    const outcome = await answerNotification(core, response);
+    if (outcome.kind === "needsProof")
+      await showTaskNotification(core, outcome.task, (t) => t("proof.needed"));
+  } catch (error) {
+    const { target } = response.notification.body;
+    const task =
+      target &&
+      (await core.store.read((db) => findOpenInstance(db, target.taskId, target.occurrence)));
+    if (!task) throw error;
+    await showTaskNotification(core, task, (t) => describeFailure(error, t));
+  }
 }

@@ -3,11 +3,12 @@ import { expect, it, vi } from "vitest";
 import { fillableDatabase } from "../../../test/fullDisk";
 import { launchOn, newPhone, relaunch } from "../../../test/testApp";
 import { isDiskFull } from "../refusal";
+import { answerInBackground } from "../reminder/answerNotification";
 import { completeTask } from "../task/completeTask";
 import { createTask } from "../task/createTasks";
 import { tasks } from "../task/taskTables";
 
-it("launches and reminds on a full disk, and saves again once there is room", async () => {
+it("launches and reminds on a full disk, says why a tick fails, and saves again once there is room", async () => {
   let isFull = false;
   const phone = newPhone({ now: "2027-01-07T09:00" });
   phone.permissions.set("notifications", "granted");
@@ -24,6 +25,10 @@ it("launches and reminds on a full disk, and saves again once there is room", as
   await app.runner.settle();
   expect(await phone.notifier.pending()).toMatchObject([{ body: { title: "Pay rent" } }]);
   await expect(app.write((tx) => completeTask(tx, id))).rejects.toSatisfy(isDiskFull);
+
+  const [notification] = await phone.notifier.pending();
+  await answerInBackground(app, { notification, action: "done", tappedAt: phone.clock.now() });
+  expect(phone.notifier.fired.at(-1).body.text).toMatch("out of space");
 
   isFull = false;
   expect(await app.write((tx) => completeTask(tx, id))).toBe(true);
