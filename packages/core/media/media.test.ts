@@ -29,6 +29,17 @@ describe("media files", () => {
     expect(await filesAfterSweep(await relaunch(app))).toEqual([]);
   });
 
+  it("stay with a task that was deleted while the clock was set back", async () => {
+    const first = await launchTestApp();
+    const { clock } = first.ports;
+    const attachments = [{ kind: "photo", ...(await shoot(first)) }];
+    const id = await first.write((tx) => createTask(tx, { title: "Pay rent", attachments }));
+    clock.set(clock.now() - 365 * DAY_MS);
+    await first.write((tx) => deleteTasks(tx, [{ id, listId: INBOX_ID }]));
+    clock.set(clock.now() + 366 * DAY_MS);
+    expect(await filesAfterSweep(await relaunch(first))).toHaveLength(2);
+  });
+
   it("stay with a deleted task for 30 days, and then go with it", async () => {
     const first = await launchTestApp();
     const attachments = [{ kind: "photo", ...(await shoot(first)) }];

@@ -18,7 +18,7 @@ export async function readRecentlyDeleted(db: Db, limit: number) {
 
 /** Whole days, the one that has begun included. */
 export const daysUntilErased = (deletedAt: Instant, now: Instant): number =>
-  Math.max(1, DAYS_IN_RECENTLY_DELETED - Math.trunc((now - deletedAt) / DAY_MS));
+  Math.max(1, DAYS_IN_RECENTLY_DELETED - Math.trunc(Math.max(0, now - deletedAt) / DAY_MS));
 
 /** Their files go with the next sweep. */
 export async function eraseDeletedTasks({ db }: Tx): Promise<void> {

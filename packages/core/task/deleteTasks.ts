@@ -1,7 +1,7 @@
 import type { ChangeSource } from "@packages/domain/task/taskHistory";
 
 import type { Tx } from "../store/store";
-import { recordChanges } from "./taskHistory";
+import { readLatestInstant, recordChanges } from "./taskHistory";
 import { requireTask, updateTask, updateTasks } from "./taskRows";
 import type { Task } from "./taskTables";
 
@@ -11,7 +11,9 @@ export async function deleteTasks(
   targets: Pick<Task, "id" | "listId">[],
   source: ChangeSource = "app",
 ): Promise<void> {
-  await updateTasks(tx, targets, { status: "deleted", deletedAt: tx.now.instant });
+  // Dated by a clock that was set back, they would be erased as soon as it is put right.
+  const deletedAt = Math.max(tx.now.instant, await readLatestInstant(tx.db));
+  await updateTasks(tx, targets, { status: "deleted", deletedAt });
   await recordChanges(
     tx,
     targets.map(({ id }) => ({ taskId: id, change: { kind: "deleted" } })),

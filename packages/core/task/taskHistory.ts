@@ -1,9 +1,11 @@
 import type { ChangeSource, TaskChange } from "@packages/domain/task/taskHistory";
-import { desc, eq } from "drizzle-orm";
+import { desc, eq, max } from "drizzle-orm";
 
 import { batches } from "../store/batches";
 import type { Db, Tx } from "../store/store";
 import { taskEvents } from "./taskTables";
+
+const RECENT_EVENTS = 1000;
 
 export type TaskEvent = typeof taskEvents.$inferSelect;
 
@@ -27,3 +29,15 @@ export const readHistory = (db: Db, taskId: string, limit: number): Promise<Task
     .where(eq(taskEvents.taskId, taskId))
     .orderBy(desc(taskEvents.id))
     .limit(limit);
+
+/** The latest time that a recent change to any task bears. */
+export async function readLatestInstant(db: Db): Promise<number> {
+  const recent = db
+    .select({ at: taskEvents.at })
+    .from(taskEvents)
+    .orderBy(desc(taskEvents.id))
+    .limit(RECENT_EVENTS)
+    .as("recent");
+  const [latest] = await db.select({ at: max(recent.at) }).from(recent);
+  return latest?.at ?? 0;
+}
