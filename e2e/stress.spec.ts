@@ -56,7 +56,8 @@ test("stress: a 50-megapixel draft outlasts a restart, and its task outlasts the
   await app.button("Search").click();
   await app.field("Search all tasks").fill("Anna");
   await app.row("Rent for Anna").click();
-  await expect(app.screen.getByRole("img", { name: "This photo’s file is missing" })).toBeVisible();
+  await app.button("View photo").click();
+  await expect(app.text("This photo’s file is missing")).toBeVisible();
 });
 
 test("stress: on a full disk the app opens, says what fails, and keeps what was typed", async ({
@@ -123,12 +124,15 @@ test("stress: random taps, restarts and a clock that goes back lose no task", as
   app,
   page,
 }) => {
+  const leaveSettings = page.getByRole("button", { name: "Hide controls" });
   const rolls = fc.sample(fc.noBias(fc.nat()), { seed: 3, numRuns: 40 });
   for (const [step, roll] of rolls.entries()) {
     const controls = await reachableControls(page);
     const { name, x, y } = controls[roll % controls.length];
     if (!/Delete|Language/.test(name))
       await page.mouse.click(x, y, { clickCount: step % 3 ? 1 : 2 });
+    // The control panel stands in for the system's settings.
+    if (await leaveSettings.isVisible()) await leaveSettings.click();
     if (step === 25) await app.setClock("2026-11-01T09:00");
     if (step % 20 === 19) await app.reload();
   }

@@ -36,13 +36,16 @@ const findControls = (page: Page) =>
       }),
     );
 
-/** What a finger can reach. It fails on a screen that stays without any control. */
+/** What a finger can reach, once it stands still. It fails on a screen that stays without any control. */
 export async function reachableControls(page: Page) {
   let controls = await findControls(page);
   await expect(async () => {
-    if (controls.length === 0) controls = await findControls(page);
+    const before = controls;
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    controls = await findControls(page);
     expect(controls).not.toEqual([]);
-  }).toPass({ timeout: 20_000 });
+    expect(controls).toEqual(before);
+  }).toPass({ timeout: 20_000, intervals: [50] });
   return controls;
 }
 

@@ -1,3 +1,5 @@
+import { useState } from "react";
+
 import { Image, type ImageContentFit } from "expo-image";
 import ImageOff from "lucide-react-native/icons/image-off";
 import { StyleSheet, View } from "react-native";
@@ -5,13 +7,16 @@ import { StyleSheet, View } from "react-native";
 import { useMediaUri } from "../../hooks/useMediaUri";
 import { useWording } from "../../hooks/useWording";
 import { Icon } from "./Icon";
+import { Text } from "./Text";
 
 type Props = { path: string; label: string; fit?: ImageContentFit; className?: string };
 
 /** A stored photo. Its classes give it a size. */
 export function MediaImage({ path, label, fit = "cover", className = "" }: Props) {
   const { t } = useWording();
-  const uri = useMediaUri(path);
+  const found = useMediaUri(path);
+  const [damaged, setDamaged] = useState<string | null>(null);
+  const uri = found === damaged ? null : found;
   return (
     <View
       className={`items-center justify-center overflow-hidden ${fit === "cover" ? "bg-line" : ""} ${className}`}
@@ -24,12 +29,18 @@ export function MediaImage({ path, label, fit = "cover", className = "" }: Props
           accessibilityLabel={label}
           contentFit={fit}
           draggable={false}
+          onError={() => setDamaged(uri)}
           style={StyleSheet.absoluteFill}
         />
       ) : null}
       {uri === null && (
-        <View role="img" aria-label={t("common.photoMissing")}>
+        <View role="img" aria-label={t("common.photoMissing")} className="items-center gap-2">
           <Icon as={ImageOff} tone="muted" />
+          {fit === "contain" && (
+            <Text tone="muted" className="px-4 text-center">
+              {t("common.photoMissing")}
+            </Text>
+          )}
         </View>
       )}
     </View>

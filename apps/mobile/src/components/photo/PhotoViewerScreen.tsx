@@ -24,8 +24,18 @@ export function PhotoViewerScreen({ route }: ScreenProps<"PhotoViewer">) {
     <NightScreen
       actions={
         <>
-          <IconButton icon={ZoomOut} label={t("task.zoomOut")} onPress={() => zoomBy(0.5)} />
-          <IconButton icon={ZoomIn} label={t("task.zoomIn")} onPress={() => zoomBy(2)} />
+          <IconButton
+            icon={ZoomOut}
+            isRepeatable
+            label={t("task.zoomOut")}
+            onPress={() => zoomBy(0.5)}
+          />
+          <IconButton
+            icon={ZoomIn}
+            isRepeatable
+            label={t("task.zoomIn")}
+            onPress={() => zoomBy(2)}
+          />
         </>
       }
     >
