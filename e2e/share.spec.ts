@@ -114,6 +114,13 @@ test("shared page: a tick after a revoke, and the reload, get 410 and an explana
   await expect(page.getByRole("heading")).toHaveText("This link is unavailable");
 });
 
+test("shared page: the script fetches the rest of a long list", async ({ page }) => {
+  const list = await publishPicnic(Array.from({ length: 500 }, (_, n) => `Box ${n}`));
+  expect(await (await page.goto(list.url)).text()).toContain("More of this list");
+  await expect(page.locator("#open li")).toHaveCount(500);
+  await expect(page.getByText("More of this list")).toHaveCount(0);
+});
+
 test.describe(() => {
   test.use({ javaScriptEnabled: false, locale: "de-DE" });
 

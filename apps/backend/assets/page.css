@@ -57,6 +57,10 @@ p,
 a {
   color: var(--muted);
 }
+#more a {
+  display: block;
+  padding: 14px 4px;
+}
 .summary {
   margin: 6px 4px 12px;
   font-size: 0.875rem;

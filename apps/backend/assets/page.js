@@ -87,6 +87,8 @@ function draw() {
     : ["upToDate", "offline"];
   $("#status").dataset.state = failures ? disconnected : connected;
   write($("#status"), texts[$("#status").dataset.state]);
+  // Until the first answer, the page of a long list has only a part of it.
+  if ($("#more")) return;
   write(
     $("#count"),
     texts.progress.replace("{done}", done.length).replace("{total}", shown.length),
@@ -166,6 +168,7 @@ async function ask(tick) {
 function receive(tick, { view, error }) {
   if (view) {
     items = view.items;
+    $("#more")?.remove();
     document.title = view.name;
     write($("h1"), view.name);
   }

@@ -1,8 +1,7 @@
+import { MINUTE_MS } from "@packages/domain/time/wallTime";
 import { LRUCache } from "lru-cache";
 
 import { shareError } from "../feature/share/shareError";
-
-const MINUTE_MS = 60_000;
 
 /** A token bucket for each client. The function takes a token, or throws `rate_limited`. */
 export function createRateLimit(perMinute: number): (client: string) => void {

@@ -178,6 +178,20 @@ function contract(openRepository) {
     expect(answers.map(({ status }) => status)).toEqual([410, 200, 200]);
   });
 
+  test("a list too long for 15 KB comes in parts that leave nothing out", async () => {
+    const list = await published(Array.from({ length: 500 }, () => randomUUID()));
+    const shown = [];
+    let query = "";
+    do {
+      const { text } = await list.send("GET", query, BROWSER);
+      expect(gzipSync(text).length).toBeLessThanOrEqual(15_000);
+      expect(text).toContain("0 of 500 done");
+      shown.push(...text.match(/(?<=name="itemId" value=")[^"]+/g));
+      query = text.match(/\?from=\d+/)?.[0];
+    } while (query);
+    expect(shown).toEqual(list.items.map(({ id }) => id));
+  });
+
   test("the page is small and private, speaks the reader's language and keeps titles as text", async () => {
     const list = await published([
       '<img src=x onerror="go()">',

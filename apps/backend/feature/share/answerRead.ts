@@ -1,19 +1,23 @@
 import type { Context } from "hono";
 
-import { type SharedList, publicViewOf } from "@packages/domain/share/sharedList";
+import type { SharedList } from "@packages/domain/share/sharedList";
 import { WAIT_SECONDS } from "@packages/domain/share/shareProtocol";
+import { z } from "zod";
 
-import { listPage } from "./page/listPage";
 import { ownTickSchema } from "./page/tickForm";
 import { answer, answerUnchanged, languageOf, preferredType } from "./shareAnswer";
 import type { Owner, ShareUsecase } from "./shareUsecase";
-import { type View, pageView, viewOf } from "./shareViews";
+import { type View, listPageView, viewOf } from "./shareViews";
+
+const fromSchema = z.coerce.number().int().nonnegative().catch(0);
 
 function wantedView(c: Context, shareId: string, list: SharedList): View {
   if (preferredType(c) === "application/json") return viewOf(shareId, list, "public");
-  const ownTick = c.req.query("tickId") && ownTickSchema.safeParse(c.req.query()).data;
-  return ownTick
-    ? pageView(listPage(publicViewOf(shareId, list), languageOf(c), ownTick))
+  const query = c.req.query();
+  const ownTick = query.tickId ? ownTickSchema.safeParse(query).data : undefined;
+  const from = fromSchema.parse(query.from ?? 0);
+  return ownTick || from > 0
+    ? listPageView(shareId, list, languageOf(c), { from, ownTick })
     : viewOf(shareId, list, languageOf(c));
 }
 

@@ -1,12 +1,12 @@
 import { type SharedList, applyTick, publish } from "@packages/domain/share/sharedList";
 import type { Publication, TickRequest } from "@packages/domain/share/shareProtocol";
+import { DAY_MS } from "@packages/domain/time/wallTime";
 
 import { createListWaiters } from "./listWaiters";
 import { type ListState, createListWriter } from "./listWriter";
 import { shareError } from "./shareError";
 import type { ShareRepository } from "./shareRepository";
 
-const DAY_MS = 24 * 60 * 60_000;
 const EXPIRY_DAYS = 180;
 
 export type ShareUsecase = ReturnType<typeof createShareUsecase>;

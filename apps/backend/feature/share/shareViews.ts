@@ -3,24 +3,42 @@ import { gzipSync } from "node:zlib";
 
 import { type SharedList, ownerViewOf, publicViewOf } from "@packages/domain/share/sharedList";
 
-import { listPage } from "./page/listPage";
+import { type PagePart, listPage } from "./page/listPage";
 import type { Language } from "./page/pageTexts";
 
 /** A language stands for the page in that language. */
 export type ViewKind = "public" | "owner" | Language;
 export type View = { etag: string; body: string; gzipped?: Uint8Array<ArrayBuffer> };
 
+const PAGE_BYTES_MAX = 15_000;
+
 const etagOf = (body: string) => `"${hash("sha256", body, "base64url").slice(0, 22)}"`;
 
-export const pageView = (body: string): View => ({
+export const pageView = (body: string): Required<View> => ({
   etag: `W/${etagOf(body)}`,
   body,
   gzipped: new Uint8Array(gzipSync(body)),
 });
 
+/** A list that is too long for one quick page comes in parts. The page's script fetches the rest. */
+export function listPageView(
+  shareId: string,
+  list: SharedList,
+  language: Language,
+  { from = 0, count = list.items.length, ownTick }: Partial<PagePart> = {},
+): View {
+  const view = pageView(listPage(publicViewOf(shareId, list), language, { from, count, ownTick }));
+  const room = PAGE_BYTES_MAX / view.gzipped.length;
+  if (room >= 1) return view;
+  return listPageView(shareId, list, language, {
+    from,
+    count: Math.floor(count * room * 0.9),
+    ownTick,
+  });
+}
+
 function render(shareId: string, list: SharedList, kind: ViewKind): View {
-  if (kind !== "public" && kind !== "owner")
-    return pageView(listPage(publicViewOf(shareId, list), kind));
+  if (kind !== "public" && kind !== "owner") return listPageView(shareId, list, kind);
   const body = JSON.stringify((kind === "owner" ? ownerViewOf : publicViewOf)(shareId, list));
   return { etag: etagOf(body), body };
 }

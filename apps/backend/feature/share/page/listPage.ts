@@ -10,6 +10,9 @@ import type { OwnTick } from "./tickForm";
 
 type Item = PublicView["items"][number];
 
+/** `from` counts the rows, open ones first, that earlier parts of a long list have shown. */
+export type PagePart = { from: number; count: number; ownTick?: OwnTick };
+
 const hiddenUnless = (isShown: boolean) => !isShown && raw(" hidden");
 
 function row({ id, title, done }: Item, ownTick?: OwnTick) {
@@ -21,12 +24,15 @@ function row({ id, title, done }: Item, ownTick?: OwnTick) {
 export function listPage(
   { shareId, name, items }: PublicView,
   language: Language,
-  ownTick?: OwnTick,
+  { from, count, ownTick }: PagePart,
 ) {
   const texts = PAGE_TEXTS[language];
   const path = listPath(shareId);
   const open = items.filter((item) => !item.done);
   const done = items.filter((item) => item.done);
+  const part = new Set([...open, ...done].slice(from, from + count));
+  const isShown = (item: Item) => part.has(item) || item.id === ownTick?.itemId;
+  const moreLink = from + count < items.length ? `${path}?from=${from + count}` : path;
   const hasItems = items.length > 0;
   const progress = texts.live.progress
     .replace("{done}", String(done.length))
@@ -42,10 +48,11 @@ export function listPage(
 <div id="empty" class="card"${hiddenUnless(!hasItems)}><strong>${texts.empty.title}</strong><p>${texts.empty.body}</p></div>
 <div id="all-done" class="card"${hiddenUnless(hasItems && open.length === 0)}><strong>${texts.allDone}</strong></div>
 <form method="post" action="${path}/ticks">
-<ul id="open">${open.map((item) => row(item))}</ul>
-<h2${hiddenUnless(done.length > 0)}>${texts.done}</h2>
-<ul id="done">${done.map((item) => row(item, ownTick))}</ul>
+<ul id="open">${open.filter(isShown).map((item) => row(item))}</ul>
+<h2${hiddenUnless(done.some(isShown))}>${texts.done}</h2>
+<ul id="done">${done.filter(isShown).map((item) => row(item, ownTick))}</ul>
 </form>
+${part.size < items.length && html`<p id="more"><a href="${moreLink}">${texts.more}</a></p>`}
 ${ownTick && html`<form id="take-back" method="post" action="${path}/ticks"><input type="hidden" name="takeBack" value="${ownTick.tickId}"></form>`}
 <p id="note" role="alert"></p>
 </main>

@@ -1,6 +1,7 @@
 const en = {
   done: "Done",
   refresh: "Refresh",
+  more: "More of this list",
   backToList: "Back to the list",
   footer: "Shared with Shuttertick",
   allDone: "All done. Thank you!",
@@ -40,6 +41,7 @@ const en = {
 const de: typeof en = {
   done: "Erledigt",
   refresh: "Neu laden",
+  more: "Mehr von dieser Liste",
   backToList: "Zurück zur Liste",
   footer: "Geteilt mit Shuttertick",
   allDone: "Alles erledigt. Danke!",
