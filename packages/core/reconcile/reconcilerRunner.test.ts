@@ -40,6 +40,16 @@ describe("the reconciler runner", () => {
     expect(await runCounts()).toEqual([2, 2]);
   });
 
+  it("settles in the background only when the runs that a commit started have ended", async () => {
+    const { app, runner, onTasks } = await startRunner();
+    const add = () => app.write((tx) => createTask(tx, { title: "a" }));
+    app.ports.lifecycle.setForeground(false);
+    onTasks.mockImplementationOnce(add).mockImplementationOnce(add);
+    await add();
+    await runner.settle();
+    expect(onTasks).toHaveResolvedTimes(4);
+  });
+
   it("reports one failure without holding up the others or the next run", async () => {
     const { runner, onTasks, runCounts } = await startRunner();
     onTasks.mockRejectedValueOnce(new Error("away"));

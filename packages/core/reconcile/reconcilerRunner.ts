@@ -29,6 +29,7 @@ export function createReconcilerRunner<Name extends string>(
   const failures = createEmitter<{ name: Name; error: unknown }>();
   const failing = new Set<Name>();
   const waiting = new Set<Name>();
+  const inBackground = new Set<Promise<unknown>>();
   let subscriptions: Unsubscribe[] = [];
   let cancelQuiet: Unsubscribe | undefined;
   let cancelMidnight: Unsubscribe | undefined;
@@ -51,21 +52,29 @@ export function createReconcilerRunner<Name extends string>(
     for (const result of results) if (result.status === "rejected") throw result.reason;
   }
 
-  /** Runs those that are waiting, and those that their writes wake, without the quiet time. */
-  async function settle(): Promise<void> {
-    if (waiting.size > 0) await reconcile([...waiting]).finally(settle);
+  async function runWaiting(): Promise<void> {
+    if (waiting.size > 0) await reconcile([...waiting]).finally(runWaiting);
   }
 
   // Each failure has been reported by then.
-  const settleUnwatched = () => void settle().catch(() => {});
+  const runUnwatched = () => runWaiting().catch(() => {});
+
+  /**
+   * Runs those that are waiting, and those that their writes wake, without the quiet time.
+   * Background work ends with this, since the process may be frozen once it returns.
+   */
+  const settle = (): Promise<void> =>
+    runWaiting().finally(() => inBackground.size > 0 && Promise.all(inBackground).then(settle));
 
   function wake(woken: readonly Name[]): void {
     if (woken.length === 0) return;
     for (const name of woken) waiting.add(name);
     cancelQuiet?.();
-    cancelQuiet = clock.after(QUIET_MS, settleUnwatched);
+    cancelQuiet = clock.after(QUIET_MS, runUnwatched);
+    if (lifecycle.isForeground()) return;
     // Timers stand still in the background.
-    if (!lifecycle.isForeground()) settleUnwatched();
+    const run = runUnwatched().finally(() => inBackground.delete(run));
+    inBackground.add(run);
   }
 
   function wakeAll(): void {
@@ -94,9 +103,7 @@ export function createReconcilerRunner<Name extends string>(
       if (subscriptions.length > 0) return;
       subscriptions = [
         clock.onJump(wakeAll),
-        lifecycle.onForegroundChange((isForeground) =>
-          isForeground ? wakeAll() : settleUnwatched(),
-        ),
+        lifecycle.onForegroundChange((isForeground) => (isForeground ? wakeAll() : runUnwatched())),
         ...names.flatMap((name) => reconcilers[name].listen?.(() => wake([name])) ?? []),
       ];
       wakeAll();

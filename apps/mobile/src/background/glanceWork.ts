@@ -11,9 +11,7 @@ export function registerGlanceWork(getCore: () => Promise<OpenCore>): void {
   async function applyInbox(): Promise<void> {
     try {
       const { runner } = await getCore();
-      await runner.reconcile(["glance"]);
-      // The process may be frozen once this returns.
-      await runner.reconcile(["alerts", "regions", "share", "sync"]);
+      await runner.reconcile(["glance"]).finally(runner.settle);
     } catch (error) {
       console.error(error);
     }

@@ -32,8 +32,7 @@ export function registerNotificationWork(getCore: () => Promise<OpenCore>): void
     if (!response || response.opensApp) return;
     const core = await getCore();
     await answerInBackground(core, response);
-    // The process may be frozen once this returns.
-    await core.runner.reconcile(["alerts", "glance", "regions", "share"]);
+    await core.runner.settle();
   });
   registerTaskAsync(TASK).catch(console.error);
 }
