@@ -11,6 +11,8 @@ import { requireTask, updateTask } from "../task/taskRows";
 import { insertAttachments } from "./attachmentRows";
 import { attachments } from "./attachmentTables";
 
+type AttachmentEdit = Partial<Omit<AttachmentDraft, "kind">>;
+
 const editSchema = attachmentDraftSchema.omit({ kind: true }).partial();
 
 const touchTask = async (tx: Tx, taskId: string) =>
@@ -34,20 +36,23 @@ export async function addAttachment(
   return id as string;
 }
 
-/** Does nothing when the attachment is gone: a slow reading may finish after its photo was replaced. */
-export async function editAttachment(
-  tx: Tx,
-  id: string,
-  edit: Partial<Omit<AttachmentDraft, "kind">>,
-): Promise<void> {
+/**
+ * For text that the app has read or heard by itself, which is no edit of the task. Does nothing
+ * when the attachment is gone: a slow reading may finish after its photo was replaced.
+ */
+export async function fillInAttachment(tx: Tx, id: string, edit: AttachmentEdit) {
   const [row] = await tx.db
     .update(attachments)
     .set(editSchema.parse(edit))
     .where(eq(attachments.id, id))
     .returning();
-  if (!row) return;
-  await indexAttachments(tx, [row]);
-  await touchTask(tx, row.taskId);
+  if (row) await indexAttachments(tx, [row]);
+  return row;
+}
+
+export async function editAttachment(tx: Tx, id: string, edit: AttachmentEdit): Promise<void> {
+  const row = await fillInAttachment(tx, id, edit);
+  if (row) await touchTask(tx, row.taskId);
 }
 
 export async function removeAttachment(tx: Tx, id: string): Promise<void> {

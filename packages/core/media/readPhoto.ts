@@ -1,7 +1,7 @@
 import { type RecognizedLine, textOfLines } from "@packages/domain/attachment/recognizedLine";
 import { and, eq, isNull } from "drizzle-orm";
 
-import { editAttachment } from "../attachment/attachmentCommands";
+import { fillInAttachment } from "../attachment/attachmentCommands";
 import { attachments } from "../attachment/attachmentTables";
 import type { Core } from "../core";
 import { refusal } from "../refusal";
@@ -31,6 +31,6 @@ export async function keepReading(
       .from(attachments)
       .where(and(eq(attachments.filePath, filePath), isNull(attachments.ocrLines)));
     for (const { id, ocrText } of unread)
-      await editAttachment(tx, id, { ocrLines, ocrText: ocrText ?? textOfLines(ocrLines) });
+      await fillInAttachment(tx, id, { ocrLines, ocrText: ocrText ?? textOfLines(ocrLines) });
   });
 }

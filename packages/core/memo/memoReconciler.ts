@@ -1,6 +1,6 @@
 import { eq } from "drizzle-orm";
 
-import { editAttachment } from "../attachment/attachmentCommands";
+import { fillInAttachment } from "../attachment/attachmentCommands";
 import type { Core } from "../core";
 import type { Reconciler } from "../reconcile/reconcilerRunner";
 import type { Db, Tx } from "../store/store";
@@ -21,7 +21,7 @@ const readTranscriptions = (db: Db) =>
 /** Words that the person has typed in the meantime stay. */
 async function deliver(tx: Tx, { filePath, text }: Transcription): Promise<void> {
   for (const { id, transcript } of await readMemosWithFile(tx.db, filePath))
-    if (!transcript) await editAttachment(tx, id, { transcript: text });
+    if (!transcript) await fillInAttachment(tx, id, { transcript: text });
   await dropTranscription(tx, filePath);
 }
 

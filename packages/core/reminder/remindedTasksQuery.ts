@@ -5,6 +5,7 @@ import { type WallDate, addDays } from "@packages/domain/time/wallTime";
 import { type SQL, and, eq, gt, gte, isNotNull, lt, or } from "drizzle-orm";
 
 import type { Db } from "../store/store";
+import { liveSuccessorId } from "../task/taskRows";
 import { type Task, tasks } from "../task/taskTables";
 import { reminders, snoozes } from "./reminderTables";
 import { snoozeColumns, snoozeOfTask } from "./snoozeRows";
@@ -36,14 +37,14 @@ async function findFullDay(db: Db, today: WallDate): Promise<WallDate | undefine
 /** The open tasks that can have a part in the plan. Thousands of others are never read. */
 export async function readTasksToRemind(db: Db, today: WallDate): Promise<TaskToRemind[]> {
   const fullDay = await findFullDay(db, today);
-  const { id, title, requireProof, due, repeatRule, repeatSlot, successorId } = tasks;
+  const { id, title, requireProof, due, repeatRule, repeatSlot } = tasks;
   const isNotPast = or(gte(due, allDay(addDays(today, -1))), isNotNull(repeatRule));
   const mayFit = fullDay
     ? or(lt(due, allDay(addDays(fullDay, 1))), gt(reminders.offsetMinutes, 0))
     : undefined;
   const rows = await db
     .select({
-      task: { id, title, requireProof, due, repeatRule, repeatSlot, successorId },
+      task: { id, title, requireProof, due, repeatRule, repeatSlot, successorId: liveSuccessorId },
       offset: reminders.offsetMinutes,
       nagEveryMinutes: reminders.nagEveryMinutes,
       snooze: snoozeColumns,

@@ -1,5 +1,5 @@
-import { catchUpDue } from "@packages/domain/repeat/occurrences";
-import { slotAt } from "@packages/domain/repeat/seriesDates";
+import { catchUpDue, successorSlot } from "@packages/domain/repeat/occurrences";
+import { addDays } from "@packages/domain/time/wallTime";
 
 import type { Tx } from "../store/store";
 import { recordChanges } from "../task/taskHistory";
@@ -17,8 +17,8 @@ async function moveInSeries(tx: Tx, task: Task, { due, repeatSlot }: Position): 
 export async function catchUp(tx: Tx, taskId: string): Promise<Task> {
   const task = await requireTask(tx.db, taskId);
   const due = catchUpDue(task, tx.now);
-  if (due && task.due && task.status === "open") {
-    const repeatSlot = { ...(task.repeatSlot ?? slotAt(task.due)), ...due };
+  if (due && task.status === "open") {
+    const repeatSlot = successorSlot(task, tx.now.date, addDays(due.date, -1));
     await moveInSeries(tx, task, { due, repeatSlot });
   }
   return task;

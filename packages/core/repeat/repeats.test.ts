@@ -5,13 +5,17 @@ import {
   ZONES,
   addTask,
   launchReminding,
+  pendingTimes,
   tasksThatAre,
   waitUntil,
 } from "../../../test/reminder/remindingApp";
+import { readCalendar } from "../calendar/calendarQuery";
+import { keepReading } from "../media/readPhoto";
 import { completeWithProof, undoTick } from "../proof/proofCommands";
 import { readReminders } from "../reminder/reminderRows";
 import { createWording } from "../settings/wording";
 import { completeTask, reopenTask } from "../task/completeTask";
+import { deleteTasks, restoreTask } from "../task/deleteTasks";
 import { editTask } from "../task/editTask";
 import { postponeTask, undoPostpone } from "../task/postponeTasks";
 import { readTaskDetail } from "../task/taskDetailQuery";
@@ -97,6 +101,17 @@ describe("a fixed repeat", () => {
     expect(await tick()).toEqual(["2027-04-15"]);
   });
 
+  it.each([
+    ["a tick", completeTask, "2027-02-05"],
+    ["catching up", catchUp, "2027-02-12"],
+  ])("turns from weekly to monthly on the day that %s has led to", async (_, advance, next) => {
+    const { app, id, tick, open } = await startSeries("2026-12-29", rule("week"));
+    await app.write((tx) => advance(tx, id));
+    const [current] = await open();
+    await app.write((tx) => editTask(tx, current.id, { repeatRule: rule("month") }));
+    expect(await tick()).toEqual([next]);
+  });
+
   it("completes up to the ticked occurrence, once, through an old instance's id", async () => {
     const { app, id, tick } = await startSeries("2027-01-04T08:00", rule("day"));
     expect(await tick(id, { occurrence: "2027-01-06", source: "widget" })).toEqual([
@@ -144,6 +159,59 @@ describe("taking a completion back", () => {
     expect(await tick(id)).toEqual(["2027-04-16"]);
   });
 
+  it("removes a successor that was only ticked and unticked, or read by the app itself", async () => {
+    const photo = { kind: "photo", filePath: "photo" };
+    const { app, id, tick, open, openDues } = await startSeries("2027-04-09", rule("week"), {
+      more: { attachments: [photo] },
+    });
+    await tick();
+    const [successor] = await open();
+    await tick();
+    await keepReading(app, photo, Promise.resolve([]));
+    for (const taskId of [successor.id, id]) await app.write((tx) => reopenTask(tx, taskId));
+    expect(await openDues()).toEqual(["2027-04-09"]);
+  });
+
+  it("keeps a successor that is done, or that has one of its own", async () => {
+    const { app, id, tick, open, openDues } = await startSeries("2027-04-09", rule("week"));
+    await tick();
+    const [second] = await open();
+    await tick();
+    const [third] = await open();
+    await app.write((tx) => reopenTask(tx, id));
+    expect(await tasksThatAre(app, "done")).toMatchObject([{ id: second.id }]);
+
+    await tick(id);
+    await app.write((tx) => editTask(tx, third.id, { notes: "The blue ones" }));
+    for (const taskId of [second.id, id]) await app.write((tx) => reopenTask(tx, taskId));
+    expect(await openDues()).toEqual(["2027-04-09", "2027-04-16", "2027-04-23"]);
+  });
+
+  it("takes the series back for as long as its successor is deleted", async () => {
+    const { app, id, tick, open } = await startSeries("2027-01-06T08:00", rule("day"));
+    await tick();
+    const [successor] = await open();
+    await app.write((tx) => editTask(tx, successor.id, { notes: "The blue ones" }));
+    await app.write((tx) => reopenTask(tx, id));
+    await app.write((tx) => deleteTasks(tx, [successor]));
+    expect(await pendingTimes(app)).toContain("2027-01-08T08:00");
+    const { coming } = await app.read((db) => readCalendar(db, "2027-01-09", "2027-01-07", 10));
+    expect(coming).toMatchObject([{ id }]);
+
+    await app.write((tx) => restoreTask(tx, successor.id));
+    expect(await tick(id)).toEqual(["2027-01-07T08:00"]);
+  });
+
+  it("starts no second series after a later instance was deleted from the Archive", async () => {
+    const { app, id, tick, open } = await startSeries("2027-04-09", rule("week"));
+    await tick();
+    const [second] = await open();
+    await tick();
+    await app.write((tx) => deleteTasks(tx, [second]));
+    await app.write((tx) => reopenTask(tx, id));
+    expect(await tick(id)).toEqual(["2027-04-23"]);
+  });
+
   it("takes the proof with it on Undo, keeps it on reopening, and never hands it on", async () => {
     const reminders = { offsets: [0, 15], nagEveryMinutes: 10 };
     const attachments = ["photo", "voiceMemo"].map((kind) => ({ kind, filePath: kind }));
@@ -168,6 +236,7 @@ describe("taking a completion back", () => {
     await prove("second");
     await app.write((tx) => reopenTask(tx, id));
     const third = await prove("third");
+    expect((await detail((await open())[0].id)).proofPhoto).toBeUndefined();
     await app.write((tx) => undoTick(tx, third));
     expect((await detail(id)).proofPhoto.filePath).toBe("second");
   });

@@ -10,11 +10,8 @@ import { recordChanges } from "../task/taskHistory";
 import { findTask, insertTasks } from "../task/taskRows";
 import type { Task } from "../task/taskTables";
 
-/** A successor that was deleted no longer carries the series. */
-export async function findSuccessor(db: Db, { successorId }: Task): Promise<Task | null> {
-  const successor = successorId ? await findTask(db, successorId) : null;
-  return successor?.status === "deleted" ? null : successor;
-}
+export const findSuccessor = async (db: Db, { successorId }: Task): Promise<Task | null> =>
+  successorId ? findTask(db, successorId) : null;
 
 /** It copies rows rather than calling commands, so what needed Pro is inherited after a refund too. */
 export async function createSuccessor(tx: Tx, task: Task, slot: RepeatSlot): Promise<string> {

@@ -36,6 +36,15 @@ export async function findOpenInstance(
   return task?.status === "open" ? task : null;
 }
 
+/** A tick is no edit, so a successor that is ticked and unticked is still untouched. */
+const saveCompletion = (tx: Tx, task: Task, at: Instant | null, successorId: string | null) =>
+  updateTask(tx, task, {
+    status: at === null ? "open" : "done",
+    completedAt: at,
+    successorId,
+    isUntouchedSuccessor: task.isUntouchedSuccessor,
+  });
+
 /** False when the task was not open, so the same tick from two sources counts once. */
 export async function completeTask(
   tx: Tx,
@@ -45,9 +54,8 @@ export async function completeTask(
   const task = await findOpenInstance(tx.db, taskId, occurrence);
   if (!task) return false;
   const slot = successorSlot(task, momentAt(at, tx.now.zone).date, occurrence);
-  const kept = await findSuccessor(tx.db, task);
-  const successorId = kept?.id ?? (slot && (await createSuccessor(tx, task, slot)));
-  await updateTask(tx, task, { status: "done", completedAt: at, successorId });
+  const successorId = task.successorId ?? (slot && (await createSuccessor(tx, task, slot)));
+  await saveCompletion(tx, task, at, successorId);
   await recordChanges(tx, [{ taskId: task.id, change: { kind: "completed" }, at }], source);
   return true;
 }
@@ -61,9 +69,10 @@ export async function reopenTask(
   const task = await findTask(tx.db, taskId);
   if (task?.status !== "done") return false;
   const successor = await findSuccessor(tx.db, task);
-  if (successor?.isUntouchedSuccessor) await eraseTask(tx, successor);
-  const successorId = successor && !successor.isUntouchedSuccessor ? successor.id : null;
-  await updateTask(tx, task, { status: "open", completedAt: null, successorId });
+  const isAsMade =
+    successor?.isUntouchedSuccessor && successor.status === "open" && !successor.successorId;
+  if (isAsMade) await eraseTask(tx, successor);
+  await saveCompletion(tx, task, null, isAsMade ? null : task.successorId);
   await recordChanges(tx, [{ taskId, change: { kind: "reopened" } }], source);
   return true;
 }

@@ -70,6 +70,14 @@ describe("changing a task", () => {
     ]);
   });
 
+  it("makes an ordinary task of an event that loses its date", async () => {
+    const app = await launchTestApp({ now: "2027-01-07T09:30" });
+    const due = dueFromText("2027-01-06T10:00");
+    const id = await app.write((tx) => createTask(tx, { title: "Dentist", due, eventMinutes: 30 }));
+    for (const next of [null, due]) await app.write((tx) => editTask(tx, id, { due: next }));
+    expect(await app.write(moveOverdueToToday)).toMatchObject([{ id }]);
+  });
+
   it("moves overdue tasks to today with their times, and back on Undo", async () => {
     const app = await launchTestApp({ now: "2027-01-07T09:30" });
     const dues = ["2027-01-02", "2027-01-06T16:00", "2027-01-07T08:00"];

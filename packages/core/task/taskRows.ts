@@ -1,4 +1,4 @@
-import { eq, inArray } from "drizzle-orm";
+import { eq, getTableColumns, inArray, sql } from "drizzle-orm";
 import type { SQLiteUpdateSetSource } from "drizzle-orm/sqlite-core";
 
 import { refusal } from "../refusal";
@@ -12,8 +12,16 @@ import { type Task, tasks } from "./taskTables";
 
 export type NewTask = typeof tasks.$inferInsert;
 
+/** Read this in place of the column: a successor that was deleted while open carries no series. */
+export const liveSuccessorId = sql<string | null>`(
+  select later.id from ${tasks} later where later.id = ${tasks}.successor_id
+    and (later.status <> 'deleted' or later.successor_id is not null))`;
+
 export async function findTask(db: Db, id: string): Promise<Task | null> {
-  const [task] = await db.select().from(tasks).where(eq(tasks.id, id));
+  const [task] = await db
+    .select({ ...getTableColumns(tasks), successorId: liveSuccessorId })
+    .from(tasks)
+    .where(eq(tasks.id, id));
   return task ?? null;
 }
 

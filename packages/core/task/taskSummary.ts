@@ -4,6 +4,7 @@ import { attachments } from "../attachment/attachmentTables";
 import { lists } from "../list/listTables";
 import { reminders } from "../reminder/reminderTables";
 import type { Db } from "../store/store";
+import { liveSuccessorId } from "./taskRows";
 import { tasks } from "./taskTables";
 
 const ofThisTask = sql`from ${attachments} where ${attachments.taskId} = ${tasks.id}`;
@@ -21,7 +22,7 @@ export const selectTaskSummaries = (db: Db) =>
       requireProof: tasks.requireProof,
       repeatRule: tasks.repeatRule,
       repeatSlot: tasks.repeatSlot,
-      successorId: tasks.successorId,
+      successorId: liveSuccessorId,
       eventMinutes: tasks.eventMinutes,
       list: { id: lists.id, name: lists.name, colorHex: lists.colorHex, isInbox: lists.isInbox },
       // "proofPhoto" sorts after "photo", so a done task shows its proof.

@@ -46,7 +46,10 @@ export function successorSlot(
     return date ? slotAt({ date, time: slot.time }) : null;
   }
   const date = seriesDateAfter(repeatRule, slot, later(own.date, occurrence ?? own.date));
-  return date ? { ...slot, date } : null;
+  if (!date) return null;
+  // Only a series of months has an anchor day. Another would bring a stale one to a changed rule.
+  const isAnchored = repeatRule.unit === "month" || repeatRule.unit === "year";
+  return isAnchored ? { ...slot, date } : slotAt({ date, time: slot.time });
 }
 
 /** The first occurrence that is not past, for a fixed repeat that is overdue. */
