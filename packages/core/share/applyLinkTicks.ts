@@ -1,5 +1,5 @@
 import type { OwnerView } from "@packages/domain/share/shareProtocol";
-import { and, inArray, ne } from "drizzle-orm";
+import { and, inArray, ne, sql } from "drizzle-orm";
 
 import { batches } from "../store/batches";
 import type { Tx } from "../store/store";
@@ -15,14 +15,15 @@ export async function applyLinkTicks(tx: Tx, share: Share, { items }: OwnerView)
   const outbox = await readOutbox(tx.db, share.id);
   const knownTicks = await readTicksByTask(tx.db, share.id, itemIds);
   // A deleted task's ticks stay unseen, and so count when it is restored.
-  const kept = await tx.db
+  const newestFirst = await tx.db
     .select({ id: tasks.id, listId: tasks.listId })
     .from(tasks)
-    .where(and(inArray(tasks.id, itemIds), ne(tasks.status, "deleted")));
-  const listOf = new Map(kept.map((task) => [task.id, task.listId]));
-  const unticked: string[] = [];
+    .where(and(inArray(tasks.id, itemIds), ne(tasks.status, "deleted")))
+    .orderBy(sql`rowid desc`);
+  const keptIds = new Set(newestFirst.map((task) => task.id));
+  const unticked = new Set<string>();
 
-  for (const { id: taskId, ticks } of items.filter((item) => listOf.has(item.id))) {
+  for (const { id: taskId, ticks } of items.filter((item) => keptIds.has(item.id))) {
     const known = new Set(knownTicks.get(taskId));
     const shown = new Set(ticks);
     const fresh = [...shown].filter((id) => !known.has(id) && !outbox.retract.has(id));
@@ -30,12 +31,13 @@ export async function applyLinkTicks(tx: Tx, share: Share, { items }: OwnerView)
 
     await forgetTicks(tx, share.id, takenBack);
     if (fresh.length > 0) await completeByLink(tx, share.id, taskId, fresh);
-    else if (known.size > 0 && takenBack.length === known.size) unticked.push(taskId);
+    else if (known.size > 0 && takenBack.length === known.size) unticked.add(taskId);
   }
 
   // Last, since reopening erases an untouched successor, and this view may hold a tick on that.
-  for (const taskId of unticked)
-    if (listOf.get(taskId) === share.listId) await reopenTask(tx, taskId, "link");
+  // A series is taken back from its end.
+  for (const { id, listId } of newestFirst)
+    if (unticked.has(id) && listId === share.listId) await reopenTask(tx, id, "link");
 }
 
 async function completeByLink(tx: Tx, shareId: string, taskId: string, tickIds: string[]) {

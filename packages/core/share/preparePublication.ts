@@ -24,7 +24,7 @@ async function readContent(tx: Tx, share: Share, region: Region): Promise<Conten
     .orderBy(eq(tasks.status, "done"), order)
     .limit(ITEMS_MAX);
   const items = await tx.db
-    .select({ id: tasks.id, title: tasks.title })
+    .select({ id: tasks.id, title: tasks.title, status: tasks.status })
     .from(tasks)
     .where(inArray(tasks.id, chosen))
     .orderBy(order);
@@ -35,7 +35,10 @@ async function readContent(tx: Tx, share: Share, region: Region): Promise<Conten
   );
   return {
     name: listLabel(list, (await readWording(tx.db, region)).t),
-    items: items.map((item) => ({ ...item, ticks: ticks.get(item.id) ?? [] })),
+    items: items
+      // A clock that is set back makes tasks recent that never got a tick, and would show as open.
+      .filter(({ id, status }) => status === "open" || ticks.get(id)?.length)
+      .map(({ id, title }) => ({ id, title, ticks: ticks.get(id) ?? [] })),
   };
 }
 

@@ -5,6 +5,8 @@ import { launchSharingApp } from "../../../test/share/launchSharingApp";
 import { deleteList } from "../list/deleteList";
 import { editList } from "../list/editList";
 import { completeTask, reopenTask } from "../task/completeTask";
+import { createTask } from "../task/createTasks";
+import { deleteTasks } from "../task/deleteTasks";
 import { editTask } from "../task/editTask";
 import { readHistory } from "../task/taskHistory";
 import { shareList, stopSharing } from "./shareCommands";
@@ -53,6 +55,43 @@ test("a recipient's tick stops the reminders, continues the repeat and is named 
   await app.comeBack();
   expect(await reminderTimes()).toEqual(["2027-01-07T17:00:00.000Z"]);
   expect(await onPage(app)).toEqual([["Water the plants", false]]);
+});
+
+test("ticks on a repeat and on its successor, taken back together, leave one task", async () => {
+  const repeatRule = { mode: "fixed", interval: 1, unit: "week" };
+  const app = await launchSharingApp([{ title: "Bins", repeatRule }]);
+  const ticks = [];
+  for (const tickId of [crypto.randomUUID(), crypto.randomUUID()]) {
+    const { id } = (await app.server.view(app.shareId)).items.find((item) => !item.done);
+    ticks.push([id, tickId]);
+    await app.server.tick(app.shareId, id, tickId);
+    await app.comeBack();
+  }
+  for (const tick of ticks) await app.server.tick(app.shareId, ...tick, false);
+  await app.comeBack();
+  expect(await onPage(app)).toEqual([["Bins", false]]);
+});
+
+test("a deleted task leaves the link, whether it was open or done", async () => {
+  const app = await launchSharingApp(TWO);
+  await app.write((tx) => completeTask(tx, app.ids[0]));
+  const both = app.ids.map((id) => ({ id, listId: app.listId }));
+  await app.write((tx) => deleteTasks(tx, both));
+  await app.runner.settle();
+  expect(await onPage(app)).toEqual([]);
+});
+
+test("a clock that is set back doesn't show a task done long ago as open", async () => {
+  const app = await launchSharingApp([]);
+  const { clock } = app.ports;
+  await app.write(async (tx) => {
+    const id = await createTask(tx, { title: "Lemonade", listId: app.listId });
+    await completeTask(tx, id, { at: clock.now() - 8 * DAY });
+  });
+  await app.runner.settle();
+  clock.set(clock.now() - 2 * DAY);
+  await app.comeBack();
+  expect(await onPage(app)).toEqual([]);
 });
 
 test("nothing but the name, titles, ticks and ids ever leaves the phone", async () => {

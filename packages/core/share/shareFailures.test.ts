@@ -107,6 +107,16 @@ test("a request that hangs is given up, and tried again", async () => {
   expect(await doneOnPage(app)).toEqual([true, false]);
 });
 
+test("a 404 after a first PUT that was lost is no revoke", async () => {
+  const app = await launchSharingApp(TWO);
+  app.answerWith(hotelPortal);
+  const shareId = await shareAnother(app, "Camping");
+  await app.runner.settle();
+  app.answerWith(app.server.answer);
+  await app.comeBack();
+  expect(await app.server.view(shareId)).toMatchObject({ name: "Camping" });
+});
+
 test("a server that no longer knows the list shows it as revoked, with every task kept", async () => {
   const app = await launchSharingApp(TWO);
   app.answerWith(createMemoryShareServer().answer);

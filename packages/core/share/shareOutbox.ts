@@ -1,3 +1,4 @@
+import { DAY_MS } from "@packages/domain/time/wallTime";
 import { and, eq, gte, notExists, sql } from "drizzle-orm";
 import { v4 as newId } from "uuid";
 
@@ -7,7 +8,7 @@ import { tasks } from "../task/taskTables";
 import { forgetTicks, readShares, updateShare } from "./shareRows";
 import { type Share, type SharePayload, shareChanges, shareTicks } from "./shareTables";
 
-const DONE_SHOWN_MS = 7 * 24 * 60 * 60_000;
+const DONE_SHOWN_MS = 7 * DAY_MS;
 
 /** The plus keeps SQLite on the index of completion times, and off the list's whole archive. */
 export const recentlyDoneIn = ({ now }: Tx, { listId }: Share) =>
