@@ -10,6 +10,8 @@ export type NotificationBody = {
   target: AlertTarget | null;
   /** Done has to open the app, for the camera. */
   needsProof: boolean;
+  /** The time zone whose clocks it was timed by. */
+  zone?: string;
 };
 
 export type LocalNotification = { id: string; at: Instant; body: NotificationBody };

@@ -1,4 +1,5 @@
 import { NOTICE_ID } from "@packages/domain/reminder/notificationId";
+import { type Moment, instantOf, momentAt } from "@packages/domain/time/timeZone";
 import { DAY_MS } from "@packages/domain/time/wallTime";
 import type { LocalNotification, Notifier } from "@packages/platform/notifier";
 import type { Unsubscribe } from "@packages/platform/subscription";
@@ -22,7 +23,11 @@ import { readWantedNotifications } from "./wantedNotifications";
 const REFILL_LEAD_MS = 30_000;
 
 const fingerprint = ({ id, at, body }: LocalNotification) =>
-  JSON.stringify([id, at, body.title, body.text, body.needsProof]);
+  JSON.stringify([id, at, body.title, body.text, body.needsProof, body.zone]);
+
+/** After a journey east, the clock can be past the time of one that is still waiting. */
+const isSkipped = ({ at, body: { zone } }: LocalNotification, now: Moment) =>
+  zone !== undefined && zone !== now.zone && instantOf(momentAt(at, zone), now.zone) <= now.instant;
 
 /** Cancels first, so that the system's cap is never passed, then schedules the nearest first. */
 async function applyDifference(
@@ -60,11 +65,16 @@ export function createAlertReconciler({ ports, store }: Core): Reconciler {
       const { t, wanted, late, currentIds, badge } = await store.read(async (db) => {
         const now = currentMoment(clock);
         const wording = await readWording(db, ports.region());
-        const late = pending.filter(({ at }) => at <= now.instant);
+        const wanted = await readWantedNotifications(db, now, wording);
+        const late = pending.filter(
+          (each) =>
+            each.at <= now.instant ||
+            (isSkipped(each, now) && !wanted.some(({ id }) => id === each.id)),
+        );
         return {
           t: wording.t,
           late,
-          wanted: await readWantedNotifications(db, now, wording),
+          wanted,
           currentIds: await readCurrentIds(db, [...delivered, ...late]),
           badge: (await readSetting(db, badgeSetting))
             ? (await readDated(db, now.date, 0, now.time)).toDoCount
@@ -80,7 +90,8 @@ export function createAlertReconciler({ ports, store }: Core): Reconciler {
       for (const notification of late) {
         const { id, at, body } = notification;
         await notifier.cancel(id);
-        if (currentIds.has(id) && isUnseen(notification)) await notifier.schedule(id, at, body);
+        if (currentIds.has(id) && isUnseen(notification))
+          await notifier.schedule(id, Math.min(at, clock.now()), body);
       }
       const waiting = pending.filter((notification) => !late.includes(notification));
       await applyDifference(notifier, waiting, wanted.filter(isUnseen));

@@ -66,6 +66,20 @@ describe("what fires", () => {
     expect(await notifier.pending()).toMatchObject([{ at: Date.parse("2027-08-10T12:00Z") }]);
   });
 
+  it("shows a reminder at once, and once, when a flight east skips its time", async () => {
+    const app = await launchReminding({ now: "2027-08-09T10:00", zone: "America/New_York" });
+    const reminders = { offsets: [0, 15], nagEveryMinutes: null };
+    await addTask(app, "Pill", "2027-08-09T14:00", { reminders });
+    await addTask(app, "Dinner", "2027-08-09T19:00");
+    await app.runner.settle();
+    app.ports.clock.setZone("Europe/Berlin");
+    await app.runner.reconcile();
+    await app.runner.reconcile();
+    await waitUntil(app, "2027-08-11T00:00");
+    expect(firedTimes(app)).toEqual(["16:00", "19:00"]);
+    expect(app.ports.notifier.fired[0].body).toMatchObject({ title: "Pill" });
+  });
+
   it("fires 20 reminders beside five nagging tasks with the app closed for a week", async () => {
     const app = await launchReminding();
     const titles = Array.from({ length: 20 }, (_, index) => `Reminder ${index}`);
@@ -168,6 +182,17 @@ describe("a notification's buttons", () => {
     expect(moves).toMatchObject([{ due: { time: "10:00" } }]);
     expect((await pendingTimes(app))[0]).toBe("2027-01-07T13:00");
     await app.write((tx) => undoPostpone(tx, moves));
+    expect((await pendingTimes(app))[0]).toBe("2027-01-07T10:12");
+  });
+
+  it("Snooze on today's occurrence outlasts a tick on yesterday's", async () => {
+    const app = await launchReminding();
+    const id = await addTask(app, "Pill", "2027-01-06T10:00", {
+      repeatRule: { mode: "fixed", interval: 1, unit: "day" },
+    });
+    await waitUntil(app, "2027-01-07T10:02");
+    await press(app, "snooze");
+    await app.write((tx) => completeTask(tx, id));
     expect((await pendingTimes(app))[0]).toBe("2027-01-07T10:12");
   });
 

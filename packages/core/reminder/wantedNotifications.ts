@@ -25,7 +25,7 @@ export async function readWantedNotifications(
     const text = when
       ? t(isNag ? "reminder.stillOpen" : "reminder.due", { when })
       : t("reminder.one");
-    const body = { title: task.title, text, target, needsProof: task.requireProof };
+    const body = { title: task.title, text, target, needsProof: task.requireProof, zone: now.zone };
     return { id: notificationId(target, at), at, body };
   });
   if (noticeAt === null) return wanted;
