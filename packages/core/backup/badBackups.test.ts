@@ -7,6 +7,7 @@ import { everything, exportBytes, importBytes } from "../../../test/backup/backu
 import { addHousehold, addMedia } from "../../../test/backup/household";
 import { unzip, withDatabase, withManifest, withSql, zip } from "../../../test/backup/zips";
 import { launchTestApp } from "../../../test/testApp";
+import { readWording } from "../settings/wording";
 import { createTasks } from "../task/createTasks";
 
 /** A backup, and another phone with 5 tasks, 2 photos and 3 pending reminders. */
@@ -81,6 +82,13 @@ describe("a backup zipped again imports the same", () => {
   });
 });
 
+it("a setting that only a later version knows falls back to its default", async () => {
+  const { app, bytes } = await twoPhones();
+  const french = `replace into settings values ('language', '"fr"')`;
+  await importBytes(app, await zip(withSql(await unzip(bytes), french)));
+  expect((await app.read((db) => readWording(db, app.ports.region()))).language).toBe("en");
+});
+
 const REFUSED = {
   notABackup: {
     "a photo": () => text("\xff\xd8\xff a photo of some length, and not a zip"),
@@ -122,6 +130,7 @@ const REFUSED = {
     "no Inbox": (files) => zip(withSql(files, "update lists set is_inbox = 0")),
     "an unreadable date": (files) => zip(withSql(files, "update tasks set due_at = 'soon'")),
     "an unreadable setting": (files) => zip(withSql(files, "update settings set value = '{'")),
+    "an unreadable repeat": (files) => zip(withSql(files, "update tasks set repeat_slot = '{'")),
     "a column too few": (files) => zip(withSql(files, "alter table tasks drop column notes")),
     "a trigger": (files) =>
       zip(withSql(files, "create trigger wipe after insert on lists begin delete from tasks; end")),

@@ -2,16 +2,19 @@ import { isMediaPath } from "@packages/domain/backup/manifest";
 import { INBOX_ID } from "@packages/domain/list/listSchema";
 import type { SqlConnection } from "@packages/platform/database";
 import type { Ports } from "@packages/platform/ports";
-import { sql } from "drizzle-orm";
+import { type Table, getTableColumns, sql } from "drizzle-orm";
 
 import { readMediaPaths } from "../attachment/attachmentRows";
 import { attachments } from "../attachment/attachmentTables";
 import { lists } from "../list/listTables";
 import { refusal } from "../refusal";
 import { settings } from "../settings/settingTables";
+import { shareChanges } from "../share/shareTables";
 import { SCHEMA_VERSION } from "../store/migrate";
 import { type Db, type Store, createStore } from "../store/store";
+import { syncAttempts, syncLinks } from "../sync/syncTables";
 import { taskEvents, tasks } from "../task/taskTables";
+import { templates } from "../template/templateTables";
 import { readCounts } from "./backupQueries";
 
 /** Opens a database in the app's folder for the length of `work`. */
@@ -25,6 +28,18 @@ export async function withDatabaseFile<Result>(
   return work(store, connection).finally(store.close);
 }
 
+const JSON_COLUMNS = [
+  tasks,
+  taskEvents,
+  attachments,
+  templates,
+  shareChanges,
+  syncLinks,
+  syncAttempts,
+]
+  .flatMap((table: Table) => Object.values(getTableColumns(table)))
+  .filter((column) => column.dataType === "json");
+
 // Each finds no row in a sound database. The later ones look for values that would stop a screen.
 const FAULTS = [
   sql`select 1 from pragma_user_version where user_version <> ${SCHEMA_VERSION}`,
@@ -34,11 +49,10 @@ const FAULTS = [
   sql`select 1 from ${lists} where typeof(${lists.name}) <> 'text' or ${lists.name} = '' or ${lists.colorHex} not glob '#*'`,
   sql`select 1 from ${tasks} where typeof(${tasks.title}) <> 'text'
     or ${tasks.status} not in ('open', 'done', 'deleted')
-    or date(${tasks.due}) is not substr(${tasks.due}, 1, 10)
-    or not json_valid(ifnull(${tasks.repeatRule}, 'null'))`,
-  sql`select 1 from ${attachments} where not json_valid(ifnull(${attachments.ocrLines}, 'null'))`,
-  sql`select 1 from ${taskEvents} where not json_valid(${taskEvents.change})`,
-  sql`select 1 from ${settings} where not json_valid(${settings.value})`,
+    or date(${tasks.due}) is not substr(${tasks.due}, 1, 10)`,
+  ...[settings.value, ...JSON_COLUMNS].map(
+    (column) => sql`select 1 from ${column.table} where not json_valid(ifnull(${column}, 'null'))`,
+  ),
 ];
 
 /** What a database holds. Rejects unless this version of the app can work with it. */

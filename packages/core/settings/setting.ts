@@ -13,9 +13,10 @@ export const defineSetting = <Value>(
   initial: NoInfer<Value>,
 ): Setting<Value> => ({ key, schema, initial });
 
+/** A value that only another version of the app knows, as a backup can bring, counts as unset. */
 export async function readSetting<Value>(db: Db, setting: Setting<Value>): Promise<Value> {
   const [row] = await db.select().from(settings).where(eq(settings.key, setting.key));
-  return row ? setting.schema.parse(JSON.parse(row.value)) : setting.initial;
+  return row ? setting.schema.catch(setting.initial).parse(JSON.parse(row.value)) : setting.initial;
 }
 
 export async function writeSetting<Value>(
