@@ -11,5 +11,6 @@ it.each([
 ])("reads %j as two items", (text) => expect(pastedLines(text)).toEqual(["Milk", "Eggs"]));
 
 it("keeps numbers that belong to the text", () => {
+  expect(pastedLines("1. Rate zahlen")).toEqual(["1. Rate zahlen"]);
   expect(pastedLines("3. März Miete\n-5 degrees")).toEqual(["3. März Miete", "-5 degrees"]);
 });

@@ -8,6 +8,7 @@ export function pastedLines(text: string): string[] {
     .split(/[\r\n\u2028\u2029]+/)
     .map((line) => line.trim().replace(BULLET, ""))
     .filter(Boolean);
-  const countsUp = lines.every((line, index) => Number(NUMBER.exec(line)?.[1]) === index + 1);
+  const countsUp =
+    lines.length > 1 && lines.every((line, index) => Number(NUMBER.exec(line)?.[1]) === index + 1);
   return countsUp ? lines.map((line) => line.replace(NUMBER, "")) : lines;
 }
