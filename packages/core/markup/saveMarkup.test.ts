@@ -3,7 +3,7 @@ import { readFile } from "node:fs/promises";
 import { marksFromJson } from "@packages/domain/markup/markupSchema";
 import { expect, it } from "vitest";
 
-import { launchTestApp } from "../../../test/testApp";
+import { launchTestApp, relaunch } from "../../../test/testApp";
 import { storePhoto } from "../media/storePhoto";
 import { createTasks } from "../task/createTasks";
 import { readTaskDetail } from "../task/taskDetailQuery";
@@ -25,7 +25,8 @@ async function twoTasksWithOnePhoto() {
     Promise.all(ids.map(async (id) => (await app.read((db) => readTaskDetail(db, id))).photo));
   const before = await readPhotos();
   return {
-    files,
+app,
+files,
     before,
     readPhotos,
     markFirst: (marks) => saveMarkup(app, before[0].id, marks, () => photos.shoot("marked")),
@@ -34,8 +35,9 @@ async function twoTasksWithOnePhoto() {
 }
 
 it("keeps the marks and a flat copy for one task, and leaves the shared original alone", async () => {
-  const { before, markFirst, readPhotos, contentOf } = await twoTasksWithOnePhoto();
-  await markFirst([ARROW]);
+  const { app, before, markFirst, readPhotos, contentOf } = await twoTasksWithOnePhoto();
+await markFirst([ARROW]);
+await (await relaunch(app)).runner.reconcile(["sweep"]);
 
   const [first, second] = await readPhotos();
   expect(marksFromJson(first.markupJson)).toEqual([ARROW]);
