@@ -25,8 +25,8 @@ async function twoTasksWithOnePhoto() {
     Promise.all(ids.map(async (id) => (await app.read((db) => readTaskDetail(db, id))).photo));
   const before = await readPhotos();
   return {
-app,
-files,
+    app,
+    files,
     before,
     readPhotos,
     markFirst: (marks) => saveMarkup(app, before[0].id, marks, () => photos.shoot("marked")),
@@ -36,10 +36,10 @@ files,
 
 it("keeps the marks and a flat copy for one task, and leaves the shared original alone", async () => {
   const { app, before, markFirst, readPhotos, contentOf } = await twoTasksWithOnePhoto();
-await markFirst([ARROW]);
-await (await relaunch(app)).runner.reconcile(["sweep"]);
-
+  await markFirst([ARROW]);
   const [first, second] = await readPhotos();
+  await (await relaunch(app)).runner.reconcile(["sweep"]);
+
   expect(marksFromJson(first.markupJson)).toEqual([ARROW]);
   expect(await contentOf(first.markedPath)).toContain("marked");
   expect(await contentOf(first.markedThumbnailPath)).toContain("marked");

@@ -29,8 +29,8 @@ export async function editTask(
   const isNewRule = JSON.stringify(repeatRule) !== JSON.stringify(task.repeatRule);
   if (isRescheduled || isNewRule)
     patch.repeatSlot = repeatRule && due && movedSlot(task.repeatSlot, due);
-// An event has a date. Without one this is an ordinary task, which can be overdue later on.
-if (!due) patch.eventMinutes = null;
+  // An event has a date. Without one this is an ordinary task, which can be overdue later on.
+  if (!due) patch.eventMinutes = null;
 
   const changes: TaskChange[] = [];
   if (title !== task.title) {
