@@ -10,6 +10,9 @@ type SourceMap = { sources: string[]; sourcesContent: (string | null)[] };
 
 // Each has been read: it looks before it calls, or the app doesn't use that part.
 const HARMLESS = [
+  "zip.js/lib/core/streams/aes-crypto-stream.js",
+  "zip.js/lib/core/util/opfs-temp-stream.js",
+  "zip.js/lib/core/util/sync-access-handle-temp-stream.js",
   "drizzle-orm/cache/core/cache.js",
   "drizzle-orm/sqlite-core/columns/blob.js",
   // Without Intl.PluralRules it knows "one" and "other", which is all that English and German need.
