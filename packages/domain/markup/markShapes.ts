@@ -1,3 +1,4 @@
+import type { Box } from "../attachment/recognizedLine";
 import type { Mark, Point } from "./markupSchema";
 
 const BARB_ANGLE = Math.PI / 6;
@@ -24,6 +25,15 @@ export function linesOf(mark: Mark): Point[][] {
   return mark.kind === "arrow"
     ? [[from, to], arrowHead(from, to, mark.width)]
     : [[from, [to[0], from[1]], to, [from[0], to[1]], from]];
+}
+
+/** The part of the photo that a mark lies in. */
+export function boxAround(mark: Mark, photo: { width: number; height: number }): Box {
+  const points = linesOf(mark).flat();
+  const across = points.map(([x]) => x / photo.width);
+  const down = points.map(([, y]) => y / photo.height);
+  const [x, y] = [Math.min(...across), Math.min(...down)];
+  return { x, y, width: Math.max(...across) - x, height: Math.max(...down) - y };
 }
 
 const halfway = (a: number, b: number) => Math.round((a + b) * 10) / 20;
