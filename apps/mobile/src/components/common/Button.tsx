@@ -17,7 +17,7 @@ const VARIANTS = {
   quiet: { box: "", tone: "accent" },
 } as const;
 
-type Props = Omit<PressableProps, "children"> & {
+export type ButtonProps = Omit<PressableProps, "children"> & {
   label: string;
   variant?: keyof typeof VARIANTS;
   icon?: LucideIcon;
@@ -34,7 +34,7 @@ export function Button({
   children,
   className = "",
   ...props
-}: Props) {
+}: ButtonProps) {
   const { box, tone } = VARIANTS[variant];
   return (
     <Tap

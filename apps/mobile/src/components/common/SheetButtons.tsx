@@ -1,22 +1,28 @@
 import { useWording } from "../../hooks/useWording";
-import { Button } from "./Button";
+import { Button, type ButtonProps } from "./Button";
 import { ButtonRow } from "./ButtonRow";
 import { closeSheet } from "./sheets";
 
-type Props = { label: string; onPress(): void; onRemove?(): void };
+type Props = ButtonProps & {
+  /** What differs from a Cancel that closes the sheet. */
+  cancel?: Partial<ButtonProps>;
+  /** For something that exists already, Remove takes the place of Cancel. */
+  onRemove?(): void;
+};
 
-/** Cancel and confirm. For something that exists already, Remove takes the place of Cancel. */
-export function SheetButtons({ label, onPress, onRemove }: Props) {
+/** The foot of a sheet: Cancel, and the button that the other props describe. */
+export function SheetButtons({ cancel, onRemove, ...confirm }: Props) {
   const { t } = useWording();
   return (
-    <ButtonRow>
+    <ButtonRow className="mt-1">
       <Button
         variant={onRemove ? "destructive" : "secondary"}
         label={t(onRemove ? "common.remove" : "common.cancel")}
         onPress={onRemove ?? closeSheet}
         className="grow"
+        {...cancel}
       />
-      <Button label={label} onPress={onPress} className="grow" />
+      <Button className="grow" {...confirm} />
     </ButtonRow>
   );
 }

@@ -1,8 +1,7 @@
 import { i18n } from "@packages/i18n/translate";
 
-import { Button } from "./Button";
-import { ButtonRow } from "./ButtonRow";
 import { Sheet } from "./Sheet";
+import { SheetButtons } from "./SheetButtons";
 import { closeSheet, openSheet } from "./sheets";
 import { Text } from "./Text";
 
@@ -30,20 +29,12 @@ export const confirm = ({
     openSheet(
       <Sheet title={title}>
         <Text tone="muted">{body}</Text>
-        <ButtonRow className="mt-2">
-          <Button
-            variant="secondary"
-            label={cancelLabel}
-            onPress={answer(false)}
-            className="grow"
-          />
-          <Button
-            variant={isDestructive ? "destructive" : "primary"}
-            label={confirmLabel}
-            onPress={answer(true)}
-            className="grow"
-          />
-        </ButtonRow>
+        <SheetButtons
+          variant={isDestructive ? "destructive" : "primary"}
+          label={confirmLabel}
+          onPress={answer(true)}
+          cancel={{ label: cancelLabel, onPress: answer(false) }}
+        />
       </Sheet>,
       () => resolve(false),
     );

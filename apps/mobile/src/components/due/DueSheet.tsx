@@ -8,10 +8,9 @@ import { View } from "react-native";
 
 import { useNow } from "../../hooks/useNow";
 import { useWording } from "../../hooks/useWording";
-import { Button } from "../common/Button";
-import { ButtonRow } from "../common/ButtonRow";
 import { IconButton } from "../common/IconButton";
 import { Sheet } from "../common/Sheet";
+import { SheetButtons } from "../common/SheetButtons";
 import { closeSheet } from "../common/sheets";
 import { Text } from "../common/Text";
 import { MonthGrid } from "./MonthGrid";
@@ -61,15 +60,11 @@ export function DueSheet({ value, onPick, onClear }: Props) {
         </View>
       </View>
       <TimeChips value={due.time} onChange={(time) => setDue({ ...due, time })} />
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={t(clear ? "due.none" : "common.cancel")}
-          onPress={closeAnd(clear)}
-          className="grow"
-        />
-        <Button label={t("due.set")} onPress={closeAnd(() => onPick(due))} className="grow" />
-      </ButtonRow>
+      <SheetButtons
+        label={t("due.set")}
+        onPress={closeAnd(() => onPick(due))}
+        cancel={clear && { label: t("due.none"), onPress: closeAnd(clear) }}
+      />
     </Sheet>
   );
 }

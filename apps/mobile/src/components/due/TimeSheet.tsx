@@ -3,9 +3,8 @@ import { useState } from "react";
 import type { WallTime } from "@packages/domain/time/wallTime";
 
 import { useWording } from "../../hooks/useWording";
-import { Button } from "../common/Button";
-import { ButtonRow } from "../common/ButtonRow";
 import { Sheet } from "../common/Sheet";
+import { SheetButtons } from "../common/SheetButtons";
 import { closeSheet } from "../common/sheets";
 import { TimeGrid } from "./TimeGrid";
 
@@ -21,15 +20,7 @@ export function TimeSheet({ title, value, onPick }: Props) {
   return (
     <Sheet title={title ?? t("due.time")}>
       <TimeGrid value={time} onChange={setTime} />
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={t("common.cancel")}
-          onPress={closeSheet}
-          className="grow"
-        />
-        <Button label={t("due.setTime")} onPress={pick} className="grow" />
-      </ButtonRow>
+      <SheetButtons label={t("due.setTime")} onPress={pick} />
     </Sheet>
   );
 }

@@ -1,11 +1,9 @@
 import { Platform } from "react-native";
 
 import { useWording } from "../../hooks/useWording";
-import { Button } from "../common/Button";
-import { ButtonRow } from "../common/ButtonRow";
 import { Field } from "../common/Field";
 import { Sheet } from "../common/Sheet";
-import { closeSheet } from "../common/sheets";
+import { SheetButtons } from "../common/SheetButtons";
 import { ColorChoices } from "./ColorChoices";
 import { ListBadge } from "./ListBadge";
 import { type ListEditing, useListEditor } from "./useListEditor";
@@ -35,15 +33,7 @@ export function ListEditorSheet({ list, onCreated }: ListEditing) {
         />
       )}
       <ColorChoices colorHex={colorHex} onChange={setColor} />
-      <ButtonRow className="mt-1">
-        <Button
-          variant="secondary"
-          label={t("common.cancel")}
-          onPress={closeSheet}
-          className="grow"
-        />
-        <Button label={t(list ? "common.save" : "lists.create")} onPress={save} className="grow" />
-      </ButtonRow>
+      <SheetButtons label={t(list ? "common.save" : "lists.create")} onPress={save} />
     </Sheet>
   );
 }

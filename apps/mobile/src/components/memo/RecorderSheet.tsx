@@ -2,9 +2,8 @@ import type { Recording } from "@packages/core/memo/startRecording";
 import Square from "lucide-react-native/icons/square";
 
 import { useWording } from "../../hooks/useWording";
-import { Button } from "../common/Button";
-import { ButtonRow } from "../common/ButtonRow";
 import { Sheet } from "../common/Sheet";
+import { SheetButtons } from "../common/SheetButtons";
 import { KeepAwake } from "./KeepAwake";
 import { RecordingMeter } from "./RecordingMeter";
 
@@ -19,21 +18,14 @@ export function RecorderSheet({ recording, isDictation }: Props) {
     >
       <KeepAwake />
       <RecordingMeter recording={recording} />
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={t("memo.discard")}
-          onPress={recording.discard}
-          className="grow"
-        />
-        <Button
-          variant="amber"
-          icon={Square}
-          label={t("memo.stop")}
-          onPress={recording.stop}
-          className="grow-[3]"
-        />
-      </ButtonRow>
+      <SheetButtons
+        variant="amber"
+        icon={Square}
+        label={t("memo.stop")}
+        onPress={recording.stop}
+        className="grow-[3]"
+        cancel={{ label: t("memo.discard"), onPress: recording.discard }}
+      />
     </Sheet>
   );
 }

@@ -9,12 +9,11 @@ import {
 } from "@packages/domain/reminder/reminderSet";
 
 import { useWording } from "../../hooks/useWording";
-import { Button } from "../common/Button";
-import { ButtonRow } from "../common/ButtonRow";
+import { Segments } from "../common/Segments";
 import { Sheet } from "../common/Sheet";
+import { SheetButtons } from "../common/SheetButtons";
 import { closeSheet } from "../common/sheets";
 import { CountField, readCount } from "../repeat/CountField";
-import { Segments } from "../repeat/Segments";
 
 type Props = { kind: "customOffset" | "customNag"; onPick(minutes: number): void };
 
@@ -44,20 +43,7 @@ export function SpanSheet({ kind, onPick }: Props) {
         describe={(each) => t(`reminder.unit.${each}`)}
         onChange={setUnit}
       />
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={t("common.cancel")}
-          onPress={closeSheet}
-          className="grow"
-        />
-        <Button
-          label={t("reminder.use")}
-          disabled={Boolean(error)}
-          onPress={pick}
-          className="grow"
-        />
-      </ButtonRow>
+      <SheetButtons label={t("reminder.use")} disabled={Boolean(error)} onPress={pick} />
     </Sheet>
   );
 }

@@ -5,13 +5,12 @@ import type { WallDate } from "@packages/domain/time/wallTime";
 import CalendarSync from "lucide-react-native/icons/calendar-sync";
 
 import { useWording } from "../../hooks/useWording";
-import { Button } from "../common/Button";
-import { ButtonRow } from "../common/ButtonRow";
+import { Segments } from "../common/Segments";
 import { Sheet } from "../common/Sheet";
+import { SheetButtons } from "../common/SheetButtons";
 import { closeSheet } from "../common/sheets";
 import { Outlook } from "../reminder/Outlook";
 import { CountField } from "./CountField";
-import { Segments } from "./Segments";
 import { useRepeatEditor } from "./useRepeatEditor";
 import { WeekdayPicker } from "./WeekdayPicker";
 
@@ -53,20 +52,14 @@ export function RepeatSheet({ task, today, onPick }: Props) {
         <WeekdayPicker chosen={editor.weekdays} onToggle={editor.toggleWeekday} />
       )}
       {editor.dates ? <Outlook icon={CalendarSync} text={editor.dates} /> : null}
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={t(task.repeatRule ? "repeat.stop" : "common.cancel")}
-          onPress={task.repeatRule ? () => pick(null) : closeSheet}
-          className="grow"
-        />
-        <Button
-          label={t("repeat.set")}
-          disabled={!rule}
-          onPress={() => rule && pick(rule)}
-          className="grow"
-        />
-      </ButtonRow>
+      <SheetButtons
+        label={t("repeat.set")}
+        disabled={!rule}
+        onPress={() => rule && pick(rule)}
+        cancel={
+          task.repeatRule ? { label: t("repeat.stop"), onPress: () => pick(null) } : undefined
+        }
+      />
     </Sheet>
   );
 }

@@ -7,10 +7,10 @@ import { useWording } from "../../hooks/useWording";
 import { openScreen } from "../../navigation/routes";
 import { IconButton } from "../common/IconButton";
 import { Screen } from "../common/Screen";
+import { Segments } from "../common/Segments";
 import { openSheet } from "../common/sheets";
 import { TabHeader } from "../common/TabHeader";
 import { Archive } from "./Archive";
-import { Segments } from "./Segments";
 import { useWeek } from "./useWeek";
 import { WeekPictureSheet } from "./WeekPictureSheet";
 import { WeekReview } from "./WeekReview";
@@ -38,7 +38,11 @@ export function ReviewScreen() {
         )}
       </TabHeader>
       <Segments
-        labels={{ week: t("review.week"), archive: t("review.archive") }}
+        areTabs
+        label={t("tabs.Review")}
+        options={["week", "archive"]}
+        describe={(option) => t(`review.${option}`)}
+        className="mx-4 mb-3"
         value={page}
         onChange={setPage}
       />

@@ -3,10 +3,8 @@ import Share from "lucide-react-native/icons/share";
 import { View } from "react-native";
 
 import { useWording } from "../../hooks/useWording";
-import { Button } from "../common/Button";
-import { ButtonRow } from "../common/ButtonRow";
 import { Sheet } from "../common/Sheet";
-import { closeSheet } from "../common/sheets";
+import { SheetButtons } from "../common/SheetButtons";
 import { useWeekPicture } from "./useWeekPicture";
 import { WeekPoster } from "./WeekPoster";
 
@@ -26,22 +24,14 @@ export function WeekPictureSheet({ week }: { week: Week }) {
           />
         </View>
       )}
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={t("common.close")}
-          onPress={closeSheet}
-          className="grow"
-        />
-        <Button
-          icon={Share}
-          label={t("review.sharePicture")}
-          disabled={!isDrawn}
-          isBusy={isBusy}
-          onPress={share}
-          className="grow"
-        />
-      </ButtonRow>
+      <SheetButtons
+        icon={Share}
+        label={t("review.sharePicture")}
+        disabled={!isDrawn}
+        isBusy={isBusy}
+        onPress={share}
+        cancel={{ label: t("common.close") }}
+      />
     </Sheet>
   );
 }

@@ -3,11 +3,10 @@ import HardDrive from "lucide-react-native/icons/hard-drive";
 
 import { useWording } from "../../hooks/useWording";
 import { openScreen } from "../../navigation/routes";
-import { Button } from "../common/Button";
-import { ButtonRow } from "../common/ButtonRow";
 import { Row, Rows } from "../common/Row";
 import { Sheet } from "../common/Sheet";
-import { closeSheet, openSheet } from "../common/sheets";
+import { SheetButtons } from "../common/SheetButtons";
+import { openSheet } from "../common/sheets";
 import { useStorageUse } from "./useStorageUse";
 
 function StorageSheet() {
@@ -24,19 +23,11 @@ function StorageSheet() {
           />
         ))}
       </Rows>
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={t("common.close")}
-          onPress={closeSheet}
-          className="grow"
-        />
-        <Button
-          label={t("review.deleted")}
-          onPress={() => openScreen("RecentlyDeleted")}
-          className="grow"
-        />
-      </ButtonRow>
+      <SheetButtons
+        label={t("review.deleted")}
+        onPress={() => openScreen("RecentlyDeleted")}
+        cancel={{ label: t("common.close") }}
+      />
     </Sheet>
   );
 }

@@ -9,8 +9,8 @@ import { useCore } from "../../hooks/useCore";
 import { useWording } from "../../hooks/useWording";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
-import { ButtonRow } from "../common/ButtonRow";
 import { Sheet } from "../common/Sheet";
+import { SheetButtons } from "../common/SheetButtons";
 import { closeSheet } from "../common/sheets";
 import { Text } from "../common/Text";
 import { attempt } from "../common/toast";
@@ -30,9 +30,7 @@ function LinkState({
 }: ReturnType<typeof useShareLink> & { listId: string }) {
   const { sharing } = useCore().ports;
   const { t } = useWording();
-  const stopButton = (
-    <Button variant="destructive" label={t("share.stop")} onPress={stop} className="grow" />
-  );
+  const stopButton = { variant: "destructive", label: t("share.stop"), onPress: stop } as const;
 
   if (!serverUrl)
     return (
@@ -51,20 +49,16 @@ function LinkState({
         ) : (
           <Text>{t("share.intro")}</Text>
         )}
-        <ButtonRow className="mt-2">
-          <Button
-            variant="secondary"
-            label={t(isRevoked ? "common.dismiss" : "common.close")}
-            onPress={isRevoked ? dismiss : closeSheet}
-            className="grow"
-          />
-          <Button
-            icon={Link}
-            label={t(link ? "share.createAgain" : "share.create")}
-            onPress={share}
-            className="grow"
-          />
-        </ButtonRow>
+        <SheetButtons
+          icon={Link}
+          label={t(link ? "share.createAgain" : "share.create")}
+          onPress={share}
+          cancel={
+            isRevoked
+              ? { label: t("common.dismiss"), onPress: dismiss }
+              : { label: t("common.close") }
+          }
+        />
       </>
     );
   }
@@ -73,10 +67,7 @@ function LinkState({
     return (
       <>
         <Banner icon={Pause} message={t("share.paused")} />
-        <ButtonRow className="mt-2">
-          {stopButton}
-          <Button label={t("share.resume")} onPress={resume} className="grow" />
-        </ButtonRow>
+        <SheetButtons label={t("share.resume")} onPress={resume} cancel={stopButton} />
       </>
     );
 
@@ -88,15 +79,13 @@ function LinkState({
         <ShareStatus listId={listId} />
       </View>
       <LinkField url={url} />
-      <ButtonRow>
-        {stopButton}
-        <Button
-          icon={Share}
-          label={t("share.send")}
-          onPress={() => attempt(() => sharing.shareText(url))}
-          className="grow-[3]"
-        />
-      </ButtonRow>
+      <SheetButtons
+        icon={Share}
+        label={t("share.send")}
+        onPress={() => attempt(() => sharing.shareText(url))}
+        className="grow-[3]"
+        cancel={stopButton}
+      />
     </>
   );
 }
