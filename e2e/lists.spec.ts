@@ -21,7 +21,9 @@ test("lists: create, drag, rename, and delete with or without the tasks", async 
   await expect(app.sheet.getByRole("alert")).toHaveText("Give the list a name.");
   await app.field("Name").fill("x".repeat(41));
   await app.button("Create list").click();
-  await expect(app.sheet.getByRole("alert")).toHaveText("A list’s name holds 40 characters.");
+  await expect(app.sheet.getByRole("alert")).toHaveText(
+    "A list’s name can have up to 40 characters.",
+  );
   await app.field("Name").fill("Garden");
   await app.sheet.getByRole("radio", { name: "Blue" }).click();
   await app.button("Create list").click();

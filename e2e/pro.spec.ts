@@ -124,7 +124,7 @@ test("template: it is written, shows its dates, creates its tasks, and Undo take
   await app.pressControl("Unlock Pro");
   await app.openTab("Lists");
   await app.button("Templates").click();
-  await app.button("Make a template").click();
+  await app.button("Create a template").click();
   await app.field("Name").fill("Weekend trip");
   await app.button("Create").click();
   await app.field("Add to the template").fill("- Check in\r\n- Pack\r\n");

@@ -88,7 +88,9 @@ test("quick add: a title that is too long is refused at the field, and stays the
   await app.launch();
   await app.field("Add a task").fill("x".repeat(201));
   await app.button("Add").click();
-  await expect(app.screen.getByRole("alert")).toContainText("A title holds 200 characters");
+  await expect(app.screen.getByRole("alert")).toContainText(
+    "A title can have up to 200 characters",
+  );
   await expect(app.field("Add a task")).toHaveValue("x".repeat(201));
 });
 

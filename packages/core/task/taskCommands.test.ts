@@ -41,7 +41,10 @@ describe("creating a task", () => {
 
   it.each([
     [{ title: "\n" }, "Give the task a title."],
-    [{ title: "x".repeat(201) }, "A title holds 200 characters. Move the rest to the notes."],
+    [
+      { title: "x".repeat(201) },
+      "A title can have up to 200 characters. Move the rest to the notes.",
+    ],
     [
       { title: "Renew", due: { date: "2027-04-31", time: null } },
       "That date or time does not exist.",
