@@ -3,7 +3,7 @@ import { syncedAs } from "@packages/domain/sync/mergeValues";
 import { readValues } from "@packages/domain/sync/syncValues";
 import type { SyncKind, SystemItem } from "@packages/domain/sync/systemItem";
 import type { Region } from "@packages/platform/region";
-import { v4 as newId } from "uuid";
+import { v7 as newId } from "uuid";
 
 import { createList } from "../list/createList";
 import { readWording } from "../settings/wording";
@@ -39,6 +39,7 @@ export async function importItems(tx: Tx, run: SyncRun, items: SystemItem[], reg
   const asNew = { updatedAt: tx.now.instant, isUntouchedSuccessor: false };
 
   const imports = items.map((item) => {
+    // Ids that rise go to the end of each index, so a large import rewrites few pages.
     const id = item.mark && !takenIds.has(item.mark) ? item.mark : newId();
     takenIds.add(id);
     const isOwn = id === item.mark;

@@ -19,6 +19,7 @@ import {
 import { batches } from "../store/batches";
 import type { Db, Tx } from "../store/store";
 import { type Task, tasks } from "../task/taskTables";
+import { asOneColumn } from "./asOneColumn";
 import { type Link, syncLinks } from "./syncTables";
 
 const { id, listId, title, notes, due, status, updatedAt, eventMinutes, isUntouchedSuccessor } =
@@ -50,10 +51,14 @@ export const taskIdsOf = (links: Link[]): string[] => links.flatMap((link) => li
 
 const selectLinked = (db: Db, kind: SyncKind, condition?: SQL): Promise<Linked[]> =>
   db
-    .select({ link: syncLinks, task: TASK })
+    .select({
+      link: asOneColumn<Link>(getTableColumns(syncLinks)),
+      task: asOneColumn<SyncTask>(TASK),
+    })
     .from(syncLinks)
     .leftJoin(tasks, eq(tasks.id, syncLinks.taskId))
-    .where(and(eq(syncLinks.kind, kind), condition));
+    .where(and(eq(syncLinks.kind, kind), condition))
+    .then((rows) => rows.map(({ link, task }) => ({ link, task: link.taskId ? task : null })));
 
 export function readWatchedLinks(db: Db, kind: SyncKind, today: WallDate): Promise<Linked[]> {
   const { restsFrom, taskUpdatedAt } = syncLinks;

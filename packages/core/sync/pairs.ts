@@ -2,7 +2,7 @@ import type { Synced } from "@packages/domain/sync/mergeValues";
 import { fieldsOf } from "@packages/domain/sync/syncValues";
 import { type Side, type SystemItem, itemKey } from "@packages/domain/sync/systemItem";
 import { type WallDate, addDays } from "@packages/domain/time/wallTime";
-import { v4 as newId } from "uuid";
+import { v7 as newId } from "uuid";
 
 import type { Linked, SyncTask } from "./linkRows";
 import { type SyncRun, isPlainlyLocked } from "./syncRun";

@@ -15,7 +15,7 @@ import { type SyncRun, beginRun, isLocked, isWritable } from "./syncRun";
 import { type SyncProblem, syncAttempts } from "./syncTables";
 
 const IMPORTS_AT_ONCE = 250;
-const EXPORTS_AT_ONCE = 50;
+const EXPORTS_AT_ONCE = 100;
 
 async function readToExport(run: SyncRun, { pairs }: Survey): Promise<SyncTask[]> {
   if (!isWritable(run, run.choice.writeId)) return [];

@@ -1,7 +1,16 @@
 import type { Synced } from "@packages/domain/sync/mergeValues";
+import { agree } from "@packages/domain/sync/syncValues";
 import type { Side, SyncKind } from "@packages/domain/sync/systemItem";
 import type { Instant, WallDate } from "@packages/domain/time/wallTime";
-import { index, integer, primaryKey, sqliteTable, text, unique } from "drizzle-orm/sqlite-core";
+import {
+  customType,
+  index,
+  integer,
+  primaryKey,
+  sqliteTable,
+  text,
+  unique,
+} from "drizzle-orm/sqlite-core";
 
 import { lists } from "../list/listTables";
 import { tasks } from "../task/taskTables";
@@ -11,6 +20,17 @@ import { tasks } from "../task/taskTables";
  * row stays, so that what was kept is not copied across again.
  */
 export type LinkState = "linked" | "itemDeleted" | "taskDeleted" | "removing" | "unlinked";
+
+/** The sides nearly always agree, and then their values are stored once. */
+const syncedColumn = customType<{ data: Synced; driverData: string }>({
+  dataType: () => "text",
+  toDriver: (synced) =>
+    JSON.stringify(agree(synced.app, synced.system) ? { ...synced, system: undefined } : synced),
+  fromDriver(stored) {
+    const { app, system = app, zone, sending } = JSON.parse(stored);
+    return { app, system, zone, sending };
+  },
+});
 
 const kind = () => text("kind").$type<SyncKind>().notNull();
 const flag = (name: string) => integer(name, { mode: "boolean" }).notNull().default(false);
@@ -37,7 +57,7 @@ export const syncLinks = sqliteTable(
     /** From this day on the link is read only when its item is listed or its task is edited. */
     restsFrom: text("rests_from").$type<WallDate>(),
     taskUpdatedAt: integer("task_updated_at"),
-    synced: text("synced", { mode: "json" }).$type<Synced>(),
+    synced: syncedColumn("synced"),
   },
   (link) => [
     unique("sync_links_by_task").on(link.taskId, link.kind),
@@ -54,7 +74,7 @@ export const syncAttempts = sqliteTable(
   {
     kind: kind(),
     taskId: text("task_id").notNull(),
-    synced: text("synced", { mode: "json" }).$type<Synced>().notNull(),
+    synced: syncedColumn("synced").notNull(),
   },
   (attempt) => [primaryKey({ columns: [attempt.kind, attempt.taskId, attempt.synced] })],
 );
