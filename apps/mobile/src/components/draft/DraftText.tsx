@@ -1,8 +1,8 @@
 import { useState } from "react";
 
-import type { LucideIcon } from "lucide-react-native";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
+import ScanText from "lucide-react-native/icons/scan-text";
 import { View } from "react-native";
 
 import { useWording } from "../../hooks/useWording";
@@ -10,16 +10,16 @@ import { Icon } from "../common/Icon";
 import { Input } from "../common/Input";
 import { Row } from "../common/Row";
 
-type Props = { icon: LucideIcon; label: string; text: string; onChange(text: string): void };
+type Props = { label: string; text: string; onChange(text: string): void };
 
-export function DraftText({ icon, label, text, onChange }: Props) {
+export function DraftText({ label, text, onChange }: Props) {
   const { t } = useWording();
   const [isOpen, setIsOpen] = useState(false);
   const count = text.split("\n").filter((line) => line.trim()).length;
   return (
     <>
       <Row
-        icon={icon}
+        icon={ScanText}
         label={label}
         value={t("draft.lines", { count })}
         aria-expanded={isOpen}

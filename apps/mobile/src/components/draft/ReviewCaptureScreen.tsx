@@ -1,5 +1,4 @@
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
-import ScanText from "lucide-react-native/icons/scan-text";
 
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useNow } from "../../hooks/useNow";
@@ -75,7 +74,6 @@ export function ReviewCaptureScreen({
           <DraftReminderRow draft={draft} now={now} onChange={choose} />
           {hasPhoto || source.text ? (
             <DraftText
-              icon={ScanText}
               label={t(source.memo ? "memo.transcript" : "draft.text")}
               text={state.text}
               onChange={state.setText}
