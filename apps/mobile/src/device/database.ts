@@ -2,6 +2,8 @@ import type { Database, SqlConnection } from "@packages/platform/database";
 import { Paths } from "expo-file-system";
 import { type SQLiteDatabase, backupDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
+import { reusingStatements } from "./reusingStatements";
+
 export type OpenSqlite = { sqlite: SQLiteDatabase; close(): Promise<void> };
 
 async function openOnDisk(name: string, folder?: string): Promise<OpenSqlite> {
@@ -13,17 +15,7 @@ export function createDatabase(
   openFile = (path: string) => openOnDisk(path, Paths.document.uri),
 ): Database {
   const connectionTo = ({ sqlite, close }: OpenSqlite): SqlConnection => ({
-    async query(sql, params = []) {
-      const statement = await sqlite.prepareAsync(sql);
-      try {
-        // Rows as objects would lose one of two joined columns with the same name.
-        const result = await statement.executeForRawResultAsync<Record<string, unknown>>(params);
-        return await result.getAllAsync();
-      } finally {
-        // Finalizing a failed statement fails too, in words that can hide the cause.
-        await statement.finalizeAsync().catch(() => {});
-      }
-    },
+    query: reusingStatements(sqlite),
     async copyTo(path) {
       const file = await openFile(path);
       await backupDatabaseAsync({ sourceDatabase: sqlite, destDatabase: file.sqlite }).finally(
