@@ -4,16 +4,15 @@ import { and, eq, isNull } from "drizzle-orm";
 import { fillInAttachment } from "../attachment/attachmentCommands";
 import { attachments } from "../attachment/attachmentTables";
 import type { Core } from "../core";
-import { refusal } from "../refusal";
-import type { StoredPhoto } from "./storePhoto";
+import { type PhotoFile, type StoredPhoto, requirePhotoUri } from "./storePhoto";
 
 export async function readPhoto(
-  { ports }: Core,
-  { filePath, width, height }: Omit<StoredPhoto, "thumbnailPath">,
+  core: Core,
+  { filePath, width, height }: PhotoFile,
 ): Promise<RecognizedLine[]> {
-  const uri = await ports.files.uriOf(filePath);
-  if (!uri) throw refusal("common.photoMissing");
-  return ports.recognizer.recognize({ uri, width, height }, ports.region().tag);
+  const { recognizer, region } = core.ports;
+  const uri = await requirePhotoUri(core, filePath);
+  return recognizer.recognize({ uri, width, height }, region().tag);
 }
 
 /** Saves a reading that ends after its photo was saved, for Search and Split. Typed text stays. */

@@ -5,33 +5,45 @@ import { refusal } from "../refusal";
 
 const MIN_FREE_BYTES = 50 * 1024 * 1024;
 
+export type PhotoFile = { filePath: string; width: number; height: number };
 /** Spread it into an attachment draft. */
-export type StoredPhoto = {
-  filePath: string;
-  thumbnailPath: string;
-  width: number;
-  height: number;
-};
+export type StoredPhoto = PhotoFile & { thumbnailPath: string };
 
 export const isStorageLow = async ({ ports }: Core): Promise<boolean> =>
   (await ports.files.freeBytes()) < MIN_FREE_BYTES;
 
-/** Keeps an upright, shrunken copy of an image and its thumbnail. */
-export async function storePhoto(core: Core, uri: string): Promise<StoredPhoto> {
-  if (await isStorageLow(core)) throw refusal("capture.storageLow");
-  const { photos, files } = core.ports;
-  const shrink = async (source: string, side: number) => {
-    const image = await photos.shrink(source, side);
-    if (image === "notAnImage") throw refusal("capture.notAnImage");
-    return image;
-  };
-
-  const photo = await shrink(uri, PHOTO_SIDE);
-  const thumbnail = await shrink(photo.uri, THUMBNAIL_SIDE);
-  const filePath = core.media.newPath("jpg");
-  const thumbnailPath = core.media.newPath("thumb.jpg");
-  await Promise.all([files.adopt(photo.uri, filePath), files.adopt(thumbnail.uri, thumbnailPath)]);
-  // The camera's own copy is large, and may say where it was taken.
-  await files.discard(uri);
-  return { filePath, thumbnailPath, width: photo.width, height: photo.height };
+async function keepShrunk({ ports, media }: Core, uri: string, side: number, extension: string) {
+  const image = await ports.photos.shrink(uri, side);
+  if (image === "notAnImage") throw refusal("capture.notAnImage");
+  const filePath = media.newPath(extension);
+  await ports.files.adopt(image.uri, filePath);
+  return { filePath, width: image.width, height: image.height };
 }
+
+async function keepFullSize(core: Core, uri: string): Promise<PhotoFile> {
+  if (await isStorageLow(core)) throw refusal("capture.storageLow");
+  return keepShrunk(core, uri, PHOTO_SIDE, "jpg");
+}
+
+export async function requirePhotoUri({ ports }: Core, filePath: string): Promise<string> {
+  const uri = await ports.files.uriOf(filePath);
+  if (!uri) throw refusal("common.photoMissing");
+  return uri;
+}
+
+/** `file` comes first, so that its text can be read while the thumbnail is made. */
+export function startStoringPhoto(core: Core, uri: string) {
+  const file = keepFullSize(core, uri);
+  const photo = file.then(async (kept): Promise<StoredPhoto> => {
+    const source = await requirePhotoUri(core, kept.filePath);
+    const thumbnail = await keepShrunk(core, source, THUMBNAIL_SIDE, "thumb.jpg");
+    // The camera's own copy is large, and may say where it was taken.
+    await core.ports.files.discard(uri);
+    return { ...kept, thumbnailPath: thumbnail.filePath };
+  });
+  return { file, photo };
+}
+
+/** Keeps an upright, shrunken copy of an image and its thumbnail. */
+export const storePhoto = (core: Core, uri: string): Promise<StoredPhoto> =>
+  startStoringPhoto(core, uri).photo;

@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 
 import type { Core } from "@packages/core/core";
 import { readPhoto } from "@packages/core/media/readPhoto";
-import { type StoredPhoto, storePhoto } from "@packages/core/media/storePhoto";
+import { type StoredPhoto, startStoringPhoto } from "@packages/core/media/storePhoto";
 import type { RecognizedLine } from "@packages/domain/attachment/recognizedLine";
 
 import { useCore } from "../../hooks/useCore";
@@ -15,8 +15,11 @@ export type Reading = {
 };
 
 function startWork(core: Core, image: string | StoredPhoto) {
-  const photo = typeof image === "string" ? storePhoto(core, image) : Promise.resolve(image);
-  return { photo, lines: photo.then((stored) => readPhoto(core, stored)) };
+  if (typeof image !== "string")
+    return { photo: Promise.resolve(image), lines: readPhoto(core, image) };
+  const { file, photo } = startStoringPhoto(core, image);
+  // However the reading ends, it ends after the photo is stored, and fails if that failed.
+  return { photo, lines: file.then((kept) => readPhoto(core, kept)).finally(() => photo) };
 }
 
 /** Stores a new photo, and reads it. `work` lets a quick Save wait for the first without the second. */
