@@ -10,6 +10,8 @@ const NO_ANCHOR = { disabled: true };
 const DRAW_DISTANCE = 250;
 // Rows off screen wait until the first screenful has been drawn, with its thumbnails.
 const OPENING_MS = 200;
+// Left at 2, the first screenful is drawn and measured in six passes.
+const FIRST_PASS = { initialDrawBatchSize: 16 };
 // An iPhone has no key that hides the keyboard. A browser would leave the field on any scroll.
 const DISMISS_MODE = Platform.OS === "web" ? "none" : "on-drag";
 
@@ -28,6 +30,7 @@ export function LongList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashLi
       contentContainerStyle={GUTTERS}
       maintainVisibleContentPosition={NO_ANCHOR}
       drawDistance={drawDistance}
+      overrideProps={FIRST_PASS}
       keyboardDismissMode={DISMISS_MODE}
       keyboardShouldPersistTaps="handled"
       {...props}

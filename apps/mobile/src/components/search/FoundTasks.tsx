@@ -1,27 +1,38 @@
-import type { ReactElement } from "react";
+import { type ComponentType, memo } from "react";
 
 import type { FoundTask } from "@packages/core/search/describeMatches";
+import type { SearchResult } from "@packages/core/search/searchQuery";
+import type { Wording } from "@packages/core/settings/wording";
 import type { Moment } from "@packages/domain/time/timeZone";
 import SearchX from "lucide-react-native/icons/search-x";
 
+import { useNow } from "../../hooks/useNow";
 import { useTopOnChange } from "../../hooks/useTopOnChange";
 import { useWording } from "../../hooks/useWording";
 import { EmptyState } from "../common/EmptyState";
 import { LongList } from "../common/LongList";
 import { SectionLabel } from "../common/SectionLabel";
 import { TaskRow } from "../task/TaskRow";
-import type { Search } from "./useSearch";
 
 type Props = {
-  search: Search;
-  now: Moment;
-  headingOf(task: FoundTask): string;
+  result: SearchResult | undefined;
+  showMore(): void;
+  headingOf(task: FoundTask, wording: Wording, now: Moment): string;
   /** Shown when nothing is typed and nothing is listed. */
-  blank: ReactElement;
+  blank: ComponentType;
 };
 
-export function FoundTasks({ search: { result, showMore }, now, headingOf, blank }: Props) {
+function NothingFound() {
   const { t } = useWording();
+  return (
+    <EmptyState icon={SearchX} title={t("search.nothingTitle")} body={t("search.nothingBody")} />
+  );
+}
+
+/** Memoised, so that a keystroke draws the list once, when its answer arrives. */
+export const FoundTasks = memo(function FoundTasks({ result, showMore, headingOf, blank }: Props) {
+  const wording = useWording();
+  const now = useNow();
   const list = useTopOnChange<FoundTask>(result?.words.join(" "));
 
   if (!result) return null;
@@ -32,26 +43,18 @@ export function FoundTasks({ search: { result, showMore }, now, headingOf, blank
       keyExtractor={(task) => task.id}
       renderItem={({ item, index }) => {
         const above = result.tasks[index - 1];
-        const heading = headingOf(item);
+        const heading = headingOf(item, wording, now);
         return (
           <>
-            {(!above || headingOf(above) !== heading) && <SectionLabel label={heading} />}
+            {(!above || headingOf(above, wording, now) !== heading) && (
+              <SectionLabel label={heading} />
+            )}
             <TaskRow task={item} now={now} />
           </>
         );
       }}
       onEndReached={showMore}
-      ListEmptyComponent={
-        result.words.length === 0 ? (
-          blank
-        ) : (
-          <EmptyState
-            icon={SearchX}
-            title={t("search.nothingTitle")}
-            body={t("search.nothingBody")}
-          />
-        )
-      }
+      ListEmptyComponent={result.words.length === 0 ? blank : NothingFound}
     />
   );
-}
+});

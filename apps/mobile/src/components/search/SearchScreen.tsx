@@ -1,6 +1,7 @@
+import type { FoundTask } from "@packages/core/search/describeMatches";
+import type { Wording } from "@packages/core/settings/wording";
 import ScanSearch from "lucide-react-native/icons/scan-search";
 
-import { useNow } from "../../hooks/useNow";
 import { useWording } from "../../hooks/useWording";
 import { EmptyState } from "../common/EmptyState";
 import { Screen } from "../common/Screen";
@@ -9,30 +10,24 @@ import { FoundTasks } from "./FoundTasks";
 import { SearchField } from "./SearchField";
 import { useSearch } from "./useSearch";
 
+const statusOf = ({ status }: FoundTask, { t }: Wording) =>
+  t(status === "open" ? "search.toDo" : "task.done");
+
+function NothingTyped() {
+  const { t } = useWording();
+  return (
+    <EmptyState icon={ScanSearch} title={t("search.blankTitle")} body={t("search.blankBody")} />
+  );
+}
+
 export function SearchScreen() {
   const { t } = useWording();
-  const search = useSearch(["open", "done"], []);
+  const { query, changeQuery, ...found } = useSearch(["open", "done"], []);
   return (
     <Screen>
       <StackHeader title={t("today.search")} />
-      <SearchField
-        label={t("search.label")}
-        value={search.query}
-        onChangeText={search.changeQuery}
-        autoFocus
-      />
-      <FoundTasks
-        search={search}
-        now={useNow()}
-        headingOf={(task) => t(task.status === "open" ? "search.toDo" : "task.done")}
-        blank={
-          <EmptyState
-            icon={ScanSearch}
-            title={t("search.blankTitle")}
-            body={t("search.blankBody")}
-          />
-        }
-      />
+      <SearchField label={t("search.label")} value={query} onChangeText={changeQuery} autoFocus />
+      <FoundTasks {...found} headingOf={statusOf} blank={NothingTyped} />
     </Screen>
   );
 }

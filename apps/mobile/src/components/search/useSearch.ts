@@ -3,12 +3,11 @@ import { useState } from "react";
 import { type SearchScope, searchTasks } from "@packages/core/search/searchQuery";
 import { searchWords } from "@packages/domain/search/foldText";
 
+import { useLatestCallback } from "../../hooks/useLatestCallback";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { usePaging } from "../../hooks/usePaging";
 
 const PAGE_SIZE = 20;
-
-export type Search = ReturnType<typeof useSearch>;
 
 /** `whileBlank` is what is listed before anything is typed. */
 export function useSearch(scope: SearchScope, whileBlank: SearchScope) {
@@ -23,6 +22,6 @@ export function useSearch(scope: SearchScope, whileBlank: SearchScope) {
       setQuery(next);
       restart();
     },
-    showMore: () => showMore(result?.tasks.length ?? 0),
+    showMore: useLatestCallback(() => showMore(result?.tasks.length ?? 0)),
   };
 }
