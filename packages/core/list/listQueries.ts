@@ -3,6 +3,7 @@ import type { WallDate } from "@packages/domain/time/wallTime";
 import { type Column, and, eq, getTableColumns, sql } from "drizzle-orm";
 
 import { refusal } from "../refusal";
+import { shares } from "../share/shareTables";
 import type { Db } from "../store/store";
 import { selectTaskSummaries } from "../task/taskSummary";
 import { tasks } from "../task/taskTables";
@@ -32,7 +33,7 @@ export const ORDER_BY = {
   due: sql`${tasks.due} nulls last, ${tasks.sortIndex}, ${tasks}.rowid`,
 } satisfies Record<TaskOrder, unknown>;
 
-export type CountedList = List & { openCount: number; overdueCount: number };
+export type CountedList = List & { openCount: number; overdueCount: number; linkCount: number };
 
 export const readCountedLists = (db: Db, today: WallDate): Promise<CountedList[]> =>
   db
@@ -40,6 +41,7 @@ export const readCountedLists = (db: Db, today: WallDate): Promise<CountedList[]
       ...getTableColumns(lists),
       openCount: db.$count(tasks, openIn(lists.id)),
       overdueCount: db.$count(tasks, and(eq(tasks.listId, lists.id), toDoBefore(today, today))),
+      linkCount: db.$count(shares, eq(shares.listId, lists.id)),
     })
     .from(lists)
     .orderBy(lists.sortIndex);

@@ -1,3 +1,5 @@
+import { memo } from "react";
+
 import type { Moment } from "@packages/domain/time/timeZone";
 import CalendarSync from "lucide-react-native/icons/calendar-sync";
 import Repeat from "lucide-react-native/icons/repeat";
@@ -26,9 +28,16 @@ function DayRow({ kind, task, now }: DayItem & { now: Moment }) {
   return <TaskRow task={task} now={now} isUnderItsDay />;
 }
 
-export function CalendarScreen() {
+// Memoised, so that choosing a day draws the page once, when its answer arrives.
+const CalendarPage = memo(function CalendarPage({
+  now,
+  calendar,
+  items,
+  choose,
+  turn,
+  showMore,
+}: ReturnType<typeof useCalendar>) {
   const { t, formats } = useWording();
-  const { now, calendar, items, choose, turn, showMore } = useCalendar();
   const isTyping = useIsTyping();
   const list = useTopOnChange<DayItem>(calendar?.date.slice(0, 7));
   if (!calendar) return null;
@@ -67,4 +76,6 @@ export function CalendarScreen() {
       />
     </Screen>
   );
-}
+});
+
+export const CalendarScreen = () => <CalendarPage {...useCalendar()} />;

@@ -41,6 +41,6 @@ export function useCalendar() {
     items: useMemo(() => calendar && dayItems(calendar), [calendar]),
     choose,
     turn,
-    showMore: () => showMore(calendar?.tasks.length ?? 0),
+    showMore: useLatestCallback(() => showMore(calendar?.tasks.length ?? 0)),
   };
 }

@@ -33,7 +33,7 @@ export const ListCard = memo(function ListCard({ list }: { list: CountedList }) 
               {t("lists.overdue", { count: list.overdueCount })}
             </Text>
           )}
-          <ShareStatus listId={list.id} />
+          {list.linkCount > 0 && <ShareStatus listId={list.id} />}
         </View>
         <Text tone="muted">{list.openCount}</Text>
       </Tap>
