@@ -1,6 +1,6 @@
 import type { TaskOrder } from "@packages/domain/list/listSchema";
 import type { WallDate } from "@packages/domain/time/wallTime";
-import { type Column, and, eq, getTableColumns, sql } from "drizzle-orm";
+import { type Column, and, count, eq, getTableColumns, sql } from "drizzle-orm";
 
 import { refusal } from "../refusal";
 import { shares } from "../share/shareTables";
@@ -35,16 +35,25 @@ export const ORDER_BY = {
 
 export type CountedList = List & { openCount: number; overdueCount: number; linkCount: number };
 
-export const readCountedLists = (db: Db, today: WallDate): Promise<CountedList[]> =>
-  db
+export function readCountedLists(db: Db, today: WallDate): Promise<CountedList[]> {
+  // Counted list by list, each count would walk the overdue tasks of all lists.
+  const overdue = db
+    .select({ listId: tasks.listId, total: count().as("total") })
+    .from(tasks)
+    .where(toDoBefore(today, today))
+    .groupBy(tasks.listId)
+    .as("overdue");
+  return db
     .select({
       ...getTableColumns(lists),
       openCount: db.$count(tasks, openIn(lists.id)),
-      overdueCount: db.$count(tasks, and(eq(tasks.listId, lists.id), toDoBefore(today, today))),
+      overdueCount: sql<number>`coalesce(${overdue.total}, 0)`,
       linkCount: db.$count(shares, eq(shares.listId, lists.id)),
     })
     .from(lists)
+    .leftJoin(overdue, eq(overdue.listId, lists.id))
     .orderBy(lists.sortIndex);
+}
 
 export async function readListDetail(db: Db, listId: string, limit: number) {
   const list = await findList(db, listId);

@@ -15,7 +15,11 @@ export type SearchScope = (keyof typeof ORDERS)[];
 export type SearchResult = { words: string[]; tasks: FoundTask[] };
 
 const FEW = 500;
-const SAMPLE_STEP = 16;
+const SAMPLE_SIZE = 500;
+
+// Evenly spread, and each found by its rowid: a filter would have to visit every entry.
+const SAMPLE = sql`with recursive step(n) as (select 1 union all select n + 1 from step where n < ${SAMPLE_SIZE})
+  select cast(n * (select max(rowid) from ${searchEntries}) / ${SAMPLE_SIZE} as integer) from step`;
 
 const taskHolds = (word: string) =>
   sql`exists (select 1 from ${searchEntries} where ${searchEntries.taskId} = ${tasks.id} and ${entryHolds(word)})`;
@@ -28,7 +32,7 @@ async function rarestFirst(db: Db, words: string[]): Promise<string[]> {
     sql`, `,
   );
   const counts = await db.get<number[]>(
-    sql`select ${tallies} from ${searchEntries} where rowid % ${SAMPLE_STEP} = 0`,
+    sql`select ${tallies} from ${searchEntries} where rowid in (${SAMPLE})`,
   );
   const countOf = (word: string) => counts[words.indexOf(word)] ?? 0;
   return [...words].sort((a, b) => countOf(a) - countOf(b));

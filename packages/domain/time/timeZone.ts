@@ -60,8 +60,9 @@ export function instantOf(wall: WallClock, zone: string): Instant {
   const millis = wallToMillis(wall);
   const before = offsetAt(millis - DAY_MS, zone);
   const after = offsetAt(millis + DAY_MS, zone);
+  if (before === after) return millis - before;
   const fits = (offset: number) => offsetAt(millis - offset, zone) === offset;
-  return millis - (before === after || fits(before) || !fits(after) ? before : after);
+  return millis - (fits(before) || !fits(after) ? before : after);
 }
 
 export const nextMidnight = (now: Moment): Instant =>
