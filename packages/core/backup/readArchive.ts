@@ -6,6 +6,7 @@ import {
   manifestHeadSchema,
   manifestSchema,
 } from "@packages/domain/backup/manifest";
+import { parseJson } from "@packages/domain/text/parseJson";
 import type { FileReader } from "@packages/platform/files";
 
 import { refusal } from "../refusal";
@@ -28,11 +29,7 @@ async function readJson(entry: ZipEntry): Promise<unknown> {
   await entry.read((bytes) => {
     text += decoder.decode(bytes, { stream: true });
   });
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
+  return parseJson(text);
 }
 
 /** A backup that was unzipped and zipped again may sit in a folder, which is its `root`. */

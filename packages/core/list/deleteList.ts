@@ -6,7 +6,7 @@ import { queueShareChanges } from "../share/shareOutbox";
 import type { Tx } from "../store/store";
 import { deleteTasks } from "../task/deleteTasks";
 import { recordChanges } from "../task/taskHistory";
-import { updateTasks } from "../task/taskRows";
+import { UNEDITED, updateTasks } from "../task/taskRows";
 import { tasks } from "../task/taskTables";
 import { openIn } from "./listQueries";
 import { lists } from "./listTables";
@@ -41,7 +41,11 @@ export async function deleteList(tx: Tx, listId: string, fate: TasksFate): Promi
     .from(tasks)
     .where(openIn(INBOX_ID));
   const shift = (inbox?.last ?? 0) + 1 - (held[0]?.sortIndex ?? 0);
-  await updateTasks(tx, held, { listId: INBOX_ID, sortIndex: sql`${tasks.sortIndex} + ${shift}` });
+  await updateTasks(tx, held, {
+    listId: INBOX_ID,
+    sortIndex: sql`${tasks.sortIndex} + ${shift}`,
+    ...UNEDITED,
+  });
 
   await tx.db.delete(lists).where(eq(lists.id, listId));
   await queueShareChanges(tx, [listId]);

@@ -3,7 +3,7 @@ import { and, eq, gt, ne, sql } from "drizzle-orm";
 
 import { refusal } from "../refusal";
 import type { Tx } from "../store/store";
-import { requireTask, updateTasks } from "../task/taskRows";
+import { UNEDITED, requireTask, updateTasks } from "../task/taskRows";
 import { tasks } from "../task/taskTables";
 import { ORDER_BY, openIn, readLists } from "./listQueries";
 import { lists } from "./listTables";
@@ -22,9 +22,6 @@ export async function placeList({ db }: Tx, listId: string, position: number): P
     .set({ sortIndex: above + 1 })
     .where(eq(lists.id, listId));
 }
-
-// Sync and repeats ask whether a task was edited, and a new order is no edit.
-const UNEDITED = { updatedAt: tasks.updatedAt, isUntouchedSuccessor: tasks.isUntouchedSuccessor };
 
 /** Gives a task its position among the open tasks of its list, counted from 0. */
 export async function placeTask(tx: Tx, taskId: string, position: number): Promise<void> {

@@ -10,6 +10,8 @@ import {
   waitUntil,
 } from "../../../test/reminder/remindingApp";
 import { readCalendar } from "../calendar/calendarQuery";
+import { createList } from "../list/createList";
+import { deleteList } from "../list/deleteList";
 import { keepReading } from "../media/readPhoto";
 import { completeWithProof, undoTick } from "../proof/proofCommands";
 import { readReminders } from "../reminder/reminderRows";
@@ -169,6 +171,16 @@ describe("taking a completion back", () => {
     await tick();
     await keepReading(app, photo, Promise.resolve([]));
     for (const taskId of [successor.id, id]) await app.write((tx) => reopenTask(tx, taskId));
+    expect(await openDues()).toEqual(["2027-04-09"]);
+  });
+
+  it("removes a successor that only lost its list", async () => {
+    const { app, id, tick, openDues } = await startSeries("2027-04-09", rule("week"));
+    const listId = await app.write((tx) => createList(tx, { name: "Flat", colorHex: "#16a34a" }));
+    await app.write((tx) => editTask(tx, id, { listId }));
+    await tick();
+    await app.write((tx) => deleteList(tx, listId, "moveToInbox"));
+    await app.write((tx) => reopenTask(tx, id));
     expect(await openDues()).toEqual(["2027-04-09"]);
   });
 

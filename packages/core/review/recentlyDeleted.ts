@@ -1,10 +1,11 @@
 import { DAY_MS, type Instant } from "@packages/domain/time/wallTime";
-import { desc, eq } from "drizzle-orm";
+import { and, desc, eq, lt } from "drizzle-orm";
 
-import { DAYS_IN_RECENTLY_DELETED } from "../media/mediaSweep";
 import type { Db, Tx } from "../store/store";
 import { selectTaskSummaries } from "../task/taskSummary";
 import { tasks } from "../task/taskTables";
+
+export const DAYS_IN_RECENTLY_DELETED = 30;
 
 const isDeleted = eq(tasks.status, "deleted");
 
@@ -23,4 +24,13 @@ export const daysUntilErased = (deletedAt: Instant, now: Instant): number =>
 /** Their files go with the next sweep. */
 export async function eraseDeletedTasks({ db }: Tx): Promise<void> {
   await db.delete(tasks).where(isDeleted);
+}
+
+export async function eraseExpiredTasks({ db, now }: Tx): Promise<void> {
+  const expired = and(
+    isDeleted,
+    lt(tasks.deletedAt, now.instant - DAYS_IN_RECENTLY_DELETED * DAY_MS),
+  );
+  // A delete makes screens read again even when it finds nothing, so look first.
+  if (await db.$count(tasks, expired)) await db.delete(tasks).where(expired);
 }

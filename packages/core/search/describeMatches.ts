@@ -4,7 +4,7 @@ import { type Piece, excerptAround, markMatches } from "@packages/domain/search/
 import { and, eq, inArray, or, sql } from "drizzle-orm";
 
 import { attachments } from "../attachment/attachmentTables";
-import { batches } from "../store/batches";
+import { readInBatches } from "../store/batches";
 import type { Db } from "../store/store";
 import type { TaskSummary } from "../task/taskSummary";
 import { tasks } from "../task/taskTables";
@@ -46,9 +46,7 @@ export async function describeMatches(
   const ids = found
     .filter((task) => missingFrom(task.title, words).length > 0)
     .map((task) => task.id);
-  const texts = (
-    await Promise.all(batches(ids).map((batch) => readMatchingTexts(db, batch, words)))
-  ).flat();
+  const texts = await readInBatches(ids, (batch) => readMatchingTexts(db, batch, words));
 
   return found.map((task) => {
     const excerpts: Excerpt[] = [];

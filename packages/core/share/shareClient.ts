@@ -6,6 +6,7 @@ import {
   errorAnswerSchema,
   ownerViewSchema,
 } from "@packages/domain/share/shareProtocol";
+import { parseJson } from "@packages/domain/text/parseJson";
 import type { NetworkReply, NetworkRequest } from "@packages/platform/network";
 import type { Ports } from "@packages/platform/ports";
 
@@ -18,18 +19,10 @@ export type Failure = { kind: "failed"; retryAfterMs: number };
 export type Answer = Seen | Failure | { kind: "unchanged" | "unknown" | "revoked" };
 export type ShareClient = ReturnType<typeof createShareClient>;
 
-function jsonIn({ text }: NetworkReply): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
-}
-
 /** Only this list's own JSON counts: a portal's 200 or a proxy's 404 is a failure like any other. */
 function readAnswer(reply: NetworkReply, shareId: string, now: number): Answer {
   if (reply.status === 304) return { kind: "unchanged" };
-  const body = jsonIn(reply);
+  const body = parseJson(reply.text);
   const view = ownerViewSchema.safeParse(body).data;
   if (reply.status === 200 && view?.shareId === shareId)
     return { kind: "view", view, etag: reply.header("ETag") };

@@ -6,3 +6,9 @@ export const batches = <Item>(items: readonly Item[], size = BATCH_SIZE): Item[]
   Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
     items.slice(index * size, (index + 1) * size),
   );
+
+/** The rows for any number of ids. */
+export const readInBatches = async <Row>(
+  ids: string[],
+  read: (batch: string[]) => Promise<Row[]>,
+) => (await Promise.all(batches([...new Set(ids)]).map(read))).flat();

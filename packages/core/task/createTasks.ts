@@ -10,7 +10,7 @@ import { insertAttachments } from "../attachment/attachmentRows";
 import { readLists } from "../list/listQueries";
 import { insertReminders, requireProForCustom } from "../reminder/reminderRows";
 import { readDefaultReminders } from "../reminder/reminderSettings";
-import { batches } from "../store/batches";
+import { readInBatches } from "../store/batches";
 import { neighbouringIds } from "../store/neighbouringIds";
 import type { Db, Tx } from "../store/store";
 import { recordChanges } from "./taskHistory";
@@ -18,15 +18,11 @@ import { insertTasks } from "./taskRows";
 import { tasks } from "./taskTables";
 
 async function alreadySaved(db: Db, drafts: TaskDraft[]): Promise<Set<string>> {
-  const saved = new Set<string>();
-  for (const ids of batches(drafts.flatMap((draft) => draft.id ?? []))) {
-    for (const { id } of await db
-      .select({ id: tasks.id })
-      .from(tasks)
-      .where(inArray(tasks.id, ids)))
-      saved.add(id);
-  }
-  return saved;
+  const saved = await readInBatches(
+    drafts.flatMap((draft) => draft.id ?? []),
+    (ids) => db.select({ id: tasks.id }).from(tasks).where(inArray(tasks.id, ids)),
+  );
+  return new Set(saved.map((task) => task.id));
 }
 
 async function topSortIndex(db: Db, listIds: string[]): Promise<number> {

@@ -4,7 +4,7 @@ import type { SQLiteUpdateSetSource } from "drizzle-orm/sqlite-core";
 import { refusal } from "../refusal";
 import { indexTasks } from "../search/searchIndex";
 import { queueShareChanges } from "../share/shareOutbox";
-import { batches } from "../store/batches";
+import { batches, readInBatches } from "../store/batches";
 import type { Db, Tx } from "../store/store";
 import { type Task, tasks } from "./taskTables";
 
@@ -33,14 +33,14 @@ export async function requireTask(db: Db, id: string): Promise<Task> {
 
 /** Where tasks stand: what the Undo of a new date has to find unchanged. */
 export const readStandings = (db: Db, targets: Pick<Task, "id">[]) =>
-  Promise.all(
-    batches(targets.map((task) => task.id)).map((ids) =>
+  readInBatches(
+    targets.map((task) => task.id),
+    (ids) =>
       db
         .select({ due: tasks.due, status: tasks.status, listId: tasks.listId })
         .from(tasks)
         .where(inArray(tasks.id, ids))
         .orderBy(tasks.id),
-    ),
   );
 
 export async function insertTasks(tx: Tx, rows: NewTask[]): Promise<void> {
@@ -64,6 +64,12 @@ export async function updateTask(tx: Tx, task: Task, patch: Partial<Task>): Prom
   if (title !== task.title || notes !== task.notes)
     await indexTasks(tx, [{ id: task.id, title, notes }]);
 }
+
+/** Spread it into a patch that is no edit of the task itself. Sync and repeats ask about edits. */
+export const UNEDITED = {
+  updatedAt: tasks.updatedAt,
+  isUntouchedSuccessor: tasks.isUntouchedSuccessor,
+};
 
 /** The same change to many tasks. Titles and notes change one at a time, through `updateTask`. */
 export async function updateTasks(

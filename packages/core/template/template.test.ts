@@ -7,9 +7,9 @@ import { launchTestApp } from "../../../test/testApp";
 import { refundPro, unlockPro } from "../../../test/unlockPro";
 import { createList } from "../list/createList";
 import { lists } from "../list/listTables";
-import { takeBackTasks } from "../pro/takeBackTasks";
 import { completeTask } from "../task/completeTask";
 import { createTasks } from "../task/createTasks";
+import { takeBackTasks } from "../task/takeBackTasks";
 import { tasks } from "../task/taskTables";
 import {
   applyTemplate,

@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { parseJson } from "../text/parseJson";
+
 export const MARKS_MAX = 2000;
 export const STROKE_POINTS_MAX = 20_000;
 
@@ -33,9 +35,6 @@ export const marksToJson = (marks: Mark[]): string =>
   JSON.stringify(markupSchema.parse({ version: 1, marks }));
 
 export function marksFromJson(json: string | null): Mark[] | "unreadable" {
-  try {
-    return json === null ? [] : markupSchema.parse(JSON.parse(json)).marks;
-  } catch {
-    return "unreadable";
-  }
+  if (json === null) return [];
+  return markupSchema.safeParse(parseJson(json)).data?.marks ?? "unreadable";
 }

@@ -1,6 +1,6 @@
 import { type TasksFate, deleteList } from "@packages/core/list/deleteList";
 import type { ListDetail } from "@packages/core/list/listQueries";
-import { DAYS_IN_RECENTLY_DELETED } from "@packages/core/media/mediaSweep";
+import { DAYS_IN_RECENTLY_DELETED } from "@packages/core/review/recentlyDeleted";
 import { readListLink } from "@packages/core/share/shareQueries";
 import { INBOX_ID } from "@packages/domain/list/listSchema";
 import Inbox from "lucide-react-native/icons/inbox";

@@ -1,4 +1,4 @@
-import { DAYS_IN_RECENTLY_DELETED } from "@packages/core/media/mediaSweep";
+import { DAYS_IN_RECENTLY_DELETED } from "@packages/core/review/recentlyDeleted";
 import Trash from "lucide-react-native/icons/trash";
 
 import { useNow } from "../../hooks/useNow";

@@ -1,6 +1,6 @@
 import { removeAttachment } from "@packages/core/attachment/attachmentCommands";
 import type { Attachment } from "@packages/core/attachment/attachmentTables";
-import { DAYS_IN_RECENTLY_DELETED } from "@packages/core/media/mediaSweep";
+import { DAYS_IN_RECENTLY_DELETED } from "@packages/core/review/recentlyDeleted";
 import { deleteTasks, restoreTask } from "@packages/core/task/deleteTasks";
 import type { TaskDetail } from "@packages/core/task/taskDetailQuery";
 import Camera from "lucide-react-native/icons/camera";

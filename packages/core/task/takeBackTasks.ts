@@ -1,8 +1,8 @@
 import { and, eq, inArray } from "drizzle-orm";
 
 import type { Tx } from "../store/store";
-import { deleteTasks } from "../task/deleteTasks";
-import { tasks } from "../task/taskTables";
+import { deleteTasks } from "./deleteTasks";
+import { tasks } from "./taskTables";
 
 /** Undo for a split or a template. A task that was ticked in the meantime stays done. */
 export async function takeBackTasks(tx: Tx, taskIds: string[]): Promise<void> {
