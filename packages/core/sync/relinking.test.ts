@@ -4,6 +4,7 @@ import { expect, it } from "vitest";
 import { exportBytes, importBytes } from "../../../test/backup/backupDriver";
 import { driveSync, launchSyncing } from "../../../test/sync/syncingApp";
 import { kill, launchOn, newPhone } from "../../../test/testApp";
+import { completeTask } from "../task/completeTask";
 import { readSyncSummary } from "./syncQueries";
 
 const ALL = ["Dentist 2027-01-08T10:00", "Passport 2036-05-01", "Pay rent 2027-01-09"];
@@ -53,6 +54,38 @@ it.each([false, true])(
     expect(await app.question()).toBeNull();
   },
 );
+
+it.each([
+  [["calendar"], 1],
+  [["reminders"], 1],
+  [["reminders"], 3],
+  [["calendar", "reminders"], 3],
+])("a restored repeat goes on where %j have it, %i ticks later", async (kinds, ticks) => {
+  const openIn = async (app) => (await app.allTasks()).filter(({ status }) => status === "open");
+  async function tick(app) {
+    const [{ id }] = await openIn(app);
+    await app.write((tx) => completeTask(tx, id));
+    await app.runner.settle();
+  }
+  const before = await launchSyncing({ kinds });
+  const repeatRule = { mode: "fixed", interval: 1, unit: "month" };
+  await before.addTask("Rent", "2027-01-31", { repeatRule });
+  await before.sync();
+  const backup = await exportBytes(before);
+  for (let count = 0; count < ticks; count++) await tick(before);
+  const [current] = await openIn(before);
+  const items = before.inSystem();
+
+  const app = await reinstall(before);
+  await importBytes(app, backup);
+  for (const kind of kinds) await app.switchOn(kind);
+  await app.runner.settle();
+  expect(await openIn(app)).toMatchObject([{ due: current.due, repeatRule }]);
+  expect(app.inSystem()).toEqual(items);
+  await tick(app);
+  const date = ticks === 1 ? "2027-03-31" : "2027-05-31";
+  expect(await openIn(app)).toMatchObject([{ due: { date } }]);
+});
 
 it("another Android phone's ids don't take over this phone's events", async () => {
   const backup = await exportBytes(await synced("android"));

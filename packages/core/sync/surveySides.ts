@@ -43,9 +43,10 @@ export async function surveySides(run: SyncRun) {
     return [{ link, task, isCertain: hasAnswered }];
   });
 
+  const unpaired = [...free.values()];
   const arrivals = listed.filter((item) => free.delete(itemKey(item)) && isToImport(run, item));
   const settlesAttempts = attempts.length > 0 && !isBlind && undecided.length === 0;
-  return { pairs, lost, arrivals, spares, settlesAttempts, isBlind };
+  return { pairs, lost, unpaired, arrivals, spares, settlesAttempts, isBlind };
 }
 
 export type Survey = Awaited<ReturnType<typeof surveySides>>;

@@ -1,4 +1,4 @@
-import type { SyncKind } from "@packages/domain/sync/systemItem";
+import { type SyncKind, type SystemItem, itemKey } from "@packages/domain/sync/systemItem";
 import { eq } from "drizzle-orm";
 
 import type { Core } from "../core";
@@ -9,6 +9,7 @@ import { importItems } from "./importItems";
 import { type SyncTask, readUnsentTasks, saveLinks } from "./linkRows";
 import { mergePairs } from "./mergePairs";
 import { type Pair, isSameLink, refreshed } from "./pairs";
+import { rejoinSeries } from "./rejoinSeries";
 import { type Survey, surveySides } from "./surveySides";
 import { type SyncChoice, chosenIds, updateSyncState } from "./syncChoice";
 import { type SyncRun, beginRun, isLocked, isWritable } from "./syncRun";
@@ -49,6 +50,18 @@ async function removeSpares(run: SyncRun, { spares, settlesAttempts }: Survey): 
   });
 }
 
+/** Pairs the items that a restored repeat lacks, and gives the arrivals that remain. */
+async function sortOutArrivals(
+  run: SyncRun,
+  { arrivals, unpaired }: Survey,
+): Promise<SystemItem[]> {
+  if (run.state.hasSearched) return arrivals;
+  const rejoined = await run.write((tx) => rejoinSeries(tx, run, unpaired));
+  await mergePairs(run, rejoined);
+  const taken = new Set(rejoined.map(({ item }) => itemKey(item)));
+  return arrivals.filter((item) => !taken.has(itemKey(item)));
+}
+
 function problemOf(run: SyncRun): SyncProblem | null {
   const { choice, collections } = run;
   if (run.hasFailed) return "failed";
@@ -72,11 +85,12 @@ export async function syncOnce(
   const isWaiting = await removeLeftItems(run, linked);
   await removeSpares(run, survey);
 
+  const arrivals = await sortOutArrivals(run, survey);
   const unsent = await readToExport(run, survey);
-  const total = survey.arrivals.length + unsent.length;
+  const total = arrivals.length + unsent.length;
   let done = 0;
   // Each batch goes on top of its list, so the earliest goes last.
-  for (const batch of batches(survey.arrivals, IMPORTS_AT_ONCE).reverse()) {
+  for (const batch of batches(arrivals, IMPORTS_AT_ONCE).reverse()) {
     onProgress(done, total);
     await run.write((tx) => importItems(tx, run, batch, core.ports.region()));
     done += batch.length;
