@@ -76,9 +76,13 @@ export async function removeLeftItems(run: SyncRun, pairs: Pair[]): Promise<bool
     const { link, item, task } = pair;
     const locked = link.isLocked || (await isLocked(run, item));
     if (locked === undefined) continue;
-    const isPlain = link.state === "linked" && !link.isStray && isUnedited(item, link.synced);
+    // Taking the date off a task may not mean that the person's own event should go.
+    const isMeant = link.origin === "app" || !task || task.status === "deleted";
+    const isPlain =
+      isMeant && link.state === "linked" && !link.isStray && isUnedited(item, link.synced);
     if (locked) note(pair, { state: "linked", isLocked: true });
-    else if (link.state === "removing" || (!task && link.isProvisional)) approved.push(pair);
+    else if (link.state === "removing" || (!task && link.isProvisional && isPlain))
+      approved.push(pair);
     else deletions.push({ ...pair, isPlain });
   }
 

@@ -4,9 +4,11 @@ import { describe, expect, it } from "vitest";
 
 import { driveSync, launchSyncing } from "../../../test/sync/syncingApp";
 import { relaunch } from "../../../test/testApp";
+import { refundPro, unlockPro } from "../../../test/unlockPro";
 import { eraseDeletedTasks } from "../review/recentlyDeleted";
 import { restoreTask } from "../task/deleteTasks";
 import { UNDO_MS } from "./carryDeletions";
+import { switchSyncOff } from "./syncChoice";
 import { readSyncStatus } from "./syncQueries";
 
 const titles = (count) => Array.from({ length: count }, (_, index) => `Event ${index}`);
@@ -69,6 +71,34 @@ describe("the first deletion", () => {
 });
 
 describe("after a confirmed deletion", () => {
+  it.each([
+    [
+      "switched off",
+      (app) => app.write((tx) => switchSyncOff(tx, "calendar")),
+      (app) => app.switchOn("calendar"),
+    ],
+    ["paused by a refund", refundPro, unlockPro],
+  ])("tidying up while sync was %s asks", async (_, stop, resume) => {
+    const app = await confirmed();
+    await stop(app);
+    await app.sync();
+    await app.deleteTasks("Event 0");
+    app.ports.clock.advance(UNDO_MS);
+    await resume(app);
+    await app.sync();
+    expect(app.inSystem()).toHaveLength(25);
+    expect(await app.question()).toMatchObject({ entries: [{ title: "Event 0" }] });
+  });
+
+  it("taking the date off an imported event asks", async () => {
+    const app = await confirmed();
+    await app.editTask("Event 0", { due: null });
+    app.ports.clock.advance(UNDO_MS);
+    await app.sync();
+    expect(app.inSystem()).toHaveLength(25);
+    expect(await app.question()).toMatchObject({ entries: [{ title: "Event 0" }] });
+  });
+
   it("five go through by themselves, and six ask", async () => {
     const app = await confirmed();
     const all = titles(25);

@@ -36,7 +36,7 @@ export async function importItems(tx: Tx, run: SyncRun, items: SystemItem[], reg
   const listId = await ensureImportList(tx, run.kind, region);
   const marks = items.flatMap((item) => item.mark ?? []);
   const takenIds = new Set((await readSyncTasks(tx.db, marks)).keys());
-  const asNew = { updatedAt: tx.now.instant, isUntouchedSuccessor: false };
+  const asNew = { status: "open" as const, updatedAt: tx.now.instant, isUntouchedSuccessor: false };
 
   const imports = items.map((item) => {
     // Ids that rise go to the end of each index, so a large import rewrites few pages.

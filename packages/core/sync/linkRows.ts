@@ -16,7 +16,7 @@ import {
   sql,
 } from "drizzle-orm";
 
-import { batches } from "../store/batches";
+import { batches, readInBatches } from "../store/batches";
 import type { Db, Tx } from "../store/store";
 import { type Task, tasks } from "../task/taskTables";
 import { asOneColumn } from "./asOneColumn";
@@ -66,14 +66,11 @@ export function readWatchedLinks(db: Db, kind: SyncKind, today: WallDate): Promi
   return selectLinked(db, kind, isWatched);
 }
 
-const inBatches = async <Row>(ids: string[], read: (batch: string[]) => Promise<Row[]>) =>
-  (await Promise.all(batches([...new Set(ids)]).map(read))).flat();
-
 export const readLinksBy = (db: Db, kind: SyncKind, column: "itemId" | "taskId", ids: string[]) =>
-  inBatches(ids, (batch) => selectLinked(db, kind, inArray(syncLinks[column], batch)));
+  readInBatches(ids, (batch) => selectLinked(db, kind, inArray(syncLinks[column], batch)));
 
 export async function readSyncTasks(db: Db, ids: string[]): Promise<Map<string, SyncTask>> {
-  const rows = await inBatches(ids, (batch) =>
+  const rows = await readInBatches(ids, (batch) =>
     db.select(TASK).from(tasks).where(inArray(id, batch)),
   );
   return new Map(rows.map((task) => [task.id, task]));
@@ -103,7 +100,7 @@ const EVERY_COLUMN = Object.fromEntries(
 
 export async function saveLinks({ db }: Tx, links: Link[]): Promise<void> {
   // A task can be erased while the system is being read or written.
-  const found = await inBatches(taskIdsOf(links), (ids) =>
+  const found = await readInBatches(taskIdsOf(links), (ids) =>
     db.select({ id }).from(tasks).where(inArray(id, ids)),
   );
   const existing = new Set<string | null>(found.map((task) => task.id));

@@ -6,7 +6,7 @@ import { batches } from "../store/batches";
 import type { Tx } from "../store/store";
 import { completeTask, reopenTask } from "../task/completeTask";
 import { editTask } from "../task/editTask";
-import { updateTasks } from "../task/taskRows";
+import { UNEDITED, updateTasks } from "../task/taskRows";
 import { type SyncTask, readSyncTasks, saveLinks, valuesOf } from "./linkRows";
 import { type Pair, isLiving, isSameLink, refreshed } from "./pairs";
 import { type SyncRun, isLocked, isWritable } from "./syncRun";
@@ -39,8 +39,7 @@ function needsWork(run: SyncRun, pair: LivingPair): boolean {
 
 async function takeEdits(tx: Tx, task: SyncTask, item: SystemItem, merged: Merged): Promise<void> {
   const { isDone, ...edit } = merged.toApp;
-  if (merged.isZoneShift)
-    await updateTasks(tx, [task], { due: edit.due, updatedAt: task.updatedAt });
+  if (merged.isZoneShift) await updateTasks(tx, [task], { due: edit.due, ...UNEDITED });
   else if (fieldsOf(edit).length > 0) await editTask(tx, task.id, edit, "sync");
   if (isDone)
     await completeTask(tx, task.id, { source: "sync", at: item.completedAt ?? undefined });
@@ -58,7 +57,7 @@ async function pull(tx: Tx, run: SyncRun, pairs: LivingPair[]): Promise<LivingPa
     const { task, item } = pair;
     const { merged, next, eventMinutes } = plan(run, pair);
     if (eventMinutes !== task.eventMinutes)
-      await updateTasks(tx, [task], { eventMinutes, updatedAt: task.updatedAt });
+      await updateTasks(tx, [task], { eventMinutes, ...UNEDITED });
     await takeEdits(tx, task, item, merged);
     pulled.push({ ...pair, link: next });
   }

@@ -33,7 +33,7 @@ export function refreshed(
   run: SyncRun,
   link: Link,
   item: SystemItem,
-  task: Pick<SyncTask, "updatedAt" | "isUntouchedSuccessor"> | null,
+  task: Pick<SyncTask, "status" | "updatedAt" | "isUntouchedSuccessor"> | null,
 ): Link {
   return {
     ...link,
@@ -43,7 +43,7 @@ export function refreshed(
     collectionId: item.collectionId,
     collectionName: run.collections.get(item.collectionId)?.name ?? link.collectionName,
     isLocked: link.isLocked || isPlainlyLocked(run, item),
-    isProvisional: task?.isUntouchedSuccessor ?? link.isProvisional,
+    isProvisional: task ? task.isUntouchedSuccessor && task.status === "open" : link.isProvisional,
     alertsAt: item.alertsAt.length > 0 && !item.values.isDone ? item.alertsAt : null,
     restsFrom: restsFrom(link, run.now.date),
     taskUpdatedAt: task?.updatedAt ?? null,

@@ -41,7 +41,7 @@ export async function restoreSync(backup: Tx, phone: Db): Promise<void> {
   await db.update(syncLinks).set({ state: "linked" }).where(ne(syncLinks.state, "unlinked"));
   await db.update(syncLinks).set({ isStray: true });
   await keepPhonesLinks(backup, phone);
-  await db.update(syncStates).set({ mayDeleteTasks: false, mayDeleteItems: false, syncedAt: null });
+  await db.update(syncStates).set({ syncedAt: null });
   for (const kind of SYNC_KINDS)
     if ((await readSetting(db, syncSettings[kind])) !== NO_SYNC)
       await chooseSync(backup, kind, NO_SYNC);

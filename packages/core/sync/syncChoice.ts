@@ -29,11 +29,14 @@ export const chosenIds = ({ readIds, writeId }: SyncChoice): string[] => [
   ...new Set(writeId ? [...readIds, writeId] : readIds),
 ];
 
+/** What is deleted while sync stands still was not meant for the other side, so it asks again. */
+export const ASK_AGAIN = { mayDeleteTasks: false, mayDeleteItems: false };
+
 /** Links outlast this, so switching off deletes nothing and switching on again copies nothing. */
 export async function chooseSync(tx: Tx, kind: SyncKind, choice: SyncChoice): Promise<void> {
   if (choice.isOn) await requirePro(tx.db, "sync");
   await writeSetting(tx, syncSettings[kind], choice);
-  await updateSyncState(tx, kind, { hasSearched: false, problem: null });
+  await updateSyncState(tx, kind, { ...ASK_AGAIN, hasSearched: false, problem: null });
   await forgetSystemAlerts(tx, kind);
 }
 

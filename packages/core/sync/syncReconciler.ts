@@ -13,7 +13,13 @@ import { settings } from "../settings/settingTables";
 import type { Tx } from "../store/store";
 import { tasks } from "../task/taskTables";
 import { UNDO_MS } from "./carryDeletions";
-import { type SyncChoice, readSyncState, syncSettings, updateSyncState } from "./syncChoice";
+import {
+  ASK_AGAIN,
+  type SyncChoice,
+  readSyncState,
+  syncSettings,
+  updateSyncState,
+} from "./syncChoice";
 import { syncOnce } from "./syncOnce";
 import type { SyncProblem } from "./syncTables";
 import { forgetSystemAlerts } from "./systemAlerts";
@@ -24,8 +30,9 @@ async function noteOutcome(tx: Tx, kind: SyncKind, problem: SyncProblem | null):
   const state = await readSyncState(tx.db, kind);
   const syncedAt = problem ? state.syncedAt : tx.now.instant - (tx.now.instant % MINUTE_MS);
   if (problem === state.problem && syncedAt === state.syncedAt) return;
-  await updateSyncState(tx, kind, { problem, syncedAt });
-  if (problem && problem !== "failed") await forgetSystemAlerts(tx, kind);
+  const standsStill = problem !== null && problem !== "failed";
+  await updateSyncState(tx, kind, { problem, syncedAt, ...(standsStill && ASK_AGAIN) });
+  if (standsStill) await forgetSystemAlerts(tx, kind);
 }
 
 /** Keeps the calendar and the system's reminders in step with the tasks, both ways. */
