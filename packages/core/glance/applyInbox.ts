@@ -1,7 +1,7 @@
 import { type AddAction, type TickAction, readAction } from "@packages/domain/glance/action";
 import { readTypedEntry } from "@packages/domain/repeat/readTypedEntry";
-import { shorten } from "@packages/domain/suggestion/titles/shorten";
 import { NOTES_MAX, TITLE_MAX, titleSchema } from "@packages/domain/task/taskSchema";
+import { shorten } from "@packages/domain/text/shorten";
 import { momentAt } from "@packages/domain/time/timeZone";
 import { DAY_MS } from "@packages/domain/time/wallTime";
 import type { Inbox } from "@packages/platform/glance";

@@ -1,8 +1,8 @@
 import type { GlanceCount, GlanceEntry, GlanceRow } from "@packages/domain/glance/snapshot";
 import { taskLink } from "@packages/domain/incoming/appLink";
 import { notificationIdPrefix } from "@packages/domain/reminder/notificationId";
-import { shorten } from "@packages/domain/suggestion/titles/shorten";
 import { type Due, isLate } from "@packages/domain/task/due";
+import { shorten } from "@packages/domain/text/shorten";
 import {
   MINUTE_MS,
   type WallClock,

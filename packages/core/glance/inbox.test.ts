@@ -49,6 +49,15 @@ it("counts a double tap, and the same tick from the watch, once", async () => {
   expect(await tasksThatAre(app, "open")).toMatchObject([{ due: { date: "2027-01-08" } }]);
 });
 
+it("dates no tick in the future, when the watch's clock is ahead", async () => {
+  const { app, id, glance } = await withTask();
+  const now = app.ports.clock.now();
+  const tick = { kind: "tick", source: "watch", taskId: id, occurrence: "2027-01-07" };
+  glance.deliver({ early: JSON.stringify({ ...tick, at: now + 3_600_000 }) });
+  await app.runner.settle();
+  expect(await tasksThatAre(app, "done")).toMatchObject([{ completedAt: now }]);
+});
+
 it("applies nothing again after a crash between the commit and the clearing of the inbox", async () => {
   const { app, id, glance, row } = await withTask();
   await unlockPro(app);

@@ -1,6 +1,6 @@
 import { readAppLink } from "@packages/domain/incoming/appLink";
-import { shorten } from "@packages/domain/suggestion/titles/shorten";
 import { NOTES_MAX } from "@packages/domain/task/taskSchema";
+import { shorten } from "@packages/domain/text/shorten";
 import type { WallDate } from "@packages/domain/time/wallTime";
 import type { Arrival, SharedItem } from "@packages/platform/incoming";
 

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { wallDateSchema } from "../task/due";
+import { parseJson } from "../text/parseJson";
 
 const tappedAt = z.int().nonnegative();
 
@@ -25,10 +26,5 @@ export type AddAction = z.infer<typeof addActionSchema>;
 export type GlanceAction = TickAction | AddAction;
 
 /** Null for a file that holds no action. */
-export function readAction(json: string): GlanceAction | null {
-  try {
-    return actionSchema.parse(JSON.parse(json));
-  } catch {
-    return null;
-  }
-}
+export const readAction = (json: string): GlanceAction | null =>
+  actionSchema.safeParse(parseJson(json)).data ?? null;

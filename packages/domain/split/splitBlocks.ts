@@ -1,8 +1,8 @@
 import { type RecognizedLine, textOfLines } from "../attachment/recognizedLine";
 import { suggestTask } from "../suggestion/suggestTask";
-import { MAX_TITLE } from "../suggestion/titles/shorten";
 import type { Due } from "../task/due";
 import { titleSchema } from "../task/taskSchema";
+import { MAX_TITLE } from "../text/shorten";
 import type { WallClock } from "../time/wallTime";
 import { type FoundBlock, findBlocks } from "./findBlocks";
 

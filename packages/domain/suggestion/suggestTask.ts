@@ -1,10 +1,10 @@
 import type { Box, RecognizedLine } from "../attachment/recognizedLine";
 import { type Due, dueToText } from "../task/due";
+import { shorten } from "../text/shorten";
 import { type ReadingContext, readText } from "./readText";
 import { locator } from "./text/photoBoxes";
 import { tidyText } from "./text/tidyText";
 import { findTitles } from "./titles/findTitles";
-import { shorten } from "./titles/shorten";
 import { textOfSpans } from "./titles/withoutDate";
 
 /** `boxes` say where on the photo it stands; they are empty without recognised lines. */

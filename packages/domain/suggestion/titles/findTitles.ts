@@ -1,3 +1,4 @@
+import { shorten } from "../../text/shorten";
 import type { Phrase } from "../dates/phrase";
 import { type Line, type Page, hasSubjectLabel } from "../text/page";
 import type { Locate } from "../text/photoBoxes";
@@ -5,7 +6,6 @@ import type { Span } from "../text/word";
 import { findSubject, printSizeOf } from "./letterSubject";
 import { isAddress, isMeaningful } from "./lineKinds";
 import { passageAt, spanOfWords } from "./passages";
-import { shorten } from "./shorten";
 import { spansWithout, textOfSpans } from "./withoutDate";
 
 const LINES_TRIED = 8;

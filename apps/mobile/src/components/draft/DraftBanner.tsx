@@ -1,5 +1,5 @@
 import { findNewestDraft } from "@packages/core/draft/keptDrafts";
-import { shorten } from "@packages/domain/suggestion/titles/shorten";
+import { shorten } from "@packages/domain/text/shorten";
 import PencilLine from "lucide-react-native/icons/pencil-line";
 
 import { useLiveQuery } from "../../hooks/useLiveQuery";
