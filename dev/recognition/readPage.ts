@@ -43,7 +43,7 @@ const isInDoubt = (line: Line) =>
 
 async function withSecondOpinion(readings: Promise<Line>[]): Promise<Line[]> {
   const lines: Line[] = [];
-  for (const line of await Promise.all(readings))
+  for await (const line of readings)
     lines.push(
       isInDoubt(line) ? { ...line, ...combined(line, await readWithPaddle(line.pixels)) } : line,
     );
@@ -55,22 +55,24 @@ export async function readPage(
   photo: ImageBitmap,
   language: ReadingLanguage,
 ): Promise<FoundText[]> {
-  const read = (outlines: Outline[]) =>
-    withSecondOpinion(
-      outlines.map(async (corners) => {
-        const pixels = straightened(photo, corners);
-        return { corners, pixels, ...(await readWithTesseract(pixels, language)) };
-      }),
-    );
+  const startReading = (outlines: Outline[]) =>
+    outlines.map(async (corners) => {
+      const pixels = straightened(photo, corners);
+      return { corners, pixels, ...(await readWithTesseract(pixels, language)) };
+    });
+  const readTurned = (outlines: Outline[]) =>
+    withSecondOpinion(startReading(outlines.map(upsideDown)));
 
-  const rest = wholeLines(await findLines(photo)).sort((a, b) => lengthOf(b) - lengthOf(a));
-  // The longest lines show which way up the page is.
-  const longest = rest.splice(0, TRIAL_LINES);
-  const asFound = await read(longest);
-  const turned = asFound.every(isSure) ? [] : await read(longest.map(upsideDown));
+  // Short lines need Paddle most often, and it can work while Tesseract is at the longer ones.
+  const rest = wholeLines(await findLines(photo)).sort((a, b) => lengthOf(a) - lengthOf(b));
+  // The longest lines show which way up the page is. It is seldom wrong, so the rest don't wait.
+  const longest = rest.splice(-TRIAL_LINES);
+  const [trial, others] = [startReading(longest), startReading(rest)];
+  const asFound = await withSecondOpinion(trial);
+  const turned = asFound.every(isSure) ? [] : await readTurned(longest);
   const lines =
     confidenceIn(turned) > confidenceIn(asFound)
-      ? [...turned, ...(await read(rest.map(upsideDown)))]
-      : [...asFound, ...(await read(rest))];
+      ? [...turned, ...(await readTurned(rest))]
+      : [...asFound, ...(await withSecondOpinion(others))];
   return lines.filter(isText);
 }

@@ -6,7 +6,7 @@ import type { Reading, WordedReading } from "./lineReading";
 import { loadOnce } from "./loadOnce";
 
 // A letter has dozens of lines, which can be read side by side.
-const WORKERS = 2;
+const WORKERS = 3;
 
 async function startWorker(language: ReadingLanguage) {
   const worker = await new Promise<Tesseract.Worker>((resolve, reject) => {
