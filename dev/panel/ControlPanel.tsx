@@ -17,17 +17,21 @@ export const ControlPanel = () => (
       <p>Plays the parts of a phone that a browser lacks. None of it ships.</p>
     </header>
     <div className="panel-sections">
-      <SampleControls />
-      <ClockControls />
-      <PhoneControls />
-      <ReminderControls />
-      <MemoControls />
-      <ShareControls />
-      <ProControls />
-      <PlaceControls />
-      <SyncControls />
-      <GlanceControls />
-      <IncomingControls />
+      <div>
+        <SampleControls />
+        <ClockControls />
+        <ReminderControls />
+        <IncomingControls />
+        <GlanceControls />
+      </div>
+      <div>
+        <ProControls />
+        <PhoneControls />
+        <MemoControls />
+        <ShareControls />
+        <PlaceControls />
+        <SyncControls />
+      </div>
     </div>
   </aside>
 );

@@ -80,8 +80,9 @@
   color: var(--bench-muted);
 }
 .panel-sections {
-  columns: 320px;
-  gap: 12px;
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(320px, 100%), 1fr));
+  column-gap: 12px;
   margin-top: 12px;
 }
 .panel section {
@@ -92,13 +93,23 @@
   padding: 14px;
   border-radius: 12px;
   background: var(--bench-card);
-  break-inside: avoid;
+}
+.panel fieldset {
+  padding-top: 8px;
+  border-top: 1px solid var(--bench-line);
 }
 .panel label {
   display: flex;
   align-items: center;
   justify-content: space-between;
   gap: 12px;
+}
+.panel label span {
+  flex: none;
+}
+.panel ::placeholder,
+.panel :is(input, textarea):placeholder-shown {
+  color: light-dark(#78716c, #a8a29e);
 }
 .panel label span::first-letter {
   text-transform: uppercase;

@@ -33,7 +33,8 @@ export function ReminderControls() {
           <Action label="Skip to the next notification" run={() => devClock.set(next.at)} />
         </Actions>
       )}
-      <ol className="pending-notifications" aria-label="Pending notifications">
+      {/* biome-ignore lint/a11y/noNoninteractiveTabindex: a keyboard has to scroll it */}
+      <ol tabIndex={0} className="pending-notifications" aria-label="Pending notifications">
         {pending.map(({ id, at, body }) => {
           const { date, time } = momentAt(at, zone);
           return (
