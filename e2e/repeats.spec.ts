@@ -18,6 +18,7 @@ test("check 5: every 3 days after completion, due Monday and done Wednesday, is 
 
   await app.setClock("2027-01-06T12:00");
   await app.button("Done").click();
+  await expect(app.toast).toContainText("Done: Water the plants · next: Sat 9 Jan");
   await expect(app.row("Water the plants")).toContainText("9 Jan");
   await app.row("Water the plants").click();
   await expect(app.button("Due Sat 9 Jan, 18:00")).toBeVisible();

@@ -13,6 +13,12 @@ import { nextInstanceId } from "./seriesIds";
 export const findSuccessor = async (db: Db, { successorId }: Task): Promise<Task | null> =>
   successorId ? findTask(db, successorId) : null;
 
+/** When a task that was just completed comes back. */
+export async function readNextDue(db: Db, taskId: string): Promise<Task["due"]> {
+  const task = await findTask(db, taskId);
+  return (task && (await findSuccessor(db, task)))?.due ?? null;
+}
+
 /** It copies rows rather than calling commands, so what needed Pro is inherited after a refund too. */
 export async function createSuccessor(tx: Tx, task: Task, slot: RepeatSlot): Promise<string> {
   const { title, notes, listId, requireProof, repeatRule, sortIndex } = task;

@@ -1,5 +1,6 @@
 import { type StoredPhoto, storePhoto } from "@packages/core/media/storePhoto";
 import { completeWithProof } from "@packages/core/proof/proofCommands";
+import { readNextDue } from "@packages/core/repeat/successor";
 import { findOpenInstance } from "@packages/core/task/completeTask";
 import { findTask } from "@packages/core/task/taskRows";
 import { dequal } from "dequal";
@@ -31,7 +32,8 @@ export function useProof({ route, navigation }: ScreenProps<"Proof">) {
     // Closing the camera leaves the task as it is, even while the photo is being stored.
     if (!navigation.isFocused()) return;
     const tick = await core.store.write((tx) => completeWithProof(tx, taskId, photo, completion));
-    if (tick.didComplete) offerUndo(title, tick);
+    if (tick.didComplete)
+      offerUndo(title, tick, await core.store.read((db) => readNextDue(db, tick.taskId)));
     else if (tick.replacedProof) offerAttachmentBack(core, tick.replacedProof, t("proof.replaced"));
 
     if (!navigation.isFocused()) return;

@@ -1,4 +1,6 @@
 import { type Tick, undoTick } from "@packages/core/proof/proofCommands";
+import { readNextDue } from "@packages/core/repeat/successor";
+import { currentMoment } from "@packages/core/store/store";
 import { completeTask, reopenTask } from "@packages/core/task/completeTask";
 import type { Task } from "@packages/core/task/taskTables";
 
@@ -10,14 +12,20 @@ import { attempt, showToast, showUndo } from "../common/toast";
 
 /** Ticking and unticking, the same on every screen. */
 export function useCompletion() {
-  const { store, media } = useCore();
-  const { t } = useWording();
+  const { store, media, ports } = useCore();
+  const { t, formats } = useWording();
 
-  function offerUndo(title: string, tick: Tick): void {
+  function offerUndo(title: string, tick: Tick, nextDue?: Task["due"]): void {
     const { replacedProof } = tick;
     if (replacedProof) media.hold([replacedProof.filePath, replacedProof.thumbnailPath]);
     buzzSuccess();
-    showUndo(t("task.completed", { title }), () => store.write((tx) => undoTick(tx, tick)));
+    const message = nextDue
+      ? t("task.completedUntil", {
+          title,
+          when: formats.day(nextDue.date, currentMoment(ports.clock).date),
+        })
+      : t("task.completed", { title });
+    showUndo(message, () => store.write((tx) => undoTick(tx, tick)));
   }
 
   /** Gives whether the task is done now. One that asks for proof is not: the camera opens instead. */
@@ -25,13 +33,19 @@ export function useCompletion() {
     id,
     title,
     requireProof,
-  }: Pick<Task, "id" | "title" | "requireProof">) {
+    repeatRule,
+  }: Pick<Task, "id" | "title" | "requireProof" | "repeatRule">) {
     if (requireProof) {
       openScreen("Proof", { taskId: id });
       return false;
     }
     return attempt(async () => {
-      if (await store.write((tx) => completeTask(tx, id))) offerUndo(title, { taskId: id });
+      if (!(await store.write((tx) => completeTask(tx, id)))) return;
+      offerUndo(
+        title,
+        { taskId: id },
+        repeatRule && (await store.read((db) => readNextDue(db, id))),
+      );
     });
   }
 
