@@ -5,8 +5,9 @@ import type { Mark } from "@packages/domain/markup/markupSchema";
 import type { ImageFile } from "@packages/platform/photos";
 import { Image } from "expo-image";
 import { PixelRatio, StyleSheet, View } from "react-native";
-import { captureRef, releaseCapture } from "react-native-view-shot";
+import { releaseCapture } from "react-native-view-shot";
 
+import { pictureOf } from "../photo/pictureOf";
 import { MarkLayer } from "./MarkLayer";
 
 export type Flattening = { resolve(uri: string): void; reject(error: unknown): void };
@@ -25,7 +26,7 @@ export function FlatCopy({ photo, marks, flattening: { resolve, reject } }: Prop
   useEffect(() => {
     if (!isDisplayed) return;
     // iOS's other way to draw a view gives a blank picture when the view is larger than the screen.
-    const picture = captureRef(view, { format: "jpg", quality: 1, useRenderInContext: true });
+    const picture = pictureOf(view, { format: "jpg", quality: 1, useRenderInContext: true });
     picture.then(resolve, reject);
     return () => void picture.then(releaseCapture, reject);
   }, [isDisplayed, resolve, reject]);

@@ -2,11 +2,11 @@ import { useCallback, useRef, useState } from "react";
 
 import { type WeekSpan, readWeekHighlights } from "@packages/core/review/weekQuery";
 import type { View } from "react-native";
-import { captureRef } from "react-native-view-shot";
 
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useSingleRun } from "../../hooks/useSingleRun";
+import { pictureOf } from "../photo/pictureOf";
 
 const TILES = 9;
 
@@ -18,7 +18,7 @@ export function useWeekPicture({ first, zone }: WeekSpan) {
   const [settled, setSettled] = useState<string[]>([]);
 
   async function share() {
-    const uri = await captureRef(poster, { format: "png" });
+    const uri = await pictureOf(poster, { format: "png" });
     await sharing.shareFile({ uri, name: `shuttertick-week-${first}.png`, mimeType: "image/png" });
   }
 
