@@ -31,7 +31,6 @@ test("archive: newest first, searched without accents, reopened, deleted and era
   await app.button("Clear the search").click();
 
   await app.row("Order piñata").click();
-  await app.button("More actions").click();
   await app.button("Delete task").click();
   await app.button("Delete").click();
   await app.button("Recently deleted").click();

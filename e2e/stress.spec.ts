@@ -26,7 +26,7 @@ test("stress: a double tap counts once, whatever comes under the finger", async 
   await app.button("Search").click();
   await app.field("Search all tasks").fill("Chore");
   await app.row("Chore two").click();
-  await doubleTap(app.button("More actions"), () => expect(app.sheet).toBeVisible());
+  await doubleTap(app.button("Delete task"), () => expect(app.sheet).toBeVisible());
   await app.button("Dismiss").click({ position: { x: 20, y: 20 } });
   await doubleTap(app.button("Back"), () => expect(app.button("Done")).toBeHidden());
   await app.field("Search all tasks").fill("three");

@@ -61,7 +61,6 @@ test("task detail: a photo is added, zoomed and replaced, with Undo", async ({ a
 
 test("task detail: deleting asks first", async ({ app }) => {
   for (const answer of ["Cancel", "Delete"]) {
-    await app.button("More actions").click();
     await app.button("Delete task").click();
     await expect(app.sheet).toContainText("“Fix shelf” stays in Recently deleted for 30 days");
     await app.button(answer).click();

@@ -2,7 +2,10 @@ const { join } = require("node:path");
 
 const palette = require("./src/theme/palette.json");
 
-const rem = (points) => `${points / 16}rem`;
+const isPhone = ["ios", "android"].includes(process.env.NATIVEWIND_OS);
+// `--max-scale` is what `maxFontSizeMultiplier` is on a phone. `Text` sets it.
+const rem = (points) =>
+  isPhone ? `${points / 16}rem` : `min(${points / 16}rem, ${points}px * var(--max-scale, 99))`;
 const type = (size, lineHeight) => [rem(size), rem(lineHeight)];
 // In points, so that large text grows the words and not the gaps.
 const spacing = Object.fromEntries(
@@ -10,7 +13,6 @@ const spacing = Object.fromEntries(
 );
 // NativeWind's own shadows are an elevation on Android, which lifts a view over its later siblings,
 // and on iOS `overflow-hidden` cuts them off. React Native's `boxShadow` draws as a browser does.
-const isPhone = ["ios", "android"].includes(process.env.NATIVEWIND_OS);
 const shadow = (value) => (isPhone ? { "-rn-box-shadow": `"${value}"` } : { boxShadow: value });
 
 /** @type {import("tailwindcss").Config} */

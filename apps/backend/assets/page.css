@@ -43,7 +43,7 @@ main {
 }
 h1 {
   padding: 0 4px;
-  font-size: 1.875rem;
+  font-size: min(1.875rem, 40px);
   line-height: 1.2;
   letter-spacing: -0.02em;
 }
@@ -188,7 +188,7 @@ button[aria-checked="true"] span {
   text-align: center;
 }
 .message h1 {
-  font-size: 1.375rem;
+  font-size: min(1.375rem, 36px);
 }
 .message > a[href] {
   margin-top: 12px;

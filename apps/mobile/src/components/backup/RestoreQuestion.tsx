@@ -11,6 +11,7 @@ import { Button } from "../common/Button";
 import { ButtonRow } from "../common/ButtonRow";
 import { Card } from "../common/Card";
 import { ScreenBody } from "../common/ScreenBody";
+import { ScreenFoot } from "../common/ScreenFoot";
 import { Text } from "../common/Text";
 import type { RestoreOffer } from "./useBackup";
 
@@ -21,10 +22,10 @@ function Comparison({ onPhone, inBackup }: { onPhone: Counts; inBackup: Counts }
   return (
     <Card className="px-4">
       <View aria-hidden className="flex-row justify-end py-2.5">
-        <Text size="detail" tone="muted" className={COLUMN}>
+        <Text size="detail" tone="muted" maxFontSizeMultiplier={1.3} className={COLUMN}>
           {t("backup.onPhone")}
         </Text>
-        <Text size="detail" weight="semibold" className={COLUMN}>
+        <Text size="detail" weight="semibold" maxFontSizeMultiplier={1.3} className={COLUMN}>
           {t("backup.inBackup")}
         </Text>
       </View>
@@ -39,7 +40,9 @@ function Comparison({ onPhone, inBackup }: { onPhone: Counts; inBackup: Counts }
             aria-label={label}
             className="flex-row border-line border-t py-3"
           >
-            <Text className="flex-1">{what}</Text>
+            <Text maxFontSizeMultiplier={1.7} className="flex-1">
+              {what}
+            </Text>
             <Text tone="muted" className={COLUMN}>
               {onPhone[kind].toLocaleString(language)}
             </Text>
@@ -90,20 +93,22 @@ export function RestoreQuestion({
           {t("backup.afterwards")}
         </Text>
       </ScreenBody>
-      <ButtonRow className="px-4 pt-2 pb-4">
-        <Button
-          variant="secondary"
-          label={t("common.cancel")}
-          onPress={() => answer(false)}
-          className="grow"
-        />
-        <Button
-          variant="destructive"
-          label={t("backup.replace")}
-          onPress={() => answer(true)}
-          className="grow"
-        />
-      </ButtonRow>
+      <ScreenFoot>
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label={t("common.cancel")}
+            onPress={() => answer(false)}
+            className="grow"
+          />
+          <Button
+            variant="destructive"
+            label={t("backup.replace")}
+            onPress={() => answer(true)}
+            className="grow"
+          />
+        </ButtonRow>
+      </ScreenFoot>
     </>
   );
 }

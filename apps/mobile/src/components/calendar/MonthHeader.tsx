@@ -21,7 +21,6 @@ export function MonthHeader({ month, onTurn }: { month: WallDate; onTurn(months:
         aria-live="polite"
         size={size}
         weight="bold"
-        maxFontSizeMultiplier={1.4}
         className="flex-1 self-center"
       >
         {formats.date(month, "month")}

@@ -14,6 +14,7 @@ import { EmptyState } from "../common/EmptyState";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
 import { NightScreen } from "../common/NightScreen";
+import { ScreenFoot } from "../common/ScreenFoot";
 import { Spinner } from "../common/Spinner";
 import { Tap } from "../common/Tap";
 import { Text } from "../common/Text";
@@ -70,7 +71,7 @@ export function CameraPage({ onPhoto, hint, children }: Props) {
           </ScrollView>
         )}
       </View>
-      <View className="w-full max-w-[480px] flex-row items-center gap-2 self-center px-3 py-8">
+      <ScreenFoot className="w-full max-w-[480px] flex-row items-center gap-2 self-center px-3 py-8">
         <View className="flex-1 items-center">
           <IconButton
             icon={ImageIcon}
@@ -91,7 +92,7 @@ export function CameraPage({ onPhoto, hint, children }: Props) {
           </View>
         </Tap>
         <View className="flex-1 items-center">{children}</View>
-      </View>
+      </ScreenFoot>
     </NightScreen>
   );
 }

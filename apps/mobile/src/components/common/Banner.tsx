@@ -27,7 +27,7 @@ export function Banner({ icon, message, action, onDismiss, className = "" }: Pro
             {message}
           </Text>
           {action && (
-            <Tap onPress={action.onPress} className="-mt-1.5 max-w-full justify-center">
+            <Tap onPress={action.onPress} className="-mt-1.5 max-w-full justify-center py-3">
               <Text size="detail" weight="semibold" tone="accent">
                 {action.label}
               </Text>

@@ -44,7 +44,12 @@ export function Button({
       {...props}
     >
       {isBusy ? <Spinner tone={tone} /> : icon && <Icon as={icon} tone={tone} />}
-      <Text weight="semibold" tone={tone} className="shrink text-center">
+      <Text
+        weight="semibold"
+        tone={tone}
+        maxFontSizeMultiplier={1.7}
+        className="shrink text-center"
+      >
         {label}
       </Text>
       {children}

@@ -10,7 +10,7 @@ import {
 } from "react-native";
 
 import { useColors } from "../../theme/Theme";
-import { type Typeface, typefaceClasses } from "./Text";
+import { type Typeface, scaleLimit, typefaceClasses } from "./Text";
 
 export type InputProps = Omit<TextInputProps, "onSubmitEditing"> &
   Typeface & { label: string; onSubmitEditing?(): void; ref?: Ref<TextInput> };
@@ -32,7 +32,8 @@ export function Input({ label, size, weight, tone, className = "", ...props }: I
       textAlignVertical={props.multiline ? "top" : "center"}
       onKeyPress={props.submitBehavior === "submit" ? submitOnEnter : undefined}
       scrollEnabled={!props.multiline}
-      className={`${text} web:outline-none ${props.multiline ? "absolute inset-0 h-full overflow-hidden" : className}`}
+      className={`${text} web:outline-none web:placeholder-shown:text-muted ${props.multiline ? "absolute inset-0 h-full overflow-hidden" : className}`}
+      {...scaleLimit(size)}
       {...props}
       // An iPhone has no key that puts the keyboard away, so Return in an empty field does.
       submitBehavior={props.submitBehavior && !props.value ? "blurAndSubmit" : props.submitBehavior}
@@ -42,7 +43,7 @@ export function Input({ label, size, weight, tone, className = "", ...props }: I
   return (
     <View className={className}>
       {/* An unseen copy of the text gives the field its height, the same way on every platform. */}
-      <Text aria-hidden className={`${text} opacity-0 web:invisible`}>
+      <Text aria-hidden className={`${text} opacity-0 web:invisible`} {...scaleLimit(size)}>
         {`${props.value || props.placeholder || ""}\u200b`}
       </Text>
       {input}

@@ -23,7 +23,13 @@ export function StackHeader({ title, exit = "back", children }: Props) {
         onPress={() => navigation.goBack()}
       />
       {title ? (
-        <Text role="heading" weight="semibold" numberOfLines={1} className="flex-1 text-center">
+        <Text
+          role="heading"
+          weight="semibold"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          className="flex-1 text-center"
+        >
           {title}
         </Text>
       ) : null}

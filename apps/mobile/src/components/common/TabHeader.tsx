@@ -16,7 +16,7 @@ export const TabHeader = ({ title, subtitle, children }: Props) => (
       <View className="min-h-11 flex-row items-center">{children}</View>
     </View>
     {subtitle ? (
-      <Text size="detail" tone="muted" className="-mt-0.5">
+      <Text size="detail" tone="muted" maxFontSizeMultiplier={1.4} className="-mt-0.5">
         {subtitle}
       </Text>
     ) : null}

@@ -1,4 +1,5 @@
-import { Text as NativeText, type TextProps } from "react-native";
+import { vars } from "nativewind";
+import { Text as NativeText, Platform, type TextProps } from "react-native";
 
 import { Announcement } from "./Announcement";
 
@@ -30,23 +31,45 @@ const TONES = {
   danger: "text-danger",
 };
 
+// Large type grows less, as in the systems' own styles, so that a word still fits on a line.
+const MAX_SCALES: Partial<Record<keyof typeof SIZES, number>> = {
+  figure: 1.2,
+  title: 1.3,
+  heading: 1.5,
+};
+
 export type Tone = keyof typeof TONES;
 export type Typeface = { size?: keyof typeof SIZES; weight?: keyof typeof WEIGHTS; tone?: Tone };
 
 export const typefaceClasses = ({ size = "body", weight = "regular", tone = "ink" }: Typeface) =>
   `${SIZES[size]} ${WEIGHTS[weight]} ${TONES[tone]}`;
 
+/** The props that limit how far a text grows with the phone's text size. */
+export function scaleLimit(size: Typeface["size"] = "body", maxScale = MAX_SCALES[size]) {
+  return Platform.OS === "web" && maxScale
+    ? { style: vars({ "--max-scale": String(maxScale) }) }
+    : { maxFontSizeMultiplier: maxScale };
+}
+
 export function Text({
   size,
   weight,
   tone,
+  maxFontSizeMultiplier,
+  style,
   className = "",
   children,
   ...props
 }: TextProps & Typeface) {
+  const limit = scaleLimit(size, maxFontSizeMultiplier ?? undefined);
   const isAlert = props.role === "alert";
   return (
-    <NativeText className={`${typefaceClasses({ size, weight, tone })} ${className}`} {...props}>
+    <NativeText
+      className={`${typefaceClasses({ size, weight, tone })} min-w-0 ${className}`}
+      {...limit}
+      style={limit.style ? [limit.style, style] : style}
+      {...props}
+    >
       {isAlert || props["aria-live"] ? (
         <Announcement isAlert={isAlert}>{children}</Announcement>
       ) : (

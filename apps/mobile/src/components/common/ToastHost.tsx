@@ -7,22 +7,24 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useCore } from "../../hooks/useCore";
 import { Icon } from "./Icon";
+import { useFoot } from "./ScreenFoot";
 import { useHasOpenSheet } from "./sheets";
 import { Tap } from "./Tap";
 import { Text } from "./Text";
 import { attempt, hideToast, useToast } from "./toast";
-import { useExtraLift } from "./useToastLift";
 
 const VISIBLE_MS = 5000;
-// Clear of the tab bar's camera button, and of a screen's row of buttons.
+// Clear of the tab bar's camera button.
 const LIFT = 88;
+// Any larger, and Undo no longer fits beside the message on a small phone.
+const MAX_SCALE = 1.3;
 
 export function ToastHost() {
   const { clock } = useCore().ports;
   const { top, bottom } = useSafeAreaInsets();
   const toast = useToast((state) => state.toast);
   const hasOpenSheet = useHasOpenSheet();
-  const extraLift = useExtraLift((state) => state.points);
+  const lift = useFoot(({ height }) => Math.max(LIFT, height));
 
   useEffect(() => {
     if (!toast) return;
@@ -39,19 +41,24 @@ export function ToastHost() {
   return (
     <View
       className="absolute w-full max-w-content self-center px-4"
-      style={hasOpenSheet ? { top: top + 8 } : { bottom: bottom + LIFT + extraLift }}
+      style={hasOpenSheet ? { top: top + 8 } : { bottom: bottom + lift }}
     >
       <View
         role={isFailure ? "alert" : "status"}
         className="flex-row items-center gap-3 rounded-md bg-ink px-4 shadow-raised"
       >
         <Icon as={isFailure ? CircleAlert : Check} tone="inverse" size={18} />
-        <Text tone="inverse" numberOfLines={isFailure ? undefined : 2} className="my-3 flex-1">
+        <Text
+          tone="inverse"
+          numberOfLines={isFailure ? undefined : 2}
+          maxFontSizeMultiplier={MAX_SCALE}
+          className="my-3 flex-1"
+        >
           {message}
         </Text>
         {action && (
           <Tap onPress={act} className="items-end justify-center">
-            <Text weight="semibold" tone="accent-inverse">
+            <Text weight="semibold" tone="accent-inverse" maxFontSizeMultiplier={MAX_SCALE}>
               {action.label}
             </Text>
           </Tap>

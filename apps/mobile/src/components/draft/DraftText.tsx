@@ -21,7 +21,7 @@ export function DraftText({ label, text, onChange }: Props) {
       <Row
         icon={ScanText}
         label={label}
-        value={t("draft.lines", { count })}
+        value={count > 0 ? t("draft.lines", { count }) : undefined}
         aria-expanded={isOpen}
         onPress={() => setIsOpen(!isOpen)}
       >

@@ -10,6 +10,7 @@ import { IconButton } from "../common/IconButton";
 import { RowCard } from "../common/Row";
 import { Screen } from "../common/Screen";
 import { ScreenBody } from "../common/ScreenBody";
+import { ScreenFoot } from "../common/ScreenFoot";
 import { StackHeader } from "../common/StackHeader";
 import { ListRow } from "../list/ListRow";
 import { DraftMemo } from "../memo/DraftMemo";
@@ -32,6 +33,7 @@ export function ReviewCaptureScreen({
   const state = useDraft(source);
   const { draft, reading, choose } = state;
   const isFromPhoto = reading.status !== "noPhoto";
+  const isAwaitingTitle = reading.status === "reading" && draft.title === "";
   const hasPhoto = isFromPhoto && reading.status !== "notStored";
 
   const allowLeaving = useLeaveGuard(state.isTouched || hasPhoto || Boolean(source.memo), {
@@ -81,10 +83,18 @@ export function ReviewCaptureScreen({
           ) : null}
         </RowCard>
       </ScreenBody>
-      <ButtonRow className="px-4 pt-2 pb-4">
-        <SplitDraftButton draft={draft} reading={reading} />
-        <Button label={t("draft.save")} isBusy={isSaving} onPress={save} className="grow-[8]" />
-      </ButtonRow>
+      <ScreenFoot>
+        <ButtonRow>
+          <SplitDraftButton draft={draft} reading={reading} />
+          <Button
+            label={t("draft.save")}
+            disabled={isAwaitingTitle}
+            isBusy={isSaving}
+            onPress={save}
+            className="grow-[8]"
+          />
+        </ButtonRow>
+      </ScreenFoot>
     </Screen>
   );
 }

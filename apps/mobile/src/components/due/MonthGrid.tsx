@@ -64,7 +64,13 @@ export function MonthGrid({ month, today, selected, onSelect, annotate }: Props)
     <View role="radiogroup" aria-label={formats.date(month, "month")}>
       <View aria-hidden className="flex-row pb-1">
         {weeks[0]?.map((date) => (
-          <Text key={date} size="detail" tone="muted" className="flex-1 text-center">
+          <Text
+            key={date}
+            size="detail"
+            tone="muted"
+            maxFontSizeMultiplier={1.5}
+            className="flex-1 text-center"
+          >
             {formats.date(date, "weekdayLetter")}
           </Text>
         ))}

@@ -62,7 +62,7 @@ export function PostponeSheet({
       .join(", ");
 
   return (
-    <Sheet title={t("due.postpone")} subtitle={task.title}>
+    <Sheet title={t("due.postpone")} subject={task.title}>
       <Rows>
         {postponeOptions(task.due, now).map((option) => (
           <Row

@@ -1,10 +1,8 @@
 import { type WallTime, addMinutes } from "@packages/domain/time/wallTime";
-import Minus from "lucide-react-native/icons/minus";
-import Plus from "lucide-react-native/icons/plus";
 import { View } from "react-native";
 
 import { useWording } from "../../hooks/useWording";
-import { IconButton } from "../common/IconButton";
+import { Stepper } from "../common/Stepper";
 import { Tap } from "../common/Tap";
 import { Text } from "../common/Text";
 
@@ -39,6 +37,7 @@ const Cells = ({ label, values, chosen, describe, onChoose }: CellsProps) => (
             size="detail"
             weight="medium"
             tone={value === chosen ? "inverse" : "ink"}
+            maxFontSizeMultiplier={1.5}
             className="text-center"
           >
             {describe(value)}
@@ -57,14 +56,10 @@ export function TimeGrid({ value, onChange }: { value: WallTime; onChange(time: 
     onChange(addMinutes({ date: "2000-01-01", time: value }, minutes).time);
   return (
     <View className="gap-2">
-      <View className="flex-row items-center justify-center gap-4">
-        <IconButton
-          icon={Minus}
-          isRepeatable
-          label={t("due.earlier")}
-          onPress={() => nudge(-1)}
-          className="bg-page"
-        />
+      <Stepper
+        down={{ label: t("due.earlier"), onPress: () => nudge(-1) }}
+        up={{ label: t("due.later"), onPress: () => nudge(1) }}
+      >
         <Text
           size="title"
           weight="semibold"
@@ -73,14 +68,7 @@ export function TimeGrid({ value, onChange }: { value: WallTime; onChange(time: 
         >
           {formats.time(value)}
         </Text>
-        <IconButton
-          icon={Plus}
-          isRepeatable
-          label={t("due.later")}
-          onPress={() => nudge(1)}
-          className="bg-page"
-        />
-      </View>
+      </Stepper>
       <Cells
         label={t("due.hour")}
         values={HOURS}

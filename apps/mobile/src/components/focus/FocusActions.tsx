@@ -3,27 +3,20 @@ import Camera from "lucide-react-native/icons/camera";
 import Check from "lucide-react-native/icons/check";
 import Clock from "lucide-react-native/icons/clock";
 import SkipForward from "lucide-react-native/icons/skip-forward";
-import { View } from "react-native";
 
-import { useSize } from "../../hooks/useSize";
 import { useWording } from "../../hooks/useWording";
 import { Button } from "../common/Button";
 import { ButtonRow } from "../common/ButtonRow";
+import { ScreenFoot } from "../common/ScreenFoot";
 import { openSheet } from "../common/sheets";
-import { useToastLift } from "../common/useToastLift";
 import { PostponeSheet } from "../due/PostponeSheet";
 import { useCompletion } from "../task/useCompletion";
-
-// The toast clears this much by itself.
-const ONE_ROW_HEIGHT = 88;
 
 export function FocusActions({ task, onSkip }: { task: Task; onSkip(): void }) {
   const { t } = useWording();
   const { complete } = useCompletion();
-  const { size, onLayout } = useSize();
-  useToastLift(size ? size.height - ONE_ROW_HEIGHT : 0);
   return (
-    <View onLayout={onLayout} className="gap-3 px-4 pt-2 pb-4">
+    <ScreenFoot>
       <Button
         variant="amber"
         icon={task.requireProof ? Camera : Check}
@@ -47,6 +40,6 @@ export function FocusActions({ task, onSkip }: { task: Task; onSkip(): void }) {
           className="min-w-[45%] grow"
         />
       </ButtonRow>
-    </View>
+    </ScreenFoot>
   );
 }

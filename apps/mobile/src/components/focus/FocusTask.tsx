@@ -9,28 +9,19 @@ import { ScrollView, View } from "react-native";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useWording } from "../../hooks/useWording";
 import { openScreen } from "../../navigation/routes";
-import { MediaImage } from "../common/MediaImage";
 import { Tap } from "../common/Tap";
 import { Text } from "../common/Text";
 import { ListDot } from "../list/ListDot";
+import { MarkedPhoto } from "../photo/MarkedPhoto";
 
 export function FocusTask({ task, now }: { task: TaskDetail; now: Moment }) {
   const wording = useWording();
   const { t, formats } = wording;
   const list = useLiveQuery(readLists)?.find(({ id }) => id === task.listId);
-  const path = task.photo?.markedPath ?? task.photo?.filePath;
 
   return (
     <ScrollView key={task.id} contentContainerClassName="grow justify-center gap-5 px-4 pt-3 pb-16">
-      {path ? (
-        <Tap
-          aria-label={t("task.viewPhoto")}
-          onPress={() => openScreen("PhotoViewer", { path })}
-          className="min-h-48 flex-1"
-        >
-          <MediaImage path={path} label={t("task.photo")} className="flex-1 rounded-xl" />
-        </Tap>
-      ) : null}
+      {task.photo && <MarkedPhoto photo={task.photo} className="min-h-48 flex-1 rounded-xl" />}
       <Tap
         accessibilityHint={t("focus.openTask")}
         onPress={() => openScreen("TaskDetail", { taskId: task.id })}
@@ -57,7 +48,11 @@ export function FocusTask({ task, now }: { task: TaskDetail; now: Moment }) {
           </Text>
         )}
         {task.notes ? (
-          <Text tone="muted" numberOfLines={path ? 3 : 8} className="mt-2 max-w-full text-center">
+          <Text
+            tone="muted"
+            numberOfLines={task.photo ? 3 : 8}
+            className="mt-2 max-w-full text-center"
+          >
             {task.notes}
           </Text>
         ) : null}

@@ -21,7 +21,6 @@ export function ListHeading({ list }: { list: List }) {
           size={name.length > LONG_NAME ? "heading" : "title"}
           weight="bold"
           numberOfLines={3}
-          maxFontSizeMultiplier={1.3}
         >
           {name}
         </Text>

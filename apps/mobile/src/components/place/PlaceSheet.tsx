@@ -1,17 +1,13 @@
 import { type Place, RADIUS_MAX, RADIUS_MIN } from "@packages/domain/place/placeSchema";
-import LogIn from "lucide-react-native/icons/log-in";
-import LogOut from "lucide-react-native/icons/log-out";
-import Minus from "lucide-react-native/icons/minus";
-import Plus from "lucide-react-native/icons/plus";
 import { View } from "react-native";
 
 import { useWording } from "../../hooks/useWording";
-import { Chip, Chips } from "../common/Chip";
 import { Field } from "../common/Field";
-import { IconButton } from "../common/IconButton";
 import { Row, Rows } from "../common/Row";
+import { Segments } from "../common/Segments";
 import { Sheet } from "../common/Sheet";
 import { SheetButtons } from "../common/SheetButtons";
+import { Stepper } from "../common/Stepper";
 import { closeSheet } from "../common/sheets";
 import { Text } from "../common/Text";
 import { ReadOnlyBanner } from "../pro/ReadOnlyBanner";
@@ -19,10 +15,6 @@ import { PlaceWhere } from "./PlaceWhere";
 import { usePlaceForm } from "./usePlaceForm";
 
 const RADIUS_STEP = 100;
-const DIRECTIONS = [
-  { on: "arrive", icon: LogIn },
-  { on: "leave", icon: LogOut },
-] as const;
 
 export function PlaceSheet({ taskId, saved }: { taskId: string; saved?: Place }) {
   const { t } = useWording();
@@ -46,17 +38,13 @@ export function PlaceSheet({ taskId, saved }: { taskId: string; saved?: Place })
     );
   return (
     <Sheet title={t("place.title")}>
-      <Chips role="radiogroup" aria-label={t("place.when")} className="-my-1">
-        {DIRECTIONS.map(({ on, icon }) => (
-          <Chip
-            key={on}
-            icon={icon}
-            label={t(`place.${on}`)}
-            isChosen={on === form.on}
-            onPress={() => change({ on })}
-          />
-        ))}
-      </Chips>
+      <Segments
+        label={t("place.when")}
+        options={["arrive", "leave"]}
+        value={form.on}
+        describe={(on) => t(`place.${on}`)}
+        onChange={(on) => change({ on })}
+      />
       <PlaceWhere form={form} />
       <Field
         label={t("place.label")}
@@ -67,25 +55,22 @@ export function PlaceSheet({ taskId, saved }: { taskId: string; saved?: Place })
       />
       <View className="flex-row flex-wrap items-center gap-1">
         <Text className="grow">{t("place.radius")}</Text>
-        <IconButton
-          icon={Minus}
-          isRepeatable
-          label={t("place.smaller")}
-          disabled={radiusM - RADIUS_STEP < RADIUS_MIN}
-          onPress={() => change({ radiusM: radiusM - RADIUS_STEP })}
-          className="border border-line"
-        />
-        <Text weight="semibold" aria-live="polite" className="min-w-20 text-center">
-          {radius}
-        </Text>
-        <IconButton
-          icon={Plus}
-          isRepeatable
-          label={t("place.larger")}
-          disabled={radiusM + RADIUS_STEP > RADIUS_MAX}
-          onPress={() => change({ radiusM: radiusM + RADIUS_STEP })}
-          className="border border-line"
-        />
+        <Stepper
+          down={{
+            label: t("place.smaller"),
+            disabled: radiusM - RADIUS_STEP < RADIUS_MIN,
+            onPress: () => change({ radiusM: radiusM - RADIUS_STEP }),
+          }}
+          up={{
+            label: t("place.larger"),
+            disabled: radiusM + RADIUS_STEP > RADIUS_MAX,
+            onPress: () => change({ radiusM: radiusM + RADIUS_STEP }),
+          }}
+        >
+          <Text weight="semibold" aria-live="polite" className="min-w-20 text-center">
+            {radius}
+          </Text>
+        </Stepper>
       </View>
       <SheetButtons label={t("place.save")} onPress={form.save} onRemove={form.remove} />
     </Sheet>

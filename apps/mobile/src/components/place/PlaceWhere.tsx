@@ -51,7 +51,7 @@ export function PlaceWhere({ form }: { form: PlaceForm }) {
       )}
       <Field
         label={t("place.coordinates")}
-        placeholder="52.5163, 13.3777"
+        placeholder={t("place.coordinatesExample")}
         value={form.coordinates}
         error={form.coordinatesError}
         onChangeText={(coordinates) => form.change({ coordinates })}

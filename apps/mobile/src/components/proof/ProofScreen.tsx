@@ -24,7 +24,7 @@ export function ProofScreen(screen: ScreenProps<"Proof">) {
           onPress={skipPhoto}
           className="max-w-[90%] justify-center rounded-lg bg-card px-3 py-1.5"
         >
-          <Text size="detail" weight="medium" className="text-center">
+          <Text size="detail" weight="medium" maxFontSizeMultiplier={1.1} className="text-center">
             {t("proof.skip")}
           </Text>
         </Tap>

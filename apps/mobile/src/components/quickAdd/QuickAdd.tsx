@@ -13,6 +13,7 @@ import { FieldError } from "../common/FieldError";
 import { Icon } from "../common/Icon";
 import { Input } from "../common/Input";
 import { Tap } from "../common/Tap";
+import { Text } from "../common/Text";
 import { DictateButton } from "../memo/DictateButton";
 import { type QuickAddTarget, useQuickAdd } from "./useQuickAdd";
 
@@ -31,9 +32,16 @@ export function QuickAdd(target: QuickAddTarget) {
       >
         <Icon as={Plus} tone="muted" />
         <ScrollView className="max-h-40 flex-1" keyboardShouldPersistTaps="always">
+          {/* A multiline field's own placeholder would wrap, and take room from the tasks. */}
+          {text === "" && (
+            <View aria-hidden className="absolute inset-0 justify-center">
+              <Text tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                {t("quickAdd.placeholder")}
+              </Text>
+            </View>
+          )}
           <Input
             label={t("quickAdd.label")}
-            placeholder={t("quickAdd.placeholder")}
             value={text}
             onChangeText={onChangeText}
             // So that pasted lines survive.

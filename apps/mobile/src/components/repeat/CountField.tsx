@@ -1,11 +1,9 @@
-import Minus from "lucide-react-native/icons/minus";
-import Plus from "lucide-react-native/icons/plus";
 import { View } from "react-native";
 
 import { useWording } from "../../hooks/useWording";
 import { FieldError } from "../common/FieldError";
-import { IconButton } from "../common/IconButton";
 import { Input } from "../common/Input";
+import { Stepper } from "../common/Stepper";
 import { Text } from "../common/Text";
 
 type Props = { label: string; text: string; error?: string; onChange(text: string): void };
@@ -21,15 +19,14 @@ export function CountField({ label, text, error, onChange }: Props) {
     <View className="gap-1">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text>{label}</Text>
-        <View className="flex-row items-center gap-2">
-          <IconButton
-            icon={Minus}
-            isRepeatable
-            label={t("reminder.less")}
-            disabled={count <= 1}
-            onPress={() => onChange(String(count - 1))}
-            className="bg-page"
-          />
+        <Stepper
+          down={{
+            label: t("reminder.less"),
+            disabled: count <= 1,
+            onPress: () => onChange(String(count - 1)),
+          }}
+          up={{ label: t("reminder.more"), onPress: () => onChange(String(count + 1)) }}
+        >
           <Input
             label={label}
             value={text}
@@ -40,14 +37,7 @@ export function CountField({ label, text, error, onChange }: Props) {
             weight="semibold"
             className={`w-20 rounded-md border text-center ${error ? "border-danger" : "border-line"}`}
           />
-          <IconButton
-            icon={Plus}
-            isRepeatable
-            label={t("reminder.more")}
-            onPress={() => onChange(String(count + 1))}
-            className="bg-page"
-          />
-        </View>
+        </Stepper>
       </View>
       <FieldError message={error} />
     </View>

@@ -29,7 +29,12 @@ export function WeekdayPicker({ chosen, onToggle }: Props) {
             <View
               className={`min-h-10 min-w-10 items-center justify-center rounded-full border ${isChosen ? "border-amber bg-wash" : "border-line"}`}
             >
-              <Text size="detail" weight="medium" tone={isChosen ? "accent" : "ink"}>
+              <Text
+                size="detail"
+                weight="medium"
+                tone={isChosen ? "accent" : "ink"}
+                maxFontSizeMultiplier={1.3}
+              >
                 {shortName}
               </Text>
             </View>

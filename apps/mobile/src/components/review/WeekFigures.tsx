@@ -13,10 +13,10 @@ export function WeekFigures({ week: { count, proofCount, days } }: { week: Week 
   return (
     <View className="flex-row items-end justify-between gap-3">
       <View accessible className="flex-1">
-        <Text size="figure" weight="bold" maxFontSizeMultiplier={1.2}>
+        <Text size="figure" weight="bold">
           {count}
         </Text>
-        <Text size="detail" tone="muted">
+        <Text size="detail" tone="muted" maxFontSizeMultiplier={1.3}>
           {proofCount > 0 ? t("review.doneWithProof", { count: proofCount }) : t("review.done")}
         </Text>
       </View>

@@ -53,7 +53,12 @@ export function WeekReview({
               label={t("review.previousWeek")}
               onPress={() => goBack(weeksBack + 1)}
             />
-            <Text weight="semibold" aria-live="polite" className="flex-1 text-center">
+            <Text
+              weight="semibold"
+              aria-live="polite"
+              maxFontSizeMultiplier={1.5}
+              className="flex-1 text-center"
+            >
               {weekLabel(week.first, formats, today)}
             </Text>
             <IconButton

@@ -97,7 +97,7 @@ export function ShareLinkSheet({ listId }: { listId: string }) {
   return (
     <Sheet
       title={name ? t("share.title", { name }) : t("share.shareList")}
-      subtitle={t("share.visible")}
+      subtitle={shareLink.serverUrl ? t("share.visible") : undefined}
     >
       {link !== undefined && <LinkState listId={listId} {...shareLink} />}
     </Sheet>

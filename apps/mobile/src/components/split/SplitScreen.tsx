@@ -1,6 +1,5 @@
 import type { SplitBase } from "@packages/core/split/splitPhoto";
 import Plus from "lucide-react-native/icons/plus";
-import { View } from "react-native";
 
 import { useNow } from "../../hooks/useNow";
 import { useWording } from "../../hooks/useWording";
@@ -9,6 +8,7 @@ import { Button } from "../common/Button";
 import { LongList } from "../common/LongList";
 import { Row, RowCard } from "../common/Row";
 import { Screen } from "../common/Screen";
+import { ScreenFoot } from "../common/ScreenFoot";
 import { StackHeader } from "../common/StackHeader";
 import { ListRow } from "../list/ListRow";
 import { BlockCard } from "./BlockCard";
@@ -51,13 +51,13 @@ export function SplitScreen({ route, navigation }: ScreenProps<"Split">) {
         ListHeaderComponent={<SplitHeader photo={photo} split={split} />}
         ListFooterComponent={split.status === "reading" ? null : footer}
       />
-      <View className="px-4 pt-2 pb-4">
+      <ScreenFoot>
         <Button
           label={count > 0 ? t("pro.create", { count }) : t("split.nothingMarked")}
           disabled={count === 0}
           onPress={split.save}
         />
-      </View>
+      </ScreenFoot>
     </Screen>
   );
 }

@@ -6,12 +6,10 @@ import { View } from "react-native";
 
 import { useWording } from "../../hooks/useWording";
 import { Banner } from "../common/Banner";
-import { Button } from "../common/Button";
-import { ButtonRow } from "../common/ButtonRow";
 import { ChoiceRow } from "../common/ChoiceRow";
 import { Rows } from "../common/Row";
 import { SectionLabel } from "../common/SectionLabel";
-import { closeSheet } from "../common/sheets";
+import { SheetButtons } from "../common/SheetButtons";
 import { type ChoiceProps, useChoiceForm } from "./useChoiceForm";
 
 const Group = ({ label, children }: { label: string; children: ReactNode }) => (
@@ -93,20 +91,11 @@ export function ChoiceForm(props: ChoiceProps) {
           preview.hasFailed ? { label: t("common.retry"), onPress: preview.retry } : undefined
         }
       />
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={t("common.cancel")}
-          onPress={closeSheet}
-          className="grow"
-        />
-        <Button
-          label={t(saved.isOn ? "common.save" : "sync.start")}
-          disabled={isEmpty || !counts}
-          onPress={save}
-          className="grow"
-        />
-      </ButtonRow>
+      <SheetButtons
+        label={t(saved.isOn ? "common.save" : "sync.start")}
+        disabled={isEmpty || !counts}
+        onPress={save}
+      />
     </>
   );
 }

@@ -3,10 +3,9 @@ import type { Translate } from "@packages/i18n/translate";
 
 import { useCore } from "../../hooks/useCore";
 import { useWording } from "../../hooks/useWording";
-import { Button } from "../common/Button";
-import { ButtonRow } from "../common/ButtonRow";
 import { Row, Rows } from "../common/Row";
 import { Sheet } from "../common/Sheet";
+import { SheetButtons } from "../common/SheetButtons";
 import { closeSheet } from "../common/sheets";
 import { Text } from "../common/Text";
 import { attempt } from "../common/toast";
@@ -44,20 +43,12 @@ export function DeletionSheet({ question }: { question: DeletionQuestion }) {
       <Text size="detail" tone="muted">
         {t("sync.fromNowOn")}
       </Text>
-      <ButtonRow className="mt-2">
-        <Button
-          variant="secondary"
-          label={t("sync.keep")}
-          onPress={answer("keep")}
-          className="grow"
-        />
-        <Button
-          variant="destructive"
-          label={t("common.delete")}
-          onPress={answer("delete")}
-          className="grow"
-        />
-      </ButtonRow>
+      <SheetButtons
+        variant="destructive"
+        label={t("common.delete")}
+        onPress={answer("delete")}
+        cancel={{ label: t("sync.keep"), onPress: answer("keep") }}
+      />
     </Sheet>
   );
 }

@@ -8,6 +8,7 @@ import { useCore } from "../../hooks/useCore";
 import { useWording } from "../../hooks/useWording";
 import { Button } from "../common/Button";
 import { ButtonRow } from "../common/ButtonRow";
+import { ScreenFoot } from "../common/ScreenFoot";
 import { openSheet } from "../common/sheets";
 import { attempt } from "../common/toast";
 import { PostponeSheet } from "../due/PostponeSheet";
@@ -23,31 +24,33 @@ export function TaskActions({ task, onFinished }: { task: Task; onFinished(): vo
   const restore = () => attempt(() => store.write((tx) => restoreTask(tx, task.id)));
 
   return (
-    <ButtonRow className="px-4 pt-2 pb-4">
-      {task.status === "open" && (
-        <>
+    <ScreenFoot>
+      <ButtonRow>
+        {task.status === "open" && (
+          <>
+            <Button
+              variant="secondary"
+              icon={Clock}
+              label={t("due.postpone")}
+              onPress={() => openSheet(<PostponeSheet task={task} />)}
+              className="grow"
+            />
+            <Button icon={Check} label={t("task.done")} onPress={finish} className="grow-[8]" />
+          </>
+        )}
+        {task.status === "done" && (
           <Button
             variant="secondary"
-            icon={Clock}
-            label={t("due.postpone")}
-            onPress={() => openSheet(<PostponeSheet task={task} />)}
+            icon={RotateCcw}
+            label={t("task.reopen")}
+            onPress={() => reopen(task)}
             className="grow"
           />
-          <Button icon={Check} label={t("task.done")} onPress={finish} className="grow-[8]" />
-        </>
-      )}
-      {task.status === "done" && (
-        <Button
-          variant="secondary"
-          icon={RotateCcw}
-          label={t("task.reopen")}
-          onPress={() => reopen(task)}
-          className="grow"
-        />
-      )}
-      {task.status === "deleted" && (
-        <Button icon={RotateCcw} label={t("task.restore")} onPress={restore} className="grow" />
-      )}
-    </ButtonRow>
+        )}
+        {task.status === "deleted" && (
+          <Button icon={RotateCcw} label={t("task.restore")} onPress={restore} className="grow" />
+        )}
+      </ButtonRow>
+    </ScreenFoot>
   );
 }

@@ -27,6 +27,7 @@ import { TaskOptions } from "./TaskOptions";
 import { TaskPhoto } from "./TaskPhoto";
 import { TaskTexts } from "./TaskTexts";
 import { TickCircle } from "./TickCircle";
+import { useDeleteTask } from "./useDeleteTask";
 
 export function TaskDetailScreen({ route, navigation }: ScreenProps<"TaskDetail">) {
   const { t, formats } = useWording();
@@ -35,6 +36,7 @@ export function TaskDetailScreen({ route, navigation }: ScreenProps<"TaskDetail"
   const leave = () => {
     if (navigation.isFocused()) navigation.goBack();
   };
+  const deleteTask = useDeleteTask(leave);
 
   if (!task) {
     return (
@@ -46,16 +48,24 @@ export function TaskDetailScreen({ route, navigation }: ScreenProps<"TaskDetail"
       </Screen>
     );
   }
+  const { photo } = task;
+  const remove = () => deleteTask(task);
+
   return (
     <Screen>
       <StackHeader>
-        {task.status !== "deleted" && (
-          <IconButton
-            icon={Ellipsis}
-            label={t("task.more")}
-            onPress={() => openSheet(<TaskMenuSheet task={task} onDeleted={leave} />)}
-          />
-        )}
+        {task.status !== "deleted" &&
+          (photo ? (
+            <IconButton
+              icon={Ellipsis}
+              label={t("task.more")}
+              onPress={() =>
+                openSheet(<TaskMenuSheet task={task} photo={photo} onDelete={remove} />)
+              }
+            />
+          ) : (
+            <IconButton icon={Trash} label={t("task.delete")} onPress={remove} />
+          ))}
       </StackHeader>
       <ScreenBody>
         {task.status === "deleted" && <Banner icon={Trash} message={t("task.isDeleted")} />}

@@ -12,6 +12,7 @@ import { FieldError } from "../common/FieldError";
 import { IconButton } from "../common/IconButton";
 import { LongList } from "../common/LongList";
 import { Screen } from "../common/Screen";
+import { ScreenFoot } from "../common/ScreenFoot";
 import { StackHeader } from "../common/StackHeader";
 import { openSheet } from "../common/sheets";
 import { Text } from "../common/Text";
@@ -74,14 +75,14 @@ export function TemplateEditorScreen({ route, navigation }: ScreenProps<"Templat
           </Text>
         }
       />
-      <View className="px-4 pt-2 pb-4">
+      <ScreenFoot>
         <Button
           icon={CopyPlus}
           label={t("template.use")}
           disabled={template.items.length === 0}
           onPress={() => withPro("templates", () => offerTemplate(templateId))}
         />
-      </View>
+      </ScreenFoot>
     </Screen>
   );
 }

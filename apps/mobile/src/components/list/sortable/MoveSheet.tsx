@@ -19,7 +19,7 @@ export function MoveSheet({ name, position, count, onMove }: Props) {
     { key: "bottom", icon: ArrowDownToLine, to: count - 1 },
   ] as const;
   return (
-    <Sheet title={t("lists.reorder")} subtitle={name}>
+    <Sheet title={t("lists.reorder")} subject={name}>
       <Rows>
         {moves.map(({ key, icon, to }) => (
           <Row
