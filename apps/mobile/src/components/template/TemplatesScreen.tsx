@@ -27,15 +27,15 @@ function TemplateCard({ template, onUse }: { template: TemplateSummary; onUse():
   const { t } = useWording();
   const { id, name, itemCount } = template;
   return (
-    <Card className="mb-2 flex-row items-center pr-3">
+    <Card className="mb-2 flex-row flex-wrap items-center justify-end pr-3">
       <Tap
         onPress={() => openScreen("TemplateEditor", { templateId: id })}
-        className="flex-1 flex-row items-center gap-3 p-3"
+        className="max-w-full grow flex-row items-center gap-3 p-3"
       >
         <View className="h-10 w-10 items-center justify-center rounded-md bg-wash">
           <Icon as={CopyPlus} tone="accent" />
         </View>
-        <View className="flex-1">
+        <View className="shrink">
           <Text weight="medium" numberOfLines={2}>
             {name}
           </Text>
