@@ -59,7 +59,7 @@ export async function deleteLostTasks(run: SyncRun, lost: Lost[]): Promise<void>
   });
 }
 
-const canBeUndone = ({ task }: Linked, now: Instant) =>
+export const canBeUndone = ({ task }: Linked, now: Instant) =>
   task !== null && Math.abs(now - task.updatedAt) < UNDO_MS;
 
 /** For tasks that were deleted in the app. True when some must wait for their Undo to pass. */

@@ -4,6 +4,7 @@ import { expect, it } from "vitest";
 
 import { launchSyncing } from "../../../test/sync/syncingApp";
 import { completeTask, reopenTask } from "../task/completeTask";
+import { UNDO_MS } from "./carryDeletions";
 import { switchSyncOff } from "./syncChoice";
 
 const kinds = ["reminders"];
@@ -69,7 +70,7 @@ it("a repeat's next instance is written, and Undo takes it back without a questi
   expect(await app.question()).toBeNull();
 });
 
-it("a recurring reminder can be ticked, and its task follows it to the next date", async () => {
+it("a recurring reminder is ticked once Undo has passed, and its task follows it to the next date", async () => {
   const app = await launchSyncing({ kinds });
   const id = app.system.add("To do", {
     title: "Bins",
@@ -80,7 +81,12 @@ it("a recurring reminder can be ticked, and its task follows it to the next date
   app.system.writes.after = async () =>
     app.system.edit(id, { isDone: false, due: dueFromText("2027-01-14") });
   const task = await app.task("Bins");
-  await app.write((tx) => completeTask(tx, task.id));
+  for (const command of [completeTask, reopenTask, completeTask]) {
+    await app.write((tx) => command(tx, task.id));
+    await app.runner.settle();
+    expect(await app.allTasks()).toMatchObject([{ due: { date: "2027-01-07" } }]);
+  }
+  app.ports.clock.advance(UNDO_MS);
   await app.runner.settle();
   expect(await app.allTasks()).toMatchObject([{ status: "open", due: { date: "2027-01-14" } }]);
 });

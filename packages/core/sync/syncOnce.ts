@@ -3,7 +3,7 @@ import { eq } from "drizzle-orm";
 
 import type { Core } from "../core";
 import { batches } from "../store/batches";
-import { deleteLostTasks, removeLeftItems } from "./carryDeletions";
+import { canBeUndone, deleteLostTasks, removeLeftItems } from "./carryDeletions";
 import { exportTasks } from "./exportTasks";
 import { importItems } from "./importItems";
 import { type SyncTask, readUnsentTasks, saveLinks } from "./linkRows";
@@ -62,6 +62,13 @@ async function sortOutArrivals(
   return arrivals.filter((item) => !taken.has(itemKey(item)));
 }
 
+/** A recurring reminder moves on for good when it is ticked, so that tick waits for its Undo. */
+const isHeldBack = ({ kind, now }: SyncRun, pair: Pair) =>
+  kind === "reminders" &&
+  pair.item.seriesId !== null &&
+  pair.task?.status === "done" &&
+  canBeUndone(pair, now.instant);
+
 function problemOf(run: SyncRun): SyncProblem | null {
   const { choice, collections } = run;
   if (run.hasFailed) return "failed";
@@ -80,7 +87,13 @@ export async function syncOnce(
   const isUnlinked = ({ link }: Pair) => link.state === "unlinked";
   const linked = survey.pairs.filter((pair) => !isUnlinked(pair));
   await followUnlinked(run, survey.pairs.filter(isUnlinked));
-  await mergePairs(run, linked);
+  const held = core.ports.lifecycle.isForeground()
+    ? linked.filter((pair) => isHeldBack(run, pair))
+    : [];
+  await mergePairs(
+    run,
+    linked.filter((pair) => !held.includes(pair)),
+  );
   await deleteLostTasks(run, survey.lost);
   const isWaiting = await removeLeftItems(run, linked);
   await removeSpares(run, survey);
@@ -102,5 +115,5 @@ export async function syncOnce(
   }
   if (!run.state.hasSearched)
     await run.write((tx) => updateSyncState(tx, kind, { hasSearched: true }));
-  return { problem: problemOf(run), isWaiting };
+  return { problem: problemOf(run), isWaiting: isWaiting || held.length > 0 };
 }
