@@ -10,8 +10,9 @@ const NO_ANCHOR = { disabled: true };
 const DRAW_DISTANCE = 250;
 // Rows off screen wait until the first screenful has been drawn, with its thumbnails.
 const OPENING_MS = 200;
+const SCREENFUL = 16;
 // Left at 2, the first screenful is drawn and measured in six passes.
-const FIRST_PASS = { initialDrawBatchSize: 16 };
+const FIRST_PASS = { initialDrawBatchSize: SCREENFUL };
 // An iPhone has no key that hides the keyboard. A browser would leave the field on any scroll.
 const DISMISS_MODE = Platform.OS === "web" ? "none" : "on-drag";
 
@@ -24,6 +25,8 @@ export function LongList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashLi
     const timer = setTimeout(() => setDrawDistance(DRAW_DISTANCE), OPENING_MS);
     return () => clearTimeout(timer);
   }, [hasRows]);
+  const isLong = Number(props.data?.length) > SCREENFUL;
+  const isFooterWaiting = isLong && drawDistance === 0;
 
   return (
     <FlashList
@@ -34,6 +37,7 @@ export function LongList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashLi
       keyboardDismissMode={DISMISS_MODE}
       keyboardShouldPersistTaps="handled"
       {...props}
+      ListFooterComponent={isFooterWaiting ? null : props.ListFooterComponent}
     />
   );
 }
