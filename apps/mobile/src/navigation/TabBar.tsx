@@ -1,3 +1,5 @@
+import { memo } from "react";
+
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Camera from "lucide-react-native/icons/camera";
@@ -15,37 +17,51 @@ import { type TabRoutes, openScreen } from "./routes";
 
 const ICONS = { Today: Sun, Lists: ListChecks, Calendar: CalendarDays, Review: Images };
 
+type TabProps = Pick<BottomTabBarProps, "navigation"> & {
+  name: keyof TabRoutes;
+  isCurrent: boolean;
+};
+
+// The navigator draws its bar twice for each change of tab.
+const TabButton = memo(function TabButton({ name, isCurrent, navigation }: TabProps) {
+  const { t } = useWording();
+  const tone = isCurrent ? "accent" : "muted";
+  return (
+    <Tap
+      role="tab"
+      aria-selected={isCurrent}
+      onPress={() => navigation.navigate(name)}
+      className="flex-1 items-center gap-0.5 pt-2 pb-2.5"
+    >
+      <View
+        className={`h-8 w-14 items-center justify-center overflow-hidden rounded-full ${isCurrent ? "bg-wash" : ""}`}
+      >
+        <Icon as={ICONS[name]} tone={tone} size={22} />
+      </View>
+      <Text
+        size="caption"
+        weight={isCurrent ? "semibold" : "medium"}
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
+        {t(`tabs.${name}`)}
+      </Text>
+    </Tap>
+  );
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useWording();
   const isTyping = useIsTyping();
 
-  const tab = (name: keyof TabRoutes) => {
-    const isCurrent = state.routes[state.index]?.name === name;
-    const tone = isCurrent ? "accent" : "muted";
-    return (
-      <Tap
-        role="tab"
-        aria-selected={isCurrent}
-        onPress={() => navigation.navigate(name)}
-        className="flex-1 items-center gap-0.5 pt-2 pb-2.5"
-      >
-        <View
-          className={`h-8 w-14 items-center justify-center overflow-hidden rounded-full ${isCurrent ? "bg-wash" : ""}`}
-        >
-          <Icon as={ICONS[name]} tone={tone} size={22} />
-        </View>
-        <Text
-          size="caption"
-          weight={isCurrent ? "semibold" : "medium"}
-          tone={tone}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
-        >
-          {t(`tabs.${name}`)}
-        </Text>
-      </Tap>
-    );
-  };
+  const tab = (name: keyof TabRoutes) => (
+    <TabButton
+      name={name}
+      isCurrent={state.routes[state.index]?.name === name}
+      navigation={navigation}
+    />
+  );
 
   if (isTyping) return null;
   return (
