@@ -1,6 +1,7 @@
 import { completeTask, reopenTask } from "@packages/core/task/completeTask";
 import { deleteTasks } from "@packages/core/task/deleteTasks";
 import { editTask } from "@packages/core/task/editTask";
+import { instanceOf } from "@packages/domain/repeat/instanceIds";
 import { withMark } from "@packages/domain/sync/mark";
 import { readValues } from "@packages/domain/sync/syncValues";
 import { addDays } from "@packages/domain/time/wallTime";
@@ -16,6 +17,7 @@ const WEIGHTS = {
   create: 5,
   edit: 8,
   tick: 2,
+  advance: 4,
   remove: 2,
   sync: 6,
   crash: 4,
@@ -40,10 +42,23 @@ export const stepsFor = (system) =>
     { maxLength: 90, size: "max" },
   );
 
+const RULES = [
+  null,
+  null,
+  { mode: "fixed", interval: 1, unit: "week" },
+  { mode: "fixed", interval: 1, unit: "month" },
+  { mode: "afterCompletion", interval: 3, unit: "day" },
+];
+
 const dueFor = (number) => ({
   date: addDays("2027-01-09", number % 50),
   time: number % 3 === 0 ? null : `1${number % 10}:00`,
 });
+
+function forgetEdits(thing) {
+  const unknown = new Set(["app", "unknown"]);
+  Object.assign(thing, { expected: {}, editors: { title: unknown, notes: unknown, due: unknown } });
+}
 
 /** A person with a phone, and a record of what they did that knows nothing of the sync's links. */
 export async function createWorld(system) {
@@ -55,13 +70,14 @@ export async function createWorld(system) {
   let backup = null;
   let edits = 0;
 
-  async function copiesOf({ name }) {
+  async function everyCopyOf({ name }) {
     const tasks = (await app.allTasks())
       .filter(({ status }) => status !== "deleted")
       .map((task) => ({ ...task, side: "app", isDone: task.status === "done" }));
-    const items = organizer.items().map(({ id, values, minutes }) => ({
+    const items = organizer.items().map(({ id, mark, values, minutes }) => ({
       ...readValues(values, clock.timeZone()),
       id,
+      mark,
       side: minutes === null ? "reminders" : "calendar",
     }));
     return [...tasks, ...items]
@@ -69,11 +85,22 @@ export async function createWorld(system) {
       .map(({ title, notes, due, ...copy }) => ({ ...copy, values: { title, notes, due } }));
   }
 
-  const onCopy = (act) => async (step) => {
-    const thing = things[step.number % things.length];
-    const copy = thing && (await copiesOf(thing)).find(({ side }) => side === step.side);
-    if (copy) await act(step, copy, thing);
-  };
+  /** Of a repeat, only what is still to do. Its done instances keep their events. */
+  async function copiesOf(thing) {
+    const all = await everyCopyOf(thing);
+    if (!thing.repeatRule) return all;
+    const open = all.filter(({ side, isDone }) => side === "app" && !isDone);
+    const isOpen = (mark) => open.some(({ id }) => instanceOf(id) === instanceOf(mark));
+    return all.filter(({ side, mark, isDone }) => (side === "calendar" ? isOpen(mark) : !isDone));
+  }
+
+  const onCopy =
+    (act) =>
+    async (step, among = things) => {
+      const thing = among[step.number % among.length];
+      const copy = thing && (await copiesOf(thing)).find(({ side }) => side === step.side);
+      if (copy) await act(step, copy, thing);
+    };
 
   const setReads = (reads) =>
     organizer.set({ readsFail: reads === "failed", readsAreEmpty: reads === "empty" });
@@ -83,8 +110,9 @@ export async function createWorld(system) {
       const name = `Thing ${things.length}:`;
       const values = { title: name, notes: "", due: dueFor(number) };
       const sides = side === "app" ? ["app", ...kinds] : ["app", side];
-      things.push({ name, sides, expected: values, editors: {} });
-      if (side === "app") await app.addTask(name, null, values);
+      const repeatRule = side === "app" ? RULES[number % RULES.length] : null;
+      things.push({ name, sides, repeatRule, expected: values, editors: {} });
+      if (side === "app") await app.addTask(name, null, { ...values, repeatRule });
       else organizer.add(CHOICES[side].writeId, values);
     },
     edit: onCopy(async ({ side, field, number }, copy, thing) => {
@@ -109,10 +137,17 @@ export async function createWorld(system) {
       thing.sides = (await copiesOf(thing))
         .map((each) => each.side)
         .filter((each) => thing.sides.includes(each));
+      // The next instance has its own date, and lacks an edit that hadn't reached the app.
+      if (thing.repeatRule) forgetEdits(thing);
       if (side === "app")
         await app.write((tx) => (copy.isDone ? reopenTask : completeTask)(tx, copy.id));
       if (side === "reminders") organizer.edit(copy.id, { isDone: !copy.isDone });
     }),
+    advance: (step) =>
+      actions.tick(
+        step,
+        things.filter(({ repeatRule }) => repeatRule),
+      ),
     remove: onCopy(async ({ side }, copy, thing) => {
       thing.wasDeleted = true;
       if (side === "app") await app.write((tx) => deleteTasks(tx, [copy]));
@@ -145,13 +180,11 @@ export async function createWorld(system) {
       for (const kind of kinds) await app.switchOn(kind);
       for (const thing of things) {
         // A restore takes back what the app alone knew.
-        const unknown = new Set(["app", "backup"]);
-        Object.assign(thing, {
-          expected: {},
-          editors: { title: unknown, notes: unknown, due: unknown },
-        });
-        const left = await copiesOf(thing);
-        if (left.length === 0 || left.some(({ isDone }) => isDone))
+        forgetEdits(thing);
+        const left = await everyCopyOf(thing);
+        // No item holds the rule, so those of a repeat that the backup lacks are plain tasks.
+        if (thing.repeatRule && !left.some((copy) => copy.repeatRule)) thing.hasLostRule = true;
+        if (left.length === 0 || (!thing.repeatRule && left.some(({ isDone }) => isDone)))
           thing.sides = left.map(({ side }) => side);
       }
     },
@@ -160,6 +193,7 @@ export async function createWorld(system) {
   return {
     things,
     copiesOf,
+    everyCopyOf,
     async take(step) {
       clock.advance(4000);
       await actions[step.action](step);

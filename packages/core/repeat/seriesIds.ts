@@ -1,14 +1,8 @@
+import { seriesOf } from "@packages/domain/repeat/instanceIds";
 import { and, between, eq, isNotNull, ne, sql } from "drizzle-orm";
-import { v4 as newId } from "uuid";
 
 import type { Db } from "../store/store";
 import { tasks } from "../task/taskTables";
-
-// A series' ids start alike, so the id alone tells the series of an instance that a backup lacks.
-const seriesOf = (id: string) => id.slice(0, 23);
-
-export const nextInstanceId = (id: string): string =>
-  seriesOf(id) + newId().slice(seriesOf(id).length);
 
 /** Gives a test of whether an id belongs to a series that is still going. */
 export async function readIsRepeating(db: Db): Promise<(id: string) => boolean> {

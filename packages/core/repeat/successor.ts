@@ -1,4 +1,6 @@
+import { instanceIdAfter } from "@packages/domain/repeat/instanceIds";
 import type { RepeatSlot } from "@packages/domain/repeat/seriesDates";
+import { v4 as newId } from "uuid";
 
 import { insertAttachments, readAttachments } from "../attachment/attachmentRows";
 import { copyPlace } from "../place/placeCommands";
@@ -8,7 +10,6 @@ import type { Db, Tx } from "../store/store";
 import { recordChanges } from "../task/taskHistory";
 import { findTask, insertTasks } from "../task/taskRows";
 import type { Task } from "../task/taskTables";
-import { nextInstanceId } from "./seriesIds";
 
 export const findSuccessor = async (db: Db, { successorId }: Task): Promise<Task | null> =>
   successorId ? findTask(db, successorId) : null;
@@ -20,9 +21,14 @@ export async function readNextDue(db: Db, taskId: string): Promise<Task["due"]> 
 }
 
 /** It copies rows rather than calling commands, so what needed Pro is inherited after a refund too. */
-export async function createSuccessor(tx: Tx, task: Task, slot: RepeatSlot): Promise<string> {
+export async function createSuccessor(
+  tx: Tx,
+  task: Task,
+  slot: RepeatSlot,
+  steps: number,
+): Promise<string> {
   const { title, notes, listId, requireProof, repeatRule, sortIndex } = task;
-  const id = nextInstanceId(task.id);
+  const id = instanceIdAfter(task.id, steps, newId());
   const due = { date: slot.date, time: slot.time };
   const [attachments, reminders, snooze] = await Promise.all([
     readAttachments(tx.db, task.id),

@@ -1,10 +1,12 @@
 import { dueFromText } from "@packages/domain/task/due";
-import { expect, it } from "vitest";
+import { DAY_MS } from "@packages/domain/time/wallTime";
+import { describe, expect, it } from "vitest";
 
 import { exportBytes, importBytes } from "../../../test/backup/backupDriver";
 import { driveSync, launchSyncing } from "../../../test/sync/syncingApp";
 import { kill, launchOn, newPhone } from "../../../test/testApp";
-import { completeTask } from "../task/completeTask";
+import { completeTask, reopenTask } from "../task/completeTask";
+import { editTask } from "../task/editTask";
 import { readSyncSummary } from "./syncQueries";
 
 const ALL = ["Dentist 2027-01-08T10:00", "Passport 2036-05-01", "Pay rent 2027-01-09"];
@@ -35,6 +37,18 @@ it("after a reinstall, the app's own events come back as its own tasks", async (
   expect(app.inSystem()).toEqual(ALL);
 });
 
+it("a task that its reminder brings back finds its event, however far ahead", async () => {
+  const app = await launchSyncing({ kinds: ["calendar", "reminders"] });
+  const backup = await exportBytes(app);
+  await app.addTask("Insurance", "2027-09-01");
+  await app.runner.settle();
+  await importBytes(app, backup);
+  for (const kind of ["calendar", "reminders"]) await app.switchOn(kind);
+  await app.runner.settle();
+  expect(await app.inApp()).toEqual(["Insurance 2027-09-01"]);
+  expect(app.system.writes.log).toEqual(["create", "create"]);
+});
+
 it.each([false, true])(
   "a restore starts switched off, then links again (empty first read: %s)",
   async (readsAreEmpty) => {
@@ -55,36 +69,100 @@ it.each([false, true])(
   },
 );
 
-it.each([
-  [["calendar"], 1],
-  [["reminders"], 1],
-  [["reminders"], 3],
-  [["calendar", "reminders"], 3],
-])("a restored repeat goes on where %j have it, %i ticks later", async (kinds, ticks) => {
-  const openIn = async (app) => (await app.allTasks()).filter(({ status }) => status === "open");
-  async function tick(app) {
-    const [{ id }] = await openIn(app);
-    await app.write((tx) => completeTask(tx, id));
-    await app.runner.settle();
-  }
-  const before = await launchSyncing({ kinds });
-  const repeatRule = { mode: "fixed", interval: 1, unit: "month" };
-  await before.addTask("Rent", "2027-01-31", { repeatRule });
-  await before.sync();
-  const backup = await exportBytes(before);
-  for (let count = 0; count < ticks; count++) await tick(before);
-  const [current] = await openIn(before);
-  const items = before.inSystem();
+const repeatRule = { mode: "fixed", interval: 1, unit: "month" };
+const ORDERS = ["calendar", "calendar reminders", "reminders calendar"];
+const openIn = async (app) => (await app.allTasks()).filter(({ status }) => status === "open");
 
+async function tick(app) {
+  const [{ id }] = await openIn(app);
+  await app.write((tx) => completeTask(tx, id));
+  await app.runner.settle();
+}
+
+describe.each(ORDERS)("a restored repeat goes on where it is in: %s", (order) => {
+  it.each([
+    [3, null, "2027-05-31"],
+    [1, "2027-01-20", "2027-02-20"],
+    [3, "2027-01-20", "2027-02-20"],
+  ])("%i ticks later, moved to %s", async (ticks, movedTo, next) => {
+    const kinds = order.split(" ");
+    const before = await launchSyncing({ kinds });
+    await before.addTask("Rent", "2027-01-31", { repeatRule });
+    await before.sync();
+    const backup = await exportBytes(before);
+    for (let count = 0; count < ticks; count++) await tick(before);
+    const [current] = await openIn(before);
+    const due = movedTo ? dueFromText(movedTo) : current.due;
+    await before.write((tx) => editTask(tx, current.id, { due }));
+    await before.runner.settle();
+    const items = before.inSystem();
+
+    const app = await reinstall(before);
+    await importBytes(app, backup);
+    for (const kind of kinds) {
+      await app.switchOn(kind);
+      await app.runner.settle();
+    }
+    expect(await openIn(app)).toMatchObject([{ due, repeatRule }]);
+    expect(app.inSystem()).toEqual(items);
+    await tick(app);
+    // Events that were too far ahead to come in get their turn.
+    app.ports.clock.advance(30 * DAY_MS);
+    await app.sync();
+    expect(await openIn(app)).toMatchObject([{ due: { date: next } }]);
+  });
+});
+
+it("a restored repeat that is ticked again during an empty read keeps one event", async () => {
+  const before = await launchSyncing();
+  await before.addTask("Rent", "2027-01-31", { repeatRule });
+  const backup = await exportBytes(before);
+  await before.runner.settle();
+  await tick(before);
   const app = await reinstall(before);
   await importBytes(app, backup);
-  for (const kind of kinds) await app.switchOn(kind);
-  await app.runner.settle();
-  expect(await openIn(app)).toMatchObject([{ due: current.due, repeatRule }]);
-  expect(app.inSystem()).toEqual(items);
   await tick(app);
-  const date = ticks === 1 ? "2027-03-31" : "2027-05-31";
-  expect(await openIn(app)).toMatchObject([{ due: { date } }]);
+  app.system.set({ readsAreEmpty: true });
+  await app.switchOn("calendar");
+  await app.runner.settle();
+  expect(app.inSystem()).toHaveLength(3);
+  app.system.set({ readsAreEmpty: false });
+  await app.sync();
+  const both = ["Rent 2027-01-31", "Rent 2027-02-28"];
+  expect([await app.inApp(), app.inSystem()]).toEqual([both, both]);
+});
+
+it("a restored instance doesn't take the event of a later one on the same day", async () => {
+  const app = await launchSyncing();
+  await app.addTask("Rent", "2027-01-31", { repeatRule });
+  await app.runner.settle();
+  const backup = await exportBytes(app);
+  await tick(app);
+  const [first, second] = app.system.items();
+  app.system.remove(first.id);
+  app.system.edit(second.id, { due: dueFromText("2027-01-31") });
+  await app.runner.settle();
+  await importBytes(app, backup);
+  await app.switchOn("calendar");
+  await app.runner.settle();
+  expect(await app.allTasks()).toMatchObject([{ status: "done" }, { status: "open" }]);
+  expect(app.inSystem()).toEqual(["Rent 2027-01-31"]);
+});
+
+it("Undo of a repeat's tick holds when the next event was written without an answer", async () => {
+  const app = await launchSyncing();
+  const id = await app.addTask("Rent", "2027-01-31", { repeatRule });
+  await app.runner.settle();
+  app.runner.stop();
+  await app.write((tx) => completeTask(tx, id));
+  app.system.writes.after = () => Promise.reject(new Error("The answer got lost"));
+  await app.sync();
+  expect(app.inSystem()).toHaveLength(2);
+  app.system.writes.after = async () => {};
+  await app.write((tx) => reopenTask(tx, id));
+  await app.sync();
+  expect(await openIn(app)).toMatchObject([{ id }]);
+  expect(app.inSystem()).toEqual(["Rent 2027-01-31"]);
 });
 
 it("another Android phone's ids don't take over this phone's events", async () => {

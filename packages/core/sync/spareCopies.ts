@@ -1,3 +1,4 @@
+import { instanceOf } from "@packages/domain/repeat/instanceIds";
 import type { Synced } from "@packages/domain/sync/mergeValues";
 import { agree, readValues } from "@packages/domain/sync/syncValues";
 import { type SystemItem, itemKey } from "@packages/domain/sync/systemItem";
@@ -16,21 +17,22 @@ export const isUnedited = (item: SystemItem, synced: Synced | null): boolean =>
 export function sortOutCopies({ links, items, attempts }: Sides) {
   const spares: SystemItem[] = [];
   const undecided: SystemItem[] = [];
-  const attempted = new Set<string | null>(attempts.map(({ taskId }) => taskId));
-  const marked = [...items.values()].filter((item) => attempted.has(item.mark));
+  const attempted = new Set(attempts.map(({ taskId }) => instanceOf(taskId)));
+  const marked = [...items.values()].filter((item) => attempted.has(instanceOf(item.mark)));
   const owners = new Map(
     links.flatMap(({ link }) => (link.isStray ? [] : [[linkKey(link), link]])),
   );
 
   function settle({ link, task }: Linked): Linked {
-    const written = attempts.flatMap((each) => (each.taskId === link.taskId ? each.synced : []));
+    const isForTask = (id: string | null) => instanceOf(id) === instanceOf(link.taskId);
+    const written = attempts.flatMap((each) => (isForTask(each.taskId) ? each.synced : []));
     const writtenAs = (item: SystemItem) => written.find((synced) => isUnedited(item, synced));
     const isLinked = (item: SystemItem) => owners.get(itemKey(item)) === link;
     const isAsWritten = (item: SystemItem) =>
       writtenAs(item) !== undefined || (isLinked(item) && isUnedited(item, link.synced));
 
     const copies = marked.filter(
-      (item) => item.mark === link.taskId && (isLinked(item) || !owners.has(itemKey(item))),
+      (item) => isForTask(item.mark) && (isLinked(item) || !owners.has(itemKey(item))),
     );
     const kept = copies.find((item) => !isAsWritten(item)) ?? copies.find(isLinked) ?? copies[0];
     spares.push(...copies.filter((item) => item !== kept && isAsWritten(item)));
@@ -46,6 +48,8 @@ export function sortOutCopies({ links, items, attempts }: Sides) {
     };
   }
 
-  const settled = links.map((each) => (attempted.has(each.link.taskId) ? settle(each) : each));
+  const settled = links.map((each) =>
+    attempted.has(instanceOf(each.link.taskId)) ? settle(each) : each,
+  );
   return { links: settled, spares, undecided };
 }

@@ -46,7 +46,7 @@ export async function surveySides(run: SyncRun) {
   const unpaired = [...free.values()];
   const arrivals = listed.filter((item) => free.delete(itemKey(item)) && isToImport(run, item));
   const settlesAttempts = attempts.length > 0 && !isBlind && undecided.length === 0;
-  return { pairs, lost, unpaired, arrivals, spares, settlesAttempts, isBlind };
+  return { pairs, lost, unpaired, arrivals, spares, attempts, settlesAttempts, isBlind };
 }
 
 export type Survey = Awaited<ReturnType<typeof surveySides>>;

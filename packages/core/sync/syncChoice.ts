@@ -1,5 +1,5 @@
 import type { SyncKind } from "@packages/domain/sync/systemItem";
-import { eq } from "drizzle-orm";
+import { eq, ne } from "drizzle-orm";
 import { z } from "zod";
 
 import { requirePro } from "../pro/proGate";
@@ -42,6 +42,11 @@ export async function chooseSync(tx: Tx, kind: SyncKind, choice: SyncChoice): Pr
 
 export async function switchSyncOff(tx: Tx, kind: SyncKind): Promise<void> {
   await chooseSync(tx, kind, { ...(await readSetting(tx.db, syncSettings[kind])), isOn: false });
+}
+
+/** A task that comes back from one store may have an item in the other, too far ahead to be listed. */
+export async function searchOtherStoreAgain({ db }: Tx, kind: SyncKind): Promise<void> {
+  await db.update(syncStates).set({ hasSearched: false }).where(ne(syncStates.kind, kind));
 }
 
 export async function readSyncState(db: Db, kind: SyncKind): Promise<Partial<SyncState>> {

@@ -9,9 +9,9 @@ import { importItems } from "./importItems";
 import { type SyncTask, readUnsentTasks, saveLinks } from "./linkRows";
 import { mergePairs } from "./mergePairs";
 import { type Pair, isSameLink, refreshed } from "./pairs";
-import { rejoinSeries } from "./rejoinSeries";
+import { isMarked, rejoinSeries } from "./rejoinSeries";
 import { type Survey, surveySides } from "./surveySides";
-import { type SyncChoice, chosenIds, updateSyncState } from "./syncChoice";
+import { type SyncChoice, chosenIds, searchOtherStoreAgain, updateSyncState } from "./syncChoice";
 import { type SyncRun, beginRun, isLocked, isWritable } from "./syncRun";
 import { type SyncProblem, syncAttempts } from "./syncTables";
 
@@ -53,11 +53,19 @@ async function removeSpares(run: SyncRun, { spares, settlesAttempts }: Survey): 
 /** Pairs the items that a restored repeat lacks, and gives the arrivals that remain. */
 async function sortOutArrivals(
   run: SyncRun,
-  { arrivals, unpaired }: Survey,
+  { arrivals, unpaired, attempts }: Survey,
 ): Promise<SystemItem[]> {
-  if (run.state.hasSearched) return arrivals;
-  const rejoined = await run.write((tx) => rejoinSeries(tx, run, unpaired));
+  const marked = unpaired.filter(isMarked);
+  if (marked.length === 0) return arrivals;
+  const rejoined = await run.write(async (tx) => {
+    if (arrivals.some(isMarked)) await searchOtherStoreAgain(tx, run.kind);
+    return rejoinSeries(tx, run, marked, attempts);
+  });
   await mergePairs(run, rejoined);
+  await removeLeftItems(
+    run,
+    rejoined.filter(({ link }) => link.isProvisional),
+  );
   const taken = new Set(rejoined.map(({ item }) => itemKey(item)));
   return arrivals.filter((item) => !taken.has(itemKey(item)));
 }

@@ -1,10 +1,11 @@
+import { instanceOf } from "@packages/domain/repeat/instanceIds";
 import fc from "fast-check";
 import { expect, it } from "vitest";
 
 import { createWorld, stepsFor } from "../../../test/sync/simulatedWorld";
 
 it.each(["ios", "android"])(
-  "on %s, edits, bad reads, crashes and restores end in agreement, with nothing doubled or lost",
+  "on %s, edits, repeats, bad reads, crashes and restores end in agreement, with nothing doubled or lost",
   (system) =>
     fc.assert(
       fc.asyncProperty(stepsFor(system), async (steps) => {
@@ -13,6 +14,11 @@ it.each(["ios", "android"])(
         await world.calmDown();
 
         for (const thing of world.things) {
+          const instances = (await world.everyCopyOf(thing)).map(
+            ({ side, mark, id }) => `${side} ${instanceOf(mark ?? id)}`,
+          );
+          expect(instances, `${thing.name} has an instance twice`).toEqual([...new Set(instances)]);
+          if (thing.hasLostRule) continue;
           const copies = await world.copiesOf(thing);
           const sides = copies.map((copy) => copy.side);
           expect(sides, `${thing.name} is doubled`).toEqual([...new Set(sides)]);

@@ -15,6 +15,8 @@ export type Completion = {
   at?: Instant;
   /** The day of the occurrence that was ticked, in a fixed repeat. */
   occurrence?: WallDate | null;
+  /** How many instances on the successor is. More than one when a restore has lost those between. */
+  steps?: number;
 };
 
 /**
@@ -49,12 +51,12 @@ const saveCompletion = (tx: Tx, task: Task, at: Instant | null, successorId: str
 export async function completeTask(
   tx: Tx,
   taskId: string,
-  { source = "app", at = tx.now.instant, occurrence }: Completion = {},
+  { source = "app", at = tx.now.instant, occurrence, steps = 1 }: Completion = {},
 ): Promise<boolean> {
   const task = await findOpenInstance(tx.db, taskId, occurrence);
   if (!task) return false;
   const slot = successorSlot(task, momentAt(at, tx.now.zone).date, occurrence);
-  const successorId = task.successorId ?? (slot && (await createSuccessor(tx, task, slot)));
+  const successorId = task.successorId ?? (slot && (await createSuccessor(tx, task, slot, steps)));
   await saveCompletion(tx, task, at, successorId);
   await recordChanges(tx, [{ taskId: task.id, change: { kind: "completed" }, at }], source);
   return true;

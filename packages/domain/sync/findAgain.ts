@@ -1,3 +1,4 @@
+import { instanceOf, seriesOf } from "../repeat/instanceIds";
 import { dueToText } from "../task/due";
 import type { Synced } from "./mergeValues";
 import { readValues } from "./syncValues";
@@ -34,6 +35,7 @@ const lastTraits = ({ itemId, occurrence, taskId, synced }: Stray): Traits => ({
 const CLUES: ((traits: Traits) => unknown[])[] = [
   (traits) => [traits.mark, traits.title, when(traits)],
   ({ mark }) => [mark],
+  ({ mark }) => [instanceOf(mark)],
   // EventKit's ids are unique. Android's are row numbers, which another phone uses too.
   ({ id, occurrence }) => [id, occurrence === null, Number.isNaN(Number(id))],
   (traits) => [traits.title, when(traits), String(traits.isDone)],
@@ -43,6 +45,10 @@ const CLUES: ((traits: Traits) => unknown[])[] = [
   ({ id, occurrence, title }) => [id, occurrence === null, title],
   ({ seriesId, mayBeDetached }) => [seriesId, mayBeDetached],
 ];
+
+/** The instances of a repeat share a title, and can share a day. */
+const isOtherInstance = ({ taskId }: Stray, { mark }: SystemItem) =>
+  taskId && mark && seriesOf(taskId) === seriesOf(mark) && instanceOf(taskId) !== instanceOf(mark);
 
 /**
  * Finds the items of links whose ids no longer hold. Ids change when an account is added again, a
@@ -70,8 +76,10 @@ export function findAgain<Link extends Stray>(
         if (text) waiting.set(text, [...(waiting.get(text) ?? []), link]);
       }
       for (const item of free) {
-        const link = waiting.get(textOf(traitsOf(item, linkZone)))?.shift();
+        const alike = waiting.get(textOf(traitsOf(item, linkZone))) ?? [];
+        const link = alike.find((each) => !isOtherInstance(each, item));
         if (!link) continue;
+        alike.splice(alike.indexOf(link), 1);
         found.set(link, item);
         free.delete(item);
       }
