@@ -150,6 +150,7 @@ export async function createWorld(system) {
       ),
     remove: onCopy(async ({ side }, copy, thing) => {
       thing.wasDeleted = true;
+      if (side === "app" && thing.isSetBack) thing.hasLostRule = true;
       if (side === "app") await app.write((tx) => deleteTasks(tx, [copy]));
       else organizer.remove(copy.id);
     }),
@@ -182,6 +183,9 @@ export async function createWorld(system) {
         // A restore takes back what the app alone knew.
         forgetEdits(thing);
         const left = await everyCopyOf(thing);
+        const known = left.map(({ id }) => instanceOf(id));
+        thing.isSetBack =
+          thing.repeatRule && left.some(({ mark }) => mark && !known.includes(instanceOf(mark)));
         // No item holds the rule, so those of a repeat that the backup lacks are plain tasks.
         if (thing.repeatRule && !left.some((copy) => copy.repeatRule)) thing.hasLostRule = true;
         if (left.length === 0 || (!thing.repeatRule && left.some(({ isDone }) => isDone)))
