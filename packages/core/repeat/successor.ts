@@ -1,5 +1,6 @@
 import { instanceIdAfter } from "@packages/domain/repeat/instanceIds";
 import type { RepeatSlot } from "@packages/domain/repeat/seriesDates";
+import { eq } from "drizzle-orm";
 import { v4 as newId } from "uuid";
 
 import { insertAttachments, readAttachments } from "../attachment/attachmentRows";
@@ -9,10 +10,17 @@ import { readSnooze, saveSnooze } from "../reminder/snoozeRows";
 import type { Db, Tx } from "../store/store";
 import { recordChanges } from "../task/taskHistory";
 import { findTask, insertTasks } from "../task/taskRows";
-import type { Task } from "../task/taskTables";
+import { type Task, tasks } from "../task/taskTables";
 
 export const findSuccessor = async (db: Db, { successorId }: Task): Promise<Task | null> =>
   successorId ? findTask(db, successorId) : null;
+
+/** The successor that this very task made, while nothing has happened to it. */
+export async function findUntouchedSuccessor(db: Db, taskId: string): Promise<Task | null> {
+  const [asStored] = await db.select().from(tasks).where(eq(tasks.id, taskId));
+  const made = asStored && (await findSuccessor(db, asStored));
+  return made?.isUntouchedSuccessor && made.status === "open" && !made.successorId ? made : null;
+}
 
 /** When a task that was just completed comes back. */
 export async function readNextDue(db: Db, taskId: string): Promise<Task["due"]> {

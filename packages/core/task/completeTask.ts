@@ -3,7 +3,7 @@ import type { ChangeSource } from "@packages/domain/task/taskHistory";
 import { momentAt } from "@packages/domain/time/timeZone";
 import type { Instant, WallDate } from "@packages/domain/time/wallTime";
 
-import { createSuccessor, findSuccessor } from "../repeat/successor";
+import { createSuccessor, findSuccessor, findUntouchedSuccessor } from "../repeat/successor";
 import type { Db, Tx } from "../store/store";
 import { recordChanges } from "./taskHistory";
 import { eraseTask, findTask, updateTask } from "./taskRows";
@@ -39,7 +39,7 @@ export async function findOpenInstance(
 }
 
 /** A tick is no edit, so a successor that is ticked and unticked is still untouched. */
-const saveCompletion = (tx: Tx, task: Task, at: Instant | null, successorId: string | null) =>
+const saveCompletion = (tx: Tx, task: Task, at: Instant | null, successorId?: string | null) =>
   updateTask(tx, task, {
     status: at === null ? "open" : "done",
     completedAt: at,
@@ -47,17 +47,25 @@ const saveCompletion = (tx: Tx, task: Task, at: Instant | null, successorId: str
     isUntouchedSuccessor: task.isUntouchedSuccessor,
   });
 
+/** Makes the next instance of a task that was done `at`, and gives its id, unless there is one. */
+export async function continueSeries(
+  tx: Tx,
+  task: Task,
+  { at, occurrence, steps = 1 }: Completion & { at: Instant },
+): Promise<string | undefined> {
+  const slot = successorSlot(task, momentAt(at, tx.now.zone).date, occurrence);
+  return slot && !task.successorId ? createSuccessor(tx, task, slot, steps) : undefined;
+}
+
 /** False when the task was not open, so the same tick from two sources counts once. */
 export async function completeTask(
   tx: Tx,
   taskId: string,
-  { source = "app", at = tx.now.instant, occurrence, steps = 1 }: Completion = {},
+  { source = "app", at = tx.now.instant, occurrence, steps }: Completion = {},
 ): Promise<boolean> {
   const task = await findOpenInstance(tx.db, taskId, occurrence);
   if (!task) return false;
-  const slot = successorSlot(task, momentAt(at, tx.now.zone).date, occurrence);
-  const successorId = task.successorId ?? (slot && (await createSuccessor(tx, task, slot, steps)));
-  await saveCompletion(tx, task, at, successorId);
+  await saveCompletion(tx, task, at, await continueSeries(tx, task, { at, occurrence, steps }));
   await recordChanges(tx, [{ taskId: task.id, change: { kind: "completed" }, at }], source);
   return true;
 }
@@ -70,11 +78,9 @@ export async function reopenTask(
 ): Promise<boolean> {
   const task = await findTask(tx.db, taskId);
   if (task?.status !== "done") return false;
-  const successor = await findSuccessor(tx.db, task);
-  const isAsMade =
-    successor?.isUntouchedSuccessor && successor.status === "open" && !successor.successorId;
-  if (isAsMade) await eraseTask(tx, successor);
-  await saveCompletion(tx, task, null, isAsMade ? null : task.successorId);
+  const untouched = await findUntouchedSuccessor(tx.db, taskId);
+  if (untouched) await eraseTask(tx, untouched);
+  await saveCompletion(tx, task, null, untouched ? null : undefined);
   await recordChanges(tx, [{ taskId, change: { kind: "reopened" } }], source);
   return true;
 }

@@ -1,3 +1,4 @@
+import { SERIES_LENGTH } from "@packages/domain/repeat/instanceIds";
 import { eq, getTableColumns, inArray, sql } from "drizzle-orm";
 import type { SQLiteUpdateSetSource } from "drizzle-orm/sqlite-core";
 
@@ -12,10 +13,21 @@ import { type Task, tasks } from "./taskTables";
 
 export type NewTask = typeof tasks.$inferInsert;
 
-/** Read this in place of the column: a successor that was deleted while open carries no series. */
-export const liveSuccessorId = sql<string | null>`(
-  select later.id from ${tasks} later where later.id = ${tasks}.successor_id
-    and (later.status <> 'deleted' or later.successor_id is not null))`;
+const series = sql`substr(${tasks}.id, 1, ${SERIES_LENGTH})`;
+
+/**
+ * Read this in place of the column. Where the instance that a task made is deleted or erased, the
+ * next one that is not stands in, so only the newest carries a series, whatever is restored.
+ * The pluses keep SQLite on the index of ids.
+ */
+export const liveSuccessorId = sql<string | null>`coalesce(
+  (select made.id from ${tasks} made
+    where made.id = ${tasks}.successor_id and made.status <> 'deleted'),
+  case when ${tasks}.repeat_rule is not null then (
+    select later.id from ${tasks} later
+    where later.id between ${series} and ${series} || '~' and +later.rowid > ${tasks}.rowid
+      and later.status <> 'deleted' and later.repeat_rule is not null
+    order by +later.rowid limit 1) end)`;
 
 export async function findTask(db: Db, id: string): Promise<Task | null> {
   const [task] = await db

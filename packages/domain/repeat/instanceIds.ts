@@ -1,15 +1,15 @@
 // A repeat's id has three parts: its series, a counter, and a random end. So the id alone tells
 // where an instance belongs that a backup lacks. The counter starts anywhere, and wraps around.
-const COUNTER_AT = 26;
+export const SERIES_LENGTH = 26;
 const RANDOM_AT = 30;
 const COUNTS = 0x10000;
 
-export const seriesOf = (id: string): string => id.slice(0, COUNTER_AT);
+export const seriesOf = (id: string): string => id.slice(0, SERIES_LENGTH);
 
 /** The same for an instance that is made a second time, after a restore or an Undo. */
 export const instanceOf = (id: string | null): string | null => id?.slice(0, RANDOM_AT) ?? null;
 
-const counterOf = (id: string) => Number.parseInt(id.slice(COUNTER_AT, RANDOM_AT), 16);
+const counterOf = (id: string) => Number.parseInt(id.slice(SERIES_LENGTH, RANDOM_AT), 16);
 
 /** How many instances `to` comes after `from`. Negative when it comes before. */
 export const stepsBetween = (from: string, to: string): number =>
@@ -17,5 +17,7 @@ export const stepsBetween = (from: string, to: string): number =>
 
 export function instanceIdAfter(id: string, steps: number, randomId: string): string {
   const counter = ((counterOf(id) + steps) % COUNTS).toString(16);
-  return seriesOf(id) + counter.padStart(RANDOM_AT - COUNTER_AT, "0") + randomId.slice(RANDOM_AT);
+  return (
+    seriesOf(id) + counter.padStart(RANDOM_AT - SERIES_LENGTH, "0") + randomId.slice(RANDOM_AT)
+  );
 }
