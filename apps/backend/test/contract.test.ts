@@ -88,6 +88,26 @@ function contract(openRepository) {
     expect(doneIn(await list.put(3))).toEqual([true, false]);
   });
 
+  test("only an owner who sends seenSeq is told of removed items, until it has seen them", async () => {
+    const list = await published();
+    const [lemonade, blanket] = list.items;
+    const tickId = randomUUID();
+    await list.tick(0, tickId);
+    await list.put(2, { items: [blanket], seenSeq: 1 });
+    const removed = [
+      { id: lemonade.id, ticks: [tickId] },
+      { id: blanket.id, ticks: [] },
+    ];
+    expect((await list.put(3, { items: [], seenSeq: 1 })).json.removed).toEqual(removed);
+    expect((await list.getAsOwner()).json.removed).toEqual(removed);
+    for (const { json } of [
+      await list.get(),
+      await list.put(4, { items: [blanket], seenSeq: 2 }),
+      await list.put(5, { items: [] }),
+    ])
+      expect(json).not.toHaveProperty("removed");
+  });
+
   test("a revoke can be repeated, and no late PUT brings the list back", async () => {
     for (const list of [await published(), unpublished()]) {
       expect((await list.revoke()).status).toBe(204);

@@ -1,33 +1,38 @@
-import type { OwnerView } from "@packages/domain/share/shareProtocol";
-import { and, inArray, ne, sql } from "drizzle-orm";
+import { inArray, sql } from "drizzle-orm";
 
 import { batches } from "../store/batches";
 import type { Tx } from "../store/store";
 import { completeTask, reopenTask } from "../task/completeTask";
+import { completeDeletedTask } from "../task/deleteTasks";
 import { tasks } from "../task/taskTables";
 import { readOutbox } from "./shareOutbox";
 import { forgetTicks, readTicksByTask } from "./shareRows";
 import { type Share, shareTicks } from "./shareTables";
 
+type Item = { id: string; ticks: string[] };
+
 /** Completes the tasks that have new ticks, and reopens those whose last tick was taken back. */
-export async function applyLinkTicks(tx: Tx, share: Share, { items }: OwnerView): Promise<void> {
+export async function applyLinkTicks(tx: Tx, share: Share, items: Item[]): Promise<void> {
   const itemIds = items.map((item) => item.id);
   const outbox = await readOutbox(tx.db, share.id);
   const knownTicks = await readTicksByTask(tx.db, share.id, itemIds);
-  // A deleted task's ticks stay unseen, and so count when it is restored.
   const newestFirst = await tx.db
-    .select({ id: tasks.id, listId: tasks.listId })
+    .select({ id: tasks.id, listId: tasks.listId, status: tasks.status })
     .from(tasks)
-    .where(and(inArray(tasks.id, itemIds), ne(tasks.status, "deleted")))
+    .where(inArray(tasks.id, itemIds))
     .orderBy(sql`rowid desc`);
-  const keptIds = new Set(newestFirst.map((task) => task.id));
+  const statuses = new Map(newestFirst.map((task) => [task.id, task.status]));
   const unticked = new Set<string>();
 
-  for (const { id: taskId, ticks } of items.filter((item) => keptIds.has(item.id))) {
+  for (const { id: taskId, ticks } of items.filter((item) => statuses.has(item.id))) {
     const known = new Set(knownTicks.get(taskId));
     const shown = new Set(ticks);
     const fresh = [...shown].filter((id) => !known.has(id) && !outbox.retract.has(id));
-    const takenBack = [...known].filter((id) => !shown.has(id) && !outbox.ticks.has(id));
+    // A deleted task can't be reopened, so it learns of a take-back once it is restored.
+    const takenBack =
+      statuses.get(taskId) === "deleted"
+        ? []
+        : [...known].filter((id) => !shown.has(id) && !outbox.ticks.has(id));
 
     await forgetTicks(tx, share.id, takenBack);
     if (fresh.length > 0) await completeByLink(tx, share.id, taskId, fresh);
@@ -45,7 +50,7 @@ async function completeByLink(tx: Tx, shareId: string, taskId: string, tickIds: 
     // Completing made a tick of the owner's, which would keep the task done after a take-back.
     const own = await readTicksByTask(tx.db, shareId, [taskId]);
     await forgetTicks(tx, shareId, own.get(taskId) ?? []);
-  }
+  } else await completeDeletedTask(tx, taskId, "link");
   for (const ids of batches(tickIds))
     await tx.db.insert(shareTicks).values(ids.map((id) => ({ shareId, taskId, id })));
 }

@@ -52,7 +52,10 @@ export async function preparePublication(
   view: OwnerView | null,
   region: Region,
 ): Promise<Publication | null> {
-  const content = await readContent(tx, share, region);
+  const content =
+    view && share.state === "revoking"
+      ? { name: view.name, items: [] }
+      : await readContent(tx, share, region);
   const outbox = await readOutbox(tx.db, share.id);
   const ofShare = eq(shareChanges.shareId, share.id);
 
@@ -69,5 +72,5 @@ export async function preparePublication(
   const seq = share.seq + 1;
   await updateShare(tx, share.id, { seq });
   await tx.db.update(shareChanges).set({ sentAt: tx.now.instant }).where(ofShare);
-  return { v: 1, seq, ...content, retract: [...outbox.retract] };
+  return { v: 1, seq, ...content, retract: [...outbox.retract], seenSeq: share.confirmedSeq };
 }

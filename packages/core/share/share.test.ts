@@ -119,11 +119,12 @@ test("nothing but the name, titles, ticks and ids ever leaves the phone", async 
 
   // Every byte is accounted for: what remains after the random ids is spelled out here.
   const put = (seq, ticks, retract) =>
-    `{"v":1,"seq":${seq},"name":"Picnic","items":[{"id":ID,"title":"Lemonade","ticks":[${ticks}]}],"retract":[${retract}]}`;
+    `{"v":1,"seq":${seq},"name":"Picnic","items":[{"id":ID,"title":"Lemonade","ticks":[${ticks}]}],"retract":[${retract}],"seenSeq":${seq - 1}}`;
   expect(app.sent.flatMap(({ body }) => body.replace(/"[\da-f-]{36}"/g, "ID") || [])).toEqual([
     put(1, "", ""),
     put(2, "ID", ""),
     put(3, "", "ID"),
+    '{"v":1,"seq":4,"name":"Picnic","items":[],"retract":[],"seenSeq":3}',
   ]);
   expect(new Set(app.sent.map(({ url }) => url))).toEqual(
     new Set([`https://share.example/lists/${app.shareId}`]),

@@ -12,6 +12,8 @@ import { type Share, shareChanges, shares } from "./shareTables";
 // The other phone may have used numbers that never arrived. Leaping past them makes it pause.
 const TAKEOVER_LEAP = 1000;
 
+const isFromServer = ({ kind }: Answer) => kind !== "failed" && kind !== "unchanged";
+
 async function receive(tx: Tx, shareId: string, answer: Answer): Promise<void> {
   const share = await findShare(tx.db, shareId);
   if (!share) return;
@@ -33,20 +35,23 @@ async function receive(tx: Tx, shareId: string, answer: Answer): Promise<void> {
 
   // A server that was restored from its own backup lacks ticks that nobody took back.
   if (answer.kind !== "view" || seq < share.confirmedSeq) return;
-  if (seq > share.confirmedSeq) {
-    await update({ confirmedSeq: seq });
-    if (seq === share.seq)
-      await tx.db
-        .delete(shareChanges)
-        .where(and(eq(shareChanges.shareId, shareId), isNotNull(shareChanges.sentAt)));
-  }
-  await applyLinkTicks(tx, share, answer.view);
+  const { items, removed = [] } = answer.view;
+  if (seq === share.confirmedSeq) return applyLinkTicks(tx, share, items);
+
+  // A removed item never got the owner's last tick, and only the outbox tells that from a
+  // take-back. So removed items count once, before the outbox is emptied.
+  await applyLinkTicks(tx, share, [...items, ...removed]);
+  await update({ confirmedSeq: seq });
+  if (seq === share.seq)
+    await tx.db
+      .delete(shareChanges)
+      .where(and(eq(shareChanges.shareId, shareId), isNotNull(shareChanges.sentAt)));
 }
 
 /**
  * Brings one link and the server into step, and returns the last answer. It looks before it sends,
- * so that it collects the ticks on an item or a link that is about to go, and never overwrites a
- * phone that has taken the link over.
+ * so that it never overwrites a phone that has taken the link over. It empties a link before it
+ * revokes it: that ends the ticking, and the answer brings the last ticks.
  */
 export async function exchange(
   { store, ports }: Core,
@@ -55,24 +60,31 @@ export async function exchange(
 ): Promise<Answer> {
   const isNew = state === "active" && seq === 0;
   const found: Answer = isNew ? { kind: "unknown" } : await client.look();
-  if (found.kind === "failed" || found.kind === "unchanged") return found;
+  if (!isFromServer(found)) return found;
 
-  const step = await store.write(async (tx) => {
+  const { publication, isRevoking } = await store.write(async (tx) => {
     await receive(tx, shareId, found);
     const share = await findShare(tx.db, shareId);
-    if (share?.state !== "active") return share?.state === "revoking" ? "revoke" : null;
-    return preparePublication(tx, share, found.kind === "view" ? found.view : null, ports.region());
+    const view = found.kind === "view" ? found.view : null;
+    const isRevoking = share?.state === "revoking";
+    const isServedHere = share?.state === "active" || (isRevoking && view && view.seq <= share.seq);
+    return {
+      publication: isServedHere ? await preparePublication(tx, share, view, ports.region()) : null,
+      isRevoking,
+    };
   });
-  if (!step) return found;
 
-  const sent = await (step === "revoke" ? client.revoke() : client.publish(step));
-  const answer = step === "revoke" ? await confirmRevoke(client, sent) : sent;
-  if (answer.kind !== "failed") await store.write((tx) => receive(tx, shareId, answer));
-  return answer;
+  async function takeIn(answer: Answer): Promise<Answer> {
+    if (isFromServer(answer)) await store.write((tx) => receive(tx, shareId, answer));
+    return answer;
+  }
+  const last = publication ? await takeIn(await client.publish(publication)) : found;
+  return isRevoking && isFromServer(last) ? takeIn(await revoke(client)) : last;
 }
 
 /** Anything can answer 204. Only the 410 that follows proves that the server has erased the list. */
-async function confirmRevoke(client: ShareClient, sent: Answer): Promise<Answer> {
+async function revoke(client: ShareClient): Promise<Answer> {
+  const sent = await client.revoke();
   if (sent.kind === "failed" && sent.retryAfterMs > 0) return sent;
   const after = await client.look();
   return after.kind === "revoked" ? after : { kind: "failed", retryAfterMs: 0 };

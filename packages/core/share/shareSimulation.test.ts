@@ -11,7 +11,7 @@ import { createTasks } from "../task/createTasks";
 import { deleteTasks, restoreTask } from "../task/deleteTasks";
 import { editTask } from "../task/editTask";
 import { requireTask } from "../task/taskRows";
-import { shareList } from "./shareCommands";
+import { shareList, stopSharing } from "./shareCommands";
 import { readListLink } from "./shareQueries";
 
 const ACTIONS = ["complete", "reopen", "reopen", "rename", "deleteOrRestore", "tick", "takeBack"];
@@ -21,12 +21,13 @@ const FATES = ["arrives", "arrives", "arrives", "repeated", "replyLost", "late",
 const action = (kinds) => fc.record({ kind: fc.constantFrom(...kinds), pick: fc.nat(99) });
 const scenario = fc.record({
   steps: fc.array(action([...ACTIONS, ...EVENTS]), { minLength: 40, maxLength: 40 }),
+  endsInRevoke: fc.boolean(),
   fates: fc.infiniteStream(fc.constantFrom(...FATES)),
   // What the owner or a recipient does while an answer is on its way to the phone.
   meanwhile: fc.infiniteStream(fc.option(action(ACTIONS), { freq: 2 })),
 });
 
-async function simulate({ steps, fates, meanwhile }) {
+async function simulate({ steps, endsInRevoke, fates, meanwhile }) {
   const ports = newPhone();
   const sqlite = await ports.database.open();
   await sqlite.query("pragma synchronous = off");
@@ -45,6 +46,7 @@ async function simulate({ steps, fates, meanwhile }) {
   const readTask = (id) => app.store.read((db) => requireTask(db, id));
 
   const listId = await write(createList, { name: "Picnic", colorHex: "#16a34a" });
+  const readLink = () => app.store.read((db) => readListLink(db, listId));
   const taskIds = await write(
     createTasks,
     ["Cups", "Rug"].map((title) => ({ title, listId })),
@@ -54,6 +56,7 @@ async function simulate({ steps, fates, meanwhile }) {
   // What people did and saw, kept without the app's or the server's help.
   const truth = taskIds.map((id) => ({ id, isOwnerDone: false, isDeleted: false, ticks: [] }));
   const late = [];
+  let seenSeq = 0;
 
   async function transmit(deliver) {
     const fate = isHealed ? "arrives" : fates.next().value;
@@ -67,9 +70,12 @@ async function simulate({ steps, fates, meanwhile }) {
     const reply = await transmit(() => server.answer(request.clone()));
     if (!reply) return hotelPortal(request);
     if (!isHealed) await perform(meanwhile.next().value);
-    const shown = await reply.clone().text();
-    for (const item of truth.filter(({ id, isDeleted }) => shown.includes(id) && !isDeleted))
-      for (const tick of item.ticks) tick.isSeen = shown.includes(tick.id);
+    if (reply.status !== 200) return reply;
+    const { seq, items, removed } = await reply.clone().json();
+    const shown = JSON.stringify([items, seq > seenSeq && removed]);
+    seenSeq = seq;
+    for (const { ticks, isDeleted } of truth.filter(({ id }) => shown.includes(id)))
+      for (const tick of ticks) tick.isSeen = shown.includes(tick.id) || (isDeleted && tick.isSeen);
     return reply;
   });
 
@@ -125,6 +131,9 @@ async function simulate({ steps, fates, meanwhile }) {
     }
   }
 
+  if (endsInRevoke) await write(stopSharing, listId);
+  while (endsInRevoke && (await readLink())) await actions.sync();
+
   isHealed = true;
   for (const item of truth) if (item.isDeleted) await actions.deleteOrRestore(item);
   await actions.sync();
@@ -133,21 +142,19 @@ async function simulate({ steps, fates, meanwhile }) {
 
   const tasks = await Promise.all(taskIds.map(readTask));
   const onPhone = tasks.map(({ id, title, status }) => ({ id, title, done: status === "done" }));
+  // A task that is deleted when its link goes keeps even a tick that was taken back: done wins.
+  const stands = ({ isAccepted, isReopened, isTakenBack, isSeen }) =>
+    isAccepted && !isReopened && (!isTakenBack || (endsInRevoke && isSeen));
   expect(onPhone.map((item) => item.done)).toEqual(
-    truth.map(
-      (item) =>
-        item.isOwnerDone ||
-        item.ticks.some((tick) => tick.isAccepted && !tick.isTakenBack && !tick.isReopened),
-    ),
+    truth.map((item) => item.isOwnerDone || item.ticks.some(stands)),
   );
-  expect((await server.view(shareId)).items).toEqual(onPhone);
-  expect(await app.store.read((db) => readListLink(db, listId))).toMatchObject({
-    status: "upToDate",
-  });
+  expect([await server.view(shareId), await readLink()]).toMatchObject(
+    endsInRevoke ? [{ error: "revoked" }, null] : [{ items: onPhone }, { status: "upToDate" }],
+  );
   await app.store.close();
 }
 
-test("with lost, repeated and late messages and restarts, no tick or reopen is lost", () =>
+test("with lost, repeated and late messages, restarts and a revoke, no tick or reopen is lost", () =>
   fc.assert(fc.asyncProperty(fc.noBias(scenario), simulate), {
     numRuns: Number(process.env.SIMULATION_RUNS ?? 50),
     endOnFailure: true,

@@ -1,7 +1,8 @@
 import type { ChangeSource } from "@packages/domain/task/taskHistory";
 
 import type { Tx } from "../store/store";
-import { readLatestInstant, recordChanges } from "./taskHistory";
+import { continueSeries } from "./completeTask";
+import { readHistory, readLatestInstant, recordChanges } from "./taskHistory";
 import { requireTask, updateTask, updateTasks } from "./taskRows";
 import type { Task } from "./taskTables";
 
@@ -21,12 +22,24 @@ export async function deleteTasks(
   );
 }
 
+/** For a tick that crossed the deletion. The task stays deleted, and is done if it is restored. */
+export async function completeDeletedTask(tx: Tx, taskId: string, source: ChangeSource) {
+  const task = await requireTask(tx.db, taskId);
+  if (task.status !== "deleted" || task.completedAt !== null) return;
+  await updateTask(tx, task, { completedAt: tx.now.instant });
+  await recordChanges(tx, [{ taskId, change: { kind: "completed" } }], source);
+}
+
 export async function restoreTask(tx: Tx, taskId: string): Promise<void> {
   const task = await requireTask(tx.db, taskId);
   if (task.status !== "deleted") return;
+  const at = task.completedAt;
+  const [last] = await readHistory(tx.db, taskId, 1);
+  const isDoneSince = at !== null && last?.change.kind === "completed";
   await updateTask(tx, task, {
-    status: task.completedAt === null ? "open" : "done",
+    status: at === null ? "open" : "done",
     deletedAt: null,
+    successorId: isDoneSince ? await continueSeries(tx, task, { at }) : undefined,
   });
   await recordChanges(tx, [{ taskId, change: { kind: "restored" } }], "app");
 }

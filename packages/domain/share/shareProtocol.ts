@@ -50,6 +50,8 @@ export const publicationSchema = z.object({
     .max(ITEMS_MAX)
     .refine((items) => new Set(items.map((each) => each.id)).size === items.length),
   retract: ids,
+  /** The seq of the newest view that the owner has taken in. It asks for `removed`. */
+  seenSeq: seq.optional(),
 });
 export type Publication = z.infer<typeof publicationSchema>;
 
@@ -62,6 +64,8 @@ export const ownerViewSchema = z.object({
   seq,
   name,
   items: z.array(item.extend({ done: z.boolean() })).max(ITEMS_MAX),
+  /** Items that left the list after `seenSeq`, with the ticks that they had by then. */
+  removed: z.array(item.omit({ title: true })).optional(),
 });
 export type OwnerView = z.infer<typeof ownerViewSchema>;
 

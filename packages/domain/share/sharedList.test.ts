@@ -1,6 +1,13 @@
 import { expect, test } from "vitest";
 
-import { PAST_TICKS_MAX, TICKS_MAX, applyTick, ownerViewOf, publish } from "./sharedList";
+import {
+  PAST_TICKS_MAX,
+  REMOVED_MAX,
+  TICKS_MAX,
+  applyTick,
+  ownerViewOf,
+  publish,
+} from "./sharedList";
 
 const ids = (prefix, count) => Array.from({ length: count }, (_, n) => `${prefix}${n}`);
 const item = (id, ticks = []) => ({ id, title: id, ticks });
@@ -28,6 +35,21 @@ test("whatever the owner sends, the stored ticks stay bounded and a recipient's 
   }
   expect(list.ticks).toHaveLength(2 * TICKS_MAX + PAST_TICKS_MAX);
   expect(ticksIn(list)).toEqual([expect.arrayContaining(["theirs"]), ["own"]]);
+});
+
+test("a removed item keeps all its ticks for the owner, and unseen removals stay bounded", () => {
+  const unseen = (list, items) =>
+    publish(list, { v: 1, seq: list.seq + 1, name: "Picnic", items, retract: [], seenSeq: 1 });
+  const ticks = ids("tick", PAST_TICKS_MAX + 1);
+  let list = unseen(put(null, [item("milk", ticks)]), []);
+  expect(ownerViewOf("id", list).removed).toEqual([{ id: "milk", ticks }]);
+
+  for (const week of ids("week", 4))
+    list = unseen(
+      list,
+      ids(`${week}-`, 500).map((id) => item(id)),
+    );
+  expect(list.removed).toHaveLength(REMOVED_MAX);
 });
 
 test("years of shopping never fill a list up", () => {

@@ -9,16 +9,19 @@ export type SharedList = {
   name: string;
   items: { id: string; title: string }[];
   ticks: Tick[];
+  /** Items whose last ticks the owner has yet to see, each with the seq that removed it. */
+  removed?: { id: string; seq: number }[];
 };
 
 /** Past this many on published items, a recipient can tick only an item that never had a tick. */
 export const TICKS_MAX = 5000;
 /** Kept for items that have left the list, since an undo brings an item back. */
 export const PAST_TICKS_MAX = 1000;
+export const REMOVED_MAX = 1000;
 
 const isLive = (tick: Tick) => !tick.isRetracted;
 
-function isOnPublishedItem({ items }: SharedList): (tick: Tick) => boolean {
+function isOnOneOf(items: { id: string }[]): (tick: Tick) => boolean {
   const ids = new Set<string | undefined>(items.map((item) => item.id));
   return (tick) => ids.has(tick.itemId);
 }
@@ -48,6 +51,15 @@ function atMost(count: number, ticks: Tick[]): Tick[] {
   return ticks.filter((tick) => kept.has(tick));
 }
 
+function removedUnseen(list: SharedList | null, { seq, seenSeq, items }: Publication) {
+  // A list that is older than the owner's view is from a backup, and its ticks would mislead.
+  if (!list || seenSeq === undefined || list.seq < seenSeq) return [];
+  const published = new Set(items.map((item) => item.id));
+  return [...(list.removed ?? []), ...list.items.map(({ id }) => ({ id, seq }))]
+    .filter((item) => item.seq > seenSeq && !published.has(item.id))
+    .slice(-REMOVED_MAX);
+}
+
 /** The owner is never refused: where there is no room, what matters least is forgotten. */
 export function publish(list: SharedList | null, publication: Publication): SharedList {
   const { seq, name, items, retract } = publication;
@@ -55,8 +67,9 @@ export function publish(list: SharedList | null, publication: Publication): Shar
 
   const added = items.flatMap((item) => item.ticks.map((id) => ({ id, itemId: item.id })));
   const ticks = withRetractions(withTicks(list?.ticks ?? [], added), retract);
-  const next = { seq, name, items: items.map(({ id, title }) => ({ id, title })), ticks };
-  const isCurrent = isOnPublishedItem(next);
+  const removed = removedUnseen(list, publication);
+  const next = { seq, name, items: items.map(({ id, title }) => ({ id, title })), removed };
+  const isCurrent = isOnOneOf([...items, ...removed]);
   const past = ticks.filter((tick) => !isCurrent(tick)).slice(-PAST_TICKS_MAX);
   return { ...next, ticks: [...past, ...atMost(2 * TICKS_MAX, ticks.filter(isCurrent))] };
 }
@@ -74,8 +87,7 @@ export function applyTick(
     return done || known.isRetracted ? list : { ...list, ticks: withRetractions(list.ticks, [id]) };
 
   const isFull =
-    list.ticks.length >= TICKS_MAX &&
-    list.ticks.filter(isOnPublishedItem(list)).length >= TICKS_MAX;
+    list.ticks.length >= TICKS_MAX && list.ticks.filter(isOnOneOf(list.items)).length >= TICKS_MAX;
   if (isFull && list.ticks.some((tick) => tick.itemId === itemId)) return "too_large";
   const tick: Tick = done ? { id, itemId } : { id, itemId, isRetracted: true };
   return { ...list, ticks: [...list.ticks, tick] };
@@ -94,7 +106,10 @@ export function publicViewOf(shareId: string, { name, items, ticks }: SharedList
 export function ownerViewOf(shareId: string, list: SharedList): OwnerView {
   const view = publicViewOf(shareId, list);
   const items = view.items.map((item) => ({ ...item, ticks: [] as string[] }));
-  const ticksOf = new Map<string | undefined, string[]>(items.map((item) => [item.id, item.ticks]));
+  const removed = (list.removed ?? []).map(({ id }) => ({ id, ticks: [] as string[] }));
+  const ticksOf = new Map<string | undefined, string[]>(
+    [...items, ...removed].map((item) => [item.id, item.ticks]),
+  );
   for (const tick of list.ticks.filter(isLive)) ticksOf.get(tick.itemId)?.push(tick.id);
-  return { ...view, seq: list.seq, items };
+  return { ...view, seq: list.seq, items, ...(removed.length > 0 && { removed }) };
 }
