@@ -1,3 +1,5 @@
+import { cutIntoColumns } from "./layout/columns";
+import { levelOf } from "./layout/straightLine";
 import { type Outline, directionOf, edgesOf, thicknessOf } from "./lineOutline";
 import type { Size } from "./photoSize";
 import type { Box, RecognizedLine } from "./recognizedLine";
@@ -7,11 +9,17 @@ export type FoundText = { text: string; corners: Outline };
 
 type Placed = { corners: Outline } & ReturnType<typeof edgesOf>;
 
-// Both in line heights.
+// All in line heights.
 const ROW_TOLERANCE = 0.5;
 const WORD_GAP = 0.8;
+// An engine that finds whole lines doesn't stop at a space, so a gap after one is a narrow gutter.
+const WHOLE_LINE = 8;
+const LETTER_GAP = 0.2;
 
-function groupNeighbours<Item>(items: Item[], belong: (a: Item, b: Item) => boolean): Item[][] {
+export function groupNeighbours<Item>(
+  items: Item[],
+  belong: (a: Item, b: Item) => boolean,
+): Item[][] {
   const groups: Item[][] = [];
   items.forEach((item, index) => {
     const previous = items[index - 1];
@@ -21,24 +29,32 @@ function groupNeighbours<Item>(items: Item[], belong: (a: Item, b: Item) => bool
   return groups;
 }
 
-const levelOf = ({ top, bottom }: Placed) => (top + bottom) / 2;
 const thinner = (a: Placed, b: Placed) => Math.min(thicknessOf(a.corners), thicknessOf(b.corners));
 const shareRow = (a: Placed, b: Placed) => levelOf(b) - levelOf(a) < ROW_TOLERANCE * thinner(a, b);
-const shareLine = (a: Placed, b: Placed) => Math.abs(b.left - a.right) < WORD_GAP * thinner(a, b);
 
-/**
- * Row by row along the page's tilt, so that a label is followed by its value.
- * Words that an engine found one by one come back together as a line.
- */
-export function groupIntoLines<Piece extends { corners: Outline }>(pieces: Piece[]): Piece[][] {
+function shareLine(a: Placed, b: Placed): boolean {
+  const gap = (b.left - a.right) / thinner(a, b);
+  const isWholeLine = a.right - a.left > WHOLE_LINE * thicknessOf(a.corners);
+  return gap > -WORD_GAP && gap < (isWholeLine ? LETTER_GAP : WORD_GAP);
+}
+
+/** From the top down, with the edges that they would have if the page lay straight. */
+function laidStraight<Piece extends { corners: Outline }>(pieces: Piece[]) {
   const direction = directionOf(pieces.map(({ corners }) => corners));
-  const placed = pieces
+  return pieces
     .map((piece) => ({ ...piece, ...edgesOf([piece.corners], direction) }))
     .sort((a, b) => levelOf(a) - levelOf(b));
-  return groupNeighbours(placed, shareRow)
+}
+
+/** Row by row, so that a label is followed by its value. */
+const linesAcross = <Piece extends Placed>(pieces: Piece[]): Piece[][] =>
+  groupNeighbours(pieces, shareRow)
     .map((row) => row.sort((a, b) => a.left - b.left))
     .flatMap((row) => groupNeighbours(row, shareLine));
-}
+
+/** Words that an engine found one by one come back together as a line. */
+export const groupIntoLines = <Piece extends { corners: Outline }>(pieces: Piece[]): Piece[][] =>
+  linesAcross(laidStraight(pieces));
 
 function boxAround(line: FoundText[], { width, height }: Size): Box {
   const outlines = line.map(({ corners }) => corners);
@@ -55,8 +71,11 @@ function boxAround(line: FoundText[], { width, height }: Size): Box {
   };
 }
 
-export const inReadingOrder = (found: FoundText[], photo: Size): RecognizedLine[] =>
-  groupIntoLines(found.filter(({ text }) => text.trim())).map((line) => ({
-    text: line.map(({ text }) => text.trim()).join(" "),
-    box: boxAround(line, photo),
-  }));
+export function inReadingOrder(found: FoundText[], photo: Size): RecognizedLine[] {
+  const pieces = found
+    .map(({ text, corners }) => ({ text: text.trim(), corners }))
+    .filter(({ text }) => text);
+  return cutIntoColumns(laidStraight(pieces))
+    .flatMap(linesAcross)
+    .map((line) => ({ text: line.map(({ text }) => text).join(" "), box: boxAround(line, photo) }));
+}

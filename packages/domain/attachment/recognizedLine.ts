@@ -7,5 +7,5 @@ export type Box = z.infer<typeof boxSchema>;
 export const recognizedLineSchema = z.object({ text: z.string(), box: boxSchema });
 export type RecognizedLine = z.infer<typeof recognizedLineSchema>;
 
-export const textOfLines = (lines: RecognizedLine[]): string =>
+export const textOfLines = (lines: { text: string }[]): string =>
   lines.map((line) => line.text).join("\n");
