@@ -8,6 +8,7 @@ import { restoreShares } from "../share/restoreShares";
 import { readShares } from "../share/shareRows";
 import type { Db, Tx } from "../store/store";
 import { restoreSync } from "../sync/restoreSync";
+import { unsavedWork } from "../unsaved/unsavedTables";
 
 /** Edits the backup's database just before it replaces the phone's, which it may read. */
 type RestoreStep = (backup: Tx, phone: Db) => Promise<unknown>;
@@ -26,6 +27,7 @@ export const RESTORE_STEPS: RestoreStep[] = [
   // What is on no task yet exists only on the phone where it was begun.
   keepPhones(recordings),
   keepPhones(drafts),
+  keepPhones(unsavedWork),
   // Where a phone once was must not fire a place reminder now.
   async ({ db }) => db.delete(watchedRegions),
   async (backup, phone) => restoreShares(backup, await readShares(phone)),

@@ -3,9 +3,10 @@ import { removeLeftovers } from "../backup/workFolder";
 import type { Core } from "../core";
 import type { Reconciler } from "../reconcile/reconcilerRunner";
 import { eraseExpiredTasks } from "../review/recentlyDeleted";
+import { forgetOrphanedWork } from "../unsaved/unsavedRows";
 import { MEDIA_FOLDER } from "./mediaHolds";
 
-/** Erases tasks deleted long enough ago, then the files that no row refers to. */
+/** Erases tasks deleted long enough ago, then the files and unsaved work that belong to nothing. */
 export function createMediaSweep({ ports, store, media }: Core): Reconciler {
   return {
     tables: [],
@@ -17,9 +18,9 @@ export function createMediaSweep({ ports, store, media }: Core): Reconciler {
         (path) => !media.isHeld(path),
       );
       const used = await store.read(readMediaPaths);
-      for (const path of candidates) {
-        if (!used.has(path) && !media.isHeld(path)) await ports.files.remove(path);
-      }
+      const isUsed = (path: string) => used.has(path) || media.isHeld(path);
+      for (const path of candidates) if (!isUsed(path)) await ports.files.remove(path);
+      await store.write((tx) => forgetOrphanedWork(tx, isUsed));
       await removeLeftovers(ports.files);
     },
   };

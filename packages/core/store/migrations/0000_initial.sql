@@ -224,4 +224,10 @@ CREATE TABLE `templates` (
 	`items` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `templates_by_time` ON `templates` (`created_at`);
+CREATE INDEX `templates_by_time` ON `templates` (`created_at`);--> statement-breakpoint
+CREATE TABLE `unsaved_work` (
+	`kind` text NOT NULL,
+	`subject` text NOT NULL,
+	`content` text NOT NULL,
+	PRIMARY KEY(`subject`, `kind`)
+);

@@ -27,7 +27,7 @@ export function MarkupEditor({ attachmentId, photo, markupJson }: Props) {
   const { size: frame, onLayout } = useSize();
   const zoom = useZoom(frame);
   const [pen, setPen] = useState<Pen>({ tool: "stroke", color: "red" });
-  const { marks, ...history } = useMarks(markupJson);
+  const { marks, ...history } = useMarks(attachmentId, markupJson);
   const { save, isSaving, flattening } = useSaveMarkup(attachmentId, marks, history.isChanged);
 
   return (

@@ -4,10 +4,12 @@ import { refusal } from "@packages/core/refusal";
 import { MARKS_MAX, type Mark, marksFromJson } from "@packages/domain/markup/markupSchema";
 import { dequal } from "dequal";
 
+import { useKeptWork } from "../../hooks/useKeptWork";
+import { useOnLeave } from "../../hooks/useOnLeave";
 import { showFailure } from "../common/toast";
 
 /** The marks on a photo, with every step since it was opened for undo and redo. */
-export function useMarks(markupJson: string | null) {
+export function useMarks(attachmentId: string, markupJson: string | null) {
   const [stored] = useState(() => marksFromJson(markupJson));
   const [{ steps, at }, setHistory] = useState({
     steps: [stored === "unreadable" ? [] : stored],
@@ -21,10 +23,19 @@ export function useMarks(markupJson: string | null) {
       return { steps: [...kept, edit(kept.at(-1) ?? [])], at: kept.length };
     });
 
+  const isChanged = !dequal(marks, steps[0]);
+  const discard = useKeptWork({
+    kind: "markup",
+    subject: attachmentId,
+    work: isChanged ? marks : undefined,
+    resume: (kept) => change(() => kept),
+  });
+  useOnLeave(discard);
+
   return {
     marks,
     wasUnreadable: stored === "unreadable",
-    isChanged: !dequal(marks, steps[0]),
+    isChanged,
     canUndo: at > 0,
     canRedo: at < steps.length - 1,
     undo: () => setHistory({ steps, at: at - 1 }),

@@ -2,6 +2,8 @@ import { useMemo, useState } from "react";
 
 import { describeFailure } from "@packages/core/refusal";
 import { createTasks } from "@packages/core/task/createTasks";
+import { forgetWork } from "@packages/core/unsaved/unsavedRows";
+import { INBOX_ID } from "@packages/domain/list/listSchema";
 import { type TypedEntry, readTypedEntry } from "@packages/domain/repeat/readTypedEntry";
 import { allDay } from "@packages/domain/task/due";
 import type { TaskDraft } from "@packages/domain/task/taskSchema";
@@ -11,21 +13,33 @@ import type { WallDate } from "@packages/domain/time/wallTime";
 import { dequal } from "dequal";
 
 import { useCore } from "../../hooks/useCore";
+import { useKeptWork } from "../../hooks/useKeptWork";
 import { useWording } from "../../hooks/useWording";
 import { openScreen } from "../../navigation/routes";
 import { showToast } from "../common/toast";
 
 const MAX_LINES = 500;
 
-/** `date` is the day that a task gets when its text names none. */
-export type QuickAddTarget = { now: Moment; listId?: string; date?: WallDate };
+export type QuickAddTarget = {
+  now: Moment;
+  listId?: string;
+  /** The day that a task gets when its text names none. */
+  date?: WallDate;
+  /** The screen's tasks are read first, and then the text that was left in the field. */
+  isScreenLoading?: boolean;
+};
 
-export function useQuickAdd({ now, listId, date }: QuickAddTarget) {
+export function useQuickAdd({ now, listId, date, isScreenLoading }: QuickAddTarget) {
   const { store } = useCore();
   const { t, region } = useWording();
   const [text, setText] = useState("");
   const [dismissed, setDismissed] = useState<TypedEntry | null>(null);
   const [error, setError] = useState<string>();
+
+  const kind = listId ? "listField" : date ? "calendarField" : "todayField";
+  const slot = { kind, subject: listId ?? INBOX_ID } as const;
+  const putBack = (earlier: string) => setText((typedSince) => earlier + typedSince);
+  useKeptWork({ ...slot, work: text || undefined, resume: putBack, isOnHold: isScreenLoading });
 
   const lines = useMemo(() => pastedLines(text), [text]);
   const read = (line: string) => readTypedEntry(line, { now, locale: region.tag }, date);
@@ -44,13 +58,16 @@ export function useQuickAdd({ now, listId, date }: QuickAddTarget) {
         listId,
         due: entry.due ?? (date ? allDay(date) : null),
       }));
-      const [taskId, ...others] = await store.write((tx) => createTasks(tx, drafts));
+      const [taskId, ...others] = await store.write(async (tx) => {
+        await forgetWork(tx, slot);
+        return createTasks(tx, drafts);
+      });
       if (!taskId || others.length > 0)
         return showToast({ message: t("quickAdd.addedMany", { count: drafts.length }) });
       const action = { label: t("common.open"), run: () => openScreen("TaskDetail", { taskId }) };
       showToast({ message: t("quickAdd.added", { title: drafts[0]?.title }), action });
     } catch (failure) {
-      setText((typedSince) => text + typedSince);
+      putBack(text);
       setError(describeFailure(failure, t));
     }
   }

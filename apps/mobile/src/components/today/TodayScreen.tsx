@@ -39,7 +39,7 @@ export function TodayScreen() {
         />
       </TabHeader>
       <View className="px-4 pb-1">
-        <QuickAdd now={now} />
+        <QuickAdd now={now} isScreenLoading={!items} />
       </View>
       {items && (
         <LongList
