@@ -1,7 +1,9 @@
-import type { RecognizedLine } from "../attachment/recognizedLine";
+import { isProse, mayWrap } from "../attachment/layout/prose";
+import { groupNeighbours } from "../attachment/readingOrder";
+import type { TextLine } from "./correctedLines";
 
 /** Lines that belong together, without their list marks. */
-export type FoundBlock = { lines: RecognizedLine[]; isMarked: boolean };
+export type FoundBlock = { lines: TextLine[]; isMarked: boolean };
 
 // Recognition often loses the space after a dash. A dash before a digit is a minus.
 const BULLET = /^(?:[-–—*+](?!\d)|[•·▪■●○◦‣→>☐□])?\s*(?:\[ ?\])?\s*/;
@@ -13,9 +15,9 @@ const LIST_NAME =
 const NOT_A_LIST = /\d[.,]\d\d\b(?!\.)|\d{3}[ -]?\d\d|@|www\.|: \d|^\d+:\d\d$/;
 const ITEM_WORDS_MAX = 8;
 
-type Line = RecognizedLine & { hasMark: boolean; isTicked: boolean };
+type Line = TextLine & { hasMark: boolean; isTicked: boolean };
 
-function withoutMarks(lines: RecognizedLine[]): Line[] {
+function withoutMarks(lines: TextLine[]): Line[] {
   // "3. März" starts with a number too, so numbers are marks only where they count up from 1.
   const numbers = lines.flatMap((line) => NUMBER.exec(line.text.trim())?.[1] ?? []).map(Number);
   const isNumbered = numbers[0] === 1 && numbers[1] === 2;
@@ -29,36 +31,49 @@ function withoutMarks(lines: RecognizedLine[]): Line[] {
     .filter((line) => /[\p{L}\p{N}]/u.test(line.text));
 }
 
+const widthOf = ({ box }: Line) => box?.width ?? 0;
 const wordCount = (line: Line) => line.text.split(/\s+/).length;
 
 function standsUnder({ box }: Line, { box: above }: Line): boolean {
+  if (!box || !above) return false;
   const overlaps = box.x < above.x + above.width && above.x < box.x + box.width;
   return overlaps && box.y > above.y && box.y - (above.y + above.height) < above.height;
 }
+
+/** The lines that carry on a sentence. In a narrow column they are as short as a list's items. */
+const findContinuations = (lines: Line[]) =>
+  groupNeighbours(
+    lines,
+    (above, line) => !line.hasMark && standsUnder(line, above) && mayWrap(above.text, line.text),
+  )
+    .filter(isProse)
+    .flatMap((paragraph) => paragraph.slice(1));
 
 /** A line runs on when the one above is full and unfinished, or when it hangs under a list mark. */
 function runsOn(line: Line, block: Line[], widest: number): boolean {
   const [first, above] = [block[0], block.at(-1)];
   if (!first || !above || line.hasMark || !standsUnder(line, above)) return false;
   if (first.hasMark && /^\p{Ll}/u.test(line.text) && !/^\p{Ll}/u.test(first.text)) return true;
-  const isFull = above.box.width > widest * 0.8 && wordCount(above) > ITEM_WORDS_MAX;
+  const isFull = widthOf(above) > widest * 0.8 && wordCount(above) > ITEM_WORDS_MAX;
   return isFull && !/[.!?:]$/.test(above.text);
 }
 
 /** Groups a photo's lines into paragraphs and list items, and marks the items that are still open. */
-export function findBlocks(recognized: RecognizedLine[]): FoundBlock[] {
+export function findBlocks(recognized: TextLine[]): FoundBlock[] {
   const lines = withoutMarks(recognized);
-  const widest = Math.max(...lines.map((line) => line.box.width));
+  const widest = Math.max(...lines.map(widthOf));
+  const continuations = new Set(findContinuations(lines));
   const blocks: [Line, ...Line[]][] = [];
   for (const line of lines) {
     const last = blocks.at(-1);
-    if (last && runsOn(line, last, widest)) last.push(line);
+    if (last && (continuations.has(line) || runsOn(line, last, widest))) last.push(line);
     else blocks.push([line]);
   }
 
   // Recognition drops some marks, so on a page that is nothing but a list they don't decide.
   const isListPage =
     lines.length > 1 &&
+    continuations.size <= lines.length / 3 &&
     lines.every((line) => line.hasMark || wordCount(line) <= ITEM_WORDS_MAX) &&
     lines.filter((line) => !line.hasMark && NOT_A_LIST.test(line.text)).length < 2;
   const firstMarked = blocks.findIndex(([line]) => line.hasMark);

@@ -1,20 +1,19 @@
 import { expect, it } from "vitest";
 
+import { correctedLines } from "./correctedLines";
 import { joinWithAbove, partsOf, separateLines, startBlocks } from "./splitBlocks";
 
 const CONTEXT = { now: { date: "2027-01-07", time: "09:30" }, locale: "en-GB" };
 
 /** Lines as they would lie on a page; an empty one is a gap. */
-const blocksOf = (...texts) =>
-  startBlocks(
-    texts
-      .map((text, row) => ({
-        text,
-        box: { x: 0.1, y: row * 0.05, width: text.length * 0.012, height: 0.04 },
-      }))
-      .filter((line) => line.text),
-    CONTEXT,
-  );
+const linesOf = (...texts) =>
+  texts
+    .map((text, row) => ({
+      text,
+      box: { x: 0.1, y: row * 0.05, width: text.length * 0.012, height: 0.04 },
+    }))
+    .filter((line) => line.text);
+const blocksOf = (...texts) => startBlocks(linesOf(...texts), CONTEXT);
 const titlesOf = (blocks) => partsOf(blocks).map((part) => part.title);
 
 it.each([
@@ -60,6 +59,30 @@ it("groups a letter into paragraphs, and marks only its list", () => {
   expect(blocks.map((block) => block.lines.length)).toEqual([1, 3, 1, 1]);
   expect(titlesOf(blocks)).toEqual(["Raincoat", "Packed lunch"]);
   expect(partsOf([{ ...blocks[1], isMarked: true }])[0].notes).toBe(paragraph.join(" "));
+});
+
+it("takes a narrow column of prose for a paragraph, not for a list", () => {
+  const blocks = blocksOf(
+    "Farm trip",
+    "Please return the signed",
+    "consent form to us by",
+    "22 January.",
+  );
+  expect(blocks.map((block) => block.lines.length)).toEqual([1, 3]);
+  expect(titlesOf(blocks)).toEqual([]);
+});
+
+it("follows the person's edits, and keeps each line's place on the photo", () => {
+  const read = linesOf("~ smudge ~", "Buy pant", "Call Jo", "xq lz", "Sweep up");
+  const lines = correctedLines(read, "Sweep up\nOil the gate\n\n Buy paint\nCall Jo\nFeed the cat");
+  expect(lines).toEqual([
+    read[4],
+    { text: "Oil the gate" },
+    { ...read[1], text: "Buy paint" },
+    read[2],
+    { ...read[3], text: "Feed the cat" },
+  ]);
+  expect(titlesOf(startBlocks(lines, CONTEXT))).toEqual(lines.map(({ text }) => text));
 });
 
 it.each([

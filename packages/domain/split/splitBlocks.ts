@@ -1,9 +1,10 @@
-import { type RecognizedLine, textOfLines } from "../attachment/recognizedLine";
+import { textOfLines } from "../attachment/recognizedLine";
 import { suggestTask } from "../suggestion/suggestTask";
 import type { Due } from "../task/due";
 import { titleSchema } from "../task/taskSchema";
 import { MAX_TITLE } from "../text/shorten";
 import type { WallClock } from "../time/wallTime";
+import type { TextLine } from "./correctedLines";
 import { type FoundBlock, findBlocks } from "./findBlocks";
 
 type Context = { now: WallClock; locale: string };
@@ -28,7 +29,7 @@ function withSuggestion(block: Omit<Block, "suggested">, context: Context): Bloc
   return { ...block, suggested: { title: isWhole ? text : title.text, due: due?.due ?? null } };
 }
 
-export const startBlocks = (lines: RecognizedLine[], context: Context): Block[] =>
+export const startBlocks = (lines: TextLine[], context: Context): Block[] =>
   findBlocks(lines).map((block, id) => withSuggestion({ ...block, id, edits: {} }, context));
 
 export const valuesOf = ({ suggested, edits }: Block): BlockValues => ({ ...suggested, ...edits });

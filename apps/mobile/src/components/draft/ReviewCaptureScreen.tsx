@@ -85,7 +85,7 @@ export function ReviewCaptureScreen({
       </ScreenBody>
       <ScreenFoot>
         <ButtonRow>
-          <SplitDraftButton draft={draft} reading={reading} />
+          <SplitDraftButton state={state} />
           <Button
             label={t("draft.save")}
             disabled={isAwaitingTitle}

@@ -20,7 +20,7 @@ export function useDraft(source: DraftSource) {
   const { clock } = useCore().ports;
   const locale = useWording().region.tag;
   const photoReading = usePhotoReading(source.photo ?? source.imageUri);
-  const { lines, photo } = photoReading.reading;
+  const { lines, photo, status } = photoReading.reading;
   const [{ id, now }] = useState(() => ({
     id: source.id ?? newId(),
     now: source.now ?? currentMoment(clock),
@@ -55,6 +55,11 @@ export function useDraft(source: DraftSource) {
     suggestion,
     text,
     setText,
+    photoText: {
+      ocrText: text || null,
+      // Text that was typed for an unreadable photo counts as its reading.
+      ocrLines: status === "unreadable" && editedText ? [] : lines,
+    },
     isTextEdited: editedText !== undefined,
     isTouched,
     choose: (change: Partial<TaskDraft>) => setChosen((before) => ({ ...before, ...change })),

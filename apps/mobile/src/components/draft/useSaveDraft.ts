@@ -16,7 +16,7 @@ import type { DraftState } from "./useDraft";
 
 export function useSaveDraft(
   { memo }: DraftSource,
-  { draft, text, isTextEdited, reading, work }: DraftState,
+  { draft, text, photoText, isTextEdited, reading, work }: DraftState,
   onSaved: (taskId: string) => void,
 ) {
   const core = useCore();
@@ -30,8 +30,7 @@ export function useSaveDraft(
     if (error) return;
     const photo = reading.status === "notStored" ? undefined : await work?.photo;
     const attachments: AttachmentDraft[] = [];
-    if (photo)
-      attachments.push({ kind: "photo", ...photo, ocrText: text || null, ocrLines: reading.lines });
+    if (photo) attachments.push({ kind: "photo", ...photo, ...photoText });
     if (memo) attachments.push(isTextEdited ? { ...memo, transcript: text } : memo);
 
     const taskId = await core.store.write(async (tx) => {

@@ -9,11 +9,14 @@ import { MediaImage } from "../common/MediaImage";
 import { boxStyle, frameAround } from "../photo/photoLayout";
 import { type SplitPhoto, sizeOf } from "./useBlocks";
 
-function outlineOf({ lines }: Block): Box {
-  const x = Math.min(...lines.map(({ box }) => box.x));
-  const y = Math.min(...lines.map(({ box }) => box.y));
-  const right = Math.max(...lines.map(({ box }) => box.x + box.width));
-  const bottom = Math.max(...lines.map(({ box }) => box.y + box.height));
+const boxesOf = ({ lines }: Block) => lines.flatMap(({ box }) => box ?? []);
+
+function outlineOf(block: Block): Box {
+  const boxes = boxesOf(block);
+  const x = Math.min(...boxes.map((box) => box.x));
+  const y = Math.min(...boxes.map((box) => box.y));
+  const right = Math.max(...boxes.map((box) => box.x + box.width));
+  const bottom = Math.max(...boxes.map((box) => box.y + box.height));
   return { x, y, width: right - x, height: bottom - y };
 }
 
@@ -23,7 +26,7 @@ type Props = { photo: SplitPhoto; blocks: Block[]; onToggle(id: number): void };
 export function OutlinedPhoto({ photo, blocks, onToggle }: Props) {
   const { t } = useWording();
   const { size, onLayout } = useSize();
-  const outlined = blocks.filter((block) => block.lines.length > 0);
+  const outlined = blocks.filter((block) => boxesOf(block).length > 0);
 
   return (
     <View onLayout={onLayout} className="h-60 overflow-hidden rounded-lg bg-line">

@@ -1,31 +1,32 @@
 import { useEffect, useState } from "react";
 
-import type { TaskDraft } from "@packages/domain/task/taskSchema";
 import Scissors from "lucide-react-native/icons/scissors";
 
 import { useWording } from "../../hooks/useWording";
 import { openScreen } from "../../navigation/routes";
 import { Button } from "../common/Button";
-import type { Reading } from "../draft/usePhotoReading";
+import type { DraftState } from "../draft/useDraft";
 import { ProBadge } from "../pro/ProBadge";
 import { usePro } from "../pro/usePro";
 
-export function SplitDraftButton({ draft, reading }: { draft: TaskDraft; reading: Reading }) {
+export function SplitDraftButton({ state }: { state: DraftState }) {
   const { t } = useWording();
   const { withPro } = usePro();
   const [isWanted, setIsWanted] = useState(false);
-  const { status, photo, lines } = reading;
-  const { listId, notes, reminders } = draft;
+  const { status, photo } = state.reading;
+  const { ocrText, ocrLines } = state.photoText;
+  const { listId, notes, reminders } = state.draft;
+  const awaitsLines = state.isTextEdited && status === "reading";
 
-  // A quick tap comes before the photo is stored.
+  // A quick tap comes before the photo is stored, or before the lines that an edit belongs to.
   useEffect(() => {
-    if (!isWanted || !photo) return;
+    if (!isWanted || !photo || awaitsLines) return;
     setIsWanted(false);
     openScreen("Split", {
-      photo: { ...photo, ocrLines: lines },
+      photo: { ...photo, ocrText, ocrLines },
       base: { listId, notes, reminders },
     });
-  }, [isWanted, photo, lines, listId, notes, reminders]);
+  }, [isWanted, photo, awaitsLines, ocrText, ocrLines, listId, notes, reminders]);
 
   if (status === "noPhoto" || status === "notStored") return null;
   return (

@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState } from "react";
 import { readPhoto } from "@packages/core/media/readPhoto";
 import { currentMoment } from "@packages/core/store/store";
 import type { AttachmentDraft } from "@packages/domain/attachment/attachmentSchema";
+import { correctedLines } from "@packages/domain/split/correctedLines";
 import {
   type Block,
   type BlockValues,
@@ -22,12 +23,16 @@ export const sizeOf = ({ width, height }: SplitPhoto) => ({
   height: height ?? 1,
 });
 
+// Text without lines is no edit: a task that came from a split has only its own part of the text.
+const linesOf = ({ ocrLines, ocrText }: SplitPhoto) =>
+  ocrLines && ocrText ? correctedLines(ocrLines, ocrText) : (ocrLines ?? []);
+
 /** The photo's blocks, and what can be done to them. A photo that brings no lines is read first. */
 export function useBlocks(photo: SplitPhoto) {
   const core = useCore();
   const { clock, region } = core.ports;
   const [context] = useState(() => ({ now: currentMoment(clock), locale: region().tag }));
-  const [blocks, setBlocks] = useState(() => startBlocks(photo.ocrLines ?? [], context));
+  const [blocks, setBlocks] = useState(() => startBlocks(linesOf(photo), context));
   const [status, setStatus] = useState<"reading" | "read" | "unreadable">(
     photo.ocrLines ? "read" : "reading",
   );
@@ -35,13 +40,18 @@ export function useBlocks(photo: SplitPhoto) {
 
   useEffect(() => {
     if (status !== "reading") return;
+    let isWanted = true;
     readPhoto(core, { filePath: photo.filePath, ...sizeOf(photo) }).then(
       (lines) => {
+        if (!isWanted) return;
         setBlocks(startBlocks(lines, context));
         setStatus("read");
       },
-      () => setStatus("unreadable"),
+      () => isWanted && setStatus("unreadable"),
     );
+    return () => {
+      isWanted = false;
+    };
   }, [core, photo, context, status]);
 
   const actions = useMemo(() => {
@@ -62,5 +72,11 @@ export function useBlocks(photo: SplitPhoto) {
     };
   }, [context]);
 
-  return { blocks, status, isTouched, actions, readAgain: () => setStatus("reading") };
+  function resume(kept: Block[]) {
+    setBlocks(kept);
+    setStatus("read");
+    setIsTouched(true);
+  }
+
+  return { blocks, status, isTouched, actions, resume, readAgain: () => setStatus("reading") };
 }

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useMemo, useRef, useState } from "react";
 
 import { type SplitBase, splitPhoto } from "@packages/core/split/splitPhoto";
 import { INBOX_ID } from "@packages/domain/list/listSchema";
@@ -6,7 +6,9 @@ import { type Block, partsOf, titleErrorOf } from "@packages/domain/split/splitB
 import type { FlashListRef } from "@shopify/flash-list";
 
 import { useCore } from "../../hooks/useCore";
+import { useKeptWork } from "../../hooks/useKeptWork";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
+import { useOnLeave } from "../../hooks/useOnLeave";
 import { useSingleRun } from "../../hooks/useSingleRun";
 import { useWording } from "../../hooks/useWording";
 import { showCreated } from "../pro/showCreated";
@@ -19,10 +21,21 @@ export function useSplit(photo: SplitPhoto, base: SplitBase, onSaved: () => void
   const { t } = useWording();
   const { run } = useSingleRun();
   const list = useRef<FlashListRef<Block>>(null);
-  const { isTouched, ...state } = useBlocks(photo);
+  const { isTouched, resume, ...state } = useBlocks(photo);
   const { blocks } = state;
   const [listId, setListId] = useState(base.listId ?? INBOX_ID);
   const [hasTried, setHasTried] = useState(false);
+
+  const discard = useKeptWork({
+    kind: "split",
+    subject: photo.filePath,
+    work: useMemo(() => (isTouched ? { blocks, listId } : undefined), [isTouched, blocks, listId]),
+    resume(kept) {
+      resume(kept.blocks);
+      setListId(kept.listId);
+    },
+  });
+  useOnLeave(discard);
 
   const allowLeaving = useLeaveGuard(isTouched, {
     title: t("split.discardTitle"),
