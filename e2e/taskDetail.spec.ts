@@ -69,3 +69,29 @@ test("task detail: deleting asks first", async ({ app }) => {
   await expect(app.field("Add a task")).toBeVisible();
   await expect(app.row("Fix shelf")).toHaveCount(0);
 });
+
+test("task detail: a done task offers no planning, and a deleted one only Restore", async ({
+  app,
+}) => {
+  const controls = app.screen.getByRole("button");
+  await app.button("Add photo").click();
+  await app.chooseFromGallery(samplePhoto("plant"));
+  await app.button("Done").click();
+  await app.openTab("Review");
+  await app.openTab("Archive");
+  await app.row("Fix shelf").click();
+  await expect(app.button("List Inbox")).toBeVisible();
+  await expect(app.text(/^(Due|Reminders|Repeat|Place)$/)).toHaveCount(0);
+
+  await app.button("More actions").click();
+  await app.button("Delete task").click();
+  await app.button("Delete").click();
+  await expect(app.toast).toContainText("Deleted");
+  await app.pressControl("+5 s");
+  await app.button("Recently deleted").click();
+  await app.row("Fix shelf").click();
+  await expect(app.field("Title")).not.toBeEditable();
+  await expect(controls).toHaveCount(3);
+  for (const name of ["Back", "View photo", /^Restore/])
+    await expect(app.button(name)).toBeVisible();
+});

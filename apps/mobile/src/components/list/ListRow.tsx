@@ -12,15 +12,12 @@ import { ListDot } from "./ListDot";
 import { type ListChoice, ListPickerSheet } from "./ListPickerSheet";
 
 /** Shows which list a task or a draft is in, and changes it. */
-export function ListRow({ listId, onChange }: ListChoice) {
+export function ListRow({ listId, onChange, readOnly }: ListChoice & { readOnly?: boolean }) {
   const { t } = useWording();
   const list = useLiveQuery(readLists)?.find((each) => each.id === listId);
+  const pick = () => openSheet(<ListPickerSheet listId={listId} onChange={onChange} />);
   return (
-    <Row
-      icon={ListIcon}
-      label={t("task.list")}
-      onPress={() => openSheet(<ListPickerSheet listId={listId} onChange={onChange} />)}
-    >
+    <Row icon={ListIcon} label={t("task.list")} onPress={readOnly ? undefined : pick}>
       {list && (
         <View className="max-w-[60%] flex-row items-center gap-1.5">
           <ListDot colorHex={list.colorHex} />

@@ -8,13 +8,14 @@ import { useWording } from "../../hooks/useWording";
 import { FieldError } from "../common/FieldError";
 import { IconButton } from "../common/IconButton";
 import { Input } from "../common/Input";
+import { Text } from "../common/Text";
 import { attempt } from "../common/toast";
 import { offerAttachmentBack } from "../task/offerAttachmentBack";
 import { MemoPlayer } from "./MemoPlayer";
 import { TranscriptionNotice } from "./TranscriptionNotice";
 import { useTranscription } from "./useTranscription";
 
-export function MemoCard({ memo }: { memo: Attachment }) {
+export function MemoCard({ memo, readOnly }: { memo: Attachment; readOnly: boolean }) {
   const core = useCore();
   const { t } = useWording();
   const transcription = useTranscription(memo.filePath);
@@ -27,6 +28,12 @@ export function MemoCard({ memo }: { memo: Attachment }) {
     offerAttachmentBack(core, memo, t("memo.deleted"));
   }
 
+  if (readOnly)
+    return (
+      <MemoPlayer memo={memo}>
+        {input.value ? <Text className="py-2.5">{input.value}</Text> : null}
+      </MemoPlayer>
+    );
   return (
     <MemoPlayer
       memo={memo}

@@ -12,18 +12,21 @@ export function TaskMemos({ task }: { task: TaskDetail }) {
   const core = useCore();
   const { t } = useWording();
   const { run } = useSingleRun();
+  const readOnly = task.status === "deleted";
   return (
     <>
       {task.memos.map((memo) => (
-        <MemoCard key={memo.id} memo={memo} />
+        <MemoCard key={memo.id} memo={memo} readOnly={readOnly} />
       ))}
-      <RowCard>
-        <Row
-          icon={Mic}
-          label={t("memo.record")}
-          onPress={() => run(() => recordMemo(core, { taskId: task.id }))}
-        />
-      </RowCard>
+      {!readOnly && (
+        <RowCard>
+          <Row
+            icon={Mic}
+            label={t("memo.record")}
+            onPress={() => run(() => recordMemo(core, { taskId: task.id }))}
+          />
+        </RowCard>
+      )}
     </>
   );
 }

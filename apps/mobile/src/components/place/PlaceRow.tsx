@@ -16,7 +16,9 @@ export function PlaceRow({ task }: { task: TaskDetail }) {
   const { isPro, withPro } = usePro();
   const { place, hindrance } = usePlace(task);
   const open = () => openSheet(<PlaceSheet taskId={task.id} saved={place ?? undefined} />);
+  const isOpen = task.status === "open";
 
+  if (!place && !isOpen) return null;
   if (!place)
     return (
       <Row
@@ -34,7 +36,7 @@ export function PlaceRow({ task }: { task: TaskDetail }) {
         icon={hindrance ? MapPinOff : MapPin}
         label={t("place.title")}
         value={t(`place.summary.${place.on}`, { label: place.label })}
-        onPress={open}
+        onPress={isOpen ? open : undefined}
       />
       {hindrance && <PlaceWarning hindrance={hindrance} />}
     </>

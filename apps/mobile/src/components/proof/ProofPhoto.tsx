@@ -53,11 +53,13 @@ export function ProofPhoto({ task }: { task: TaskDetail }) {
         </View>
       </Tap>
       <View className="absolute right-2 bottom-1">
-        <Chip
-          icon={Ellipsis}
-          aria-label={t("proof.change")}
-          onPress={() => openSheet(<ProofMenuSheet proof={proof} onReplace={takePhoto} />)}
-        />
+        {task.status !== "deleted" && (
+          <Chip
+            icon={Ellipsis}
+            aria-label={t("proof.change")}
+            onPress={() => openSheet(<ProofMenuSheet proof={proof} onReplace={takePhoto} />)}
+          />
+        )}
       </View>
     </View>
   );

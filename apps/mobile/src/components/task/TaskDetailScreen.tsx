@@ -49,12 +49,13 @@ export function TaskDetailScreen({ route, navigation }: ScreenProps<"TaskDetail"
     );
   }
   const { photo } = task;
+  const isDeleted = task.status === "deleted";
   const remove = () => deleteTask(task);
 
   return (
     <Screen>
       <StackHeader>
-        {task.status !== "deleted" &&
+        {!isDeleted &&
           (photo ? (
             <IconButton
               icon={Ellipsis}
@@ -68,7 +69,7 @@ export function TaskDetailScreen({ route, navigation }: ScreenProps<"TaskDetail"
           ))}
       </StackHeader>
       <ScreenBody>
-        {task.status === "deleted" && <Banner icon={Trash} message={t("task.isDeleted")} />}
+        {isDeleted && <Banner icon={Trash} message={t("task.isDeleted")} />}
         {task.completedAt !== null && (
           <View className="flex-row items-center gap-2 px-1">
             <TickCircle isTicked />
@@ -82,7 +83,7 @@ export function TaskDetailScreen({ route, navigation }: ScreenProps<"TaskDetail"
         <TaskTexts task={task} />
         {(task.photo || task.proofPhoto || task.status === "done") && (
           <View className="flex-row gap-3">
-            {task.photo && <TaskPhoto photo={task.photo} />}
+            {task.photo && <TaskPhoto photo={task.photo} readOnly={isDeleted} />}
             <ProofPhoto task={task} />
           </View>
         )}

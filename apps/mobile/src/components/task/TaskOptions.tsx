@@ -20,31 +20,35 @@ import { useTaskEdit } from "./useTaskEdit";
 export function TaskOptions({ task, now }: { task: TaskDetail; now: Moment }) {
   const { t, formats } = useWording();
   const edit = useTaskEdit(task.id);
+  const isOpen = task.status === "open";
+  const isDeleted = task.status === "deleted";
+  const pickDue = () =>
+    openSheet(
+      <DueSheet
+        value={task.due}
+        onPick={(due) => edit({ due })}
+        onClear={() => edit({ due: null })}
+      />,
+    );
 
   return (
     <RowCard>
-      <Row
-        icon={Calendar}
-        label={t("task.due")}
-        value={task.due ? formats.due(task.due, now.date) : t("due.none")}
-        valueTone={isLate(task, now) ? "danger" : "muted"}
-        onPress={() =>
-          openSheet(
-            <DueSheet
-              value={task.due}
-              onPick={(due) => edit({ due })}
-              onClear={() => edit({ due: null })}
-            />,
-          )
-        }
-      />
+      {(isOpen || task.due) && (
+        <Row
+          icon={Calendar}
+          label={t("task.due")}
+          value={task.due ? formats.due(task.due, now.date) : t("due.none")}
+          valueTone={isLate(task, now) ? "danger" : "muted"}
+          onPress={isOpen ? pickDue : undefined}
+        />
+      )}
       <TaskReminderRow task={task} now={now} />
       <RepeatRow task={task} now={now} />
-      <ListRow listId={task.listId} onChange={(listId) => edit({ listId })} />
+      <ListRow listId={task.listId} onChange={(listId) => edit({ listId })} readOnly={isDeleted} />
       <PlaceRow task={task} />
       <ProofRow task={task} />
       <SyncOriginRow task={task} />
-      {!task.photo && (
+      {!task.photo && !isDeleted && (
         <Row
           icon={ImagePlus}
           label={t("task.addPhoto")}

@@ -4,11 +4,11 @@ import { View } from "react-native";
 import { MarkupButton } from "../markup/MarkupButton";
 import { MarkedPhoto } from "../photo/MarkedPhoto";
 
-export const TaskPhoto = ({ photo }: { photo: Attachment }) => (
+export const TaskPhoto = ({ photo, readOnly }: { photo: Attachment; readOnly: boolean }) => (
   <View className="flex-1">
     <MarkedPhoto photo={photo} className="h-48 rounded-lg" />
     <View className="absolute right-2 bottom-1 max-w-[90%]">
-      <MarkupButton photo={photo} />
+      {!readOnly && <MarkupButton photo={photo} />}
     </View>
   </View>
 );

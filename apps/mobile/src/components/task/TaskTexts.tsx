@@ -18,18 +18,22 @@ export function TaskTexts({ task }: { task: Task }) {
   const notes = useSavedText(task.notes, (text) =>
     store.write((tx) => editTask(tx, task.id, { notes: text })),
   );
+  const readOnly = task.status === "deleted";
   return (
     <View className="-my-2 px-1">
-      <TitleInput {...title.input} />
+      <TitleInput readOnly={readOnly} {...title.input} />
       <FieldError message={title.error} />
-      <Input
-        label={t("task.notes")}
-        placeholder={t("task.addNotes")}
-        tone="muted"
-        multiline
-        className={title.error ? "" : "-mt-3"}
-        {...notes.input}
-      />
+      {(!readOnly || task.notes !== "") && (
+        <Input
+          label={t("task.notes")}
+          placeholder={t("task.addNotes")}
+          tone="muted"
+          multiline
+          className={title.error ? "" : "-mt-3"}
+          readOnly={readOnly}
+          {...notes.input}
+        />
+      )}
       <FieldError message={notes.error} />
     </View>
   );
