@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { cameraRollPhoto, storedImages } from "./capturePhotos";
-import { doubleTap, loseMediaFiles, reachableControls } from "./support/roughHands";
+import { atRest, doubleTap, loseMediaFiles, watchDatabase } from "./support/roughHands";
 import { expect, test } from "./support/test";
 
 const TITLES = ["Chore one", "Chore two", "Chore three"];
@@ -10,7 +10,8 @@ const NO_SPACE = /^This phone is out of space/;
 const setDiskFull = (app, isFull) =>
   app.controls((panel) => panel.getByLabel("Disk is full").setChecked(isFull));
 
-test.beforeEach(async ({ app }) => {
+test.beforeEach(async ({ app, page }) => {
+  await watchDatabase(page);
   await app.launch();
   await app.field("Add a task").fill(TITLES.join("\n"));
   await app.field("Add a task").press("Enter");
@@ -126,14 +127,20 @@ test("stress: random taps, restarts and a clock that goes back lose no task", as
 }) => {
   const leaveSettings = page.getByRole("button", { name: "Hide controls" });
   const rolls = fc.sample(fc.noBias(fc.nat()), { seed: 3, numRuns: 40 });
+  // Time passes by steps and each tap waits for the last, so a seed takes one path on any machine.
+  await app.controls((panel) => panel.getByLabel("Stop the clock").check());
+  await app.setClock("2027-01-07T10:00");
   for (const [step, roll] of rolls.entries()) {
-    const controls = await reachableControls(page);
+    const controls = await atRest(page);
     const { name, x, y } = controls[roll % controls.length];
     if (!/Delete|Language/.test(name))
       await page.mouse.click(x, y, { clickCount: step % 3 ? 1 : 2 });
     // The control panel stands in for the system's settings.
     if (await leaveSettings.isVisible()) await leaveSettings.click();
-    if (step === 25) await app.setClock("2026-11-01T09:00");
+    if (step % 5 !== 4) continue;
+    await atRest(page);
+    await app.pressControl("+5 s");
+    if (step === 24) await app.setClock("2026-11-01T09:00");
     if (step % 20 === 19) await app.reload();
   }
   await app.button("Search").click();

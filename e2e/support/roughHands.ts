@@ -36,16 +36,47 @@ const findControls = (page: Page) =>
       }),
     );
 
-/** What a finger can reach, once it stands still. It fails on a screen that stays without any control. */
-export async function reachableControls(page: Page) {
+type DatabaseCalls = { asked: number; open: Set<number> };
+declare const databaseCalls: DatabaseCalls;
+
+/** For `atRest`, before the launch. SQLite runs in a worker, which answers each message by its id. */
+export const watchDatabase = (page: Page) =>
+  page.addInitScript(() => {
+    const calls: DatabaseCalls = { asked: 0, open: new Set() };
+    Object.assign(window, { databaseCalls: calls });
+    Worker.prototype.postMessage = new Proxy(Worker.prototype.postMessage, {
+      apply(post, worker: Worker, [message, ...rest]) {
+        if (message.id !== undefined) {
+          calls.asked++;
+          calls.open.add(message.id);
+          worker.onmessage ??= ({ data }) => calls.open.delete(data.id);
+        }
+        return Reflect.apply(post, worker, [message, ...rest]);
+      },
+    });
+  });
+
+const isIdle = (page: Page) =>
+  page.evaluate(async () => {
+    const { asked, open } = databaseCalls;
+    if (open.size > 0) return false;
+    for (let frame = 0; frame < 4; frame++) await new Promise(requestAnimationFrame);
+    const isCameraBusy = document.querySelector(
+      "[aria-label='Take photo']:is([aria-disabled=true], :has([role=progressbar]))",
+    );
+    return databaseCalls.asked === asked && !isCameraBusy;
+  });
+
+/** What a finger can reach, once nothing loads or moves. It fails on a screen that stays without any control. */
+export async function atRest(page: Page) {
   let controls = await findControls(page);
   await expect(async () => {
-    const before = controls;
-    await page.evaluate(() => new Promise(requestAnimationFrame));
+    const [before, wasIdle] = [controls, await isIdle(page)];
     controls = await findControls(page);
+    expect(wasIdle).toBe(true);
     expect(controls).not.toEqual([]);
     expect(controls).toEqual(before);
-  }).toPass({ timeout: 20_000, intervals: [50] });
+  }).toPass({ timeout: 60_000, intervals: [0] });
   return controls;
 }
 
