@@ -1,5 +1,5 @@
 import { vars } from "nativewind";
-import { Text as NativeText, Platform, type TextProps } from "react-native";
+import { Text as NativeText, PixelRatio, Platform, type TextProps } from "react-native";
 
 import { Announcement } from "./Announcement";
 
@@ -38,6 +38,9 @@ const MAX_SCALES: Partial<Record<keyof typeof SIZES, number>> = {
   heading: 1.5,
 };
 
+// Above this text size a long word can be wider than its line. Hyphenation slows layout, so it waits for that.
+const HYPHENATED_SCALE = 1.15;
+
 export type Tone = keyof typeof TONES;
 export type Typeface = { size?: keyof typeof SIZES; weight?: keyof typeof WEIGHTS; tone?: Tone };
 
@@ -66,6 +69,9 @@ export function Text({
   return (
     <NativeText
       className={`${typefaceClasses({ size, weight, tone })} min-w-0 ${className}`}
+      android_hyphenationFrequency={
+        PixelRatio.getFontScale() > HYPHENATED_SCALE ? "normal" : undefined
+      }
       {...limit}
       style={limit.style ? [limit.style, style] : style}
       {...props}
