@@ -10,8 +10,8 @@ import { useWording } from "../../hooks/useWording";
 import { Announcement } from "../common/Announcement";
 import { Card } from "../common/Card";
 import { Icon } from "../common/Icon";
-import { Tap } from "../common/Tap";
 import { Text } from "../common/Text";
+import { TextButton } from "../common/TextButton";
 import type { Outcome } from "./useBackupJob";
 
 function describeBackup(
@@ -57,11 +57,7 @@ export function BackupOutcome({ outcome }: { outcome: Outcome }) {
           ))}
         </View>
         {outcome.kind === "made" && outcome.onNotSaved && (
-          <Tap onPress={outcome.onNotSaved} className="-mb-3 justify-center">
-            <Text size="detail" weight="semibold" tone="accent">
-              {t("backup.notSaved")}
-            </Text>
-          </Tap>
+          <TextButton label={t("backup.notSaved")} onPress={outcome.onNotSaved} className="-mb-3" />
         )}
       </View>
     </Card>

@@ -5,13 +5,13 @@ import { View } from "react-native";
 import { useWording } from "../../hooks/useWording";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
-import { Tap } from "./Tap";
 import { Text } from "./Text";
+import { type TextAction, TextButton } from "./TextButton";
 
 type Props = {
   icon: LucideIcon;
   message: string;
-  action?: { label: string; onPress(): void };
+  action?: TextAction;
   onDismiss?(): void;
   className?: string;
 };
@@ -26,13 +26,7 @@ export function Banner({ icon, message, action, onDismiss, className = "" }: Pro
           <Text size="detail" aria-live="polite" className="max-w-full">
             {message}
           </Text>
-          {action && (
-            <Tap onPress={action.onPress} className="-mt-1.5 max-w-full justify-center py-3">
-              <Text size="detail" weight="semibold" tone="accent">
-                {action.label}
-              </Text>
-            </Tap>
-          )}
+          {action && <TextButton {...action} className="-mt-1.5 py-3" />}
         </View>
       </View>
       {onDismiss && (

@@ -2,14 +2,14 @@ import type { ReactNode } from "react";
 
 import { View } from "react-native";
 
-import { Tap } from "./Tap";
 import { Text, type Tone } from "./Text";
+import { type TextAction, TextButton } from "./TextButton";
 
 type Props = {
   label: string;
   tone?: Tone;
   leading?: ReactNode;
-  action?: { label: string; onPress(): void };
+  action?: TextAction;
 };
 
 export const SectionLabel = ({ label, tone = "muted", leading, action }: Props) => (
@@ -27,12 +27,6 @@ export const SectionLabel = ({ label, tone = "muted", leading, action }: Props) 
         {label}
       </Text>
     </View>
-    {action && (
-      <Tap onPress={action.onPress} className="max-w-full justify-end pb-2">
-        <Text size="detail" weight="semibold" tone="accent">
-          {action.label}
-        </Text>
-      </Tap>
-    )}
+    {action && <TextButton {...action} className="!items-end pb-2" />}
   </View>
 );

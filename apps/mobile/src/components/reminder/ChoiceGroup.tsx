@@ -5,8 +5,8 @@ import { View } from "react-native";
 import { useWording } from "../../hooks/useWording";
 import { Chips } from "../common/Chip";
 import { openSheet } from "../common/sheets";
-import { Tap } from "../common/Tap";
 import { Text } from "../common/Text";
+import { TextButton } from "../common/TextButton";
 import { ProBadge } from "../pro/ProBadge";
 import { usePro } from "../pro/usePro";
 import { SpanSheet } from "./SpanSheet";
@@ -28,16 +28,13 @@ export function ChoiceGroup({ label, role, custom, children }: Props) {
         <Text size="detail" weight="semibold" tone="muted">
           {label}
         </Text>
-        <Tap
+        <TextButton
+          label={t("reminder.custom")}
           aria-label={t(`reminder.${custom.kind}`)}
           onPress={() => withPro("customise", () => openSheet(<SpanSheet {...custom} />))}
-          className="flex-row items-center gap-1.5"
         >
-          <Text size="detail" weight="semibold" tone="accent">
-            {t("reminder.custom")}
-          </Text>
           <ProBadge />
-        </Tap>
+        </TextButton>
       </View>
       <Chips role={role} aria-label={label}>
         {children}

@@ -10,8 +10,7 @@ import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
 import { Icon } from "../common/Icon";
 import { SectionLabel } from "../common/SectionLabel";
-import { Tap } from "../common/Tap";
-import { Text } from "../common/Text";
+import { TextButton } from "../common/TextButton";
 import { ListDot } from "../list/ListDot";
 import { TaskRow } from "../task/TaskRow";
 import { OverdueHeading } from "./OverdueHeading";
@@ -37,15 +36,13 @@ export function TodayEntry({ item, now }: { item: TodayItem; now: Moment }) {
       );
     case "more":
       return (
-        <Tap
+        <TextButton
+          label={t("today.more", { count: item.count, list: listLabel(item.list, t) })}
           onPress={() => openScreen("ListDetail", { listId: item.list.id })}
-          className="flex-row items-center gap-1 px-1"
+          className="px-1"
         >
-          <Text size="detail" weight="semibold" tone="accent" className="shrink">
-            {t("today.more", { count: item.count, list: listLabel(item.list, t) })}
-          </Text>
           <Icon as={ChevronRight} tone="accent" size={16} />
-        </Tap>
+        </TextButton>
       );
     case "nothingDue":
       return (
