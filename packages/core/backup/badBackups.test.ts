@@ -1,7 +1,7 @@
 import { readdirSync } from "node:fs";
 
 import fc from "fast-check";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 
 import { everything, exportBytes, importBytes } from "../../../test/backup/backupDriver";
 import { addHousehold, addMedia } from "../../../test/backup/household";
@@ -38,9 +38,9 @@ const aPhoto = (files) => Object.keys(files)[1];
 const text = (content) => Buffer.from(content);
 
 // zip.js won't write these names, so they go in afterwards.
-async function zipWithName(files, name) {
+async function zipWithName(files, name, content = text("x")) {
   const standIn = "~".repeat(name.length);
-  const zipped = await zip({ ...files, [standIn]: text("x") });
+  const zipped = await zip({ ...files, [standIn]: content });
   return Buffer.from(zipped.toString("latin1").replaceAll(standIn, name), "latin1");
 }
 
@@ -80,6 +80,16 @@ describe("a backup zipped again imports the same", () => {
     await importBytes(app, await zip(rearrange(await unzip(bytes))));
     expect(await everything(app)).toEqual(saved);
   });
+});
+
+it("a photo that a zip holds twice is unpacked once", async () => {
+  const { app, bytes, saved } = await twoPhones();
+  const files = await unzip(bytes);
+  const photo = aPhoto(files);
+  const openWriter = vi.spyOn(app.ports.files, "openWriter");
+  await importBytes(app, await zipWithName(files, photo, files[photo]));
+  expect(openWriter.mock.calls.filter(([path]) => path.endsWith(photo))).toHaveLength(1);
+  expect(await everything(app)).toEqual(saved);
 });
 
 it("a setting that only a later version knows falls back to its default", async () => {

@@ -32,18 +32,15 @@ async function readJson(entry: ZipEntry): Promise<unknown> {
   return parseJson(text);
 }
 
-/** A backup that was unzipped and zipped again may sit in a folder, which is its `root`. */
-async function findManifest(candidates: ZipEntry[]) {
-  for (const entry of candidates) {
-    const json = await readJson(entry);
-    const head = manifestHeadSchema.safeParse(json).data;
-    if (!head) continue;
-    if (head.format !== BACKUP_FORMAT) throw refusal("backup.newer");
-    const manifest = manifestSchema.safeParse(json).data;
-    if (!manifest) throw refusal("backup.damaged");
-    return { ...manifest, root: entry.path.slice(0, -MANIFEST_PATH.length) };
-  }
-  return null;
+/** Null when it is another app's. */
+async function readManifest(entry: ZipEntry) {
+  const json = await readJson(entry);
+  const head = manifestHeadSchema.safeParse(json).data;
+  if (!head) return null;
+  if (head.format !== BACKUP_FORMAT) throw refusal("backup.newer");
+  const manifest = manifestSchema.safeParse(json).data;
+  if (!manifest) throw refusal("backup.damaged");
+  return manifest;
 }
 
 /** Rejects unless the zip holds every file that its manifest lists. Other files are ignored. */
@@ -60,12 +57,13 @@ export async function readArchive(file: FileReader, onProgress?: OnProgress) {
 
   const [database, anotherDatabase] = databases;
   if (anotherDatabase) throw refusal("backup.several");
-  const manifest = await findManifest(manifests);
+  // A backup that was unzipped and zipped again may sit in a folder.
+  const root = database?.path.slice(0, -DATABASE_PATH.length) ?? "";
+  const nearest = manifests.find(({ path }) => path === root + MANIFEST_PATH) ?? manifests[0];
+  const manifest = nearest && (await readManifest(nearest));
   if (!manifest) throw refusal(database ? "backup.damaged" : "backup.notABackup");
 
-  const listed = new Map(
-    manifest.entries.map((entry) => [manifest.root + fingerprint(entry), entry.path]),
-  );
+  const listed = new Map(manifest.entries.map((entry) => [root + fingerprint(entry), entry.path]));
   const isWhole = [...listed.keys()].every((wanted) => inZip.has(wanted));
   if (!isWhole || !database || listed.get(fingerprint(database)) !== DATABASE_PATH)
     throw refusal("backup.damaged");
@@ -77,6 +75,8 @@ export async function readArchive(file: FileReader, onProgress?: OnProgress) {
     walkMedia: (visit: (entry: ZipEntry) => Promise<void>) =>
       walkZip(file, async (entry) => {
         const path = listed.get(fingerprint(entry));
+        // Once each, however often a zip repeats it.
+        listed.delete(fingerprint(entry));
         if (path && path !== DATABASE_PATH) await visit({ ...entry, path });
       }),
   };

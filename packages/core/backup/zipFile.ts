@@ -86,8 +86,9 @@ export async function walkZip(
     size: source.size,
     read: (offset, length) => outside(() => source.read(offset, length)),
   });
-  // zip.js itself rejects a zip with an absolute path or `..` in any name.
-  const zip = new ZipReader(reader, { checkCrc32: true });
+  // zip.js itself rejects a zip with an absolute path or `..` in any name. Its check for
+  // overlaps would keep every entry in memory; what may be unpacked is bounded by the manifest.
+  const zip = new ZipReader(reader, { checkCrc32: true, checkOverlappingEntry: false });
   try {
     for await (const entry of zip.getEntriesGenerator()) {
       if (entry.directory) continue;
