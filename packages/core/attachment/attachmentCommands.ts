@@ -4,7 +4,7 @@ import {
 } from "@packages/domain/attachment/attachmentSchema";
 import { and, eq } from "drizzle-orm";
 
-import { indexAttachments } from "../search/searchIndex";
+import { reindexAttachments } from "../search/searchIndex";
 import type { Tx } from "../store/store";
 import { recordChanges } from "../task/taskHistory";
 import { requireTask, updateTask } from "../task/taskRows";
@@ -30,6 +30,7 @@ export async function addAttachment(
     await tx.db
       .delete(attachments)
       .where(and(eq(attachments.taskId, taskId), eq(attachments.kind, draft.kind)));
+    await reindexAttachments(tx, taskId);
   }
   const [id] = await insertAttachments(tx, [{ ...draft, taskId }]);
   await recordChanges(tx, [{ taskId, change: { kind: `${draft.kind}Added` } }], "app");
@@ -46,7 +47,7 @@ export async function fillInAttachment(tx: Tx, id: string, edit: AttachmentEdit)
     .set(editSchema.parse(edit))
     .where(eq(attachments.id, id))
     .returning();
-  if (row) await indexAttachments(tx, [row]);
+  if (row) await reindexAttachments(tx, row.taskId);
   return row;
 }
 
@@ -60,5 +61,7 @@ export async function removeAttachment(tx: Tx, id: string): Promise<void> {
     .delete(attachments)
     .where(eq(attachments.id, id))
     .returning({ taskId: attachments.taskId });
-  if (row) await touchTask(tx, row.taskId);
+  if (!row) return;
+  await reindexAttachments(tx, row.taskId);
+  await touchTask(tx, row.taskId);
 }

@@ -3,7 +3,7 @@ import { eq } from "drizzle-orm";
 
 import { readDraftPaths } from "../draft/keptDrafts";
 import { recordings } from "../memo/memoTables";
-import { indexAttachments } from "../search/searchIndex";
+import { indexNewAttachments } from "../search/searchIndex";
 import { batches } from "../store/batches";
 import { neighbouringIds } from "../store/neighbouringIds";
 import type { Db, Tx } from "../store/store";
@@ -17,7 +17,7 @@ export async function insertAttachments(
   const newId = neighbouringIds();
   const rows = drafts.map((draft) => ({ createdAt: tx.now.instant, ...draft, id: newId() }));
   for (const batch of batches(rows)) await tx.db.insert(attachments).values(batch);
-  await indexAttachments(tx, rows);
+  await indexNewAttachments(tx, rows);
   return rows.map((row) => row.id);
 }
 

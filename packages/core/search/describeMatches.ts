@@ -1,14 +1,13 @@
 import type { AttachmentKind } from "@packages/domain/attachment/attachmentSchema";
 import { foldText } from "@packages/domain/search/foldText";
 import { type Piece, excerptAround, markMatches } from "@packages/domain/search/markMatches";
-import { and, eq, inArray, or, sql } from "drizzle-orm";
+import { inArray, sql } from "drizzle-orm";
 
 import { attachments } from "../attachment/attachmentTables";
 import { readInBatches } from "../store/batches";
 import type { Db } from "../store/store";
 import type { TaskSummary } from "../task/taskSummary";
 import { tasks } from "../task/taskTables";
-import { searchEntries } from "./searchTables";
 
 const MAX_EXCERPTS = 2;
 
@@ -17,20 +16,21 @@ export type Excerpt = { word: string; source: AttachmentKind | "notes"; pieces: 
 export type Match = { title: Piece[]; excerpts: Excerpt[] };
 export type FoundTask = TaskSummary & { match: Match };
 
-/** Unlike LIKE, `instr` gives no character a special meaning. */
-export const entryHolds = (word: string) => sql`instr(${searchEntries.folded}, ${word}) > 0`;
-
-const readMatchingTexts = (db: Db, taskIds: string[], words: string[]) =>
+const readTexts = (db: Db, taskIds: string[]) =>
   db
-    .select({
-      taskId: searchEntries.taskId,
-      kind: attachments.kind,
-      text: sql<string>`coalesce(${attachments.ocrText}, ${attachments.transcript}, ${tasks.notes})`,
-    })
-    .from(searchEntries)
-    .innerJoin(tasks, eq(tasks.id, searchEntries.taskId))
-    .leftJoin(attachments, eq(attachments.id, searchEntries.attachmentId))
-    .where(and(inArray(searchEntries.taskId, taskIds), or(...words.map(entryHolds))));
+    .select({ taskId: tasks.id, source: sql<Excerpt["source"]>`'notes'`, text: tasks.notes })
+    .from(tasks)
+    .where(inArray(tasks.id, taskIds))
+    .unionAll(
+      db
+        .select({
+          taskId: attachments.taskId,
+          source: attachments.kind,
+          text: sql<string>`coalesce(${attachments.ocrText}, ${attachments.transcript}, '')`,
+        })
+        .from(attachments)
+        .where(inArray(attachments.taskId, taskIds)),
+    );
 
 function missingFrom(text: string, words: string[]): string[] {
   const folded = foldText(text);
@@ -46,7 +46,7 @@ export async function describeMatches(
   const ids = found
     .filter((task) => missingFrom(task.title, words).length > 0)
     .map((task) => task.id);
-  const texts = await readInBatches(ids, (batch) => readMatchingTexts(db, batch, words));
+  const texts = await readInBatches(ids, (batch) => readTexts(db, batch));
 
   return found.map((task) => {
     const excerpts: Excerpt[] = [];
@@ -58,7 +58,7 @@ export async function describeMatches(
       );
       if (!holder) continue;
       const line = excerptAround(holder.text, word);
-      excerpts.push({ word, source: holder.kind ?? "notes", pieces: markMatches(line, words) });
+      excerpts.push({ word, source: holder.source, pieces: markMatches(line, words) });
       unshown = missingFrom(line, unshown);
     }
     return { ...task, match: { title: markMatches(task.title, words), excerpts } };

@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 
 import { launchTestApp } from "../../../test/testApp";
+import { addAttachment, editAttachment, removeAttachment } from "../attachment/attachmentCommands";
 import { completeTask } from "../task/completeTask";
 import { createTasks } from "../task/createTasks";
 import { deleteTasks } from "../task/deleteTasks";
@@ -76,6 +77,25 @@ it("follows edits and leaves out deleted tasks", async () => {
   });
   expect(await titles("call")).toEqual(["Call Eve"]);
   expect(await titles("ada")).toEqual([]);
+});
+
+it("follows attachments that are added, transcribed, replaced and removed", async () => {
+  const photo = (ocrText) => ({ kind: "photo", filePath: "media/a.jpg", ocrText });
+  const { app, ids, titles } = await appWith([{ title: "Pay", attachments: [photo("water")] }]);
+  const found = async (...words) =>
+    (await Promise.all(words.map(async (word) => ((await titles(word))[0] ? [word] : [])))).flat();
+
+  const memo = await app.write((tx) =>
+    addAttachment(tx, ids[0], { kind: "voiceMemo", filePath: "media/a.wav" }),
+  );
+  await app.write((tx) => editAttachment(tx, memo, { transcript: "debit" }));
+  await app.write((tx) => editTask(tx, ids[0], { title: "Settle" }));
+  expect(await found("pay", "settle water debit", "waterdebit")).toEqual(["settle water debit"]);
+
+  await app.write((tx) => addAttachment(tx, ids[0], photo("gas")));
+  expect(await found("water", "gas", "debit")).toEqual(["gas", "debit"]);
+  await app.write((tx) => removeAttachment(tx, memo));
+  expect(await found("gas", "debit")).toEqual(["gas"]);
 });
 
 it("finds the one task that joins two common words, and pages a common word", async () => {

@@ -1,11 +1,11 @@
 import { searchWords } from "@packages/domain/search/foldText";
-import { and, desc, eq, inArray, sql } from "drizzle-orm";
+import { and, desc, eq, sql } from "drizzle-orm";
 
 import { ORDER_BY } from "../list/listQueries";
 import type { Db } from "../store/store";
 import { type TaskSummary, selectTaskSummaries } from "../task/taskSummary";
 import { tasks } from "../task/taskTables";
-import { type FoundTask, describeMatches, entryHolds } from "./describeMatches";
+import { type FoundTask, describeMatches } from "./describeMatches";
 import { searchEntries } from "./searchTables";
 
 const ORDERS = { open: ORDER_BY.due, done: desc(tasks.completedAt) };
@@ -15,28 +15,18 @@ export type SearchScope = (keyof typeof ORDERS)[];
 export type SearchResult = { words: string[]; tasks: FoundTask[] };
 
 const FEW = 500;
-const SAMPLE_SIZE = 500;
 
-// Evenly spread, and each found by its rowid: a filter would have to visit every entry.
-const SAMPLE = sql`with recursive step(n) as (select 1 union all select n + 1 from step where n < ${SAMPLE_SIZE})
-  select cast(n * (select max(rowid) from ${searchEntries}) / ${SAMPLE_SIZE} as integer) from step`;
-
-const taskHolds = (word: string) =>
-  sql`exists (select 1 from ${searchEntries} where ${searchEntries.taskId} = ${tasks.id} and ${entryHolds(word)})`;
-
-/** Judged by a sample of the entries. */
-async function rarestFirst(db: Db, words: string[]): Promise<string[]> {
-  if (words.length < 2) return words;
-  const tallies = sql.join(
-    words.map((word) => sql`total(${entryHolds(word)})`),
-    sql`, `,
-  );
-  const counts = await db.get<number[]>(
-    sql`select ${tallies} from ${searchEntries} where rowid in (${SAMPLE})`,
-  );
-  const countOf = (word: string) => counts[words.indexOf(word)] ?? 0;
-  return [...words].sort((a, b) => countOf(a) - countOf(b));
+/** GLOB skips ahead to a word's first letter, where `instr` tries every byte. */
+function entryHolds(word: string) {
+  // In brackets, GLOB's own signs stand for themselves.
+  const pattern = `*${word.replace(/[*?[]/g, "[$&]")}*`;
+  return sql`(${searchEntries.own} glob ${pattern} or ${searchEntries.attached} glob ${pattern})`;
 }
+
+const taskHolds = (words: string[]) =>
+  words.length === 0
+    ? undefined
+    : sql`exists (select 1 from ${searchEntries} where ${and(eq(searchEntries.taskId, tasks.id), ...words.map(entryHolds))})`;
 
 /**
  * The browser's SQLite has no full-text index, and one would not find the middle of a word. A few
@@ -44,15 +34,16 @@ async function rarestFirst(db: Db, words: string[]): Promise<string[]> {
  * tasks in their order then fills a page sooner.
  */
 async function fewMatches(db: Db, words: string[]): Promise<string[] | null> {
-  const [rarest, ...others] = await rarestFirst(db, words);
-  if (!rarest) return null;
-  const matches = await db
-    .select({ id: tasks.id })
+  if (words.length === 0) return null;
+  const matches = db
+    .select({ id: searchEntries.taskId })
     .from(searchEntries)
-    .crossJoin(tasks)
-    .where(and(entryHolds(rarest), eq(tasks.id, searchEntries.taskId), ...others.map(taskHolds)))
+    .where(and(...words.map(entryHolds)))
     .limit(FEW);
-  return matches.length < FEW ? matches.map((match) => match.id) : null;
+  // As one row, it is all worked out while the keystroke is still being drawn.
+  const [json] = await db.get<[string]>(sql`select json_group_array(task_id) from ${matches}`);
+  const ids: string[] = JSON.parse(json);
+  return ids.length < FEW ? ids : null;
 }
 
 export async function searchTasks(
@@ -61,7 +52,7 @@ export async function searchTasks(
   scope: SearchScope,
   limit: number,
 ): Promise<SearchResult> {
-  // The longest word says most, so it gets the first excerpt.
+  // The longest word says most, so it is tested first and gets the first excerpt.
   const words = searchWords(query).sort((a, b) => b.length - a.length);
   const ids = await fewMatches(db, words);
 
@@ -70,8 +61,8 @@ export async function searchTasks(
     if (found.length === limit || found.length === ids?.length) break;
     // The plus keeps SQLite from choosing the index on status over the few ids.
     const isFound = ids
-      ? and(inArray(tasks.id, ids), sql`+${tasks.status} = ${status}`)
-      : and(eq(tasks.status, status), ...words.map(taskHolds));
+      ? sql`${tasks.id} in (select value from json_each(${JSON.stringify(ids)})) and +${tasks.status} = ${status}`
+      : and(eq(tasks.status, status), taskHolds(words));
     const page = await selectTaskSummaries(db)
       .where(isFound)
       .orderBy(ORDERS[status])
