@@ -3,6 +3,7 @@ import type { RepeatSlot } from "@packages/domain/repeat/seriesDates";
 import { type Due, dueFromText, dueToText } from "@packages/domain/task/due";
 import type { ChangeSource, TaskChange } from "@packages/domain/task/taskHistory";
 import type { TaskStatus } from "@packages/domain/task/taskSchema";
+import { sql } from "drizzle-orm";
 import { customType, index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 import { lists } from "../list/listTables";
@@ -46,6 +47,7 @@ export const tasks = sqliteTable(
     index("tasks_by_list").on(task.listId, task.status, task.sortIndex, task.due),
     index("tasks_by_completion").on(task.status, task.completedAt),
     index("tasks_by_deletion").on(task.status, task.deletedAt),
+    index("repeats_by_due").on(task.status, task.due).where(sql`repeat_rule is not null`),
   ],
 );
 
