@@ -1,5 +1,8 @@
+const phone = require("@apps/mobile/tailwind.config.cjs");
+
+// Tailwind's defaults for every element, which phones don't get, triple the browser's work on styles.
 module.exports = {
-  ...require("@apps/mobile/tailwind.config.cjs"),
-  // Otherwise every element gets fifty variables, which doubles the browser's work on styles.
+  ...phone,
+  corePlugins: { ...phone.corePlugins, preflight: false },
   experimental: { optimizeUniversalDefaults: true },
 };

@@ -1,3 +1,17 @@
+/* For the panel's own elements. The app's views bring their reset with them. */
+:where(h1, h2, h3, p, ul, ol, fieldset, legend, button, input, select, textarea) {
+  box-sizing: border-box;
+  margin: 0;
+  padding: 0;
+  border: 0 solid;
+  background: none;
+  color: inherit;
+  font: inherit;
+  list-style: none;
+}
+button {
+  cursor: pointer;
+}
 .workbench {
   color-scheme: light dark;
   --bench-card: light-dark(#ffffff, #292524);
@@ -25,13 +39,13 @@
   overflow: clip;
 }
 /*
- * On a phone a covered screen keeps its layout. The web navigator collapses it, and a virtualised
- * list whose rows then measure nothing would mount them all.
+ * On a phone a covered screen or tab keeps its layout and isn't drawn. The web navigator collapses
+ * a screen, and a virtualised list whose rows then measure nothing would mount them all.
  */
-.phone div[style*="display: none"] {
+.phone div:is([style*="display: none"], [style*="z-index: -1"]) {
   /* biome-ignore lint/complexity/noImportantStyles: only this outranks an inline style */
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }
 /* A reload also waits a moment for the lock, so the message comes late. */
 .other-tab {
@@ -59,6 +73,7 @@
   font-size: 11px;
 }
 .panel {
+  box-sizing: border-box;
   position: fixed;
   inset: 0;
   z-index: 10;
@@ -138,6 +153,10 @@
   padding: 0;
   overflow: hidden;
 }
+.panel .sample img {
+  display: block;
+  width: 100%;
+}
 .panel .sample[aria-pressed="true"] {
   outline: 3px solid #f59e0b;
 }
@@ -163,9 +182,4 @@
     flex: 0 1 720px;
     height: 100%;
   }
-}
-
-/* html2canvas finds a font's baseline with an inline image, which Tailwind's reset makes a block. */
-body > div > img {
-  display: inline;
 }
