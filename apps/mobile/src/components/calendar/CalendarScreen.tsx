@@ -6,7 +6,6 @@ import Repeat from "lucide-react-native/icons/repeat";
 import { View } from "react-native";
 
 import { useIsTyping } from "../../hooks/useIsTyping";
-import { useTopOnChange } from "../../hooks/useTopOnChange";
 import { useWording } from "../../hooks/useWording";
 import { LongList } from "../common/LongList";
 import { Screen } from "../common/Screen";
@@ -39,7 +38,6 @@ const CalendarPage = memo(function CalendarPage({
 }: ReturnType<typeof useCalendar>) {
   const { t, formats } = useWording();
   const isTyping = useIsTyping();
-  const list = useTopOnChange<DayItem>(calendar?.date.slice(0, 7));
   if (!calendar) return null;
   const backToToday = { label: t("calendar.backToToday"), onPress: () => choose(now.date) };
 
@@ -47,7 +45,7 @@ const CalendarPage = memo(function CalendarPage({
     <Screen>
       <MonthHeader month={calendar.date} onTurn={turn} />
       <LongList
-        ref={list}
+        subject={calendar.date.slice(0, 7)}
         data={items}
         keyExtractor={({ kind, task }) => `${kind} ${task.id}`}
         getItemType={({ kind }) => kind}

@@ -1,4 +1,4 @@
-import { type Ref, useEffect, useState } from "react";
+import { type RefObject, useEffect, useRef, useState } from "react";
 
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { Platform } from "react-native";
@@ -6,33 +6,44 @@ import { Platform } from "react-native";
 const GUTTERS = { paddingHorizontal: 16, paddingBottom: 32 };
 // Left on, it keeps a row that is added at the top out of sight.
 const NO_ANCHOR = { disabled: true };
-// What phones use. In a browser it would be twice as much, and every change redraws those rows.
+// What phones use. In a browser it would be twice as much.
 const DRAW_DISTANCE = 250;
-// Rows off screen wait until the first screenful has been drawn, with its thumbnails.
-const OPENING_MS = 200;
+// Past the gap between two rows, so that a screen reader always finds a next one.
+const NEXT_ROW = 8;
+// Rows off screen wait for a scroll or a pause, so that no opening or keystroke has to draw them.
+const SETTLING_MS = 800;
 const SCREENFUL = 16;
 // Left at 2, the first screenful is drawn and measured in six passes.
 const FIRST_PASS = { initialDrawBatchSize: SCREENFUL };
 // An iPhone has no key that hides the keyboard. A browser would leave the field on any scroll.
 const DISMISS_MODE = Platform.OS === "web" ? "none" : "on-drag";
 
+type Props<Item> = FlashListProps<Item> & {
+  ref?: RefObject<FlashListRef<Item> | null>;
+  /** What it lists now, such as a search or a month. With another it returns to its top. */
+  subject?: string;
+};
+
 /** A list that can grow: only the rows on screen are mounted. */
-export function LongList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
-  const [drawDistance, setDrawDistance] = useState(0);
-  const hasRows = Boolean(props.data?.length);
+export function LongList<Item>({ ref, subject = "", ...props }: Props<Item>) {
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const list = ref ?? ownRef;
+  const [settledOn, settleOn] = useState<string>();
+  const isSettled = settledOn === subject;
   useEffect(() => {
-    if (!hasRows) return setDrawDistance(0);
-    const timer = setTimeout(() => setDrawDistance(DRAW_DISTANCE), OPENING_MS);
+    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop();
+    const timer = setTimeout(() => settleOn(subject), SETTLING_MS);
     return () => clearTimeout(timer);
-  }, [hasRows]);
-  const isLong = Number(props.data?.length) > SCREENFUL;
-  const isFooterWaiting = isLong && drawDistance === 0;
+  }, [subject, list]);
+  const isFooterWaiting = !isSettled && Number(props.data?.length) > SCREENFUL;
 
   return (
     <FlashList
+      ref={list}
       contentContainerStyle={GUTTERS}
       maintainVisibleContentPosition={NO_ANCHOR}
-      drawDistance={drawDistance}
+      drawDistance={isSettled ? DRAW_DISTANCE : NEXT_ROW}
+      onScroll={() => settleOn(subject)}
       overrideProps={FIRST_PASS}
       keyboardDismissMode={DISMISS_MODE}
       keyboardShouldPersistTaps="handled"

@@ -8,7 +8,6 @@ import { View } from "react-native";
 import { clamp } from "react-native-reanimated";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 
-import { useTopOnChange } from "../../hooks/useTopOnChange";
 import { useWording } from "../../hooks/useWording";
 import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
@@ -19,7 +18,7 @@ import type { useWeek } from "./useWeek";
 import { WeekFigures } from "./WeekFigures";
 import { WeekTiles } from "./WeekTiles";
 import { weekLabel } from "./weekLabel";
-import { type WeekRow, weekRows } from "./weekRows";
+import { weekRows } from "./weekRows";
 
 const WIDTH_PER_COLUMN = 120;
 const MAX_COLUMNS = 6;
@@ -33,13 +32,12 @@ export function WeekReview({
 }: ReturnType<typeof useWeek> & { week: Week }) {
   const { t, formats } = useWording();
   const columns = clamp(Math.floor(useSafeAreaFrame().width / WIDTH_PER_COLUMN), 2, MAX_COLUMNS);
-  const list = useTopOnChange<WeekRow>(week.first);
   const rows = useMemo(() => weekRows(week, columns), [week, columns]);
 
   // The header, the rows and the footer together draw one card.
   return (
     <LongList
-      ref={list}
+      subject={week.first}
       data={rows}
       keyExtractor={(row) => row.key}
       renderItem={({ item }) => <WeekTiles row={item} columns={columns} />}

@@ -7,7 +7,6 @@ import type { Moment } from "@packages/domain/time/timeZone";
 import SearchX from "lucide-react-native/icons/search-x";
 
 import { useNow } from "../../hooks/useNow";
-import { useTopOnChange } from "../../hooks/useTopOnChange";
 import { useWording } from "../../hooks/useWording";
 import { EmptyState } from "../common/EmptyState";
 import { LongList } from "../common/LongList";
@@ -33,12 +32,11 @@ function NothingFound() {
 export const FoundTasks = memo(function FoundTasks({ result, showMore, headingOf, blank }: Props) {
   const wording = useWording();
   const now = useNow();
-  const list = useTopOnChange<FoundTask>(result?.words.join(" "));
 
   if (!result) return null;
   return (
     <LongList
-      ref={list}
+      subject={result.words.join(" ")}
       data={result.tasks}
       keyExtractor={(task) => task.id}
       renderItem={({ item, index }) => {
