@@ -96,16 +96,12 @@ CREATE TABLE `snoozes` (
 );
 --> statement-breakpoint
 CREATE TABLE `search_entries` (
-	`id` text PRIMARY KEY NOT NULL,
-	`task_id` text NOT NULL,
-	`attachment_id` text,
-	`folded` text NOT NULL,
-	FOREIGN KEY (`task_id`) REFERENCES `tasks`(`id`) ON UPDATE no action ON DELETE cascade,
-	FOREIGN KEY (`attachment_id`) REFERENCES `attachments`(`id`) ON UPDATE no action ON DELETE cascade
+	`task_id` text PRIMARY KEY NOT NULL,
+	`own` text DEFAULT '' NOT NULL,
+	`attached` text DEFAULT '' NOT NULL,
+	FOREIGN KEY (`task_id`) REFERENCES `tasks`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `search_entries_by_task` ON `search_entries` (`task_id`);--> statement-breakpoint
-CREATE INDEX `search_entries_by_attachment` ON `search_entries` (`attachment_id`);--> statement-breakpoint
 CREATE TABLE `settings` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL
@@ -217,6 +213,7 @@ CREATE INDEX `tasks_by_due` ON `tasks` (`status`,`due_at`,`sort_index`,`event_mi
 CREATE INDEX `tasks_by_list` ON `tasks` (`list_id`,`status`,`sort_index`,`due_at`);--> statement-breakpoint
 CREATE INDEX `tasks_by_completion` ON `tasks` (`status`,`completed_at`);--> statement-breakpoint
 CREATE INDEX `tasks_by_deletion` ON `tasks` (`status`,`deleted_at`);--> statement-breakpoint
+CREATE INDEX `repeats_by_due` ON `tasks` (`status`,`due_at`) WHERE repeat_rule is not null;--> statement-breakpoint
 CREATE TABLE `templates` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
