@@ -1,9 +1,12 @@
+import { i18n } from "@packages/i18n/translate";
 import { registerRootComponent } from "expo";
 
 import { Workbench } from "./panel/Workbench";
 import { installDevCamera } from "./phone/devCamera";
 import { registerDevPlaceWork } from "./place/devPlaceWork";
 
+// Screen readers and hyphenation go by the page's language.
+i18n.on("languageChanged", (language) => document.documentElement.setAttribute("lang", language));
 installDevCamera();
 registerDevPlaceWork();
 registerRootComponent(Workbench);

@@ -132,6 +132,7 @@ test.describe(() => {
     app,
     page,
   }) => {
+    await expect(page.locator("html")).toHaveAttribute("lang", "de");
     await page.addStyleTag({ content: "html { font-size: 200% }" });
     await app
       .field("Aufgabe hinzufügen")

@@ -37,6 +37,8 @@ button {
   min-width: 0;
   min-height: 0;
   overflow: clip;
+  hyphens: auto;
+  hyphenate-limit-chars: 12;
 }
 /*
  * On a phone a covered screen or tab keeps its layout and isn't drawn. The web navigator collapses

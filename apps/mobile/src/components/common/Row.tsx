@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 
 import type { LucideIcon } from "lucide-react-native";
 import { type PressableProps, View } from "react-native";
@@ -14,7 +14,7 @@ export type RowProps = Omit<PressableProps, "children" | "className"> & {
   leading?: ReactNode;
   /** A second line under the label. */
   detail?: string;
-  value?: string;
+  value?: string | ReactElement;
   valueTone?: Tone;
   isDestructive?: boolean;
   /** Shown after the value. */
@@ -44,11 +44,13 @@ export function Row({
           <Text tone={isDestructive ? "danger" : "ink"} className="max-w-full">
             {label}
           </Text>
-          {value ? (
+          {value && typeof value === "string" ? (
             <Text tone={valueTone} className="max-w-full">
               {value}
             </Text>
-          ) : null}
+          ) : (
+            value || null
+          )}
         </View>
         {detail ? (
           <Text size="detail" tone="muted">

@@ -17,15 +17,20 @@ export function ListRow({ listId, onChange, readOnly }: ListChoice & { readOnly?
   const list = useLiveQuery(readLists)?.find((each) => each.id === listId);
   const pick = () => openSheet(<ListPickerSheet listId={listId} onChange={onChange} />);
   return (
-    <Row icon={ListIcon} label={t("task.list")} onPress={readOnly ? undefined : pick}>
-      {list && (
-        <View className="max-w-[60%] flex-row items-center gap-1.5">
-          <ListDot colorHex={list.colorHex} />
-          <Text tone="muted" numberOfLines={1} className="shrink">
-            {listLabel(list, t)}
-          </Text>
-        </View>
-      )}
-    </Row>
+    <Row
+      icon={ListIcon}
+      label={t("task.list")}
+      onPress={readOnly ? undefined : pick}
+      value={
+        list && (
+          <View className="max-w-full flex-row items-center gap-1.5">
+            <ListDot colorHex={list.colorHex} />
+            <Text tone="muted" numberOfLines={1} className="shrink">
+              {listLabel(list, t)}
+            </Text>
+          </View>
+        )
+      }
+    />
   );
 }
