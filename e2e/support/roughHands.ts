@@ -64,7 +64,10 @@ const isIdle = (page: Page) =>
     const isCameraBusy = document.querySelector(
       "[aria-label='Take photo']:is([aria-disabled=true], :has([role=progressbar]))",
     );
-    return databaseCalls.asked === asked && !isCameraBusy;
+    const isSheetOnItsWay = [...document.querySelectorAll("main [role=dialog]")].some(
+      (sheet) => sheet.getBoundingClientRect().top > innerHeight - 100,
+    );
+    return databaseCalls.asked === asked && !isCameraBusy && !isSheetOnItsWay;
   });
 
 /** What a finger can reach, once nothing loads or moves. It fails on a screen that stays without any control. */
