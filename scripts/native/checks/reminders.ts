@@ -1,6 +1,10 @@
 import assert from "node:assert/strict";
 
 import type { NativeCheck } from "../generatedProjects";
+import { parseNative } from "../nativeSources";
+
+const SCHEDULER =
+  "node_modules/expo-notifications/android/src/main/java/expo/modules/notifications/service/delegates/ExpoSchedulingDelegate.kt";
 
 export const check: NativeCheck = (projects) => {
   projects.requirePermission("SCHEDULE_EXACT_ALARM");
@@ -8,6 +12,11 @@ export const check: NativeCheck = (projects) => {
     projects.manifest,
     /default_notification_icon/,
     "Android lacks our notification icon",
+  );
+  assert.match(
+    parseNative(SCHEDULER).text(),
+    /missedTasks/,
+    "Android would drop reminders that fall due while the phone is off",
   );
 
   const entitlements = projects.readPlist("ios/Shuttertick/Shuttertick.entitlements");
