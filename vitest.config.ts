@@ -3,6 +3,7 @@ import { defineConfig } from "vitest/config";
 export default defineConfig({
   test: {
     include: ["{apps,packages,dev,scripts,test}/**/*.test.ts"],
+    globalSetup: ["test/runFolder.ts"],
     setupFiles: ["test/seedProperties.ts"],
     testTimeout: 120_000,
     hookTimeout: 60_000,
