@@ -36,6 +36,17 @@ test("check 10: with the microphone denied, a memo explains itself and the task 
   await expect(memosOf(app)).toHaveCount(0);
 });
 
+test("memo: one that a full disk cuts short reaches its task once there is room", async ({
+  app,
+}) => {
+  await openTask(app);
+  await speak(app, "Record a voice memo");
+  await app.controls((panel) => panel.getByLabel("Disk is full").check());
+  await expect(app.screen.getByRole("alert")).toHaveText(/^This phone is out of space/);
+  await app.controls((panel) => panel.getByLabel("Disk is full").uncheck());
+  await expect(memosOf(app)).toHaveCount(1);
+});
+
 test("memo: records the microphone, plays one at a time, pauses, seeks and stops on leaving", async ({
   app,
   page,

@@ -6,7 +6,7 @@ export type MediaHolds = ReturnType<typeof createMediaHolds>;
 
 /**
  * A file is written before its row is committed, and Undo can bring a row back. Holds keep the
- * sweep away from such files. They last until the app is next launched.
+ * sweep away from such files. They last until they are released or the app is next launched.
  */
 export function createMediaHolds() {
   const held = new Set<string>();
@@ -22,6 +22,7 @@ export function createMediaHolds() {
     hold(paths: Iterable<string | null>): void {
       for (const path of paths) if (path) held.add(path);
     },
+    release: (path: string): void => void held.delete(path),
     /** Nothing is swept while `work` runs. */
     async holdAllDuring<Result>(work: () => Promise<Result>): Promise<Result> {
       holdsOnEverything += 1;

@@ -102,6 +102,24 @@ describe("recording", () => {
     });
   });
 
+  it("puts what was written on its task without a new launch, when the file can't be closed", async () => {
+    const { app, taskId } = await launchWithTask();
+    const { openWriter } = app.ports.files;
+    app.ports.files.openWriter = async (path) => {
+      const writer = await openWriter(path);
+      return {
+        ...writer,
+        close: () => writer.close().then(() => Promise.reject(new Error("ENOSPC"))),
+      };
+    };
+    const recording = await openMicrophone(app, { taskId });
+    app.ports.recorder.hum(2);
+    recording.stop();
+    await expect(recording.outcome).rejects.toThrow("ENOSPC");
+    await app.runner.reconcile();
+    expect(await readMemos(app)).toMatchObject([{ taskId, durationSec: 2 }]);
+  });
+
   it("makes no memo of a slip of the thumb", async () => {
     const { app, taskId } = await launchWithTask();
     const recording = await openMicrophone(app, { taskId });

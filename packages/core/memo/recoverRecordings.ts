@@ -10,12 +10,15 @@ import { recordings } from "./memoTables";
 import { forgetRecording } from "./recordingCommands";
 import { oweTranscript } from "./transcriptionCommands";
 
-/** Puts what an earlier launch left behind on its task, or on a new one. A draft keeps its own. */
+/**
+ * Puts what a crash or a full disk left behind on its task, or on a new one.
+ * A draft keeps its own.
+ */
 export async function recoverRecordings({ ports, store, media }: Core): Promise<void> {
   const unsaved = await store.read((db) => db.select().from(recordings));
 
   for (const { filePath, taskId, listId } of unsaved) {
-    // Only the launch that started a recording holds its file.
+    // A recording that is still being made or saved holds its file.
     if (media.isHeld(filePath)) continue;
     if ((await store.read(readDraftPaths)).includes(filePath)) continue;
     const memo = await memoInFile(ports.files, filePath);

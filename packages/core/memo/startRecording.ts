@@ -19,7 +19,7 @@ export type Recording = ReturnType<typeof startRecording>;
 
 /**
  * Records until it is stopped, full or interrupted. Follow it with `attachRecording` or
- * `forgetRecording`: otherwise the next launch takes it for a crash, and recovers the memo.
+ * `forgetRecording`: otherwise the memo is recovered once its file is no longer held.
  */
 export function startRecording(core: Core, target: RecordingTarget) {
   const { clock, files, lifecycle, permissions, recorder } = core.ports;
@@ -67,7 +67,10 @@ export function startRecording(core: Core, target: RecordingTarget) {
 
     const filePath = core.media.newPath("wav");
     await core.store.write(({ db }) => db.insert(recordings).values({ filePath, ...target }));
-    const ending = await recordInto(filePath);
+    const ending = await recordInto(filePath).catch((error) => {
+      core.media.release(filePath);
+      throw error;
+    });
     const memo = await memoInFile(files, filePath);
     if (!memo) await core.store.write((tx) => forgetRecording(tx, filePath));
     return ending === "unavailable" ? { obstacle: ending } : { ending, memo };

@@ -3,7 +3,7 @@ import type { RecordedMemo } from "@packages/core/memo/memoFile";
 import { attachRecording, forgetRecording } from "@packages/core/memo/recordingCommands";
 import { type RecordingTarget, startRecording } from "@packages/core/memo/startRecording";
 import { requestTranscript } from "@packages/core/memo/transcriptionCommands";
-import { refusal } from "@packages/core/refusal";
+import { isDiskFull, refusal } from "@packages/core/refusal";
 import { i18n } from "@packages/i18n/translate";
 
 import { openScreen } from "../../navigation/routes";
@@ -42,6 +42,11 @@ export async function recordMemo(core: Core, target: RecordingTarget): Promise<v
     return showUndo(i18n.t("memo.discarded"), () => keep(core, target, memo));
   }
   if (!memo) throw refusal("memo.nothing");
-  await keep(core, target, memo);
+  await keep(core, target, memo).catch((error) => {
+    if (!("taskId" in target)) throw error;
+    // The reconciler takes over, and tries again each time that the person comes back.
+    core.media.release(memo.filePath);
+    throw isDiskFull(error) ? refusal("memo.waitsForRoom") : error;
+  });
   if (ending !== "stopped") showToast({ message: i18n.t(`memo.${ending}`) });
 }
