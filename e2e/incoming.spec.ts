@@ -52,6 +52,25 @@ test("the share menu takes text, takes images in turn, and explains what it can'
   for (const title of ["Pay rent", "Water bill"]) await expect(app.row(title)).toHaveCount(1);
 });
 
+test("shared images that still wait when the app is ended are offered again, in their order", async ({
+  app,
+}) => {
+  await app.launch();
+  await shareFiles(app, ["plant", "rent-note", "parcel"].map(samplePhoto));
+  await expect(app.text("Photo 1 of 3")).toBeVisible();
+  await app.reload();
+
+  for (const title of ["", "Pay rent", ""]) {
+    await app.button("Continue").click();
+    await expect(app.button("Retake photo")).toBeVisible();
+    if (title) await expect(app.field("Title")).toHaveValue(title, { timeout: 60_000 });
+    await app.button("Close").click();
+    await app.button("Discard").click();
+    await expect(app.button("Save task")).toHaveCount(0);
+  }
+  await expect(app.button("Continue")).toHaveCount(0);
+});
+
 test("a deep link opens its screen, saves and discards nothing, and says when its task is gone", async ({
   app,
 }) => {

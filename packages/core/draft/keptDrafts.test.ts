@@ -2,8 +2,11 @@ import { describe, expect, it } from "vitest";
 
 import { openMicrophone, readMemos } from "../../../test/memoSteps";
 import { launchTestApp, relaunch } from "../../../test/testApp";
+import { readMediaPaths } from "../attachment/attachmentRows";
+import { keepShared } from "../incoming/keepShared";
+import { readPhoto } from "../media/readPhoto";
 import { storePhoto } from "../media/storePhoto";
-import { findNewestDraft, forgetDraft, keepDraft } from "./keptDrafts";
+import { findNewestDraft, forgetDraft, keepDraft, waitingImagePath } from "./keptDrafts";
 
 const keep = (app, title, content) =>
   app.write((tx) => keepDraft(tx, title, { id: "a", now: tx.now, chosen: { title }, ...content }));
@@ -26,6 +29,37 @@ describe("a draft that the app was ended on", () => {
     await app.write((tx) => forgetDraft(tx, "a"));
     await app.runner.reconcile(["sweep"]);
     expect(await app.ports.files.list("media")).toEqual([]);
+  });
+
+  it("keeps shared images in their order, out of backups, until each is a photo or discarded", async () => {
+    const first = await launchTestApp();
+    const { files, photos } = first.ports;
+    const uris = await Promise.all(["Pay rent", "Call Anna"].map(photos.shoot));
+    await keepShared(
+      first,
+      uris.map((imageUri) => ({ imageUri, notes: "From Ben" })),
+    );
+    for (const uri of uris) await files.discard(uri);
+
+    const app = await relaunch(first);
+    await app.runner.settle();
+    expect(await files.list("media")).toHaveLength(2);
+    expect(await app.read(readMediaPaths)).toEqual(new Set());
+    await app.write(async (tx) => forgetDraft(tx, (await findNewestDraft(tx.db)).id));
+
+    const { content } = await app.read(findNewestDraft);
+    // A phone's `discard` leaves the app's own files alone.
+    files.discard = async () => {};
+    const photo = await storePhoto(app, await files.uriOf(waitingImagePath(content)));
+    expect([content.notes, await readPhoto(app, photo)]).toMatchObject([
+      "From Ben",
+      [{ text: "Call Anna" }],
+    ]);
+    await keep(app, "Call Anna", { ...content, photo });
+    await app.runner.reconcile(["sweep"]);
+    expect((await files.list("media")).sort()).toEqual(
+      [photo.filePath, photo.thumbnailPath].sort(),
+    );
   });
 
   it("keeps its memo, which does not become a task of its own too", async () => {

@@ -1,5 +1,6 @@
 import { desc, eq, sql } from "drizzle-orm";
 
+import { MEDIA_FOLDER } from "../media/mediaHolds";
 import type { Db, Tx } from "../store/store";
 import { type KeptDraft, drafts } from "./draftTables";
 
@@ -17,6 +18,15 @@ export async function forgetDraft({ db }: Tx, id: string): Promise<void> {
 export async function findNewestDraft(db: Db) {
   const [draft] = await db.select().from(drafts).orderBy(desc(sql`rowid`)).limit(1);
   return draft ?? null;
+}
+
+/** Where an image from another app lies until its draft is opened, and makes a photo of it. */
+export const waitingImagePath = ({ id }: KeptDraft): string => `${MEDIA_FOLDER}/${id}`;
+
+/** These still have their metadata, so they are left out of a backup. */
+export async function readWaitingImagePaths(db: Db): Promise<string[]> {
+  const rows = await db.select().from(drafts);
+  return rows.flatMap(({ content }) => (content.photo ? [] : waitingImagePath(content)));
 }
 
 export async function readDraftPaths(db: Db): Promise<string[]> {

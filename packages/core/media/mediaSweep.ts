@@ -1,6 +1,7 @@
 import { readMediaPaths } from "../attachment/attachmentRows";
 import { removeLeftovers } from "../backup/workFolder";
 import type { Core } from "../core";
+import { readWaitingImagePaths } from "../draft/keptDrafts";
 import type { Reconciler } from "../reconcile/reconcilerRunner";
 import { eraseExpiredTasks } from "../review/recentlyDeleted";
 import { forgetOrphanedWork } from "../unsaved/unsavedRows";
@@ -17,7 +18,10 @@ export function createMediaSweep({ ports, store, media }: Core): Reconciler {
       const candidates = (await ports.files.list(MEDIA_FOLDER)).filter(
         (path) => !media.isHeld(path),
       );
-      const used = await store.read(readMediaPaths);
+      const used = await store.read(
+        async (db) =>
+          new Set([...(await readMediaPaths(db)), ...(await readWaitingImagePaths(db))]),
+      );
       const isUsed = (path: string) => used.has(path) || media.isHeld(path);
       for (const path of candidates) if (!isUsed(path)) await ports.files.remove(path);
       await store.write((tx) => forgetOrphanedWork(tx, isUsed));

@@ -2,16 +2,26 @@ import { findNewestDraft } from "@packages/core/draft/keptDrafts";
 import { shorten } from "@packages/domain/text/shorten";
 import PencilLine from "lucide-react-native/icons/pencil-line";
 
+import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useWording } from "../../hooks/useWording";
 import { openScreen } from "../../navigation/routes";
 import { Banner } from "../common/Banner";
+import { attempt } from "../common/toast";
+import { sourceOfDraft } from "./sourceOfDraft";
 
 /** A draft is offered and not opened, so that it can't take over a launch, or crash each one. */
 export function DraftBanner() {
+  const { ports, store } = useCore();
   const { t } = useWording();
   const draft = useLiveQuery(findNewestDraft);
   if (!draft) return null;
+
+  async function resume() {
+    // For a moment the banner still shows a draft that has just been saved or discarded.
+    const next = await store.read(findNewestDraft);
+    if (next) openScreen("ReviewCapture", await sourceOfDraft(ports.files, next.content));
+  }
 
   const title = shorten(draft.title.trim());
   return (
@@ -20,7 +30,7 @@ export function DraftBanner() {
       message={t(title ? "draft.unsavedNamed" : "draft.unsaved", { title })}
       action={{
         label: t("draft.resume"),
-        onPress: () => openScreen("ReviewCapture", draft.content),
+        onPress: () => attempt(resume),
       }}
       className="mt-2"
     />

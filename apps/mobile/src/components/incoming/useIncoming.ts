@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from "react";
 
+import { keepShared } from "@packages/core/incoming/keepShared";
 import { routeArrival } from "@packages/core/incoming/routeArrival";
 import type { Arrival } from "@packages/platform/incoming";
 
@@ -7,12 +8,14 @@ import { useCore } from "../../hooks/useCore";
 import { useWording } from "../../hooks/useWording";
 import { openScreen } from "../../navigation/routes";
 import { attempt, showToast } from "../common/toast";
+import { sourceOfDraft } from "../draft/sourceOfDraft";
 import { hasOpenScreen } from "./hasOpenScreen";
 import { useDraftQueue } from "./useDraftQueue";
 
 /** Opens the screen for each deep link and share, including the one that launched the app. */
 export function useIncoming(): void {
-  const { ports, store } = useCore();
+  const core = useCore();
+  const { ports, store } = core;
   const { t } = useWording();
   const review = useDraftQueue();
 
@@ -26,7 +29,9 @@ export function useIncoming(): void {
     if (route.to === "proof")
       openScreen("Proof", { taskId: route.taskId, occurrence: route.occurrence, source: "widget" });
     if (route.to !== "drafts") return;
-    review(route.drafts);
+    if (arrival.kind === "link") return review(route.drafts);
+    const kept = await keepShared(core, route.drafts);
+    review(await Promise.all(kept.map((draft) => sourceOfDraft(ports.files, draft))));
     if (route.skippedCount > 0)
       showToast({ message: t("incoming.skipped", { count: route.skippedCount }), isFailure: true });
   });
