@@ -1,5 +1,5 @@
 import { createEmitter } from "@packages/core/emitter";
-import { withMark } from "@packages/domain/sync/mark";
+import { patchedNotes, withMark } from "@packages/domain/sync/mark";
 import type { Span } from "@packages/domain/sync/syncWindow";
 import type { SyncKind } from "@packages/domain/sync/systemItem";
 import type { Collection, ItemStore } from "@packages/platform/organizer";
@@ -62,7 +62,7 @@ export function createFakeOrganizer(
       const prefix = state.system === "ios" ? "EK-" : "";
       const blank = { ...BLANK, id: prefix + (state.lastId + index + 1), collectionId };
       const isEvent = COLLECTIONS.calendar.some(({ id }) => id === collectionId);
-      return edited({ ...blank, isEvent }, edit, eventClock(), clock.now());
+      return edited({ ...blank, isEvent, createdAt: clock.now() }, edit, eventClock(), clock.now());
     });
     set({ entries: [...state.entries, ...added], lastId: state.lastId + added.length });
     return added.map(({ id }) => id);
@@ -81,6 +81,7 @@ export function createFakeOrganizer(
     set({ entries: state.entries.filter((entry) => !isMeant(entry, id, occurrence)) });
 
   function createStore(kind: SyncKind): ItemStore {
+    const isCalendar = kind === "calendar";
     const shown = () => COLLECTIONS[kind].filter(({ id }) => !state.hiddenIds.includes(id));
     const find = (id: string) =>
       state.entries.find(
@@ -117,8 +118,10 @@ export function createFakeOrganizer(
 
     return {
       collections: () => reading(shown),
-      list: async (ids, span) => (await list(ids, [span])).filter((item) => !item.values.isDone),
-      listMarked: async (ids, spans) => (await list(ids, spans)).filter((item) => item.mark),
+      list: async (ids, span) =>
+        (await list(ids, [span])).filter((item) => isCalendar || !item.values.isDone),
+      search: async (ids, spans) =>
+        (await list(ids, spans)).filter((item) => !isCalendar || item.mark),
       find: (id) =>
         reading(() => {
           const entry = find(id);
@@ -132,8 +135,10 @@ export function createFakeOrganizer(
         }),
       update: (id, patch) =>
         writing("update", find(id)?.collectionId, () => {
-          const { mark, values } = read(find(id) as Entry);
-          edit(id, { ...patch, notes: withMark(patch.notes ?? values.notes, mark) });
+          const { isDone, repeat: _, ...values } = patch;
+          const inNotes = isCalendar ? patch : { ...patch, isDone: false };
+          const notes = patchedNotes((find(id) as Entry).notes, inNotes);
+          edit(id, { ...values, notes, ...(!isCalendar && { isDone }) });
           return read(find(id) as Entry);
         }),
       remove: (id) => writing("remove", find(id)?.collectionId, () => remove(id)),

@@ -1,3 +1,4 @@
+import type { Mark } from "@packages/domain/sync/mark";
 import type { Span } from "@packages/domain/sync/syncWindow";
 import type { SyncKind, SyncValues, SystemItem } from "@packages/domain/sync/systemItem";
 
@@ -18,15 +19,15 @@ export type ItemStore = {
   collections(): Promise<Collection[]>;
   /** The events that touch `span`, or every open reminder. It can be wrongly empty. */
   list(collectionIds: string[], span: Span): Promise<SystemItem[]>;
-  /** What carries a mark: events that touch one of `spans`, or reminders, done ones too. */
-  listMarked(collectionIds: string[], spans: Span[]): Promise<SystemItem[]>;
+  /** The marked events that touch one of `spans`, or every reminder, done ones too. */
+  search(collectionIds: string[], spans: Span[]): Promise<SystemItem[]>;
   /** Null when there is no such item. For a recurring event it gives the first occurrence. */
   find(id: string): Promise<SystemItem | null>;
   hasInvitees(id: string): Promise<boolean>;
   /** The new item has no alarm. */
-  create(collectionId: string, values: SyncValues, mark: string): Promise<SystemItem>;
+  create(collectionId: string, values: SyncValues, mark: Mark): Promise<SystemItem>;
   /** Leaves all else as it is. Like `remove`, it would act on the whole of a recurring event. */
-  update(id: string, patch: Partial<SyncValues>): Promise<SystemItem>;
+  update(id: string, patch: Partial<SyncValues & Pick<Mark, "repeat">>): Promise<SystemItem>;
   remove(id: string): Promise<void>;
 };
 

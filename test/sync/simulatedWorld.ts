@@ -1,46 +1,20 @@
+import { previewSync } from "@packages/core/sync/previewSync";
+import { syncOnce } from "@packages/core/sync/syncOnce";
 import { completeTask, reopenTask } from "@packages/core/task/completeTask";
 import { deleteTasks } from "@packages/core/task/deleteTasks";
 import { editTask } from "@packages/core/task/editTask";
-import { instanceOf } from "@packages/domain/repeat/instanceIds";
+import { taskEvents } from "@packages/core/task/taskTables";
+import { stepsBetween } from "@packages/domain/repeat/instanceIds";
 import { withMark } from "@packages/domain/sync/mark";
 import { readValues } from "@packages/domain/sync/syncValues";
-import { addDays } from "@packages/domain/time/wallTime";
-import fc from "fast-check";
+import { DAY_MS, addDays } from "@packages/domain/time/wallTime";
+import { expect } from "vitest";
 
 import { exportBytes, importBytes } from "../backup/backupDriver";
 import { kill, relaunch } from "../testApp";
-import { CHOICES, driveSync, launchSyncing } from "./syncingApp";
-
-const kindsOn = (system) => (system === "ios" ? ["calendar", "reminders"] : ["calendar"]);
-
-const WEIGHTS = {
-  create: 5,
-  edit: 8,
-  tick: 2,
-  advance: 4,
-  remove: 2,
-  sync: 6,
-  crash: 4,
-  answer: 2,
-  backUp: 1,
-  restore: 1,
-};
-
-export const stepsFor = (system) =>
-  fc.array(
-    fc.noBias(
-      fc.record({
-        action: fc.constantFrom(
-          ...Object.entries(WEIGHTS).flatMap(([name, weight]) => Array(weight).fill(name)),
-        ),
-        side: fc.constantFrom("app", ...kindsOn(system)),
-        field: fc.constantFrom("title", "notes", "due"),
-        reads: fc.constantFrom("good", "good", "good", "failed", "empty", "empty"),
-        number: fc.nat(999),
-      }),
-    ),
-    { maxLength: 90, size: "max" },
-  );
+import { createThing } from "./simulatedThing";
+import { kindsOn } from "./simulationSteps";
+import { CHOICES, driveSync, launchSyncing, reinstall } from "./syncingApp";
 
 const RULES = [
   null,
@@ -55,26 +29,24 @@ const dueFor = (number) => ({
   time: number % 3 === 0 ? null : `1${number % 10}:00`,
 });
 
-function forgetEdits(thing) {
-  const unknown = new Set(["app", "unknown"]);
-  Object.assign(thing, { expected: {}, editors: { title: unknown, notes: unknown, due: unknown } });
-}
-
-/** A person with a phone, and a record of what they did that knows nothing of the sync's links. */
+/** A person with a phone, who does what the steps say. */
 export async function createWorld(system) {
   const kinds = kindsOn(system);
   let app = await launchSyncing({ system, kinds });
   app.runner.stop();
   const { organizer, clock } = app.ports;
   const things = [];
+  const keptTaskIds = new Set();
   let backup = null;
   let edits = 0;
+  let nights = 0;
 
-  async function everyCopyOf({ name }) {
+  async function copiesOf({ name }) {
     const tasks = (await app.allTasks())
-      .filter(({ status }) => status !== "deleted")
-      .map((task) => ({ ...task, side: "app", isDone: task.status === "done" }));
+      .filter(({ id, status }) => status !== "deleted" && !keptTaskIds.has(id))
+      .map((task) => ({ ...task, side: "app", taskId: task.id, isDone: task.status === "done" }));
     const items = organizer.items().map(({ id, mark, values, minutes }) => ({
+      ...mark,
       ...readValues(values, clock.timeZone()),
       id,
       mark,
@@ -82,38 +54,64 @@ export async function createWorld(system) {
     }));
     return [...tasks, ...items]
       .filter(({ title }) => title.startsWith(name))
-      .map(({ title, notes, due, ...copy }) => ({ ...copy, values: { title, notes, due } }));
+      .map(({ title, notes, due, ...copy }) => ({
+        ...copy,
+        values: { title, notes, due },
+        repeats: Boolean(copy.repeatRule || copy.repeat),
+      }));
   }
 
-  /** Of a repeat, only what is still to do. Its done instances keep their events. */
-  async function copiesOf(thing) {
-    const all = await everyCopyOf(thing);
-    if (!thing.repeatRule) return all;
-    const open = all.filter(({ side, isDone }) => side === "app" && !isDone);
-    const isOpen = (mark) => open.some(({ id }) => instanceOf(id) === instanceOf(mark));
-    return all.filter(({ side, mark, isDone }) => (side === "calendar" ? isOpen(mark) : !isDone));
-  }
-
+  /** Acts on the newest instance that `isMeant`, on the step's side. */
   const onCopy =
-    (act) =>
-    async (step, among = things) => {
-      const thing = among[step.number % among.length];
-      const copy = thing && (await copiesOf(thing)).find(({ side }) => side === step.side);
+    (act, among = () => things, isMeant = (copy, thing) => !(thing.repeatRule && copy.isDone)) =>
+    async (step) => {
+      const thing = among()[step.number % among().length];
+      const [copy] = (thing ? await copiesOf(thing) : [])
+        .filter((each) => each.side === step.side && isMeant(each, thing))
+        .sort((a, b) => (thing.repeatRule ? stepsBetween(a.taskId, b.taskId) : 0));
       if (copy) await act(step, copy, thing);
     };
+  const repeats = () => things.filter(({ repeatRule }) => repeatRule);
+
+  async function toggle({ side }, copy, thing) {
+    if (side === "calendar") return;
+    if (copy.isDone) thing.reopened(copy);
+    else thing.ticked(copy, await copiesOf(thing));
+    if (side === "reminders") organizer.edit(copy.id, { isDone: !copy.isDone });
+    else await app.write((tx) => (copy.isDone ? reopenTask : completeTask)(tx, copy.id));
+  }
 
   const setReads = (reads) =>
     organizer.set({ readsFail: reads === "failed", readsAreEmpty: reads === "empty" });
+
+  const askedAbout = ({ entries }) =>
+    things.filter(({ name }) => entries.some(({ title }) => title.startsWith(name)));
+
+  async function countCreated() {
+    const history = await app.read((db) => db.select().from(taskEvents));
+    return {
+      tasks: history.filter(({ change }) => change.kind === "created").length,
+      items: organizer.writes.log.filter((verb) => verb === "create").length,
+    };
+  }
+
+  async function startOver({ number }, from) {
+    if (from) await importBytes(app, from);
+    for (const thing of things) thing.setBack(await copiesOf(thing));
+    for (const kind of kinds) await app.switchOn(kind);
+    if (number % 5 < 2) await actions.setUpAgain({ number });
+  }
 
   const actions = {
     async create({ side, number }) {
       const name = `Thing ${things.length}:`;
       const values = { title: name, notes: "", due: dueFor(number) };
-      const sides = side === "app" ? ["app", ...kinds] : ["app", side];
       const repeatRule = side === "app" ? RULES[number % RULES.length] : null;
-      things.push({ name, sides, repeatRule, expected: values, editors: {} });
-      if (side === "app") await app.addTask(name, null, { ...values, repeatRule });
-      else organizer.add(CHOICES[side].writeId, values);
+      const id = side === "app" && (await app.addTask(name, null, { ...values, repeatRule }));
+      if (!id) organizer.add(CHOICES[side].writeId, values);
+      things.push(
+        createThing({ name, id, values, repeatRule, sides: ["app", ...(id ? kinds : [side])] }),
+      );
     },
     edit: onCopy(async ({ side, field, number }, copy, thing) => {
       const value =
@@ -121,42 +119,27 @@ export async function createWorld(system) {
           ? { ...dueFor(number), ...(number % 3 && { time: `09:${10 + (edits % 50)}` }) }
           : `${thing.name} edit ${edits}`;
       edits += 1;
-      // What one side alone has edited must end as that side left it.
-      thing.editors[field] = new Set(thing.editors[field]).add(side);
-      const { [field]: _, ...others } = thing.expected;
-      thing.expected = thing.editors[field].size === 1 ? { ...others, [field]: value } : others;
+      // The app doesn't follow a reminder that was done on an earlier day, until it is reopened.
+      if (side === "reminders" && copy.isDone && nights > 0) await toggle({ side }, copy, thing);
+      thing.edited(copy, field, value);
       if (side === "app") await app.write((tx) => editTask(tx, copy.id, { [field]: value }));
-      else if (field !== "notes") organizer.edit(copy.id, { [field]: value });
-      else {
-        const { mark } = organizer.items().find(({ id }) => id === copy.id);
-        organizer.edit(copy.id, { notes: withMark(value, mark) });
-      }
+      else
+        organizer.edit(copy.id, {
+          [field]: field === "notes" ? withMark(value, copy.mark) : value,
+        });
     }),
-    tick: onCopy(async ({ side }, copy, thing) => {
-      // What is done before it was ever synced is not copied.
-      thing.sides = (await copiesOf(thing))
-        .map((each) => each.side)
-        .filter((each) => thing.sides.includes(each));
-      // The next instance has its own date, and lacks an edit that hadn't reached the app.
-      if (thing.repeatRule) forgetEdits(thing);
-      if (side === "app")
-        await app.write((tx) => (copy.isDone ? reopenTask : completeTask)(tx, copy.id));
-      if (side === "reminders") organizer.edit(copy.id, { isDone: !copy.isDone });
-    }),
-    advance: (step) =>
-      actions.tick(
-        step,
-        things.filter(({ repeatRule }) => repeatRule),
-      ),
+    tick: onCopy(toggle),
+    advance: onCopy(toggle, repeats),
+    undo: onCopy(toggle, repeats, ({ isDone }) => isDone),
     remove: onCopy(async ({ side }, copy, thing) => {
-      thing.wasDeleted = true;
-      if (side === "app" && thing.isSetBack) thing.hasLostRule = true;
+      thing.parted();
       if (side === "app") await app.write((tx) => deleteTasks(tx, [copy]));
       else organizer.remove(copy.id);
     }),
     async sync({ reads }) {
       setReads(reads);
       await app.sync();
+      if (reads === "good") for (const thing of things) thing.synced();
     },
     /** The app dies after a write to the system, before it can record it. */
     async crash({ reads, number }) {
@@ -170,52 +153,71 @@ export async function createWorld(system) {
       app = driveSync(await relaunch(app));
       app.runner.stop();
     },
-    answer: async ({ number }) =>
-      (await app.question()) && app.answer(number % 3 ? "delete" : "keep"),
+    async answer({ number }) {
+      const question = await app.question();
+      if (!question) return;
+      const answer = number % 3 ? "delete" : "keep";
+      for (const thing of askedAbout(question)) thing.parted();
+      if (answer === "keep" && question.state === "itemDeleted")
+        for (const { taskId } of question.entries) keptTaskIds.add(taskId);
+      await app.answer(answer);
+    },
     async backUp() {
       backup = await exportBytes(app);
     },
-    async restore() {
-      if (!backup) return;
-      await importBytes(app, backup);
-      for (const kind of kinds) await app.switchOn(kind);
-      for (const thing of things) {
-        // A restore takes back what the app alone knew.
-        forgetEdits(thing);
-        const left = await everyCopyOf(thing);
-        const known = left.map(({ id }) => instanceOf(id));
-        thing.isSetBack =
-          thing.repeatRule && left.some(({ mark }) => mark && !known.includes(instanceOf(mark)));
-        // No item holds the rule, so those of a repeat that the backup lacks are plain tasks.
-        if (thing.repeatRule && !left.some((copy) => copy.repeatRule)) thing.hasLostRule = true;
-        if (left.length === 0 || (!thing.repeatRule && left.some(({ isDone }) => isDone)))
-          thing.sides = left.map(({ side }) => side);
+    restore: (step) => backup && startOver(step, backup),
+    async reinstall(step) {
+      app = await reinstall(app);
+      app.runner.stop();
+      await startOver(step, step.number % 3 ? backup : null);
+    },
+    /** As when an account is added again. */
+    changeIds() {
+      for (const { id } of organizer.items())
+        organizer.edit(id, { id: id.replace(/\d+/, (old) => Number(old) + 1000) });
+    },
+    /** Sets each store up as Settings does, and holds the sync to the count that was shown. */
+    async setUpAgain({ number }) {
+      setReads("good");
+      for (const kind of number % 2 ? kinds : [...kinds].reverse()) {
+        const before = await countCreated();
+        const shown = await previewSync(app, kind, CHOICES[kind]);
+        await app.switchOn(kind);
+        await syncOnce(app, kind, CHOICES[kind], () => {});
+        expect(await countCreated(), `The count for ${kind} was wrong`).toEqual({
+          tasks: before.tasks + shown.tasks,
+          items: before.items + shown.items,
+        });
       }
     },
+    // After two nights, the earliest events would be past.
+    sleep: () => nights++ < 2 && clock.advance(DAY_MS),
   };
 
   return {
-    things,
-    copiesOf,
-    everyCopyOf,
     async take(step) {
       clock.advance(4000);
       await actions[step.action](step);
     },
+    /** The person says yes to every question that is left, and that must cost them nothing. */
     async calmDown() {
       setReads("good");
       for (let round = 0; round < 3; round++) {
         clock.advance(10_000);
         await app.sync();
-        while (await app.question()) await app.answer("delete");
+        for (let asked = await app.question(); asked; asked = await app.question()) {
+          await app.answer("delete");
+          for (const thing of askedAbout(asked)) thing.replaced(asked);
+        }
       }
     },
-    async writesOfNextRun() {
+    async check() {
+      for (const thing of things) thing.check(await copiesOf(thing));
       const written = organizer.writes.log;
       written.length = 0;
       app.store.onChange((tables) => written.push(...tables));
       await app.sync();
-      return written;
+      expect(written, "The next run wrote").toEqual([]);
     },
     close: () => kill(app),
   };

@@ -1,13 +1,15 @@
 import { answerDeletion, readDeletionQuestion } from "@packages/core/sync/deletionQuestions";
 import { chooseSync } from "@packages/core/sync/syncChoice";
+import { completeTask } from "@packages/core/task/completeTask";
 import { createTask } from "@packages/core/task/createTasks";
 import { deleteTasks } from "@packages/core/task/deleteTasks";
 import { editTask } from "@packages/core/task/editTask";
 import { tasks } from "@packages/core/task/taskTables";
 import { readValues } from "@packages/domain/sync/syncValues";
 import { dueFromText, dueToText } from "@packages/domain/task/due";
+import { MINUTE_MS } from "@packages/domain/time/wallTime";
 
-import { launchTestApp } from "../testApp";
+import { kill, launchOn, launchTestApp, newPhone } from "../testApp";
 import { unlockPro } from "../unlockPro";
 
 export const CHOICES = {
@@ -23,13 +25,22 @@ export function driveSync(app) {
   const sync = () => app.runner.reconcile(["sync"]);
   const allTasks = () => app.read((db) => db.select().from(tasks));
   const task = async (title) => (await allTasks()).find((each) => each.title === title);
+  const openTasks = async () => (await allTasks()).filter(({ status }) => status === "open");
   const question = () => app.read(readDeletionQuestion);
+
+  async function switchOn(kind, choice = CHOICES[kind]) {
+    await unlockPro(app);
+    permissions.set(kind, "granted");
+    await app.write((tx) => chooseSync(tx, kind, choice));
+  }
 
   return {
     ...app,
     system: organizer,
     sync,
     allTasks,
+    openTasks,
+    switchOn,
     task,
     question,
     item: (title) => organizer.items().find((item) => item.values.title === title),
@@ -55,10 +66,16 @@ export function driveSync(app) {
       const targets = await Promise.all(titles.map(task));
       await app.write((tx) => deleteTasks(tx, targets));
     },
-    async switchOn(kind, choice = CHOICES[kind]) {
-      await unlockPro(app);
-      permissions.set(kind, "granted");
-      await app.write((tx) => chooseSync(tx, kind, choice));
+    async start(...kinds) {
+      for (const kind of kinds) {
+        await switchOn(kind);
+        await app.runner.settle();
+      }
+    },
+    async tick() {
+      const [{ id }] = await openTasks();
+      await app.write((tx) => completeTask(tx, id));
+      await app.runner.settle();
     },
     async answer(answer) {
       const asked = await question();
@@ -73,4 +90,11 @@ export async function launchSyncing({ kinds = ["calendar"], system = "ios", ...p
   app.system.set({ system });
   for (const kind of kinds) await app.switchOn(kind);
   return app;
+}
+
+export async function reinstall(app) {
+  await kill(app);
+  const { organizer, permissions, clock } = app.ports;
+  clock.advance(MINUTE_MS);
+  return driveSync(await launchOn({ ...newPhone(), organizer, permissions, clock }));
 }

@@ -12,7 +12,7 @@ import { settings } from "../settings/settingTables";
 import { shareChanges } from "../share/shareTables";
 import { SCHEMA_VERSION } from "../store/migrate";
 import { type Db, type Store, createStore } from "../store/store";
-import { syncAttempts, syncLinks } from "../sync/syncTables";
+import { syncLinks } from "../sync/syncTables";
 import { taskEvents, tasks } from "../task/taskTables";
 import { templates } from "../template/templateTables";
 import { readCounts } from "./backupQueries";
@@ -28,15 +28,7 @@ export async function withDatabaseFile<Result>(
   return work(store, connection).finally(store.close);
 }
 
-const JSON_COLUMNS = [
-  tasks,
-  taskEvents,
-  attachments,
-  templates,
-  shareChanges,
-  syncLinks,
-  syncAttempts,
-]
+const JSON_COLUMNS = [tasks, taskEvents, attachments, templates, shareChanges, syncLinks]
   .flatMap((table: Table) => Object.values(getTableColumns(table)))
   .filter((column) => column.dataType === "json");
 

@@ -1,23 +1,27 @@
-import { seriesOf } from "@packages/domain/repeat/instanceIds";
-import { and, between, eq, isNotNull, ne, sql } from "drizzle-orm";
+import { SERIES_LENGTH, seriesOf } from "@packages/domain/repeat/instanceIds";
+import { between, isNotNull, sql } from "drizzle-orm";
 
 import type { Db } from "../store/store";
 import { tasks } from "../task/taskTables";
 
-/** Gives a test of whether an id belongs to a series that is still going. */
-export async function readIsRepeating(db: Db): Promise<(id: string) => boolean> {
-  const open = await db
-    .select({ id: tasks.id })
+/** The series of every task that has a rule, whether open, done or deleted. */
+export async function readRepeatSeries(db: Db): Promise<Set<string>> {
+  const rows = await db
+    .selectDistinct({ series: sql<string>`substr(${tasks.id}, 1, ${SERIES_LENGTH})` })
     .from(tasks)
-    .where(and(eq(tasks.status, "open"), isNotNull(tasks.repeatRule)));
-  const going = new Set(open.map(({ id }) => seriesOf(id)));
-  return (id) => going.has(seriesOf(id));
+    .where(isNotNull(tasks.repeatRule));
+  return new Set(rows.map(({ series }) => series));
 }
 
-/** The instances that this id belongs with, oldest first, without deleted ones. */
+/** The instances that this id belongs with, oldest first. */
 export const readSeries = (db: Db, id: string) =>
   db
-    .select({ id: tasks.id, due: tasks.due, status: tasks.status, repeatRule: tasks.repeatRule })
+    .select({
+      id: tasks.id,
+      status: tasks.status,
+      repeatRule: tasks.repeatRule,
+      isUntouchedSuccessor: tasks.isUntouchedSuccessor,
+    })
     .from(tasks)
-    .where(and(between(tasks.id, seriesOf(id), `${seriesOf(id)}~`), ne(tasks.status, "deleted")))
+    .where(between(tasks.id, seriesOf(id), `${seriesOf(id)}~`))
     .orderBy(sql`rowid`);

@@ -12,8 +12,8 @@ import { shareList } from "../share/shareCommands";
 import { completeTask } from "../task/completeTask";
 import { moveOverdueToToday } from "../task/postponeTasks";
 import { readToday } from "../today/todayQuery";
+import { previewSync } from "./previewSync";
 import { chooseSync, switchSyncOff } from "./syncChoice";
-import { previewSync } from "./syncOnce";
 import { readSyncStatus, readTaskLinks } from "./syncQueries";
 
 const times = (start, end, isAllDay = false) => ({

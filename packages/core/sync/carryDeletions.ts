@@ -1,11 +1,19 @@
 import { sortDeletions } from "@packages/domain/sync/deletionRule";
-import { agree } from "@packages/domain/sync/syncValues";
+import { isAsStamped } from "@packages/domain/sync/stamp";
+import { FIELDS, agree, readValues } from "@packages/domain/sync/syncValues";
 import type { Instant } from "@packages/domain/time/wallTime";
 
 import { deleteTasks } from "../task/deleteTasks";
-import { type Linked, dropLinks, keepTasksAlone, saveLinks, valuesOf } from "./linkRows";
-import { type Pair, isLiving, isSameLink, refreshed } from "./pairs";
-import { isUnedited } from "./spareCopies";
+import { type Linked, dropLinks, keepTasksAlone, saveLinks } from "./linkRows";
+import {
+  type Pair,
+  isLiving,
+  isSameLink,
+  isUnlinked,
+  refreshed,
+  syncedWith,
+  valuesOf,
+} from "./pairs";
 import type { Lost } from "./surveySides";
 import { type SyncRun, isLocked } from "./syncRun";
 import type { Link } from "./syncTables";
@@ -16,14 +24,22 @@ export const UNDO_MS = 6000;
 const linksOf = (all: Linked[]) => all.map(({ link }) => link);
 
 function fateOf({ kind, now }: SyncRun, lost: Lost) {
-  const { link, task } = lost;
+  const { link, task, isCertain, mayBeRenamed } = lost;
   const lastDue = link.synced?.system.due ?? task?.due;
   // Accounts drop old events from the phone, which is nobody's deletion.
-  if (kind === "calendar" && lastDue && lastDue.date < now.date) return "stray";
-  if (!isLiving(lost)) return "drop";
+  if (kind === "calendar" && lastDue && lastDue.date < now.date) return "rest";
+  if (!isLiving(lost)) return isCertain ? "drop" : "wait";
   // Clearing completed reminders must not empty the Archive.
-  return task?.status === "done" || link.state === "unlinked" ? "keep" : "delete";
+  const isHistory = task?.status === "done" && link.state === "linked" && !mayBeRenamed;
+  if (isHistory || isUnlinked(lost)) return isCertain ? "keep" : "wait";
+  return "delete";
 }
+
+const asStray = (link: Link): Link => ({
+  ...link,
+  state: link.state === "unlinked" ? "unlinked" : "linked",
+  isStray: true,
+});
 
 /** For items that were deleted in the system. */
 export async function deleteLostTasks(run: SyncRun, lost: Lost[]): Promise<void> {
@@ -32,31 +48,41 @@ export async function deleteLostTasks(run: SyncRun, lost: Lost[]): Promise<void>
   const deletions = withFate("delete")
     .filter(isLiving)
     .map(({ link, task, isCertain }) => {
-      const isAsSynced = link.synced !== null && agree(valuesOf(task, run.kind), link.synced.app);
+      const isAsSynced = link.synced !== null && agree(valuesOf(task, link), link.synced.app);
       return { link, task, isPlain: isCertain && isAsSynced && link.state === "linked" };
     });
   const { carried, asking } = sortDeletions(deletions, run.state.mayDeleteTasks === true);
-  const unasked = linksOf(asking).filter((link) => link.state !== "itemDeleted");
-  if (lost.length === asking.length && unasked.length === 0) return;
+  const changed = (all: Linked[], change: (link: Link) => Link) =>
+    linksOf(all).flatMap((link) => (isSameLink(change(link), link) ? [] : change(link)));
+  const noted = [
+    ...changed(asking, (link) => ({
+      ...link,
+      state: "itemDeleted",
+      alertsAt: null,
+      restsFrom: null,
+    })),
+    ...changed(withFate("wait"), asStray),
+    ...changed(withFate("rest"), (link) =>
+      asStray({ ...link, restsFrom: run.now.date, taskUpdatedAt: null }),
+    ),
+  ];
+  const dropped = linksOf([...carried, ...withFate("drop")]);
+  const kept = linksOf(withFate("keep"));
+  if (noted.length + dropped.length + kept.length === 0) return;
 
-  const asked = { state: "itemDeleted", alertsAt: null, restsFrom: null } as const;
-  const stray = (link: Link): Link => ({
-    ...link,
-    state: link.state === "unlinked" ? "unlinked" : "linked",
-    isStray: true,
-    restsFrom: run.now.date,
-    taskUpdatedAt: null,
-  });
   const doomed = carried.map(({ task }) => task);
   await run.write(async (tx) => {
     await deleteTasks(tx, doomed, "sync");
-    await dropLinks(tx, linksOf([...carried, ...withFate("drop")]));
-    await keepTasksAlone(tx, linksOf(withFate("keep")));
-    await saveLinks(tx, [
-      ...unasked.map((link) => ({ ...link, ...asked })),
-      ...linksOf(withFate("stray")).map(stray),
-    ]);
+    await dropLinks(tx, run.kind, dropped);
+    await keepTasksAlone(tx, kept);
+    await saveLinks(tx, noted);
   });
+}
+
+function isUnedited({ link: { synced }, item: { values, mark } }: Pair, zone: string): boolean {
+  if (synced) return agree(readValues(values, synced.zone), synced.system);
+  const read = readValues(values, zone);
+  return mark !== null && FIELDS.every((field) => isAsStamped(mark.stamp, field, read));
 }
 
 export const canBeUndone = ({ task }: Linked, now: Instant) =>
@@ -66,22 +92,23 @@ export const canBeUndone = ({ task }: Linked, now: Instant) =>
 export async function removeLeftItems(run: SyncRun, pairs: Pair[]): Promise<boolean> {
   const changed: Link[] = [];
   function note({ link, item, task }: Pair, patch: Partial<Link>): void {
-    const next = refreshed(run, { ...link, ...patch }, item, task);
+    const synced = link.synced ?? syncedWith(item, run.now.zone);
+    const next = refreshed(run, { ...link, ...patch, synced }, item, task);
     if (!isSameLink(next, link)) changed.push(next);
   }
 
   const approved: Pair[] = [];
   const deletions: (Pair & { isPlain: boolean })[] = [];
-  for (const pair of pairs.filter((each) => !isLiving(each))) {
+  for (const pair of pairs.filter((each) => !isLiving(each) && !isUnlinked(each))) {
     const { link, item, task } = pair;
     const locked = link.isLocked || (await isLocked(run, item));
     if (locked === undefined) continue;
     // Taking the date off a task may not mean that the person's own event should go.
     const isMeant = link.origin === "app" || !task || task.status === "deleted";
-    const isPlain =
-      isMeant && link.state === "linked" && !link.isStray && isUnedited(item, link.synced);
+    const isAsLeft = link.state === "linked" && isUnedited(pair, run.now.zone);
+    const isPlain = isMeant && isAsLeft && !link.isStray;
     if (locked) note(pair, { state: "linked", isLocked: true });
-    else if (link.state === "removing" || (!task && link.isProvisional && isPlain))
+    else if (link.state === "removing" || (!task && link.isProvisional && isAsLeft))
       approved.push(pair);
     else deletions.push({ ...pair, isPlain });
   }
@@ -94,7 +121,7 @@ export async function removeLeftItems(run: SyncRun, pairs: Pair[]): Promise<bool
 
   for (const { link, item } of [...approved, ...final]) {
     const isRemoved = await run.tolerate(run.system.remove(item.id).then(() => true));
-    if (isRemoved) await run.write((tx) => dropLinks(tx, [link]));
+    if (isRemoved) await run.write((tx) => dropLinks(tx, run.kind, [link]));
   }
   return final.length < carried.length;
 }

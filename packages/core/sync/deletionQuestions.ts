@@ -14,7 +14,7 @@ const ASKING = ["itemDeleted", "taskDeleted"] as const;
 export type DeletionQuestion = {
   kind: SyncKind;
   state: (typeof ASKING)[number];
-  entries: { linkId: string; title: string }[];
+  entries: { taskId: string; title: string }[];
 };
 
 const readAsking = (db: Db, { kind, state }: Omit<DeletionQuestion, "entries">) =>
@@ -33,9 +33,9 @@ export async function readDeletionQuestion(db: Db): Promise<DeletionQuestion | n
     if (!(await readSetting(db, syncSettings[topic.kind])).isOn || !(await hasPro(db))) continue;
     const links = await readAsking(db, topic);
     const tasks = await readSyncTasks(db, taskIdsOf(links));
-    const entries = links.map(({ id, taskId, synced }) => ({
-      linkId: id,
-      title: tasks.get(taskId ?? "")?.title ?? synced?.app.title ?? "",
+    const entries = links.map(({ taskId, synced }) => ({
+      taskId,
+      title: tasks.get(taskId)?.title ?? synced?.app.title ?? "",
     }));
     return { ...topic, entries };
   }
@@ -48,8 +48,8 @@ export async function answerDeletion(
   question: DeletionQuestion,
   answer: "delete" | "keep",
 ): Promise<void> {
-  const shown = new Set(question.entries.map((entry) => entry.linkId));
-  const links = (await readAsking(tx.db, question)).filter((link) => shown.has(link.id));
+  const shown = new Set(question.entries.map((entry) => entry.taskId));
+  const links = (await readAsking(tx.db, question)).filter((link) => shown.has(link.taskId));
 
   if (question.state === "taskDeleted") {
     const state = answer === "delete" ? "removing" : "unlinked";
@@ -62,7 +62,7 @@ export async function answerDeletion(
     await keepTasksAlone(tx, links);
   } else {
     await deleteTasks(tx, [...(await readSyncTasks(tx.db, taskIdsOf(links))).values()], "sync");
-    await dropLinks(tx, links);
+    await dropLinks(tx, question.kind, links);
     await updateSyncState(tx, question.kind, { mayDeleteTasks: true });
   }
 }

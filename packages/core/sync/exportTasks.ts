@@ -1,39 +1,36 @@
 import { syncedAs } from "@packages/domain/sync/mergeValues";
-import { and, eq, inArray } from "drizzle-orm";
+import { stampOf } from "@packages/domain/sync/stamp";
 
-import { type SyncTask, saveLinks, taskIdsOf, valuesOf } from "./linkRows";
-import { newLink, refreshed } from "./pairs";
+import { type SyncTask, saveLinks } from "./linkRows";
+import { newLink, refreshed, repeatOf } from "./pairs";
 import type { SyncRun } from "./syncRun";
-import { type Link, syncAttempts, syncLinks } from "./syncTables";
+import type { Link } from "./syncTables";
 
-type Target = { collectionId: string; isBlind: boolean };
-
-/** Notes the attempt first, so that a crash before the link is saved leads to no second copy. */
-export async function exportTasks(run: SyncRun, tasks: SyncTask[], target: Target): Promise<void> {
-  const { kind, system } = run;
-  const { zone } = run.now;
-  const attempts = tasks.map((task) => {
-    const values = valuesOf(task, kind);
-    return { kind, taskId: task.id, synced: syncedAs(values, values, zone) };
+/** Each link is saved first as a stray, which after a crash finds the item that was created. */
+export async function exportTasks(run: SyncRun, tasks: SyncTask[], collectionId: string) {
+  const { zone, instant } = run.now;
+  const plans = tasks.map((task) => {
+    const { id: taskId, title, notes, due } = task;
+    const values = { title, notes, due, isDone: false };
+    const stamp = stampOf(values, instant);
+    const repeat = repeatOf(task);
+    const link = newLink(run, taskId, "app", syncedAs(values, values, zone));
+    return {
+      task,
+      values,
+      mark: { taskId, stamp, repeat, isDone: false },
+      stray: { ...link, stamp, repeat, isProvisional: task.isUntouchedSuccessor },
+    };
   });
-  await run.write(async ({ db }) => {
-    await db.insert(syncAttempts).values(attempts).onConflictDoNothing();
-  });
+  const strays = plans.map(({ stray }) => stray);
+  await run.write((tx) => saveLinks(tx, strays));
 
   const links: Link[] = [];
-  for (const task of tasks) {
-    const values = valuesOf(task, kind);
-    const item = await run.tolerate(system.create(target.collectionId, values, task.id));
+  for (const { task, values, mark, stray } of plans) {
+    const item = await run.tolerate(run.system.create(collectionId, values, mark));
     if (!item) continue;
-    const link = newLink(run, task.id, "app", syncedAs(values, item.values, zone));
-    links.push(refreshed(run, link, item, task));
+    const synced = syncedAs(values, item.values, zone);
+    links.push(refreshed(run, { ...stray, synced }, item, task));
   }
-
-  const taskIds = taskIdsOf(links);
-  await run.write(async (tx) => {
-    // The new links replace any strays.
-    for (const table of target.isBlind ? [syncLinks] : [syncLinks, syncAttempts])
-      await tx.db.delete(table).where(and(eq(table.kind, kind), inArray(table.taskId, taskIds)));
-    await saveLinks(tx, links);
-  });
+  await run.write((tx) => saveLinks(tx, links));
 }

@@ -1,6 +1,6 @@
 import { importSpan, searchSpans } from "@packages/domain/sync/syncWindow";
 import { type SystemItem, itemKey } from "@packages/domain/sync/systemItem";
-import { eq, sql } from "drizzle-orm";
+import { momentAt } from "@packages/domain/time/timeZone";
 
 import { refusal } from "../refusal";
 import type { Db } from "../store/store";
@@ -14,53 +14,65 @@ import {
 import { linkKey, newLink } from "./pairs";
 import { chosenIds } from "./syncChoice";
 import { type SyncRun, isInReach, isWritable, needed } from "./syncRun";
-import { type Attempt, syncAttempts } from "./syncTables";
+import type { Link } from "./syncTables";
 
-/** Looks everywhere for what the app may have written without a record of it. */
-async function searchForMarks(run: SyncRun, attempts: Attempt[]): Promise<SystemItem[]> {
+/** Looks beyond what is listed: far ahead, in the past, and among what is done. */
+async function search(run: SyncRun, watched: Linked[]): Promise<SystemItem[]> {
   const unsent = await run.read((db) => readUnsentTasks(db, run.kind, run.now.date));
-  const dues = [...unsent, ...attempts.map(({ synced }) => synced.app)].map(({ due }) => due);
+  const written = watched.flatMap(({ link }) => link.synced?.system ?? []);
+  const dues = [...unsent, ...written].map(({ due }) => due);
   const ids = [...run.collections.keys()].filter((id) => isWritable(run, id));
-  return needed(run.system.listMarked(ids, searchSpans(run.now.date, dues)));
+  return needed(run.system.search(ids, searchSpans(run.now.date, dues)));
 }
+
+/** A reminder that has just been done gets a last look, for what was added to it with the tick. */
+const watchedOn = ({ kind, state, now }: SyncRun) =>
+  (kind === "reminders" && state.syncedAt ? momentAt(state.syncedAt, now.zone) : now).date;
 
 const isWithinSearch = (run: SyncRun, item: SystemItem) =>
   item.mark !== null && isWritable(run, item.collectionId) && isInReach(run, item);
 
-/** The watched links, the resting ones that `items` name, and a new one for a marked task with none. */
-async function readLinks(db: Db, run: SyncRun, items: SystemItem[]): Promise<Linked[]> {
-  const watched = await readWatchedLinks(db, run.kind, run.now.date);
+const isWorthSearching = ({ kind, stamp, state, isStray }: Link) =>
+  (kind === "reminders" || stamp !== null) && state !== "itemDeleted" && !isStray;
+
+/** Adds the resting links that `items` name, and a new one for a marked task that has none. */
+async function withNamedLinks(db: Db, run: SyncRun, watched: Linked[], items: SystemItem[]) {
   const keys = new Set(watched.flatMap(({ link }) => (link.isStray ? [] : linkKey(link))));
   const unknown = items.filter((item) => !keys.has(itemKey(item)));
   const ids = unknown.map((item) => item.id);
-  const marks = unknown.flatMap((item) => item.mark ?? []);
+  const taskIds = unknown.flatMap((item) => item.mark?.taskId ?? []);
   const [byItem, byTask, markedTasks] = await Promise.all([
     readLinksBy(db, run.kind, "itemId", ids),
-    readLinksBy(db, run.kind, "taskId", marks),
-    readSyncTasks(db, marks),
+    readLinksBy(db, run.kind, "taskId", taskIds),
+    readSyncTasks(db, taskIds),
   ]);
   const unknownKeys = new Set(unknown.map(itemKey));
   const named = byItem.filter(({ link }) => unknownKeys.has(linkKey(link)));
-  const stored = new Map([...watched, ...named, ...byTask].map((each) => [each.link.id, each]));
-  const linkedTaskIds = new Set(byTask.map(({ link }) => link.taskId));
-  const fresh = [...markedTasks.values()]
-    .filter((task) => !linkedTaskIds.has(task.id))
-    .map((task) => ({ task, link: newLink(run, task.id, "app", null) }));
-  return [...stored.values(), ...fresh];
+  const links = new Map([...watched, ...named, ...byTask].map((each) => [each.link.taskId, each]));
+  for (const [id, task] of markedTasks)
+    if (!links.has(id)) links.set(id, { task, link: newLink(run, id, "app", null) });
+  return [...links.values()];
 }
 
+export type Sides = {
+  listed: SystemItem[];
+  /** What a search found, or null when none was needed. */
+  searched: SystemItem[] | null;
+  lookedUp: Map<string, SystemItem | null>;
+  /** All of the above, by key. */
+  items: Map<string, SystemItem>;
+  links: Linked[];
+};
+
 /** Reads both sides, and changes neither. */
-export async function gatherSides(run: SyncRun) {
+export async function gatherSides(run: SyncRun, isUnsure = !run.state.knowsItems): Promise<Sides> {
   const { kind, choice, system, collections } = run;
-  const attempts = await run.read((db) =>
-    db.select().from(syncAttempts).where(eq(syncAttempts.kind, kind)).orderBy(sql`rowid`),
-  );
   const ids = chosenIds(choice).filter((id) => collections.has(id));
   const listed = await needed(system.list(ids, importSpan(run.now.date)));
-  const isUnsure = !run.state.hasSearched || attempts.length > 0;
-  const marked = isUnsure ? await searchForMarks(run, attempts) : [];
-  const items = new Map([...listed, ...marked].map((item) => [itemKey(item), item]));
-  const links = await run.read((db) => readLinks(db, run, [...items.values()]));
+  const watched = await run.read((db) => readWatchedLinks(db, kind, watchedOn(run)));
+  const searched = isUnsure ? await search(run, watched) : null;
+  const items = new Map([...listed, ...(searched ?? [])].map((item) => [itemKey(item), item]));
+  const links = await run.read((db) => withNamedLinks(db, run, watched, [...items.values()]));
 
   // A list can be wrongly empty, and an event can have moved, so absence from it proves nothing.
   const unlisted = links
@@ -72,11 +84,10 @@ export async function gatherSides(run: SyncRun) {
   const lookedUp = new Map(await Promise.all(unlistedIds.map(lookUp)));
   for (const item of lookedUp.values()) if (item) items.set(itemKey(item), item);
 
-  // An empty search may have missed an item, so what is created now may be a second copy.
-  const isBlind = isUnsure && marked.length === 0;
-  if (isBlind && [...items.values()].some((item) => isWithinSearch(run, item)))
+  // What is gone under its id may be there under another.
+  const gone = unlisted.filter((link) => !lookedUp.get(link.itemId));
+  if (!isUnsure && gone.some(isWorthSearching)) return gatherSides(run, true);
+  if (searched?.length === 0 && [...items.values()].some((item) => isWithinSearch(run, item)))
     throw refusal("sync.failed");
-  return { listed, items, links, lookedUp, attempts, isBlind };
+  return { listed, searched, lookedUp, items, links };
 }
-
-export type Sides = Awaited<ReturnType<typeof gatherSides>>;

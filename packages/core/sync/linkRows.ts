@@ -1,4 +1,4 @@
-import type { SyncKind, SyncValues } from "@packages/domain/sync/systemItem";
+import type { SyncKind } from "@packages/domain/sync/systemItem";
 import { allDay } from "@packages/domain/task/due";
 import type { WallDate } from "@packages/domain/time/wallTime";
 import {
@@ -22,32 +22,27 @@ import { type Task, tasks } from "../task/taskTables";
 import { asOneColumn } from "./asOneColumn";
 import { type Link, syncLinks } from "./syncTables";
 
-const { id, listId, title, notes, due, status, updatedAt, eventMinutes, isUntouchedSuccessor } =
-  tasks;
+const { id, due, status, updatedAt } = tasks;
 const TASK = {
   id,
-  listId,
-  title,
-  notes,
+  listId: tasks.listId,
+  title: tasks.title,
+  notes: tasks.notes,
   due,
   status,
   updatedAt,
-  eventMinutes,
-  isUntouchedSuccessor,
+  eventMinutes: tasks.eventMinutes,
+  repeatRule: tasks.repeatRule,
+  repeatSlot: tasks.repeatSlot,
+  successorId: tasks.successorId,
+  isUntouchedSuccessor: tasks.isUntouchedSuccessor,
 };
 
 export type SyncTask = Pick<Task, keyof typeof TASK>;
 /** The task is null once it has been erased. */
 export type Linked = { link: Link; task: SyncTask | null };
 
-export const valuesOf = (task: SyncTask, kind: SyncKind): SyncValues => ({
-  title: task.title,
-  notes: task.notes,
-  due: task.due,
-  isDone: kind === "reminders" && task.status === "done",
-});
-
-export const taskIdsOf = (links: Link[]): string[] => links.flatMap((link) => link.taskId ?? []);
+export const taskIdsOf = (links: Link[]): string[] => links.map((link) => link.taskId);
 
 const selectLinked = (db: Db, kind: SyncKind, condition?: SQL): Promise<Linked[]> =>
   db
@@ -58,7 +53,7 @@ const selectLinked = (db: Db, kind: SyncKind, condition?: SQL): Promise<Linked[]
     .from(syncLinks)
     .leftJoin(tasks, eq(tasks.id, syncLinks.taskId))
     .where(and(eq(syncLinks.kind, kind), condition))
-    .then((rows) => rows.map(({ link, task }) => ({ link, task: link.taskId ? task : null })));
+    .then((rows) => rows.map(({ link, task }) => ({ link, task: task.id ? task : null })));
 
 export function readWatchedLinks(db: Db, kind: SyncKind, today: WallDate): Promise<Linked[]> {
   const { restsFrom, taskUpdatedAt } = syncLinks;
@@ -81,7 +76,7 @@ export function readUnsentTasks(db: Db, kind: SyncKind, today: WallDate): Promis
   const isSettled = or(eq(syncLinks.isStray, false), eq(syncLinks.state, "unlinked"));
   const barring = or(eq(syncLinks.origin, "system"), and(eq(syncLinks.kind, kind), isSettled));
   const links = db
-    .select({ id: syncLinks.id })
+    .select({ kind: syncLinks.kind })
     .from(syncLinks)
     .where(and(eq(syncLinks.taskId, id), barring));
   const isWanted = kind === "calendar" ? gte(due, allDay(today)) : undefined;
@@ -99,17 +94,11 @@ const EVERY_COLUMN = Object.fromEntries(
 );
 
 export async function saveLinks({ db }: Tx, links: Link[]): Promise<void> {
-  // A task can be erased while the system is being read or written.
-  const found = await readInBatches(taskIdsOf(links), (ids) =>
-    db.select({ id }).from(tasks).where(inArray(id, ids)),
-  );
-  const existing = new Set<string | null>(found.map((task) => task.id));
-  const rows = links.map((link) => (existing.has(link.taskId) ? link : { ...link, taskId: null }));
-  for (const batch of batches(rows))
+  for (const batch of batches(links))
     await db
       .insert(syncLinks)
       .values(batch)
-      .onConflictDoUpdate({ target: syncLinks.id, set: EVERY_COLUMN });
+      .onConflictDoUpdate({ target: [syncLinks.taskId, syncLinks.kind], set: EVERY_COLUMN });
 }
 
 /** A task whose event is gone is an ordinary task, which can be overdue. */
@@ -120,10 +109,10 @@ async function endEvents(db: Db, links: Link[]): Promise<void> {
 }
 
 /** Both sides are gone. A task that is restored after this is written anew. */
-export async function dropLinks({ db }: Tx, links: Link[]): Promise<void> {
+export async function dropLinks({ db }: Tx, kind: SyncKind, links: Link[]): Promise<void> {
   await endEvents(db, links);
-  for (const ids of batches(links.map((link) => link.id)))
-    await db.delete(syncLinks).where(inArray(syncLinks.id, ids));
+  for (const ids of batches(taskIdsOf(links)))
+    await db.delete(syncLinks).where(and(eq(syncLinks.kind, kind), inArray(syncLinks.taskId, ids)));
 }
 
 /** The items are gone and the tasks stay, without being written again. */

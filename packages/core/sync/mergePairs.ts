@@ -7,8 +7,8 @@ import type { Tx } from "../store/store";
 import { completeTask, reopenTask } from "../task/completeTask";
 import { editTask } from "../task/editTask";
 import { UNEDITED, updateTasks } from "../task/taskRows";
-import { type SyncTask, readSyncTasks, saveLinks, valuesOf } from "./linkRows";
-import { type Pair, isLiving, isSameLink, refreshed } from "./pairs";
+import { type SyncTask, readSyncTasks, saveLinks } from "./linkRows";
+import { type Pair, isLiving, isSameLink, refreshed, repeatOf, valuesOf } from "./pairs";
 import { type SyncRun, isLocked, isWritable } from "./syncRun";
 
 type LivingPair = Pair & { task: SyncTask };
@@ -16,15 +16,34 @@ type LivingPair = Pair & { task: SyncTask };
 // Screens wait for a transaction, and each edited task takes several statements.
 const PAIRS_AT_ONCE = 10;
 
-function plan(run: SyncRun, { link, task, item }: LivingPair) {
+const wantedRepeat = ({ link, task, item }: LivingPair) =>
+  link.origin === "app" && item.mark && !link.isLocked ? repeatOf(task, item.mark) : null;
+
+/** What the item's mark is to say of the repeat, if that is news. */
+function repeatPatch(pair: LivingPair) {
+  const repeat = wantedRepeat(pair);
+  const isNews =
+    repeat !== null && repeat !== pair.link.repeat && repeat !== pair.item.mark?.repeat;
+  return isNews ? { repeat } : null;
+}
+
+function plan(run: SyncRun, pair: LivingPair) {
+  const { link, task, item } = pair;
+  const values = valuesOf(task, { kind: run.kind, stamp: item.mark?.stamp ?? null });
   const merged = mergeValues({
     synced: link.synced,
-    app: { values: valuesOf(task, run.kind), editedAt: task.updatedAt },
+    app: { values, editedAt: task.updatedAt },
     system: item,
     origin: link.origin,
     zone: run.now.zone,
   });
-  const next = refreshed(run, { ...link, state: "linked", synced: merged.synced }, item, task);
+  const repeat = repeatPatch(pair) ? null : wantedRepeat(pair);
+  const next = refreshed(
+    run,
+    { ...link, state: "linked", synced: merged.synced, repeat },
+    item,
+    task,
+  );
   return { merged, next, eventMinutes: link.origin === "system" ? item.minutes : null };
 }
 
@@ -33,6 +52,7 @@ function needsWork(run: SyncRun, pair: LivingPair): boolean {
   return (
     fieldsOf({ ...merged.toApp, ...merged.synced.sending }).length > 0 ||
     eventMinutes !== pair.task.eventMinutes ||
+    repeatPatch(pair) !== null ||
     !isSameLink(next, pair.link)
   );
 }
@@ -71,25 +91,32 @@ async function pull(tx: Tx, run: SyncRun, pairs: LivingPair[]): Promise<LivingPa
   return merged;
 }
 
+/** Carries the system's edits to the tasks. Gives the pairs that may have some to push. */
+export async function pullEdits(run: SyncRun, pairs: Pair[]): Promise<LivingPair[]> {
+  const changed = pairs.filter(isLiving).filter((pair) => needsWork(run, pair));
+  // Reopening a repeat erases its next instance, unless that has taken an edit first.
+  changed.sort((a, b) => Number(a.task.status === "done") - Number(b.task.status === "done"));
+  const pulled: LivingPair[] = [];
+  for (const batch of batches(changed, PAIRS_AT_ONCE))
+    pulled.push(...(await run.write((tx) => pull(tx, run, batch))));
+  return pulled;
+}
+
 /** An edit that a locked item can't take stays in the app. A recurring reminder can be ticked. */
-async function push(run: SyncRun, { link, task, item }: LivingPair): Promise<void> {
+export async function pushEdits(run: SyncRun, pair: LivingPair): Promise<void> {
+  const { link, task, item } = pair;
   const { synced } = link;
-  if (!synced || fieldsOf(synced.sending).length === 0) return;
+  if (!synced || (fieldsOf(synced.sending).length === 0 && !repeatPatch(pair))) return;
   const locked = await isLocked(run, item);
   if (locked === undefined) return;
+  const takesTick = run.kind === "reminders" && isWritable(run, item.collectionId);
   const allowed = fieldsOf(synced.sending).filter(
-    (field) => !locked || (field === "isDone" && isWritable(run, item.collectionId)),
+    (field) => !locked || (field === "isDone" && takesTick),
   );
-  const sent = pick(synced.app, allowed);
-  const saved = allowed.length > 0 ? await run.tolerate(run.system.update(item.id, sent)) : item;
+  const sent = { ...pick(synced.app, allowed), ...(!locked && repeatPatch(pair)) };
+  const isEmpty = Object.keys(sent).length === 0;
+  const saved = isEmpty ? item : await run.tolerate(run.system.update(item.id, sent));
   if (!saved) return;
   const next = { ...link, isLocked: locked, synced: afterSending(synced, sent, saved.values) };
   await run.write((tx) => saveLinks(tx, [refreshed(run, next, saved, task)]));
-}
-
-/** Carries edits both ways. */
-export async function mergePairs(run: SyncRun, pairs: Pair[]): Promise<void> {
-  const changed = pairs.filter(isLiving).filter((pair) => needsWork(run, pair));
-  for (const batch of batches(changed, PAIRS_AT_ONCE))
-    for (const pair of await run.write((tx) => pull(tx, run, batch))) await push(run, pair);
 }

@@ -1,12 +1,18 @@
-import type { Synced } from "@packages/domain/sync/mergeValues";
-import { fieldsOf } from "@packages/domain/sync/syncValues";
-import { type Side, type SystemItem, itemKey } from "@packages/domain/sync/systemItem";
+import type { Mark } from "@packages/domain/sync/mark";
+import { type Synced, syncedAs } from "@packages/domain/sync/mergeValues";
+import { asReopened, hasHadNoTick, repeatCode } from "@packages/domain/sync/repeatCode";
+import { fieldsOf, readValues } from "@packages/domain/sync/syncValues";
+import {
+  type Side,
+  type SyncValues,
+  type SystemItem,
+  itemKey,
+} from "@packages/domain/sync/systemItem";
 import { type WallDate, addDays } from "@packages/domain/time/wallTime";
-import { v7 as newId } from "uuid";
 
 import type { Linked, SyncTask } from "./linkRows";
 import { type SyncRun, isPlainlyLocked } from "./syncRun";
-import type { Link } from "./syncTables";
+import type { Link, LinkState } from "./syncTables";
 
 export type Pair = Linked & { item: SystemItem };
 
@@ -19,13 +25,37 @@ export const isLiving = <Each extends Linked>(linked: Each): linked is Each & { 
   linked.task.status !== "deleted" &&
   (linked.link.kind === "reminders" || linked.task.due !== null);
 
+export const isUnlinked = ({ link }: Linked): boolean => link.state === "unlinked";
+
+/** As far as its item can hold them: an event without a mark is never done. */
+export const valuesOf = (
+  task: SyncTask,
+  { kind, stamp }: Pick<Link, "kind" | "stamp">,
+): SyncValues => ({
+  title: task.title,
+  notes: task.notes,
+  due: task.due,
+  isDone: task.status === "done" && (kind === "reminders" || stamp !== null),
+});
+
+/** What its item's mark is to say. A done task has handed its repeat on. */
+export function repeatOf(task: SyncTask, mark?: Mark): string {
+  const code = task.status === "open" ? repeatCode(task, task.due) : "";
+  return task.successorId || (mark && !hasHadNoTick(mark.repeat)) ? asReopened(code) : code;
+}
+
+export const syncedWith = ({ values }: SystemItem, zone: string): Synced =>
+  syncedAs(readValues(values, zone), values, zone);
+
 /** A link rests once its event has passed or its reminder is done, and nothing is left to do. */
-function restsFrom({ kind, state, synced }: Link, today: WallDate): WallDate | null {
+function restsFrom(link: Link, today: WallDate): WallDate | null {
+  const { kind, state, synced } = link;
   if (state !== "linked" && state !== "unlinked") return null;
   if (!synced) return today;
   const { due, isDone } = synced.system;
   if (fieldsOf(synced.sending).length > 0 || (kind === "reminders" && !isDone)) return null;
-  return addDays(kind === "calendar" && due && due.date > today ? due.date : today, 1);
+  if (kind === "reminders") return link.restsFrom ?? addDays(today, 1);
+  return addDays(due && due.date > today ? due.date : today, 1);
 }
 
 /** The link, with what it remembers about its item and task brought up to date. */
@@ -39,6 +69,8 @@ export function refreshed(
     ...link,
     itemId: item.id,
     occurrence: item.occurrence,
+    stamp: item.mark?.stamp ?? null,
+    itemCreatedAt: item.createdAt,
     isStray: false,
     collectionId: item.collectionId,
     collectionName: run.collections.get(item.collectionId)?.name ?? link.collectionName,
@@ -57,13 +89,15 @@ export const newLink = (
   origin: Side,
   synced: Synced | null,
 ): Link => ({
-  id: newId(),
   kind,
   state: "linked",
   origin,
   taskId,
   itemId: "",
   occurrence: null,
+  stamp: null,
+  repeat: null,
+  itemCreatedAt: null,
   isStray: true,
   collectionId: "",
   collectionName: "",
@@ -74,5 +108,12 @@ export const newLink = (
   taskUpdatedAt: null,
   synced,
 });
+
+/** Keeps an item from coming in. */
+export function linkWithoutTask(run: SyncRun, item: SystemItem, taskId: string, state: LinkState) {
+  const origin = taskId === item.mark?.taskId ? "app" : "system";
+  const link = newLink(run, taskId, origin, syncedWith(item, run.now.zone));
+  return refreshed(run, { ...link, state }, item, null);
+}
 
 export const isSameLink = (a: Link, b: Link): boolean => JSON.stringify(a) === JSON.stringify(b);

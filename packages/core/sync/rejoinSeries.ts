@@ -1,106 +1,121 @@
-import { instanceOf, seriesOf, stepsBetween } from "@packages/domain/repeat/instanceIds";
+import { seriesOf, stepsBetween } from "@packages/domain/repeat/instanceIds";
+import { groupBy } from "@packages/domain/sync/groupBy";
 import { syncedAs } from "@packages/domain/sync/mergeValues";
-import { readValues } from "@packages/domain/sync/syncValues";
-import type { SystemItem } from "@packages/domain/sync/systemItem";
+import { hasHadNoTick, readRepeatCode } from "@packages/domain/sync/repeatCode";
+import { dueIn } from "@packages/domain/sync/syncValues";
+import type { MarkedItem, SystemItem } from "@packages/domain/sync/systemItem";
 
-import { readIsRepeating, readSeries } from "../repeat/seriesIds";
+import { readRepeatSeries, readSeries } from "../repeat/seriesIds";
 import type { Tx } from "../store/store";
-import { completeTask } from "../task/completeTask";
-import { UNEDITED, requireTask, updateTasks } from "../task/taskRows";
-import { readLinksBy, saveLinks, valuesOf } from "./linkRows";
-import { type Pair, newLink, refreshed } from "./pairs";
-import { isUnedited } from "./spareCopies";
+import { completeTask, continueSeries } from "../task/completeTask";
+import { requireTask, updateTasks } from "../task/taskRows";
+import { importItems } from "./importItems";
+import { saveLinks } from "./linkRows";
+import { type Pair, isLiving, linkWithoutTask, newLink, refreshed } from "./pairs";
+import type { Survey } from "./surveySides";
+import { searchOtherStoreAgain } from "./syncChoice";
 import type { SyncRun } from "./syncRun";
-import type { Attempt, Link } from "./syncTables";
 
-type Marked = SystemItem & { mark: string };
+type Rejoining = {
+  tx: Tx;
+  run: SyncRun;
+  /** The item of each task that has one. */
+  itemOf: Map<string, SystemItem>;
+  result: { pairs: Pair[]; arrivals: Set<SystemItem>; imported: number };
+};
 
-export const isMarked = (item: SystemItem): item is Marked => item.mark !== null;
-
-function isOver({ kind, now }: SyncRun, item: SystemItem): boolean {
-  const { due, isDone } = readValues(item.values, now.zone);
-  return kind === "calendar" && due ? due.date < now.date : isDone;
-}
-
-/** The item's values count, unless the task was edited after it. A tick counts from either side. */
-async function pairWith(tx: Tx, run: SyncRun, id: string, item: Marked): Promise<Pair | null> {
-  if ((await readLinksBy(tx.db, run.kind, "taskId", [id])).length > 0) return null;
+/** A task that was only just made takes all from its item: values, rule and rhythm. */
+async function pairWith(
+  { tx, run, itemOf, result }: Rejoining,
+  id: string,
+  item: MarkedItem,
+  isNew: boolean,
+) {
   const { zone } = run.now;
-  const theirs = readValues(item.values, zone);
-  const found = await requireTask(tx.db, id);
-  const isNewer = !found.isUntouchedSuccessor && found.updatedAt > (item.editedAt ?? 0);
-  // As in a postponement the slot stays, and with it the rhythm.
-  if (!isNewer && theirs.due && found.due && theirs.due.date >= found.due.date)
-    await updateTasks(tx, [found], { due: theirs.due, ...UNEDITED });
+  const due = dueIn(item.values.due, zone);
+  if (isNew)
+    await updateTasks(tx, [await requireTask(tx.db, id)], {
+      due,
+      ...readRepeatCode(item.mark.repeat, due),
+    });
   const task = await requireTask(tx.db, id);
-  const older = { ...(isNewer ? theirs : valuesOf(task, run.kind)), isDone: false };
-  const link = newLink(run, id, "app", syncedAs(older, older, zone));
-  return { link: refreshed(run, link, item, task), task, item };
+  const made = { title: task.title, notes: task.notes, due, isDone: false };
+  const synced = isNew ? syncedAs(made, made, zone) : null;
+  const link = refreshed(run, newLink(run, id, "app", synced), item, task);
+  await saveLinks(tx, [link]);
+  itemOf.set(id, item);
+  result.pairs.push({ link, task, item });
 }
 
-/** A link without a task keeps the item from coming in. */
-function withoutTask(run: SyncRun, item: Marked, patch: Partial<Link>): Pair {
-  const { zone } = run.now;
-  const synced = syncedAs(readValues(item.values, zone), item.values, zone);
-  const link = { ...newLink(run, item.mark, "app", synced), taskId: null, ...patch };
-  return { link: refreshed(run, link, item, null), task: null, item };
+/** A later instance shows that this one was done, unless its item says that it was reopened. */
+async function leaveBehind({ tx, itemOf }: Rejoining, id: string): Promise<void> {
+  const mark = itemOf.get(id)?.mark;
+  if (!mark || hasHadNoTick(mark.repeat)) await completeTask(tx, id, { source: "sync" });
 }
 
-async function rejoin(
-  tx: Tx,
-  run: SyncRun,
-  item: Marked,
-  attempts: Attempt[],
-): Promise<Pair | null> {
-  const series = await readSeries(tx.db, item.mark);
-  const same = series.findLast(({ id }) => instanceOf(id) === instanceOf(item.mark));
-  if (same) return pairWith(tx, run, same.id, item);
+/** Makes the instance that comes `steps` after this one. */
+async function skipAhead(tx: Tx, id: string, steps: number): Promise<string | undefined> {
+  const task = await requireTask(tx.db, id);
+  const successorId = await continueSeries(tx, task, { at: tx.now.instant, steps });
+  if (successorId) await updateTasks(tx, [task], { successorId, updatedAt: task.updatedAt });
+  return successorId;
+}
 
-  const last = series.findLast((task) => task.repeatRule);
-  if (last?.status !== "open") return null;
-  const steps = stepsBetween(last.id, item.mark);
-  // The series has skipped this one. An event stays when it is done; an open reminder is to do.
-  if (steps < 0)
-    return run.kind === "calendar" ? withoutTask(run, item, { state: "unlinked" }) : null;
-  // This phone wrote it without a record, and then Undo took its task back.
-  const isAsTried = ({ taskId, synced }: Attempt) =>
-    taskId === item.mark && isUnedited(item, synced);
-  if (run.state.hasSearched && attempts.some(isAsTried))
-    return withoutTask(run, item, { isProvisional: true });
-  // A later instance shows that this one was done.
-  await completeTask(tx, last.id, { source: "sync", steps });
-  const { successorId } = await requireTask(tx.db, last.id);
-  const isReached = successorId && instanceOf(successorId) === instanceOf(item.mark);
-  return isReached ? pairWith(tx, run, successorId, item) : null;
+async function rejoin(rejoining: Rejoining, item: MarkedItem): Promise<void> {
+  const { tx, run, itemOf, result } = rejoining;
+  const { taskId, repeat } = item.mark;
+  // A done item that still holds the rule was ticked outside the app, and its repeat goes on.
+  const isToDo = result.arrivals.delete(item) || (item.values.isDone && repeat !== "");
+  const series = await readSeries(tx.db, taskId);
+  const living = series.filter(({ status }) => status !== "deleted");
+  const stepsFrom = ({ id }: { id: string }) => stepsBetween(id, taskId);
+
+  const same = living.findLast((task) => stepsFrom(task) === 0 && !itemOf.has(task.id));
+  if (same) return pairWith(rejoining, same.id, item, same.isUntouchedSuccessor);
+
+  const isNewest = living.every((task) => stepsFrom(task) > 0);
+  const last = isNewest ? living.findLast(({ repeatRule }) => repeatRule) : undefined;
+  const nextId = last?.status === "open" && (await skipAhead(tx, last.id, stepsFrom(last)));
+  if (nextId) {
+    await leaveBehind(rejoining, last.id);
+    return pairWith(rejoining, nextId, item, true);
+  }
+
+  if (!isToDo) return;
+  if (isNewest && series.at(-1)?.status === "deleted")
+    return saveLinks(tx, [linkWithoutTask(run, item, taskId, "taskDeleted")]);
+  await importItems(tx, run, [item], new Set([item]));
+  result.imported += 1;
+  await pairWith(rejoining, taskId, item, isNewest);
+  if (!isNewest) await leaveBehind(rejoining, taskId);
 }
 
 /**
- * A restore sets a repeat back, while the items of its later instances remain. Those are paired
- * with the series again, where they would otherwise come in as tasks beside it.
+ * A restore or a reinstall sets a repeat back, while the items of its later instances remain.
+ * They join their series, where they would otherwise come in as tasks beside it.
  */
-export async function rejoinSeries(
-  tx: Tx,
-  run: SyncRun,
-  items: Marked[],
-  attempts: Attempt[],
-): Promise<Pair[]> {
-  const isRepeating = await readIsRepeating(tx.db);
-  const repeats = items.filter(({ mark }) => isRepeating(mark));
-  const pairs: Pair[] = [];
-  for (const series of new Set(repeats.map(({ mark }) => seriesOf(mark)))) {
-    const oldestFirst = repeats
-      .filter(({ mark }) => seriesOf(mark) === series)
-      .sort((a, b) => stepsBetween(b.mark, a.mark));
-    // A daily repeat leaves hundreds that are over, which are not worth a query each.
-    const known = new Set((await readSeries(tx.db, series)).map(({ id }) => instanceOf(id)));
-    const newest = oldestFirst.at(-1);
-    for (const item of oldestFirst) {
-      if (isOver(run, item) && item !== newest && !known.has(instanceOf(item.mark))) continue;
-      const pair = await rejoin(tx, run, item, attempts);
-      if (!pair) continue;
-      await saveLinks(tx, [pair.link]);
-      pairs.push(pair);
+export async function rejoinSeries(run: SyncRun, survey: Survey): Promise<Rejoining["result"]> {
+  const result = { pairs: [], arrivals: new Set(survey.arrivals), imported: 0 };
+  // What is done was dealt with after the last search.
+  const marked = [...survey.ownItems].filter(({ values }) => survey.searched || !values.isDone);
+  if (marked.length === 0) return result;
+
+  const itemOf = new Map(survey.pairs.filter(isLiving).map(({ task, item }) => [task.id, item]));
+  await run.write(async (tx) => {
+    const known = await readRepeatSeries(tx.db);
+    for (const [series, items] of groupBy(marked, ({ mark }) => seriesOf(mark.taskId))) {
+      if (!known.has(series) && !items.some(({ mark }) => mark.repeat)) continue;
+      const oldestFirst = items.sort((a, b) => stepsBetween(b.mark.taskId, a.mark.taskId));
+      const waiting = (await readSeries(tx.db, series)).filter(({ id }) => !itemOf.has(id));
+      // A daily repeat leaves hundreds that are done, which are not worth a query each.
+      const matters = (item: MarkedItem) =>
+        !item.values.isDone ||
+        item === oldestFirst.at(-1) ||
+        waiting.some(({ id }) => stepsBetween(id, item.mark.taskId) === 0);
+      for (const item of oldestFirst.filter(matters))
+        await rejoin({ tx, run, itemOf, result }, item);
     }
-  }
-  return pairs;
+    if (result.pairs.length > 0) await searchOtherStoreAgain(tx, run.kind);
+  });
+  return result;
 }

@@ -1,10 +1,11 @@
+import { markText } from "@packages/domain/sync/mark";
 import { dueFromText } from "@packages/domain/task/due";
 import { DAY_MS } from "@packages/domain/time/wallTime";
 import { describe, expect, it } from "vitest";
 
 import { exportBytes, importBytes } from "../../../test/backup/backupDriver";
-import { driveSync, launchSyncing } from "../../../test/sync/syncingApp";
-import { kill, launchOn, newPhone } from "../../../test/testApp";
+import { driveSync, launchSyncing, reinstall } from "../../../test/sync/syncingApp";
+import { launchOn, newPhone } from "../../../test/testApp";
 import { completeTask, reopenTask } from "../task/completeTask";
 import { editTask } from "../task/editTask";
 import { readSyncSummary } from "./syncQueries";
@@ -19,12 +20,6 @@ async function synced(system = "ios") {
   await app.sync();
   await app.sync();
   return app;
-}
-
-async function reinstall(app) {
-  await kill(app);
-  const { organizer, permissions } = app.ports;
-  return driveSync(await launchOn({ ...newPhone(), organizer, permissions }));
 }
 
 it("after a reinstall, the app's own events come back as its own tasks", async () => {
@@ -71,13 +66,6 @@ it.each([false, true])(
 
 const repeatRule = { mode: "fixed", interval: 1, unit: "month" };
 const ORDERS = ["calendar", "calendar reminders", "reminders calendar"];
-const openIn = async (app) => (await app.allTasks()).filter(({ status }) => status === "open");
-
-async function tick(app) {
-  const [{ id }] = await openIn(app);
-  await app.write((tx) => completeTask(tx, id));
-  await app.runner.settle();
-}
 
 describe.each(ORDERS)("a restored repeat goes on where it is in: %s", (order) => {
   it.each([
@@ -90,8 +78,8 @@ describe.each(ORDERS)("a restored repeat goes on where it is in: %s", (order) =>
     await before.addTask("Rent", "2027-01-31", { repeatRule });
     await before.sync();
     const backup = await exportBytes(before);
-    for (let count = 0; count < ticks; count++) await tick(before);
-    const [current] = await openIn(before);
+    for (let count = 0; count < ticks; count++) await before.tick();
+    const [current] = await before.openTasks();
     const due = movedTo ? dueFromText(movedTo) : current.due;
     await before.write((tx) => editTask(tx, current.id, { due }));
     await before.runner.settle();
@@ -103,13 +91,13 @@ describe.each(ORDERS)("a restored repeat goes on where it is in: %s", (order) =>
       await app.switchOn(kind);
       await app.runner.settle();
     }
-    expect(await openIn(app)).toMatchObject([{ due, repeatRule }]);
+    expect(await app.openTasks()).toMatchObject([{ due, repeatRule }]);
     expect(app.inSystem()).toEqual(items);
-    await tick(app);
+    await app.tick();
     // Events that were too far ahead to come in get their turn.
     app.ports.clock.advance(30 * DAY_MS);
     await app.sync();
-    expect(await openIn(app)).toMatchObject([{ due: { date: next } }]);
+    expect(await app.openTasks()).toMatchObject([{ due: { date: next } }]);
   });
 });
 
@@ -118,10 +106,10 @@ it("a restored repeat that is ticked again during an empty read keeps one event"
   await before.addTask("Rent", "2027-01-31", { repeatRule });
   const backup = await exportBytes(before);
   await before.runner.settle();
-  await tick(before);
+  await before.tick();
   const app = await reinstall(before);
   await importBytes(app, backup);
-  await tick(app);
+  await app.tick();
   app.system.set({ readsAreEmpty: true });
   await app.switchOn("calendar");
   await app.runner.settle();
@@ -137,7 +125,7 @@ it("a restored instance doesn't take the event of a later one on the same day", 
   await app.addTask("Rent", "2027-01-31", { repeatRule });
   await app.runner.settle();
   const backup = await exportBytes(app);
-  await tick(app);
+  await app.tick();
   const [first, second] = app.system.items();
   app.system.remove(first.id);
   app.system.edit(second.id, { due: dueFromText("2027-01-31") });
@@ -161,7 +149,7 @@ it("Undo of a repeat's tick holds when the next event was written without an ans
   app.system.writes.after = async () => {};
   await app.write((tx) => reopenTask(tx, id));
   await app.sync();
-  expect(await openIn(app)).toMatchObject([{ id }]);
+  expect(await app.openTasks()).toMatchObject([{ id }]);
   expect(app.inSystem()).toEqual(["Rent 2027-01-31"]);
 });
 
@@ -179,7 +167,7 @@ it("another Android phone's ids don't take over this phone's events", async () =
 it("a copy that a person makes of the app's event is a task of its own", async () => {
   const app = await synced();
   app.addEvent("Pay rent", "2027-02-09", {
-    notes: `shuttertick://task/${app.item("Pay rent").mark}`,
+    notes: markText(app.item("Pay rent").mark),
   });
   await app.sync();
   expect(await app.inApp()).toEqual([...ALL, "Pay rent 2027-02-09"]);
@@ -230,19 +218,53 @@ it("a backup from before a task was written doesn't write it again, even on an e
   expect(app.system.writes.log).toEqual(["create"]);
 });
 
-it("two copies of a task, written during empty reads and both edited, become one with both edits", async () => {
-  const app = await launchSyncing();
-  await app.addTask("Pay rent", "2027-01-09");
-  app.system.set({ readsAreEmpty: true });
-  app.system.writes.after = () => Promise.reject(new Error("The answer got lost"));
+it("new ids delete nothing, also far ahead and after a confirmed deletion", async () => {
+  const app = await synced();
+  const gone = app.addEvent("Gone", "2027-01-08");
   await app.sync();
-  app.system.writes.after = async () => {};
+  app.system.remove(gone);
   await app.sync();
-  const [first, second] = app.system.items();
-  app.system.edit(first.id, { title: "Pay the rent" });
-  app.system.edit(second.id, { due: dueFromText("2027-01-10") });
-  app.system.set({ readsAreEmpty: false });
-  await app.runner.settle();
-  expect(app.inSystem()).toEqual(["Pay the rent 2027-01-10"]);
-  expect(await app.inApp()).toEqual(app.inSystem());
+  await app.answer("delete");
+  for (const { id } of app.system.items()) app.system.edit(id, { id: `new ${id}` });
+  await app.sync();
+  expect([await app.inApp(), app.inSystem(), await app.question()]).toEqual([ALL, ALL, null]);
+});
+
+it("a person's exact copy of the app's event stays, through new ids and a reinstall", async () => {
+  const before = await synced();
+  const notes = markText(before.item("Pay rent").mark);
+  before.addEvent("Pay rent", "2027-01-09", { into: "Work", notes });
+  await before.sync();
+  for (const { id } of before.system.items()) before.system.edit(id, { id: `new ${id}` });
+  await before.runner.settle();
+  const all = [...ALL, "Pay rent 2027-01-09"];
+  expect([await before.inApp(), await before.question()]).toEqual([all, null]);
+  const app = await reinstall(before);
+  await app.start("calendar");
+  expect(app.inSystem()).toEqual(all);
+});
+
+it("two phones on one calendar keep the same twin, and come to rest", async () => {
+  const one = await launchSyncing();
+  await one.addTask("Rent", "2027-01-31", { repeatRule });
+  await one.runner.settle();
+  const { organizer, permissions, clock } = one.ports;
+  const other = driveSync(await launchOn({ ...newPhone(), organizer, permissions, clock }));
+  await other.start("calendar");
+  organizer.set({ readsAreEmpty: true });
+  await one.tick();
+  await other.runner.settle();
+  expect(one.inSystem()).toHaveLength(3);
+
+  organizer.set({ readsAreEmpty: false });
+  await one.write(async (tx) =>
+    editTask(tx, organizer.items()[1].mark.taskId, { repeatRule: null }),
+  );
+  for (let round = 0; round < 4; round++) {
+    organizer.writes.log.length = 0;
+    await Promise.all([one.sync(), other.sync()]);
+  }
+  const both = ["Rent 2027-01-31", "Rent 2027-02-28"];
+  expect([one.inSystem(), await one.inApp(), await other.inApp()]).toEqual([both, both, both]);
+  expect(organizer.writes.log).toEqual([]);
 });

@@ -66,7 +66,7 @@ it("a repeat's next instance is written, and Undo takes it back without a questi
 
   await app.write((tx) => reopenTask(tx, id));
   await app.sync();
-  expect(app.system.items()).toMatchObject([{ mark: id, values: { isDone: false } }]);
+  expect(app.system.items()).toMatchObject([{ mark: { taskId: id }, values: { isDone: false } }]);
   expect(await app.question()).toBeNull();
 });
 
@@ -113,8 +113,35 @@ it("clearing completed reminders leaves the Archive, and the same words make a n
   app.system.edit(id, { isDone: true });
   await app.sync();
   app.system.remove(id);
+  app.ports.clock.advance(MINUTE_MS);
   app.system.add("To do", { title: "Buy milk" });
   await app.sync();
   expect((await app.allTasks()).map((task) => task.status)).toEqual(["done", "open"]);
   expect(await app.question()).toBeNull();
+});
+
+it("an edit of a repeat's next reminder outlasts reopening the one before", async () => {
+  const app = await launchSyncing({ kinds });
+  await app.addTask("Water", "2027-01-07", {
+    repeatRule: { mode: "fixed", interval: 3, unit: "day" },
+  });
+  await app.sync();
+  await app.tick();
+  const [first, next] = app.system.items();
+  app.system.edit(first.id, { isDone: false });
+  app.system.edit(next.id, { title: "Water well" });
+  await app.sync();
+  expect(await app.openTasks()).toMatchObject([{ title: "Water" }, { title: "Water well" }]);
+});
+
+it("a note that is added to a reminder after its tick arrives, also days later", async () => {
+  const app = await launchSyncing({ kinds });
+  const id = app.system.add("To do", { title: "Pay the plumber" });
+  await app.sync();
+  await app.tick();
+  app.runner.stop();
+  app.system.edit(id, { notes: "In cash" });
+  app.ports.clock.advance(3 * DAY_MS);
+  await app.sync();
+  expect(await app.allTasks()).toMatchObject([{ status: "done", notes: "In cash" }]);
 });

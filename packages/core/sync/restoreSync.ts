@@ -1,20 +1,25 @@
+import { withoutTick } from "@packages/domain/sync/mergeValues";
 import { SYNC_KINDS } from "@packages/domain/sync/systemItem";
 import { eq, ne, sql } from "drizzle-orm";
 
 import { readSetting } from "../settings/setting";
 import { batches } from "../store/batches";
 import type { Db, Tx } from "../store/store";
-import { readSyncTasks, taskIdsOf } from "./linkRows";
+import { tasks } from "../task/taskTables";
+import { readSyncTasks, saveLinks, taskIdsOf } from "./linkRows";
 import { NO_SYNC, chooseSync, syncSettings } from "./syncChoice";
-import { type Link, syncAttempts, syncLinks, syncStates } from "./syncTables";
+import { type Link, syncLinks, syncStates } from "./syncTables";
 
 /** The phone knows which of its items belong to the backup's tasks, also those written since. */
 async function keepPhonesLinks({ db }: Tx, phone: Db): Promise<void> {
   const own = await phone.select().from(syncLinks).where(eq(syncLinks.isStray, false));
   const restored = await readSyncTasks(db, taskIdsOf(own));
-  const links = own
-    .filter(({ taskId }) => taskId && restored.has(taskId))
-    .map((link): Link => ({ ...link, state: "linked", alertsAt: null, synced: null }));
+  const links = own.flatMap((link): Link | [] => {
+    if (restored.has(link.taskId))
+      return { ...link, state: "linked", alertsAt: null, synced: null, repeat: null };
+    // An item that outlasts its task, kept or still in question, doesn't bring that task back.
+    return link.origin === "app" && ["taskDeleted", "unlinked"].includes(link.state) ? link : [];
+  });
   for (const batch of batches(links))
     await db
       .insert(syncLinks)
@@ -28,18 +33,30 @@ async function keepPhonesLinks({ db }: Tx, phone: Db): Promise<void> {
           collectionId: sql`excluded.collection_id`,
         },
       });
-  for (const batch of batches(await phone.select().from(syncAttempts)))
-    await db.insert(syncAttempts).values(batch).onConflictDoNothing();
+}
+
+/** A reopening that the backup had yet to send must not take back a tick that was made since. */
+async function forgetReopenings(tx: Tx): Promise<void> {
+  const open = await tx.db
+    .select({ link: syncLinks })
+    .from(syncLinks)
+    .innerJoin(tasks, eq(tasks.id, syncLinks.taskId))
+    .where(eq(tasks.status, "open"));
+  const links = open.flatMap(({ link }) =>
+    link.synced?.system.isDone ? { ...link, synced: withoutTick(link.synced) } : [],
+  );
+  await saveLinks(tx, links);
 }
 
 /**
  * Sync starts switched off. The backup may be from another phone, where the same id names another
- * event, so its links become strays: they can recognise their items, and delete nothing.
+ * event, so its links become strays: they can recognise their items, and delete nothing unasked.
  */
 export async function restoreSync(backup: Tx, phone: Db): Promise<void> {
   const { db } = backup;
   await db.update(syncLinks).set({ state: "linked" }).where(ne(syncLinks.state, "unlinked"));
-  await db.update(syncLinks).set({ isStray: true });
+  await db.update(syncLinks).set({ isStray: true, isProvisional: false, repeat: null });
+  await forgetReopenings(backup);
   await keepPhonesLinks(backup, phone);
   await db.update(syncStates).set({ syncedAt: null });
   for (const kind of SYNC_KINDS)

@@ -1,52 +1,115 @@
 import { findAgain } from "@packages/domain/sync/findAgain";
-import { type SystemItem, itemKey } from "@packages/domain/sync/systemItem";
+import { writeOf } from "@packages/domain/sync/mark";
+import { readValues } from "@packages/domain/sync/syncValues";
+import { type MarkedItem, type SystemItem, itemKey } from "@packages/domain/sync/systemItem";
 
-import { gatherSides } from "./gatherSides";
+import { type Sides, gatherSides } from "./gatherSides";
 import type { Linked } from "./linkRows";
 import { type Pair, linkKey } from "./pairs";
-import { sortOutCopies } from "./spareCopies";
+import { chosenIds } from "./syncChoice";
 import { type SyncRun, isInReach } from "./syncRun";
+import { sortOutTwins } from "./twins";
 
-/** A link whose item is gone. It is not certain when the item may only be out of sight. */
-export type Lost = Linked & { isCertain: boolean };
+/** A link whose item was not found. */
+export type Lost = Linked & {
+  /** False when the item may only be out of sight, or have another id. */
+  isCertain: boolean;
+  /** Something new has come in that may be the item, changed past recognition. */
+  mayBeRenamed: boolean;
+};
 
-const isToImport = (run: SyncRun, item: SystemItem) =>
-  (run.choice.readIds.includes(item.collectionId) || item.mark !== null) && isInReach(run, item);
+/** What was synced with one item says nothing about its twin. */
+function pairOf({ link, task }: Linked, item: SystemItem): Pair {
+  const isTwin = link.stamp && item.mark && link.stamp !== item.mark.stamp;
+  return { link: isTwin ? { ...link, synced: null, repeat: null } : link, task, item };
+}
+
+/** Pairs by id, and then by other clues. The paired items are taken out of `free`. */
+function pairUp(links: Linked[], free: Map<string, SystemItem>, zone: string) {
+  function take(candidates: Linked[], itemOf: (each: Linked) => SystemItem | undefined) {
+    const pairs: Pair[] = [];
+    const others = candidates.filter((each) => {
+      const item = itemOf(each);
+      if (item && free.delete(itemKey(item))) pairs.push(pairOf(each, item));
+      return !item;
+    });
+    return [pairs, others] as const;
+  }
+  const [byId, strays] = take(links, ({ link }) =>
+    link.isStray ? undefined : free.get(linkKey(link)),
+  );
+  const strayLinks = strays.map(({ link }) => link);
+  const found = findAgain(strayLinks, [...free.values()], zone);
+  const [byClue, alone] = take(strays, ({ link }) => found.get(link));
+  return { byId, byClue, alone };
+}
+
+function judgeAlone(
+  run: SyncRun,
+  { listed, lookedUp }: Sides,
+  { byId, alone }: ReturnType<typeof pairUp>,
+  arrivals: SystemItem[],
+): Lost[] {
+  if (alone.length === 0) return [];
+  // By name, because a backup's links may hold another phone's ids.
+  const nameOf = (item: SystemItem) => run.collections.get(item.collectionId)?.name;
+  const answered = new Set(listed.map(nameOf));
+  const withSameIds = new Set(byId.map(({ item }) => item.collectionId));
+
+  return alone.flatMap(({ link, task }) => {
+    const hasAnswered = answered.has(link.collectionName);
+    // The app's own stray is written anew. An occurrence is looked up as its series, which may go on.
+    const isMissed = link.isStray
+      ? hasAnswered && link.origin === "system" && link.state !== "unlinked"
+      : lookedUp.has(link.itemId) && (hasAnswered || !lookedUp.get(link.itemId));
+    if (!isMissed) return [];
+    const idsHold = !link.isStray && withSameIds.has(link.collectionId);
+    const couldBeIt = (item: SystemItem) =>
+      nameOf(item) === link.collectionName && item.createdAt === link.itemCreatedAt && !item.mark;
+    return {
+      link,
+      task,
+      isCertain: idsHold && hasAnswered && !lookedUp.get(link.itemId),
+      mayBeRenamed: !idsHold && link.origin === "system" && arrivals.some(couldBeIt),
+    };
+  });
+}
+
+/** The app's own open tasks come back however far ahead they are. */
+function comesIn(run: SyncRun, item: SystemItem, isOwn: boolean): boolean {
+  const { kind, choice, now } = run;
+  if (!isOwn) return choice.readIds.includes(item.collectionId) && isInReach(run, item);
+  const { due, isDone } = readValues(item.values, now.zone);
+  const isPast = kind === "calendar" && due !== null && due.date < now.date;
+  return chosenIds(choice).includes(item.collectionId) && !isDone && !isPast;
+}
 
 /** Works out what belongs together, what is gone and what is new. It changes nothing. */
 export async function surveySides(run: SyncRun) {
   const sides = await gatherSides(run);
-  const { listed, lookedUp, attempts, isBlind } = sides;
-  const { links, spares, undecided } = sortOutCopies(sides);
-  const free = new Map(sides.items);
-  for (const copy of [...spares, ...undecided]) free.delete(itemKey(copy));
+  const { listed, searched } = sides;
+  const twins = sortOutTwins(run, sides);
+  const { items: free, links, copies } = twins;
+  const paired = pairUp(links, free, run.now.zone);
+  const pairs = [...paired.byId, ...paired.byClue];
 
-  const pairs: Pair[] = [];
-  /** Pairs those for which there is an item, and gives the others. */
-  const pairUp = (candidates: Linked[], itemOf: (each: Linked) => SystemItem | undefined) =>
-    candidates.filter((each) => {
-      const item = itemOf(each);
-      if (item && free.delete(itemKey(item))) pairs.push({ ...each, item });
-      return !item;
-    });
-  const strays = pairUp(links, ({ link }) => (link.isStray ? undefined : free.get(linkKey(link))));
-  const strayLinks = strays.map(({ link }) => link);
-  const found = findAgain(strayLinks, [...free.values()], run.now.zone);
-  const alone = pairUp(strays, ({ link }) => found.get(link));
-
-  const answered = new Set(listed.map((item) => item.collectionId));
-  const lost = alone.flatMap(({ link, task }): Lost[] => {
-    if (link.isStray || !lookedUp.has(link.itemId)) return [];
-    const hasAnswered = answered.has(link.collectionId);
-    // An occurrence has no id to look up. Its series is still there, so it may just have moved far.
-    if (lookedUp.get(link.itemId)) return hasAnswered ? [{ link, task, isCertain: false }] : [];
-    return [{ link, task, isCertain: hasAnswered }];
-  });
-
+  // A person's copy of the app's item is like any other of theirs.
+  const own = pairs.flatMap(({ link, item }) => (link.origin === "app" && item.mark) || []);
+  const writes = new Set(own.map(writeOf));
+  const isOwn = (item: SystemItem): item is MarkedItem =>
+    item.mark !== null && !copies.has(item) && !writes.has(writeOf(item.mark));
   const unpaired = [...free.values()];
-  const arrivals = listed.filter((item) => free.delete(itemKey(item)) && isToImport(run, item));
-  const settlesAttempts = attempts.length > 0 && !isBlind && undecided.length === 0;
-  return { pairs, lost, unpaired, arrivals, spares, attempts, settlesAttempts, isBlind };
+  const arrivals = unpaired.filter((item) => comesIn(run, item, isOwn(item)));
+  const lost = judgeAlone(run, sides, paired, arrivals);
+  return {
+    pairs,
+    lost,
+    arrivals,
+    ownItems: new Set(unpaired.filter(isOwn)),
+    twins,
+    listed,
+    searched,
+  };
 }
 
 export type Survey = Awaited<ReturnType<typeof surveySides>>;

@@ -36,7 +36,7 @@ export const ASK_AGAIN = { mayDeleteTasks: false, mayDeleteItems: false };
 export async function chooseSync(tx: Tx, kind: SyncKind, choice: SyncChoice): Promise<void> {
   if (choice.isOn) await requirePro(tx.db, "sync");
   await writeSetting(tx, syncSettings[kind], choice);
-  await updateSyncState(tx, kind, { ...ASK_AGAIN, hasSearched: false, problem: null });
+  await updateSyncState(tx, kind, { ...ASK_AGAIN, knowsItems: false, problem: null });
   await forgetSystemAlerts(tx, kind);
 }
 
@@ -44,9 +44,9 @@ export async function switchSyncOff(tx: Tx, kind: SyncKind): Promise<void> {
   await chooseSync(tx, kind, { ...(await readSetting(tx.db, syncSettings[kind])), isOn: false });
 }
 
-/** A task that comes back from one store may have an item in the other, too far ahead to be listed. */
+/** A task that comes back from one store may have an item in the other that is not listed. */
 export async function searchOtherStoreAgain({ db }: Tx, kind: SyncKind): Promise<void> {
-  await db.update(syncStates).set({ hasSearched: false }).where(ne(syncStates.kind, kind));
+  await db.update(syncStates).set({ knowsItems: false }).where(ne(syncStates.kind, kind));
 }
 
 export async function readSyncState(db: Db, kind: SyncKind): Promise<Partial<SyncState>> {

@@ -3,6 +3,7 @@ import { isInWindow } from "@packages/domain/sync/syncWindow";
 import type { SyncKind, SystemItem } from "@packages/domain/sync/systemItem";
 import type { Moment } from "@packages/domain/time/timeZone";
 import type { Collection, ItemStore } from "@packages/platform/organizer";
+import type { Region } from "@packages/platform/region";
 
 import type { Core } from "../core";
 import { refusal } from "../refusal";
@@ -17,6 +18,7 @@ export type SyncRun = {
   choice: SyncChoice;
   state: Partial<SyncState>;
   now: Moment;
+  region: Region;
   system: ItemStore;
   collections: Map<string, Collection>;
   hasFailed: boolean;
@@ -42,6 +44,7 @@ export async function beginRun(core: Core, kind: SyncKind, choice: SyncChoice): 
     choice,
     state: await store.read((db) => readSyncState(db, kind)),
     now: currentMoment(ports.clock),
+    region: ports.region(),
     system,
     collections: new Map(collections.map((collection) => [collection.id, collection])),
     hasFailed: false,
@@ -73,4 +76,6 @@ export const isPlainlyLocked = (run: SyncRun, item: SystemItem): boolean =>
   item.seriesId !== null || !isWritable(run, item.collectionId);
 
 export const isInReach = ({ kind, now }: SyncRun, item: SystemItem): boolean =>
-  kind === "reminders" || isInWindow(dueIn(item.values.due, now.zone), now.date);
+  kind === "reminders"
+    ? !item.values.isDone
+    : isInWindow(dueIn(item.values.due, now.zone), now.date);

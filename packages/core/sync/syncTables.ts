@@ -2,18 +2,9 @@ import type { Synced } from "@packages/domain/sync/mergeValues";
 import { agree } from "@packages/domain/sync/syncValues";
 import type { Side, SyncKind } from "@packages/domain/sync/systemItem";
 import type { Instant, WallDate } from "@packages/domain/time/wallTime";
-import {
-  customType,
-  index,
-  integer,
-  primaryKey,
-  sqliteTable,
-  text,
-  unique,
-} from "drizzle-orm/sqlite-core";
+import { customType, index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 import { lists } from "../list/listTables";
-import { tasks } from "../task/taskTables";
 
 /**
  * `itemDeleted` and `taskDeleted` wait for an answer, and `removing` has had a yes. An `unlinked`
@@ -38,14 +29,19 @@ const flag = (name: string) => integer(name, { mode: "boolean" }).notNull().defa
 export const syncLinks = sqliteTable(
   "sync_links",
   {
-    id: text("id").primaryKey(),
     kind: kind(),
     state: text("state").$type<LinkState>().notNull(),
     origin: text("origin").$type<Side>().notNull(),
-    taskId: text("task_id").references(() => tasks.id, { onDelete: "set null" }),
+    /** No foreign key, since a link outlasts its task. */
+    taskId: text("task_id").notNull(),
     itemId: text("item_id").notNull(),
     occurrence: text("occurrence"),
-    /** The item's id is not to be trusted. Such a link may find its item again, and deletes nothing. */
+    /** From the item's mark. */
+    stamp: text("stamp"),
+    /** What this phone last had the mark say, so that two phones don't overwrite it in turn. */
+    repeat: text("repeat"),
+    itemCreatedAt: integer("item_created_at"),
+    /** The item's id is not to be trusted. Such a link may find its item again, and deletes nothing unasked. */
     isStray: flag("is_stray"),
     collectionId: text("collection_id").notNull(),
     collectionName: text("collection_name").notNull(),
@@ -60,7 +56,7 @@ export const syncLinks = sqliteTable(
     synced: syncedColumn("synced"),
   },
   (link) => [
-    unique("sync_links_by_task").on(link.taskId, link.kind),
+    primaryKey({ columns: [link.taskId, link.kind] }),
     index("sync_links_by_item").on(link.kind, link.itemId),
     index("sync_links_by_state").on(link.state, link.kind),
   ],
@@ -68,27 +64,14 @@ export const syncLinks = sqliteTable(
 
 export type Link = typeof syncLinks.$inferSelect;
 
-/** Noted before an item is created, and kept until it is certain that there is only one. */
-export const syncAttempts = sqliteTable(
-  "sync_attempts",
-  {
-    kind: kind(),
-    taskId: text("task_id").notNull(),
-    synced: syncedColumn("synced").notNull(),
-  },
-  (attempt) => [primaryKey({ columns: [attempt.kind, attempt.taskId, attempt.synced] })],
-);
-
-export type Attempt = typeof syncAttempts.$inferSelect;
-
 export type SyncProblem = "paused" | "denied" | "failed" | "missing";
 
 export const syncStates = sqliteTable("sync_states", {
   kind: kind().primaryKey(),
   /** Where imports go. */
   listId: text("list_id").references(() => lists.id, { onDelete: "set null" }),
-  /** Whether the system was searched for what an earlier install wrote. */
-  hasSearched: flag("has_searched"),
+  /** Every item that the app wrote is accounted for. Until then, each run searches. */
+  knowsItems: flag("knows_items"),
   mayDeleteTasks: flag("may_delete_tasks"),
   mayDeleteItems: flag("may_delete_items"),
   syncedAt: integer("synced_at"),

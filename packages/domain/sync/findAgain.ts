@@ -1,54 +1,67 @@
-import { instanceOf, seriesOf } from "../repeat/instanceIds";
+import { instanceOf } from "../repeat/instanceIds";
 import { dueToText } from "../task/due";
+import type { Instant } from "../time/wallTime";
+import { groupBy } from "./groupBy";
 import type { Synced } from "./mergeValues";
 import { readValues } from "./syncValues";
-import type { SyncValues, SystemItem } from "./systemItem";
+import type { Side, SyncValues, SystemItem } from "./systemItem";
 
 type Stray = {
-  taskId: string | null;
+  origin: Side;
+  taskId: string;
+  stamp: string | null;
   itemId: string;
   occurrence: string | null;
+  collectionId: string;
+  itemCreatedAt: Instant | null;
   synced: Synced | null;
 };
 
-type Traits = Pick<SystemItem, "id" | "occurrence" | "seriesId" | "mark"> &
-  Partial<SyncValues> & { mayBeDetached: boolean };
+type Traits = Pick<SystemItem, "id" | "occurrence" | "seriesId" | "collectionId" | "createdAt"> &
+  Partial<SyncValues> & { taskId: string | null; stamp: string | null; mayBeDetached: boolean };
 
 const when = ({ due }: Traits) => (due ? dueToText(due) : due === null && "undated");
+const idOf = ({ id, occurrence }: Traits) => occurrence === null && id;
 
 const traitsOf = (item: SystemItem, zone: string): Traits => ({
   ...item,
   ...readValues(item.values, zone),
+  taskId: item.mark?.taskId ?? null,
+  stamp: item.mark?.stamp ?? null,
   mayBeDetached: item.seriesId !== item.id,
 });
 
-const lastTraits = ({ itemId, occurrence, taskId, synced }: Stray): Traits => ({
-  ...synced?.system,
-  id: itemId,
-  occurrence,
-  seriesId: occurrence && itemId,
-  mark: taskId,
+const lastTraits = (link: Stray): Traits => ({
+  ...link,
+  ...link.synced?.system,
+  id: link.itemId,
+  seriesId: link.occurrence && link.itemId,
+  createdAt: link.itemCreatedAt,
   mayBeDetached: true,
 });
 
 /** What shows that two are the same thing, the surest first. One with a part missing doesn't count. */
 const CLUES: ((traits: Traits) => unknown[])[] = [
-  (traits) => [traits.mark, traits.title, when(traits)],
-  ({ mark }) => [mark],
-  ({ mark }) => [instanceOf(mark)],
+  (traits) => [traits.stamp, traits.title, when(traits)],
+  ({ taskId }) => [taskId],
+  ({ taskId }) => [instanceOf(taskId)],
   // EventKit's ids are unique. Android's are row numbers, which another phone uses too.
-  ({ id, occurrence }) => [id, occurrence === null, Number.isNaN(Number(id))],
+  (traits) => [idOf(traits), Number.isNaN(Number(traits.id))],
+  (traits) => [traits.createdAt, traits.title],
   (traits) => [traits.title, when(traits), String(traits.isDone)],
   ({ title, occurrence }) => [title, occurrence],
   ({ seriesId, due }) => [seriesId, due?.date],
   ({ title, due, isDone }) => [title, due?.date, String(isDone)],
-  ({ id, occurrence, title }) => [id, occurrence === null, title],
+  (traits) => [idOf(traits), traits.title],
+  (traits) => [idOf(traits), traits.collectionId, when(traits)],
+  (traits) => [traits.createdAt, traits.due && when(traits)],
   ({ seriesId, mayBeDetached }) => [seriesId, mayBeDetached],
 ];
 
-/** The instances of a repeat share a title, and can share a day. */
-const isOtherInstance = ({ taskId }: Stray, { mark }: SystemItem) =>
-  taskId && mark && seriesOf(taskId) === seriesOf(mark) && instanceOf(taskId) !== instanceOf(mark);
+/** Whatever else agrees, a marked item belongs to its own task, or to the one made from its copy. */
+const isAnothers = ({ origin, taskId, stamp }: Stray, { mark }: SystemItem) =>
+  mark &&
+  (origin === "app" ? instanceOf(mark.taskId) !== instanceOf(taskId) : mark.stamp !== stamp);
 
 /**
  * Finds the items of links whose ids no longer hold. Ids change when an account is added again, a
@@ -61,23 +74,20 @@ export function findAgain<Link extends Stray>(
 ): Map<Link, SystemItem> {
   const found = new Map<Link, SystemItem>();
   const free = new Set(items);
-  const zoneOf = (link: Link) => link.synced?.zone ?? zone;
+  const byZone = groupBy(strays, (link) => link.synced?.zone ?? zone);
 
   for (const clue of CLUES) {
     const textOf = (traits: Traits) => {
       const parts = clue(traits);
       return parts.every(Boolean) ? JSON.stringify(parts) : null;
     };
-    for (const linkZone of new Set(strays.map(zoneOf))) {
-      const waiting = new Map<string | null, Link[]>();
-      for (const link of strays) {
-        if (found.has(link) || zoneOf(link) !== linkZone) continue;
-        const text = textOf(lastTraits(link));
-        if (text) waiting.set(text, [...(waiting.get(text) ?? []), link]);
-      }
+    for (const [linkZone, links] of byZone) {
+      const unfound = links.filter((link) => !found.has(link));
+      const waiting = groupBy(unfound, (link) => textOf(lastTraits(link)));
+      waiting.delete(null);
       for (const item of free) {
-        const alike = waiting.get(textOf(traitsOf(item, linkZone))) ?? [];
-        const link = alike.find((each) => !isOtherInstance(each, item));
+        const alike: Link[] = waiting.get(textOf(traitsOf(item, linkZone))) ?? [];
+        const link = alike.find((each) => !isAnothers(each, item));
         if (!link) continue;
         alike.splice(alike.indexOf(link), 1);
         found.set(link, item);

@@ -3,7 +3,6 @@ import { describe, expect, it } from "vitest";
 
 import { taskDraftSchema } from "../task/taskSchema";
 import { eventDue, eventTimes } from "./eventTimes";
-import { splitMark, withMark } from "./mark";
 import { afterSending, mergeValues, syncedAs } from "./mergeValues";
 import { FIELDS, dueIn, readValues } from "./syncValues";
 
@@ -94,17 +93,6 @@ it("any text from the system makes a valid task, unchanged by saving", () =>
       );
       expect(taskDraftSchema.parse({ title, notes })).toMatchObject({ title, notes });
     }),
-  ));
-
-it("a mark comes off the notes without a trace", () =>
-  fc.assert(
-    fc.property(
-      fc.string({ unit: fc.constantFrom("a", " ", "\n", "<br>") }),
-      fc.uuid({ version: 4 }),
-      (notes, mark) => {
-        expect(splitMark(withMark(notes, mark))).toEqual({ notes, mark });
-      },
-    ),
   ));
 
 it("an event is read back on the day and time for which it was written", () => {

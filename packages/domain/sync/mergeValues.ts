@@ -1,4 +1,6 @@
 import type { Instant } from "../time/wallTime";
+import type { Mark } from "./mark";
+import { isAsStamped, stampedAt } from "./stamp";
 import { FIELDS, type Field, agreeOn, fieldsOf, pick, readValues } from "./syncValues";
 import type { ItemValues, Side, SyncValues } from "./systemItem";
 
@@ -20,11 +22,24 @@ export const syncedAs = (app: SyncValues, system: ItemValues, zone: string): Syn
   sending: {},
 });
 
+/** As if both sides had last been open, so that a tick on either counts and nothing is reopened. */
+export const withoutTick = ({
+  app,
+  system,
+  zone,
+  sending: { isDone: _, ...sending },
+}: Synced): Synced => ({
+  app: { ...app, isDone: false },
+  system: { ...system, isDone: false },
+  zone,
+  sending,
+});
+
 type Sides = {
-  /** Null for a pair that meets for the first time, where every difference is a conflict. */
+  /** Null for a pair that meets for the first time. */
   synced: Synced | null;
   app: { values: SyncValues; editedAt: Instant };
-  system: { values: ItemValues; editedAt: Instant | null };
+  system: { values: ItemValues; editedAt: Instant | null; mark: Mark | null };
   origin: Side;
   zone: string;
 };
@@ -41,6 +56,17 @@ function newerSide({ app, system, origin }: Sides): Side {
   return system.editedAt > app.editedAt ? "system" : "app";
 }
 
+/** With no synced values, the stamp tells which side has changed. A tick counts from either. */
+function firstWinner(sides: Sides, field: Field, theirs: SyncValues): Side {
+  const { app, system } = sides;
+  if (field === "isDone") return theirs.isDone ? "system" : "app";
+  if (!system.mark) return newerSide(sides);
+  const { stamp } = system.mark;
+  // A task from a backup can be older than its item.
+  if (app.editedAt < stampedAt(stamp) || isAsStamped(stamp, field, app.values)) return "system";
+  return isAsStamped(stamp, field, theirs) ? "app" : newerSide(sides);
+}
+
 /** Field by field, the side that changed wins; if both did, the newer; on a tie, the origin. */
 export function mergeValues(sides: Sides): Merged {
   const { synced, origin, zone } = sides;
@@ -51,7 +77,7 @@ export function mergeValues(sides: Sides): Merged {
 
   function winnerOf(field: Field): Side | "zone" | null {
     if (agreeOn(field, ours, theirs)) return null;
-    if (!synced) return newerSide(sides);
+    if (!synced) return firstWinner(sides, field, theirs);
     const isSending = field in synced.sending;
     if (isSending && agreeOn(field, synced.app, inOldZone)) return "app";
     const appChanged = isSending || !agreeOn(field, ours, synced.app);

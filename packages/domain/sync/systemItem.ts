@@ -1,12 +1,13 @@
 import type { Due } from "../task/due";
 import type { Instant } from "../time/wallTime";
+import type { Mark } from "./mark";
 
 export const SYNC_KINDS = ["calendar", "reminders"] as const;
 export type SyncKind = (typeof SYNC_KINDS)[number];
 
 export type Side = "app" | "system";
 
-/** What is synced. An event is never done. */
+/** What is synced. An event is done only when its mark says so. */
 export type SyncValues = { title: string; notes: string; due: Due | null; isDone: boolean };
 
 /** As the system holds them: a time may be an instant, and a text may break a task's limits. */
@@ -21,8 +22,9 @@ export type SystemItem = {
   seriesId: string | null;
   collectionId: string;
   values: ItemValues;
-  /** The id of the task that the app wrote this for. */
-  mark: string | null;
+  mark: Mark | null;
+  /** Only for a reminder. It outlasts a change of id. */
+  createdAt: Instant | null;
   /** Android gives none. */
   editedAt: Instant | null;
   completedAt: Instant | null;
@@ -30,6 +32,10 @@ export type SystemItem = {
   minutes: number | null;
   alertsAt: Instant[];
 };
+
+export type MarkedItem = SystemItem & { mark: Mark };
+
+export const isMarked = (item: SystemItem): item is MarkedItem => item.mark !== null;
 
 export const itemKey = ({ id, occurrence }: Pick<SystemItem, "id" | "occurrence">): string =>
   occurrence === null ? id : `${id}@${occurrence}`;

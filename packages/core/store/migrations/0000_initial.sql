@@ -136,21 +136,16 @@ CREATE TABLE `shares` (
 	FOREIGN KEY (`list_id`) REFERENCES `lists`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
-CREATE TABLE `sync_attempts` (
-	`kind` text NOT NULL,
-	`task_id` text NOT NULL,
-	`synced` text NOT NULL,
-	PRIMARY KEY(`kind`, `task_id`, `synced`)
-);
---> statement-breakpoint
 CREATE TABLE `sync_links` (
-	`id` text PRIMARY KEY NOT NULL,
 	`kind` text NOT NULL,
 	`state` text NOT NULL,
 	`origin` text NOT NULL,
-	`task_id` text,
+	`task_id` text NOT NULL,
 	`item_id` text NOT NULL,
 	`occurrence` text,
+	`stamp` text,
+	`repeat` text,
+	`item_created_at` integer,
 	`is_stray` integer DEFAULT false NOT NULL,
 	`collection_id` text NOT NULL,
 	`collection_name` text NOT NULL,
@@ -160,16 +155,15 @@ CREATE TABLE `sync_links` (
 	`rests_from` text,
 	`task_updated_at` integer,
 	`synced` text,
-	FOREIGN KEY (`task_id`) REFERENCES `tasks`(`id`) ON UPDATE no action ON DELETE set null
+	PRIMARY KEY(`task_id`, `kind`)
 );
 --> statement-breakpoint
 CREATE INDEX `sync_links_by_item` ON `sync_links` (`kind`,`item_id`);--> statement-breakpoint
 CREATE INDEX `sync_links_by_state` ON `sync_links` (`state`,`kind`);--> statement-breakpoint
-CREATE UNIQUE INDEX `sync_links_by_task` ON `sync_links` (`task_id`,`kind`);--> statement-breakpoint
 CREATE TABLE `sync_states` (
 	`kind` text PRIMARY KEY NOT NULL,
 	`list_id` text,
-	`has_searched` integer DEFAULT false NOT NULL,
+	`knows_items` integer DEFAULT false NOT NULL,
 	`may_delete_tasks` integer DEFAULT false NOT NULL,
 	`may_delete_items` integer DEFAULT false NOT NULL,
 	`synced_at` integer,

@@ -33,8 +33,8 @@ export function DeletionSheet({ question }: { question: DeletionQuestion }) {
   return (
     <Sheet title={questionTitle(question, t)} subtitle={t(`sync.${kind}.${state}`)}>
       <Rows>
-        {entries.slice(0, NAMED).map(({ linkId, title }) => (
-          <Row key={linkId} icon={SYNC_ICONS[kind]} label={title} />
+        {entries.slice(0, NAMED).map(({ taskId, title }) => (
+          <Row key={taskId} icon={SYNC_ICONS[kind]} label={title} />
         ))}
         {entries.length > NAMED && (
           <Row label={t("sync.more", { count: entries.length - NAMED })} />

@@ -1,7 +1,7 @@
 import { useCallback, useState } from "react";
 
+import { previewSync } from "@packages/core/sync/previewSync";
 import { type SyncChoice, chooseSync, chosenIds } from "@packages/core/sync/syncChoice";
-import { previewSync } from "@packages/core/sync/syncOnce";
 import type { SyncKind } from "@packages/domain/sync/systemItem";
 import type { Collection } from "@packages/platform/organizer";
 

@@ -5,7 +5,7 @@ import {
   eventDue,
   eventTimes,
 } from "@packages/domain/sync/eventTimes";
-import { splitMark, withMark } from "@packages/domain/sync/mark";
+import { patchedNotes, splitMark, withMark } from "@packages/domain/sync/mark";
 import type { Span } from "@packages/domain/sync/syncWindow";
 import type { SystemItem } from "@packages/domain/sync/systemItem";
 import type { Due } from "@packages/domain/task/due";
@@ -52,9 +52,10 @@ function itemOf(event: ExpoCalendarEvent, clock = eventClock(), isOneOfMany = fa
       title: event.title ?? "",
       notes,
       due: eventDue(start, isAllDay, clock),
-      isDone: false,
+      isDone: mark?.isDone === true,
     },
     mark,
+    createdAt: null,
     editedAt: lastModifiedDate ? instantFrom(lastModifiedDate) : null,
     completedAt: null,
     minutes: Math.round((end - start) / MINUTE_MS),
@@ -104,7 +105,7 @@ export const createEventStore = (): ItemStore => ({
     for (const { id } of events) counts.set(id, (counts.get(id) ?? 0) + 1);
     return events.map((event) => itemOf(event, clock, counts.get(event.id) !== 1));
   },
-  async listMarked(ids, spans) {
+  async search(ids, spans) {
     const events = (await Promise.all(spans.map((span) => eventsIn(ids, span)))).flat();
     return events
       .filter((event) => splitMark(event.notes ?? "").mark)
@@ -129,11 +130,11 @@ export const createEventStore = (): ItemStore => ({
       await calendar.createEvent({ ...details, alarms: [], availability: Availability.FREE }),
     );
   },
-  async update(id, { title, notes, due }) {
+  async update(id, { title, due, ...inNotes }) {
     const event = await ExpoCalendarEvent.get(id);
     await event.update({
       ...(title !== undefined && { title }),
-      ...(notes !== undefined && { notes: withMark(notes, splitMark(event.notes ?? "").mark) }),
+      ...(Object.keys(inNotes).length > 0 && { notes: patchedNotes(event.notes ?? "", inNotes) }),
       ...(due && timeFields(due, timesOf(event))),
     });
     return itemOf(event);

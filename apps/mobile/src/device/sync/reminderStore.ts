@@ -42,6 +42,7 @@ function itemOf(reminder: ExpoCalendarReminder, zone = currentZone()): SystemIte
       isDone: reminder.completed === true,
     },
     mark: splitMark(reminder.url ?? "").mark,
+    createdAt: optionalInstant(reminder.creationDate),
     editedAt: optionalInstant(reminder.lastModifiedDate),
     completedAt: optionalInstant(reminder.completionDate),
     minutes: null,
@@ -81,8 +82,7 @@ function itemsOf(reminders: ExpoCalendarReminder[]): SystemItem[] {
 export const createReminderStore = (): ItemStore => ({
   collections: async () => (await getCalendars(EntityTypes.REMINDER)).map(collectionOf),
   list: async (ids) => itemsOf(await remindersIn(ids, ReminderStatus.INCOMPLETE)),
-  listMarked: async (ids) =>
-    itemsOf((await remindersIn(ids, null)).filter(({ url }) => splitMark(url ?? "").mark)),
+  search: async (ids) => itemsOf(await remindersIn(ids, null)),
   async find(id) {
     const reminder = await ExpoCalendarReminder.get(id).catch(nullWhen("ERR_REMINDER_NOT_FOUND"));
     return reminder && itemOf(reminder);
@@ -94,10 +94,12 @@ export const createReminderStore = (): ItemStore => ({
       await list.createReminder({ title, notes, url: markText(mark), ...(due && dueFields(due)) }),
     );
   },
-  async update(id, { isDone, due, ...texts }) {
+  async update(id, { isDone, due, repeat, ...texts }) {
     const reminder = await ExpoCalendarReminder.get(id);
+    const { mark } = splitMark(reminder.url ?? "");
     await reminder.update({
       ...texts,
+      ...(mark && repeat !== undefined && { url: markText({ ...mark, repeat }) }),
       ...(isDone !== undefined && { completed: isDone }),
       ...(due !== undefined && dueFields(due, reminder)),
     });

@@ -1,0 +1,67 @@
+import { instanceOf } from "@packages/domain/repeat/instanceIds";
+import { type Fold, foldTwins } from "@packages/domain/sync/foldTwins";
+import { fieldsOf } from "@packages/domain/sync/syncValues";
+import { type SystemItem, isMarked, itemKey } from "@packages/domain/sync/systemItem";
+import { v7 as newId } from "uuid";
+
+import type { Sides } from "./gatherSides";
+import { dropLinks, saveLinks } from "./linkRows";
+import { isLiving, linkKey, linkWithoutTask } from "./pairs";
+import { type SyncRun, isLocked } from "./syncRun";
+
+/** Both sides as they will be once twins are folded. A person's `copies` come last. */
+export function sortOutTwins({ now }: SyncRun, sides: Sides) {
+  const marked = [...sides.items.values()].filter(isMarked);
+  const stamped = sides.links.flatMap(({ link }) => (link.stamp && !link.isStray ? link : []));
+  const origins = new Map(stamped.map((link) => [linkKey(link), link.origin]));
+  const own = sides.links.filter(({ link }) => link.origin === "app");
+  const living = new Set(own.filter(isLiving).map(({ task }) => task.id));
+  const { folds, copies } = foldTwins(
+    marked.filter((item) => origins.get(itemKey(item)) !== "system"),
+    {
+      hasTask: ({ mark }) => living.has(mark.taskId),
+      isLinked: (item) => origins.has(itemKey(item)),
+    },
+    now.zone,
+  );
+
+  const items = new Map(sides.items);
+  for (const { kept } of folds) items.set(itemKey(kept), kept);
+  for (const item of [...folds.flatMap(({ spares }) => spares), ...copies])
+    items.delete(itemKey(item));
+  for (const copy of copies) items.set(itemKey(copy), copy);
+
+  // The one item that is left belongs to the living task, not to one that Undo took back.
+  const replaced = folds.flatMap(({ kept }) => {
+    const rivals = own.filter(
+      ({ link }) => instanceOf(link.taskId) === instanceOf(kept.mark.taskId),
+    );
+    return rivals.some(isLiving)
+      ? rivals.flatMap((each) => (living.has(each.link.taskId) ? [] : each.link))
+      : [];
+  });
+  const links = sides.links.filter(({ link }) => !replaced.includes(link));
+  return { items, links, folds, replaced, copies: new Set<SystemItem>(copies) };
+}
+
+/** A spare goes only once the kept item has its edits. What is locked stays, without a task. */
+async function removeSpares(run: SyncRun, { kept, edits, spares }: Fold): Promise<void> {
+  const hasEdits = fieldsOf(edits).length > 0;
+  const touched = hasEdits ? [kept, ...spares] : spares;
+  const locks = await Promise.all(touched.map((item) => isLocked(run, item)));
+  if (locks.includes(undefined)) return;
+  if (locks.includes(true)) {
+    const links = spares.map((item) => linkWithoutTask(run, item, newId(), "unlinked"));
+    return run.write((tx) => saveLinks(tx, links));
+  }
+  if (hasEdits && !(await run.tolerate(run.system.update(kept.id, edits)))) return;
+  for (const { id } of spares) await run.tolerate(run.system.remove(id));
+}
+
+export async function removeTwins(
+  run: SyncRun,
+  { folds, replaced }: ReturnType<typeof sortOutTwins>,
+) {
+  if (replaced.length > 0) await run.write((tx) => dropLinks(tx, run.kind, replaced));
+  for (const fold of folds) await removeSpares(run, fold);
+}

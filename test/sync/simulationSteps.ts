@@ -1,0 +1,39 @@
+import fc from "fast-check";
+
+export const kindsOn = (system) => (system === "ios" ? ["calendar", "reminders"] : ["calendar"]);
+
+const WEIGHTS = {
+  create: 5,
+  edit: 9,
+  tick: 3,
+  advance: 5,
+  undo: 3,
+  remove: 2,
+  sync: 8,
+  crash: 4,
+  answer: 2,
+  backUp: 2,
+  restore: 1,
+  reinstall: 1,
+  changeIds: 1,
+  setUpAgain: 1,
+  sleep: 1,
+};
+
+export const stepsFor = (system) =>
+  fc.array(
+    fc.noShrink(
+      fc.noBias(
+        fc.record({
+          action: fc.constantFrom(
+            ...Object.entries(WEIGHTS).flatMap(([name, weight]) => Array(weight).fill(name)),
+          ),
+          side: fc.constantFrom("app", ...kindsOn(system)),
+          field: fc.constantFrom("title", "notes", "due"),
+          reads: fc.constantFrom("good", "good", "good", "failed", "empty", "empty"),
+          number: fc.nat(999),
+        }),
+      ),
+    ),
+    { maxLength: 110, size: "max" },
+  );
