@@ -105,7 +105,9 @@ it("fires on the first arrival when the system made no report on registering", a
 
 it("finds out its side of a silent region from the background when it is next opened", async () => {
   const app = await launchAt(OFFICE);
-  await app.ports.geofences.defineTask((report) => report.isInside && hearGeofence(app, report));
+  await app.ports.geofences.defineTask(
+    async (report) => report.isInside && hearGeofence(app, report),
+  );
   app.ports.lifecycle.setForeground(false);
   await addTask(app, "Unpack bag", ARRIVING_HOME);
   await app.runner.reconcile();
