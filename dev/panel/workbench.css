@@ -1,5 +1,5 @@
 /* For the panel's own elements. The app's views bring their reset with them. */
-:where(h1, h2, h3, p, ul, ol, fieldset, legend, button, input, select, textarea) {
+:where(h1, h2, h3, p, ul, ol, figure, fieldset, legend, button, input, select, textarea) {
   box-sizing: border-box;
   margin: 0;
   padding: 0;
