@@ -1,0 +1,97 @@
+import { useEffect, useRef } from "react";
+
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from "@gorhom/bottom-sheet";
+import { BackHandler, Platform, Pressable, StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useWording } from "../../hooks/useWording";
+import { oncePerDoubleTap } from "./doubleTap";
+import { type OpenSheet, closeSheet, forgetSheet } from "./sheets";
+
+const MOTION = { duration: 220 };
+
+const Background = ({ style }: BottomSheetBackgroundProps) => (
+  <Animated.View style={style}>
+    <View className="flex-1 rounded-t-xl bg-card" />
+  </Animated.View>
+);
+
+const Handle = () => <View className="my-2.5 h-1 w-10 self-center rounded-full bg-line" />;
+
+export function SlidingSheet({
+  sheet: { id, content, isClosing },
+  isOnTop,
+}: {
+  sheet: OpenSheet;
+  isOnTop: boolean;
+}) {
+  const { t } = useWording();
+  const { top, bottom } = useSafeAreaInsets();
+  const sheet = useRef<BottomSheet>(null);
+  const index = useSharedValue(-1);
+  const dimming = useAnimatedStyle(() => ({ opacity: (index.get() + 1) * 0.45 }));
+
+  useEffect(() => {
+    if (!isClosing) return;
+    sheet.current?.forceClose();
+    // A sheet that is closed before it has been measured never reports back.
+    const timer = setTimeout(() => forgetSheet(id), MOTION.duration);
+    return () => clearTimeout(timer);
+  }, [id, isClosing]);
+
+  useEffect(() => {
+    if (!isOnTop || Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      closeSheet();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOnTop]);
+
+  return (
+    <View
+      collapsable={false}
+      aria-hidden={!isOnTop}
+      className={`absolute inset-0 items-center ${isOnTop ? "" : "pointer-events-none"}`}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, dimming]}>
+        <Pressable
+          role="button"
+          aria-label={t("common.dismiss")}
+          onPress={oncePerDoubleTap(closeSheet)}
+          className="flex-1 bg-night"
+        />
+      </Animated.View>
+      <View className="w-full max-w-content flex-1" style={styles.passThrough}>
+        <BottomSheet
+          ref={sheet}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animatedIndex={index}
+          animationConfigs={MOTION}
+          topInset={top + 24}
+          enablePanDownToClose
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          onClose={() => forgetSheet(id)}
+        >
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ paddingBottom: bottom }}
+          >
+            <View collapsable={false} className={isOnTop ? "" : "pointer-events-none"}>
+              {content}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ passThrough: { pointerEvents: "box-none" } });
