@@ -173,6 +173,28 @@ test("place: it waits for the permission, then notifies on arrival and not befor
   await expect(notification).toHaveCount(1);
 });
 
+test("any colour: the sliders and the code follow each other, and the hue outlasts grey", async ({
+  app,
+}) => {
+  const slider = (name) => app.sheet.getByRole("slider", { name });
+  await app.launch();
+  await app.pressControl("Unlock Pro");
+  await app.openTab("Lists");
+  await app.button("New list").click();
+  await app.sheet.getByRole("radio", { name: "Any colour" }).click();
+
+  await app.field("Colour code").fill("#004000");
+  await expect(slider("Hue")).toHaveAttribute("aria-valuenow", "120");
+  await app.drag(slider("Brightness"), { x: 190, y: 0 });
+  await expect(app.field("Colour code")).toHaveValue("#00ff00");
+  await app.drag(slider("Saturation"), { x: -190, y: 0 });
+  await expect(app.field("Colour code")).toHaveValue("#ffffff");
+  await app.drag(slider("Saturation"), { x: 190, y: 0 });
+  await expect(app.field("Colour code")).toHaveValue("#00ff00");
+  await slider("Hue").click();
+  await expect(app.field("Colour code")).toHaveValue("#00ffff");
+});
+
 test("refund: a colour, a place and a template stay, and can be removed but not changed", async ({
   app,
 }) => {

@@ -1,8 +1,8 @@
 import { useState } from "react";
 
 import { readColorCode } from "@packages/domain/pro/legibleColor";
-import { StyleSheet, View } from "react-native";
-import ColorPicker, { HueSlider, Panel1 } from "reanimated-color-picker";
+import { type HsvColor, colord } from "colord";
+import { View } from "react-native";
 
 import { useWording } from "../../hooks/useWording";
 import { type Scheme, Theme } from "../../theme/Theme";
@@ -11,6 +11,7 @@ import { Sheet } from "../common/Sheet";
 import { SheetButtons } from "../common/SheetButtons";
 import { closeSheet } from "../common/sheets";
 import { Text } from "../common/Text";
+import { ColorSlider } from "./ColorSlider";
 import { useListColor } from "./useListColor";
 
 const SCHEMES: Scheme[] = ["light", "dark"];
@@ -31,12 +32,21 @@ export function ColorSheet({ value, onPick }: { value: string; onPick(colorHex: 
   const { t } = useWording();
   const [colorHex, setColorHex] = useState(value);
   const [code, setCode] = useState(value);
+  // Kept beside the code, which forgets the hue on the way through grey or black.
+  const [hsv, setHsv] = useState<HsvColor>(() => colord(value).toHsv());
   const [error, setError] = useState<string>();
 
   function change(text: string) {
     setCode(text);
     setError(undefined);
-    setColorHex((before) => readColorCode(text) ?? before);
+    const typed = readColorCode(text);
+    if (!typed) return;
+    setColorHex(typed);
+    setHsv(colord(typed).toHsv());
+  }
+  function slide(next: HsvColor) {
+    change(colord(next).toHex());
+    setHsv(next);
   }
   function pick() {
     if (!readColorCode(code)) return setError(t("pro.colorCodeInvalid"));
@@ -46,21 +56,11 @@ export function ColorSheet({ value, onPick }: { value: string; onPick(colorHex: 
 
   return (
     <Sheet title={t("pro.anyColor")} subtitle={t("pro.colorHint")}>
-      <ColorPicker
-        value={colorHex}
-        onCompleteJS={({ hex }) => change(hex)}
-        sliderThickness={44}
-        thumbSize={32}
-        boundedThumb
-        style={styles.picker}
-      >
-        <Panel1
-          accessibilityLabel={t("pro.shade")}
-          accessibilityHint={t("pro.shadeHint")}
-          style={styles.panel}
-        />
-        <HueSlider accessibilityLabel={t("pro.hue")} style={styles.slider} />
-      </ColorPicker>
+      <View className="gap-1">
+        <ColorSlider part="h" color={hsv} onChange={slide} />
+        <ColorSlider part="s" color={hsv} onChange={slide} />
+        <ColorSlider part="v" color={hsv} onChange={slide} />
+      </View>
       <View className="flex-row gap-3">
         {SCHEMES.map((scheme) => (
           <View key={scheme} className="h-13 flex-1 overflow-hidden rounded-md border border-line">
@@ -83,9 +83,3 @@ export function ColorSheet({ value, onPick }: { value: string; onPick(colorHex: 
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  picker: { gap: 12 },
-  panel: { height: 168, borderRadius: 12 },
-  slider: { borderRadius: 22 },
-});
