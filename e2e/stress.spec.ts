@@ -1,7 +1,13 @@
 import fc from "fast-check";
 
 import { cameraRollPhoto, storedImages } from "./capturePhotos";
-import { atRest, doubleTap, loseMediaFiles, watchDatabase } from "./support/roughHands";
+import {
+  atRest,
+  doubleTap,
+  doubleTapAt,
+  loseMediaFiles,
+  watchDatabase,
+} from "./support/roughHands";
 import { expect, test } from "./support/test";
 
 const TITLES = ["Chore one", "Chore two", "Chore three"];
@@ -125,16 +131,19 @@ test("stress: random taps, restarts and a clock that goes back lose no task", as
   app,
   page,
 }) => {
+  test.slow();
   const leaveSettings = page.getByRole("button", { name: "Hide controls" });
   const rolls = fc.sample(fc.noBias(fc.nat()), { seed: 3, numRuns: 40 });
   // Time passes by steps and each tap waits for the last, so a seed takes one path on any machine.
   await app.controls((panel) => panel.getByLabel("Stop the clock").check());
   await app.setClock("2027-01-07T10:00");
+  // A recording would last as long as the machine takes.
+  await app.setPermission("microphone", "denied");
   for (const [step, roll] of rolls.entries()) {
     const controls = await atRest(page);
     const { name, x, y } = controls[roll % controls.length];
     if (!/Delete|Language/.test(name))
-      await page.mouse.click(x, y, { clickCount: step % 3 ? 1 : 2 });
+      await (step % 3 ? page.mouse.click(x, y) : doubleTapAt(page, { x, y }, () => atRest(page)));
     // The control panel stands in for the system's settings.
     if (await leaveSettings.isVisible()) await leaveSettings.click();
     if (step % 5 !== 4) continue;

@@ -1,12 +1,20 @@
 import { type Locator, type Page, expect } from "@playwright/test";
 
-/** The second half comes once the first has had its effect, stamped 150 ms later on any machine. */
 export async function doubleTap(target: Locator, hasHadEffect: () => Promise<unknown>) {
   await target.hover();
   const box = await target.boundingBox();
   if (!box) throw new Error("There is nothing to tap");
-  const browser = await target.page().context().newCDPSession(target.page());
-  const place = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  const middle = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  await doubleTapAt(target.page(), middle, hasHadEffect);
+}
+
+/** The second half comes once the first has had its effect, stamped 150 ms later on any machine. */
+export async function doubleTapAt(
+  page: Page,
+  place: { x: number; y: number },
+  hasHadEffect: () => Promise<unknown>,
+) {
+  const browser = await page.context().newCDPSession(page);
   const seconds = Date.now() / 1000;
 
   async function tap(clickCount: number, timestamp: number) {
