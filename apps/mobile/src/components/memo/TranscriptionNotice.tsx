@@ -24,9 +24,9 @@ export function TranscriptionNotice({ transcription }: { transcription: Transcri
   }
   if (status === "owed" || isInstalling) {
     return (
-      <View className="mb-2 flex-row items-center gap-2">
+      <View className="mb-2 flex-row flex-wrap items-center gap-x-2">
         <Spinner />
-        <Text size="detail" tone="muted" aria-live="polite" className="flex-1">
+        <Text size="detail" tone="muted" aria-live="polite" className="grow basis-32">
           {t(isInstalling ? "memo.installing" : "memo.transcribing")}
         </Text>
         <Chip label={t("common.cancel")} onPress={drop} />
