@@ -29,9 +29,12 @@ function findParagraphs(lines: Line[]): Line[][] {
 function guttersOf(paragraph: Line[], lines: Line[], prose: Set<Line>): number[] {
   // Otherwise the lines to its left could be labels, and it their values.
   const isSurelyProse = paragraph.some(({ text }) => /\p{L}{4}[.!?] \p{Lu}/u.test(text));
+  const top = Math.min(...paragraph.map((line) => line.top));
+  const bottom = Math.max(...paragraph.map((line) => line.bottom));
+  const near = lines.filter((line) => line.bottom > top && line.top < bottom);
   return [-1, 1].flatMap((side) => {
     const rows = paragraph.map((line) =>
-      lines.filter((other) => areBeside(line, other) && (other.left - line.left) * side > 0),
+      near.filter((other) => areBeside(line, other) && (other.left - line.left) * side > 0),
     );
     const count = (isWanted: (line: Line) => boolean) =>
       new Set(rows.flatMap((row) => row.find(isWanted) ?? [])).size;
@@ -44,6 +47,7 @@ function guttersOf(paragraph: Line[], lines: Line[], prose: Set<Line>): number[]
 }
 
 function crosses(line: Line, gutter: number): boolean {
+  if (line.right < gutter || line.left > gutter) return false;
   const overhang = Math.min(gutter - line.left, line.right - gutter);
   return overhang > Math.min(OVERHANG * heightOf(line), widthOf(line) / 4);
 }

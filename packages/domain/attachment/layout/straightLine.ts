@@ -14,10 +14,9 @@ export const areBeside = (a: Line, b: Line) =>
 export const areLevel = (a: Line, b: Line) => Math.abs(levelOf(a) - levelOf(b)) < heightOf(a) / 2;
 
 /** `lines` are sorted from the top. */
-export const lineUnder = (line: Line, lines: Line[], gap = LINE_GAP) =>
-  lines.find(
-    (other) =>
-      levelOf(other) > levelOf(line) &&
-      other.top - line.bottom < gap * heightOf(line) &&
-      shareWidth(line, other),
+export function lineUnder(line: Line, lines: Line[], gap = LINE_GAP): Line | undefined {
+  const reach = line.bottom + gap * heightOf(line);
+  return lines.find(
+    (other) => other.top > line.top && other.top < reach && shareWidth(line, other),
   );
+}

@@ -14,6 +14,7 @@ export const isWordy = (line: Line) => wordCount(line) > 1 && !isValue(line);
 export function findTableLines(lines: Line[], prose: Set<Line | undefined>): Line[] {
   const isHeading = (line: Line) => prose.has(lineUnder(line, lines, HEADING_GAP));
   return lines.filter((line) => {
+    if (prose.has(line)) return false;
     const row = lines.filter((other) => areLevel(line, other));
     if (row.length < 2 || row.some((cell) => prose.has(cell))) return false;
     if (lines.some((other) => prose.has(other) && areBeside(line, other))) return false;
