@@ -19,7 +19,13 @@ export function createThing({ name, id, values, sides, repeatRule }) {
   let unsyncedReopenings = [];
   let mustExist = true;
   let isParted = false;
-  let isSetBack = false;
+  let isContested = false;
+
+  /** Undo takes the next instance back, and a second tick makes it with other values. */
+  function contestNextInstances({ taskId }) {
+    for (const key of edits.keys()) if (stepsBetween(taskId, key) > 0) edits.delete(key);
+    isContested = true;
+  }
 
   return {
     name,
@@ -28,10 +34,11 @@ export function createThing({ name, id, values, sides, repeatRule }) {
     edited(copy, field, value) {
       const key = `${keyOf(copy)} ${field}`;
       const editors = new Set(edits.get(key)?.editors).add(copy.side);
-      edits.set(key, { value, editors: isSetBack ? editors.add("backup") : editors });
+      edits.set(key, { value, editors: isContested ? editors.add("unknown") : editors });
     },
     ticked(copy, copies) {
       const key = keyOf(copy);
+      if (repeatRule && reopened.has(key)) contestNextInstances(copy);
       ticked.add(key);
       if (!unsyncedReopenings.some((each) => keyOf(each) === key && each.side !== copy.side))
         done.add(key);
@@ -43,8 +50,7 @@ export function createThing({ name, id, values, sides, repeatRule }) {
       done.delete(keyOf(copy));
       reopened.add(keyOf(copy));
       unsyncedReopenings.push(copy);
-      // Undo takes the next instance back.
-      if (repeatRule) for (const { editors } of edits.values()) editors.add("undo").add(copy.side);
+      if (repeatRule) contestNextInstances(copy);
     },
     /** The person deleted it somewhere, or told the app to delete or keep it. */
     parted() {
@@ -59,13 +65,13 @@ export function createThing({ name, id, values, sides, repeatRule }) {
     },
     synced() {
       unsyncedReopenings = [];
-      isSetBack = false;
+      isContested = false;
       for (const [key, { editors }] of edits) if (editors.size > 1) edits.delete(key);
     },
     /** What the app alone knew is gone, and these copies are left. */
     setBack(left) {
       edits.clear();
-      isSetBack = true;
+      isContested = true;
       const saysDone = (copy) => copy.isDone && !(isTask(copy) && reopened.has(keyOf(copy)));
       const stillDone = left.filter(saysDone).map(keyOf);
       for (const key of done) if (!stillDone.includes(key)) done.delete(key);
@@ -74,7 +80,7 @@ export function createThing({ name, id, values, sides, repeatRule }) {
         : left.length > 0 && left.every(isOpen);
     },
 
-    check(copies) {
+    check(copies, deletedUnasked) {
       const places = copies.map((copy) => `${copy.side} ${keyOf(copy)}`);
       expect(places, `${name} is doubled`).toEqual([...new Set(places)]);
       const tasks = copies.filter(isTask);
@@ -84,6 +90,7 @@ export function createThing({ name, id, values, sides, repeatRule }) {
         expect(ticked, `${name} was ticked by nobody`).toContain(keyOf(copy));
       if (isParted) return;
 
+      expect(deletedUnasked, `${name} was deleted by nobody`).toEqual([]);
       for (const copy of copies) {
         const hasTick = Boolean(id) || copy.side !== "calendar";
         if (hasTick && done.has(keyOf(copy)))

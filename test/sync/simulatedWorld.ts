@@ -37,6 +37,7 @@ export async function createWorld(system) {
   const { organizer, clock } = app.ports;
   const things = [];
   const keptTaskIds = new Set();
+  const agreedTaskIds = new Set();
   let backup = null;
   let edits = 0;
   let nights = 0;
@@ -167,6 +168,13 @@ export async function createWorld(system) {
     },
     restore: (step) => backup && startOver(step, backup),
     async reinstall(step) {
+      // On another Android phone, the same row numbers name other events.
+      if (system === "android" && step.number % 4 === 0) {
+        const ids = organizer.items().map(({ id }) => id);
+        for (const id of ids) organizer.edit(id, { id: `old ${id}` });
+        for (const [index, id] of ids.entries())
+          organizer.edit(`old ${id}`, { id: ids.at(index - 1) });
+      }
       app = await reinstall(app);
       app.runner.stop();
       await startOver(step, step.number % 3 ? backup : null);
@@ -207,12 +215,20 @@ export async function createWorld(system) {
         await app.sync();
         for (let asked = await app.question(); asked; asked = await app.question()) {
           await app.answer("delete");
+          for (const { taskId } of asked.entries) agreedTaskIds.add(taskId);
           for (const thing of askedAbout(asked)) thing.replaced(asked);
         }
       }
     },
     async check() {
-      for (const thing of things) thing.check(await copiesOf(thing));
+      const deleted = (await app.allTasks()).filter(
+        ({ id, status }) => status === "deleted" && !agreedTaskIds.has(id),
+      );
+      for (const thing of things)
+        thing.check(
+          await copiesOf(thing),
+          deleted.filter(({ title }) => title.startsWith(thing.name)),
+        );
       const written = organizer.writes.log;
       written.length = 0;
       app.store.onChange((tables) => written.push(...tables));

@@ -1,3 +1,4 @@
+import { instanceOf } from "@packages/domain/repeat/instanceIds";
 import { importSpan, searchSpans } from "@packages/domain/sync/syncWindow";
 import { type SystemItem, itemKey } from "@packages/domain/sync/systemItem";
 import { momentAt } from "@packages/domain/time/timeZone";
@@ -11,7 +12,7 @@ import {
   readUnsentTasks,
   readWatchedLinks,
 } from "./linkRows";
-import { linkKey, newLink } from "./pairs";
+import { isLiving, isUnlinked, linkKey, newLink } from "./pairs";
 import { chosenIds } from "./syncChoice";
 import { type SyncRun, isInReach, isWritable, needed } from "./syncRun";
 import type { Link } from "./syncTables";
@@ -54,6 +55,23 @@ async function withNamedLinks(db: Db, run: SyncRun, watched: Linked[], items: Sy
   return [...links.values()];
 }
 
+/** An instance that Undo took back, and a second tick made again, inherits the link. */
+async function withHeirs({ kind, now, read }: SyncRun, links: Linked[]): Promise<Linked[]> {
+  const left = links.filter(
+    (each) =>
+      each.link.origin === "app" && !isLiving(each) && !isUnlinked(each) && each.link.itemId,
+  );
+  if (left.length === 0) return links;
+  const linked = new Set(links.map(({ link }) => link.taskId));
+  const byInstance = new Map(left.map(({ link }) => [instanceOf(link.taskId), link]));
+  const unsent = await read((db) => readUnsentTasks(db, kind, now.date));
+  const heirs = unsent.flatMap((task): Linked | [] => {
+    const link = !linked.has(task.id) && byInstance.get(instanceOf(task.id));
+    return link ? { task, link: { ...link, taskId: task.id, isStray: true } } : [];
+  });
+  return [...links, ...heirs];
+}
+
 export type Sides = {
   listed: SystemItem[];
   /** What a search found, or null when none was needed. */
@@ -72,7 +90,8 @@ export async function gatherSides(run: SyncRun, isUnsure = !run.state.knowsItems
   const watched = await run.read((db) => readWatchedLinks(db, kind, watchedOn(run)));
   const searched = isUnsure ? await search(run, watched) : null;
   const items = new Map([...listed, ...(searched ?? [])].map((item) => [itemKey(item), item]));
-  const links = await run.read((db) => withNamedLinks(db, run, watched, [...items.values()]));
+  const named = await run.read((db) => withNamedLinks(db, run, watched, [...items.values()]));
+  const links = await withHeirs(run, named);
 
   // A list can be wrongly empty, and an event can have moved, so absence from it proves nothing.
   const unlisted = links

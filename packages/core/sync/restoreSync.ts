@@ -1,6 +1,6 @@
 import { withoutTick } from "@packages/domain/sync/mergeValues";
 import { SYNC_KINDS } from "@packages/domain/sync/systemItem";
-import { eq, ne, sql } from "drizzle-orm";
+import { and, eq, ne, or, sql } from "drizzle-orm";
 
 import { readSetting } from "../settings/setting";
 import { batches } from "../store/batches";
@@ -12,7 +12,10 @@ import { type Link, syncLinks, syncStates } from "./syncTables";
 
 /** The phone knows which of its items belong to the backup's tasks, also those written since. */
 async function keepPhonesLinks({ db }: Tx, phone: Db): Promise<void> {
-  const own = await phone.select().from(syncLinks).where(eq(syncLinks.isStray, false));
+  const own = await phone
+    .select()
+    .from(syncLinks)
+    .where(and(eq(syncLinks.isStray, false), ne(syncLinks.state, "itemDeleted")));
   const restored = await readSyncTasks(db, taskIdsOf(own));
   const links = own.flatMap((link): Link | [] => {
     if (restored.has(link.taskId))
@@ -35,14 +38,17 @@ async function keepPhonesLinks({ db }: Tx, phone: Db): Promise<void> {
       });
 }
 
-/** A reopening that the backup had yet to send must not take back a tick that was made since. */
+/**
+ * Only a reminder that is open reopens a restored task. An event's mark, or a reopening that the
+ * backup had yet to send, may be older than a tick that was made since.
+ */
 async function forgetReopenings(tx: Tx): Promise<void> {
-  const open = await tx.db
+  const rows = await tx.db
     .select({ link: syncLinks })
     .from(syncLinks)
     .innerJoin(tasks, eq(tasks.id, syncLinks.taskId))
-    .where(eq(tasks.status, "open"));
-  const links = open.flatMap(({ link }) =>
+    .where(or(eq(tasks.status, "open"), eq(syncLinks.kind, "calendar")));
+  const links = rows.flatMap(({ link }) =>
     link.synced?.system.isDone ? { ...link, synced: withoutTick(link.synced) } : [],
   );
   await saveLinks(tx, links);

@@ -123,6 +123,7 @@ describe.each(["calendar", "reminders", "calendar reminders"])("with %s", (names
     await app.runner.settle();
     expect(await app.question()).not.toBeNull();
     await app.tick();
+    expect(await app.question()).toBeNull();
     await importBytes(app, backup);
     await app.start(...kinds);
     expect(await app.openTasks()).toMatchObject([{ title: "Rent, raised", repeatRule }]);
@@ -180,4 +181,18 @@ describe("on Android, after a reinstall and a restore, an imported event", () =>
     await app.answer("delete");
     expect(await app.inApp()).toEqual(["Dr Weber 2027-01-12"]);
   });
+});
+
+it("a restored task stays done when its reminder is, whatever its event last heard", async () => {
+  const app = await launchSyncing({ kinds: ["calendar", "reminders"] });
+  const id = await app.addTask("Pay rent", "2027-01-09");
+  await app.runner.settle();
+  await app.tick();
+  const backup = await exportBytes(app);
+  await app.write((tx) => reopenTask(tx, id));
+  await app.runner.settle();
+  await importBytes(app, backup);
+  app.system.edit(app.system.items().at(-1).id, { isDone: true });
+  await app.start("calendar", "reminders");
+  expect(await app.openTasks()).toEqual([]);
 });

@@ -31,15 +31,11 @@ export function sortOutTwins({ now }: SyncRun, sides: Sides) {
     items.delete(itemKey(item));
   for (const copy of copies) items.set(itemKey(copy), copy);
 
-  // The one item that is left belongs to the living task, not to one that Undo took back.
-  const replaced = folds.flatMap(({ kept }) => {
-    const rivals = own.filter(
-      ({ link }) => instanceOf(link.taskId) === instanceOf(kept.mark.taskId),
-    );
-    return rivals.some(isLiving)
-      ? rivals.flatMap((each) => (living.has(each.link.taskId) ? [] : each.link))
-      : [];
-  });
+  // An instance's one item belongs to its living task, not to one that Undo took back.
+  const instances = new Set([...living].map(instanceOf));
+  const replaced = own
+    .map(({ link }) => link)
+    .filter(({ taskId }) => !living.has(taskId) && instances.has(instanceOf(taskId)));
   const links = sides.links.filter(({ link }) => !replaced.includes(link));
   return { items, links, folds, replaced, copies: new Set<SystemItem>(copies) };
 }
