@@ -1,4 +1,5 @@
 import type { SyncKind } from "@packages/domain/sync/systemItem";
+import { type Due, dueToText } from "@packages/domain/task/due";
 import { and, eq, inArray } from "drizzle-orm";
 
 import { hasPro } from "../pro/proGate";
@@ -14,7 +15,7 @@ const ASKING = ["itemDeleted", "taskDeleted"] as const;
 export type DeletionQuestion = {
   kind: SyncKind;
   state: (typeof ASKING)[number];
-  entries: { taskId: string; title: string }[];
+  entries: { taskId: string; title: string; due: Due | null }[];
 };
 
 const readAsking = (db: Db, { kind, state }: Omit<DeletionQuestion, "entries">) =>
@@ -22,6 +23,9 @@ const readAsking = (db: Db, { kind, state }: Omit<DeletionQuestion, "entries">) 
     .select()
     .from(syncLinks)
     .where(and(eq(syncLinks.state, state), eq(syncLinks.kind, kind)));
+
+const sortText = ({ due, title }: DeletionQuestion["entries"][number]) =>
+  `${due ? dueToText(due) : "undated"} ${title}`;
 
 /** The next question that waits for an answer. None is asked while its sync is off or paused. */
 export async function readDeletionQuestion(db: Db): Promise<DeletionQuestion | null> {
@@ -33,11 +37,12 @@ export async function readDeletionQuestion(db: Db): Promise<DeletionQuestion | n
     if (!(await readSetting(db, syncSettings[topic.kind])).isOn || !(await hasPro(db))) continue;
     const links = await readAsking(db, topic);
     const tasks = await readSyncTasks(db, taskIdsOf(links));
-    const entries = links.map(({ taskId, synced }) => ({
-      taskId,
-      title: tasks.get(taskId)?.title ?? synced?.app.title ?? "",
-    }));
-    return { ...topic, entries };
+    const entries = links.map(({ taskId, synced }) => {
+      const [task, item] = [tasks.get(taskId), synced?.system];
+      const doomed = topic.state === "itemDeleted" ? (task ?? item) : (item ?? task);
+      return { taskId, title: doomed?.title ?? "", due: doomed?.due ?? null };
+    });
+    return { ...topic, entries: entries.sort((a, b) => (sortText(a) < sortText(b) ? -1 : 1)) };
   }
   return null;
 }

@@ -1,7 +1,11 @@
+import { useState } from "react";
+
 import { type DeletionQuestion, answerDeletion } from "@packages/core/sync/deletionQuestions";
 import type { Translate } from "@packages/i18n/translate";
+import { ChevronDown } from "lucide-react-native";
 
 import { useCore } from "../../hooks/useCore";
+import { useNow } from "../../hooks/useNow";
 import { useWording } from "../../hooks/useWording";
 import { Row, Rows } from "../common/Row";
 import { Sheet } from "../common/Sheet";
@@ -11,7 +15,9 @@ import { Text } from "../common/Text";
 import { attempt } from "../common/toast";
 import { SYNC_ICONS } from "./syncIcons";
 
-const NAMED = 6;
+// Few at first, so that the buttons are in view on a small phone.
+const NAMED_AT_FIRST = 3;
+const NAMED_PER_TAP = 20;
 
 export const questionTitle = ({ kind, state, entries }: DeletionQuestion, t: Translate): string =>
   t(state === "itemDeleted" ? "sync.deleteTasks" : `sync.${kind}.deleteItems`, {
@@ -19,9 +25,11 @@ export const questionTitle = ({ kind, state, entries }: DeletionQuestion, t: Tra
   });
 
 export function DeletionSheet({ question }: { question: DeletionQuestion }) {
-  const { t } = useWording();
+  const { t, formats } = useWording();
   const { store, runner } = useCore();
   const { kind, state, entries } = question;
+  const today = useNow().date;
+  const [named, setNamed] = useState(NAMED_AT_FIRST);
 
   const answer = (given: "delete" | "keep") => () =>
     attempt(async () => {
@@ -33,11 +41,20 @@ export function DeletionSheet({ question }: { question: DeletionQuestion }) {
   return (
     <Sheet title={questionTitle(question, t)} subtitle={t(`sync.${kind}.${state}`)}>
       <Rows>
-        {entries.slice(0, NAMED).map(({ taskId, title }) => (
-          <Row key={taskId} icon={SYNC_ICONS[kind]} label={title} />
+        {entries.slice(0, named).map(({ taskId, title, due }) => (
+          <Row
+            key={taskId}
+            icon={SYNC_ICONS[kind]}
+            label={title}
+            value={due ? formats.due(due, today) : undefined}
+          />
         ))}
-        {entries.length > NAMED && (
-          <Row label={t("sync.more", { count: entries.length - NAMED })} />
+        {entries.length > named && (
+          <Row
+            icon={ChevronDown}
+            label={t("sync.more", { count: entries.length - named })}
+            onPress={() => setNamed(named + NAMED_PER_TAP)}
+          />
         )}
       </Rows>
       <Text size="detail" tone="muted">
