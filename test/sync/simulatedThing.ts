@@ -16,6 +16,8 @@ export function createThing({ name, id, values, sides, repeatRule }) {
   const done = new Set();
   const ticked = new Set();
   const reopened = new Set();
+  const keptTaskIds = new Set();
+  let wasChanged = false;
   let unsyncedReopenings = [];
   let mustExist = true;
   let isParted = false;
@@ -33,6 +35,7 @@ export function createThing({ name, id, values, sides, repeatRule }) {
     /** What one side alone has edited must end as that side left it. */
     edited(copy, field, value) {
       const key = `${keyOf(copy)} ${field}`;
+      wasChanged ||= field !== "notes";
       const editors = new Set(edits.get(key)?.editors).add(copy.side);
       edits.set(key, { value, editors: isContested ? editors.add("unknown") : editors });
     },
@@ -53,7 +56,8 @@ export function createThing({ name, id, values, sides, repeatRule }) {
       if (repeatRule) contestNextInstances(copy);
     },
     /** The person deleted it somewhere, or told the app to delete or keep it. */
-    parted() {
+    parted(kept = []) {
+      for (const { taskId } of kept) keptTaskIds.add(taskId);
       isParted = true;
     },
     /** An item changed past recognition came in anew, and the person let its old task go. */
@@ -80,7 +84,9 @@ export function createThing({ name, id, values, sides, repeatRule }) {
         : left.length > 0 && left.every(isOpen);
     },
 
-    check(copies, deletedUnasked) {
+    check(all, deletedUnasked) {
+      // Asked about an import that had changed past recognition, the person chose to have both.
+      const copies = all.filter((copy) => id || !(wasChanged && keptTaskIds.has(copy.taskId)));
       const places = copies.map((copy) => `${copy.side} ${keyOf(copy)}`);
       expect(places, `${name} is doubled`).toEqual([...new Set(places)]);
       const tasks = copies.filter(isTask);

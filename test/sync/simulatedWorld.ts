@@ -36,7 +36,6 @@ export async function createWorld(system) {
   app.runner.stop();
   const { organizer, clock } = app.ports;
   const things = [];
-  const keptTaskIds = new Set();
   const agreedTaskIds = new Set();
   let backup = null;
   let edits = 0;
@@ -44,7 +43,7 @@ export async function createWorld(system) {
 
   async function copiesOf({ name }) {
     const tasks = (await app.allTasks())
-      .filter(({ id, status }) => status !== "deleted" && !keptTaskIds.has(id))
+      .filter(({ status }) => status !== "deleted")
       .map((task) => ({ ...task, side: "app", taskId: task.id, isDone: task.status === "done" }));
     const items = organizer.items().map(({ id, mark, values, minutes }) => ({
       ...mark,
@@ -158,9 +157,8 @@ export async function createWorld(system) {
       const question = await app.question();
       if (!question) return;
       const answer = number % 3 ? "delete" : "keep";
-      for (const thing of askedAbout(question)) thing.parted();
-      if (answer === "keep" && question.state === "itemDeleted")
-        for (const { taskId } of question.entries) keptTaskIds.add(taskId);
+      const kept = answer === "keep" ? question.entries : [];
+      for (const thing of askedAbout(question)) thing.parted(kept);
       await app.answer(answer);
     },
     async backUp() {

@@ -8,7 +8,5 @@ export const batches = <Item>(items: readonly Item[], size = BATCH_SIZE): Item[]
   );
 
 /** The rows for any number of ids. */
-export const readInBatches = async <Row>(
-  ids: string[],
-  read: (batch: string[]) => Promise<Row[]>,
-) => (await Promise.all(batches([...new Set(ids)]).map(read))).flat();
+export const readInBatches = async <Id, Row>(ids: Id[], read: (batch: Id[]) => Promise<Row[]>) =>
+  (await Promise.all(batches([...new Set(ids)]).map(read))).flat();

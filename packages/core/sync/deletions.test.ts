@@ -68,6 +68,18 @@ describe("the first deletion", () => {
     expect(app.inSystem()).toEqual(["Kept event 2027-11-10T10:00"]);
     expect(await app.question()).toBeNull();
   });
+
+  it("answered with Keep while an account is loaded anew, doubles nothing", async () => {
+    const app = await withEvents(titles(3));
+    for (const { id } of app.system.items()) app.system.remove(id);
+    await app.sync();
+    await app.answer("keep");
+    for (const title of titles(3)) app.addEvent(title, "2027-11-10T10:00");
+    await app.sync();
+    await app.editTask("Event 0", { title: "Synced again" });
+    await app.sync();
+    expect(await app.inApp()).toEqual(app.inSystem());
+  });
 });
 
 describe("after a confirmed deletion", () => {

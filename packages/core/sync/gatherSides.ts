@@ -42,14 +42,17 @@ async function withNamedLinks(db: Db, run: SyncRun, watched: Linked[], items: Sy
   const unknown = items.filter((item) => !keys.has(itemKey(item)));
   const ids = unknown.map((item) => item.id);
   const taskIds = unknown.flatMap((item) => item.mark?.taskId ?? []);
-  const [byItem, byTask, markedTasks] = await Promise.all([
+  const times = unknown.flatMap((item) => item.createdAt ?? []);
+  const [byItem, byTask, byTime, markedTasks] = await Promise.all([
     readLinksBy(db, run.kind, "itemId", ids),
     readLinksBy(db, run.kind, "taskId", taskIds),
+    readLinksBy(db, run.kind, "itemCreatedAt", times),
     readSyncTasks(db, taskIds),
   ]);
   const unknownKeys = new Set(unknown.map(itemKey));
   const named = byItem.filter(({ link }) => unknownKeys.has(linkKey(link)));
-  const links = new Map([...watched, ...named, ...byTask].map((each) => [each.link.taskId, each]));
+  const stored = [...watched, ...named, ...byTask, ...byTime];
+  const links = new Map(stored.map((each) => [each.link.taskId, each]));
   for (const [id, task] of markedTasks)
     if (!links.has(id)) links.set(id, { task, link: newLink(run, id, "app", null) });
   return [...links.values()];

@@ -1,6 +1,6 @@
 import type { SyncKind } from "@packages/domain/sync/systemItem";
 import { allDay } from "@packages/domain/task/due";
-import type { WallDate } from "@packages/domain/time/wallTime";
+import { type WallDate, addDays } from "@packages/domain/time/wallTime";
 import {
   type SQL,
   and,
@@ -61,8 +61,13 @@ export function readWatchedLinks(db: Db, kind: SyncKind, today: WallDate): Promi
   return selectLinked(db, kind, isWatched);
 }
 
-export const readLinksBy = (db: Db, kind: SyncKind, column: "itemId" | "taskId", ids: string[]) =>
-  readInBatches(ids, (batch) => selectLinked(db, kind, inArray(syncLinks[column], batch)));
+export const readLinksBy = (
+  db: Db,
+  kind: SyncKind,
+  column: "itemId" | "taskId" | "itemCreatedAt",
+  keys: (string | number)[],
+) =>
+  readInBatches(keys, (batch) => selectLinked(db, kind, inArray(sql`${syncLinks[column]}`, batch)));
 
 export async function readSyncTasks(db: Db, ids: string[]): Promise<Map<string, SyncTask>> {
   const rows = await readInBatches(ids, (batch) =>
@@ -115,12 +120,20 @@ export async function dropLinks({ db }: Tx, kind: SyncKind, links: Link[]): Prom
     await db.delete(syncLinks).where(and(eq(syncLinks.kind, kind), inArray(syncLinks.taskId, ids)));
 }
 
-/** The items are gone and the tasks stay, without being written again. */
+/** The items are gone and the tasks stay, without being written again, unless an item returns. */
 export async function keepTasksAlone(tx: Tx, links: Link[]): Promise<void> {
   await endEvents(tx.db, links);
-  const rest = { restsFrom: tx.now.date, taskUpdatedAt: null, alertsAt: null, synced: null };
-  await saveLinks(
-    tx,
-    links.map((link) => ({ ...link, ...rest, state: "unlinked", isStray: true })),
-  );
+  const alone = links.map((link): Link => {
+    const due = link.kind === "calendar" && link.synced?.system.due;
+    const restsFrom = due ? addDays(due.date, 1) : tx.now.date;
+    return {
+      ...link,
+      state: "unlinked",
+      isStray: true,
+      restsFrom,
+      taskUpdatedAt: null,
+      alertsAt: null,
+    };
+  });
+  await saveLinks(tx, alone);
 }

@@ -63,9 +63,8 @@ async function skipAhead(tx: Tx, id: string, steps: number): Promise<string | un
 
 async function rejoin(rejoining: Rejoining, item: MarkedItem): Promise<void> {
   const { tx, run, itemOf, result } = rejoining;
-  const { taskId, repeat } = item.mark;
-  // A done item that still holds the rule was ticked outside the app, and its repeat goes on.
-  const isToDo = result.arrivals.delete(item) || (item.values.isDone && repeat !== "");
+  const { taskId } = item.mark;
+  const isToDo = result.arrivals.delete(item);
   const series = await readSeries(tx.db, taskId);
   const living = series.filter(({ status }) => status !== "deleted");
   const stepsFrom = ({ id }: { id: string }) => stepsBetween(id, taskId);
@@ -107,9 +106,9 @@ export async function rejoinSeries(run: SyncRun, survey: Survey): Promise<Rejoin
       if (!known.has(series) && !items.some(({ mark }) => mark.repeat)) continue;
       const oldestFirst = items.sort((a, b) => stepsBetween(b.mark.taskId, a.mark.taskId));
       const waiting = (await readSeries(tx.db, series)).filter(({ id }) => !itemOf.has(id));
-      // A daily repeat leaves hundreds that are done, which are not worth a query each.
+      // A daily repeat leaves hundreds that are over, which are not worth a query each.
       const matters = (item: MarkedItem) =>
-        !item.values.isDone ||
+        result.arrivals.has(item) ||
         item === oldestFirst.at(-1) ||
         waiting.some(({ id }) => stepsBetween(id, item.mark.taskId) === 0);
       for (const item of oldestFirst.filter(matters))

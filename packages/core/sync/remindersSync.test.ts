@@ -91,15 +91,18 @@ it("a recurring reminder is ticked once Undo has passed, and its task follows it
   expect(await app.allTasks()).toMatchObject([{ status: "open", due: { date: "2027-01-14" } }]);
 });
 
-it("weeks later, either side can reopen what was done", async () => {
+it("weeks later, and under new ids, either side can reopen what was done", async () => {
   const app = await launchSyncing({ kinds });
-  const ids = [await app.addTask("Here"), await app.addTask("There")];
+  const here = await app.addTask("Here");
+  app.system.add("To do", { title: "There" });
   await app.sync();
-  for (const id of ids) await app.write((tx) => completeTask(tx, id));
+  for (const { id } of await app.allTasks()) await app.write((tx) => completeTask(tx, id));
   await app.sync();
   app.ports.clock.advance(20 * DAY_MS);
+  await app.sync();
+  for (const { id } of app.system.items()) app.system.edit(id, { id: `new ${id}` });
 
-  await app.write((tx) => reopenTask(tx, ids[0]));
+  await app.write((tx) => reopenTask(tx, here));
   app.system.edit(app.item("There").id, { isDone: false });
   await app.sync();
   expect((await app.allTasks()).map((task) => task.status)).toEqual(["open", "open"]);

@@ -5,7 +5,7 @@ import { type MarkedItem, type SystemItem, itemKey } from "@packages/domain/sync
 
 import { type Sides, gatherSides } from "./gatherSides";
 import type { Linked } from "./linkRows";
-import { type Pair, linkKey } from "./pairs";
+import { type Pair, isLiving, isUnlinked, linkKey } from "./pairs";
 import { chosenIds } from "./syncChoice";
 import { type SyncRun, isInReach } from "./syncRun";
 import { sortOutTwins } from "./twins";
@@ -18,10 +18,14 @@ export type Lost = Linked & {
   mayBeRenamed: boolean;
 };
 
-/** What was synced with one item says nothing about its twin. */
-function pairOf({ link, task }: Linked, item: SystemItem): Pair {
-  const isTwin = link.stamp && item.mark && link.stamp !== item.mark.stamp;
-  return { link: isTwin ? { ...link, synced: null, repeat: null } : link, task, item };
+function pairOf(linked: Linked, item: SystemItem): Pair {
+  let { link } = linked;
+  // What was synced with one item says nothing about its twin.
+  if (link.stamp && item.mark && link.stamp !== item.mark.stamp)
+    link = { ...link, synced: null, repeat: null };
+  // The task was kept when its item seemed gone, as while an account is loaded anew.
+  if (link.isStray && isUnlinked(linked) && isLiving(linked)) link = { ...link, state: "linked" };
+  return { link, task: linked.task, item };
 }
 
 /** Pairs by id, and then by other clues. The paired items are taken out of `free`. */
@@ -81,7 +85,9 @@ function comesIn(run: SyncRun, item: SystemItem, isOwn: boolean): boolean {
   if (!isOwn) return choice.readIds.includes(item.collectionId) && isInReach(run, item);
   const { due, isDone } = readValues(item.values, now.zone);
   const isPast = kind === "calendar" && due !== null && due.date < now.date;
-  return chosenIds(choice).includes(item.collectionId) && !isDone && !isPast;
+  // A done reminder that still holds a rule was ticked outside the app, and its repeat goes on.
+  const isOver = isPast || (isDone && !item.mark?.repeat);
+  return chosenIds(choice).includes(item.collectionId) && !isOver;
 }
 
 /** Works out what belongs together, what is gone and what is new. It changes nothing. */
