@@ -106,17 +106,23 @@ export async function pullEdits(run: SyncRun, pairs: Pair[]): Promise<LivingPair
 export async function pushEdits(run: SyncRun, pair: LivingPair): Promise<void> {
   const { link, task, item } = pair;
   const { synced } = link;
-  if (!synced || (fieldsOf(synced.sending).length === 0 && !repeatPatch(pair))) return;
+  const inMark = repeatPatch(pair);
+  if (!synced || (fieldsOf(synced.sending).length === 0 && !inMark)) return;
   const locked = await isLocked(run, item);
   if (locked === undefined) return;
   const takesTick = run.kind === "reminders" && isWritable(run, item.collectionId);
   const allowed = fieldsOf(synced.sending).filter(
     (field) => !locked || (field === "isDone" && takesTick),
   );
-  const sent = { ...pick(synced.app, allowed), ...(!locked && repeatPatch(pair)) };
+  const sent = { ...pick(synced.app, allowed), ...(!locked && inMark) };
   const isEmpty = Object.keys(sent).length === 0;
   const saved = isEmpty ? item : await run.tolerate(run.system.update(item.id, sent));
   if (!saved) return;
-  const next = { ...link, isLocked: locked, synced: afterSending(synced, sent, saved.values) };
+  const next = {
+    ...link,
+    ...inMark,
+    isLocked: locked,
+    synced: afterSending(synced, sent, saved.values),
+  };
   await run.write((tx) => saveLinks(tx, [refreshed(run, next, saved, task)]));
 }

@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { type DeletionQuestion, answerDeletion } from "@packages/core/sync/deletionQuestions";
 import type { Translate } from "@packages/i18n/translate";
-import { ChevronDown } from "lucide-react-native";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
 
 import { useCore } from "../../hooks/useCore";
 import { useNow } from "../../hooks/useNow";
