@@ -1,4 +1,5 @@
 import { previewSync } from "@packages/core/sync/previewSync";
+import { updateSyncState } from "@packages/core/sync/syncChoice";
 import { syncOnce } from "@packages/core/sync/syncOnce";
 import { completeTask, reopenTask } from "@packages/core/task/completeTask";
 import { deleteTasks } from "@packages/core/task/deleteTasks";
@@ -136,10 +137,13 @@ export async function createWorld(system) {
       if (side === "app") await app.write((tx) => deleteTasks(tx, [copy]));
       else organizer.remove(copy.id);
     }),
-    async sync({ reads }) {
+    /** A reminder's edit reaches the calendar in a second run, which half the time has yet to come. */
+    async sync({ reads, number }) {
       setReads(reads);
       await app.sync();
-      if (reads === "good") for (const thing of things) thing.synced();
+      if (reads !== "good" || number % 2) return;
+      await app.sync();
+      for (const thing of things) thing.synced();
     },
     /** The app dies after a write to the system, before it can record it. */
     async crash({ reads, number }) {
@@ -190,6 +194,7 @@ export async function createWorld(system) {
         const shown = await previewSync(app, kind, CHOICES[kind]);
         await app.switchOn(kind);
         await syncOnce(app, kind, CHOICES[kind], () => {});
+        await app.write((tx) => updateSyncState(tx, kind, { syncedAt: clock.now() }));
         expect(await countCreated(), `The count for ${kind} was wrong`).toEqual({
           tasks: before.tasks + shown.tasks,
           items: before.items + shown.items,

@@ -9,10 +9,11 @@ import { readWording } from "../settings/wording";
 import { findShareOfList } from "../share/shareRows";
 import type { Tx } from "../store/store";
 import { createTasks } from "../task/createTasks";
-import { readSyncTasks, saveLinks } from "./linkRows";
+import { backdateTasks, readSyncTasks, saveLinks } from "./linkRows";
 import { newLink, refreshed } from "./pairs";
 import { readSyncState, searchOtherStoreAgain, updateSyncState } from "./syncChoice";
 import type { SyncRun } from "./syncRun";
+import type { Link } from "./syncTables";
 
 const LIST_COLORS = { calendar: PRESET_COLORS.blue, reminders: PRESET_COLORS.violet };
 
@@ -27,6 +28,14 @@ async function ensureImportList(tx: Tx, { kind, region }: SyncRun): Promise<stri
   });
   await updateSyncState(tx, kind, { listId });
   return listId;
+}
+
+/** The app's reminder that shows up after the search has been reopened, so its event is to follow. */
+function reopenedEventLink(run: SyncRun, { origin, taskId, synced }: Link): Link | [] {
+  if (run.kind !== "reminders" || origin !== "app" || !synced || !run.state.knowsItems) return [];
+  const done = { ...synced.app, isDone: true };
+  const link = newLink(run, taskId, "app", syncedAs(done, done, synced.zone));
+  return { ...link, kind: "calendar", restsFrom: run.now.date };
 }
 
 /** What is among `own`, which an earlier install wrote, comes back as the app's task, with the id it had. */
@@ -48,12 +57,17 @@ export async function importItems(tx: Tx, run: SyncRun, items: SystemItem[], own
       : newLink(run, id, "system", syncedAs(values, item.values, zone));
     return {
       draft: { ...values, id, listId, eventMinutes: mark ? null : item.minutes },
+      editedAt: mark && item.editedAt,
       link: refreshed(run, link, item, asNew),
     };
   });
   const drafts = imports.map(({ draft }) => draft);
   const links = imports.map(({ link }) => link);
   await createTasks(tx, drafts, "sync");
-  await saveLinks(tx, links);
+  await backdateTasks(
+    tx,
+    imports.flatMap(({ draft, editedAt }) => (editedAt ? { ...draft, updatedAt: editedAt } : [])),
+  );
+  await saveLinks(tx, [...links, ...links.flatMap((link) => reopenedEventLink(run, link))]);
   if (marks.length > 0) await searchOtherStoreAgain(tx, run.kind);
 }

@@ -18,6 +18,7 @@ import {
 
 import { batches, readInBatches } from "../store/batches";
 import type { Db, Tx } from "../store/store";
+import { UNEDITED, updateTasks } from "../task/taskRows";
 import { type Task, tasks } from "../task/taskTables";
 import { asOneColumn } from "./asOneColumn";
 import { type Link, syncLinks } from "./syncTables";
@@ -104,6 +105,15 @@ export async function saveLinks({ db }: Tx, links: Link[]): Promise<void> {
       .insert(syncLinks)
       .values(batch)
       .onConflictDoUpdate({ target: [syncLinks.taskId, syncLinks.kind], set: EVERY_COLUMN });
+}
+
+/** What a task takes from one store is as old as the edit there, or it would beat the other's newer one. */
+export async function backdateTasks(tx: Tx, edits: Pick<Task, "id" | "listId" | "updatedAt">[]) {
+  const cases = edits.map((edit) => sql`when ${edit.id} then ${edit.updatedAt}`);
+  await updateTasks(tx, edits, {
+    ...UNEDITED,
+    updatedAt: sql`case ${id} ${sql.join(cases, sql` `)} end`,
+  });
 }
 
 /** A task whose event is gone is an ordinary task, which can be overdue. */

@@ -7,7 +7,7 @@ import type { Tx } from "../store/store";
 import { completeTask, reopenTask } from "../task/completeTask";
 import { editTask } from "../task/editTask";
 import { UNEDITED, updateTasks } from "../task/taskRows";
-import { type SyncTask, readSyncTasks, saveLinks } from "./linkRows";
+import { type SyncTask, backdateTasks, readSyncTasks, saveLinks } from "./linkRows";
 import { type Pair, isLiving, isSameLink, refreshed, repeatOf, valuesOf } from "./pairs";
 import { type SyncRun, isLocked, isWritable } from "./syncRun";
 
@@ -64,6 +64,8 @@ async function takeEdits(tx: Tx, task: SyncTask, item: SystemItem, merged: Merge
   if (isDone)
     await completeTask(tx, task.id, { source: "sync", at: item.completedAt ?? undefined });
   if (isDone === false) await reopenTask(tx, task.id, "sync");
+  if (item.editedAt && !merged.isZoneShift && fieldsOf(merged.toApp).length > 0)
+    await backdateTasks(tx, [{ ...task, updatedAt: Math.max(item.editedAt, task.updatedAt + 1) }]);
 }
 
 /** Merges with the tasks as they are now, since one may have been edited while the system was read. */

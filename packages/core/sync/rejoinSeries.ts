@@ -36,6 +36,7 @@ async function pairWith(
   if (isNew)
     await updateTasks(tx, [await requireTask(tx.db, id)], {
       due,
+      updatedAt: item.editedAt ?? tx.now.instant,
       ...readRepeatCode(item.mark.repeat, due),
     });
   const task = await requireTask(tx.db, id);

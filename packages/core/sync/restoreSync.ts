@@ -49,7 +49,9 @@ async function forgetReopenings(tx: Tx): Promise<void> {
     .innerJoin(tasks, eq(tasks.id, syncLinks.taskId))
     .where(or(eq(tasks.status, "open"), eq(syncLinks.kind, "calendar")));
   const links = rows.flatMap(({ link }) =>
-    link.synced?.system.isDone ? { ...link, synced: withoutTick(link.synced) } : [],
+    link.synced?.system.isDone || link.synced?.app.isDone
+      ? { ...link, synced: withoutTick(link.synced) }
+      : [],
   );
   await saveLinks(tx, links);
 }
@@ -60,7 +62,13 @@ async function forgetReopenings(tx: Tx): Promise<void> {
  */
 export async function restoreSync(backup: Tx, phone: Db): Promise<void> {
   const { db } = backup;
-  await db.update(syncLinks).set({ state: "linked" }).where(ne(syncLinks.state, "unlinked"));
+  const { state, origin } = syncLinks;
+  // The question about an import stands, since what may have replaced it has come in already.
+  const lapses = or(ne(state, "itemDeleted"), eq(origin, "app"));
+  await db
+    .update(syncLinks)
+    .set({ state: "linked" })
+    .where(and(ne(state, "unlinked"), lapses));
   await db.update(syncLinks).set({ isStray: true, isProvisional: false, repeat: null });
   await forgetReopenings(backup);
   await keepPhonesLinks(backup, phone);

@@ -196,3 +196,35 @@ it("a restored task stays done when its reminder is, whatever its event last hea
   await app.start("calendar", "reminders");
   expect(await app.openTasks()).toEqual([]);
 });
+
+it("a reminder that is reopened after a reinstall stays open, though its event says done", async () => {
+  const before = await launchSyncing({ kinds: ["calendar", "reminders"] });
+  await before.addTask("Pay rent", "2027-01-09");
+  await before.runner.settle();
+  await before.tick();
+  const app = await reinstall(before);
+  await app.start("calendar", "reminders");
+  app.system.edit(app.system.items().at(-1).id, { isDone: false });
+  await app.runner.settle();
+  expect(await app.openTasks()).toHaveLength(1);
+  expect(app.system.items().map(({ values }) => values.isDone)).toEqual([false, false]);
+});
+
+it.each([false, true])(
+  "of an event's edit and a reminder's, the newer wins (reinstalled: %s)",
+  async (isNew) => {
+    const before = await launchSyncing({ kinds: ["calendar", "reminders"] });
+    before.runner.stop();
+    await before.addTask("Pay rent", "2027-01-09");
+    await before.sync();
+    for (const [index, { id }] of before.system.items().entries()) {
+      before.ports.clock.advance(1000);
+      before.system.edit(id, { title: `Edit ${index}` });
+    }
+    before.ports.clock.advance(1000);
+    const app = isNew ? await reinstall(before) : before;
+    await app.start("calendar", "reminders");
+    await app.sync();
+    expect(await app.inApp()).toEqual(["Edit 1 2027-01-09"]);
+  },
+);

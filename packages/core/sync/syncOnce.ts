@@ -57,8 +57,6 @@ export async function syncOnce(
     ? survey.pairs.filter((pair) => isHeldBack(run, pair))
     : [];
   const { pulled, arrivals, unsent } = await takeIn(run, survey, held);
-  for (const pair of pulled) await pushEdits(run, pair);
-  const isWaiting = await removeLeftItems(run, survey.pairs);
 
   const total = arrivals.length + unsent.length;
   let done = 0;
@@ -74,6 +72,10 @@ export async function syncOnce(
     await exportTasks(run, batch, choice.writeId ?? "");
     done += batch.length;
   }
+
+  // Last, so that a repeat's rule leaves one item only when it is on another.
+  for (const pair of pulled) await pushEdits(run, pair);
+  const isWaiting = await removeLeftItems(run, survey.pairs);
   await noteKnowsItems(run, knowsItems(run, survey, unsent.length > 0));
   return { problem: problemOf(run), isWaiting: isWaiting || held.length > 0 };
 }
