@@ -17,7 +17,6 @@ it("German has the keys and placeholders that English has", () => {
 });
 
 it("a German word that large text makes wider than a line has a soft hyphen", () => {
-  // This one becomes a task's title, and so is stored, searched and synced.
-  const onScreen = JSON.stringify(de).replace(de.memo.recovered, "");
-  expect(onScreen.replaceAll(/"\w+":/g, "").match(/\p{L}{15,}/gu)).toBeNull();
+  const texts = JSON.stringify(de).replaceAll(/"\w+":/g, "");
+  expect(texts.match(/\p{L}{15,}/gu)).toBeNull();
 });

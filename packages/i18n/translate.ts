@@ -16,6 +16,12 @@ export type Translate = TFunction;
 
 export const i18n = createInstance();
 
+i18n.use({
+  type: "postProcessor",
+  name: "unhyphenate",
+  process: (text: string) => text.replaceAll("\u00ad", ""),
+});
+
 void i18n.init({
   resources: { en: { translation: en }, de: { translation: de } },
   lng: "en",
@@ -24,3 +30,5 @@ void i18n.init({
   // Texts go into native views, never into markup.
   interpolation: { escapeValue: false },
 });
+
+export const unhyphenated = i18n.cloneInstance({ postProcess: "unhyphenate" });

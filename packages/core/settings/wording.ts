@@ -1,5 +1,11 @@
 import { type DateFormats, createDateFormats } from "@packages/i18n/dateFormats";
-import { LANGUAGES, type Language, type Translate, i18n } from "@packages/i18n/translate";
+import {
+  LANGUAGES,
+  type Language,
+  type Translate,
+  i18n,
+  unhyphenated,
+} from "@packages/i18n/translate";
 import type { Region } from "@packages/platform/region";
 
 import type { Db } from "../store/store";
@@ -24,5 +30,8 @@ export function createWording(region: Region, choice: Language | "system"): Word
   return { language, region, t, formats };
 }
 
-export const readWording = async (db: Db, region: Region): Promise<Wording> =>
-  createWording(region, await readSetting(db, languageSetting));
+/** For words that are stored or leave the app, and so come without the screens' soft hyphens. */
+export async function readWording(db: Db, region: Region): Promise<Wording> {
+  const wording = createWording(region, await readSetting(db, languageSetting));
+  return { ...wording, t: unhyphenated.getFixedT(wording.language) };
+}
