@@ -40,12 +40,16 @@ test("unsaved work: corrections, Split's edits and Markup's marks outlast the ap
 }) => {
   const block = (name) => app.screen.getByRole("group", { name });
   const canvas = app.screen.getByRole("img", { name: /^Photo with/ });
+  async function correct(edit) {
+    await app.button(/\d lines/).click({ timeout: 60_000 });
+    const text = app.screen.getByRole("textbox").last();
+    await text.fill(edit(await text.inputValue()));
+  }
+
   await app.pressControl("Unlock Pro");
   await app.button("Open camera").first().click();
   await app.chooseFromGallery(samplePhoto("weekend-list"));
-  await app.button(/\d lines/).click({ timeout: 60_000 });
-  const text = app.screen.getByRole("textbox").last();
-  await text.fill(`${(await text.inputValue()).replace("plumber", "roofer")}\nOil the gate`);
+  await correct((text) => `${text.replace("plumber", "roofer")}\nOil the gate`);
   await app.field("Title").fill("Weekend");
   await app.button("Split").click();
   await expect(block("Call the roofer")).toBeVisible();
@@ -53,8 +57,10 @@ test("unsaved work: corrections, Split's edits and Markup's marks outlast the ap
 
   await endAndOpen(app);
   await app.button("Continue").click();
+  await correct((text) => text.replace("brushes", "rollers"));
   await app.button("Split").click();
   await expect(block("Buy varnish")).toBeVisible({ timeout: 60_000 });
+  await expect(block("Buy rollers")).toBeVisible();
   await app.button("Close").click();
   await app.button("Discard").click();
   await app.button("Save task").click();

@@ -5,7 +5,7 @@ import { primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
 /** What each editor and quick-add field needs to carry on where it was. */
 export type Work = {
   markup: Mark[];
-  split: { blocks: Block[]; listId: string };
+  split: { blocks: Block[]; listId?: string };
   todayField: string;
   calendarField: string;
   listField: string;

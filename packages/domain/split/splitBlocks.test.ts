@@ -1,7 +1,14 @@
 import { expect, it } from "vitest";
 
 import { correctedLines } from "./correctedLines";
-import { joinWithAbove, partsOf, separateLines, startBlocks } from "./splitBlocks";
+import {
+  addBlock,
+  joinWithAbove,
+  partsOf,
+  resumeBlocks,
+  separateLines,
+  startBlocks,
+} from "./splitBlocks";
 
 const CONTEXT = { now: { date: "2027-01-07", time: "09:30" }, locale: "en-GB" };
 
@@ -83,6 +90,26 @@ it("follows the person's edits, and keeps each line's place on the photo", () =>
     { ...read[3], text: "Feed the cat" },
   ]);
   expect(titlesOf(startBlocks(lines, CONTEXT))).toEqual(lines.map(({ text }) => text));
+});
+
+it("resumes earlier work, except where the text has been corrected since", () => {
+  const read = ["Buy pant", "Call Jo", "about the van", "Sweep up", "Sweep up"];
+  const earlier = addBlock(joinWithAbove(blocksOf(...read), 2, CONTEXT));
+  earlier[3].edits = { title: "Sweep the shed" };
+  earlier[4].edits = { title: "Oil the gate" };
+  const resumed = (...texts) => titlesOf(resumeBlocks(blocksOf(...texts), earlier, CONTEXT));
+
+  expect(resumed(...read)).toEqual(titlesOf(earlier));
+  expect(resumed("Buy paint", ...read.slice(1), "Feed the cat")).toEqual([
+    "Buy paint",
+    "Call Jo about the van",
+    "Sweep up",
+    "Sweep the shed",
+    "Feed the cat",
+    "Oil the gate",
+  ]);
+  expect(resumed("Buy pant", "Call Jo")).toEqual(["Buy pant", "Call Jo", "Oil the gate"]);
+  expect(resumed()).toEqual(["Oil the gate"]);
 });
 
 it.each([

@@ -32,6 +32,31 @@ function withSuggestion(block: Omit<Block, "suggested">, context: Context): Bloc
 export const startBlocks = (lines: TextLine[], context: Context): Block[] =>
   findBlocks(lines).map((block, id) => withSuggestion({ ...block, id, edits: {} }, context));
 
+/** Lays earlier work over a fresh start. A block whose text has been corrected since begins anew. */
+export function resumeBlocks(fresh: Block[], earlier: Block[], context: Context): Block[] {
+  const all = fresh.flatMap((block) => block.lines);
+  const free = new Set(all);
+  const blocks: Block[] = [];
+
+  for (const block of earlier) {
+    const linesFrom = (at: number) =>
+      all.slice(at, at + block.lines.length).filter((line) => free.has(line));
+    const text = textOfLines(block.lines);
+    const at = all.findIndex((_, index) => textOfLines(linesFrom(index)) === text);
+    if (at < 0 && text) continue;
+    const lines = linesFrom(at);
+    for (const line of lines) free.delete(line);
+    blocks.push({ ...block, lines });
+  }
+  for (const block of fresh) {
+    const lines = block.lines.filter((line) => free.has(line));
+    if (lines.length > 0) blocks.push(withSuggestion({ ...block, lines }, context));
+  }
+
+  const placeOf = ({ lines: [first] }: Block) => (first ? all.indexOf(first) : all.length);
+  return blocks.sort((a, b) => placeOf(a) - placeOf(b)).map((block, id) => ({ ...block, id }));
+}
+
 export const valuesOf = ({ suggested, edits }: Block): BlockValues => ({ ...suggested, ...edits });
 
 export const titleErrorOf = (block: Block) => titleSchema.safeParse(valuesOf(block).title).error;

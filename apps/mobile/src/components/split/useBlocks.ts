@@ -9,6 +9,7 @@ import {
   type BlockValues,
   addBlock,
   joinWithAbove,
+  resumeBlocks,
   separateLines,
   startBlocks,
 } from "@packages/domain/split/splitBlocks";
@@ -73,7 +74,7 @@ export function useBlocks(photo: SplitPhoto) {
   }, [context]);
 
   function resume(kept: Block[]) {
-    setBlocks(kept);
+    setBlocks((fresh) => (photo.ocrLines ? resumeBlocks(fresh, kept, context) : kept));
     setStatus("read");
     setIsTouched(true);
   }

@@ -23,13 +23,17 @@ export function useSplit(photo: SplitPhoto, base: SplitBase, onSaved: () => void
   const list = useRef<FlashListRef<Block>>(null);
   const { isTouched, resume, ...state } = useBlocks(photo);
   const { blocks } = state;
-  const [listId, setListId] = useState(base.listId ?? INBOX_ID);
+  const [pickedListId, setListId] = useState<string>();
+  const listId = pickedListId ?? base.listId ?? INBOX_ID;
   const [hasTried, setHasTried] = useState(false);
 
   const discard = useKeptWork({
     kind: "split",
     subject: photo.filePath,
-    work: useMemo(() => (isTouched ? { blocks, listId } : undefined), [isTouched, blocks, listId]),
+    work: useMemo(
+      () => (isTouched ? { blocks, listId: pickedListId } : undefined),
+      [isTouched, blocks, pickedListId],
+    ),
     resume(kept) {
       resume(kept.blocks);
       setListId(kept.listId);
