@@ -47,7 +47,8 @@ export function Slider({
       <View
         accessible
         collapsable={false}
-        role="slider"
+        // With `role="slider"`, VoiceOver can't move it and TalkBack doesn't say its new value.
+        accessibilityRole="adjustable"
         aria-valuemin={0}
         aria-valuemax={max}
         aria-valuenow={Math.floor(value)}

@@ -22,7 +22,7 @@ const Sample = ({ colorHex, label }: { colorHex: string; label: string }) => (
       className="h-7 w-7 rounded-full"
       style={{ backgroundColor: useListColor(colorHex).fill }}
     />
-    <Text size="detail" numberOfLines={1} className="shrink">
+    <Text size="detail" numberOfLines={1} maxFontSizeMultiplier={1.4} className="shrink">
       {label}
     </Text>
   </View>
