@@ -20,10 +20,12 @@ export async function findNewestDraft(db: Db) {
   return draft ?? null;
 }
 
-/** Where an image from another app lies until its draft is opened, and makes a photo of it. */
+/**
+ * Where an image from another app lies until its draft is opened, and makes a photo of it. It still
+ * has its metadata, and without an extension it gets into no backup.
+ */
 export const waitingImagePath = ({ id }: KeptDraft): string => `${MEDIA_FOLDER}/${id}`;
 
-/** These still have their metadata, so they are left out of a backup. */
 export async function readWaitingImagePaths(db: Db): Promise<string[]> {
   const rows = await db.select().from(drafts);
   return rows.flatMap(({ content }) => (content.photo ? [] : waitingImagePath(content)));

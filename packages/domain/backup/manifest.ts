@@ -5,8 +5,8 @@ export const BACKUP_FORMAT = 1;
 export const MANIFEST_PATH = "manifest.json";
 export const DATABASE_PATH = "shuttertick.sqlite";
 
-/** One plain name inside the media folder, so that a path from a backup can reach nothing else. */
-export const isMediaPath = (path: string): boolean => /^media\/\w[\w.-]{0,99}$/.test(path);
+/** One plain name with an extension in the media folder, so a backup's path can reach nothing else. */
+export const isMediaPath = (path: string): boolean => /^media\/\w[\w.-]{0,94}\.\w{1,4}$/.test(path);
 
 export const COUNTED = ["lists", "tasks", "photos", "memos"] as const;
 const countsSchema = z.record(z.enum(COUNTED), z.int().nonnegative());
