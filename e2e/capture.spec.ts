@@ -1,4 +1,4 @@
-import { cpSync, mkdtempSync, rmSync } from "node:fs";
+import { cpSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
@@ -95,15 +95,41 @@ test("capture: low storage, a file that is no image and a photo without text eac
   await expectSavedWithPhoto(app, "Repot this");
 });
 
+/** No photo is read until the returned function is called. */
+async function holdEngine(context) {
+  let release = () => {};
+  const released = new Promise((resolve) => {
+    release = resolve;
+  });
+  await context.route(ENGINE, (route) => released.then(() => route.continue()));
+  return release;
+}
+
+test("capture: a shared photo that is saved under its caption is still found by its text", async ({
+  app,
+  context,
+}) => {
+  const release = await holdEngine(context);
+  await app.launch();
+  await app.controls((panel) =>
+    panel.getByLabel("Share files").setInputFiles([
+      { name: "a.jpg", mimeType: "image/jpeg", buffer: readFileSync(samplePhoto("rent-note")) },
+      { name: "a.txt", mimeType: "text/plain", buffer: Buffer.from("Ask Ben") },
+    ]),
+  );
+  await app.button("Save task").click();
+  await app.button("Back").click();
+  release();
+  await app.button("Search").click();
+  await app.field("Search all tasks").fill("rent");
+  await expect(app.row("Ask Ben")).toBeVisible();
+});
+
 test("capture: a late result fills in the date and leaves a typed title alone", async ({
   app,
   context,
 }) => {
-  let release = () => {};
-  const typed = new Promise((resolve) => {
-    release = resolve;
-  });
-  await context.route(ENGINE, (route) => typed.then(() => route.continue()));
+  const release = await holdEngine(context);
   await app.launch();
   await openCamera(app);
   await app.button("Take photo").click();

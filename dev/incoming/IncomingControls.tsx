@@ -12,6 +12,9 @@ const shareTexts = (texts: string[]) =>
 
 const itemOf = (file: File) =>
   new Promise<SharedItem>((resolve) => {
+    // A text file stands in for the caption that an app sends with its pictures.
+    if (file.type === "text/plain")
+      return resolve(file.text().then((text) => ({ kind: "text", text })));
     if (!file.type.startsWith("image/")) return resolve({ kind: "unsupported" });
     const reader = new FileReader();
     reader.onload = () => resolve({ kind: "image", uri: String(reader.result) });

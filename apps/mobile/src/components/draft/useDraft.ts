@@ -28,7 +28,8 @@ export function useDraft(source: DraftSource) {
   const [chosen, setChosen] = useState(source.chosen ?? {});
   const [editedText, setText] = useState(source.editedText);
 
-  const text = editedText ?? (lines?.length ? textOfLines(lines) : (source.text ?? ""));
+  const ocrText = editedText ?? (lines?.length ? textOfLines(lines) : undefined);
+  const text = ocrText ?? source.text ?? "";
   const input = useDeferredValue(useMemo(() => ({ text, lines }), [text, lines]));
   const suggestion = useMemo(() => suggestTask(input, { now, locale }), [input, now, locale]);
 
@@ -56,7 +57,8 @@ export function useDraft(source: DraftSource) {
     text,
     setText,
     photoText: {
-      ocrText: text || null,
+      // A share's caption is not the photo's text: it would pass for a correction of a late reading.
+      ocrText: ocrText || null,
       // Text that was typed for an unreadable photo counts as its reading.
       ocrLines: status === "unreadable" && editedText ? [] : lines,
     },
