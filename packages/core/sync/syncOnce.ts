@@ -25,7 +25,7 @@ async function noteKnowsItems(run: SyncRun, knowsItems: boolean): Promise<void> 
 
 /** An empty search may have missed an item, and what is created after it may be a twin. */
 function knowsItems(run: SyncRun, { searched, listed }: Survey, hasCreated: boolean): boolean {
-  if (run.hasFailed && (searched || hasCreated)) return false;
+  if (run.hasFailed) return run.state.knowsItems === true;
   return searched?.length !== 0 || (listed.length > 0 && !hasCreated);
 }
 
@@ -51,7 +51,7 @@ export async function syncOnce(
 ) {
   const run = await beginRun(core, kind, choice);
   const survey = await surveySides(run);
-  if (survey.searched) await noteKnowsItems(run, false);
+  if (survey.searched || survey.twins.folds.length > 0) await noteKnowsItems(run, false);
   await removeTwins(run, survey.twins);
   const held = core.ports.lifecycle.isForeground()
     ? survey.pairs.filter((pair) => isHeldBack(run, pair))
