@@ -36,6 +36,10 @@ async function perform(tx, step, place) {
   if (instances.length > 0) await STEPS[step](tx, instances[place % instances.length].id);
 }
 
+async function tell(app, story) {
+  for (const step of story.split(", ")) await app.write((tx) => perform(tx, ...step.split(" ")));
+}
+
 test.each([
   ["tick 0, delete 1, reopen 0, tick 0, restore 1, tick 1, tick 2", ["2027-04-03"]],
   ["tick 0, delete 1, reopen 0, restore 1, tick 0", ["2027-04-02"]],
@@ -46,8 +50,18 @@ test.each([
 ])("a series goes on once after: %s", async (story, openDays) => {
   const app = await launchTestApp();
   await addTask(app, "Pills", "2027-04-01", { repeatRule });
-  for (const step of story.split(", ")) await app.write((tx) => perform(tx, ...step.split(" ")));
+  await tell(app, story);
   expect((await tasksThatAre(app, "open")).map(({ due }) => dueToText(due))).toEqual(openDays);
+});
+
+test("a series that was ended stays so when an old instance is ticked again", async () => {
+  const app = await launchTestApp();
+  await addTask(app, "Pills", "2027-04-01", { repeatRule });
+  await tell(app, "tick 0, tick 1");
+  const [last] = await tasksThatAre(app, "open");
+  await app.write((tx) => editTask(tx, last.id, { repeatRule: null }));
+  await tell(app, "delete 1, reopen 0, tick 0");
+  expect((await tasksThatAre(app, "open")).map(({ id }) => id)).toEqual([last.id]);
 });
 
 test("whatever is ticked, reopened, deleted and restored, only the newest instance repeats", async () => {

@@ -18,6 +18,7 @@ const series = sql`substr(${tasks}.id, 1, ${SERIES_LENGTH})`;
 /**
  * Read this in place of the column. Where the instance that a task made is deleted or erased, the
  * next one that is not stands in, so only the newest carries a series, whatever is restored.
+ * One that has lost its rule ends the series, but only for a task that has handed it on.
  * The pluses keep SQLite on the index of ids.
  */
 export const liveSuccessorId = sql<string | null>`coalesce(
@@ -26,7 +27,8 @@ export const liveSuccessorId = sql<string | null>`coalesce(
   case when ${tasks}.repeat_rule is not null then (
     select later.id from ${tasks} later
     where later.id between ${series} and ${series} || '~' and +later.rowid > ${tasks}.rowid
-      and later.status <> 'deleted' and later.repeat_rule is not null
+      and later.status <> 'deleted'
+      and (later.repeat_rule is not null or ${tasks}.successor_id is not null)
     order by +later.rowid limit 1) end)`;
 
 export async function findTask(db: Db, id: string): Promise<Task | null> {
