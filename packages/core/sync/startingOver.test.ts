@@ -178,6 +178,10 @@ describe("on Android, after a reinstall and a restore, an imported event", () =>
   it("that has only its id left asks about the old task", async () => {
     const { app } = await editedSinceBackup({ title: "Dr Weber", due: dueFromText("2027-01-12") });
     expect((await app.question())?.entries).toMatchObject([{ title: "Dentist" }]);
+    // The question outlasts a tick and another restore.
+    await app.tick();
+    await importBytes(app, await exportBytes(app));
+    await app.start("calendar");
     await app.answer("delete");
     expect(await app.inApp()).toEqual(["Dr Weber 2027-01-12"]);
   });
