@@ -3,7 +3,7 @@ import type { Tx } from "@packages/core/store/store";
 import { createTasks } from "@packages/core/task/createTasks";
 import { updateTasks } from "@packages/core/task/taskRows";
 import type { AttachmentDraft } from "@packages/domain/attachment/attachmentSchema";
-import { INBOX_ID, PRESET_COLORS } from "@packages/domain/list/listSchema";
+import { INBOX_ID, PRESET_COLORS } from "@packages/domain/list/builtIns";
 import { DAY_MS, addDays } from "@packages/domain/time/wallTime";
 import { sql } from "drizzle-orm";
 

@@ -4,7 +4,7 @@ import { storePhoto } from "@packages/core/media/storePhoto";
 import { completeTask } from "@packages/core/task/completeTask";
 import { createTask, createTasks } from "@packages/core/task/createTasks";
 import type { AttachmentDraft } from "@packages/domain/attachment/attachmentSchema";
-import { PRESET_COLORS } from "@packages/domain/list/listSchema";
+import { PRESET_COLORS } from "@packages/domain/list/builtIns";
 import { DAY_MINUTES } from "@packages/domain/reminder/reminderSet";
 import type { TaskDraft } from "@packages/domain/task/taskSchema";
 import { DAY_MS, addDays } from "@packages/domain/time/wallTime";

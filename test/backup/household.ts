@@ -6,7 +6,7 @@ import { completeTask } from "@packages/core/task/completeTask";
 import { createTask } from "@packages/core/task/createTasks";
 import { deleteTasks } from "@packages/core/task/deleteTasks";
 import { requireTask } from "@packages/core/task/taskRows";
-import { PRESET_COLORS } from "@packages/domain/list/listSchema";
+import { PRESET_COLORS } from "@packages/domain/list/builtIns";
 import { type Mark, marksToJson } from "@packages/domain/markup/markupSchema";
 import type { Files } from "@packages/platform/files";
 

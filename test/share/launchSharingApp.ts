@@ -3,7 +3,7 @@ import { shareList } from "@packages/core/share/shareCommands";
 import { readListLink } from "@packages/core/share/shareQueries";
 import { createTasks } from "@packages/core/task/createTasks";
 import { requireTask } from "@packages/core/task/taskRows";
-import { PRESET_COLORS } from "@packages/domain/list/listSchema";
+import { PRESET_COLORS } from "@packages/domain/list/builtIns";
 import type { TaskDraft } from "@packages/domain/task/taskSchema";
 
 import { type TestPhoneOptions, launchTestApp } from "../testApp";

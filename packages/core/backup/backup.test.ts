@@ -1,6 +1,6 @@
 import { readFileSync, readdirSync, writeFileSync } from "node:fs";
 
-import { INBOX_ID } from "@packages/domain/list/listSchema";
+import { INBOX_ID } from "@packages/domain/list/builtIns";
 import { marksFromJson } from "@packages/domain/markup/markupSchema";
 import { DAY_MS } from "@packages/domain/time/wallTime";
 import { describe, expect, it, vi } from "vitest";

@@ -12,8 +12,8 @@ const QUIET_MS = 30 * DAY_MS;
 const MANY_TASKS = 20;
 const MANY_ATTACHMENTS = 5;
 
-export const lastBackupSetting = defineSetting("lastBackupAt", z.number().nullable(), null);
-const hintDismissedSetting = defineSetting("backupHintDismissedAt", z.number(), 0);
+export const lastBackupSetting = defineSetting("lastBackupAt", () => z.number().nullable(), null);
+const hintDismissedSetting = defineSetting("backupHintDismissedAt", () => z.number(), 0);
 
 export const dismissBackupHint = (tx: Tx) => writeSetting(tx, hintDismissedSetting, tx.now.instant);
 

@@ -1,5 +1,5 @@
 import { isMediaPath } from "@packages/domain/backup/manifest";
-import { INBOX_ID } from "@packages/domain/list/listSchema";
+import { INBOX_ID } from "@packages/domain/list/builtIns";
 import type { SqlConnection } from "@packages/platform/database";
 import type { Ports } from "@packages/platform/ports";
 import { type Table, getTableColumns, sql } from "drizzle-orm";

@@ -1,4 +1,4 @@
-import { PRESET_COLORS } from "@packages/domain/list/listSchema";
+import { PRESET_COLORS } from "@packages/domain/list/builtIns";
 import { dueFromText } from "@packages/domain/task/due";
 import { expect, it } from "vitest";
 

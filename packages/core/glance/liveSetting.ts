@@ -4,7 +4,7 @@ import { hasPro, requirePro } from "../pro/proGate";
 import { defineSetting, readSetting, writeSetting } from "../settings/setting";
 import type { Db, Tx } from "../store/store";
 
-const liveSetting = defineSetting("liveToday", z.boolean(), false);
+const liveSetting = defineSetting("liveToday", () => z.boolean(), false);
 
 /** A refund ends the live view and keeps the choice. */
 export const isLiveOn = async (db: Db): Promise<boolean> =>

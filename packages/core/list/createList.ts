@@ -1,10 +1,5 @@
-import {
-  INBOX_ID,
-  type ListDraft,
-  PRESET_COLORS,
-  isPresetColor,
-  listDraftSchema,
-} from "@packages/domain/list/listSchema";
+import { INBOX_ID, PRESET_COLORS, isPresetColor } from "@packages/domain/list/builtIns";
+import { type ListDraft, listDraftSchema } from "@packages/domain/list/listSchema";
 import { max } from "drizzle-orm";
 import { v4 as newId } from "uuid";
 

@@ -1,4 +1,4 @@
-import { INBOX_ID } from "@packages/domain/list/listSchema";
+import { INBOX_ID } from "@packages/domain/list/builtIns";
 import { eq, max, sql } from "drizzle-orm";
 
 import { refusal } from "../refusal";

@@ -1,9 +1,5 @@
-import {
-  type ListDraft,
-  type TaskOrder,
-  isPresetColor,
-  listDraftSchema,
-} from "@packages/domain/list/listSchema";
+import { isPresetColor } from "@packages/domain/list/builtIns";
+import { type ListDraft, type TaskOrder, listDraftSchema } from "@packages/domain/list/listSchema";
 import { eq } from "drizzle-orm";
 
 import { requirePro } from "../pro/proGate";

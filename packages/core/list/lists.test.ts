@@ -1,4 +1,4 @@
-import { INBOX_ID, PRESET_COLORS } from "@packages/domain/list/listSchema";
+import { INBOX_ID, PRESET_COLORS } from "@packages/domain/list/builtIns";
 import { allDay } from "@packages/domain/task/due";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { INBOX_ID } from "@packages/domain/list/listSchema";
+import { INBOX_ID } from "@packages/domain/list/builtIns";
 import { expect, it } from "vitest";
 
 import { HOME } from "../../../test/fakeGeofences";

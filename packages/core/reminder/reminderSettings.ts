@@ -1,6 +1,6 @@
 import { type QuietHours, quietHoursSchema } from "@packages/domain/reminder/quietHours";
 import { type ReminderSet, reminderSetSchema } from "@packages/domain/reminder/reminderSet";
-import { wallTimeSchema } from "@packages/domain/task/due";
+import { wallTimeSchema } from "@packages/domain/task/dueSchema";
 import { z } from "zod";
 
 import { requirePro } from "../pro/proGate";
@@ -8,13 +8,13 @@ import { defineSetting, readSetting, writeSetting } from "../settings/setting";
 import type { Db, Tx } from "../store/store";
 import { requireProForCustom } from "./reminderRows";
 
-const defaultRemindersSetting = defineSetting("defaultReminders", reminderSetSchema, {
+const defaultRemindersSetting = defineSetting("defaultReminders", () => reminderSetSchema, {
   offsets: [0],
   nagEveryMinutes: null,
 });
-const quietHoursSetting = defineSetting("quietHours", quietHoursSchema.nullable(), null);
-export const allDayTimeSetting = defineSetting("allDayReminderTime", wallTimeSchema, "09:00");
-export const badgeSetting = defineSetting("badge", z.boolean(), true);
+const quietHoursSetting = defineSetting("quietHours", () => quietHoursSchema.nullable(), null);
+export const allDayTimeSetting = defineSetting("allDayReminderTime", () => wallTimeSchema, "09:00");
+export const badgeSetting = defineSetting("badge", () => z.boolean(), true);
 
 export const readDefaultReminders = (db: Db) => readSetting(db, defaultRemindersSetting);
 

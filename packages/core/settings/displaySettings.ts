@@ -5,12 +5,12 @@ import { defineSetting } from "./setting";
 
 export const appearanceSetting = defineSetting(
   "appearance",
-  z.enum(["system", "light", "dark"]),
+  () => z.enum(["system", "light", "dark"]),
   "system",
 );
 
 export const languageSetting = defineSetting(
   "language",
-  z.enum(["system", ...LANGUAGES]),
+  () => z.enum(["system", ...LANGUAGES]),
   "system",
 );

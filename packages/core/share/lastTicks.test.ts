@@ -1,4 +1,4 @@
-import { INBOX_ID } from "@packages/domain/list/listSchema";
+import { INBOX_ID } from "@packages/domain/list/builtIns";
 import { describe, expect, test } from "vitest";
 
 import { hotelPortal } from "../../../test/fakeNetwork";

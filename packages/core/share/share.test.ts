@@ -1,4 +1,4 @@
-import { INBOX_ID } from "@packages/domain/list/listSchema";
+import { INBOX_ID } from "@packages/domain/list/builtIns";
 import { expect, test, vi } from "vitest";
 
 import { launchSharingApp } from "../../../test/share/launchSharingApp";

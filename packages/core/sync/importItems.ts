@@ -1,4 +1,4 @@
-import { PRESET_COLORS } from "@packages/domain/list/listSchema";
+import { PRESET_COLORS } from "@packages/domain/list/builtIns";
 import { syncedAs } from "@packages/domain/sync/mergeValues";
 import { readValues } from "@packages/domain/sync/syncValues";
 import type { SystemItem } from "@packages/domain/sync/systemItem";

@@ -21,8 +21,8 @@ export type SyncChoice = z.infer<typeof choiceSchema>;
 export const NO_SYNC: SyncChoice = { isOn: false, readIds: [], writeId: null };
 
 export const syncSettings = {
-  calendar: defineSetting("calendarSync", choiceSchema, NO_SYNC),
-  reminders: defineSetting("remindersSync", choiceSchema, NO_SYNC),
+  calendar: defineSetting("calendarSync", () => choiceSchema, NO_SYNC),
+  reminders: defineSetting("remindersSync", () => choiceSchema, NO_SYNC),
 };
 
 export const chosenIds = ({ readIds, writeId }: SyncChoice): string[] => [

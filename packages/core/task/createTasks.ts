@@ -1,4 +1,4 @@
-import { INBOX_ID } from "@packages/domain/list/listSchema";
+import { INBOX_ID } from "@packages/domain/list/builtIns";
 import { NO_REMINDERS } from "@packages/domain/reminder/reminderSet";
 import { firstSeriesDate, slotAt } from "@packages/domain/repeat/seriesDates";
 import { allDay } from "@packages/domain/task/due";

@@ -1,4 +1,5 @@
-import { type Due, dueSchema, dueToText } from "@packages/domain/task/due";
+import { type Due, dueToText } from "@packages/domain/task/due";
+import { dueSchema } from "@packages/domain/task/dueSchema";
 import { sql } from "drizzle-orm";
 
 import { giveDefaultReminders } from "../reminder/giveDefaultReminders";

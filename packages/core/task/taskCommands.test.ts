@@ -1,4 +1,4 @@
-import { INBOX_ID } from "@packages/domain/list/listSchema";
+import { INBOX_ID } from "@packages/domain/list/builtIns";
 import { dueFromText } from "@packages/domain/task/due";
 import { i18n } from "@packages/i18n/translate";
 import { describe, expect, it } from "vitest";

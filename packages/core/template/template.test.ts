@@ -1,4 +1,4 @@
-import { INBOX_ID, PRESET_COLORS } from "@packages/domain/list/listSchema";
+import { INBOX_ID, PRESET_COLORS } from "@packages/domain/list/builtIns";
 import { dueFromText, dueToText } from "@packages/domain/task/due";
 import { eq } from "drizzle-orm";
 import { expect, it } from "vitest";

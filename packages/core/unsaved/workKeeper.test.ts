@@ -1,4 +1,4 @@
-import { INBOX_ID } from "@packages/domain/list/listSchema";
+import { INBOX_ID } from "@packages/domain/list/builtIns";
 import { expect, it, vi } from "vitest";
 
 import { exportBytes, importBytes } from "../../../test/backup/backupDriver";

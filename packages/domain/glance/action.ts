@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { wallDateSchema } from "../task/due";
+import { wallDateSchema } from "../task/dueSchema";
 import { parseJson } from "../text/parseJson";
 
 const tappedAt = z.int().nonnegative();

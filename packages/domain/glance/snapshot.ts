@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { wallDateSchema } from "../task/due";
+import { wallDateSchema } from "../task/dueSchema";
 
 // Swift and Kotlin read these fields by name. `npm run check:native` compares them.
 

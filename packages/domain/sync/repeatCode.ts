@@ -1,7 +1,8 @@
 import type { Repeating } from "../repeat/occurrences";
 import { REPEAT_MODES, REPEAT_UNITS, repeatRuleSchema } from "../repeat/repeatRule";
 import { type RepeatSlot, slotAt } from "../repeat/seriesDates";
-import { type Due, dueSchema, dueToText } from "../task/due";
+import { type Due, dueToText } from "../task/due";
+import { dueSchema } from "../task/dueSchema";
 
 type Repeat = Pick<Repeating, "repeatRule" | "repeatSlot">;
 

@@ -1,13 +1,7 @@
-import { z } from "zod";
-
 import type { WallClock, WallDate, WallTime } from "../time/wallTime";
 
 /** A wall date, so 08:00 stays 08:00 after a flight. No time means all day. */
 export type Due = { date: WallDate; time: WallTime | null };
-
-export const wallDateSchema = z.iso.date("task.invalidDate");
-export const wallTimeSchema = z.iso.time({ precision: -1, error: "task.invalidDate" });
-export const dueSchema = z.object({ date: wallDateSchema, time: wallTimeSchema.nullable() });
 
 export const allDay = (date: WallDate): Due => ({ date, time: null });
 

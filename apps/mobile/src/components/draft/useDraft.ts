@@ -2,7 +2,7 @@ import { useDeferredValue, useMemo, useState } from "react";
 
 import { currentMoment } from "@packages/core/store/store";
 import { textOfLines } from "@packages/domain/attachment/recognizedLine";
-import { INBOX_ID } from "@packages/domain/list/listSchema";
+import { INBOX_ID } from "@packages/domain/list/builtIns";
 import { suggestTask } from "@packages/domain/suggestion/suggestTask";
 import type { TaskDraft } from "@packages/domain/task/taskSchema";
 import { v4 as newId } from "uuid";

@@ -1,4 +1,4 @@
-import { PRESET_COLORS } from "@packages/domain/list/listSchema";
+import { PRESET_COLORS } from "@packages/domain/list/builtIns";
 import Check from "lucide-react-native/icons/check";
 import { View } from "react-native";
 

@@ -2,7 +2,7 @@ import { type TasksFate, deleteList } from "@packages/core/list/deleteList";
 import type { ListDetail } from "@packages/core/list/listQueries";
 import { DAYS_IN_RECENTLY_DELETED } from "@packages/core/review/recentlyDeleted";
 import { readListLink } from "@packages/core/share/shareQueries";
-import { INBOX_ID } from "@packages/domain/list/listSchema";
+import { INBOX_ID } from "@packages/domain/list/builtIns";
 import Inbox from "lucide-react-native/icons/inbox";
 import Trash from "lucide-react-native/icons/trash";
 

@@ -5,7 +5,8 @@ import { editList } from "@packages/core/list/editList";
 import { readLists } from "@packages/core/list/listQueries";
 import type { List } from "@packages/core/list/listTables";
 import { describeFailure } from "@packages/core/refusal";
-import { PRESET_COLORS, listNameSchema } from "@packages/domain/list/listSchema";
+import { PRESET_COLORS } from "@packages/domain/list/builtIns";
+import { listNameSchema } from "@packages/domain/list/listSchema";
 import { Keyboard } from "react-native";
 
 import { useCore } from "../../hooks/useCore";

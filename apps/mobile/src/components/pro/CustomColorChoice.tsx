@@ -1,4 +1,4 @@
-import { isPresetColor } from "@packages/domain/list/listSchema";
+import { isPresetColor } from "@packages/domain/list/builtIns";
 import Check from "lucide-react-native/icons/check";
 import Palette from "lucide-react-native/icons/palette";
 import { View } from "react-native";

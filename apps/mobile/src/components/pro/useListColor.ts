@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 
-import { isPresetColor } from "@packages/domain/list/listSchema";
+import { isPresetColor } from "@packages/domain/list/builtIns";
 import { isLegibleOn, madeLegible } from "@packages/domain/pro/legibleColor";
 
 import { useColors } from "../../theme/Theme";

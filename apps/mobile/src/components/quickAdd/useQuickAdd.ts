@@ -3,7 +3,7 @@ import { useMemo, useState } from "react";
 import { describeFailure } from "@packages/core/refusal";
 import { createTasks } from "@packages/core/task/createTasks";
 import { forgetWork } from "@packages/core/unsaved/unsavedRows";
-import { INBOX_ID } from "@packages/domain/list/listSchema";
+import { INBOX_ID } from "@packages/domain/list/builtIns";
 import { type TypedEntry, readTypedEntry } from "@packages/domain/repeat/readTypedEntry";
 import { allDay } from "@packages/domain/task/due";
 import type { TaskDraft } from "@packages/domain/task/taskSchema";

@@ -1,7 +1,7 @@
 import { useMemo, useRef, useState } from "react";
 
 import { type SplitBase, splitPhoto } from "@packages/core/split/splitPhoto";
-import { INBOX_ID } from "@packages/domain/list/listSchema";
+import { INBOX_ID } from "@packages/domain/list/builtIns";
 import { type Block, partsOf, titleErrorOf } from "@packages/domain/split/splitBlocks";
 import type { FlashListRef } from "@shopify/flash-list";
 

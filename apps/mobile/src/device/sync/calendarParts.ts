@@ -1,4 +1,4 @@
-import { PRESET_COLORS } from "@packages/domain/list/listSchema";
+import { PRESET_COLORS } from "@packages/domain/list/builtIns";
 import { type Instant, MINUTE_MS } from "@packages/domain/time/wallTime";
 import type { Collection } from "@packages/platform/organizer";
 import type { Alarm, ExpoCalendar } from "expo-calendar";
