@@ -1,0 +1,48 @@
+import { readFileSync, readdirSync } from "node:fs";
+
+import { expect, onTestFinished, test } from "vitest";
+
+import { describeOnPostgres } from "../../../test/share/describeOnPostgres";
+import { createScratchDatabase } from "../../../test/share/scratchDatabase";
+import { wireList } from "../../../test/share/wireList";
+import { createApp } from "../app";
+import { openPostgresRepository } from "../feature/share/postgresShareRepository";
+import { createShareUsecase } from "../feature/share/shareUsecase";
+import { startServer } from "../startServer";
+
+// Dumps of what each release stored for the same two lists, of which the second was revoked.
+const FIXTURES = "test/share/fixtures";
+const SECRETS = ["A", "E"].map((letter) => letter.repeat(43));
+
+describeOnPostgres("the server's database of each release", () => {
+  test.each(readdirSync(FIXTURES))("%s keeps its lists, ticks and revokes", async (dump) => {
+    const database = await createScratchDatabase();
+    onTestFinished(database.drop);
+    await database.sql.unsafe(readFileSync(`${FIXTURES}/${dump}`, "utf8"));
+    // Lists that nobody touches are erased in time.
+    await database.sql`update shared_lists set touched_at = now()`;
+    const shares = createShareUsecase(await openPostgresRepository(database.url), Date.now);
+    const app = createApp(shares, { RATE_LIMIT_PER_MINUTE: 300, TRUSTED_PROXIES: [] });
+    const server = await startServer(app, shares, { PORT: 0, HOST: "127.0.0.1" });
+    onTestFinished(() => server.close());
+    const [list, revoked] = SECRETS.map((secret) =>
+      wireList(`http://127.0.0.1:${server.port}`, [], secret),
+    );
+
+    const { json: view } = await list.getAsOwner();
+    expect(view).toMatchObject({
+      name: "Picnic",
+      seq: 2,
+      items: [
+        { title: "Lemonade", done: true },
+        { title: "Käse", done: false },
+      ],
+      removed: [{ ticks: [expect.any(String)] }],
+    });
+    // Käse's tick, which has the item's own id, was taken back and so can't be made again.
+    list.items.push(...view.items);
+    expect((await list.tick(1, view.items[1].id)).json.items[1].done).toBe(false);
+    expect((await list.tick(1)).json.items[1].done).toBe(true);
+    expect((await revoked.put(2)).status).toBe(410);
+  });
+});
