@@ -1,7 +1,8 @@
-import { useCallback, useState } from "react";
+import { startTransition, use, useCallback, useEffect, useState } from "react";
 
 import type { Db } from "@packages/core/store/store";
 import { watchQuery } from "@packages/core/store/watchQuery";
+import { NavigationContext } from "@react-navigation/native";
 import { dequal } from "dequal";
 import { useErrorBoundary } from "react-error-boundary";
 
@@ -21,12 +22,27 @@ export function useLiveQuery<Args extends unknown[], Result>(
   const { showBoundary } = useErrorBoundary();
   const [result, setResult] = useState<Result>();
   const stableArgs = useStable(args);
+  const navigation = use(NavigationContext);
+  const watch = useCallback(
+    (onResult: (next: Result) => void) =>
+      watchQuery(store, (db) => query(db, ...stableArgs), onResult, showBoundary),
+    [store, query, stableArgs, showBoundary],
+  );
 
   useWhileVisible(
-    useCallback(() => {
-      const show = (next: Result) => setResult((shown) => (dequal(shown, next) ? shown : next));
-      return watchQuery(store, (db) => query(db, ...stableArgs), show, showBoundary);
-    }, [store, query, stableArgs, showBoundary]),
+    useCallback(
+      () => watch((next) => setResult((shown) => (dequal(shown, next) ? shown : next))),
+      [watch],
+    ),
   );
+  // A preloaded screen gets one answer, and its drawing gives way to any tap.
+  useEffect(() => {
+    if (!navigation || navigation.isFocused()) return;
+    const stop = watch((first) => {
+      stop();
+      startTransition(() => setResult((shown) => (shown === undefined ? first : shown)));
+    });
+    return stop;
+  }, [navigation, watch]);
   return result;
 }

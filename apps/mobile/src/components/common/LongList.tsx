@@ -1,7 +1,9 @@
-import { type RefObject, useEffect, useRef, useState } from "react";
+import { type RefObject, useCallback, useEffect, useRef, useState } from "react";
 
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { Platform } from "react-native";
+
+import { useWhileVisible } from "../../hooks/useWhileVisible";
 
 const GUTTERS = { paddingHorizontal: 16, paddingBottom: 32 };
 // Left on, it keeps a row that is added at the top out of sight.
@@ -25,16 +27,21 @@ type Props<Item> = FlashListProps<Item> & {
 };
 
 /** A list that can grow: only the rows on screen are mounted. */
-export function LongList<Item>({ ref, subject = "", ...props }: Props<Item>) {
+export function LongList<Item>({ ref, subject, ...props }: Props<Item>) {
   const ownRef = useRef<FlashListRef<Item>>(null);
   const list = ref ?? ownRef;
-  const [settledOn, settleOn] = useState<string>();
+  const [settledOn, settleOn] = useState<string | undefined | null>(null);
   const isSettled = settledOn === subject;
   useEffect(() => {
-    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop();
-    const timer = setTimeout(() => settleOn(subject), SETTLING_MS);
-    return () => clearTimeout(timer);
+    if (subject !== undefined && list.current?.getAbsoluteLastScrollOffset())
+      list.current.scrollToTop();
   }, [subject, list]);
+  useWhileVisible(
+    useCallback(() => {
+      const timer = setTimeout(() => settleOn(subject), SETTLING_MS);
+      return () => clearTimeout(timer);
+    }, [subject]),
+  );
   const isFooterWaiting = !isSettled && Number(props.data?.length) > SCREENFUL;
 
   return (

@@ -6,12 +6,13 @@ import type { Moment } from "@packages/domain/time/timeZone";
 import { dequal } from "dequal";
 import Check from "lucide-react-native/icons/check";
 import Clock from "lucide-react-native/icons/clock";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 
 import { useWording } from "../../hooks/useWording";
 import { openScreen } from "../../navigation/routes";
+import { useColors } from "../../theme/Theme";
 import { Icon } from "../common/Icon";
 import { openSheet } from "../common/sheets";
 import { Tap } from "../common/Tap";
@@ -56,6 +57,7 @@ type Props = {
 
 function SwipeableTaskRow({ task, isMovable, ...placing }: Props) {
   const { t } = useWording();
+  const { card } = useColors();
   const { complete, reopen } = useCompletion();
   const isOpen = task.status === "open";
   const postpone = () => openSheet(<PostponeSheet task={task} />);
@@ -65,41 +67,43 @@ function SwipeableTaskRow({ task, isMovable, ...placing }: Props) {
     <View className="mb-2 overflow-hidden rounded-lg bg-card shadow-soft">
       {swipe.toward && <SwipeHint toward={swipe.toward} />}
       <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
-        <Animated.View style={swipe.style}>
-          <View className="min-h-16 flex-row rounded-lg bg-card">
-            <Tap
-              role="checkbox"
-              aria-checked={!isOpen}
-              aria-label={t(isOpen ? "task.complete" : "task.reopenNamed", { title: task.title })}
-              onPress={swipe.unlessSwiping(() => (isOpen ? complete(task) : reopen(task)))}
-              className="justify-center pr-3 pl-3.5"
-            >
-              <TickCircle isTicked={!isOpen} />
-            </Tap>
-            <Tap
-              onPress={swipe.unlessSwiping(() => openScreen("TaskDetail", { taskId: task.id }))}
-              accessibilityActions={isOpen ? [{ name: "postpone", label: t("due.postpone") }] : []}
-              onAccessibilityAction={postpone}
-              className={`flex-1 flex-row items-center gap-2 py-2.5 ${isMovable ? "" : "pr-3"}`}
-            >
-              <View className="flex-1">
-                <Text weight="medium" numberOfLines={2}>
-                  {task.match ? <MarkedText pieces={task.match.title} /> : task.title}
-                </Text>
-                <TaskFacts task={task} {...placing} />
-                {task.match?.excerpts.map((excerpt) => (
-                  <ExcerptLine key={excerpt.word} excerpt={excerpt} />
-                ))}
-              </View>
-              <TaskTiles task={task} />
-            </Tap>
-            {isMovable && <DragHandle id={task.id} name={task.title} />}
-          </View>
+        <Animated.View style={[styles.face, { backgroundColor: card }, swipe.style]}>
+          <Tap
+            role="checkbox"
+            aria-checked={!isOpen}
+            aria-label={t(isOpen ? "task.complete" : "task.reopenNamed", { title: task.title })}
+            onPress={swipe.unlessSwiping(() => (isOpen ? complete(task) : reopen(task)))}
+            className="justify-center pr-3 pl-3.5"
+          >
+            <TickCircle isTicked={!isOpen} />
+          </Tap>
+          <Tap
+            onPress={swipe.unlessSwiping(() => openScreen("TaskDetail", { taskId: task.id }))}
+            accessibilityActions={isOpen ? [{ name: "postpone", label: t("due.postpone") }] : []}
+            onAccessibilityAction={postpone}
+            className={`flex-1 flex-row items-center gap-2 py-2.5 ${isMovable ? "" : "pr-3"}`}
+          >
+            <View className="flex-1">
+              <Text weight="medium" numberOfLines={2}>
+                {task.match ? <MarkedText pieces={task.match.title} /> : task.title}
+              </Text>
+              <TaskFacts task={task} {...placing} />
+              {task.match?.excerpts.map((excerpt) => (
+                <ExcerptLine key={excerpt.word} excerpt={excerpt} />
+              ))}
+            </View>
+            <TaskTiles task={task} />
+          </Tap>
+          {isMovable && <DragHandle id={task.id} name={task.title} />}
         </Animated.View>
       </GestureDetector>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  face: { minHeight: 64, flexDirection: "row", borderRadius: 16 },
+});
 
 // Each answer of a query is made of new objects, and a tick changes only one of them.
 export const TaskRow = memo(SwipeableTaskRow, dequal);
