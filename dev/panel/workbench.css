@@ -41,13 +41,17 @@ button {
   hyphenate-limit-chars: 12;
 }
 /*
- * On a phone a covered screen or tab keeps its layout and isn't drawn. The web navigator collapses
- * a screen, and a virtualised list whose rows then measure nothing would mount them all.
+ * On a phone a covered screen keeps its layout and isn't drawn. The web navigator collapses it,
+ * and a virtualised list whose rows then measure nothing would mount them all.
  */
-.phone div:is([style*="display: none"], [style*="z-index: -1"]) {
+.phone div[style*="display: none"] {
   /* biome-ignore lint/complexity/noImportantStyles: only this outranks an inline style */
   display: flex !important;
   content-visibility: hidden;
+}
+/* A tab is preloaded out of sight, where `content-visibility` would make each measuring slow. */
+.phone div[style*="z-index: -1"] {
+  visibility: hidden;
 }
 /* A reload also waits a moment for the lock, so the message comes late. */
 .other-tab {
