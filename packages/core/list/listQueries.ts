@@ -56,14 +56,17 @@ export function readCountedLists(db: Db, today: WallDate): Promise<CountedList[]
 }
 
 export async function readListDetail(db: Db, listId: string, limit: number) {
-  const list = await findList(db, listId);
+  const [list] = await db
+    .select({
+      ...getTableColumns(lists),
+      openCount: db.$count(tasks, openIn(listId)),
+      doneCount: db.$count(tasks, and(eq(tasks.listId, listId), eq(tasks.status, "done"))),
+    })
+    .from(lists)
+    .where(eq(lists.id, listId));
   if (!list) return null;
-  const [open, openCount, doneCount] = await Promise.all([
-    selectTaskSummaries(db).where(openIn(listId)).orderBy(ORDER_BY[list.taskOrder]).limit(limit),
-    db.$count(tasks, openIn(listId)),
-    db.$count(tasks, and(eq(tasks.listId, listId), eq(tasks.status, "done"))),
-  ]);
-  return { ...list, tasks: open, openCount, doneCount };
+  const open = selectTaskSummaries(db).where(openIn(listId)).orderBy(ORDER_BY[list.taskOrder]);
+  return { ...list, tasks: await open.limit(limit) };
 }
 
 export type ListDetail = NonNullable<Awaited<ReturnType<typeof readListDetail>>>;

@@ -2,7 +2,6 @@ import { use, useMemo } from "react";
 
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { useWording } from "../../../hooks/useWording";
@@ -20,8 +19,7 @@ export function DragHandle({ id, name }: { id: string; name: string }) {
   const { faint } = useColors();
   const sorting = use(SortingContext);
   if (!sorting) throw new Error("DragHandle needs a SortableList above it");
-  const { travel, lift, drop, offerMoves } = sorting;
-  const touchedAt = useSharedValue(0);
+  const { touchedAt, travel, lift, drop, offerMoves } = sorting;
 
   // Measured against the window, because the row itself scrolls and is recycled during a drag.
   const gesture = useMemo(

@@ -4,6 +4,7 @@ import type { SharedValue } from "react-native-reanimated";
 
 /** What a row's handle tells its list. */
 export type Sorting = {
+  touchedAt: SharedValue<number>;
   /** How far the finger has moved since it touched the handle. */
   travel: SharedValue<number>;
   lift(id: string): void;

@@ -19,6 +19,7 @@ export type Sortable<Item> = {
 
 export function useSorting<Item extends { id: string }>(props: Sortable<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
+  const touchedAt = useSharedValue(0);
   const travel = useSharedValue(0);
   const [lifted, setLifted] = useState<{ id: string; startTop: number; height: number }>();
   const [position, setPosition] = useState(0);
@@ -45,6 +46,7 @@ export function useSorting<Item extends { id: string }>(props: Sortable<Item>) {
     }
 
     return {
+      touchedAt,
       travel,
       lift(id) {
         drag.current?.stop();
@@ -78,7 +80,7 @@ export function useSorting<Item extends { id: string }>(props: Sortable<Item>) {
         );
       },
     };
-  }, [travel]);
+  }, [touchedAt, travel]);
 
   const from = lifted ? items.findIndex((item) => item.id === lifted.id) : -1;
   /** How far a row steps aside for the dragged one. */
