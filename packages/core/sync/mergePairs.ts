@@ -17,7 +17,7 @@ type LivingPair = Pair & { task: SyncTask };
 const PAIRS_AT_ONCE = 10;
 
 const wantedRepeat = ({ link, task, item }: LivingPair) =>
-  link.origin === "app" && item.mark && !link.isLocked ? repeatOf(task, item.mark) : null;
+  link.origin === "app" && item.mark?.stamp && !link.isLocked ? repeatOf(task, item.mark) : null;
 
 /** What the item's mark is to say of the repeat, if that is news. */
 function repeatPatch(pair: LivingPair) {

@@ -27,7 +27,7 @@ export const isLiving = <Each extends Linked>(linked: Each): linked is Each & { 
 
 export const isUnlinked = ({ link }: Linked): boolean => link.state === "unlinked";
 
-/** As far as its item can hold them: an event without a mark is never done. */
+/** As far as its item can hold them: an event without a whole mark is never done. */
 export const valuesOf = (
   task: SyncTask,
   { kind, stamp }: Pick<Link, "kind" | "stamp">,
@@ -35,7 +35,7 @@ export const valuesOf = (
   title: task.title,
   notes: task.notes,
   due: task.due,
-  isDone: task.status === "done" && (kind === "reminders" || stamp !== null),
+  isDone: task.status === "done" && (kind === "reminders" || Boolean(stamp)),
 });
 
 /** What its item's mark is to say. A done task has handed its repeat on. */

@@ -51,7 +51,7 @@ async function pairWith(
 /** A later instance shows that this one was done, unless its item says that it was reopened. */
 async function leaveBehind({ tx, itemOf }: Rejoining, id: string): Promise<void> {
   const mark = itemOf.get(id)?.mark;
-  if (!mark || hasHadNoTick(mark.repeat)) await completeTask(tx, id, { source: "sync" });
+  if (!mark?.stamp || hasHadNoTick(mark.repeat)) await completeTask(tx, id, { source: "sync" });
 }
 
 /** Makes the instance that comes `steps` after this one. */

@@ -21,7 +21,7 @@ export type Lost = Linked & {
 function pairOf(linked: Linked, item: SystemItem): Pair {
   let { link } = linked;
   // What was synced with one item says nothing about its twin.
-  if (link.stamp && item.mark && link.stamp !== item.mark.stamp)
+  if (link.stamp && item.mark?.stamp && link.stamp !== item.mark.stamp)
     link = { ...link, synced: null, repeat: null };
   // The task was kept when its item seemed gone, as while an account is loaded anew.
   if (link.isStray && isUnlinked(linked) && isLiving(linked)) link = { ...link, state: "linked" };

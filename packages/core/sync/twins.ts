@@ -7,12 +7,15 @@ import { v7 as newId } from "uuid";
 import type { Sides } from "./gatherSides";
 import { dropLinks, saveLinks } from "./linkRows";
 import { isLiving, linkKey, linkWithoutTask } from "./pairs";
+import { chosenIds } from "./syncChoice";
 import { type SyncRun, isLocked } from "./syncRun";
 
 /** Both sides as they will be once twins are folded. A person's `copies` come last. */
-export function sortOutTwins({ now }: SyncRun, sides: Sides) {
+export function sortOutTwins({ now, choice }: SyncRun, sides: Sides) {
   const marked = [...sides.items.values()].filter(isMarked);
-  const stamped = sides.links.flatMap(({ link }) => (link.stamp && !link.isStray ? link : []));
+  const stamped = sides.links.flatMap(({ link }) =>
+    link.stamp !== null && !link.isStray ? link : [],
+  );
   const origins = new Map(stamped.map((link) => [linkKey(link), link.origin]));
   const own = sides.links.filter(({ link }) => link.origin === "app");
   const living = new Set(own.filter(isLiving).map(({ task }) => task.id));
@@ -21,6 +24,7 @@ export function sortOutTwins({ now }: SyncRun, sides: Sides) {
     {
       hasTask: ({ mark }) => living.has(mark.taskId),
       isLinked: (item) => origins.has(itemKey(item)),
+      isChosen: (item) => chosenIds(choice).includes(item.collectionId),
     },
     now.zone,
   );

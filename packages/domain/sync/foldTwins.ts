@@ -12,6 +12,8 @@ type Known = {
   /** The app has the very task that the item was written for. */
   hasTask(item: MarkedItem): boolean;
   isLinked(item: MarkedItem): boolean;
+  /** Its calendar or list takes part in sync. */
+  isChosen(item: MarkedItem): boolean;
 };
 
 /** What was edited in the spare counts, unless the other's value is a different and newer one. */
@@ -37,14 +39,22 @@ function fold(newest: MarkedItem, spares: MarkedItem[], zone: string): Fold {
  * couldn't see the first, are folded into the newest, so that two phones would keep the same one.
  * `copies` were made by a person, and are theirs.
  */
-export function foldTwins(items: MarkedItem[], { hasTask, isLinked }: Known, zone: string) {
+export function foldTwins(items: MarkedItem[], known: Known, zone: string) {
+  const { hasTask, isLinked, isChosen } = known;
   const likeness = ({ mark, values }: MarkedItem) =>
     FIELDS.filter((field) => isAsStamped(mark.stamp, field, readValues(values, zone))).length;
   const signsOfOriginal = [isLinked, ({ values }: MarkedItem) => values.isDone, likeness];
   const originalFirst = (a: MarkedItem, b: MarkedItem) =>
     signsOfOriginal.map((sign) => Number(sign(b)) - Number(sign(a))).find(Boolean) ?? 0;
-  const writes = [...groupBy(items, ({ mark }) => writeOf(mark)).values()];
-  const originals = writes.map((alike) => alike.sort(originalFirst)[0]);
+  // Only a stamp proves a twin, so an item without one passes for a copy of any other.
+  const stamped = items.filter(({ mark }) => mark.stamp);
+  const marks = new Map([...items, ...stamped].map(({ mark }) => [instanceOf(mark.taskId), mark]));
+  const likelyWrite = ({ mark }: MarkedItem) =>
+    writeOf((!mark.stamp && marks.get(instanceOf(mark.taskId))) || mark);
+  const writes = [...groupBy(items, likelyWrite).values()];
+  const originals = writes
+    .map((alike) => alike.sort(originalFirst)[0])
+    .filter((item) => item.mark.stamp && (isLinked(item) || isChosen(item)));
 
   const instances = groupBy(originals, ({ mark }) => instanceOf(mark.taskId));
   const folds = [...instances.values()].flatMap((twins) => {

@@ -5,7 +5,7 @@ import { readAppLink } from "../incoming/appLink";
 import { REPEAT_MODES, REPEAT_UNITS, repeatRuleSchema } from "../repeat/repeatRule";
 import { slotAt } from "../repeat/seriesDates";
 import { dueFromText } from "../task/due";
-import { markText, splitMark, withMark } from "./mark";
+import { markText, patchedNotes, splitMark, withMark } from "./mark";
 import { readRepeatCode, repeatCode } from "./repeatCode";
 import { stampOf } from "./stamp";
 
@@ -49,6 +49,43 @@ it("a mark comes off the notes without a trace, and is a link to its task", () =
       },
     ),
   ));
+
+const taskId = "0194f1c2-7a3b-7c4d-8e5f-0a1b2c3d4e5f";
+const mark = { taskId, stamp, repeat: "1wf", isDone: false };
+
+it("a mark is written as the first release wrote it, since people's calendars hold those", () => {
+  expect(markText(mark)).toBe(
+    "shuttertick://task/0194f1c2-7a3b-7c4d-8e5f-0a1b2c3d4e5f?sync=v1-1wf.0myksutc0sp89c4lei3h0sbr",
+  );
+  expect(markText({ ...mark, repeat: "", isDone: true })).toBe(
+    "shuttertick://task/0194f1c2-7a3b-7c4d-8e5f-0a1b2c3d4e5f?sync=v1-done.0myksutc0sp89c4lei3h0hen",
+  );
+});
+
+it("a mark that is cut off or has a wrong character names its task, and says nothing else", () =>
+  fc.assert(
+    fc.property(marks, fc.nat(), fc.boolean(), (whole, offset, isCut) => {
+      const [link, data] = markText(whole).split("=");
+      const at = offset % data.length;
+      const rest = isCut ? "" : (data[at] === "7" ? "8" : "7") + data.slice(at + 1);
+      const text = `${link}=${data.slice(0, at)}${rest}`;
+      expect(splitMark(text).mark).toEqual({ ...whole, stamp: "", repeat: "", isDone: false });
+      expect(patchedNotes(text, { notes: "Cash", isDone: true })).toBe(`Cash\n\n${text}`);
+    }),
+  ));
+
+it.each([
+  ["Cash\n\n@2 keys", "Cash\n\n2 keys"],
+  ["Cash\n\n@ and keys", "Cash\n\nand keys"],
+  ["Cash\n\n@\nKeys", "Cash\nKeys"],
+  ["@\nKeys", "Keys"],
+])("what is typed after a mark is a note, and a tick leaves it in place: %j", (typed, notes) => {
+  const [open, done] = [false, true].map((isDone) =>
+    typed.replace("@", markText({ ...mark, isDone })),
+  );
+  expect(splitMark(open)).toEqual({ notes, mark });
+  expect(patchedNotes(open, { isDone: true })).toBe(done);
+});
 
 it("a link to a task that someone pasted is no mark", () => {
   const notes = `See shuttertick://task/${crypto.randomUUID()}`;

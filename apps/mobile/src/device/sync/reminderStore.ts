@@ -1,4 +1,4 @@
-import { markText, splitMark } from "@packages/domain/sync/mark";
+import { markText, patchedNotes, splitMark } from "@packages/domain/sync/mark";
 import type { ItemValues, SystemItem } from "@packages/domain/sync/systemItem";
 import type { Due } from "@packages/domain/task/due";
 import { instantOf, momentAt } from "@packages/domain/time/timeZone";
@@ -96,10 +96,9 @@ export const createReminderStore = (): ItemStore => ({
   },
   async update(id, { isDone, due, repeat, ...texts }) {
     const reminder = await ExpoCalendarReminder.get(id);
-    const { mark } = splitMark(reminder.url ?? "");
     await reminder.update({
       ...texts,
-      ...(mark && repeat !== undefined && { url: markText({ ...mark, repeat }) }),
+      ...(repeat !== undefined && { url: patchedNotes(reminder.url ?? "", { repeat }) }),
       ...(isDone !== undefined && { completed: isDone }),
       ...(due !== undefined && dueFields(due, reminder)),
     });
