@@ -26,6 +26,17 @@ export async function readAlertTimes(db: Db) {
   return { allDayTime, quietHours };
 }
 
+export async function readReminderSettings(db: Db) {
+  const [defaults, times, hasBadge] = await Promise.all([
+    readDefaultReminders(db),
+    readAlertTimes(db),
+    readSetting(db, badgeSetting),
+  ]);
+  return { defaults, ...times, hasBadge };
+}
+
+export type ReminderSettings = Awaited<ReturnType<typeof readReminderSettings>>;
+
 export async function setDefaultReminders(tx: Tx, next: ReminderSet): Promise<void> {
   await requireProForCustom(tx.db, [next], await readDefaultReminders(tx.db));
   await writeSetting(tx, defaultRemindersSetting, next);

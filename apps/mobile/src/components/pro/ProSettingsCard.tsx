@@ -7,18 +7,16 @@ import { Mark } from "../common/Mark";
 import { Row, RowCard } from "../common/Row";
 import { openSheet } from "../common/sheets";
 import { ProSheet } from "./ProSheet";
-import { usePro } from "./usePro";
 
-export function ProSettingsCard() {
+export function ProSettingsCard({ isPro }: { isPro: boolean }) {
   const { t } = useWording();
-  const { isPro } = usePro();
   return (
     <RowCard>
       <Row
         leading={<Mark size={44} />}
         label={t("pro.name")}
         detail={t(isPro ? "pro.owned" : "pro.offer")}
-        onPress={isPro === false ? () => openSheet(<ProSheet />) : undefined}
+        onPress={isPro ? undefined : () => openSheet(<ProSheet />)}
       >
         <Icon as={isPro ? Check : ChevronRight} tone={isPro ? "done" : "muted"} />
       </Row>

@@ -1,19 +1,18 @@
 import { describeReminders } from "@packages/core/reminder/describeReminders";
 import {
+  type ReminderSettings,
   allDayTimeSetting,
   badgeSetting,
-  readAlertTimes,
-  readDefaultReminders,
   setDefaultReminders,
 } from "@packages/core/reminder/reminderSettings";
+import { writeSetting } from "@packages/core/settings/setting";
+import type { Command } from "@packages/core/store/store";
 import Bell from "lucide-react-native/icons/bell";
 import BellDot from "lucide-react-native/icons/bell-dot";
 import Clock from "lucide-react-native/icons/clock";
 import { Platform } from "react-native";
 
 import { useCore } from "../../hooks/useCore";
-import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useSetting } from "../../hooks/useSetting";
 import { useWording } from "../../hooks/useWording";
 import { Row } from "../common/Row";
 import { SwitchRow } from "../common/SwitchRow";
@@ -23,15 +22,16 @@ import { QuietHoursRows } from "./QuietHoursRows";
 import { ReminderSheet } from "./ReminderSheet";
 import { TimeRow } from "./TimeRow";
 
-export function ReminderSettingsRows() {
+export function ReminderSettingsRows({
+  defaults,
+  allDayTime,
+  quietHours,
+  hasBadge,
+}: ReminderSettings) {
   const { store } = useCore();
   const wording = useWording();
   const { t } = wording;
-  const defaults = useLiveQuery(readDefaultReminders);
-  const times = useLiveQuery(readAlertTimes);
-  const [allDayTime, setAllDayTime] = useSetting(allDayTimeSetting);
-  const [hasBadge = false, setHasBadge] = useSetting(badgeSetting);
-  if (!defaults || !times || !allDayTime) return null;
+  const save = (command: Command<void>) => attempt(() => store.write(command));
 
   const editDefaults = () =>
     openSheet(
@@ -39,7 +39,7 @@ export function ReminderSettingsRows() {
         title={t("reminder.default")}
         subtitle={t("reminder.defaultHint")}
         value={defaults}
-        onChange={(next) => attempt(() => store.write((tx) => setDefaultReminders(tx, next)))}
+        onChange={(next) => save((tx) => setDefaultReminders(tx, next))}
       />,
     );
 
@@ -55,9 +55,9 @@ export function ReminderSettingsRows() {
         icon={Clock}
         label={t("reminder.allDayTime")}
         time={allDayTime}
-        onPick={setAllDayTime}
+        onPick={(time) => save((tx) => writeSetting(tx, allDayTimeSetting, time))}
       />
-      <QuietHoursRows hours={times.quietHours} />
+      <QuietHoursRows hours={quietHours} />
       {/* Android's launchers count notifications themselves. */}
       {Platform.OS !== "android" && (
         <SwitchRow
@@ -65,7 +65,7 @@ export function ReminderSettingsRows() {
           label={t("reminder.badge")}
           detail={t("reminder.badgeHint")}
           isOn={hasBadge}
-          onChange={setHasBadge}
+          onChange={(isOn) => save((tx) => writeSetting(tx, badgeSetting, isOn))}
         />
       )}
     </>

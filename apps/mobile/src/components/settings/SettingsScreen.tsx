@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { readReminderSettings } from "@packages/core/reminder/reminderSettings";
 import { appearanceSetting, languageSetting } from "@packages/core/settings/displaySettings";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Languages from "lucide-react-native/icons/languages";
@@ -7,6 +8,7 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import SunMoon from "lucide-react-native/icons/sun-moon";
 import { View } from "react-native";
 
+import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useWording } from "../../hooks/useWording";
 import { openScreen } from "../../navigation/routes";
 import { BackupSettingsRow } from "../backup/BackupSettingsRow";
@@ -18,6 +20,7 @@ import { SectionLabel } from "../common/SectionLabel";
 import { StackHeader } from "../common/StackHeader";
 import { GlanceSettingsRows } from "../glance/GlanceSettingsRows";
 import { ProSettingsCard } from "../pro/ProSettingsCard";
+import { usePro } from "../pro/usePro";
 import { ReminderSettingsRows } from "../reminder/ReminderSettingsRows";
 import { SyncSettingsRow } from "../sync/SyncSettingsRow";
 import { ChoiceSettingRow } from "./ChoiceSettingRow";
@@ -31,51 +34,63 @@ const Section = ({ label, children }: { label: string; children: ReactNode }) =>
   </View>
 );
 
+function Sections() {
+  const { t } = useWording();
+  const { isPro } = usePro();
+  const reminders = useLiveQuery(readReminderSettings);
+  // If these came later, they would move the other rows from under a finger.
+  if (isPro === undefined || !reminders) return null;
+
+  const system = t("settings.system");
+  return (
+    <ScreenBody>
+      <ProSettingsCard isPro={isPro} />
+      <Section label={t("settings.reminders")}>
+        <ReminderSettingsRows {...reminders} />
+      </Section>
+      <Section label={t("settings.display")}>
+        <ChoiceSettingRow
+          icon={SunMoon}
+          label={t("settings.appearance")}
+          setting={appearanceSetting}
+          choices={{ system, light: t("settings.light"), dark: t("settings.dark") }}
+        />
+        {/* Each language in its own words, so that anyone can find the way back. */}
+        <ChoiceSettingRow
+          icon={Languages}
+          label={t("settings.language")}
+          setting={languageSetting}
+          choices={{ system, en: "English", de: "Deutsch" }}
+        />
+      </Section>
+      <Section label={t("settings.beyond")}>
+        <SyncSettingsRow />
+        <GlanceSettingsRows />
+      </Section>
+      <Section label={t("settings.data")}>
+        <BackupSettingsRow />
+        <StorageRow />
+        <Row
+          icon={ShieldCheck}
+          label={t("settings.about.title")}
+          onPress={() => openScreen("About")}
+        >
+          <Icon as={ChevronRight} tone="muted" />
+        </Row>
+      </Section>
+      <Section label={t("settings.permissions")}>
+        <PermissionRows />
+      </Section>
+    </ScreenBody>
+  );
+}
+
 export function SettingsScreen() {
   const { t } = useWording();
-  const system = t("settings.system");
   return (
     <Screen>
       <StackHeader title={t("today.settings")} />
-      <ScreenBody>
-        <ProSettingsCard />
-        <Section label={t("settings.reminders")}>
-          <ReminderSettingsRows />
-        </Section>
-        <Section label={t("settings.display")}>
-          <ChoiceSettingRow
-            icon={SunMoon}
-            label={t("settings.appearance")}
-            setting={appearanceSetting}
-            choices={{ system, light: t("settings.light"), dark: t("settings.dark") }}
-          />
-          {/* Each language in its own words, so that anyone can find the way back. */}
-          <ChoiceSettingRow
-            icon={Languages}
-            label={t("settings.language")}
-            setting={languageSetting}
-            choices={{ system, en: "English", de: "Deutsch" }}
-          />
-        </Section>
-        <Section label={t("settings.beyond")}>
-          <SyncSettingsRow />
-          <GlanceSettingsRows />
-        </Section>
-        <Section label={t("settings.data")}>
-          <BackupSettingsRow />
-          <StorageRow />
-          <Row
-            icon={ShieldCheck}
-            label={t("settings.about.title")}
-            onPress={() => openScreen("About")}
-          >
-            <Icon as={ChevronRight} tone="muted" />
-          </Row>
-        </Section>
-        <Section label={t("settings.permissions")}>
-          <PermissionRows />
-        </Section>
-      </ScreenBody>
+      <Sections />
     </Screen>
   );
 }
