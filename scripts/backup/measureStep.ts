@@ -9,19 +9,20 @@ import { millisecondsFor } from "../bench/measure";
 
 // Exports from the phone in a folder, or imports a zip into it. The benchmark runs this in a
 // process of its own, so that no earlier work has already grown the memory that it measures.
-const [phoneFolder = "", zipPath] = process.argv.slice(2);
+const [rounds, phoneFolder = "", zipPath] = process.argv.slice(2);
 const core = await openCore(createTestPorts(phoneFolder));
-const zip = zipPath ? await createNodeFiles("").openReader(zipPath) : null;
 
 const idle = process.memoryUsage.rss();
 let peak = idle;
 const sample = () => {
   peak = Math.max(peak, process.memoryUsage.rss());
 };
-const milliseconds = await millisecondsFor(async () =>
-  zip
-    ? restoreBackup(core, await stageBackup(core, zip, sample), sample)
-    : exportBackup(core, sample),
-);
+const milliseconds = await millisecondsFor(async () => {
+  for (let round = 0; round < Number(rounds); round++) {
+    const zip = zipPath && (await createNodeFiles("").openReader(zipPath));
+    if (zip) await restoreBackup(core, await stageBackup(core, zip, sample), sample);
+    else await exportBackup(core, sample);
+  }
+});
 sample();
 console.log(JSON.stringify({ seconds: milliseconds / 1000, addedMiB: (peak - idle) / 2 ** 20 }));
