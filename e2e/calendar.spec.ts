@@ -31,6 +31,26 @@ test("calendar: dots, a day's tasks, adding on a day, coming repeats and the way
   await expect(day(app, "Thursday 7 January")).toBeChecked();
 });
 
+test("calendar and weekly review wait silently out of sight, and open on the present", async ({
+  app,
+  page,
+}) => {
+  const spoken = [];
+  page.on("console", (line) => line.text().startsWith("Spoken") && spoken.push(line.text()));
+  await app.launch({ instant: "2027-01-31T23:00+01:00" });
+  await expect(app.screen.getByText("25 Jan – 31 Jan")).toBeAttached();
+  await app.button("Settings").click();
+  await app.button("Language Automatic").click();
+  await app.sheet.getByRole("radio", { name: "Deutsch" }).click();
+  await app.button("Zurück").click();
+
+  await app.setClock("2027-02-01T08:00");
+  await app.openTab("Kalender");
+  await expect(day(app, "Montag, 1. Februar")).toBeChecked();
+  await app.openTab("Rückblick");
+  await expect.poll(() => spoken).toEqual(["Spoken: Februar 2027", "Spoken: 1. Feb. – 7. Feb."]);
+});
+
 test.describe("in the United States", () => {
   test.use({ locale: "en-US" });
 

@@ -1,5 +1,6 @@
-import { Children, type ReactNode, useEffect, useRef } from "react";
+import { Children, type ReactNode, use, useEffect, useRef } from "react";
 
+import { NavigationContext } from "@react-navigation/native";
 import { AccessibilityInfo } from "react-native";
 
 /**
@@ -11,11 +12,15 @@ export function Announcement({ isAlert, children }: { isAlert: boolean; children
     .filter((child) => typeof child !== "object")
     .join("");
   const said = useRef(isAlert ? "" : text);
+  const navigation = use(NavigationContext);
 
   useEffect(() => {
-    if (text && text !== said.current) AccessibilityInfo.announceForAccessibility(text);
+    // A tab out of sight is drawn too, as when the language changes. A sheet is on no screen.
+    const isInSight = navigation?.isFocused() ?? true;
+    if (isInSight && text && text !== said.current)
+      AccessibilityInfo.announceForAccessibility(text);
     said.current = text;
-  }, [text]);
+  }, [text, navigation]);
 
   return children;
 }
