@@ -132,6 +132,38 @@ test("backup: a bad file or a no changes nothing, and a re-zipped one applies wi
   await app.addTask("Afterwards");
 });
 
+test("backup: a missing and a damaged photo show again without a restart", async ({
+  app,
+  page,
+}) => {
+  const crossedOut = app.screen.getByRole("img", { name: "This photo’s file is missing" });
+  await app.pressControl("Add sample tasks");
+  await openBackup(app);
+  const backup = await download(app);
+
+  for (const harm of ["empty", "remove"]) {
+    await page.evaluate(async (harm) => {
+      const root = await navigator.storage.getDirectory();
+      const media = await (await root.getDirectoryHandle("documents")).getDirectoryHandle("media");
+      for (const file of await Array.fromAsync(media.values()))
+        await (harm === "remove" ? file.remove() : (await file.createWritable()).close());
+    }, harm);
+    await app.reload();
+    await app.openTab("Review");
+    await expect(crossedOut).toHaveCount(3);
+
+    await app.openTab("Today");
+    await openBackup(app);
+    await pick(app, backup);
+    await app.button("Replace").click();
+    await expect(outcome(app)).toContainText("Backup restored");
+    await backToToday(app);
+    await app.openTab("Review");
+    await expect(app.button("Repot the fern").locator("img")).toBeVisible();
+    await expect(crossedOut).toHaveCount(0);
+  }
+});
+
 test("backup: Today's hint stays until an export is finished and saved", async ({ app, page }) => {
   await app.pressControl("Add sample tasks");
   await app.setClock("2027-02-07T10:00");

@@ -3,18 +3,25 @@ import { useEffect, useState } from "react";
 import { showFailure } from "../components/common/toast";
 import { useCore } from "./useCore";
 
-/** Undefined while it is looked up, and null when the file is missing. */
-export function useMediaUri(path: string): string | null | undefined {
-  const { files } = useCore().ports;
+/** `uri` is undefined while it is looked up, and null when the file is missing or damaged. */
+export function useMediaUri(path: string) {
+  const { ports, store } = useCore();
   const [found, setFound] = useState<{ path: string; uri: string | null }>();
+  const uri = found?.path === path ? found.uri : undefined;
 
   useEffect(() => {
+    if (uri) return;
+    // A restore can bring the file back.
+    if (uri === null)
+      return store.onChange((tables) => {
+        if (tables.has("attachments")) setFound(undefined);
+      });
     let isCurrent = true;
-    files.uriOf(path).then((uri) => isCurrent && setFound({ path, uri }), showFailure);
+    ports.files.uriOf(path).then((uri) => isCurrent && setFound({ path, uri }), showFailure);
     return () => {
       isCurrent = false;
     };
-  }, [files, path]);
+  }, [ports, store, path, uri]);
 
-  return found?.path === path ? found.uri : undefined;
+  return { uri, onDamaged: () => setFound({ path, uri: null }) };
 }

@@ -1,5 +1,3 @@
-import { useState } from "react";
-
 import { Image, type ImageContentFit } from "expo-image";
 import ImageOff from "lucide-react-native/icons/image-off";
 import { StyleSheet, View } from "react-native";
@@ -14,9 +12,7 @@ type Props = { path: string; label: string; fit?: ImageContentFit; className?: s
 /** A stored photo. Its classes give it a size. */
 export function MediaImage({ path, label, fit = "cover", className = "" }: Props) {
   const { t } = useWording();
-  const found = useMediaUri(path);
-  const [damaged, setDamaged] = useState<string | null>(null);
-  const uri = found === damaged ? null : found;
+  const { uri, onDamaged } = useMediaUri(path);
   return (
     <View
       className={`items-center justify-center overflow-hidden ${fit === "cover" ? "bg-line" : ""} ${className}`}
@@ -29,7 +25,7 @@ export function MediaImage({ path, label, fit = "cover", className = "" }: Props
           accessibilityLabel={label}
           contentFit={fit}
           draggable={false}
-          onError={() => setDamaged(uri)}
+          onError={onDamaged}
           style={StyleSheet.absoluteFill}
         />
       ) : null}

@@ -30,7 +30,7 @@ function AttachmentMarkup({
 }: {
   attachment: Attachment;
 }) {
-  const uri = useMediaUri(filePath);
+  const { uri } = useMediaUri(filePath);
   if (!uri || !width || !height) return <NoPhoto isLoading={uri === undefined} />;
   return <MarkupEditor attachmentId={id} photo={{ uri, width, height }} markupJson={markupJson} />;
 }

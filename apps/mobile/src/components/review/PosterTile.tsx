@@ -13,10 +13,9 @@ type Props = { task: DoneTask; onPhotoSettled(taskId: string): void };
 
 /** The photo is cropped by its frame, because a browser's snapshot ignores `contentFit`. */
 function CroppedPhoto({ path, task: { id, title }, onPhotoSettled }: Props & { path: string }) {
-  const uri = useMediaUri(path);
+  const { uri, onDamaged } = useMediaUri(path);
   const [shape, setShape] = useState(1);
-  const [isBroken, setIsBroken] = useState(false);
-  const isMissing = uri === null || isBroken;
+  const isMissing = uri === null;
   useEffect(() => {
     if (isMissing) onPhotoSettled(id);
   }, [isMissing, id, onPhotoSettled]);
@@ -31,7 +30,7 @@ function CroppedPhoto({ path, task: { id, title }, onPhotoSettled }: Props & { p
         setShape(source.width / source.height);
         onPhotoSettled(id);
       }}
-      onError={() => setIsBroken(true)}
+      onError={onDamaged}
       style={{ width: `${100 * Math.max(1, shape)}%`, aspectRatio: shape, position: "absolute" }}
     />
   );
