@@ -23,13 +23,15 @@ export const manifestSchema = manifestHeadSchema.extend({
   createdAt: z.iso.datetime(),
   /** Null when the app that made the backup could not read its own database. */
   counts: countsSchema.nullable(),
-  entries: z.array(
-    z.object({
-      path: z.string().refine((path) => path === DATABASE_PATH || isMediaPath(path)),
-      size: z.int().nonnegative(),
-      crc32: z.hex().length(8),
-    }),
-  ),
+  entries: z
+    .array(
+      z.object({
+        path: z.string().refine((path) => path === DATABASE_PATH || isMediaPath(path)),
+        size: z.int().nonnegative(),
+        crc32: z.hex().length(8),
+      }),
+    )
+    .refine((entries) => new Set(entries.map(({ path }) => path)).size === entries.length),
 });
 export type Manifest = z.infer<typeof manifestSchema>;
 export type ManifestEntry = Manifest["entries"][number];
