@@ -7,6 +7,9 @@ it.each([
   "\ufeffMilk\r\n\r\n  Eggs \r\n",
   "- Milk\n•Eggs",
   "1. Milk\r2) Eggs",
+  "- Milk\n- Eggs\n- ",
+  "1. Milk\n2. Eggs\n3. ",
+  "Milk\n\u200b\nEggs",
   "- [ ] Milk\n☐ Eggs",
 ])("reads %j as two items", (text) => expect(pastedLines(text)).toEqual(["Milk", "Eggs"]));
 
