@@ -161,14 +161,17 @@ describe("a restore", () => {
     expect(await app.ports.files.sizeOf(filePath)).toBeNull();
   });
 
-  it("on the same phone unpacks only what is missing or cut", async () => {
+  it.each([
+    ["cut", (bytes) => bytes.subarray(0, 9)],
+    ["overwritten", (bytes) => bytes.fill(0, 9, 99)],
+  ])("on the same phone unpacks only what was %s", async (_, damage) => {
     const app = await launchHousehold();
     const bytes = await exportBytes(app);
     const before = await everything(app);
-    const cut = await someMedia(app);
-    writeFileSync(await onDisk(app, cut), readFileSync(await onDisk(app, cut)).subarray(0, 9));
+    const path = await someMedia(app);
+    writeFileSync(await onDisk(app, path), damage(readFileSync(await onDisk(app, path))));
     const staged = await stageBytes(app, bytes);
-    expect(staged.newMedia).toEqual([cut]);
+    expect(staged.newMedia).toEqual([path]);
     await restoreBackup(app, staged);
     expect(await everything(app)).toEqual(before);
   });

@@ -44,6 +44,12 @@ async function zipWithName(files, name, content = text("x")) {
   return Buffer.from(zipped.toString("latin1").replaceAll(standIn, name), "latin1");
 }
 
+async function zipLabelledBzip2(files) {
+  const zipped = await zip(files);
+  // The last record of the zip's directory is the manifest's.
+  return zipped.with(zipped.lastIndexOf("PK\x01\x02") + 10, 12);
+}
+
 function withListPageWiped(files) {
   const bytes = Buffer.from(files["shuttertick.sqlite"]);
   const pageSize = bytes.readUInt16BE(16);
@@ -110,6 +116,7 @@ const REFUSED = {
     "a newer database": (files) => zip(withSql(files, "pragma user_version = 999")),
   },
   encrypted: { "a password": (files) => zip(files, { password: "secret", zipCrypto: true }) },
+  compression: { bzip2: zipLabelledBzip2 },
   several: {
     "two backups": (files) => zip({ ...files, ...renamed(files, (name) => `older/${name}`) }),
   },

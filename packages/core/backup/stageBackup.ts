@@ -1,4 +1,4 @@
-import { type Counts, DATABASE_PATH } from "@packages/domain/backup/manifest";
+import { type Counts, DATABASE_PATH, type ManifestEntry } from "@packages/domain/backup/manifest";
 import type { Instant } from "@packages/domain/time/wallTime";
 import type { FileReader } from "@packages/platform/files";
 
@@ -9,7 +9,7 @@ import { inspectDatabase, readShape, withDatabaseFile } from "./databaseFile";
 import { type OnProgress, totalSize, trackProgress } from "./progress";
 import { readArchive } from "./readArchive";
 import { type WorkFolder, createWorkFolder, requireSpace } from "./workFolder";
-import type { ZipEntry } from "./zipFile";
+import { type ZipEntry, checksumOf } from "./zipFile";
 
 /** A backup that is unpacked and verified. Hand it to `restoreBackup`, or remove its folder. */
 export type StagedBackup = {
@@ -48,27 +48,32 @@ async function unpack(
   const inBackup = new Set(media.map((entry) => entry.path));
   core.media.hold(inBackup);
 
-  // A media file never changes, so one that the phone still has needs no second copy.
-  const onPhone = new Set<string>();
-  for (const { path, size } of media) {
-    if ((await files.sizeOf(path)) === size) onPhone.add(path);
+  const ofSameSize: ManifestEntry[] = [];
+  for (const entry of media) {
+    if ((await files.sizeOf(entry.path)) === entry.size) ofSameSize.push(entry);
     await onProgress?.(0);
+  }
+  const advance = trackProgress(totalSize([...ofSameSize, ...media, database]), onProgress);
+  const count = (bytes: Uint8Array) => advance(bytes.length);
+
+  // A file that the phone still has, undamaged, needs no room for a second copy.
+  const onPhone = new Set<string>();
+  for (const { path, crc32 } of ofSameSize) {
+    const reader = await files.openReader(path);
+    if (reader && (await checksumOf(reader, count).finally(reader.close)) === crc32)
+      onPhone.add(path);
   }
   const fresh = media.filter(({ path }) => !onPhone.has(path));
   await requireSpace(files, totalSize(fresh) + 2 * database.size);
 
-  const advance = trackProgress(totalSize(media) + database.size, onProgress);
   async function extract(entry: ZipEntry): Promise<void> {
     const writer = await files.openWriter(folder.pathOf(entry.path));
-    await entry
-      .read((bytes) => writer.write(bytes).then(() => advance(bytes.length)))
-      .finally(writer.close);
+    await entry.read((bytes) => writer.write(bytes).then(() => count(bytes))).finally(writer.close);
   }
 
   await extract(database);
   const { counts, mediaPaths } = await checkDatabase(core, folder.pathOf(DATABASE_PATH));
-  const onlyVerify = (entry: ZipEntry) => entry.read((bytes) => advance(bytes.length));
-  await walkMedia((entry) => (onPhone.has(entry.path) ? onlyVerify(entry) : extract(entry)));
+  await walkMedia((entry) => (onPhone.has(entry.path) ? entry.read(count) : extract(entry)));
 
   const missingFiles = mediaPaths.filter((path) => !inBackup.has(path)).length;
   return { folder, createdAt, counts, missingFiles, newMedia: fresh.map((entry) => entry.path) };

@@ -26,6 +26,9 @@ configure({
   chunkSize: 2 * 1024 * 1024,
 });
 
+// bzip2, LZMA, Zstandard, XZ and PPMd, which zip tools use only when told to.
+const UNREAD_COMPRESSIONS = [12, 14, 93, 95, 98];
+
 export const sourceOf = (bytes: Uint8Array): Source => ({
   size: bytes.length,
   read: async (offset, length) => bytes.slice(offset, offset + length),
@@ -55,6 +58,9 @@ export function createZip(sink: Sink, lastModDate: Date) {
     finish: async () => void (await zip.close()),
   };
 }
+
+export const checksumOf = async (source: Source, sink: Sink): Promise<string> =>
+  (await createZip(sink, new Date(0)).add("file", source)).crc32;
 
 /**
  * Visits a zip's files in turn: a list of them would take kilobytes for each. What is wrong with
@@ -93,6 +99,8 @@ export async function walkZip(
     for await (const entry of zip.getEntriesGenerator()) {
       if (entry.directory) continue;
       const read = async (sink: Sink) => {
+        if (UNREAD_COMPRESSIONS.includes(entry.compressionMethod))
+          throw refusal("backup.compression");
         const stream = new WritableStream({ write: (bytes) => outside(() => sink(bytes)) });
         await entry.getData(stream).catch(explain);
       };
