@@ -4,13 +4,7 @@ import type { Due } from "@packages/domain/task/due";
 import { instantOf, momentAt } from "@packages/domain/time/timeZone";
 import type { Instant } from "@packages/domain/time/wallTime";
 import type { ItemStore } from "@packages/platform/organizer";
-import {
-  EntityTypes,
-  ExpoCalendar,
-  ExpoCalendarReminder,
-  ReminderStatus,
-  getCalendars,
-} from "expo-calendar";
+import { EntityTypes, ExpoCalendarReminder, ReminderStatus, getCalendars } from "expo-calendar";
 
 import { alarmTimes, collectionOf, currentZone, instantFrom, nullWhen } from "./calendarParts";
 
@@ -68,8 +62,12 @@ function dueFields(due: Due | null, before?: ExpoCalendarReminder): object {
   return { ...fields, alarms: moved };
 }
 
+/** `ExpoCalendar.get` would need the calendar's permission, even for a list of reminders. */
+const listsWith = async (ids: string[]) =>
+  (await getCalendars(EntityTypes.REMINDER)).filter(({ id }) => ids.includes(id));
+
 async function remindersIn(ids: string[], status: ReminderStatus | null) {
-  const lists = await Promise.all(ids.map((id) => ExpoCalendar.get(id)));
+  const lists = await listsWith(ids);
   return (await Promise.all(lists.map((list) => list.listReminders(null, null, status)))).flat();
 }
 
@@ -89,7 +87,8 @@ export const createReminderStore = (): ItemStore => ({
   },
   hasInvitees: async () => false,
   async create(collectionId, { title, notes, due }, mark) {
-    const list = await ExpoCalendar.get(collectionId);
+    const [list] = await listsWith([collectionId]);
+    if (!list) throw new Error(`There is no list of reminders with the id ${collectionId}`);
     return itemOf(
       await list.createReminder({ title, notes, url: markText(mark), ...(due && dueFields(due)) }),
     );
