@@ -104,7 +104,11 @@ export async function gatherSides(run: SyncRun, isUnsure = !run.state.knowsItems
   const lookUp = async (id: string) => [id, await needed(system.find(id))] as const;
   const unlistedIds = [...new Set(unlisted.map((link) => link.itemId))];
   const lookedUp = new Map(await Promise.all(unlistedIds.map(lookUp)));
-  for (const item of lookedUp.values()) if (item) items.set(itemKey(item), item);
+  for (const { itemId, occurrence } of unlisted) {
+    const item = lookedUp.get(itemId);
+    // A series answers with its first occurrence, even when that was moved or deleted.
+    if (item && (occurrence === null || item.occurrence === null)) items.set(itemKey(item), item);
+  }
 
   // What is gone under its id may be there under another.
   const gone = unlisted.filter((link) => !lookedUp.get(link.itemId));

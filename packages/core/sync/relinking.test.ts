@@ -4,7 +4,8 @@ import { DAY_MS } from "@packages/domain/time/wallTime";
 import { describe, expect, it } from "vitest";
 
 import { exportBytes, importBytes } from "../../../test/backup/backupDriver";
-import { driveSync, launchSyncing, reinstall } from "../../../test/sync/syncingApp";
+import { COLLECTIONS } from "../../../test/fakeOrganizer";
+import { CHOICES, driveSync, launchSyncing, reinstall } from "../../../test/sync/syncingApp";
 import { launchOn, newPhone } from "../../../test/testApp";
 import { completeTask, reopenTask } from "../task/completeTask";
 import { editTask } from "../task/editTask";
@@ -204,6 +205,20 @@ it("occurrences keep their tasks when the series moves or one is edited alone", 
   app.system.remove("70", "2027-01-22T19:00");
   await app.sync();
   expect((await app.question()).entries).toHaveLength(1);
+});
+
+it("a series' first occurrence that is moved alone keeps its one task", async () => {
+  const app = await launchSyncing({ system: "android" });
+  for (const due of ["2027-01-08", "2027-01-15"])
+    app.addEvent("Choir", due, { id: "70", occurrence: due });
+  await app.sync();
+  // A series keeps its start, whatever becomes of the occurrence on that day.
+  const series = await app.system.calendar.find("70");
+  app.system.calendar.find = async () => series;
+  const moved = { id: "71", occurrence: null, seriesId: "70", due: dueFromText("2027-01-09") };
+  app.system.edit("70", moved, "2027-01-08");
+  await app.sync();
+  expect(await app.inApp()).toEqual(["Choir 2027-01-09", "Choir 2027-01-15"]);
 });
 
 it("a backup from before a task was written doesn't write it again, even on an empty read", async () => {
