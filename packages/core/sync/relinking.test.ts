@@ -283,3 +283,33 @@ it("two phones on one calendar keep the same twin, and come to rest", async () =
   expect([one.inSystem(), await one.inApp(), await other.inApp()]).toEqual([both, both, both]);
   expect(organizer.writes.log).toEqual([]);
 });
+
+it("a phone that writes to a calendar of its own leaves the other phone its twin", async () => {
+  const other = await launchSyncing({ kinds: [] });
+  const { organizer, permissions, clock } = other.ports;
+  const collections = async () => COLLECTIONS.calendar.filter(({ id }) => id === "Personal");
+  const withoutWork = { ...organizer, calendar: { ...organizer.calendar, collections } };
+  const one = driveSync(
+    await launchOn({ ...newPhone(), organizer: withoutWork, permissions, clock }),
+  );
+  await one.addTask("Rent", "2027-01-31", { repeatRule });
+  await one.start("calendar");
+  await other.switchOn("calendar", { ...CHOICES.calendar, writeId: "Work" });
+  await other.runner.settle();
+
+  await one.tick();
+  organizer.set({ readsAreEmpty: true });
+  clock.advance(1000);
+  await other.runner.settle();
+  await other.sync();
+  expect(other.inSystem()).toHaveLength(3);
+  organizer.set({ readsAreEmpty: false });
+  for (const app of [other, one, other, one]) await app.sync();
+
+  const both = ["Rent 2027-01-31", "Rent 2027-02-28"];
+  expect([await one.question(), await one.inApp(), await other.inApp()]).toEqual([
+    null,
+    both,
+    both,
+  ]);
+});

@@ -44,18 +44,25 @@ export function sortOutTwins({ now, choice }: SyncRun, sides: Sides) {
   return { items, links, folds, replaced, copies: new Set<SystemItem>(copies) };
 }
 
+function leaveWithoutTask(run: SyncRun, spares: SystemItem[]): Promise<void> {
+  const links = spares.map((item) => linkWithoutTask(run, item, newId(), "unlinked"));
+  return run.write((tx) => saveLinks(tx, links));
+}
+
 /** A spare goes only once the kept item has its edits. What is locked stays, without a task. */
 async function removeSpares(run: SyncRun, { kept, edits, spares }: Fold): Promise<void> {
   const hasEdits = fieldsOf(edits).length > 0;
   const touched = hasEdits ? [kept, ...spares] : spares;
   const locks = await Promise.all(touched.map((item) => isLocked(run, item)));
   if (locks.includes(undefined)) return;
-  if (locks.includes(true)) {
-    const links = spares.map((item) => linkWithoutTask(run, item, newId(), "unlinked"));
-    return run.write((tx) => saveLinks(tx, links));
-  }
+  if (locks.includes(true)) return leaveWithoutTask(run, spares);
   if (hasEdits && !(await run.tolerate(run.system.update(kept.id, edits)))) return;
-  for (const { id } of spares) await run.tolerate(run.system.remove(id));
+  for (const spare of spares) {
+    // Another phone that wrote it, and can't see the kept one, would take this for a deletion.
+    const mayBeAnothers = ![kept.collectionId, run.choice.writeId].includes(spare.collectionId);
+    if (mayBeAnothers) await leaveWithoutTask(run, [spare]);
+    else await run.tolerate(run.system.remove(spare.id));
+  }
 }
 
 export async function removeTwins(
