@@ -5,6 +5,7 @@ import type { NativeCheck } from "../generatedProjects";
 
 const PATCHED = {
   "ios/Next/CalendarNextModule.swift": "calendarItem(withIdentifier: eventId) as? EKEvent",
+  "ios/Next/ExpoCalendarEvent.swift": "Before the dates",
   "ios/Next/ExpoCalendarReminder.swift": "due.hour == nil",
   "src/Calendar.ts": "ERR_EVENT_NOT_FOUND",
 };
