@@ -1,4 +1,3 @@
-import { createTurnQueue } from "@packages/core/store/turnQueue";
 import type { Playback, PlaybackEnd, Player } from "@packages/platform/player";
 import TrackPlayer, {
   AndroidAudioContentType,
@@ -7,6 +6,8 @@ import TrackPlayer, {
   IOSCategoryMode,
   State,
 } from "react-native-track-player";
+
+import { audioTurns } from "./audioTurns";
 
 const POLL_MS = 100;
 
@@ -30,14 +31,23 @@ async function setUp(): Promise<void> {
 // It asks instead of listening, because an event doesn't say which sound it is about.
 async function follow({ signal, onProgress }: Playback): Promise<PlaybackEnd> {
   let hasStarted = false;
+  // Android holds timers back once the app is left, which is one of the reasons to stop.
+  let wake = () => {};
+  signal.addEventListener("abort", () => wake());
   while (!signal.aborted) {
-    await new Promise((resolve) => setTimeout(resolve, POLL_MS));
-    const [{ state }, { position }] = await Promise.all([
+    await new Promise<void>((resolve) => {
+      wake = resolve;
+      setTimeout(resolve, POLL_MS);
+    });
+    const [isMeantToPlay, { state }, { position }] = await Promise.all([
+      TrackPlayer.getPlayWhenReady(),
       TrackPlayer.getPlaybackState(),
       TrackPlayer.getProgress(),
     ]);
     if (state === State.Error) return "unplayable";
     if (state === State.Ended) return "ended";
+    // A pause that iOS makes itself, as for pulled headphones, leaves the state at "playing".
+    if (!isMeantToPlay) break;
     if (state === State.Playing) {
       hasStarted = true;
       if (!signal.aborted) onProgress(position);
@@ -47,7 +57,6 @@ async function follow({ signal, onProgress }: Playback): Promise<PlaybackEnd> {
 }
 
 export function createPlayer(): Player {
-  const turns = createTurnQueue();
   let isSetUp = false;
 
   async function play(playback: Playback): Promise<PlaybackEnd> {
@@ -66,5 +75,5 @@ export function createPlayer(): Player {
     }
   }
 
-  return { play: (playback) => turns.alone(() => play(playback)) };
+  return { play: (playback) => audioTurns.alone(() => play(playback)) };
 }

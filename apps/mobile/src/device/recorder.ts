@@ -2,6 +2,8 @@ import { MEMO_SAMPLE_RATE } from "@packages/domain/memo/wav";
 import type { Recorder } from "@packages/platform/recorder";
 import { AudioModule } from "expo-audio";
 
+import { audioTurns } from "./audioTurns";
+
 // expo-audio's own recorder writes WAV on iOS only, so this takes its stream of samples.
 export const createRecorder = (): Recorder => ({
   async open(onSound) {
@@ -26,7 +28,7 @@ export const createRecorder = (): Recorder => ({
     };
 
     try {
-      await stream.start();
+      await audioTurns.alone(() => stream.start());
       return { close };
     } catch {
       close();
