@@ -8,7 +8,8 @@ import smallImage from "../../assets/notification-icon.png";
 
 // Neither engine has a call that only loads its models, so it gets a small image to read.
 async function loadModels(locale: string): Promise<void> {
-  const { localUri } = await Asset.fromModule(smallImage).downloadAsync();
+  // In an Android release an image is a resource's name, and only `fromURI` makes a file of it.
+  const { localUri } = await Asset.fromURI(Asset.fromModule(smallImage).uri).downloadAsync();
   if (localUri) await recognizeText(localUri, readingLanguages(locale));
 }
 
