@@ -14,6 +14,17 @@ const existing = (path: string) => {
   return file.exists ? file : null;
 };
 
+const NEARLY_FULL_BYTES = 20_000_000;
+
+/** iOS reports a full disk only in words, and in the app's language. */
+function namingFullDisk(write: () => void): void {
+  try {
+    write();
+  } catch (cause) {
+    throw Paths.availableDiskSpace < NEARLY_FULL_BYTES ? new Error("ENOSPC", { cause }) : cause;
+  }
+}
+
 export function readerOf(file: File): FileReader {
   const handle = file.open(FileMode.ReadOnly);
   return {
@@ -40,13 +51,13 @@ export const createFiles = (): Files => ({
   },
   async openWriter(path) {
     const file = prepared(path);
-    file.create({ overwrite: true });
+    namingFullDisk(() => file.create({ overwrite: true }));
     const handle = file.open(FileMode.ReadWrite);
     let end = 0;
     return {
       async write(bytes, offset = end) {
         handle.offset = offset;
-        handle.writeBytes(bytes);
+        namingFullDisk(() => handle.writeBytes(bytes));
         end = Math.max(end, offset + bytes.length);
       },
       close: async () => handle.close(),
