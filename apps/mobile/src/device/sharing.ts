@@ -19,13 +19,10 @@ function outgoingFolder(): Directory {
 
 /** iOS hands over a copy; Android, the address of the original, which may not allow seeking. */
 async function ownCopyOf(uri: string): Promise<File> {
-  const picked = new File(uri);
-  if (Platform.OS === "ios") return picked;
+  if (Platform.OS === "ios") return new File(uri);
   const copy = new File(Paths.cache, "picked-document");
   try {
-    await picked.copy(copy, { overwrite: true });
-    // `copy` goes by the size, which is 0 when the file's provider sends it through a pipe.
-    if (copy.size === 0) copy.write(await picked.bytes());
+    await new File(uri).copy(copy, { overwrite: true });
     return copy;
   } catch (error) {
     if (copy.exists) copy.delete();
