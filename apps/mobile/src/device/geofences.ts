@@ -2,6 +2,7 @@ import type { Geofences } from "@packages/platform/geofences";
 import {
   Accuracy,
   getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
   hasServicesEnabledAsync,
   requestForegroundPermissionsAsync,
   startGeofencingAsync,
@@ -12,8 +13,15 @@ export const GEOFENCE_TASK = "places";
 
 const unavailable = () => "unavailable" as const;
 
+/** Android pauses the app even for a needless request, and each return can locate again. */
+async function mayLocate(): Promise<boolean> {
+  const { granted, android } = await getForegroundPermissionsAsync();
+  if (granted && android?.accuracy !== "coarse") return true;
+  return (await requestForegroundPermissionsAsync()).granted;
+}
+
 async function locate() {
-  if (!(await requestForegroundPermissionsAsync()).granted) return "denied" as const;
+  if (!(await mayLocate())) return "denied" as const;
   const { coords } = await getCurrentPositionAsync({
     accuracy: Accuracy.High,
     mayShowUserSettingsDialog: false,
