@@ -10,6 +10,7 @@ import { Camera } from "expo-camera";
 import { openSettings } from "expo-linking";
 import {
   getBackgroundPermissionsAsync,
+  getForegroundPermissionsAsync,
   requestBackgroundPermissionsAsync,
   requestForegroundPermissionsAsync,
 } from "expo-location";
@@ -27,6 +28,8 @@ import { CHANNEL } from "./notificationContent";
 type Answer = { granted: boolean; status: string };
 type Asker = Record<"status" | "request", () => Promise<Answer>>;
 
+const DENIED: Answer = { granted: false, status: "denied" };
+
 const microphone: Asker = {
   status: () => getRecordingPermissionsAsync(),
   request: () => requestRecordingPermissionsAsync(),
@@ -36,9 +39,14 @@ const microphone: Asker = {
 async function unlessChannelIsOff(answer: Answer): Promise<Answer> {
   if (Platform.OS !== "android") return answer;
   const channel = await getNotificationChannelAsync(CHANNEL);
-  return channel?.importance === AndroidImportance.NONE
-    ? { granted: false, status: "denied" }
-    : answer;
+  return channel?.importance === AndroidImportance.NONE ? DENIED : answer;
+}
+
+/** With approximate location neither system watches a region, and the library reports no error. */
+async function unlessApproximate(answer: Answer): Promise<Answer> {
+  if (!answer.granted) return answer;
+  const { ios, android } = await getForegroundPermissionsAsync();
+  return ios?.accuracy === "reduced" || android?.accuracy === "coarse" ? DENIED : answer;
 }
 
 const ASKERS: Record<PermissionKind, Asker | undefined> = {
@@ -63,11 +71,13 @@ const ASKERS: Record<PermissionKind, Asker | undefined> = {
     android: microphone,
   }),
   location: {
-    status: () => getBackgroundPermissionsAsync(),
+    status: () => getBackgroundPermissionsAsync().then(unlessApproximate),
     // Both systems offer "always" only after "while using the app".
     async request() {
       const whileInUse = await requestForegroundPermissionsAsync();
-      return whileInUse.granted ? requestBackgroundPermissionsAsync() : whileInUse;
+      return whileInUse.granted
+        ? requestBackgroundPermissionsAsync().then(unlessApproximate)
+        : whileInUse;
     },
   },
 };
@@ -78,8 +88,14 @@ function stateOf(answer: Answer | undefined): PermissionState {
   return answer.status === "undetermined" ? "unasked" : "denied";
 }
 
+const status = async (kind: PermissionKind) => stateOf(await ASKERS[kind]?.status());
+
 export const createPermissions = (): Permissions => ({
-  status: async (kind) => stateOf(await ASKERS[kind]?.status()),
-  request: async (kind) => stateOf(await ASKERS[kind]?.request()),
+  status,
+  async request(kind) {
+    // Android pauses the app even for a request that is granted already.
+    if ((await status(kind)) === "granted") return "granted";
+    return stateOf(await ASKERS[kind]?.request());
+  },
   openSettings: () => openSettings(),
 });
