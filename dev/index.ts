@@ -4,6 +4,7 @@ import { AccessibilityInfo } from "react-native";
 
 import { Workbench } from "./panel/Workbench";
 import { installDevCamera } from "./phone/devCamera";
+import { installQuickSnapshots } from "./phone/quickSnapshots";
 import { registerDevPlaceWork } from "./place/devPlaceWork";
 
 // Screen readers and hyphenation go by the page's language.
@@ -11,5 +12,6 @@ i18n.on("languageChanged", (language) => document.documentElement.setAttribute("
 // A browser drops what a phone's screen reader would be told to say.
 AccessibilityInfo.announceForAccessibility = (text) => console.info(`Spoken: ${text}`);
 installDevCamera();
+installQuickSnapshots();
 registerDevPlaceWork();
 registerRootComponent(Workbench);
