@@ -14,7 +14,6 @@ import { Text } from "../components/common/Text";
 import { useIsTyping } from "../hooks/useIsTyping";
 import { useWording } from "../hooks/useWording";
 import { type TabRoutes, openScreen } from "./routes";
-import { usePreloadedTabs } from "./usePreloadedTabs";
 
 const ICONS = { Today: Sun, Lists: ListChecks, Calendar: CalendarDays, Review: Images };
 
@@ -55,7 +54,6 @@ const TabButton = memo(function TabButton({ name, isCurrent, navigation }: TabPr
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useWording();
   const isTyping = useIsTyping();
-  usePreloadedTabs(navigation);
 
   const tab = (name: keyof TabRoutes) => (
     <TabButton

@@ -1,24 +1,26 @@
 import { useEffect } from "react";
 
-import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { BottomTabNavigationProp } from "@react-navigation/bottom-tabs";
+import { useNavigation } from "@react-navigation/native";
 
 import { useCore } from "../hooks/useCore";
 import type { TabRoutes } from "./routes";
 
-// Well after Today has been drawn, and apart, so that a tap never waits for more than one.
-const AFTER_MS = { Calendar: 800, Review: 1000, Lists: 1200 } satisfies Partial<
-  Record<keyof TabRoutes, number>
->;
+// The slowest first, and apart, so that a tap never waits for more than one.
+const TABS = ["Calendar", "Review", "Lists"] as const;
+const APART_MS = 150;
 
 /** Draws the other tabs out of sight, so that opening one is as quick as returning to it. */
-export function usePreloadedTabs(navigation: BottomTabBarProps["navigation"]): void {
+export function usePreloadedTabs(hasTodayShown: boolean): void {
   const { clock } = useCore().ports;
+  const navigation = useNavigation<BottomTabNavigationProp<TabRoutes>>();
   useEffect(() => {
-    const timers = Object.entries(AFTER_MS).map(([name, delay]) =>
-      clock.after(delay, () => navigation.preload(name)),
+    if (!hasTodayShown) return;
+    const timers = TABS.map((name, index) =>
+      clock.after((index + 1) * APART_MS, () => navigation.preload(name)),
     );
     return () => {
       for (const cancel of timers) cancel();
     };
-  }, [clock, navigation]);
+  }, [clock, navigation, hasTodayShown]);
 }

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { useWording } from "../../hooks/useWording";
 import { openScreen } from "../../navigation/routes";
+import { usePreloadedTabs } from "../../navigation/usePreloadedTabs";
 import { BackupHint } from "../backup/BackupHint";
 import { IconButton } from "../common/IconButton";
 import { LongList } from "../common/LongList";
@@ -27,6 +28,7 @@ const Notices = () => (
 export function TodayScreen() {
   const { t } = useWording();
   const { now, items, subtitle, showMore } = useToday();
+  usePreloadedTabs(Boolean(items));
   return (
     <Screen>
       <TabHeader title={t("tabs.Today")} subtitle={subtitle}>
