@@ -1,3 +1,5 @@
+import { CameraView } from "expo-camera";
+
 import { rememberedState } from "../panel/rememberedState";
 import { type SamplePhoto, samplePhotoUrl } from "../samples/samplePhotos";
 
@@ -26,8 +28,22 @@ async function filmSamples(first: SamplePhoto): Promise<MediaStream> {
   return stream;
 }
 
+/** In a browser expo-camera says "ready" before the first frame, and a picture taken then throws. */
+function shootAfterFirstFrame(): void {
+  const { takePictureAsync } = CameraView.prototype;
+  Object.assign(CameraView.prototype, {
+    async takePictureAsync(...options: Parameters<typeof takePictureAsync>) {
+      const video = document.querySelector("video");
+      if (video && video.readyState < video.HAVE_ENOUGH_DATA)
+        await new Promise((done) => video.addEventListener("canplaythrough", done, { once: true }));
+      return takePictureAsync.apply(this, options);
+    },
+  });
+}
+
 /** Makes the browser's camera act like a phone's back camera: sharp enough to read, and not mirrored. */
 export function installDevCamera(): void {
+  shootAfterFirstFrame();
   const { mediaDevices } = navigator;
   const openDevice = mediaDevices.getUserMedia.bind(mediaDevices);
 

@@ -12,8 +12,8 @@ module.exports = (config) =>
         locationAlwaysPermission: false,
         // Never shown, but the App Store rejects a build without it, as the library links CoreMotion.
         motionUsagePermission: "Shuttertick reads no motion or fitness data.",
-        // expo-location refuses to start geofencing on iOS without this background mode.
-        isIosBackgroundLocationEnabled: true,
+        // Watching regions needs no background mode, and Apple rejects an app that declares it idly.
+        isIosBackgroundLocationEnabled: false,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: false,
       },

@@ -1,4 +1,4 @@
-const { AndroidConfig, withAndroidManifest, withPlugins } = require("expo/config-plugins");
+const { AndroidConfig, withAndroidManifest } = require("expo/config-plugins");
 
 const TRANSPORT = "com.google.android.datatransport.runtime";
 const METRICS_COMPONENTS = {
@@ -10,7 +10,7 @@ const METRICS_COMPONENTS = {
 };
 
 // ML Kit reports its use to Google. Without these it finds no backend and schedules no upload.
-const withoutUsageMetrics = (config) =>
+module.exports = (config) =>
   withAndroidManifest(config, (mod) => {
     AndroidConfig.Manifest.ensureToolsAvailable(mod.modResults);
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
@@ -25,6 +25,3 @@ const withoutUsageMetrics = (config) =>
     }
     return mod;
   });
-
-module.exports = (config) =>
-  withPlugins(config, [["expo-mlkit-ocr", { iosEngine: "vision" }], withoutUsageMetrics]);

@@ -1,10 +1,28 @@
 import assert from "node:assert/strict";
+import { readFileSync } from "node:fs";
 
-import type { NativeCheck } from "../generatedProjects";
-import { parseNative } from "../nativeSources";
+import type { GeneratedProjects, NativeCheck } from "../generatedProjects";
 
-const SCHEDULER =
-  "node_modules/expo-notifications/android/src/main/java/expo/modules/notifications/service/delegates/ExpoSchedulingDelegate.kt";
+const MANIFEST = "android/src/main/AndroidManifest.xml";
+
+const receiverIn = (manifest: string, name: string) =>
+  new RegExp(`<receiver[^>]*\\.${name}".*?</receiver>`, "s").exec(manifest)?.[0] ?? "";
+const actionsIn = (xml: string) => xml.match(/(?<=<action android:name=")[^"]+/g);
+
+/** The library's receiver keeps its own events, and ours takes each of its restarts. */
+function checkRestarts({ manifest, read }: GeneratedProjects): void {
+  const library = readFileSync(`node_modules/expo-notifications/${MANIFEST}`, "utf8");
+  const [ownEvent, ...restarts] = actionsIn(receiverIn(library, "NotificationsService")) ?? [];
+  const replacement = receiverIn(manifest, "NotificationsService");
+  const ours = receiverIn(read(`modules/exact-alarms/${MANIFEST}`), "RestartReceiver");
+  assert.match(
+    replacement,
+    /tools:node="replace"/,
+    "Android would drop reminders that fall due while the phone is off",
+  );
+  assert.deepEqual(actionsIn(replacement), [ownEvent]);
+  assert.deepEqual(actionsIn(ours), restarts);
+}
 
 export const check: NativeCheck = (projects) => {
   projects.requirePermission("SCHEDULE_EXACT_ALARM");
@@ -13,11 +31,7 @@ export const check: NativeCheck = (projects) => {
     /default_notification_icon/,
     "Android lacks our notification icon",
   );
-  assert.match(
-    parseNative(SCHEDULER).text(),
-    /missedTasks/,
-    "Android would drop reminders that fall due while the phone is off",
-  );
+  checkRestarts(projects);
 
   const entitlements = projects.readPlist("ios/Shuttertick/Shuttertick.entitlements");
   assert(!("aps-environment" in entitlements), "iOS asks for push, which the app doesn't use");

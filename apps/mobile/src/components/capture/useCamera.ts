@@ -52,7 +52,7 @@ export function useCamera(onPhoto: (uri: string) => unknown) {
     openSettings,
     viewfinder: {
       ref: shutter,
-      onReady: () => setLens("ready"),
+      onReady: () => setLens((current) => (current === "starting" ? "ready" : current)),
       onUnavailable: () => setLens("missing"),
     },
     shoot: () =>
