@@ -1,6 +1,5 @@
 import { likelyLanguage } from "@packages/domain/attachment/readingLanguage";
-import { inReadingOrder } from "@packages/domain/attachment/readingOrder";
-import type { RecognizedLine } from "@packages/domain/attachment/recognizedLine";
+import type { FoundText } from "@packages/domain/attachment/readingOrder";
 
 import { loadPaddle } from "./paddle";
 import { openPhoto } from "./pixels";
@@ -9,15 +8,18 @@ import { loadTesseract } from "./tesseract";
 
 /** Without a photo, it only warms the engine up. */
 export type EngineRequest = { locale: string; uri?: string };
-export type EngineReply = { lines: RecognizedLine[] } | { error: string };
+export type EngineReply = { progress: number } | { found: FoundText[] } | { error: string };
 
-async function recognize({ locale, uri }: EngineRequest): Promise<RecognizedLine[]> {
+async function recognize(
+  { locale, uri }: EngineRequest,
+  onProgress: (share: number) => void,
+): Promise<FoundText[]> {
   const language = likelyLanguage(locale);
   await Promise.all([loadPaddle(), loadTesseract(language)]);
   if (!uri) return [];
   const photo = await openPhoto(uri);
   try {
-    return inReadingOrder(await readPage(photo, language), photo);
+    return await readPage(photo, language, onProgress);
   } finally {
     photo.close();
   }
@@ -29,9 +31,9 @@ let queue = Promise.resolve();
 self.onmessage = ({ data, ports: [port] }: MessageEvent<EngineRequest>) => {
   const reply = (message: EngineReply) => port?.postMessage(message);
   queue = queue
-    .then(() => recognize(data))
+    .then(() => recognize(data, (progress) => reply({ progress })))
     .then(
-      (lines) => reply({ lines }),
+      (found) => reply({ found }),
       (error) => reply({ error: String(error) }),
     );
 };

@@ -1,5 +1,5 @@
 import type { Outline } from "@packages/domain/attachment/lineOutline";
-import { shrunkTo } from "@packages/domain/attachment/photoSize";
+import { type Size, shrunkTo } from "@packages/domain/attachment/photoSize";
 import * as ort from "onnxruntime-web/wasm";
 import { DetectionService, Image, type OrtModule, RecognitionService } from "paddleocr";
 
@@ -8,7 +8,10 @@ import type { Reading } from "./lineReading";
 import { loadOnce } from "./loadOnce";
 import { drawnAt, evenlyLit } from "./pixels";
 
-const DETECTION_SIDE = 800;
+// Handwriting is found best in a small picture, where a letter's small print runs together.
+const NOTE_SIDE = 800;
+const LETTER_SIDE = 1536;
+const LETTER_LINES = 15;
 // The detector takes sides that are multiples of this.
 const DETECTION_STEP = 32;
 
@@ -28,6 +31,7 @@ const openDetector = async () =>
   new DetectionService(runtime, await openModel(PADDLE_FILES.detector), {
     boxScoreThreshold: 0.4,
     unclipRatio: 1.8,
+    maxSideLength: LETTER_SIDE,
   });
 
 async function openReader() {
@@ -47,11 +51,9 @@ export const loadPaddle = loadOnce<void, Paddle>(async () => ({
 const asImage = ({ width, height, data }: ImageData) =>
   new Image(width, height, 4, new Uint8Array(data.buffer));
 
-/** Where the photo has text. Each outline starts at the photo's top left, not yet at the text's. */
-export async function findLines(photo: ImageBitmap): Promise<Outline[]> {
-  const small = shrunkTo(photo, DETECTION_SIDE);
+async function findLinesAt(photo: ImageBitmap, { width, height }: Size): Promise<Outline[]> {
   const stepped = (side: number) => Math.ceil(side / DETECTION_STEP) * DETECTION_STEP;
-  const size = { width: stepped(small.width), height: stepped(small.height) };
+  const size = { width: stepped(width), height: stepped(height) };
   const { detector } = await loadPaddle();
   const boxes = await detector.run(asImage(evenlyLit(drawnAt(photo, size))));
   return boxes.map(
@@ -61,6 +63,14 @@ export async function findLines(photo: ImageBitmap): Promise<Outline[]> {
         y: (y * photo.height) / size.height,
       })) as Outline,
   );
+}
+
+/** Where the photo has text. Each outline starts at the photo's top left, not yet at the text's. */
+export async function findLines(photo: ImageBitmap): Promise<Outline[]> {
+  const found = await findLinesAt(photo, shrunkTo(photo, NOTE_SIDE));
+  if (found.length < LETTER_LINES) return found;
+  const scale = LETTER_SIDE / Math.max(photo.width, photo.height);
+  return findLinesAt(photo, { width: photo.width * scale, height: photo.height * scale });
 }
 
 export async function readWithPaddle(line: ImageData): Promise<Reading> {

@@ -54,17 +54,23 @@ async function withSecondOpinion(readings: Promise<Line>[]): Promise<Line[]> {
 export async function readPage(
   photo: ImageBitmap,
   language: ReadingLanguage,
+  onProgress: (share: number) => void,
 ): Promise<FoundText[]> {
+  const found = wholeLines(await findLines(photo));
+  let [started, finished] = [0, 0];
   const startReading = (outlines: Outline[]) =>
     outlines.map(async (corners) => {
+      started++;
       const pixels = straightened(photo, corners);
-      return { corners, pixels, ...(await readWithTesseract(pixels, language)) };
+      const reading = await readWithTesseract(pixels, language);
+      onProgress(++finished / started);
+      return { corners, pixels, ...reading };
     });
   const readTurned = (outlines: Outline[]) =>
     withSecondOpinion(startReading(outlines.map(upsideDown)));
 
   // Short lines need Paddle most often, and it can work while Tesseract is at the longer ones.
-  const rest = wholeLines(await findLines(photo)).sort((a, b) => lengthOf(a) - lengthOf(b));
+  const rest = found.sort((a, b) => lengthOf(a) - lengthOf(b));
   // The longest lines show which way up the page is. It is seldom wrong, so the rest don't wait.
   const longest = rest.splice(-TRIAL_LINES);
   const [trial, others] = [startReading(longest), startReading(rest)];

@@ -1,14 +1,21 @@
-import { JPEG_QUALITY, PHOTO_SIDE, shrunkTo } from "@packages/domain/attachment/photoSize";
-import type { RecognizedLine } from "@packages/domain/attachment/recognizedLine";
+import {
+  JPEG_QUALITY,
+  PHOTO_SIDE,
+  type Size,
+  shrunkTo,
+} from "@packages/domain/attachment/photoSize";
+import type { FoundText } from "@packages/domain/attachment/readingOrder";
 
-import { devRecognizer } from "./devRecognizer";
+import { askEngine } from "./askEngine";
 import { drawnAt, openPhoto } from "./pixels";
+
+export type EngineReading = { size: Size; found: FoundText[] };
 
 /** For `npm run suggest`, which has no app around it: reads an image as the app would store it. */
 export async function readPhotoFile(
   source: string,
   locale: string,
-): Promise<RecognizedLine[] | "notAnImage"> {
+): Promise<EngineReading | "notAnImage"> {
   const photo = await openPhoto(source).catch(() => null);
   if (!photo) return "notAnImage";
   const size = shrunkTo(photo, PHOTO_SIDE);
@@ -17,5 +24,6 @@ export async function readPhotoFile(
   const uri = URL.createObjectURL(
     await canvas.convertToBlob({ type: "image/jpeg", quality: JPEG_QUALITY }),
   );
-  return devRecognizer.recognize({ uri, ...size }, locale).finally(() => URL.revokeObjectURL(uri));
+  const found = await askEngine({ uri, locale }).finally(() => URL.revokeObjectURL(uri));
+  return { size, found };
 }

@@ -6,6 +6,13 @@ import type { ImageFile } from "./photos";
 export type Recognizer = {
   /** Loads what the first reading needs, so that it is as quick as later ones. Never rejects. */
   warmUp(locale: string): Promise<void>;
-  /** The lines in reading order; none for a photo without text. Rejects when reading fails. */
-  recognize(image: ImageFile, locale: string): Promise<RecognizedLine[]>;
+  /**
+   * The lines in reading order; none for a photo without text. Rejects when reading fails.
+   * An engine that knows how far it is reports that, from 0 to 1.
+   */
+  recognize(
+    image: ImageFile,
+    locale: string,
+    onProgress?: (share: number) => void,
+  ): Promise<RecognizedLine[]>;
 };

@@ -1,49 +1,46 @@
-import { Hono } from "hono";
+import { createHash } from "node:crypto";
+import { existsSync } from "node:fs";
+import { mkdir, readFile, writeFile } from "node:fs/promises";
+import { join } from "node:path";
 
-import { once } from "node:events";
-import { readFile } from "node:fs/promises";
-import type { AddressInfo } from "node:net";
-
-import { serve } from "@hono/node-server";
-import { serveStatic } from "@hono/node-server/serve-static";
+import { inReadingOrder } from "@packages/domain/attachment/readingOrder";
 import type { RecognizedLine } from "@packages/domain/attachment/recognizedLine";
-import { chromium } from "@playwright/test";
 
-import { ENGINE_PATH } from "../../dev/recognition/engineFiles";
-import { prepareRecognition } from "../../dev/recognition/prepareRecognition";
-import type { readPhotoFile } from "../../dev/recognition/readPhotoFile";
-import { NO_CHROMIUM, chromiumPath, launchOptions } from "../browser/chromium";
+import type { EngineReading } from "../../dev/recognition/readPhotoFile";
+import type { BrowserEngine } from "./browserEngine";
 
-export type PhotoReader = Awaited<ReturnType<typeof openPhotoReader>>;
+/** Reads picture files. With a `cache` folder, the engine sees each picture only once. */
+export function createPhotoReader(cache?: string) {
+  let engine: BrowserEngine | undefined;
 
-/** The dev build's text recognition, on an empty page in Chromium. */
-export async function openPhotoReader() {
-  if (!chromiumPath) throw new Error(NO_CHROMIUM);
-  await prepareRecognition();
-  const browser = await chromium.launch(launchOptions());
-  const site = new Hono().get("/", (c) => c.html("")).use(serveStatic({ root: "dev/public" }));
-  const server = serve({ fetch: site.fetch, port: 0, hostname: "127.0.0.1" });
-  await once(server, "listening");
-  const page = await browser.newPage();
-  await page.goto(`http://127.0.0.1:${(server.address() as AddressInfo).port}`);
+  async function recognize(picture: Buffer, locale: string) {
+    // Texts and cached pictures need no browser.
+    engine ??= await (await import("./browserEngine")).openBrowserEngine();
+    return engine.read(picture, locale);
+  }
+
+  async function recognizeOnce(
+    picture: Buffer,
+    locale: string,
+  ): Promise<EngineReading | "notAnImage"> {
+    if (!cache) return recognize(picture, locale);
+    const file = join(
+      cache,
+      `${createHash("sha256").update(picture).digest("hex")}-${locale}.json`,
+    );
+    if (existsSync(file)) return JSON.parse(await readFile(file, "utf8"));
+    const reading = await recognize(picture, locale);
+    await mkdir(cache, { recursive: true });
+    await writeFile(file, JSON.stringify(reading));
+    return reading;
+  }
 
   return {
     async read(path: string, locale: string): Promise<RecognizedLine[]> {
-      const lines = await page.evaluate(
-        async (job): ReturnType<typeof readPhotoFile> =>
-          (await import(job.script)).readPhotoFile(job.source, job.locale),
-        {
-          script: `${ENGINE_PATH}/readPhotoFile.js`,
-          source: `data:;base64,${await readFile(path, "base64")}`,
-          locale,
-        },
-      );
-      if (lines === "notAnImage") throw new Error(`${path} is not an image`);
-      return lines;
+      const reading = await recognizeOnce(await readFile(path), locale);
+      if (reading === "notAnImage") throw new Error(`${path} is not an image`);
+      return inReadingOrder(reading.found, reading.size);
     },
-    async close() {
-      await browser.close();
-      server.close();
-    },
+    close: async () => engine?.close(),
   };
 }

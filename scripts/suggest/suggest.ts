@@ -1,11 +1,12 @@
 import { isUtf8 } from "node:buffer";
 import { readFile } from "node:fs/promises";
 import { dirname, resolve } from "node:path";
+import { parseArgs } from "node:util";
 
 import { textOfLines } from "@packages/domain/attachment/recognizedLine";
 import { suggestTask } from "@packages/domain/suggestion/suggestTask";
 
-import type { PhotoReader } from "./photoReader";
+import { createPhotoReader } from "./photoReader";
 import { type SuggestionCase, parseCase } from "./suggestionCase";
 
 function stop(message: string): never {
@@ -13,22 +14,36 @@ function stop(message: string): never {
   process.exit(1);
 }
 
-const [name, ...extra] = process.argv.slice(2);
-if (!name || extra.length > 0) stop("Usage: npm run -s suggest -- FILE.jsonl");
+const USAGE = "Usage: npm run -s suggest -- FILE.jsonl [--cache FOLDER]";
+
+function readArguments() {
+  try {
+    return parseArgs({ allowPositionals: true, options: { cache: { type: "string" } } });
+  } catch {
+    return stop(USAGE);
+  }
+}
+
 // npm runs a script in the project's root, wherever it was called from.
-const file = resolve(process.env.INIT_CWD ?? "", name);
+const fromCaller = (path: string) => resolve(process.env.INIT_CWD ?? "", path);
+
+const { values: options, positionals } = readArguments();
+const [name, ...extra] = positionals;
+if (!name || extra.length > 0) stop(USAGE);
+const file = fromCaller(name);
 const bytes = await readFile(file).catch((error) => stop(`Can't read ${name}: ${error.message}`));
 if (!isUtf8(bytes)) stop(`${name} is not UTF-8. Save it again as UTF-8.`);
 const content = bytes.toString();
 if (!content.trim()) stop(`${name} is empty.`);
 
-let photoReader: PhotoReader | undefined;
+const photoReader = createPhotoReader(options.cache && fromCaller(options.cache));
 
-async function contentOf({ text, photo, locale }: SuggestionCase) {
-  if (!photo) return { text: text ?? "" };
-  // A file of texts needs no browser.
-  photoReader ??= await (await import("./photoReader")).openPhotoReader();
-  const lines = await photoReader.read(resolve(dirname(file), photo), locale);
+async function contentOf({ text, photo, pages, locale }: SuggestionCase) {
+  const paths = photo ? [photo] : pages;
+  if (!paths) return { text: text ?? "" };
+  const lines = [];
+  for (const path of paths)
+    lines.push(...(await photoReader.read(resolve(dirname(file), path), locale)));
   return { text: textOfLines(lines), lines };
 }
 
@@ -49,4 +64,4 @@ for (const [index, line] of bytes
     process.exitCode = 1;
   }
 }
-await photoReader?.close();
+await photoReader.close();

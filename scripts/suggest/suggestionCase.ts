@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 const LOCALE = "must be a tag such as en-GB";
+const PAGES = "must be a list of paths";
 const NOW = "must be a local time such as 2027-01-07T09:30";
 
 const caseSchema = z
@@ -20,12 +21,14 @@ const caseSchema = z
         .transform((now) => ({ date: now.slice(0, 10), time: now.slice(11, 16) })),
       text: z.string("must be a text").nullish(),
       photo: z.string("must be a path").nullish(),
+      pages: z.array(z.string(PAGES), PAGES).min(1, PAGES).nullish(),
     },
     "a case must be a JSON object",
   )
   .refine(
-    ({ text, photo }) => (photo ? !text : text != null),
-    'a case needs either "text" or "photo"',
+    ({ text, photo, pages }) =>
+      [text, photo, pages].filter(Boolean).length === 1 || (text === "" && !photo && !pages),
+    'a case needs one of "text", "photo" and "pages"',
   );
 
 export type SuggestionCase = z.infer<typeof caseSchema>;
