@@ -1,6 +1,8 @@
 /** Drawn by `npm run pictures`. */
 export const SAMPLE_PHOTOS = {
   "rent-note": "Sticky note",
+  "energy-bill": "Full-length bill",
+  "hospital-letter": "Full-length appointment letter",
   "water-bill": "Water bill",
   "school-letter": "School letter",
   "dentist-card": "German appointment card",

@@ -5,6 +5,7 @@ import { chromium } from "@playwright/test";
 import { MARK_PATH } from "../../apps/mobile/src/theme/markPath";
 import palette from "../../apps/mobile/src/theme/palette.json";
 import { launchOptions } from "../browser/chromium";
+import { FULL_LETTERS } from "./fullLetters";
 import { SAMPLE_SCENES } from "./sampleScenes";
 
 const FONTS = {
@@ -53,7 +54,8 @@ for (const [name, side, svg] of ICONS) {
   });
 }
 for (const [name, html] of Object.entries(SAMPLE_SCENES)) {
-  await show(html, 1200, 1600);
+  // Small print needs all the pixels that the app keeps.
+  await (name in FULL_LETTERS ? show(html, 1536, 2048) : show(html, 1200, 1600));
   await page.screenshot({ path: `dev/public/samples/${name}.jpg`, quality: 80 });
 }
 await browser.close();

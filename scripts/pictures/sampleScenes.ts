@@ -1,9 +1,6 @@
 import type { SamplePhoto } from "../../dev/samples/samplePhotos";
-
-const paper = (style: string, content: string) =>
-  `<div style="height:100%;display:grid;place-items:center;background:radial-gradient(circle at 35% 25%,#a58f78,#7c6853)">
-    <div style="box-sizing:border-box;color:#26221f;background:#fbfaf6;box-shadow:0 14px 36px #0006;${style}">${content}</div>
-  </div>`;
+import { FULL_LETTERS } from "./fullLetters";
+import { paper } from "./paper";
 
 const letter = (
   tilt: number,
@@ -33,6 +30,7 @@ const leaves = [-62, 62, -32, 32, 0]
 
 /** The senders and people in these are invented. */
 export const SAMPLE_SCENES: Record<SamplePhoto, string> = {
+  ...FULL_LETTERS,
   "rent-note": paper(
     "width:900px;height:860px;padding:230px 110px;rotate:-3deg;background:#fde98a;color:#1e2a5a;font:150px/1.25 Hand",
     "Pay rent by<br>3 March",
