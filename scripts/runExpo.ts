@@ -9,11 +9,17 @@ const EXPO_CLI = createRequire(resolve("dev/package.json")).resolve("expo/bin/cl
 export async function runExpo(
   workspace: string,
   args: string[],
-  { isQuiet = true } = {},
+  { isQuiet = true, env = {} } = {},
 ): Promise<void> {
   const child = spawn(process.execPath, [EXPO_CLI, ...args], {
     cwd: workspace,
-    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_UNSTABLE_HEADLESS: "1", EXPO_NO_TELEMETRY: "1" },
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: "1",
+      EXPO_UNSTABLE_HEADLESS: "1",
+      EXPO_NO_TELEMETRY: "1",
+      ...env,
+    },
     stdio: isQuiet ? ["ignore", "pipe", "pipe"] : "inherit",
   });
   const output: Buffer[] = [];

@@ -1,10 +1,9 @@
 import assert from "node:assert/strict";
 import { readFileSync, statSync } from "node:fs";
 
-import { globSync } from "tinyglobby";
-
-import { runExpo } from "../runExpo";
 import { beyondHermes } from "./beyondHermes";
+import { compileBundle } from "./compileBundle";
+import { PLATFORMS, buildPhoneBundles, bundlePath } from "./phoneBundles";
 
 type SourceMap = { sources: string[]; sourcesContent: (string | null)[] };
 
@@ -29,14 +28,10 @@ const usesBeyondHermes = ({ sources, sourcesContent }: SourceMap): string[] =>
 
 /** Bundles the production entry for Hermes, and reads in the source maps what went in. */
 export async function checkBundles(): Promise<void> {
-  // Hermes's compiler ships for x64 only on Linux.
-  const bytecode = process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : [];
-  for (const platform of ["ios", "android"]) {
-    await runExpo("apps/mobile", ["export", "--platform", platform, "--source-maps", ...bytecode]);
-    const [map] = globSync(`apps/mobile/dist/_expo/static/js/${platform}/*.map`);
-    assert(map, `The ${platform} bundle has no source map`);
-
-    const sourceMap: SourceMap = JSON.parse(readFileSync(map, "utf8"));
+  await buildPhoneBundles();
+  for (const platform of PLATFORMS) {
+    const bundle = bundlePath(platform);
+    const sourceMap: SourceMap = JSON.parse(readFileSync(`${bundle}.map`, "utf8"));
     const ours = sourceMap.sources.filter((source) => !source.includes("node_modules/"));
     assert(
       ours.some((source) => source.endsWith("device/devicePorts.ts")),
@@ -50,9 +45,10 @@ export async function checkBundles(): Promise<void> {
     const missing = usesBeyondHermes(sourceMap);
     assert(missing.length === 0, `A phone lacks what these use:\n${missing.join("\n")}`);
 
-    const megabytes = (statSync(map.replace(/\.map$/, "")).size / 1e6).toFixed(1);
+    const bytecode = await compileBundle(bundle);
+    const size = bytecode ? `${(statSync(bytecode).size / 1e6).toFixed(1)} MB` : "not compiled";
     console.log(
-      `ok  ${platform} bundle: ${megabytes} MB, ${ours.length} files of ours, none from dev/ or test/`,
+      `ok  ${platform} bundle: ${size}, ${ours.length} files of ours, none from dev/ or test/`,
     );
   }
 }
