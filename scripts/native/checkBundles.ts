@@ -7,6 +7,8 @@ import { PLATFORMS, buildPhoneBundles, bundlePath } from "./phoneBundles";
 
 type SourceMap = { sources: string[]; sourcesContent: (string | null)[] };
 
+const MEGABYTES_MAX = 8.5;
+
 // Each has been read: it looks before it calls, or the app doesn't use that part.
 const HARMLESS = [
   "zip.js/lib/core/streams/aes-crypto-stream.js",
@@ -46,7 +48,9 @@ export async function checkBundles(): Promise<void> {
     assert(missing.length === 0, `A phone lacks what these use:\n${missing.join("\n")}`);
 
     const bytecode = await compileBundle(bundle);
-    const size = bytecode ? `${(statSync(bytecode).size / 1e6).toFixed(1)} MB` : "not compiled";
+    const megabytes = bytecode ? statSync(bytecode).size / 1e6 : 0;
+    const size = bytecode ? `${megabytes.toFixed(2)} of ${MEGABYTES_MAX} MB` : "not compiled";
+    assert(megabytes < MEGABYTES_MAX, `The ${platform} bundle is too large: ${size}`);
     console.log(
       `ok  ${platform} bundle: ${size}, ${ours.length} files of ours, none from dev/ or test/`,
     );

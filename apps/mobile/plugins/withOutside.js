@@ -2,6 +2,7 @@ const { withPlugins } = require("expo/config-plugins");
 
 const withOutsideAndroid = require("./withOutsideAndroid");
 const withOutsideIos = require("./withOutsideIos");
+const withSharePrivacyManifest = require("./withSharePrivacyManifest");
 
 // More than the app takes, so that it can say why in place of missing from the menu.
 const OFFERED_FOR_IMAGES = 100;
@@ -9,6 +10,8 @@ const OFFERED_FOR_IMAGES = 100;
 module.exports = (config) => {
   const appGroupId = `group.${config.ios.bundleIdentifier}`;
   return withPlugins(config, [
+    // A file's mods run last to first, so this one sees the library's target.
+    withSharePrivacyManifest,
     [
       "expo-sharing",
       {

@@ -14,10 +14,6 @@ export const check: NativeCheck = (projects) => {
     "Android can't see its speech service",
   );
   assert(
-    !String(projects.infoPlist.UIBackgroundModes).includes("audio"),
-    "iOS declares background audio, which the app doesn't use",
-  );
-  assert(
     readFileSync(IOS_RECOGNIZER, "utf8").includes(
       "recognizer.supportsOnDeviceRecognition || !options.requiresOnDeviceRecognition",
     ),

@@ -7,10 +7,17 @@ import type { NativeCheck } from "../generatedProjects";
 
 const PATCHED_NATIVELY = /^\+\+\+ b\/node_modules\/([^/]+)\/(android|ios)\//gm;
 
-/** Expo links a module's prebuilt binary where there is one, and a patch then does nothing. */
 export const check: NativeCheck = ({ read }) => {
+  const paths = globSync("patches/*.patch");
+  assert.deepEqual(
+    globSync("patches/*.md").sort(),
+    paths.map((path) => path.replace(/\+\d.*/, ".md")).sort(),
+    "Each patch needs a note beside it: why, the upstream report, and when it can go",
+  );
+
+  // Expo links a module's prebuilt binary where there is one, and a patch then does nothing.
   const { autolinking } = JSON.parse(read("package.json")).expo;
-  const patches = globSync("patches/*.patch").map((path) => readFileSync(path, "utf8"));
+  const patches = paths.map((path) => readFileSync(path, "utf8"));
   for (const [, name, platform = ""] of patches.join("\n").matchAll(PATCHED_NATIVELY)) {
     const prebuilt = platform === "ios" ? "prebuilds" : "local-maven-repo";
     assert(

@@ -4,6 +4,7 @@ import { readFileSync } from "node:fs";
 import type { NativeCheck } from "../generatedProjects";
 
 const PATCHED = {
+  "android/src/main/java/expo/modules/calendar/next/utils/CalendarNextUtils.kt": "Locale.US",
   "ios/Next/CalendarNextModule.swift": "calendarItem(withIdentifier: eventId) as? EKEvent",
   "ios/Next/ExpoCalendarEvent.swift": "Before the dates",
   "ios/Next/ExpoCalendarReminder.swift": "due.hour == nil",
