@@ -1,4 +1,5 @@
 import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from "expo-location";
+import { getPermissionsAsync, requestPermissionsAsync } from "expo-notifications";
 import { beforeEach, expect, it, vi } from "vitest";
 
 import { createPermissions } from "./permissions";
@@ -7,7 +8,10 @@ vi.mock("expo-audio", () => ({}));
 vi.mock("expo-calendar", () => ({}));
 vi.mock("expo-camera", () => ({}));
 vi.mock("expo-linking", () => ({}));
-vi.mock("expo-notifications", () => ({}));
+vi.mock("expo-notifications", () => ({
+  getPermissionsAsync: vi.fn(),
+  requestPermissionsAsync: vi.fn(),
+}));
 vi.mock("expo-speech-recognition", () => ({}));
 vi.mock("react-native", () => ({ Platform: { select: () => undefined } }));
 
@@ -41,3 +45,16 @@ it.each([{ ios: { accuracy: "full" } }, { android: { accuracy: "fine" } }])(
     expect(requestForegroundPermissionsAsync).not.toHaveBeenCalled();
   },
 );
+
+it("Android 13's notifications are denied only after a refusal", async () => {
+  const permissions = createPermissions();
+  const answer = { granted: false, status: "denied", canAskAgain: true };
+  getPermissionsAsync.mockResolvedValueOnce({ ...answer, canAskAgain: false });
+  expect(await permissions.status("notifications")).toBe("denied");
+
+  getPermissionsAsync.mockResolvedValue(answer);
+  requestPermissionsAsync.mockResolvedValue(answer);
+  expect(await permissions.status("notifications")).toBe("unasked");
+  expect(await permissions.request("notifications")).toBe("denied");
+  expect(await permissions.status("notifications")).toBe("denied");
+});

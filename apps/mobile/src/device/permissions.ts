@@ -29,6 +29,7 @@ type Answer = { granted: boolean; status: string };
 type Asker = Record<"status" | "request", () => Promise<Answer>>;
 
 const DENIED: Answer = { granted: false, status: "denied" };
+const UNASKED: Answer = { granted: false, status: "undetermined" };
 
 const microphone: Asker = {
   status: () => getRecordingPermissionsAsync(),
@@ -42,6 +43,23 @@ async function unlessChannelIsOff(answer: Answer): Promise<Answer> {
   return channel?.importance === AndroidImportance.NONE ? DENIED : answer;
 }
 
+let hasAskedToNotify = false;
+
+const notifications: Asker = {
+  // Android 13 says "denied" before it has ever asked, just as it does after a first refusal. It
+  // would ask in both cases, so "denied" counts once it won't, or once this run has asked.
+  async status() {
+    const answer = await getPermissionsAsync();
+    const isOpen = !answer.granted && answer.canAskAgain && !hasAskedToNotify;
+    return isOpen ? UNASKED : unlessChannelIsOff(answer);
+  },
+  async request() {
+    const answer = await requestPermissionsAsync();
+    hasAskedToNotify = true;
+    return unlessChannelIsOff(answer);
+  },
+};
+
 /** With approximate location neither system watches a region, and the library reports no error. */
 async function unlessApproximate(answer: Answer): Promise<Answer> {
   if (!answer.granted) return answer;
@@ -51,13 +69,10 @@ async function unlessApproximate(answer: Answer): Promise<Answer> {
 
 const ASKERS: Record<PermissionKind, Asker | undefined> = {
   microphone,
+  notifications,
   camera: {
     status: () => Camera.getCameraPermissionsAsync(),
     request: () => Camera.requestCameraPermissionsAsync(),
-  },
-  notifications: {
-    status: () => getPermissionsAsync().then(unlessChannelIsOff),
-    request: () => requestPermissionsAsync().then(unlessChannelIsOff),
   },
   calendar: { status: () => getCalendarPermissions(), request: () => requestCalendarPermissions() },
   reminders: Platform.select({
