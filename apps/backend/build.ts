@@ -3,6 +3,7 @@ import { cpSync, rmSync, writeFileSync } from "node:fs";
 import { migrationsFolder } from "@infra/drizzle/migrationsFolder";
 import { build } from "esbuild";
 
+import { compileScript } from "./feature/share/page/compileScript";
 import { assetsFolder } from "./readAsset";
 
 rmSync("dist", { recursive: true, force: true });
@@ -13,8 +14,11 @@ await build({
   platform: "node",
   format: "esm",
   target: "node20",
+  // Only a server that runs from source loads it.
+  external: ["esbuild"],
 });
 cpSync(assetsFolder, "dist/assets", { recursive: true });
+writeFileSync("dist/assets/page.js", await compileScript());
 cpSync(migrationsFolder, "dist/migrations", { recursive: true });
 writeFileSync(
   "dist/package.json",

@@ -7,7 +7,8 @@ import { startServer } from "./startServer";
 
 try {
   const config = readConfig(process.env);
-  const shares = createShareUsecase(await openPostgresRepository(config.DATABASE_URL));
+  const repository = await openPostgresRepository(config.DATABASE_URL);
+  const shares = createShareUsecase(repository, Date.now, config.STORAGE_LIMIT_MB);
   const server = await startServer(createApp(shares, config), shares, config);
   const stopSignal = new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
   console.log(`The share server is listening on port ${server.port}`);

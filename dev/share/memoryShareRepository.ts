@@ -1,12 +1,14 @@
 import type { ShareRepository, StoredList } from "@apps/backend/feature/share/shareRepository";
+import { storedBytes } from "@apps/backend/feature/share/storageLimit";
 import { createEmitter } from "@packages/core/emitter";
 
 export function createMemoryRepository(): ShareRepository {
-  const rows = new Map<string, StoredList>();
+  const rows = new Map<string, StoredList & { touchedDay: number }>();
+  const serviceDays = new Set<string>();
   const changes = createEmitter<string>();
 
   function store(shareId: string, row: StoredList): void {
-    rows.set(shareId, row);
+    rows.set(shareId, { ...row, touchedDay: serviceDays.size });
     changes.emit(shareId);
   }
 
@@ -17,11 +19,13 @@ export function createMemoryRepository(): ShareRepository {
       store(shareId, next);
       return true;
     },
-    async eraseUntouchedSince(cutoff) {
+    countServiceDay: async (date) => serviceDays.add(date).size,
+    async eraseUntouchedSince(time, day) {
       for (const [shareId, row] of rows)
-        if (row.list && row.touchedAt < cutoff)
+        if (row.list && row.touchedAt < time && row.touchedDay < day)
           store(shareId, { ...row, list: null, revision: crypto.randomUUID() });
     },
+    totalBytes: async () => [...rows.values()].reduce((sum, row) => sum + storedBytes(row), 0),
     onChange: changes.subscribe,
     close: async () => {},
   };

@@ -14,12 +14,17 @@ export async function startShareServer(appPort: number, databaseUrl?: string) {
   const shares = createShareUsecase(
     databaseUrl ? await openPostgresRepository(databaseUrl) : createMemoryRepository(),
   );
-  const app = createApp(shares, { RATE_LIMIT_PER_MINUTE: 10_000, TRUSTED_PROXIES: [] });
+  const config = {
+    PORT: sharePortFor(appPort),
+    RATE_LIMIT_PER_MINUTE: 10_000,
+    TRUSTED_PROXIES: [],
+  };
+  const app = createApp(shares, config);
   // A phone needs no CORS. The app in a browser, on another port, does.
   const withCors = new Hono()
     .use(cors({ exposeHeaders: ["ETag", "Retry-After"], maxAge: 3600 }))
     .mount("/", app.fetch);
-  const { port, close } = await startServer(withCors, shares, { PORT: sharePortFor(appPort) });
+  const { port, close } = await startServer(withCors, shares, config);
   const storage = databaseUrl ? "on PostgreSQL" : "in memory; set DATABASE_URL to use PostgreSQL";
   return { description: `Share server: http://localhost:${port} (${storage})`, close };
 }

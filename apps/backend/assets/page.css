@@ -6,6 +6,7 @@
   --faint: #78716c;
   --line: #e7e5e4;
   --amber: #f59e0b;
+  --accent: #b45309;
   --done: #15803d;
 }
 @media (prefers-color-scheme: dark) {
@@ -16,6 +17,7 @@
     --muted: #d6d3d1;
     --faint: #a8a29e;
     --line: #44403c;
+    --accent: #fbbf24;
     --done: #4ade80;
   }
 }
@@ -63,11 +65,23 @@ a {
 }
 .summary {
   margin: 6px 4px 12px;
+  overflow-x: clip;
   font-size: 0.875rem;
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }
 #count::after {
   content: "·";
   margin: 0 8px;
+}
+/* Two lines where one might wrap, so that a change of status never pushes the rows down. */
+@media (max-width: 23em) {
+  #status {
+    display: block;
+  }
+  #count::after {
+    content: none;
+  }
 }
 #status a {
   padding: 14px 0;
@@ -116,6 +130,30 @@ ul,
   padding: 28px 20px;
   text-align: center;
 }
+ul:not(:empty) + .card {
+  margin-top: 12px;
+}
+li {
+  position: relative;
+}
+/* It lies in the row's padding, so that no row moves. A tick that is sent quickly never shows it. */
+small:not(:empty) {
+  position: absolute;
+  bottom: 0.2rem;
+  left: 38px;
+  color: var(--accent);
+  font-size: 0.75rem;
+  font-weight: 600;
+  line-height: 1.2;
+  pointer-events: none;
+  animation: hold-back 0.6s;
+}
+@keyframes hold-back {
+  from,
+  to {
+    visibility: hidden;
+  }
+}
 li + li {
   border-top: 1px solid var(--line);
 }
@@ -124,9 +162,10 @@ button {
   display: flex;
   align-items: center;
   gap: 12px;
-  width: 100%;
+  width: calc(100% + 16px);
   min-height: 56px;
-  padding: 10px 0;
+  margin: 0 -8px;
+  padding: 1.1rem 8px;
   border: 0;
   background: none;
   color: inherit;
@@ -135,6 +174,11 @@ button {
   cursor: pointer;
   touch-action: manipulation;
   -webkit-tap-highlight-color: transparent;
+}
+button:focus-visible {
+  border-radius: 8px;
+  outline: 2px solid var(--ink);
+  outline-offset: -2px;
 }
 button:active {
   opacity: 0.6;
@@ -156,7 +200,7 @@ button[aria-checked="true"]::after {
   content: "";
   position: absolute;
   top: calc(50% - 8px);
-  left: 9.5px;
+  left: 17.5px;
   width: 5px;
   height: 11px;
   border: solid var(--card);

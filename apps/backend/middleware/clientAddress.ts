@@ -1,6 +1,6 @@
 import type { Context } from "hono";
 
-import { BlockList, isIP, isIPv6 } from "node:net";
+import { BlockList, type Socket, isIP, isIPv6 } from "node:net";
 
 import { getConnInfo } from "@hono/node-server/conninfo";
 
@@ -23,20 +23,36 @@ function subscriberOf(address: string): string {
     .join(":");
 }
 
-/** Names a request's sender: the nearest hop that is not one of our own proxies. */
-export function createClientAddress(trustedProxies: string[]): (c: Context) => string {
+export function createClientAddress(trustedProxies: string[]) {
   const proxies = new BlockList();
   for (const [address = "", prefix] of trustedProxies.map((range) => range.split("/"))) {
     if (prefix) proxies.addSubnet(address, Number(prefix), familyOf(address));
     else proxies.addAddress(address, familyOf(address));
   }
+  const isProxy = (address: string) => proxies.check(address, familyOf(address));
+  let shouldWarn = trustedProxies.length === 0;
 
-  return (c) => {
-    let address = bare(getConnInfo(c).remote.address ?? "");
-    for (const hop of c.req.header("X-Forwarded-For")?.split(",").map(bare).reverse() ?? []) {
-      if (!proxies.check(address, familyOf(address)) || !isIP(hop)) break;
-      address = hop;
-    }
-    return subscriberOf(address);
+  return {
+    /** Names a request's sender: the nearest hop that is not one of our own proxies. */
+    ofRequest(c: Context): string {
+      let address = bare(getConnInfo(c).remote.address ?? "");
+      const forwarded = c.req.header("X-Forwarded-For");
+      if (forwarded && shouldWarn) {
+        shouldWarn = false;
+        console.warn(
+          "A request was forwarded. Behind a proxy, set TRUSTED_PROXIES, or all visitors share one address's limits.",
+        );
+      }
+      for (const hop of forwarded?.split(",").map(bare).reverse() ?? []) {
+        if (!isProxy(address) || !isIP(hop)) break;
+        address = hop;
+      }
+      return subscriberOf(address);
+    },
+    /** Null for one of our own proxies, whose connections carry everyone's requests. */
+    ofConnection({ remoteAddress = "" }: Socket): string | null {
+      const address = bare(remoteAddress);
+      return isProxy(address) ? null : subscriberOf(address);
+    },
   };
 }

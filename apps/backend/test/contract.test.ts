@@ -1,16 +1,15 @@
-import { randomUUID } from "node:crypto";
+import { randomBytes, randomUUID } from "node:crypto";
 import { gzipSync } from "node:zlib";
 
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from "vitest";
 
 import { createMemoryRepository } from "../../../dev/share/memoryShareRepository";
 import { describeOnPostgres } from "../../../test/share/describeOnPostgres";
 import { createScratchDatabase } from "../../../test/share/scratchDatabase";
+import { serveShares } from "../../../test/share/serveShares";
 import { newItem, wireList } from "../../../test/share/wireList";
-import { createApp } from "../app";
 import { openPostgresRepository } from "../feature/share/postgresShareRepository";
-import { createShareUsecase } from "../feature/share/shareUsecase";
-import { startServer } from "../startServer";
+import type { ShareRepository } from "../feature/share/shareRepository";
 
 const DAY = 24 * 60 * 60_000;
 const BROWSER = { Accept: "text/html,application/xhtml+xml,*/*;q=0.8" };
@@ -18,24 +17,22 @@ const doneIn = ({ json }) => json.items.map((item) => item.done);
 
 function contract(openRepository) {
   let now = Date.now();
-  let shares: ReturnType<typeof createShareUsecase>;
-  let server: Awaited<ReturnType<typeof startServer>>;
+  let repository: ShareRepository;
+  let server: Awaited<ReturnType<typeof serveShares>>;
   beforeAll(async () => {
-    shares = createShareUsecase(await openRepository(), () => now);
-    const app = createApp(shares, { RATE_LIMIT_PER_MINUTE: 100_000, TRUSTED_PROXIES: [] });
-    server = await startServer(app, shares, { PORT: 0, HOST: "127.0.0.1" });
+    repository = await openRepository();
+    server = await serveShares(repository, { now: () => now });
   });
   afterAll(() => server.close());
 
-  const unpublished = (titles = ["Lemonade", "Blanket"]) =>
-    wireList(`http://127.0.0.1:${server.port}`, titles);
+  const unpublished = (titles = ["Lemonade", "Blanket"]) => wireList(server.url, titles);
   async function published(titles?) {
     const list = unpublished(titles);
     expect((await list.put(1)).status).toBe(200);
     return list;
   }
 
-  test("the public view hides the seq and the tick ids, which the owner's view adds", async () => {
+  test("the public view hides the seq and the ticks, which the owner's view adds", async () => {
     const list = await published(["Lemonade"]);
     const tickId = randomUUID();
     const item = { id: list.items[0].id, title: "Lemonade", done: true };
@@ -43,9 +40,17 @@ function contract(openRepository) {
 
     expect((await list.tick(0, tickId)).json).toEqual(view);
     expect((await list.get()).json).toEqual(view);
-    const ownerView = { ...view, seq: 1, items: [{ ...item, ticks: [tickId] }] };
+    const ownerView = {
+      ...view,
+      seq: 1,
+      items: [{ ...item, ticks: [tickId] }],
+      tickTimes: { [tickId]: now },
+    };
     expect((await list.getAsOwner()).json).toEqual(ownerView);
-    expect((await list.put(2)).json).toEqual({ ...ownerView, seq: 2 });
+    // Neither a retry nor the owner's copy of a tick changes its time.
+    now += 1000;
+    await list.tick(0, tickId);
+    expect((await list.put(2, { items: ownerView.items })).json).toEqual({ ...ownerView, seq: 2 });
   });
 
   test("a PUT replaces name, items and order, and one with an old seq is ignored whole", async () => {
@@ -187,30 +192,83 @@ function contract(openRepository) {
     expect(revoked.status).toBe(410);
   }, 20_000);
 
+  async function runFor(days) {
+    for (let day = 0; day < days; day++) {
+      now += DAY;
+      await server.shares.expire();
+    }
+  }
+
   test("a list that nobody has touched for 180 days is erased", async () => {
     const [forgotten, read, ticked] = [await published(), await published(), await published()];
-    now += 179 * DAY;
-    await shares.expire();
+    await runFor(179);
     await Promise.all([read.get(), ticked.tick(0)]);
-    now += 2 * DAY;
-    await shares.expire();
+    await runFor(2);
     const answers = [await forgotten.put(2), await read.get(), await ticked.get()];
     expect(answers.map(({ status }) => status)).toEqual([410, 200, 200]);
   });
 
-  test("a list too long for 15 KB comes in parts that leave nothing out", async () => {
-    const list = await published(Array.from({ length: 500 }, () => randomUUID()));
-    const shown = [];
-    let query = "";
-    do {
-      const { text } = await list.send("GET", query, BROWSER);
-      expect(gzipSync(text).length).toBeLessThanOrEqual(15_000);
-      expect(text).toContain("0 of 500 done");
-      shown.push(...text.match(/(?<=name="itemId" value=")[^"]+/g));
-      query = text.match(/\?from=\d+/)?.[0];
-    } while (query);
-    expect(shown).toEqual(list.items.map(({ id }) => id));
+  test.each([365, -365])(
+    "a clock that is %i days off erases nothing, then or later",
+    async (days) => {
+      const [before, read] = [await published(), await published()];
+      now += days * DAY;
+      await runFor(3);
+      await read.get();
+      const meanwhile = await published();
+      now -= days * DAY;
+      await runFor(3);
+      for (const list of [before, read, meanwhile]) expect((await list.get()).status).toBe(200);
+    },
+  );
+
+  test("when storage is nearly full, lists in use go on, and a revoke makes room for new ones", async () => {
+    const large = () => unpublished(Array(500).fill("x".repeat(100)));
+    const limitMb = Math.ceil((await repository.totalBytes()) / 1e6) + 1;
+    const copy = await serveShares(
+      { ...repository, close: async () => {} },
+      { env: { STORAGE_LIMIT_MB: String(limitMb) }, now: () => now },
+    );
+    onTestFinished(copy.close);
+    const [small, first] = [unpublished().at(copy.url), large().at(copy.url)];
+    await Promise.all([small.put(1), first.put(1)]);
+    const statuses = new Set();
+    for (let count = 0; count < 25; count++)
+      statuses.add((await large().at(copy.url).put(1)).status);
+    expect(statuses).toEqual(new Set([200, 503]));
+    expect(await repository.totalBytes()).toBeLessThanOrEqual(limitMb * 900_000);
+
+    // What another copy stores counts from the next measurement.
+    const second = large();
+    await second.put(1);
+    await copy.shares.measureStorage();
+    expect((await unpublished().at(copy.url).put(1)).status).toBe(503);
+    expect([(await small.tick(0)).status, (await small.put(2)).status]).toEqual([200, 200]);
+
+    await Promise.all([first.revoke(), second.revoke()]);
+    await copy.shares.measureStorage();
+    expect((await large().at(copy.url).put(1)).status).toBe(200);
   });
+
+  test.each([
+    ["even", () => randomUUID()],
+    ["uneven", (_, n) => (n < 100 ? randomBytes(150).toString("base64") : "x")],
+  ])(
+    "a long list of %s titles comes in parts of 15 KB that leave nothing out",
+    async (_, title) => {
+      const list = await published(Array.from({ length: 500 }, title));
+      const shown = [];
+      let query = "";
+      do {
+        const { text } = await list.send("GET", query, BROWSER);
+        expect(gzipSync(text).length).toBeLessThanOrEqual(15_000);
+        expect(text).toContain("0 of 500 done");
+        shown.push(...text.match(/(?<=name="itemId" value=")[^"]+/g));
+        query = text.match(/\?from=\d+/)?.[0];
+      } while (query);
+      expect(shown).toEqual(list.items.map(({ id }) => id));
+    },
+  );
 
   test("the page is small and private, speaks the reader's language and keeps titles as text", async () => {
     const list = await published([

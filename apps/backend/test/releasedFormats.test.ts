@@ -4,11 +4,9 @@ import { expect, onTestFinished, test } from "vitest";
 
 import { describeOnPostgres } from "../../../test/share/describeOnPostgres";
 import { createScratchDatabase } from "../../../test/share/scratchDatabase";
+import { serveShares } from "../../../test/share/serveShares";
 import { wireList } from "../../../test/share/wireList";
-import { createApp } from "../app";
 import { openPostgresRepository } from "../feature/share/postgresShareRepository";
-import { createShareUsecase } from "../feature/share/shareUsecase";
-import { startServer } from "../startServer";
 
 // Dumps of what each release stored for the same two lists, of which the second was revoked.
 const FIXTURES = "test/share/fixtures";
@@ -19,15 +17,12 @@ describeOnPostgres("the server's database of each release", () => {
     const database = await createScratchDatabase();
     onTestFinished(database.drop);
     await database.sql.unsafe(readFileSync(`${FIXTURES}/${dump}`, "utf8"));
-    // Lists that nobody touches are erased in time.
-    await database.sql`update shared_lists set touched_at = now()`;
-    const shares = createShareUsecase(await openPostgresRepository(database.url), Date.now);
-    const app = createApp(shares, { RATE_LIMIT_PER_MINUTE: 300, TRUSTED_PROXIES: [] });
-    const server = await startServer(app, shares, { PORT: 0, HOST: "127.0.0.1" });
-    onTestFinished(() => server.close());
-    const [list, revoked] = SECRETS.map((secret) =>
-      wireList(`http://127.0.0.1:${server.port}`, [], secret),
-    );
+    // However old its lists seem, the first start after an upgrade erases none.
+    const now = () => Date.parse("2040-01-01");
+    const server = await serveShares(await openPostgresRepository(database.url), { now });
+    onTestFinished(server.close);
+    await server.shares.expire();
+    const [list, revoked] = SECRETS.map((secret) => wireList(server.url, [], secret));
 
     const { json: view } = await list.getAsOwner();
     expect(view).toMatchObject({

@@ -66,14 +66,12 @@ export const ownerViewSchema = z.object({
   items: z.array(item.extend({ done: z.boolean() })).max(ITEMS_MAX),
   /** Items that left the list after `seenSeq`, with the ticks that they had by then. */
   removed: z.array(item.omit({ title: true })).optional(),
+  /** When each recipient's tick reached the server, by its id. Version 1.0.0 kept no times. */
+  tickTimes: z.record(z.string(), z.int()).optional(),
 });
 export type OwnerView = z.infer<typeof ownerViewSchema>;
 
-export type PublicView = {
-  v: 1;
-  shareId: string;
-  name: string;
-  items: { id: string; title: string; done: boolean }[];
-};
+export type PublicItem = { id: string; title: string; done: boolean };
+export type PublicView = { v: 1; shareId: string; name: string; items: PublicItem[] };
 
 export const errorAnswerSchema = z.object({ v, shareId: z.string(), error: z.string() });

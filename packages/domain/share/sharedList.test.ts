@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import {
   PAST_TICKS_MAX,
   REMOVED_MAX,
+  RETRACTIONS_MAX,
   TICKS_MAX,
   applyTick,
   ownerViewOf,
@@ -33,7 +34,7 @@ test("whatever the owner sends, the stored ticks stay bounded and a recipient's 
     const items = [item("milk", ids(round, 12_000)), item("eggs", ["own"])];
     list = put(list, items, ids(`stray-${round}`, 3000));
   }
-  expect(list.ticks).toHaveLength(2 * TICKS_MAX + PAST_TICKS_MAX);
+  expect(list.ticks).toHaveLength(2 * TICKS_MAX + RETRACTIONS_MAX);
   expect(ticksIn(list)).toEqual([expect.arrayContaining(["theirs"]), ["own"]]);
 });
 
@@ -59,4 +60,22 @@ test("years of shopping never fill a list up", () => {
     list = tick(put(list, [item("milk"), ...bought]), "milk", week);
   }
   expect(ticksIn(list)[0]).toHaveLength(120);
+});
+
+test("35 staples can be ticked and reopened every week for ever, and recent retractions hold", () => {
+  const staples = ids("staple", 35).map((id) => item(id));
+  let list = put(null, staples);
+  for (const week of ids("week", 200)) {
+    for (const { id } of staples) list = tick(list, id, `${week}-${id}`);
+    expect(ticksIn(list).flat()).toHaveLength(35);
+    list = put(list, staples, ticksIn(list).flat());
+  }
+  expect(list.ticks).toHaveLength(RETRACTIONS_MAX);
+  expect(tick(list, "staple0", "week150-staple0")).toBe(list);
+});
+
+test("a list that version 1.0.0 filled with retractions takes ticks again", () => {
+  const ticks = ids("old", TICKS_MAX).map((id) => ({ id, itemId: "milk", isRetracted: true }));
+  const stuck = { ...put(null, [item("milk")]), ticks };
+  expect(ticksIn(tick(tick(stuck, "milk", "new"), "milk", "newer"))).toEqual([["new", "newer"]]);
 });

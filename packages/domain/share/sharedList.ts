@@ -1,9 +1,10 @@
+import type { Instant } from "../time/wallTime";
 import type { OwnerView, PublicView, Publication, TickRequest } from "./shareProtocol";
 
-/** A retraction that overtook its tick has no item. */
-type Tick = { id: string; itemId?: string; isRetracted?: true };
+/** A retracted tick needs only its id. `at` is when a recipient's tick reached the server. */
+type Tick = { id: string; itemId?: string; at?: Instant; isRetracted?: true };
 
-/** All that the server knows of a list. Ticks are in the order of their last change. */
+/** All that the server knows of a list. New ticks and retractions are added at the end. */
 export type SharedList = {
   seq: number;
   name: string;
@@ -13,8 +14,10 @@ export type SharedList = {
   removed?: { id: string; seq: number }[];
 };
 
-/** Past this many on published items, a recipient can tick only an item that never had a tick. */
+/** Past this many live ticks on published items, a recipient can tick only what is open. */
 export const TICKS_MAX = 5000;
+/** A retraction is kept to stop a late copy of its tick, so the oldest can be forgotten. */
+export const RETRACTIONS_MAX = 2000;
 /** Kept for items that have left the list, since an undo brings an item back. */
 export const PAST_TICKS_MAX = 1000;
 export const REMOVED_MAX = 1000;
@@ -27,28 +30,27 @@ function isOnOneOf(items: { id: string }[]): (tick: Tick) => boolean {
 }
 
 function withTicks(ticks: Tick[], added: Tick[]): Tick[] {
-  const retracted = new Set(ticks.filter((tick) => tick.isRetracted).map((tick) => tick.id));
-  const all = [...ticks, ...added.filter((tick) => !retracted.has(tick.id))];
-  return [...new Map(all.map((tick) => [`${tick.id} ${tick.itemId}`, tick])).values()];
+  const keyOf = ({ id, itemId, isRetracted }: Tick) => (isRetracted ? id : `${id} ${itemId}`);
+  const all = new Map(ticks.map((tick) => [keyOf(tick), tick]));
+  for (const tick of added)
+    if (!all.has(tick.id) && !all.has(keyOf(tick))) all.set(keyOf(tick), tick);
+  return [...all.values()];
 }
 
 function withRetractions(ticks: Tick[], ids: string[]): Tick[] {
-  const retracted = new Set(ids);
-  const known = new Map(ticks.filter(({ id }) => retracted.has(id)).map((tick) => [tick.id, tick]));
+  const retracted = new Set([...ticks.filter((tick) => !isLive(tick)).map(({ id }) => id), ...ids]);
   return [
     ...ticks.filter(({ id }) => !retracted.has(id)),
-    ...[...retracted].map((id): Tick => ({ ...known.get(id), id, isRetracted: true })),
+    ...[...retracted].slice(-RETRACTIONS_MAX).map((id): Tick => ({ id, isRetracted: true })),
   ];
 }
 
-/** Gives up the oldest retractions first, then further ticks on an item that is done anyway. */
-function atMost(count: number, ticks: Tick[]): Tick[] {
-  if (ticks.length <= count) return ticks;
-  const live = ticks.filter(isLive);
+/** Gives up only further ticks on an item that is done anyway. */
+function atMost(count: number, live: Tick[]): Tick[] {
+  if (live.length <= count) return live;
   const firstOfEachItem = new Map([...live].reverse().map((tick) => [tick.itemId, tick])).values();
-  const byWorth = new Set([...firstOfEachItem, ...live, ...[...ticks].reverse()]);
-  const kept = new Set([...byWorth].slice(0, count));
-  return ticks.filter((tick) => kept.has(tick));
+  const kept = new Set([...new Set([...firstOfEachItem, ...live])].slice(0, count));
+  return live.filter((tick) => kept.has(tick));
 }
 
 function removedUnseen(list: SharedList | null, { seq, seenSeq, items }: Publication) {
@@ -70,27 +72,35 @@ export function publish(list: SharedList | null, publication: Publication): Shar
   const removed = removedUnseen(list, publication);
   const next = { seq, name, items: items.map(({ id, title }) => ({ id, title })), removed };
   const isCurrent = isOnOneOf([...items, ...removed]);
-  const past = ticks.filter((tick) => !isCurrent(tick)).slice(-PAST_TICKS_MAX);
-  return { ...next, ticks: [...past, ...atMost(2 * TICKS_MAX, ticks.filter(isCurrent))] };
+  const live = ticks.filter(isLive);
+  return {
+    ...next,
+    ticks: [
+      ...live.filter((tick) => !isCurrent(tick)).slice(-PAST_TICKS_MAX),
+      ...atMost(2 * TICKS_MAX, live.filter(isCurrent)),
+      ...ticks.filter((tick) => !isLive(tick)),
+    ],
+  };
 }
 
 export function applyTick(
   list: SharedList,
   { itemId, tickId: id, done }: TickRequest,
+  at: Instant,
 ): SharedList | "unknown_item" | "too_large" {
   if (!list.items.some((item) => item.id === itemId)) return "unknown_item";
 
   const known = list.ticks.find(
     (tick) => tick.id === id && (tick.isRetracted || tick.itemId === itemId),
   );
-  if (known)
-    return done || known.isRetracted ? list : { ...list, ticks: withRetractions(list.ticks, [id]) };
+  if (known?.isRetracted) return list;
+  if (!done) return { ...list, ticks: withRetractions(list.ticks, [id]) };
+  if (known) return list;
 
-  const isFull =
-    list.ticks.length >= TICKS_MAX && list.ticks.filter(isOnOneOf(list.items)).length >= TICKS_MAX;
-  if (isFull && list.ticks.some((tick) => tick.itemId === itemId)) return "too_large";
-  const tick: Tick = done ? { id, itemId } : { id, itemId, isRetracted: true };
-  return { ...list, ticks: [...list.ticks, tick] };
+  const live = list.ticks.filter(isLive);
+  const isDone = live.some((tick) => tick.itemId === itemId);
+  if (isDone && live.filter(isOnOneOf(list.items)).length >= TICKS_MAX) return "too_large";
+  return { ...list, ticks: [...list.ticks, { id, itemId, at }] };
 }
 
 export function publicViewOf(shareId: string, { name, items, ticks }: SharedList): PublicView {
@@ -110,6 +120,14 @@ export function ownerViewOf(shareId: string, list: SharedList): OwnerView {
   const ticksOf = new Map<string | undefined, string[]>(
     [...items, ...removed].map((item) => [item.id, item.ticks]),
   );
-  for (const tick of list.ticks.filter(isLive)) ticksOf.get(tick.itemId)?.push(tick.id);
-  return { ...view, seq: list.seq, items, ...(removed.length > 0 && { removed }) };
+  const shown = list.ticks.filter((tick) => isLive(tick) && ticksOf.has(tick.itemId));
+  for (const { id, itemId } of shown) ticksOf.get(itemId)?.push(id);
+  const times = shown.flatMap(({ id, at }) => (at === undefined ? [] : [[id, at] as const]));
+  return {
+    ...view,
+    seq: list.seq,
+    items,
+    ...(removed.length > 0 && { removed }),
+    ...(times.length > 0 && { tickTimes: Object.fromEntries(times) }),
+  };
 }

@@ -4,21 +4,29 @@ import type { SharedList } from "@packages/domain/share/sharedList";
 import { WAIT_SECONDS } from "@packages/domain/share/shareProtocol";
 import { z } from "zod";
 
+import type { Client } from "../../middleware/clientLimits";
 import { ownTickSchema } from "./page/tickForm";
 import { answer, answerUnchanged, languageOf, preferredType } from "./shareAnswer";
 import type { Owner, ShareUsecase } from "./shareUsecase";
 import { type View, listPageView, viewOf } from "./shareViews";
 
+type Reader = { client: Client; shareId: string; owner?: Owner };
+
+// What takes more work than a stored answer of ordinary size counts as further reads.
+const READS_TO_DRAW_A_PAGE = 9;
+const BYTES_PER_READ = 64 * 1024;
+
 const fromSchema = z.coerce.number().int().nonnegative().catch(0);
 
-function wantedView(c: Context, shareId: string, list: SharedList): View {
+function wantedView(c: Context, { client, shareId, owner }: Reader, list: SharedList): View {
+  if (owner) return viewOf(shareId, list, "owner");
   if (preferredType(c) === "application/json") return viewOf(shareId, list, "public");
   const query = c.req.query();
   const ownTick = query.tickId ? ownTickSchema.safeParse(query).data : undefined;
   const from = fromSchema.parse(query.from ?? 0);
-  return ownTick || from > 0
-    ? listPageView(shareId, list, languageOf(c), { from, ownTick })
-    : viewOf(shareId, list, languageOf(c));
+  if (!ownTick && from === 0) return viewOf(shareId, list, languageOf(c));
+  client.countReads(READS_TO_DRAW_A_PAGE);
+  return listPageView(shareId, list, languageOf(c), { from, ownTick });
 }
 
 // A proxy that compresses may weaken a tag or add a suffix to it, so only the hash is compared.
@@ -30,19 +38,25 @@ function waitSecondsIn(c: Context): number {
   return Math.min(Number(seconds), WAIT_SECONDS);
 }
 
-/** Answers a GET. A client that has the current view gets 304, after the wait that it prefers. */
-export async function answerRead(c: Context, shares: ShareUsecase, shareId: string, owner?: Owner) {
+/**
+ * Answers a GET. A client that has the current view gets 304, after the wait that it prefers, or at
+ * once if too many of its requests are waiting.
+ */
+export async function answerRead(c: Context, shares: ShareUsecase, reader: Reader) {
+  const { client, shareId, owner } = reader;
   let etag = "";
   async function newView(): Promise<View | null> {
-    const list = await shares.read(shareId, owner);
-    const view = owner ? viewOf(shareId, list, "owner") : wantedView(c, shareId, list);
+    const view = wantedView(c, reader, await shares.read(shareId, owner));
     etag = view.etag;
     return isHeldByClient(c, etag) ? null : view;
   }
 
   const milliseconds = waitSecondsIn(c) * 1000;
-  const view = await (milliseconds > 0
-    ? shares.waitFor(shareId, { milliseconds, signal: c.req.raw.signal }, newView)
+  const endWait = milliseconds > 0 && client.holdWait();
+  const view = await (endWait
+    ? shares.waitFor(shareId, { milliseconds, signal: c.req.raw.signal }, newView).finally(endWait)
     : newView());
-  return view ? answer(c, view) : answerUnchanged(etag);
+  if (!view) return answerUnchanged(etag);
+  client.countReads(Math.floor(view.bytes / BYTES_PER_READ));
+  return answer(c, view);
 }

@@ -6,7 +6,7 @@ import type { ShareRepository, StoredList } from "./shareRepository";
 
 export type ListState = Pick<StoredList, "secretHash" | "list">;
 /** Refuses by throwing. It runs again when another copy wrote first. */
-type Change = (state: ListState | null) => ListState;
+export type Change = (state: ListState | null) => ListState;
 type Outcome = { state: ListState } | { error: unknown };
 
 const ATTEMPTS = 100;

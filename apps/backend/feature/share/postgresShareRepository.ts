@@ -1,7 +1,8 @@
 import { EventEmitter } from "node:events";
 
+import { serviceDays } from "@infra/drizzle/schema/serviceDays";
 import { sharedLists } from "@infra/drizzle/schema/sharedLists";
-import { and, eq, inArray, isNotNull, lt, sql } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, lt, sql, sum } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
 
 import { openDatabase } from "../../infra/database";
@@ -17,6 +18,7 @@ const ERASED_AT_ONCE = 200;
 
 // Notifying from RETURNING keeps a write to one statement, so a copy that dies holds no lock.
 const notification = { notified: sql`pg_notify(${CHANNEL}, ${sharedLists.shareId})` };
+const serviceDay = sql<number>`(select coalesce(max(${serviceDays.number}), 0) from ${serviceDays})`;
 
 export async function openPostgresRepository(url: string): Promise<ShareRepository> {
   await migrateDatabase(url);
@@ -62,12 +64,18 @@ export async function openPostgresRepository(url: string): Promise<ShareReposito
     return shareIds.map((shareId) => found.get(shareId) ?? null);
   });
 
-  async function eraseUntouchedSince(cutoff: Date): Promise<void> {
+  async function eraseUntouchedSince(time: Date, day: number): Promise<void> {
     const erased = await run((db) => {
       const untouched = db
         .select({ shareId: sharedLists.shareId })
         .from(sharedLists)
-        .where(and(isNotNull(sharedLists.list), lt(sharedLists.touchedAt, cutoff)))
+        .where(
+          and(
+            isNotNull(sharedLists.list),
+            lt(sharedLists.touchedAt, time),
+            lt(sharedLists.touchedDay, day),
+          ),
+        )
         .limit(ERASED_AT_ONCE)
         .for("update", { skipLocked: true });
       return db
@@ -76,28 +84,45 @@ export async function openPostgresRepository(url: string): Promise<ShareReposito
         .where(inArray(sharedLists.shareId, untouched))
         .returning(notification);
     });
-    if (erased.length >= ERASED_AT_ONCE) await eraseUntouchedSince(cutoff);
+    if (erased.length >= ERASED_AT_ONCE) await eraseUntouchedSince(time, day);
   }
 
   return {
     find: (shareId) => findTogether("all", shareId),
 
     async replace(shareId, expected, next) {
+      const row = { ...next, touchedDay: serviceDay };
       const written = await run((db) =>
         expected === null
           ? db
               .insert(sharedLists)
-              .values({ shareId, ...next })
+              .values({ shareId, ...row })
               .onConflictDoNothing()
               .returning(notification)
           : db
               .update(sharedLists)
-              .set(next)
+              .set(row)
               .where(and(eq(sharedLists.shareId, shareId), eq(sharedLists.revision, expected)))
               .returning(notification),
       );
       if (written.length > 0) cache.set(shareId, next);
       return written.length > 0;
+    },
+
+    countServiceDay: (date) =>
+      run(async (db) => {
+        await db
+          .insert(serviceDays)
+          .values({ number: sql`${serviceDay} + 1`, date })
+          .onConflictDoNothing();
+        return db.$count(serviceDays);
+      }),
+
+    async totalBytes() {
+      const [total] = await run((db) =>
+        db.select({ bytes: sum(sharedLists.bytes) }).from(sharedLists),
+      );
+      return Number(total?.bytes ?? 0);
     },
 
     eraseUntouchedSince,

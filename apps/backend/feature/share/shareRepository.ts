@@ -1,4 +1,5 @@
 import type { SharedList } from "@packages/domain/share/sharedList";
+import type { WallDate } from "@packages/domain/time/wallTime";
 
 export type StoredList = {
   secretHash: string;
@@ -14,8 +15,12 @@ export type ShareRepository = {
   find(shareId: string): Promise<StoredList | null>;
   /** Writes only if the stored revision is still `expected`, which is null for a new list. */
   replace(shareId: string, expected: string | null, next: StoredList): Promise<boolean>;
-  /** Leaves a tombstone of each. */
-  eraseUntouchedSince(cutoff: Date): Promise<void>;
+  /** Notes that the server ran on this date, and gives the number of dates on which it has. */
+  countServiceDay(date: WallDate): Promise<number>;
+  /** Leaves a tombstone of each list last written before both that time and that service day. */
+  eraseUntouchedSince(time: Date, serviceDay: number): Promise<void>;
+  /** The `storedBytes` of all lists and tombstones together. */
+  totalBytes(): Promise<number>;
   /** Reports the writes of every copy. Null means that some may have been missed. */
   onChange(listener: (shareId: string | null) => void): void;
   close(): Promise<void>;

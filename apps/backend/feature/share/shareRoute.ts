@@ -5,9 +5,8 @@ import { isShareId, listPath, secretHashOf, shareIdOf } from "@packages/domain/s
 import { publicationSchema, tickRequestSchema } from "@packages/domain/share/shareProtocol";
 
 import type { Limits } from "../../config";
-import { bodyAtMost } from "../../middleware/bodyAtMost";
-import { createClientAddress } from "../../middleware/clientAddress";
-import { createRateLimit } from "../../middleware/rateLimit";
+import { createClientLimits } from "../../middleware/clientLimits";
+import { createUploadLimit } from "../../middleware/uploadLimit";
 import { answerRead } from "./answerRead";
 import { tickFormSchema } from "./page/tickForm";
 import { answer } from "./shareAnswer";
@@ -16,7 +15,6 @@ import type { Owner, ShareUsecase } from "./shareUsecase";
 import { viewOf } from "./shareViews";
 
 const KIB = 1024;
-const WRITES_PER_NEW_LIST = 5;
 
 function refuseMalformed({ success }: { success: boolean }): void {
   if (!success) throw shareError("malformed");
@@ -28,27 +26,25 @@ function shareIdIn(c: Context): string {
   return shareId;
 }
 
-export function createShareRoute(shares: ShareUsecase, limits: Limits) {
-  const clientOf = createClientAddress(limits.TRUSTED_PROXIES);
-  const admitWrite = createRateLimit(limits.RATE_LIMIT_PER_MINUTE);
-  const admitList = createRateLimit(Math.ceil(limits.RATE_LIMIT_PER_MINUTE / WRITES_PER_NEW_LIST));
+function ownerIn(c: Context): Owner {
+  const shareId = shareIdIn(c);
+  const [, secret] = c.req.header("Authorization")?.match(/^Bearer +(\S+)$/i) ?? [];
+  if (!secret) throw shareError("no_secret");
+  if (shareIdOf(secret) !== shareId) throw shareError("wrong_secret");
+  return { shareId, secretHash: secretHashOf(secret) };
+}
 
-  function ownerIn(c: Context): Owner {
-    const shareId = shareIdIn(c);
-    const [, secret] = c.req.header("Authorization")?.match(/^Bearer +(\S+)$/i) ?? [];
-    if (!secret) throw shareError("no_secret");
-    if (shareIdOf(secret) !== shareId) throw shareError("wrong_secret");
-    const client = clientOf(c);
-    return { shareId, secretHash: secretHashOf(secret), admitNewList: () => admitList(client) };
-  }
+const owned: MiddlewareHandler<{ Variables: { owner: Owner } }> = (c, next) => {
+  c.set("owner", ownerIn(c));
+  return next();
+};
+
+export function createShareRoute(shares: ShareUsecase, limits: Limits) {
+  const clientOf = createClientLimits(limits);
+  const bodyAtMost = createUploadLimit(clientOf);
 
   const limited: MiddlewareHandler = (c, next) => {
-    admitWrite(clientOf(c));
-    return next();
-  };
-
-  const owned: MiddlewareHandler<{ Variables: { owner: Owner } }> = (c, next) => {
-    c.set("owner", ownerIn(c));
+    clientOf(c).countWrite();
     return next();
   };
 
@@ -58,15 +54,17 @@ export function createShareRoute(shares: ShareUsecase, limits: Limits) {
       return next();
     const { data: tick } = tickFormSchema.safeParse(await c.req.parseBody());
     if (!tick) throw shareError("malformed");
-    await shares.tick(shareIdIn(c), tick);
+    await shares.tick(clientOf(c), shareIdIn(c), tick);
     const query = tick.done ? `?itemId=${tick.itemId}&tickId=${tick.tickId}` : "";
     return c.redirect(listPath(shareIdIn(c)) + query, 303);
   };
 
   return new Hono()
     .get("/:shareId", (c) => {
+      const client = clientOf(c);
+      client.countReads(1);
       const owner = /^Bearer/i.test(c.req.header("Authorization") ?? "") ? ownerIn(c) : undefined;
-      return answerRead(c, shares, shareIdIn(c), owner);
+      return answerRead(c, shares, { client, shareId: shareIdIn(c), owner });
     })
     .put(
       "/:shareId",
@@ -75,7 +73,7 @@ export function createShareRoute(shares: ShareUsecase, limits: Limits) {
       bodyAtMost(KIB * KIB),
       zValidator("json", publicationSchema, refuseMalformed),
       async (c) => {
-        const list = await shares.publish(c.var.owner, c.req.valid("json"));
+        const list = await shares.publish(clientOf(c), c.var.owner, c.req.valid("json"));
         return answer(c, viewOf(shareIdIn(c), list, "owner"));
       },
     )
@@ -86,12 +84,12 @@ export function createShareRoute(shares: ShareUsecase, limits: Limits) {
       tickByForm,
       zValidator("json", tickRequestSchema, refuseMalformed),
       async (c) => {
-        const list = await shares.tick(shareIdIn(c), c.req.valid("json"));
+        const list = await shares.tick(clientOf(c), shareIdIn(c), c.req.valid("json"));
         return answer(c, viewOf(shareIdIn(c), list, "public"));
       },
     )
     .delete("/:shareId", limited, owned, async (c) => {
-      await shares.revoke(c.var.owner);
+      await shares.revoke(clientOf(c), c.var.owner);
       return c.body(null, 204);
     });
 }

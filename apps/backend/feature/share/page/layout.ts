@@ -2,13 +2,15 @@ import { html, raw } from "hono/html";
 
 import { hash } from "node:crypto";
 
-import { readAsset } from "../../../readAsset";
+import { hasAsset, readAsset } from "../../../readAsset";
+import { compileScript } from "./compileScript";
 import { type Language, PAGE_TEXTS } from "./pageTexts";
 
 // Everything is inline, so the page needs one request on a weak signal.
 const STYLE = readAsset("page.css");
 const MARK = `data:image/svg+xml,${encodeURIComponent(readAsset("mark.svg"))}`;
-const SCRIPT = readAsset("page.js");
+// A built server brings the script compiled. One that runs from source compiles it as it starts.
+const SCRIPT = hasAsset("page.js") ? readAsset("page.js") : await compileScript();
 
 export const CONTENT_SECURITY_POLICY = [
   "default-src 'none'",

@@ -32,6 +32,7 @@ const en = {
     sending: "Sending…",
     offline: "No connection",
     waiting: "Offline, ticks kept",
+    notSent: "Not sent yet",
     notYours: "Someone else ticked this. Only they or the list’s owner can reopen it.",
     removed: "That item is no longer on the list.",
     refused: "That tick couldn’t be saved. Please tell the list’s owner.",
@@ -71,6 +72,7 @@ const de: typeof en = {
     sending: "Wird gesendet …",
     offline: "Keine Verbindung",
     waiting: "Offline, Haken gemerkt",
+    notSent: "Noch nicht gesendet",
     notYours: "Das hat jemand anderes abgehakt. Du kannst nur deine eigenen Haken zurücknehmen.",
     removed: "Dieser Eintrag steht nicht mehr auf der Liste.",
     refused:
@@ -80,3 +82,4 @@ const de: typeof en = {
 
 export const PAGE_TEXTS = { en, de };
 export type Language = keyof typeof PAGE_TEXTS;
+export type LiveTexts = typeof en.live;

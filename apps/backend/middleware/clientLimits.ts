@@ -1,0 +1,87 @@
+import type { Context } from "hono";
+
+import type { Server } from "node:http";
+
+import { DAY_MS, MINUTE_MS } from "@packages/domain/time/wallTime";
+
+import { DEFAULT_RATE_LIMIT, type Limits } from "../config";
+import { shareError } from "../feature/share/shareError";
+import type { WriteSize } from "../feature/share/storageLimit";
+import { createSlots } from "../lib/slots";
+import { createTokenBuckets } from "../lib/tokenBuckets";
+import { createClientAddress } from "./clientAddress";
+
+const MIB = 1024 * 1024;
+const CONNECTIONS_IN_ALL = 20_000;
+
+/** What one address may use. Raising the one setting raises all of it. */
+function allowanceOf({ RATE_LIMIT_PER_MINUTE: writes }: Limits) {
+  const scale = Math.max(1, writes / DEFAULT_RATE_LIMIT);
+  return {
+    aMinute: {
+      reads: writes * 10,
+      writes,
+      newLists: Math.ceil(writes / 5),
+      uploadedBytes: 5 * MIB * scale,
+      // Every change rewrites its whole list, even a tick.
+      rewrittenBytes: 150 * MIB * scale,
+    },
+    aDay: { addedBytes: 4 * MIB * scale },
+    atOnce: { connections: 600 * scale, waits: 200 * scale, uploadBytes: 4 * MIB * scale },
+  };
+}
+
+function createRateLimit(capacity: number, periodMs: number) {
+  const take = createTokenBuckets(capacity, periodMs);
+  return (address: string, count: number): void => {
+    // The app sends nothing for a link while it waits, not even a revoke, so a minute is the most.
+    const waitMs = Math.min(take(address, count), MINUTE_MS);
+    if (waitMs > 0) throw shareError("rate_limited", Math.ceil(waitMs / 1000));
+  };
+}
+
+/** A request's sender. Past its allowance, `hold…` gives null and the others throw `rate_limited`. */
+export type Client = ReturnType<ReturnType<typeof createClientLimits>>;
+
+export function createClientLimits(limits: Limits) {
+  const { ofRequest } = createClientAddress(limits.TRUSTED_PROXIES);
+  const { aMinute, aDay, atOnce } = allowanceOf(limits);
+  const reads = createRateLimit(aMinute.reads, MINUTE_MS);
+  const writes = createRateLimit(aMinute.writes, MINUTE_MS);
+  const newLists = createRateLimit(aMinute.newLists, MINUTE_MS);
+  const uploaded = createRateLimit(aMinute.uploadedBytes, MINUTE_MS);
+  const rewritten = createRateLimit(aMinute.rewrittenBytes, MINUTE_MS);
+  const added = createRateLimit(aDay.addedBytes, DAY_MS);
+  const waits = createSlots(atOnce.waits);
+  const uploads = createSlots(atOnce.uploadBytes);
+
+  return (c: Context) => {
+    const address = ofRequest(c);
+    return {
+      countReads: (count: number) => reads(address, count),
+      countWrite: () => writes(address, 1),
+      countUpload: (bytes: number) => uploaded(address, bytes),
+      admit({ isNewList, bytes, addedBytes }: WriteSize): void {
+        if (isNewList) newLists(address, 1);
+        rewritten(address, bytes);
+        added(address, addedBytes);
+      },
+      holdWait: () => waits(address),
+      holdUpload: (bytes: number) => uploads(address, bytes),
+    };
+  };
+}
+
+/** Closes a connection that is one too many, for its address or in all. */
+export function limitConnections(server: Server, limits: Limits): void {
+  const { ofConnection } = createClientAddress(limits.TRUSTED_PROXIES);
+  const hold = createSlots(allowanceOf(limits).atOnce.connections);
+  server.maxConnections = CONNECTIONS_IN_ALL;
+  server.on("connection", (socket) => {
+    const address = ofConnection(socket);
+    if (address === null) return;
+    const release = hold(address);
+    if (release) socket.once("close", release);
+    else socket.destroy();
+  });
+}
