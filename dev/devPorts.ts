@@ -3,7 +3,6 @@ import type { Ports } from "@packages/platform/ports";
 
 import { devDatabase } from "./backup/devDatabase";
 import { devSharing } from "./backup/devSharing";
-import { devGlance } from "./glance/devGlance";
 import { devIncoming } from "./incoming/devIncoming";
 import { devPlayer } from "./memo/devPlayer";
 import { devRecorder } from "./memo/devRecorder";
@@ -15,7 +14,8 @@ import { devBilling } from "./pro/devBilling";
 import { devRecognizer } from "./recognition/devRecognizer";
 import { devNotifier } from "./reminder/devNotifier";
 import { devNetwork } from "./share/devNetwork";
-import { devOrganizer } from "./sync/devOrganizer";
+import { devSystemCalendar } from "./sync/devSystemCalendar";
+import { devWidgets } from "./widget/devWidgets";
 
 /** The phone's own adapters where they work in a browser, and a stand-in for each of the rest. */
 export const devPorts: Ports = {
@@ -32,7 +32,7 @@ export const devPorts: Ports = {
   sharing: devSharing,
   billing: devBilling,
   geofences: devGeofences,
-  organizer: devOrganizer,
-  glance: devGlance,
+  systemCalendar: devSystemCalendar,
+  widgets: devWidgets,
   incoming: devIncoming,
 };

@@ -46,7 +46,7 @@ test("a widget opens the camera, a task, and the proof camera in place of a tick
   await app.screen.getByRole("switch", { name: "Ask for proof" }).click();
   // A snapshot is read day by day, so an edit can reach its later days one run before today.
   await expect
-    .poll(() => app.page.evaluate(() => localStorage["dev:glance"]))
+    .poll(() => app.page.evaluate(() => localStorage["dev:widgets"]))
     .not.toContain('"proofLink":null');
   await press(app, "Home screen", "Complete Lock up");
   await app.button("Done without photo").click();

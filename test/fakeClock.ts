@@ -1,4 +1,4 @@
-import { createEmitter } from "@packages/core/emitter";
+import { createEmitter } from "@packages/core/lib/emitter";
 import type { Instant } from "@packages/domain/time/wallTime";
 import type { Clock } from "@packages/platform/clock";
 

@@ -1,4 +1,4 @@
-import { isExpected } from "@packages/core/refusal";
+import { isExpected } from "@packages/core/lib/refusal";
 import { metresBetween } from "@packages/domain/place/distance";
 import type { Position } from "@packages/domain/place/placeSchema";
 import type { Geofence, GeofenceReport, Geofences } from "@packages/platform/geofences";
@@ -22,7 +22,7 @@ function logFault(error: unknown): void {
   if (!isExpected(error)) console.error(error);
 }
 
-/** As the systems do, it reports on every region when they are registered and when the app starts. */
+/** As the systems do, it reports on every geofence when they are registered and when the app starts. */
 export function createFakeGeofences(
   { permissions, lifecycle }: FakePhone,
   { initial = AT_HOME, onChange = (_state: State) => {} } = {},
@@ -50,7 +50,7 @@ export function createFakeGeofences(
 
   const geofences: Geofences = {
     async watch(watched) {
-      if (watched.length > SYSTEM_CAP) throw new Error("iOS watches 20 regions at most");
+      if (watched.length > SYSTEM_CAP) throw new Error("iOS watches 20 geofences at most");
       if (watched.length > 0 && !(await isAllowed())) return "unavailable";
       change({ watched });
       await report(watched);
@@ -76,7 +76,7 @@ export function createFakeGeofences(
       return report(state.watched.filter((each) => holds(each, before) !== holds(each, position)));
     },
     switchLocation(isLocationOn: boolean) {
-      // As on Android, the regions are lost.
+      // As on Android, the geofences are lost.
       change({ isLocationOn, watched: [] });
       lifecycle.setForeground(true);
     },

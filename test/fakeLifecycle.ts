@@ -1,4 +1,4 @@
-import { createEmitter } from "@packages/core/emitter";
+import { createEmitter } from "@packages/core/lib/emitter";
 import type { Lifecycle } from "@packages/platform/lifecycle";
 
 export type FakeLifecycle = Lifecycle & { setForeground(isForeground: boolean): void };

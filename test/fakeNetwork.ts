@@ -1,5 +1,5 @@
-import { createEmitter } from "@packages/core/emitter";
-import { requestOver } from "@packages/core/share/requestOver";
+import { createEmitter } from "@packages/core/lib/emitter";
+import { requestOver } from "@packages/core/services/share/requestOver";
 import type { Network } from "@packages/platform/network";
 
 type Internet = (request: Request) => Response | Promise<Response>;

@@ -1,4 +1,4 @@
-import { createEmitter } from "@packages/core/emitter";
+import { createEmitter } from "@packages/core/lib/emitter";
 import type {
   LocalNotification,
   NotificationResponse,

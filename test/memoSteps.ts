@@ -1,6 +1,6 @@
-import { attachments } from "@packages/core/attachment/attachmentTables";
-import { type RecordingTarget, startRecording } from "@packages/core/memo/startRecording";
-import { createTask } from "@packages/core/task/createTasks";
+import { createTask } from "@packages/core/commands/task/createTasks";
+import { attachments } from "@packages/core/rows/attachment/attachmentTables";
+import { type RecordingTarget, startRecording } from "@packages/core/services/memo/startRecording";
 import { vi } from "vitest";
 
 import { type TestApp, launchTestApp } from "./testApp";

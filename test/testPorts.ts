@@ -1,24 +1,24 @@
 import { join } from "node:path";
 
-import { dueFromText } from "@packages/domain/task/due";
+import { dueFromText } from "@packages/domain/due/due";
 import { instantOf } from "@packages/domain/time/timeZone";
 import type { Ports } from "@packages/platform/ports";
 
 import { createFakeBilling } from "../dev/pro/fakeBilling";
 import { createFakeClock } from "./fakeClock";
 import { createFakeGeofences } from "./fakeGeofences";
-import { createFakeGlance } from "./fakeGlance";
 import { createFakeIncoming } from "./fakeIncoming";
 import { createFakeLifecycle } from "./fakeLifecycle";
 import { createFakeNetwork } from "./fakeNetwork";
 import { createFakeNotifier } from "./fakeNotifier";
-import { createFakeOrganizer } from "./fakeOrganizer";
 import { createFakePermissions } from "./fakePermissions";
 import { createFakePhotos, createFakeRecognizer } from "./fakePhotos";
 import { createFakePlayer } from "./fakePlayer";
 import { createFakeRecorder } from "./fakeRecorder";
 import { createFakeSharing } from "./fakeSharing";
+import { createFakeSystemCalendar } from "./fakeSystemCalendar";
 import { createFakeTranscriber } from "./fakeTranscriber";
+import { createFakeWidgets } from "./fakeWidgets";
 import { createNodeDatabase } from "./nodeDatabase";
 import { createNodeFiles } from "./nodeFiles";
 
@@ -54,8 +54,8 @@ export function createTestPorts(
     sharing: createFakeSharing(phone),
     billing: createFakeBilling(),
     geofences: createFakeGeofences(phone),
-    organizer: createFakeOrganizer(phone),
-    glance: createFakeGlance(phone, notifier),
+    systemCalendar: createFakeSystemCalendar(phone),
+    widgets: createFakeWidgets(phone, notifier),
     incoming: createFakeIncoming(),
   } satisfies Ports;
 }

@@ -4,10 +4,10 @@ import { createElement } from "react";
 
 import { registerRootComponent } from "expo";
 
-import { registerGlanceWork } from "./src/background/glanceWork";
 import { registerNotificationWork } from "./src/background/notificationWork";
 import { registerPlaceWork } from "./src/background/placeWork";
 import { registerRefreshWork } from "./src/background/refreshWork";
+import { registerWidgetWork } from "./src/background/widgetWork";
 import { createDevicePorts } from "./src/device/devicePorts";
 import { App } from "./src/launch/App";
 import { coreFor } from "./src/launch/coreFor";
@@ -19,7 +19,7 @@ for (const register of [
   registerRefreshWork,
   registerNotificationWork,
   registerPlaceWork,
-  registerGlanceWork,
+  registerWidgetWork,
 ]) {
   register(() => coreFor(ports));
 }

@@ -1,4 +1,3 @@
-import { GlanceControls } from "../glance/GlanceControls";
 import { IncomingControls } from "../incoming/IncomingControls";
 import { MemoControls } from "../memo/MemoControls";
 import { ClockControls } from "../phone/ClockControls";
@@ -9,6 +8,7 @@ import { ReminderControls } from "../reminder/ReminderControls";
 import { SampleControls } from "../samples/SampleControls";
 import { ShareControls } from "../share/ShareControls";
 import { SyncControls } from "../sync/SyncControls";
+import { WidgetControls } from "../widget/WidgetControls";
 
 export const ControlPanel = () => (
   <aside className="panel" aria-label="Control panel">
@@ -22,7 +22,7 @@ export const ControlPanel = () => (
         <ClockControls />
         <ReminderControls />
         <IncomingControls />
-        <GlanceControls />
+        <WidgetControls />
       </div>
       <div>
         <ProControls />

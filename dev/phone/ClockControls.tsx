@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 
 import { currentMoment } from "@packages/core/store/store";
-import { dueFromText, dueToText } from "@packages/domain/task/due";
+import { dueFromText, dueToText } from "@packages/domain/due/due";
 import { instantOf } from "@packages/domain/time/timeZone";
 import { DAY_MS, MINUTE_MS } from "@packages/domain/time/wallTime";
 

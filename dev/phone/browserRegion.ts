@@ -1,4 +1,4 @@
-import type { Region } from "@packages/platform/region";
+import type { Region } from "@packages/domain/time/region";
 
 type LocaleWithWeek = Intl.Locale & { getWeekInfo?(): { firstDay: number } };
 

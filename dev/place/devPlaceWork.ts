@@ -1,5 +1,5 @@
 import { coreFor } from "@apps/mobile/src/launch/coreFor";
-import { hearGeofence } from "@packages/core/place/hearGeofence";
+import { hearGeofence } from "@packages/core/services/place/hearGeofence";
 
 import { devPorts } from "../devPorts";
 import { devGeofences } from "./devGeofences";

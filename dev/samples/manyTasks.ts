@@ -1,7 +1,7 @@
-import { createList } from "@packages/core/list/createList";
+import { createList } from "@packages/core/commands/list/createList";
+import { createTasks } from "@packages/core/commands/task/createTasks";
+import { updateTasks } from "@packages/core/rows/task/taskRows";
 import type { Tx } from "@packages/core/store/store";
-import { createTasks } from "@packages/core/task/createTasks";
-import { updateTasks } from "@packages/core/task/taskRows";
 import type { AttachmentDraft } from "@packages/domain/attachment/attachmentSchema";
 import { INBOX_ID, PRESET_COLORS } from "@packages/domain/list/builtIns";
 import { DAY_MS, addDays } from "@packages/domain/time/wallTime";

@@ -1,8 +1,8 @@
-import type { Core } from "@packages/core/core";
-import { createList } from "@packages/core/list/createList";
-import { storePhoto } from "@packages/core/media/storePhoto";
-import { completeTask } from "@packages/core/task/completeTask";
-import { createTask, createTasks } from "@packages/core/task/createTasks";
+import { createList } from "@packages/core/commands/list/createList";
+import { completeTask } from "@packages/core/commands/task/completeTask";
+import { createTask, createTasks } from "@packages/core/commands/task/createTasks";
+import type { Core } from "@packages/core/services/core";
+import { storePhoto } from "@packages/core/services/media/storePhoto";
 import type { AttachmentDraft } from "@packages/domain/attachment/attachmentSchema";
 import { PRESET_COLORS } from "@packages/domain/list/builtIns";
 import { DAY_MINUTES } from "@packages/domain/reminder/reminderSet";

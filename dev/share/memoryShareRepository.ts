@@ -1,6 +1,6 @@
 import type { ShareRepository, StoredList } from "@apps/backend/feature/share/shareRepository";
 import { storedBytes } from "@apps/backend/feature/share/storageLimit";
-import { createEmitter } from "@packages/core/emitter";
+import { createEmitter } from "@packages/core/lib/emitter";
 
 export function createMemoryRepository(): ShareRepository {
   const rows = new Map<string, StoredList & { touchedDay: number }>();

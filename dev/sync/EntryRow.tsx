@@ -1,11 +1,11 @@
-import { withMark } from "@packages/domain/sync/mark";
+import { withSyncMark } from "@packages/domain/sync/syncMark";
 import { dueIn } from "@packages/domain/sync/syncValues";
 import type { SystemItem } from "@packages/domain/sync/systemItem";
 
-import type { EntryEdit } from "../../test/sync/organizerEntry";
+import type { EntryEdit } from "../../test/sync/calendarEntry";
 import { Action, Actions } from "../panel/controls";
 import { devPhone } from "../phone/devPhone";
-import { devOrganizer } from "./devOrganizer";
+import { devSystemCalendar } from "./devSystemCalendar";
 
 type FieldProps = { label: string; type?: string; value: string; save(value: string): void };
 
@@ -27,7 +27,7 @@ export function EntryRow({ item }: { item: SystemItem }) {
   const { id, occurrence, values } = item;
   const due = dueIn(values.due, devPhone.clock.timeZone());
   const isEvent = item.minutes !== null;
-  const edit = (change: EntryEdit) => devOrganizer.edit(id, change, occurrence);
+  const edit = (change: EntryEdit) => devSystemCalendar.edit(id, change, occurrence);
 
   function move(date = "", time = "") {
     if (date || !isEvent) edit({ due: date ? { date, time: time || null } : null });
@@ -45,7 +45,7 @@ export function EntryRow({ item }: { item: SystemItem }) {
         <Field
           label="Notes"
           value={values.notes}
-          save={(notes) => edit({ notes: withMark(notes, item.mark) })}
+          save={(notes) => edit({ notes: withSyncMark(notes, item.mark) })}
         />
         <Field
           label="Day"
@@ -65,7 +65,7 @@ export function EntryRow({ item }: { item: SystemItem }) {
             run={() => edit({ isDone: !values.isDone })}
           />
         )}
-        <Action label="Delete" run={() => devOrganizer.remove(id, occurrence)} />
+        <Action label="Delete" run={() => devSystemCalendar.remove(id, occurrence)} />
       </Actions>
     </fieldset>
   );

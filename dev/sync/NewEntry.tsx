@@ -4,10 +4,10 @@ import { currentMoment } from "@packages/core/store/store";
 import type { SyncKind } from "@packages/domain/sync/systemItem";
 import { addDays } from "@packages/domain/time/wallTime";
 
-import { COLLECTIONS } from "../../test/fakeOrganizer";
+import { COLLECTIONS } from "../../test/fakeSystemCalendar";
 import { Action, Actions, Choice } from "../panel/controls";
 import { devPhone } from "../phone/devPhone";
-import { devOrganizer } from "./devOrganizer";
+import { devSystemCalendar } from "./devSystemCalendar";
 
 const inDays = (days: number) => addDays(currentMoment(devPhone.clock).date, days);
 
@@ -32,14 +32,14 @@ export function NewEntry({ kind }: { kind: SyncKind }) {
   function addWeekly() {
     const id = crypto.randomUUID();
     const dates = [0, 7, 14, 21].map((days) => addDays(due.date, days));
-    devOrganizer.addAll(
+    devSystemCalendar.addAll(
       into,
       dates.map((date) => ({ id, title, occurrence: date, due: { date, time } })),
     );
   }
 
   const addThousand = () =>
-    devOrganizer.addAll(
+    devSystemCalendar.addAll(
       into,
       Array.from({ length: 1000 }, (_, index) => ({
         title: `Meeting ${index + 1}`,
@@ -48,7 +48,7 @@ export function NewEntry({ kind }: { kind: SyncKind }) {
     );
 
   const dictate = () =>
-    devOrganizer.add(into, { title, due: form.date || time ? due : null, hasAlarm: true });
+    devSystemCalendar.add(into, { title, due: form.date || time ? due : null, hasAlarm: true });
 
   return (
     <>
@@ -67,10 +67,10 @@ export function NewEntry({ kind }: { kind: SyncKind }) {
         </Actions>
       ) : (
         <Actions>
-          <Action label="Add event" run={() => devOrganizer.add(into, { title, due })} />
+          <Action label="Add event" run={() => devSystemCalendar.add(into, { title, due })} />
           <Action
             label="Add with invitees"
-            run={() => devOrganizer.add(into, { title, due, hasInvitees: true })}
+            run={() => devSystemCalendar.add(into, { title, due, hasInvitees: true })}
           />
           <Action label="Add weekly" run={addWeekly} />
           <Action label="Add 1,000 events" run={addThousand} />

@@ -1,17 +1,17 @@
 import type { SyncKind } from "@packages/domain/sync/systemItem";
 
-import type { EMPTY_ORGANIZER } from "../../test/fakeOrganizer";
-import { itemOf } from "../../test/sync/organizerEntry";
+import type { EMPTY_SYSTEM_CALENDAR } from "../../test/fakeSystemCalendar";
+import { itemOf } from "../../test/sync/calendarEntry";
 import { Section, Toggle } from "../panel/controls";
 import { devPhone } from "../phone/devPhone";
-import { devOrganizer, useOrganizer } from "./devOrganizer";
+import { devSystemCalendar, useSystemCalendar } from "./devSystemCalendar";
 import { EntryRow } from "./EntryRow";
 import { NewEntry } from "./NewEntry";
 
 const SHOWN = 12;
 
 function Entries({ kind }: { kind: SyncKind }) {
-  const { entries, system } = useOrganizer();
+  const { entries, system } = useSystemCalendar();
   const clock = { system, zone: devPhone.clock.timeZone() };
   const own = entries.filter((entry) => entry.isEvent === (kind === "calendar"));
   return (
@@ -25,13 +25,13 @@ function Entries({ kind }: { kind: SyncKind }) {
   );
 }
 
-function switchTo(patch: Partial<typeof EMPTY_ORGANIZER>): void {
-  useOrganizer.setState(patch);
-  devOrganizer.set(patch);
+function switchTo(patch: Partial<typeof EMPTY_SYSTEM_CALENDAR>): void {
+  useSystemCalendar.setState(patch);
+  devSystemCalendar.set(patch);
 }
 
 export function SyncControls() {
-  const { readsFail, readsAreEmpty } = useOrganizer();
+  const { readsFail, readsAreEmpty } = useSystemCalendar();
   return (
     <>
       <Section title="System calendar">

@@ -2,6 +2,6 @@ import { defineConfig } from "drizzle-kit";
 
 export default defineConfig({
   dialect: "sqlite",
-  schema: "./*/*Tables.ts",
+  schema: "./rows/*/*Tables.ts",
   out: "./store/migrations",
 });

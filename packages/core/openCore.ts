@@ -1,26 +1,28 @@
 import type { Ports } from "@packages/platform/ports";
 
-import type { Core } from "./core";
-import { createGlanceReconciler } from "./glance/glanceReconciler";
-import { ensureInbox } from "./list/createList";
-import { createMediaHolds } from "./media/mediaHolds";
-import { createMediaSweep } from "./media/mediaSweep";
-import { createMemoReconciler } from "./memo/memoReconciler";
-import { createRegionReconciler } from "./place/regionReconciler";
-import { createPurchaseReconciler } from "./pro/purchaseReconciler";
-import { createReconcilerRunner } from "./reconcile/reconcilerRunner";
-import { createAlertReconciler } from "./reminder/alertReconciler";
-import { createShareReconciler } from "./share/shareReconciler";
+import { ensureInbox } from "./commands/list/createList";
+import type { Core } from "./services/core";
+import { createMemoReconciler } from "./services/memo/memoReconciler";
+import { createGeofenceReconciler } from "./services/place/geofenceReconciler";
+import { createPurchaseReconciler } from "./services/pro/purchaseReconciler";
+import { createReconcilerRunner } from "./services/reconcile/reconcilerRunner";
+import { createAlertReconciler } from "./services/reminder/alertReconciler";
+import { updateSearchIndex } from "./services/search/searchIndex";
+import { updateOutbox } from "./services/share/shareOutbox";
+import { createShareReconciler } from "./services/share/shareReconciler";
+import { createMediaSweep } from "./services/sweep/mediaSweep";
+import { createSyncReconciler } from "./services/sync/syncReconciler";
+import { createWidgetReconciler } from "./services/widget/widgetReconciler";
+import { createMediaHolds } from "./store/mediaHolds";
 import { migrate } from "./store/migrate";
 import { createStore } from "./store/store";
-import { createSyncReconciler } from "./sync/syncReconciler";
 
 export type OpenCore = Awaited<ReturnType<typeof openCore>>;
 
 /** The app without its screens. Call `runner.start()` once the first screen shows. */
 export async function openCore(ports: Ports) {
   const connection = await ports.database.open();
-  const store = createStore(connection, ports.clock);
+  const store = createStore(connection, ports.clock, [updateSearchIndex, updateOutbox]);
   try {
     await migrate(connection);
     // In KiB. The default of 2 MB is less than each search reads after a few years of use.
@@ -34,8 +36,8 @@ export async function openCore(ports: Ports) {
   const core: Core = { ports, store, media: createMediaHolds() };
   const reconcilers = {
     alerts: createAlertReconciler(core),
-    glance: createGlanceReconciler(core),
-    regions: createRegionReconciler(core),
+    widgets: createWidgetReconciler(core),
+    geofences: createGeofenceReconciler(core),
     share: createShareReconciler(core),
     sync: createSyncReconciler(core),
     purchase: createPurchaseReconciler(core),

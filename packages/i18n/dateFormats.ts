@@ -1,4 +1,4 @@
-import type { Due } from "@packages/domain/task/due";
+import type { Due } from "@packages/domain/due/due";
 import {
   type WallDate,
   type WallTime,

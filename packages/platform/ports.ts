@@ -1,22 +1,23 @@
+import type { Region } from "@packages/domain/time/region";
+
 import type { Billing } from "./billing";
 import type { Clock } from "./clock";
 import type { Database } from "./database";
 import type { Files } from "./files";
 import type { Geofences } from "./geofences";
-import type { Glance } from "./glance";
 import type { Incoming } from "./incoming";
 import type { Lifecycle } from "./lifecycle";
 import type { Network } from "./network";
 import type { Notifier } from "./notifier";
-import type { Organizer } from "./organizer";
 import type { Permissions } from "./permissions";
 import type { Photos } from "./photos";
 import type { Player } from "./player";
 import type { Recognizer } from "./recognizer";
 import type { Recorder } from "./recorder";
-import type { Region } from "./region";
 import type { Sharing } from "./sharing";
+import type { SystemCalendar } from "./systemCalendar";
 import type { Transcriber } from "./transcriber";
+import type { Widgets } from "./widgets";
 
 /** Everything that differs between a phone, a browser and a test. */
 export type Ports = {
@@ -36,7 +37,7 @@ export type Ports = {
   sharing: Sharing;
   billing: Billing;
   geofences: Geofences;
-  organizer: Organizer;
-  glance: Glance;
+  systemCalendar: SystemCalendar;
+  widgets: Widgets;
   incoming: Incoming;
 };

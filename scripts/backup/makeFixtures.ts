@@ -2,8 +2,8 @@ import { cpSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
-import { exportBackup } from "@packages/core/backup/exportBackup";
 import { openCore } from "@packages/core/openCore";
+import { exportBackup } from "@packages/core/services/backup/exportBackup";
 
 import app from "../../apps/mobile/app.json";
 import { addHousehold } from "../../test/backup/household";

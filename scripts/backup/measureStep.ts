@@ -1,7 +1,7 @@
-import { exportBackup } from "@packages/core/backup/exportBackup";
-import { restoreBackup } from "@packages/core/backup/restoreBackup";
-import { stageBackup } from "@packages/core/backup/stageBackup";
 import { openCore } from "@packages/core/openCore";
+import { exportBackup } from "@packages/core/services/backup/exportBackup";
+import { restoreBackup } from "@packages/core/services/backup/restoreBackup";
+import { stageBackup } from "@packages/core/services/backup/stageBackup";
 
 import { createNodeFiles } from "../../test/nodeFiles";
 import { createTestPorts } from "../../test/testPorts";

@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 
 import { chromium } from "@playwright/test";
 
-import { MARK_PATH } from "../../apps/mobile/src/theme/markPath";
+import { LOGO_PATH } from "../../apps/mobile/src/theme/logoPath";
 import palette from "../../apps/mobile/src/theme/palette.json";
 import { launchOptions } from "../browser/chromium";
 import { FULL_LETTERS } from "./fullLetters";
@@ -23,16 +23,16 @@ const fontFaces = Object.entries(FONTS)
   .join("");
 
 const { amber, ink } = palette.light;
-const mark = (margin: number, stroke: string, behind = "") =>
+const logo = (margin: number, stroke: string, behind = "") =>
   `<svg viewBox="${-margin} ${-margin} ${48 + 2 * margin} ${48 + 2 * margin}">${behind}
-  <path d="${MARK_PATH}" fill="none" stroke="${stroke}" stroke-width="3.4" stroke-linecap="round" stroke-linejoin="round"/></svg>`;
+  <path d="${LOGO_PATH}" fill="none" stroke="${stroke}" stroke-width="3.4" stroke-linecap="round" stroke-linejoin="round"/></svg>`;
 
 const ICONS: [name: string, side: number, svg: string][] = [
-  ["icon", 1024, mark(2, ink, `<path d="M-2-2h52v52H-2z" fill="${amber}"/>`)],
+  ["icon", 1024, logo(2, ink, `<path d="M-2-2h52v52H-2z" fill="${amber}"/>`)],
   // Android masks all but the middle two thirds of these two.
-  ["adaptive-icon", 1024, mark(18, ink)],
-  ["splash", 512, mark(0, ink, `<rect width="48" height="48" rx="11" fill="${amber}"/>`)],
-  ["notification-icon", 96, mark(-5, "#ffffff")],
+  ["adaptive-icon", 1024, logo(18, ink)],
+  ["splash", 512, logo(0, ink, `<rect width="48" height="48" rx="11" fill="${amber}"/>`)],
+  ["notification-icon", 96, logo(-5, "#ffffff")],
 ];
 
 const browser = await chromium.launch(launchOptions());

@@ -2,11 +2,11 @@ import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 
-import { readMediaPaths } from "@packages/core/attachment/attachmentRows";
-import { exportBackup } from "@packages/core/backup/exportBackup";
-import { restoreBackup } from "@packages/core/backup/restoreBackup";
-import { stageBackup } from "@packages/core/backup/stageBackup";
-import { sourceOf } from "@packages/core/backup/zipFile";
+import { readMediaPaths } from "@packages/core/queries/media/mediaPaths";
+import { exportBackup } from "@packages/core/services/backup/exportBackup";
+import { restoreBackup } from "@packages/core/services/backup/restoreBackup";
+import { stageBackup } from "@packages/core/services/backup/stageBackup";
+import { sourceOf } from "@packages/core/services/backup/zipFile";
 import { sql } from "drizzle-orm";
 
 export const onDisk = async (app, path) => fileURLToPath(await app.ports.files.uriOf(path));

@@ -1,6 +1,6 @@
-import { createTask } from "@packages/core/task/createTasks";
-import { tasks } from "@packages/core/task/taskTables";
-import { dueFromText, dueToText } from "@packages/domain/task/due";
+import { createTask } from "@packages/core/commands/task/createTasks";
+import { tasks } from "@packages/core/rows/task/taskTables";
+import { dueFromText, dueToText } from "@packages/domain/due/due";
 import type { TaskDraft, TaskStatus } from "@packages/domain/task/taskSchema";
 import { instantOf, momentAt } from "@packages/domain/time/timeZone";
 import type { LocalNotification } from "@packages/platform/notifier";

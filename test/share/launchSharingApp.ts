@@ -1,8 +1,8 @@
-import { createList } from "@packages/core/list/createList";
-import { shareList } from "@packages/core/share/shareCommands";
-import { readListLink } from "@packages/core/share/shareQueries";
-import { createTasks } from "@packages/core/task/createTasks";
-import { requireTask } from "@packages/core/task/taskRows";
+import { createList } from "@packages/core/commands/list/createList";
+import { shareList } from "@packages/core/commands/share/shareCommands";
+import { createTasks } from "@packages/core/commands/task/createTasks";
+import { readListLink } from "@packages/core/queries/share/shareQueries";
+import { requireTask } from "@packages/core/rows/task/taskRows";
 import { PRESET_COLORS } from "@packages/domain/list/builtIns";
 import type { TaskDraft } from "@packages/domain/task/taskSchema";
 

@@ -1,12 +1,12 @@
-import { previewSync } from "@packages/core/sync/previewSync";
-import { updateSyncState } from "@packages/core/sync/syncChoice";
-import { syncOnce } from "@packages/core/sync/syncOnce";
-import { completeTask, reopenTask } from "@packages/core/task/completeTask";
-import { deleteTasks } from "@packages/core/task/deleteTasks";
-import { editTask } from "@packages/core/task/editTask";
-import { taskEvents } from "@packages/core/task/taskTables";
+import { completeTask, reopenTask } from "@packages/core/commands/task/completeTask";
+import { deleteTasks } from "@packages/core/commands/task/deleteTasks";
+import { editTask } from "@packages/core/commands/task/editTask";
+import { updateSyncState } from "@packages/core/rows/sync/syncChoice";
+import { taskEvents } from "@packages/core/rows/task/taskTables";
+import { previewSync } from "@packages/core/services/sync/previewSync";
+import { syncOnce } from "@packages/core/services/sync/syncOnce";
 import { stepsBetween } from "@packages/domain/repeat/instanceIds";
-import { withMark } from "@packages/domain/sync/mark";
+import { withSyncMark } from "@packages/domain/sync/syncMark";
 import { readValues } from "@packages/domain/sync/syncValues";
 import { DAY_MS, addDays } from "@packages/domain/time/wallTime";
 import { expect } from "vitest";
@@ -35,7 +35,7 @@ export async function createWorld(system) {
   const kinds = kindsOn(system);
   let app = await launchSyncing({ system, kinds });
   app.runner.stop();
-  const { organizer, clock } = app.ports;
+  const { systemCalendar, clock } = app.ports;
   const things = [];
   const agreedTaskIds = new Set();
   let backup = null;
@@ -46,7 +46,7 @@ export async function createWorld(system) {
     const tasks = (await app.allTasks())
       .filter(({ status }) => status !== "deleted")
       .map((task) => ({ ...task, side: "app", taskId: task.id, isDone: task.status === "done" }));
-    const items = organizer.items().map(({ id, mark, values, minutes }) => ({
+    const items = systemCalendar.items().map(({ id, mark, values, minutes }) => ({
       ...mark,
       ...readValues(values, clock.timeZone()),
       id,
@@ -78,12 +78,12 @@ export async function createWorld(system) {
     if (side === "calendar") return;
     if (copy.isDone) thing.reopened(copy);
     else thing.ticked(copy, await copiesOf(thing));
-    if (side === "reminders") organizer.edit(copy.id, { isDone: !copy.isDone });
+    if (side === "reminders") systemCalendar.edit(copy.id, { isDone: !copy.isDone });
     else await app.write((tx) => (copy.isDone ? reopenTask : completeTask)(tx, copy.id));
   }
 
   const setReads = (reads) =>
-    organizer.set({ readsFail: reads === "failed", readsAreEmpty: reads === "empty" });
+    systemCalendar.set({ readsFail: reads === "failed", readsAreEmpty: reads === "empty" });
 
   const askedAbout = ({ entries }) =>
     things.filter(({ name }) => entries.some(({ title }) => title.startsWith(name)));
@@ -92,7 +92,7 @@ export async function createWorld(system) {
     const history = await app.read((db) => db.select().from(taskEvents));
     return {
       tasks: history.filter(({ change }) => change.kind === "created").length,
-      items: organizer.writes.log.filter((verb) => verb === "create").length,
+      items: systemCalendar.writes.log.filter((verb) => verb === "create").length,
     };
   }
 
@@ -109,7 +109,7 @@ export async function createWorld(system) {
       const values = { title: name, notes: "", due: dueFor(number) };
       const repeatRule = side === "app" ? RULES[number % RULES.length] : null;
       const id = side === "app" && (await app.addTask(name, null, { ...values, repeatRule }));
-      if (!id) organizer.add(CHOICES[side].writeId, values);
+      if (!id) systemCalendar.add(CHOICES[side].writeId, values);
       things.push(
         createThing({ name, id, values, repeatRule, sides: ["app", ...(id ? kinds : [side])] }),
       );
@@ -125,8 +125,8 @@ export async function createWorld(system) {
       thing.edited(copy, field, value);
       if (side === "app") await app.write((tx) => editTask(tx, copy.id, { [field]: value }));
       else
-        organizer.edit(copy.id, {
-          [field]: field === "notes" ? withMark(value, copy.mark) : value,
+        systemCalendar.edit(copy.id, {
+          [field]: field === "notes" ? withSyncMark(value, copy.mark) : value,
         });
     }),
     tick: onCopy(toggle),
@@ -135,7 +135,7 @@ export async function createWorld(system) {
     remove: onCopy(async ({ side }, copy, thing) => {
       thing.parted();
       if (side === "app") await app.write((tx) => deleteTasks(tx, [copy]));
-      else organizer.remove(copy.id);
+      else systemCalendar.remove(copy.id);
     }),
     /** A reminder's edit reaches the calendar in a second run, which half the time has yet to come. */
     async sync({ reads, number }) {
@@ -150,10 +150,10 @@ export async function createWorld(system) {
       setReads(reads);
       let left = number % 3;
       const died = new Promise((die) => {
-        organizer.writes.after = () => (left-- > 0 ? null : new Promise(die));
+        systemCalendar.writes.after = () => (left-- > 0 ? null : new Promise(die));
       });
       await Promise.race([app.sync(), died]);
-      organizer.writes.after = async () => {};
+      systemCalendar.writes.after = async () => {};
       app = driveSync(await relaunch(app));
       app.runner.stop();
     },
@@ -172,10 +172,10 @@ export async function createWorld(system) {
     async reinstall(step) {
       // On another Android phone, the same row numbers name other events.
       if (system === "android" && step.number % 4 === 0) {
-        const ids = organizer.items().map(({ id }) => id);
-        for (const id of ids) organizer.edit(id, { id: `old ${id}` });
+        const ids = systemCalendar.items().map(({ id }) => id);
+        for (const id of ids) systemCalendar.edit(id, { id: `old ${id}` });
         for (const [index, id] of ids.entries())
-          organizer.edit(`old ${id}`, { id: ids.at(index - 1) });
+          systemCalendar.edit(`old ${id}`, { id: ids.at(index - 1) });
       }
       app = await reinstall(app);
       app.runner.stop();
@@ -183,8 +183,8 @@ export async function createWorld(system) {
     },
     /** As when an account is added again. */
     changeIds() {
-      for (const { id } of organizer.items())
-        organizer.edit(id, { id: id.replace(/\d+/, (old) => Number(old) + 1000) });
+      for (const { id } of systemCalendar.items())
+        systemCalendar.edit(id, { id: id.replace(/\d+/, (old) => Number(old) + 1000) });
     },
     /** Sets each store up as Settings does, and holds the sync to the count that was shown. */
     async setUpAgain({ number }) {
@@ -232,7 +232,7 @@ export async function createWorld(system) {
           await copiesOf(thing),
           deleted.filter(({ title }) => title.startsWith(thing.name)),
         );
-      const written = organizer.writes.log;
+      const written = systemCalendar.writes.log;
       written.length = 0;
       app.store.onChange((tables) => written.push(...tables));
       await app.sync();

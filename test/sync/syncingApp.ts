@@ -1,12 +1,15 @@
-import { answerDeletion, readDeletionQuestion } from "@packages/core/sync/deletionQuestions";
-import { chooseSync } from "@packages/core/sync/syncChoice";
-import { completeTask } from "@packages/core/task/completeTask";
-import { createTask } from "@packages/core/task/createTasks";
-import { deleteTasks } from "@packages/core/task/deleteTasks";
-import { editTask } from "@packages/core/task/editTask";
-import { tasks } from "@packages/core/task/taskTables";
+import { chooseSync } from "@packages/core/commands/sync/chooseSync";
+import { completeTask } from "@packages/core/commands/task/completeTask";
+import { createTask } from "@packages/core/commands/task/createTasks";
+import { deleteTasks } from "@packages/core/commands/task/deleteTasks";
+import { editTask } from "@packages/core/commands/task/editTask";
+import { tasks } from "@packages/core/rows/task/taskTables";
+import {
+  answerDeletion,
+  readDeletionQuestion,
+} from "@packages/core/services/sync/deletionQuestions";
+import { dueFromText, dueToText } from "@packages/domain/due/due";
 import { readValues } from "@packages/domain/sync/syncValues";
-import { dueFromText, dueToText } from "@packages/domain/task/due";
 import { MINUTE_MS } from "@packages/domain/time/wallTime";
 
 import { kill, launchOn, launchTestApp, newPhone } from "../testApp";
@@ -21,7 +24,7 @@ const line = ({ title, due }) => (due ? `${title} ${dueToText(due)}` : title);
 
 /** The app, with the steps that the sync tests share. */
 export function driveSync(app) {
-  const { organizer, permissions, clock } = app.ports;
+  const { systemCalendar, permissions, clock } = app.ports;
   const sync = () => app.runner.reconcile(["sync"]);
   const allTasks = () => app.read((db) => db.select().from(tasks));
   const task = async (title) => (await allTasks()).find((each) => each.title === title);
@@ -36,28 +39,28 @@ export function driveSync(app) {
 
   return {
     ...app,
-    system: organizer,
+    system: systemCalendar,
     sync,
     allTasks,
     openTasks,
     switchOn,
     task,
     question,
-    item: (title) => organizer.items().find((item) => item.values.title === title),
+    item: (title) => systemCalendar.items().find((item) => item.values.title === title),
     inApp: async () =>
       (await allTasks())
         .filter(({ status }) => status !== "deleted")
         .map(line)
         .sort(),
     inSystem: () =>
-      organizer
+      systemCalendar
         .items()
         .map((item) => line(readValues(item.values, clock.timeZone())))
         .sort(),
     addTask: (title, due?, more?) =>
       app.write((tx) => createTask(tx, { title, due: due ? dueFromText(due) : null, ...more })),
     addEvent: (title, due, { into = "Personal", ...more } = {}) =>
-      organizer.add(into, { title, due: dueFromText(due), ...more }),
+      systemCalendar.add(into, { title, due: dueFromText(due), ...more }),
     async editTask(title, edit) {
       const { id } = await task(title);
       await app.write((tx) => editTask(tx, id, edit));
@@ -94,7 +97,7 @@ export async function launchSyncing({ kinds = ["calendar"], system = "ios", ...p
 
 export async function reinstall(app) {
   await kill(app);
-  const { organizer, permissions, clock } = app.ports;
+  const { systemCalendar, permissions, clock } = app.ports;
   clock.advance(MINUTE_MS);
-  return driveSync(await launchOn({ ...newPhone(), organizer, permissions, clock }));
+  return driveSync(await launchOn({ ...newPhone(), systemCalendar, permissions, clock }));
 }

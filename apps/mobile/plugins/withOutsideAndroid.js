@@ -12,8 +12,8 @@ const {
 
 const SHORTCUTS_KEY = "android.app.shortcuts";
 const SHORTCUTS = [
-  { link: "capture", label: "glance_snap", icon: "glance_camera_button" },
-  { link: "new", label: "glance_new_task", icon: "glance_add_button" },
+  { link: "capture", label: "widget_snap", icon: "widget_camera_button" },
+  { link: "new", label: "widget_new_task", icon: "widget_add_button" },
 ];
 
 // Written here, since a shortcut names its package and a resource can't take a placeholder.

@@ -31,10 +31,10 @@ const withHubAtLaunch = (config) =>
   withAppDelegate(config, (mod) => {
     mod.modResults.contents = CodeGenerator.mergeContents({
       src: mod.modResults.contents,
-      newSrc: "    GlanceHub.start()",
+      newSrc: "    WidgetHub.start()",
       anchor: /let delegate = ReactNativeDelegate\(\)/,
       offset: 0,
-      tag: "glance",
+      tag: "widgets",
       comment: "//",
     }).contents;
     return mod;

@@ -2,11 +2,11 @@ import { expect, it, vi } from "vitest";
 
 import { fillableDatabase } from "../../../test/fullDisk";
 import { launchOn, newPhone, relaunch } from "../../../test/testApp";
-import { isDiskFull } from "../refusal";
-import { answerInBackground } from "../reminder/answerNotification";
-import { completeTask } from "../task/completeTask";
-import { createTask } from "../task/createTasks";
-import { tasks } from "../task/taskTables";
+import { completeTask } from "../commands/task/completeTask";
+import { createTask } from "../commands/task/createTasks";
+import { isDiskFull } from "../lib/refusal";
+import { tasks } from "../rows/task/taskTables";
+import { answerInBackground } from "../services/reminder/answerNotification";
 
 it("launches and reminds on a full disk, says why a tick fails, and saves again once there is room", async () => {
   let isFull = false;
@@ -41,7 +41,12 @@ it("saves again after a fault that stopped even the rollback", async () => {
 
   const interrupted = app.write(async (tx) => {
     await createTask(tx, { title: "Half" });
-    vi.spyOn(connection, "query").mockRejectedValue(new Error("disk I/O error"));
+    const { query } = connection;
+    vi.spyOn(connection, "query").mockImplementation((sql, params) =>
+      ["commit", "rollback"].includes(sql)
+        ? Promise.reject(new Error("disk I/O error"))
+        : query(sql, params),
+    );
   });
   await expect(interrupted).rejects.toThrow("disk I/O error");
   connection.query.mockRestore();

@@ -1,6 +1,6 @@
 import type { SqlConnection } from "@packages/platform/database";
 
-import { refusal } from "../refusal";
+import { refusal } from "../lib/refusal";
 import { inTransaction } from "./inTransaction";
 import bundled from "./migrations/bundled.json";
 

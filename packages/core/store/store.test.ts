@@ -1,11 +1,11 @@
 import { describe, expect, it, vi } from "vitest";
 
 import { kill, launchOn, launchTestApp, newPhone, relaunch } from "../../../test/testApp";
-import { createList } from "../list/createList";
-import { readLists } from "../list/listQueries";
-import { createTask } from "../task/createTasks";
-import { editTask } from "../task/editTask";
-import { tasks } from "../task/taskTables";
+import { createList } from "../commands/list/createList";
+import { createTask } from "../commands/task/createTasks";
+import { editTask } from "../commands/task/editTask";
+import { readLists } from "../rows/list/listRows";
+import { tasks } from "../rows/task/taskTables";
 import { migrate } from "./migrate";
 import { watchQuery } from "./watchQuery";
 

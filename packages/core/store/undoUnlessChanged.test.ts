@@ -1,12 +1,12 @@
-import { allDay } from "@packages/domain/task/due";
+import { allDay } from "@packages/domain/due/due";
 import { describe, expect, it } from "vitest";
 
 import { launchTestApp } from "../../../test/testApp";
-import { completeTask } from "../task/completeTask";
-import { createTask } from "../task/createTasks";
-import { editTask } from "../task/editTask";
-import { postponeTask, undoPostpone } from "../task/postponeTasks";
-import { findTask, readStandings } from "../task/taskRows";
+import { completeTask } from "../commands/task/completeTask";
+import { createTask } from "../commands/task/createTasks";
+import { editTask } from "../commands/task/editTask";
+import { postponeTask, undoPostpone } from "../commands/task/postponeTasks";
+import { findTask, readStandings } from "../rows/task/taskRows";
 import { undoUnlessChanged } from "./undoUnlessChanged";
 
 async function postponeAndThen(change) {

@@ -1,4 +1,4 @@
-import { refusal } from "../refusal";
+import { refusal } from "../lib/refusal";
 import type { Command, Query, Store } from "./store";
 
 /**

@@ -1,4 +1,4 @@
-import { type Due, isSameDue } from "../task/due";
+import { type Due, isSameDue } from "../due/due";
 import type { TaskStatus } from "../task/taskSchema";
 
 /** A task of a round of Focus, with the due date that it had when the round began. */

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { wallDateSchema } from "../task/dueSchema";
+import { wallDateSchema } from "../due/dueSchema";
 import type { WallDate } from "../time/wallTime";
 
 const SCHEME = "shuttertick";

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { lineSchema } from "../text/typedText";
 
-/** iOS watches no more regions than this for one app. */
+/** iOS watches no more geofences than this for one app. */
 export const ACTIVE_PLACES_MAX = 20;
 export const RADIUS_MIN = 100;
 export const RADIUS_MAX = 1000;

@@ -1,5 +1,5 @@
+import type { Due } from "../due/due";
 import { comingOccurrences } from "../repeat/occurrences";
-import type { Due } from "../task/due";
 import { type Instant, MINUTE_MS, addDays } from "../time/wallTime";
 import { quietSpellAt } from "./quietHours";
 import { DAY_MINUTES } from "./reminderSet";

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import { dueFromText, dueToText } from "../task/due";
+import { dueFromText, dueToText } from "../due/due";
 import { instantOf, momentAt } from "../time/timeZone";
 import { MINUTE_MS, addMinutes } from "../time/wallTime";
 import { nextAlertAt, planAlerts } from "./planAlerts";

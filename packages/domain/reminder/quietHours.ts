@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { wallTimeSchema } from "../task/dueSchema";
+import { wallTimeSchema } from "../due/dueSchema";
 import { instantOf, momentAt } from "../time/timeZone";
 import { type Instant, addDays } from "../time/wallTime";
 

@@ -1,5 +1,5 @@
+import type { Due } from "../due/due";
 import { type Repeating, comingOccurrences, occurrenceAfter } from "../repeat/occurrences";
-import type { Due } from "../task/due";
 import { type Moment, instantOf } from "../time/timeZone";
 import { type Instant, MINUTE_MS, type WallDate, type WallTime, addDays } from "../time/wallTime";
 import type { QuietHours } from "./quietHours";

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
 
-import { dueFromText, dueToText } from "../task/due";
+import { dueFromText, dueToText } from "../due/due";
 import { addDays, addToDate, daysBetween, startOfWeek, weekdayOf } from "../time/wallTime";
 import { catchUpDue, comingOccurrences, successorSlot } from "./occurrences";
 import { REPEAT_UNITS } from "./repeatRule";

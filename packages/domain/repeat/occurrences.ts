@@ -1,4 +1,4 @@
-import { type Due, allDay, isOverdue } from "../task/due";
+import { type Due, allDay, isOverdue } from "../due/due";
 import { type WallClock, type WallDate, addDays } from "../time/wallTime";
 import type { RepeatRule } from "./repeatRule";
 import { type RepeatSlot, seriesDateAfter, slotAt } from "./seriesDates";

@@ -1,4 +1,4 @@
-import type { Due } from "../task/due";
+import type { Due } from "../due/due";
 import { DAY_MS, type WallDate, addDays, wallFromMillis, weekdayOf } from "../time/wallTime";
 import type { RepeatRule } from "./repeatRule";
 

@@ -2,10 +2,10 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
 import { foldText, searchWords } from "./foldText";
-import { excerptAround, markMatches } from "./markMatches";
+import { excerptAround, highlightMatches } from "./highlightMatches";
 
 const marked = (text, query) =>
-  markMatches(text, searchWords(query))
+  highlightMatches(text, searchWords(query))
     .map((piece) => (piece.isMatch ? `[${piece.text}]` : piece.text))
     .join("");
 
@@ -61,7 +61,7 @@ it("marks a word of any text without changing the text or splitting a character"
     fc.property(anyText, anyText, anyText, (before, query, after) => {
       const text = `${before} ${query} ${after}`;
       for (const word of searchWords(query)) {
-        const pieces = markMatches(text, [word]);
+        const pieces = highlightMatches(text, [word]);
         expect(pieces.map((piece) => piece.text).join("")).toBe(text);
         expect(pieces.filter((piece) => /\p{Cs}/u.test(piece.text))).toEqual([]);
         expect(foldText(pieces.find((piece) => piece.isMatch).text)).toContain(word);

@@ -2,8 +2,8 @@ import { isProse, mayWrap } from "../attachment/layout/prose";
 import { groupNeighbours } from "../attachment/readingOrder";
 import type { TextLine } from "./correctedLines";
 
-/** Lines that belong together, without their list marks. */
-export type FoundBlock = { lines: TextLine[]; isMarked: boolean };
+/** Lines that belong together, without their bullets. */
+export type FoundBlock = { lines: TextLine[]; isSelected: boolean };
 
 // Recognition often loses the space after a dash. A dash before a digit is a minus.
 const BULLET = /^(?:[-–—*+](?!\d)|[•·▪■●○◦‣→>☐□])?\s*(?:\[ ?\])?\s*/;
@@ -15,10 +15,10 @@ const LIST_NAME =
 const NOT_A_LIST = /\d[.,]\d\d\b(?!\.)|\d{3}[ -]?\d\d|@|www\.|: \d|^\d+:\d\d$/;
 const ITEM_WORDS_MAX = 8;
 
-type Line = TextLine & { hasMark: boolean; isTicked: boolean };
+type Line = TextLine & { hasBullet: boolean; isTicked: boolean };
 
-function withoutMarks(lines: TextLine[]): Line[] {
-  // "3. März" starts with a number too, so numbers are marks only where they count up from 1.
+function withoutBullets(lines: TextLine[]): Line[] {
+  // "3. März" starts with a number too, so numbers are bullets only where they count up from 1.
   const numbers = lines.flatMap((line) => NUMBER.exec(line.text.trim())?.[1] ?? []).map(Number);
   const isNumbered = numbers[0] === 1 && numbers[1] === 2;
   return lines
@@ -26,7 +26,7 @@ function withoutMarks(lines: TextLine[]): Line[] {
       const whole = line.text.trim();
       const rest = (isNumbered ? whole.replace(NUMBER, "") : whole).replace(BULLET, "");
       const text = rest.replace(TICKED, "");
-      return { box: line.box, text, hasMark: text !== whole, isTicked: text !== rest };
+      return { box: line.box, text, hasBullet: text !== whole, isTicked: text !== rest };
     })
     .filter((line) => /[\p{L}\p{N}]/u.test(line.text));
 }
@@ -44,23 +44,23 @@ function standsUnder({ box }: Line, { box: above }: Line): boolean {
 const findContinuations = (lines: Line[]) =>
   groupNeighbours(
     lines,
-    (above, line) => !line.hasMark && standsUnder(line, above) && mayWrap(above.text, line.text),
+    (above, line) => !line.hasBullet && standsUnder(line, above) && mayWrap(above.text, line.text),
   )
     .filter(isProse)
     .flatMap((paragraph) => paragraph.slice(1));
 
-/** A line runs on when the one above is full and unfinished, or when it hangs under a list mark. */
+/** A line runs on when the one above is full and unfinished, or when it hangs under a bullet. */
 function runsOn(line: Line, block: Line[], widest: number): boolean {
   const [first, above] = [block[0], block.at(-1)];
-  if (!first || !above || line.hasMark || !standsUnder(line, above)) return false;
-  if (first.hasMark && /^\p{Ll}/u.test(line.text) && !/^\p{Ll}/u.test(first.text)) return true;
+  if (!first || !above || line.hasBullet || !standsUnder(line, above)) return false;
+  if (first.hasBullet && /^\p{Ll}/u.test(line.text) && !/^\p{Ll}/u.test(first.text)) return true;
   const isFull = widthOf(above) > widest * 0.8 && wordCount(above) > ITEM_WORDS_MAX;
   return isFull && !/[.!?:]$/.test(above.text);
 }
 
-/** Groups a photo's lines into paragraphs and list items, and marks the items that are still open. */
+/** Groups a photo's lines into paragraphs and list items, and selects the items that are still open. */
 export function findBlocks(recognized: TextLine[]): FoundBlock[] {
-  const lines = withoutMarks(recognized);
+  const lines = withoutBullets(recognized);
   const widest = Math.max(...lines.map(widthOf));
   const continuations = new Set(findContinuations(lines));
   const blocks: [Line, ...Line[]][] = [];
@@ -70,19 +70,19 @@ export function findBlocks(recognized: TextLine[]): FoundBlock[] {
     else blocks.push([line]);
   }
 
-  // Recognition drops some marks, so on a page that is nothing but a list they don't decide.
+  // Recognition drops some bullets, so on a page that is nothing but a list they don't decide.
   const isListPage =
     lines.length > 1 &&
     continuations.size <= lines.length / 3 &&
-    lines.every((line) => line.hasMark || wordCount(line) <= ITEM_WORDS_MAX) &&
-    lines.filter((line) => !line.hasMark && NOT_A_LIST.test(line.text)).length < 2;
-  const firstMarked = blocks.findIndex(([line]) => line.hasMark);
+    lines.every((line) => line.hasBullet || wordCount(line) <= ITEM_WORDS_MAX) &&
+    lines.filter((line) => !line.hasBullet && NOT_A_LIST.test(line.text)).length < 2;
+  const firstBulleted = blocks.findIndex(([line]) => line.hasBullet);
   const isHeading = ({ text }: Line, index: number) =>
-    text.endsWith(":") || (index === 0 && (firstMarked === 1 || LIST_NAME.test(text)));
+    text.endsWith(":") || (index === 0 && (firstBulleted === 1 || LIST_NAME.test(text)));
 
   return blocks.map((block, index) => ({
     lines: block.map(({ text, box }) => ({ text, box })),
-    isMarked:
-      !block[0].isTicked && (block[0].hasMark || (isListPage && !isHeading(block[0], index))),
+    isSelected:
+      !block[0].isTicked && (block[0].hasBullet || (isListPage && !isHeading(block[0], index))),
   }));
 }

@@ -65,7 +65,7 @@ it("groups a letter into paragraphs, and marks only its list", () => {
   const blocks = blocksOf("Dear parents,", "", ...paragraph, "• Raincoat", "• Packed lunch");
   expect(blocks.map((block) => block.lines.length)).toEqual([1, 3, 1, 1]);
   expect(titlesOf(blocks)).toEqual(["Raincoat", "Packed lunch"]);
-  expect(partsOf([{ ...blocks[1], isMarked: true }])[0].notes).toBe(paragraph.join(" "));
+  expect(partsOf([{ ...blocks[1], isSelected: true }])[0].notes).toBe(paragraph.join(" "));
 });
 
 it("takes a narrow column of prose for a paragraph, not for a list", () => {

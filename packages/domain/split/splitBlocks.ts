@@ -1,6 +1,6 @@
 import { textOfLines } from "../attachment/recognizedLine";
+import type { Due } from "../due/due";
 import { suggestTask } from "../suggestion/suggestTask";
-import type { Due } from "../task/due";
 import { titleSchema } from "../task/taskSchema";
 import { MAX_TITLE } from "../text/shorten";
 import type { WallClock } from "../time/wallTime";
@@ -53,8 +53,10 @@ export function resumeBlocks(fresh: Block[], earlier: Block[], context: Context)
     if (lines.length > 0) blocks.push(withSuggestion({ ...block, lines }, context));
   }
 
-  const placeOf = ({ lines: [first] }: Block) => (first ? all.indexOf(first) : all.length);
-  return blocks.sort((a, b) => placeOf(a) - placeOf(b)).map((block, id) => ({ ...block, id }));
+  const positionOf = ({ lines: [first] }: Block) => (first ? all.indexOf(first) : all.length);
+  return blocks
+    .sort((a, b) => positionOf(a) - positionOf(b))
+    .map((block, id) => ({ ...block, id }));
 }
 
 export const valuesOf = ({ suggested, edits }: Block): BlockValues => ({ ...suggested, ...edits });
@@ -69,7 +71,7 @@ export const addBlock = (blocks: Block[]): Block[] => [
   {
     id: unusedId(blocks),
     lines: [],
-    isMarked: true,
+    isSelected: true,
     suggested: { title: "", due: null },
     edits: {},
   },
@@ -84,7 +86,7 @@ export function joinWithAbove(blocks: Block[], id: number, context: Context): Bl
   if (edits.title !== undefined)
     edits.title = `${valuesOf(above).title} ${valuesOf(below).title}`.trim();
   const lines = [...above.lines, ...below.lines];
-  const joined = withSuggestion({ id: above.id, lines, isMarked: true, edits }, context);
+  const joined = withSuggestion({ id: above.id, lines, isSelected: true, edits }, context);
   return blocks.filter((block) => block !== below).map((each) => (each === above ? joined : each));
 }
 
@@ -101,12 +103,12 @@ export const separateLines = (blocks: Block[], id: number, context: Context): Bl
 
 export const partsOf = (blocks: Block[]): SplitPart[] =>
   blocks
-    .filter((block) => block.isMarked)
+    .filter((block) => block.isSelected)
     .map((block) => ({
       ...valuesOf(block),
       notes: textOfBlock(block).length > MAX_TITLE ? textOfBlock(block) : "",
       // A heading belongs to every task, but a search for one item should not find the others.
       ocrText: textOfLines(
-        blocks.flatMap((each) => (each === block || !each.isMarked ? each.lines : [])),
+        blocks.flatMap((each) => (each === block || !each.isSelected ? each.lines : [])),
       ),
     }));

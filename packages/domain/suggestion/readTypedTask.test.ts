@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 
-import { dueToText } from "../task/due";
+import { dueToText } from "../due/due";
 import { readTypedTask } from "./readTypedTask";
 
 // A Wednesday.

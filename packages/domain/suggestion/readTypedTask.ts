@@ -1,4 +1,4 @@
-import type { Due } from "../task/due";
+import type { Due } from "../due/due";
 import { type ReadingContext, readText } from "./readText";
 import { SEARCHED_CHARACTERS, tidyLine } from "./text/tidyText";
 import { spansWithout, textOfSpans } from "./titles/withoutDate";

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import { dueSchema } from "../task/dueSchema";
+import { dueSchema } from "../due/dueSchema";
 import { wallFromMillis } from "../time/wallTime";
 import { LANGUAGES } from "./languages/languages";
 import { calendarWordsOf, lexiconOf } from "./languages/lexicon";

@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 
 import { textOfLines } from "../attachment/recognizedLine";
-import { dueToText } from "../task/due";
+import { dueToText } from "../due/due";
 import { suggestTask } from "./suggestTask";
 
 // A Wednesday.

@@ -1,5 +1,5 @@
 import type { Box, RecognizedLine } from "../attachment/recognizedLine";
-import { type Due, dueToText } from "../task/due";
+import { type Due, dueToText } from "../due/due";
 import { shorten } from "../text/shorten";
 import { type ReadingContext, readText } from "./readText";
 import { locator } from "./text/photoBoxes";

@@ -2,8 +2,8 @@ import { readFileSync } from "node:fs";
 
 import { expect, it } from "vitest";
 
+import { dueFromText } from "../due/due";
 import { foldText } from "../search/foldText";
-import { dueFromText } from "../task/due";
 import { suggestTask } from "./suggestTask";
 
 // Model-labelled, and written without sight of the rules.

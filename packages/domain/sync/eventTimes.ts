@@ -1,4 +1,4 @@
-import { type Due, allDay } from "../task/due";
+import { type Due, allDay } from "../due/due";
 import { instantOf, momentAt } from "../time/timeZone";
 import { DAY_MS, type Instant, MINUTE_MS, type WallDate, addDays } from "../time/wallTime";
 

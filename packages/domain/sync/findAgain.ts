@@ -1,5 +1,5 @@
+import { dueToText } from "../due/due";
 import { instanceOf } from "../repeat/instanceIds";
-import { dueToText } from "../task/due";
 import type { Instant } from "../time/wallTime";
 import { groupBy } from "./groupBy";
 import type { Synced } from "./mergeValues";

@@ -1,7 +1,7 @@
 import { instanceOf } from "../repeat/instanceIds";
 import { groupBy } from "./groupBy";
-import { writeOf } from "./mark";
 import { isAsStamped } from "./stamp";
+import { writeOf } from "./syncMark";
 import { FIELDS, agreeOn, pick, readValues } from "./syncValues";
 import type { MarkedItem, SyncValues } from "./systemItem";
 

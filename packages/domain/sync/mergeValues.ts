@@ -1,6 +1,6 @@
 import type { Instant } from "../time/wallTime";
-import type { Mark } from "./mark";
 import { isAsStamped, stampedAt } from "./stamp";
+import type { SyncMark } from "./syncMark";
 import { FIELDS, type Field, agreeOn, fieldsOf, pick, readValues } from "./syncValues";
 import type { ItemValues, Side, SyncValues } from "./systemItem";
 
@@ -39,7 +39,7 @@ type Sides = {
   /** Null for a pair that meets for the first time. */
   synced: Synced | null;
   app: { values: SyncValues; editedAt: Instant };
-  system: { values: ItemValues; editedAt: Instant | null; mark: Mark | null };
+  system: { values: ItemValues; editedAt: Instant | null; mark: SyncMark | null };
   origin: Side;
   zone: string;
 };

@@ -1,8 +1,8 @@
+import { type Due, dueToText } from "../due/due";
+import { dueSchema } from "../due/dueSchema";
 import type { Repeating } from "../repeat/occurrences";
 import { REPEAT_MODES, REPEAT_UNITS, repeatRuleSchema } from "../repeat/repeatRule";
 import { type RepeatSlot, slotAt } from "../repeat/seriesDates";
-import { type Due, dueToText } from "../task/due";
-import { dueSchema } from "../task/dueSchema";
 
 type Repeat = Pick<Repeating, "repeatRule" | "repeatSlot">;
 

@@ -1,7 +1,7 @@
 import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 
-import { dueToText } from "../task/due";
+import { dueToText } from "../due/due";
 import type { Instant } from "../time/wallTime";
 import type { Field } from "./syncValues";
 import type { SyncValues } from "./systemItem";

@@ -1,4 +1,4 @@
-import { type Due, isSameDue } from "../task/due";
+import { type Due, isSameDue } from "../due/due";
 import { NOTES_MAX, TITLE_MAX } from "../task/taskSchema";
 import { asLine, asParagraphs } from "../text/typedText";
 import { momentAt } from "../time/timeZone";

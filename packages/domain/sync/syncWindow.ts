@@ -1,4 +1,4 @@
-import type { Due } from "../task/due";
+import type { Due } from "../due/due";
 import { DAY_MS, type Instant, type WallDate, addDays } from "../time/wallTime";
 
 export const DAYS_AHEAD = 60;

@@ -1,6 +1,6 @@
-import type { Due } from "../task/due";
+import type { Due } from "../due/due";
 import type { Instant } from "../time/wallTime";
-import type { Mark } from "./mark";
+import type { SyncMark } from "./syncMark";
 
 export const SYNC_KINDS = ["calendar", "reminders"] as const;
 export type SyncKind = (typeof SYNC_KINDS)[number];
@@ -22,7 +22,7 @@ export type SystemItem = {
   seriesId: string | null;
   collectionId: string;
   values: ItemValues;
-  mark: Mark | null;
+  mark: SyncMark | null;
   /** Only for a reminder. It outlasts a change of id. */
   createdAt: Instant | null;
   /** Android gives none. */
@@ -33,7 +33,7 @@ export type SystemItem = {
   alertsAt: Instant[];
 };
 
-export type MarkedItem = SystemItem & { mark: Mark };
+export type MarkedItem = SystemItem & { mark: SyncMark };
 
 export const isMarked = (item: SystemItem): item is MarkedItem => item.mark !== null;
 

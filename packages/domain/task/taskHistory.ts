@@ -1,4 +1,4 @@
-import type { Due } from "./due";
+import type { Due } from "../due/due";
 
 /** Who asked for a change. */
 export type ChangeSource =

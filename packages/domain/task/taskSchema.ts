@@ -1,11 +1,11 @@
 import { z } from "zod";
 
 import { attachmentDraftSchema } from "../attachment/attachmentSchema";
+import { dueSchema } from "../due/dueSchema";
 import { INBOX_ID } from "../list/builtIns";
 import { reminderSetSchema } from "../reminder/reminderSet";
 import { repeatRuleSchema } from "../repeat/repeatRule";
 import { lineSchema, paragraphsSchema } from "../text/typedText";
-import { dueSchema } from "./dueSchema";
 
 export const TITLE_MAX = 200;
 export const NOTES_MAX = 100_000;

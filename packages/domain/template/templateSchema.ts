@@ -1,8 +1,8 @@
 import { z } from "zod";
 
+import type { Due } from "../due/due";
+import { wallTimeSchema } from "../due/dueSchema";
 import { INBOX_ID } from "../list/builtIns";
-import type { Due } from "../task/due";
-import { wallTimeSchema } from "../task/dueSchema";
 import { titleSchema } from "../task/taskSchema";
 import { lineSchema } from "../text/typedText";
 import { type WallDate, addDays } from "../time/wallTime";

@@ -1,7 +1,7 @@
 import type { NativeCheck } from "../generatedProjects";
-import { checkAndroidSurfaces } from "../glance/androidSurfaces";
-import { checkIosSurfaces } from "../glance/iosSurfaces";
-import { checkMirroredFields } from "../glance/mirroredFields";
+import { checkAndroidSurfaces } from "../widget/androidSurfaces";
+import { checkIosSurfaces } from "../widget/iosSurfaces";
+import { checkMirroredFields } from "../widget/mirroredFields";
 
 export const check: NativeCheck = (projects) => {
   checkMirroredFields(projects);

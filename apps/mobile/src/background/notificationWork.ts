@@ -1,5 +1,5 @@
 import type { OpenCore } from "@packages/core/openCore";
-import { answerInBackground } from "@packages/core/reminder/answerNotification";
+import { answerInBackground } from "@packages/core/services/reminder/answerNotification";
 import {
   type NotificationTaskPayload,
   registerTaskAsync,

@@ -1,5 +1,5 @@
 import type { OpenCore } from "@packages/core/openCore";
-import { hearGeofence } from "@packages/core/place/hearGeofence";
+import { hearGeofence } from "@packages/core/services/place/hearGeofence";
 import { GeofencingEventType, GeofencingRegionState, type LocationRegion } from "expo-location";
 import { defineTask } from "expo-task-manager";
 

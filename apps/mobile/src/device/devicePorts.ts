@@ -5,12 +5,10 @@ import { createClock } from "./clock";
 import { createDatabase } from "./database";
 import { createFiles } from "./files";
 import { createGeofences } from "./geofences";
-import { createGlance } from "./glance";
 import { createIncoming } from "./incoming";
 import { createLifecycle } from "./lifecycle";
 import { createNetwork } from "./network";
 import { createNotifier } from "./notifier";
-import { createOrganizer } from "./organizer";
 import { createPermissions } from "./permissions";
 import { createPhotos } from "./photos";
 import { createPlayer } from "./player";
@@ -18,7 +16,9 @@ import { createRecognizer } from "./recognizer";
 import { createRecorder } from "./recorder";
 import { readRegion } from "./region";
 import { createSharing } from "./sharing";
+import { createSystemCalendar } from "./systemCalendar";
 import { createTranscriber } from "./transcriber";
+import { createWidgets } from "./widgets";
 
 export const createDevicePorts = (): Ports => ({
   region: readRegion,
@@ -37,7 +37,7 @@ export const createDevicePorts = (): Ports => ({
   sharing: createSharing(),
   billing: createBilling(),
   geofences: createGeofences(),
-  organizer: createOrganizer(),
-  glance: createGlance(),
+  systemCalendar: createSystemCalendar(),
+  widgets: createWidgets(),
   incoming: createIncoming(),
 });

@@ -1,4 +1,4 @@
-import { isDiskFull } from "@packages/core/refusal";
+import { isDiskFull } from "@packages/core/lib/refusal";
 import { Paths } from "expo-file-system";
 import { expect, it, vi } from "vitest";
 

@@ -1,4 +1,4 @@
-import { coalesce } from "@packages/core/reconcile/coalesce";
+import { coalesce } from "@packages/core/services/reconcile/coalesce";
 import type { Incoming, SharedItem } from "@packages/platform/incoming";
 import { File, Paths } from "expo-file-system";
 import { addEventListener, clearInitialURL, getLinkingURL } from "expo-linking";

@@ -1,4 +1,4 @@
-import { requestOver } from "@packages/core/share/requestOver";
+import { requestOver } from "@packages/core/services/share/requestOver";
 import type { Network } from "@packages/platform/network";
 import NetInfo from "@react-native-community/netinfo";
 

@@ -7,7 +7,7 @@ import TrackPlayer, {
   State,
 } from "react-native-track-player";
 
-import { audioTurns } from "./audioTurns";
+import { audioLock } from "./audioLock";
 
 const POLL_MS = 100;
 
@@ -75,5 +75,5 @@ export function createPlayer(): Player {
     }
   }
 
-  return { play: (playback) => audioTurns.alone(() => play(playback)) };
+  return { play: (playback) => audioLock.exclusive(() => play(playback)) };
 }

@@ -2,7 +2,7 @@ import { MEMO_SAMPLE_RATE } from "@packages/domain/memo/wav";
 import type { Recorder } from "@packages/platform/recorder";
 import { AudioModule } from "expo-audio";
 
-import { audioTurns } from "./audioTurns";
+import { audioLock } from "./audioLock";
 
 // expo-audio's own recorder writes WAV on iOS only, so this takes its stream of samples.
 export const createRecorder = (): Recorder => ({
@@ -28,7 +28,7 @@ export const createRecorder = (): Recorder => ({
     };
 
     try {
-      await audioTurns.alone(() => stream.start());
+      await audioLock.exclusive(() => stream.start());
       return { close };
     } catch {
       close();

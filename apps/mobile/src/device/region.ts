@@ -1,4 +1,4 @@
-import type { Region } from "@packages/platform/region";
+import type { Region } from "@packages/domain/time/region";
 import { Weekday, getCalendars, getLocales } from "expo-localization";
 
 export function readRegion(): Region {

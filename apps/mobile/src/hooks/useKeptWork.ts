@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useMemo } from "react";
 
-import type { WorkSlot } from "@packages/core/unsaved/unsavedRows";
-import type { Work, WorkKind } from "@packages/core/unsaved/unsavedTables";
-import { createWorkKeeper } from "@packages/core/unsaved/workKeeper";
+import type { WorkSlot } from "@packages/core/rows/unsaved/unsavedRows";
+import type { Work, WorkKind } from "@packages/core/rows/unsaved/unsavedTables";
+import { createWorkKeeper } from "@packages/core/services/unsaved/workKeeper";
 import { i18n } from "@packages/i18n/translate";
 
 import { showBackgroundFailure } from "../components/common/toast";

@@ -1,15 +1,15 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
-import { describeFailure } from "@packages/core/refusal";
+import { describeFailure } from "@packages/core/lib/refusal";
 
 import { useCore } from "./useCore";
 import { useLeaveGuard } from "./useLeaveGuard";
-import { useWording } from "./useWording";
+import { useTranslator } from "./useTranslator";
 
 /** A stored text that is saved as it is typed. Spread `input` on the field, and show `error` by it. */
 export function useSavedText(stored: string, save: (text: string) => Promise<unknown>) {
   const { lifecycle } = useCore().ports;
-  const { t } = useWording();
+  const { t } = useTranslator();
   const [typed, setTyped] = useState<string>();
   const [error, setError] = useState<string>();
   const beforeEditing = useRef(stored);

@@ -1,4 +1,4 @@
-import { type Setting, readSetting, writeSetting } from "@packages/core/settings/setting";
+import { type Setting, readSetting, writeSetting } from "@packages/core/rows/settings/setting";
 
 import { attempt } from "../components/common/toast";
 import { useCore } from "./useCore";

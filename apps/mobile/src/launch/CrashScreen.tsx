@@ -1,4 +1,4 @@
-import { describeFailure, isDiskFull, isRefusal } from "@packages/core/refusal";
+import { describeFailure, isDiskFull, isRefusal } from "@packages/core/lib/refusal";
 import type { Ports } from "@packages/platform/ports";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { ScrollView } from "react-native";
@@ -7,13 +7,13 @@ import { RescueBackup } from "../components/backup/RescueBackup";
 import { Button } from "../components/common/Button";
 import { EmptyState } from "../components/common/EmptyState";
 import { Screen } from "../components/common/Screen";
-import { useWording } from "../hooks/useWording";
+import { useTranslator } from "../hooks/useTranslator";
 import { Presentation } from "./Presentation";
 
 type Props = { ports: Ports; error: unknown; onRetry(): void };
 
 function Explanation({ ports, error, onRetry }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const hasKnownCause = isRefusal(error) || isDiskFull(error);
   return (
     <Screen>

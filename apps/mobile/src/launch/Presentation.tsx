@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useMemo, useState } from "react";
 
-import { createWording } from "@packages/core/settings/wording";
 import { type Language, i18n } from "@packages/i18n/translate";
+import { createTranslator } from "@packages/i18n/translator";
 import type { Ports } from "@packages/platform/ports";
 import { hide as hideSplash } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
@@ -9,7 +9,7 @@ import { colorScheme } from "nativewind";
 import { useColorScheme } from "react-native";
 
 import { useStable } from "../hooks/useStable";
-import { WordingContext } from "../hooks/useWording";
+import { TranslatorContext } from "../hooks/useTranslator";
 import { type Scheme, Theme } from "../theme/Theme";
 
 type Props = {
@@ -25,18 +25,18 @@ export function Presentation({ ports, appearance, language, children }: Props) {
   const scheme = appearance === "system" ? systemScheme : appearance;
   const [latestRegion, setRegion] = useState(ports.region);
   const region = useStable(latestRegion);
-  const wording = useMemo(() => createWording(region, language), [region, language]);
+  const translator = useMemo(() => createTranslator(region, language), [region, language]);
 
   useEffect(() => ports.lifecycle.onForegroundChange(() => setRegion(ports.region())), [ports]);
-  useEffect(() => void i18n.changeLanguage(wording.language), [wording.language]);
+  useEffect(() => void i18n.changeLanguage(translator.language), [translator.language]);
   // The keyboard and the system's own sheets follow this.
   useEffect(() => colorScheme.set(appearance), [appearance]);
   useEffect(() => hideSplash(), []);
 
   return (
-    <WordingContext value={wording}>
+    <TranslatorContext value={translator}>
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
       <Theme scheme={scheme}>{children}</Theme>
-    </WordingContext>
+    </TranslatorContext>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { appearanceSetting, languageSetting } from "@packages/core/settings/displaySettings";
+import { appearanceSetting, languageSetting } from "@packages/core/rows/settings/displaySettings";
 import { KeyboardAvoidingView, View } from "react-native";
 
 import { SheetHost } from "../components/common/SheetHost";

@@ -4,7 +4,6 @@ import { BackupScreen } from "../components/backup/BackupScreen";
 import { CaptureScreen } from "../components/capture/CaptureScreen";
 import { ReviewCaptureScreen } from "../components/draft/ReviewCaptureScreen";
 import { FocusScreen } from "../components/focus/FocusScreen";
-import { WidgetHelpScreen } from "../components/glance/WidgetHelpScreen";
 import { ListDetailScreen } from "../components/list/ListDetailScreen";
 import { MarkupScreen } from "../components/markup/MarkupScreen";
 import { AddPhotoScreen } from "../components/photo/AddPhotoScreen";
@@ -19,6 +18,7 @@ import { SyncSettingsScreen } from "../components/sync/SyncSettingsScreen";
 import { TaskDetailScreen } from "../components/task/TaskDetailScreen";
 import { TemplateEditorScreen } from "../components/template/TemplateEditorScreen";
 import { TemplatesScreen } from "../components/template/TemplatesScreen";
+import { WidgetHelpScreen } from "../components/widget/WidgetHelpScreen";
 import type { StackRoutes } from "./routes";
 import { Tabs } from "./Tabs";
 

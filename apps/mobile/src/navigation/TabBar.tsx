@@ -12,7 +12,7 @@ import { Icon } from "../components/common/Icon";
 import { Tap } from "../components/common/Tap";
 import { Text } from "../components/common/Text";
 import { useIsTyping } from "../hooks/useIsTyping";
-import { useWording } from "../hooks/useWording";
+import { useTranslator } from "../hooks/useTranslator";
 import { type TabRoutes, openScreen } from "./routes";
 
 const ICONS = { Today: Sun, Lists: ListChecks, Calendar: CalendarDays, Review: Images };
@@ -24,7 +24,7 @@ type TabProps = Pick<BottomTabBarProps, "navigation"> & {
 
 // The navigator draws its bar twice for each change of tab.
 const TabButton = memo(function TabButton({ name, isCurrent, navigation }: TabProps) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const tone = isCurrent ? "accent" : "muted";
   return (
     <Tap
@@ -52,7 +52,7 @@ const TabButton = memo(function TabButton({ name, isCurrent, navigation }: TabPr
 });
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const isTyping = useIsTyping();
 
   const tab = (name: keyof TabRoutes) => (

@@ -1,4 +1,4 @@
-import type { KeptDraft } from "@packages/core/draft/draftTables";
+import type { KeptDraft } from "@packages/core/rows/draft/draftTables";
 import {
   type NavigatorScreenParams,
   StackActions,
@@ -23,7 +23,7 @@ export type DraftSource = Partial<KeptDraft> & {
   /** A temporary image, which is stored and read. */
   imageUri?: string;
   /** Among several images that were shared at once. */
-  place?: { number: number; total: number };
+  position?: { number: number; total: number };
 };
 
 export type StackRoutes = {

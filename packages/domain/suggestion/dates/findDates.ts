@@ -1,4 +1,4 @@
-import type { Due } from "../../task/due";
+import type { Due } from "../../due/due";
 import { type Page, hasTag } from "../text/page";
 import { startsLine, wordsFrom } from "../text/word";
 import { CASUAL_AFTERNOON } from "./clockTime";

@@ -1,4 +1,4 @@
-import type { Due } from "../../task/due";
+import type { Due } from "../../due/due";
 import { daysBetween } from "../../time/wallTime";
 import { type Page, hasTag } from "../text/page";
 import { findOwnDate } from "./ownDate";

@@ -1,4 +1,4 @@
-import { isOverdue } from "../../task/due";
+import { isOverdue } from "../../due/due";
 import { type WallClock, type WallDate, addDays, daysBetween } from "../../time/wallTime";
 import type { Page } from "../text/page";
 import { startsLine } from "../text/word";

@@ -1,4 +1,4 @@
-import type { Due } from "../../task/due";
+import type { Due } from "../../due/due";
 import {
   type WallClock,
   type WallDate,

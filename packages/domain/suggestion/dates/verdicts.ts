@@ -1,4 +1,4 @@
-import type { Due } from "../../task/due";
+import type { Due } from "../../due/due";
 import { type WallDate, daysBetween } from "../../time/wallTime";
 import type { Page } from "../text/page";
 import { wordsFrom } from "../text/word";

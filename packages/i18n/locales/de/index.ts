@@ -5,7 +5,6 @@ import common from "./common.json";
 import draft from "./draft.json";
 import due from "./due.json";
 import focus from "./focus.json";
-import glance from "./glance.json";
 import history from "./history.json";
 import incoming from "./incoming.json";
 import launch from "./launch.json";
@@ -28,6 +27,7 @@ import tabs from "./tabs.json";
 import task from "./task.json";
 import template from "./template.json";
 import today from "./today.json";
+import widgets from "./widgets.json";
 
 export const de = {
   backup,
@@ -37,7 +37,7 @@ export const de = {
   draft,
   due,
   focus,
-  glance,
+  widgets,
   history,
   incoming,
   launch,

@@ -1,16 +1,16 @@
-import { dismissBackupHint, isBackupDue } from "@packages/core/backup/backupHint";
+import { dismissBackupHint, isBackupDue } from "@packages/core/queries/backup/backupHint";
 import Archive from "lucide-react-native/icons/archive";
 
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useNow } from "../../hooks/useNow";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { Banner } from "../common/Banner";
 import { attempt } from "../common/toast";
 
 export function BackupHint() {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { store } = useCore();
   const isDue = useLiveQuery(isBackupDue, useNow().instant);
   if (!isDue) return null;

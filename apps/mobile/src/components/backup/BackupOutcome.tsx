@@ -1,12 +1,12 @@
-import type { MadeBackup } from "@packages/core/backup/exportBackup";
-import { describeFailure } from "@packages/core/refusal";
-import type { Wording } from "@packages/core/settings/wording";
+import { describeFailure } from "@packages/core/lib/refusal";
+import type { MadeBackup } from "@packages/core/services/backup/exportBackup";
 import { formatBytes } from "@packages/i18n/formatBytes";
+import type { Translator } from "@packages/i18n/translator";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Announcement } from "../common/Announcement";
 import { Card } from "../common/Card";
 import { Icon } from "../common/Icon";
@@ -16,7 +16,7 @@ import type { Outcome } from "./useBackupJob";
 
 function describeBackup(
   { name, size, missingFiles, database }: MadeBackup,
-  { t, language }: Wording,
+  { t, language }: Translator,
 ): string[] {
   const lines = [`${name} (${formatBytes(size, language)})`];
   if (missingFiles > 0) lines.push(t("backup.missingOnPhone", { count: missingFiles }));
@@ -24,16 +24,16 @@ function describeBackup(
   return lines;
 }
 
-function describeOutcome(outcome: Outcome, wording: Wording): string[] {
-  if (outcome.kind === "made") return describeBackup(outcome.backup, wording);
-  if (outcome.kind === "restored") return [wording.t("backup.afterwards")];
-  return [describeFailure(outcome.error, wording.t)];
+function describeOutcome(outcome: Outcome, translator: Translator): string[] {
+  if (outcome.kind === "made") return describeBackup(outcome.backup, translator);
+  if (outcome.kind === "restored") return [translator.t("backup.afterwards")];
+  return [describeFailure(outcome.error, translator.t)];
 }
 
 /** Stays on the page, unlike a toast: the person may have looked away during a long wait. */
 export function BackupOutcome({ outcome }: { outcome: Outcome }) {
-  const wording = useWording();
-  const { t } = wording;
+  const translator = useTranslator();
+  const { t } = translator;
   const needsAttention =
     outcome.kind === "made"
       ? outcome.backup.missingFiles > 0 || outcome.backup.database === "missing"
@@ -50,7 +50,7 @@ export function BackupOutcome({ outcome }: { outcome: Outcome }) {
           <Text weight="semibold">
             <Announcement isAlert>{t(`backup.${outcome.kind}`)}</Announcement>
           </Text>
-          {describeOutcome(outcome, wording).map((line) => (
+          {describeOutcome(outcome, translator).map((line) => (
             <Text key={line} size="detail" tone="muted">
               {line}
             </Text>

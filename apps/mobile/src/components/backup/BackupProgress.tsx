@@ -1,7 +1,7 @@
 import { useKeepAwake } from "expo-keep-awake";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { ProgressBar } from "../common/ProgressBar";
@@ -9,7 +9,7 @@ import { Text } from "../common/Text";
 import type { Progress } from "./useBackupJob";
 
 export function BackupProgress({ step, percent, onCancel }: Progress & { onCancel(): void }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   // A locked phone suspends the app, and a large backup takes longer than the screen stays on.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const label = t(`backup.${step}`);

@@ -3,7 +3,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Share from "lucide-react-native/icons/share";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Button } from "../common/Button";
 import { Icon } from "../common/Icon";
 import { Row, RowCard } from "../common/Row";
@@ -19,7 +19,7 @@ import { RestoreQuestion } from "./RestoreQuestion";
 import { useBackup } from "./useBackup";
 
 function Content() {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { counts, lastBackupAt, progress, outcome, offer, cancel, startExport, startImport } =
     useBackup();
 
@@ -58,7 +58,7 @@ function Content() {
 }
 
 export function BackupScreen() {
-  const { t } = useWording();
+  const { t } = useTranslator();
   return (
     <Screen>
       <StackHeader title={t("backup.title")} />

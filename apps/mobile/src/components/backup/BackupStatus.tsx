@@ -5,7 +5,7 @@ import Archive from "lucide-react-native/icons/archive";
 import { View } from "react-native";
 
 import { useNow } from "../../hooks/useNow";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Card } from "../common/Card";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
@@ -13,7 +13,7 @@ import { Text } from "../common/Text";
 type Props = { lastBackupAt: Instant | null; counts: Counts };
 
 export function BackupStatus({ lastBackupAt, counts }: Props) {
-  const { t, formats, language } = useWording();
+  const { t, formats, language } = useTranslator();
   const now = useNow();
   const last =
     lastBackupAt === null ? null : formats.due(momentAt(lastBackupAt, now.zone), now.date);

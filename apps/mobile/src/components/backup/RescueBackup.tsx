@@ -1,8 +1,8 @@
-import { exportBackup, rescueBackup } from "@packages/core/backup/exportBackup";
+import { exportBackup, rescueBackup } from "@packages/core/services/backup/exportBackup";
 import type { Ports } from "@packages/platform/ports";
 import Share from "lucide-react-native/icons/share";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { coreFor } from "../../launch/coreFor";
 import { Button } from "../common/Button";
 import { BackupOutcome } from "./BackupOutcome";
@@ -10,7 +10,7 @@ import { BackupProgress } from "./BackupProgress";
 import { useBackupJob } from "./useBackupJob";
 
 export function RescueBackup({ ports }: { ports: Ports }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { progress, outcome, run, cancel } = useBackupJob();
 
   const save = () =>

@@ -5,7 +5,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { View } from "react-native";
 
 import { useNow } from "../../hooks/useNow";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { ButtonRow } from "../common/ButtonRow";
@@ -18,7 +18,7 @@ import type { RestoreOffer } from "./useBackup";
 const COLUMN = "w-1/4 text-right";
 
 function Comparison({ onPhone, inBackup }: { onPhone: Counts; inBackup: Counts }) {
-  const { t, language } = useWording();
+  const { t, language } = useTranslator();
   return (
     <Card className="px-4">
       <View aria-hidden className="flex-row justify-end py-2.5">
@@ -62,7 +62,7 @@ export function RestoreQuestion({
   answer,
   onPhone,
 }: RestoreOffer & { onPhone: Counts }) {
-  const { t, formats } = useWording();
+  const { t, formats } = useTranslator();
   const { date, time } = momentAt(staged.createdAt, useNow().zone);
   return (
     <>

@@ -1,17 +1,17 @@
 import { useCallback, useState } from "react";
 
-import { lastBackupSetting } from "@packages/core/backup/backupHint";
-import { countChangedSince, readCounts } from "@packages/core/backup/backupQueries";
-import { exportBackup } from "@packages/core/backup/exportBackup";
-import { restoreBackup } from "@packages/core/backup/restoreBackup";
-import { type StagedBackup, stageBackup } from "@packages/core/backup/stageBackup";
+import { lastBackupSetting } from "@packages/core/queries/backup/backupHint";
+import { countChangedSince, readCounts } from "@packages/core/queries/backup/backupQueries";
+import { exportBackup } from "@packages/core/services/backup/exportBackup";
+import { restoreBackup } from "@packages/core/services/backup/restoreBackup";
+import { type StagedBackup, stageBackup } from "@packages/core/services/backup/stageBackup";
 
 import { useCore } from "../../hooks/useCore";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useSetting } from "../../hooks/useSetting";
+import { useTranslator } from "../../hooks/useTranslator";
 import { useWhileVisible } from "../../hooks/useWhileVisible";
-import { useWording } from "../../hooks/useWording";
 import { closeAllSheets } from "../common/sheets";
 import { attempt, hideToast } from "../common/toast";
 import { type Job, type Outcome, useBackupJob } from "./useBackupJob";
@@ -24,7 +24,7 @@ export type RestoreOffer = {
 
 export function useBackup() {
   const core = useCore();
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { progress, outcome, run, cancel, dismiss } = useBackupJob();
   const counts = useLiveQuery(readCounts);
   const [lastBackupAt, setLastBackupAt] = useSetting(lastBackupSetting);

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from "react";
 
-import type { MadeBackup } from "@packages/core/backup/exportBackup";
-import type { OnProgress } from "@packages/core/backup/progress";
-import { isExpected, isRefusal, refusal } from "@packages/core/refusal";
+import { isExpected, isRefusal, refusal } from "@packages/core/lib/refusal";
+import type { MadeBackup } from "@packages/core/services/backup/exportBackup";
+import type { OnProgress } from "@packages/core/services/backup/progress";
 
 const DRAW_EVERY_MS = 50;
 

@@ -6,7 +6,7 @@ import Repeat from "lucide-react-native/icons/repeat";
 import { View } from "react-native";
 
 import { useIsTyping } from "../../hooks/useIsTyping";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { LongList } from "../common/LongList";
 import { Screen } from "../common/Screen";
 import { SectionLabel } from "../common/SectionLabel";
@@ -19,7 +19,7 @@ import { MonthHeader } from "./MonthHeader";
 import { type DayItem, useCalendar } from "./useCalendar";
 
 function DayRow({ kind, task, now }: DayItem & { now: Moment }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   if (kind === "coming")
     return <FaintRow task={task} icon={Repeat} note={t("calendar.comingRepeat")} />;
   if (task.eventMinutes !== null && task.status === "open")
@@ -36,7 +36,7 @@ const CalendarPage = memo(function CalendarPage({
   turn,
   showMore,
 }: ReturnType<typeof useCalendar>) {
-  const { t, formats } = useWording();
+  const { t, formats } = useTranslator();
   const isTyping = useIsTyping();
   if (!calendar) return null;
   const backToToday = { label: t("calendar.backToToday"), onPress: () => choose(now.date) };

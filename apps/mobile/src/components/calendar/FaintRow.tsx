@@ -1,8 +1,8 @@
-import type { TaskSummary } from "@packages/core/task/taskSummary";
+import type { TaskSummary } from "@packages/core/queries/task/taskSummary";
 import type { LucideIcon } from "lucide-react-native";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { Icon } from "../common/Icon";
 import { Tap } from "../common/Tap";
@@ -18,7 +18,7 @@ export function FaintRow({
   icon: LucideIcon;
   note: string;
 }) {
-  const { formats } = useWording();
+  const { formats } = useTranslator();
   return (
     <Tap
       onPress={() => openScreen("TaskDetail", { taskId: task.id })}

@@ -1,11 +1,11 @@
 import { memo } from "react";
 
-import type { Calendar } from "@packages/core/calendar/calendarQuery";
+import type { Calendar } from "@packages/core/queries/calendar/calendarQuery";
 import type { WallDate } from "@packages/domain/time/wallTime";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Card } from "../common/Card";
 import { MonthGrid } from "../due/MonthGrid";
 import { useSwipe } from "../task/useSwipe";
@@ -19,11 +19,11 @@ type Props = {
 };
 
 export const MonthCard = memo(function MonthCard({ calendar, today, onSelect, onTurn }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const swipe = useSwipe(true, (toward) => onTurn(toward === "left" ? 1 : -1));
 
   function annotate(date: WallDate) {
-    const [open, coming] = [calendar.openMarks[date], calendar.comingMarks[date]];
+    const [open, coming] = [calendar.openDots[date], calendar.comingDots[date]];
     return {
       view: <DayDots solid={open?.colors} faint={coming?.colors} />,
       label: [

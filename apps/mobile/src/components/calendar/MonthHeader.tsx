@@ -4,7 +4,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { View } from "react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
 
@@ -12,7 +12,7 @@ const WIDTH_FOR_SEPTEMBER = 360;
 
 /** Unlike a `TabHeader`'s buttons, the arrows never wrap: they stay under the thumb from month to month. */
 export function MonthHeader({ month, onTurn }: { month: WallDate; onTurn(months: number): void }) {
-  const { t, formats } = useWording();
+  const { t, formats } = useTranslator();
   const size = useSafeAreaFrame().width < WIDTH_FOR_SEPTEMBER ? "heading" : "title";
   return (
     <View className="flex-row items-start pt-4 pr-2 pb-2 pl-5">

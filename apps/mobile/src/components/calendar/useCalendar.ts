@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 
-import { type Calendar, readCalendar } from "@packages/core/calendar/calendarQuery";
-import type { TaskSummary } from "@packages/core/task/taskSummary";
+import { type Calendar, readCalendar } from "@packages/core/queries/calendar/calendarQuery";
+import type { TaskSummary } from "@packages/core/queries/task/taskSummary";
 import { startOfMonth } from "@packages/domain/time/monthWeeks";
 import { type WallDate, addToDate } from "@packages/domain/time/wallTime";
 

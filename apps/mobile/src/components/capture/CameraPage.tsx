@@ -8,7 +8,7 @@ import Zap from "lucide-react-native/icons/zap";
 import { ScrollView, View } from "react-native";
 
 import { Viewfinder } from "../../device/Viewfinder";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
 import { Icon } from "../common/Icon";
@@ -36,7 +36,7 @@ type Props = {
 
 /** The full-screen camera, whatever the photo is for. */
 export function CameraPage({ onPhoto, hint, children }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const camera = useCamera(onPhoto);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const obstacle = camera.obstacle && OBSTACLES[camera.obstacle];

@@ -4,13 +4,13 @@ import Keyboard from "lucide-react-native/icons/keyboard";
 import Lock from "lucide-react-native/icons/lock";
 
 import { useCore } from "../../hooks/useCore";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import type { ScreenProps } from "../../navigation/routes";
 import { IconButton } from "../common/IconButton";
 import { CameraPage } from "./CameraPage";
 
 export function CaptureScreen({ route, navigation }: ScreenProps<"Capture">) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { recognizer, region } = useCore().ports;
   // The models load while the person aims, so a launch that only ticks a task never pays for them.
   useEffect(() => void recognizer.warmUp(region().tag), [recognizer, region]);

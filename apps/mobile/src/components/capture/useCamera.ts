@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from "react";
 
-import { isStorageLow } from "@packages/core/media/storePhoto";
-import { refusal } from "@packages/core/refusal";
+import { refusal } from "@packages/core/lib/refusal";
+import { isStorageLow } from "@packages/core/services/media/storePhoto";
 import { useIsFocused } from "@react-navigation/native";
 
 import type { Shutter } from "../../device/Viewfinder";

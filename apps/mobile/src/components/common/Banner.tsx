@@ -2,7 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
@@ -17,7 +17,7 @@ type Props = {
 };
 
 export function Banner({ icon, message, action, onDismiss, className = "" }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   return (
     <View className={`flex-row items-start rounded-md bg-wash ${className}`}>
       <View className={`flex-1 flex-row gap-3 px-3.5 pt-3 ${action ? "" : "pb-3"}`}>

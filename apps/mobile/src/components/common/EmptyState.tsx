@@ -4,12 +4,12 @@ import type { LucideIcon } from "lucide-react-native";
 import { View } from "react-native";
 
 import { Icon } from "./Icon";
-import { Mark } from "./Mark";
+import { Logo } from "./Logo";
 import { Text } from "./Text";
 
 type Props = { icon?: LucideIcon; title: string; body?: string; children?: ReactNode };
 
-/** Says why there is nothing here; its children are the way forward. With no icon, it shows the mark. */
+/** Says why there is nothing here; its children are the way forward. With no icon, it shows the logo. */
 export const EmptyState = ({ icon, title, body, children }: Props) => (
   <View className="items-center gap-3 px-6 py-8">
     {icon ? (
@@ -17,7 +17,7 @@ export const EmptyState = ({ icon, title, body, children }: Props) => (
         <Icon as={icon} tone="accent" size={32} />
       </View>
     ) : (
-      <Mark size={84} />
+      <Logo size={84} />
     )}
     <Text
       role="heading"

@@ -3,7 +3,7 @@ import ImageOff from "lucide-react-native/icons/image-off";
 import { StyleSheet, View } from "react-native";
 
 import { useMediaUri } from "../../hooks/useMediaUri";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
@@ -11,7 +11,7 @@ type Props = { path: string; label: string; fit?: ImageContentFit; className?: s
 
 /** A stored photo. Its classes give it a size. */
 export function MediaImage({ path, label, fit = "cover", className = "" }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { uri, onDamaged } = useMediaUri(path);
   return (
     <View

@@ -6,13 +6,13 @@ import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Theme } from "../../theme/Theme";
 import { IconButton } from "./IconButton";
 
 /** A black page with a close button, for the camera and for photos. */
 export function NightScreen({ actions, children }: { actions?: ReactNode; children: ReactNode }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { top, bottom } = useSafeAreaInsets();
   const navigation = useNavigation();
   return (

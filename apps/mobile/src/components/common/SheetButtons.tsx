@@ -1,4 +1,4 @@
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Button, type ButtonProps } from "./Button";
 import { ButtonRow } from "./ButtonRow";
 import { closeSheet } from "./sheets";
@@ -12,7 +12,7 @@ type Props = ButtonProps & {
 
 /** The foot of a sheet: Cancel, and the button that the other props describe. */
 export function SheetButtons({ cancel, onRemove, ...confirm }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   return (
     <ButtonRow className="mt-1">
       <Button

@@ -8,7 +8,7 @@ import { BackHandler, Platform, Pressable, StyleSheet, View } from "react-native
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { oncePerDoubleTap } from "./doubleTap";
 import { type OpenSheet, closeSheet, forgetSheet } from "./sheets";
 
@@ -29,7 +29,7 @@ export function SlidingSheet({
   sheet: OpenSheet;
   isOnTop: boolean;
 }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { top, bottom } = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
   const index = useSharedValue(-1);

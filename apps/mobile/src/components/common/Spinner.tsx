@@ -1,9 +1,9 @@
 import { ActivityIndicator } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { type ColorToken, useColors } from "../../theme/Theme";
 
 export function Spinner({ tone = "accent" }: { tone?: ColorToken }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   return <ActivityIndicator aria-label={t("common.loading")} color={useColors()[tone]} />;
 }

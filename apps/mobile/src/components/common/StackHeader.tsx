@@ -5,7 +5,7 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
@@ -13,7 +13,7 @@ type Props = { title?: string; exit?: "back" | "close"; children?: ReactNode };
 
 /** The bar of a screen that was opened on top of another, with its buttons on the right. */
 export function StackHeader({ title, exit = "back", children }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const navigation = useNavigation();
   return (
     <View className="flex-row items-center justify-between gap-1 p-2">

@@ -1,4 +1,4 @@
-import { describeFailure, isExpected } from "@packages/core/refusal";
+import { describeFailure, isExpected } from "@packages/core/lib/refusal";
 import { i18n } from "@packages/i18n/translate";
 import { create } from "zustand";
 

@@ -1,10 +1,10 @@
-import { findNewestDraft } from "@packages/core/draft/keptDrafts";
+import { findNewestDraft } from "@packages/core/rows/draft/keptDrafts";
 import { shorten } from "@packages/domain/text/shorten";
 import PencilLine from "lucide-react-native/icons/pencil-line";
 
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { Banner } from "../common/Banner";
 import { attempt } from "../common/toast";
@@ -13,7 +13,7 @@ import { sourceOfDraft } from "./sourceOfDraft";
 /** A draft is offered and not opened, so that it can't take over a launch, or crash each one. */
 export function DraftBanner() {
   const { ports, store } = useCore();
-  const { t } = useWording();
+  const { t } = useTranslator();
   const draft = useLiveQuery(findNewestDraft);
   if (!draft) return null;
 

@@ -1,8 +1,8 @@
-import { dueToText, isSameDue } from "@packages/domain/task/due";
+import { dueToText, isSameDue } from "@packages/domain/due/due";
 import type { WallDate } from "@packages/domain/time/wallTime";
 import Calendar from "lucide-react-native/icons/calendar";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Card } from "../common/Card";
 import { Chip, Chips } from "../common/Chip";
 import { openSheet } from "../common/sheets";
@@ -12,7 +12,7 @@ import { chosenDueCandidate, dueChoices } from "./candidates";
 import type { DraftState } from "./useDraft";
 
 export function DraftDue({ state, today }: { state: DraftState; today: WallDate }) {
-  const { t, formats } = useWording();
+  const { t, formats } = useTranslator();
   const { draft, choose } = state;
   const phrase = chosenDueCandidate(state)?.phrase;
   return (

@@ -3,7 +3,7 @@ import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 
 import { useSize } from "../../hooks/useSize";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { MediaImage } from "../common/MediaImage";
 import { Spinner } from "../common/Spinner";
@@ -22,7 +22,7 @@ const highlights = (boxes: Box[], label: string) =>
 
 /** Shows at once from the camera's own file, then with the title's and the date's places marked. */
 export function DraftPhoto({ imageUri, state }: { imageUri?: string; state: DraftState }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { size, onLayout } = useSize();
   const { photo, status } = state.reading;
   const titleBoxes = chosenTitleCandidate(state)?.boxes ?? [];

@@ -5,7 +5,7 @@ import ChevronUp from "lucide-react-native/icons/chevron-up";
 import ScanText from "lucide-react-native/icons/scan-text";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Icon } from "../common/Icon";
 import { Input } from "../common/Input";
 import { Row } from "../common/Row";
@@ -13,7 +13,7 @@ import { Row } from "../common/Row";
 type Props = { label: string; text: string; onChange(text: string): void };
 
 export function DraftText({ label, text, onChange }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const [isOpen, setIsOpen] = useState(false);
   const count = text.split("\n").filter((line) => line.trim()).length;
   return (

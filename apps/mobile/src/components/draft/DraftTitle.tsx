@@ -1,4 +1,4 @@
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Card } from "../common/Card";
 import { Chip, Chips } from "../common/Chip";
 import { FieldError } from "../common/FieldError";
@@ -10,7 +10,7 @@ import type { DraftState } from "./useDraft";
 type Props = { state: DraftState; error?: string; autoFocus: boolean };
 
 export function DraftTitle({ state: { draft, suggestion, choose }, error, autoFocus }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const others = [suggestion.title, ...suggestion.otherTitles].flatMap((each) =>
     each && each.text !== draft.title ? each.text : [],
   );

@@ -1,15 +1,15 @@
-import { describeFailure, isRefusal } from "@packages/core/refusal";
+import { describeFailure, isRefusal } from "@packages/core/lib/refusal";
 import ImageOff from "lucide-react-native/icons/image-off";
 import ScanText from "lucide-react-native/icons/scan-text";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Banner } from "../common/Banner";
 import type { Reading } from "./usePhotoReading";
 
 type Props = { reading: Reading; onRetry(): void; onRetake(): void };
 
 export function ReadingNotice({ reading: { status, lines, error }, onRetry, onRetake }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   if (status === "notStored") {
     const action = isRefusal(error, "capture.notAnImage")
       ? { label: t("draft.chooseAnother"), onPress: onRetake }

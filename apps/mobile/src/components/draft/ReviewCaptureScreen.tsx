@@ -2,7 +2,7 @@ import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useNow } from "../../hooks/useNow";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import type { ScreenProps } from "../../navigation/routes";
 import { Button } from "../common/Button";
 import { ButtonRow } from "../common/ButtonRow";
@@ -28,7 +28,7 @@ export function ReviewCaptureScreen({
   route: { params: source },
   navigation,
 }: ScreenProps<"ReviewCapture">) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const now = useNow();
   const state = useDraft(source);
   const { draft, reading, choose } = state;
@@ -54,7 +54,7 @@ export function ReviewCaptureScreen({
   return (
     <Screen>
       <StackHeader
-        title={source.place ? t("incoming.place", source.place) : t("draft.heading")}
+        title={source.position ? t("incoming.position", source.position) : t("draft.heading")}
         exit="close"
       >
         {isFromPhoto ? (

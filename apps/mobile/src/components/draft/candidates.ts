@@ -1,4 +1,4 @@
-import { type Due, allDay, isSameDue } from "@packages/domain/task/due";
+import { type Due, allDay, isSameDue } from "@packages/domain/due/due";
 import { type WallDate, addDays } from "@packages/domain/time/wallTime";
 
 import type { DraftState } from "./useDraft";

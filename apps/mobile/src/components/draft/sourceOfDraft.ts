@@ -1,5 +1,5 @@
-import type { KeptDraft } from "@packages/core/draft/draftTables";
-import { waitingImagePath } from "@packages/core/draft/keptDrafts";
+import type { KeptDraft } from "@packages/core/rows/draft/draftTables";
+import { waitingImagePath } from "@packages/core/rows/draft/keptDrafts";
 import type { Files } from "@packages/platform/files";
 
 import type { DraftSource } from "../../navigation/routes";

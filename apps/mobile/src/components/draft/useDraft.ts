@@ -8,7 +8,7 @@ import type { TaskDraft } from "@packages/domain/task/taskSchema";
 import { v4 as newId } from "uuid";
 
 import { useCore } from "../../hooks/useCore";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import type { DraftSource } from "../../navigation/routes";
 import { useKeptDraft } from "./useKeptDraft";
 import { usePhotoReading } from "./usePhotoReading";
@@ -18,7 +18,7 @@ export type DraftState = ReturnType<typeof useDraft>;
 /** What the person chose lies over what was suggested, so a late suggestion never replaces it. */
 export function useDraft(source: DraftSource) {
   const { clock } = useCore().ports;
-  const locale = useWording().region.tag;
+  const locale = useTranslator().region.tag;
   const photoReading = usePhotoReading(source.photo ?? source.imageUri);
   const { lines, photo, status } = photoReading.reading;
   const [{ id, now }] = useState(() => ({

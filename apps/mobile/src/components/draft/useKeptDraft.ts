@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 
-import type { KeptDraft } from "@packages/core/draft/draftTables";
-import { forgetDraft, keepDraft } from "@packages/core/draft/keptDrafts";
+import type { KeptDraft } from "@packages/core/rows/draft/draftTables";
+import { forgetDraft, keepDraft } from "@packages/core/rows/draft/keptDrafts";
 
 import { useCore } from "../../hooks/useCore";
 import { useOnLeave } from "../../hooks/useOnLeave";

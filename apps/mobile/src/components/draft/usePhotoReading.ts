@@ -1,9 +1,10 @@
 import { useEffect, useState } from "react";
 
-import type { Core } from "@packages/core/core";
-import { readPhoto } from "@packages/core/media/readPhoto";
-import { type StoredPhoto, startStoringPhoto } from "@packages/core/media/storePhoto";
+import type { Core } from "@packages/core/services/core";
+import { readPhoto } from "@packages/core/services/media/readPhoto";
+import { startStoringPhoto } from "@packages/core/services/media/storePhoto";
 import type { RecognizedLine } from "@packages/domain/attachment/recognizedLine";
+import type { StoredPhoto } from "@packages/domain/attachment/storedPhoto";
 
 import { useCore } from "../../hooks/useCore";
 

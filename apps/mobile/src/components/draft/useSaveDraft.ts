@@ -1,15 +1,15 @@
 import { useState } from "react";
 
-import { forgetDraft } from "@packages/core/draft/keptDrafts";
-import { keepReading } from "@packages/core/media/readPhoto";
-import { describeFailure } from "@packages/core/refusal";
-import { createTask } from "@packages/core/task/createTasks";
+import { createTask } from "@packages/core/commands/task/createTasks";
+import { describeFailure } from "@packages/core/lib/refusal";
+import { forgetDraft } from "@packages/core/rows/draft/keptDrafts";
+import { keepReading } from "@packages/core/services/media/readPhoto";
 import type { AttachmentDraft } from "@packages/domain/attachment/attachmentSchema";
 import { titleSchema } from "@packages/domain/task/taskSchema";
 
 import { useCore } from "../../hooks/useCore";
 import { useSingleRun } from "../../hooks/useSingleRun";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import type { DraftSource } from "../../navigation/routes";
 import { attempt } from "../common/toast";
 import type { DraftState } from "./useDraft";
@@ -20,7 +20,7 @@ export function useSaveDraft(
   onSaved: (taskId: string) => void,
 ) {
   const core = useCore();
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { run, isBusy } = useSingleRun();
   const [hasTried, setHasTried] = useState(false);
   const { error } = titleSchema.safeParse(draft.title);

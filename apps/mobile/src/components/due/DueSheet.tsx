@@ -1,13 +1,13 @@
 import { useState } from "react";
 
-import { type Due, allDay } from "@packages/domain/task/due";
+import { type Due, allDay } from "@packages/domain/due/due";
 import { addToDate } from "@packages/domain/time/wallTime";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { View } from "react-native";
 
 import { useNow } from "../../hooks/useNow";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { IconButton } from "../common/IconButton";
 import { Sheet } from "../common/Sheet";
 import { SheetButtons } from "../common/SheetButtons";
@@ -19,7 +19,7 @@ import { TimeChips } from "./TimeChips";
 type Props = { value: Due | null; onPick(due: Due): void; onClear?(): void };
 
 export function DueSheet({ value, onPick, onClear }: Props) {
-  const { t, formats } = useWording();
+  const { t, formats } = useTranslator();
   const today = useNow().date;
   const [due, setDue] = useState(value ?? allDay(today));
   const [month, setMonth] = useState(due.date);

@@ -4,7 +4,7 @@ import { monthWeeks } from "@packages/domain/time/monthWeeks";
 import type { WallDate } from "@packages/domain/time/wallTime";
 import { Pressable, View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { oncePerDoubleTap } from "../common/doubleTap";
 import { Text } from "../common/Text";
 
@@ -20,7 +20,7 @@ type Props = {
 
 /** The grid of both the date picker and the Calendar tab. */
 export function MonthGrid({ month, today, selected, onSelect, annotate }: Props) {
-  const { formats, region } = useWording();
+  const { formats, region } = useTranslator();
   const weeks = monthWeeks(month, region.firstWeekday);
 
   const day = (date: WallDate, column: number) => {

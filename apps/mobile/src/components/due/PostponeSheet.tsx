@@ -1,9 +1,9 @@
+import { postponeTask, undoPostpone } from "@packages/core/commands/task/postponeTasks";
+import { readStandings } from "@packages/core/rows/task/taskRows";
+import type { Task } from "@packages/core/rows/task/taskTables";
 import { undoUnlessChanged } from "@packages/core/store/undoUnlessChanged";
-import { postponeTask, undoPostpone } from "@packages/core/task/postponeTasks";
-import { readStandings } from "@packages/core/task/taskRows";
-import type { Task } from "@packages/core/task/taskTables";
-import type { Due } from "@packages/domain/task/due";
-import { type PostponeOption, postponeOptions } from "@packages/domain/task/postponeOptions";
+import type { Due } from "@packages/domain/due/due";
+import { type PostponeOption, postponeOptions } from "@packages/domain/due/postponeOptions";
 import Calendar from "lucide-react-native/icons/calendar";
 import CalendarArrowUp from "lucide-react-native/icons/calendar-arrow-up";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
@@ -12,7 +12,7 @@ import Sunset from "lucide-react-native/icons/sunset";
 
 import { useCore } from "../../hooks/useCore";
 import { useNow } from "../../hooks/useNow";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Icon } from "../common/Icon";
 import { Row, Rows } from "../common/Row";
 import { Sheet } from "../common/Sheet";
@@ -30,7 +30,7 @@ export function PostponeSheet({
   onPostponed?(): void;
 }) {
   const { store } = useCore();
-  const { t, formats } = useWording();
+  const { t, formats } = useTranslator();
   const now = useNow();
 
   const postpone = (due: Due) =>

@@ -1,7 +1,7 @@
 import type { WallTime } from "@packages/domain/time/wallTime";
 import Clock from "lucide-react-native/icons/clock";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Chip, Chips } from "../common/Chip";
 import { openSheet } from "../common/sheets";
 import { TimeSheet } from "./TimeSheet";
@@ -12,7 +12,7 @@ const USUAL_TIMES = [MORNING, "12:00", "18:00"];
 type Props = { value: WallTime | null; onChange(time: WallTime | null): void };
 
 export function TimeChips({ value, onChange }: Props) {
-  const { t, formats } = useWording();
+  const { t, formats } = useTranslator();
   const times = [...new Set(value ? [...USUAL_TIMES, value] : USUAL_TIMES)].sort();
   return (
     <Chips>

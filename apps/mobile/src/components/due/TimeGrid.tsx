@@ -1,7 +1,7 @@
 import { type WallTime, addMinutes } from "@packages/domain/time/wallTime";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Stepper } from "../common/Stepper";
 import { Tap } from "../common/Tap";
 import { Text } from "../common/Text";
@@ -50,7 +50,7 @@ const Cells = ({ label, values, chosen, describe, onChoose }: CellsProps) => (
 
 /** Any time of day in two taps, with steps of a minute for the times in between. */
 export function TimeGrid({ value, onChange }: { value: WallTime; onChange(time: WallTime): void }) {
-  const { t, formats } = useWording();
+  const { t, formats } = useTranslator();
   const [hour, minute] = [value.slice(0, 2), value.slice(3)];
   const nudge = (minutes: number) =>
     onChange(addMinutes({ date: "2000-01-01", time: value }, minutes).time);

@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import type { WallTime } from "@packages/domain/time/wallTime";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Sheet } from "../common/Sheet";
 import { SheetButtons } from "../common/SheetButtons";
 import { closeSheet } from "../common/sheets";
@@ -11,7 +11,7 @@ import { TimeGrid } from "./TimeGrid";
 type Props = { title?: string; value: WallTime; onPick(time: WallTime): void };
 
 export function TimeSheet({ title, value, onPick }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const [time, setTime] = useState(value);
   const pick = () => {
     closeSheet();

@@ -1,10 +1,10 @@
-import type { Task } from "@packages/core/task/taskTables";
+import type { Task } from "@packages/core/rows/task/taskTables";
 import Camera from "lucide-react-native/icons/camera";
 import Check from "lucide-react-native/icons/check";
 import Clock from "lucide-react-native/icons/clock";
 import SkipForward from "lucide-react-native/icons/skip-forward";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Button } from "../common/Button";
 import { ButtonRow } from "../common/ButtonRow";
 import { ScreenFoot } from "../common/ScreenFoot";
@@ -13,7 +13,7 @@ import { PostponeSheet } from "../due/PostponeSheet";
 import { useCompletion } from "../task/useCompletion";
 
 export function FocusActions({ task, onSkip }: { task: Task; onSkip(): void }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { complete } = useCompletion();
   return (
     <ScreenFoot>

@@ -1,12 +1,12 @@
 import Focus from "lucide-react-native/icons/focus";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { IconButton } from "../common/IconButton";
 import { usePro } from "../pro/usePro";
 
 export function FocusButton() {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { withPro } = usePro();
   return (
     <IconButton

@@ -1,6 +1,6 @@
 import { ScrollView } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
 
@@ -14,7 +14,7 @@ type Props = {
 };
 
 export function FocusEnd({ counts, onRevisit, onLookAhead, onClose }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const tally = OUTCOMES.filter((outcome) => counts[outcome] > 0)
     .map((outcome) => t(`focus.tally.${outcome}`, { count: counts[outcome] }))
     .join(" · ");

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { useNow } from "../../hooks/useNow";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import type { ScreenProps } from "../../navigation/routes";
 import { Screen } from "../common/Screen";
 import { StackHeader } from "../common/StackHeader";
@@ -11,7 +11,7 @@ import { FocusTask } from "./FocusTask";
 import { useFocus } from "./useFocus";
 
 export function FocusScreen({ navigation }: ScreenProps<"Focus">) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const now = useNow();
   const { standing, skip, revisitSkipped, lookAhead } = useFocus(now.date);
 

@@ -1,13 +1,13 @@
-import { listLabel } from "@packages/core/list/listLabel";
-import { readLists } from "@packages/core/list/listQueries";
-import { describeRepeat } from "@packages/core/repeat/describeRepeat";
-import type { TaskDetail } from "@packages/core/task/taskDetailQuery";
-import { isLate } from "@packages/domain/task/due";
+import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
+import { readLists } from "@packages/core/rows/list/listRows";
+import { isLate } from "@packages/domain/due/due";
 import type { Moment } from "@packages/domain/time/timeZone";
+import { describeRepeat } from "@packages/i18n/describeRepeat";
+import { listLabel } from "@packages/i18n/listLabel";
 import { ScrollView, View } from "react-native";
 
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { Tap } from "../common/Tap";
 import { Text } from "../common/Text";
@@ -15,8 +15,8 @@ import { ListDot } from "../list/ListDot";
 import { MarkedPhoto } from "../photo/MarkedPhoto";
 
 export function FocusTask({ task, now }: { task: TaskDetail; now: Moment }) {
-  const wording = useWording();
-  const { t, formats } = wording;
+  const translator = useTranslator();
+  const { t, formats } = translator;
   const list = useLiveQuery(readLists)?.find(({ id }) => id === task.listId);
 
   return (
@@ -44,7 +44,7 @@ export function FocusTask({ task, now }: { task: TaskDetail; now: Moment }) {
         </View>
         {task.repeatRule && (
           <Text size="detail" tone="muted" className="max-w-full text-center">
-            {describeRepeat(task.repeatRule, wording)}
+            {describeRepeat(task.repeatRule, translator)}
           </Text>
         )}
         {task.notes ? (

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
-import { readFocus, readFocusRound } from "@packages/core/focus/focusQueries";
+import { readFocus, readFocusRound } from "@packages/core/queries/focus/focusQueries";
 import { currentMoment } from "@packages/core/store/store";
 import type { RoundEntry } from "@packages/domain/focus/focusRound";
 import type { WallDate } from "@packages/domain/time/wallTime";

@@ -22,7 +22,7 @@ export function useDraftQueue() {
   return (drafts: DraftSource[]): void => {
     const total = drafts.length;
     const [first, ...others] = drafts.map((draft, index) =>
-      total > 1 ? { ...draft, place: { number: index + 1, total } } : draft,
+      total > 1 ? { ...draft, position: { number: index + 1, total } } : draft,
     );
     waiting.current.unshift(...others);
     if (first) openScreen("ReviewCapture", first);

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from "react";
 
-import { keepShared } from "@packages/core/incoming/keepShared";
-import { routeArrival } from "@packages/core/incoming/routeArrival";
+import { routeArrival } from "@packages/core/queries/incoming/routeArrival";
+import { keepShared } from "@packages/core/services/incoming/keepShared";
 import type { Arrival } from "@packages/platform/incoming";
 
 import { useCore } from "../../hooks/useCore";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { attempt, showToast } from "../common/toast";
 import { sourceOfDraft } from "../draft/sourceOfDraft";
@@ -16,7 +16,7 @@ import { useDraftQueue } from "./useDraftQueue";
 export function useIncoming(): void {
   const core = useCore();
   const { ports, store } = core;
-  const { t } = useWording();
+  const { t } = useTranslator();
   const review = useDraftQueue();
 
   const open = useEffectEvent(async (arrival: Arrival) => {

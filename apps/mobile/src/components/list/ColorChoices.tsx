@@ -2,7 +2,7 @@ import { PRESET_COLORS } from "@packages/domain/list/builtIns";
 import Check from "lucide-react-native/icons/check";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Tap } from "../common/Tap";
 import { Text } from "../common/Text";
 import { CustomColorChoice } from "../pro/CustomColorChoice";
@@ -12,7 +12,7 @@ type Preset = keyof typeof PRESET_COLORS;
 type Props = { colorHex: string; onChange(colorHex: string): void };
 
 function Swatch({ preset, colorHex, onChange }: Props & { preset: Preset }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { fill, onFill } = useListColor(PRESET_COLORS[preset]);
   const isChosen = PRESET_COLORS[preset] === colorHex;
   return (
@@ -34,7 +34,7 @@ function Swatch({ preset, colorHex, onChange }: Props & { preset: Preset }) {
 }
 
 export function ColorChoices(props: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   return (
     <View className="gap-1">
       <Text size="detail" tone="muted">

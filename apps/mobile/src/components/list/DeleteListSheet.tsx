@@ -1,14 +1,14 @@
-import { type TasksFate, deleteList } from "@packages/core/list/deleteList";
-import type { ListDetail } from "@packages/core/list/listQueries";
-import { DAYS_IN_RECENTLY_DELETED } from "@packages/core/review/recentlyDeleted";
-import { readListLink } from "@packages/core/share/shareQueries";
+import { type TasksFate, deleteList } from "@packages/core/commands/list/deleteList";
+import type { ListDetail } from "@packages/core/queries/list/listQueries";
+import { DAYS_IN_RECENTLY_DELETED } from "@packages/core/queries/review/recentlyDeleted";
+import { readListLink } from "@packages/core/queries/share/shareQueries";
 import { INBOX_ID } from "@packages/domain/list/builtIns";
 import Inbox from "lucide-react-native/icons/inbox";
 import Trash from "lucide-react-native/icons/trash";
 
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Button } from "../common/Button";
 import { ButtonRow } from "../common/ButtonRow";
 import { Row, Rows } from "../common/Row";
@@ -24,7 +24,7 @@ function useIsShared(listId: string): boolean {
 
 export function DeleteListSheet({ list, onLeave }: { list: ListDetail; onLeave(): void }) {
   const { store } = useCore();
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { name, openCount: open, doneCount: done } = list;
   const isShared = useIsShared(list.id);
   const isInboxShared = useIsShared(INBOX_ID);

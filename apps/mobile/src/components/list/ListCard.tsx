@@ -1,11 +1,11 @@
 import { memo } from "react";
 
-import { listLabel } from "@packages/core/list/listLabel";
-import type { CountedList } from "@packages/core/list/listQueries";
+import type { CountedList } from "@packages/core/queries/list/listQueries";
+import { listLabel } from "@packages/i18n/listLabel";
 import { dequal } from "dequal";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { Card } from "../common/Card";
 import { Tap } from "../common/Tap";
@@ -15,7 +15,7 @@ import { ListBadge } from "./ListBadge";
 import { DragHandle } from "./sortable/DragHandle";
 
 export const ListCard = memo(function ListCard({ list }: { list: CountedList }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const name = listLabel(list, t);
   return (
     <Card className="mb-2 min-h-16 flex-row">

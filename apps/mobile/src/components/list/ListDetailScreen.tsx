@@ -5,7 +5,7 @@ import ListX from "lucide-react-native/icons/list-x";
 import { View } from "react-native";
 
 import { useNow } from "../../hooks/useNow";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { type ScreenProps, openScreen } from "../../navigation/routes";
 import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
@@ -24,7 +24,7 @@ import { useListDetail } from "./useListDetail";
 
 export function ListDetailScreen({ route, navigation }: ScreenProps<"ListDetail">) {
   const { listId } = route.params;
-  const { t } = useWording();
+  const { t } = useTranslator();
   const now = useNow();
   const { list, showMore, orderBy, move } = useListDetail(listId);
   const openCamera = () => openScreen("Capture", { listId });

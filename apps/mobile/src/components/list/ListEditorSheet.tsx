@@ -1,6 +1,6 @@
 import { Platform } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Field } from "../common/Field";
 import { Sheet } from "../common/Sheet";
 import { SheetButtons } from "../common/SheetButtons";
@@ -9,12 +9,12 @@ import { ListBadge } from "./ListBadge";
 import { type ListEditing, useListEditor } from "./useListEditor";
 
 // With `autoFocus`, a browser scrolls to the field while the sheet is still below the screen.
-const focusInPlace = (input: { focus(options: { preventScroll: true }): void } | null) =>
+const focusWithoutScrolling = (input: { focus(options: { preventScroll: true }): void } | null) =>
   input?.focus({ preventScroll: true });
-const FOCUSED = Platform.OS === "web" ? { ref: focusInPlace } : { autoFocus: true };
+const FOCUSED = Platform.OS === "web" ? { ref: focusWithoutScrolling } : { autoFocus: true };
 
 export function ListEditorSheet({ list, onCreated }: ListEditing) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { name, colorHex, error, setColor, rename, save } = useListEditor({ list, onCreated });
   return (
     <Sheet

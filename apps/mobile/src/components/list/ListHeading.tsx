@@ -1,8 +1,8 @@
-import { listLabel } from "@packages/core/list/listLabel";
-import type { List } from "@packages/core/list/listTables";
+import type { List } from "@packages/core/rows/list/listTables";
+import { listLabel } from "@packages/i18n/listLabel";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Text } from "../common/Text";
 import { ShareStatus } from "../share/ShareStatus";
 import { ListBadge } from "./ListBadge";
@@ -10,7 +10,7 @@ import { ListBadge } from "./ListBadge";
 const LONG_NAME = 14;
 
 export function ListHeading({ list }: { list: List }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const name = listLabel(list, t);
   return (
     <View className="flex-row items-center gap-3 px-1">

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 
-import { listLabel } from "@packages/core/list/listLabel";
-import type { ListDetail } from "@packages/core/list/listQueries";
+import type { ListDetail } from "@packages/core/queries/list/listQueries";
+import { listLabel } from "@packages/i18n/listLabel";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Row, Rows } from "../common/Row";
 import { Sheet } from "../common/Sheet";
 import { closeSheet, openSheet } from "../common/sheets";
@@ -19,7 +19,7 @@ const goOnTo = (sheet: ReactNode) => () => {
 };
 
 export function ListMenuSheet({ list, onLeave }: { list: ListDetail; onLeave(): void }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   return (
     <Sheet title={t("task.more")} subtitle={listLabel(list, t)}>
       <Rows>

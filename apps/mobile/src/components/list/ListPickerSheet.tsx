@@ -1,9 +1,9 @@
-import { listLabel } from "@packages/core/list/listLabel";
-import { readLists } from "@packages/core/list/listQueries";
+import { readLists } from "@packages/core/rows/list/listRows";
+import { listLabel } from "@packages/i18n/listLabel";
 import Plus from "lucide-react-native/icons/plus";
 
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { ChoiceRow } from "../common/ChoiceRow";
 import { Row, Rows } from "../common/Row";
 import { Sheet } from "../common/Sheet";
@@ -14,7 +14,7 @@ import { ListEditorSheet } from "./ListEditorSheet";
 export type ListChoice = { listId: string; onChange(listId: string): void };
 
 export function ListPickerSheet({ listId, onChange }: ListChoice) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const choose = (id: string) => {
     closeSheet();
     onChange(id);

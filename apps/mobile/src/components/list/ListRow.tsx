@@ -1,10 +1,10 @@
-import { listLabel } from "@packages/core/list/listLabel";
-import { readLists } from "@packages/core/list/listQueries";
+import { readLists } from "@packages/core/rows/list/listRows";
+import { listLabel } from "@packages/i18n/listLabel";
 import ListIcon from "lucide-react-native/icons/list";
 import { View } from "react-native";
 
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Row } from "../common/Row";
 import { openSheet } from "../common/sheets";
 import { Text } from "../common/Text";
@@ -13,7 +13,7 @@ import { type ListChoice, ListPickerSheet } from "./ListPickerSheet";
 
 /** Shows which list a task or a draft is in, and changes it. */
 export function ListRow({ listId, onChange, readOnly }: ListChoice & { readOnly?: boolean }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const list = useLiveQuery(readLists)?.find((each) => each.id === listId);
   const pick = () => openSheet(<ListPickerSheet listId={listId} onChange={onChange} />);
   return (

@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 
-import { readCountedLists } from "@packages/core/list/listQueries";
-import { placeList } from "@packages/core/list/reorder";
+import { reorderList } from "@packages/core/commands/list/reorder";
+import { readCountedLists } from "@packages/core/queries/list/listQueries";
 import ListPlus from "lucide-react-native/icons/list-plus";
 import Plus from "lucide-react-native/icons/plus";
 import Search from "lucide-react-native/icons/search";
@@ -11,7 +11,7 @@ import { View } from "react-native";
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useNow } from "../../hooks/useNow";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { IconButton } from "../common/IconButton";
 import { Row, RowCard } from "../common/Row";
@@ -26,7 +26,7 @@ import { SortableList } from "./sortable/SortableList";
 const startList = () => openSheet(<ListEditorSheet />);
 
 function MoreRows({ hasOwnLists }: { hasOwnLists: boolean }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   return (
     <View className="pt-3">
       <RowCard>
@@ -51,7 +51,7 @@ function MoreRows({ hasOwnLists }: { hasOwnLists: boolean }) {
 
 export function ListsScreen() {
   const { store } = useCore();
-  const { t } = useWording();
+  const { t } = useTranslator();
   const lists = useLiveQuery(readCountedLists, useNow().date);
   const inbox = lists?.find((list) => list.isInbox);
   const own = useMemo(() => lists?.filter((list) => !list.isInbox) ?? [], [lists]);
@@ -66,7 +66,7 @@ export function ListsScreen() {
         <SortableList
           data={own}
           count={own.length}
-          onMove={(id, position) => store.write((tx) => placeList(tx, id, position))}
+          onMove={(id, position) => store.write((tx) => reorderList(tx, id, position))}
           renderRow={(list) => <ListCard list={list} />}
           ListHeaderComponent={<ListCard list={inbox} />}
           ListFooterComponent={<MoreRows hasOwnLists={own.length > 0} />}

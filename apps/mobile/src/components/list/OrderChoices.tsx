@@ -1,8 +1,8 @@
-import type { ListDetail } from "@packages/core/list/listQueries";
+import type { ListDetail } from "@packages/core/queries/list/listQueries";
 import { TASK_ORDERS, type TaskOrder } from "@packages/domain/list/listSchema";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Chip, Chips } from "../common/Chip";
 import { SectionLabel } from "../common/SectionLabel";
 
@@ -13,7 +13,7 @@ export function OrderChoices({
   list: ListDetail;
   onChange(order: TaskOrder): void;
 }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   return (
     <View className="flex-row flex-wrap items-center justify-between pt-1 pb-2">
       <SectionLabel label={t("today.toDo", { count: list.openCount })} />

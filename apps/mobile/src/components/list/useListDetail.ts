@@ -1,6 +1,6 @@
-import { setTaskOrder } from "@packages/core/list/editList";
-import { readListDetail } from "@packages/core/list/listQueries";
-import { placeTask } from "@packages/core/list/reorder";
+import { setTaskOrder } from "@packages/core/commands/list/editList";
+import { reorderTask } from "@packages/core/commands/list/reorder";
+import { readListDetail } from "@packages/core/queries/list/listQueries";
 import type { TaskOrder } from "@packages/domain/list/listSchema";
 
 import { useCore } from "../../hooks/useCore";
@@ -18,6 +18,6 @@ export function useListDetail(listId: string) {
     orderBy: (order: TaskOrder) =>
       attempt(() => store.write((tx) => setTaskOrder(tx, listId, order))),
     move: (taskId: string, position: number) =>
-      store.write((tx) => placeTask(tx, taskId, position)),
+      store.write((tx) => reorderTask(tx, taskId, position)),
   };
 }

@@ -1,10 +1,10 @@
 import { useState } from "react";
 
-import { createList } from "@packages/core/list/createList";
-import { editList } from "@packages/core/list/editList";
-import { readLists } from "@packages/core/list/listQueries";
-import type { List } from "@packages/core/list/listTables";
-import { describeFailure } from "@packages/core/refusal";
+import { createList } from "@packages/core/commands/list/createList";
+import { editList } from "@packages/core/commands/list/editList";
+import { describeFailure } from "@packages/core/lib/refusal";
+import { readLists } from "@packages/core/rows/list/listRows";
+import type { List } from "@packages/core/rows/list/listTables";
 import { PRESET_COLORS } from "@packages/domain/list/builtIns";
 import { listNameSchema } from "@packages/domain/list/listSchema";
 import { Keyboard } from "react-native";
@@ -12,7 +12,7 @@ import { Keyboard } from "react-native";
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useSingleRun } from "../../hooks/useSingleRun";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { closeSheet } from "../common/sheets";
 
 /** With no `list`, it makes a new one. */
@@ -24,7 +24,7 @@ const unusedColor = (lists: List[] = []): string =>
 
 export function useListEditor({ list, onCreated }: ListEditing) {
   const { store } = useCore();
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { run } = useSingleRun();
   const [name, setName] = useState(list?.name ?? "");
   const [chosenColor, setColor] = useState(list?.colorHex);

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 
-import { refusal } from "@packages/core/refusal";
+import { refusal } from "@packages/core/lib/refusal";
 import type { Mark } from "@packages/domain/markup/markupSchema";
 import type { ImageFile } from "@packages/platform/photos";
 import { Image } from "expo-image";

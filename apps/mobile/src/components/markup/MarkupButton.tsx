@@ -1,12 +1,12 @@
-import type { Attachment } from "@packages/core/attachment/attachmentTables";
+import type { Attachment } from "@packages/core/rows/attachment/attachmentTables";
 import PencilLine from "lucide-react-native/icons/pencil-line";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { Chip } from "../common/Chip";
 
 export function MarkupButton({ photo }: { photo: Attachment }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   return (
     <Chip
       icon={PencilLine}

@@ -6,7 +6,7 @@ import Animated from "react-native-reanimated";
 import { useStore } from "zustand";
 
 import { type Size, fitInside } from "../../hooks/useSize";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { useColors } from "../../theme/Theme";
 import type { useZoom } from "../photo/useZoom";
 import { MarkLayer } from "./MarkLayer";
@@ -32,7 +32,7 @@ function TouchedMark({ store, ...layer }: TouchedProps) {
 type Props = Drawing & { photo: ImageFile; frame: Size; zoom: ReturnType<typeof useZoom> };
 
 export function MarkupCanvas({ photo, frame, zoom, ...drawing }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const colors = useColors();
   const { marks, pen } = drawing;
   const size = fitInside(photo, frame);

@@ -7,7 +7,7 @@ import Undo from "lucide-react-native/icons/undo-2";
 import { View } from "react-native";
 
 import { useSize } from "../../hooks/useSize";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { IconButton } from "../common/IconButton";
@@ -23,7 +23,7 @@ import { useSaveMarkup } from "./useSaveMarkup";
 type Props = { attachmentId: string; photo: ImageFile; markupJson: string | null };
 
 export function MarkupEditor({ attachmentId, photo, markupJson }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { size: frame, onLayout } = useSize();
   const zoom = useZoom(frame);
   const [pen, setPen] = useState<Pen>({ tool: "stroke", color: "red" });

@@ -1,17 +1,17 @@
-import { findAttachment } from "@packages/core/attachment/attachmentRows";
-import type { Attachment } from "@packages/core/attachment/attachmentTables";
+import { findAttachment } from "@packages/core/rows/attachment/attachmentRows";
+import type { Attachment } from "@packages/core/rows/attachment/attachmentTables";
 import ImageOff from "lucide-react-native/icons/image-off";
 
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useMediaUri } from "../../hooks/useMediaUri";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import type { ScreenProps } from "../../navigation/routes";
 import { EmptyState } from "../common/EmptyState";
 import { NightScreen } from "../common/NightScreen";
 import { MarkupEditor } from "./MarkupEditor";
 
 function NoPhoto({ isLoading }: { isLoading: boolean }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   return (
     <NightScreen>
       {!isLoading && (

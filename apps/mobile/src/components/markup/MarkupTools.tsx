@@ -8,7 +8,7 @@ import ZoomIn from "lucide-react-native/icons/zoom-in";
 import ZoomOut from "lucide-react-native/icons/zoom-out";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
 import { Tap } from "../common/Tap";
@@ -26,7 +26,7 @@ const TOOLS = [
 type Props = { pen: Pen; onChange(pen: Pen): void; onZoom(factor: number): void };
 
 export function MarkupTools({ pen, onChange, onZoom }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   // Whoever picks a colour wants to draw with it.
   const drawingTool = pen.tool === "erase" || pen.tool === "move" ? "stroke" : pen.tool;
 

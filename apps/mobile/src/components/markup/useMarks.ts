@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { refusal } from "@packages/core/refusal";
+import { refusal } from "@packages/core/lib/refusal";
 import { MARKS_MAX, type Mark, marksFromJson } from "@packages/domain/markup/markupSchema";
 import { dequal } from "dequal";
 

@@ -1,19 +1,19 @@
 import { useState } from "react";
 
-import { saveMarkup } from "@packages/core/markup/saveMarkup";
+import { saveMarkup } from "@packages/core/services/markup/saveMarkup";
 import type { Mark } from "@packages/domain/markup/markupSchema";
 import { useNavigation } from "@react-navigation/native";
 
 import { useCore } from "../../hooks/useCore";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useSingleRun } from "../../hooks/useSingleRun";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import type { Flattening } from "./FlatCopy";
 
 /** While `flattening` is set, the editor has to render a `FlatCopy`, which answers it. */
 export function useSaveMarkup(attachmentId: string, marks: Mark[], isChanged: boolean) {
   const core = useCore();
-  const { t } = useWording();
+  const { t } = useTranslator();
   const navigation = useNavigation();
   const { run, isBusy } = useSingleRun();
   const [flattening, setFlattening] = useState<Flattening>();

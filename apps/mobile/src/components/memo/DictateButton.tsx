@@ -2,13 +2,13 @@ import Mic from "lucide-react-native/icons/mic";
 
 import { useCore } from "../../hooks/useCore";
 import { useSingleRun } from "../../hooks/useSingleRun";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { IconButton } from "../common/IconButton";
 import { recordMemo } from "./recordMemo";
 
 export function DictateButton({ listId }: { listId?: string }) {
   const core = useCore();
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { run } = useSingleRun();
   return (
     <IconButton

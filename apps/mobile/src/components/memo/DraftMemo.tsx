@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 
-import { forgetRecording } from "@packages/core/memo/recordingCommands";
+import { forgetRecording } from "@packages/core/commands/memo/recordingCommands";
 import type { AttachmentDraft } from "@packages/domain/attachment/attachmentSchema";
 import { useNavigation } from "@react-navigation/native";
 

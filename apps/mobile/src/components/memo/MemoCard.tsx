@@ -1,10 +1,13 @@
-import { editAttachment, removeAttachment } from "@packages/core/attachment/attachmentCommands";
-import type { Attachment } from "@packages/core/attachment/attachmentTables";
+import {
+  editAttachment,
+  removeAttachment,
+} from "@packages/core/commands/attachment/attachmentCommands";
+import type { Attachment } from "@packages/core/rows/attachment/attachmentTables";
 import Trash from "lucide-react-native/icons/trash";
 
 import { useCore } from "../../hooks/useCore";
 import { useSavedText } from "../../hooks/useSavedText";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { FieldError } from "../common/FieldError";
 import { IconButton } from "../common/IconButton";
 import { Input } from "../common/Input";
@@ -17,7 +20,7 @@ import { useTranscription } from "./useTranscription";
 
 export function MemoCard({ memo, readOnly }: { memo: Attachment; readOnly: boolean }) {
   const core = useCore();
-  const { t } = useWording();
+  const { t } = useTranslator();
   const transcription = useTranscription(memo.filePath);
   const { input, error } = useSavedText(memo.transcript || transcription.text, (transcript) =>
     core.store.write((tx) => editAttachment(tx, memo.id, { transcript })),

@@ -6,7 +6,7 @@ import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Card } from "../common/Card";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
@@ -18,7 +18,7 @@ type Props = { memo: AttachmentDraft; action?: ReactNode; children: ReactNode };
 
 /** A memo's card. Its children are what is known of the words. */
 export function MemoPlayer({ memo, action, children }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { isPlaying, positionSec, toggle, seek } = usePlayback(memo.filePath);
   const lengthSec = memo.durationSec ?? 0;
 

@@ -1,7 +1,7 @@
-import type { RecordingObstacle } from "@packages/core/memo/startRecording";
+import type { RecordingObstacle } from "@packages/core/services/memo/startRecording";
 
 import { useCore } from "../../hooks/useCore";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Button } from "../common/Button";
 import { ButtonRow } from "../common/ButtonRow";
 import { Sheet } from "../common/Sheet";
@@ -12,7 +12,7 @@ import { attempt } from "../common/toast";
 /** Why nothing could be recorded. */
 export function ObstacleSheet({ obstacle }: { obstacle: RecordingObstacle }) {
   const { permissions } = useCore().ports;
-  const { t } = useWording();
+  const { t } = useTranslator();
   const openSettings = () => {
     closeSheet();
     attempt(permissions.openSettings);

@@ -1,7 +1,7 @@
-import type { Recording } from "@packages/core/memo/startRecording";
+import type { Recording } from "@packages/core/services/memo/startRecording";
 import Square from "lucide-react-native/icons/square";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Sheet } from "../common/Sheet";
 import { SheetButtons } from "../common/SheetButtons";
 import { KeepAwake } from "./KeepAwake";
@@ -10,7 +10,7 @@ import { RecordingMeter } from "./RecordingMeter";
 type Props = { recording: Recording; isDictation: boolean };
 
 export function RecorderSheet({ recording, isDictation }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   return (
     <Sheet
       title={t("memo.recording")}

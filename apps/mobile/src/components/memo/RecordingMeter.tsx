@@ -1,12 +1,12 @@
 import { useEffect, useState } from "react";
 
-import { MEMO_MAX_SEC } from "@packages/core/memo/memoFile";
-import type { Recording } from "@packages/core/memo/startRecording";
+import { MEMO_MAX_SEC } from "@packages/core/services/memo/memoFile";
+import type { Recording } from "@packages/core/services/memo/startRecording";
 import { formatSeconds } from "@packages/domain/memo/sound";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { useColors } from "../../theme/Theme";
 import { Text } from "../common/Text";
 
@@ -23,7 +23,7 @@ function barPath(level: number, index: number): string {
 
 /** The elapsed time, and the loudness of the last few seconds moving in from the right. */
 export function RecordingMeter({ recording }: { recording: Recording }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const colors = useColors();
   const [{ seconds, levels }, setHeard] = useState({
     seconds: 0,

@@ -4,7 +4,7 @@ import { formatSeconds } from "@packages/domain/memo/sound";
 import { View } from "react-native";
 import { clamp } from "react-native-reanimated";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Slider } from "../common/Slider";
 import { Text } from "../common/Text";
 
@@ -13,7 +13,7 @@ const STEP_SEC = 5;
 type Props = { positionSec: number; lengthSec: number; onSeek(positionSec: number): void };
 
 export function SeekBar({ positionSec, lengthSec, onSeek }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const [draggedSec, setDraggedSec] = useState<number>();
   const shownSec = clamp(draggedSec ?? positionSec, 0, lengthSec);
   const share = `${(shownSec / (lengthSec || 1)) * 100}%` as const;

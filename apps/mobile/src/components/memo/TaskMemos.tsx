@@ -1,16 +1,16 @@
-import type { TaskDetail } from "@packages/core/task/taskDetailQuery";
+import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
 import Mic from "lucide-react-native/icons/mic";
 
 import { useCore } from "../../hooks/useCore";
 import { useSingleRun } from "../../hooks/useSingleRun";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Row, RowCard } from "../common/Row";
 import { MemoCard } from "./MemoCard";
 import { recordMemo } from "./recordMemo";
 
 export function TaskMemos({ task }: { task: TaskDetail }) {
   const core = useCore();
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { run } = useSingleRun();
   const readOnly = task.status === "deleted";
   return (

@@ -2,7 +2,7 @@ import Captions from "lucide-react-native/icons/captions";
 import CaptionsOff from "lucide-react-native/icons/captions-off";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Banner } from "../common/Banner";
 import { Chip, Chips } from "../common/Chip";
 import { Spinner } from "../common/Spinner";
@@ -11,7 +11,7 @@ import type { TranscriptionState } from "./useTranscription";
 
 /** For a memo without words: that they are on their way, why there are none, or the offer to try. */
 export function TranscriptionNotice({ transcription }: { transcription: TranscriptionState }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { status, isInstalling, start, drop, openSettings, installLanguage } = transcription;
 
   if (status === undefined || status === "done") return null;

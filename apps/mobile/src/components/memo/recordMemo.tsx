@@ -1,9 +1,9 @@
-import type { Core } from "@packages/core/core";
-import type { RecordedMemo } from "@packages/core/memo/memoFile";
-import { attachRecording, forgetRecording } from "@packages/core/memo/recordingCommands";
-import { type RecordingTarget, startRecording } from "@packages/core/memo/startRecording";
-import { requestTranscript } from "@packages/core/memo/transcriptionCommands";
-import { isDiskFull, refusal } from "@packages/core/refusal";
+import { attachRecording, forgetRecording } from "@packages/core/commands/memo/recordingCommands";
+import { isDiskFull, refusal } from "@packages/core/lib/refusal";
+import type { Core } from "@packages/core/services/core";
+import { requestTranscript } from "@packages/core/services/memo/requestTranscript";
+import { type RecordingTarget, startRecording } from "@packages/core/services/memo/startRecording";
+import type { RecordedMemo } from "@packages/domain/memo/recordedMemo";
 import { i18n } from "@packages/i18n/translate";
 
 import { openScreen } from "../../navigation/routes";

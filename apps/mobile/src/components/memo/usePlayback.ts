@@ -1,10 +1,10 @@
 import { useCallback, useState } from "react";
 
-import { refusal } from "@packages/core/refusal";
+import { refusal } from "@packages/core/lib/refusal";
 
 import { useCore } from "../../hooks/useCore";
+import { useTranslator } from "../../hooks/useTranslator";
 import { useWhileVisible } from "../../hooks/useWhileVisible";
-import { useWording } from "../../hooks/useWording";
 import { attempt } from "../common/toast";
 
 // One memo plays at a time, in the whole app.
@@ -14,7 +14,7 @@ export const stopPlayback = () => latest?.abort();
 
 export function usePlayback(filePath: string) {
   const { files, lifecycle, player } = useCore().ports;
-  const { t } = useWording();
+  const { t } = useTranslator();
   const [playing, setPlaying] = useState<AbortController>();
   const [positionSec, setPositionSec] = useState(0);
 

@@ -1,5 +1,6 @@
-import { findTranscription } from "@packages/core/memo/memoQueries";
-import { dropTranscription, requestTranscript } from "@packages/core/memo/transcriptionCommands";
+import { dropTranscription } from "@packages/core/commands/memo/transcriptionCommands";
+import { findTranscription } from "@packages/core/queries/memo/memoQueries";
+import { requestTranscript } from "@packages/core/services/memo/requestTranscript";
 
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";

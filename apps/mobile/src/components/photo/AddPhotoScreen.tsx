@@ -1,10 +1,10 @@
-import { addAttachment } from "@packages/core/attachment/attachmentCommands";
-import { keepReading, readPhoto } from "@packages/core/media/readPhoto";
-import { storePhoto } from "@packages/core/media/storePhoto";
-import { readTaskDetail } from "@packages/core/task/taskDetailQuery";
+import { addAttachment } from "@packages/core/commands/attachment/attachmentCommands";
+import { readTaskDetail } from "@packages/core/queries/task/taskDetailQuery";
+import { keepReading, readPhoto } from "@packages/core/services/media/readPhoto";
+import { storePhoto } from "@packages/core/services/media/storePhoto";
 
 import { useCore } from "../../hooks/useCore";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import type { ScreenProps } from "../../navigation/routes";
 import { CameraPage } from "../capture/CameraPage";
 import { attempt } from "../common/toast";
@@ -13,7 +13,7 @@ import { offerAttachmentBack } from "../task/offerAttachmentBack";
 /** Gives an existing task a photo, or another one. */
 export function AddPhotoScreen({ route, navigation }: ScreenProps<"AddPhoto">) {
   const core = useCore();
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { taskId } = route.params;
 
   async function attach(uri: string) {

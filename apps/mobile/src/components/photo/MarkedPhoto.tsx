@@ -1,12 +1,12 @@
 import { useMemo } from "react";
 
-import type { Attachment } from "@packages/core/attachment/attachmentTables";
+import type { Attachment } from "@packages/core/rows/attachment/attachmentTables";
 import { boxAround } from "@packages/domain/markup/markShapes";
 import { marksFromJson } from "@packages/domain/markup/markupSchema";
 import { View } from "react-native";
 
 import { useSize } from "../../hooks/useSize";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { MediaImage } from "../common/MediaImage";
 import { Tap } from "../common/Tap";
@@ -14,11 +14,11 @@ import { frameAround } from "./photoLayout";
 
 /** A task's photo, cropped to the size that its classes give it with every mark in view. */
 export function MarkedPhoto({ photo, className }: { photo: Attachment; className: string }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { size, onLayout } = useSize();
   const { markupJson, width, height } = photo;
   const path = photo.markedPath ?? photo.filePath;
-  const place = useMemo(() => {
+  const frame = useMemo(() => {
     if (!(markupJson && size && width && height)) return undefined;
     const marks = marksFromJson(markupJson);
     const boxes =
@@ -33,7 +33,7 @@ export function MarkedPhoto({ photo, className }: { photo: Attachment; className
       onLayout={onLayout}
       className={`overflow-hidden bg-line ${className}`}
     >
-      <View className="absolute" style={place ?? { width: "100%", height: "100%" }}>
+      <View className="absolute" style={frame ?? { width: "100%", height: "100%" }}>
         <MediaImage path={path} label={t("task.photo")} className="flex-1" />
       </View>
     </Tap>

@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 
 import { useSize } from "../../hooks/useSize";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import type { ScreenProps } from "../../navigation/routes";
 import { IconButton } from "../common/IconButton";
 import { MediaImage } from "../common/MediaImage";
@@ -13,7 +13,7 @@ import { NightScreen } from "../common/NightScreen";
 import { useZoom } from "./useZoom";
 
 export function PhotoViewerScreen({ route }: ScreenProps<"PhotoViewer">) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { size, onLayout } = useSize();
   const { scale, zoomBy, pinch, pan, style } = useZoom(size);
   const doubleTap = Gesture.Tap()

@@ -7,7 +7,7 @@ import { frameAround } from "./photoLayout";
 const photo = { width: 1500, height: 2000 };
 const band = { width: 358, height: 192 };
 
-function placeAround(strokes) {
+function frameAroundStrokes(strokes) {
   const boxes = strokes.map((points) => boxAround({ kind: "stroke", points }, photo));
   return frameAround(boxes, photo, band);
 }
@@ -16,7 +16,7 @@ it("keeps every mark in view when a photo is cropped", () => {
   const stroke = fc.array(fc.tuple(fc.nat(photo.width), fc.nat(photo.height)), { minLength: 1 });
   fc.assert(
     fc.property(fc.array(stroke, { minLength: 1 }), (strokes) => {
-      const { left, top, width } = placeAround(strokes);
+      const { left, top, width } = frameAroundStrokes(strokes);
       const scale = width / photo.width;
       const isHidden = ([x, y]) =>
         Math.abs(left + x * scale - band.width / 2) > band.width / 2 + 0.01 ||
@@ -28,5 +28,9 @@ it("keeps every mark in view when a photo is cropped", () => {
 });
 
 it("still fills the frame when the marks are close together", () => {
-  expect(placeAround([[[200, 50]], [[900, 120]]])).toMatchObject({ left: 0, top: 0, width: 358 });
+  expect(frameAroundStrokes([[[200, 50]], [[900, 120]]])).toMatchObject({
+    left: 0,
+    top: 0,
+    width: 358,
+  });
 });

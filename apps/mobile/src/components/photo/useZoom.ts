@@ -12,7 +12,7 @@ export function useZoom({ width, height }: Size = { width: 0, height: 0 }) {
   const y = useSharedValue(0);
 
   // The scale is handed in, because a button's `set` reaches a phone's UI thread only later.
-  const place = (nextScale: number, nextX: number, nextY: number) => {
+  const moveTo = (nextScale: number, nextX: number, nextY: number) => {
     "worklet";
     const slack = (nextScale - 1) / 2;
     scale.set(nextScale);
@@ -29,7 +29,7 @@ export function useZoom({ width, height }: Size = { width: 0, height: 0 }) {
       (focusX ?? width / 2) - width / 2,
       (focusY ?? height / 2) - height / 2,
     ];
-    place(
+    moveTo(
       next,
       fromCentreX + (x.get() - fromCentreX) * change,
       fromCentreY + (y.get() - fromCentreY) * change,
@@ -46,7 +46,7 @@ export function useZoom({ width, height }: Size = { width: 0, height: 0 }) {
     ),
     pan: Gesture.Pan()
       .averageTouches(true)
-      .onChange((event) => place(scale.get(), x.get() + event.changeX, y.get() + event.changeY)),
+      .onChange((event) => moveTo(scale.get(), x.get() + event.changeX, y.get() + event.changeY)),
     style: useAnimatedStyle(() => ({
       transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }],
     })),

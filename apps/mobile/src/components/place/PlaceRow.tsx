@@ -1,8 +1,8 @@
-import type { TaskDetail } from "@packages/core/task/taskDetailQuery";
+import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
 import MapPin from "lucide-react-native/icons/map-pin";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Row } from "../common/Row";
 import { openSheet } from "../common/sheets";
 import { ProBadge } from "../pro/ProBadge";
@@ -12,7 +12,7 @@ import { PlaceWarning } from "./PlaceWarning";
 import { usePlace } from "./usePlace";
 
 export function PlaceRow({ task }: { task: TaskDetail }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { isPro, withPro } = usePro();
   const { place, hindrance } = usePlace(task);
   const open = () => openSheet(<PlaceSheet taskId={task.id} saved={place ?? undefined} />);

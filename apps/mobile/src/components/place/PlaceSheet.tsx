@@ -1,7 +1,7 @@
 import { type Place, RADIUS_MAX, RADIUS_MIN } from "@packages/domain/place/placeSchema";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Field } from "../common/Field";
 import { Row, Rows } from "../common/Row";
 import { Segments } from "../common/Segments";
@@ -17,7 +17,7 @@ import { usePlaceForm } from "./usePlaceForm";
 const RADIUS_STEP = 100;
 
 export function PlaceSheet({ taskId, saved }: { taskId: string; saved?: Place }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const form = usePlaceForm(taskId, saved);
   const { label, radiusM, change } = form;
   const radius = t("place.metres", { metres: radiusM });

@@ -2,13 +2,13 @@ import { ACTIVE_PLACES_MAX } from "@packages/domain/place/placeSchema";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Banner } from "../common/Banner";
 import { useActivation } from "./useActivation";
 import type { Hindrance } from "./usePlace";
 
 export function PlaceWarning({ hindrance }: { hindrance: Hindrance }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const activate = useActivation();
   const allow = { label: t("place.allow"), onPress: () => activate({ orOpenSettings: true }) };
   return (

@@ -1,4 +1,4 @@
-import { readRecentPlaces } from "@packages/core/place/placeQueries";
+import { readRecentPlaces } from "@packages/core/queries/place/placeQueries";
 import { writeCoordinates } from "@packages/domain/place/coordinates";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import LocateOff from "lucide-react-native/icons/locate-off";
@@ -6,7 +6,7 @@ import MapPin from "lucide-react-native/icons/map-pin";
 
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { usePermission } from "../../hooks/usePermission";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { Chip, Chips } from "../common/Chip";
@@ -15,7 +15,7 @@ import type { PlaceForm } from "./usePlaceForm";
 
 /** The three ways to say where: here, a recent place, or coordinates. */
 export function PlaceWhere({ form }: { form: PlaceForm }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const recent = useLiveQuery(readRecentPlaces) ?? [];
   const { openSettings } = usePermission("location");
   const toSettings = { label: t("common.openSettings"), onPress: openSettings };

@@ -13,6 +13,6 @@ export function useActivation() {
       const answers = [await notifications.request(), await location.request()];
       if (orOpenSettings && answers.some((answer) => answer !== "granted"))
         await location.openSettings();
-      await runner.reconcile(["regions", "alerts"]);
+      await runner.reconcile(["geofences", "alerts"]);
     });
 }

@@ -1,5 +1,5 @@
-import { readPlace } from "@packages/core/place/placeQueries";
-import type { Task } from "@packages/core/task/taskTables";
+import { readPlace } from "@packages/core/queries/place/placeQueries";
+import type { Task } from "@packages/core/rows/task/taskTables";
 
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { usePermission } from "../../hooks/usePermission";

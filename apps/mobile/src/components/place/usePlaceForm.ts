@@ -1,16 +1,16 @@
 import { useRef, useState } from "react";
 
-import { locatePhone } from "@packages/core/place/locatePhone";
-import { removePlace, setPlace } from "@packages/core/place/placeCommands";
-import { findPlace } from "@packages/core/place/placeQueries";
-import { describeFailure } from "@packages/core/refusal";
+import { removePlace, setPlace } from "@packages/core/commands/place/placeCommands";
+import { describeFailure } from "@packages/core/lib/refusal";
+import { findPlace } from "@packages/core/rows/place/placeRows";
+import { locatePhone } from "@packages/core/services/place/locatePhone";
 import { undoUnlessChanged } from "@packages/core/store/undoUnlessChanged";
 import { readCoordinates, writeCoordinates } from "@packages/domain/place/coordinates";
 import { type Place, placeSchema } from "@packages/domain/place/placeSchema";
 
 import { useCore } from "../../hooks/useCore";
 import { useSingleRun } from "../../hooks/useSingleRun";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { confirm } from "../common/confirm";
 import { closeSheet } from "../common/sheets";
 import { showUndo } from "../common/toast";
@@ -29,7 +29,7 @@ export type PlaceForm = ReturnType<typeof usePlaceForm>;
 
 export function usePlaceForm(taskId: string, saved?: Place) {
   const core = useCore();
-  const { t, region } = useWording();
+  const { t, region } = useTranslator();
   const { isPro } = usePro();
   const activate = useActivation();
   const [locating, writing] = [useSingleRun(), useSingleRun()];

@@ -4,7 +4,7 @@ import { readColorCode } from "@packages/domain/pro/legibleColor";
 import { type HsvColor, colord } from "colord";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { type Scheme, Theme } from "../../theme/Theme";
 import { Field } from "../common/Field";
 import { Sheet } from "../common/Sheet";
@@ -29,7 +29,7 @@ const Sample = ({ colorHex, label }: { colorHex: string; label: string }) => (
 );
 
 export function ColorSheet({ value, onPick }: { value: string; onPick(colorHex: string): void }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const [colorHex, setColorHex] = useState(value);
   const [code, setCode] = useState(value);
   // Kept beside the code, which forgets the hue on the way through grey or black.

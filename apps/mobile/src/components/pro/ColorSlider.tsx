@@ -2,7 +2,7 @@ import { type HsvColor, colord } from "colord";
 import { View } from "react-native";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Slider } from "../common/Slider";
 
 const PARTS = {
@@ -17,7 +17,7 @@ type Props = { part: keyof typeof PARTS; color: HsvColor; onChange(color: HsvCol
 
 /** Sets one part of a colour, on a track that shows where it leads. */
 export function ColorSlider({ part, color, onChange }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { label, max } = PARTS[part];
   const change = (value: number) => onChange({ ...color, [part]: value });
   // A grey has no hue to show, so that track is always in full colour.

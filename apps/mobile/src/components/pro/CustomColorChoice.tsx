@@ -3,7 +3,7 @@ import Check from "lucide-react-native/icons/check";
 import Palette from "lucide-react-native/icons/palette";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Icon } from "../common/Icon";
 import { openSheet } from "../common/sheets";
 import { Tap } from "../common/Tap";
@@ -16,7 +16,7 @@ import { usePro } from "./usePro";
 type Props = { colorHex: string; onChange(colorHex: string): void };
 
 export function CustomColorChoice({ colorHex, onChange }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { withPro } = usePro();
   const { fill, onFill } = useListColor(colorHex);
   const isChosen = !isPresetColor(colorHex);

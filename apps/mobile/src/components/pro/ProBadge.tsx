@@ -1,13 +1,13 @@
-import { hasPro } from "@packages/core/pro/proGate";
+import { hasPro } from "@packages/core/queries/pro/proGate";
 import { View } from "react-native";
 
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Text } from "../common/Text";
 
 /** Marks a Pro feature, until Pro is bought. */
 export function ProBadge() {
-  const { t } = useWording();
+  const { t } = useTranslator();
   if (useLiveQuery(hasPro) !== false) return null;
   return (
     <View className="rounded-xs bg-wash px-1.5 py-0.5">

@@ -1,19 +1,19 @@
 import Check from "lucide-react-native/icons/check";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Icon } from "../common/Icon";
-import { Mark } from "../common/Mark";
+import { Logo } from "../common/Logo";
 import { Row, RowCard } from "../common/Row";
 import { openSheet } from "../common/sheets";
 import { ProSheet } from "./ProSheet";
 
 export function ProSettingsCard({ isPro }: { isPro: boolean }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   return (
     <RowCard>
       <Row
-        leading={<Mark size={44} />}
+        leading={<Logo size={44} />}
         label={t("pro.name")}
         detail={t(isPro ? "pro.owned" : "pro.offer")}
         onPress={isPro ? undefined : () => openSheet(<ProSheet />)}

@@ -1,10 +1,10 @@
-import type { ProFeature } from "@packages/core/pro/proGate";
+import type { ProFeature } from "@packages/core/queries/pro/proGate";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Button } from "../common/Button";
 import { Icon } from "../common/Icon";
-import { Mark } from "../common/Mark";
+import { Logo } from "../common/Logo";
 import { Sheet } from "../common/Sheet";
 import { Text } from "../common/Text";
 import { PRO_FEATURES } from "./proFeatures";
@@ -13,12 +13,12 @@ import { usePurchase } from "./usePurchase";
 type Props = { feature?: ProFeature; onUnlocked?(): unknown };
 
 export function ProSheet({ feature, onUnlocked }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { price, waitingFor, notice, ask } = usePurchase(onUnlocked);
   const withoutPrice = t(waitingFor === "price" ? "pro.asking" : "common.retry");
 
   return (
-    <Sheet title={t("pro.name")} subtitle={t("pro.promise")} leading={<Mark size={52} />}>
+    <Sheet title={t("pro.name")} subtitle={t("pro.promise")} leading={<Logo size={52} />}>
       <View role="list">
         {PRO_FEATURES.map(({ name, icon }) => (
           <View

@@ -1,14 +1,14 @@
-import type { ProFeature } from "@packages/core/pro/proGate";
+import type { ProFeature } from "@packages/core/queries/pro/proGate";
 import Lock from "lucide-react-native/icons/lock";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Banner } from "../common/Banner";
 import { openSheet } from "../common/sheets";
 import { ProSheet } from "./ProSheet";
 
 /** Above what was made with Pro, once Pro is gone. */
 export function ReadOnlyBanner({ feature }: { feature: ProFeature }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const action = {
     label: t("pro.unlock"),
     onPress: () => openSheet(<ProSheet feature={feature} />),

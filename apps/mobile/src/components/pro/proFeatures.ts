@@ -1,4 +1,4 @@
-import type { ProFeature } from "@packages/core/pro/proGate";
+import type { ProFeature } from "@packages/core/queries/pro/proGate";
 import type { LucideIcon } from "lucide-react-native";
 import CopyPlus from "lucide-react-native/icons/copy-plus";
 import Focus from "lucide-react-native/icons/focus";

@@ -1,5 +1,5 @@
-import type { Core } from "@packages/core/core";
-import { takeBackTasks } from "@packages/core/task/takeBackTasks";
+import { takeBackTasks } from "@packages/core/commands/task/takeBackTasks";
+import type { Core } from "@packages/core/services/core";
 import { i18n } from "@packages/i18n/translate";
 
 import { showUndo } from "../common/toast";

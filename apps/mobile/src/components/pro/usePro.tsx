@@ -1,4 +1,4 @@
-import { type ProFeature, hasPro } from "@packages/core/pro/proGate";
+import { type ProFeature, hasPro } from "@packages/core/queries/pro/proGate";
 
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
-import { hasPro } from "@packages/core/pro/proGate";
-import { askPrice, buyPro, restorePro } from "@packages/core/pro/purchase";
+import { hasPro } from "@packages/core/queries/pro/proGate";
+import { askPrice, buyPro, restorePro } from "@packages/core/services/pro/purchase";
 
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { closeSheet } from "../common/sheets";
 import { attempt, showToast } from "../common/toast";
 
@@ -14,7 +14,7 @@ type Notice = "pending" | "failed" | "unavailable" | "timeout" | "lateAnswer" | 
 
 export function usePurchase(onUnlocked?: () => unknown) {
   const core = useCore();
-  const { t } = useWording();
+  const { t } = useTranslator();
   const [price, setPrice] = useState<string>();
   const [waitingFor, setWaitingFor] = useState<Request | null>("price");
   const [notice, setNotice] = useState<Notice>();

@@ -1,10 +1,10 @@
-import { removeAttachment } from "@packages/core/attachment/attachmentCommands";
-import type { Attachment } from "@packages/core/attachment/attachmentTables";
+import { removeAttachment } from "@packages/core/commands/attachment/attachmentCommands";
+import type { Attachment } from "@packages/core/rows/attachment/attachmentTables";
 import Camera from "lucide-react-native/icons/camera";
 import ImageMinus from "lucide-react-native/icons/image-minus";
 
 import { useCore } from "../../hooks/useCore";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Row, Rows } from "../common/Row";
 import { Sheet } from "../common/Sheet";
 import { closeSheet } from "../common/sheets";
@@ -13,7 +13,7 @@ import { offerAttachmentBack } from "../task/offerAttachmentBack";
 
 export function ProofMenuSheet({ proof, onReplace }: { proof: Attachment; onReplace?(): void }) {
   const core = useCore();
-  const { t } = useWording();
+  const { t } = useTranslator();
 
   async function remove() {
     closeSheet();

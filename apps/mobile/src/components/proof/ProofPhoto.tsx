@@ -1,10 +1,10 @@
-import type { TaskDetail } from "@packages/core/task/taskDetailQuery";
+import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
 import Camera from "lucide-react-native/icons/camera";
 import Check from "lucide-react-native/icons/check";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { Chip } from "../common/Chip";
 import { Icon } from "../common/Icon";
@@ -16,7 +16,7 @@ import { ProofMenuSheet } from "./ProofMenuSheet";
 
 /** Stands beside the task's own photo. */
 export function ProofPhoto({ task }: { task: TaskDetail }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const proof = task.proofPhoto;
   const takePhoto =
     task.status === "done" ? () => openScreen("Proof", { taskId: task.id }) : undefined;

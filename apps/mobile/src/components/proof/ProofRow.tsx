@@ -1,12 +1,12 @@
-import type { TaskDetail } from "@packages/core/task/taskDetailQuery";
+import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
 import Camera from "lucide-react-native/icons/camera";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { SwitchRow } from "../common/SwitchRow";
 import { useTaskEdit } from "../task/useTaskEdit";
 
 export function ProofRow({ task }: { task: TaskDetail }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const edit = useTaskEdit(task.id);
   if (task.status !== "open") return null;
   return (

@@ -1,7 +1,7 @@
-import type { Completion } from "@packages/core/task/completeTask";
+import type { Completion } from "@packages/core/commands/task/completeTask";
 import Camera from "lucide-react-native/icons/camera";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import type { ScreenProps } from "../../navigation/routes";
 import { CameraPage } from "../capture/CameraPage";
 import { Tap } from "../common/Tap";
@@ -12,7 +12,7 @@ export type ProofParams = { taskId: string } & Completion;
 
 /** The camera that completes an open task, or gives a done one its proof. */
 export function ProofScreen(screen: ScreenProps<"Proof">) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { title, isOpen, keepPhoto, skipPhoto } = useProof(screen);
   return (
     <CameraPage

@@ -1,13 +1,14 @@
-import { type StoredPhoto, storePhoto } from "@packages/core/media/storePhoto";
-import { completeWithProof } from "@packages/core/proof/proofCommands";
-import { readNextDue } from "@packages/core/repeat/successor";
-import { findOpenInstance } from "@packages/core/task/completeTask";
-import { findTask } from "@packages/core/task/taskRows";
+import { completeWithProof } from "@packages/core/commands/proof/proofCommands";
+import { findOpenInstance } from "@packages/core/queries/repeat/findOpenInstance";
+import { readNextDue } from "@packages/core/queries/repeat/successorQueries";
+import { findTask } from "@packages/core/rows/task/taskRows";
+import { storePhoto } from "@packages/core/services/media/storePhoto";
+import type { StoredPhoto } from "@packages/domain/attachment/storedPhoto";
 import { dequal } from "dequal";
 
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import type { ScreenProps } from "../../navigation/routes";
 import { attempt } from "../common/toast";
 import { offerAttachmentBack } from "../task/offerAttachmentBack";
@@ -15,7 +16,7 @@ import { useCompletion } from "../task/useCompletion";
 
 export function useProof({ route, navigation }: ScreenProps<"Proof">) {
   const core = useCore();
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { offerUndo } = useCompletion();
   const { taskId, ...completion } = route.params;
   const title = useLiveQuery(findTask, taskId)?.title ?? "";

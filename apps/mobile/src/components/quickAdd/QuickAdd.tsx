@@ -1,11 +1,11 @@
-import { describeRepeat } from "@packages/core/repeat/describeRepeat";
+import { describeRepeat } from "@packages/i18n/describeRepeat";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Calendar from "lucide-react-native/icons/calendar";
 import Plus from "lucide-react-native/icons/plus";
 import Repeat from "lucide-react-native/icons/repeat";
 import { ScrollView, View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Button } from "../common/Button";
 import { ButtonRow } from "../common/ButtonRow";
 import { Chip, Chips } from "../common/Chip";
@@ -18,12 +18,12 @@ import { DictateButton } from "../memo/DictateButton";
 import { type QuickAddTarget, useQuickAdd } from "./useQuickAdd";
 
 export function QuickAdd(target: QuickAddTarget) {
-  const wording = useWording();
-  const { t, formats } = wording;
+  const translator = useTranslator();
+  const { t, formats } = translator;
   const { text, error, lineCount, found, dismiss, onChangeText, addAsOne, submit } =
     useQuickAdd(target);
   const when = found?.due && formats.due(found.due, target.now.date);
-  const repeat = found?.repeatRule && describeRepeat(found.repeatRule, wording);
+  const repeat = found?.repeatRule && describeRepeat(found.repeatRule, translator);
 
   return (
     <View className="gap-1">

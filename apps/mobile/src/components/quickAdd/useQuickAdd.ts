@@ -1,11 +1,11 @@
 import { useMemo, useState } from "react";
 
-import { describeFailure } from "@packages/core/refusal";
-import { createTasks } from "@packages/core/task/createTasks";
-import { forgetWork } from "@packages/core/unsaved/unsavedRows";
+import { createTasks } from "@packages/core/commands/task/createTasks";
+import { describeFailure } from "@packages/core/lib/refusal";
+import { forgetWork } from "@packages/core/rows/unsaved/unsavedRows";
+import { allDay } from "@packages/domain/due/due";
 import { INBOX_ID } from "@packages/domain/list/builtIns";
-import { type TypedEntry, readTypedEntry } from "@packages/domain/repeat/readTypedEntry";
-import { allDay } from "@packages/domain/task/due";
+import { type TypedEntry, readTypedEntry } from "@packages/domain/quickAdd/readTypedEntry";
 import type { TaskDraft } from "@packages/domain/task/taskSchema";
 import { pastedLines } from "@packages/domain/text/pastedLines";
 import type { Moment } from "@packages/domain/time/timeZone";
@@ -14,7 +14,7 @@ import { dequal } from "dequal";
 
 import { useCore } from "../../hooks/useCore";
 import { useKeptWork } from "../../hooks/useKeptWork";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { showToast } from "../common/toast";
 
@@ -31,7 +31,7 @@ export type QuickAddTarget = {
 
 export function useQuickAdd({ now, listId, date, isScreenLoading }: QuickAddTarget) {
   const { store } = useCore();
-  const { t, region } = useWording();
+  const { t, region } = useTranslator();
   const [text, setText] = useState("");
   const [dismissed, setDismissed] = useState<TypedEntry | null>(null);
   const [error, setError] = useState<string>();

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactNode } from "react";
 
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Chips } from "../common/Chip";
 import { openSheet } from "../common/sheets";
 import { Text } from "../common/Text";
@@ -20,7 +20,7 @@ type Props = {
 
 /** Preset chips under a heading, and beside the heading Pro's way to any other value. */
 export function ChoiceGroup({ label, role, custom, children }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { withPro } = usePro();
   return (
     <View>

@@ -1,4 +1,4 @@
-import { readDefaultReminders } from "@packages/core/reminder/reminderSettings";
+import { readDefaultReminders } from "@packages/core/rows/reminder/reminderSettings";
 import type { TaskDraft } from "@packages/domain/task/taskSchema";
 import type { Moment } from "@packages/domain/time/timeZone";
 

@@ -1,4 +1,4 @@
-import { readAlertTimes } from "@packages/core/reminder/reminderSettings";
+import { readAlertTimes } from "@packages/core/rows/reminder/reminderSettings";
 import { nextAlertAt } from "@packages/domain/reminder/planAlerts";
 import type { RemindedTask } from "@packages/domain/reminder/taskAlerts";
 import { momentAt } from "@packages/domain/time/timeZone";
@@ -7,12 +7,12 @@ import BellOff from "lucide-react-native/icons/bell-off";
 
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useNow } from "../../hooks/useNow";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Outlook } from "./Outlook";
 import { ReminderBanner } from "./ReminderBanner";
 
 export function NextReminder({ task }: { task: RemindedTask }) {
-  const { t, formats } = useWording();
+  const { t, formats } = useTranslator();
   const now = useNow();
   const times = useLiveQuery(readAlertTimes);
   if (!times) return <Outlook icon={Bell} text="" />;

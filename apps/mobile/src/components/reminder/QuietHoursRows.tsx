@@ -1,11 +1,11 @@
-import { setQuietHours } from "@packages/core/reminder/reminderSettings";
+import { setQuietHours } from "@packages/core/commands/reminder/setReminderSettings";
 import type { QuietHours } from "@packages/domain/reminder/quietHours";
 import Moon from "lucide-react-native/icons/moon";
 import Sunrise from "lucide-react-native/icons/sunrise";
 import Sunset from "lucide-react-native/icons/sunset";
 
 import { useCore } from "../../hooks/useCore";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { SwitchRow } from "../common/SwitchRow";
 import { attempt } from "../common/toast";
 import { ProBadge } from "../pro/ProBadge";
@@ -16,7 +16,7 @@ const NIGHT = { from: "22:00", to: "07:00" };
 
 export function QuietHoursRows({ hours }: { hours: QuietHours | null }) {
   const { store } = useCore();
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { withPro } = usePro();
   const save = (next: QuietHours | null) =>
     attempt(() => store.write((tx) => setQuietHours(tx, next)));

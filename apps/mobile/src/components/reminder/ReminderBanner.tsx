@@ -1,20 +1,20 @@
 import { useSyncExternalStore } from "react";
 
-import { hasReminders } from "@packages/core/reminder/remindedTasksQuery";
+import { hasReminders } from "@packages/core/queries/reminder/remindedTasksQuery";
 import AlarmClockOff from "lucide-react-native/icons/alarm-clock-off";
 import BellOff from "lucide-react-native/icons/bell-off";
 
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { usePermission } from "../../hooks/usePermission";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Banner } from "../common/Banner";
 import { attempt } from "../common/toast";
 
 /** Says so when a system setting keeps reminders from coming, or from coming on time. */
 export function ReminderBanner({ className = "mt-2" }: { className?: string }) {
   const { notifier, lifecycle } = useCore().ports;
-  const { t } = useWording();
+  const { t } = useTranslator();
   const isNeeded = useLiveQuery(hasReminders);
   const { state, openSettings } = usePermission("notifications");
   const isPunctual = useSyncExternalStore(lifecycle.onForegroundChange, notifier.isPunctual);

@@ -1,14 +1,14 @@
-import { describeReminders } from "@packages/core/reminder/describeReminders";
-import { allDayTimeSetting } from "@packages/core/reminder/reminderSettings";
+import { allDayTimeSetting } from "@packages/core/rows/reminder/reminderSettings";
+import type { Due } from "@packages/domain/due/due";
 import type { ReminderSet } from "@packages/domain/reminder/reminderSet";
 import type { RemindedTask } from "@packages/domain/reminder/taskAlerts";
-import type { Due } from "@packages/domain/task/due";
 import type { WallDate } from "@packages/domain/time/wallTime";
+import { describeReminders } from "@packages/i18n/describeReminders";
 import Bell from "lucide-react-native/icons/bell";
 import BellRing from "lucide-react-native/icons/bell-ring";
 
 import { useSetting } from "../../hooks/useSetting";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Row } from "../common/Row";
 import { openSheet } from "../common/sheets";
 import { DueSheet } from "../due/DueSheet";
@@ -24,8 +24,8 @@ type Props = {
 
 /** Reminders count from the due date, so without one a tap asks for that. */
 export function ReminderRow({ task, value, today, onChange }: Props) {
-  const wording = useWording();
-  const { t, formats } = wording;
+  const translator = useTranslator();
+  const { t, formats } = translator;
   const [time] = useSetting(allDayTimeSetting);
   const { due } = task;
   const label = t("reminder.title");
@@ -53,7 +53,7 @@ export function ReminderRow({ task, value, today, onChange }: Props) {
     <Row
       icon={value.nagEveryMinutes ? BellRing : Bell}
       label={label}
-      value={describeReminders(value, allDayTime, wording)}
+      value={describeReminders(value, allDayTime, translator)}
       onPress={openEditor}
     />
   );

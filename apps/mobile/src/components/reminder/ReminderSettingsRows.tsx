@@ -1,19 +1,19 @@
-import { describeReminders } from "@packages/core/reminder/describeReminders";
+import { setDefaultReminders } from "@packages/core/commands/reminder/setReminderSettings";
 import {
   type ReminderSettings,
   allDayTimeSetting,
   badgeSetting,
-  setDefaultReminders,
-} from "@packages/core/reminder/reminderSettings";
-import { writeSetting } from "@packages/core/settings/setting";
+} from "@packages/core/rows/reminder/reminderSettings";
+import { writeSetting } from "@packages/core/rows/settings/setting";
 import type { Command } from "@packages/core/store/store";
+import { describeReminders } from "@packages/i18n/describeReminders";
 import Bell from "lucide-react-native/icons/bell";
 import BellDot from "lucide-react-native/icons/bell-dot";
 import Clock from "lucide-react-native/icons/clock";
 import { Platform } from "react-native";
 
 import { useCore } from "../../hooks/useCore";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Row } from "../common/Row";
 import { SwitchRow } from "../common/SwitchRow";
 import { openSheet } from "../common/sheets";
@@ -29,8 +29,8 @@ export function ReminderSettingsRows({
   hasBadge,
 }: ReminderSettings) {
   const { store } = useCore();
-  const wording = useWording();
-  const { t } = wording;
+  const translator = useTranslator();
+  const { t } = translator;
   const save = (command: Command<void>) => attempt(() => store.write(command));
 
   const editDefaults = () =>
@@ -48,7 +48,7 @@ export function ReminderSettingsRows({
       <Row
         icon={Bell}
         label={t("reminder.default")}
-        value={describeReminders(defaults, null, wording)}
+        value={describeReminders(defaults, null, translator)}
         onPress={editDefaults}
       />
       <TimeRow

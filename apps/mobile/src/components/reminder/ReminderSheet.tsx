@@ -1,10 +1,10 @@
-import { describeNag, describeOffset } from "@packages/core/reminder/describeReminders";
 import type { ReminderSet } from "@packages/domain/reminder/reminderSet";
 import type { RemindedTask } from "@packages/domain/reminder/taskAlerts";
 import type { WallTime } from "@packages/domain/time/wallTime";
+import { describeNag, describeOffset } from "@packages/i18n/describeReminders";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Button } from "../common/Button";
 import { Chip } from "../common/Chip";
 import { Sheet } from "../common/Sheet";
@@ -32,8 +32,8 @@ export function ReminderSheet({
   allDayTime = null,
   task,
 }: Props) {
-  const wording = useWording();
-  const { t } = wording;
+  const translator = useTranslator();
+  const { t } = translator;
   const { set, offsetChoices, nagChoices, addOffset, toggleOffset, setNag } = useReminderEditor(
     value,
     allDayTime !== null,
@@ -52,7 +52,7 @@ export function ReminderSheet({
             <Chip
               key={offset}
               role="checkbox"
-              label={describeOffset(offset, allDayTime, wording)}
+              label={describeOffset(offset, allDayTime, translator)}
               isChosen={set.offsets.includes(offset)}
               onPress={() => toggleOffset(offset)}
             />
@@ -66,7 +66,7 @@ export function ReminderSheet({
           {[null, ...nagChoices].map((minutes) => (
             <Chip
               key={minutes}
-              label={minutes ? describeNag(minutes, wording) : t("reminder.off")}
+              label={minutes ? describeNag(minutes, translator) : t("reminder.off")}
               isChosen={set.nagEveryMinutes === minutes}
               onPress={() => setNag(minutes)}
             />

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { describeFailure } from "@packages/core/refusal";
+import { describeFailure } from "@packages/core/lib/refusal";
 import {
   SPAN_UNITS,
   type SpanUnit,
@@ -8,7 +8,7 @@ import {
   spanSchema,
 } from "@packages/domain/reminder/reminderSet";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Segments } from "../common/Segments";
 import { Sheet } from "../common/Sheet";
 import { SheetButtons } from "../common/SheetButtons";
@@ -18,7 +18,7 @@ import { CountField, readCount } from "../repeat/CountField";
 type Props = { kind: "customOffset" | "customNag"; onPick(minutes: number): void };
 
 export function SpanSheet({ kind, onPick }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const [text, setText] = useState("2");
   const [unit, setUnit] = useState<SpanUnit>("hour");
   const minutes = readCount(text) * UNIT_MINUTES[unit];

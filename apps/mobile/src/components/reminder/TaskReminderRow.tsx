@@ -1,6 +1,6 @@
-import { readReminders } from "@packages/core/reminder/reminderRows";
-import { readSnooze } from "@packages/core/reminder/snoozeRows";
-import type { TaskDetail } from "@packages/core/task/taskDetailQuery";
+import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
+import { readReminders } from "@packages/core/rows/reminder/reminderRows";
+import { readSnooze } from "@packages/core/rows/reminder/snoozeRows";
 import type { Moment } from "@packages/domain/time/timeZone";
 
 import { useLiveQuery } from "../../hooks/useLiveQuery";

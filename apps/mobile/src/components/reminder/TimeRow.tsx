@@ -1,7 +1,7 @@
 import type { WallTime } from "@packages/domain/time/wallTime";
 import type { LucideIcon } from "lucide-react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Row } from "../common/Row";
 import { openSheet } from "../common/sheets";
 import { TimeSheet } from "../due/TimeSheet";
@@ -12,7 +12,7 @@ export const TimeRow = ({ icon, label, time, onPick }: Props) => (
   <Row
     icon={icon}
     label={label}
-    value={useWording().formats.time(time)}
+    value={useTranslator().formats.time(time)}
     onPress={() => openSheet(<TimeSheet title={label} value={time} onPick={onPick} />)}
   />
 );

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from "react";
 
-import { hasReminders } from "@packages/core/reminder/remindedTasksQuery";
+import { hasReminders } from "@packages/core/queries/reminder/remindedTasksQuery";
 
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from "react";
 
-import { answerNotification } from "@packages/core/reminder/answerNotification";
+import { answerNotification } from "@packages/core/services/reminder/answerNotification";
 import { momentAt } from "@packages/domain/time/timeZone";
 import type { NotificationResponse } from "@packages/platform/notifier";
 
 import { useCore } from "../../hooks/useCore";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { attempt, showToast } from "../common/toast";
 import { useCompletion } from "../task/useCompletion";
@@ -13,7 +13,7 @@ import { useCompletion } from "../task/useCompletion";
 /** Answers taps on notifications and their buttons, including the one that launched the app. */
 export function useNotificationResponses(): void {
   const core = useCore();
-  const { t, formats } = useWording();
+  const { t, formats } = useTranslator();
   const { offerUndo } = useCompletion();
 
   const answer = useEffectEvent(async (response: NotificationResponse) => {

@@ -1,20 +1,20 @@
-import { catchUp, undoCatchUp } from "@packages/core/repeat/catchUp";
+import { catchUp, undoCatchUp } from "@packages/core/commands/repeat/catchUp";
+import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
+import { readStandings } from "@packages/core/rows/task/taskRows";
 import { undoUnlessChanged } from "@packages/core/store/undoUnlessChanged";
-import type { TaskDetail } from "@packages/core/task/taskDetailQuery";
-import { readStandings } from "@packages/core/task/taskRows";
 import { catchUpDue } from "@packages/domain/repeat/occurrences";
 import type { Moment } from "@packages/domain/time/timeZone";
 import FastForward from "lucide-react-native/icons/fast-forward";
 
 import { useCore } from "../../hooks/useCore";
 import { useSingleRun } from "../../hooks/useSingleRun";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Banner } from "../common/Banner";
 import { showUndo } from "../common/toast";
 
 export function CatchUpBanner({ task, now }: { task: TaskDetail; now: Moment }) {
   const { store } = useCore();
-  const { t, formats } = useWording();
+  const { t, formats } = useTranslator();
   const { run } = useSingleRun();
   const due = task.status === "open" && catchUpDue(task, now);
   if (!due) return null;

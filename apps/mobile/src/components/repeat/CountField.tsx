@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { FieldError } from "../common/FieldError";
 import { Input } from "../common/Input";
 import { Stepper } from "../common/Stepper";
@@ -13,7 +13,7 @@ export const readCount = (text: string): number => (/^\s*\d+\s*$/.test(text) ? N
 
 /** A whole number, typed or stepped. */
 export function CountField({ label, text, error, onChange }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const count = readCount(text) || 0;
   return (
     <View className="gap-1">

@@ -1,16 +1,16 @@
-import { describeRepeat } from "@packages/core/repeat/describeRepeat";
-import type { TaskDetail } from "@packages/core/task/taskDetailQuery";
+import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
 import type { Moment } from "@packages/domain/time/timeZone";
+import { describeRepeat } from "@packages/i18n/describeRepeat";
 import Repeat from "lucide-react-native/icons/repeat";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Row } from "../common/Row";
 import { openSheet } from "../common/sheets";
 import { useTaskEdit } from "../task/useTaskEdit";
 import { RepeatSheet } from "./RepeatSheet";
 
 export function RepeatRow({ task, now }: { task: TaskDetail; now: Moment }) {
-  const wording = useWording();
+  const translator = useTranslator();
   const edit = useTaskEdit(task.id);
   const isOpen = task.status === "open";
   if (!isOpen && !task.repeatRule) return null;
@@ -21,8 +21,10 @@ export function RepeatRow({ task, now }: { task: TaskDetail; now: Moment }) {
   return (
     <Row
       icon={Repeat}
-      label={wording.t("repeat.title")}
-      value={task.repeatRule ? describeRepeat(task.repeatRule, wording) : wording.t("repeat.never")}
+      label={translator.t("repeat.title")}
+      value={
+        task.repeatRule ? describeRepeat(task.repeatRule, translator) : translator.t("repeat.never")
+      }
       onPress={isOpen ? openEditor : undefined}
     />
   );

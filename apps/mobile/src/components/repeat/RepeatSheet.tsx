@@ -1,10 +1,10 @@
-import { describeRepeat } from "@packages/core/repeat/describeRepeat";
 import type { Repeating } from "@packages/domain/repeat/occurrences";
 import { REPEAT_MODES, REPEAT_UNITS, type RepeatRule } from "@packages/domain/repeat/repeatRule";
 import type { WallDate } from "@packages/domain/time/wallTime";
+import { describeRepeat } from "@packages/i18n/describeRepeat";
 import CalendarSync from "lucide-react-native/icons/calendar-sync";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Segments } from "../common/Segments";
 import { Sheet } from "../common/Sheet";
 import { SheetButtons } from "../common/SheetButtons";
@@ -17,8 +17,8 @@ import { WeekdayPicker } from "./WeekdayPicker";
 type Props = { task: Repeating; today: WallDate; onPick(rule: RepeatRule | null): void };
 
 export function RepeatSheet({ task, today, onPick }: Props) {
-  const wording = useWording();
-  const { t } = wording;
+  const translator = useTranslator();
+  const { t } = translator;
   const editor = useRepeatEditor(task, today);
   const { draft, rule, change } = editor;
   const pick = (picked: RepeatRule | null) => {
@@ -27,7 +27,7 @@ export function RepeatSheet({ task, today, onPick }: Props) {
   };
 
   return (
-    <Sheet title={t("repeat.title")} subtitle={rule ? describeRepeat(rule, wording) : " "}>
+    <Sheet title={t("repeat.title")} subtitle={rule ? describeRepeat(rule, translator) : " "}>
       <Segments
         label={t("repeat.mode.label")}
         options={REPEAT_MODES}

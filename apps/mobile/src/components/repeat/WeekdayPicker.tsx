@@ -1,21 +1,21 @@
-import { namedWeekdays } from "@packages/core/repeat/describeRepeat";
+import { namedWeekdays } from "@packages/i18n/describeRepeat";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Tap } from "../common/Tap";
 import { Text } from "../common/Text";
 
 type Props = { chosen: number[]; onToggle(weekday: number): void };
 
 export function WeekdayPicker({ chosen, onToggle }: Props) {
-  const wording = useWording();
+  const translator = useTranslator();
   return (
     <View
       role="group"
-      aria-label={wording.t("repeat.weekdays")}
+      aria-label={translator.t("repeat.weekdays")}
       className="-mx-3.5 flex-row flex-wrap justify-evenly"
     >
-      {namedWeekdays(wording).map(({ weekday, name, shortName }) => {
+      {namedWeekdays(translator).map(({ weekday, name, shortName }) => {
         const isChosen = chosen.includes(weekday);
         return (
           <Tap

@@ -1,6 +1,7 @@
 import { useState } from "react";
 
-import { describeFailure } from "@packages/core/refusal";
+import { describeFailure } from "@packages/core/lib/refusal";
+import { type Due, allDay } from "@packages/domain/due/due";
 import {
   type Repeating,
   movedSlot,
@@ -9,11 +10,10 @@ import {
 } from "@packages/domain/repeat/occurrences";
 import { type RepeatRule, repeatRuleSchema } from "@packages/domain/repeat/repeatRule";
 import { firstSeriesDate } from "@packages/domain/repeat/seriesDates";
-import { type Due, allDay } from "@packages/domain/task/due";
 import { type WallDate, weekdayOf } from "@packages/domain/time/wallTime";
 import { dequal } from "dequal";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { readCount } from "./CountField";
 
 const WEEKLY: RepeatRule = { mode: "fixed", interval: 1, unit: "week" };
@@ -21,7 +21,7 @@ const DATES_SHOWN = 4;
 const NO_BREAK_SPACE = "\u00a0";
 
 export function useRepeatEditor(task: Repeating, today: WallDate) {
-  const { t, formats } = useWording();
+  const { t, formats } = useTranslator();
   const [draft, setDraft] = useState(task.repeatRule ?? WEEKLY);
   const [intervalText, setIntervalText] = useState(String(draft.interval));
   const { data: rule, error } = repeatRuleSchema.safeParse({

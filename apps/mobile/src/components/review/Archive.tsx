@@ -1,19 +1,19 @@
-import type { FoundTask } from "@packages/core/search/describeMatches";
-import type { Wording } from "@packages/core/settings/wording";
+import type { FoundTask } from "@packages/core/queries/search/describeMatches";
 import { type Moment, momentAt } from "@packages/domain/time/timeZone";
+import type { Translator } from "@packages/i18n/translator";
 import ArchiveIcon from "lucide-react-native/icons/archive";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { EmptyState } from "../common/EmptyState";
 import { FoundTasks } from "../search/FoundTasks";
 import { SearchField } from "../search/SearchField";
 import { useSearch } from "../search/useSearch";
 
-const monthDone = ({ completedAt }: FoundTask, { formats }: Wording, now: Moment) =>
+const monthDone = ({ completedAt }: FoundTask, { formats }: Translator, now: Moment) =>
   formats.date(momentAt(completedAt ?? now.instant, now.zone).date, "month");
 
 function NothingDone() {
-  const { t } = useWording();
+  const { t } = useTranslator();
   return (
     <EmptyState
       icon={ArchiveIcon}
@@ -24,7 +24,7 @@ function NothingDone() {
 }
 
 export function Archive() {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { query, changeQuery, ...found } = useSearch(["done"], ["done"]);
   return (
     <>

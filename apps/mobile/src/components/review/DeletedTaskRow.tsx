@@ -1,10 +1,10 @@
-import { daysUntilErased } from "@packages/core/review/recentlyDeleted";
-import type { TaskSummary } from "@packages/core/task/taskSummary";
+import { daysUntilErased } from "@packages/core/queries/review/recentlyDeleted";
+import type { TaskSummary } from "@packages/core/queries/task/taskSummary";
 import type { Instant } from "@packages/domain/time/wallTime";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { Card } from "../common/Card";
 import { IconButton } from "../common/IconButton";
@@ -15,7 +15,7 @@ import { TaskTiles } from "../task/TaskTiles";
 type Props = { task: TaskSummary; now: Instant; onRestore(): void };
 
 export function DeletedTaskRow({ task, now, onRestore }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   return (
     <Card className="mb-2 min-h-16 flex-row gap-1 pr-1">
       <Tap

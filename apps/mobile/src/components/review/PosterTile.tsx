@@ -1,11 +1,11 @@
 import { useEffect, useState } from "react";
 
-import type { DoneTask } from "@packages/core/review/weekQuery";
+import type { DoneTask } from "@packages/core/queries/review/weekQuery";
 import { Image } from "expo-image";
 import { View } from "react-native";
 
 import { useMediaUri } from "../../hooks/useMediaUri";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Text } from "../common/Text";
 import { TitleTile } from "./TitleTile";
 
@@ -37,7 +37,7 @@ function CroppedPhoto({ path, task: { id, title }, onPhotoSettled }: Props & { p
 }
 
 export function PosterTile(props: Props) {
-  const { formats } = useWording();
+  const { formats } = useTranslator();
   const { title, thumbnailPath, date } = props.task;
   return (
     <View className="w-1/3 p-1">

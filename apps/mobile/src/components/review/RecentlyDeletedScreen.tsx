@@ -1,8 +1,8 @@
-import { DAYS_IN_RECENTLY_DELETED } from "@packages/core/review/recentlyDeleted";
+import { DAYS_IN_RECENTLY_DELETED } from "@packages/core/queries/review/recentlyDeleted";
 import Trash from "lucide-react-native/icons/trash";
 
 import { useNow } from "../../hooks/useNow";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { EmptyState } from "../common/EmptyState";
 import { LongList } from "../common/LongList";
 import { Screen } from "../common/Screen";
@@ -12,7 +12,7 @@ import { DeletedTaskRow } from "./DeletedTaskRow";
 import { useRecentlyDeleted } from "./useRecentlyDeleted";
 
 export function RecentlyDeletedScreen() {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const now = useNow();
   const { deleted, restore, eraseAll, showMore } = useRecentlyDeleted();
   return (

@@ -3,7 +3,7 @@ import { useState } from "react";
 import Share from "lucide-react-native/icons/share";
 import Trash from "lucide-react-native/icons/trash";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { IconButton } from "../common/IconButton";
 import { Screen } from "../common/Screen";
@@ -16,7 +16,7 @@ import { WeekPictureSheet } from "./WeekPictureSheet";
 import { WeekReview } from "./WeekReview";
 
 export function ReviewScreen() {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const [page, setPage] = useState<"week" | "archive">("week");
   const { week, ...paging } = useWeek();
   return (

@@ -1,14 +1,14 @@
-import type { Week } from "@packages/core/review/weekQuery";
+import type { Week } from "@packages/core/queries/review/weekQuery";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Text } from "../common/Text";
 
 const BAR = { empty: 4, tallest: 52 };
 
 /** The week's count, and a bar for each day. */
 export function WeekFigures({ week: { count, proofCount, days } }: { week: Week }) {
-  const { t, formats } = useWording();
+  const { t, formats } = useTranslator();
   const most = Math.max(1, ...days.map((day) => day.count));
   return (
     <View className="flex-row items-end justify-between gap-3">

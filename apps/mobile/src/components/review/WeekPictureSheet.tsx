@@ -1,8 +1,8 @@
-import type { Week } from "@packages/core/review/weekQuery";
+import type { Week } from "@packages/core/queries/review/weekQuery";
 import Share from "lucide-react-native/icons/share";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Sheet } from "../common/Sheet";
 import { SheetButtons } from "../common/SheetButtons";
 import { useWeekPicture } from "./useWeekPicture";
@@ -10,7 +10,7 @@ import { WeekPoster } from "./WeekPoster";
 
 /** Shows the picture first: a week's photos can be private letters. */
 export function WeekPictureSheet({ week }: { week: Week }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { poster, highlights, isDrawn, isBusy, onPhotoSettled, share } = useWeekPicture(week);
   return (
     <Sheet title={t("review.shareWeek")}>

@@ -1,10 +1,10 @@
 import type { Ref } from "react";
 
-import type { DoneTask, Week } from "@packages/core/review/weekQuery";
+import type { DoneTask, Week } from "@packages/core/queries/review/weekQuery";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
-import { Mark } from "../common/Mark";
+import { useTranslator } from "../../hooks/useTranslator";
+import { Logo } from "../common/Logo";
 import { Text } from "../common/Text";
 import { PosterTile } from "./PosterTile";
 import { WeekFigures } from "./WeekFigures";
@@ -19,7 +19,7 @@ type Props = {
 
 /** The picture that is shared. */
 export function WeekPoster({ ref, week, highlights, onPhotoSettled }: Props) {
-  const { t, formats } = useWording();
+  const { t, formats } = useTranslator();
   const moreCount = week.count - highlights.length;
   const dates = weekLabel(week.first, formats);
   return (
@@ -47,7 +47,7 @@ export function WeekPoster({ ref, week, highlights, onPhotoSettled }: Props) {
           ))}
         </View>
         <View className="flex-row items-center gap-1.5">
-          <Mark size={20} />
+          <Logo size={20} />
           <Text size="detail" weight="semibold" maxFontSizeMultiplier={1} className="flex-1">
             Shuttertick
           </Text>

@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 
-import type { Week } from "@packages/core/review/weekQuery";
+import type { Week } from "@packages/core/queries/review/weekQuery";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Images from "lucide-react-native/icons/images";
@@ -8,7 +8,7 @@ import { View } from "react-native";
 import { clamp } from "react-native-reanimated";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
 import { IconButton } from "../common/IconButton";
@@ -30,7 +30,7 @@ export function WeekReview({
   goBack,
   showMore,
 }: ReturnType<typeof useWeek> & { week: Week }) {
-  const { t, formats } = useWording();
+  const { t, formats } = useTranslator();
   const columns = clamp(Math.floor(useSafeAreaFrame().width / WIDTH_PER_COLUMN), 2, MAX_COLUMNS);
   const rows = useMemo(() => weekRows(week, columns), [week, columns]);
 

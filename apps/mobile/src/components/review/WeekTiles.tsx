@@ -1,10 +1,10 @@
 import { memo } from "react";
 
-import type { DoneTask } from "@packages/core/review/weekQuery";
+import type { DoneTask } from "@packages/core/queries/review/weekQuery";
 import { dequal } from "dequal";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { MediaImage } from "../common/MediaImage";
 import { Tap } from "../common/Tap";
@@ -38,7 +38,7 @@ export const WeekTiles = memo(function WeekTiles({
   row: WeekRow;
   columns: number;
 }) {
-  const { t, formats } = useWording();
+  const { t, formats } = useTranslator();
   return (
     <View className={`flex-row gap-2 bg-card px-4 ${day ? "pt-3" : "pt-2"}`}>
       <View className="w-14">

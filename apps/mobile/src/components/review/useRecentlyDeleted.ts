@@ -1,26 +1,27 @@
-import { listLabel } from "@packages/core/list/listLabel";
-import { eraseDeletedTasks, readRecentlyDeleted } from "@packages/core/review/recentlyDeleted";
-import { restoreTask } from "@packages/core/task/deleteTasks";
-import type { TaskSummary } from "@packages/core/task/taskSummary";
+import { eraseDeletedTasks } from "@packages/core/commands/review/eraseDeleted";
+import { restoreTask } from "@packages/core/commands/task/deleteTasks";
+import { readRecentlyDeleted } from "@packages/core/queries/review/recentlyDeleted";
+import type { TaskSummary } from "@packages/core/queries/task/taskSummary";
+import { listLabel } from "@packages/i18n/listLabel";
 
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { usePaging } from "../../hooks/usePaging";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { confirm } from "../common/confirm";
 import { attempt, showToast } from "../common/toast";
 
 export function useRecentlyDeleted() {
   const { store, runner } = useCore();
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { limit, showMore } = usePaging();
   const deleted = useLiveQuery(readRecentlyDeleted, limit);
 
   const restore = ({ id, title, list, completedAt }: TaskSummary) =>
     attempt(async () => {
       await store.write((tx) => restoreTask(tx, id));
-      const place = completedAt === null ? listLabel(list, t) : t("review.archive");
-      showToast({ message: t("review.restored", { title, place }) });
+      const destination = completedAt === null ? listLabel(list, t) : t("review.archive");
+      showToast({ message: t("review.restored", { title, destination }) });
     });
 
   const eraseAll = () =>

@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from "react";
 
-import { type WeekSpan, readWeekHighlights } from "@packages/core/review/weekQuery";
+import { type WeekSpan, readWeekHighlights } from "@packages/core/queries/review/weekQuery";
 import type { View } from "react-native";
 
 import { useCore } from "../../hooks/useCore";

@@ -1,4 +1,4 @@
-import type { DoneTask, Week } from "@packages/core/review/weekQuery";
+import type { DoneTask, Week } from "@packages/core/queries/review/weekQuery";
 
 /** `day` is set on the first row of each day. */
 export type WeekRow = { key: string; day?: Week["days"][number]; tasks: DoneTask[] };

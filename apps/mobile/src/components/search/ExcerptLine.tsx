@@ -1,16 +1,16 @@
-import type { Excerpt } from "@packages/core/search/describeMatches";
+import type { Excerpt } from "@packages/core/queries/search/describeMatches";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { useColors } from "../../theme/Theme";
 import { RowGlyph } from "../common/RowGlyph";
 import { Text } from "../common/Text";
-import { MarkedText } from "./MarkedText";
+import { HighlightedText } from "./HighlightedText";
 
 const GLYPHS = { notes: "notes", photo: "scan", proofPhoto: "scan", voiceMemo: "sound" } as const;
 
 export function ExcerptLine({ excerpt: { source, pieces } }: { excerpt: Excerpt }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { muted } = useColors();
   return (
     <View className="mt-1 flex-row gap-1.5">
@@ -18,7 +18,7 @@ export function ExcerptLine({ excerpt: { source, pieces } }: { excerpt: Excerpt 
         <RowGlyph name={GLYPHS[source]} color={muted} size={16} />
       </View>
       <Text size="detail" tone="muted" numberOfLines={2} className="flex-1">
-        <MarkedText pieces={pieces} />
+        <HighlightedText pieces={pieces} />
       </Text>
     </View>
   );

@@ -1,13 +1,13 @@
 import { type ComponentType, memo } from "react";
 
-import type { FoundTask } from "@packages/core/search/describeMatches";
-import type { SearchResult } from "@packages/core/search/searchQuery";
-import type { Wording } from "@packages/core/settings/wording";
+import type { FoundTask } from "@packages/core/queries/search/describeMatches";
+import type { SearchResult } from "@packages/core/queries/search/searchQuery";
 import type { Moment } from "@packages/domain/time/timeZone";
+import type { Translator } from "@packages/i18n/translator";
 import SearchX from "lucide-react-native/icons/search-x";
 
 import { useNow } from "../../hooks/useNow";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { EmptyState } from "../common/EmptyState";
 import { LongList } from "../common/LongList";
 import { SectionLabel } from "../common/SectionLabel";
@@ -16,13 +16,13 @@ import { TaskRow } from "../task/TaskRow";
 type Props = {
   result: SearchResult | undefined;
   showMore(): void;
-  headingOf(task: FoundTask, wording: Wording, now: Moment): string;
+  headingOf(task: FoundTask, translator: Translator, now: Moment): string;
   /** Shown when nothing is typed and nothing is listed. */
   blank: ComponentType;
 };
 
 function NothingFound() {
-  const { t } = useWording();
+  const { t } = useTranslator();
   return (
     <EmptyState icon={SearchX} title={t("search.nothingTitle")} body={t("search.nothingBody")} />
   );
@@ -30,7 +30,7 @@ function NothingFound() {
 
 /** Memoised, so that a keystroke draws the list once, when its answer arrives. */
 export const FoundTasks = memo(function FoundTasks({ result, showMore, headingOf, blank }: Props) {
-  const wording = useWording();
+  const translator = useTranslator();
   const now = useNow();
 
   if (!result) return null;
@@ -41,10 +41,10 @@ export const FoundTasks = memo(function FoundTasks({ result, showMore, headingOf
       keyExtractor={(task) => task.id}
       renderItem={({ item, index }) => {
         const above = result.tasks[index - 1];
-        const heading = headingOf(item, wording, now);
+        const heading = headingOf(item, translator, now);
         return (
           <>
-            {(!above || headingOf(above, wording, now) !== heading) && (
+            {(!above || headingOf(above, translator, now) !== heading) && (
               <SectionLabel label={heading} />
             )}
             <TaskRow task={item} now={now} />

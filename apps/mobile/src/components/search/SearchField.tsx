@@ -2,7 +2,7 @@ import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
 import { Input } from "../common/Input";
@@ -17,7 +17,7 @@ type Props = {
 };
 
 export function SearchField(props: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   return (
     <View className="mx-4 mb-1 flex-row items-center gap-3 rounded-md border border-line bg-card pl-3.5">
       <Icon as={Search} tone="muted" />

@@ -1,8 +1,8 @@
-import type { FoundTask } from "@packages/core/search/describeMatches";
-import type { Wording } from "@packages/core/settings/wording";
+import type { FoundTask } from "@packages/core/queries/search/describeMatches";
+import type { Translator } from "@packages/i18n/translator";
 import ScanSearch from "lucide-react-native/icons/scan-search";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { EmptyState } from "../common/EmptyState";
 import { Screen } from "../common/Screen";
 import { StackHeader } from "../common/StackHeader";
@@ -10,18 +10,18 @@ import { FoundTasks } from "./FoundTasks";
 import { SearchField } from "./SearchField";
 import { useSearch } from "./useSearch";
 
-const statusOf = ({ status }: FoundTask, { t }: Wording) =>
+const statusOf = ({ status }: FoundTask, { t }: Translator) =>
   t(status === "open" ? "search.toDo" : "task.done");
 
 function NothingTyped() {
-  const { t } = useWording();
+  const { t } = useTranslator();
   return (
     <EmptyState icon={ScanSearch} title={t("search.blankTitle")} body={t("search.blankBody")} />
   );
 }
 
 export function SearchScreen() {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { query, changeQuery, ...found } = useSearch(["open", "done"], []);
   return (
     <Screen>

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { type SearchScope, searchTasks } from "@packages/core/search/searchQuery";
+import { type SearchScope, searchTasks } from "@packages/core/queries/search/searchQuery";
 import { searchWords } from "@packages/domain/search/foldText";
 
 import { useLatestCallback } from "../../hooks/useLatestCallback";

@@ -11,7 +11,7 @@ import UserX from "lucide-react-native/icons/user-x";
 import Watch from "lucide-react-native/icons/watch";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { EmptyState } from "../common/EmptyState";
 import { Row, RowCard } from "../common/Row";
 import { Screen } from "../common/Screen";
@@ -43,7 +43,7 @@ const SECTIONS = [
 ] as const;
 
 export function AboutScreen() {
-  const { t } = useWording();
+  const { t } = useTranslator();
   return (
     <Screen>
       <StackHeader title={t("settings.about.title")} />

@@ -1,4 +1,4 @@
-import type { Setting } from "@packages/core/settings/setting";
+import type { Setting } from "@packages/core/rows/settings/setting";
 import type { LucideIcon } from "lucide-react-native";
 
 import { useSetting } from "../../hooks/useSetting";

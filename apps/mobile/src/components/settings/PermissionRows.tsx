@@ -9,7 +9,7 @@ import Mic from "lucide-react-native/icons/mic";
 import Speech from "lucide-react-native/icons/speech";
 
 import { usePermission } from "../../hooks/usePermission";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Row } from "../common/Row";
 import { attempt } from "../common/toast";
 
@@ -24,7 +24,7 @@ const ICONS: Record<PermissionKind, LucideIcon> = {
 };
 
 function PermissionRow({ kind }: { kind: PermissionKind }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { state, request, openSettings } = usePermission(kind);
   // The system's settings list a permission only once it has been asked for.
   const change = state === "unasked" ? () => attempt(request) : openSettings;

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
-import { readReminderSettings } from "@packages/core/reminder/reminderSettings";
-import { appearanceSetting, languageSetting } from "@packages/core/settings/displaySettings";
+import { readReminderSettings } from "@packages/core/rows/reminder/reminderSettings";
+import { appearanceSetting, languageSetting } from "@packages/core/rows/settings/displaySettings";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Languages from "lucide-react-native/icons/languages";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
@@ -9,7 +9,7 @@ import SunMoon from "lucide-react-native/icons/sun-moon";
 import { View } from "react-native";
 
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { BackupSettingsRow } from "../backup/BackupSettingsRow";
 import { Icon } from "../common/Icon";
@@ -18,11 +18,11 @@ import { Screen } from "../common/Screen";
 import { ScreenBody } from "../common/ScreenBody";
 import { SectionLabel } from "../common/SectionLabel";
 import { StackHeader } from "../common/StackHeader";
-import { GlanceSettingsRows } from "../glance/GlanceSettingsRows";
 import { ProSettingsCard } from "../pro/ProSettingsCard";
 import { usePro } from "../pro/usePro";
 import { ReminderSettingsRows } from "../reminder/ReminderSettingsRows";
 import { SyncSettingsRow } from "../sync/SyncSettingsRow";
+import { WidgetSettingsRows } from "../widget/WidgetSettingsRows";
 import { ChoiceSettingRow } from "./ChoiceSettingRow";
 import { PermissionRows } from "./PermissionRows";
 import { StorageRow } from "./StorageRow";
@@ -35,7 +35,7 @@ const Section = ({ label, children }: { label: string; children: ReactNode }) =>
 );
 
 function Sections() {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { isPro } = usePro();
   const reminders = useLiveQuery(readReminderSettings);
   // If these came later, they would move the other rows from under a finger.
@@ -65,7 +65,7 @@ function Sections() {
       </Section>
       <Section label={t("settings.beyond")}>
         <SyncSettingsRow />
-        <GlanceSettingsRows />
+        <WidgetSettingsRows />
       </Section>
       <Section label={t("settings.data")}>
         <BackupSettingsRow />
@@ -86,7 +86,7 @@ function Sections() {
 }
 
 export function SettingsScreen() {
-  const { t } = useWording();
+  const { t } = useTranslator();
   return (
     <Screen>
       <StackHeader title={t("today.settings")} />

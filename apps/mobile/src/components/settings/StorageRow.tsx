@@ -1,7 +1,7 @@
 import { formatBytes } from "@packages/i18n/formatBytes";
 import HardDrive from "lucide-react-native/icons/hard-drive";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { Row, Rows } from "../common/Row";
 import { Sheet } from "../common/Sheet";
@@ -11,7 +11,7 @@ import { useStorageUse } from "./useStorageUse";
 
 function StorageSheet() {
   const bytes = useStorageUse();
-  const { t, language } = useWording();
+  const { t, language } = useTranslator();
   return (
     <Sheet title={t("settings.storage.title")} subtitle={t("settings.storage.deletedHint")}>
       <Rows>
@@ -33,7 +33,7 @@ function StorageSheet() {
 }
 
 export function StorageRow() {
-  const { t, language } = useWording();
+  const { t, language } = useTranslator();
   const bytes = useStorageUse();
   return (
     <Row

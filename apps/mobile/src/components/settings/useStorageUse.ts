@@ -1,6 +1,6 @@
 import { useCallback, useState } from "react";
 
-import { type StorageUse, measureStorage } from "@packages/core/settings/storageUse";
+import { type StorageUse, measureStorage } from "@packages/core/services/settings/storageUse";
 
 import { useCore } from "../../hooks/useCore";
 import { useWhileVisible } from "../../hooks/useWhileVisible";

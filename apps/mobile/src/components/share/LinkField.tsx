@@ -5,13 +5,13 @@ import Check from "lucide-react-native/icons/check";
 import Copy from "lucide-react-native/icons/copy";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
 import { attempt } from "../common/toast";
 
 export function LinkField({ url }: { url: string }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const [isCopied, setIsCopied] = useState(false);
   return (
     <View className="flex-row items-center gap-2 rounded-md bg-page py-0.5 pr-1 pl-3.5">

@@ -6,7 +6,7 @@ import Share from "lucide-react-native/icons/share";
 import { View } from "react-native";
 
 import { useCore } from "../../hooks/useCore";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { Sheet } from "../common/Sheet";
@@ -29,7 +29,7 @@ function LinkState({
   stop,
 }: ReturnType<typeof useShareLink> & { listId: string }) {
   const { sharing } = useCore().ports;
-  const { t } = useWording();
+  const { t } = useTranslator();
   const stopButton = { variant: "destructive", label: t("share.stop"), onPress: stop } as const;
 
   if (!serverUrl)
@@ -91,7 +91,7 @@ function LinkState({
 }
 
 export function ShareLinkSheet({ listId }: { listId: string }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const shareLink = useShareLink(listId);
   const { name, link } = shareLink;
   return (

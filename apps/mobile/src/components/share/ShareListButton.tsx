@@ -1,12 +1,12 @@
 import Share from "lucide-react-native/icons/share";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { IconButton } from "../common/IconButton";
 import { openSheet } from "../common/sheets";
 import { ShareLinkSheet } from "./ShareLinkSheet";
 
 export function ShareListButton({ listId }: { listId: string }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   return (
     <IconButton
       icon={Share}

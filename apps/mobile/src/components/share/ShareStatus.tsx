@@ -1,8 +1,8 @@
-import { type LinkStatus, readListLink } from "@packages/core/share/shareQueries";
+import { type LinkStatus, readListLink } from "@packages/core/queries/share/shareQueries";
 import { View } from "react-native";
 
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Text } from "../common/Text";
 
 const DOTS: Record<LinkStatus, string> = {
@@ -14,7 +14,7 @@ const DOTS: Record<LinkStatus, string> = {
 };
 
 export function ShareStatus({ listId }: { listId: string }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const link = useLiveQuery(readListLink, listId);
   if (!link) return null;
   return (

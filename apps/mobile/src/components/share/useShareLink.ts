@@ -1,18 +1,18 @@
-import { listLabel } from "@packages/core/list/listLabel";
-import { findList } from "@packages/core/list/listQueries";
-import { resumeSharing, shareList, stopSharing } from "@packages/core/share/shareCommands";
-import { readListLink } from "@packages/core/share/shareQueries";
+import { resumeSharing, shareList, stopSharing } from "@packages/core/commands/share/shareCommands";
+import { readListLink } from "@packages/core/queries/share/shareQueries";
+import { findList } from "@packages/core/rows/list/listRows";
 import type { Tx } from "@packages/core/store/store";
+import { listLabel } from "@packages/i18n/listLabel";
 
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { confirm } from "../common/confirm";
 import { attempt } from "../common/toast";
 
 export function useShareLink(listId: string) {
   const { store, ports } = useCore();
-  const { t } = useWording();
+  const { t } = useTranslator();
   const list = useLiveQuery(findList, listId);
   const link = useLiveQuery(readListLink, listId);
   const run = (command: (tx: Tx, listId: string) => Promise<unknown>) =>

@@ -1,6 +1,6 @@
 import { memo } from "react";
 
-import { describeFailure } from "@packages/core/refusal";
+import { describeFailure } from "@packages/core/lib/refusal";
 import { type Block, titleErrorOf, valuesOf } from "@packages/domain/split/splitBlocks";
 import type { WallDate } from "@packages/domain/time/wallTime";
 import ArrowUpToLine from "lucide-react-native/icons/arrow-up-to-line";
@@ -9,7 +9,7 @@ import Check from "lucide-react-native/icons/check";
 import UnfoldVertical from "lucide-react-native/icons/unfold-vertical";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Chip, Chips } from "../common/Chip";
 import { FieldError } from "../common/FieldError";
 import { Icon } from "../common/Icon";
@@ -29,7 +29,7 @@ type Props = {
 };
 
 function BlockFields({ block, actions, today, isFirst, showsError }: Props) {
-  const { t, formats } = useWording();
+  const { t, formats } = useTranslator();
   const { id, lines } = block;
   const { title, due } = valuesOf(block);
   const error = showsError && titleErrorOf(block);
@@ -74,36 +74,36 @@ function BlockFields({ block, actions, today, isFirst, showsError }: Props) {
 }
 
 export const BlockCard = memo(function BlockCard(props: Props) {
-  const { t } = useWording();
-  const { id, isMarked } = props.block;
+  const { t } = useTranslator();
+  const { id, isSelected } = props.block;
   const title = valuesOf(props.block).title || t("draft.heading");
 
   return (
     <View
       role="group"
       aria-label={title}
-      className={`mb-2 flex-row items-start rounded-lg border pr-3 ${isMarked ? "border-card bg-card" : "border-faint border-dashed"}`}
+      className={`mb-2 flex-row items-start rounded-lg border pr-3 ${isSelected ? "border-card bg-card" : "border-faint border-dashed"}`}
     >
       <Tap
         role="checkbox"
-        aria-checked={isMarked}
+        aria-checked={isSelected}
         aria-label={title}
         onPress={() => props.actions.toggle(id)}
-        className={`flex-row gap-3 px-3 py-2.5 ${isMarked ? "" : "flex-1"}`}
+        className={`flex-row gap-3 px-3 py-2.5 ${isSelected ? "" : "flex-1"}`}
       >
         <View
-          className={`h-6 w-6 items-center justify-center rounded-sm border-2 ${isMarked ? "border-amber bg-amber" : "border-faint"}`}
+          className={`h-6 w-6 items-center justify-center rounded-sm border-2 ${isSelected ? "border-amber bg-amber" : "border-faint"}`}
         >
-          {isMarked && <Icon as={Check} tone="on-amber" size={16} strokeWidth={3} />}
+          {isSelected && <Icon as={Check} tone="on-amber" size={16} strokeWidth={3} />}
         </View>
-        {!isMarked && (
+        {!isSelected && (
           <Text tone="muted" numberOfLines={2} className="flex-1">
             {title}
           </Text>
         )}
       </Tap>
       {/* The key keeps a recycled row from carrying its keyboard focus over to another block. */}
-      {isMarked && <BlockFields key={id} {...props} />}
+      {isSelected && <BlockFields key={id} {...props} />}
     </View>
   );
 });

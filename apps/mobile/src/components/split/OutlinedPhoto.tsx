@@ -3,7 +3,7 @@ import type { Block } from "@packages/domain/split/splitBlocks";
 import { Pressable, View } from "react-native";
 
 import { useSize } from "../../hooks/useSize";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { oncePerDoubleTap } from "../common/doubleTap";
 import { MediaImage } from "../common/MediaImage";
 import { boxStyle, frameAround } from "../photo/photoLayout";
@@ -24,7 +24,7 @@ type Props = { photo: SplitPhoto; blocks: Block[]; onToggle(id: number): void };
 
 /** The outlines are a shortcut. The list below does the same with full-size, labelled controls. */
 export function OutlinedPhoto({ photo, blocks, onToggle }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { size, onLayout } = useSize();
   const outlined = blocks.filter((block) => boxesOf(block).length > 0);
 
@@ -41,7 +41,7 @@ export function OutlinedPhoto({ photo, blocks, onToggle }: Props) {
               <Pressable
                 tabIndex={-1}
                 onPress={oncePerDoubleTap(() => onToggle(block.id))}
-                className={`absolute -inset-0.5 rounded-xs ${block.isMarked ? "border-2 border-amber bg-highlight" : "border border-faint border-dashed"}`}
+                className={`absolute -inset-0.5 rounded-xs ${block.isSelected ? "border-2 border-amber bg-highlight" : "border border-faint border-dashed"}`}
               />
             </View>
           ))}

@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 
 import Scissors from "lucide-react-native/icons/scissors";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { Button } from "../common/Button";
 import type { DraftState } from "../draft/useDraft";
@@ -10,7 +10,7 @@ import { ProBadge } from "../pro/ProBadge";
 import { usePro } from "../pro/usePro";
 
 export function SplitDraftButton({ state }: { state: DraftState }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { withPro } = usePro();
   const [isWanted, setIsWanted] = useState(false);
   const { status, photo } = state.reading;

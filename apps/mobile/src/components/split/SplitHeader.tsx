@@ -1,7 +1,7 @@
 import ScanText from "lucide-react-native/icons/scan-text";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Banner } from "../common/Banner";
 import { SectionLabel } from "../common/SectionLabel";
 import { Spinner } from "../common/Spinner";
@@ -11,7 +11,7 @@ import type { SplitPhoto } from "./useBlocks";
 import type { Split } from "./useSplit";
 
 function Guidance({ split: { status, blocks, count, actions, readAgain } }: { split: Split }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   if (status === "reading")
     return (
       <View className="flex-row items-center justify-center gap-2 py-8">
@@ -30,12 +30,12 @@ function Guidance({ split: { status, blocks, count, actions, readAgain } }: { sp
       />
     );
   }
-  const areAllMarked = count === blocks.length;
-  const markAll = {
-    label: t(areAllMarked ? "split.markNone" : "split.markAll"),
-    onPress: () => actions.markAll(!areAllMarked),
+  const areAllSelected = count === blocks.length;
+  const selectAll = {
+    label: t(areAllSelected ? "split.selectNone" : "split.selectAll"),
+    onPress: () => actions.selectAll(!areAllSelected),
   };
-  return <SectionLabel label={t("split.hint")} action={markAll} />;
+  return <SectionLabel label={t("split.hint")} action={selectAll} />;
 }
 
 export const SplitHeader = ({ photo, split }: { photo: SplitPhoto; split: Split }) => (

@@ -1,8 +1,8 @@
-import type { SplitBase } from "@packages/core/split/splitPhoto";
+import type { SplitBase } from "@packages/core/commands/split/splitPhoto";
 import Plus from "lucide-react-native/icons/plus";
 
 import { useNow } from "../../hooks/useNow";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import type { ScreenProps } from "../../navigation/routes";
 import { Button } from "../common/Button";
 import { LongList } from "../common/LongList";
@@ -19,7 +19,7 @@ import { useSplit } from "./useSplit";
 export type SplitParams = { photo: SplitPhoto; base: SplitBase };
 
 export function SplitScreen({ route, navigation }: ScreenProps<"Split">) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const today = useNow().date;
   const { photo, base } = route.params;
   // The screen that the photo came from closes too, so that the new tasks are in view.
@@ -53,7 +53,7 @@ export function SplitScreen({ route, navigation }: ScreenProps<"Split">) {
       />
       <ScreenFoot>
         <Button
-          label={count > 0 ? t("pro.create", { count }) : t("split.nothingMarked")}
+          label={count > 0 ? t("pro.create", { count }) : t("split.nothingSelected")}
           disabled={count === 0}
           onPress={split.save}
         />

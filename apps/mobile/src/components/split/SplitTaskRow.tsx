@@ -1,15 +1,15 @@
-import type { Attachment } from "@packages/core/attachment/attachmentTables";
-import type { TaskDetail } from "@packages/core/task/taskDetailQuery";
+import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
+import type { Attachment } from "@packages/core/rows/attachment/attachmentTables";
 import Scissors from "lucide-react-native/icons/scissors";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { Row } from "../common/Row";
 import { ProBadge } from "../pro/ProBadge";
 import { usePro } from "../pro/usePro";
 
 export function SplitTaskRow({ task, photo }: { task: TaskDetail; photo: Attachment }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { withPro } = usePro();
   const split = () => openScreen("Split", { photo, base: { listId: task.listId } });
   return (

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from "react";
 
-import { readPhoto } from "@packages/core/media/readPhoto";
+import { readPhoto } from "@packages/core/services/media/readPhoto";
 import { currentMoment } from "@packages/core/store/store";
 import type { AttachmentDraft } from "@packages/domain/attachment/attachmentSchema";
 import { correctedLines } from "@packages/domain/split/correctedLines";
@@ -66,8 +66,9 @@ export function useBlocks(photo: SplitPhoto) {
       add: () => change(addBlock),
       join: (id: number) => change((all) => joinWithAbove(all, id, context)),
       separate: (id: number) => change((all) => separateLines(all, id, context)),
-      toggle: (id: number) => patch(id, ({ isMarked }) => ({ isMarked: !isMarked })),
-      markAll: (isMarked: boolean) => change((all) => all.map((each) => ({ ...each, isMarked }))),
+      toggle: (id: number) => patch(id, ({ isSelected }) => ({ isSelected: !isSelected })),
+      selectAll: (isSelected: boolean) =>
+        change((all) => all.map((each) => ({ ...each, isSelected }))),
       edit: (id: number, values: Partial<BlockValues>) =>
         patch(id, ({ edits }) => ({ edits: { ...edits, ...values } })),
     };

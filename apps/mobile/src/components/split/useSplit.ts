@@ -1,6 +1,6 @@
 import { useMemo, useRef, useState } from "react";
 
-import { type SplitBase, splitPhoto } from "@packages/core/split/splitPhoto";
+import { type SplitBase, splitPhoto } from "@packages/core/commands/split/splitPhoto";
 import { INBOX_ID } from "@packages/domain/list/builtIns";
 import { type Block, partsOf, titleErrorOf } from "@packages/domain/split/splitBlocks";
 import type { FlashListRef } from "@shopify/flash-list";
@@ -10,7 +10,7 @@ import { useKeptWork } from "../../hooks/useKeptWork";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useOnLeave } from "../../hooks/useOnLeave";
 import { useSingleRun } from "../../hooks/useSingleRun";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { showCreated } from "../pro/showCreated";
 import { type SplitPhoto, useBlocks } from "./useBlocks";
 
@@ -18,7 +18,7 @@ export type Split = ReturnType<typeof useSplit>;
 
 export function useSplit(photo: SplitPhoto, base: SplitBase, onSaved: () => void) {
   const core = useCore();
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { run } = useSingleRun();
   const list = useRef<FlashListRef<Block>>(null);
   const { isTouched, resume, ...state } = useBlocks(photo);
@@ -49,7 +49,7 @@ export function useSplit(photo: SplitPhoto, base: SplitBase, onSaved: () => void
   });
 
   async function save() {
-    const index = blocks.findIndex((block) => block.isMarked && titleErrorOf(block));
+    const index = blocks.findIndex((block) => block.isSelected && titleErrorOf(block));
     if (index >= 0) {
       setHasTried(true);
       return void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
@@ -62,6 +62,6 @@ export function useSplit(photo: SplitPhoto, base: SplitBase, onSaved: () => void
     showCreated(core, taskIds);
   }
 
-  const count = blocks.filter((block) => block.isMarked).length;
+  const count = blocks.filter((block) => block.isSelected).length;
   return { ...state, list, count, listId, setListId, hasTried, save: () => run(save) };
 }

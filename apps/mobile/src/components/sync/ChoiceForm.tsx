@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 
-import type { Collection } from "@packages/platform/organizer";
+import type { Collection } from "@packages/platform/systemCalendar";
 import Info from "lucide-react-native/icons/info";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Banner } from "../common/Banner";
 import { ChoiceRow } from "../common/ChoiceRow";
 import { Rows } from "../common/Row";
@@ -29,7 +29,7 @@ const Swatch = ({ colorHex }: { colorHex?: string }) => (
 );
 
 export function ChoiceForm(props: ChoiceProps) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { kind, saved, collections } = props;
   const { choice, isEmpty, preview, toggleRead, writeTo, save } = useChoiceForm(props);
   const counts = preview.value;

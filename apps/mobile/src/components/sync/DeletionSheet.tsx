@@ -1,12 +1,15 @@
 import { useState } from "react";
 
-import { type DeletionQuestion, answerDeletion } from "@packages/core/sync/deletionQuestions";
+import {
+  type DeletionQuestion,
+  answerDeletion,
+} from "@packages/core/services/sync/deletionQuestions";
 import type { Translate } from "@packages/i18n/translate";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 
 import { useCore } from "../../hooks/useCore";
 import { useNow } from "../../hooks/useNow";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Row, Rows } from "../common/Row";
 import { Sheet } from "../common/Sheet";
 import { SheetButtons } from "../common/SheetButtons";
@@ -25,7 +28,7 @@ export const questionTitle = ({ kind, state, entries }: DeletionQuestion, t: Tra
   });
 
 export function DeletionSheet({ question }: { question: DeletionQuestion }) {
-  const { t, formats } = useWording();
+  const { t, formats } = useTranslator();
   const { store, runner } = useCore();
   const { kind, state, entries } = question;
   const today = useNow().date;

@@ -1,15 +1,15 @@
 import { useEffect, useState } from "react";
 
-import { switchSyncOff } from "@packages/core/sync/syncChoice";
-import { readSyncSummary } from "@packages/core/sync/syncQueries";
-import type { SyncProgress } from "@packages/core/sync/syncReconciler";
+import { switchSyncOff } from "@packages/core/commands/sync/chooseSync";
+import { readSyncSummary } from "@packages/core/queries/sync/syncQueries";
+import type { SyncProgress } from "@packages/core/services/sync/syncReconciler";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { View } from "react-native";
 
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useSingleRun } from "../../hooks/useSingleRun";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { ProgressBar } from "../common/ProgressBar";
@@ -21,7 +21,7 @@ const SHOWN_FROM = 20;
 
 /** "Sync now", or the progress of a large sync. */
 export function SyncActivity() {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { store, runner, reconcilers } = useCore();
   const summary = useLiveQuery(readSyncSummary);
   const { run, isBusy } = useSingleRun();

@@ -1,4 +1,4 @@
-import type { SyncChoice } from "@packages/core/sync/syncChoice";
+import type { SyncChoice } from "@packages/core/rows/sync/syncChoice";
 import { DAYS_AHEAD } from "@packages/domain/sync/syncWindow";
 import type { SyncKind } from "@packages/domain/sync/systemItem";
 import { momentAt } from "@packages/domain/time/timeZone";
@@ -7,7 +7,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 
 import { useCore } from "../../hooks/useCore";
 import { useNow } from "../../hooks/useNow";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Banner } from "../common/Banner";
 import { Icon } from "../common/Icon";
 import { Row, RowCard } from "../common/Row";
@@ -20,8 +20,8 @@ import { useSyncCard } from "./useSyncCard";
 type ChosenProps = { kind: SyncKind; choice: SyncChoice; onPress(): void };
 
 function ChosenRows({ kind, choice: { readIds, writeId }, onPress }: ChosenProps) {
-  const { t } = useWording();
-  const collections = useAnswer(useCore().ports.organizer[kind].collections).value;
+  const { t } = useTranslator();
+  const collections = useAnswer(useCore().ports.systemCalendar[kind].collections).value;
   const namesOf = (ids: (string | null)[]) =>
     collections &&
     (collections.flatMap(({ id, name }) => (ids.includes(id) ? name : [])).join(", ") ||
@@ -37,7 +37,7 @@ function ChosenRows({ kind, choice: { readIds, writeId }, onPress }: ChosenProps
 }
 
 export function SyncCard({ kind }: { kind: SyncKind }) {
-  const { t, formats } = useWording();
+  const { t, formats } = useTranslator();
   const now = useNow();
   const card = useSyncCard(kind);
   if (!card) return null;

@@ -1,7 +1,7 @@
 import CalendarOff from "lucide-react-native/icons/calendar-off";
 
 import { useCore } from "../../hooks/useCore";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Banner } from "../common/Banner";
 import { Sheet } from "../common/Sheet";
 import { Spinner } from "../common/Spinner";
@@ -10,8 +10,10 @@ import { useAnswer } from "./useAnswer";
 import type { ChoiceProps } from "./useChoiceForm";
 
 function Content(props: Omit<ChoiceProps, "collections">) {
-  const { t } = useWording();
-  const { value, hasFailed, retry } = useAnswer(useCore().ports.organizer[props.kind].collections);
+  const { t } = useTranslator();
+  const { value, hasFailed, retry } = useAnswer(
+    useCore().ports.systemCalendar[props.kind].collections,
+  );
   if (value?.length) return <ChoiceForm {...props} collections={value} />;
   if (!value && !hasFailed) return <Spinner />;
   return (
@@ -24,7 +26,7 @@ function Content(props: Omit<ChoiceProps, "collections">) {
 }
 
 export function SyncChoiceSheet(props: Omit<ChoiceProps, "collections">) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   return (
     <Sheet title={t(`sync.${props.kind}.setUp`)}>
       <Content {...props} />

@@ -1,13 +1,13 @@
-import { readTaskLinks } from "@packages/core/sync/syncQueries";
-import type { TaskDetail } from "@packages/core/task/taskDetailQuery";
+import { readTaskLinks } from "@packages/core/queries/sync/syncQueries";
+import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
 
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Row } from "../common/Row";
 import { SYNC_ICONS } from "./syncIcons";
 
 export function SyncOriginRow({ task }: { task: TaskDetail }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   return useLiveQuery(readTaskLinks, task.id)?.map(({ kind, origin, collectionName, isLocked }) => (
     <Row
       key={kind}

@@ -1,16 +1,16 @@
-import { readSyncSummary } from "@packages/core/sync/syncQueries";
+import { readSyncSummary } from "@packages/core/queries/sync/syncQueries";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { Icon } from "../common/Icon";
 import { Row } from "../common/Row";
 import { ProBadge } from "../pro/ProBadge";
 
 export function SyncSettingsRow() {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const summary = useLiveQuery(readSyncSummary);
   return (
     <Row

@@ -1,9 +1,9 @@
-import { readDeletionQuestion } from "@packages/core/sync/deletionQuestions";
+import { readDeletionQuestion } from "@packages/core/services/sync/deletionQuestions";
 import { SYNC_KINDS } from "@packages/domain/sync/systemItem";
 import Trash from "lucide-react-native/icons/trash";
 
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Banner } from "../common/Banner";
 import { Screen } from "../common/Screen";
 import { ScreenBody } from "../common/ScreenBody";
@@ -15,7 +15,7 @@ import { SyncActivity } from "./SyncActivity";
 import { SyncCard } from "./SyncCard";
 
 export function SyncSettingsScreen() {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const question = useLiveQuery(readDeletionQuestion);
   return (
     <Screen>

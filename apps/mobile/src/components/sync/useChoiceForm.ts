@@ -1,9 +1,10 @@
 import { useCallback, useState } from "react";
 
-import { previewSync } from "@packages/core/sync/previewSync";
-import { type SyncChoice, chooseSync, chosenIds } from "@packages/core/sync/syncChoice";
+import { chooseSync } from "@packages/core/commands/sync/chooseSync";
+import { type SyncChoice, chosenIds } from "@packages/core/rows/sync/syncChoice";
+import { previewSync } from "@packages/core/services/sync/previewSync";
 import type { SyncKind } from "@packages/domain/sync/systemItem";
-import type { Collection } from "@packages/platform/organizer";
+import type { Collection } from "@packages/platform/systemCalendar";
 
 import { useCore } from "../../hooks/useCore";
 import { closeSheet } from "../common/sheets";

@@ -1,20 +1,20 @@
 import { useState } from "react";
 
-import { switchSyncOff } from "@packages/core/sync/syncChoice";
-import { readSyncStatus } from "@packages/core/sync/syncQueries";
+import { switchSyncOff } from "@packages/core/commands/sync/chooseSync";
+import { readSyncStatus } from "@packages/core/queries/sync/syncQueries";
 import type { SyncKind } from "@packages/domain/sync/systemItem";
 
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { usePermission } from "../../hooks/usePermission";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openSheet } from "../common/sheets";
 import { attempt } from "../common/toast";
 import { usePro } from "../pro/usePro";
 import { SyncChoiceSheet } from "./SyncChoiceSheet";
 
 export function useSyncCard(kind: SyncKind) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { store, runner } = useCore();
   const { withPro } = usePro();
   const permission = usePermission(kind);

@@ -1,6 +1,9 @@
 import { useEffect, useRef, useSyncExternalStore } from "react";
 
-import { type DeletionQuestion, readDeletionQuestion } from "@packages/core/sync/deletionQuestions";
+import {
+  type DeletionQuestion,
+  readDeletionQuestion,
+} from "@packages/core/services/sync/deletionQuestions";
 
 import { useCore } from "../../hooks/useCore";
 import { useIsTyping } from "../../hooks/useIsTyping";

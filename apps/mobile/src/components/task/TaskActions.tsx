@@ -1,11 +1,11 @@
-import { restoreTask } from "@packages/core/task/deleteTasks";
-import type { Task } from "@packages/core/task/taskTables";
+import { restoreTask } from "@packages/core/commands/task/deleteTasks";
+import type { Task } from "@packages/core/rows/task/taskTables";
 import Check from "lucide-react-native/icons/check";
 import Clock from "lucide-react-native/icons/clock";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 
 import { useCore } from "../../hooks/useCore";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Button } from "../common/Button";
 import { ButtonRow } from "../common/ButtonRow";
 import { ScreenFoot } from "../common/ScreenFoot";
@@ -16,7 +16,7 @@ import { useCompletion } from "./useCompletion";
 
 export function TaskActions({ task, onFinished }: { task: Task; onFinished(): void }) {
   const { store } = useCore();
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { complete, reopen } = useCompletion();
   const finish = async () => {
     if (await complete(task)) onFinished();

@@ -1,4 +1,4 @@
-import { readTaskDetail } from "@packages/core/task/taskDetailQuery";
+import { readTaskDetail } from "@packages/core/queries/task/taskDetailQuery";
 import { momentAt } from "@packages/domain/time/timeZone";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import SearchX from "lucide-react-native/icons/search-x";
@@ -7,7 +7,7 @@ import { View } from "react-native";
 
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useNow } from "../../hooks/useNow";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import type { ScreenProps } from "../../navigation/routes";
 import { Banner } from "../common/Banner";
 import { EmptyState } from "../common/EmptyState";
@@ -30,7 +30,7 @@ import { TickCircle } from "./TickCircle";
 import { useDeleteTask } from "./useDeleteTask";
 
 export function TaskDetailScreen({ route, navigation }: ScreenProps<"TaskDetail">) {
-  const { t, formats } = useWording();
+  const { t, formats } = useTranslator();
   const now = useNow();
   const task = useLiveQuery(readTaskDetail, route.params.taskId);
   const leave = () => {

@@ -1,15 +1,15 @@
-import { listLabel } from "@packages/core/list/listLabel";
-import type { Wording } from "@packages/core/settings/wording";
-import type { TaskSummary } from "@packages/core/task/taskSummary";
-import { isLate } from "@packages/domain/task/due";
+import type { TaskSummary } from "@packages/core/queries/task/taskSummary";
+import { isLate } from "@packages/domain/due/due";
 import { type Moment, momentAt } from "@packages/domain/time/timeZone";
+import { listLabel } from "@packages/i18n/listLabel";
+import type { Translator } from "@packages/i18n/translator";
 import type { LucideIcon } from "lucide-react-native";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import Camera from "lucide-react-native/icons/camera";
 import Repeat from "lucide-react-native/icons/repeat";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { ListDot } from "../list/ListDot";
@@ -18,7 +18,7 @@ type Props = { task: TaskSummary; now: Moment; isUnderItsDay?: boolean; isInItsL
 
 function describeWhen(
   { task: { completedAt, due }, now, isUnderItsDay }: Props,
-  { formats }: Wording,
+  { formats }: Translator,
 ): string | null {
   if (completedAt !== null) return formats.due(momentAt(completedAt, now.zone), now.date, "short");
   if (!due) return null;
@@ -34,10 +34,10 @@ const Sign = ({ icon, label }: { icon: LucideIcon; label: string }) => (
 
 /** The line under a task's title: its list, when it is due or was done, and how it behaves. */
 export function TaskFacts(props: Props) {
-  const wording = useWording();
-  const { t } = wording;
+  const translator = useTranslator();
+  const { t } = translator;
   const { task, now, isInItsList } = props;
-  const when = describeWhen(props, wording);
+  const when = describeWhen(props, translator);
   const isOpen = task.status === "open";
 
   return (

@@ -1,15 +1,15 @@
-import { type TaskEvent, readHistory } from "@packages/core/task/taskHistory";
+import { type TaskEvent, readHistory } from "@packages/core/rows/task/taskHistory";
 import { type Moment, momentAt } from "@packages/domain/time/timeZone";
 import { View } from "react-native";
 
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { usePaging } from "../../hooks/usePaging";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { SectionLabel } from "../common/SectionLabel";
 import { Text } from "../common/Text";
 
 export function TaskHistory({ taskId, now }: { taskId: string; now: Moment }) {
-  const { t, formats } = useWording();
+  const { t, formats } = useTranslator();
   const { limit, showMore } = usePaging(8);
   const events = useLiveQuery(readHistory, taskId, limit + 1) ?? [];
 

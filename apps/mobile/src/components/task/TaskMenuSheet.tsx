@@ -1,12 +1,12 @@
-import { removeAttachment } from "@packages/core/attachment/attachmentCommands";
-import type { Attachment } from "@packages/core/attachment/attachmentTables";
-import type { TaskDetail } from "@packages/core/task/taskDetailQuery";
+import { removeAttachment } from "@packages/core/commands/attachment/attachmentCommands";
+import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
+import type { Attachment } from "@packages/core/rows/attachment/attachmentTables";
 import Camera from "lucide-react-native/icons/camera";
 import ImageMinus from "lucide-react-native/icons/image-minus";
 import Trash from "lucide-react-native/icons/trash";
 
 import { useCore } from "../../hooks/useCore";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { Row, Rows } from "../common/Row";
 import { Sheet } from "../common/Sheet";
@@ -19,7 +19,7 @@ type Props = { task: TaskDetail; photo: Attachment; onDelete(): void };
 
 export function TaskMenuSheet({ task, photo, onDelete }: Props) {
   const core = useCore();
-  const { t } = useWording();
+  const { t } = useTranslator();
 
   async function removePhoto() {
     closeSheet();

@@ -1,10 +1,10 @@
-import type { TaskDetail } from "@packages/core/task/taskDetailQuery";
-import { isLate } from "@packages/domain/task/due";
+import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
+import { isLate } from "@packages/domain/due/due";
 import type { Moment } from "@packages/domain/time/timeZone";
 import Calendar from "lucide-react-native/icons/calendar";
 import ImagePlus from "lucide-react-native/icons/image-plus";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { Row, RowCard } from "../common/Row";
 import { openSheet } from "../common/sheets";
@@ -18,7 +18,7 @@ import { SyncOriginRow } from "../sync/SyncOriginRow";
 import { useTaskEdit } from "./useTaskEdit";
 
 export function TaskOptions({ task, now }: { task: TaskDetail; now: Moment }) {
-  const { t, formats } = useWording();
+  const { t, formats } = useTranslator();
   const edit = useTaskEdit(task.id);
   const isOpen = task.status === "open";
   const isDeleted = task.status === "deleted";

@@ -1,4 +1,4 @@
-import type { Attachment } from "@packages/core/attachment/attachmentTables";
+import type { Attachment } from "@packages/core/rows/attachment/attachmentTables";
 import { View } from "react-native";
 
 import { MarkupButton } from "../markup/MarkupButton";

@@ -1,7 +1,7 @@
 import { memo } from "react";
 
-import type { Match } from "@packages/core/search/describeMatches";
-import type { TaskSummary } from "@packages/core/task/taskSummary";
+import type { Match } from "@packages/core/queries/search/describeMatches";
+import type { TaskSummary } from "@packages/core/queries/task/taskSummary";
 import type { Moment } from "@packages/domain/time/timeZone";
 import { dequal } from "dequal";
 import Check from "lucide-react-native/icons/check";
@@ -10,7 +10,7 @@ import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { useColors } from "../../theme/Theme";
 import { Icon } from "../common/Icon";
@@ -20,7 +20,7 @@ import { Text } from "../common/Text";
 import { PostponeSheet } from "../due/PostponeSheet";
 import { DragHandle } from "../list/sortable/DragHandle";
 import { ExcerptLine } from "../search/ExcerptLine";
-import { MarkedText } from "../search/MarkedText";
+import { HighlightedText } from "../search/HighlightedText";
 import { TaskFacts } from "./TaskFacts";
 import { TaskTiles } from "./TaskTiles";
 import { TickCircle } from "./TickCircle";
@@ -28,7 +28,7 @@ import { useCompletion } from "./useCompletion";
 import { type Side, useSwipe } from "./useSwipe";
 
 function SwipeHint({ toward }: { toward: Side }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const isDone = toward === "right";
   const tone = isDone ? "inverse" : "on-amber";
   return (
@@ -56,7 +56,7 @@ type Props = {
 };
 
 function SwipeableTaskRow({ task, isMovable, ...placing }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { card } = useColors();
   const { complete, reopen } = useCompletion();
   const isOpen = task.status === "open";
@@ -85,7 +85,7 @@ function SwipeableTaskRow({ task, isMovable, ...placing }: Props) {
           >
             <View className="flex-1">
               <Text weight="medium" numberOfLines={2}>
-                {task.match ? <MarkedText pieces={task.match.title} /> : task.title}
+                {task.match ? <HighlightedText pieces={task.match.title} /> : task.title}
               </Text>
               <TaskFacts task={task} {...placing} />
               {task.match?.excerpts.map((excerpt) => (

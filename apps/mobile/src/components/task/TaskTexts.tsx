@@ -1,17 +1,17 @@
-import { editTask } from "@packages/core/task/editTask";
-import type { Task } from "@packages/core/task/taskTables";
+import { editTask } from "@packages/core/commands/task/editTask";
+import type { Task } from "@packages/core/rows/task/taskTables";
 import { View } from "react-native";
 
 import { useCore } from "../../hooks/useCore";
 import { useSavedText } from "../../hooks/useSavedText";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { FieldError } from "../common/FieldError";
 import { Input } from "../common/Input";
 import { TitleInput } from "./TitleInput";
 
 export function TaskTexts({ task }: { task: Task }) {
   const { store } = useCore();
-  const { t } = useWording();
+  const { t } = useTranslator();
   const title = useSavedText(task.title, (text) =>
     store.write((tx) => editTask(tx, task.id, { title: text })),
   );

@@ -1,13 +1,13 @@
-import type { TaskSummary } from "@packages/core/task/taskSummary";
+import type { TaskSummary } from "@packages/core/queries/task/taskSummary";
 import AudioLines from "lucide-react-native/icons/audio-lines";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Icon } from "../common/Icon";
 import { MediaImage } from "../common/MediaImage";
 
 export function TaskTiles({ task }: { task: TaskSummary }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   return (
     <>
       {task.hasMemo && (

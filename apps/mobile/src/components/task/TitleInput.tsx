@@ -1,9 +1,9 @@
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Input, type InputProps } from "../common/Input";
 
 /** A title wraps as it grows, but Return ends it. */
 export function TitleInput(props: Omit<InputProps, "label">) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   return (
     <Input
       label={t("task.title")}

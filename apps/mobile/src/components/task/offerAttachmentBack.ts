@@ -1,7 +1,7 @@
-import { addAttachment } from "@packages/core/attachment/attachmentCommands";
-import { readAttachments } from "@packages/core/attachment/attachmentRows";
-import type { Attachment } from "@packages/core/attachment/attachmentTables";
-import type { Core } from "@packages/core/core";
+import { addAttachment } from "@packages/core/commands/attachment/attachmentCommands";
+import { readAttachments } from "@packages/core/rows/attachment/attachmentRows";
+import type { Attachment } from "@packages/core/rows/attachment/attachmentTables";
+import type { Core } from "@packages/core/services/core";
 import type { Db } from "@packages/core/store/store";
 import { undoUnlessChanged } from "@packages/core/store/undoUnlessChanged";
 

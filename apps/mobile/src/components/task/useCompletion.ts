@@ -1,19 +1,19 @@
-import { type Tick, undoTick } from "@packages/core/proof/proofCommands";
-import { readNextDue } from "@packages/core/repeat/successor";
+import { type Tick, undoTick } from "@packages/core/commands/proof/proofCommands";
+import { completeTask, reopenTask } from "@packages/core/commands/task/completeTask";
+import { readNextDue } from "@packages/core/queries/repeat/successorQueries";
+import type { Task } from "@packages/core/rows/task/taskTables";
 import { currentMoment } from "@packages/core/store/store";
-import { completeTask, reopenTask } from "@packages/core/task/completeTask";
-import type { Task } from "@packages/core/task/taskTables";
 
 import { buzzSuccess } from "../../device/haptics";
 import { useCore } from "../../hooks/useCore";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { attempt, showToast, showUndo } from "../common/toast";
 
 /** Ticking and unticking, the same on every screen. */
 export function useCompletion() {
   const { store, media, ports } = useCore();
-  const { t, formats } = useWording();
+  const { t, formats } = useTranslator();
 
   function offerUndo(title: string, tick: Tick, nextDue?: Task["due"]): void {
     const { replacedProof } = tick;

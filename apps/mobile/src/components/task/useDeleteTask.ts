@@ -1,15 +1,15 @@
-import { DAYS_IN_RECENTLY_DELETED } from "@packages/core/review/recentlyDeleted";
-import { deleteTasks, restoreTask } from "@packages/core/task/deleteTasks";
-import type { TaskDetail } from "@packages/core/task/taskDetailQuery";
+import { deleteTasks, restoreTask } from "@packages/core/commands/task/deleteTasks";
+import { DAYS_IN_RECENTLY_DELETED } from "@packages/core/queries/review/recentlyDeleted";
+import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
 
 import { useCore } from "../../hooks/useCore";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { confirm } from "../common/confirm";
 import { attempt, showUndo } from "../common/toast";
 
 export function useDeleteTask(onDeleted: () => void) {
   const { store } = useCore();
-  const { t } = useWording();
+  const { t } = useTranslator();
 
   async function askAndDelete(task: TaskDetail) {
     const { title } = task;

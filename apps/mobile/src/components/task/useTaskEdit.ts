@@ -1,4 +1,4 @@
-import { editTask } from "@packages/core/task/editTask";
+import { editTask } from "@packages/core/commands/task/editTask";
 import type { TaskEdit } from "@packages/domain/task/taskSchema";
 
 import { useCore } from "../../hooks/useCore";

@@ -1,18 +1,18 @@
 import { useState } from "react";
 
-import { describeFailure } from "@packages/core/refusal";
+import { describeFailure } from "@packages/core/lib/refusal";
 import { pastedLines } from "@packages/domain/text/pastedLines";
 import Plus from "lucide-react-native/icons/plus";
 import { ScrollView, View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { FieldError } from "../common/FieldError";
 import { IconButton } from "../common/IconButton";
 import { Input } from "../common/Input";
 
 /** Each line of a pasted list becomes an item. */
 export function AddItems({ onAdd }: { onAdd(titles: string[]): Promise<void> }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const [text, setText] = useState("");
   const [error, setError] = useState<string>();
 

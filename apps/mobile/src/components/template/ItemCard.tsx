@@ -1,10 +1,10 @@
-import { listLabel } from "@packages/core/list/listLabel";
-import type { List } from "@packages/core/list/listTables";
+import type { List } from "@packages/core/rows/list/listTables";
 import type { TemplateItem } from "@packages/domain/template/templateSchema";
+import { listLabel } from "@packages/i18n/listLabel";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Card } from "../common/Card";
 import { Icon } from "../common/Icon";
 import { Tap } from "../common/Tap";
@@ -14,7 +14,7 @@ import { ListDot } from "../list/ListDot";
 type Props = { item: TemplateItem & { list: List }; onPress(): void };
 
 export function ItemCard({ item: { title, list, offsetDays, time }, onPress }: Props) {
-  const { t, formats } = useWording();
+  const { t, formats } = useTranslator();
   const day = offsetDays === null ? t("due.none") : t("template.after", { count: offsetDays });
   return (
     <Card className="mb-2">

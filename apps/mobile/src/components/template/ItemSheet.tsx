@@ -1,11 +1,11 @@
 import { useState } from "react";
 
-import { describeFailure } from "@packages/core/refusal";
+import { describeFailure } from "@packages/core/lib/refusal";
 import { type TemplateItem, templateItemSchema } from "@packages/domain/template/templateSchema";
 import Calendar from "lucide-react-native/icons/calendar";
 
 import { useSingleRun } from "../../hooks/useSingleRun";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { Field } from "../common/Field";
 import { Rows } from "../common/Row";
 import { Sheet } from "../common/Sheet";
@@ -22,7 +22,7 @@ type Props = {
 };
 
 export function ItemSheet({ item, onSave, onRemove }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { run } = useSingleRun();
   const [edited, setEdited] = useState(item);
   const [hasDate, setHasDate] = useState(item.offsetDays !== null);

@@ -1,12 +1,12 @@
 import { useState } from "react";
 
-import { describeFailure } from "@packages/core/refusal";
-import { createTemplate } from "@packages/core/template/templateCommands";
+import { createTemplate } from "@packages/core/commands/template/templateCommands";
+import { describeFailure } from "@packages/core/lib/refusal";
 import { templateNameSchema } from "@packages/domain/template/templateSchema";
 
 import { useCore } from "../../hooks/useCore";
 import { useSingleRun } from "../../hooks/useSingleRun";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { Field } from "../common/Field";
 import { Sheet } from "../common/Sheet";
@@ -14,7 +14,7 @@ import { SheetButtons } from "../common/SheetButtons";
 
 export function NewTemplateSheet() {
   const { store } = useCore();
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { run } = useSingleRun();
   const [name, setName] = useState("");
   const [hasTried, setHasTried] = useState(false);

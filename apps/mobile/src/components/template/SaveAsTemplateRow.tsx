@@ -1,10 +1,10 @@
-import { listLabel } from "@packages/core/list/listLabel";
-import { requireList } from "@packages/core/list/listQueries";
-import { saveListAsTemplate } from "@packages/core/template/templateCommands";
+import { saveListAsTemplate } from "@packages/core/commands/template/templateCommands";
+import { requireList } from "@packages/core/rows/list/listRows";
+import { listLabel } from "@packages/i18n/listLabel";
 import CopyPlus from "lucide-react-native/icons/copy-plus";
 
 import { useCore } from "../../hooks/useCore";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { Row } from "../common/Row";
 import { closeAllSheets } from "../common/sheets";
@@ -14,7 +14,7 @@ import { usePro } from "../pro/usePro";
 
 export function SaveAsTemplateRow({ listId }: { listId: string }) {
   const { store } = useCore();
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { withPro } = usePro();
 
   async function save() {

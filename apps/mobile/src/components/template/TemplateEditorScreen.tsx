@@ -4,7 +4,7 @@ import SearchX from "lucide-react-native/icons/search-x";
 import Trash from "lucide-react-native/icons/trash";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import type { ScreenProps } from "../../navigation/routes";
 import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
@@ -28,7 +28,7 @@ import { useTemplateEditor } from "./useTemplateEditor";
 export type TemplateEditorParams = { templateId: string };
 
 export function TemplateEditorScreen({ route, navigation }: ScreenProps<"TemplateEditor">) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { isPro, withPro } = usePro();
   const { templateId } = route.params;
   const { template, name, ...editor } = useTemplateEditor(templateId, () => navigation.goBack());

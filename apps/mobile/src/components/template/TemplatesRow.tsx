@@ -1,8 +1,8 @@
-import { readTemplates } from "@packages/core/template/templateQueries";
+import { readTemplates } from "@packages/core/queries/template/templateQueries";
 import CopyPlus from "lucide-react-native/icons/copy-plus";
 
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { Row } from "../common/Row";
 import { ProBadge } from "../pro/ProBadge";
@@ -11,7 +11,7 @@ import { usePro } from "../pro/usePro";
 const open = () => openScreen("Templates");
 
 export function TemplatesRow() {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { withPro } = usePro();
   // Templates stay visible after a refund.
   const hasAny = useLiveQuery(readTemplates, 1)?.length === 1;

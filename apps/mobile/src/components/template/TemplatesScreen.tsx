@@ -1,11 +1,14 @@
-import { type TemplateSummary, readTemplates } from "@packages/core/template/templateQueries";
+import {
+  type TemplateSummary,
+  readTemplates,
+} from "@packages/core/queries/template/templateQueries";
 import CopyPlus from "lucide-react-native/icons/copy-plus";
 import Plus from "lucide-react-native/icons/plus";
 import { View } from "react-native";
 
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { usePaging } from "../../hooks/usePaging";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
@@ -24,7 +27,7 @@ import { NewTemplateSheet } from "./NewTemplateSheet";
 import { offerTemplate } from "./UseTemplateSheet";
 
 function TemplateCard({ template, onUse }: { template: TemplateSummary; onUse(): void }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { id, name, itemCount } = template;
   return (
     <Card className="mb-2 flex-row flex-wrap items-center justify-end pr-3">
@@ -56,7 +59,7 @@ function TemplateCard({ template, onUse }: { template: TemplateSummary; onUse():
 }
 
 export function TemplatesScreen() {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { withPro } = usePro();
   const { limit, showMore } = usePaging();
   const templates = useLiveQuery(readTemplates, limit);

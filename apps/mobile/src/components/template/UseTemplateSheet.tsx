@@ -1,5 +1,5 @@
-import { applyTemplate } from "@packages/core/template/templateCommands";
-import { findTemplate } from "@packages/core/template/templateQueries";
+import { applyTemplate } from "@packages/core/commands/template/templateCommands";
+import { findTemplate } from "@packages/core/queries/template/templateQueries";
 import { dueOfItem } from "@packages/domain/template/templateSchema";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 
@@ -8,7 +8,7 @@ import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useNow } from "../../hooks/useNow";
 import { usePaging } from "../../hooks/usePaging";
 import { useSingleRun } from "../../hooks/useSingleRun";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { Row, Rows } from "../common/Row";
 import { Sheet } from "../common/Sheet";
@@ -20,7 +20,7 @@ const ROWS_AT_FIRST = 8;
 
 function UseTemplateSheet({ templateId, onUsed }: { templateId: string; onUsed(): void }) {
   const core = useCore();
-  const { t, formats } = useWording();
+  const { t, formats } = useTranslator();
   const today = useNow().date;
   const { run } = useSingleRun();
   const { limit, showMore } = usePaging(ROWS_AT_FIRST);

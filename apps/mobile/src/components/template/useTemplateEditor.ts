@@ -3,21 +3,21 @@ import {
   removeTemplateItem,
   renameTemplate,
   saveTemplateItems,
-} from "@packages/core/template/templateCommands";
-import { readTemplateDetail } from "@packages/core/template/templateQueries";
+} from "@packages/core/commands/template/templateCommands";
+import { readTemplateDetail } from "@packages/core/queries/template/templateQueries";
 import type { TemplateItem, TemplateItemDraft } from "@packages/domain/template/templateSchema";
 import { v4 as newId } from "uuid";
 
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useSavedText } from "../../hooks/useSavedText";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { confirm } from "../common/confirm";
 import { attempt, showUndo } from "../common/toast";
 
 export function useTemplateEditor(id: string, onDeleted: () => void) {
   const { store } = useCore();
-  const { t } = useWording();
+  const { t } = useTranslator();
   const template = useLiveQuery(readTemplateDetail, id);
   const name = useSavedText(template?.name ?? "", (text) =>
     store.write((tx) => renameTemplate(tx, id, text)),

@@ -1,16 +1,16 @@
+import { moveOverdueToToday, undoPostpone } from "@packages/core/commands/task/postponeTasks";
+import { readStandings } from "@packages/core/rows/task/taskRows";
 import { undoUnlessChanged } from "@packages/core/store/undoUnlessChanged";
-import { moveOverdueToToday, undoPostpone } from "@packages/core/task/postponeTasks";
-import { readStandings } from "@packages/core/task/taskRows";
 
 import { useCore } from "../../hooks/useCore";
 import { useSingleRun } from "../../hooks/useSingleRun";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { SectionLabel } from "../common/SectionLabel";
 import { showUndo } from "../common/toast";
 
 export function OverdueHeading() {
   const { store } = useCore();
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { run } = useSingleRun();
 
   async function moveAll() {

@@ -1,10 +1,10 @@
-import { listLabel } from "@packages/core/list/listLabel";
 import type { Moment } from "@packages/domain/time/timeZone";
+import { listLabel } from "@packages/i18n/listLabel";
 import Camera from "lucide-react-native/icons/camera";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
@@ -17,7 +17,7 @@ import { OverdueHeading } from "./OverdueHeading";
 import type { TodayItem } from "./todayItems";
 
 export function TodayEntry({ item, now }: { item: TodayItem; now: Moment }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   switch (item.kind) {
     case "task":
       return <TaskRow task={item.task} now={now} isUnderItsDay={item.isUnderItsDay} />;

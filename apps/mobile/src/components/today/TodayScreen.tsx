@@ -2,7 +2,7 @@ import Search from "lucide-react-native/icons/search";
 import Settings from "lucide-react-native/icons/settings";
 import { View } from "react-native";
 
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { usePreloadedTabs } from "../../navigation/usePreloadedTabs";
 import { BackupHint } from "../backup/BackupHint";
@@ -26,7 +26,7 @@ const Notices = () => (
 );
 
 export function TodayScreen() {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { now, items, subtitle, showMore } = useToday();
   usePreloadedTabs(Boolean(items));
   return (

@@ -1,5 +1,5 @@
-import type { TaskSummary } from "@packages/core/task/taskSummary";
-import type { Today } from "@packages/core/today/todayQuery";
+import type { TaskSummary } from "@packages/core/queries/task/taskSummary";
+import type { Today } from "@packages/core/queries/today/todayQuery";
 import type { WallDate } from "@packages/domain/time/wallTime";
 
 type Day = "overdue" | "today" | "tomorrow";

@@ -1,15 +1,15 @@
 import { useMemo } from "react";
 
-import { readToday } from "@packages/core/today/todayQuery";
+import { readToday } from "@packages/core/queries/today/todayQuery";
 
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useNow } from "../../hooks/useNow";
 import { usePaging } from "../../hooks/usePaging";
-import { useWording } from "../../hooks/useWording";
+import { useTranslator } from "../../hooks/useTranslator";
 import { todayItems } from "./todayItems";
 
 export function useToday() {
-  const { t, formats } = useWording();
+  const { t, formats } = useTranslator();
   const now = useNow();
   const { limit, showMore } = usePaging();
   const today = useLiveQuery(readToday, now.date, limit, now.time);

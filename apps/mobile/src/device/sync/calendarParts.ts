@@ -1,6 +1,6 @@
 import { PRESET_COLORS } from "@packages/domain/list/builtIns";
 import { type Instant, MINUTE_MS } from "@packages/domain/time/wallTime";
-import type { Collection } from "@packages/platform/organizer";
+import type { Collection } from "@packages/platform/systemCalendar";
 import type { Alarm, ExpoCalendar } from "expo-calendar";
 
 import { createClock } from "../clock";

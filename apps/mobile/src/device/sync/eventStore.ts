@@ -1,3 +1,4 @@
+import type { Due } from "@packages/domain/due/due";
 import {
   type EventClock,
   type EventTimes,
@@ -5,13 +6,12 @@ import {
   eventDue,
   eventTimes,
 } from "@packages/domain/sync/eventTimes";
-import { patchedNotes, splitMark, withMark } from "@packages/domain/sync/mark";
+import { patchedNotes, splitSyncMark, withSyncMark } from "@packages/domain/sync/syncMark";
 import type { Span } from "@packages/domain/sync/syncWindow";
 import type { SystemItem } from "@packages/domain/sync/systemItem";
-import type { Due } from "@packages/domain/task/due";
 import { instantOf, momentAt } from "@packages/domain/time/timeZone";
 import { MINUTE_MS } from "@packages/domain/time/wallTime";
-import type { ItemStore } from "@packages/platform/organizer";
+import type { ItemStore } from "@packages/platform/systemCalendar";
 import {
   Availability,
   EntityTypes,
@@ -39,7 +39,7 @@ const timesOf = (event: ExpoCalendarEvent): EventTimes => ({
 function itemOf(event: ExpoCalendarEvent, clock = eventClock(), isOneOfMany = false): SystemItem {
   const { id, lastModifiedDate } = event;
   const { start, end, isAllDay } = timesOf(event);
-  const { notes, mark } = splitMark(event.notes ?? "");
+  const { notes, mark } = splitSyncMark(event.notes ?? "");
   const recurs = isOneOfMany || Boolean(event.recurrenceRule || event.isDetached);
   const slot =
     recurs && eventDue(instantFrom(event.originalStartDate ?? event.startDate), isAllDay, clock);
@@ -81,11 +81,13 @@ function timeFields(due: Due, before?: EventTimes) {
 }
 
 // The library spells it "canceled" on Android and "cancelled" on iOS.
-const takesPlace = (event: ExpoCalendarEvent) => !event.status?.startsWith("cancel");
+const isNotCancelled = (event: ExpoCalendarEvent) => !event.status?.startsWith("cancel");
 
 // With no ids, the library would read every calendar.
 const eventsIn = async (ids: string[], { from, to }: Span) =>
-  ids.length === 0 ? [] : (await listEvents(ids, new Date(from), new Date(to))).filter(takesPlace);
+  ids.length === 0
+    ? []
+    : (await listEvents(ids, new Date(from), new Date(to))).filter(isNotCancelled);
 
 export const createEventStore = (): ItemStore => ({
   async collections() {
@@ -108,12 +110,12 @@ export const createEventStore = (): ItemStore => ({
   async search(ids, spans) {
     const events = (await Promise.all(spans.map((span) => eventsIn(ids, span)))).flat();
     return events
-      .filter((event) => splitMark(event.notes ?? "").mark)
+      .filter((event) => splitSyncMark(event.notes ?? "").mark)
       .map((event) => itemOf(event));
   },
   async find(id) {
     const event = await ExpoCalendarEvent.get(id).catch(nullWhen("ERR_EVENT_NOT_FOUND"));
-    return event && takesPlace(event) ? itemOf(event) : null;
+    return event && isNotCancelled(event) ? itemOf(event) : null;
   },
   async hasInvitees(id) {
     const event = await ExpoCalendarEvent.get(id);
@@ -125,7 +127,7 @@ export const createEventStore = (): ItemStore => ({
   },
   async create(collectionId, { title, notes, due }, mark) {
     const calendar = await ExpoCalendar.get(collectionId);
-    const details = { title, notes: withMark(notes, mark), ...(due && timeFields(due)) };
+    const details = { title, notes: withSyncMark(notes, mark), ...(due && timeFields(due)) };
     return itemOf(
       await calendar.createEvent({ ...details, alarms: [], availability: Availability.FREE }),
     );

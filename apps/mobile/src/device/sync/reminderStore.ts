@@ -1,9 +1,9 @@
-import { markText, patchedNotes, splitMark } from "@packages/domain/sync/mark";
+import type { Due } from "@packages/domain/due/due";
+import { patchedNotes, splitSyncMark, syncMarkText } from "@packages/domain/sync/syncMark";
 import type { ItemValues, SystemItem } from "@packages/domain/sync/systemItem";
-import type { Due } from "@packages/domain/task/due";
 import { instantOf, momentAt } from "@packages/domain/time/timeZone";
 import type { Instant } from "@packages/domain/time/wallTime";
-import type { ItemStore } from "@packages/platform/organizer";
+import type { ItemStore } from "@packages/platform/systemCalendar";
 import { EntityTypes, ExpoCalendarReminder, ReminderStatus, getCalendars } from "expo-calendar";
 
 import { alarmTimes, collectionOf, currentZone, instantFrom, nullWhen } from "./calendarParts";
@@ -35,7 +35,7 @@ function itemOf(reminder: ExpoCalendarReminder, zone = currentZone()): SystemIte
       due: dueOf(reminder, dueAt, zone),
       isDone: reminder.completed === true,
     },
-    mark: splitMark(reminder.url ?? "").mark,
+    mark: splitSyncMark(reminder.url ?? "").mark,
     createdAt: optionalInstant(reminder.creationDate),
     editedAt: optionalInstant(reminder.lastModifiedDate),
     completedAt: optionalInstant(reminder.completionDate),
@@ -90,7 +90,12 @@ export const createReminderStore = (): ItemStore => ({
     const [list] = await listsWith([collectionId]);
     if (!list) throw new Error(`There is no list of reminders with the id ${collectionId}`);
     return itemOf(
-      await list.createReminder({ title, notes, url: markText(mark), ...(due && dueFields(due)) }),
+      await list.createReminder({
+        title,
+        notes,
+        url: syncMarkText(mark),
+        ...(due && dueFields(due)),
+      }),
     );
   },
   async update(id, { isDone, due, repeat, ...texts }) {

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { useWording } from "../../../hooks/useWording";
+import { useTranslator } from "../../../hooks/useTranslator";
 import { useColors } from "../../../theme/Theme";
 import { RowGlyph } from "../../common/RowGlyph";
 import { Tap } from "../../common/Tap";
@@ -15,7 +15,7 @@ const START_DISTANCE = 4;
 
 /** Drag it to move its row; a tap offers the same moves as buttons. */
 export function DragHandle({ id, name }: { id: string; name: string }) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { faint } = useColors();
   const sorting = use(SortingContext);
   if (!sorting) throw new Error("DragHandle needs a SortableList above it");

@@ -3,7 +3,7 @@ import ArrowDownToLine from "lucide-react-native/icons/arrow-down-to-line";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import ArrowUpToLine from "lucide-react-native/icons/arrow-up-to-line";
 
-import { useWording } from "../../../hooks/useWording";
+import { useTranslator } from "../../../hooks/useTranslator";
 import { Row, Rows } from "../../common/Row";
 import { Sheet } from "../../common/Sheet";
 import { closeSheet } from "../../common/sheets";
@@ -11,7 +11,7 @@ import { closeSheet } from "../../common/sheets";
 type Props = { name: string; position: number; count: number; onMove(to: number): void };
 
 export function MoveSheet({ name, position, count, onMove }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const moves = [
     { key: "top", icon: ArrowUpToLine, to: 0 },
     { key: "up", icon: ArrowUp, to: Math.max(position - 1, 0) },

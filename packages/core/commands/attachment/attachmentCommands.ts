@@ -1,0 +1,66 @@
+import {
+  type AttachmentDraft,
+  attachmentDraftSchema,
+} from "@packages/domain/attachment/attachmentSchema";
+import { and, eq } from "drizzle-orm";
+
+import { insertAttachments } from "../../rows/attachment/attachmentRows";
+import { attachments } from "../../rows/attachment/attachmentTables";
+import { recordChanges } from "../../rows/task/taskHistory";
+import { requireTask, updateTask } from "../../rows/task/taskRows";
+import type { Tx } from "../../store/store";
+
+type AttachmentEdit = Partial<Omit<AttachmentDraft, "kind">>;
+
+const editSchema = attachmentDraftSchema.omit({ kind: true }).partial();
+
+const touchTask = async (tx: Tx, taskId: string) =>
+  updateTask(tx, await requireTask(tx.db, taskId), {});
+
+/** A task has one photo, one proof photo and any number of memos, so a photo replaces the one before. */
+export async function addAttachment(
+  tx: Tx,
+  taskId: string,
+  input: AttachmentDraft,
+): Promise<string> {
+  const draft = attachmentDraftSchema.parse(input);
+  await touchTask(tx, taskId);
+  if (draft.kind !== "voiceMemo") {
+    await tx.db
+      .delete(attachments)
+      .where(and(eq(attachments.taskId, taskId), eq(attachments.kind, draft.kind)));
+    tx.changed.attachedTexts.add(taskId);
+  }
+  const [id] = await insertAttachments(tx, [{ ...draft, taskId }]);
+  await recordChanges(tx, [{ taskId, change: { kind: `${draft.kind}Added` } }], "app");
+  return id as string;
+}
+
+/**
+ * For text that the app has read or heard by itself, which is no edit of the task. Does nothing
+ * when the attachment is gone: a slow reading may finish after its photo was replaced.
+ */
+export async function fillInAttachment(tx: Tx, id: string, edit: AttachmentEdit) {
+  const [row] = await tx.db
+    .update(attachments)
+    .set(editSchema.parse(edit))
+    .where(eq(attachments.id, id))
+    .returning();
+  if (row) tx.changed.attachedTexts.add(row.taskId);
+  return row;
+}
+
+export async function editAttachment(tx: Tx, id: string, edit: AttachmentEdit): Promise<void> {
+  const row = await fillInAttachment(tx, id, edit);
+  if (row) await touchTask(tx, row.taskId);
+}
+
+export async function removeAttachment(tx: Tx, id: string): Promise<void> {
+  const [row] = await tx.db
+    .delete(attachments)
+    .where(eq(attachments.id, id))
+    .returning({ taskId: attachments.taskId });
+  if (!row) return;
+  tx.changed.attachedTexts.add(row.taskId);
+  await touchTask(tx, row.taskId);
+}

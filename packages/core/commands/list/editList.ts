@@ -1,0 +1,24 @@
+import { isPresetColor } from "@packages/domain/list/builtIns";
+import { type ListDraft, type TaskOrder, listDraftSchema } from "@packages/domain/list/listSchema";
+import { eq } from "drizzle-orm";
+
+import { refusal } from "../../lib/refusal";
+import { requirePro } from "../../queries/pro/proGate";
+import { requireList } from "../../rows/list/listRows";
+import { lists } from "../../rows/list/listTables";
+import type { Tx } from "../../store/store";
+
+export async function editList(tx: Tx, listId: string, edit: Partial<ListDraft>): Promise<void> {
+  const list = await requireList(tx.db, listId);
+  const { name, colorHex } = listDraftSchema.parse({ ...list, ...edit });
+  if (list.isInbox && name !== list.name) throw refusal("lists.inboxStays");
+  // A colour that the list already has outlasts a refund.
+  if (colorHex !== list.colorHex && !isPresetColor(colorHex)) await requirePro(tx.db, "customise");
+  await tx.db.update(lists).set({ name, colorHex }).where(eq(lists.id, listId));
+  if (name !== list.name) tx.changed.lists.add(listId);
+}
+
+export async function setTaskOrder(tx: Tx, listId: string, taskOrder: TaskOrder): Promise<void> {
+  await tx.db.update(lists).set({ taskOrder }).where(eq(lists.id, listId));
+  tx.changed.lists.add(listId);
+}

@@ -1,0 +1,28 @@
+import { catchUpDue, successorSlot } from "@packages/domain/repeat/occurrences";
+import { addDays } from "@packages/domain/time/wallTime";
+
+import { recordChanges } from "../../rows/task/taskHistory";
+import { requireTask, updateTask } from "../../rows/task/taskRows";
+import type { Task } from "../../rows/task/taskTables";
+import type { Tx } from "../../store/store";
+
+type Position = Pick<Task, "due" | "repeatSlot">;
+
+async function moveInSeries(tx: Tx, task: Task, { due, repeatSlot }: Position): Promise<void> {
+  await updateTask(tx, task, { due, repeatSlot });
+  await recordChanges(tx, [{ taskId: task.id, change: { kind: "rescheduled", due } }], "app");
+}
+
+/** Skips the occurrences that are past. Gives the task as it was, for Undo. */
+export async function catchUp(tx: Tx, taskId: string): Promise<Task> {
+  const task = await requireTask(tx.db, taskId);
+  const due = catchUpDue(task, tx.now);
+  if (due && task.status === "open") {
+    const repeatSlot = successorSlot(task, tx.now.date, addDays(due.date, -1));
+    await moveInSeries(tx, task, { due, repeatSlot });
+  }
+  return task;
+}
+
+export const undoCatchUp = async (tx: Tx, before: Task): Promise<void> =>
+  moveInSeries(tx, await requireTask(tx.db, before.id), before);

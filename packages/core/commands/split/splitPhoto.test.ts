@@ -1,0 +1,59 @@
+import { readFile } from "node:fs/promises";
+
+import { partsOf, startBlocks } from "@packages/domain/split/splitBlocks";
+import { DAY_MS } from "@packages/domain/time/wallTime";
+import { expect, it } from "vitest";
+
+import { launchTestApp, relaunch } from "../../../../test/testApp";
+import { unlockPro } from "../../../../test/unlockPro";
+import { readTaskDetail } from "../../queries/task/taskDetailQuery";
+import { tasks } from "../../rows/task/taskTables";
+import { readPhoto } from "../../services/media/readPhoto";
+import { storePhoto } from "../../services/media/storePhoto";
+import { currentMoment } from "../../store/store";
+import { deleteTasks } from "../task/deleteTasks";
+import { splitPhoto } from "./splitPhoto";
+
+async function photographList() {
+  const app = await launchTestApp({ now: "2027-05-15T10:00" });
+  await unlockPro(app);
+  const photo = await storePhoto(app, await app.ports.photos.shoot("- Buy paint\n- Buy brushes"));
+  const context = { now: currentMoment(app.ports.clock), locale: "en-GB" };
+  return { app, photo, parts: partsOf(startBlocks(await readPhoto(app, photo), context)) };
+}
+
+async function eraseAndSweep(app, taskId) {
+  await app.write(async (tx) => deleteTasks(tx, [await readTaskDetail(tx.db, taskId)]));
+  app.runner.stop();
+  app.ports.clock.advance(31 * DAY_MS);
+  const next = await relaunch(app);
+  await next.runner.settle();
+  return next;
+}
+
+it("shares one file, which stays until the last of its tasks is erased", async () => {
+  const { app, photo, parts } = await photographList();
+  const { files } = app.ports;
+  const bytesOf = async (path) => readFile(new URL(await files.uriOf(path)));
+  const before = await bytesOf(photo.filePath);
+  const [paint, brushes] = await app.write((tx) => splitPhoto(tx, photo, parts));
+  expect((await files.list("media")).sort()).toEqual([photo.filePath, photo.thumbnailPath].sort());
+
+  const next = await eraseAndSweep(app, paint);
+  expect(await next.read((db) => readTaskDetail(db, paint))).toBeNull();
+  const kept = await next.read((db) => readTaskDetail(db, brushes));
+  expect(kept.title).toBe("Buy brushes");
+  expect(await bytesOf(kept.photo.filePath)).toEqual(before);
+
+  await eraseAndSweep(next, brushes);
+  expect(await files.list("media")).toEqual([]);
+});
+
+it("saves every task or none", async () => {
+  const { app, photo, parts } = await photographList();
+  const withUntitled = [...parts, { ...parts[0], title: "" }];
+  await expect(app.write((tx) => splitPhoto(tx, photo, withUntitled))).rejects.toThrow(
+    "task.titleEmpty",
+  );
+  expect(await app.read((db) => db.$count(tasks))).toBe(0);
+});

@@ -1,0 +1,95 @@
+import { allDay } from "@packages/domain/due/due";
+import { INBOX_ID } from "@packages/domain/list/builtIns";
+import { NO_REMINDERS } from "@packages/domain/reminder/reminderSet";
+import { firstSeriesDate, slotAt } from "@packages/domain/repeat/seriesDates";
+import type { ChangeSource } from "@packages/domain/task/taskHistory";
+import { type TaskDraft, taskDraftSchema } from "@packages/domain/task/taskSchema";
+import { and, eq, inArray, min } from "drizzle-orm";
+
+import { insertAttachments } from "../../rows/attachment/attachmentRows";
+import { readLists } from "../../rows/list/listRows";
+import { insertReminders } from "../../rows/reminder/reminderRows";
+import { readDefaultReminders } from "../../rows/reminder/reminderSettings";
+import { recordChanges } from "../../rows/task/taskHistory";
+import { insertTasks } from "../../rows/task/taskRows";
+import { tasks } from "../../rows/task/taskTables";
+import { readInBatches } from "../../store/batches";
+import { neighbouringIds } from "../../store/neighbouringIds";
+import type { Db, Tx } from "../../store/store";
+import { requireProForCustom } from "../reminder/replaceReminders";
+
+async function alreadySaved(db: Db, drafts: TaskDraft[]): Promise<Set<string>> {
+  const saved = await readInBatches(
+    drafts.flatMap((draft) => draft.id ?? []),
+    (ids) => db.select({ id: tasks.id }).from(tasks).where(inArray(tasks.id, ids)),
+  );
+  return new Set(saved.map((task) => task.id));
+}
+
+async function topSortIndex(db: Db, listIds: string[]): Promise<number> {
+  const [top] = await db
+    .select({ sortIndex: min(tasks.sortIndex) })
+    .from(tasks)
+    .where(and(inArray(tasks.listId, [...new Set(listIds)]), eq(tasks.status, "open")));
+  return top?.sortIndex ?? 0;
+}
+
+/** Puts the tasks, in order, at the top of their lists. One whose list is gone goes to the Inbox. */
+export async function createTasks(
+  tx: Tx,
+  input: TaskDraft[],
+  source: ChangeSource = "app",
+): Promise<string[]> {
+  const newId = neighbouringIds();
+  const knownLists = new Set((await readLists(tx.db)).map((list) => list.id));
+  const defaults = await readDefaultReminders(tx.db);
+  const drafts = input.map((each) => {
+    const { id = newId(), listId, ...draft } = taskDraftSchema.parse(each);
+    const { repeatRule } = draft;
+    const due = draft.due ?? (repeatRule && allDay(firstSeriesDate(repeatRule, tx.now.date)));
+    // What sync brings in is already announced by the app that it came from.
+    const reminders = draft.reminders ?? (due && source !== "sync" ? defaults : NO_REMINDERS);
+    return { ...draft, id, due, reminders, listId: knownLists.has(listId) ? listId : INBOX_ID };
+  });
+  await requireProForCustom(
+    tx.db,
+    drafts.map((draft) => draft.reminders),
+    defaults,
+  );
+  const saved = await alreadySaved(tx.db, input);
+  const fresh = drafts.filter((draft) => !saved.has(draft.id));
+  const firstIndex =
+    (await topSortIndex(
+      tx.db,
+      fresh.map((draft) => draft.listId),
+    )) - fresh.length;
+
+  await insertTasks(
+    tx,
+    fresh.map((draft, position) => ({
+      ...draft,
+      repeatSlot: draft.repeatRule && draft.due && slotAt(draft.due),
+      sortIndex: firstIndex + position,
+      createdAt: tx.now.instant,
+      updatedAt: tx.now.instant,
+    })),
+  );
+  await insertReminders(tx, fresh);
+  await insertAttachments(
+    tx,
+    fresh.flatMap(({ id, attachments }) =>
+      attachments.map((attachment) => ({ ...attachment, taskId: id })),
+    ),
+  );
+  await recordChanges(
+    tx,
+    fresh.map(({ id }) => ({ taskId: id, change: { kind: "created" } })),
+    source,
+  );
+  return drafts.map((draft) => draft.id);
+}
+
+export async function createTask(tx: Tx, draft: TaskDraft, source?: ChangeSource): Promise<string> {
+  const [id] = await createTasks(tx, [draft], source);
+  return id as string;
+}

@@ -1,0 +1,54 @@
+import { allDay, isSameDue } from "@packages/domain/due/due";
+import { movedSlot } from "@packages/domain/repeat/occurrences";
+import { firstSeriesDate } from "@packages/domain/repeat/seriesDates";
+import type { ChangeSource, TaskChange } from "@packages/domain/task/taskHistory";
+import { type TaskEdit, taskEditSchema } from "@packages/domain/task/taskSchema";
+
+import { readHistory, recordChanges } from "../../rows/task/taskHistory";
+import { requireTask, updateTask } from "../../rows/task/taskRows";
+import type { Task } from "../../rows/task/taskTables";
+import type { Tx } from "../../store/store";
+import { giveDefaultReminders } from "../reminder/giveDefaultReminders";
+import { replaceReminders } from "../reminder/replaceReminders";
+
+/** A new due date or rule moves the whole series. A date that comes from sync brings no reminder. */
+export async function editTask(
+  tx: Tx,
+  taskId: string,
+  input: TaskEdit,
+  source: ChangeSource = "app",
+): Promise<void> {
+  const { reminders, ...edit } = taskEditSchema.parse(input);
+  const task = await requireTask(tx.db, taskId);
+  const patch: Partial<Task> = edit;
+  if (edit.repeatRule && !edit.due && !task.due)
+    patch.due = allDay(firstSeriesDate(edit.repeatRule, tx.now.date));
+  const { title = task.title, listId = task.listId, due = task.due } = patch;
+  const { repeatRule = task.repeatRule } = patch;
+  const isRescheduled = !isSameDue(due, task.due);
+  const isNewRule = JSON.stringify(repeatRule) !== JSON.stringify(task.repeatRule);
+  if (isRescheduled || isNewRule)
+    patch.repeatSlot = repeatRule && due && movedSlot(task.repeatSlot, due);
+  // An event has a date. Without one this is an ordinary task, which can be overdue later on.
+  if (!due) patch.eventMinutes = null;
+
+  const changes: TaskChange[] = [];
+  if (title !== task.title) {
+    // A title is saved as it is typed; the history shows that once.
+    const [last] = await readHistory(tx.db, taskId, 1);
+    if (last?.change.kind !== "renamed" || last.source !== source)
+      changes.push({ kind: "renamed" });
+  }
+  if (listId !== task.listId) changes.push({ kind: "moved" });
+  if (isRescheduled) changes.push({ kind: "rescheduled", due });
+  if (isNewRule) changes.push({ kind: repeatRule ? "repeatSet" : "repeatEnded" });
+
+  await updateTask(tx, task, patch);
+  if (reminders) await replaceReminders(tx, taskId, reminders);
+  else if (due && !task.due && source !== "sync") await giveDefaultReminders(tx, taskId);
+  await recordChanges(
+    tx,
+    changes.map((change) => ({ taskId, change })),
+    source,
+  );
+}

@@ -1,0 +1,126 @@
+import { dueFromText, dueToText } from "@packages/domain/due/due";
+import { INBOX_ID, PRESET_COLORS } from "@packages/domain/list/builtIns";
+import { eq } from "drizzle-orm";
+import { expect, it } from "vitest";
+
+import { launchTestApp } from "../../../../test/testApp";
+import { refundPro, unlockPro } from "../../../../test/unlockPro";
+import { readTemplateDetail, readTemplates } from "../../queries/template/templateQueries";
+import { lists } from "../../rows/list/listTables";
+import { tasks } from "../../rows/task/taskTables";
+import { createList } from "../list/createList";
+import { completeTask } from "../task/completeTask";
+import { createTasks } from "../task/createTasks";
+import { takeBackTasks } from "../task/takeBackTasks";
+import {
+  applyTemplate,
+  createTemplate,
+  deleteTemplate,
+  saveListAsTemplate,
+  saveTemplateItems,
+} from "./templateCommands";
+
+async function launch(now?) {
+  const app = await launchTestApp({ now });
+  await unlockPro(app);
+  const listId = await app.write((tx) =>
+    createList(tx, { name: "Travel", colorHex: PRESET_COLORS.blue }),
+  );
+  const tasksThatAre = async (status) => {
+    const rows = await app.read((db) =>
+      db.select().from(tasks).where(eq(tasks.status, status)).orderBy(tasks.sortIndex),
+    );
+    return rows.map((task) => [task.title, task.due && dueToText(task.due), task.listId]);
+  };
+  const create = (items) => app.write((tx) => createTemplate(tx, "Trip", items));
+  const itemsOf = async (id) => (await app.read((db) => readTemplateDetail(db, id))).items;
+  return { app, listId, tasksThatAre, create, itemsOf };
+}
+
+it("counts days from the local today, and keeps times across a clock change", async () => {
+  const { app, listId, tasksThatAre, create } = await launch("2027-03-27T00:30");
+  const id = await create([
+    { title: "Buy a map", offsetDays: null },
+    { title: "Unpack", offsetDays: 10 },
+    { title: "Check in", listId, offsetDays: 2, time: "08:00" },
+    { title: "Pack" },
+  ]);
+  await app.write((tx) => applyTemplate(tx, id));
+  expect(await tasksThatAre("open")).toEqual([
+    ["Pack", "2027-03-27", INBOX_ID],
+    ["Check in", "2027-03-29T08:00", listId],
+    ["Unpack", "2027-04-06", INBOX_ID],
+    ["Buy a map", null, INBOX_ID],
+  ]);
+});
+
+it("sends a draft whose list is gone to the Inbox", async () => {
+  const { app, listId, tasksThatAre, create, itemsOf } = await launch();
+  const id = await create([{ title: "Pack", listId }]);
+  await app.write(({ db }) => db.delete(lists).where(eq(lists.id, listId)));
+  expect(await itemsOf(id)).toMatchObject([{ list: { isInbox: true } }]);
+  await app.write((tx) => applyTemplate(tx, id));
+  expect(await tasksThatAre("open")).toEqual([["Pack", "2027-01-07", INBOX_ID]]);
+});
+
+it("takes back one use on Undo, except what was ticked", async () => {
+  const { app, tasksThatAre, create } = await launch();
+  const id = await create([{ title: "Pack" }, { title: "Lock up" }]);
+  await app.write((tx) => applyTemplate(tx, id));
+  const again = await app.write((tx) => applyTemplate(tx, id));
+  await app.write((tx) => completeTask(tx, again[0]));
+  await app.write((tx) => takeBackTasks(tx, again));
+  expect(await tasksThatAre("open")).toHaveLength(2);
+  expect(await tasksThatAre("done")).toHaveLength(1);
+});
+
+it("saves a list's open tasks, with the earliest date as the first day", async () => {
+  const { app, listId, itemsOf } = await launch();
+  const save = () => app.write((tx) => saveListAsTemplate(tx, listId, "Travel"));
+  await expect(save()).rejects.toThrow("template.listEmpty");
+
+  const [done] = await app.write((tx) =>
+    createTasks(tx, [
+      { title: "Book", listId, due: dueFromText("2027-01-02") },
+      { title: "Socks", listId },
+      { title: "Check in", listId, due: dueFromText("2027-03-02T08:00") },
+      { title: "Pack", listId, due: dueFromText("2027-02-27") },
+      { title: "Elsewhere" },
+    ]),
+  );
+  await app.write((tx) => completeTask(tx, done));
+  expect(await itemsOf(await save())).toMatchObject([
+    { title: "Pack", listId, offsetDays: 0, time: null },
+    { title: "Check in", listId, offsetDays: 3, time: "08:00" },
+    { title: "Socks", listId, offsetDays: null, time: null },
+  ]);
+});
+
+it("edits an item in its place", async () => {
+  const { app, create, itemsOf } = await launch();
+  const id = await create([{ title: "Pack" }, { title: "Lock up" }]);
+  const [first] = await itemsOf(id);
+  await app.write((tx) => saveTemplateItems(tx, id, [{ ...first, title: "Pack light" }]));
+  expect(await itemsOf(id)).toMatchObject([{ title: "Pack light" }, { title: "Lock up" }]);
+});
+
+it.each([
+  ["template.tooManyItems", Array(501).fill({ title: "Pack" })],
+  ["template.badOffset", [{ title: "Pack", offsetDays: -1 }]],
+  ["task.titleEmpty", [{ title: "Pack" }, { title: " " }]],
+])("refuses with %s, and saves nothing", async (message, items) => {
+  const { app, create } = await launch();
+  await expect(create(items)).rejects.toThrow(message);
+  expect(await app.read((db) => readTemplates(db, 10))).toEqual([]);
+});
+
+it("keeps templates after a refund, and lets them be deleted", async () => {
+  const { app, create } = await launch();
+  const id = await create([{ title: "Pack" }]);
+  await refundPro(app);
+  expect(await app.read((db) => readTemplates(db, 10))).toEqual([
+    { id, name: "Trip", itemCount: 1 },
+  ]);
+  await app.write((tx) => deleteTemplate(tx, id));
+  expect(await app.read((db) => readTemplates(db, 10))).toEqual([]);
+});

@@ -1,7 +1,0 @@
-import type { Ports } from "@packages/platform/ports";
-
-import type { MediaHolds } from "./media/mediaHolds";
-import type { Store } from "./store/store";
-
-/** What work outside a single transaction is handed. */
-export type Core = { ports: Ports; store: Store; media: MediaHolds };

@@ -1,0 +1,24 @@
+const ignore = () => {};
+
+/**
+ * One connection sees its own uncommitted rows, so reads take turns with transactions:
+ * side by side with each other, and never during a write.
+ */
+export function createReadWriteLock() {
+  let lastExclusive = Promise.resolve();
+  let everything = Promise.resolve();
+
+  return {
+    shared<Result>(work: () => Promise<Result>): Promise<Result> {
+      const result = lastExclusive.then(work);
+      everything = Promise.allSettled([everything, result]).then(ignore);
+      return result;
+    },
+    exclusive<Result>(work: () => Promise<Result>): Promise<Result> {
+      const result = everything.then(work);
+      lastExclusive = result.then(ignore, ignore);
+      everything = lastExclusive;
+      return result;
+    },
+  };
+}

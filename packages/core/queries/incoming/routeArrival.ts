@@ -1,0 +1,66 @@
+import { readAppLink } from "@packages/domain/incoming/appLink";
+import { NOTES_MAX } from "@packages/domain/task/taskSchema";
+import { shorten } from "@packages/domain/text/shorten";
+import type { WallDate } from "@packages/domain/time/wallTime";
+import type { Arrival, SharedItem } from "@packages/platform/incoming";
+
+import { refusal } from "../../lib/refusal";
+import type { Db } from "../../store/store";
+import { findOpenInstance } from "../repeat/findOpenInstance";
+
+const MAX_IMAGES = 20;
+const LINK = /\w:\/\/|\w\.[a-z]{2}/i;
+
+export type SharedDraft = { imageUri?: string; text?: string; notes?: string };
+
+export type Route =
+  | { to: "nowhere" | "today" | "capture" }
+  | { to: "drafts"; drafts: SharedDraft[]; skippedCount: number }
+  | { to: "task"; taskId: string }
+  | { to: "proof"; taskId: string; occurrence: WallDate | null };
+
+/** What a title can't hold goes in the notes, so nothing that was shared is lost. */
+function draftOfText(text: string): SharedDraft {
+  if (text.length > NOTES_MAX) throw refusal("incoming.tooLong");
+  if (!text) return {};
+  const fitsTitle = !/[\r\n]/.test(text) && shorten(text) === text && !LINK.test(text);
+  return fitsTitle ? { text } : { text, notes: text };
+}
+
+function routeShare(items: SharedItem[]): Route {
+  const texts = items.flatMap((item) => (item.kind === "text" && item.text.trim()) || []);
+  const imageUris = items.flatMap((item) => (item.kind === "image" ? item.uri : []));
+  if (texts.length + imageUris.length === 0) throw refusal("incoming.unsupported");
+  if (imageUris.length > MAX_IMAGES) throw refusal("incoming.tooManyImages", { max: MAX_IMAGES });
+
+  // Apps often send a link twice: alone, and in a sentence.
+  const text = [...new Set(texts)]
+    .filter((part, _, all) => !all.some((other) => other !== part && other.includes(part)))
+    .join("\n");
+  const ofText = draftOfText(text);
+  return {
+    to: "drafts",
+    drafts: imageUris[0]
+      ? imageUris.map((imageUri) => ({ imageUri, text: ofText.text, notes: ofText.text }))
+      : [ofText],
+    skippedCount: items.filter((item) => item.kind === "unsupported").length,
+  };
+}
+
+async function routeLink(db: Db, url: string): Promise<Route> {
+  const link = readAppLink(url);
+  if (!link) return { to: "nowhere" };
+  if (link.kind === "unknown") throw refusal("incoming.unknownLink");
+  if (link.kind === "new")
+    return { to: "drafts", drafts: [draftOfText(link.text.trim())], skippedCount: 0 };
+  if (!("taskId" in link)) return { to: link.kind };
+
+  const open = await findOpenInstance(db, link.taskId, link.occurrence);
+  return link.kind === "proof" && open
+    ? { to: "proof", taskId: open.id, occurrence: link.occurrence }
+    : { to: "task", taskId: open?.id ?? link.taskId };
+}
+
+/** Which screen a link or a share opens. It is a query: nothing that arrives changes data. */
+export const routeArrival = async (db: Db, arrival: Arrival): Promise<Route> =>
+  arrival.kind === "link" ? routeLink(db, arrival.url) : routeShare(arrival.items);

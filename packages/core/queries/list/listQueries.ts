@@ -1,0 +1,57 @@
+import type { TaskOrder } from "@packages/domain/list/listSchema";
+import type { WallDate } from "@packages/domain/time/wallTime";
+import { type Column, and, count, eq, getTableColumns, sql } from "drizzle-orm";
+
+import { type List, lists } from "../../rows/list/listTables";
+import { shares } from "../../rows/share/shareTables";
+import { tasks } from "../../rows/task/taskTables";
+import type { Db } from "../../store/store";
+import { selectTaskSummaries } from "../task/taskSummary";
+import { toDoBefore } from "../task/toDoBefore";
+
+export const openIn = (listId: string | Column) =>
+  and(eq(tasks.listId, listId), eq(tasks.status, "open"));
+
+/** A task that came from another list can share its `sortIndex`, so both orders break ties. */
+export const ORDER_BY = {
+  manual: sql`${tasks.sortIndex}, ${tasks.due}, ${tasks}.rowid`,
+  due: sql`${tasks.due} nulls last, ${tasks.sortIndex}, ${tasks}.rowid`,
+} satisfies Record<TaskOrder, unknown>;
+
+export type CountedList = List & { openCount: number; overdueCount: number; linkCount: number };
+
+export function readCountedLists(db: Db, today: WallDate): Promise<CountedList[]> {
+  // Counted list by list, each count would walk the overdue tasks of all lists.
+  const overdue = db
+    .select({ listId: tasks.listId, total: count().as("total") })
+    .from(tasks)
+    .where(toDoBefore(today, today))
+    .groupBy(tasks.listId)
+    .as("overdue");
+  return db
+    .select({
+      ...getTableColumns(lists),
+      openCount: db.$count(tasks, openIn(lists.id)),
+      overdueCount: sql<number>`coalesce(${overdue.total}, 0)`,
+      linkCount: db.$count(shares, eq(shares.listId, lists.id)),
+    })
+    .from(lists)
+    .leftJoin(overdue, eq(overdue.listId, lists.id))
+    .orderBy(lists.sortIndex);
+}
+
+export async function readListDetail(db: Db, listId: string, limit: number) {
+  const [list] = await db
+    .select({
+      ...getTableColumns(lists),
+      openCount: db.$count(tasks, openIn(listId)),
+      doneCount: db.$count(tasks, and(eq(tasks.listId, listId), eq(tasks.status, "done"))),
+    })
+    .from(lists)
+    .where(eq(lists.id, listId));
+  if (!list) return null;
+  const open = selectTaskSummaries(db).where(openIn(listId)).orderBy(ORDER_BY[list.taskOrder]);
+  return { ...list, tasks: await open.limit(limit) };
+}
+
+export type ListDetail = NonNullable<Awaited<ReturnType<typeof readListDetail>>>;

@@ -1,0 +1,39 @@
+import { ACTIVE_PLACES_MAX } from "@packages/domain/place/placeSchema";
+import { and, desc, eq, isNull } from "drizzle-orm";
+
+import { findPlace } from "../../rows/place/placeRows";
+import { places, watchedGeofences } from "../../rows/place/placeTables";
+import { tasks } from "../../rows/task/taskTables";
+import type { Db } from "../../store/store";
+
+const RECENT_SHOWN = 5;
+const RECENT_READ = 200;
+
+/** The places of the open tasks that are due soonest. The cross join has SQLite start from places. */
+export const readActivePlaces = (db: Db) =>
+  db
+    .select({ taskId: places.taskId, lat: places.lat, lon: places.lon, radiusM: places.radiusM })
+    .from(places)
+    .crossJoin(tasks)
+    .where(and(eq(tasks.id, places.taskId), eq(tasks.status, "open")))
+    .orderBy(isNull(tasks.due), tasks.due, places.savedAt, places.taskId)
+    .limit(ACTIVE_PLACES_MAX);
+
+export async function readPlace(db: Db, taskId: string) {
+  const place = await findPlace(db, taskId);
+  if (!place) return null;
+  const [active, [geofence]] = await Promise.all([
+    readActivePlaces(db),
+    db.select().from(watchedGeofences).where(eq(watchedGeofences.taskId, taskId)),
+  ]);
+  const isWaiting = !active.some((each) => each.taskId === taskId);
+  return { ...place, isWaiting, isRefused: geofence?.isRefused ?? false };
+}
+
+/** The newest place of each name. */
+export async function readRecentPlaces(db: Db) {
+  const newest = await db.select().from(places).orderBy(desc(places.savedAt)).limit(RECENT_READ);
+  return newest
+    .filter((place) => place === newest.find(({ label }) => label === place.label))
+    .slice(0, RECENT_SHOWN);
+}

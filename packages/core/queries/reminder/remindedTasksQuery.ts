@@ -1,0 +1,78 @@
+import { allDay } from "@packages/domain/due/due";
+import { PENDING_MAX } from "@packages/domain/reminder/planAlerts";
+import type { RemindedTask } from "@packages/domain/reminder/taskAlerts";
+import { type WallDate, addDays } from "@packages/domain/time/wallTime";
+import { type SQL, and, eq, gt, gte, isNotNull, lt, or } from "drizzle-orm";
+
+import { reminders, snoozes } from "../../rows/reminder/reminderTables";
+import { snoozeColumns, snoozeOfTask } from "../../rows/reminder/snoozeRows";
+import { liveSuccessorId } from "../../rows/task/taskRows";
+import { type Task, tasks } from "../../rows/task/taskTables";
+import type { Db } from "../../store/store";
+
+export type TaskToRemind = RemindedTask & Pick<Task, "id" | "title" | "requireProof">;
+
+const isOpen = eq(tasks.status, "open");
+const reminderOfTask = eq(reminders.taskId, tasks.id);
+
+const selectRemindedDues = (db: Db, condition?: SQL) =>
+  db
+    .select({ due: tasks.due })
+    .from(tasks)
+    .innerJoin(reminders, reminderOfTask)
+    .where(and(isOpen, condition))
+    .orderBy(tasks.due)
+    .limit(1);
+
+export const hasReminders = async (db: Db): Promise<boolean> =>
+  (await selectRemindedDues(db, isNotNull(tasks.due))).length > 0;
+
+/** The day by which main reminders alone overfill every slot, if there is one. */
+async function findFullDay(db: Db, today: WallDate): Promise<WallDate | undefined> {
+  const isComing = and(gte(tasks.due, allDay(addDays(today, 1))), eq(reminders.offsetMinutes, 0));
+  const [row] = await selectRemindedDues(db, isComing).offset(PENDING_MAX);
+  return row?.due?.date;
+}
+
+/** The open tasks that can have a part in the plan. Thousands of others are never read. */
+export async function readTasksToRemind(db: Db, today: WallDate): Promise<TaskToRemind[]> {
+  const fullDay = await findFullDay(db, today);
+  const { id, title, requireProof, due, repeatRule, repeatSlot } = tasks;
+  const isNotPast = or(gte(due, allDay(addDays(today, -1))), isNotNull(repeatRule));
+  const mayFit = fullDay
+    ? or(lt(due, allDay(addDays(fullDay, 1))), gt(reminders.offsetMinutes, 0))
+    : undefined;
+  const rows = await db
+    .select({
+      task: { id, title, requireProof, due, repeatRule, repeatSlot, successorId: liveSuccessorId },
+      offset: reminders.offsetMinutes,
+      nagEveryMinutes: reminders.nagEveryMinutes,
+      snooze: snoozeColumns,
+    })
+    .from(tasks)
+    .leftJoin(reminders, reminderOfTask)
+    .leftJoin(snoozes, snoozeOfTask)
+    .where(
+      and(
+        isOpen,
+        or(
+          isNotNull(snoozes.until),
+          isNotNull(reminders.nagEveryMinutes),
+          and(isNotNull(reminders.id), isNotPast, mayFit),
+        ),
+      ),
+    )
+    .orderBy(due, id, reminders.offsetMinutes);
+
+  const found = new Map<string, TaskToRemind>();
+  for (const { task, offset, nagEveryMinutes, snooze } of rows) {
+    const entry: TaskToRemind = found.get(task.id) ?? {
+      ...task,
+      snooze,
+      reminders: { offsets: [], nagEveryMinutes },
+    };
+    if (offset !== null) entry.reminders.offsets.push(offset);
+    found.set(task.id, entry);
+  }
+  return [...found.values()];
+}

@@ -1,0 +1,21 @@
+import { eq } from "drizzle-orm";
+
+import { findTask } from "../../rows/task/taskRows";
+import { type Task, tasks } from "../../rows/task/taskTables";
+import type { Db } from "../../store/store";
+
+export const findSuccessor = async (db: Db, { successorId }: Task): Promise<Task | null> =>
+  successorId ? findTask(db, successorId) : null;
+
+/** The successor that this very task made, while nothing has happened to it. */
+export async function findUntouchedSuccessor(db: Db, taskId: string): Promise<Task | null> {
+  const [asStored] = await db.select().from(tasks).where(eq(tasks.id, taskId));
+  const made = asStored && (await findSuccessor(db, asStored));
+  return made?.isUntouchedSuccessor && made.status === "open" && !made.successorId ? made : null;
+}
+
+/** When a task that was just completed comes back. */
+export async function readNextDue(db: Db, taskId: string): Promise<Task["due"]> {
+  const task = await findTask(db, taskId);
+  return (task && (await findSuccessor(db, task)))?.due ?? null;
+}

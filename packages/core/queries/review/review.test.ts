@@ -1,0 +1,69 @@
+import { DAY_MS } from "@packages/domain/time/wallTime";
+import { expect, it } from "vitest";
+
+import { launchTestApp } from "../../../../test/testApp";
+import { eraseDeletedTasks } from "../../commands/review/eraseDeleted";
+import { completeTask } from "../../commands/task/completeTask";
+import { createTask } from "../../commands/task/createTasks";
+import { deleteTasks } from "../../commands/task/deleteTasks";
+import { findTask, requireTask } from "../../rows/task/taskRows";
+import { daysUntilErased, readRecentlyDeleted } from "./recentlyDeleted";
+import { readWeek, readWeekHighlights } from "./weekQuery";
+
+const picture = (kind) => ({ kind, filePath: `media/${kind}.jpg`, thumbnailPath: kind });
+const finish = (app, title, at, kinds = []) =>
+  app.write(async (tx) => {
+    const id = await createTask(tx, { title, attachments: kinds.map(picture) });
+    await completeTask(tx, id, { at: Date.parse(at) });
+    return id;
+  });
+// The clocks go forward on this week's Sunday.
+const WEEK = { first: "2027-03-22", zone: "Europe/Berlin" };
+
+it("counts a week by local days across a clock change, however few tasks are read", async () => {
+  const app = await launchTestApp({ now: "2027-04-01T12:00" });
+  await finish(app, "Before", "2027-03-21T23:59+01:00");
+  await finish(app, "Monday", "2027-03-22T00:00+01:00", ["photo", "proofPhoto"]);
+  await finish(app, "Sunday", "2027-03-28T23:59+02:00", ["photo"]);
+  await finish(app, "After", "2027-03-29T00:00+02:00");
+
+  const week = await app.read((db) => readWeek(db, WEEK, 1));
+  expect(week.days.map((day) => day.count)).toEqual([1, 0, 0, 0, 0, 0, 1]);
+  expect(week).toMatchObject({
+    count: 2,
+    proofCount: 1,
+    tasks: [{ title: "Monday", date: "2027-03-22", thumbnailPath: "proofPhoto" }],
+  });
+});
+
+it("fills the week's picture with proofs and photos first, in the order of the week", async () => {
+  const app = await launchTestApp({ now: "2027-04-01T12:00" });
+  await finish(app, "Plain", "2027-03-22T10:00Z");
+  await finish(app, "Photo", "2027-03-23T10:00Z", ["photo"]);
+  await finish(app, "Proof", "2027-03-24T10:00Z", ["proofPhoto"]);
+  const chosen = async (room) =>
+    (await app.read((db) => readWeekHighlights(db, WEEK, room))).map((task) => task.title);
+  expect(await chosen(1)).toEqual(["Proof"]);
+  expect(await chosen(2)).toEqual(["Photo", "Proof"]);
+});
+
+it("erases only what is in Recently deleted", async () => {
+  const app = await launchTestApp();
+  const kept = await finish(app, "Kept", "2027-01-01T10:00Z");
+  const gone = await finish(app, "Gone", "2027-01-01T10:00Z", ["photo"]);
+  await app.write(async (tx) => deleteTasks(tx, [await requireTask(tx.db, gone)]));
+  expect(await app.read((db) => readRecentlyDeleted(db, 40))).toMatchObject({
+    count: 1,
+    tasks: [{ title: "Gone" }],
+  });
+
+  await app.write(eraseDeletedTasks);
+  expect(await app.read((db) => findTask(db, gone))).toBeNull();
+  expect(await app.read((db) => findTask(db, kept))).toMatchObject({ status: "done" });
+});
+
+it("counts down a deleted task's days from 30 to 1", () => {
+  expect([-0.001, 0.9, 1, 29.5, 31].map((days) => daysUntilErased(0, days * DAY_MS))).toEqual([
+    30, 30, 29, 1, 1,
+  ]);
+});

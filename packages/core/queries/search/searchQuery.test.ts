@@ -1,0 +1,115 @@
+import { expect, it } from "vitest";
+
+import { launchTestApp } from "../../../../test/testApp";
+import {
+  addAttachment,
+  editAttachment,
+  removeAttachment,
+} from "../../commands/attachment/attachmentCommands";
+import { completeTask } from "../../commands/task/completeTask";
+import { createTasks } from "../../commands/task/createTasks";
+import { deleteTasks } from "../../commands/task/deleteTasks";
+import { editTask } from "../../commands/task/editTask";
+import { requireTask } from "../../rows/task/taskRows";
+import { searchTasks } from "./searchQuery";
+
+async function appWith(drafts) {
+  const app = await launchTestApp();
+  const ids = await app.write((tx) => createTasks(tx, drafts));
+  const find = async (query, scope = ["open", "done"], limit = 20) =>
+    (await app.read((db) => searchTasks(db, query, scope, limit))).tasks;
+  const titles = async (...search) => (await find(...search)).map((task) => task.title);
+  return { app, ids, find, titles };
+}
+
+const shown = (pieces) =>
+  pieces.map(({ text, isMatch }) => (isMatch ? `[${text}]` : text)).join("");
+
+it("finds archived tasks without their accents, and lists the Archive newest first", async () => {
+  const { app, ids, titles } = await appWith([
+    { title: "Order piñata" },
+    { title: "Update résumé" },
+    { title: "Fill the piñata" },
+  ]);
+  await app.write((tx) => completeTask(tx, ids[0], { at: tx.now.instant - 1000 }));
+  await app.write((tx) => completeTask(tx, ids[1]));
+
+  expect(await titles("pinata", ["done"])).toEqual(["Order piñata"]);
+  expect(await titles("resume", ["done"])).toEqual(["Update résumé"]);
+  expect(await titles("", ["done"])).toEqual(["Update résumé", "Order piñata"]);
+  expect(await titles("pinata")).toEqual(["Fill the piñata", "Order piñata"]);
+});
+
+it("finds words in any order across title, notes, photo and memo, and shows where", async () => {
+  const { find, titles } = await appWith([
+    {
+      title: "Pay the bill",
+      notes: "Account 4711",
+      attachments: [
+        { kind: "photo", filePath: "media/a.jpg", ocrText: "Northbrook Water\nYour bill" },
+        { kind: "voiceMemo", filePath: "media/a.wav", transcript: "Ask about direct debit" },
+      ],
+    },
+    { title: "Walk to Northbrook" },
+  ]);
+  const excerpts = async (query) =>
+    (await find(query))[0].match.excerpts.map(({ source, pieces }) => [source, shown(pieces)]);
+
+  expect(await titles("debit NORTHBROOK 4711 pay")).toEqual(["Pay the bill"]);
+  expect(await titles("northbrook gas")).toEqual([]);
+  expect(shown((await find("bill pay"))[0].match.title)).toBe("[Pay] the [bill]");
+  expect(await excerpts("bill")).toEqual([]);
+  expect(await excerpts("471")).toEqual([["notes", "Account [471]1"]]);
+  expect(await excerpts("debit water northbrook")).toEqual([
+    ["photo", "[Northbrook] [Water] Your bill"],
+    ["voiceMemo", "Ask about direct [debit]"],
+  ]);
+});
+
+it("takes every character literally", async () => {
+  const special = ["50% off", "a_b", "C:\\temp", "it's", 'say "hi"', "2*3", "[x]", "why?"];
+  const { titles } = await appWith([...special, "50 off", "axb"].map((title) => ({ title })));
+  const found = await Promise.all([..."%_\\'\"*[?"].map((character) => titles(character)));
+  expect(found).toEqual(special.map((title) => [title]));
+});
+
+it("follows edits and leaves out deleted tasks", async () => {
+  const { app, ids, titles } = await appWith([{ title: "Call Ada" }, { title: "Call Bob" }]);
+  await app.write(async (tx) => {
+    await editTask(tx, ids[0], { title: "Call Eve" });
+    await deleteTasks(tx, [await requireTask(tx.db, ids[1])]);
+  });
+  expect(await titles("call")).toEqual(["Call Eve"]);
+  expect(await titles("ada")).toEqual([]);
+});
+
+it("follows attachments that are added, transcribed, replaced and removed", async () => {
+  const photo = (ocrText) => ({ kind: "photo", filePath: "media/a.jpg", ocrText });
+  const { app, ids, titles } = await appWith([{ title: "Pay", attachments: [photo("water")] }]);
+  const found = async (...words) =>
+    (await Promise.all(words.map(async (word) => ((await titles(word))[0] ? [word] : [])))).flat();
+
+  const memo = await app.write((tx) =>
+    addAttachment(tx, ids[0], { kind: "voiceMemo", filePath: "media/a.wav" }),
+  );
+  await app.write((tx) => editAttachment(tx, memo, { transcript: "debit" }));
+  await app.write((tx) => editTask(tx, ids[0], { title: "Settle" }));
+  expect(await found("pay", "settle water debit", "waterdebit")).toEqual(["settle water debit"]);
+
+  await app.write((tx) => addAttachment(tx, ids[0], photo("gas")));
+  expect(await found("water", "gas", "debit")).toEqual(["gas", "debit"]);
+  await app.write((tx) => removeAttachment(tx, memo));
+  expect(await found("gas", "debit")).toEqual(["gas"]);
+});
+
+it("finds the one task that joins two common words, and pages a common word", async () => {
+  const many = Array.from({ length: 1200 }, (_, index) => ({
+    title: `${index % 2 ? "Green" : "Apple"} ${index}`,
+  }));
+  const { titles } = await appWith([
+    ...many,
+    { title: "Green apple", due: { date: "2027-05-01", time: null } },
+  ]);
+  expect(await titles("apple green")).toEqual(["Green apple"]);
+  expect(await titles("apple", ["open", "done"], 3)).toEqual(["Green apple", "Apple 0", "Apple 2"]);
+});

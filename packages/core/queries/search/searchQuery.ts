@@ -1,0 +1,73 @@
+import { searchWords } from "@packages/domain/search/foldText";
+import { and, desc, eq, sql } from "drizzle-orm";
+
+import { searchEntries } from "../../rows/search/searchTables";
+import { tasks } from "../../rows/task/taskTables";
+import type { Db } from "../../store/store";
+import { ORDER_BY } from "../list/listQueries";
+import { type TaskSummary, selectTaskSummaries } from "../task/taskSummary";
+import { type FoundTask, describeMatches } from "./describeMatches";
+
+const ORDERS = { open: ORDER_BY.due, done: desc(tasks.completedAt) };
+export type SearchScope = (keyof typeof ORDERS)[];
+
+/** `words` says which search this answers. With none, every task in the scope is found. */
+export type SearchResult = { words: string[]; tasks: FoundTask[] };
+
+const FEW = 500;
+
+/** GLOB skips ahead to a word's first letter, where `instr` tries every byte. */
+function entryHolds(word: string) {
+  // In brackets, GLOB's own signs stand for themselves.
+  const pattern = `*${word.replace(/[*?[]/g, "[$&]")}*`;
+  return sql`(${searchEntries.own} glob ${pattern} or ${searchEntries.attached} glob ${pattern})`;
+}
+
+const taskHolds = (words: string[]) =>
+  words.length === 0
+    ? undefined
+    : sql`exists (select 1 from ${searchEntries} where ${and(eq(searchEntries.taskId, tasks.id), ...words.map(entryHolds))})`;
+
+/**
+ * The browser's SQLite has no full-text index, and one would not find the middle of a word. A few
+ * matches are found fastest in one pass over the entries. With many this gives null: walking the
+ * tasks in their order then fills a page sooner.
+ */
+async function fewMatches(db: Db, words: string[]): Promise<string[] | null> {
+  if (words.length === 0) return null;
+  const matches = db
+    .select({ id: searchEntries.taskId })
+    .from(searchEntries)
+    .where(and(...words.map(entryHolds)))
+    .limit(FEW);
+  // As one row, it is all worked out while the keystroke is still being drawn.
+  const [json] = await db.get<[string]>(sql`select json_group_array(task_id) from ${matches}`);
+  const ids: string[] = JSON.parse(json);
+  return ids.length < FEW ? ids : null;
+}
+
+export async function searchTasks(
+  db: Db,
+  query: string,
+  scope: SearchScope,
+  limit: number,
+): Promise<SearchResult> {
+  // The longest word says most, so it is tested first and gets the first excerpt.
+  const words = searchWords(query).sort((a, b) => b.length - a.length);
+  const ids = await fewMatches(db, words);
+
+  const found: TaskSummary[] = [];
+  for (const status of scope) {
+    if (found.length === limit || found.length === ids?.length) break;
+    // The plus keeps SQLite from choosing the index on status over the few ids.
+    const isFound = ids
+      ? sql`${tasks.id} in (select value from json_each(${JSON.stringify(ids)})) and +${tasks.status} = ${status}`
+      : and(eq(tasks.status, status), taskHolds(words));
+    const page = await selectTaskSummaries(db)
+      .where(isFound)
+      .orderBy(ORDERS[status])
+      .limit(limit - found.length);
+    found.push(...page);
+  }
+  return { words, tasks: await describeMatches(db, found, words) };
+}

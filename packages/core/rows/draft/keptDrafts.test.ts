@@ -1,0 +1,78 @@
+import { describe, expect, it } from "vitest";
+
+import { openMicrophone, readMemos } from "../../../../test/memoSteps";
+import { launchTestApp, relaunch } from "../../../../test/testApp";
+import { readMediaPaths } from "../../queries/media/mediaPaths";
+import { keepShared } from "../../services/incoming/keepShared";
+import { readPhoto } from "../../services/media/readPhoto";
+import { storePhoto } from "../../services/media/storePhoto";
+import { findNewestDraft, forgetDraft, keepDraft, waitingImagePath } from "./keptDrafts";
+
+const keep = (app, title, content) =>
+  app.write((tx) => keepDraft(tx, title, { id: "a", now: tx.now, chosen: { title }, ...content }));
+
+describe("a draft that the app was ended on", () => {
+  it("keeps its photo and its last title until it is discarded", async () => {
+    const first = await launchTestApp();
+    const photo = await storePhoto(first, await first.ports.photos.shoot("Pay rent"));
+    await keep(first, "Pay", { photo });
+    await keep(first, "Pay Anna", { photo });
+
+    const app = await relaunch(first);
+    await app.runner.settle();
+    expect(await app.read(findNewestDraft)).toMatchObject({
+      title: "Pay Anna",
+      content: { photo },
+    });
+    expect(await app.ports.files.list("media")).toHaveLength(2);
+
+    await app.write((tx) => forgetDraft(tx, "a"));
+    await app.runner.reconcile(["sweep"]);
+    expect(await app.ports.files.list("media")).toEqual([]);
+  });
+
+  it("keeps shared images in their order, out of backups, until each is a photo or discarded", async () => {
+    const first = await launchTestApp();
+    const { files, photos } = first.ports;
+    const uris = await Promise.all(["Pay rent", "Call Anna"].map(photos.shoot));
+    await keepShared(
+      first,
+      uris.map((imageUri) => ({ imageUri, notes: "From Ben" })),
+    );
+    for (const uri of uris) await files.discard(uri);
+
+    const app = await relaunch(first);
+    await app.runner.settle();
+    expect(await files.list("media")).toHaveLength(2);
+    expect(await app.read(readMediaPaths)).toEqual(new Set());
+    await app.write(async (tx) => forgetDraft(tx, (await findNewestDraft(tx.db)).id));
+
+    const { content } = await app.read(findNewestDraft);
+    // A phone's `discard` leaves the app's own files alone.
+    files.discard = async () => {};
+    const photo = await storePhoto(app, await files.uriOf(waitingImagePath(content)));
+    expect([content.notes, await readPhoto(app, photo)]).toMatchObject([
+      "From Ben",
+      [{ text: "Call Anna" }],
+    ]);
+    await keep(app, "Call Anna", { ...content, photo });
+    await app.runner.reconcile(["sweep"]);
+    expect((await files.list("media")).sort()).toEqual(
+      [photo.filePath, photo.thumbnailPath].sort(),
+    );
+  });
+
+  it("keeps its memo, which does not become a task of its own too", async () => {
+    const first = await launchTestApp();
+    const recording = await openMicrophone(first, {});
+    first.ports.recorder.hum(2);
+    recording.stop();
+    const { memo } = await recording.outcome;
+    await keep(first, "Call Anna", { memo });
+
+    const app = await relaunch(first);
+    await app.runner.settle();
+    expect(await readMemos(app)).toEqual([]);
+    expect(await app.ports.files.list("media")).toEqual([memo.filePath]);
+  });
+});

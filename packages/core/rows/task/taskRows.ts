@@ -1,0 +1,111 @@
+import { SERIES_LENGTH } from "@packages/domain/repeat/instanceIds";
+import { type SQL, and, eq, getTableColumns, inArray, sql } from "drizzle-orm";
+import type { SQLiteUpdateSetSource } from "drizzle-orm/sqlite-core";
+
+import { refusal } from "../../lib/refusal";
+import { batches, readInBatches } from "../../store/batches";
+import type { Db, Tx } from "../../store/store";
+import { type Task, tasks } from "./taskTables";
+
+// Task rows are written only here, so that `tx.changed` misses none.
+
+export type NewTask = typeof tasks.$inferInsert;
+
+const series = sql`substr(${tasks}.id, 1, ${SERIES_LENGTH})`;
+
+/**
+ * Read this in place of the column. Where the instance that a task made is deleted or erased, the
+ * next one that is not stands in, so only the newest carries a series, whatever is restored.
+ * One that has lost its rule ends the series, but only for a task that has handed it on.
+ * The pluses keep SQLite on the index of ids.
+ */
+export const liveSuccessorId = sql<string | null>`coalesce(
+  (select made.id from ${tasks} made
+    where made.id = ${tasks}.successor_id and made.status <> 'deleted'),
+  case when ${tasks}.repeat_rule is not null then (
+    select later.id from ${tasks} later
+    where later.id between ${series} and ${series} || '~' and +later.rowid > ${tasks}.rowid
+      and later.status <> 'deleted'
+      and (later.repeat_rule is not null or ${tasks}.successor_id is not null)
+    order by +later.rowid limit 1) end)`;
+
+export async function findTask(db: Db, id: string): Promise<Task | null> {
+  const [task] = await db
+    .select({ ...getTableColumns(tasks), successorId: liveSuccessorId })
+    .from(tasks)
+    .where(eq(tasks.id, id));
+  return task ?? null;
+}
+
+export async function requireTask(db: Db, id: string): Promise<Task> {
+  const task = await findTask(db, id);
+  if (!task) throw refusal("task.gone");
+  return task;
+}
+
+/** Where tasks stand: what the Undo of a new date has to find unchanged. */
+export const readStandings = (db: Db, targets: Pick<Task, "id">[]) =>
+  readInBatches(
+    targets.map((task) => task.id),
+    (ids) =>
+      db
+        .select({ due: tasks.due, status: tasks.status, listId: tasks.listId })
+        .from(tasks)
+        .where(inArray(tasks.id, ids))
+        .orderBy(tasks.id),
+  );
+
+export async function insertTasks(tx: Tx, rows: NewTask[]): Promise<void> {
+  for (const batch of batches(rows)) await tx.db.insert(tasks).values(batch);
+  for (const { id, listId } of rows) {
+    tx.changed.taskTexts.add(id);
+    tx.changed.lists.add(listId);
+  }
+}
+
+/** Gone at once, without a stay in Recently deleted. */
+export async function eraseTask(tx: Tx, task: Task): Promise<void> {
+  await tx.db.delete(tasks).where(eq(tasks.id, task.id));
+  tx.changed.lists.add(task.listId);
+}
+
+/** Erases those in Recently deleted that match, which no list shows. Their files go with the next sweep. */
+export async function eraseDeletedRows({ db }: Tx, matching?: SQL): Promise<void> {
+  const erased = and(eq(tasks.status, "deleted"), matching);
+  // A delete makes screens read again even when it finds nothing, so look first.
+  if (await db.$count(tasks, erased)) await db.delete(tasks).where(erased);
+}
+
+export async function updateTask(tx: Tx, task: Task, patch: Partial<Task>): Promise<void> {
+  const { title = task.title, notes = task.notes } = patch;
+  await updateTasks(tx, [task], patch);
+  if (title !== task.title || notes !== task.notes) tx.changed.taskTexts.add(task.id);
+}
+
+/** Spread it into a patch that is no edit of the task itself. Sync and repeats ask about edits. */
+export const UNEDITED = {
+  updatedAt: tasks.updatedAt,
+  isUntouchedSuccessor: tasks.isUntouchedSuccessor,
+};
+
+/** The same change to many tasks. Titles and notes change one at a time, through `updateTask`. */
+export async function updateTasks(
+  tx: Tx,
+  targets: Pick<Task, "id" | "listId">[],
+  patch: Omit<SQLiteUpdateSetSource<typeof tasks>, "title" | "notes">,
+): Promise<void> {
+  for (const ids of batches(targets.map((task) => task.id))) {
+    await tx.db
+      .update(tasks)
+      .set({ updatedAt: tx.now.instant, isUntouchedSuccessor: false, ...patch })
+      .where(inArray(tasks.id, ids));
+  }
+  for (const { listId } of targets) tx.changed.lists.add(listId);
+  if (typeof patch.listId === "string") tx.changed.lists.add(patch.listId);
+}
+
+/** Neither search nor a link shows how long an event lasts, so no change is noted. */
+export async function clearEventMinutes(db: Db, taskIds: string[]): Promise<void> {
+  for (const ids of batches(taskIds))
+    await db.update(tasks).set({ eventMinutes: null }).where(inArray(tasks.id, ids));
+}

@@ -1,0 +1,82 @@
+import { DATABASE_PATH, isMediaPath } from "@packages/domain/backup/manifest";
+import type { Instant } from "@packages/domain/time/wallTime";
+import type { Ports } from "@packages/platform/ports";
+
+import { isDiskFull } from "../../lib/refusal";
+import { lastBackupSetting } from "../../queries/backup/backupHint";
+import { writeSetting } from "../../rows/settings/setting";
+import { MEDIA_FOLDER } from "../../store/mediaHolds";
+import { currentMoment } from "../../store/store";
+import type { Core } from "../core";
+import { inspectDatabase, withDatabaseFile } from "./databaseFile";
+import type { OnProgress } from "./progress";
+import { createWorkFolder } from "./workFolder";
+import { writeArchive } from "./writeArchive";
+
+export type MadeBackup = {
+  name: string;
+  size: number;
+  createdAt: Instant;
+  /** Media files that a task refers to, but that are not on the phone. */
+  missingFiles: number;
+  /** An `unreadable` database is saved as it is: it is damaged, or belongs to another version. */
+  database: "sound" | "unreadable" | "missing";
+};
+
+function nullUnlessDiskFull(error: unknown): null {
+  if (isDiskFull(error)) throw error;
+  return null;
+}
+
+/** `copyDatabase` resolves to null when there is none to be had. */
+async function shareBackup(
+  ports: Ports,
+  copyDatabase: (path: string) => Promise<unknown>,
+  onProgress?: OnProgress,
+): Promise<MadeBackup> {
+  const { files, sharing, clock } = ports;
+  const { date, instant: createdAt } = currentMoment(clock);
+  const name = `shuttertick-backup-${date}.zip`;
+  const folder = createWorkFolder(files);
+  try {
+    // Everything else is read from the copy, so edits made from here on can't tear the backup.
+    const copy = folder.pathOf(DATABASE_PATH);
+    const isCopied = (await copyDatabase(copy)) !== null;
+    const inspect = () => withDatabaseFile(ports, copy, (store) => store.read(inspectDatabase));
+    const found = isCopied ? await inspect().catch(nullUnlessDiskFull) : null;
+
+    const mediaPaths = found?.mediaPaths ?? (await files.list(MEDIA_FOLDER)).filter(isMediaPath);
+    const parts = mediaPaths.map((path) => ({ from: path, path }));
+    if (isCopied) parts.unshift({ from: copy, path: DATABASE_PATH });
+    const contents = { createdAt, counts: found?.counts ?? null, parts };
+    const written = await writeArchive(files, folder.pathOf(name), contents, onProgress);
+
+    const uri = await files.uriOf(folder.pathOf(name));
+    if (!uri) throw new Error("The backup was removed before it could be shared");
+    await sharing.shareFile({ uri, name, mimeType: "application/zip" });
+    const database = found ? "sound" : isCopied ? "unreadable" : "missing";
+    return { ...written, name, createdAt, database };
+  } finally {
+    await folder.remove();
+  }
+}
+
+/** Makes a backup and offers it in the share sheet. The app stays usable meanwhile. */
+export async function exportBackup(
+  { ports, store, media }: Core,
+  onProgress?: OnProgress,
+): Promise<MadeBackup> {
+  const made = await media.holdAllDuring(() => shareBackup(ports, store.copyTo, onProgress));
+  if (made.database === "sound")
+    await store.write((tx) => writeSetting(tx, lastBackupSetting, made.createdAt));
+  return made;
+}
+
+/** Saves what it can when the app can't start. It writes nothing to the database. */
+export function rescueBackup(ports: Ports, onProgress?: OnProgress): Promise<MadeBackup> {
+  async function copyUnmigrated(path: string): Promise<void> {
+    const connection = await ports.database.open();
+    await connection.copyTo(path).finally(connection.close);
+  }
+  return shareBackup(ports, (path) => copyUnmigrated(path).catch(nullUnlessDiskFull), onProgress);
+}

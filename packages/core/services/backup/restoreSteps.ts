@@ -1,0 +1,35 @@
+import type { SQLiteTable } from "drizzle-orm/sqlite-core";
+
+import { restoreShares } from "../../commands/share/restoreShares";
+import { drafts } from "../../rows/draft/draftTables";
+import { recordings } from "../../rows/memo/memoTables";
+import { watchedGeofences } from "../../rows/place/placeTables";
+import { purchases } from "../../rows/pro/proTables";
+import { readShares } from "../../rows/share/shareRows";
+import { unsavedWork } from "../../rows/unsaved/unsavedTables";
+import type { Db, Tx } from "../../store/store";
+import { restoreSync } from "../sync/restoreSync";
+
+/** Edits the backup's database just before it replaces the phone's, which it may read. */
+type RestoreStep = (backup: Tx, phone: Db) => Promise<unknown>;
+
+const keepCurrentRows =
+  (table: SQLiteTable): RestoreStep =>
+  async ({ db }, phone) => {
+    await db.delete(table);
+    for (const row of await phone.select().from(table)) await db.insert(table).values(row);
+  };
+
+/** Every table comes back as it was saved, except for what these carry over or reset. */
+export const RESTORE_STEPS: RestoreStep[] = [
+  // Pro belongs to the store account, so a file neither grants it nor takes it away.
+  keepCurrentRows(purchases),
+  // What is on no task yet exists only on the phone where it was begun.
+  keepCurrentRows(recordings),
+  keepCurrentRows(drafts),
+  keepCurrentRows(unsavedWork),
+  // Where a phone once was must not fire a place reminder now.
+  async ({ db }) => db.delete(watchedGeofences),
+  async (backup, phone) => restoreShares(backup, await readShares(phone)),
+  restoreSync,
+];

@@ -1,0 +1,95 @@
+import { type Counts, DATABASE_PATH, type ManifestEntry } from "@packages/domain/backup/manifest";
+import type { Instant } from "@packages/domain/time/wallTime";
+import type { FileReader } from "@packages/platform/files";
+
+import { isDiskFull, isRefusal, refusal } from "../../lib/refusal";
+import { migrate } from "../../store/migrate";
+import type { Core } from "../core";
+import { inspectDatabase, readShape, withDatabaseFile } from "./databaseFile";
+import { type OnProgress, totalSize, trackProgress } from "./progress";
+import { readArchive } from "./readArchive";
+import { type WorkFolder, createWorkFolder, requireSpace } from "./workFolder";
+import { type ZipEntry, checksumOf } from "./zipFile";
+
+/** A backup that is unpacked and verified. Hand it to `restoreBackup`, or remove its folder. */
+export type StagedBackup = {
+  folder: WorkFolder;
+  createdAt: Instant;
+  counts: Counts;
+  /** Media files that its tasks refer to, but that were already gone when it was made. */
+  missingFiles: number;
+  /** The media that wait in the folder: those that the phone doesn't have. */
+  newMedia: string[];
+};
+
+/** Brings the backup's database up to date, and says what it holds. */
+async function checkDatabase({ ports, store }: Core, path: string) {
+  const shape = await store.read(readShape);
+  try {
+    return await withDatabaseFile(ports, path, async (staged, connection) => {
+      await migrate(connection);
+      if ((await staged.read(readShape)) !== shape) throw refusal("backup.damaged");
+      return staged.read(inspectDatabase);
+    });
+  } catch (error) {
+    if (isDiskFull(error)) throw error;
+    throw refusal(isRefusal(error, "launch.newerDatabase") ? "backup.newer" : "backup.damaged");
+  }
+}
+
+async function unpack(
+  core: Core,
+  file: FileReader,
+  folder: WorkFolder,
+  onProgress?: OnProgress,
+): Promise<StagedBackup> {
+  const { files } = core.ports;
+  const { createdAt, database, media, walkMedia } = await readArchive(file, onProgress);
+  const inBackup = new Set(media.map((entry) => entry.path));
+  core.media.hold(inBackup);
+
+  const ofSameSize: ManifestEntry[] = [];
+  for (const entry of media) {
+    if ((await files.sizeOf(entry.path)) === entry.size) ofSameSize.push(entry);
+    await onProgress?.(0);
+  }
+  const advance = trackProgress(totalSize([...ofSameSize, ...media, database]), onProgress);
+  const count = (bytes: Uint8Array) => advance(bytes.length);
+
+  // A file that the phone still has, undamaged, needs no room for a second copy.
+  const onPhone = new Set<string>();
+  for (const { path, crc32 } of ofSameSize) {
+    const reader = await files.openReader(path);
+    if (reader && (await checksumOf(reader, count).finally(reader.close)) === crc32)
+      onPhone.add(path);
+  }
+  const fresh = media.filter(({ path }) => !onPhone.has(path));
+  await requireSpace(files, totalSize(fresh) + 2 * database.size);
+
+  async function extract(entry: ZipEntry): Promise<void> {
+    const writer = await files.openWriter(folder.pathOf(entry.path));
+    await entry.read((bytes) => writer.write(bytes).then(() => count(bytes))).finally(writer.close);
+  }
+
+  await extract(database);
+  const { counts, mediaPaths } = await checkDatabase(core, folder.pathOf(DATABASE_PATH));
+  await walkMedia((entry) => (onPhone.has(entry.path) ? entry.read(count) : extract(entry)));
+
+  const missingFiles = mediaPaths.filter((path) => !inBackup.has(path)).length;
+  return { folder, createdAt, counts, missingFiles, newMedia: fresh.map((entry) => entry.path) };
+}
+
+/** Unpacks and verifies a picked file, and closes it. The phone's own data is not touched. */
+export async function stageBackup(
+  core: Core,
+  file: FileReader,
+  onProgress?: OnProgress,
+): Promise<StagedBackup> {
+  const folder = createWorkFolder(core.ports.files);
+  try {
+    return await unpack(core, file, folder, onProgress).finally(file.close);
+  } catch (error) {
+    await folder.remove();
+    throw error;
+  }
+}

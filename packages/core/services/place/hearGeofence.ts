@@ -1,0 +1,34 @@
+import type { GeofenceReport } from "@packages/platform/geofences";
+import { eq } from "drizzle-orm";
+
+import { findPlace } from "../../rows/place/placeRows";
+import { watchedGeofences } from "../../rows/place/placeTables";
+import { findTask } from "../../rows/task/taskRows";
+import type { Db } from "../../store/store";
+import type { Core } from "../core";
+import { showTaskNotification } from "../reminder/showTaskNotification";
+
+async function findAwaited(db: Db, taskId: string, isInside: boolean) {
+  const task = await findTask(db, taskId);
+  const place = await findPlace(db, taskId);
+  const isAwaited = task?.status === "open" && place?.on === (isInside ? "arrive" : "leave");
+  return isAwaited ? { task, place } : undefined;
+}
+
+/** Only a change of side is a crossing, so a geofence's first report and a repeated one are not. */
+export async function hearGeofence(core: Core, { id, isInside }: GeofenceReport): Promise<void> {
+  let awaited: Awaited<ReturnType<typeof findAwaited>>;
+  const recording = core.store.write(async ({ db }) => {
+    const [geofence] = await db.select().from(watchedGeofences).where(eq(watchedGeofences.id, id));
+    if (!geofence || geofence.isInside === isInside) return;
+    if (geofence.isInside !== null) awaited = await findAwaited(db, geofence.taskId, isInside);
+    await db.update(watchedGeofences).set({ isInside }).where(eq(watchedGeofences.id, id));
+  });
+
+  // The reminder comes even when a full disk keeps the new side from being recorded.
+  await recording.finally(async () => {
+    if (!awaited) return;
+    const { on, label } = awaited.place;
+    await showTaskNotification(core, awaited.task, (t) => t(`place.notification.${on}`, { label }));
+  });
+}

@@ -1,0 +1,80 @@
+import { withoutTick } from "@packages/domain/sync/mergeValues";
+import { SYNC_KINDS } from "@packages/domain/sync/systemItem";
+import { and, eq, ne, or, sql } from "drizzle-orm";
+
+import { chooseSync } from "../../commands/sync/chooseSync";
+import { readSetting } from "../../rows/settings/setting";
+import { readSyncTasks, saveLinks, taskIdsOf } from "../../rows/sync/linkRows";
+import { NO_SYNC, syncSettings } from "../../rows/sync/syncChoice";
+import { type Link, syncLinks, syncStates } from "../../rows/sync/syncTables";
+import { tasks } from "../../rows/task/taskTables";
+import { batches } from "../../store/batches";
+import type { Db, Tx } from "../../store/store";
+
+/** The phone knows which of its items belong to the backup's tasks, also those written since. */
+async function keepCurrentLinks({ db }: Tx, phone: Db): Promise<void> {
+  const own = await phone
+    .select()
+    .from(syncLinks)
+    .where(and(eq(syncLinks.isStray, false), ne(syncLinks.state, "itemDeleted")));
+  const restored = await readSyncTasks(db, taskIdsOf(own));
+  const links = own.flatMap((link): Link | [] => {
+    if (restored.has(link.taskId))
+      return { ...link, state: "linked", alertsAt: null, synced: null, repeat: null };
+    // An item that outlasts its task, kept or still in question, doesn't bring that task back.
+    return link.origin === "app" && ["taskDeleted", "unlinked"].includes(link.state) ? link : [];
+  });
+  for (const batch of batches(links))
+    await db
+      .insert(syncLinks)
+      .values(batch)
+      .onConflictDoUpdate({
+        target: [syncLinks.taskId, syncLinks.kind],
+        set: {
+          isStray: false,
+          itemId: sql`excluded.item_id`,
+          occurrence: sql`excluded.occurrence`,
+          collectionId: sql`excluded.collection_id`,
+        },
+      });
+}
+
+/**
+ * Only a reminder that is open reopens a restored task. An event's mark, or a reopening that the
+ * backup had yet to send, may be older than a tick that was made since.
+ */
+async function forgetReopenings(tx: Tx): Promise<void> {
+  const rows = await tx.db
+    .select({ link: syncLinks })
+    .from(syncLinks)
+    .innerJoin(tasks, eq(tasks.id, syncLinks.taskId))
+    .where(or(eq(tasks.status, "open"), eq(syncLinks.kind, "calendar")));
+  const links = rows.flatMap(({ link }) =>
+    link.synced?.system.isDone || link.synced?.app.isDone
+      ? { ...link, synced: withoutTick(link.synced) }
+      : [],
+  );
+  await saveLinks(tx, links);
+}
+
+/**
+ * Sync starts switched off. The backup may be from another phone, where the same id names another
+ * event, so its links become strays: they can recognise their items, and delete nothing unasked.
+ */
+export async function restoreSync(backup: Tx, phone: Db): Promise<void> {
+  const { db } = backup;
+  const { state, origin } = syncLinks;
+  // The question about an import stands, since what may have replaced it has come in already.
+  const lapses = or(ne(state, "itemDeleted"), eq(origin, "app"));
+  await db
+    .update(syncLinks)
+    .set({ state: "linked" })
+    .where(and(ne(state, "unlinked"), lapses));
+  await db.update(syncLinks).set({ isStray: true, isProvisional: false, repeat: null });
+  await forgetReopenings(backup);
+  await keepCurrentLinks(backup, phone);
+  await db.update(syncStates).set({ syncedAt: null });
+  for (const kind of SYNC_KINDS)
+    if ((await readSetting(db, syncSettings[kind])) !== NO_SYNC)
+      await chooseSync(backup, kind, NO_SYNC);
+}

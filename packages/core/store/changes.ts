@@ -1,0 +1,14 @@
+/**
+ * What a transaction has changed so far. Whoever writes a row notes it here, and the store's
+ * reactions read it before the commit, so rows and commands know nothing of what reacts to them.
+ */
+export const createChanges = () => ({
+  /** Lists whose name, order or tasks changed, deleted lists included. */
+  lists: new Set<string>(),
+  /** Tasks whose title or notes changed. */
+  taskTexts: new Set<string>(),
+  /** Tasks whose photos or memos changed. */
+  attachedTexts: new Set<string>(),
+});
+
+export type Changes = ReturnType<typeof createChanges>;

@@ -1,0 +1,1 @@
+export type RecordedMemo = { kind: "voiceMemo"; filePath: string; durationSec: number };

@@ -1,0 +1,62 @@
+import assert from "node:assert/strict";
+
+import { globSync } from "tinyglobby";
+
+import type { GeneratedProjects } from "../generatedProjects";
+
+const MODULE = "modules/app-widgets/android/src/main";
+const APP = "android/app/src/main";
+
+const captures = (text: string, pattern: RegExp) =>
+  [...text.matchAll(pattern)].map((match) => match.slice(1).join("/"));
+
+export function checkAndroidSurfaces({ root, read, manifest }: GeneratedProjects): void {
+  const filesIn = (pattern: string) => globSync(`${MODULE}/${pattern}`, { cwd: root });
+  const kotlin = filesIn("**/*.kt").map(read).join("\n");
+  // Gradle merges this into the app's manifest.
+  const ownManifest = read(`${MODULE}/AndroidManifest.xml`);
+  const shortcuts = read(`${APP}/res/xml/shortcuts.xml`);
+
+  const filters = `${manifest}${ownManifest}`.match(/<intent-filter.*?<\/intent-filter>/gs) ?? [];
+  for (const parts of [
+    ['action.VIEW"', "category.BROWSABLE", 'scheme="shuttertick"'],
+    ['action.SEND"', '"text/plain"', '"image/*"'],
+    ['action.SEND_MULTIPLE"', '"image/*"'],
+    ["APPWIDGET_UPDATE"],
+    ["QS_TILE"],
+    ["BOOT_COMPLETED", "TIMEZONE_CHANGED"],
+  ]) {
+    const isThere = filters.some((filter) => parts.every((part) => filter.includes(part)));
+    assert(isThere, `Android lacks an intent filter with ${parts.join(", ")}`);
+  }
+  assert(manifest.includes("@xml/shortcuts"), "Android lists no launcher shortcuts");
+  assert.match(shortcuts, /shuttertick:\/\/capture/);
+  assert.match(read(`${APP}/java/app/shuttertick/MainActivity.kt`), /atLaunch.*super\.onCreate/s);
+  for (const name of captures(ownManifest + shortcuts, /"app\.shuttertick\.glance\.(\w+)"/g))
+    assert(kotlin.includes(`class ${name} `), `Kotlin lacks ${name}`);
+  const taskIn = (source: string) => captures(source, /TASK = "(.+)"/g);
+  assert.deepEqual(taskIn(kotlin), taskIn(read("src/background/widgetWork.ts")));
+
+  const resourceFiles = filesIn("res/**/*.xml");
+  const xml = [ownManifest, shortcuts, ...resourceFiles.map(read)].join("\n");
+  const defined = [
+    ...captures(resourceFiles.join(), /res\/(\w+)\/(\w+)\.xml/g),
+    ...captures(xml, /<(string|color) name="(\w+)"/g),
+    ...captures(xml, /@\+(id)\/(\w+)/g),
+  ];
+  for (const used of [
+    ...captures(kotlin, /(?<![.\w])R\.(\w+)\.(\w+)/g),
+    ...captures(xml, /"@(\w+)\/(\w+)"/g),
+  ])
+    assert(defined.includes(used), `Android lacks the resource ${used}`);
+
+  const namesIn = (folder: string) =>
+    captures(read(`${MODULE}/res/${folder}/strings.xml`), /name="(\w+)"/g);
+  assert.deepEqual(namesIn("values-de"), namesIn("values"));
+  const palette = JSON.parse(read("src/theme/palette.json"));
+  for (const [scheme, folder] of Object.entries({ light: "values", dark: "values-night" })) {
+    const colors = read(`${MODULE}/res/${folder}/colors.xml`);
+    for (const [, name = "", value] of colors.matchAll(/widget_(\w+)">(.+)</g))
+      assert.equal(value, palette[scheme][name.replace("_", "-")], `${name} is not the palette's`);
+  }
+}
