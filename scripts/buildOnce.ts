@@ -10,7 +10,7 @@ const NEVER_BUNDLED = [
   "**/*.{test.ts,kt,swift}",
   "apps/mobile/{ios,android}",
   "dev/public/recognition",
-  "test/{contracts,phone}",
+  "test/phone",
 ];
 
 /** Runs `build`, unless it has already filled `folder` from the sources as they are now. */

@@ -7,6 +7,8 @@ type Internet = (request: Request) => Response | Promise<Response>;
 export type FakeNetwork = Network & {
   /** Chooses what answers the phone's requests. At first nothing does. */
   routeTo(internet: Internet): void;
+  fetch(url: string, init: RequestInit): Promise<Response>;
+  isOnline(): boolean;
   /** Going offline also breaks the requests that are under way. */
   setOnline(isOnline: boolean): void;
 };
@@ -22,16 +24,20 @@ export function createFakeNetwork(): FakeNetwork {
   let signalLoss = new AbortController();
   let internet: Internet = () => Promise.reject(new Error("Nothing answers"));
 
+  function fetch(url: string, init: RequestInit): Promise<Response> {
+    const signal = AbortSignal.any([signalLoss.signal, init.signal as AbortSignal]);
+    return new Promise((resolve, reject) => {
+      signal.throwIfAborted();
+      signal.addEventListener("abort", reject);
+      Promise.resolve(internet(new Request(url, { ...init, signal }))).then(resolve, reject);
+    });
+  }
+
   return {
     serverUrl: "https://share.example",
-    request: requestOver((url, init) => {
-      const signal = AbortSignal.any([signalLoss.signal, init.signal as AbortSignal]);
-      return new Promise((resolve, reject) => {
-        signal.throwIfAborted();
-        signal.addEventListener("abort", reject);
-        Promise.resolve(internet(new Request(url, { ...init, signal }))).then(resolve, reject);
-      });
-    }),
+    request: requestOver(fetch),
+    fetch,
+    isOnline: () => !signalLoss.signal.aborted,
     onConnected: connections.subscribe,
     routeTo(next) {
       internet = next;

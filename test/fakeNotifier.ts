@@ -32,6 +32,7 @@ export function createFakeNotifier(
   const responses = createEmitter<NotificationResponse>();
   const calls: { method: "schedule" | "cancel"; id: string }[] = [];
   const fired: LocalNotification[] = [];
+  const firings = createEmitter<LocalNotification>();
   let state = initial;
   let unheard: NotificationResponse | null = null;
   let cancelTimer = () => {};
@@ -52,6 +53,7 @@ export function createFakeNotifier(
       pending: without(state.pending, notification.id),
       delivered: [...without(state.delivered, notification.id), notification],
     });
+    firings.emit(notification);
   }
 
   change({});
@@ -95,6 +97,7 @@ export function createFakeNotifier(
     calls,
     /** Everything that was ever shown, in order. */
     fired,
+    onFired: firings.subscribe,
     badge: () => state.badge,
     setPunctual: (isPunctual: boolean) => change({ isPunctual }),
     /** The person taps a notification, or one of its buttons. */

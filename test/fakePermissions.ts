@@ -3,6 +3,7 @@ import type { PermissionKind, PermissionState, Permissions } from "@packages/pla
 export type PermissionStates = Partial<Record<PermissionKind, PermissionState>>;
 
 export type FakePermissions = Permissions & {
+  stateOf(kind: PermissionKind): PermissionState;
   set(kind: PermissionKind, state: PermissionState): void;
 };
 
@@ -26,6 +27,7 @@ export function createFakePermissions({
   };
   return {
     set,
+    stateOf,
     status: async (kind) => stateOf(kind),
     async request(kind) {
       if (stateOf(kind) === "unasked") set(kind, "granted");

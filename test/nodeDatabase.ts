@@ -4,10 +4,12 @@ import { dirname, join } from "node:path";
 import type { Database, SqlConnection, SqlValue } from "@packages/platform/database";
 import Sqlite from "libsql";
 
+type NodeConnection = SqlConnection & { columnsOf(sql: string): string[] };
+
 const CONNECTION_PRAGMAS = ["foreign_keys", "secure_delete"];
 
 // libsql lacks SQLite's backup API. Between transactions, copying the file gives the same pages.
-function connectTo(file: string, appFolder: string): SqlConnection {
+export function connectTo(file: string, appFolder: string): NodeConnection {
   let sqlite = new Sqlite(file);
   function run(sql: string, params: SqlValue[] = []): unknown[][] {
     const statement = sqlite.prepare(sql);
@@ -18,6 +20,11 @@ function connectTo(file: string, appFolder: string): SqlConnection {
 
   return {
     query: async (sql, params) => run(sql, params),
+    columnsOf: (sql) =>
+      sqlite
+        .prepare(sql)
+        .columns()
+        .map(({ name }) => name),
     async copyTo(path) {
       // Like the backup API, this fails on a file that is no database at all.
       run("pragma user_version");

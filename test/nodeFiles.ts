@@ -4,8 +4,10 @@ import { fileURLToPath, pathToFileURL } from "node:url";
 
 import type { Files } from "@packages/platform/files";
 
+type NodeFiles = Files & { freeBytesNow(): number; setFreeBytes(bytes: number): void };
+
 /** Real files under `root`, with a free space that tests set. Like a phone's, its calls block. */
-export function createNodeFiles(root: string): Files & { setFreeBytes(bytes: number): void } {
+export function createNodeFiles(root: string): NodeFiles {
   let free = 64 * 1024 ** 3;
   const at = (path: string) => join(root, path);
   const prepared = (path: string) => {
@@ -53,6 +55,7 @@ export function createNodeFiles(root: string): Files & { setFreeBytes(bytes: num
         0,
       ),
     freeBytes: async () => free,
+    freeBytesNow: () => free,
     setFreeBytes(bytes) {
       free = bytes;
     },
