@@ -3,10 +3,10 @@ import { HTTPException } from "hono/http-exception";
 
 import type { Limits } from "./config";
 import { answerError } from "./feature/share/shareAnswer";
-import { isShareError, shareError } from "./feature/share/shareError";
 import { createShareRoute } from "./feature/share/shareRoute";
 import type { ShareUsecase } from "./feature/share/shareUsecase";
 import { logFailure } from "./lib/logFailure";
+import { isShareError, shareError } from "./lib/shareError";
 
 export const createApp = (shares: ShareUsecase, limits: Limits) =>
   new Hono({ strict: false })

@@ -1,5 +1,5 @@
 import type { ShareRepository, StoredList } from "@apps/backend/feature/share/shareRepository";
-import { storedBytes } from "@apps/backend/feature/share/storageLimit";
+import { storedBytes } from "@apps/backend/lib/writeSize";
 import { createEmitter } from "@packages/core/lib/emitter";
 
 export function createMemoryRepository(): ShareRepository {

@@ -5,10 +5,10 @@ import type { Server } from "node:http";
 import { DAY_MS, MINUTE_MS } from "@packages/domain/time/wallTime";
 
 import { DEFAULT_RATE_LIMIT, type Limits } from "../config";
-import { shareError } from "../feature/share/shareError";
-import type { WriteSize } from "../feature/share/storageLimit";
+import { shareError } from "../lib/shareError";
 import { createSlots } from "../lib/slots";
 import { createTokenBuckets } from "../lib/tokenBuckets";
+import type { WriteSize } from "../lib/writeSize";
 import { createClientAddress } from "./clientAddress";
 
 const MIB = 1024 * 1024;

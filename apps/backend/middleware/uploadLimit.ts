@@ -1,7 +1,7 @@
 import type { Context, MiddlewareHandler } from "hono";
 import { bodyLimit } from "hono/body-limit";
 
-import { shareError } from "../feature/share/shareError";
+import { shareError } from "../lib/shareError";
 import { createSlots } from "../lib/slots";
 import type { Client } from "./clientLimits";
 

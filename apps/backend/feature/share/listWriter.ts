@@ -1,7 +1,7 @@
 import { setTimeout as pause } from "node:timers/promises";
 
 import { batchByKey } from "../../lib/batchByKey";
-import { shareError } from "./shareError";
+import { shareError } from "../../lib/shareError";
 import type { ShareRepository, StoredList } from "./shareRepository";
 
 export type ListState = Pick<StoredList, "secretHash" | "list">;

@@ -9,7 +9,7 @@ import { openDatabase } from "../../infra/database";
 import { migrateDatabase } from "../../infra/migrateDatabase";
 import { batchByKey } from "../../lib/batchByKey";
 import { logFailure } from "../../lib/logFailure";
-import { shareError } from "./shareError";
+import { shareError } from "../../lib/shareError";
 import type { ShareRepository, StoredList } from "./shareRepository";
 
 const CHANNEL = "shared_list_changes";

@@ -4,10 +4,10 @@ import type { ContentfulStatusCode } from "hono/utils/http-status";
 
 import { ERROR_STATUS } from "@packages/domain/share/shareProtocol";
 
+import type { ShareError } from "../../lib/shareError";
 import { CONTENT_SECURITY_POLICY } from "./page/layout";
 import { messagePage } from "./page/messagePage";
 import { type Language, PAGE_TEXTS } from "./page/pageTexts";
-import type { ShareError } from "./shareError";
 import { type View, pageView } from "./shareViews";
 
 const HEADERS = {

@@ -5,12 +5,12 @@ import { isShareId, listPath, secretHashOf, shareIdOf } from "@packages/domain/s
 import { publicationSchema, tickRequestSchema } from "@packages/domain/share/shareProtocol";
 
 import type { Limits } from "../../config";
+import { shareError } from "../../lib/shareError";
 import { createClientLimits } from "../../middleware/clientLimits";
 import { createUploadLimit } from "../../middleware/uploadLimit";
 import { answerRead } from "./answerRead";
 import { tickFormSchema } from "./page/tickForm";
 import { answer } from "./shareAnswer";
-import { shareError } from "./shareError";
 import type { Owner, ShareUsecase } from "./shareUsecase";
 import { viewOf } from "./shareViews";
 

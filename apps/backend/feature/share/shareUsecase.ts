@@ -3,11 +3,12 @@ import type { Publication, TickRequest } from "@packages/domain/share/shareProto
 import { DAY_MS, wallFromMillis } from "@packages/domain/time/wallTime";
 
 import { DEFAULT_STORAGE_LIMIT_MB } from "../../config";
+import { shareError } from "../../lib/shareError";
+import { type WriteSize, sizeOfWrite } from "../../lib/writeSize";
 import { createListWaiters } from "./listWaiters";
 import { type Change, type ListState, createListWriter } from "./listWriter";
-import { shareError } from "./shareError";
 import type { ShareRepository } from "./shareRepository";
-import { type WriteSize, createStorageLimit, sizeOfWrite } from "./storageLimit";
+import { createStorageLimit } from "./storageLimit";
 
 const EXPIRY_DAYS = 180;
 
