@@ -15,7 +15,7 @@ import { buildSync } from "esbuild";
 const ON_THE_PHONE = `
   import { AbortController } from "abort-controller/dist/abort-controller";
   import { TextDecoder } from "expo/src/winter/TextDecoder";
-  import { createZip, sourceOf, walkZip } from "./packages/core/backup/zipFile";
+  import { createZip, sourceOf, walkZip } from "./packages/core/services/backup/zipFile";
 
   Object.assign(globalThis, { AbortController, TextDecoder });
   const into = (all) => (bytes) => bytes.forEach((byte) => all.push(byte));
