@@ -1,4 +1,4 @@
-import { showToast } from "@apps/mobile/src/components/common/toast";
+import { showToast } from "@apps/mobile/src/state/toast";
 import type { Sharing } from "@packages/platform/sharing";
 import { getDocumentAsync } from "expo-document-picker";
 

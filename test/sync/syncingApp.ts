@@ -1,13 +1,11 @@
+import { answerDeletion } from "@packages/core/commands/sync/answerDeletion";
 import { chooseSync } from "@packages/core/commands/sync/chooseSync";
 import { completeTask } from "@packages/core/commands/task/completeTask";
 import { createTask } from "@packages/core/commands/task/createTasks";
 import { deleteTasks } from "@packages/core/commands/task/deleteTasks";
 import { editTask } from "@packages/core/commands/task/editTask";
+import { readDeletionQuestion } from "@packages/core/queries/sync/deletionQuestions";
 import { tasks } from "@packages/core/rows/task/taskTables";
-import {
-  answerDeletion,
-  readDeletionQuestion,
-} from "@packages/core/services/sync/deletionQuestions";
 import { dueFromText, dueToText } from "@packages/domain/due/due";
 import { readValues } from "@packages/domain/sync/syncValues";
 import { MINUTE_MS } from "@packages/domain/time/wallTime";

@@ -5,7 +5,7 @@ import type { Work, WorkKind } from "@packages/core/rows/unsaved/unsavedTables";
 import { createWorkKeeper } from "@packages/core/services/unsaved/workKeeper";
 import { i18n } from "@packages/i18n/translate";
 
-import { showBackgroundFailure } from "../components/common/toast";
+import { showBackgroundFailure } from "../state/failures";
 import { useCore } from "./useCore";
 
 type Keeping<Kind extends WorkKind> = WorkSlot<Kind> & {

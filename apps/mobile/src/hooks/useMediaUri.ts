@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-import { showFailure } from "../components/common/toast";
+import { showFailure } from "../state/failures";
 import { useCore } from "./useCore";
 
 /** `uri` is undefined while it is looked up, and null when the file is missing or damaged. */

@@ -3,7 +3,7 @@ import { useCallback } from "react";
 import type { PermissionKind, PermissionState } from "@packages/platform/permissions";
 import { create } from "zustand";
 
-import { attempt } from "../components/common/toast";
+import { attempt } from "../state/failures";
 import { useCore } from "./useCore";
 import { useWhileVisible } from "./useWhileVisible";
 

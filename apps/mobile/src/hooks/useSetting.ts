@@ -1,6 +1,6 @@
 import { type Setting, readSetting, writeSetting } from "@packages/core/rows/settings/setting";
 
-import { attempt } from "../components/common/toast";
+import { attempt } from "../state/failures";
 import { useCore } from "./useCore";
 import { useLiveQuery } from "./useLiveQuery";
 

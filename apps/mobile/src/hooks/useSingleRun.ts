@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
 
-import { attempt } from "../components/common/toast";
+import { attempt } from "../state/failures";
 
 /** Like `attempt`, but a second tap while the first is at work does nothing. */
 export function useSingleRun() {

@@ -3,12 +3,12 @@ import type { Ports } from "@packages/platform/ports";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { ScrollView } from "react-native";
 
-import { RescueBackup } from "../components/backup/RescueBackup";
 import { Button } from "../components/common/Button";
 import { EmptyState } from "../components/common/EmptyState";
 import { Screen } from "../components/common/Screen";
 import { useTranslator } from "../hooks/useTranslator";
 import { Presentation } from "./Presentation";
+import { RescueBackup } from "./RescueBackup";
 
 type Props = { ports: Ports; error: unknown; onRetry(): void };
 

@@ -2,12 +2,12 @@ import { useEffect } from "react";
 
 import { i18n } from "@packages/i18n/translate";
 
-import { showBackgroundFailure } from "../components/common/toast";
 import { useIncoming } from "../components/incoming/useIncoming";
 import { useNotificationPermission } from "../components/reminder/useNotificationPermission";
 import { useNotificationResponses } from "../components/reminder/useNotificationResponses";
 import { useSyncQuestions } from "../components/sync/useSyncQuestions";
 import { useCore } from "../hooks/useCore";
+import { showBackgroundFailure } from "../state/failures";
 
 // Long enough for Today to be read and drawn before other work competes with it.
 const HEAD_START_MS = 600;

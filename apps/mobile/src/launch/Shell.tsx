@@ -4,11 +4,11 @@ import { appearanceSetting, languageSetting } from "@packages/core/rows/settings
 import { KeyboardAvoidingView, View } from "react-native";
 
 import { SheetHost } from "../components/common/SheetHost";
-import { useHasOpenSheet } from "../components/common/sheets";
 import { ToastHost } from "../components/common/ToastHost";
 import { useCore } from "../hooks/useCore";
 import { useSetting } from "../hooks/useSetting";
-import { Navigation } from "../navigation/Navigation";
+import { Navigation } from "../navigators/Navigation";
+import { useHasOpenSheet } from "../state/sheets";
 import { Listeners } from "./Listeners";
 import { Presentation } from "./Presentation";
 

@@ -1,4 +1,7 @@
+import type { SplitBase } from "@packages/core/commands/split/splitPhoto";
+import type { Completion } from "@packages/core/commands/task/completeTask";
 import type { KeptDraft } from "@packages/core/rows/draft/draftTables";
+import type { SplitPhoto } from "@packages/domain/split/splitPhoto";
 import {
   type NavigatorScreenParams,
   StackActions,
@@ -6,10 +9,7 @@ import {
 } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
-import { closeAllSheets } from "../components/common/sheets";
-import type { ProofParams } from "../components/proof/ProofScreen";
-import type { SplitParams } from "../components/split/SplitScreen";
-import type { TemplateEditorParams } from "../components/template/TemplateEditorScreen";
+import { closeAllSheets } from "../state/sheets";
 
 export type TabRoutes = {
   Today: undefined;
@@ -33,7 +33,7 @@ export type StackRoutes = {
   TaskDetail: { taskId: string };
   AddPhoto: { taskId: string };
   PhotoViewer: { path: string };
-  Proof: ProofParams;
+  Proof: { taskId: string } & Completion;
   Markup: { attachmentId: string };
   ListDetail: { listId: string };
   Search: undefined;
@@ -43,10 +43,10 @@ export type StackRoutes = {
   Backup: undefined;
   SyncSettings: undefined;
   WidgetHelp: undefined;
-  Split: SplitParams;
+  Split: { photo: SplitPhoto; base: SplitBase };
   Focus: undefined;
   Templates: undefined;
-  TemplateEditor: TemplateEditorParams;
+  TemplateEditor: { templateId: string };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

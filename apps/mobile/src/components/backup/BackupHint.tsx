@@ -6,8 +6,8 @@ import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useNow } from "../../hooks/useNow";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
+import { attempt } from "../../state/failures";
 import { Banner } from "../common/Banner";
-import { attempt } from "../common/toast";
 
 export function BackupHint() {
   const { t } = useTranslator();

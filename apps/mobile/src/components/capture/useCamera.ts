@@ -9,7 +9,7 @@ import { useCore } from "../../hooks/useCore";
 import { usePermission } from "../../hooks/usePermission";
 import { useSingleRun } from "../../hooks/useSingleRun";
 import { useWhileVisible } from "../../hooks/useWhileVisible";
-import { attempt } from "../common/toast";
+import { attempt } from "../../state/failures";
 
 export type Obstacle = "storageLow" | "denied" | "missing";
 

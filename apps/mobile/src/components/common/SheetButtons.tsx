@@ -1,7 +1,7 @@
 import { useTranslator } from "../../hooks/useTranslator";
+import { closeSheet } from "../../state/sheets";
 import { Button, type ButtonProps } from "./Button";
 import { ButtonRow } from "./ButtonRow";
-import { closeSheet } from "./sheets";
 
 type Props = ButtonProps & {
   /** What differs from a Cancel that closes the sheet. */

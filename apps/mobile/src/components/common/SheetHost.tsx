@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 
+import { forgetAllSheets, topSheet, useSheets } from "../../state/sheets";
 import { SlidingSheet } from "./SlidingSheet";
-import { forgetAllSheets, topSheet, useSheets } from "./sheets";
 
 export function SheetHost() {
   const sheets = useSheets((state) => state.sheets);

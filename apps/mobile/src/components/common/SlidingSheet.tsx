@@ -9,8 +9,8 @@ import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanima
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useTranslator } from "../../hooks/useTranslator";
+import { type OpenSheet, closeSheet, forgetSheet } from "../../state/sheets";
 import { oncePerDoubleTap } from "./doubleTap";
-import { type OpenSheet, closeSheet, forgetSheet } from "./sheets";
 
 const MOTION = { duration: 220 };
 

@@ -6,12 +6,13 @@ import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useCore } from "../../hooks/useCore";
+import { attempt } from "../../state/failures";
+import { useHasOpenSheet } from "../../state/sheets";
+import { hideToast, useToast } from "../../state/toast";
 import { Icon } from "./Icon";
 import { useFoot } from "./ScreenFoot";
-import { useHasOpenSheet } from "./sheets";
 import { Tap } from "./Tap";
 import { Text } from "./Text";
-import { attempt, hideToast, useToast } from "./toast";
 
 const VISIBLE_MS = 5000;
 // Clear of the tab bar's camera button.

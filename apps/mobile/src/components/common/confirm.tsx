@@ -1,8 +1,8 @@
 import { i18n } from "@packages/i18n/translate";
 
+import { closeSheet, openSheet } from "../../state/sheets";
 import { Sheet } from "./Sheet";
 import { SheetButtons } from "./SheetButtons";
-import { closeSheet, openSheet } from "./sheets";
 import { Text } from "./Text";
 
 export type Question = {

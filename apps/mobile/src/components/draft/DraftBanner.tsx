@@ -6,8 +6,8 @@ import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
+import { attempt } from "../../state/failures";
 import { Banner } from "../common/Banner";
-import { attempt } from "../common/toast";
 import { sourceOfDraft } from "./sourceOfDraft";
 
 /** A draft is offered and not opened, so that it can't take over a launch, or crash each one. */

@@ -8,10 +8,10 @@ import { View } from "react-native";
 
 import { useNow } from "../../hooks/useNow";
 import { useTranslator } from "../../hooks/useTranslator";
+import { closeSheet } from "../../state/sheets";
 import { IconButton } from "../common/IconButton";
 import { Sheet } from "../common/Sheet";
 import { SheetButtons } from "../common/SheetButtons";
-import { closeSheet } from "../common/sheets";
 import { Text } from "../common/Text";
 import { MonthGrid } from "./MonthGrid";
 import { TimeChips } from "./TimeChips";

@@ -13,11 +13,12 @@ import Sunset from "lucide-react-native/icons/sunset";
 import { useCore } from "../../hooks/useCore";
 import { useNow } from "../../hooks/useNow";
 import { useTranslator } from "../../hooks/useTranslator";
+import { attempt } from "../../state/failures";
+import { closeSheet, openSheet } from "../../state/sheets";
+import { showUndo } from "../../state/toast";
 import { Icon } from "../common/Icon";
 import { Row, Rows } from "../common/Row";
 import { Sheet } from "../common/Sheet";
-import { closeSheet, openSheet } from "../common/sheets";
-import { attempt, showUndo } from "../common/toast";
 import { DueSheet } from "./DueSheet";
 
 const ICONS = { laterToday: Sunset, tomorrow: Sunrise, nextWeek: CalendarArrowUp };

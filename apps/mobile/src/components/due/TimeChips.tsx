@@ -2,8 +2,8 @@ import type { WallTime } from "@packages/domain/time/wallTime";
 import Clock from "lucide-react-native/icons/clock";
 
 import { useTranslator } from "../../hooks/useTranslator";
+import { openSheet } from "../../state/sheets";
 import { Chip, Chips } from "../common/Chip";
-import { openSheet } from "../common/sheets";
 import { TimeSheet } from "./TimeSheet";
 
 const MORNING = "09:00";

@@ -3,9 +3,9 @@ import { useState } from "react";
 import type { WallTime } from "@packages/domain/time/wallTime";
 
 import { useTranslator } from "../../hooks/useTranslator";
+import { closeSheet } from "../../state/sheets";
 import { Sheet } from "../common/Sheet";
 import { SheetButtons } from "../common/SheetButtons";
-import { closeSheet } from "../common/sheets";
 import { TimeGrid } from "./TimeGrid";
 
 type Props = { title?: string; value: WallTime; onPick(time: WallTime): void };

@@ -4,10 +4,10 @@ import Plus from "lucide-react-native/icons/plus";
 
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useTranslator } from "../../hooks/useTranslator";
+import { closeSheet, openSheet } from "../../state/sheets";
 import { ChoiceRow } from "../common/ChoiceRow";
 import { Row, Rows } from "../common/Row";
 import { Sheet } from "../common/Sheet";
-import { closeSheet, openSheet } from "../common/sheets";
 import { ListDot } from "./ListDot";
 import { ListEditorSheet } from "./ListEditorSheet";
 

@@ -5,8 +5,8 @@ import { View } from "react-native";
 
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useTranslator } from "../../hooks/useTranslator";
+import { openSheet } from "../../state/sheets";
 import { Row } from "../common/Row";
-import { openSheet } from "../common/sheets";
 import { Text } from "../common/Text";
 import { ListDot } from "./ListDot";
 import { type ListChoice, ListPickerSheet } from "./ListPickerSheet";

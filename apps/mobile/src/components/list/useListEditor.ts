@@ -13,7 +13,7 @@ import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useSingleRun } from "../../hooks/useSingleRun";
 import { useTranslator } from "../../hooks/useTranslator";
-import { closeSheet } from "../common/sheets";
+import { closeSheet } from "../../state/sheets";
 
 /** With no `list`, it makes a new one. */
 export type ListEditing = { list?: List; onCreated?(listId: string): void };

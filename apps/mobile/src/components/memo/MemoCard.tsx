@@ -6,13 +6,13 @@ import type { Attachment } from "@packages/core/rows/attachment/attachmentTables
 import Trash from "lucide-react-native/icons/trash";
 
 import { useCore } from "../../hooks/useCore";
-import { useSavedText } from "../../hooks/useSavedText";
 import { useTranslator } from "../../hooks/useTranslator";
+import { attempt } from "../../state/failures";
 import { FieldError } from "../common/FieldError";
 import { IconButton } from "../common/IconButton";
 import { Input } from "../common/Input";
 import { Text } from "../common/Text";
-import { attempt } from "../common/toast";
+import { useSavedText } from "../common/useSavedText";
 import { offerAttachmentBack } from "../task/offerAttachmentBack";
 import { MemoPlayer } from "./MemoPlayer";
 import { TranscriptionNotice } from "./TranscriptionNotice";

@@ -2,12 +2,12 @@ import type { RecordingObstacle } from "@packages/core/services/memo/startRecord
 
 import { useCore } from "../../hooks/useCore";
 import { useTranslator } from "../../hooks/useTranslator";
+import { attempt } from "../../state/failures";
+import { closeSheet } from "../../state/sheets";
 import { Button } from "../common/Button";
 import { ButtonRow } from "../common/ButtonRow";
 import { Sheet } from "../common/Sheet";
-import { closeSheet } from "../common/sheets";
 import { Text } from "../common/Text";
-import { attempt } from "../common/toast";
 
 /** Why nothing could be recorded. */
 export function ObstacleSheet({ obstacle }: { obstacle: RecordingObstacle }) {

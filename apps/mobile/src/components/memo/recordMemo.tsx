@@ -7,8 +7,8 @@ import type { RecordedMemo } from "@packages/domain/memo/recordedMemo";
 import { i18n } from "@packages/i18n/translate";
 
 import { openScreen } from "../../navigation/routes";
-import { closeAllSheets, openSheet } from "../common/sheets";
-import { showToast, showUndo } from "../common/toast";
+import { closeAllSheets, openSheet } from "../../state/sheets";
+import { showToast, showUndo } from "../../state/toast";
 import { ObstacleSheet } from "./ObstacleSheet";
 import { RecorderSheet } from "./RecorderSheet";
 import { stopPlayback } from "./usePlayback";

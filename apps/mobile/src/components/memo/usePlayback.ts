@@ -5,7 +5,7 @@ import { refusal } from "@packages/core/lib/refusal";
 import { useCore } from "../../hooks/useCore";
 import { useTranslator } from "../../hooks/useTranslator";
 import { useWhileVisible } from "../../hooks/useWhileVisible";
-import { attempt } from "../common/toast";
+import { attempt } from "../../state/failures";
 
 // One memo plays at a time, in the whole app.
 let latest: AbortController | undefined;

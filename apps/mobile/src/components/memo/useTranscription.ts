@@ -5,7 +5,7 @@ import { requestTranscript } from "@packages/core/services/memo/requestTranscrip
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useSingleRun } from "../../hooks/useSingleRun";
-import { attempt } from "../common/toast";
+import { attempt } from "../../state/failures";
 
 export type TranscriptionState = ReturnType<typeof useTranscription>;
 

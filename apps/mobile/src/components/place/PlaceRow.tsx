@@ -3,8 +3,8 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
 
 import { useTranslator } from "../../hooks/useTranslator";
+import { openSheet } from "../../state/sheets";
 import { Row } from "../common/Row";
-import { openSheet } from "../common/sheets";
 import { ProBadge } from "../pro/ProBadge";
 import { usePro } from "../pro/usePro";
 import { PlaceSheet } from "./PlaceSheet";

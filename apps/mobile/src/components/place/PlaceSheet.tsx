@@ -2,13 +2,13 @@ import { type Place, RADIUS_MAX, RADIUS_MIN } from "@packages/domain/place/place
 import { View } from "react-native";
 
 import { useTranslator } from "../../hooks/useTranslator";
+import { closeSheet } from "../../state/sheets";
 import { Field } from "../common/Field";
 import { Row, Rows } from "../common/Row";
 import { Segments } from "../common/Segments";
 import { Sheet } from "../common/Sheet";
 import { SheetButtons } from "../common/SheetButtons";
 import { Stepper } from "../common/Stepper";
-import { closeSheet } from "../common/sheets";
 import { Text } from "../common/Text";
 import { ReadOnlyBanner } from "../pro/ReadOnlyBanner";
 import { PlaceWhere } from "./PlaceWhere";

@@ -1,6 +1,6 @@
 import { useCore } from "../../hooks/useCore";
 import { usePermission } from "../../hooks/usePermission";
-import { attempt } from "../common/toast";
+import { attempt } from "../../state/failures";
 
 /** Asks for what a place needs to remind, and starts watching once it has that. */
 export function useActivation() {

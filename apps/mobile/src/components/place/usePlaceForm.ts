@@ -11,9 +11,9 @@ import { type Place, placeSchema } from "@packages/domain/place/placeSchema";
 import { useCore } from "../../hooks/useCore";
 import { useSingleRun } from "../../hooks/useSingleRun";
 import { useTranslator } from "../../hooks/useTranslator";
+import { closeSheet } from "../../state/sheets";
+import { showUndo } from "../../state/toast";
 import { confirm } from "../common/confirm";
-import { closeSheet } from "../common/sheets";
-import { showUndo } from "../common/toast";
 import { usePro } from "../pro/usePro";
 import { useActivation } from "./useActivation";
 

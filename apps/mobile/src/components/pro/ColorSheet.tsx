@@ -5,11 +5,11 @@ import { type HsvColor, colord } from "colord";
 import { View } from "react-native";
 
 import { useTranslator } from "../../hooks/useTranslator";
+import { closeSheet } from "../../state/sheets";
 import { type Scheme, Theme } from "../../theme/Theme";
 import { Field } from "../common/Field";
 import { Sheet } from "../common/Sheet";
 import { SheetButtons } from "../common/SheetButtons";
-import { closeSheet } from "../common/sheets";
 import { Text } from "../common/Text";
 import { ColorSlider } from "./ColorSlider";
 import { useListColor } from "./useListColor";

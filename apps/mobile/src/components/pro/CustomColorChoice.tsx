@@ -4,8 +4,8 @@ import Palette from "lucide-react-native/icons/palette";
 import { View } from "react-native";
 
 import { useTranslator } from "../../hooks/useTranslator";
+import { openSheet } from "../../state/sheets";
 import { Icon } from "../common/Icon";
-import { openSheet } from "../common/sheets";
 import { Tap } from "../common/Tap";
 import { Text } from "../common/Text";
 import { ColorSheet } from "./ColorSheet";

@@ -2,10 +2,10 @@ import Check from "lucide-react-native/icons/check";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 
 import { useTranslator } from "../../hooks/useTranslator";
+import { openSheet } from "../../state/sheets";
 import { Icon } from "../common/Icon";
 import { Logo } from "../common/Logo";
 import { Row, RowCard } from "../common/Row";
-import { openSheet } from "../common/sheets";
 import { ProSheet } from "./ProSheet";
 
 export function ProSettingsCard({ isPro }: { isPro: boolean }) {

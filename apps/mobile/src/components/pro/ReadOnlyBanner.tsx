@@ -2,8 +2,8 @@ import type { ProFeature } from "@packages/core/queries/pro/proGate";
 import Lock from "lucide-react-native/icons/lock";
 
 import { useTranslator } from "../../hooks/useTranslator";
+import { openSheet } from "../../state/sheets";
 import { Banner } from "../common/Banner";
-import { openSheet } from "../common/sheets";
 import { ProSheet } from "./ProSheet";
 
 /** Above what was made with Pro, once Pro is gone. */

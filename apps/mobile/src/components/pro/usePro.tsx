@@ -2,8 +2,8 @@ import { type ProFeature, hasPro } from "@packages/core/queries/pro/proGate";
 
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { openSheet } from "../common/sheets";
-import { attempt } from "../common/toast";
+import { attempt } from "../../state/failures";
+import { openSheet } from "../../state/sheets";
 import { ProSheet } from "./ProSheet";
 
 export function usePro() {

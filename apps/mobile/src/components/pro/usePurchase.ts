@@ -6,8 +6,9 @@ import { askPrice, buyPro, restorePro } from "@packages/core/services/pro/purcha
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useTranslator } from "../../hooks/useTranslator";
-import { closeSheet } from "../common/sheets";
-import { attempt, showToast } from "../common/toast";
+import { attempt } from "../../state/failures";
+import { closeSheet } from "../../state/sheets";
+import { showToast } from "../../state/toast";
 
 type Request = "price" | "buy" | "restore";
 type Notice = "pending" | "failed" | "unavailable" | "timeout" | "lateAnswer" | "notFound";

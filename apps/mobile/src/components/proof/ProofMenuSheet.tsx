@@ -5,10 +5,10 @@ import ImageMinus from "lucide-react-native/icons/image-minus";
 
 import { useCore } from "../../hooks/useCore";
 import { useTranslator } from "../../hooks/useTranslator";
+import { attempt } from "../../state/failures";
+import { closeSheet } from "../../state/sheets";
 import { Row, Rows } from "../common/Row";
 import { Sheet } from "../common/Sheet";
-import { closeSheet } from "../common/sheets";
-import { attempt } from "../common/toast";
 import { offerAttachmentBack } from "../task/offerAttachmentBack";
 
 export function ProofMenuSheet({ proof, onReplace }: { proof: Attachment; onReplace?(): void }) {

@@ -6,10 +6,10 @@ import { View } from "react-native";
 
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
+import { openSheet } from "../../state/sheets";
 import { Chip } from "../common/Chip";
 import { Icon } from "../common/Icon";
 import { MediaImage } from "../common/MediaImage";
-import { openSheet } from "../common/sheets";
 import { Tap } from "../common/Tap";
 import { Text } from "../common/Text";
 import { ProofMenuSheet } from "./ProofMenuSheet";

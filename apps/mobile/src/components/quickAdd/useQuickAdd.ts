@@ -16,7 +16,7 @@ import { useCore } from "../../hooks/useCore";
 import { useKeptWork } from "../../hooks/useKeptWork";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
-import { showToast } from "../common/toast";
+import { showToast } from "../../state/toast";
 
 const MAX_LINES = 500;
 

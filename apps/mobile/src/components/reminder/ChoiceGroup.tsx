@@ -3,8 +3,8 @@ import type { ComponentProps, ReactNode } from "react";
 import { View } from "react-native";
 
 import { useTranslator } from "../../hooks/useTranslator";
+import { openSheet } from "../../state/sheets";
 import { Chips } from "../common/Chip";
-import { openSheet } from "../common/sheets";
 import { Text } from "../common/Text";
 import { TextButton } from "../common/TextButton";
 import { ProBadge } from "../pro/ProBadge";

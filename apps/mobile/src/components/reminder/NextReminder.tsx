@@ -8,24 +8,24 @@ import BellOff from "lucide-react-native/icons/bell-off";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useNow } from "../../hooks/useNow";
 import { useTranslator } from "../../hooks/useTranslator";
-import { Outlook } from "./Outlook";
+import { ResultHint } from "../common/ResultHint";
 import { ReminderBanner } from "./ReminderBanner";
 
 export function NextReminder({ task }: { task: RemindedTask }) {
   const { t, formats } = useTranslator();
   const now = useNow();
   const times = useLiveQuery(readAlertTimes);
-  if (!times) return <Outlook icon={Bell} text="" />;
+  if (!times) return <ResultHint icon={Bell} text="" />;
 
   const at = nextAlertAt(task, { now, ...times });
   if (at === null) {
     const reason = task.reminders.offsets.length > 0 ? "reminder.allPast" : "reminder.noneSet";
-    return <Outlook icon={BellOff} text={t(reason)} />;
+    return <ResultHint icon={BellOff} text={t(reason)} />;
   }
   const when = formats.due(momentAt(at, now.zone), now.date);
   return (
     <>
-      <Outlook icon={Bell} text={t("reminder.next", { when })} />
+      <ResultHint icon={Bell} text={t("reminder.next", { when })} />
       <ReminderBanner className="" />
     </>
   );

@@ -6,8 +6,8 @@ import Sunset from "lucide-react-native/icons/sunset";
 
 import { useCore } from "../../hooks/useCore";
 import { useTranslator } from "../../hooks/useTranslator";
+import { attempt } from "../../state/failures";
 import { SwitchRow } from "../common/SwitchRow";
-import { attempt } from "../common/toast";
 import { ProBadge } from "../pro/ProBadge";
 import { usePro } from "../pro/usePro";
 import { TimeRow } from "./TimeRow";

@@ -8,8 +8,8 @@ import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { usePermission } from "../../hooks/usePermission";
 import { useTranslator } from "../../hooks/useTranslator";
+import { attempt } from "../../state/failures";
 import { Banner } from "../common/Banner";
-import { attempt } from "../common/toast";
 
 /** Says so when a system setting keeps reminders from coming, or from coming on time. */
 export function ReminderBanner({ className = "mt-2" }: { className?: string }) {

@@ -9,8 +9,8 @@ import BellRing from "lucide-react-native/icons/bell-ring";
 
 import { useSetting } from "../../hooks/useSetting";
 import { useTranslator } from "../../hooks/useTranslator";
+import { openSheet } from "../../state/sheets";
 import { Row } from "../common/Row";
-import { openSheet } from "../common/sheets";
 import { DueSheet } from "../due/DueSheet";
 import { ReminderSheet } from "./ReminderSheet";
 

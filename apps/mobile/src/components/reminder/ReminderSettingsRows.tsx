@@ -14,10 +14,10 @@ import { Platform } from "react-native";
 
 import { useCore } from "../../hooks/useCore";
 import { useTranslator } from "../../hooks/useTranslator";
+import { attempt } from "../../state/failures";
+import { openSheet } from "../../state/sheets";
 import { Row } from "../common/Row";
 import { SwitchRow } from "../common/SwitchRow";
-import { openSheet } from "../common/sheets";
-import { attempt } from "../common/toast";
 import { QuietHoursRows } from "./QuietHoursRows";
 import { ReminderSheet } from "./ReminderSheet";
 import { TimeRow } from "./TimeRow";

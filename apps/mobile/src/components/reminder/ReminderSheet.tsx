@@ -5,10 +5,10 @@ import { describeNag, describeOffset } from "@packages/i18n/describeReminders";
 import { View } from "react-native";
 
 import { useTranslator } from "../../hooks/useTranslator";
+import { closeSheet } from "../../state/sheets";
 import { Button } from "../common/Button";
 import { Chip } from "../common/Chip";
 import { Sheet } from "../common/Sheet";
-import { closeSheet } from "../common/sheets";
 import { ChoiceGroup } from "./ChoiceGroup";
 import { NextReminder } from "./NextReminder";
 import { useReminderEditor } from "./useReminderEditor";

@@ -9,11 +9,11 @@ import {
 } from "@packages/domain/reminder/reminderSet";
 
 import { useTranslator } from "../../hooks/useTranslator";
+import { closeSheet } from "../../state/sheets";
+import { CountField, readCount } from "../common/CountField";
 import { Segments } from "../common/Segments";
 import { Sheet } from "../common/Sheet";
 import { SheetButtons } from "../common/SheetButtons";
-import { closeSheet } from "../common/sheets";
-import { CountField, readCount } from "../repeat/CountField";
 
 type Props = { kind: "customOffset" | "customNag"; onPick(minutes: number): void };
 

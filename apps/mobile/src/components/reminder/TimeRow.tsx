@@ -2,8 +2,8 @@ import type { WallTime } from "@packages/domain/time/wallTime";
 import type { LucideIcon } from "lucide-react-native";
 
 import { useTranslator } from "../../hooks/useTranslator";
+import { openSheet } from "../../state/sheets";
 import { Row } from "../common/Row";
-import { openSheet } from "../common/sheets";
 import { TimeSheet } from "../due/TimeSheet";
 
 type Props = { icon: LucideIcon; label: string; time: WallTime; onPick(time: WallTime): void };

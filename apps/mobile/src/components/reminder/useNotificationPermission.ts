@@ -5,7 +5,7 @@ import { hasReminders } from "@packages/core/queries/reminder/remindedTasksQuery
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { usePermission } from "../../hooks/usePermission";
-import { attempt } from "../common/toast";
+import { attempt } from "../../state/failures";
 
 /** Asks once there is a reminder to deliver, wherever its task came from. */
 export function useNotificationPermission(): void {

@@ -7,7 +7,8 @@ import type { NotificationResponse } from "@packages/platform/notifier";
 import { useCore } from "../../hooks/useCore";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
-import { attempt, showToast } from "../common/toast";
+import { attempt } from "../../state/failures";
+import { showToast } from "../../state/toast";
 import { useCompletion } from "../task/useCompletion";
 
 /** Answers taps on notifications and their buttons, including the one that launched the app. */

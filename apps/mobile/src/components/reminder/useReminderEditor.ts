@@ -8,7 +8,7 @@ import {
   reminderSetSchema,
 } from "@packages/domain/reminder/reminderSet";
 
-import { attempt } from "../common/toast";
+import { attempt } from "../../state/failures";
 
 const merged = (presets: number[], chosen: number[]) =>
   [...new Set([...presets, ...chosen])].sort((a, b) => a - b);

@@ -9,8 +9,8 @@ import FastForward from "lucide-react-native/icons/fast-forward";
 import { useCore } from "../../hooks/useCore";
 import { useSingleRun } from "../../hooks/useSingleRun";
 import { useTranslator } from "../../hooks/useTranslator";
+import { showUndo } from "../../state/toast";
 import { Banner } from "../common/Banner";
-import { showUndo } from "../common/toast";
 
 export function CatchUpBanner({ task, now }: { task: TaskDetail; now: Moment }) {
   const { store } = useCore();

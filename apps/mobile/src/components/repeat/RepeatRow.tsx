@@ -4,8 +4,8 @@ import { describeRepeat } from "@packages/i18n/describeRepeat";
 import Repeat from "lucide-react-native/icons/repeat";
 
 import { useTranslator } from "../../hooks/useTranslator";
+import { openSheet } from "../../state/sheets";
 import { Row } from "../common/Row";
-import { openSheet } from "../common/sheets";
 import { useTaskEdit } from "../task/useTaskEdit";
 import { RepeatSheet } from "./RepeatSheet";
 

@@ -5,12 +5,12 @@ import { describeRepeat } from "@packages/i18n/describeRepeat";
 import CalendarSync from "lucide-react-native/icons/calendar-sync";
 
 import { useTranslator } from "../../hooks/useTranslator";
+import { closeSheet } from "../../state/sheets";
+import { CountField } from "../common/CountField";
+import { ResultHint } from "../common/ResultHint";
 import { Segments } from "../common/Segments";
 import { Sheet } from "../common/Sheet";
 import { SheetButtons } from "../common/SheetButtons";
-import { closeSheet } from "../common/sheets";
-import { Outlook } from "../reminder/Outlook";
-import { CountField } from "./CountField";
 import { useRepeatEditor } from "./useRepeatEditor";
 import { WeekdayPicker } from "./WeekdayPicker";
 
@@ -51,7 +51,7 @@ export function RepeatSheet({ task, today, onPick }: Props) {
       {draft.mode === "fixed" && draft.unit === "week" && (
         <WeekdayPicker chosen={editor.weekdays} onToggle={editor.toggleWeekday} />
       )}
-      {editor.dates ? <Outlook icon={CalendarSync} text={editor.dates} /> : null}
+      {editor.dates ? <ResultHint icon={CalendarSync} text={editor.dates} /> : null}
       <SheetButtons
         label={t("repeat.set")}
         disabled={!rule}

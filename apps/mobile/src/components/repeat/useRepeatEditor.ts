@@ -14,7 +14,7 @@ import { type WallDate, weekdayOf } from "@packages/domain/time/wallTime";
 import { dequal } from "dequal";
 
 import { useTranslator } from "../../hooks/useTranslator";
-import { readCount } from "./CountField";
+import { readCount } from "../common/CountField";
 
 const WEEKLY: RepeatRule = { mode: "fixed", interval: 1, unit: "week" };
 const DATES_SHOWN = 4;

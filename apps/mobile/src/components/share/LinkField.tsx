@@ -6,9 +6,9 @@ import Copy from "lucide-react-native/icons/copy";
 import { View } from "react-native";
 
 import { useTranslator } from "../../hooks/useTranslator";
+import { attempt } from "../../state/failures";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
-import { attempt } from "../common/toast";
 
 export function LinkField({ url }: { url: string }) {
   const { t } = useTranslator();

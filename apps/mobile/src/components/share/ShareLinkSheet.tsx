@@ -7,13 +7,13 @@ import { View } from "react-native";
 
 import { useCore } from "../../hooks/useCore";
 import { useTranslator } from "../../hooks/useTranslator";
+import { attempt } from "../../state/failures";
+import { closeSheet } from "../../state/sheets";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { Sheet } from "../common/Sheet";
 import { SheetButtons } from "../common/SheetButtons";
-import { closeSheet } from "../common/sheets";
 import { Text } from "../common/Text";
-import { attempt } from "../common/toast";
 import { LinkField } from "./LinkField";
 import { QrCode } from "./QrCode";
 import { ShareStatus } from "./ShareStatus";

@@ -1,8 +1,8 @@
 import Share from "lucide-react-native/icons/share";
 
 import { useTranslator } from "../../hooks/useTranslator";
+import { openSheet } from "../../state/sheets";
 import { IconButton } from "../common/IconButton";
-import { openSheet } from "../common/sheets";
 import { ShareLinkSheet } from "./ShareLinkSheet";
 
 export function ShareListButton({ listId }: { listId: string }) {

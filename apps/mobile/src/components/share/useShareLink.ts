@@ -7,8 +7,8 @@ import { listLabel } from "@packages/i18n/listLabel";
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useTranslator } from "../../hooks/useTranslator";
+import { attempt } from "../../state/failures";
 import { confirm } from "../common/confirm";
-import { attempt } from "../common/toast";
 
 export function useShareLink(listId: string) {
   const { store, ports } = useCore();

@@ -1,21 +1,19 @@
 import { useState } from "react";
 
-import {
-  type DeletionQuestion,
-  answerDeletion,
-} from "@packages/core/services/sync/deletionQuestions";
+import { answerDeletion } from "@packages/core/commands/sync/answerDeletion";
+import type { DeletionQuestion } from "@packages/core/queries/sync/deletionQuestions";
 import type { Translate } from "@packages/i18n/translate";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 
 import { useCore } from "../../hooks/useCore";
 import { useNow } from "../../hooks/useNow";
 import { useTranslator } from "../../hooks/useTranslator";
+import { attempt } from "../../state/failures";
+import { closeSheet } from "../../state/sheets";
 import { Row, Rows } from "../common/Row";
 import { Sheet } from "../common/Sheet";
 import { SheetButtons } from "../common/SheetButtons";
-import { closeSheet } from "../common/sheets";
 import { Text } from "../common/Text";
-import { attempt } from "../common/toast";
 import { SYNC_ICONS } from "./syncIcons";
 
 // Few at first, so that the buttons are in view on a small phone.

@@ -3,12 +3,12 @@ import { useEffect, useRef, useSyncExternalStore } from "react";
 import {
   type DeletionQuestion,
   readDeletionQuestion,
-} from "@packages/core/services/sync/deletionQuestions";
+} from "@packages/core/queries/sync/deletionQuestions";
 
 import { useCore } from "../../hooks/useCore";
 import { useIsTyping } from "../../hooks/useIsTyping";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { openSheet, useHasOpenSheet } from "../common/sheets";
+import { openSheet, useHasOpenSheet } from "../../state/sheets";
 import { DeletionSheet } from "./DeletionSheet";
 
 /** Asks about deletions once the person is free. A question that is swiped away returns with the app. */

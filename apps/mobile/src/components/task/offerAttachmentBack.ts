@@ -5,7 +5,7 @@ import type { Core } from "@packages/core/services/core";
 import type { Db } from "@packages/core/store/store";
 import { undoUnlessChanged } from "@packages/core/store/undoUnlessChanged";
 
-import { showUndo } from "../common/toast";
+import { showUndo } from "../../state/toast";
 
 /** The Undo toast for an attachment that was just removed or replaced. */
 export function offerAttachmentBack(

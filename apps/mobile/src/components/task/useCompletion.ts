@@ -8,7 +8,8 @@ import { buzzSuccess } from "../../device/haptics";
 import { useCore } from "../../hooks/useCore";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
-import { attempt, showToast, showUndo } from "../common/toast";
+import { attempt } from "../../state/failures";
+import { showToast, showUndo } from "../../state/toast";
 
 /** Ticking and unticking, the same on every screen. */
 export function useCompletion() {

@@ -2,7 +2,7 @@ import { editTask } from "@packages/core/commands/task/editTask";
 import type { TaskEdit } from "@packages/domain/task/taskSchema";
 
 import { useCore } from "../../hooks/useCore";
-import { attempt } from "../common/toast";
+import { attempt } from "../../state/failures";
 
 export function useTaskEdit(taskId: string) {
   const { store } = useCore();

@@ -6,9 +6,9 @@ import CopyPlus from "lucide-react-native/icons/copy-plus";
 import { useCore } from "../../hooks/useCore";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
+import { closeAllSheets } from "../../state/sheets";
+import { showToast } from "../../state/toast";
 import { Row } from "../common/Row";
-import { closeAllSheets } from "../common/sheets";
-import { showToast } from "../common/toast";
 import { ProBadge } from "../pro/ProBadge";
 import { usePro } from "../pro/usePro";
 

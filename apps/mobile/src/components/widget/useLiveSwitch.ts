@@ -7,7 +7,7 @@ import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { usePermission } from "../../hooks/usePermission";
 import { useWhileVisible } from "../../hooks/useWhileVisible";
-import { attempt } from "../common/toast";
+import { attempt } from "../../state/failures";
 import { usePro } from "../pro/usePro";
 
 export function useLiveSwitch() {

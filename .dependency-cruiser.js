@@ -1,0 +1,64 @@
+// The floors of each package, from the bottom up. docs/architecture.md says what each is for.
+// What is not named here stands above all that is.
+const FLOORS = {
+  "packages/domain": [
+    "text|time|due",
+    "attachment|list|markup|memo|place|reminder|repeat|search",
+    "task",
+  ],
+  "packages/core": ["lib", "store", "rows", "queries", "commands", "services"],
+  "apps/mobile/src": [
+    "device",
+    "state|theme",
+    "navigation",
+    "hooks",
+    "components/common",
+    "components",
+    "screens",
+    "navigators",
+  ],
+};
+
+const floorRules = Object.entries(FLOORS).flatMap(([root, floors]) =>
+  floors.map((floor, index) => ({
+    name: "no-import-from-above",
+    comment: "Move what is needed down, or the file that needs it up.",
+    from: { path: `^${root}/(${floor})/` },
+    to: { path: `^${root}/`, pathNot: `^${root}/(${floors.slice(0, index + 1).join("|")})/` },
+  })),
+);
+
+const rules = [
+  ...floorRules,
+  {
+    name: "no-folder-cycle",
+    comment: "Move what both folders need into one of them, or to a lower floor.",
+    scope: "folder",
+    from: { pathNot: "^apps/backend/|^packages/domain/suggestion/" },
+    to: { circular: true },
+  },
+  {
+    name: "no-import-between-screens",
+    comment: "What two features' screens need belongs in components/.",
+    from: { path: "^(apps/mobile/src/screens/[^/]+/)" },
+    to: { path: "^apps/mobile/src/screens/", pathNot: "^$1" },
+  },
+  {
+    name: "no-ports-below-services",
+    comment: "Work that needs the phone belongs in services/.",
+    from: { path: "^packages/core/(rows|queries|commands)/" },
+    to: { path: "^packages/platform/ports" },
+  },
+];
+
+/** @type {import("dependency-cruiser").IConfiguration} */
+export default {
+  forbidden: rules.map((rule) => ({ ...rule, severity: "error" })),
+  options: {
+    includeOnly: "^(apps|packages)/",
+    exclude: "\\.test\\.ts$|/node_modules/|/dist/",
+    // Imports of types count too.
+    tsPreCompilationDeps: true,
+    skipAnalysisNotInRules: true,
+  },
+};

@@ -1,0 +1,46 @@
+import { Card } from "../../components/common/Card";
+import { Chip, Chips } from "../../components/common/Chip";
+import { FieldError } from "../../components/common/FieldError";
+import { Input } from "../../components/common/Input";
+import { Text } from "../../components/common/Text";
+import { TitleInput } from "../../components/task/TitleInput";
+import { useTranslator } from "../../hooks/useTranslator";
+import type { DraftState } from "./useDraft";
+
+type Props = { state: DraftState; error?: string; autoFocus: boolean };
+
+export function DraftTitle({ state: { draft, suggestion, choose }, error, autoFocus }: Props) {
+  const { t } = useTranslator();
+  const others = [suggestion.title, ...suggestion.otherTitles].flatMap((each) =>
+    each && each.text !== draft.title ? each.text : [],
+  );
+  return (
+    <Card className="px-4 pt-3 pb-2">
+      <Text aria-hidden size="detail" tone="muted" className="-mb-2">
+        {t("task.title")}
+      </Text>
+      <TitleInput
+        value={draft.title}
+        onChangeText={(title) => choose({ title })}
+        autoFocus={autoFocus}
+      />
+      <FieldError message={error} />
+      <Chips>
+        {others.map((title) => (
+          <Chip key={title} label={title} onPress={() => choose({ title })} />
+        ))}
+      </Chips>
+      {draft.notes !== undefined && (
+        <Input
+          label={t("task.notes")}
+          placeholder={t("task.addNotes")}
+          size="detail"
+          tone="muted"
+          multiline
+          value={draft.notes}
+          onChangeText={(notes) => choose({ notes })}
+        />
+      )}
+    </Card>
+  );
+}

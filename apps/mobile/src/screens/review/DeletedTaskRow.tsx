@@ -1,0 +1,43 @@
+import { daysUntilErased } from "@packages/core/queries/review/recentlyDeleted";
+import type { TaskSummary } from "@packages/core/queries/task/taskSummary";
+import type { Instant } from "@packages/domain/time/wallTime";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import { View } from "react-native";
+
+import { Card } from "../../components/common/Card";
+import { IconButton } from "../../components/common/IconButton";
+import { Tap } from "../../components/common/Tap";
+import { Text } from "../../components/common/Text";
+import { TaskTiles } from "../../components/task/TaskTiles";
+import { useTranslator } from "../../hooks/useTranslator";
+import { openScreen } from "../../navigation/routes";
+
+type Props = { task: TaskSummary; now: Instant; onRestore(): void };
+
+export function DeletedTaskRow({ task, now, onRestore }: Props) {
+  const { t } = useTranslator();
+  return (
+    <Card className="mb-2 min-h-16 flex-row gap-1 pr-1">
+      <Tap
+        onPress={() => openScreen("TaskDetail", { taskId: task.id })}
+        className="flex-1 flex-row items-center gap-2 py-2.5 pl-4"
+      >
+        <View className="flex-1">
+          <Text weight="medium" numberOfLines={2}>
+            {task.title}
+          </Text>
+          <Text size="detail" tone="muted">
+            {t("review.daysLeft", { count: daysUntilErased(task.deletedAt ?? now, now) })}
+          </Text>
+        </View>
+        <TaskTiles task={task} />
+      </Tap>
+      <IconButton
+        icon={RotateCcw}
+        tone="accent"
+        label={t("review.restore", { title: task.title })}
+        onPress={onRestore}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,48 @@
+import { DAYS_IN_RECENTLY_DELETED } from "@packages/core/queries/review/recentlyDeleted";
+import Trash from "lucide-react-native/icons/trash";
+
+import { EmptyState } from "../../components/common/EmptyState";
+import { LongList } from "../../components/common/LongList";
+import { Screen } from "../../components/common/Screen";
+import { SectionLabel } from "../../components/common/SectionLabel";
+import { StackHeader } from "../../components/common/StackHeader";
+import { useNow } from "../../hooks/useNow";
+import { useTranslator } from "../../hooks/useTranslator";
+import { DeletedTaskRow } from "./DeletedTaskRow";
+import { useRecentlyDeleted } from "./useRecentlyDeleted";
+
+export function RecentlyDeletedScreen() {
+  const { t } = useTranslator();
+  const now = useNow();
+  const { deleted, restore, eraseAll, showMore } = useRecentlyDeleted();
+  return (
+    <Screen>
+      <StackHeader title={t("review.deleted")} />
+      {deleted && (
+        <LongList
+          data={deleted.tasks}
+          keyExtractor={(task) => task.id}
+          renderItem={({ item }) => (
+            <DeletedTaskRow task={item} now={now.instant} onRestore={() => restore(item)} />
+          )}
+          onEndReached={showMore}
+          ListHeaderComponent={
+            deleted.count > 0 ? (
+              <SectionLabel
+                label={t("calendar.tasks", { count: deleted.count })}
+                action={{ label: t("review.eraseAll"), onPress: eraseAll }}
+              />
+            ) : null
+          }
+          ListEmptyComponent={
+            <EmptyState
+              icon={Trash}
+              title={t("review.deletedEmptyTitle")}
+              body={t("review.deletedEmptyBody", { days: DAYS_IN_RECENTLY_DELETED })}
+            />
+          }
+        />
+      )}
+    </Screen>
+  );
+}

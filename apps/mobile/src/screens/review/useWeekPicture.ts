@@ -1,0 +1,34 @@
+import { useCallback, useRef, useState } from "react";
+
+import { type WeekSpan, readWeekHighlights } from "@packages/core/queries/review/weekQuery";
+import type { View } from "react-native";
+
+import { pictureOf } from "../../components/photo/pictureOf";
+import { useCore } from "../../hooks/useCore";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useSingleRun } from "../../hooks/useSingleRun";
+
+const TILES = 9;
+
+export function useWeekPicture({ first, zone }: WeekSpan) {
+  const { sharing } = useCore().ports;
+  const { run, isBusy } = useSingleRun();
+  const poster = useRef<View>(null);
+  const highlights = useLiveQuery(readWeekHighlights, { first, zone }, TILES);
+  const [settled, setSettled] = useState<string[]>([]);
+
+  async function share() {
+    const uri = await pictureOf(poster, { format: "png" });
+    await sharing.shareFile({ uri, name: `shuttertick-week-${first}.png`, mimeType: "image/png" });
+  }
+
+  return {
+    poster,
+    highlights,
+    isBusy,
+    /** A snapshot taken sooner would have holes. */
+    isDrawn: highlights?.every((task) => !task.thumbnailPath || settled.includes(task.id)),
+    onPhotoSettled: useCallback((taskId: string) => setSettled((ids) => [...ids, taskId]), []),
+    share: () => run(share),
+  };
+}

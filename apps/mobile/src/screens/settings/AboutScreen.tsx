@@ -1,0 +1,75 @@
+import Constants from "expo-constants";
+import Archive from "lucide-react-native/icons/archive";
+import AudioLines from "lucide-react-native/icons/audio-lines";
+import CalendarSync from "lucide-react-native/icons/calendar-sync";
+import Link from "lucide-react-native/icons/link";
+import MapPin from "lucide-react-native/icons/map-pin";
+import ScanText from "lucide-react-native/icons/scan-text";
+import ShoppingBag from "lucide-react-native/icons/shopping-bag";
+import Smartphone from "lucide-react-native/icons/smartphone";
+import UserX from "lucide-react-native/icons/user-x";
+import Watch from "lucide-react-native/icons/watch";
+import { View } from "react-native";
+
+import { EmptyState } from "../../components/common/EmptyState";
+import { Row, RowCard } from "../../components/common/Row";
+import { Screen } from "../../components/common/Screen";
+import { ScreenBody } from "../../components/common/ScreenBody";
+import { SectionLabel } from "../../components/common/SectionLabel";
+import { StackHeader } from "../../components/common/StackHeader";
+import { useTranslator } from "../../hooks/useTranslator";
+
+const SECTIONS = [
+  {
+    heading: "stays",
+    facts: [
+      ["account", UserX],
+      ["photos", ScanText],
+      ["memos", AudioLines],
+      ["places", MapPin],
+    ],
+  },
+  {
+    heading: "leaves",
+    facts: [
+      ["link", Link],
+      ["exports", Archive],
+      ["sync", CalendarSync],
+      ["watch", Watch],
+      ["purchase", ShoppingBag],
+      ["phoneBackup", Smartphone],
+    ],
+  },
+] as const;
+
+export function AboutScreen() {
+  const { t } = useTranslator();
+  return (
+    <Screen>
+      <StackHeader title={t("settings.about.title")} />
+      <ScreenBody>
+        <View className="-my-5">
+          <EmptyState
+            title="Shuttertick"
+            body={t("settings.about.version", { version: Constants.expoConfig?.version })}
+          />
+        </View>
+        {SECTIONS.map(({ heading, facts }) => (
+          <View key={heading}>
+            <SectionLabel label={t(`settings.about.${heading}`)} />
+            <RowCard>
+              {facts.map(([fact, icon]) => (
+                <Row
+                  key={fact}
+                  icon={icon}
+                  label={t(`settings.about.${fact}`)}
+                  detail={t(`settings.about.${fact}Body`)}
+                />
+              ))}
+            </RowCard>
+          </View>
+        ))}
+      </ScreenBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { useEffect, useMemo, useState } from "react";
+
+import { readPhoto } from "@packages/core/services/media/readPhoto";
+import { currentMoment } from "@packages/core/store/store";
+import { correctedLines } from "@packages/domain/split/correctedLines";
+import {
+  type Block,
+  type BlockValues,
+  addBlock,
+  joinWithAbove,
+  resumeBlocks,
+  separateLines,
+  startBlocks,
+} from "@packages/domain/split/splitBlocks";
+import type { SplitPhoto } from "@packages/domain/split/splitPhoto";
+
+import { useCore } from "../../hooks/useCore";
+
+export type BlockActions = ReturnType<typeof useBlocks>["actions"];
+
+export const sizeOf = ({ width, height }: SplitPhoto) => ({
+  width: width ?? 1,
+  height: height ?? 1,
+});
+
+// Text without lines is no edit: a task that came from a split has only its own part of the text.
+const linesOf = ({ ocrLines, ocrText }: SplitPhoto) =>
+  ocrLines && ocrText ? correctedLines(ocrLines, ocrText) : (ocrLines ?? []);
+
+/** The photo's blocks, and what can be done to them. A photo that brings no lines is read first. */
+export function useBlocks(photo: SplitPhoto) {
+  const core = useCore();
+  const { clock, region } = core.ports;
+  const [context] = useState(() => ({ now: currentMoment(clock), locale: region().tag }));
+  const [blocks, setBlocks] = useState(() => startBlocks(linesOf(photo), context));
+  const [status, setStatus] = useState<"reading" | "read" | "unreadable">(
+    photo.ocrLines ? "read" : "reading",
+  );
+  const [isTouched, setIsTouched] = useState(false);
+
+  useEffect(() => {
+    if (status !== "reading") return;
+    let isWanted = true;
+    readPhoto(core, { filePath: photo.filePath, ...sizeOf(photo) }).then(
+      (lines) => {
+        if (!isWanted) return;
+        setBlocks(startBlocks(lines, context));
+        setStatus("read");
+      },
+      () => isWanted && setStatus("unreadable"),
+    );
+    return () => {
+      isWanted = false;
+    };
+  }, [core, photo, context, status]);
+
+  const actions = useMemo(() => {
+    const change = (update: (before: Block[]) => Block[]) => {
+      setIsTouched(true);
+      setBlocks(update);
+    };
+    const patch = (id: number, patchOf: (block: Block) => Partial<Block>) =>
+      change((all) => all.map((each) => (each.id === id ? { ...each, ...patchOf(each) } : each)));
+    return {
+      add: () => change(addBlock),
+      join: (id: number) => change((all) => joinWithAbove(all, id, context)),
+      separate: (id: number) => change((all) => separateLines(all, id, context)),
+      toggle: (id: number) => patch(id, ({ isSelected }) => ({ isSelected: !isSelected })),
+      selectAll: (isSelected: boolean) =>
+        change((all) => all.map((each) => ({ ...each, isSelected }))),
+      edit: (id: number, values: Partial<BlockValues>) =>
+        patch(id, ({ edits }) => ({ edits: { ...edits, ...values } })),
+    };
+  }, [context]);
+
+  function resume(kept: Block[]) {
+    setBlocks((fresh) => (photo.ocrLines ? resumeBlocks(fresh, kept, context) : kept));
+    setStatus("read");
+    setIsTouched(true);
+  }
+
+  return { blocks, status, isTouched, actions, resume, readAgain: () => setStatus("reading") };
+}

@@ -1,0 +1,98 @@
+import { readTaskDetail } from "@packages/core/queries/task/taskDetailQuery";
+import { momentAt } from "@packages/domain/time/timeZone";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import SearchX from "lucide-react-native/icons/search-x";
+import Trash from "lucide-react-native/icons/trash";
+import { View } from "react-native";
+
+import { Banner } from "../../components/common/Banner";
+import { EmptyState } from "../../components/common/EmptyState";
+import { IconButton } from "../../components/common/IconButton";
+import { Screen } from "../../components/common/Screen";
+import { ScreenBody } from "../../components/common/ScreenBody";
+import { StackHeader } from "../../components/common/StackHeader";
+import { Text } from "../../components/common/Text";
+import { TaskMemos } from "../../components/memo/TaskMemos";
+import { ProofPhoto } from "../../components/proof/ProofPhoto";
+import { CatchUpBanner } from "../../components/repeat/CatchUpBanner";
+import { TickCircle } from "../../components/task/TickCircle";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useNow } from "../../hooks/useNow";
+import { useTranslator } from "../../hooks/useTranslator";
+import type { ScreenProps } from "../../navigation/routes";
+import { openSheet } from "../../state/sheets";
+import { TaskActions } from "./TaskActions";
+import { TaskHistory } from "./TaskHistory";
+import { TaskMenuSheet } from "./TaskMenuSheet";
+import { TaskOptions } from "./TaskOptions";
+import { TaskPhoto } from "./TaskPhoto";
+import { TaskTexts } from "./TaskTexts";
+import { useDeleteTask } from "./useDeleteTask";
+
+export function TaskDetailScreen({ route, navigation }: ScreenProps<"TaskDetail">) {
+  const { t, formats } = useTranslator();
+  const now = useNow();
+  const task = useLiveQuery(readTaskDetail, route.params.taskId);
+  const leave = () => {
+    if (navigation.isFocused()) navigation.goBack();
+  };
+  const deleteTask = useDeleteTask(leave);
+
+  if (!task) {
+    return (
+      <Screen>
+        <StackHeader />
+        {task === null && (
+          <EmptyState icon={SearchX} title={t("task.gone")} body={t("task.goneBody")} />
+        )}
+      </Screen>
+    );
+  }
+  const { photo } = task;
+  const isDeleted = task.status === "deleted";
+  const remove = () => deleteTask(task);
+
+  return (
+    <Screen>
+      <StackHeader>
+        {!isDeleted &&
+          (photo ? (
+            <IconButton
+              icon={Ellipsis}
+              label={t("task.more")}
+              onPress={() =>
+                openSheet(<TaskMenuSheet task={task} photo={photo} onDelete={remove} />)
+              }
+            />
+          ) : (
+            <IconButton icon={Trash} label={t("task.delete")} onPress={remove} />
+          ))}
+      </StackHeader>
+      <ScreenBody>
+        {isDeleted && <Banner icon={Trash} message={t("task.isDeleted")} />}
+        {task.completedAt !== null && (
+          <View className="flex-row items-center gap-2 px-1">
+            <TickCircle isTicked />
+            <Text weight="semibold" tone="done" className="shrink">
+              {t("task.completedAt", {
+                when: formats.due(momentAt(task.completedAt, now.zone), now.date),
+              })}
+            </Text>
+          </View>
+        )}
+        <TaskTexts task={task} />
+        {(task.photo || task.proofPhoto || task.status === "done") && (
+          <View className="flex-row gap-3">
+            {task.photo && <TaskPhoto photo={task.photo} readOnly={isDeleted} />}
+            <ProofPhoto task={task} />
+          </View>
+        )}
+        <CatchUpBanner task={task} now={now} />
+        <TaskOptions task={task} now={now} />
+        <TaskMemos task={task} />
+        <TaskHistory taskId={task.id} now={now} />
+      </ScreenBody>
+      <TaskActions task={task} onFinished={leave} />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { useState } from "react";
+
+import { describeFailure } from "@packages/core/lib/refusal";
+import { pastedLines } from "@packages/domain/text/pastedLines";
+import Plus from "lucide-react-native/icons/plus";
+import { ScrollView, View } from "react-native";
+
+import { FieldError } from "../../components/common/FieldError";
+import { IconButton } from "../../components/common/IconButton";
+import { Input } from "../../components/common/Input";
+import { useTranslator } from "../../hooks/useTranslator";
+
+/** Each line of a pasted list becomes an item. */
+export function AddItems({ onAdd }: { onAdd(titles: string[]): Promise<void> }) {
+  const { t } = useTranslator();
+  const [text, setText] = useState("");
+  const [error, setError] = useState<string>();
+
+  async function add() {
+    setText("");
+    setError(undefined);
+    try {
+      await onAdd(pastedLines(text));
+    } catch (failure) {
+      setText((typedSince) => text + typedSince);
+      setError(describeFailure(failure, t));
+    }
+  }
+
+  return (
+    <View className="gap-1">
+      <View className="flex-row items-end rounded-md border border-line bg-card pl-4">
+        <ScrollView className="max-h-40 flex-1" keyboardShouldPersistTaps="always">
+          <Input
+            label={t("template.addItem")}
+            placeholder={t("template.addItemHint")}
+            value={text}
+            onChangeText={setText}
+            onSubmitEditing={add}
+            multiline
+            submitBehavior="submit"
+          />
+        </ScrollView>
+        <IconButton icon={Plus} tone="accent" label={t("template.add")} onPress={add} />
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}

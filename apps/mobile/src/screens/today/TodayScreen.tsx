@@ -1,0 +1,58 @@
+import Search from "lucide-react-native/icons/search";
+import Settings from "lucide-react-native/icons/settings";
+import { View } from "react-native";
+
+import { BackupHint } from "../../components/backup/BackupHint";
+import { IconButton } from "../../components/common/IconButton";
+import { LongList } from "../../components/common/LongList";
+import { Screen } from "../../components/common/Screen";
+import { TabHeader } from "../../components/common/TabHeader";
+import { DraftBanner } from "../../components/draft/DraftBanner";
+import { FocusButton } from "../../components/focus/FocusButton";
+import { QuickAdd } from "../../components/quickAdd/QuickAdd";
+import { ReminderBanner } from "../../components/reminder/ReminderBanner";
+import { useTranslator } from "../../hooks/useTranslator";
+import { openScreen } from "../../navigation/routes";
+import { TodayEntry } from "./TodayEntry";
+import { usePreloadedTabs } from "./usePreloadedTabs";
+import { useToday } from "./useToday";
+
+const Notices = () => (
+  <>
+    <DraftBanner />
+    <ReminderBanner />
+    <BackupHint />
+  </>
+);
+
+export function TodayScreen() {
+  const { t } = useTranslator();
+  const { now, items, subtitle, showMore } = useToday();
+  usePreloadedTabs(Boolean(items));
+  return (
+    <Screen>
+      <TabHeader title={t("tabs.Today")} subtitle={subtitle}>
+        <IconButton icon={Search} label={t("today.search")} onPress={() => openScreen("Search")} />
+        <FocusButton />
+        <IconButton
+          icon={Settings}
+          label={t("today.settings")}
+          onPress={() => openScreen("Settings")}
+        />
+      </TabHeader>
+      <View className="px-4 pb-1">
+        <QuickAdd now={now} isScreenLoading={!items} />
+      </View>
+      {items && (
+        <LongList
+          data={items}
+          keyExtractor={(item) => item.key}
+          getItemType={(item) => item.kind}
+          renderItem={({ item }) => <TodayEntry item={item} now={now} />}
+          onEndReached={showMore}
+          ListHeaderComponent={Notices}
+        />
+      )}
+    </Screen>
+  );
+}

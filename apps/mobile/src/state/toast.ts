@@ -1,0 +1,16 @@
+import { i18n } from "@packages/i18n/translate";
+import { create } from "zustand";
+
+type Toast = { message: string; isFailure?: boolean; action?: { label: string; run(): unknown } };
+
+export const useToast = create<{ toast: Toast | null; waiting: Toast[] }>(() => ({
+  toast: null,
+  waiting: [],
+}));
+
+export const showToast = (toast: Toast) => useToast.setState({ toast });
+export const hideToast = () =>
+  useToast.setState(({ waiting: [toast = null, ...waiting] }) => ({ toast, waiting }));
+
+export const showUndo = (message: string, undo: () => Promise<unknown>) =>
+  showToast({ message, action: { label: i18n.t("common.undo"), run: undo } });

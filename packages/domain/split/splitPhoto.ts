@@ -1,0 +1,3 @@
+import type { AttachmentDraft } from "../attachment/attachmentSchema";
+
+export type SplitPhoto = Omit<AttachmentDraft, "kind">;
