@@ -44,6 +44,12 @@ const rules = [
     to: { path: "^apps/mobile/src/screens/", pathNot: "^$1" },
   },
   {
+    name: "no-commands-in-components",
+    comment: "A component draws. The hook beside it runs the commands.",
+    from: { path: "^apps/mobile/src/.*/[A-Z]\\w*\\.tsx$" },
+    to: { path: "^packages/core/commands/", dependencyTypesNot: ["type-only"] },
+  },
+  {
     name: "no-ports-below-services",
     comment: "Work that needs the phone belongs in services/.",
     from: { path: "^packages/core/(rows|queries|commands)/" },

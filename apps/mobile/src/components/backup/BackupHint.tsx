@@ -1,25 +1,20 @@
-import { dismissBackupHint, isBackupDue } from "@packages/core/queries/backup/backupHint";
 import Archive from "lucide-react-native/icons/archive";
 
-import { useCore } from "../../hooks/useCore";
-import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useNow } from "../../hooks/useNow";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
-import { attempt } from "../../state/failures";
 import { Banner } from "../common/Banner";
+import { useBackupHint } from "./useBackupHint";
 
 export function BackupHint() {
   const { t } = useTranslator();
-  const { store } = useCore();
-  const isDue = useLiveQuery(isBackupDue, useNow().instant);
+  const { isDue, dismiss } = useBackupHint();
   if (!isDue) return null;
   return (
     <Banner
       icon={Archive}
       message={t("backup.hint")}
       action={{ label: t("backup.hintAction"), onPress: () => openScreen("Backup") }}
-      onDismiss={() => attempt(() => store.write(dismissBackupHint))}
+      onDismiss={dismiss}
       className="mt-2"
     />
   );

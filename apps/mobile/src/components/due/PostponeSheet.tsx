@@ -1,7 +1,4 @@
-import { postponeTask, undoPostpone } from "@packages/core/commands/task/postponeTasks";
-import { readStandings } from "@packages/core/rows/task/taskRows";
 import type { Task } from "@packages/core/rows/task/taskTables";
-import { undoUnlessChanged } from "@packages/core/store/undoUnlessChanged";
 import type { Due } from "@packages/domain/due/due";
 import { type PostponeOption, postponeOptions } from "@packages/domain/due/postponeOptions";
 import Calendar from "lucide-react-native/icons/calendar";
@@ -10,16 +7,14 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Sunrise from "lucide-react-native/icons/sunrise";
 import Sunset from "lucide-react-native/icons/sunset";
 
-import { useCore } from "../../hooks/useCore";
 import { useNow } from "../../hooks/useNow";
 import { useTranslator } from "../../hooks/useTranslator";
-import { attempt } from "../../state/failures";
 import { closeSheet, openSheet } from "../../state/sheets";
-import { showUndo } from "../../state/toast";
 import { Icon } from "../common/Icon";
 import { Row, Rows } from "../common/Row";
 import { Sheet } from "../common/Sheet";
 import { DueSheet } from "./DueSheet";
+import { usePostpone } from "./usePostpone";
 
 const ICONS = { laterToday: Sunset, tomorrow: Sunrise, nextWeek: CalendarArrowUp };
 
@@ -30,23 +25,9 @@ export function PostponeSheet({
   task: Pick<Task, "id" | "title" | "due">;
   onPostponed?(): void;
 }) {
-  const { store } = useCore();
   const { t, formats } = useTranslator();
   const now = useNow();
-
-  const postpone = (due: Due) =>
-    attempt(async () => {
-      const before = await store.write((tx) => postponeTask(tx, task.id, due));
-      showUndo(
-        t("due.postponed", { when: formats.due(due, now.date) }),
-        undoUnlessChanged(
-          store,
-          (db) => readStandings(db, before),
-          (tx) => undoPostpone(tx, before),
-        ),
-      );
-      onPostponed?.();
-    });
+  const postpone = usePostpone(task.id, onPostponed);
 
   const choose = (due: Due) => {
     closeSheet();

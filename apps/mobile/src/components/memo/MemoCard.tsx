@@ -1,35 +1,18 @@
-import {
-  editAttachment,
-  removeAttachment,
-} from "@packages/core/commands/attachment/attachmentCommands";
 import type { Attachment } from "@packages/core/rows/attachment/attachmentTables";
 import Trash from "lucide-react-native/icons/trash";
 
-import { useCore } from "../../hooks/useCore";
 import { useTranslator } from "../../hooks/useTranslator";
-import { attempt } from "../../state/failures";
 import { FieldError } from "../common/FieldError";
 import { IconButton } from "../common/IconButton";
 import { Input } from "../common/Input";
 import { Text } from "../common/Text";
-import { useSavedText } from "../common/useSavedText";
-import { offerAttachmentBack } from "../task/offerAttachmentBack";
 import { MemoPlayer } from "./MemoPlayer";
 import { TranscriptionNotice } from "./TranscriptionNotice";
-import { useTranscription } from "./useTranscription";
+import { useMemoCard } from "./useMemoCard";
 
 export function MemoCard({ memo, readOnly }: { memo: Attachment; readOnly: boolean }) {
-  const core = useCore();
   const { t } = useTranslator();
-  const transcription = useTranscription(memo.filePath);
-  const { input, error } = useSavedText(memo.transcript || transcription.text, (transcript) =>
-    core.store.write((tx) => editAttachment(tx, memo.id, { transcript })),
-  );
-
-  async function remove() {
-    await core.store.write((tx) => removeAttachment(tx, memo.id));
-    offerAttachmentBack(core, memo, t("memo.deleted"));
-  }
+  const { transcription, input, error, remove } = useMemoCard(memo);
 
   if (readOnly)
     return (
@@ -40,14 +23,7 @@ export function MemoCard({ memo, readOnly }: { memo: Attachment; readOnly: boole
   return (
     <MemoPlayer
       memo={memo}
-      action={
-        <IconButton
-          icon={Trash}
-          tone="muted"
-          label={t("memo.delete")}
-          onPress={() => attempt(remove)}
-        />
-      }
+      action={<IconButton icon={Trash} tone="muted" label={t("memo.delete")} onPress={remove} />}
     >
       <Input
         label={t("memo.transcript")}

@@ -1,25 +1,21 @@
-import { setQuietHours } from "@packages/core/commands/reminder/setReminderSettings";
 import type { QuietHours } from "@packages/domain/reminder/quietHours";
 import Moon from "lucide-react-native/icons/moon";
 import Sunrise from "lucide-react-native/icons/sunrise";
 import Sunset from "lucide-react-native/icons/sunset";
 
-import { useCore } from "../../hooks/useCore";
 import { useTranslator } from "../../hooks/useTranslator";
-import { attempt } from "../../state/failures";
 import { SwitchRow } from "../common/SwitchRow";
 import { ProBadge } from "../pro/ProBadge";
 import { usePro } from "../pro/usePro";
 import { TimeRow } from "./TimeRow";
+import { useSaveReminderSettings } from "./useSaveReminderSettings";
 
 const NIGHT = { from: "22:00", to: "07:00" };
 
 export function QuietHoursRows({ hours }: { hours: QuietHours | null }) {
-  const { store } = useCore();
   const { t } = useTranslator();
   const { withPro } = usePro();
-  const save = (next: QuietHours | null) =>
-    attempt(() => store.write((tx) => setQuietHours(tx, next)));
+  const save = useSaveReminderSettings().quietHours;
   const saveWithPro = (next: QuietHours) => withPro("customise", () => save(next));
 
   return (

@@ -1,26 +1,18 @@
-import { setDefaultReminders } from "@packages/core/commands/reminder/setReminderSettings";
-import {
-  type ReminderSettings,
-  allDayTimeSetting,
-  badgeSetting,
-} from "@packages/core/rows/reminder/reminderSettings";
-import { writeSetting } from "@packages/core/rows/settings/setting";
-import type { Command } from "@packages/core/store/store";
+import type { ReminderSettings } from "@packages/core/rows/reminder/reminderSettings";
 import { describeReminders } from "@packages/i18n/describeReminders";
 import Bell from "lucide-react-native/icons/bell";
 import BellDot from "lucide-react-native/icons/bell-dot";
 import Clock from "lucide-react-native/icons/clock";
 import { Platform } from "react-native";
 
-import { useCore } from "../../hooks/useCore";
 import { useTranslator } from "../../hooks/useTranslator";
-import { attempt } from "../../state/failures";
 import { openSheet } from "../../state/sheets";
 import { Row } from "../common/Row";
 import { SwitchRow } from "../common/SwitchRow";
 import { QuietHoursRows } from "./QuietHoursRows";
 import { ReminderSheet } from "./ReminderSheet";
 import { TimeRow } from "./TimeRow";
+import { useSaveReminderSettings } from "./useSaveReminderSettings";
 
 export function ReminderSettingsRows({
   defaults,
@@ -28,10 +20,9 @@ export function ReminderSettingsRows({
   quietHours,
   hasBadge,
 }: ReminderSettings) {
-  const { store } = useCore();
   const translator = useTranslator();
   const { t } = translator;
-  const save = (command: Command<void>) => attempt(() => store.write(command));
+  const save = useSaveReminderSettings();
 
   const editDefaults = () =>
     openSheet(
@@ -39,7 +30,7 @@ export function ReminderSettingsRows({
         title={t("reminder.default")}
         subtitle={t("reminder.defaultHint")}
         value={defaults}
-        onChange={(next) => save((tx) => setDefaultReminders(tx, next))}
+        onChange={save.defaults}
       />,
     );
 
@@ -55,7 +46,7 @@ export function ReminderSettingsRows({
         icon={Clock}
         label={t("reminder.allDayTime")}
         time={allDayTime}
-        onPick={(time) => save((tx) => writeSetting(tx, allDayTimeSetting, time))}
+        onPick={save.allDayTime}
       />
       <QuietHoursRows hours={quietHours} />
       {/* Android's launchers count notifications themselves. */}
@@ -65,7 +56,7 @@ export function ReminderSettingsRows({
           label={t("reminder.badge")}
           detail={t("reminder.badgeHint")}
           isOn={hasBadge}
-          onChange={(isOn) => save((tx) => writeSetting(tx, badgeSetting, isOn))}
+          onChange={save.hasBadge}
         />
       )}
     </>

@@ -1,20 +1,17 @@
 import { useState } from "react";
 
-import { answerDeletion } from "@packages/core/commands/sync/answerDeletion";
 import type { DeletionQuestion } from "@packages/core/queries/sync/deletionQuestions";
 import type { Translate } from "@packages/i18n/translate";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 
-import { useCore } from "../../hooks/useCore";
 import { useNow } from "../../hooks/useNow";
 import { useTranslator } from "../../hooks/useTranslator";
-import { attempt } from "../../state/failures";
-import { closeSheet } from "../../state/sheets";
 import { Row, Rows } from "../common/Row";
 import { Sheet } from "../common/Sheet";
 import { SheetButtons } from "../common/SheetButtons";
 import { Text } from "../common/Text";
 import { SYNC_ICONS } from "./syncIcons";
+import { useDeletionAnswer } from "./useDeletionAnswer";
 
 // Few at first, so that the buttons are in view on a small phone.
 const NAMED_AT_FIRST = 3;
@@ -27,17 +24,10 @@ export const questionTitle = ({ kind, state, entries }: DeletionQuestion, t: Tra
 
 export function DeletionSheet({ question }: { question: DeletionQuestion }) {
   const { t, formats } = useTranslator();
-  const { store, runner } = useCore();
+  const answer = useDeletionAnswer(question);
   const { kind, state, entries } = question;
   const today = useNow().date;
   const [named, setNamed] = useState(NAMED_AT_FIRST);
-
-  const answer = (given: "delete" | "keep") => () =>
-    attempt(async () => {
-      closeSheet();
-      await store.write((tx) => answerDeletion(tx, question, given));
-      await runner.reconcile(["sync"]);
-    });
 
   return (
     <Sheet title={questionTitle(question, t)} subtitle={t(`sync.${kind}.${state}`)}>
@@ -64,8 +54,8 @@ export function DeletionSheet({ question }: { question: DeletionQuestion }) {
       <SheetButtons
         variant="destructive"
         label={t("common.delete")}
-        onPress={answer("delete")}
-        cancel={{ label: t("sync.keep"), onPress: answer("keep") }}
+        onPress={() => answer("delete")}
+        cancel={{ label: t("sync.keep"), onPress: () => answer("keep") }}
       />
     </Sheet>
   );

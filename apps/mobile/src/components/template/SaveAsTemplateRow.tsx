@@ -1,33 +1,16 @@
-import { saveListAsTemplate } from "@packages/core/commands/template/templateCommands";
-import { requireList } from "@packages/core/rows/list/listRows";
-import { listLabel } from "@packages/i18n/listLabel";
 import CopyPlus from "lucide-react-native/icons/copy-plus";
 
-import { useCore } from "../../hooks/useCore";
 import { useTranslator } from "../../hooks/useTranslator";
-import { openScreen } from "../../navigation/routes";
-import { closeAllSheets } from "../../state/sheets";
-import { showToast } from "../../state/toast";
 import { Row } from "../common/Row";
 import { ProBadge } from "../pro/ProBadge";
-import { usePro } from "../pro/usePro";
+import { useSaveAsTemplate } from "./useSaveAsTemplate";
 
 export function SaveAsTemplateRow({ listId }: { listId: string }) {
-  const { store } = useCore();
   const { t } = useTranslator();
-  const { withPro } = usePro();
-
-  async function save() {
-    closeAllSheets();
-    const templateId = await store.write(async (tx) =>
-      saveListAsTemplate(tx, listId, listLabel(await requireList(tx.db, listId), t)),
-    );
-    const run = () => openScreen("TemplateEditor", { templateId });
-    showToast({ message: t("template.saved"), action: { label: t("common.open"), run } });
-  }
+  const save = useSaveAsTemplate(listId);
 
   return (
-    <Row icon={CopyPlus} label={t("template.saveList")} onPress={() => withPro("templates", save)}>
+    <Row icon={CopyPlus} label={t("template.saveList")} onPress={save}>
       <ProBadge />
     </Row>
   );

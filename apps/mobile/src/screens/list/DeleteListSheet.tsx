@@ -1,8 +1,5 @@
-import { type TasksFate, deleteList } from "@packages/core/commands/list/deleteList";
 import type { ListDetail } from "@packages/core/queries/list/listQueries";
 import { DAYS_IN_RECENTLY_DELETED } from "@packages/core/queries/review/recentlyDeleted";
-import { readListLink } from "@packages/core/queries/share/shareQueries";
-import { INBOX_ID } from "@packages/domain/list/builtIns";
 import Inbox from "lucide-react-native/icons/inbox";
 import Trash from "lucide-react-native/icons/trash";
 
@@ -11,33 +8,15 @@ import { ButtonRow } from "../../components/common/ButtonRow";
 import { Row, Rows } from "../../components/common/Row";
 import { Sheet } from "../../components/common/Sheet";
 import { Text } from "../../components/common/Text";
-import { useCore } from "../../hooks/useCore";
-import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useTranslator } from "../../hooks/useTranslator";
-import { attempt } from "../../state/failures";
 import { closeSheet } from "../../state/sheets";
-import { showToast } from "../../state/toast";
-
-function useIsShared(listId: string): boolean {
-  const status = useLiveQuery(readListLink, listId)?.status ?? "revoked";
-  return status !== "revoked" && status !== "revoking";
-}
+import { useDeleteList } from "./useDeleteList";
 
 export function DeleteListSheet({ list, onLeave }: { list: ListDetail; onLeave(): void }) {
-  const { store } = useCore();
   const { t } = useTranslator();
   const { name, openCount: open, doneCount: done } = list;
-  const isShared = useIsShared(list.id);
-  const isInboxShared = useIsShared(INBOX_ID);
+  const { remove, isShared, isInboxShared } = useDeleteList(list, onLeave);
   const isEmpty = open + done === 0;
-
-  const remove = (fate: TasksFate) => () =>
-    attempt(async () => {
-      closeSheet();
-      onLeave();
-      await store.write((tx) => deleteList(tx, list.id, fate));
-      showToast({ message: t("lists.deleted", { name }) });
-    });
 
   return (
     <Sheet
@@ -53,14 +32,14 @@ export function DeleteListSheet({ list, onLeave }: { list: ListDetail; onLeave()
             icon={Inbox}
             label={t("lists.moveToInbox")}
             detail={t(isInboxShared ? "lists.inboxIsShared" : "lists.moveToInboxHint")}
-            onPress={remove("moveToInbox")}
+            onPress={() => remove("moveToInbox")}
           />
           <Row
             icon={Trash}
             isDestructive
             label={t("lists.deleteTasks")}
             detail={t("lists.deleteTasksHint", { days: DAYS_IN_RECENTLY_DELETED })}
-            onPress={remove("delete")}
+            onPress={() => remove("delete")}
           />
         </Rows>
       )}
@@ -75,7 +54,7 @@ export function DeleteListSheet({ list, onLeave }: { list: ListDetail; onLeave()
           <Button
             variant="destructive"
             label={t("common.delete")}
-            onPress={remove("moveToInbox")}
+            onPress={() => remove("moveToInbox")}
             className="grow"
           />
         )}

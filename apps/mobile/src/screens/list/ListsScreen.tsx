@@ -1,7 +1,3 @@
-import { useMemo } from "react";
-
-import { reorderList } from "@packages/core/commands/list/reorder";
-import { readCountedLists } from "@packages/core/queries/list/listQueries";
 import ListPlus from "lucide-react-native/icons/list-plus";
 import Plus from "lucide-react-native/icons/plus";
 import Search from "lucide-react-native/icons/search";
@@ -15,13 +11,11 @@ import { TabHeader } from "../../components/common/TabHeader";
 import { ListEditorSheet } from "../../components/list/ListEditorSheet";
 import { SortableList } from "../../components/sortable/SortableList";
 import { TemplatesRow } from "../../components/template/TemplatesRow";
-import { useCore } from "../../hooks/useCore";
-import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useNow } from "../../hooks/useNow";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { openSheet } from "../../state/sheets";
 import { ListCard } from "./ListCard";
+import { useLists } from "./useLists";
 
 const startList = () => openSheet(<ListEditorSheet />);
 
@@ -50,11 +44,8 @@ function MoreRows({ hasOwnLists }: { hasOwnLists: boolean }) {
 }
 
 export function ListsScreen() {
-  const { store } = useCore();
   const { t } = useTranslator();
-  const lists = useLiveQuery(readCountedLists, useNow().date);
-  const inbox = lists?.find((list) => list.isInbox);
-  const own = useMemo(() => lists?.filter((list) => !list.isInbox) ?? [], [lists]);
+  const { inbox, own, reorder } = useLists();
 
   return (
     <Screen>
@@ -66,7 +57,7 @@ export function ListsScreen() {
         <SortableList
           data={own}
           count={own.length}
-          onMove={(id, position) => store.write((tx) => reorderList(tx, id, position))}
+          onMove={reorder}
           renderRow={(list) => <ListCard list={list} />}
           ListHeaderComponent={<ListCard list={inbox} />}
           ListFooterComponent={<MoreRows hasOwnLists={own.length > 0} />}

@@ -1,4 +1,3 @@
-import { restoreTask } from "@packages/core/commands/task/deleteTasks";
 import type { Task } from "@packages/core/rows/task/taskTables";
 import Check from "lucide-react-native/icons/check";
 import Clock from "lucide-react-native/icons/clock";
@@ -8,20 +7,13 @@ import { Button } from "../../components/common/Button";
 import { ButtonRow } from "../../components/common/ButtonRow";
 import { ScreenFoot } from "../../components/common/ScreenFoot";
 import { PostponeSheet } from "../../components/due/PostponeSheet";
-import { useCompletion } from "../../components/task/useCompletion";
-import { useCore } from "../../hooks/useCore";
 import { useTranslator } from "../../hooks/useTranslator";
-import { attempt } from "../../state/failures";
 import { openSheet } from "../../state/sheets";
+import { useTaskActions } from "./useTaskActions";
 
 export function TaskActions({ task, onFinished }: { task: Task; onFinished(): void }) {
-  const { store } = useCore();
   const { t } = useTranslator();
-  const { complete, reopen } = useCompletion();
-  const finish = async () => {
-    if (await complete(task)) onFinished();
-  };
-  const restore = () => attempt(() => store.write((tx) => restoreTask(tx, task.id)));
+  const { finish, reopen, restore } = useTaskActions(task, onFinished);
 
   return (
     <ScreenFoot>
@@ -43,7 +35,7 @@ export function TaskActions({ task, onFinished }: { task: Task; onFinished(): vo
             variant="secondary"
             icon={RotateCcw}
             label={t("task.reopen")}
-            onPress={() => reopen(task)}
+            onPress={reopen}
             className="grow"
           />
         )}

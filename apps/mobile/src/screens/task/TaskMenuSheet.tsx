@@ -1,4 +1,3 @@
-import { removeAttachment } from "@packages/core/commands/attachment/attachmentCommands";
 import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
 import type { Attachment } from "@packages/core/rows/attachment/attachmentTables";
 import Camera from "lucide-react-native/icons/camera";
@@ -8,23 +7,20 @@ import Trash from "lucide-react-native/icons/trash";
 import { Row, Rows } from "../../components/common/Row";
 import { Sheet } from "../../components/common/Sheet";
 import { SplitTaskRow } from "../../components/split/SplitTaskRow";
-import { offerAttachmentBack } from "../../components/task/offerAttachmentBack";
-import { useCore } from "../../hooks/useCore";
+import { useRemoveAttachment } from "../../components/task/useRemoveAttachment";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
-import { attempt } from "../../state/failures";
 import { closeSheet } from "../../state/sheets";
 
 type Props = { task: TaskDetail; photo: Attachment; onDelete(): void };
 
 export function TaskMenuSheet({ task, photo, onDelete }: Props) {
-  const core = useCore();
+  const removeWithUndo = useRemoveAttachment();
   const { t } = useTranslator();
 
-  async function removePhoto() {
+  function removePhoto() {
     closeSheet();
-    await core.store.write((tx) => removeAttachment(tx, photo.id));
-    offerAttachmentBack(core, photo, t("task.photoRemoved"));
+    removeWithUndo(photo, t("task.photoRemoved"));
   }
 
   function deleteTask() {
@@ -40,7 +36,7 @@ export function TaskMenuSheet({ task, photo, onDelete }: Props) {
           label={t("task.replacePhoto")}
           onPress={() => openScreen("AddPhoto", { taskId: task.id })}
         />
-        <Row icon={ImageMinus} label={t("task.removePhoto")} onPress={() => attempt(removePhoto)} />
+        <Row icon={ImageMinus} label={t("task.removePhoto")} onPress={removePhoto} />
         <SplitTaskRow task={task} photo={photo} />
         <Row icon={Trash} label={t("task.delete")} isDestructive onPress={deleteTask} />
       </Rows>

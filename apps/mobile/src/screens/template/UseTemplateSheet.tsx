@@ -1,4 +1,3 @@
-import { applyTemplate } from "@packages/core/commands/template/templateCommands";
 import { findTemplate } from "@packages/core/queries/template/templateQueries";
 import { dueOfItem } from "@packages/domain/template/templateSchema";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
@@ -6,32 +5,22 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { Row, Rows } from "../../components/common/Row";
 import { Sheet } from "../../components/common/Sheet";
 import { SheetButtons } from "../../components/common/SheetButtons";
-import { showCreated } from "../../components/pro/showCreated";
-import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useNow } from "../../hooks/useNow";
 import { usePaging } from "../../hooks/usePaging";
-import { useSingleRun } from "../../hooks/useSingleRun";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
-import { closeSheet, openSheet } from "../../state/sheets";
+import { openSheet } from "../../state/sheets";
+import { useApplyTemplate } from "./useApplyTemplate";
 
 const ROWS_AT_FIRST = 8;
 
 function UseTemplateSheet({ templateId, onUsed }: { templateId: string; onUsed(): void }) {
-  const core = useCore();
   const { t, formats } = useTranslator();
   const today = useNow().date;
-  const { run } = useSingleRun();
+  const create = useApplyTemplate(templateId, onUsed);
   const { limit, showMore } = usePaging(ROWS_AT_FIRST);
   const template = useLiveQuery(findTemplate, templateId);
-
-  async function create() {
-    const taskIds = await core.store.write((tx) => applyTemplate(tx, templateId));
-    onUsed();
-    closeSheet();
-    showCreated(core, taskIds);
-  }
 
   if (!template) return null;
   const count = template.items.length;
@@ -51,7 +40,7 @@ function UseTemplateSheet({ templateId, onUsed }: { templateId: string; onUsed()
           />
         )}
       </Rows>
-      <SheetButtons label={t("pro.create", { count })} onPress={() => run(create)} />
+      <SheetButtons label={t("pro.create", { count })} onPress={create} />
     </Sheet>
   );
 }
