@@ -27,7 +27,8 @@ test("suggest answers each case of a file saved on Windows, and names a bad line
     ["--import", "tsx", "scripts/suggest/suggest.ts", file],
     { encoding: "utf8" },
   );
-  const answer = { title: "Pay rent", date: "2027-03-03", time: null };
+  const noPayment = { amount: null, currency: null, iban: null, reference: null };
+  const answer = { title: "Pay rent", date: "2027-03-03", time: null, ...noPayment };
   expect(
     stdout
       .trim()

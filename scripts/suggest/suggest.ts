@@ -4,8 +4,10 @@ import { dirname, resolve } from "node:path";
 import { parseArgs } from "node:util";
 
 import { textOfLines } from "@packages/domain/attachment/recognizedLine";
+import type { PageText } from "@packages/domain/suggestion/document/document";
 import { suggestTask } from "@packages/domain/suggestion/suggestTask";
 
+import { answerOf, explanationOf } from "./answer";
 import { createPhotoReader } from "./photoReader";
 import { type SuggestionCase, parseCase } from "./suggestionCase";
 
@@ -14,11 +16,14 @@ function stop(message: string): never {
   process.exit(1);
 }
 
-const USAGE = "Usage: npm run -s suggest -- FILE.jsonl [--cache FOLDER]";
+const USAGE = "Usage: npm run -s suggest -- FILE.jsonl [--cache FOLDER] [--explain]";
 
 function readArguments() {
   try {
-    return parseArgs({ allowPositionals: true, options: { cache: { type: "string" } } });
+    return parseArgs({
+      allowPositionals: true,
+      options: { cache: { type: "string" }, explain: { type: "boolean" } },
+    });
   } catch {
     return stop(USAGE);
   }
@@ -38,13 +43,15 @@ if (!content.trim()) stop(`${name} is empty.`);
 
 const photoReader = createPhotoReader(options.cache && fromCaller(options.cache));
 
-async function contentOf({ text, photo, pages, locale }: SuggestionCase) {
+async function pagesOf({ text, photo, pages, locale }: SuggestionCase): Promise<PageText[]> {
   const paths = photo ? [photo] : pages;
-  if (!paths) return { text: text ?? "" };
-  const lines = [];
-  for (const path of paths)
-    lines.push(...(await photoReader.read(resolve(dirname(file), path), locale)));
-  return { text: textOfLines(lines), lines };
+  if (!paths) return [{ text: text ?? "" }];
+  const read = [];
+  for (const path of paths) {
+    const lines = await photoReader.read(resolve(dirname(file), path), locale);
+    read.push({ text: textOfLines(lines), lines });
+  }
+  return read;
 }
 
 for (const [index, line] of bytes
@@ -56,9 +63,9 @@ for (const [index, line] of bytes
   if (!json) continue;
   try {
     const input = parseCase(json);
-    const { title, due } = suggestTask(await contentOf(input), input);
-    const { date = null, time = null } = due?.due ?? {};
-    console.log(JSON.stringify({ id: input.id, title: title?.text ?? "", date, time }));
+    const suggestion = suggestTask(await pagesOf(input), input);
+    console.log(JSON.stringify({ id: input.id, ...answerOf(suggestion) }));
+    if (options.explain) for (const row of explanationOf(suggestion)) console.log(row);
   } catch (error) {
     console.error(`${name}, line ${index + 1}: ${(error as Error).message}`);
     process.exitCode = 1;

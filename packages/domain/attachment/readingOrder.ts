@@ -1,6 +1,7 @@
 import { cutIntoColumns } from "./layout/columns";
+import { laidFlat, laidStraight } from "./layout/straighten";
 import { levelOf } from "./layout/straightLine";
-import { type Outline, directionOf, edgesOf, thicknessOf } from "./lineOutline";
+import { type Outline, edgesOf, thicknessOf } from "./lineOutline";
 import type { Size } from "./photoSize";
 import type { Box, RecognizedLine } from "./recognizedLine";
 
@@ -38,14 +39,6 @@ function shareLine(a: Placed, b: Placed): boolean {
   return gap > -WORD_GAP && gap < (isWholeLine ? LETTER_GAP : WORD_GAP);
 }
 
-/** From the top down, with the edges that they would have if the page lay straight. */
-function laidStraight<Piece extends { corners: Outline }>(pieces: Piece[]) {
-  const direction = directionOf(pieces.map(({ corners }) => corners));
-  return pieces
-    .map((piece) => ({ ...piece, ...edgesOf([piece.corners], direction) }))
-    .sort((a, b) => levelOf(a) - levelOf(b));
-}
-
 /** Row by row, so that a label is followed by its value. */
 const linesAcross = <Piece extends Placed>(pieces: Piece[]): Piece[][] =>
   groupNeighbours(pieces, shareRow)
@@ -56,11 +49,24 @@ const linesAcross = <Piece extends Placed>(pieces: Piece[]): Piece[][] =>
 export const groupIntoLines = <Piece extends { corners: Outline }>(pieces: Piece[]): Piece[][] =>
   linesAcross(laidStraight(pieces));
 
+// Four places are finer than a pixel, and keep the stored lines short.
+const rounded = (fraction: number) => Number(fraction.toFixed(4));
+
+function flatBoxAround(line: Placed[], { width }: Size): Box {
+  const left = Math.min(...line.map((piece) => piece.left));
+  const top = Math.min(...line.map((piece) => piece.top));
+  return {
+    x: rounded(left / width),
+    y: rounded(top / width),
+    width: rounded((Math.max(...line.map((piece) => piece.right)) - left) / width),
+    height: rounded((Math.max(...line.map((piece) => piece.bottom)) - top) / width),
+  };
+}
+
 function boxAround(line: FoundText[], { width, height }: Size): Box {
   const outlines = line.map(({ corners }) => corners);
   const { left, right, top, bottom } = edgesOf(outlines, 0);
-  // Four places are finer than a pixel, and keep the stored lines short.
-  const fraction = (value: number) => Number(Math.min(1, Math.max(0, value)).toFixed(4));
+  const fraction = (value: number) => rounded(Math.min(1, Math.max(0, value)));
   const x = fraction(left / width);
   const y = fraction(top / height);
   return {
@@ -75,7 +81,11 @@ export function inReadingOrder(found: FoundText[], photo: Size): RecognizedLine[
   const pieces = found
     .map(({ text, corners }) => ({ text: text.trim(), corners }))
     .filter(({ text }) => text);
-  return cutIntoColumns(laidStraight(pieces))
+  return cutIntoColumns(laidFlat(pieces))
     .flatMap(linesAcross)
-    .map((line) => ({ text: line.map(({ text }) => text).join(" "), box: boxAround(line, photo) }));
+    .map((line) => ({
+      text: line.map(({ text }) => text).join(" "),
+      box: boxAround(line, photo),
+      flatBox: flatBoxAround(line, photo),
+    }));
 }

@@ -1,6 +1,6 @@
+import type { TextLine } from "../attachment/correctedLines";
 import { isProse, mayWrap } from "../attachment/layout/prose";
 import { groupNeighbours } from "../attachment/readingOrder";
-import type { TextLine } from "./correctedLines";
 
 /** Lines that belong together, without their bullets. */
 export type FoundBlock = { lines: TextLine[]; isSelected: boolean };

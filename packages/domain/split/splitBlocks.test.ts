@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
 
-import { correctedLines } from "./correctedLines";
+import { correctedLines } from "../attachment/correctedLines";
 import {
   addBlock,
   joinWithAbove,

@@ -1,10 +1,10 @@
+import type { TextLine } from "../attachment/correctedLines";
 import { textOfLines } from "../attachment/recognizedLine";
 import type { Due } from "../due/due";
 import { suggestTask } from "../suggestion/suggestTask";
 import { titleSchema } from "../task/taskSchema";
 import { MAX_TITLE } from "../text/shorten";
 import type { WallClock } from "../time/wallTime";
-import type { TextLine } from "./correctedLines";
 import { type FoundBlock, findBlocks } from "./findBlocks";
 
 type Context = { now: WallClock; locale: string };

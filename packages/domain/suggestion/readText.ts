@@ -1,17 +1,14 @@
-import type { WallClock } from "../time/wallTime";
 import { type FoundDate, findDates } from "./dates/findDates";
-import { chooseLanguages } from "./languages/chooseLanguages";
+import { type ReadingContext, isMonthFirstIn } from "./dates/readingContext";
 import type { Language } from "./languages/language";
 import { blankChatClocks } from "./text/chatClocks";
+import { chooseLanguages } from "./text/chooseLanguages";
 import { type Page, readPage } from "./text/page";
 import { splitWords } from "./text/splitWords";
 import { blankLinks } from "./text/tidyText";
 import type { Word } from "./text/word";
 
-export type ReadingContext = { now: WallClock; locale: string };
-
 const SHORT_WORD = 4;
-const MONTH_FIRST_LOCALE = /^en(?:[-_]CA)?$|[-_](?:US|PH|PR|GU|AS|VI|MP|UM|FM|MH)(?:[-_]|$)/i;
 
 /** A tidied text's words and dates, in its own language or, failing that, the device's. */
 export function readText(
@@ -21,7 +18,7 @@ export function readText(
   const withoutLinks = blankLinks(tidied);
   const chat = blankChatClocks(withoutLinks);
   const text = chat ?? withoutLinks;
-  const isMonthFirst = MONTH_FIRST_LOCALE.test(locale);
+  const isMonthFirst = isMonthFirstIn(locale);
 
   function readIn(language: Language | undefined, words: Word[]) {
     const page = readPage(text, words, language, chat !== undefined);

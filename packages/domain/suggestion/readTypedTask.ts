@@ -1,5 +1,6 @@
 import type { Due } from "../due/due";
-import { type ReadingContext, readText } from "./readText";
+import type { ReadingContext } from "./dates/readingContext";
+import { readText } from "./readText";
 import { SEARCHED_CHARACTERS, tidyLine } from "./text/tidyText";
 import { spansWithout, textOfSpans } from "./titles/withoutDate";
 

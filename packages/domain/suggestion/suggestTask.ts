@@ -1,22 +1,26 @@
-import type { Box, RecognizedLine } from "../attachment/recognizedLine";
-import { type Due, dueToText } from "../due/due";
-import { shorten } from "../text/shorten";
-import { type ReadingContext, readText } from "./readText";
-import { locator } from "./text/photoBoxes";
-import { tidyText } from "./text/tidyText";
-import { findTitles } from "./titles/findTitles";
-import { textOfSpans } from "./titles/withoutDate";
-
-/** `boxes` say where on the photo it stands; they are empty without recognised lines. */
-export type TitleCandidate = { text: string; boxes: Box[] };
-export type DueCandidate = { due: Due; phrase: string; boxes: Box[] };
+import { dueToText } from "../due/due";
+import type { ReadingContext } from "./dates/readingContext";
+import type { DueCandidate } from "./deadlines/offeredDates";
+import type { PageText, Weighing } from "./document/document";
+import { parseDocument } from "./document/parseDocument";
+import type { Title } from "./heading/documentTitle";
+import { isDocument, isExcerpt } from "./isDocument";
+import { type DocumentFacts, readDocument } from "./readDocument";
+import { readNote } from "./readNote";
+import { blankChatClocks } from "./text/chatClocks";
 
 export type Suggestion = {
-  title: TitleCandidate | null;
+  title: Title | null;
   due: DueCandidate | null;
-  otherTitles: TitleCandidate[];
+  otherTitles: Title[];
   otherDues: DueCandidate[];
+  /** Null for a note, a list, a card or a chat. */
+  document: DocumentFacts | null;
+  /** How a document's candidates were scored. */
+  weighings: Weighing[];
 };
+
+type Reading = { titles: Title[]; dates: DueCandidate[]; isDue: boolean; facts?: DocumentFacts };
 
 const MAX_TITLES = 4;
 const MAX_DUES = 4;
@@ -28,41 +32,44 @@ function firstDistinct<Item>(items: Item[], count: number, keyOf: (item: Item) =
   );
 }
 
-/** `lines` are what was recognised on a photo; `text` may have been edited since. */
-export function suggestTask(
-  { text, lines = [] }: { text: string; lines?: RecognizedLine[] },
-  context: ReadingContext,
-): Suggestion {
-  const tidied = tidyText(text);
-  const locate = locator(tidied, lines);
-  const { page, dates } = readText(tidied, context);
-  const proposed = dates.find((date) => date.isProposed);
-
-  const dues = firstDistinct(dates, MAX_DUES, ({ due }) => dueToText(due)).map(
-    ({ due, phrases }) => ({
-      due,
-      phrase: textOfSpans(
-        tidied,
-        phrases.map(({ first, last }) => ({ start: first.start, end: last.end })),
-      ),
-      boxes: phrases.flatMap(({ core, last }) => locate({ start: core.start, end: last.end })),
-    }),
-  );
-  const found = findTitles(page, proposed?.phrases ?? [], locate);
-  const titles = firstDistinct(found, MAX_TITLES, (title) => title.text.toLowerCase()).map(
-    (title) => ({
-      text: title.text,
-      boxes: title.spans.flatMap(locate),
-    }),
-  );
-  // A bare link, or emoji alone, is still better than no title.
-  const wordless =
-    page.words.length === 0 && lines.length === 0 && shorten(tidied.split("\n", 1).join());
-
+/** Notes are read one by one. The first gives the title, and the first with a date gives that. */
+function readNotes(pages: PageText[], context: ReadingContext): Reading {
+  const notes = pages.map((page, index) => readNote(page, index, context));
+  const dated = notes.find(({ isDue }) => isDue);
   return {
-    title: titles[0] ?? (wordless ? { text: wordless, boxes: [] } : null),
-    due: (proposed && dues[0]) ?? null,
+    titles: notes.flatMap(({ titles }) => titles),
+    dates: [dated ?? [], notes].flat().flatMap(({ dates }) => dates),
+    isDue: Boolean(dated),
+  };
+}
+
+/** A task for a text or a photo, or for the pages of one letter in their order. */
+export function suggestTask(input: PageText | PageText[], context: ReadingContext): Suggestion {
+  const pages = [input].flat();
+  const isChat = blankChatClocks(pages[0]?.text ?? "") !== undefined;
+  const document = parseDocument(pages, context);
+
+  function read(): Reading {
+    if (document && isDocument(document, isChat)) {
+      const reading = readDocument(document);
+      return reading.titles.length > 0
+        ? reading
+        : { ...reading, titles: readNotes(pages.slice(0, 1), context).titles };
+    }
+    const notes = readNotes(pages, context);
+    const excerpt = document && !isChat && isExcerpt(document) ? readDocument(document) : undefined;
+    return excerpt?.isDue ? { ...excerpt, titles: notes.titles } : notes;
+  }
+
+  const { isDue, facts, ...found } = read();
+  const titles = firstDistinct(found.titles, MAX_TITLES, ({ text }) => text.toLowerCase());
+  const dues = firstDistinct(found.dates, MAX_DUES, ({ due }) => dueToText(due));
+  return {
+    title: titles[0] ?? null,
+    due: (isDue && dues[0]) || null,
     otherTitles: titles.slice(1),
-    otherDues: proposed ? dues.slice(1) : dues,
+    otherDues: dues.slice(isDue ? 1 : 0),
+    document: facts ?? null,
+    weighings: document?.weighings ?? [],
   };
 }

@@ -51,7 +51,7 @@ function dayOf(time: Phrase, neighbours: (Judged | undefined)[]): Judged | undef
 /** The dates worth offering: those of something to do first, and each kind from the earliest. */
 export function findDates(page: Page, context: DateContext): FoundDate[] {
   const phrases = withoutLookalikes(findPhrases(page.words, context), page, context);
-  if (page.kind !== "letter" && hasTag(page, "evening"))
+  if (hasTag(page, "evening"))
     for (const {
       parts: { clock },
     } of phrases)

@@ -1,6 +1,6 @@
 import type { Due } from "../../due/due";
 import { daysBetween } from "../../time/wallTime";
-import { type Page, hasTag } from "../text/page";
+import type { Page } from "../text/page";
 import { findOwnDate } from "./ownDate";
 import type { DateContext, Phrase } from "./phrase";
 import { resolvePhrase } from "./resolvePhrase";
@@ -15,12 +15,11 @@ const PERIOD_DAYS = 27;
 /** Decides for each phrase, by the words around it, whether it is the date of something to do. */
 export function judgePhrases(page: Page, phrases: Phrase[], { now }: DateContext): Judged[] {
   const own = findOwnDate(page, phrases, now);
-  const isLetter = page.kind === "letter";
-  const asksNothing = isLetter && hasTag(page, "noAction");
+
   const found = phrases.map((phrase) => ({
     phrase,
     cue: cueOf(phrase),
-    due: resolvePhrase(phrase.parts, now, isLetter || phrase.parts.offset ? own?.date : undefined),
+    due: resolvePhrase(phrase.parts, now, phrase.parts.offset ? own?.date : undefined),
   }));
 
   /** How many days the range has that each phrase starts, or none. */
@@ -36,12 +35,11 @@ export function judgePhrases(page: Page, phrases: Phrase[], { now }: DateContext
     // The year of "1 October to 31 December 2026" is that of its start too.
     if (rangeDays[index] && (found[index + 1]?.due ?? due).date < now.date) return "none";
     const isAside = cue === "replaced" || (cue === "aside" && page.lines.length > 2);
-    if (isAside || (asksNothing && cue !== "deadline")) return "aside";
+    if (isAside) return "aside";
 
     const start = found[index - 1];
     // The end of a time to pay in, or of a permit that is running, is a deadline.
-    const endsWindow =
-      start?.cue === "deadline" || (!isLetter && start?.due && start.due.date <= now.date);
+    const endsWindow = start?.cue === "deadline" || (start?.due && start.due.date <= now.date);
     const days = rangeDays[index] || (endsWindow ? 0 : (rangeDays[index - 1] ?? 0));
     if (days >= PERIOD_DAYS) return "aside";
     return verdictOn({ phrase, due, cue, startsRange: Boolean(rangeDays[index]) }, page, now.date);

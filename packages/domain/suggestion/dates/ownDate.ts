@@ -1,13 +1,11 @@
 import { isOverdue } from "../../due/due";
-import { type WallClock, type WallDate, addDays, daysBetween } from "../../time/wallTime";
+import { type WallClock, type WallDate, daysBetween } from "../../time/wallTime";
 import type { Page } from "../text/page";
 import { startsLine } from "../text/word";
 import type { Phrase } from "./phrase";
 import { resolvePhrase } from "./resolvePhrase";
 import { cueOf, runsTo, wordsBefore } from "./surroundings";
 
-/** Letters are sometimes dated ahead, for the post. */
-const POSTDATED_DAYS = 2;
 const OLDEST_DAYS = 365;
 const DATELINE_WORDS = 6;
 
@@ -28,13 +26,9 @@ export function findOwnDate(
       continue;
 
     const cue = cueOf(phrase);
-    const isInHead = phrase.last.end < (page.salutation?.start ?? 0);
-    const hasCome = due.time
-      ? isOverdue(due, now)
-      : due.date <= addDays(now.date, isInHead ? POSTDATED_DAYS : 0);
+    const hasCome = due.time ? isOverdue(due, now) : due.date <= now.date;
     // On a card, today's date can be that of the appointment.
-    const canBeUnlabelled =
-      page.kind === "letter" || (page.lines.length > 2 && isOverdue(due, now));
+    const canBeUnlabelled = page.lines.length > 2 && isOverdue(due, now);
     const isDateline =
       !cue && startsLine(phrase.last.next) && wordsBefore(phrase).length <= DATELINE_WORDS;
     if (hasCome && (cue === "issued" || (isDateline && canBeUnlabelled)))

@@ -2,7 +2,13 @@ import type { WallClock } from "../../time/wallTime";
 import type { Language, Unit } from "../languages/language";
 import type { Word } from "../text/word";
 
-export type CalendarDate = { day: number | "last"; month?: number; year?: number };
+/** `lastDay` is the "6" of "4 to 6 October". */
+export type CalendarDate = {
+  day: number | "last";
+  month?: number;
+  year?: number;
+  lastDay?: number;
+};
 export type Offset = { amount: number; unit: Unit };
 export type Clock = {
   hour: number;

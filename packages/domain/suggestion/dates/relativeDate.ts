@@ -58,7 +58,7 @@ export function readWeekday(first: Word, { lead, language, said }: PartContext):
   return { parts, last, isDoubtful: !isSure };
 }
 
-function readLength(word: Word): Read<Offset> {
+export function readLength(word: Word): Read<Offset> {
   const minutes = numberOf(word, "duration");
   if (minutes) return { value: { amount: minutes.value, unit: "minute" }, last: minutes.last };
   const isHalf =
@@ -71,7 +71,8 @@ function readLength(word: Word): Read<Offset> {
   if (!count || count.value > 999) return;
   // Contracts say it twice: "thirty (30) days".
   const { next } = count.last;
-  const { unit } = (next.digits === count.value ? next.next : next).is;
+  const again = readNumber(next);
+  const { unit } = (again?.value === count.value ? again.last.next : next).is;
   return unit && { value: { amount: count.value, unit: unit.value as Unit }, last: unit.last };
 }
 

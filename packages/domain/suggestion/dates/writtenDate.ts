@@ -4,7 +4,8 @@ import { fullYear } from "./numericDate";
 import { continuesSomething, countsSomething, isReference } from "./otherNumbers";
 import type { CalendarDate, Part, PartContext } from "./phrase";
 
-const GAP_IN_DATE = /^ ?[.,/°-]?\s?$/;
+// A camera takes a raised "th" for quotes or a sign.
+const GAP_IN_DATE = /^(?:["'”’*™®%^]{1,2},?| ?[.,/°-]?)\s?$/;
 
 function withYear(date: CalendarDate, last: Word, { now }: PartContext): NonNullable<Part> {
   const word = skip(last.next, "of");
@@ -24,7 +25,8 @@ function withYear(date: CalendarDate, last: Word, { now }: PartContext): NonNull
 
 /** The "6" of "4 to 6 October", "4 and 6 October" or "4–6 October". */
 function readLastDay(last: Word) {
-  const word = skip(skip(last.next, "to"), "and");
+  const link = skip(skip(last.next, "to"), "and");
+  const word = link === last.next ? link : skip(link, "on");
   return word !== last.next || /^\.? ?[-–/&] ?$/.test(word.gap) ? readDay(word) : undefined;
 }
 
@@ -32,7 +34,8 @@ function dayThenMonth(word: Word, context: PartContext): Part {
   const day = readDay(word);
   if (!day || continuesSomething(word)) return;
   const lastDay = readLastDay(day.last);
-  const { next } = lastDay && lastDay.value > day.value ? lastDay.last : day.last;
+  const end = lastDay && lastDay.value > day.value ? lastDay : undefined;
+  const { next } = (end ?? day).last;
   const month = numberOf(skip(next, "of"), "month");
   if (
     !month ||
@@ -41,7 +44,11 @@ function dayThenMonth(word: Word, context: PartContext): Part {
   )
     return;
 
-  const date = withYear({ day: day.value, month: month.value }, month.last, context);
+  const date = withYear(
+    { day: day.value, month: month.value, lastDay: end?.value },
+    month.last,
+    context,
+  );
   if (date.last !== month.last) return date;
   // "Grade 4" above "January 5": the month has a day of its own.
   const other = monthThenDay(month.last, context);

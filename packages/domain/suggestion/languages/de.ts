@@ -1,9 +1,11 @@
 import type { Language } from "./language";
+import { de as post } from "./post/de";
 
 export const de: Language = {
   code: "de",
   hasOrdinalDot: true,
   capitalisesNouns: true,
+  post,
   words: {
     month: `januar|jan|jänner, februar|feb|febr|feber, märz|mär|mrz|maerz, april|apr, mai,
       juni|jun, juli|jul, august|aug, september|sep|sept, oktober|okt, november|nov, dezember|dez`,
@@ -74,8 +76,8 @@ export const de: Language = {
     unit: {
       minute: "minute, minuten, min",
       hour: "stunde, stunden, std",
-      day: "tag, tage, tagen, kalendertagen",
-      workday: "werktag, werktage, werktagen, arbeitstagen",
+      day: "tag, tage, tagen, kalendertage, kalendertagen",
+      workday: "werktag, werktage, werktagen, arbeitstage, arbeitstagen",
       week: "woche, wochen",
       month: "monat, monate, monaten, monats",
       year: "jahr, jahre, jahren, jahres",
@@ -150,8 +152,6 @@ export const de: Language = {
       ändern sich, guthaben, erstatten wir, gutgeschrieben, gilt ab, gelten ab`,
     replaced: "statt, anstatt, statt am, verschoben vom, verlegt vom, nicht am",
     notBefore: "ab, frühestens, einlass",
-    noAction: `nichts weiter tun, nichts zu tun, nichts tun, nichts unternehmen,
-      nichts weiter unternehmen, nichts veranlassen, kein handlungsbedarf, nur zur information`,
     openingHours: `sprechzeit, geöffnet, erreichbar, erreichen uns, werktags, montags,
       öffnungszeiten, sprechzeiten, sprechstunden, servicezeiten, geschäftszeiten, bürozeiten`,
     open: "geöffnet, offen, geschlossen, ruhetag, öffnet",

@@ -1,8 +1,10 @@
 import type { Language } from "./language";
+import { en as post } from "./post/en";
 
 export const en: Language = {
   code: "en",
   hasEnglishHabits: true,
+  post,
   words: {
     month: `january|jan, february|feb|febuary, march|mar, april|apr, may, june|jun, july|jul,
       august|aug, september|sep|sept, october|oct, november|nov, december|dec`,
@@ -42,7 +44,7 @@ export const en: Language = {
       "12-25": "christmas, christmas day, xmas",
       "12-26": "boxing day",
       "12-31": "new year's eve",
-      "1-1": "new year's day, new year day, new year",
+      "1-1": "new year's day, new year",
       "2-14": "valentine's day",
       "10-31": "halloween",
       "3-17": "st patrick's day, saint patrick's day",
@@ -68,7 +70,7 @@ export const en: Language = {
       workday: "working day, working days, business day, business days",
       week: "week, weeks, wk, wks",
       fortnight: "fortnight",
-      month: "month, months",
+      month: "month, months, calendar month, calendar months",
       year: "year, years, yr, yrs",
     },
     duration: {
@@ -143,8 +145,6 @@ export const en: Language = {
       statement closing date, next closing date`,
     replaced: "instead of, moved from, changed from, rescheduled from, postponed from, not on",
     notBefore: "available from, ready from, as of, starting, after, doors, doors open",
-    noAction: `no action, no further action, do not need to do anything,
-      don't need to do anything, nothing to pay, for information only, for your information only`,
     openingHours: `opening hours, opening times, we are open, we're open, is open, are open,
       lines open, open daily, weekdays, office hours, store hours, business hours`,
     open: "open, closed, hours, opens",
@@ -167,7 +167,7 @@ export const en: Language = {
       pieces, pack, packs, jar, jars, bottles, copies, stars, degrees, times, x, floor, grade,
       ghz, mhz, gb, mb, volt, watt, kw, kwh`,
     notADate: `black friday, cyber monday, good friday, sunday roast, sunday school, sunday best,
-      usa today, good morning, good afternoon, good evening, good night, sun cream, sun hat,
+      good morning, good afternoon, good evening, good night, sun cream, sun hat,
       sun screen, sun lotion, the sun, sat nav, the sat, sat prep, sunday league, sunday paper,
       sunday papers`,
     homonym: "may, march, sat, sun",

@@ -1,7 +1,9 @@
 import type { Language } from "./language";
+import { es as post } from "./post/es";
 
 export const es: Language = {
   code: "es",
+  post,
   words: {
     month: `enero|ene, febrero|feb, marzo|mar, abril|abr, mayo|may, junio|jun, julio|jul,
       agosto|ago, septiembre|setiembre|sep|sept, octubre|oct, noviembre|nov, diciembre|dic`,
@@ -104,8 +106,6 @@ export const es: Language = {
       entrará en vigor`,
     replaced: "en lugar del, en vez del, pasa del, aplazado del, aplazada del",
     notBefore: "a partir de, a partir del, desde, puertas",
-    noAction: `no tiene que hacer nada, no necesita hacer nada, ninguna acción, ningún trámite,
-      ninguna gestión, a título informativo`,
     openingHours: "abrimos, atendemos, horario de atención, horario de apertura",
     open: "abierto, abierta, cerrado, cerrada, horario, horarios, abre",
     timeLabel: "hora, inicio, comienzo, salida, embarque, puertas, sesión",

@@ -1,7 +1,9 @@
 import type { Language } from "./language";
+import { fr as post } from "./post/fr";
 
 export const fr: Language = {
   code: "fr",
+  post,
   words: {
     month: `janvier|janv|jan, février|févr|fév, mars, avril|avr, mai, juin, juillet|juil|juill,
       août, septembre|sept|sep, octobre|oct, novembre|nov, décembre|déc`,
@@ -50,7 +52,7 @@ export const fr: Language = {
     unit: {
       minute: "minute, minutes, min, mn",
       hour: "heure, heures, h",
-      day: "jour, jours",
+      day: "jour, jours, jours calendaires, jours francs",
       workday: "jours ouvrés, jours ouvrables",
       week: "semaine, semaines",
       fortnight: "quinzaine",
@@ -109,7 +111,6 @@ export const fr: Language = {
       prise d'effet, situation, remboursé`,
     replaced: "au lieu de, au lieu du, reporté du, déplacé du, initialement prévu",
     notBefore: "à partir du, à partir de, dès, portes",
-    noAction: "aucune démarche, aucune action, rien à faire, à titre d'information",
     openingHours: `permanence, joignable, horaires d'ouverture, heures d'ouverture, accueil du,
       accueil le`,
     open: "ouvert, ouverte, fermé, fermée, horaires, ouvre",

@@ -1,7 +1,9 @@
 import type { Language } from "./language";
+import { it as post } from "./post/it";
 
 export const it: Language = {
   code: "it",
+  post,
   words: {
     month: `gennaio|gen, febbraio|feb, marzo|mar, aprile|apr, maggio|mag, giugno|giu, luglio|lug,
       agosto|ago, settembre|set|sett, ottobre|ott, novembre|nov, dicembre|dic`,
@@ -116,7 +118,6 @@ export const it: Language = {
       decorrenza, a decorrere, in vigore`,
     replaced: "invece di, invece del, anziché, spostato dal, spostata dal",
     notBefore: "a partire dal, disponibile dal, apertura porte",
-    noAction: "alcuna azione, nessuna azione, non deve fare nulla, a titolo informativo",
     openingHours: "orario di apertura, aperti, disponibili, orari di apertura",
     open: "aperto, aperta, chiuso, chiusa, orari, apre",
     timeLabel: "ora, orario, inizio, partenza, imbarco, ingresso",

@@ -1,3 +1,5 @@
+import type { PostWords } from "./post/postWords";
+
 /**
  * Words and phrases, separated by commas. Letter case, accents and punctuation don't matter.
  * "*rechnung" stands for every word that ends so.
@@ -75,7 +77,6 @@ type Vocabulary = {
   aside: Words;
   /** The first day on which something can be done, which gives way to the last. */
   notBefore: Words;
-  noAction: Words;
   openingHours: Words;
   /** These mean opening hours only straight before a day or time. */
   open: Words;
@@ -130,4 +131,5 @@ export type Language = {
   hasOrdinalDot?: boolean;
   capitalisesNouns?: boolean;
   words: Vocabulary;
+  post: PostWords;
 };

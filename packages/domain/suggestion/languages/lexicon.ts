@@ -15,7 +15,7 @@ export const hasMeaning = (meanings: Meanings | undefined, tag: Tag): boolean =>
 export const foldWord = (text: string): string =>
   /^[\s!-~]*$/.test(text) ? text.toLowerCase() : foldText(text).replaceAll("ß", "ss");
 
-const entriesOf = (list: string): string[][] =>
+export const entriesOf = (list: string): string[][] =>
   foldWord(list)
     .replace(/[\s'./-]+/g, " ")
     .split(",")
@@ -54,7 +54,7 @@ function buildLexicon({ words }: Language): Lexicon {
 }
 
 /** Worked out on first use, so that the word lists cost nothing at launch. */
-function oncePerLanguage<Value>(build: (language: Language) => Value) {
+export function oncePerLanguage<Value>(build: (language: Language) => Value) {
   const built = new Map<Language, Value>();
   return (language: Language): Value => {
     const value = built.get(language) ?? build(language);

@@ -1,7 +1,9 @@
 import type { Language } from "./language";
+import { nl as post } from "./post/nl";
 
 export const nl: Language = {
   code: "nl",
+  post,
   words: {
     month: `januari|jan, februari|feb|febr, maart|mrt, april|apr, mei, juni|jun, juli|jul,
       augustus|aug, september|sep|sept, oktober|okt, november|nov, december|dec`,
@@ -62,7 +64,7 @@ export const nl: Language = {
     unit: {
       minute: "minuut, minuten, min",
       hour: "uur, uren, uurtje",
-      day: "dag, dagen",
+      day: "dag, dagen, kalenderdagen",
       workday: "werkdag, werkdagen",
       week: "week, weken",
       month: "maand, maanden",
@@ -126,8 +128,6 @@ export const nl: Language = {
       geldig vanaf, storten wij`,
     replaced: "in plaats van, i.p.v., verzet van, verplaatst van, niet op",
     notBefore: "vanaf, per, zaal open",
-    noAction: `hoeft niets te doen, hoeft verder niets te doen, hoeft zelf niets te doen,
-      geen actie, ter informatie`,
     openingHours: "geopend, bereikbaar, openingstijden",
     open: "open, dicht, gesloten, opent",
     timeLabel: "tijd, tijdstip, aanvang, begin, start, vertrek, zaal open, tijdvak",

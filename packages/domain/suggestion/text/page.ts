@@ -11,13 +11,9 @@ export type Page = {
   text: string;
   words: Word[];
   lines: Line[];
-  /** Bills, notices and long receipts count as letters; cards, labels and lists as notes. */
-  kind: "note" | "letter" | "chat";
-  salutation: Line | undefined;
+  /** Cards, labels and lists count as notes. */
+  kind: "note" | "chat";
 };
-
-const LETTER_LINES = 8;
-const SALUTATION_WORDS = 9;
 
 export const hasTag = ({ words }: { words: Word[] }, tag: Tag): boolean =>
   words.some((word) => word.is[tag]);
@@ -48,17 +44,6 @@ function linesOf(text: string, words: Word[]): Line[] {
   });
 }
 
-function findSalutation(lines: Line[]): Line | undefined {
-  const short = lines.filter(({ words }) => words.length <= SALUTATION_WORDS);
-  // An address can start like a salutation ("Madame Verdurier"), but has no comma.
-  return (
-    short.find(
-      ({ first: { is }, text }) =>
-        (is.salutation || is.greeting) && !is.closing && /[,:]$/.test(text),
-    ) ?? short.find(({ first: { is } }) => is.salutation && !is.honorific && !is.closing)
-  );
-}
-
 export function readPage(
   text: string,
   words: Word[],
@@ -67,22 +52,5 @@ export function readPage(
 ): Page {
   if (language) mendNearMisses(words, language);
   tagWords(words, language);
-  const lines = linesOf(text, words);
-  const salutation = findSalutation(lines.slice(0, -1));
-  const signsOfLetter = [
-    salutation,
-    lines.length >= LETTER_LINES,
-    lines.length >= LETTER_LINES && words.some(({ text }) => /^(?:20\d\d|\d{5})$/.test(text)),
-    lines.length > 3 && lines.some(({ first }) => first.is.closing),
-    lines.some(hasSubjectLabel),
-    salutation && salutation !== lines[0],
-  ].filter(Boolean);
-  const isFriendly = salutation === lines[0] && lines.length < LETTER_LINES;
-  const isList = lines.filter(({ start, first }) => start < first.start).length > lines.length / 2;
-  const kind = isChat
-    ? "chat"
-    : signsOfLetter.length >= 2 && !isFriendly && !isList
-      ? "letter"
-      : "note";
-  return { text, words, lines, kind, salutation };
+  return { text, words, lines: linesOf(text, words), kind: isChat ? "chat" : "note" };
 }

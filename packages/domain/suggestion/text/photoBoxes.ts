@@ -1,20 +1,34 @@
 import type { Box, RecognizedLine } from "../../attachment/recognizedLine";
 import { tidyLine } from "./tidyText";
-import type { Span } from "./word";
+import { type Span, overlap } from "./word";
 
 /** Where a part of the text stands on the photo: a box for each line that it touches. */
 export type Locate = (span: Span) => Box[];
+type PlacedLine = { text: string; start: number; box: Box };
 
-/** Recognisers give a box for a whole line, so a place in it is estimated from usual letter widths. */
-function widthOf(text: string): number {
+const LETTER_WIDTHS = new Map(
+  Object.entries({ " iljI.,:;'’!|·": 0.45, "ftr()/-": 0.68, mwMW: 1.5 }).flatMap(
+    ([letters, width]) => Array.from(letters, (letter) => [letter, width] as const),
+  ),
+);
+
+/** How wide a text is in usual print, counted in letters such as "n". */
+export function widthOf(text: string): number {
   let width = 0;
-  for (const character of text) {
-    if (/[ iljI.,:;'’!|]/.test(character)) width += 0.45;
-    else if (/[ftr()/-]/.test(character)) width += 0.68;
-    else if (/[mwMW]/.test(character)) width += 1.5;
-    else width += character === character.toLowerCase() ? 1 : 1.2;
-  }
+  for (const character of text)
+    width += LETTER_WIDTHS.get(character) ?? (character >= "A" && character <= "Z" ? 1.2 : 1);
   return width;
+}
+
+/** Recognisers give a box for a whole line, so a place in it is estimated from letter widths. */
+export function boxOfSpan(span: Span, { text, start, box }: PlacedLine): Box {
+  const from = Math.max(0, span.start - start);
+  const scale = box.width / widthOf(text);
+  return {
+    ...box,
+    x: box.x + widthOf(text.slice(0, from)) * scale,
+    width: widthOf(text.slice(from, span.end - start)) * scale,
+  };
 }
 
 /** Lines are matched by their text, so one that was edited has no box and the others keep theirs. */
@@ -28,19 +42,9 @@ export function locator(text: string, recognized: RecognizedLine[]): Locate {
   }
   const placed = [...text.matchAll(/.+/g)].flatMap(({ 0: line, index }) => {
     const box = boxesByText.get(line)?.pop();
-    return box ? { line, start: index, box } : [];
+    return box ? { text: line, start: index, end: index + line.length, box } : [];
   });
 
   return (span) =>
-    placed
-      .filter(({ line, start }) => span.start < start + line.length && span.end > start)
-      .map(({ line, start, box }) => {
-        const from = Math.max(0, span.start - start);
-        const scale = box.width / widthOf(line);
-        return {
-          ...box,
-          x: box.x + widthOf(line.slice(0, from)) * scale,
-          width: widthOf(line.slice(from, span.end - start)) * scale,
-        };
-      });
+    placed.filter((line) => overlap(span, line)).map((line) => boxOfSpan(span, line));
 }

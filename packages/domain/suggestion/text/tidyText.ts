@@ -1,6 +1,6 @@
 export const SEARCHED_CHARACTERS = 20_000;
 
-const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
+export const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff\p{Cs}]/gu;
 const LIGATURE_OR_WIDE = /[\ufb00-\ufb06\uff01-\uff5e]/g;
 /** What a messenger puts before a copied message: "[07/01/27, 09:12] Tamsin: ". */

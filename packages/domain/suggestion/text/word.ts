@@ -3,6 +3,8 @@ import type { Tag } from "../languages/language";
 /** Offsets into the tidied text. */
 export type Span = { start: number; end: number };
 
+export const overlap = (a: Span, b: Span): boolean => a.start < b.end && b.start < a.end;
+
 /** A run of letters or of digits. Past either end of the text stands an empty word, for ever. */
 export type Word = Span & {
   raw: string;

@@ -3,8 +3,7 @@ import type { Phrase } from "../dates/phrase";
 import { type Line, type Page, hasSubjectLabel } from "../text/page";
 import type { Locate } from "../text/photoBoxes";
 import type { Span } from "../text/word";
-import { findSubject, printSizeOf } from "./letterSubject";
-import { isAddress, isMeaningful } from "./lineKinds";
+import { isMeaningful } from "./lineKinds";
 import { passageAt, spanOfWords } from "./passages";
 import { spansWithout, textOfSpans } from "./withoutDate";
 
@@ -25,6 +24,12 @@ function messageStart(line: Line, lines: Line[]): Line {
   return start;
 }
 
+/** A tilted line's box is taller than its letters, so their width tells the size better. */
+function printSizeOf(line: Line, locate: Locate): number {
+  const [box] = locate(line);
+  return box ? Math.max(box.width, box.height) / line.text.length : 0;
+}
+
 /** On a label or a ticket, a line near the top in much larger print than the first. */
 function headline([first, ...others]: Line[], locate: Locate): Line | undefined {
   const size = first ? printSizeOf(first, locate) : 0;
@@ -35,10 +40,8 @@ function headline([first, ...others]: Line[], locate: Locate): Line | undefined 
 
 /** The lines that a title could start on, likeliest first. */
 function titleLines(page: Page, dateLine: Line | undefined, locate: Locate): (Line | undefined)[] {
-  const { lines, kind, salutation } = page;
-  const meaningful = lines.filter(
-    (line) => (kind !== "letter" || line !== salutation) && isMeaningful(line),
-  );
+  const { lines, kind } = page;
+  const meaningful = lines.filter(isMeaningful);
   if (kind === "chat") {
     const messages = meaningful.filter(({ words }) => words.length >= MESSAGE_WORDS);
     return [
@@ -48,13 +51,7 @@ function titleLines(page: Page, dateLine: Line | undefined, locate: Locate): (Li
       meaningful[0],
     ];
   }
-  if (kind === "letter") {
-    const opening = salutation && meaningful.find(({ start }) => start > salutation.start);
-    return [findSubject(page, locate) ?? opening, meaningful[0]];
-  }
-  const hasLetterhead = lines.slice(1, -2).some(isAddress);
-  const subject = hasLetterhead ? findSubject(page, locate) : lines.find(hasSubjectLabel);
-  return [subject ?? headline(meaningful, locate), ...meaningful];
+  return [lines.find(hasSubjectLabel) ?? headline(meaningful, locate), ...meaningful];
 }
 
 /** What is left of "Tomorrow call Ann" starts a sentence now. "iPhone" and "eBay" stay as they are. */
@@ -75,9 +72,9 @@ export function findTitles(
   const passages = titleLines(page, dateLine, locate)
     .slice(0, LINES_TRIED)
     .flatMap((line) => (line ? passageAt(line, page, phrases) : []));
-  // What a letter asks for is the next best thing to its subject: "Please pay £84.20".
+  // The sentence with the date is worth a chip, wherever it stands.
   if (first && last && sentence.length > MESSAGE_WORDS)
-    passages.splice(page.kind === "letter" ? 1 : 3, 0, spanOfWords(first, last));
+    passages.splice(3, 0, spanOfWords(first, last));
 
   const toTitles = (spansTried: Span[]) =>
     spansTried

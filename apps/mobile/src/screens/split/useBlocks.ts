@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from "react";
 
 import { readPhoto } from "@packages/core/services/media/readPhoto";
 import { currentMoment } from "@packages/core/store/store";
-import { correctedLines } from "@packages/domain/split/correctedLines";
+import { correctedLines } from "@packages/domain/attachment/correctedLines";
 import {
   type Block,
   type BlockValues,

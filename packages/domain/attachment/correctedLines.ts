@@ -1,4 +1,4 @@
-import type { Box, RecognizedLine } from "../attachment/recognizedLine";
+import type { Box, RecognizedLine } from "./recognizedLine";
 
 /** A line that the person added has no place on the photo. */
 export type TextLine = { text: string; box?: Box };

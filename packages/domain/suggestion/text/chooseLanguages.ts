@@ -1,7 +1,7 @@
-import { type Word, isLowerCase } from "../text/word";
-import type { Language } from "./language";
-import { LANGUAGES } from "./languages";
-import { hasMeaning, lexiconOf } from "./lexicon";
+import type { Language } from "../languages/language";
+import { LANGUAGES } from "../languages/languages";
+import { hasMeaning, lexiconOf } from "../languages/lexicon";
+import { type Word, isLowerCase } from "./word";
 
 const SAMPLE_WORDS = 200;
 const DEVICE_HEAD_START = 0.75;

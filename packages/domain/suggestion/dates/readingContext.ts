@@ -1,0 +1,7 @@
+import type { WallClock } from "../../time/wallTime";
+
+export type ReadingContext = { now: WallClock; locale: string };
+
+const MONTH_FIRST_LOCALE = /^en(?:[-_]CA)?$|[-_](?:US|PH|PR|GU|AS|VI|MP|UM|FM|MH)(?:[-_]|$)/i;
+
+export const isMonthFirstIn = (locale: string): boolean => MONTH_FIRST_LOCALE.test(locale);

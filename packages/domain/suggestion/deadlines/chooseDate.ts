@@ -1,0 +1,64 @@
+import { type WallDate, daysBetween } from "../../time/wallTime";
+import { has } from "../document/cues";
+import type { Cue } from "../document/document";
+import { ranked } from "../document/weigh";
+import type { WeighedDate } from "./weighDates";
+
+/** A date this far behind the best evidence doesn't win by being earlier. */
+const MARGIN = 4;
+
+export const isDiscount = ({ action, wide }: WeighedDate): boolean =>
+  action === "pay" && has(wide, "discount");
+
+/** The earliest first. Of two mentions of a day, the one with a time says more, and then the surer one. */
+export const inOrder = (dates: WeighedDate[]): WeighedDate[] =>
+  [...dates].sort(
+    (a, b) =>
+      Number(a.due.date > b.due.date) - Number(a.due.date < b.due.date) ||
+      Number(b.action === "attend" && b.due.time !== null) -
+        Number(a.action === "attend" && a.due.time !== null) ||
+      b.score - a.score,
+  );
+
+/** The dates by or on which the reader is asked to act, surest first. */
+export function findDemands(
+  dates: WeighedDate[],
+  isSettled: boolean,
+  today: WallDate,
+): WeighedDate[] {
+  const demands = ranked(dates).filter(
+    ({ action, due }) =>
+      !(isSettled && action === "pay") && !(action === "attend" && due.date < today),
+  );
+  // "Net 30" only explains a due date that is printed too.
+  const isExplained = (counted: WeighedDate) =>
+    demands.some(
+      ({ phrase, action, due, score }) =>
+        phrase && action === counted.action && due.date >= today && score > counted.score - MARGIN,
+    );
+  return demands.filter((date) => date.phrase || isDiscount(date) || !isExplained(date));
+}
+
+/** The date to propose: the earliest ahead, or else a deadline that has passed, or else "at once". */
+export function chooseDate(
+  demands: WeighedDate[],
+  heading: Cue[],
+  today: WallDate,
+): WeighedDate | undefined {
+  const best = demands[0]?.score ?? 0;
+  const dated = demands.filter(({ phrase, length }) => phrase || length);
+  const passed = dated.filter(({ due, score }) => due.date < today && score >= best - MARGIN);
+  const missed =
+    passed.sort((a, b) => daysBetween(a.due.date, b.due.date))[0] ??
+    demands.find((date) => !dated.includes(date));
+  // A reminder's later instalment is no new deadline for what is overdue.
+  const isOtherDebt = ({ wide }: WeighedDate) =>
+    missed && has(heading, "reminder") && has(wide, "instalment", "next") && !has(wide, "ask");
+  const ahead = dated.filter((date) => date.due.date >= today && !isOtherDebt(date));
+  const surest = ahead[0];
+  if (!surest || (missed && surest.action !== missed.action && surest.score < best - MARGIN))
+    return missed;
+  return inOrder(
+    ahead.filter((date) => date.score >= surest.score - MARGIN || isDiscount(date)),
+  )[0];
+}

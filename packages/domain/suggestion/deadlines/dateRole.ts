@@ -1,0 +1,83 @@
+import { has, named } from "../document/cues";
+import type { Cue } from "../document/document";
+import type { CueName } from "../languages/post/postWords";
+import type { Mention } from "./mentions";
+
+/** What the reader is asked to do. */
+export type Action = "pay" | "send" | "renew" | "attend";
+
+/** What a date of a document is. */
+export type DateRole =
+  | Action
+  | "discount"
+  | "instalment"
+  | "debit"
+  | "refund"
+  | "objection"
+  | "reading"
+  | "delivery"
+  | "starts"
+  | "ends"
+  | "event";
+
+const ACTIONS: Partial<Record<CueName, Action>> = {
+  pay: "pay",
+  amountDue: "pay",
+  instalment: "pay",
+  terms: "pay",
+  discount: "pay",
+  send: "send",
+  form: "send",
+  renew: "renew",
+};
+
+function nearestAction(cues: Cue[], { start }: Mention): Action | undefined {
+  const [nearest] = cues
+    .filter(({ name }) => ACTIONS[name])
+    .sort((a, b) => Math.abs(a.start - start) - Math.abs(b.start - start));
+  return nearest && ACTIONS[nearest.name];
+}
+
+/** The action that a date would be for, if it is for any. `heading` holds what the document calls itself. */
+export function actionOf(
+  mention: Mention,
+  heading: Cue[],
+  hasTime: boolean,
+  hasAmount: boolean,
+): Action {
+  const { phrase, close, wide, nearby, isLimit } = mention;
+  const isDeadline = !phrase || isLimit || has(close, "due", "deadline", "ends");
+  const meets = has(wide, "attend", "appointment");
+  if (!isDeadline && (hasTime || (meets && !has(close, "pay", "send")))) return "attend";
+  if (hasTime && has(close, "attend") && !has(close, "pay", "send", "reach", "form"))
+    return "attend";
+  if (has(close, "ends") && has(heading, "renew", "ends")) return "renew";
+  const said = nearestAction(close, mention) ?? nearestAction(wide, mention);
+  if (said) return said;
+  if (hasAmount || (has(heading, "bill", "reminder") && isDeadline)) return "pay";
+  if (!isDeadline && has([...nearby, ...heading], "attend", "appointment")) return "attend";
+  return (
+    nearestAction(nearby, mention) ??
+    nearestAction(heading, mention) ??
+    (has(close, "due") ? "pay" : "send")
+  );
+}
+
+const INFORMATION: Partial<Record<CueName, DateRole>> = {
+  collects: "debit",
+  credit: "refund",
+  objection: "objection",
+  reading: "reading",
+  delivery: "delivery",
+  ends: "ends",
+  starts: "starts",
+};
+
+/** What a date is that asks for nothing. Without an answer it is not worth a chip. */
+export function informationOf({ close, wide, nearby, isLimit }: Mention): DateRole | undefined {
+  if (has(wide, "closure", "offer", "threat", "record", "period")) return;
+  const roles = [...close, ...named(nearby, "reading")].flatMap(
+    ({ name }) => INFORMATION[name] ?? [],
+  );
+  return roles.find((role) => role !== "objection" || isLimit);
+}

@@ -1,0 +1,121 @@
+import { findPhrases, isLedBy } from "../dates/findPhrases";
+import { isPartOfName } from "../dates/names";
+import { type Offset, type Phrase, namesDay } from "../dates/phrase";
+import { readLength } from "../dates/relativeDate";
+import { runsTo } from "../dates/surroundings";
+import { type Context, inContext } from "../document/context";
+import { named } from "../document/cues";
+import { type Document, type Sentence, type Value, valueAt } from "../document/document";
+import type { CueName } from "../languages/post/postWords";
+import type { Word } from "../text/word";
+
+/** A day (`until` ends its range), a number of days, or neither: "at once". */
+type When = Value & { phrase?: Phrase; until?: Phrase; length?: Offset; isLimit: boolean };
+export type Mention = When & Context;
+export type TimeMention = Value & Context & { phrase: Phrase };
+
+const LABELS: CueName[] = [
+  "due",
+  "deadline",
+  "terms",
+  "issued",
+  "date",
+  "period",
+  "record",
+  "previous",
+  "next",
+  "starts",
+  "ends",
+  "delivery",
+  "reading",
+  "collects",
+  "appointment",
+  "attend",
+  "anew",
+  "cancelled",
+  "pay",
+  "send",
+];
+/** In anything longer, "Friday" without a date is an opening day. */
+const SHORT_LETTER_WORDS = 120;
+const LABEL_WORDS = 5;
+
+const isRange = (start: Phrase, end: Phrase) =>
+  runsTo(start.last, end) ||
+  (isLedBy(start, "from") && start.last.next.is.and?.last.next === end.first);
+
+function findDays(document: Document, phrases: Phrase[]): When[] {
+  const isShort = document.words.length <= SHORT_LETTER_WORDS;
+  const days: When[] = [];
+  for (const phrase of phrases) {
+    const { calendar, offset, namedDay } = phrase.parts;
+    const isDay =
+      calendar?.month || (isShort && namesDay(phrase.parts) && !offset && namedDay !== "today");
+    const value = isDay && valueAt(document, { start: phrase.first.start, end: phrase.last.end });
+    if (!value || isPartOfName(phrase, document.language)) continue;
+    const before = days.at(-1);
+    const isMoved = named(value.sentence.cues, "moved").length > 0;
+    if (before?.phrase && !before.until && !isMoved && isRange(before.phrase, phrase))
+      Object.assign(before, { until: phrase, end: value.end });
+    else days.push({ ...value, phrase, isLimit: isLedBy(phrase, "by") });
+  }
+  return days;
+}
+
+/** "Net 30" and "30 j" have no unit that a note would use. */
+function readDays(word: Word) {
+  const isNet =
+    /^net/.test(word.previous.text) && /^ ?$/.test(word.gap) && !/^[.,]$|[%€]/.test(word.next.gap);
+  if (!word.digits || word.digits > 180 || !(isNet || word.next.text === "j")) return;
+  return { value: { amount: word.digits, unit: "day" as const }, last: isNet ? word : word.next };
+}
+
+function findLengths(sentence: Sentence): When[] {
+  const lengths: When[] = [];
+  for (const word of sentence.words) {
+    if ((word.digits === undefined && !word.is.number) || word.start < (lengths.at(-1)?.end ?? 0))
+      continue;
+    const length = readLength(word) ?? readDays(word);
+    if (
+      !length ||
+      length.last.end > sentence.end ||
+      ["minute", "hour", "year"].includes(length.value.unit)
+    )
+      continue;
+    const within = word.previous.ends.within;
+    lengths.push({
+      start: (within ?? word).start,
+      end: length.last.end,
+      sentence,
+      length: length.value,
+      isLimit: Boolean(within),
+    });
+  }
+  return lengths;
+}
+
+/** Everything that says when, in the order of the text, and apart from it the times without a day. */
+export function findMentions(document: Document): { mentions: Mention[]; times: TimeMention[] } {
+  const phrases = findPhrases(document.words, document);
+  const others = document.sentences.flatMap((sentence) => [
+    ...findLengths(sentence),
+    ...named(sentence.cues, "atOnce").map(({ start, end }) => ({
+      start,
+      end,
+      sentence,
+      isLimit: false,
+    })),
+  ]);
+  const all = [...findDays(document, phrases), ...others].sort((a, b) => a.start - b.start);
+  const times = phrases.flatMap((phrase) => {
+    const value =
+      !namesDay(phrase.parts) &&
+      valueAt(document, { start: phrase.first.start, end: phrase.last.end });
+    return value ? { ...value, phrase } : [];
+  });
+  const mentions = inContext<When>(all, LABELS);
+  for (const mention of mentions)
+    mention.isLimit ||=
+      mention.label.length <= LABEL_WORDS && mention.label.some(({ is }) => is.by);
+  return { mentions, times: inContext(times, ["time", "closure"]) };
+}

@@ -1,0 +1,97 @@
+import type { Due } from "../../due/due";
+import { type WallDate, daysBetween } from "../../time/wallTime";
+import { has } from "../document/cues";
+import { type Document, type Source, sourceOf } from "../document/document";
+import { inOrder, isDiscount } from "./chooseDate";
+import { type DateRole, informationOf } from "./dateRole";
+import type { WeighedDate } from "./weighDates";
+
+export type DueCandidate = Source & {
+  due: Due;
+  /** The words that say it. */
+  phrase: string;
+  /** What the date is. Only a document's dates have one. */
+  role?: DateRole;
+  /** Why today is proposed: a deadline that has passed, */
+  wasDue?: WallDate;
+  /** or a demand to pay at once. */
+  isAtOnce?: boolean;
+};
+
+/** What is merely good to know is offered only this far ahead. */
+const INFORMATION_DAYS = 200;
+
+export function candidateOf(
+  date: WeighedDate,
+  role: DateRole,
+  { text, now }: Document,
+): DueCandidate {
+  const { due, phrase, length, sentence, time, end } = date;
+  const { page, boxes } = sourceOf(sentence.block, {
+    start: phrase?.core.start ?? date.start,
+    end,
+  });
+  const candidate = {
+    due,
+    role,
+    phrase: [date, time ?? []]
+      .flat()
+      .map((span) => text.slice(span.start, span.end))
+      .join(" "),
+    page,
+    boxes: time ? [...boxes, ...sourceOf(time.sentence.block, time).boxes] : boxes,
+  };
+  if (due.date < now.date)
+    return { ...candidate, due: { date: now.date, time: null }, wasDue: due.date };
+  return phrase || length ? candidate : { ...candidate, isAtOnce: true };
+}
+
+type Findings = {
+  chosen?: WeighedDate;
+  demands: WeighedDate[];
+  instalments: WeighedDate[];
+  isSettled: boolean;
+};
+
+/** The proposed date first, then the other demands, and then what is good to know. */
+export function offeredDates(
+  document: Document,
+  dates: WeighedDate[],
+  { chosen, demands, instalments, isSettled }: Findings,
+): DueCandidate[] {
+  const today = document.now.date;
+  function roleOfDemand(date: WeighedDate): DateRole {
+    if (instalments.includes(date)) return "instalment";
+    if (date.action === "attend" && date !== chosen) return "event";
+    const hasFullPrice = demands.some(
+      ({ action, due }) => action === "pay" && due.date > date.due.date,
+    );
+    return isDiscount(date) && hasFullPrice ? "discount" : date.action;
+  }
+  function roleOfOther(date: WeighedDate): DateRole | undefined {
+    const { zone } = date.sentence.block;
+    if (
+      !date.phrase ||
+      date.isRange ||
+      date.change === "old" ||
+      zone === "terms" ||
+      zone === "footer"
+    )
+      return;
+    if (daysBetween(today, date.due.date) > INFORMATION_DAYS) return;
+    return informationOf(date) ?? (isSettled && has(date.nearby, "collects") ? "debit" : undefined);
+  }
+
+  const ahead = inOrder(dates).filter(
+    (date) =>
+      date.due.date >= today && date.due.date !== chosen?.due.date && (date.phrase || date.length),
+  );
+  const asked = [chosen ?? [], ahead.filter((date) => demands.includes(date))].flat();
+  return [
+    ...asked.map((date) => candidateOf(date, roleOfDemand(date), document)),
+    ...ahead.flatMap((date) => {
+      const role = asked.includes(date) ? undefined : roleOfOther(date);
+      return role ? candidateOf(date, role, document) : [];
+    }),
+  ];
+}

@@ -1,0 +1,58 @@
+import { type WallDate, daysBetween } from "../../time/wallTime";
+import { resolvePhrase } from "../dates/resolvePhrase";
+import { isBareValue } from "../document/context";
+import { has } from "../document/cues";
+import type { Document } from "../document/document";
+import { ranked, weigh } from "../document/weigh";
+import type { Mention } from "./mentions";
+
+/** Letters are sometimes dated ahead, for the post. */
+const POSTDATED_DAYS = 2;
+const RECENT_DAYS = 21;
+const STALE_DAYS = 365;
+
+/** The day on which the document was written. */
+export function findOwnDate(
+  document: Document,
+  mentions: Mention[],
+): { mention: Mention; date: WallDate } | undefined {
+  const candidates = mentions.flatMap((mention) => {
+    const { phrase, close, isField, sentence } = mention;
+    const date = phrase?.parts.calendar?.year && resolvePhrase(phrase.parts, document.now)?.date;
+    const age = date ? daysBetween(date, document.now.date) : 0;
+    if (!date || age < -POSTDATED_DAYS || mention.until || mention.isLimit) return [];
+    const { zone, below, page } = sentence.block;
+    const score = weigh(document, "ownDate", mention, {
+      issuedLabel: has(close, "issued"),
+      dateLabel: isField && has(close, "date") && !has(close, "otherNumber"),
+      afterKindWord: isField && has(close, "bill", "reminder", "notice", "invoiceNumber"),
+      otherLabel:
+        has(
+          close,
+          "record",
+          "period",
+          "due",
+          "deadline",
+          "previous",
+          "delivery",
+          "reading",
+          "ends",
+          "starts",
+          "attend",
+        ) && !has(close, "issued"),
+      standsAlone: isField,
+      inHead: zone === "information" || zone === "letterhead",
+      inRunningText: !isField,
+      inColumn:
+        zone === "table" &&
+        below &&
+        isBareValue(below) &&
+        mentions.some((other) => other.sentence.block === below),
+      onLaterPage: page > 0,
+      recent: age <= RECENT_DAYS,
+      stale: age > STALE_DAYS,
+    });
+    return { mention, date, score };
+  });
+  return ranked(candidates.sort((a, b) => daysBetween(a.date, b.date)))[0];
+}

@@ -1,0 +1,105 @@
+import {
+  type WallClock,
+  type WallDate,
+  type WallTime,
+  addToDate,
+  daysBetween,
+} from "../../time/wallTime";
+import { calendarOf, dateOf } from "../dates/calendar";
+import type { Parts, Phrase } from "../dates/phrase";
+import { resolvePhrase, resolveTime } from "../dates/resolvePhrase";
+import { has } from "../document/cues";
+import { rowOf, walk } from "../document/neighbours";
+import { wordsFrom } from "../text/word";
+import type { Mention, TimeMention } from "./mentions";
+
+/** A date without a year that would be further off than this lies behind. */
+const FAR_DAYS = 250;
+// In line heights.
+const TIME_GAP = 4;
+const ROWS_APART = 4;
+// In letters.
+const NEXT_SENTENCE = 120;
+
+function resolveDay({ calendar, ...parts }: Parts, now: WallClock, written: WallDate) {
+  const date = resolvePhrase(
+    calendar?.month ? { calendar } : { calendar, ...parts },
+    now,
+    written,
+  )?.date;
+  const liesBehind = date && !calendar?.year && daysBetween(written, date) > FAR_DAYS;
+  return liesBehind ? addToDate(date, -1, "year") : date;
+}
+
+/** The first and last day that a mention means, in a document written on `written`. */
+export function resolveMention(
+  { phrase, until, length, close }: Mention,
+  now: WallClock,
+  written: WallDate,
+): { first?: WallDate; last?: WallDate } {
+  if (length) {
+    const offset = { steps: [length], isFromPaper: true, needsDay: false };
+    const date = resolvePhrase({ offset }, now, written)?.date ?? written;
+    const { year, month } = calendarOf(date);
+    return { first: has(close, "monthEnd") ? dateOf(year, month + 1, 0) : date };
+  }
+  if (!phrase) return { first: now.date };
+  const { calendar } = phrase.parts;
+  const end =
+    until?.parts ??
+    (calendar?.lastDay ? { calendar: { ...calendar, day: calendar.lastDay } } : undefined);
+  const [first, last] = [
+    resolveDay(phrase.parts, now, written),
+    end && resolveDay(end, now, written),
+  ];
+  // The year of "1 October to 31 December 2026" is that of its start too.
+  return { first: first && last && first > last ? addToDate(first, -1, "year") : first, last };
+}
+
+const isWindow = ({ core, last }: Phrase) =>
+  wordsFrom(core.next, last).some(({ gap, is, previous }) =>
+    /[-–]/.test(gap)
+      ? previous.gap !== gap && previous.next.next.gap !== gap
+      : (is.to || is.and) && !is.at,
+  );
+
+/** A deadline's time counts only when it is said with the day, and is no opening hours. */
+export const deadlineTime = ({ phrase }: Mention): WallTime | null =>
+  phrase && !isWindow(phrase) ? resolveTime(phrase.parts) : null;
+
+/** An appointment's time where it stands apart: in a field close by, or in the same or the next sentence. */
+export function findTime(
+  { sentence, phrase, end }: Mention,
+  times: TimeMention[],
+  next: Mention | undefined,
+) {
+  if (!phrase || (phrase.parts.clock && !isWindow(phrase))) return;
+  const { block } = sentence;
+  const column = [
+    ...walk(block, "above", 1).slice(0, 1),
+    block,
+    ...walk(block, "below", TIME_GAP).slice(0, ROWS_APART),
+  ];
+  const cells = new Set(column.flatMap(rowOf));
+  const open = times.filter(
+    (time) => cells.has(time.sentence.block) && !has(time.wide, "closure", "contact"),
+  );
+  const labelled = open.find(
+    (time) => time.isField && has(time.close, "time") && time.start > sentence.start,
+  );
+  if (phrase.parts.clock) return labelled;
+
+  const isBeforeNextDay = (time: TimeMention) => !next || time.start < next.start;
+  return (
+    open.find((time) => time.sentence === sentence && isBeforeNextDay(time)) ??
+    labelled ??
+    open.find((time) => time.isField && time.start > sentence.start && isBeforeNextDay(time)) ??
+    open.find(
+      (time) =>
+        time.start > end &&
+        time.start < end + NEXT_SENTENCE &&
+        isBeforeNextDay(time) &&
+        has(time.wide, "attend", "appointment", "time", "starts"),
+    )
+  );
+}

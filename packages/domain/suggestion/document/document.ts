@@ -1,0 +1,89 @@
+import type { Box, RecognizedLine } from "../../attachment/recognizedLine";
+import type { DateContext } from "../dates/phrase";
+import type { CueName } from "../languages/post/postWords";
+import { boxOfSpan } from "../text/photoBoxes";
+import { type Span, type Word, overlap } from "../text/word";
+
+/** `lines` are what was recognised on a photo; `text` may have been edited since. */
+export type PageText = { text: string; lines?: RecognizedLine[] };
+
+/** Where something was read. Pages count from 0, and a text without a photo has no boxes. */
+export type Source = { page: number; boxes: Box[] };
+
+/** Across in letters, and down in line heights, of the page's usual print. */
+export type Edges = { left: number; right: number; top: number; bottom: number };
+
+export type Neighbours<Item> = { above?: Item; below?: Item; before?: Item; after?: Item };
+
+/** `size` is 1 for the page's usual print. */
+export type PrintedLine = Edges & { text: string; size: number; box?: Box };
+
+/** A phrase of the language's `PostWords`. */
+export type Cue = Span & { name: CueName; first: Word; last: Word };
+
+export type Sentence = Span & { block: Block; words: Word[]; cues: Cue[]; isQuestion: boolean };
+
+export type Zone =
+  "letterhead" | "recipient" | "information" | "heading" | "body" | "table" | "footer" | "terms";
+
+/** A paragraph, a heading, a cell of a table, or one line of an address. */
+export interface Block extends Edges, Span, Neighbours<Block> {
+  page: number;
+  text: string;
+  size: number;
+  zone: Zone;
+  lines: (PrintedLine & Span)[];
+  words: Word[];
+  cues: Cue[];
+  sentences: Sentence[];
+}
+
+/** A candidate for something, and the names of the evidence that gave it its score. */
+export type Weighing = { topic: string; text: string; score: number; evidence: string[] };
+
+export type Document = DateContext & {
+  /** Every span is a part of this. */
+  text: string;
+  words: Word[];
+  /** In reading order. */
+  blocks: Block[];
+  sentences: Sentence[];
+  weighings: Weighing[];
+};
+
+/** A date, an amount or a number, and the sentence or cell that holds it. */
+export type Value = Span & { sentence: Sentence };
+
+export const sourceOf = ({ page, lines }: Block, span: Span): Source => ({
+  page,
+  boxes: lines.flatMap(({ box, ...line }) =>
+    box && overlap(span, line) ? boxOfSpan(span, { ...line, box }) : [],
+  ),
+});
+
+export function valueAt({ sentences }: Document, { start, end }: Span): Value | undefined {
+  let [low, high] = [0, sentences.length - 1];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((sentences[middle]?.end ?? 0) > start) high = middle;
+    else low = middle + 1;
+  }
+  const sentence = sentences[low];
+  return sentence && { start, end, sentence };
+}
+
+/** Every match of a global pattern. */
+export const findValues = (document: Document, pattern: RegExp) =>
+  Array.from(document.text.matchAll(pattern)).flatMap((match) => {
+    const value = valueAt(document, { start: match.index, end: match.index + match[0].length });
+    return value ? { ...value, match } : [];
+  });
+
+const PROSE_WORDS = 9;
+
+export const lettered = (words: Word[]): Word[] =>
+  words.filter(({ digits }) => digits === undefined);
+
+/** Running text, as opposed to a label, a value or a heading. */
+export const isProse = ({ words }: { words: Word[] }): boolean =>
+  words.length >= PROSE_WORDS && lettered(words).length >= PROSE_WORDS;

@@ -1,0 +1,50 @@
+import type { Edges, Neighbours } from "./document";
+
+/** No row of a page has more cells, so the time grows in step with the page. */
+const REACH = 24;
+const LONGEST_WALK = 14;
+
+export const gapBetween = (upper: Edges, lower: Edges): number => lower.top - upper.bottom;
+
+const heightOf = ({ top, bottom }: Edges) => bottom - top;
+
+/** Gives each item of a page the nearest one on each of its four sides. */
+export function linkNeighbours<Item extends Edges & Neighbours<Item>>(items: Item[]) {
+  const sorted = [...items].sort((a, b) => a.top - b.top);
+  sorted.forEach((upper, index) => {
+    for (const lower of sorted.slice(index + 1, index + REACH)) {
+      const sharedHeight = Math.min(upper.bottom, lower.bottom) - lower.top;
+      if (sharedHeight > 0 && sharedHeight > 0.4 * Math.min(heightOf(upper), heightOf(lower))) {
+        const first = upper.left < lower.left ? upper : lower;
+        const second = first === upper ? lower : upper;
+        if (!first.after || second.left < first.after.left) first.after = second;
+        if (!second.before || first.right > second.before.right) second.before = first;
+      } else if (upper.left < lower.right && lower.left < upper.right) {
+        upper.below ??= lower;
+        if (!lower.above || upper.bottom > lower.above.bottom) lower.above = upper;
+      }
+    }
+  });
+}
+
+/** The neighbour on one side, its neighbour and so on, as far as no wider gap parts them. */
+export function walk<Item extends Edges & Neighbours<Item>>(
+  from: Item,
+  side: keyof Neighbours<Item>,
+  widestGap = Number.POSITIVE_INFINITY,
+): Item[] {
+  const items: Item[] = [];
+  let last = from;
+  for (let next = from[side]; next && items.length < LONGEST_WALK; next = next[side]) {
+    if (Math.max(gapBetween(next, last), gapBetween(last, next)) > widestGap) break;
+    items.push(next);
+    last = next;
+  }
+  return items;
+}
+
+export const rowOf = <Item extends Edges & Neighbours<Item>>(item: Item): Item[] => [
+  ...walk(item, "before"),
+  item,
+  ...walk(item, "after"),
+];

@@ -1,0 +1,116 @@
+import type { Tag } from "../languages/language";
+import { LANGUAGES } from "../languages/languages";
+import { foldWord, lexiconOf } from "../languages/lexicon";
+import type { Neighbours, PrintedLine } from "./document";
+import { linkNeighbours } from "./neighbours";
+
+interface Line extends PrintedLine, Neighbours<Line> {}
+
+// From one line to the next in a paragraph, in line heights.
+const DEFAULT_PITCH = 1.35;
+const PITCH_TOLERANCE = 1.22;
+const SIZE_TOLERANCE = 1.25;
+const LARGE_PRINT = 1.2;
+// In letters.
+const INDENT = 4;
+const FULL_LINE = 55;
+
+const means = (phrase: string, ...tags: Tag[]) =>
+  LANGUAGES.some((language) =>
+    lexiconOf(language)
+      .get(foldWord(phrase))
+      ?.some(({ tag }) => tags.includes(tag)),
+  );
+
+const startsInLowerCase = ({ text }: Line) =>
+  /^\(?\p{Ll}(?!\S*[@./]\p{L}{2}|\S* [\d ()+/-]{9,}$)/u.test(text);
+const isShouted = ({ text }: Line) => text === text.toUpperCase();
+const isField = ({ text }: Line) => /^\p{Lu}[^:.]{1,30}: \S/u.test(text);
+const hasValueBeside = ({ after }: Line) =>
+  after !== undefined && /\d/.test(after.text) && !/\p{L}{3}.*\s\p{L}{3}/u.test(after.text);
+
+function isSalutation({ text }: Line): boolean {
+  const [first = "", second] = text.split(/[ ,]/, 2);
+  return means(first, "salutation") || means(`${first} ${second}`, "salutation");
+}
+
+const pitchOf = (line: Line, next: Line) =>
+  (next.top + next.bottom - line.top - line.bottom) / 2 / Math.max(line.size, next.size);
+
+/** The lines that go on in lower case show how closely this page's paragraphs are set. */
+function usualPitch(lines: Line[]): number {
+  const pitches = lines
+    .flatMap((line) =>
+      line.below && startsInLowerCase(line.below) ? pitchOf(line, line.below) : [],
+    )
+    .filter((pitch) => pitch < 2 * DEFAULT_PITCH)
+    .sort((a, b) => a - b);
+  return (pitches.length > 2 && pitches[pitches.length >> 1]) || DEFAULT_PITCH;
+}
+
+function isSetUnder(line: Line, next: Line, pitch: number): boolean {
+  const [left, right] = [next.left - line.left, next.right - line.right];
+  return (
+    pitchOf(line, next) < pitch * PITCH_TOLERANCE &&
+    Math.max(line.size / next.size, next.size / line.size) < SIZE_TOLERANCE &&
+    Math.min(
+      Math.abs(left),
+      Math.abs(left + right) / 2,
+      /\p{L}{3}/u.test(next.text) ? Math.abs(right) : INDENT * 2,
+    ) <
+      INDENT * line.size
+  );
+}
+
+/** Whether a line was broken by the margin, and not because it was finished. */
+function runsOn(line: Line, next: Line, paragraph: Line[]): boolean {
+  const { text } = line;
+  if (/^[-–•·▪■●○*»>] |^\d\d?\) /.test(next.text) || (isField(next) && /[.:]$|: /.test(text)))
+    return false;
+  if (hasValueBeside(line) && hasValueBeside(next) && text.length < FULL_LINE) return false;
+  if (startsInLowerCase(next)) return !text.endsWith(":") || text.length > FULL_LINE / 2;
+
+  const words = text.split(" ");
+  if (words.length > 2 && means(words.at(-1) ?? "", "joiner", "by", "on", "at", "from"))
+    return true;
+  if (Math.min(line.size, next.size) > LARGE_PRINT)
+    return (
+      Math.abs(line.size - next.size) < 0.12 * line.size &&
+      isShouted(line) === isShouted(next) &&
+      !/\d\d/.test(text + next.text)
+    );
+  if (words.length < 4 || isSalutation(next)) return false;
+  if (/(?:\p{L}[,-]| \d\d?\.?)$/u.test(text) && / \p{Ll}+ .*\p{Ll}/u.test(text) && !isField(line))
+    return true;
+
+  const margin = Math.max(next.right, ...paragraph.slice(-3).map(({ right }) => right));
+  const isFull = line.right + (`${next.text} `.indexOf(" ") + INDENT) * line.size > margin;
+  const isLong =
+    text.length > (line.box && /\p{Ll}\.(?: |$)/u.test(next.text) ? FULL_LINE / 2 : FULL_LINE);
+  return (
+    isFull &&
+    (paragraph.length > 1 ? Boolean(line.box) || isLong : isLong && !/\d[.,]\d\d$/.test(text))
+  );
+}
+
+/** Joins the lines of each paragraph, wherever they stand in the reading order. */
+export function findParagraphs(printed: PrintedLine[]): PrintedLine[][] {
+  const lines: (Line & { printed: PrintedLine })[] = printed.map((line) => ({
+    ...line,
+    printed: line,
+  }));
+  linkNeighbours<Line>(lines);
+  const pitch = usualPitch(lines);
+  const paragraphOf = new Map<Line, typeof lines>();
+  for (const line of [...lines].sort((a, b) => a.top - b.top)) {
+    const { above } = line;
+    const open = above?.below === line ? paragraphOf.get(above) : undefined;
+    const paragraph =
+      above && open && isSetUnder(above, line, pitch) && runsOn(above, line, open) ? open : [];
+    paragraph.push(line);
+    paragraphOf.set(line, paragraph);
+  }
+  return Array.from(new Set(lines.map((line) => paragraphOf.get(line) ?? [])), (paragraph) =>
+    paragraph.map((line) => line.printed),
+  );
+}

@@ -1,0 +1,136 @@
+import { type ReadingContext, isMonthFirstIn } from "../dates/readingContext";
+import type { Language } from "../languages/language";
+import { chooseLanguages } from "../text/chooseLanguages";
+import { mendNearMisses } from "../text/nearMisses";
+import { splitWords } from "../text/splitWords";
+import { tagWords } from "../text/tagWords";
+import { blankLinks } from "../text/tidyText";
+import type { Span, Word } from "../text/word";
+import { findCues, named } from "./cues";
+import type { Block, Document, PageText, PrintedLine, Sentence } from "./document";
+import { linkNeighbours } from "./neighbours";
+import { findParagraphs } from "./paragraphs";
+import { printedLines } from "./printedLines";
+
+/** No phrase, date or sentence is read across this. */
+const BLOCK_END = "\n;\n";
+
+const SHORT_BLOCK = 6;
+const SAMPLE_WORDS = 300;
+const SECOND_LANGUAGE_SHARE = 0.7;
+
+function blockOf(paragraph: PrintedLine[], page: number, start: number): Block {
+  let text = "";
+  const lines = paragraph.map((line) => {
+    // After a hyphen the line break stays, so that the two halves are read as one word.
+    if (text) text += /\S-$/.test(text) ? "\n" : " ";
+    text += line.text;
+    return { ...line, start: start + text.length - line.text.length, end: start + text.length };
+  });
+  return {
+    page,
+    text,
+    start,
+    end: start + text.length,
+    lines,
+    size:
+      lines.reduce((sum, line) => sum + line.size * (line.text.length + 1), 0) / (text.length + 1),
+    left: Math.min(...lines.map((line) => line.left)),
+    right: Math.max(...lines.map((line) => line.right)),
+    top: Math.min(...lines.map((line) => line.top)),
+    bottom: Math.max(...lines.map((line) => line.bottom)),
+    zone: "body",
+    words: [],
+    cues: [],
+    sentences: [],
+  };
+}
+
+/** Hands each item to the part that it starts in. Both are in the order of the text. */
+function handOut<Part extends Span, Item extends Span>(
+  items: Item[],
+  parts: Part[],
+  listOf: (part: Part) => Item[],
+) {
+  let index = 0;
+  for (const item of items) {
+    while ((parts[index]?.end ?? Number.POSITIVE_INFINITY) <= item.start) index++;
+    const part = parts[index];
+    if (part) listOf(part).push(item);
+  }
+}
+
+function sentencesOf(block: Block): Sentence[] {
+  for (const word of block.words) {
+    let sentence = block.sentences.at(-1);
+    // A short block is one label or value, whatever dots it has: "Cod. Avviso".
+    const isNew = word.sentence > word.previous.sentence && block.words.length > SHORT_BLOCK;
+    if (
+      !sentence ||
+      (isNew && !named(block.cues, "abbreviation").some(({ last }) => last === word.previous))
+    ) {
+      sentence = {
+        block,
+        start: word.start,
+        end: word.end,
+        words: [],
+        cues: [],
+        isQuestion: false,
+      };
+      block.sentences.push(sentence);
+    }
+    sentence.words.push(word);
+    sentence.end = word.end;
+    sentence.isQuestion = word.next.gap.includes("?");
+  }
+  return block.sentences;
+}
+
+/** Of a document in two languages, the phone's own is read. */
+function languageOf(words: Word[], locale: string): Language | undefined {
+  const [likeliest, device] = chooseLanguages(words, locale);
+  if (!likeliest || !device) return likeliest;
+  const knownIn = (language: Language) =>
+    findCues(words.slice(0, SAMPLE_WORDS), language).filter(({ start, end }) => end - start > 3)
+      .length;
+  return knownIn(device) > SECOND_LANGUAGE_SHARE * knownIn(likeliest) ? device : likeliest;
+}
+
+/** The region's order, unless the document's language or its own dates show the other. */
+function readsMonthFirst(text: string, language: Language, locale: string): boolean {
+  const dayFirst = /\b(?:1[3-9]|2\d|3[01])([./-])(?:0?\d|1[0-2])\1(?:20)\d\d\b/.test(text);
+  const monthFirst = /\b(?:0?\d|1[0-2])([./-])(?:1[3-9]|2\d|3[01])\1(?:20)\d\d\b/.test(text);
+  return dayFirst === monthFirst ? isMonthFirstIn(locale) && !language.hasOrdinalDot : monthFirst;
+}
+
+/** Pages as blocks, sentences and words. Nothing for a language that we don't read. */
+export function parseDocument(
+  pages: PageText[],
+  { now, locale }: ReadingContext,
+): Document | undefined {
+  let start = 0;
+  const blocks = pages.flatMap((page, index) => {
+    const onPage = findParagraphs(printedLines(page)).map((paragraph) => {
+      const block = blockOf(paragraph, index, start);
+      start = block.end + BLOCK_END.length;
+      return block;
+    });
+    linkNeighbours(onPage);
+    return onPage;
+  });
+
+  const text = blankLinks(blocks.map((block) => block.text).join(BLOCK_END));
+  const words = splitWords(text);
+  const language = languageOf(words, locale);
+  if (!language) return;
+  mendNearMisses(words, language);
+  tagWords(words, language);
+
+  handOut(words, blocks, (block) => block.words);
+  const cues = findCues(words, language);
+  handOut(cues, blocks, (block) => block.cues);
+  const sentences = blocks.flatMap(sentencesOf);
+  handOut(cues, sentences, (sentence) => sentence.cues);
+  const isMonthFirst = readsMonthFirst(text, language, locale);
+  return { text, words, blocks, sentences, now, language, isMonthFirst, weighings: [] };
+}

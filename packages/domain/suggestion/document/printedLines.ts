@@ -1,0 +1,96 @@
+import { correctedLines } from "../../attachment/correctedLines";
+import { type Box, type RecognizedLine, textOfLines } from "../../attachment/recognizedLine";
+import { widthOf } from "../text/photoBoxes";
+import { LINE_END, SEARCHED_CHARACTERS, tidyLine } from "../text/tidyText";
+import type { PageText, PrintedLine } from "./document";
+
+/** Small print can fill half a page, so the usual size lies a little above the middle. */
+const USUAL_SHARE = 0.6;
+const USUAL_LETTERS = 50;
+const LETTERS_PER_HEIGHT = 2;
+const PLAIN_LINE_PITCH = 1.3;
+/** With fewer letters, a line's height tells its size better than its width. */
+const MEASURABLE_LETTERS = 5;
+
+/** "R E C H N U N G". */
+const withoutLetterSpacing = (text: string) =>
+  text.replace(/(?<!\S)(?:\p{Lu} ){4,}\p{Lu}(?!\S)/gu, (word) => word.replaceAll(" ", ""));
+
+/** Recognition reads the rules of a table as signs, and parts a colon from its label. */
+const tidy = (text: string) => withoutLetterSpacing(tidyLine(text).replace(/^[|:] ?| ?[|[]$/g, ""));
+
+/** A text without boxes is laid out as on a typewriter. Tabs, bars and wide gaps part its cells. */
+const typedLines = (text: string): PrintedLine[] =>
+  text.split(LINE_END).flatMap((row, index) =>
+    Array.from(row.matchAll(/[^\s|]+(?:[^\S\t][^\s|]+)*/g), ({ 0: cell, index: left }) => ({
+      text: tidy(cell),
+      size: 1,
+      left,
+      right: left + cell.length,
+      top: index * PLAIN_LINE_PITCH,
+      bottom: index * PLAIN_LINE_PITCH + 1,
+    })),
+  );
+
+type Placed = { text: string; box?: Box; place: Box };
+
+/** A line that the person added has no box, and is put under the one before it. */
+function placedLines(text: string, recognized: RecognizedLine[]): Placed[] {
+  const flatBoxes = new Map(recognized.map(({ box, flatBox }) => [box, flatBox ?? box]));
+  const lines = text === textOfLines(recognized) ? recognized : correctedLines(recognized, text);
+  let place: Box = { x: 0, y: 0, width: 0, height: 0 };
+  return lines.map(({ text, box }) => {
+    place = (box && flatBoxes.get(box)) ?? { ...place, y: place.y + place.height };
+    return { text: tidy(text), box, place };
+  });
+}
+
+/** What is usual among the page's letters, so that long lines count for more. */
+function usual(values: { text: string; value: number }[]): number {
+  let left = USUAL_SHARE * values.reduce((sum, { text }) => sum + text.length, 0);
+  for (const { text, value } of values.sort((a, b) => a.value - b.value)) {
+    left -= text.length;
+    if (left <= 0) return value || 1;
+  }
+  return 1;
+}
+
+function measuredLines(placed: Placed[], isFlat: boolean): PrintedLine[] {
+  const lines = placed.map((line) => ({ ...line, letters: widthOf(line.text) || 1 }));
+  const usualLetter = usual(
+    lines.map(({ text, place, letters }) => ({ text, value: place.width / letters })),
+  );
+  const usualHeight = usual(lines.map(({ text, place }) => ({ text, value: place.height })));
+  // Engines leave margins of different widths around a line, so its letters are the surer measure.
+  const lineHeight = isFlat ? LETTERS_PER_HEIGHT * usualLetter : usualHeight;
+  const margin = Math.max(0, usualHeight - 0.8 * lineHeight);
+
+  return lines.map(({ text, box, letters, place: { x, y, width, height } }) => {
+    const byHeight = height / usualHeight;
+    const byWidth = (width - margin * byHeight) / letters / (usualLetter - margin / USUAL_LETTERS);
+    // Wide gaps in a line make its letters seem larger, but not taller.
+    const size = box
+      ? Math.min(byWidth, byHeight * (text.length < MEASURABLE_LETTERS ? 1 : 1.3))
+      : 1;
+    const level = (y + height / 2) / lineHeight;
+    const half = 0.45 * Math.max(size, 0.8);
+    return {
+      text,
+      box,
+      size,
+      left: x / usualLetter,
+      right: (x + width) / usualLetter,
+      top: level - half,
+      bottom: level + half,
+    };
+  });
+}
+
+/** A page's lines in reading order, each with its place and the size of its print. */
+export function printedLines({ text, lines }: PageText): PrintedLine[] {
+  const searched = text.slice(0, SEARCHED_CHARACTERS);
+  const all = lines?.length
+    ? measuredLines(placedLines(searched, lines), lines[0]?.flatBox !== undefined)
+    : typedLines(searched);
+  return all.filter((line) => /[\p{L}\d]/u.test(line.text));
+}

@@ -1,0 +1,150 @@
+import { hasTag } from "../text/page";
+import { hasPostcode, isAddress } from "./address";
+import { has } from "./cues";
+import { type Block, type Document, isProse, lettered } from "./document";
+import { gapBetween, walk } from "./neighbours";
+import { ranked, weigh } from "./weigh";
+
+export const LARGE_PRINT = 1.18;
+const SMALL_PRINT = 0.88;
+const SALUTATION_WORDS = 10;
+const ADDRESS_LINES = 5;
+// In line heights.
+export const LINE_GAP = 1.1;
+const FOOTER_HEIGHT = 4;
+const FULL_PAGE = 35;
+
+export const hasContact = ({ text, cues }: Block): boolean =>
+  /@|www\.|\w\.[a-z]{2,3}$|^\W*\+?[\d ()/-]{10,}$/.test(text) ||
+  (has(cues, "contact") && /\d{3}/.test(text));
+
+/** An address can start like a salutation ("Madame Verdurier"), but has no comma. */
+export function findSalutation({ blocks }: Document): Block | undefined {
+  return blocks.find(({ page, words, text }) => {
+    const is = words[0]?.is;
+    if (page > 0 || !is || is.closing || !(is.salutation || is.greeting)) return false;
+    const pauses = words.slice(0, SALUTATION_WORDS).some(({ next }) => /^[,:!]/.test(next.gap));
+    if (is.honorific) return pauses && !/\d/.test(text.slice(0, 40));
+    return is.salutation || (words.length <= 4 && text.endsWith(","));
+  });
+}
+
+/** The lines of the address that ends on this one, from the top. */
+function addressEndingOn(last: Block): Block[] {
+  const lines = [last];
+  for (const block of walk(last, "above", 2.2 * LINE_GAP).slice(0, ADDRESS_LINES)) {
+    const isAligned =
+      Math.abs(block.left - last.left) < 3 || Math.abs(block.right - last.right) < 3;
+    if (!isAligned || hasPostcode(block) || hasContact(block) || block.size > 1.3 * last.size)
+      break;
+    lines.unshift(block);
+    if (
+      isLabel(block, "buyer") ||
+      isLabel(block, "seller") ||
+      (block.words[0]?.is.honorific && !block.above?.words[0]?.is.honorific)
+    )
+      break;
+  }
+  return lines;
+}
+
+/** Whether a block only says who is named beside it or below it. */
+export function isLabel(block: Block | undefined, party: "buyer" | "seller" | "payee"): boolean {
+  const cue = block?.cues.find(({ name, first }) => name === party && first === block.words[0]);
+  return cue !== undefined && /^ ?[:/·\n-]/.test(cue.last.next.gap);
+}
+
+/** Every address that is labelled as the reader's, and the likeliest of the others. */
+function findRecipient(document: Document, head: Block[]): Block[] {
+  const ends = head.filter(
+    (block) =>
+      !isProse(block) &&
+      (hasPostcode(block) ||
+        (isAddress(block) &&
+          !walk(block, "below", 2 * LINE_GAP)
+            .slice(0, 3)
+            .some(hasPostcode))),
+  );
+  const addresses = ends.map((last) => {
+    const lines = addressEndingOn(last);
+    const [first = last] = lines;
+    const labels = [first, first.above, first.before, first.before?.above];
+    const [below] = walk(last, "below", LINE_GAP);
+    const isLabelled = labels.some((block) => isLabel(block, "buyer"));
+    const score = weigh(document, "recipient", first, {
+      nameAboveAddress: lines.length > 1 && !isAddress(first),
+      person: lines.some(({ words: [word] }) => word?.is.honorific || word?.is.addressee),
+      buyerLabel: isLabelled,
+      sellerLabel:
+        labels.some((block) => isLabel(block, "seller") || isLabel(block, "payee")) &&
+        !isLabel(first, "buyer") &&
+        !isLabel(first.above, "buyer"),
+      organisation: has(first.cues, "organisation", "legalForm", "department"),
+      contactBelow: below && hasContact(below),
+      underLogo: walk(first, "above", LINE_GAP)
+        .slice(0, 2)
+        .some(({ size }) => size > 1.3 * first.size),
+      firstOnPage: first.text === head[0]?.text,
+    });
+    // The town or the country can follow.
+    const isTown =
+      below?.lines[0]?.box &&
+      gapBetween(last, below) < LINE_GAP / 2 &&
+      below.words.length <= 3 &&
+      below.cues.length === 0;
+    return { lines: isTown ? [...lines, below] : lines, isLabelled, score };
+  });
+  return ranked(addresses.reverse()).flatMap(({ lines, isLabelled }, index) =>
+    isLabelled || index === 0 ? lines : [],
+  );
+}
+
+/** Labels and their values, as opposed to a letterhead's name and address. */
+const isInformation = (block: Block) =>
+  !isAddress(block) &&
+  !hasContact(block) &&
+  (/\d|:$/.test(block.text) || hasTag(block, "reference"));
+
+function markPage(blocks: Block[], bodyTop: number) {
+  const top = Math.min(...blocks.map((block) => block.top));
+  const bottom = Math.max(...blocks.map((block) => block.bottom));
+  for (const block of blocks) {
+    const isSmall = block.size < SMALL_PRINT;
+    const isCell =
+      !isProse(block) && [block.before, block.after].some((cell) => cell && !isProse(cell));
+    if (block.bottom <= bodyTop) block.zone = isInformation(block) ? "information" : "letterhead";
+    else if (isSmall && bottom - top > FULL_PAGE && block.top > bottom - FOOTER_HEIGHT)
+      block.zone = "footer";
+    else if (isSmall && isProse(block)) block.zone = "terms";
+    else if (isCell) block.zone = "table";
+  }
+}
+
+/** Gives every block its zone, apart from the heading, which is chosen among them afterwards. */
+export function markZones(document: Document, salutation: Block | undefined) {
+  const pages: Block[][] = [];
+  for (const block of document.blocks) {
+    if (pages.at(-1)?.[0]?.page !== block.page) pages.push([]);
+    pages.at(-1)?.push(block);
+  }
+  const [first = []] = pages;
+  const opening = first.find(
+    (block) =>
+      block === salutation ||
+      (isProse(block) &&
+        block.size >= SMALL_PRINT &&
+        /[.:]$/.test(block.text) &&
+        !isAddress(block)) ||
+      (/\d[.,]\d\d(?: ?€)?$/.test(block.text) &&
+        lettered(block.words).length <= 1 &&
+        block.words.length < 5 &&
+        !/\d\.\d+\.\d/.test(block.text)),
+  );
+  for (const page of pages)
+    markPage(page, (page === first && opening?.top) || Number.NEGATIVE_INFINITY);
+  for (const block of findRecipient(
+    document,
+    first.filter(({ top }) => top < (first[0]?.top ?? 0) + FULL_PAGE),
+  ))
+    block.zone = "recipient";
+}

@@ -1,0 +1,183 @@
+import { isAddress } from "../document/address";
+import { isBareValue } from "../document/context";
+import { KIND_WORDS, has, named } from "../document/cues";
+import { type Block, type Document, lettered } from "../document/document";
+import { gapBetween, walk } from "../document/neighbours";
+import { ranked, weigh } from "../document/weigh";
+import { LARGE_PRINT, LINE_GAP, hasContact } from "../document/zones";
+import { hasTag } from "../text/page";
+import { type Word, isLowerCase, overlap } from "../text/word";
+
+const MAX_WORDS = 24;
+const BOLD_PRINT = 1.04;
+const SALUTATION_GAP = 6;
+
+/** The word after "Subject:" and its like. */
+export function afterSubjectLabel({ words: [first] }: Block): Word | undefined {
+  const next = first?.is.subjectLabel?.last.next;
+  return next && /^\.? ?[:\n]|^\. /.test(next.gap) ? next : undefined;
+}
+
+const isSubjectLabel = (block: Block | undefined) =>
+  block?.words.length === 1 && afterSubjectLabel(block) && block.zone !== "table";
+
+export const namesKind = (block: Block): boolean => has(block.cues, ...KIND_WORDS);
+
+/** "Invoice date" and "Amount due" name a field, not the document. */
+export function isFieldLabel(block: Block): boolean {
+  const { cues, words, text } = block;
+  const labels = named(
+    cues,
+    "issued",
+    "date",
+    "due",
+    "period",
+    "record",
+    "amountDue",
+    "total",
+    "part",
+    "invoiceNumber",
+    "customerNumber",
+    "otherNumber",
+    "reference",
+    "paymentReference",
+    "method",
+    "terms",
+    "page",
+    "furniture",
+    "slip",
+    "next",
+    "previous",
+    "buyer",
+    "seller",
+    "account",
+    "time",
+  );
+  const said = lettered(words).filter(
+    (word) => word.text.length > 2 && !word.is.month && !word.is.joiner,
+  );
+  const rest = said.filter((word) => !labels.some((label) => overlap(label, word)));
+  const isNumberLabel =
+    has(cues, "number") && !(/\d/.test(text) && namesKind(block)) && said.length <= 3;
+  return (
+    (cues[0]?.name === "furniture" && cues[0].first === words[0] && said.length <= 3) ||
+    rest.length * 2 < said.length ||
+    (rest.length * 2 === said.length && !namesKind(block)) ||
+    isNumberLabel ||
+    /[:#]$/.test(text)
+  );
+}
+
+/** A label, a number or a line such as "York, 3 May 2027". */
+const isDetail = (block: Block) =>
+  isFieldLabel(block) ||
+  isBareValue(block) ||
+  (!namesKind(block) &&
+    /^[^,]{2,30}, (?:\p{Ll}+ )?\d.{0,20}\d{4}$/u.test(block.text) &&
+    !hasTag(block, "subject"));
+
+/** What stands above the salutation, apart from dates and numbers. */
+export const lineAbove = (salutation: Block | undefined): Block | undefined =>
+  salutation && walk(salutation, "above", SALUTATION_GAP).find((block) => !isDetail(block));
+
+/** The blocks that say what the document is about, best first. */
+export function findHeadings(
+  document: Document,
+  salutation: Block | undefined,
+  sender: Block | undefined,
+): Block[] {
+  const page = document.blocks.filter((block) => block.page === document.blocks[0]?.page);
+  const nearest = lineAbove(salutation);
+  const largest = Math.max(...page.filter((block) => !isBareValue(block)).map(({ size }) => size));
+  // A heading of two lines, the second of which only adds to the first.
+  const [upper] = nearest?.lines[0]?.box ? walk(nearest, "above", LINE_GAP) : [];
+  const firstLine =
+    upper &&
+    upper.zone !== "recipient" &&
+    !isDetail(upper) &&
+    !isAddress(upper) &&
+    upper.size > 0.9 * (nearest?.size ?? 1)
+      ? upper
+      : undefined;
+  const firstProse = page.find(
+    ({ zone, words }) => zone === "body" && words.length > MAX_WORDS / 2,
+  );
+
+  const candidates = page.flatMap((block) => {
+    const { words, text, size, zone, cues, after, below } = block;
+    const [first] = words;
+    const isLabelled =
+      (afterSubjectLabel(block) && words.length > 1) ||
+      isSubjectLabel(block.before) ||
+      (isSubjectLabel(block.above) && !block.above?.after);
+    if (
+      !first ||
+      words.length > MAX_WORDS ||
+      isBareValue(block) ||
+      !words.some((word) => word.text.length > 2)
+    )
+      return [];
+    const hasKind = namesKind(block);
+    const score = weigh(document, "heading", block, {
+      subjectLabel: isLabelled,
+      kindWord: hasKind,
+      billWord: has(cues, "bill", "reminder"),
+      largestPrint:
+        size > LARGE_PRINT &&
+        size === largest &&
+        sender &&
+        sender.top > block.top &&
+        words.length > 2,
+      sender: block === sender,
+      underSender:
+        sender &&
+        block.above === sender &&
+        gapBetween(sender, block) < LINE_GAP &&
+        !has(cues, "bill") &&
+        block !== nearest,
+      withNumber: !has(cues, "bill", "reminder") && !isLabelled && /\d{5}|\d-\d{3}|#/.test(text),
+      topicWord: !hasKind && (hasTag(block, "subject") || has(cues, "renew", "ends")),
+      largePrint: size > LARGE_PRINT,
+      boldPrint: size > BOLD_PRINT,
+      capitals: text === text.toUpperCase(),
+      aboveSalutation: block === nearest || block === firstLine,
+      secondLine:
+        firstLine &&
+        block === nearest &&
+        (namesKind(firstLine) ||
+          hasTag(firstLine, "subject") ||
+          firstLine.size > size * BOLD_PRINT),
+      belowSalutation:
+        salutation &&
+        block.above === salutation &&
+        salutation.words.length < 10 &&
+        !/[.:]$/.test(text),
+      inHead: zone === "letterhead" || zone === "information",
+
+      fieldLabel: !isLabelled && isDetail(block),
+      besideValue:
+        after && isBareValue(after) && after.left - block.right < 25 && size <= LARGE_PRINT,
+      sentence: /\p{L}{3}[.,]$|\d\.$/u.test(text) || (isLowerCase(first) && !isLabelled),
+      greeting: (block === salutation && !hasKind) || first.is.closing || first.is.honorific,
+      address: !hasKind && !isLabelled && (isAddress(block) || hasContact(block)),
+      aboveAddress:
+        below &&
+        gapBetween(block, below) < LINE_GAP &&
+        below.words.length < 14 &&
+        isAddress(below) &&
+        !/:/.test(below.text),
+      recipient: zone === "recipient",
+      organisation:
+        has(cues, "legalForm", "department") ||
+        (has(cues, "organisation") &&
+          block !== nearest &&
+          (!hasKind || cues[0]?.name === "organisation") &&
+          !has(cues, "bill")),
+      inTable: zone === "table",
+      smallPrint: size < 0.88,
+      afterBodyBegins: firstProse && block.top > firstProse.bottom,
+    });
+    return { block, score };
+  });
+  return ranked(candidates).map(({ block }) => block);
+}

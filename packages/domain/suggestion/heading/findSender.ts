@@ -1,0 +1,187 @@
+import { isAddress } from "../document/address";
+import { has, named } from "../document/cues";
+import { type Block, type Document, isProse } from "../document/document";
+import { walk } from "../document/neighbours";
+import { ranked, tally, weigh } from "../document/weigh";
+import { LARGE_PRINT, LINE_GAP, hasContact, isLabel } from "../document/zones";
+import { foldWord } from "../languages/lexicon";
+import { hasTag } from "../text/page";
+import { type Span, type Word, isLowerCase, overlap } from "../text/word";
+import { afterSubjectLabel, isFieldLabel, lineAbove, namesKind } from "./findHeading";
+
+export type Name = Span & { block: Block; words: Word[]; hasLegalForm: boolean };
+
+const MAX_WORDS = 8;
+const TOP_LINES = 4;
+const WEB_ADDRESS = /(?:@|\b)[a-z\d-]{3,}(?:\.[a-z\d-]+)*\.[a-z]{2,7}\b/g;
+
+/** The name that starts at a word: up to its legal form, or to where an address or a slogan begins. */
+export function nameFrom(
+  first: Word | undefined,
+  block: Block,
+  isInSentence = false,
+): Name | undefined {
+  const legalForms = named(block.cues, "legalForm").filter(
+    (cue) =>
+      cue.first !== first &&
+      (!isLowerCase(cue.first) || cue.first !== cue.last || cue.first.raw.length > 3),
+  );
+  const words: Word[] = [];
+  for (let word = first; word?.text && word.start < block.end; word = word.next) {
+    const { gap, digits } = word;
+    if (legalForms.some((cue) => cue.first === word)) break;
+    if (isInSentence && isLowerCase(word) && (word.text.length > 3 || isLowerCase(word.next)))
+      break;
+    if (
+      words.length > 0 &&
+      (/[,·•|:(]| [-–—.*+»] /.test(gap) ||
+        (gap === ". " && word.previous.raw.length > 4) ||
+        (digits !== undefined && gap))
+    )
+      break;
+    if (words.push(word) > MAX_WORDS) return;
+  }
+  const last = words.at(-1);
+  if (!first || !last || !words.some(({ text, digits }) => text.length > 2 && digits === undefined))
+    return;
+  return {
+    block,
+    words,
+    start: first.start,
+    end: last.end,
+    hasLegalForm: legalForms.some((cue) => cue.first === last.next),
+  };
+}
+
+/** The words that tell this name from others. */
+const ownWords = ({ words, block }: Name) =>
+  words.filter(
+    (word) =>
+      word.text.length > 3 &&
+      !word.is.joiner &&
+      !word.is.subject &&
+      !block.cues.some((cue) => overlap(cue, word)),
+  );
+
+/** Who sent the document. */
+export function findSender(document: Document, salutation: Block | undefined): Name | undefined {
+  const heading = lineAbove(salutation);
+  const { blocks } = document;
+  const head = blocks.filter(({ page, zone }) => page === blocks[0]?.page && zone !== "recipient");
+  const top = Math.min(...head.map((block) => block.top));
+  const web = blocks
+    .flatMap(({ text }) => (/\w\.[a-z]{2}/.test(text) && text.match(WEB_ADDRESS)) || [])
+    .join()
+    .replaceAll("-", "");
+  const counts = tally(document.words.map(({ text }) => text));
+  const recipient = new Set(
+    blocks.filter(({ zone }) => zone === "recipient").map(({ text }) => foldWord(text)),
+  );
+
+  const names = blocks.flatMap((block) => {
+    const isLabelled = isLabel(block, "seller") || isLabel(block, "payee");
+    const first = isLabelled
+      ? block.words.find(({ gap }) => gap.includes(":"))
+      : block.words.find(({ text }) => text.length > 1 || !/^\S \S{3}/.test(block.text));
+    const name = nameFrom(first, block);
+    return name && (block.page === blocks[0]?.page || name.hasLegalForm) ? name : [];
+  });
+  const largest = Math.max(
+    ...names
+      .filter(({ block }) => block !== heading && block.zone === "letterhead" && !namesKind(block))
+      .map(({ block }) => block.size),
+  );
+
+  const candidates = names.map((name) => {
+    const { block, words } = name;
+    const cues = block.cues.filter((cue) => overlap(cue, name));
+    const part = {
+      ...block,
+      words,
+      cues,
+      text: document.text.slice(name.start, name.end + 1).trim(),
+    };
+    const own = ownWords(name);
+    const labels = [block, block.above, block.before];
+    // In a form, the party is named a few rows further up.
+    if (block.before?.text.endsWith(":"))
+      labels.push(
+        walk(block.before, "above", 2 * LINE_GAP).find(({ text }) => !text.endsWith(":")),
+      );
+    const isInHead = block.zone === "letterhead";
+    const isOrganisation = has(cues, "organisation");
+    const score = weigh(document, "sender", name, {
+      sellerLabel: labels.some((label) => isLabel(label, "seller")),
+      payeeLabel: labels.some((label) => isLabel(label, "payee")),
+      legalForm: name.hasLegalForm,
+      organisation: isOrganisation,
+      inWebAddress: own.some(({ text }) => web.includes(text)),
+      repeated: own.length > 0 && own.every(({ text }) => (counts.get(text) ?? 0) > 1),
+      beforeAddress:
+        (block.end > name.end + 12 && isAddress(block)) ||
+        walk(block, "below", 2 * LINE_GAP)
+          .slice(0, 2)
+          .some((below) => below.zone !== "recipient" && isAddress(below)),
+      inLetterhead: isInHead,
+      atTop: block.page === blocks[0]?.page && block.top < top + TOP_LINES,
+      firstLine: block === blocks[0],
+      largePrint: isInHead && block.size > LARGE_PRINT,
+      largestPrint: isInHead && block.size > LARGE_PRINT && block.size === largest,
+
+      recipient:
+        block.zone === "recipient" ||
+        recipient.has(foldWord(block.text)) ||
+        labels.some((label) => isLabel(label, "buyer")),
+      heading:
+        (block === heading && block !== blocks[0] && !name.hasLegalForm) ||
+        afterSubjectLabel(block),
+      tinyPrint: block.size < 0.5,
+      topicWord: hasTag(name, "subject") && !isOrganisation && !name.hasLegalForm,
+      commonWords:
+        own.length === 0 &&
+        words.every((word) => cues.some((cue) => overlap(cue, word))) &&
+        !name.hasLegalForm,
+      kindWord: namesKind(part) && !isOrganisation && !name.hasLegalForm,
+      department: has(cues, "department"),
+      fieldLabel: isFieldLabel(part) && !name.hasLegalForm,
+      address:
+        !name.hasLegalForm &&
+        !isOrganisation &&
+        (words[0]?.digits !== undefined ||
+          (words.at(-1)?.next.digits !== undefined && isAddress({ words, text: "0" })) ||
+          has(cues, "contact") ||
+          hasContact(part)),
+      sentence:
+        (isProse(block) && !name.hasLegalForm && !isAddress(block)) ||
+        words[0]?.is.salutation ||
+        words[0]?.is.closing ||
+        words[0]?.is.month,
+      slogan:
+        words.filter((word) => isLowerCase(word) && word.text.length > 3).length > 1 &&
+        !isOrganisation,
+    });
+    return { ...name, score };
+  });
+  const [best] = ranked(candidates);
+  if (!best) return;
+  // A logo is often misread, or gives only the start of the name.
+  const lettersOf = ({ words }: Name) => words.map(({ text }) => text).join("");
+  const whole =
+    names.find(
+      (name) => name.words.length < best.words.length && lettersOf(name) === lettersOf(best),
+    ) ?? best;
+  const [below] = walk(whole.block, "below", LINE_GAP);
+  const goesOn =
+    below &&
+    whole.end === whole.block.end &&
+    !has(whole.block.cues, "organisation") &&
+    below.words.every(
+      (word) =>
+        !isLowerCase(word) && named(below.cues, "organisation").some((cue) => overlap(cue, word)),
+    );
+  if (goesOn) return { ...whole, words: [...whole.words, ...below.words] };
+  // "Supplier Ltd" is no name without its legal form.
+  const last = whole.words.at(-1);
+  const isCommon = whole.words.length === 1 && whole.block.cues.some(({ first }) => first === last);
+  return last && whole.hasLegalForm && isCommon ? { ...whole, words: [last, last.next] } : whole;
+}

@@ -1,0 +1,54 @@
+import { hasPostcode } from "./document/address";
+import { KIND_WORDS, has } from "./document/cues";
+import { type Document, isProse } from "./document/document";
+import { findSalutation } from "./document/zones";
+import { afterSubjectLabel, namesKind } from "./heading/findHeading";
+
+const LETTER_LINES = 8;
+const FULL_PAGE_WORDS = 150;
+
+/** Letters, bills, notices and long receipts, as opposed to notes, lists, cards and labels. */
+export function isDocument(document: Document, hasChatClocks: boolean): boolean {
+  const { blocks, words } = document;
+  const lines = blocks.flatMap((block) => block.lines);
+  const salutation = findSalutation(document);
+  const isLong = lines.length >= LETTER_LINES;
+  const isFriendly = salutation === blocks[0] && !isLong;
+  const isList = lines.filter(({ text }) => !/^[\p{L}\d£$€]/u.test(text)).length > lines.length / 2;
+  const isChat = hasChatClocks && !blocks.some(hasPostcode);
+  const signs = [
+    salutation,
+    salutation && salutation !== blocks[0],
+    isLong,
+    isLong && blocks.some(hasPostcode),
+    ...(lines.length >= LETTER_LINES - 2 && blocks.some(isProse)
+      ? [blocks.some(hasPostcode), blocks.some((block) => !isProse(block) && namesKind(block))]
+      : []),
+    isLong && blocks.some(({ cues }) => has(cues, "total", "amountDue", "issued")),
+    words.length > FULL_PAGE_WORDS && blocks.some(({ cues }) => has(cues, ...KIND_WORDS)),
+    lines.length > 3 && blocks.some(({ words: [first] }) => first?.is.closing),
+    blocks.some(afterSubjectLabel),
+  ];
+  return signs.filter(Boolean).length >= 2 && !isFriendly && !isList && !isChat;
+}
+
+/** A few lines in a document's words, such as a text message from a clinic or the foot of a bill. */
+export const isExcerpt = ({ blocks }: Document): boolean => {
+  const cues = blocks.flatMap((block) => block.cues);
+  return (
+    (has(cues, "appointment") && has(cues, "cancelled", "moved", "anew")) ||
+    (has(cues, "due", "pay") &&
+      has(
+        cues,
+        "issued",
+        "objection",
+        "fromDocument",
+        "closure",
+        "we",
+        "delivery",
+        "ends",
+        "reminder",
+      )) ||
+    has(cues, "terms")
+  );
+};

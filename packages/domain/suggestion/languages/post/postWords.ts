@@ -1,0 +1,133 @@
+/**
+ * What the words of letters and bills say, as lists separated by commas. Letter case, accents and
+ * punctuation don't matter, and "*" stands for the rest of a word. A phrase hides those inside it
+ * ("next bill" hides "bill"), and a whole word hides a pattern.
+ */
+export type PostWords = {
+  /** What a document calls itself. */
+  bill: string;
+  reminder: string;
+  appointment: string;
+  form: string;
+  receipt: string;
+  notice: string;
+
+  /** What the reader is to do. `reach` fits both money and papers. */
+  pay: string;
+  send: string;
+  renew: string;
+  reach: string;
+  attend: string;
+  /** "Please" and "must". */
+  ask: string;
+  atOnce: string;
+
+  /** The last day to pay, */
+  due: string;
+  /** or to do anything. */
+  deadline: string;
+  /** With these, a bare "30 days" is the time to pay in. */
+  terms: string;
+  /** What a number of days is counted from: the document, or something else. */
+  fromDocument: string;
+  fromEvent: string;
+  monthEnd: string;
+  issued: string;
+  date: string;
+  time: string;
+  period: string;
+  /** Days that are only recorded: a birth, an order, an offence. */
+  record: string;
+  previous: string;
+  next: string;
+  starts: string;
+  ends: string;
+  delivery: string;
+  reading: string;
+  /** Opening hours, closing days and building work. */
+  closure: string;
+  cancelled: string;
+  moved: string;
+  /** Straight before the date that no longer holds. */
+  insteadOf: string;
+  /** Beside the one that holds now. */
+  anew: string;
+
+  may: string;
+  condition: string;
+  negation: string;
+  /** Complaints, appeals, cancellations and returns. */
+  objection: string;
+  /** What follows if the reader does nothing. */
+  threat: string;
+  /** The sender is the one who acts. */
+  we: string;
+  offer: string;
+  /** News that has nothing to do with the letter's business. */
+  aside: string;
+  /** These start a new clause, even with no comma. */
+  conjunction: string;
+
+  /** Direct debit by its name, */
+  debit: string;
+  /** as something that will happen, */
+  collects: string;
+  /** and as something that failed or that is only suggested. */
+  noDebit: string;
+  method: string;
+  paid: string;
+  credit: string;
+  noAction: string;
+  advert: string;
+
+  amountDue: string;
+  total: string;
+  amount: string;
+  /** Net sums, taxes and deposits, unless they are `included`. */
+  part: string;
+  included: string;
+  fee: string;
+  rate: string;
+  discount: string;
+  instalment: string;
+  minimum: string;
+  /** What is printed on a payment slip. */
+  slip: string;
+
+  payee: string;
+  ownAccount: string;
+  /** An account that is not for this bill. */
+  otherAccount: string;
+  sortCode: string;
+  routingNumber: string;
+  account: string;
+
+  /** The text for a transfer, */
+  paymentReference: string;
+  /** and a reference of any kind. */
+  reference: string;
+  quote: string;
+  number: string;
+  invoiceNumber: string;
+  caseNumber: string;
+  customerNumber: string;
+  otherNumber: string;
+  contact: string;
+
+  seller: string;
+  buyer: string;
+  legalForm: string;
+  organisation: string;
+  department: string;
+  /** Column heads, postal marks and other print that is never a title. */
+  furniture: string;
+  /** What leads up to the subject in a chatty heading. */
+  hereIs: string;
+  /** A dot after one of these ends no sentence. */
+  abbreviation: string;
+  page: string;
+  /** Phrases that hold one of the words above, and mean something else. */
+  idiom: string;
+};
+
+export type CueName = keyof PostWords;

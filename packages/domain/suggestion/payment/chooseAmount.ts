@@ -1,0 +1,145 @@
+import { daysBetween } from "../../time/wallTime";
+import { isDiscount } from "../deadlines/chooseDate";
+import type { WeighedDate } from "../deadlines/weighDates";
+import { isBareValue } from "../document/context";
+import { has } from "../document/cues";
+import type { Block, Document, Value } from "../document/document";
+import { rowOf, walk } from "../document/neighbours";
+import { clearWinner, tally, weigh } from "../document/weigh";
+import { LARGE_PRINT } from "../document/zones";
+import { overlap } from "../text/word";
+import type { Amount } from "./findAmounts";
+
+/** What has been found in a document that asks for money. */
+export type Bill = {
+  document: Document;
+  amounts: Amount[];
+  demands: WeighedDate[];
+  instalments: WeighedDate[];
+};
+
+// In line heights.
+const ROW_GAP = 2.5;
+
+/** The values that go with a date: in its sentence, or else nearest in its row, or right above it. */
+export function valuesWith<Found extends Value>(date: WeighedDate, values: Found[]): Found[] {
+  const { block } = date.sentence;
+  const said = values.filter(({ sentence }) => sentence === date.sentence);
+  if (said.length > 0) return said;
+  const distanceOf = (cell: typeof block) =>
+    Math.max(cell.left - block.right, block.left - cell.right);
+  const row = date.isField ? rowOf(block).sort((a, b) => distanceOf(a) - distanceOf(b)) : [];
+  const stacked = [walk(block, "above", 1.5)[0], walk(block, "below", 1.5)[0]].filter(
+    (cell) => cell && isBareValue(cell),
+  );
+  const cell = [...row, ...stacked].find((each) =>
+    values.some(({ sentence }) => sentence.block === each),
+  );
+  return values.filter(({ sentence }) => sentence.block === cell);
+}
+
+const isTotal = ({ close, isField }: Amount) =>
+  has(close, "total") || (isField && has(close, "included"));
+const isPart = ({ close }: Amount) => has(close, "part") && !has(close, "included", "amountDue");
+
+/** Whether the last sum of a column follows from those above it. `cents` are the sums by their cells. */
+function addsUp(cell: Block, cents: Map<Block, number>): boolean {
+  if (
+    walk(cell, "below", ROW_GAP)
+      .slice(0, 1)
+      .some((below) => cents.has(below))
+  )
+    return false;
+  const column = walk(cell, "above", ROW_GAP).flatMap((above) => cents.get(above) ?? []);
+  const [less = 0, whole = 0] = column;
+  let sum = 0;
+  return (
+    (less > 0 && whole - less === cents.get(cell)) ||
+    column.some((each, index) => {
+      sum += each;
+      return index > 0 && sum === cents.get(cell);
+    })
+  );
+}
+
+/** The sum to pay by a date, or the whole bill's where it has no date. */
+export function chooseAmount(
+  { document, amounts, demands, instalments }: Bill,
+  date: WeighedDate | undefined,
+): Amount | undefined {
+  const sums = amounts.filter(({ key }) => Number(key) > 0);
+  const counts = tally(sums.map(({ key }) => key));
+  const largestTotal = Math.max(
+    ...sums
+      .filter((sum) => (isTotal(sum) || has(sum.close, "amountDue")) && !isPart(sum))
+      .map(({ key }) => Number(key)),
+  );
+  const today = document.now.date;
+  const dayOf = ({ due }: WeighedDate) => Math.max(0, daysBetween(today, due.date));
+  const payments = demands.filter(
+    (other) => other === date || (other.action === "pay" && other.due.date >= today),
+  );
+  const withDate = payments.flatMap((other) =>
+    date && dayOf(other) === dayOf(date) && (other === date || !instalments.includes(date))
+      ? valuesWith(other, sums)
+      : [],
+  );
+  const later = payments.filter((other) => date && dayOf(other) > dayOf(date));
+  const withOtherDate = new Set(later.flatMap((other) => valuesWith(other, sums)));
+  const cells = new Map(
+    amounts.map(({ sentence, key }) => [sentence.block, Math.round(Number(key) * 100)]),
+  );
+
+  const candidates = sums.map((amount) => {
+    const { close, wide, key, isField } = amount;
+    const { block } = amount.sentence;
+    const { size, zone, before, above } = block;
+    const isSum = addsUp(block, cells);
+    const isDue =
+      has(close, "amountDue") || (isField && has(close, "due") && !has(close, "threat"));
+    const isWithDate = withDate.includes(amount);
+    const hasLabelBeside = close.some(
+      (cue) => overlap(cue, amount.sentence) || (before && overlap(cue, before)),
+    );
+    const score = weigh(document, "amount", amount, {
+      dueLabel: isDue,
+      inRunningText: !isField && has(close, "amountDue", "total"),
+      underNextBill: !isField && has(amount.nearby, "next"),
+      totalLabel: isTotal(amount) && !isDue,
+      amountLabel: has(close, "amount") && !has(close, "total", "amountDue"),
+      onSlip: above?.before && has(above.before.cues, "slip") && has(close, "amount"),
+      toBePaid: has(close, "pay", "due") && !isDue,
+      request: !isField && has(wide, "ask"),
+      withDate: isWithDate,
+      inClauseOfDate: isWithDate && date && overlap(date.clause, amount),
+      instalmentOfDate: isWithDate && date && instalments.includes(date),
+      discountOfDate:
+        date &&
+        isDiscount(date) &&
+        (has(close, "discount") || (isWithDate && withDate.length === 1)) &&
+        Number(key) > largestTotal / 3,
+      minimum: isField && has(close, "minimum"),
+      largePrint: size > LARGE_PRINT,
+      repeated: (counts.get(key) ?? 0) > 1,
+      largestTotal: Number(key) === largestTotal,
+      onlyAmount: counts.size === 1,
+      part: isPart(amount),
+      anotherBill: has(close, "previous", "next", "paid", "credit"),
+      fee: has(close, "fee") && !has(close, "included"),
+      rate: has(close, "rate"),
+      whenLate: has(wide, "threat") && !isWithDate,
+      withOtherDate: !isWithDate && withOtherDate.has(amount),
+      inColumn:
+        isField &&
+        !hasLabelBeside &&
+        !isSum &&
+        [walk(block, "above", ROW_GAP)[0], walk(block, "below", ROW_GAP)[0]].some(
+          (cell) => cell && cells.has(cell) && isBareValue(cell),
+        ),
+      addsUp: isSum,
+      smallPrint: zone === "terms",
+    });
+    return { ...amount, score };
+  });
+  return clearWinner(candidates);
+}

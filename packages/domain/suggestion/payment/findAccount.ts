@@ -1,0 +1,130 @@
+import { ValidationErrorsIBAN, countrySpecs, validateIBAN } from "ibantools";
+
+import { inContext } from "../document/context";
+import { has, named } from "../document/cues";
+import { type Document, type Value, findValues } from "../document/document";
+import { ranked, tally, weigh } from "../document/weigh";
+import type { CueName } from "../languages/post/postWords";
+
+/** `key` is the number as a bank's form takes it. */
+export type AccountNumber = Value & { key: string };
+
+const IBAN_START = /(?<![A-Z\d]{2}(?<!IBAN))[A-Z1l]{2} ?[\dOIl]{2}(?=[A-Za-z\d ]{11})/g;
+const LABELS: CueName[] = ["ownAccount", "otherAccount", "sortCode", "routingNumber", "account"];
+
+/**
+ * A camera takes 0 for O and 1 for I. The country's format says which of the two a place holds,
+ * so nothing is guessed, and the checksum still guards every digit.
+ */
+function inFormat(written: string, format: string): string {
+  const places = `AA00${format.replace(/[\^$]/g, "").replace(/\[(.+?)\]\{(\d+)\}/g, (_, kind: string, count) => (kind === "0-9" ? "0" : kind === "A-Z" ? "A" : "?").repeat(count))}`;
+  return Array.from(written, (character, index) => {
+    if (places[index] === "0") return character.replace(/o/i, "0").replace(/[Il]/, "1");
+    return places[index] === "A" ? character.replace("0", "O").replace(/[1l]/, "I") : character;
+  })
+    .join("")
+    .toUpperCase();
+}
+
+/** Whatever is laid out like an IBAN, whether or not its checksum holds. */
+export const findIbanShapes = (document: Document): AccountNumber[] =>
+  findValues(document, IBAN_START).flatMap(({ match, start, sentence }) => {
+    const { chars, bban_regexp: format } =
+      countrySpecs[match[0].slice(0, 2).replace(/[1l]/, "I")] ?? {};
+    const written =
+      chars &&
+      new RegExp(`^(?: ?[A-Za-z\\d]){${chars}}`).exec(
+        document.text.slice(start, start + 2 * chars),
+      )?.[0];
+    if (!written || !format || !/\d{4}/.test(written)) return [];
+    return {
+      sentence,
+      start,
+      end: start + written.length,
+      key: inFormat(written.replaceAll(" ", ""), format),
+    };
+  });
+
+function choose(document: Document, accounts: AccountNumber[]): AccountNumber | undefined {
+  const counts = tally(accounts.map(({ key }) => key));
+  const found = inContext(accounts, LABELS);
+  const own = new Set(
+    found.filter(({ close }) => has(close, "ownAccount", "collects")).map(({ key }) => key),
+  );
+  const candidates = found.map((account, index) => {
+    const { close, wide, nearby, key, sentence } = account;
+    const score = weigh(document, "account", account, {
+      wellFormed: true,
+      toBePaid: has([...wide, ...nearby], "pay", "payee"),
+      besideReference: has(
+        [...wide, ...(sentence.block.below?.cues ?? [])],
+        "paymentReference",
+        "quote",
+      ),
+      repeated: (counts.get(key) ?? 0) > 1,
+      first: index === 0,
+      aboveFooter: sentence.block.zone !== "footer",
+      readersOwn: own.has(key),
+      forOtherUse: has(
+        [
+          ...close,
+          ...sentence.cues.filter(({ end }) => end < account.start && end > account.start - 40),
+        ],
+        "otherAccount",
+      ),
+    });
+    return { ...account, score };
+  });
+  return ranked(candidates)[0];
+}
+
+const labelled = (document: Document, pattern: RegExp, label: CueName): AccountNumber[] =>
+  inContext(findValues(document, pattern), LABELS)
+    .filter(
+      ({ close, start, sentence }) =>
+        named(close, ...LABELS).findLast((cue) => cue.start < start || cue.start > sentence.end)
+          ?.name === label,
+    )
+    .map(({ match, start, end, sentence }) => ({
+      start,
+      end,
+      sentence,
+      key: match[0].replace(/\D/g, ""),
+    }));
+
+/** Not every bank keeps to its country's own check digits, so only the IBAN's count. */
+const isIban = ({ key }: AccountNumber) =>
+  validateIBAN(key).errorCodes.every(
+    (code) => code === ValidationErrorsIBAN.WrongAccountBankBranchChecksum,
+  );
+
+const isRoutingNumber = ({ key }: AccountNumber) =>
+  Array.from(key).reduce((sum, digit, index) => sum + Number(digit) * Number("371"[index % 3]), 0) %
+    10 ===
+  0;
+
+/** The account to pay into: an IBAN, and a British or American bank's code with an account number. */
+export function findAccount(document: Document) {
+  const iban = choose(document, findIbanShapes(document).filter(isIban));
+  const sortCode = choose(document, labelled(document, /\b\d\d[- ]?\d\d[- ]?\d\d\b/g, "sortCode"));
+  const routingNumber = choose(
+    document,
+    labelled(document, /\b\d{9}\b/g, "routingNumber").filter(isRoutingNumber),
+  );
+  const bank = sortCode ?? routingNumber;
+  // The reader's customer account has a number too, but not next to the bank's code.
+  const accountNumber =
+    bank &&
+    labelled(document, sortCode ? /\b\d{4} ?\d{4}\b(?! \d)/g : /\b\d{6,17}\b/g, "account").find(
+      ({ sentence: { block } }) =>
+        block.page === bank.sentence.block.page &&
+        Math.abs(block.top - bank.sentence.block.top) < 4,
+    );
+  if (!accountNumber) return { iban };
+  return {
+    iban,
+    accountNumber,
+    routingNumber,
+    sortCode: sortCode && { ...sortCode, key: sortCode.key.replace(/(..)(..)/, "$1-$2-") },
+  };
+}

@@ -1,0 +1,63 @@
+import { type Context, inContext } from "../document/context";
+import { has } from "../document/cues";
+import { type Document, type Value, findValues } from "../document/document";
+import type { CueName } from "../languages/post/postWords";
+import { type Span, overlap } from "../text/word";
+
+/** `key` is the sum with a dot and two places, and with its sign. */
+export type Amount = Value & Context & { key: string; currency: string | undefined };
+
+const CURRENCY = String.raw`[£$€]|\b(?:EUR|CHF|GBP|USD|CAD|AUD|[Ee]uros?|EUROS?|Franken)\b|\bS?Fr\.`;
+const WHOLE = String.raw`\d{1,3}(?:[.,'’ ]\d{3}){1,3}|\d{1,7}`;
+const AMOUNT = new RegExp(
+  String.raw`(-|(?<=\n)- )?(?:(${CURRENCY}) ?(-)?|(?<![\w.,/'’-]))(${WHOLE})(?:[.,](\d\d|[-–]{1,2}))?(?![.,/:-]?\d| ?%)(?: ?(${CURRENCY})(?! ?\d+[.,]\d))?( ?CR\b)?`,
+  "g",
+);
+const LABELS: CueName[] = [
+  "amountDue",
+  "total",
+  "amount",
+  "minimum",
+  "included",
+  "part",
+  "previous",
+  "fee",
+  "instalment",
+  "credit",
+  "paid",
+  "pay",
+];
+
+/** Sums of money: numbers with a currency or with two places that are not part of a date or a time. */
+export function findAmounts(document: Document, dates: Span[]): Amount[] {
+  const amounts = findValues(document, AMOUNT).flatMap(({ match, ...value }) => {
+    const [, minus, before, innerMinus, whole = "", cents, after, credit] = match;
+    const currency = before ?? after;
+    if (!currency && (!cents || dates.some((date) => overlap(date, value)))) return [];
+    const sum = Number(`${whole.replace(/\D/g, "")}.${Number(cents) ? cents : 0}`);
+    return { ...value, currency, key: ((minus ?? innerMinus ?? credit) ? -sum : sum).toFixed(2) };
+  });
+  return inContext(amounts, LABELS);
+}
+
+/** What the document's fields call due. */
+export const sumsDue = (amounts: Amount[]): number[] =>
+  amounts
+    .filter(({ close, isField }) => isField && has(close, "amountDue") && !has(close, "previous"))
+    .map(({ key }) => Number(key));
+
+const CODES: Record<string, string> = {
+  "£": "GBP",
+  "€": "EUR",
+  $: "USD",
+  FR: "CHF",
+  SF: "CHF",
+  EU: "EUR",
+};
+
+/** The amount's own currency, or else the first that the document names. */
+export function currencyOf(amount: Amount, { text }: Document): string | null {
+  const sign = (amount.currency ?? new RegExp(CURRENCY).exec(text)?.[0])?.toUpperCase();
+  if (sign === "$") return /\b(?:CAD|AUD)\b/.exec(text)?.[0] ?? "USD";
+  return sign ? (CODES[sign.slice(0, 2)] ?? sign) : null;
+}

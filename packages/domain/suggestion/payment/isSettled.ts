@@ -1,0 +1,84 @@
+import { headOf } from "../document/context";
+import { has, named } from "../document/cues";
+import { type Cue, type Document, type Sentence, isProse } from "../document/document";
+import { ENOUGH, weigh } from "../document/weigh";
+import type { CueName } from "../languages/post/postWords";
+
+const OFFERS_IN_ADVERT = 4;
+const PAID_STAMP =
+  /^\W*(?:paid|bezahlt|pay[ée]e?|acquitt[ée]e?|pagad[oa]|cobrad[oa]|pagat[oa]|betaald|voldaan)\W*$/i;
+
+/** Said of this document as a fact, and not as a possibility or of an earlier bill. */
+function isPlain({ cues, isQuestion }: Sentence): boolean {
+  return !isQuestion && !has(cues, "condition", "may", "offer", "previous", "noDebit", "objection");
+}
+
+/** Whether there is nothing to pay by hand: it is paid, collected, in credit or mere information. */
+export function isSettled(document: Document, heading: Cue[], sumsDue: number[]): boolean {
+  const { sentences, blocks } = document;
+  const facts = sentences.filter((each) => each.block.zone !== "terms" && isPlain(each));
+  const stating = (name: CueName) =>
+    facts.filter(({ cues }) => has(cues, name) && !has(cues, "negation"));
+  const isMethod = ({ block, cues }: Sentence) =>
+    has(cues, "method") ||
+    (!isProse(block) &&
+      [block.before, headOf(block)].some((label) => label && has(label.cues, "method")));
+  const offers = named(
+    blocks.flatMap(({ cues }) => cues),
+    "offer",
+  ).length;
+
+  const score = weigh(
+    document,
+    "settled",
+    { start: 0, end: 0 },
+    {
+      willBeCollected: stating("collects").some(({ cues }) => !has(cues, "next")),
+      paysByDebit: stating("debit").some(isMethod) || has(heading, "debit"),
+      paid: stating("paid").length > 0,
+      paidStamp: blocks.some(
+        ({ text, size, zone }) => PAID_STAMP.test(text) && (size > 1.3 || zone !== "table"),
+      ),
+      inCredit: stating("credit").some(({ block }) => block.page === 0),
+      paymentReference: sentences.some(
+        ({ cues }) => has(cues, "paymentReference", "sortCode") && !has(cues, "condition"),
+      ),
+      nothingDue: sumsDue.length > 0 && sumsDue.every((sum) => sum <= 0),
+      noActionNeeded: sentences.some(
+        ({ cues }) => has(cues, "noAction") && !has(cues, "condition", "paid"),
+      ),
+      receipt:
+        has(heading, "receipt") &&
+        !(
+          has(heading, "bill") &&
+          sentences.some(
+            ({ cues }) =>
+              has(cues, "due", "amountDue", "minimum") || (has(cues, "pay") && has(cues, "ask")),
+          )
+        ),
+      fromOwnAccount: stating("collects").some(
+        ({ cues }) => has(cues, "ownAccount") && !has(cues, "next"),
+      ),
+      advert:
+        !has(heading, "bill", "reminder", "renew", "appointment") &&
+        (offers >= OFFERS_IN_ADVERT ||
+          has(heading, "offer") ||
+          (offers > 1 && stating("advert").length > 0)),
+      sumDue:
+        sumsDue.some((sum) => sum > 0) ||
+        (sumsDue.length === 0 && blocks.some((block) => has(block.cues, "due") && !isProse(block))),
+      reminder: has(heading, "reminder"),
+      noDebit: sentences.some(
+        ({ cues }) =>
+          has(cues, "debit", "collects") &&
+          has(cues, "negation") &&
+          !has(cues, "condition", "may", "noAction"),
+      ),
+      asksToPay: stating("ask").some(
+        ({ cues }) =>
+          has(cues, "pay", "amountDue") && !has(cues, "collects", "debit", "noAction", "quote"),
+      ),
+    },
+  );
+  return score >= ENOUGH;
+}

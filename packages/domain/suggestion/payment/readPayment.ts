@@ -1,0 +1,150 @@
+import { daysBetween } from "../../time/wallTime";
+import { isDiscount } from "../deadlines/chooseDate";
+import type { WeighedDate } from "../deadlines/weighDates";
+import { has, named } from "../document/cues";
+import { type Document, type Value, sourceOf } from "../document/document";
+import { walk } from "../document/neighbours";
+import { clearWinner, ranked } from "../document/weigh";
+import { textOf } from "../heading/documentTitle";
+import { isFieldLabel } from "../heading/findHeading";
+import { type Name, nameFrom } from "../heading/findSender";
+import { type Span, isLowerCase, wordsFrom } from "../text/word";
+import { type Bill, chooseAmount, valuesWith } from "./chooseAmount";
+import { findAccount, findIbanShapes } from "./findAccount";
+import { currencyOf } from "./findAmounts";
+import { type Reference, weighReferences } from "./findReference";
+import type { Instalment, PaymentReading, Sourced } from "./paymentReading";
+
+const MAX_INSTALMENTS = 24;
+
+const sourced = (found: Value, value: string): Sourced => ({
+  value,
+  ...sourceOf(found.sentence.block, found),
+});
+const sourcedKey = (found: (Value & { key: string }) | undefined) =>
+  found ? sourced(found, found.key) : null;
+
+/** The dates of a plan of payments, from the proposed one on: called so, or set one under another. */
+export function findInstalments(
+  demands: WeighedDate[],
+  chosen: WeighedDate | undefined,
+): WeighedDate[] {
+  const dates = demands.filter((date) => date.action === "pay" && date.phrase && !isDiscount(date));
+  const cells = new Set(
+    dates.filter(({ isField }) => isField).map(({ sentence }) => sentence.block),
+  );
+  const planned = dates.filter(
+    ({ wide, nearby, isField, sentence: { block } }) =>
+      has(isField ? [...wide, ...nearby] : wide, "instalment") ||
+      (isField && [block.above, block.below].some((cell) => cell && cells.has(cell))),
+  );
+  const plan = planned
+    .sort((a, b) => daysBetween(b.due.date, a.due.date) || a.start - b.start)
+    .filter(
+      ({ due }, index, all) =>
+        chosen && due.date >= chosen.due.date && due.date !== all[index - 1]?.due.date,
+    );
+  return plan.length > 1 && plan[0]?.due.date === chosen?.due.date
+    ? plan.slice(0, MAX_INSTALMENTS)
+    : [];
+}
+
+/** Where each slip has a reference of its own, a date's is the nearest one beside or below it. */
+function referenceFor(date: WeighedDate | undefined, references: Reference[]): Sourced | null {
+  const [best, ...others] = ranked(references);
+  const equals = best
+    ? [
+        best,
+        ...others.filter(
+          ({ key, score }) => key.length === best.key.length && score >= best.score - 1,
+        ),
+      ]
+    : [];
+  const from = date?.sentence.block;
+  const distanceOf = ({ sentence: { block } }: Reference) =>
+    from && block.page === from.page && block.bottom > from.top
+      ? 3 * (block.top - from.top) + Math.max(0, block.left - from.right, from.left - block.right)
+      : Number.POSITIVE_INFINITY;
+  const isOnSlips =
+    equals.some(({ key }) => key !== best?.key) && equals.every(({ score }) => score >= 9);
+  const reference = isOnSlips
+    ? equals
+        .filter((each) => Number.isFinite(distanceOf(each)))
+        .sort((a, b) => distanceOf(a) - distanceOf(b))[0]
+    : clearWinner(references);
+  return reference ? sourced(reference, reference.text) : null;
+}
+
+/** Who is named as the account's holder, with the legal form that a bank checks. Otherwise the sender. */
+function findPayee(document: Document, sender: Name | undefined): Sourced | null {
+  const names = document.blocks.flatMap((block) =>
+    named(block.cues, "payee").flatMap(({ last: { next } }) => {
+      if (next.start < block.end)
+        return (!isLowerCase(next) && !/[·/-]/.test(next.gap) && nameFrom(next, block, true)) || [];
+      const cell = [block.after, ...walk(block, "below", 1).slice(0, 2)].find(
+        (each) =>
+          each &&
+          !/\d{3}/.test(each.text) &&
+          !has(each.cues, "payee", "slip", "otherNumber") &&
+          !isFieldLabel(each),
+      );
+      return (cell && nameFrom(cell.words[0], cell)) ?? [];
+    }),
+  );
+  const name = names[0] ?? sender;
+  if (!name) return null;
+  const legalForm = named(name.block.cues, "legalForm").find(
+    ({ first }) => first === name.words.at(-1)?.next,
+  );
+  const ending = legalForm
+    ? document.text
+        .slice(
+          name.end,
+          legalForm.end + (wordsFrom(legalForm.first, legalForm.last).length > 1 ? 1 : 0),
+        )
+        .trimEnd()
+    : "";
+  return { value: textOf(name.words, document, "name") + ending, ...sourceOf(name.block, name) };
+}
+
+/** How to pay by the proposed date, and the instalments. `dates` are all that the document has. */
+export function readPayment(
+  bill: Bill,
+  chosen: WeighedDate | undefined,
+  sender: Name | undefined,
+  dates: Span[],
+): { payment: PaymentReading | null; instalments: Instalment[] } {
+  const { document, amounts } = bill;
+  const date = bill.instalments[0] ?? chosen;
+  const amount = chooseAmount(bill, date);
+  const { iban, sortCode, routingNumber, accountNumber } = findAccount(document);
+  const accounts = [sortCode, routingNumber, accountNumber].flatMap((number) => number ?? []);
+  const references = weighReferences(
+    document,
+    [...dates, ...amounts],
+    [...accounts, ...findIbanShapes(document)],
+  );
+
+  const payment = {
+    amount: sourcedKey(amount),
+    currency: amount ? currencyOf(amount, document) : null,
+    payee: findPayee(document, sender),
+    iban: sourcedKey(iban),
+    sortCode: sourcedKey(sortCode),
+    routingNumber: sourcedKey(routingNumber),
+    accountNumber: sourcedKey(accountNumber),
+    reference: referenceFor(date, references),
+  };
+  const instalments = bill.instalments.map((each) => {
+    const [own, ...more] = valuesWith(each, amounts);
+    return {
+      date: sourced(each, each.due.date),
+      amount: each === date ? payment.amount : sourcedKey(more.length === 0 ? own : undefined),
+      reference: referenceFor(each, references),
+    };
+  });
+  return {
+    payment: amount || iban || accountNumber || payment.reference ? payment : null,
+    instalments,
+  };
+}

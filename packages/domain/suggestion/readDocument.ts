@@ -1,0 +1,149 @@
+import { chooseDate, findDemands } from "./deadlines/chooseDate";
+import { findMentions } from "./deadlines/mentions";
+import { type DueCandidate, offeredDates } from "./deadlines/offeredDates";
+import { findOwnDate } from "./deadlines/ownDate";
+import { weighDates } from "./deadlines/weighDates";
+import { KIND_WORDS, has, named } from "./document/cues";
+import {
+  type Block,
+  type Cue,
+  type Document,
+  type Source,
+  type Zone,
+  isProse,
+} from "./document/document";
+import { findSalutation, markZones } from "./document/zones";
+import { type Title, documentTitles, textOf } from "./heading/documentTitle";
+import { findHeadings } from "./heading/findHeading";
+import { findSender } from "./heading/findSender";
+import type { CueName } from "./languages/post/postWords";
+import { findAmounts, sumsDue } from "./payment/findAmounts";
+import { isSettled as weighSettled } from "./payment/isSettled";
+import type { Instalment, PaymentReading } from "./payment/paymentReading";
+import { findInstalments, readPayment } from "./payment/readPayment";
+
+/** A bill to pay, an appointment or event, something to send or renew, or nothing to do. */
+export type DocumentKind = "bill" | "appointment" | "form" | "nothing";
+
+export type DocumentFacts = {
+  kind: DocumentKind;
+  /** Without its legal form: "Birch Plumbing". */
+  sender: string | null;
+  /** The day on which it was written. */
+  ownDate: string | null;
+  /** It is about money, but that is paid, collected by direct debit or in credit. */
+  hasNothingToPay: boolean;
+  /** For the proposed date. Only a document that must be paid by hand has one. */
+  payment: PaymentReading | null;
+  /** From the proposed one on. Empty where there is only one sum to pay. */
+  instalments: Instalment[];
+  /** The "2" of "Page 1 of 2". */
+  statedPages: number | null;
+  /** Paragraphs, headings and cells, in reading order. */
+  blocks: (Source & { zone: Zone; text: string })[];
+};
+
+const KINDS = { pay: "bill", attend: "appointment", send: "form", renew: "form" } as const;
+const WORDS_FOR_KIND: Record<DocumentKind, CueName[]> = {
+  bill: ["bill", "reminder"],
+  appointment: ["appointment"],
+  form: ["renew", "form"],
+  nothing: [],
+};
+
+function findStatedPages({ blocks }: Document): number | null {
+  const counts = blocks.flatMap(({ cues, after, text, start }) =>
+    named(cues, "page").flatMap(({ end }) => {
+      const rest = text.slice(end - start).replace(/^\W+/, "") || (after?.text ?? "");
+      return /^\d\d? ?(?:\/|of|von|sur|de|di|van) ?(\d\d?)\b/i.exec(rest)?.[1] ?? [];
+    }),
+  );
+  return counts.length > 0 ? Math.max(...counts.map(Number)) : null;
+}
+
+/** What the document calls itself: in its headings or, with none, in its labels and its opening. */
+function ownDescription({ blocks }: Document, headings: Block[]): Cue[] {
+  const [heading] = headings;
+  const cues = headings
+    .filter(
+      (block) => block === heading || block.zone === "letterhead" || block.zone === "information",
+    )
+    .flatMap((block) => block.cues);
+  if (has(cues, "bill", "reminder", "appointment", "form", "receipt", "renew")) return cues;
+  const labels = blocks
+    .filter((block) => block.page === 0 && !isProse(block))
+    .flatMap((block) => block.cues);
+  const opening = blocks.find((block) => block.zone === "body" && isProse(block))?.cues ?? [];
+  return [
+    ...cues,
+    ...named(labels, "amountDue", "bill", "invoiceNumber"),
+    ...named(opening, ...KIND_WORDS, "renew").filter(({ name }) => name !== "receipt"),
+  ];
+}
+
+/** What a letter, bill or notice asks of its reader. The first of `dates` is proposed if `isDue`. */
+export function readDocument(document: Document): {
+  titles: Title[];
+  dates: DueCandidate[];
+  isDue: boolean;
+  facts: DocumentFacts;
+} {
+  const today = document.now.date;
+  const salutation = findSalutation(document);
+  markZones(document, salutation);
+  const { mentions, times } = findMentions(document);
+  const own = findOwnDate(document, mentions);
+  const sender = findSender(document, salutation);
+  const headings = findHeadings(document, salutation, sender?.block);
+  const heading = ownDescription(document, headings);
+  if (headings[0]) headings[0].zone = "heading";
+
+  const days = mentions.filter(({ phrase }) => phrase);
+  const amounts = findAmounts(document, [...days, ...times]);
+  const isSettled = weighSettled(document, heading, sumsDue(amounts));
+  const others = mentions.filter((mention) => mention !== own?.mention);
+  const dates = weighDates(document, others, times, {
+    written: own?.date ?? today,
+    heading,
+    amounts,
+    isSettled,
+  });
+  const demands = findDemands(dates, isSettled, today);
+  const chosen = chooseDate(demands, heading, today);
+
+  const isBill = has(heading, "bill", "reminder", "amountDue") && amounts.length > 0;
+  const kind = chosen ? KINDS[chosen.action] : isBill && !isSettled ? "bill" : "nothing";
+  const name = sender ? textOf(sender.words, document, "name") : null;
+  const mustPay =
+    !isSettled &&
+    (kind === "bill" || (chosen && has(chosen.wide, "pay")) || chosen?.action === "renew");
+  const instalments = mustPay ? findInstalments(demands, chosen) : [];
+  const bill = { document, amounts, demands, instalments };
+
+  return {
+    titles: documentTitles(document, {
+      headings,
+      sender,
+      salutation,
+      request: chosen?.sentence,
+      kindWords: WORDS_FOR_KIND[isBill && kind === "nothing" ? "bill" : kind],
+      cuts: [...days, ...amounts],
+    }),
+    dates: offeredDates(document, dates, { chosen, demands, instalments, isSettled }),
+    isDue: Boolean(chosen),
+    facts: {
+      kind,
+      sender: name,
+      ownDate: own?.date ?? null,
+      hasNothingToPay: isSettled && kind === "nothing" && amounts.length > 0,
+      ...(mustPay ? readPayment(bill, chosen, sender, days) : { payment: null, instalments: [] }),
+      statedPages: findStatedPages(document),
+      blocks: document.blocks.map(({ zone, text, page, lines }) => ({
+        zone,
+        text,
+        page,
+        boxes: lines.flatMap(({ box }) => box ?? []),
+      })),
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import { shorten } from "../text/shorten";
+import type { ReadingContext } from "./dates/readingContext";
+import type { PageText } from "./document/document";
+import { readText } from "./readText";
+import { locator } from "./text/photoBoxes";
+import { tidyText } from "./text/tidyText";
+import { findTitles } from "./titles/findTitles";
+import { textOfSpans } from "./titles/withoutDate";
+
+/** The titles and dates of a note, a list, a card or a chat. The first date is proposed if `isDue`. */
+export function readNote(
+  { text, lines = [] }: PageText,
+  pageIndex: number,
+  context: ReadingContext,
+) {
+  const tidied = tidyText(text);
+  const locate = locator(tidied, lines);
+  const { page, dates } = readText(tidied, context);
+  const proposed = dates.find((date) => date.isProposed);
+  const titles = findTitles(page, proposed?.phrases ?? [], locate);
+  // A bare link, or emoji alone, is still better than no title.
+  if (tidied && page.words.length === 0 && lines.length === 0)
+    titles.push({ text: shorten(tidied.split("\n", 1).join()), spans: [] });
+
+  return {
+    titles: titles.map(({ text, spans }) => ({
+      text,
+      page: pageIndex,
+      boxes: spans.flatMap(locate),
+    })),
+    dates: dates.map(({ due, phrases }) => ({
+      due,
+      phrase: textOfSpans(
+        tidied,
+        phrases.map(({ first, last }) => ({ start: first.start, end: last.end })),
+      ),
+      page: pageIndex,
+      boxes: phrases.flatMap(({ core, last }) => locate({ start: core.start, end: last.end })),
+    })),
+    isDue: Boolean(proposed),
+  };
+}
