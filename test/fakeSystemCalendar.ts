@@ -150,6 +150,7 @@ export function createFakeSystemCalendar(
     reminders: createStore("reminders"),
     onChange: changes.subscribe,
     items: () => state.entries.map(read),
+    entries: () => state.entries,
     writes,
     set,
     add,

@@ -1,25 +1,65 @@
-import { cpSync, mkdtempSync, rmSync } from "node:fs";
+import { cpSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 import { openCore } from "@packages/core/openCore";
 import { exportBackup } from "@packages/core/services/backup/exportBackup";
 
-import app from "../../apps/mobile/app.json";
+import appConfig from "../../apps/mobile/app.json";
 import { addHousehold } from "../../test/backup/household";
+import { addWorkInProgress, carryOn, tickOnWidget } from "../../test/backup/phoneInUse";
 import { createTestPorts } from "../../test/testPorts";
 
-// Saves a database and a backup as this version writes them, for later versions' tests to open.
-const target = `test/backup/fixtures/${app.expo.version}`;
-const phone = mkdtempSync(join(tmpdir(), "shuttertick-"));
-const ports = createTestPorts(phone);
-const core = await openCore(ports);
-await addHousehold(core);
-await exportBackup(core);
-await core.store.close();
+// Saves what this version writes, for later versions' tests to open.
+const release = `test/backup/fixtures/${appConfig.expo.version}`;
+const phones = mkdtempSync(join(tmpdir(), "shuttertick-"));
 
-cpSync(join(phone, "shuttertick.db"), `${target}/shuttertick.db`);
-for (const { path } of ports.sharing.shared)
-  cpSync(join(phone, "documents", path), `${target}/backup.zip`);
-rmSync(phone, { recursive: true });
-console.log(`Wrote ${target}`);
+async function install(target: string) {
+  const phone = mkdtempSync(join(phones, "phone-"));
+  const ports = createTestPorts(phone);
+  const app = { ...(await openCore(ports)), ports };
+  const save = (path: string, name: string) =>
+    cpSync(join(phone, path), join(target, name), { recursive: true });
+
+  async function closeAndSave(): Promise<void> {
+    app.runner.stop();
+    await app.store.close();
+    save("shuttertick.db", "shuttertick.db");
+    for (const { path } of ports.sharing.shared) save(`documents/${path}`, "backup.zip");
+  }
+  return { app, save, closeAndSave };
+}
+
+async function saveHousehold(target: string): Promise<void> {
+  const { app, closeAndSave } = await install(target);
+  await addHousehold(app);
+  await exportBackup(app);
+  await closeAndSave();
+}
+
+async function savePhoneInUse(target: string): Promise<void> {
+  const { app, save, closeAndSave } = await install(target);
+  const { clock, notifier, widgets, systemCalendar } = app.ports;
+  app.runner.start();
+  await addWorkInProgress(app);
+  await exportBackup(app);
+  await carryOn(app);
+  await closeAndSave();
+  await tickOnWidget(app.ports);
+
+  save("documents/media", "media");
+  const system = {
+    now: clock.now(),
+    pending: await notifier.pending(),
+    delivered: await notifier.delivered(),
+    widgetRows: widgets.face()?.rows,
+    widgetInbox: await widgets.inbox(),
+    calendarAndReminders: systemCalendar.entries(),
+  };
+  writeFileSync(join(target, "system.json"), `${JSON.stringify(system, null, 2)}\n`);
+}
+
+await saveHousehold(release);
+await savePhoneInUse(`${release}/in-use`);
+rmSync(phones, { recursive: true });
+console.log(`Wrote ${release}`);
