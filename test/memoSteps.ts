@@ -1,5 +1,5 @@
 import { createTask } from "@packages/core/commands/task/createTasks";
-import { attachments } from "@packages/core/rows/attachment/attachmentTables";
+import { selectAttachments } from "@packages/core/rows/attachment/attachmentRows";
 import { type RecordingTarget, startRecording } from "@packages/core/services/memo/startRecording";
 import { vi } from "vitest";
 
@@ -16,4 +16,4 @@ export async function openMicrophone(app: TestApp, target: RecordingTarget) {
   return recording;
 }
 
-export const readMemos = (app: TestApp) => app.read((db) => db.select().from(attachments));
+export const readMemos = (app: TestApp) => app.read(selectAttachments);

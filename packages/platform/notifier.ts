@@ -1,18 +1,7 @@
-import type { AlertTarget } from "@packages/domain/reminder/notificationId";
+import type { NotificationBody } from "@packages/domain/reminder/notificationBody";
 import type { Instant } from "@packages/domain/time/wallTime";
 
 import type { Subscribe } from "./subscription";
-
-export type NotificationBody = {
-  title: string;
-  text: string;
-  /** With a target, the notification offers Done and Snooze. */
-  target: AlertTarget | null;
-  /** Done has to open the app, for the camera. */
-  needsProof: boolean;
-  /** The time zone whose clocks it was timed by. */
-  zone?: string;
-};
 
 export type LocalNotification = { id: string; at: Instant; body: NotificationBody };
 

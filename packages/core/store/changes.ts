@@ -5,10 +5,12 @@
 export const createChanges = () => ({
   /** Lists whose name, order or tasks changed, deleted lists included. */
   lists: new Set<string>(),
-  /** Tasks whose title or notes changed. */
+  /** Tasks whose title, notes or other texts of their own changed. */
   taskTexts: new Set<string>(),
-  /** Tasks whose photos or memos changed. */
-  attachedTexts: new Set<string>(),
+  /** New rows of `attachmentTexts`. */
+  addedTexts: new Set<string>(),
+  /** An attachment was edited or erased. */
+  mayHaveUnusedTexts: false,
 });
 
 export type Changes = ReturnType<typeof createChanges>;

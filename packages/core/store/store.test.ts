@@ -68,13 +68,14 @@ describe("migrations", () => {
 
   it("apply only the missing steps, all or none", async () => {
     const connection = await newPhone().database.open();
+    const nothingMore = async () => {};
     const first = ["create table a (x)", "insert into a values (1)"];
-    await migrate(connection, [first]);
+    await migrate(connection, nothingMore, [first]);
     await expect(
-      migrate(connection, [first, ["update a set x = 2"], ["nonsense"]]),
+      migrate(connection, nothingMore, [first, ["update a set x = 2"], ["nonsense"]]),
     ).rejects.toThrow();
     expect(await connection.query("select x from a")).toEqual([[1]]);
-    await migrate(connection, [first, ["update a set x = x + 2"]]);
+    await migrate(connection, nothingMore, [first, ["update a set x = x + 2"]]);
     expect(await connection.query("select x from a")).toEqual([[3]]);
   });
 });

@@ -23,15 +23,20 @@ const TABLES_WRITTEN = /\b(?:insert into|update|delete from) "(\w+)"/g;
 
 export const currentMoment = (clock: Clock): Moment => momentAt(clock.now(), clock.timeZone());
 
+export const dbOver = (query: SqlConnection["query"]): Db =>
+  drizzle(async (sql, params, method) => {
+    const rows = await query(sql, params);
+    return { rows: method === "get" ? (rows[0] as unknown[]) : rows };
+  });
+
 export function createStore(connection: SqlConnection, clock: Clock, reactions: Reaction[] = []) {
   const lock = createReadWriteLock();
   const changes = createEmitter<ReadonlySet<string>>();
 
   const recordingDb = (pattern: RegExp, tables: Set<string>): Db =>
-    drizzle(async (sql, params, method) => {
+    dbOver((sql, params) => {
       for (const [, table] of sql.matchAll(pattern)) if (table) tables.add(table);
-      const rows = await connection.query(sql, params);
-      return { rows: method === "get" ? (rows[0] as unknown[]) : rows };
+      return connection.query(sql, params);
     });
 
   return {

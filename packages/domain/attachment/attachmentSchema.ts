@@ -6,6 +6,8 @@ import { recognizedLineSchema } from "./recognizedLine";
 const READ_TEXT_MAX = 1_000_000;
 const readTextSchema = paragraphsSchema(READ_TEXT_MAX, "task.textTooLong");
 
+export const ocrLinesSchema = z.array(recognizedLineSchema);
+
 export const attachmentDraftSchema = z.object({
   kind: z.enum(["photo", "proofPhoto", "voiceMemo"]),
   /** Relative to the app's folder, which iOS moves on update. */
@@ -18,7 +20,9 @@ export const attachmentDraftSchema = z.object({
   markedPath: z.string().nullish(),
   markedThumbnailPath: z.string().nullish(),
   ocrText: readTextSchema.nullish(),
-  ocrLines: z.array(recognizedLineSchema).nullish(),
+  /** For a task from a split: its own lines. `ocrText` then has the lines that went to no task. */
+  partText: readTextSchema.nullish(),
+  ocrLines: ocrLinesSchema.nullish(),
   transcript: readTextSchema.nullish(),
   durationSec: z.int().nullish(),
   /** Given by Undo, so that a memo comes back in its place. */

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
-import { wallDateSchema } from "../due/dueSchema";
-import type { WallDate } from "../time/wallTime";
+import { dueTextSchema } from "../due/dueSchema";
+import type { Occurrence } from "../repeat/occurrences";
 
 const SCHEME = "shuttertick";
 const PARTS = new RegExp(`^${SCHEME}:/*([^?#]*)\\??([^#]*)`, "i");
@@ -9,9 +9,9 @@ const PARTS = new RegExp(`^${SCHEME}:/*([^?#]*)\\??([^#]*)`, "i");
 export type AppLink =
   | { kind: "today" | "capture" | "unknown" }
   | { kind: "new"; text: string }
-  | { kind: "task" | "proof"; taskId: string; occurrence: WallDate | null };
+  | { kind: "task" | "proof"; taskId: string; occurrence: Occurrence | null };
 
-export const taskLink = (kind: "task" | "proof", taskId: string, occurrence: WallDate): string =>
+export const taskLink = (kind: "task" | "proof", taskId: string, occurrence: Occurrence): string =>
   `${SCHEME}://${kind}/${taskId}?occurrence=${occurrence}`;
 
 /** Null for an address that names no screen, such as the one that only opens the app. */
@@ -25,6 +25,6 @@ export function readAppLink(url: string): AppLink | null {
 
   const id = z.uuid().safeParse(taskId).data;
   if (!id || rest.length > 0 || (kind !== "task" && kind !== "proof")) return { kind: "unknown" };
-  const occurrence = wallDateSchema.safeParse(query.get("occurrence")).data ?? null;
+  const occurrence = dueTextSchema.safeParse(query.get("occurrence")).data ?? null;
   return { kind, taskId: id, occurrence };
 }

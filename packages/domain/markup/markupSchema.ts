@@ -14,7 +14,7 @@ export const MARK_COLOR_NAMES = Object.keys(MARK_COLORS) as MarkColor[];
 const pointSchema = z.tuple([z.number(), z.number()]);
 const pen = { color: z.enum(MARK_COLOR_NAMES), width: z.number().positive() };
 
-const markSchema = z.discriminatedUnion("kind", [
+export const markSchema = z.discriminatedUnion("kind", [
   z.object({
     kind: z.literal("stroke"),
     ...pen,

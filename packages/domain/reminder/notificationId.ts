@@ -1,7 +1,5 @@
-import type { Instant, WallDate } from "../time/wallTime";
-
-/** What a notification is about. `occurrence` is the due day, and null for a task without one. */
-export type AlertTarget = { taskId: string; occurrence: WallDate | null };
+import type { Instant } from "../time/wallTime";
+import type { AlertTarget } from "./notificationBody";
 
 /** Native code cancels one occurrence's notifications by this start of their ids. */
 export const notificationIdPrefix = ({ taskId, occurrence }: AlertTarget): string =>

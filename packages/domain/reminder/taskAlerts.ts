@@ -1,13 +1,19 @@
 import type { Due } from "../due/due";
-import { type Repeating, comingOccurrences, occurrenceAfter } from "../repeat/occurrences";
+import {
+  type Occurrence,
+  type Repeating,
+  comingOccurrences,
+  findComingOccurrence,
+  occurrenceAfter,
+} from "../repeat/occurrences";
 import { type Moment, instantOf } from "../time/timeZone";
-import { type Instant, MINUTE_MS, type WallDate, type WallTime, addDays } from "../time/wallTime";
+import { type Instant, MINUTE_MS, type WallTime, addDays } from "../time/wallTime";
 import type { QuietHours } from "./quietHours";
 import { DAY_MINUTES, type ReminderSet } from "./reminderSet";
 
 export type RemindedTask = Repeating & {
   reminders: ReminderSet;
-  snooze: { until: Instant; occurrence: WallDate | null } | null;
+  snooze: { until: Instant; occurrence: Occurrence | null } | null;
 };
 
 export type AlertContext = { now: Moment; allDayTime: WallTime; quietHours: QuietHours | null };
@@ -46,8 +52,8 @@ export function timedAlerts<Task extends RemindedTask>(task: Task, context: Aler
     for (const due of own ? [own, ...coming] : []) add(minutesFromDue(due, -offset, context), due);
   }
   if (snooze) {
-    const date = snooze.occurrence;
-    add(snooze.until, (date && comingOccurrences(task, date, date)[0]) || own);
+    const { until, occurrence } = snooze;
+    add(until, (occurrence && findComingOccurrence(task, occurrence)) || own);
   }
   return alerts;
 }

@@ -1,6 +1,7 @@
-// A repeat's id has three parts: its series, a counter, and a random end. So the id alone tells
-// where an instance belongs that a backup lacks. The counter starts anywhere, and wraps around.
-export const SERIES_LENGTH = 26;
+// A sync mark and a shared link hold only a task's id. So that one can be understood when its row is
+// gone, an id has three parts: its series, a counter, and a random end. The counter starts anywhere,
+// and wraps around. For a task that has a row, use the columns `seriesId` and `seriesPosition`.
+const SERIES_LENGTH = 26;
 const RANDOM_AT = 30;
 const COUNTS = 0x10000;
 

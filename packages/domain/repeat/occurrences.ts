@@ -1,15 +1,30 @@
-import { type Due, allDay, isOverdue } from "../due/due";
-import { type WallClock, type WallDate, addDays } from "../time/wallTime";
+import { type Due, allDay, dueFromText, dueToText, isOverdue } from "../due/due";
+import { type WallClock, type WallDate, addDays, daysBetween } from "../time/wallTime";
 import type { RepeatRule } from "./repeatRule";
 import { type RepeatSlot, seriesDateAfter, slotAt } from "./seriesDates";
 
-/** The part of a task, or of a task's summary, that says how it repeats. */
+/** The part of a task that says how it repeats. */
 export type Repeating = {
   due: Due | null;
   repeatRule: RepeatRule | null;
   repeatSlot: RepeatSlot | null;
   successorId: string | null;
 };
+
+/**
+ * Which due date of a task a notification, widget or link means, such as "2027-03-03T08:00".
+ * It is only a day for an all-day task, and in all that version 1.0.0 wrote.
+ */
+export type Occurrence = string;
+
+export const occurrenceOf = (due: Due): Occurrence => dueToText(due);
+
+/**
+ * Below zero when the occurrence comes before `due`, above zero when after. A rule gives one a day,
+ * so on the same day they are the same, even if the time has been edited or postponed since.
+ */
+export const compareOccurrence = (occurrence: Occurrence, due: Due): number =>
+  daysBetween(due.date, dueFromText(occurrence).date);
 
 const later = (a: WallDate, b: WallDate) => (a > b ? a : b);
 
@@ -32,11 +47,19 @@ export function comingOccurrences(task: Repeating, from: WallDate, to: WallDate)
   return found;
 }
 
+/** The occurrence's due date, if it is one of those that a fixed repeat has after its own. */
+export function findComingOccurrence(task: Repeating, occurrence: Occurrence): Due | undefined {
+  const { date } = dueFromText(occurrence);
+  return comingOccurrences(task, date, date).find(
+    (due) => compareOccurrence(occurrence, due) === 0,
+  );
+}
+
 /** Where the next instance goes when this one is done on `doneOn`, up to `occurrence`. */
 export function successorSlot(
   { due, repeatRule, repeatSlot }: Omit<Repeating, "successorId">,
   doneOn: WallDate,
-  occurrence?: WallDate | null,
+  occurrence?: Occurrence | null,
 ): RepeatSlot | null {
   if (!repeatRule) return null;
   const own = due ?? allDay(doneOn);
@@ -45,7 +68,8 @@ export function successorSlot(
     const date = seriesDateAfter(repeatRule, slotAt(allDay(doneOn)), doneOn);
     return date ? slotAt({ date, time: slot.time }) : null;
   }
-  const date = seriesDateAfter(repeatRule, slot, later(own.date, occurrence ?? own.date));
+  const doneUpTo = occurrence ? dueFromText(occurrence) : own;
+  const date = seriesDateAfter(repeatRule, slot, later(own.date, doneUpTo.date));
   if (!date) return null;
   // Only a series of months has an anchor day. Another would bring a stale one to a changed rule.
   const isAnchored = repeatRule.unit === "month" || repeatRule.unit === "year";

@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { dueSchema } from "../due/dueSchema";
+
 export const INTERVAL_MAX = 365;
 export const REPEAT_MODES = ["fixed", "afterCompletion"] as const;
 export const REPEAT_UNITS = ["day", "week", "month", "year"] as const;
@@ -22,3 +24,5 @@ export const repeatRuleSchema = z
   );
 
 export type RepeatRule = z.infer<typeof repeatRuleSchema>;
+
+export const repeatSlotSchema = dueSchema.extend({ anchorDay: z.int().min(1).max(31) });

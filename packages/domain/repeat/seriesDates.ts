@@ -1,12 +1,14 @@
+import type { z } from "zod";
+
 import type { Due } from "../due/due";
 import { DAY_MS, type WallDate, addDays, wallFromMillis, weekdayOf } from "../time/wallTime";
-import type { RepeatRule } from "./repeatRule";
+import type { RepeatRule, repeatSlotSchema } from "./repeatRule";
 
 /**
  * Where its series put an instance. Postponing leaves it alone, so the rhythm holds.
  * `anchorDay` is the day of the month that the series returns to after a short month.
  */
-export type RepeatSlot = Due & { anchorDay: number };
+export type RepeatSlot = z.infer<typeof repeatSlotSchema>;
 
 export const slotAt = (due: Due): RepeatSlot => ({ ...due, anchorDay: Number(due.date.slice(8)) });
 

@@ -40,9 +40,16 @@ it("gives each item its own date, and Search its own words with the heading", ()
       title: "Order firewood",
       due: { date: "2027-01-18", time: null },
       notes: "",
-      ocrText: "House jobs\nOrder firewood by 18 Jan",
+      ocrText: "House jobs",
+      partText: "Order firewood by 18 Jan",
     },
-    { title: "Clean the oven", due: null, notes: "", ocrText: "House jobs\nClean the oven" },
+    {
+      title: "Clean the oven",
+      due: null,
+      notes: "",
+      ocrText: "House jobs",
+      partText: "Clean the oven",
+    },
   ]);
 });
 

@@ -1,24 +1,20 @@
+import type { z } from "zod";
+
 import type { TextLine } from "../attachment/correctedLines";
 import { textOfLines } from "../attachment/recognizedLine";
-import type { Due } from "../due/due";
 import { suggestTask } from "../suggestion/suggestTask";
 import { titleSchema } from "../task/taskSchema";
 import { MAX_TITLE } from "../text/shorten";
 import type { WallClock } from "../time/wallTime";
+import type { blockSchema } from "./blockSchema";
 import { type FoundBlock, findBlocks } from "./findBlocks";
 
 type Context = { now: WallClock; locale: string };
-export type BlockValues = { title: string; due: Due | null };
+export type Block = z.infer<typeof blockSchema>;
+export type BlockValues = Block["suggested"];
 
-/** `edits` are the person's, and lie over what the block's text suggests. */
-export type Block = FoundBlock & {
-  id: number;
-  suggested: BlockValues;
-  edits: Partial<BlockValues>;
-};
-
-/** One task of a split. `ocrText` is what Search finds it by. */
-export type SplitPart = BlockValues & { notes: string; ocrText: string };
+/** One task of a split. Search finds it by its `partText`, and by the `ocrText` that all parts share. */
+export type SplitPart = BlockValues & { notes: string; ocrText: string; partText: string };
 
 const textOfBlock = ({ lines }: FoundBlock) => lines.map((line) => line.text).join(" ");
 
@@ -101,14 +97,15 @@ export const separateLines = (blocks: Block[], id: number, context: Context): Bl
       : block,
   );
 
-export const partsOf = (blocks: Block[]): SplitPart[] =>
-  blocks
+export function partsOf(blocks: Block[]): SplitPart[] {
+  // A heading belongs to every task, but a search for one item should not find the others.
+  const ocrText = textOfLines(blocks.flatMap((block) => (block.isSelected ? [] : block.lines)));
+  return blocks
     .filter((block) => block.isSelected)
     .map((block) => ({
       ...valuesOf(block),
       notes: textOfBlock(block).length > MAX_TITLE ? textOfBlock(block) : "",
-      // A heading belongs to every task, but a search for one item should not find the others.
-      ocrText: textOfLines(
-        blocks.flatMap((each) => (each === block || !each.isSelected ? each.lines : [])),
-      ),
+      ocrText,
+      partText: textOfLines(block.lines),
     }));
+}

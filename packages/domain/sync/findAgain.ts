@@ -2,7 +2,7 @@ import { dueToText } from "../due/due";
 import { instanceOf } from "../repeat/instanceIds";
 import type { Instant } from "../time/wallTime";
 import { groupBy } from "./groupBy";
-import type { Synced } from "./mergeValues";
+import type { Synced } from "./syncedSchema";
 import { readValues } from "./syncValues";
 import type { Side, SyncValues, SystemItem } from "./systemItem";
 

@@ -1,19 +1,9 @@
 import type { Instant } from "../time/wallTime";
 import { isAsStamped, stampedAt } from "./stamp";
+import type { Synced } from "./syncedSchema";
 import type { SyncMark } from "./syncMark";
 import { FIELDS, type Field, agreeOn, fieldsOf, pick, readValues } from "./syncValues";
 import type { ItemValues, Side, SyncValues } from "./systemItem";
-
-/**
- * The last synced values. Each side has its own, because they can rightly differ: the system
- * rewrites text, a locked event takes no edit, and a task keeps its wall time on a journey.
- */
-export type Synced = Record<Side, SyncValues> & {
-  /** The zone in which `system` was read. */
-  zone: string;
-  /** What the system is still to be told, or was told just before a crash. */
-  sending: Partial<SyncValues>;
-};
 
 export const syncedAs = (app: SyncValues, system: ItemValues, zone: string): Synced => ({
   app,

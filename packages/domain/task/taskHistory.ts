@@ -1,11 +1,15 @@
-import type { Due } from "../due/due";
+import { z } from "zod";
+
+import { dueSchema } from "../due/dueSchema";
 
 /** Who asked for a change. */
 export type ChangeSource =
   "app" | "notification" | "widget" | "watch" | "shortcut" | "link" | "sync";
 
-export type TaskChange =
-  | { kind: "created" | "completed" | "reopened" | "deleted" | "restored" }
-  | { kind: "renamed" | "moved" | "repeated" | "repeatSet" | "repeatEnded" }
-  | { kind: "photoAdded" | "proofPhotoAdded" | "voiceMemoAdded" }
-  | { kind: "rescheduled" | "postponed"; due: Due | null };
+export const taskChangeSchema = z.discriminatedUnion("kind", [
+  z.object({ kind: z.enum(["created", "completed", "reopened", "deleted", "restored"]) }),
+  z.object({ kind: z.enum(["renamed", "moved", "repeated", "repeatSet", "repeatEnded"]) }),
+  z.object({ kind: z.enum(["photoAdded", "proofPhotoAdded", "voiceMemoAdded"]) }),
+  z.object({ kind: z.enum(["rescheduled", "postponed"]), due: dueSchema.nullable() }),
+]);
+export type TaskChange = z.infer<typeof taskChangeSchema>;

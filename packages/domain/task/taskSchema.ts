@@ -3,6 +3,7 @@ import { z } from "zod";
 import { attachmentDraftSchema } from "../attachment/attachmentSchema";
 import { dueSchema } from "../due/dueSchema";
 import { INBOX_ID } from "../list/builtIns";
+import { placeSchema } from "../place/placeSchema";
 import { reminderSetSchema } from "../reminder/reminderSet";
 import { repeatRuleSchema } from "../repeat/repeatRule";
 import { lineSchema, paragraphsSchema } from "../text/typedText";
@@ -18,32 +19,55 @@ export const titleSchema = lineSchema(TITLE_MAX, {
 });
 export const notesSchema = paragraphsSchema(NOTES_MAX, "task.notesTooLong");
 
-export const taskDraftSchema = z.object({
+/**
+ * All that a task holds, as opposed to what has happened to it. A new key fails the type check
+ * wherever something must be decided for it: see docs/storage.md.
+ */
+export const taskContentSchema = z.object({
+  title: titleSchema,
+  notes: notesSchema,
+  listId: z.uuid(),
+  due: dueSchema.nullable(),
+  requireProof: z.boolean(),
+  repeatRule: repeatRuleSchema.nullable(),
+  /** For a task that comes from a calendar: how long its event lasts. */
+  eventMinutes: z.int().nullable(),
+  reminders: reminderSetSchema,
+  attachments: z.array(attachmentDraftSchema),
+  place: placeSchema.nullable(),
+});
+export type TaskContent = z.infer<typeof taskContentSchema>;
+
+const { shape } = taskContentSchema;
+
+export const taskDraftSchema = taskContentSchema.extend({
   /** A draft that brings its id is saved once, however often it is sent. */
   id: z.uuid().toLowerCase().optional(),
-  title: titleSchema,
-  notes: notesSchema.default(""),
-  listId: z.uuid().default(INBOX_ID),
-  due: dueSchema.nullable().default(null),
-  requireProof: z.boolean().default(false),
+  notes: shape.notes.default(""),
+  listId: shape.listId.default(INBOX_ID),
+  due: shape.due.default(null),
+  requireProof: shape.requireProof.default(false),
+  repeatRule: shape.repeatRule.default(null),
+  eventMinutes: shape.eventMinutes.default(null),
   /** Left out, a task with a due date gets the default from Settings. */
-  reminders: reminderSetSchema.optional(),
-  repeatRule: repeatRuleSchema.nullable().default(null),
-  /** For a task that comes from a calendar: how long its event lasts. */
-  eventMinutes: z.int().nullable().default(null),
-  attachments: z.array(attachmentDraftSchema).default([]),
+  reminders: shape.reminders.optional(),
+  attachments: shape.attachments.default([]),
+  place: shape.place.default(null),
 });
 export type TaskDraft = z.input<typeof taskDraftSchema>;
 
-export const taskEditSchema = z
-  .object({
-    title: titleSchema,
-    notes: notesSchema,
-    listId: z.uuid(),
-    due: dueSchema.nullable(),
-    requireProof: z.boolean(),
-    reminders: reminderSetSchema,
-    repeatRule: repeatRuleSchema.nullable(),
+/** For making a task from something else: it names every key, if only as `undefined` for the default. */
+export type FullDraft = { [Key in keyof TaskContent]: TaskDraft[Key] };
+
+export const taskEditSchema = taskContentSchema
+  .pick({
+    title: true,
+    notes: true,
+    listId: true,
+    due: true,
+    requireProof: true,
+    repeatRule: true,
+    reminders: true,
   })
   .partial();
 export type TaskEdit = z.input<typeof taskEditSchema>;

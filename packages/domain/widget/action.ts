@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { wallDateSchema } from "../due/dueSchema";
+import { dueTextSchema } from "../due/dueSchema";
 import { parseJson } from "../text/parseJson";
 
 const tappedAt = z.int().nonnegative();
@@ -10,7 +10,7 @@ export const tickActionSchema = z.object({
   at: tappedAt,
   source: z.enum(["widget", "watch"]),
   taskId: z.uuid(),
-  occurrence: wallDateSchema,
+  occurrence: dueTextSchema,
 });
 
 export const addActionSchema = z.object({

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { wallDateSchema } from "../due/dueSchema";
+import { dueTextSchema } from "../due/dueSchema";
 
 // Swift and Kotlin read these fields by name. `npm run check:native` compares them.
 
@@ -8,7 +8,7 @@ export const SNAPSHOT_VERSION = 1;
 
 export const widgetRowSchema = z.strictObject({
   taskId: z.uuid(),
-  occurrence: wallDateSchema,
+  occurrence: dueTextSchema,
   title: z.string(),
   detail: z.string(),
   isLate: z.boolean(),

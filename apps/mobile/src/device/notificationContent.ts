@@ -1,9 +1,10 @@
+import {
+  type NotificationBody,
+  packedNotificationSchema,
+} from "@packages/domain/reminder/notificationBody";
+import { parseJson } from "@packages/domain/text/parseJson";
 import type { Instant } from "@packages/domain/time/wallTime";
-import type {
-  LocalNotification,
-  NotificationBody,
-  NotificationResponse,
-} from "@packages/platform/notifier";
+import type { LocalNotification, NotificationResponse } from "@packages/platform/notifier";
 import type * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
@@ -36,9 +37,9 @@ export function unpackRequest({
 }: Notifications.NotificationRequest): LocalNotification | null {
   // Android's background task gets the data still unparsed.
   const data = content.data ?? ("dataString" in content && JSON.parse(String(content.dataString)));
-  return typeof data?.reminder === "string"
-    ? { id: identifier, ...JSON.parse(data.reminder) }
-    : null;
+  if (typeof data?.reminder !== "string") return null;
+  const packed = packedNotificationSchema.safeParse(parseJson(data.reminder)).data;
+  return packed ? { id: identifier, ...packed } : null;
 }
 
 export function unpackResponse(raw: Notifications.NotificationResponse) {

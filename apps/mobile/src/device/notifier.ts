@@ -1,5 +1,6 @@
+import type { NotificationBody } from "@packages/domain/reminder/notificationBody";
 import type { Instant } from "@packages/domain/time/wallTime";
-import type { NotificationBody, Notifier, NotifierLabels } from "@packages/platform/notifier";
+import type { Notifier, NotifierLabels } from "@packages/platform/notifier";
 import { dequal } from "dequal";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";

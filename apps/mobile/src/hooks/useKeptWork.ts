@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useMemo } from "react";
 
 import type { WorkSlot } from "@packages/core/rows/unsaved/unsavedRows";
-import type { Work, WorkKind } from "@packages/core/rows/unsaved/unsavedTables";
+import type { Work, WorkKind } from "@packages/core/rows/unsaved/workSchema";
 import { createWorkKeeper } from "@packages/core/services/unsaved/workKeeper";
 import { i18n } from "@packages/i18n/translate";
 

@@ -1,7 +1,10 @@
 import type { SplitBase } from "@packages/core/commands/split/splitPhoto";
 import type { Completion } from "@packages/core/commands/task/completeTask";
-import type { KeptDraft } from "@packages/core/rows/draft/draftTables";
+import type { AttachmentDraft } from "@packages/domain/attachment/attachmentSchema";
+import type { StoredPhoto } from "@packages/domain/attachment/storedPhoto";
 import type { SplitPhoto } from "@packages/domain/split/splitPhoto";
+import type { TaskDraft } from "@packages/domain/task/taskSchema";
+import type { Moment } from "@packages/domain/time/timeZone";
 import {
   type NavigatorScreenParams,
   StackActions,
@@ -19,11 +22,22 @@ export type TabRoutes = {
 };
 
 /** What a new task starts from. With nothing, it is typed. */
-export type DraftSource = Partial<KeptDraft> & {
+export type DraftSource = {
+  /** Text to suggest from, such as something shared or a memo's transcript. */
+  text?: string;
+  notes?: string;
+  listId?: string;
+  memo?: AttachmentDraft;
   /** A temporary image, which is stored and read. */
   imageUri?: string;
   /** Among several images that were shared at once. */
   position?: { number: number; total: number };
+  // The rest is for carrying on with a kept draft.
+  id?: string;
+  now?: Moment;
+  photo?: StoredPhoto;
+  chosen?: Partial<TaskDraft>;
+  editedText?: string;
 };
 
 export type StackRoutes = {

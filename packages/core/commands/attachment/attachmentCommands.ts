@@ -4,7 +4,12 @@ import {
 } from "@packages/domain/attachment/attachmentSchema";
 import { and, eq } from "drizzle-orm";
 
-import { insertAttachments } from "../../rows/attachment/attachmentRows";
+import {
+  deleteAttachments,
+  findAttachment,
+  insertAttachments,
+  updateAttachment,
+} from "../../rows/attachment/attachmentRows";
 import { attachments } from "../../rows/attachment/attachmentTables";
 import { recordChanges } from "../../rows/task/taskHistory";
 import { requireTask, updateTask } from "../../rows/task/taskRows";
@@ -25,12 +30,11 @@ export async function addAttachment(
 ): Promise<string> {
   const draft = attachmentDraftSchema.parse(input);
   await touchTask(tx, taskId);
-  if (draft.kind !== "voiceMemo") {
-    await tx.db
-      .delete(attachments)
-      .where(and(eq(attachments.taskId, taskId), eq(attachments.kind, draft.kind)));
-    tx.changed.attachedTexts.add(taskId);
-  }
+  if (draft.kind !== "voiceMemo")
+    await deleteAttachments(
+      tx,
+      and(eq(attachments.taskId, taskId), eq(attachments.kind, draft.kind)),
+    );
   const [id] = await insertAttachments(tx, [{ ...draft, taskId }]);
   await recordChanges(tx, [{ taskId, change: { kind: `${draft.kind}Added` } }], "app");
   return id as string;
@@ -41,12 +45,8 @@ export async function addAttachment(
  * when the attachment is gone: a slow reading may finish after its photo was replaced.
  */
 export async function fillInAttachment(tx: Tx, id: string, edit: AttachmentEdit) {
-  const [row] = await tx.db
-    .update(attachments)
-    .set(editSchema.parse(edit))
-    .where(eq(attachments.id, id))
-    .returning();
-  if (row) tx.changed.attachedTexts.add(row.taskId);
+  const row = await findAttachment(tx.db, id);
+  if (row) await updateAttachment(tx, { ...row, ...editSchema.parse(edit) });
   return row;
 }
 
@@ -56,11 +56,6 @@ export async function editAttachment(tx: Tx, id: string, edit: AttachmentEdit): 
 }
 
 export async function removeAttachment(tx: Tx, id: string): Promise<void> {
-  const [row] = await tx.db
-    .delete(attachments)
-    .where(eq(attachments.id, id))
-    .returning({ taskId: attachments.taskId });
-  if (!row) return;
-  tx.changed.attachedTexts.add(row.taskId);
-  await touchTask(tx, row.taskId);
+  for (const taskId of await deleteAttachments(tx, eq(attachments.id, id)))
+    await touchTask(tx, taskId);
 }

@@ -1,55 +1,57 @@
+import type { Due } from "@packages/domain/due/due";
 import { instanceIdAfter } from "@packages/domain/repeat/instanceIds";
+import { compareOccurrence } from "@packages/domain/repeat/occurrences";
 import type { RepeatSlot } from "@packages/domain/repeat/seriesDates";
+import type { TaskContent } from "@packages/domain/task/taskSchema";
 import { v4 as newId } from "uuid";
 
-import { insertAttachments, readAttachments } from "../../rows/attachment/attachmentRows";
-import { copyPlace } from "../../rows/place/placeRows";
-import { insertReminders, readReminders } from "../../rows/reminder/reminderRows";
+import { insertWholeTasks, readParts } from "../../rows/content/taskParts";
 import { readSnooze, saveSnooze } from "../../rows/reminder/snoozeRows";
 import { recordChanges } from "../../rows/task/taskHistory";
-import { insertTasks } from "../../rows/task/taskRows";
 import type { Task } from "../../rows/task/taskTables";
 import type { Tx } from "../../store/store";
 
-/** It copies rows rather than calling commands, so what needed Pro is inherited after a refund too. */
+const inheritedFrom = (before: TaskContent, due: Due): TaskContent => ({
+  title: before.title,
+  notes: before.notes,
+  listId: before.listId,
+  due,
+  requireProof: before.requireProof,
+  repeatRule: before.repeatRule,
+  eventMinutes: null,
+  reminders: before.reminders,
+  attachments: before.attachments.filter(({ kind }) => kind !== "proofPhoto"),
+  place: before.place,
+});
+
+/** It writes rows rather than calling commands, so what needed Pro is inherited after a refund too. */
 export async function createSuccessor(
   tx: Tx,
   task: Task,
   slot: RepeatSlot,
   steps: number,
 ): Promise<string> {
-  const { title, notes, listId, requireProof, repeatRule, sortIndex } = task;
   const id = instanceIdAfter(task.id, steps, newId());
   const due = { date: slot.date, time: slot.time };
-  const [attachments, reminders, snooze] = await Promise.all([
-    readAttachments(tx.db, task.id),
-    readReminders(tx.db, task.id),
+  const [parts, snooze] = await Promise.all([
+    readParts(tx.db, task.id),
     readSnooze(tx.db, task.id),
   ]);
 
-  await insertTasks(tx, [
+  await insertWholeTasks(tx, [
     {
+      ...inheritedFrom({ ...task, ...parts }, due),
       id,
-      title,
-      notes,
-      listId,
-      requireProof,
-      repeatRule,
-      sortIndex,
-      due,
+      seriesId: task.seriesId,
+      sortIndex: task.sortIndex,
       repeatSlot: slot,
       isUntouchedSuccessor: true,
       createdAt: tx.now.instant,
       updatedAt: tx.now.instant,
     },
   ]);
-  await insertAttachments(
-    tx,
-    attachments.filter(({ kind }) => kind !== "proofPhoto").map((row) => ({ ...row, taskId: id })),
-  );
-  await insertReminders(tx, [{ id, reminders }]);
-  await copyPlace(tx, task.id, id);
-  if (snooze?.occurrence && snooze.occurrence >= due.date && repeatRule?.mode === "fixed")
+  const isFixed = task.repeatRule?.mode === "fixed";
+  if (isFixed && snooze?.occurrence && compareOccurrence(snooze.occurrence, due) >= 0)
     await saveSnooze(tx, { id, due }, snooze);
   await recordChanges(tx, [{ taskId: id, change: { kind: "repeated" } }], "app");
   return id;

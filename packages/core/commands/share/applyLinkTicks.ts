@@ -1,4 +1,4 @@
-import { inArray, sql } from "drizzle-orm";
+import { desc, inArray } from "drizzle-orm";
 
 import { forgetTicks, readOutbox, readTicksByTask } from "../../rows/share/shareRows";
 import { type Share, shareTicks } from "../../rows/share/shareTables";
@@ -19,7 +19,7 @@ export async function applyLinkTicks(tx: Tx, share: Share, items: Item[]): Promi
     .select({ id: tasks.id, listId: tasks.listId, status: tasks.status })
     .from(tasks)
     .where(inArray(tasks.id, itemIds))
-    .orderBy(sql`rowid desc`);
+    .orderBy(desc(tasks.seriesPosition));
   const statuses = new Map(newestFirst.map((task) => [task.id, task.status]));
   const unticked = new Set<string>();
 

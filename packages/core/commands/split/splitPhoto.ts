@@ -1,13 +1,13 @@
 import type { AttachmentDraft } from "@packages/domain/attachment/attachmentSchema";
 import type { SplitPart } from "@packages/domain/split/splitBlocks";
-import type { TaskDraft } from "@packages/domain/task/taskSchema";
+import type { FullDraft, TaskDraft } from "@packages/domain/task/taskSchema";
 
 import { requirePro } from "../../queries/pro/proGate";
 import type { Tx } from "../../store/store";
 import { createTasks } from "../task/createTasks";
 
-/** What every task of a split has in common. */
-export type SplitBase = Pick<TaskDraft, "listId" | "notes" | "reminders">;
+/** What had been chosen for the one task that is now split. */
+export type SplitBase = Partial<TaskDraft>;
 
 /** Each task gets an attachment of its own, and all of them point at the same files. */
 export async function splitPhoto(
@@ -17,14 +17,17 @@ export async function splitPhoto(
   base: SplitBase = {},
 ): Promise<string[]> {
   await requirePro(tx.db, "split");
-  return createTasks(
-    tx,
-    parts.map(({ title, due, notes, ocrText }) => ({
-      ...base,
-      title,
-      due,
-      notes: [notes, base.notes].filter(Boolean).join("\n\n"),
-      attachments: [{ ...photo, kind: "photo", ocrText, ocrLines: null }],
-    })),
-  );
+  const draftOf = ({ title, due, notes, ocrText, partText }: SplitPart): FullDraft => ({
+    title,
+    notes: [notes, base.notes].filter(Boolean).join("\n\n"),
+    listId: base.listId,
+    due,
+    requireProof: false,
+    repeatRule: null,
+    eventMinutes: null,
+    reminders: base.reminders,
+    attachments: [{ ...photo, kind: "photo", ocrText, partText, ocrLines: null }],
+    place: null,
+  });
+  return createTasks(tx, parts.map(draftOf));
 }

@@ -1,7 +1,8 @@
+import type { Occurrence } from "@packages/domain/repeat/occurrences";
 import { successorSlot } from "@packages/domain/repeat/occurrences";
 import type { ChangeSource } from "@packages/domain/task/taskHistory";
 import { momentAt } from "@packages/domain/time/timeZone";
-import type { Instant, WallDate } from "@packages/domain/time/wallTime";
+import type { Instant } from "@packages/domain/time/wallTime";
 
 import { findOpenInstance } from "../../queries/repeat/findOpenInstance";
 import { findUntouchedSuccessor } from "../../queries/repeat/successorQueries";
@@ -15,8 +16,8 @@ export type Completion = {
   source?: ChangeSource;
   /** When the tap happened, for one that arrives later. */
   at?: Instant;
-  /** The day of the occurrence that was ticked, in a fixed repeat. */
-  occurrence?: WallDate | null;
+  /** The occurrence that was ticked, in a fixed repeat. */
+  occurrence?: Occurrence | null;
   /** How many instances on the successor is. More than one when a restore has lost those between. */
   steps?: number;
 };

@@ -1,17 +1,17 @@
 import { allDay } from "@packages/domain/due/due";
 import { INBOX_ID } from "@packages/domain/list/builtIns";
 import { NO_REMINDERS } from "@packages/domain/reminder/reminderSet";
+import { seriesOf } from "@packages/domain/repeat/instanceIds";
 import { firstSeriesDate, slotAt } from "@packages/domain/repeat/seriesDates";
 import type { ChangeSource } from "@packages/domain/task/taskHistory";
 import { type TaskDraft, taskDraftSchema } from "@packages/domain/task/taskSchema";
 import { and, eq, inArray, min } from "drizzle-orm";
 
-import { insertAttachments } from "../../rows/attachment/attachmentRows";
+import { requirePro } from "../../queries/pro/proGate";
+import { insertWholeTasks } from "../../rows/content/taskParts";
 import { readLists } from "../../rows/list/listRows";
-import { insertReminders } from "../../rows/reminder/reminderRows";
 import { readDefaultReminders } from "../../rows/reminder/reminderSettings";
 import { recordChanges } from "../../rows/task/taskHistory";
-import { insertTasks } from "../../rows/task/taskRows";
 import { tasks } from "../../rows/task/taskTables";
 import { readInBatches } from "../../store/batches";
 import { neighbouringIds } from "../../store/neighbouringIds";
@@ -56,6 +56,7 @@ export async function createTasks(
     drafts.map((draft) => draft.reminders),
     defaults,
   );
+  if (drafts.some((draft) => draft.place)) await requirePro(tx.db, "places");
   const saved = await alreadySaved(tx.db, input);
   const fresh = drafts.filter((draft) => !saved.has(draft.id));
   const firstIndex =
@@ -64,22 +65,17 @@ export async function createTasks(
       fresh.map((draft) => draft.listId),
     )) - fresh.length;
 
-  await insertTasks(
+  await insertWholeTasks(
     tx,
     fresh.map((draft, position) => ({
       ...draft,
+      // An instance that sync brings back under its old id joins its series again.
+      seriesId: seriesOf(draft.id),
       repeatSlot: draft.repeatRule && draft.due && slotAt(draft.due),
       sortIndex: firstIndex + position,
       createdAt: tx.now.instant,
       updatedAt: tx.now.instant,
     })),
-  );
-  await insertReminders(tx, fresh);
-  await insertAttachments(
-    tx,
-    fresh.flatMap(({ id, attachments }) =>
-      attachments.map((attachment) => ({ ...attachment, taskId: id })),
-    ),
   );
   await recordChanges(
     tx,

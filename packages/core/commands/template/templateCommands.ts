@@ -1,5 +1,7 @@
+import type { FullDraft } from "@packages/domain/task/taskSchema";
 import {
   TEMPLATE_ITEMS_MAX,
+  type TemplateItem,
   type TemplateItemDraft,
   dueOfItem,
   templateItemsSchema,
@@ -79,14 +81,19 @@ export async function deleteTemplate({ db }: Tx, id: string): Promise<void> {
 /** Creates the template's tasks, counted from today. */
 export async function applyTemplate(tx: Tx, id: string): Promise<string[]> {
   const { items } = await openTemplate(tx.db, id);
-  return createTasks(
-    tx,
-    items.map((item) => ({
-      title: item.title,
-      listId: item.listId,
-      due: dueOfItem(item, tx.now.date),
-    })),
-  );
+  const draftOf = (item: TemplateItem): FullDraft => ({
+    title: item.title,
+    notes: "",
+    listId: item.listId,
+    due: dueOfItem(item, tx.now.date),
+    requireProof: false,
+    repeatRule: null,
+    eventMinutes: null,
+    reminders: undefined,
+    attachments: [],
+    place: null,
+  });
+  return createTasks(tx, items.map(draftOf));
 }
 
 /** The list's open tasks. The earliest due date becomes the template's first day. */

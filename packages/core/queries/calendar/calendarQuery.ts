@@ -5,9 +5,10 @@ import { type WallDate, addDays, addToDate } from "@packages/domain/time/wallTim
 import { and, between, count, desc, eq, inArray, isNotNull, sql } from "drizzle-orm";
 
 import { lists } from "../../rows/list/listTables";
+import { repeatingColumns } from "../../rows/task/taskRows";
 import { tasks } from "../../rows/task/taskTables";
 import type { Db } from "../../store/store";
-import { type TaskSummary, selectTaskSummaries } from "../task/taskSummary";
+import { type TaskSummary, selectTaskSummaries, summaryColumns } from "../task/taskSummary";
 
 /** How many there are on a day, and the colours of their lists. */
 export type DayDots = Partial<Record<WallDate, { count: number; colors: string[] }>>;
@@ -40,6 +41,15 @@ async function readOpenDots(db: Db, first: WallDate, last: WallDate): Promise<Da
   );
 }
 
+const readOpenRepeats = (db: Db, last: WallDate) =>
+  db
+    .select({ ...summaryColumns, ...repeatingColumns })
+    .from(tasks)
+    .innerJoin(lists, eq(lists.id, tasks.listId))
+    .where(
+      and(eq(tasks.status, "open"), dueWithin("0000-01-01", last), isNotNull(tasks.repeatRule)),
+    );
+
 export async function readCalendar(
   db: Db,
   date: WallDate,
@@ -54,9 +64,7 @@ export async function readCalendar(
       .where(and(inArray(tasks.status, ["open", "done"]), dueWithin(date, date)))
       .orderBy(desc(tasks.status), tasks.due, tasks.sortIndex)
       .limit(limit),
-    selectTaskSummaries(db).where(
-      and(eq(tasks.status, "open"), dueWithin("0000-01-01", last), isNotNull(tasks.repeatRule)),
-    ),
+    readOpenRepeats(db, last),
   ]);
 
   const occurrences = repeating.flatMap((task) =>

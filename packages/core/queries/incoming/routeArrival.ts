@@ -1,7 +1,7 @@
 import { readAppLink } from "@packages/domain/incoming/appLink";
+import type { Occurrence } from "@packages/domain/repeat/occurrences";
 import { NOTES_MAX } from "@packages/domain/task/taskSchema";
 import { shorten } from "@packages/domain/text/shorten";
-import type { WallDate } from "@packages/domain/time/wallTime";
 import type { Arrival, SharedItem } from "@packages/platform/incoming";
 
 import { refusal } from "../../lib/refusal";
@@ -17,7 +17,7 @@ export type Route =
   | { to: "nowhere" | "today" | "capture" }
   | { to: "drafts"; drafts: SharedDraft[]; skippedCount: number }
   | { to: "task"; taskId: string }
-  | { to: "proof"; taskId: string; occurrence: WallDate | null };
+  | { to: "proof"; taskId: string; occurrence: Occurrence | null };
 
 /** What a title can't hold goes in the notes, so nothing that was shared is lost. */
 function draftOfText(text: string): SharedDraft {

@@ -1,5 +1,6 @@
 import { eq } from "drizzle-orm";
 
+import { selectAttachments } from "../../rows/attachment/attachmentRows";
 import { attachments } from "../../rows/attachment/attachmentTables";
 import { type Transcription, transcriptions } from "../../rows/memo/memoTables";
 import type { Db } from "../../store/store";
@@ -11,7 +12,4 @@ export async function findTranscription(db: Db, filePath: string): Promise<Trans
 
 /** The instances of a repeating task share a memo's file. */
 export const readMemosWithFile = (db: Db, filePath: string) =>
-  db
-    .select({ id: attachments.id, transcript: attachments.transcript })
-    .from(attachments)
-    .where(eq(attachments.filePath, filePath));
+  selectAttachments(db).where(eq(attachments.filePath, filePath));

@@ -1,3 +1,4 @@
+import { compareOccurrence } from "@packages/domain/repeat/occurrences";
 import type { LocalNotification } from "@packages/platform/notifier";
 import { and, eq, inArray } from "drizzle-orm";
 
@@ -18,7 +19,8 @@ export async function readCurrentIds(db: Db, past: LocalNotification[]): Promise
     open.flatMap(({ id, due }) => {
       // One for an earlier day is left over from before a postponement or a catch-up.
       const isCurrent = ({ body: { target } }: LocalNotification) =>
-        target?.taskId === id && !(due && target.occurrence && target.occurrence < due.date);
+        target?.taskId === id &&
+        !(due && target.occurrence && compareOccurrence(target.occurrence, due) < 0);
       return newestFirst.find(isCurrent)?.id ?? [];
     }),
   );

@@ -1,5 +1,6 @@
 import { NOTICE_ID, notificationId } from "@packages/domain/reminder/notificationId";
 import { planAlerts } from "@packages/domain/reminder/planAlerts";
+import { occurrenceOf } from "@packages/domain/repeat/occurrences";
 import { type Moment, momentAt } from "@packages/domain/time/timeZone";
 import type { Translator } from "@packages/i18n/translator";
 import type { LocalNotification } from "@packages/platform/notifier";
@@ -20,7 +21,7 @@ export async function readWantedNotifications(
   const own = await withoutSystemAlerts(db, alerts);
 
   const wanted: LocalNotification[] = own.map(({ task, at, due, isNag }) => {
-    const target = { taskId: task.id, occurrence: due?.date ?? null };
+    const target = { taskId: task.id, occurrence: due && occurrenceOf(due) };
     const when = due && formats.due(due, momentAt(at, now.zone).date);
     const text = when
       ? t(isNag ? "reminder.stillOpen" : "reminder.due", { when })

@@ -1,4 +1,4 @@
-import type { WallDate } from "@packages/domain/time/wallTime";
+import { type Occurrence, compareOccurrence } from "@packages/domain/repeat/occurrences";
 
 import { findTask } from "../../rows/task/taskRows";
 import type { Task } from "../../rows/task/taskTables";
@@ -12,13 +12,14 @@ import { findSuccessor } from "./successorQueries";
 export async function findOpenInstance(
   db: Db,
   taskId: string,
-  occurrence?: WallDate | null,
+  occurrence?: Occurrence | null,
 ): Promise<Task | null> {
   let task = await findTask(db, taskId);
   while (occurrence && task?.due && task.repeatRule?.mode === "fixed") {
     const { due, repeatSlot, status } = task;
-    if (occurrence < due.date && occurrence < (repeatSlot ?? due).date) return null;
-    if (status !== "done" || occurrence <= due.date) break;
+    const order = compareOccurrence(occurrence, due);
+    if (order < 0 && compareOccurrence(occurrence, repeatSlot ?? due) < 0) return null;
+    if (status !== "done" || order <= 0) break;
     task = await findSuccessor(db, task);
   }
   return task?.status === "open" ? task : null;

@@ -1,5 +1,4 @@
-import { SERIES_LENGTH, seriesOf } from "@packages/domain/repeat/instanceIds";
-import { between, isNotNull, sql } from "drizzle-orm";
+import { eq, isNotNull } from "drizzle-orm";
 
 import { tasks } from "../../rows/task/taskTables";
 import type { Db } from "../../store/store";
@@ -7,14 +6,14 @@ import type { Db } from "../../store/store";
 /** The series of every task that has a rule, whether open, done or deleted. */
 export async function readRepeatSeries(db: Db): Promise<Set<string>> {
   const rows = await db
-    .selectDistinct({ series: sql<string>`substr(${tasks.id}, 1, ${SERIES_LENGTH})` })
+    .selectDistinct({ series: tasks.seriesId })
     .from(tasks)
     .where(isNotNull(tasks.repeatRule));
   return new Set(rows.map(({ series }) => series));
 }
 
-/** The instances that this id belongs with, oldest first. */
-export const readSeries = (db: Db, id: string) =>
+/** The instances of a series, oldest first. */
+export const readSeries = (db: Db, seriesId: string) =>
   db
     .select({
       id: tasks.id,
@@ -23,5 +22,5 @@ export const readSeries = (db: Db, id: string) =>
       isUntouchedSuccessor: tasks.isUntouchedSuccessor,
     })
     .from(tasks)
-    .where(between(tasks.id, seriesOf(id), `${seriesOf(id)}~`))
-    .orderBy(sql`rowid`);
+    .where(eq(tasks.seriesId, seriesId))
+    .orderBy(tasks.seriesPosition);

@@ -7,7 +7,8 @@ import {
 } from "@packages/domain/search/highlightMatches";
 import { inArray, sql } from "drizzle-orm";
 
-import { attachments } from "../../rows/attachment/attachmentTables";
+import { textsOfAttachment } from "../../rows/attachment/attachmentRows";
+import { attachmentTexts, attachments } from "../../rows/attachment/attachmentTables";
 import { tasks } from "../../rows/task/taskTables";
 import { readInBatches } from "../../store/batches";
 import type { Db } from "../../store/store";
@@ -30,9 +31,11 @@ const readTexts = (db: Db, taskIds: string[]) =>
         .select({
           taskId: attachments.taskId,
           source: attachments.kind,
-          text: sql<string>`coalesce(${attachments.ocrText}, ${attachments.transcript}, '')`,
+          text: sql<string>`coalesce(${attachmentTexts.ocrText}, ${attachmentTexts.transcript}, '')
+            || coalesce(char(10) || ${attachments.partText}, '')`,
         })
         .from(attachments)
+        .leftJoin(attachmentTexts, textsOfAttachment)
         .where(inArray(attachments.taskId, taskIds)),
     );
 

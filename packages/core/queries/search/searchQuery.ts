@@ -1,7 +1,8 @@
 import { searchWords } from "@packages/domain/search/foldText";
-import { and, desc, eq, sql } from "drizzle-orm";
+import { type SQLWrapper, and, desc, eq, sql } from "drizzle-orm";
 
-import { searchEntries } from "../../rows/search/searchTables";
+import { attachments } from "../../rows/attachment/attachmentTables";
+import { searchEntries, searchTexts } from "../../rows/search/searchTables";
 import { tasks } from "../../rows/task/taskTables";
 import type { Db } from "../../store/store";
 import { ORDER_BY } from "../list/listQueries";
@@ -16,30 +17,37 @@ export type SearchResult = { words: string[]; tasks: FoundTask[] };
 
 const FEW = 500;
 
-/** GLOB skips ahead to a word's first letter, where `instr` tries every byte. */
-function entryHolds(word: string) {
-  // In brackets, GLOB's own signs stand for themselves.
-  const pattern = `*${word.replace(/[*?[]/g, "[$&]")}*`;
-  return sql`(${searchEntries.own} glob ${pattern} or ${searchEntries.attached} glob ${pattern})`;
-}
+/**
+ * GLOB skips ahead to a word's first letter, where `instr` tries every byte. In brackets, its own
+ * signs stand for themselves.
+ */
+const holds = (column: SQLWrapper, word: string) =>
+  sql`${column} glob ${`*${word.replace(/[*?[]/g, "[$&]")}*`}`;
 
-const taskHolds = (words: string[]) =>
-  words.length === 0
-    ? undefined
-    : sql`exists (select 1 from ${searchEntries} where ${and(eq(searchEntries.taskId, tasks.id), ...words.map(entryHolds))})`;
+const ofAttachment = eq(searchTexts.textsId, attachments.textsId);
+
+/** One pass over both tables, which tests a shared text once. A task can come up several times. */
+const tasksHolding = (word: string) => sql`
+  select ${searchEntries.taskId} from ${searchEntries} where ${holds(searchEntries.own, word)}
+  union all
+  select ${attachments.taskId} from ${searchTexts} cross join ${attachments}
+  where ${and(holds(searchTexts.folded, word), ofAttachment)}`;
+
+const taskHolds = (taskId: SQLWrapper) => (word: string) =>
+  sql`(exists (select 1 from ${searchEntries}
+      where ${and(eq(searchEntries.taskId, taskId), holds(searchEntries.own, word))})
+    or exists (select 1 from ${attachments} cross join ${searchTexts}
+      where ${and(eq(attachments.taskId, taskId), ofAttachment, holds(searchTexts.folded, word))}))`;
 
 /**
  * The browser's SQLite has no full-text index, and one would not find the middle of a word. A few
  * matches are found fastest in one pass over the entries. With many this gives null: walking the
  * tasks in their order then fills a page sooner.
  */
-async function fewMatches(db: Db, words: string[]): Promise<string[] | null> {
-  if (words.length === 0) return null;
-  const matches = db
-    .select({ id: searchEntries.taskId })
-    .from(searchEntries)
-    .where(and(...words.map(entryHolds)))
-    .limit(FEW);
+async function fewMatches(db: Db, [first, ...others]: string[]): Promise<string[] | null> {
+  if (!first) return null;
+  const matches = sql`(select distinct task_id from (${tasksHolding(first)}) found
+    where ${and(sql`true`, ...others.map(taskHolds(sql`found.task_id`)))} limit ${FEW})`;
   // As one row, it is all worked out while the keystroke is still being drawn.
   const [json] = await db.get<[string]>(sql`select json_group_array(task_id) from ${matches}`);
   const ids: string[] = JSON.parse(json);
@@ -62,7 +70,7 @@ export async function searchTasks(
     // The plus keeps SQLite from choosing the index on status over the few ids.
     const isFound = ids
       ? sql`${tasks.id} in (select value from json_each(${JSON.stringify(ids)})) and +${tasks.status} = ${status}`
-      : and(eq(tasks.status, status), taskHolds(words));
+      : and(eq(tasks.status, status), ...words.map(taskHolds(tasks.id)));
     const page = await selectTaskSummaries(db)
       .where(isFound)
       .orderBy(ORDERS[status])

@@ -1,25 +1,26 @@
-import { readAttachments } from "../../rows/attachment/attachmentRows";
 import type { Attachment } from "../../rows/attachment/attachmentTables";
+import { type TaskParts, readParts } from "../../rows/content/taskParts";
 import { findTask } from "../../rows/task/taskRows";
 import type { Task } from "../../rows/task/taskTables";
 import type { Db } from "../../store/store";
 
-export type TaskDetail = Task & {
-  photo?: Attachment;
-  proofPhoto?: Attachment;
-  memos: Attachment[];
-};
+export type TaskDetail = Task &
+  TaskParts & {
+    repeats: boolean;
+    photo?: Attachment;
+    proofPhoto?: Attachment;
+    memos: Attachment[];
+  };
 
 export async function readTaskDetail(db: Db, taskId: string): Promise<TaskDetail | null> {
-  const [task, attachments] = await Promise.all([
-    findTask(db, taskId),
-    readAttachments(db, taskId),
-  ]);
+  const [task, parts] = await Promise.all([findTask(db, taskId), readParts(db, taskId)]);
   const ofKind = (kind: Attachment["kind"]) =>
-    attachments.filter((attachment) => attachment.kind === kind);
+    parts.attachments.filter((attachment) => attachment.kind === kind);
   return (
     task && {
       ...task,
+      ...parts,
+      repeats: task.repeatRule !== null,
       photo: ofKind("photo")[0],
       proofPhoto: ofKind("proofPhoto")[0],
       memos: ofKind("voiceMemo"),

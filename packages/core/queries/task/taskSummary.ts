@@ -1,43 +1,40 @@
-import { eq, sql } from "drizzle-orm";
+import { eq, isNotNull, sql } from "drizzle-orm";
 
 import { attachments } from "../../rows/attachment/attachmentTables";
 import { lists } from "../../rows/list/listTables";
 import { reminders } from "../../rows/reminder/reminderTables";
-import { liveSuccessorId } from "../../rows/task/taskRows";
 import { tasks } from "../../rows/task/taskTables";
 import type { Db } from "../../store/store";
 
 const ofThisTask = sql`from ${attachments} where ${attachments.taskId} = ${tasks.id}`;
 
-/** What a row shows. Add `where`, `orderBy` and `limit`. */
-export const selectTaskSummaries = (db: Db) =>
-  db
-    .select({
-      id: tasks.id,
-      title: tasks.title,
-      due: tasks.due,
-      status: tasks.status,
-      completedAt: tasks.completedAt,
-      deletedAt: tasks.deletedAt,
-      requireProof: tasks.requireProof,
-      repeatRule: tasks.repeatRule,
-      repeatSlot: tasks.repeatSlot,
-      successorId: liveSuccessorId,
-      eventMinutes: tasks.eventMinutes,
-      list: { id: lists.id, name: lists.name, colorHex: lists.colorHex, isInbox: lists.isInbox },
-      // "proofPhoto" sorts after "photo", so a done task shows its proof.
-      thumbnailPath: sql<string | null>`(
+/** What a row shows. None of it is JSON, so Today is drawn before zod loads. */
+export const summaryColumns = {
+  id: tasks.id,
+  title: tasks.title,
+  due: tasks.due,
+  status: tasks.status,
+  completedAt: tasks.completedAt,
+  deletedAt: tasks.deletedAt,
+  requireProof: tasks.requireProof,
+  repeats: isNotNull(tasks.repeatRule).mapWith(Boolean),
+  eventMinutes: tasks.eventMinutes,
+  list: { id: lists.id, name: lists.name, colorHex: lists.colorHex, isInbox: lists.isInbox },
+  // "proofPhoto" sorts after "photo", so a done task shows its proof.
+  thumbnailPath: sql<string | null>`(
         select coalesce(${attachments.markedThumbnailPath}, ${attachments.thumbnailPath})
         ${ofThisTask} and ${attachments.kind} <> 'voiceMemo' order by ${attachments.kind} desc limit 1)`,
-      hasMemo: sql`exists (select 1 ${ofThisTask} and ${attachments.kind} = 'voiceMemo')`.mapWith(
-        Boolean,
-      ),
-      nags: sql`${tasks.due} is not null and exists (select 1 from ${reminders}
+  hasMemo: sql`exists (select 1 ${ofThisTask} and ${attachments.kind} = 'voiceMemo')`.mapWith(
+    Boolean,
+  ),
+  nags: sql`${tasks.due} is not null and exists (select 1 from ${reminders}
         where ${reminders.taskId} = ${tasks.id} and ${reminders.nagEveryMinutes} is not null)`.mapWith(
-        Boolean,
-      ),
-    })
-    .from(tasks)
-    .innerJoin(lists, eq(lists.id, tasks.listId));
+    Boolean,
+  ),
+};
+
+/** Add `where`, `orderBy` and `limit`. */
+export const selectTaskSummaries = (db: Db) =>
+  db.select(summaryColumns).from(tasks).innerJoin(lists, eq(lists.id, tasks.listId));
 
 export type TaskSummary = Awaited<ReturnType<typeof selectTaskSummaries>>[number];

@@ -1,6 +1,7 @@
 import { type Due, isLate } from "@packages/domain/due/due";
 import { taskLink } from "@packages/domain/incoming/appLink";
 import { notificationIdPrefix } from "@packages/domain/reminder/notificationId";
+import { occurrenceOf } from "@packages/domain/repeat/occurrences";
 import { shorten } from "@packages/domain/text/shorten";
 import {
   MINUTE_MS,
@@ -31,7 +32,7 @@ function rowOf(
   today: WallDate,
   { t, formats }: Translator,
 ): Omit<WidgetRow, "isLate"> {
-  const target = { taskId: task.id, occurrence: due.date };
+  const target = { taskId: task.id, occurrence: occurrenceOf(due) };
   const short = shorten(task.title);
   const title = short === task.title ? short : `${short}…`;
   return {
@@ -39,8 +40,8 @@ function rowOf(
     title,
     detail: formats.due(due, today, "short"),
     isCounted: due.date <= today,
-    link: taskLink("task", task.id, due.date),
-    proofLink: task.requireProof ? taskLink("proof", task.id, due.date) : null,
+    link: taskLink("task", task.id, target.occurrence),
+    proofLink: task.requireProof ? taskLink("proof", task.id, target.occurrence) : null,
     tickLabel: t("task.complete", { title }),
     notificationPrefix: notificationIdPrefix(target),
   };

@@ -1,31 +1,61 @@
 import type { AttachmentDraft } from "@packages/domain/attachment/attachmentSchema";
-import { eq } from "drizzle-orm";
+import { type SQL, eq, getTableColumns } from "drizzle-orm";
 
 import { batches } from "../../store/batches";
 import { neighbouringIds } from "../../store/neighbouringIds";
 import type { Db, Tx } from "../../store/store";
-import { type Attachment, attachments } from "./attachmentTables";
+import { type Attachment, attachmentTexts, attachments } from "./attachmentTables";
+import { textColumns, withTextsIds } from "./attachmentTextRows";
 
-/** Each row gets a new id, so another task's attachment can be passed to share its files. */
+export const textsOfAttachment = eq(attachmentTexts.id, attachments.textsId);
+
+/** Attachments with their texts. Add `where`. */
+export const selectAttachments = (db: Db) =>
+  db
+    .select({ ...getTableColumns(attachments), ...textColumns })
+    .from(attachments)
+    .leftJoin(attachmentTexts, textsOfAttachment);
+
+export const readAttachments = (db: Db, taskId: string): Promise<Attachment[]> =>
+  selectAttachments(db).where(eq(attachments.taskId, taskId)).orderBy(attachments.createdAt);
+
+export async function findAttachment(db: Db, id: string): Promise<Attachment | null> {
+  const [attachment] = await selectAttachments(db).where(eq(attachments.id, id));
+  return attachment ?? null;
+}
+
+/** Each row gets a new id, so another task's attachment can be passed to share its files and texts. */
 export async function insertAttachments(
   tx: Tx,
   drafts: (AttachmentDraft & { taskId: string })[],
 ): Promise<string[]> {
   const newId = neighbouringIds();
-  const rows = drafts.map((draft) => ({ createdAt: tx.now.instant, ...draft, id: newId() }));
+  const rows = await withTextsIds(
+    tx,
+    drafts.map((draft) => ({ createdAt: tx.now.instant, ...draft, id: newId() })),
+  );
   for (const batch of batches(rows)) await tx.db.insert(attachments).values(batch);
-  for (const { taskId } of rows) tx.changed.attachedTexts.add(taskId);
+  for (const { taskId } of rows) tx.changed.taskTexts.add(taskId);
   return rows.map((row) => row.id);
 }
 
-export const readAttachments = (db: Db, taskId: string): Promise<Attachment[]> =>
-  db
-    .select()
-    .from(attachments)
-    .where(eq(attachments.taskId, taskId))
-    .orderBy(attachments.createdAt);
+/** Others that shared its texts keep them as they were. */
+export async function updateAttachment(tx: Tx, edited: Attachment): Promise<void> {
+  for (const row of await withTextsIds(tx, [edited]))
+    await tx.db.update(attachments).set(row).where(eq(attachments.id, row.id));
+  tx.changed.taskTexts.add(edited.taskId);
+  tx.changed.mayHaveUnusedTexts = true;
+}
 
-export async function findAttachment(db: Db, id: string): Promise<Attachment | null> {
-  const [attachment] = await db.select().from(attachments).where(eq(attachments.id, id));
-  return attachment ?? null;
+/** Gives the ids of the tasks that they were on. */
+export async function deleteAttachments(tx: Tx, matching: SQL | undefined): Promise<string[]> {
+  const rows = await tx.db
+    .delete(attachments)
+    .where(matching)
+    .returning({ taskId: attachments.taskId });
+  for (const { taskId } of rows) {
+    tx.changed.taskTexts.add(taskId);
+    tx.changed.mayHaveUnusedTexts = true;
+  }
+  return rows.map((row) => row.taskId);
 }

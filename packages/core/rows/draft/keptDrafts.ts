@@ -1,8 +1,10 @@
+import { isMediaPath } from "@packages/domain/backup/manifest";
 import { desc, eq, sql } from "drizzle-orm";
 
 import { MEDIA_FOLDER } from "../../store/mediaHolds";
 import type { Db, Tx } from "../../store/store";
-import { type KeptDraft, drafts } from "./draftTables";
+import { drafts } from "./draftTables";
+import type { KeptDraft } from "./keptDraftSchema";
 
 export async function keepDraft({ db }: Tx, title: string, content: KeptDraft): Promise<void> {
   await db
@@ -15,8 +17,20 @@ export async function forgetDraft({ db }: Tx, id: string): Promise<void> {
   await db.delete(drafts).where(eq(drafts.id, id));
 }
 
+const newestFirst = desc(sql`rowid`);
+
 export async function findNewestDraft(db: Db) {
-  const [draft] = await db.select().from(drafts).orderBy(desc(sql`rowid`)).limit(1);
+  const [draft] = await db.select().from(drafts).orderBy(newestFirst).limit(1);
+  return draft ?? null;
+}
+
+/** For Today, which parses no JSON. */
+export async function findNewestDraftTitle(db: Db) {
+  const [draft] = await db
+    .select({ title: drafts.title })
+    .from(drafts)
+    .orderBy(newestFirst)
+    .limit(1);
   return draft ?? null;
 }
 
@@ -31,12 +45,10 @@ export async function readWaitingImagePaths(db: Db): Promise<string[]> {
   return rows.flatMap(({ content }) => (content.photo ? [] : waitingImagePath(content)));
 }
 
+/** Wherever in a draft they stand, so that no change to its shape can leave a file to the sweep. */
 export async function readDraftPaths(db: Db): Promise<string[]> {
-  return (await db.select().from(drafts))
-    .flatMap(({ content: { photo, memo } }) => [
-      photo?.filePath,
-      photo?.thumbnailPath,
-      memo?.filePath,
-    ])
-    .filter((path) => path !== undefined);
+  const texts = await db.values<[string]>(
+    sql`select node.value from ${drafts}, json_tree(${drafts.content}) node where node.type = 'text'`,
+  );
+  return texts.flat().filter(isMediaPath);
 }

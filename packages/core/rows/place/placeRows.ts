@@ -1,5 +1,7 @@
+import type { Place } from "@packages/domain/place/placeSchema";
 import { eq } from "drizzle-orm";
 
+import { batches } from "../../store/batches";
 import type { Db, Tx } from "../../store/store";
 import { places } from "./placeTables";
 
@@ -8,8 +10,13 @@ export async function findPlace(db: Db, taskId: string) {
   return place ?? null;
 }
 
-/** A repeat's successor inherits the place, also after a refund. */
-export async function copyPlace({ db }: Tx, fromTaskId: string, toTaskId: string): Promise<void> {
-  const place = await findPlace(db, fromTaskId);
-  if (place) await db.insert(places).values({ ...place, taskId: toTaskId });
+/** A place that was read from another task keeps the time at which it was saved. */
+export async function insertPlaces(
+  { db, now }: Tx,
+  owners: { id: string; place: Place | null }[],
+): Promise<void> {
+  const rows = owners.flatMap(({ id, place }) =>
+    place ? { savedAt: now.instant, ...place, taskId: id } : [],
+  );
+  for (const batch of batches(rows)) await db.insert(places).values(batch);
 }

@@ -1,3 +1,4 @@
+import type { Occurrence } from "@packages/domain/repeat/occurrences";
 import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 import { dueColumn, tasks } from "../task/taskTables";
@@ -19,7 +20,7 @@ export const snoozes = sqliteTable("snoozes", {
   taskId: text("task_id")
     .primaryKey()
     .references(() => tasks.id, { onDelete: "cascade" }),
-  occurrence: text("occurrence"),
+  occurrence: text("occurrence").$type<Occurrence>(),
   until: integer("until").notNull(),
   /** The snooze holds only while this is the task's due date: a postponement ends it, and its Undo brings it back. */
   taskDue: dueColumn("task_due"),

@@ -1,14 +1,22 @@
 import { sqliteTable, text } from "drizzle-orm/sqlite-core";
 
+import { attachmentTexts } from "../attachment/attachmentTables";
 import { tasks } from "../task/taskTables";
 
-/** Folded copies of every searchable text. One row holds all of a task's, so one pass tests every word. */
+// Folded copies of every searchable text. Rows that a migration deletes are made anew after it.
+
 export const searchEntries = sqliteTable("search_entries", {
   taskId: text("task_id")
     .primaryKey()
     .references(() => tasks.id, { onDelete: "cascade" }),
-  /** The title and the notes. */
+  /** What the task shares with no other: its title, its notes and its lines of a split photo. */
   own: text("own").notNull().default(""),
-  /** What was read in its photos and heard in its memos. */
-  attached: text("attached").notNull().default(""),
+});
+
+/** What was read in a photo or heard in a memo, once for all the tasks that have it. */
+export const searchTexts = sqliteTable("search_texts", {
+  textsId: text("texts_id")
+    .primaryKey()
+    .references(() => attachmentTexts.id, { onDelete: "cascade" }),
+  folded: text("folded").notNull(),
 });

@@ -2,7 +2,8 @@ import { and, eq, inArray } from "drizzle-orm";
 
 import { batches } from "../../store/batches";
 import type { Db, Tx } from "../../store/store";
-import { type Share, type SharePayload, shareChanges, shareTicks, shares } from "./shareTables";
+import type { SharePayload } from "./sharePayloadSchema";
+import { type Share, shareChanges, shareTicks, shares } from "./shareTables";
 
 export const readShares = (db: Db): Promise<Share[]> => db.select().from(shares);
 

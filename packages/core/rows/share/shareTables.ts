@@ -1,7 +1,9 @@
 import { index, integer, primaryKey, sqliteTable, text, unique } from "drizzle-orm/sqlite-core";
 
+import { jsonColumn } from "../../store/jsonColumn";
 import { lists } from "../list/listTables";
 import { tasks } from "../task/taskTables";
+import { sharePayloadSchema } from "./sharePayloadSchema";
 
 /** `resuming` and `revoking` are the owner's wishes, until the server has heard them. */
 export type ShareState = "active" | "paused" | "resuming" | "revoking" | "revoked";
@@ -41,16 +43,13 @@ export const shareTicks = sqliteTable(
   ],
 );
 
-/** Tick ids. With neither kind, a change says only that the name, titles or order may differ. */
-export type SharePayload = { ticks: string[]; retract: string[] };
-
 /** The outbox. A row stays until an answer of the server confirms it. */
 export const shareChanges = sqliteTable(
   "share_changes",
   {
     id: text("id").primaryKey(),
     shareId: shareId(),
-    payload: text("payload", { mode: "json" }).$type<SharePayload>().notNull(),
+    payload: jsonColumn("payload", () => sharePayloadSchema).notNull(),
     sentAt: integer("sent_at"),
   },
   (change) => [unique("share_changes_once").on(change.shareId, change.payload)],

@@ -1,9 +1,10 @@
-import type { Synced } from "@packages/domain/sync/mergeValues";
+import { type Synced, instantsSchema, syncedSchema } from "@packages/domain/sync/syncedSchema";
 import { agree } from "@packages/domain/sync/syncValues";
 import type { Side, SyncKind } from "@packages/domain/sync/systemItem";
-import type { Instant, WallDate } from "@packages/domain/time/wallTime";
-import { customType, index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import type { WallDate } from "@packages/domain/time/wallTime";
+import { index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
+import { jsonColumn } from "../../store/jsonColumn";
 import { lists } from "../list/listTables";
 
 /**
@@ -13,15 +14,8 @@ import { lists } from "../list/listTables";
 export type LinkState = "linked" | "itemDeleted" | "taskDeleted" | "removing" | "unlinked";
 
 /** The sides nearly always agree, and then their values are stored once. */
-const syncedColumn = customType<{ data: Synced; driverData: string }>({
-  dataType: () => "text",
-  toDriver: (synced) =>
-    JSON.stringify(agree(synced.app, synced.system) ? { ...synced, system: undefined } : synced),
-  fromDriver(stored) {
-    const { app, system = app, zone, sending } = JSON.parse(stored);
-    return { app, system, zone, sending };
-  },
-});
+const withoutAgreeingSide = (synced: Synced) =>
+  agree(synced.app, synced.system) ? { ...synced, system: undefined } : synced;
 
 const kind = () => text("kind").$type<SyncKind>().notNull();
 const flag = (name: string) => integer(name, { mode: "boolean" }).notNull().default(false);
@@ -49,11 +43,11 @@ export const syncLinks = sqliteTable(
     isLocked: flag("is_locked"),
     /** The task is a repeat's next instance, which Undo takes back without anyone deleting it. */
     isProvisional: flag("is_provisional"),
-    alertsAt: text("alerts_at", { mode: "json" }).$type<Instant[]>(),
+    alertsAt: jsonColumn("alerts_at", () => instantsSchema),
     /** From this day on the link is read only when its item is listed or its task is edited. */
     restsFrom: text("rests_from").$type<WallDate>(),
     taskUpdatedAt: integer("task_updated_at"),
-    synced: syncedColumn("synced"),
+    synced: jsonColumn("synced", () => syncedSchema, withoutAgreeingSide),
   },
   (link) => [
     primaryKey({ columns: [link.taskId, link.kind] }),

@@ -1,5 +1,4 @@
-import { SERIES_LENGTH } from "@packages/domain/repeat/instanceIds";
-import { type SQL, and, eq, getTableColumns, inArray, sql } from "drizzle-orm";
+import { type SQL, and, eq, getTableColumns, inArray, max, sql } from "drizzle-orm";
 import type { SQLiteUpdateSetSource } from "drizzle-orm/sqlite-core";
 
 import { refusal } from "../../lib/refusal";
@@ -9,25 +8,30 @@ import { type Task, tasks } from "./taskTables";
 
 // Task rows are written only here, so that `tx.changed` misses none.
 
-export type NewTask = typeof tasks.$inferInsert;
-
-const series = sql`substr(${tasks}.id, 1, ${SERIES_LENGTH})`;
+export type NewTask = Omit<typeof tasks.$inferInsert, "seriesPosition">;
 
 /**
  * Read this in place of the column. Where the instance that a task made is deleted or erased, the
  * next one that is not stands in, so only the newest carries a series, whatever is restored.
  * One that has lost its rule ends the series, but only for a task that has handed it on.
- * The pluses keep SQLite on the index of ids.
  */
 export const liveSuccessorId = sql<string | null>`coalesce(
   (select made.id from ${tasks} made
     where made.id = ${tasks}.successor_id and made.status <> 'deleted'),
   case when ${tasks}.repeat_rule is not null then (
     select later.id from ${tasks} later
-    where later.id between ${series} and ${series} || '~' and +later.rowid > ${tasks}.rowid
+    where later.series_id = ${tasks}.series_id and later.series_position > ${tasks}.series_position
       and later.status <> 'deleted'
       and (later.repeat_rule is not null or ${tasks}.successor_id is not null)
-    order by +later.rowid limit 1) end)`;
+    order by later.series_position limit 1) end)`;
+
+/** Selects a `Repeating`. */
+export const repeatingColumns = {
+  due: tasks.due,
+  repeatRule: tasks.repeatRule,
+  repeatSlot: tasks.repeatSlot,
+  successorId: liveSuccessorId,
+};
 
 export async function findTask(db: Db, id: string): Promise<Task | null> {
   const [task] = await db
@@ -55,7 +59,28 @@ export const readStandings = (db: Db, targets: Pick<Task, "id">[]) =>
         .orderBy(tasks.id),
   );
 
-export async function insertTasks(tx: Tx, rows: NewTask[]): Promise<void> {
+async function readLastPositions(db: Db, seriesIds: string[]) {
+  const rows = await readInBatches(seriesIds, (ids) =>
+    db
+      .select({ seriesId: tasks.seriesId, last: max(tasks.seriesPosition) })
+      .from(tasks)
+      .where(inArray(tasks.seriesId, ids))
+      .groupBy(tasks.seriesId),
+  );
+  return new Map(rows.map(({ seriesId, last }) => [seriesId, last]));
+}
+
+/** Each goes to the end of its series. Commands call `insertWholeTasks`, which adds the parts. */
+export async function insertTasks(tx: Tx, added: NewTask[]): Promise<void> {
+  const lastPositions = await readLastPositions(
+    tx.db,
+    added.map((task) => task.seriesId),
+  );
+  const rows = added.map((task) => {
+    const seriesPosition = (lastPositions.get(task.seriesId) ?? 0) + 1;
+    lastPositions.set(task.seriesId, seriesPosition);
+    return { ...task, seriesPosition };
+  });
   for (const batch of batches(rows)) await tx.db.insert(tasks).values(batch);
   for (const { id, listId } of rows) {
     tx.changed.taskTexts.add(id);
@@ -67,13 +92,16 @@ export async function insertTasks(tx: Tx, rows: NewTask[]): Promise<void> {
 export async function eraseTask(tx: Tx, task: Task): Promise<void> {
   await tx.db.delete(tasks).where(eq(tasks.id, task.id));
   tx.changed.lists.add(task.listId);
+  tx.changed.mayHaveUnusedTexts = true;
 }
 
 /** Erases those in Recently deleted that match, which no list shows. Their files go with the next sweep. */
-export async function eraseDeletedRows({ db }: Tx, matching?: SQL): Promise<void> {
+export async function eraseDeletedRows({ db, changed }: Tx, matching?: SQL): Promise<void> {
   const erased = and(eq(tasks.status, "deleted"), matching);
   // A delete makes screens read again even when it finds nothing, so look first.
-  if (await db.$count(tasks, erased)) await db.delete(tasks).where(erased);
+  if ((await db.$count(tasks, erased)) === 0) return;
+  await db.delete(tasks).where(erased);
+  changed.mayHaveUnusedTexts = true;
 }
 
 export async function updateTask(tx: Tx, task: Task, patch: Partial<Task>): Promise<void> {

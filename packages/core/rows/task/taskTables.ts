@@ -1,11 +1,18 @@
 import { type Due, dueFromText, dueToText } from "@packages/domain/due/due";
-import type { RepeatRule } from "@packages/domain/repeat/repeatRule";
-import type { RepeatSlot } from "@packages/domain/repeat/seriesDates";
-import type { ChangeSource, TaskChange } from "@packages/domain/task/taskHistory";
+import { repeatRuleSchema, repeatSlotSchema } from "@packages/domain/repeat/repeatRule";
+import { type ChangeSource, taskChangeSchema } from "@packages/domain/task/taskHistory";
 import type { TaskStatus } from "@packages/domain/task/taskSchema";
 import { sql } from "drizzle-orm";
-import { customType, index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import {
+  customType,
+  index,
+  integer,
+  sqliteTable,
+  text,
+  uniqueIndex,
+} from "drizzle-orm/sqlite-core";
 
+import { jsonColumn } from "../../store/jsonColumn";
 import { lists } from "../list/listTables";
 
 export const dueColumn = customType<{ data: Due; driverData: string }>({
@@ -28,8 +35,12 @@ export const tasks = sqliteTable(
     deletedAt: integer("deleted_at"),
     postponedCount: integer("postponed_count").notNull().default(0),
     requireProof: integer("require_proof", { mode: "boolean" }).notNull().default(false),
-    repeatRule: text("repeat_rule", { mode: "json" }).$type<RepeatRule>(),
-    repeatSlot: text("repeat_slot", { mode: "json" }).$type<RepeatSlot>(),
+    repeatRule: jsonColumn("repeat_rule", () => repeatRuleSchema),
+    repeatSlot: jsonColumn("repeat_slot", () => repeatSlotSchema),
+    /** Shared by all instances of a repeat. Any other task is a series of one. */
+    seriesId: text("series_id").notNull(),
+    /** Rises in the order in which the series' instances were made. */
+    seriesPosition: integer("series_position").notNull(),
     /** The next instance, which completing this one made. */
     successorId: text("successor_id"),
     isUntouchedSuccessor: integer("is_untouched_successor", { mode: "boolean" })
@@ -47,6 +58,7 @@ export const tasks = sqliteTable(
     index("tasks_by_list").on(task.listId, task.status, task.sortIndex, task.due),
     index("tasks_by_completion").on(task.status, task.completedAt),
     index("tasks_by_deletion").on(task.status, task.deletedAt),
+    uniqueIndex("tasks_by_series").on(task.seriesId, task.seriesPosition),
     index("repeats_by_due").on(task.status, task.due).where(sql`repeat_rule is not null`),
   ],
 );
@@ -60,7 +72,7 @@ export const taskEvents = sqliteTable(
     taskId: text("task_id")
       .notNull()
       .references(() => tasks.id, { onDelete: "cascade" }),
-    change: text("change", { mode: "json" }).$type<TaskChange>().notNull(),
+    change: jsonColumn("change", () => taskChangeSchema).notNull(),
     source: text("source").$type<ChangeSource>().notNull(),
     at: integer("at").notNull(),
   },

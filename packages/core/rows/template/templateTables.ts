@@ -1,5 +1,7 @@
-import type { TemplateItem } from "@packages/domain/template/templateSchema";
+import { templateItemsSchema } from "@packages/domain/template/templateSchema";
 import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
+
+import { jsonColumn } from "../../store/jsonColumn";
 
 export const templates = sqliteTable(
   "templates",
@@ -7,7 +9,7 @@ export const templates = sqliteTable(
     id: text("id").primaryKey(),
     name: text("name").notNull(),
     createdAt: integer("created_at").notNull(),
-    items: text("items", { mode: "json" }).$type<TemplateItem[]>().notNull(),
+    items: jsonColumn("items", () => templateItemsSchema).notNull(),
   },
   (template) => [index("templates_by_time").on(template.createdAt)],
 );

@@ -3,7 +3,8 @@ import { and, eq, notExists } from "drizzle-orm";
 import type { Db, Tx } from "../../store/store";
 import { attachments } from "../attachment/attachmentTables";
 import { lists } from "../list/listTables";
-import { type Work, type WorkKind, unsavedWork } from "./unsavedTables";
+import { unsavedWork } from "./unsavedTables";
+import { WORK_SCHEMAS, type Work, type WorkKind } from "./workSchema";
 
 export type WorkSlot<Kind extends WorkKind = WorkKind> = { kind: Kind; subject: string };
 
@@ -12,10 +13,11 @@ const inSlot = ({ kind, subject }: WorkSlot) =>
 
 export async function findWork<Kind extends WorkKind>(db: Db, slot: WorkSlot<Kind>) {
   const [row] = await db.select().from(unsavedWork).where(inSlot(slot));
-  return row?.content as Work[Kind] | undefined;
+  return row && WORK_SCHEMAS[slot.kind].parse(JSON.parse(row.content));
 }
 
-export async function keepWork({ db }: Tx, slot: WorkSlot, content: Work[WorkKind]): Promise<void> {
+export async function keepWork({ db }: Tx, slot: WorkSlot, work: Work[WorkKind]): Promise<void> {
+  const content = JSON.stringify(WORK_SCHEMAS[slot.kind].parse(work));
   await db
     .insert(unsavedWork)
     .values({ ...slot, content })

@@ -25,7 +25,7 @@ import { unlockPro } from "../../../../test/unlockPro";
 import { createTask, createTasks } from "../../commands/task/createTasks";
 import { dismissBackupHint, isBackupDue, lastBackupSetting } from "../../queries/backup/backupHint";
 import { hasPro } from "../../queries/pro/proGate";
-import { attachments } from "../../rows/attachment/attachmentTables";
+import { selectAttachments } from "../../rows/attachment/attachmentRows";
 import { watchedGeofences } from "../../rows/place/placeTables";
 import { appearanceSetting } from "../../rows/settings/displaySettings";
 import { readSetting } from "../../rows/settings/setting";
@@ -64,7 +64,7 @@ describe("a backup", () => {
     const app = await relaunch(fresh);
     expect(await everything(app)).toEqual(await everything(old));
     expect(await app.ports.files.list("media")).toHaveLength(11);
-    const rows = await app.read((db) => db.select().from(attachments));
+    const rows = await app.read(selectAttachments);
     expect(rows.flatMap((row) => marksFromJson(row.markupJson))).toEqual(FENCE_MARKS);
   });
 

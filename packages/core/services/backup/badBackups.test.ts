@@ -150,6 +150,17 @@ const REFUSED = {
     "an unreadable date": (files) => zip(withSql(files, "update tasks set due_at = 'soon'")),
     "an unreadable setting": (files) => zip(withSql(files, "update settings set value = '{'")),
     "an unreadable repeat": (files) => zip(withSql(files, "update tasks set repeat_slot = '{'")),
+    "a rule of another shape": (files) =>
+      zip(withSql(files, "update tasks set repeat_rule = '{}'")),
+    "a change of an unknown kind, after many others": (files) =>
+      zip(
+        withSql(
+          files,
+          `with recursive n(i) as (select 1 union all select i + 1 from n where i < 450)
+          insert into task_events (task_id, change, source, at)
+          select (select id from tasks), json_object('kind', iif(i < 450, 'moved', 'x')), 'app', 0 from n`,
+        ),
+      ),
     "a column too few": (files) => zip(withSql(files, "alter table tasks drop column notes")),
     "a trigger": (files) =>
       zip(withSql(files, "create trigger wipe after insert on lists begin delete from tasks; end")),

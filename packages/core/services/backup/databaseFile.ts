@@ -2,18 +2,16 @@ import { isMediaPath } from "@packages/domain/backup/manifest";
 import { INBOX_ID } from "@packages/domain/list/builtIns";
 import type { SqlConnection } from "@packages/platform/database";
 import type { Ports } from "@packages/platform/ports";
-import { type Table, getTableColumns, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 
 import { refusal } from "../../lib/refusal";
 import { readCounts } from "../../queries/backup/backupQueries";
 import { readMediaPaths } from "../../queries/media/mediaPaths";
-import { attachments } from "../../rows/attachment/attachmentTables";
+import { drafts } from "../../rows/draft/draftTables";
 import { lists } from "../../rows/list/listTables";
+import { PARSED_COLUMNS, parseEveryValue } from "../../rows/schema/parsedColumns";
 import { settings } from "../../rows/settings/settingTables";
-import { shareChanges } from "../../rows/share/shareTables";
-import { syncLinks } from "../../rows/sync/syncTables";
-import { taskEvents, tasks } from "../../rows/task/taskTables";
-import { templates } from "../../rows/template/templateTables";
+import { tasks } from "../../rows/task/taskTables";
 import { SCHEMA_VERSION } from "../../store/migrate";
 import { type Db, type Store, createStore } from "../../store/store";
 
@@ -28,9 +26,8 @@ export async function withDatabaseFile<Result>(
   return work(store, connection).finally(store.close);
 }
 
-const JSON_COLUMNS = [tasks, taskEvents, attachments, templates, shareChanges, syncLinks]
-  .flatMap((table: Table) => Object.values(getTableColumns(table)))
-  .filter((column) => column.dataType === "json");
+// A restore keeps the phone's own drafts, so one in the file can do no harm.
+const CHECKED_COLUMNS = PARSED_COLUMNS.filter((column) => column.table !== drafts);
 
 // Each finds no row in a sound database. The later ones look for values that would stop a screen.
 const FAULTS = [
@@ -42,15 +39,14 @@ const FAULTS = [
   sql`select 1 from ${tasks} where typeof(${tasks.title}) <> 'text'
     or ${tasks.status} not in ('open', 'done', 'deleted')
     or date(${tasks.due}) is not substr(${tasks.due}, 1, 10)`,
-  ...[settings.value, ...JSON_COLUMNS].map(
-    (column) => sql`select 1 from ${column.table} where not json_valid(ifnull(${column}, 'null'))`,
-  ),
+  sql`select 1 from ${settings} where not json_valid(${settings.value})`,
 ];
 
 /** What a database holds. Rejects unless this version of the app can work with it. */
 export async function inspectDatabase(db: Db) {
   for (const fault of FAULTS)
     if ((await db.values(sql`${fault} limit 1`)).length > 0) throw refusal("backup.damaged");
+  for (const column of CHECKED_COLUMNS) await parseEveryValue(db, column);
   const mediaPaths = [...(await readMediaPaths(db))];
   if (!mediaPaths.every(isMediaPath)) throw refusal("backup.damaged");
   return { counts: await readCounts(db), mediaPaths };

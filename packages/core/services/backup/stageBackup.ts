@@ -5,6 +5,7 @@ import type { FileReader } from "@packages/platform/files";
 import { isDiskFull, isRefusal, refusal } from "../../lib/refusal";
 import { migrate } from "../../store/migrate";
 import type { Core } from "../core";
+import { fillSearchIndex } from "../search/searchIndex";
 import { inspectDatabase, readShape, withDatabaseFile } from "./databaseFile";
 import { type OnProgress, totalSize, trackProgress } from "./progress";
 import { readArchive } from "./readArchive";
@@ -27,7 +28,7 @@ async function checkDatabase({ ports, store }: Core, path: string) {
   const shape = await store.read(readShape);
   try {
     return await withDatabaseFile(ports, path, async (staged, connection) => {
-      await migrate(connection);
+      await migrate(connection, fillSearchIndex);
       if ((await staged.read(readShape)) !== shape) throw refusal("backup.damaged");
       return staged.read(inspectDatabase);
     });

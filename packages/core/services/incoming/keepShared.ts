@@ -1,7 +1,7 @@
 import { v4 as newId } from "uuid";
 
 import type { SharedDraft } from "../../queries/incoming/routeArrival";
-import type { KeptDraft } from "../../rows/draft/draftTables";
+import type { KeptDraft } from "../../rows/draft/keptDraftSchema";
 import { keepDraft, waitingImagePath } from "../../rows/draft/keptDrafts";
 import { currentMoment } from "../../store/store";
 import type { Core } from "../core";

@@ -3,7 +3,8 @@ import type { PhotoFile, StoredPhoto } from "@packages/domain/attachment/storedP
 import { and, eq, isNull } from "drizzle-orm";
 
 import { fillInAttachment } from "../../commands/attachment/attachmentCommands";
-import { attachments } from "../../rows/attachment/attachmentTables";
+import { selectAttachments } from "../../rows/attachment/attachmentRows";
+import { attachmentTexts, attachments } from "../../rows/attachment/attachmentTables";
 import type { Core } from "../core";
 import { requirePhotoUri } from "./storePhoto";
 
@@ -26,10 +27,9 @@ export async function keepReading(
   const ocrLines = await reading.catch(() => null);
   if (!ocrLines) return;
   await store.write(async (tx) => {
-    const unread = await tx.db
-      .select({ id: attachments.id, ocrText: attachments.ocrText })
-      .from(attachments)
-      .where(and(eq(attachments.filePath, filePath), isNull(attachments.ocrLines)));
+    const unread = await selectAttachments(tx.db).where(
+      and(eq(attachments.filePath, filePath), isNull(attachmentTexts.ocrLines)),
+    );
     for (const { id, ocrText } of unread)
       await fillInAttachment(tx, id, { ocrLines, ocrText: ocrText ?? textOfLines(ocrLines) });
   });

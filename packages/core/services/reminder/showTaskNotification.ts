@@ -1,4 +1,5 @@
 import { notificationId } from "@packages/domain/reminder/notificationId";
+import { occurrenceOf } from "@packages/domain/repeat/occurrences";
 import type { Translate } from "@packages/i18n/translate";
 import type { NotifierLabels } from "@packages/platform/notifier";
 
@@ -19,7 +20,7 @@ export async function showTaskNotification(
   describe: (t: Translate) => string,
 ) {
   const { t } = await store.read((db) => readTranslator(db, ports.region()));
-  const target = { taskId: task.id, occurrence: task.due?.date ?? null };
+  const target = { taskId: task.id, occurrence: task.due && occurrenceOf(task.due) };
   const at = ports.clock.now();
   await ports.notifier.setLabels(notifierLabels(t));
   return ports.notifier.schedule(notificationId(target, at), at, {

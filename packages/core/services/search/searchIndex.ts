@@ -1,53 +1,72 @@
 import { foldText } from "@packages/domain/search/foldText";
-import { eq, inArray, sql } from "drizzle-orm";
-import type { SQLiteUpdateSetSource } from "drizzle-orm/sqlite-core";
+import { eq, inArray, notInArray, sql } from "drizzle-orm";
 
-import { attachments } from "../../rows/attachment/attachmentTables";
-import { searchEntries } from "../../rows/search/searchTables";
+import { attachmentTexts, attachments } from "../../rows/attachment/attachmentTables";
+import { searchEntries, searchTexts } from "../../rows/search/searchTables";
 import { tasks } from "../../rows/task/taskTables";
 import { batches } from "../../store/batches";
-import type { Reaction, Tx } from "../../store/store";
+import type { Db, Reaction } from "../../store/store";
 
-async function saveEntries(
-  { db }: Tx,
-  entries: (typeof searchEntries.$inferInsert)[],
-  set: SQLiteUpdateSetSource<typeof searchEntries>,
-): Promise<void> {
-  for (const batch of batches(entries))
-    await db
-      .insert(searchEntries)
-      .values(batch)
-      .onConflictDoUpdate({ target: searchEntries.taskId, set });
+async function indexTasks(db: Db, taskIds: string[]): Promise<void> {
+  const partText = sql<string | null>`group_concat(${attachments.partText}, char(10))`;
+  for (const ids of batches(taskIds)) {
+    const rows = await db
+      .select({ taskId: tasks.id, title: tasks.title, notes: tasks.notes, partText })
+      .from(tasks)
+      .leftJoin(attachments, eq(attachments.taskId, tasks.id))
+      .where(inArray(tasks.id, ids))
+      .groupBy(tasks.id);
+    // No search word holds a line break, so none is found across two texts.
+    const entries = rows.map(({ taskId, ...texts }) => ({
+      taskId,
+      own: foldText(Object.values(texts).join("\n")),
+    }));
+    if (entries.length > 0)
+      await db
+        .insert(searchEntries)
+        .values(entries)
+        .onConflictDoUpdate({ target: searchEntries.taskId, set: { own: sql`excluded.own` } });
+  }
 }
 
-async function indexTaskTexts(tx: Tx, taskIds: string[]): Promise<void> {
-  const rows = await tx.db
-    .select({ taskId: tasks.id, title: tasks.title, notes: tasks.notes })
-    .from(tasks)
-    .where(inArray(tasks.id, taskIds));
-  const entries = rows.map(({ taskId, title, notes }) => ({
-    taskId,
-    own: foldText(`${title}\n${notes}`),
-  }));
-  await saveEntries(tx, entries, { own: sql`excluded.own` });
+async function indexTexts(db: Db, textsIds: string[]): Promise<void> {
+  const { id, ocrText, transcript } = attachmentTexts;
+  for (const ids of batches(textsIds)) {
+    const rows = await db
+      .select({ id, ocrText, transcript })
+      .from(attachmentTexts)
+      .where(inArray(id, ids));
+    const entries = rows.map((row) => ({
+      textsId: row.id,
+      folded: foldText(row.ocrText ?? row.transcript ?? ""),
+    }));
+    if (entries.length > 0) await db.insert(searchTexts).values(entries);
+  }
 }
 
-async function indexAttachedTexts(tx: Tx, taskIds: string[]): Promise<void> {
-  // No search word holds a line break, so none is found across two texts.
-  const text = sql<
-    string | null
-  >`group_concat(coalesce(${attachments.ocrText}, ${attachments.transcript}), char(10))`;
-  const rows = await tx.db
-    .select({ taskId: tasks.id, text })
-    .from(tasks)
-    .leftJoin(attachments, eq(attachments.taskId, tasks.id))
-    .where(inArray(tasks.id, taskIds))
-    .groupBy(tasks.id);
-  const entries = rows.map(({ taskId, text }) => ({ taskId, attached: foldText(text ?? "") }));
-  await saveEntries(tx, entries, { attached: sql`excluded.attached` });
-}
-
-export const updateSearchIndex: Reaction = async (tx) => {
-  for (const ids of batches([...tx.changed.taskTexts])) await indexTaskTexts(tx, ids);
-  for (const ids of batches([...tx.changed.attachedTexts])) await indexAttachedTexts(tx, ids);
+export const updateSearchIndex: Reaction = async ({ db, changed }) => {
+  await indexTasks(db, [...changed.taskTexts]);
+  await indexTexts(db, [...changed.addedTexts]);
 };
+
+/** Indexes whatever has no entry. It follows each migration, since SQL can't fold text. */
+export async function fillSearchIndex(db: Db): Promise<void> {
+  const newTasks = await db
+    .select({ id: tasks.id })
+    .from(tasks)
+    .where(notInArray(tasks.id, db.select({ id: searchEntries.taskId }).from(searchEntries)));
+  const newTexts = await db
+    .select({ id: attachmentTexts.id })
+    .from(attachmentTexts)
+    .where(
+      notInArray(attachmentTexts.id, db.select({ id: searchTexts.textsId }).from(searchTexts)),
+    );
+  await indexTasks(
+    db,
+    newTasks.map((row) => row.id),
+  );
+  await indexTexts(
+    db,
+    newTexts.map((row) => row.id),
+  );
+}

@@ -1,5 +1,6 @@
-import { type Synced, syncedAs } from "@packages/domain/sync/mergeValues";
+import { syncedAs } from "@packages/domain/sync/mergeValues";
 import { asReopened, hasHadNoTick, repeatCode } from "@packages/domain/sync/repeatCode";
+import type { Synced } from "@packages/domain/sync/syncedSchema";
 import type { SyncMark } from "@packages/domain/sync/syncMark";
 import { fieldsOf, readValues } from "@packages/domain/sync/syncValues";
 import {

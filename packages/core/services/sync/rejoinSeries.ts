@@ -66,7 +66,7 @@ async function rejoin(rejoining: Rejoining, item: MarkedItem): Promise<void> {
   const { tx, run, itemOf, result } = rejoining;
   const { taskId } = item.mark;
   const isToDo = result.arrivals.delete(item);
-  const series = await readSeries(tx.db, taskId);
+  const series = await readSeries(tx.db, seriesOf(taskId));
   const living = series.filter(({ status }) => status !== "deleted");
   const stepsFrom = ({ id }: { id: string }) => stepsBetween(id, taskId);
 

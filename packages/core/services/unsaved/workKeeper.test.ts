@@ -13,7 +13,7 @@ import { createWorkKeeper } from "./workKeeper";
 const FIELD = { kind: "todayField", subject: INBOX_ID };
 
 const allKept = (app) => app.read((db) => db.select().from(unsavedWork).orderBy(unsavedWork.kind));
-const contents = async (app) => (await allKept(app)).map(({ content }) => content);
+const contents = async (app) => (await allKept(app)).map(({ content }) => JSON.parse(content));
 
 async function openField(app, slot = FIELD) {
   const [resume, onFailure] = [vi.fn(), vi.fn()];

@@ -1,7 +1,7 @@
 import type { Unsubscribe } from "@packages/platform/subscription";
 
 import { type WorkSlot, findWork, forgetWork, keepWork } from "../../rows/unsaved/unsavedRows";
-import type { Work, WorkKind } from "../../rows/unsaved/unsavedTables";
+import type { Work, WorkKind } from "../../rows/unsaved/workSchema";
 import type { Core } from "../core";
 
 const TYPING_PAUSE_MS = 500;

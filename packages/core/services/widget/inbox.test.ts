@@ -105,7 +105,9 @@ it("leaves a task that has come to ask for proof open for a widget, but not for 
   await widgets.tick(row);
   await app.runner.settle();
   expect(app.ports.notifier.fired.at(-1).body).toMatchObject({ needsProof: true });
-  expect(widgets.face().rows[0].proofLink).toBe(`shuttertick://proof/${id}?occurrence=2027-01-07`);
+  expect(widgets.face().rows[0].proofLink).toBe(
+    `shuttertick://proof/${id}?occurrence=2027-01-07T10:00`,
+  );
 
   await widgets.tick(row, "watch");
   await app.runner.settle();

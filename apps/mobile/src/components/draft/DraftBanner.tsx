@@ -1,4 +1,4 @@
-import { findNewestDraft } from "@packages/core/rows/draft/keptDrafts";
+import { findNewestDraft, findNewestDraftTitle } from "@packages/core/rows/draft/keptDrafts";
 import { shorten } from "@packages/domain/text/shorten";
 import PencilLine from "lucide-react-native/icons/pencil-line";
 
@@ -14,7 +14,7 @@ import { sourceOfDraft } from "./sourceOfDraft";
 export function DraftBanner() {
   const { ports, store } = useCore();
   const { t } = useTranslator();
-  const draft = useLiveQuery(findNewestDraft);
+  const draft = useLiveQuery(findNewestDraftTitle);
   if (!draft) return null;
 
   async function resume() {

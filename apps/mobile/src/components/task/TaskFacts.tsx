@@ -61,7 +61,7 @@ export function TaskFacts(props: Props) {
         </Text>
       ) : null}
       {isOpen && task.nags && <Sign icon={BellRing} label={t("task.nags")} />}
-      {task.repeatRule && <Sign icon={Repeat} label={t("task.repeats")} />}
+      {task.repeats && <Sign icon={Repeat} label={t("task.repeats")} />}
       {isOpen && task.requireProof && <Sign icon={Camera} label={t("task.needsProof")} />}
     </View>
   );

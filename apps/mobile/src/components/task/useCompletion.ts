@@ -1,6 +1,7 @@
 import { type Tick, undoTick } from "@packages/core/commands/proof/proofCommands";
 import { completeTask, reopenTask } from "@packages/core/commands/task/completeTask";
 import { readNextDue } from "@packages/core/queries/repeat/successorQueries";
+import type { TaskSummary } from "@packages/core/queries/task/taskSummary";
 import type { Task } from "@packages/core/rows/task/taskTables";
 import { currentMoment } from "@packages/core/store/store";
 
@@ -34,8 +35,8 @@ export function useCompletion() {
     id,
     title,
     requireProof,
-    repeatRule,
-  }: Pick<Task, "id" | "title" | "requireProof" | "repeatRule">) {
+    repeats,
+  }: Pick<TaskSummary, "id" | "title" | "requireProof" | "repeats">) {
     if (requireProof) {
       openScreen("Proof", { taskId: id });
       return false;
@@ -45,7 +46,7 @@ export function useCompletion() {
       offerUndo(
         title,
         { taskId: id },
-        repeatRule && (await store.read((db) => readNextDue(db, id))),
+        repeats ? await store.read((db) => readNextDue(db, id)) : null,
       );
     });
   }

@@ -15,18 +15,15 @@ export function SplitDraftButton({ state }: { state: DraftState }) {
   const [isWanted, setIsWanted] = useState(false);
   const { status, photo } = state.reading;
   const { ocrText, ocrLines } = state.photoText;
-  const { listId, notes, reminders } = state.draft;
+  const { draft } = state;
   const awaitsLines = state.isTextEdited && status === "reading";
 
   // A quick tap comes before the photo is stored, or before the lines that an edit belongs to.
   useEffect(() => {
     if (!isWanted || !photo || awaitsLines) return;
     setIsWanted(false);
-    openScreen("Split", {
-      photo: { ...photo, ocrText, ocrLines },
-      base: { listId, notes, reminders },
-    });
-  }, [isWanted, photo, awaitsLines, ocrText, ocrLines, listId, notes, reminders]);
+    openScreen("Split", { photo: { ...photo, ocrText, ocrLines }, base: draft });
+  }, [isWanted, photo, awaitsLines, ocrText, ocrLines, draft]);
 
   if (status === "noPhoto" || status === "notStored") return null;
   return (

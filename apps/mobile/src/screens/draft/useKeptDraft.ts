@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 
-import type { KeptDraft } from "@packages/core/rows/draft/draftTables";
+import type { KeptDraft } from "@packages/core/rows/draft/keptDraftSchema";
 import { forgetDraft, keepDraft } from "@packages/core/rows/draft/keptDrafts";
 
 import { useCore } from "../../hooks/useCore";

@@ -1,4 +1,4 @@
-import type { Task } from "@packages/core/rows/task/taskTables";
+import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
 import Camera from "lucide-react-native/icons/camera";
 import Check from "lucide-react-native/icons/check";
 import Clock from "lucide-react-native/icons/clock";
@@ -12,7 +12,7 @@ import { useCompletion } from "../../components/task/useCompletion";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openSheet } from "../../state/sheets";
 
-export function FocusActions({ task, onSkip }: { task: Task; onSkip(): void }) {
+export function FocusActions({ task, onSkip }: { task: TaskDetail; onSkip(): void }) {
   const { t } = useTranslator();
   const { complete } = useCompletion();
   return (

@@ -1,4 +1,4 @@
-import type { Task } from "@packages/core/rows/task/taskTables";
+import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
 import Check from "lucide-react-native/icons/check";
 import Clock from "lucide-react-native/icons/clock";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
@@ -11,7 +11,7 @@ import { useTranslator } from "../../hooks/useTranslator";
 import { openSheet } from "../../state/sheets";
 import { useTaskActions } from "./useTaskActions";
 
-export function TaskActions({ task, onFinished }: { task: Task; onFinished(): void }) {
+export function TaskActions({ task, onFinished }: { task: TaskDetail; onFinished(): void }) {
   const { t } = useTranslator();
   const { finish, reopen, restore } = useTaskActions(task, onFinished);
 

@@ -1,11 +1,11 @@
 import { restoreTask } from "@packages/core/commands/task/deleteTasks";
-import type { Task } from "@packages/core/rows/task/taskTables";
+import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
 
 import { useCompletion } from "../../components/task/useCompletion";
 import { useCore } from "../../hooks/useCore";
 import { attempt } from "../../state/failures";
 
-export function useTaskActions(task: Task, onFinished: () => void) {
+export function useTaskActions(task: TaskDetail, onFinished: () => void) {
   const { store } = useCore();
   const { complete, reopen } = useCompletion();
   const finish = async () => {

@@ -1,0 +1,37 @@
+// Written by `npm run db:generate`.
+
+export type TableName =
+  | "attachment_texts"
+  | "attachments"
+  | "drafts"
+  | "lists"
+  | "places"
+  | "purchases"
+  | "recordings"
+  | "reminders"
+  | "search_entries"
+  | "search_texts"
+  | "settings"
+  | "settled_actions"
+  | "share_changes"
+  | "share_ticks"
+  | "shares"
+  | "snoozes"
+  | "sync_links"
+  | "sync_states"
+  | "task_events"
+  | "tasks"
+  | "templates"
+  | "transcriptions"
+  | "unsaved_work"
+  | "watched_regions";
+
+/** The tables with a foreign key to `tasks`. */
+export type TaskTableName =
+  | "attachments"
+  | "places"
+  | "reminders"
+  | "search_entries"
+  | "share_ticks"
+  | "snoozes"
+  | "task_events";

@@ -1,0 +1,15 @@
+import { z } from "zod";
+
+import { recognizedLineSchema } from "../attachment/recognizedLine";
+import { dueSchema } from "../due/dueSchema";
+
+const valuesSchema = z.object({ title: z.string(), due: dueSchema.nullable() });
+
+export const blockSchema = z.object({
+  id: z.int(),
+  lines: z.array(recognizedLineSchema.partial({ box: true })),
+  isSelected: z.boolean(),
+  suggested: valuesSchema,
+  /** The person's, which lie over what the block's text suggests. */
+  edits: valuesSchema.partial(),
+});
