@@ -155,6 +155,7 @@ test("place: it waits for the permission, then notifies on arrival and not befor
   await app.row("Hand in keys").click();
   await app.button(/^Place/).click();
   await app.button("Use where I am now").click();
+  await app.button("Agree").click();
   await expect(app.sheet).toContainText("may not see your position");
   await app.field("Name of the place").fill("Office");
   await app.field("Coordinates or a map link").fill("52,565");
@@ -218,6 +219,7 @@ test("refund: a colour, a place and a template stay, and can be removed but not 
   await app.row("Mow").click();
   await app.button(/^Place/).click();
   await app.button("Use where I am now").click();
+  await app.button("Agree").click();
   await app.field("Name of the place").fill("Home");
   await app.button("Save place").click();
 

@@ -9,6 +9,12 @@ test("settings: permissions, storage, About, and an appearance and language that
   await expect(app.button("Microphone Not allowed")).toBeVisible();
   await app.button("Calendars Not asked yet").click();
   await expect(app.button("Calendars Allowed")).toBeVisible();
+  for (const answer of ["Not now", "Agree"]) {
+    await app.button("Location, always Not asked yet").click();
+    await expect(app.sheet).toContainText("even when the app is closed or not in use");
+    await app.button(answer).click();
+  }
+  await expect(app.button("Location, always Allowed")).toBeVisible();
 
   await app.button(/^Storage used/).click();
   await expect(app.sheet).toContainText(/Photos and voice memos0\sMBTasks and lists0\.\d\sMB/);
@@ -25,6 +31,11 @@ test("settings: permissions, storage, About, and an appearance and language that
     "What stays on this phone",
     "What leaves it, if you choose",
   ]);
+  await app.page.evaluate(() => {
+    window.open = (url) => sessionStorage.setItem("opened", url);
+  });
+  await app.screen.getByRole("link", { name: "Privacy policy" }).click();
+  expect(await app.page.evaluate(() => sessionStorage.opened)).toMatch(/^https:.*\/privacy$/);
   await app.button("Back").click();
 
   await app.button("Appearance Automatic").click();

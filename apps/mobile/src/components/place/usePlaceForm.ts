@@ -15,6 +15,7 @@ import { closeSheet } from "../../state/sheets";
 import { showUndo } from "../../state/toast";
 import { confirm } from "../common/confirm";
 import { usePro } from "../pro/usePro";
+import { agreesToLocationUse } from "./locationDisclosure";
 import { useActivation } from "./useActivation";
 
 // Worse than this, as with "approximate location", a position would put the region somewhere else.
@@ -53,6 +54,7 @@ export function usePlaceForm(taskId: string, saved?: Place) {
   async function locate() {
     wantsPosition.current = true;
     setNotLocated(undefined);
+    if (!(await agreesToLocationUse(core.ports.permissions))) return;
     const here = await locatePhone(core);
     if (!wantsPosition.current) return;
     if (typeof here === "string") setNotLocated(here);

@@ -15,7 +15,7 @@ export function useNotificationPermission(): void {
   const hasAsked = useRef(false);
 
   useEffect(() => {
-    // Android says "denied" before it has ever asked, so that is no reason to hold back.
+    // Android says "denied" after a question that was only dismissed, and would still ask.
     if (!isNeeded || !state || state === "granted" || hasAsked.current) return;
     hasAsked.current = true;
     attempt(async () => {

@@ -9,6 +9,8 @@ import Mic from "lucide-react-native/icons/mic";
 import Speech from "lucide-react-native/icons/speech";
 
 import { Row } from "../../components/common/Row";
+import { agreesToLocationUse } from "../../components/place/locationDisclosure";
+import { useCore } from "../../hooks/useCore";
 import { usePermission } from "../../hooks/usePermission";
 import { useTranslator } from "../../hooks/useTranslator";
 import { attempt } from "../../state/failures";
@@ -25,9 +27,13 @@ const ICONS: Record<PermissionKind, LucideIcon> = {
 
 function PermissionRow({ kind }: { kind: PermissionKind }) {
   const { t } = useTranslator();
+  const { permissions } = useCore().ports;
   const { state, request, openSettings } = usePermission(kind);
+  async function ask() {
+    if (kind !== "location" || (await agreesToLocationUse(permissions))) await request();
+  }
   // The system's settings list a permission only once it has been asked for.
-  const change = state === "unasked" ? () => attempt(request) : openSettings;
+  const change = state === "unasked" ? () => attempt(ask) : openSettings;
   return (
     <Row
       icon={ICONS[kind]}
