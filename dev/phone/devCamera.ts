@@ -28,14 +28,17 @@ async function filmSamples(first: SamplePhoto): Promise<MediaStream> {
   return stream;
 }
 
-/** In a browser expo-camera says "ready" before the first frame, and a picture taken then throws. */
-function shootAfterFirstFrame(): void {
+/** In a browser expo-camera says "ready" before its video plays. A picture then fails, or is black. */
+function shootOncePlaying(): void {
   const { takePictureAsync } = CameraView.prototype;
+  let playing: Promise<unknown>;
   Object.assign(CameraView.prototype, {
-    async takePictureAsync(...options: Parameters<typeof takePictureAsync>) {
+    componentDidMount() {
       const video = document.querySelector("video");
-      if (video && video.readyState < video.HAVE_ENOUGH_DATA)
-        await new Promise((done) => video.addEventListener("canplaythrough", done, { once: true }));
+      playing = new Promise((done) => video?.addEventListener("playing", done));
+    },
+    async takePictureAsync(...options: Parameters<typeof takePictureAsync>) {
+      await playing;
       return takePictureAsync.apply(this, options);
     },
   });
@@ -43,7 +46,7 @@ function shootAfterFirstFrame(): void {
 
 /** Makes the browser's camera act like a phone's back camera: sharp enough to read, and not mirrored. */
 export function installDevCamera(): void {
-  shootAfterFirstFrame();
+  shootOncePlaying();
   const { mediaDevices } = navigator;
   const openDevice = mediaDevices.getUserMedia.bind(mediaDevices);
 
