@@ -3,7 +3,7 @@ import type { Region } from "@packages/domain/time/region";
 import { type DateFormats, createDateFormats } from "./dateFormats";
 import { LANGUAGES, type Language, type Translate, i18n } from "./translate";
 
-/** All it takes to put something into the user's words, on a screen or outside the app. */
+/** The user's language and formats, for texts on a screen or outside the app. */
 export type Translator = { language: Language; region: Region; t: Translate; formats: DateFormats };
 
 export function createTranslator(region: Region, choice: Language | "system"): Translator {

@@ -2,7 +2,10 @@ import type { Position } from "@packages/domain/place/placeSchema";
 
 export type Geofence = Position & { id: string; radiusM: number };
 
-/** Where the phone is, not that it moved: the system also reports on registering, and repeats itself. */
+/**
+ * Says where the phone is, which need not be a change: the system also reports on registering, and
+ * repeats itself.
+ */
 export type GeofenceReport = { id: string; isInside: boolean };
 
 /** Reports reach the app through its background task, which hands them to `hearGeofence`. */

@@ -1,9 +1,6 @@
 const ignore = () => {};
 
-/**
- * One connection sees its own uncommitted rows, so reads take turns with transactions:
- * side by side with each other, and never during a write.
- */
+/** Runs work in the order of the calls: `shared` work side by side, and `exclusive` work alone. */
 export function createReadWriteLock() {
   let lastExclusive = Promise.resolve();
   let everything = Promise.resolve();

@@ -3,5 +3,5 @@ import type { Ports } from "@packages/platform/ports";
 import type { MediaHolds } from "../store/mediaHolds";
 import type { Store } from "../store/store";
 
-/** What work outside a single transaction is handed. */
+/** What a service is handed: the ports, the database and the holds on media files. */
 export type Core = { ports: Ports; store: Store; media: MediaHolds };

@@ -1,6 +1,6 @@
 import type { Box, RecognizedLine } from "./recognizedLine";
 
-/** A line that the person added has no place on the photo. */
+/** A line that the person added has no box on the photo. */
 export type TextLine = { text: string; box?: Box };
 
 const ALIKE = 0.5;
@@ -13,7 +13,10 @@ function likeness(a: Set<string>, b: Set<string>): number {
   return (2 * shared) / (a.size + b.size);
 }
 
-/** The lines of a recognised text as the person edited it, each in the place of the line that it was. */
+/**
+ * The lines of a recognised text as the person edited it, each with the box of the line that it
+ * was.
+ */
 export function correctedLines(recognized: RecognizedLine[], edited: string): TextLine[] {
   const texts = edited
     .split("\n")
@@ -27,7 +30,8 @@ export function correctedLines(recognized: RecognizedLine[], edited: string): Te
     const scores = [...free.values()].map((others) => likeness(others, pairs));
     return [...free.keys()][scores.indexOf(Math.max(ALIKE, ...scores))];
   }
-  // Untouched lines choose first, then corrected ones. One typed anew gets the next place, if free.
+  // Unchanged lines are matched first, then corrected ones. A new line gets the next box, if that
+  // is free.
   const untouched = texts.map((text) => take([...free.keys()].find((line) => line.text === text)));
   const originals = texts.map((text, index) => untouched[index] ?? take(mostLike(text)));
   let next = 0;

@@ -52,7 +52,10 @@ export function extendMark(mark: Mark, to: Point): Mark {
     : mark;
 }
 
-/** A tap with the pen is a dot. With a shape it is a slip, and so is a mark wholly beside the photo. */
+/**
+ * A tap with the pen makes a dot. A tap with a shape tool is ignored, as is a mark wholly outside
+ * the photo.
+ */
 export function isSlip(mark: Mark, { width, height }: Size): boolean {
   const points = mark.kind === "stroke" ? mark.points : [mark.from, mark.to];
   const liesAlong = (axis: 0 | 1, edge: number) => points.every((point) => point[axis] === edge);

@@ -42,7 +42,7 @@ const halfway = (a: number, b: number) => Math.round((a + b) * 10) / 20;
 function smoothPath(points: Point[]): string {
   const pieces = points.map(([x, y], index) => {
     const next = points[index + 1];
-    // The last hair's breadth makes a single point show as a dot on every platform.
+    // "h0.01" gives a single point a length, without which some platforms don't draw its dot.
     return next ? `Q${x},${y} ${halfway(x, next[0])},${halfway(y, next[1])}` : `L${x},${y}h0.01`;
   });
   return `M${points[0]}${pieces.join("")}`;

@@ -37,7 +37,7 @@ export function foldText(text: string): string {
       .replace(APOSTROPHES, "'")
       .normalize("NFKD")
       .replace(OPTIONAL_MARKS, "")
-      // The way through upper case joins ß with ss, and ı with i.
+      // Going through upper case turns ß into ss, and ı into i.
       .toLowerCase()
       .toUpperCase()
       .toLowerCase()

@@ -3,7 +3,7 @@ import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
 import { defineTask } from "expo-task-manager";
 
 const TASK = "refresh";
-// The least that Android allows. Both systems take it as a wish.
+// The shortest interval that Android allows. Both systems may run the task less often.
 const EVERY_MINUTES = 15;
 
 /** The app's one periodic task: it runs every reconciler. */

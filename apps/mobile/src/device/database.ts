@@ -7,7 +7,8 @@ import { reusingStatements } from "./reusingStatements";
 export type OpenSqlite = { sqlite: SQLiteDatabase; close(): Promise<void> };
 
 async function openOnDisk(name: string, folder?: string): Promise<OpenSqlite> {
-  // Otherwise two openings share a connection, and Android frees it when either is collected.
+  // Without this option two openings share a connection, and Android frees it when either is
+  // collected.
   const sqlite = await openDatabaseAsync(name, { useNewConnection: true }, folder);
   return { sqlite, close: () => sqlite.closeAsync() };
 }

@@ -31,7 +31,7 @@ async function setUp(): Promise<void> {
 // It asks instead of listening, because an event doesn't say which sound it is about.
 async function follow({ signal, onProgress }: Playback): Promise<PlaybackEnd> {
   let hasStarted = false;
-  // Android holds timers back once the app is left, which is one of the reasons to stop.
+  // Android pauses timers once the app is left, so the signal to stop must end the wait too.
   let wake = () => {};
   signal.addEventListener("abort", () => wake());
   while (!signal.aborted) {

@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 
 import { Keyboard, Platform } from "react-native";
 
-// The moment at which the screens make room, so that everything moves in one step.
+// The screens resize on these same keyboard events, so everything moves in one step.
 const WHEN = Platform.OS === "ios" ? "Will" : "Did";
 
 export function useIsTyping(): boolean {

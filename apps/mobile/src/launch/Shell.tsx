@@ -25,7 +25,7 @@ export function Shell() {
       {/* Screens, sheets and the toast all make room for the keyboard here, once. */}
       <KeyboardAvoidingView behavior="padding" className="flex-1">
         <View className="flex-1 overflow-hidden web:overflow-clip">
-          {/* Left collapsable, it would exist only while hidden, and each sheet would re-attach every screen. */}
+          {/* A collapsable view gets a native view only while hidden, so each sheet would re-attach all screens. */}
           <View collapsable={false} className="flex-1" aria-hidden={hasOpenSheet}>
             <Navigation onReady={setCanNavigate} />
           </View>

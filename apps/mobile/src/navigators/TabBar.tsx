@@ -22,7 +22,7 @@ type TabProps = Pick<BottomTabBarProps, "navigation"> & {
   isCurrent: boolean;
 };
 
-// The navigator draws its bar twice for each change of tab.
+// Memoised, because the navigator draws its bar twice for each change of tab.
 const TabButton = memo(function TabButton({ name, isCurrent, navigation }: TabProps) {
   const { t } = useTranslator();
   const tone = isCurrent ? "accent" : "muted";

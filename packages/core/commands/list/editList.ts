@@ -12,7 +12,7 @@ export async function editList(tx: Tx, listId: string, edit: Partial<ListDraft>)
   const list = await requireList(tx.db, listId);
   const { name, colorHex } = listDraftSchema.parse({ ...list, ...edit });
   if (list.isInbox && name !== list.name) throw refusal("lists.inboxStays");
-  // A colour that the list already has outlasts a refund.
+  // After a refund, a list may keep the custom colour that it has.
   if (colorHex !== list.colorHex && !isPresetColor(colorHex)) await requirePro(tx.db, "customise");
   await tx.db.update(lists).set({ name, colorHex }).where(eq(lists.id, listId));
   if (name !== list.name) tx.changed.lists.add(listId);

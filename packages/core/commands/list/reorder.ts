@@ -36,7 +36,7 @@ export async function reorderTask(tx: Tx, taskId: string, position: number): Pro
   const neighbour = others.at(-1);
   if (!neighbour) return;
 
-  // Lifting those above by two opens a gap even between equal indexes.
+  // Two tasks can share a `sortIndex`, so those above move up by two to be sure of a gap.
   await updateTasks(tx, others.slice(0, position), {
     sortIndex: sql`${tasks.sortIndex} - 2`,
     ...UNEDITED,

@@ -5,7 +5,7 @@ import { recordings } from "../../rows/memo/memoTables";
 import type { Tx } from "../../store/store";
 import { addAttachment } from "../attachment/attachmentCommands";
 
-/** Leaves the file to the task that has it by now, or else to the sweep. */
+/** Forgets only the row. The sweep deletes the file, unless a task has it by then. */
 export async function forgetRecording({ db }: Tx, filePath: string): Promise<void> {
   await db.delete(recordings).where(eq(recordings.filePath, filePath));
 }

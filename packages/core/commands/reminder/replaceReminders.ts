@@ -6,7 +6,7 @@ import { insertReminders, readReminders } from "../../rows/reminder/reminderRows
 import { reminders } from "../../rows/reminder/reminderTables";
 import type { Db, Tx } from "../../store/store";
 
-/** Without Pro, a custom value that is `held` may stay or go, but no other may come. */
+/** Adding a custom value needs Pro. Keeping or removing one that is already `held` does not. */
 export async function requireProForCustom(db: Db, wanted: ReminderSet[], held: ReminderSet) {
   if (wanted.some((set) => addsCustomValue(set, held))) await requirePro(db, "customise");
 }

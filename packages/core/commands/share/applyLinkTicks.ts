@@ -27,7 +27,8 @@ export async function applyLinkTicks(tx: Tx, share: Share, items: Item[]): Promi
     const known = new Set(knownTicks.get(taskId));
     const shown = new Set(ticks);
     const fresh = [...shown].filter((id) => !known.has(id) && !outbox.retract.has(id));
-    // A deleted task can't be reopened, so it learns of a take-back once it is restored.
+    // A deleted task can't be reopened, so it keeps its ticks, and is compared again once it is
+    // restored.
     const takenBack =
       statuses.get(taskId) === "deleted"
         ? []
@@ -38,8 +39,8 @@ export async function applyLinkTicks(tx: Tx, share: Share, items: Item[]): Promi
     else if (known.size > 0 && takenBack.length === known.size) unticked.add(taskId);
   }
 
-  // Last, since reopening erases an untouched successor, and this view may hold a tick on that.
-  // A series is taken back from its end.
+  // Reopening comes after all completing, because it erases an untouched successor, which may have
+  // a new tick among these items. Newest first, so that a series is undone from its end.
   for (const { id, listId } of newestFirst)
     if (unticked.has(id) && listId === share.listId) await reopenTask(tx, id, "link");
 }

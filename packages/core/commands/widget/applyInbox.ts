@@ -27,7 +27,7 @@ export async function readRecentlySettled(db: Db): Promise<string[]> {
   return rows.map(({ id }) => id);
 }
 
-/** Records the ids, and gives those that were recorded before. */
+/** Records these actions as applied, and returns the ids of those that already were. */
 async function settle({ db, now }: Tx, allIds: string[]): Promise<Set<string>> {
   const known = new Set<string>();
   const seenAt = now.instant;
@@ -43,7 +43,10 @@ async function settle({ db, now }: Tx, allIds: string[]): Promise<Set<string>> {
   return known;
 }
 
-/** Gives the task back if it came to ask for proof after the widget was drawn. */
+/**
+ * Completes the task, or returns it still open if it has been set to ask for proof since the widget
+ * was drawn.
+ */
 async function tick(tx: Tx, { taskId, occurrence, source, at }: TickAction): Promise<Task[]> {
   const task = await findOpenInstance(tx.db, taskId, occurrence);
   if (task?.requireProof && source === "widget") return [task];

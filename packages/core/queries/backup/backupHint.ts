@@ -30,7 +30,8 @@ async function readInstalledAt(db: Db): Promise<Instant> {
 /** There is much to lose, and 30 days have passed without a backup or a "not now". */
 export async function isBackupDue(db: Db, now: Instant): Promise<boolean> {
   const safeAt = (await readSetting(db, lastBackupSetting)) ?? (await readInstalledAt(db));
-  // Asked first, so that on most days Today's hint doesn't read, and so doesn't watch, the tasks.
+  // Checked before the tasks are counted, so that on most days this query doesn't run again
+  // whenever a task changes.
   if (now - Math.max(safeAt, await readSetting(db, hintDismissedSetting)) < QUIET_MS) return false;
   return (
     (await holdsAtLeast(db, tasks, MANY_TASKS)) || holdsAtLeast(db, attachments, MANY_ATTACHMENTS)

@@ -21,7 +21,7 @@ export const ORDER_BY = {
 export type CountedList = List & { openCount: number; overdueCount: number; linkCount: number };
 
 export function readCountedLists(db: Db, today: WallDate): Promise<CountedList[]> {
-  // Counted list by list, each count would walk the overdue tasks of all lists.
+  // One grouped count. A count for each list would walk the overdue tasks of all lists each time.
   const overdue = db
     .select({ listId: tasks.listId, total: count().as("total") })
     .from(tasks)

@@ -17,6 +17,6 @@ export async function readRecentlyDeleted(db: Db, limit: number) {
   return { tasks: newest, count };
 }
 
-/** Whole days, the one that has begun included. */
+/** Rounded up, and never less than 1. */
 export const daysUntilErased = (deletedAt: Instant, now: Instant): number =>
   Math.max(1, DAYS_IN_RECENTLY_DELETED - Math.trunc(Math.max(0, now - deletedAt) / DAY_MS));

@@ -1,4 +1,4 @@
-/** Hears how much is done, from 0 to 1. The work waits for it, and stops when it throws. */
+/** Called with how much is done, from 0 to 1. The work waits for it, and stops when it throws. */
 export type OnProgress = (fraction: number) => void | Promise<void>;
 
 export const totalSize = (files: { size: number }[]): number =>

@@ -75,7 +75,7 @@ export async function readArchive(file: FileReader, onProgress?: OnProgress) {
     walkMedia: (visit: (entry: ZipEntry) => Promise<void>) =>
       walkZip(file, async (entry) => {
         const path = listed.get(fingerprint(entry));
-        // Once each, however often a zip repeats it.
+        // Struck off the list, so that an entry which the zip repeats is visited once.
         listed.delete(fingerprint(entry));
         if (path && path !== DATABASE_PATH) await visit({ ...entry, path });
       }),

@@ -28,7 +28,7 @@ export const RESTORE_STEPS: RestoreStep[] = [
   keepCurrentRows(recordings),
   keepCurrentRows(drafts),
   keepCurrentRows(unsavedWork),
-  // Where a phone once was must not fire a place reminder now.
+  // The backup's record of where the phone was is out of date, and could fire a place reminder.
   async ({ db }) => db.delete(watchedGeofences),
   async (backup, phone) => restoreShares(backup, await readShares(phone)),
   restoreSync,

@@ -4,7 +4,7 @@ import { v4 as newId } from "uuid";
 import { refusal } from "../../lib/refusal";
 
 const ROOT = "backup";
-// Zip headers, the database's journal, and something left for the phone to live on.
+// Room for zip headers and the database's journal, and to keep the phone from filling up.
 const SPARE_BYTES = 20_000_000;
 
 const inUse = new WeakMap<Files, Set<string>>();

@@ -64,7 +64,8 @@ export function createMemoReconciler(core: Core): Reconciler {
     ) {
       await store.write((tx) => oweTranscript(tx, filePath));
     } else if (!media.isHeld(filePath)) {
-      // Why there is no transcript is explained until the next launch. The offer to try again stays.
+      // The row only tells the screen why there is no transcript, so it goes at the next launch.
+      // The person can still try again.
       await store.write((tx) => dropTranscription(tx, filePath));
     }
   }

@@ -30,7 +30,10 @@ async function keepOnly({ db }: Tx, geofences: TaskGeofence[]): Promise<void> {
     await db.insert(watchedGeofences).values(geofences).onConflictDoNothing();
 }
 
-/** Android may give no first report for a far geofence, and the arrival would then be taken for it. */
+/**
+ * Records the phone as outside the far geofences. Android may give no first report for one, and the
+ * arrival would then pass for that report and not remind.
+ */
 async function noteFarGeofences(core: Core, geofences: TaskGeofence[]): Promise<void> {
   const here = await locatePhone(core);
   if (typeof here === "string") return;

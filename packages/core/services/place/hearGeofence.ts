@@ -15,7 +15,10 @@ async function findAwaited(db: Db, taskId: string, isInside: boolean) {
   return isAwaited ? { task, place } : undefined;
 }
 
-/** Only a change of side is a crossing, so a geofence's first report and a repeated one are not. */
+/**
+ * Reminds only when the phone goes from outside to inside or back: never on a first or a repeated
+ * report.
+ */
 export async function hearGeofence(core: Core, { id, isInside }: GeofenceReport): Promise<void> {
   let awaited: Awaited<ReturnType<typeof findAwaited>>;
   const recording = core.store.write(async ({ db }) => {

@@ -36,10 +36,14 @@ export const restorePro = ({ ports, store }: Core) =>
     return "purchased";
   });
 
-/** Brings the Purchase record in line with the store. No answer changes nothing. */
+/**
+ * Brings the stored purchase in line with the app store. If the store doesn't answer, nothing
+ * changes.
+ */
 export const verifyPro = ({ ports, store }: Core) =>
   withTimeout(ports.clock, ANSWER_TIMEOUT_MS, async () => {
-    // Read first: a "no" that was on its way while Pro was bought is then no change.
+    // Read before asking the store. If Pro is bought meanwhile, the store's outdated "not owned"
+    // equals this value, and is ignored.
     const hadPro = await store.read(hasPro);
     const isOwned = await ports.billing.isUnlocked();
     if (isOwned === "unavailable" || isOwned === hadPro) return;

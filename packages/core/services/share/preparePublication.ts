@@ -60,7 +60,8 @@ export async function preparePublication(
   const outbox = await readOutbox(tx.db, share.id);
   const ofShare = eq(shareChanges.shareId, share.id);
 
-  // With a lower seq on the server, an earlier PUT may yet arrive, and has to be outbid.
+  // While the server shows a lower `seq`, an earlier PUT may still arrive, so a newer one must be
+  // sent to supersede it.
   if (
     view?.seq === share.seq &&
     outbox.retract.size === 0 &&

@@ -39,8 +39,9 @@ async function receive(tx: Tx, shareId: string, answer: Answer): Promise<void> {
   const { items, removed = [] } = answer.view;
   if (seq === share.confirmedSeq) return applyLinkTicks(tx, share, items);
 
-  // A removed item never got the owner's last tick, and only the outbox tells that from a
-  // take-back. So removed items count once, before the outbox is emptied.
+  // An item that left the list never got the owner's last tick, so it looks as if a recipient had
+  // taken that tick back. Only the outbox shows otherwise, so removed items are applied once,
+  // before it is emptied.
   await applyLinkTicks(tx, share, [...items, ...removed]);
   await update({ confirmedSeq: seq });
   if (seq === share.seq)

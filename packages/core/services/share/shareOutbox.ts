@@ -10,7 +10,10 @@ import type { Tx } from "../../store/store";
 
 const DONE_SHOWN_MS = 7 * DAY_MS;
 
-/** The plus keeps SQLite on the index of completion times, and off the list's whole archive. */
+/**
+ * A "+" before a column stops SQLite from using its index. The list's index would walk every task
+ * ever done in it.
+ */
 export const recentlyDoneIn = ({ now }: Tx, { listId }: Share) =>
   and(
     sql`+${tasks.listId} = ${listId}`,
@@ -18,7 +21,7 @@ export const recentlyDoneIn = ({ now }: Tx, { listId }: Share) =>
     gte(tasks.completedAt, now.instant - DONE_SHOWN_MS),
   );
 
-/** A done task with no tick gets one of the owner's. One that a recipient ticked needs none. */
+/** Makes a tick in the owner's name for each done task that has none, and returns their ids. */
 async function tickCompleted(tx: Tx, share: Share): Promise<string[]> {
   const ticksOfTask = tx.db
     .select()

@@ -9,7 +9,7 @@ import { createLinkWatcher } from "./linkWatcher";
 import { type Answer, createShareClient } from "./shareClient";
 import { exchange } from "./shareExchange";
 
-/** One link's dealings with the server since launch. */
+/** The state of one link's requests since launch. */
 type Line = {
   requests: AbortController;
   isWatching: boolean;
@@ -63,7 +63,8 @@ export function createShareReconciler(core: Core): Reconciler {
     line.failures = 0;
     if (!wake || !lifecycle.isForeground()) return;
 
-    // News only calls for another exchange, so answers are applied strictly in order.
+    // The long poll's answer is not applied. It only starts another exchange, so answers are
+    // applied strictly in order.
     line.isWatching = true;
     void nextNews(client, answer).then((news) => {
       if (signal.aborted) return;
@@ -73,7 +74,10 @@ export function createShareReconciler(core: Core): Reconciler {
     });
   }
 
-  /** The network or the app's place has changed, so waiting requests and back-offs are out of date. */
+  /**
+   * The phone has joined a network, or the app was opened or left, so waiting requests and back-
+   * offs are out of date.
+   */
   function startOver(): void {
     for (const line of lines.values())
       if (line.isWatching || line.rest?.isServersWish === false) hangUp(line);

@@ -34,7 +34,8 @@ export function useBackupJob() {
       if (fraction === 1 || performance.now() - drawnAt > DRAW_EVERY_MS) {
         const percent = Math.floor(fraction * 100);
         setProgress((shown) => (shown?.percent === percent ? shown : { step, percent }));
-        // A phone's file calls never leave the JavaScript thread, so drawing and taps need this turn.
+        // A phone's file calls block the JavaScript thread, so pause here to let the screen draw
+        // and take taps.
         await new Promise((resolve) => setTimeout(resolve, 0));
         drawnAt = performance.now();
       }

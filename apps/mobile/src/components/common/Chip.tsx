@@ -10,9 +10,9 @@ import { Text } from "./Text";
 type Props = Omit<PressableProps, "children"> & {
   label?: string;
   icon?: LucideIcon;
-  /** Given, it makes the chip a choice; left out, the chip is a button. */
+  /** With this prop the chip is one choice of several. Without it, the chip is a button. */
   isChosen?: boolean;
-  /** Something in force that a tap takes away. */
+  /** The chip shows a value that is set, and a tap removes that value. */
   isRemovable?: boolean;
 };
 

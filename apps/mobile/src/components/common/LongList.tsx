@@ -6,16 +6,17 @@ import { Platform } from "react-native";
 import { useWhileVisible } from "../../hooks/useWhileVisible";
 
 const GUTTERS = { paddingHorizontal: 16, paddingBottom: 32 };
-// Left on, it keeps a row that is added at the top out of sight.
+// By default FlashList holds the visible rows still, which hides a row that is added at the top.
 const NO_ANCHOR = { disabled: true };
-// What phones use. In a browser it would be twice as much.
+// How far past the screen rows are drawn. This is FlashList's default on phones; its default in a
+// browser is twice as much.
 const DRAW_DISTANCE = 250;
-// Past the gap between two rows, so that a screen reader always finds a next one.
+// Just enough to draw one row past the screen, so that a screen reader always finds a next one.
 const NEXT_ROW = 8;
 // Rows off screen wait for a scroll or a pause, so that no opening or keystroke has to draw them.
 const SETTLING_MS = 800;
 const SCREENFUL = 16;
-// Left at 2, the first screenful is drawn and measured in six passes.
+// With FlashList's default of 2, the first screenful is drawn and measured in six passes.
 const FIRST_PASS = { initialDrawBatchSize: SCREENFUL };
 // An iPhone has no key that hides the keyboard. A browser would leave the field on any scroll.
 const DISMISS_MODE = Platform.OS === "web" ? "none" : "on-drag";

@@ -17,7 +17,7 @@ import { Text } from "./Text";
 const VISIBLE_MS = 5000;
 // Clear of the tab bar's camera button.
 const LIFT = 88;
-// Any larger, and Undo no longer fits beside the message on a small phone.
+// With larger text, Undo no longer fits beside the message on a small phone.
 const MAX_SCALE = 1.3;
 
 export function ToastHost() {

@@ -23,7 +23,8 @@ export function useSavedText(stored: string, save: (text: string) => Promise<unk
       return true;
     } catch (failure) {
       setError(describeFailure(failure, t));
-      // Otherwise, deleting a required text letter by letter would leave its first letter saved.
+      // Put the old text back, or deleting a required text letter by letter would leave its first
+      // letter saved.
       if (text.trim() === "" && latest.current === text)
         await save(beforeEditing.current).catch(() => {});
       return false;
@@ -36,7 +37,7 @@ export function useSavedText(stored: string, save: (text: string) => Promise<unk
     confirmLabel: t("common.leave"),
     cancelLabel: t("draft.keep"),
   });
-  // The person may have been away to make room.
+  // Try again when the person comes back: they may have been freeing up storage.
   const saveAgain = useEffectEvent(() => {
     if (error && typed?.trim()) lastSave.current = saveTyped(typed);
   });

@@ -3,7 +3,7 @@ import { useEffect, useRef } from "react";
 import { type DraftSource, navigationRef, openScreen } from "../../navigation/routes";
 import { hasOpenScreen } from "./hasOpenScreen";
 
-// Retake puts the camera in the place of its draft.
+// During a Retake the camera replaces the draft's screen, so it counts as an open draft.
 const isDrafting = () => hasOpenScreen("ReviewCapture", "Capture");
 
 /** Opens the first draft at once, and each further one when the one before is saved or closed. */

@@ -32,7 +32,8 @@ export function ColorSheet({ value, onPick }: { value: string; onPick(colorHex: 
   const { t } = useTranslator();
   const [colorHex, setColorHex] = useState(value);
   const [code, setCode] = useState(value);
-  // Kept beside the code, which forgets the hue on the way through grey or black.
+  // Kept apart from the hex code, which loses the hue whenever the colour passes through grey or
+  // black.
   const [hsv, setHsv] = useState<HsvColor>(() => colord(value).toHsv());
   const [error, setError] = useState<string>();
 

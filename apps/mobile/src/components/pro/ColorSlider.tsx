@@ -10,7 +10,7 @@ const PARTS = {
   s: { label: "pro.saturation", max: 100 },
   v: { label: "pro.brightness", max: 100 },
 } as const;
-// The hue changes course at every sixth of its way.
+// The rainbow needs a gradient stop at every 60 degrees of hue.
 const STOPS = Array.from({ length: 7 }, (_, index) => index / 6);
 
 type Props = { part: keyof typeof PARTS; color: HsvColor; onChange(color: HsvColor): void };

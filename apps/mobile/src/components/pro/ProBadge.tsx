@@ -5,7 +5,7 @@ import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useTranslator } from "../../hooks/useTranslator";
 import { Text } from "../common/Text";
 
-/** Marks a Pro feature, until Pro is bought. */
+/** Labels a Pro feature, until Pro is bought. */
 export function ProBadge() {
   const { t } = useTranslator();
   if (useLiveQuery(hasPro) !== false) return null;

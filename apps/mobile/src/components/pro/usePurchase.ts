@@ -46,7 +46,8 @@ export function usePurchase(onUnlocked?: () => unknown) {
   const start = useEffectEvent(() => void ask("price"));
   useEffect(() => start(), []);
 
-  // The record decides, so an approval or a late answer ends the sheet as a purchase does.
+  // The sheet watches the stored purchase, so it also closes on a parent's approval or a late
+  // answer from the store.
   const isPro = useLiveQuery(hasPro);
   const finish = useEffectEvent(() => {
     closeSheet();

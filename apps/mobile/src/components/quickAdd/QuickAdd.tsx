@@ -44,7 +44,7 @@ export function QuickAdd(target: QuickAddTarget) {
             label={t("quickAdd.label")}
             value={text}
             onChangeText={onChangeText}
-            // So that pasted lines survive.
+            // A one-line field would drop the line breaks of a pasted list.
             multiline
             submitBehavior="submit"
             enterKeyHint="done"

@@ -10,7 +10,7 @@ import { RowGlyph } from "../common/RowGlyph";
 import { Tap } from "../common/Tap";
 import { SortingContext } from "./sortingContext";
 
-// Less than a scroll view needs, so that the handle wins.
+// A shorter drag than starts a scroll, so that the handle gets the gesture and not the list.
 const START_DISTANCE = 4;
 
 /** Drag it to move its row; a tap offers the same moves as buttons. */

@@ -32,7 +32,7 @@ export function useBackup() {
   const [offer, setOffer] = useState<RestoreOffer | null>(null);
 
   const canStop = progress !== null && progress.percent < 100;
-  // The question whether to stop must not outlive the work.
+  // If the work ends while a sheet is asking whether to stop it, close that sheet.
   useWhileVisible(useCallback(() => () => canStop && closeAllSheets(), [canStop]));
   useLeaveGuard(canStop, {
     title: t("backup.stopTitle"),

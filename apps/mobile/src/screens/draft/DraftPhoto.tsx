@@ -20,7 +20,9 @@ const highlights = (boxes: Box[], label: string) =>
     </View>
   ));
 
-/** Shows at once from the camera's own file, then with the title's and the date's places marked. */
+/**
+ * Shows the camera's own file at once, and later highlights where the title and the date were read.
+ */
 export function DraftPhoto({ imageUri, state }: { imageUri?: string; state: DraftState }) {
   const { t } = useTranslator();
   const { size, onLayout } = useSize();

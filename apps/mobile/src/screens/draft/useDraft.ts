@@ -15,7 +15,7 @@ import { usePhotoReading } from "./usePhotoReading";
 
 export type DraftState = ReturnType<typeof useDraft>;
 
-/** What the person chose lies over what was suggested, so a late suggestion never replaces it. */
+/** The person's choices override the suggestion, so a late suggestion never replaces them. */
 export function useDraft(source: DraftSource) {
   const { clock } = useCore().ports;
   const locale = useTranslator().region.tag;

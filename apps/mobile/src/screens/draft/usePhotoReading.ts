@@ -19,11 +19,11 @@ function startWork(core: Core, image: string | StoredPhoto) {
   if (typeof image !== "string")
     return { photo: Promise.resolve(image), lines: readPhoto(core, image) };
   const { file, photo } = startStoringPhoto(core, image);
-  // However the reading ends, it ends after the photo is stored, and fails if that failed.
+  // `lines` settles only after the photo is stored, and rejects if storing failed.
   return { photo, lines: file.then((kept) => readPhoto(core, kept)).finally(() => photo) };
 }
 
-/** Stores a new photo, and reads it. `work` lets a quick Save wait for the first without the second. */
+/** Stores a new photo, and reads its text. With `work`, Save can wait for the storing alone. */
 export function usePhotoReading(image: string | StoredPhoto | undefined) {
   const core = useCore();
   const [work, setWork] = useState<ReturnType<typeof startWork>>();

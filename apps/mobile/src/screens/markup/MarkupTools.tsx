@@ -27,7 +27,7 @@ type Props = { pen: Pen; onChange(pen: Pen): void; onZoom(factor: number): void 
 
 export function MarkupTools({ pen, onChange, onZoom }: Props) {
   const { t } = useTranslator();
-  // Whoever picks a colour wants to draw with it.
+  // Picking a colour also switches to a tool that draws.
   const drawingTool = pen.tool === "erase" || pen.tool === "move" ? "stroke" : pen.tool;
 
   return (

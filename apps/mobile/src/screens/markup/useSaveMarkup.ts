@@ -10,7 +10,10 @@ import { useSingleRun } from "../../hooks/useSingleRun";
 import { useTranslator } from "../../hooks/useTranslator";
 import type { Flattening } from "./FlatCopy";
 
-/** While `flattening` is set, the editor has to render a `FlatCopy`, which answers it. */
+/**
+ * While `flattening` is set, the editor must render a `FlatCopy`, which supplies the picture to
+ * save.
+ */
 export function useSaveMarkup(attachmentId: string, marks: Mark[], isChanged: boolean) {
   const core = useCore();
   const { t } = useTranslator();

@@ -26,7 +26,7 @@ export function useWeekPicture({ first, zone }: WeekSpan) {
     poster,
     highlights,
     isBusy,
-    /** A snapshot taken sooner would have holes. */
+    /** Whether every photo has loaded or failed. A picture taken sooner would lack some. */
     isDrawn: highlights?.every((task) => !task.thumbnailPath || settled.includes(task.id)),
     onPhotoSettled: useCallback((taskId: string) => setSettled((ids) => [...ids, taskId]), []),
     share: () => run(share),

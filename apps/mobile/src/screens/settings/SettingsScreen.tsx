@@ -38,7 +38,7 @@ function Sections() {
   const { t } = useTranslator();
   const { isPro } = usePro();
   const reminders = useLiveQuery(readReminderSettings);
-  // If these came later, they would move the other rows from under a finger.
+  // Wait for both, or their rows would appear late and move the others from under a finger.
   if (isPro === undefined || !reminders) return null;
 
   const system = t("settings.system");

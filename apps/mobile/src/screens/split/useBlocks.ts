@@ -23,7 +23,8 @@ export const sizeOf = ({ width, height }: SplitPhoto) => ({
   height: height ?? 1,
 });
 
-// Text without lines is no edit: a task that came from a split has only its own part of the text.
+// Corrections apply only to a photo with stored lines. A task that came from a split has none, and
+// only its own part of the text.
 const linesOf = ({ ocrLines, ocrText }: SplitPhoto) =>
   ocrLines && ocrText ? correctedLines(ocrLines, ocrText) : (ocrLines ?? []);
 

@@ -10,7 +10,7 @@ import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useSingleRun } from "../../hooks/useSingleRun";
 import { attempt } from "../../state/failures";
 
-// Less than this is over before it could be read.
+// A sync of fewer items ends too soon for a progress bar to be read.
 const SHOWN_FROM = 20;
 
 export function useSyncActivity() {

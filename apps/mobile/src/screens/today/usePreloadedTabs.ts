@@ -6,7 +6,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useCore } from "../../hooks/useCore";
 import type { TabRoutes } from "../../navigation/routes";
 
-// The slowest first, and apart, so that a tap never waits for more than one.
+// The slowest tab comes first. They are spaced out, so that a tap never waits for more than one.
 const TABS = ["Calendar", "Review", "Lists"] as const;
 const APART_MS = 150;
 
