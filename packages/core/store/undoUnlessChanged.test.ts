@@ -6,7 +6,7 @@ import { completeTask } from "../commands/task/completeTask";
 import { createTask } from "../commands/task/createTasks";
 import { editTask } from "../commands/task/editTask";
 import { postponeTask, undoPostpone } from "../commands/task/postponeTasks";
-import { findTask, readStandings } from "../rows/task/taskRows";
+import { findTask, readDueStates } from "../rows/task/taskRows";
 import { undoUnlessChanged } from "./undoUnlessChanged";
 
 async function postponeAndThen(change) {
@@ -15,7 +15,7 @@ async function postponeAndThen(change) {
   const before = await write((tx) => postponeTask(tx, id, allDay("2027-03-02")));
   const undo = undoUnlessChanged(
     store,
-    (db) => readStandings(db, before),
+    (db) => readDueStates(db, before),
     (tx) => undoPostpone(tx, before),
   );
   await write((tx) => change(tx, id));

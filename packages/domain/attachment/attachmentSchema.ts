@@ -25,7 +25,7 @@ export const attachmentDraftSchema = z.object({
   ocrLines: ocrLinesSchema.nullish(),
   transcript: readTextSchema.nullish(),
   durationSec: z.int().nullish(),
-  /** Given by Undo, so that a memo comes back in its place. */
+  /** Given by Undo, so that a memo comes back in its old position. */
   createdAt: z.int().optional(),
 });
 export type AttachmentDraft = z.infer<typeof attachmentDraftSchema>;

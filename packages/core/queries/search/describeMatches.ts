@@ -44,7 +44,7 @@ function missingFrom(text: string, words: string[]): string[] {
   return words.filter((word) => !folded.includes(word));
 }
 
-/** Marks the words in each title, and adds excerpts for those that stand somewhere else. */
+/** Highlights the words in each title, and adds excerpts for those that were found elsewhere. */
 export async function describeMatches(
   db: Db,
   found: TaskSummary[],

@@ -48,7 +48,8 @@ async function fewMatches(db: Db, [first, ...others]: string[]): Promise<string[
   if (!first) return null;
   const matches = sql`(select distinct task_id from (${tasksHolding(first)}) found
     where ${and(sql`true`, ...others.map(taskHolds(sql`found.task_id`)))} limit ${FEW})`;
-  // As one row, it is all worked out while the keystroke is still being drawn.
+  // Asking for one JSON row lets SQLite do the whole search in one call, while the keystroke is
+  // drawn.
   const [json] = await db.get<[string]>(sql`select json_group_array(task_id) from ${matches}`);
   const ids: string[] = JSON.parse(json);
   return ids.length < FEW ? ids : null;
@@ -60,14 +61,15 @@ export async function searchTasks(
   scope: SearchScope,
   limit: number,
 ): Promise<SearchResult> {
-  // The longest word says most, so it is tested first and gets the first excerpt.
+  // The longest word narrows the search most, so it is tested first and gets the first excerpt.
   const words = searchWords(query).sort((a, b) => b.length - a.length);
   const ids = await fewMatches(db, words);
 
   const found: TaskSummary[] = [];
   for (const status of scope) {
     if (found.length === limit || found.length === ids?.length) break;
-    // The plus keeps SQLite from choosing the index on status over the few ids.
+    // A "+" before a column stops SQLite from using its index. Here, looking up the few ids is
+    // faster.
     const isFound = ids
       ? sql`${tasks.id} in (select value from json_each(${JSON.stringify(ids)})) and +${tasks.status} = ${status}`
       : and(eq(tasks.status, status), ...words.map(taskHolds(tasks.id)));

@@ -72,7 +72,8 @@ export const noticeEntry = (startsAt: number, emptyText: string): WidgetEntry =>
 /** The entries for as long as Today holds the same tasks: until midnight, or an event's end. */
 async function readStretch(store: Store, from: number, translator: Translator) {
   const { date, time } = wallFromMillis(from);
-  // A read each, so that a tap never waits for the whole week. Its write brings another run.
+  // Each stretch has its own read, so that a tap's write need not wait for the whole week to be
+  // read. If a write does come between two reads, it wakes the reconciler again.
   const { dated, hasMoreDated, toDoCount } = await store.read((db) =>
     readDated(db, date, ROWS, time),
   );
@@ -105,6 +106,7 @@ export async function readEntries(store: Store, now: WallClock, translator: Tran
     from = stretch.until;
   }
   entries.push(noticeEntry(from, translator.t("widgets.outdated")));
-  // So the first also holds after a flight westward, and doesn't change from minute to minute.
+  // The first entry starts at 0, not now: it then still applies when a flight sets the clock back,
+  // and the snapshot doesn't change from minute to minute.
   return entries.map((entry, index) => (index === 0 ? { ...entry, startsAt: 0 } : entry));
 }

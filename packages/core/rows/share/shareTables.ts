@@ -5,7 +5,7 @@ import { lists } from "../list/listTables";
 import { tasks } from "../task/taskTables";
 import { sharePayloadSchema } from "./sharePayloadSchema";
 
-/** `resuming` and `revoking` are the owner's wishes, until the server has heard them. */
+/** A link is `resuming` or `revoking` from the owner's tap until the server has answered. */
 export type ShareState = "active" | "paused" | "resuming" | "revoking" | "revoked";
 
 export const shares = sqliteTable("shares", {
@@ -14,9 +14,11 @@ export const shares = sqliteTable("shares", {
   listId: text("list_id").references(() => lists.id, { onDelete: "set null" }),
   secret: text("secret").notNull(),
   state: text("state").$type<ShareState>().notNull(),
-  /** The highest that this phone has sent, whether or not it arrived. */
+  /** The number of the latest publication that this phone has sent, whether or not it arrived. */
   seq: integer("seq").notNull().default(0),
-  /** The highest that the server has shown; 0 until it has the list. */
+  /**
+   * The number of the latest publication that the server has confirmed; 0 until it has the list.
+   */
   confirmedSeq: integer("confirmed_seq").notNull().default(0),
 });
 

@@ -47,8 +47,8 @@ export async function requireTask(db: Db, id: string): Promise<Task> {
   return task;
 }
 
-/** Where tasks stand: what the Undo of a new date has to find unchanged. */
-export const readStandings = (db: Db, targets: Pick<Task, "id">[]) =>
+/** What the Undo of a new due date has to find unchanged. */
+export const readDueStates = (db: Db, targets: Pick<Task, "id">[]) =>
   readInBatches(
     targets.map((task) => task.id),
     (ids) =>
@@ -88,7 +88,7 @@ export async function insertTasks(tx: Tx, added: NewTask[]): Promise<void> {
   }
 }
 
-/** Gone at once, without a stay in Recently deleted. */
+/** Erases a task at once, bypassing Recently deleted. */
 export async function eraseTask(tx: Tx, task: Task): Promise<void> {
   await tx.db.delete(tasks).where(eq(tasks.id, task.id));
   tx.changed.lists.add(task.listId);

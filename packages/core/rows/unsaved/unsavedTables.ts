@@ -6,7 +6,10 @@ export const unsavedWork = sqliteTable(
   "unsaved_work",
   {
     kind: text("kind").$type<WorkKind>().notNull(),
-    /** What it is work on, and is swept away with: a list's or an attachment's id, or a media path. */
+    /**
+     * What the work belongs to: a list's or an attachment's id, or a media path. The sweep erases
+     * the work once that is gone.
+     */
     subject: text("subject").notNull(),
     /** JSON, whose schema depends on the kind. */
     content: text("content").notNull(),

@@ -29,7 +29,8 @@ export async function withDatabaseFile<Result>(
 // A restore keeps the phone's own drafts, so one in the file can do no harm.
 const CHECKED_COLUMNS = PARSED_COLUMNS.filter((column) => column.table !== drafts);
 
-// Each finds no row in a sound database. The later ones look for values that would stop a screen.
+// Queries that find no row in a healthy database. The later ones look for values that would crash a
+// screen.
 const FAULTS = [
   sql`select 1 from pragma_user_version where user_version <> ${SCHEMA_VERSION}`,
   sql`select 1 from pragma_integrity_check where integrity_check <> 'ok'`,

@@ -19,7 +19,7 @@ export function keepShared(core: Core, shared: SharedDraft[]): Promise<KeptDraft
       kept.push(draft);
     }
     await store.write(async (tx) => {
-      // Today offers the newest first.
+      // Kept in reverse, because Today offers the newest draft first.
       for (const draft of [...kept].reverse()) await keepDraft(tx, "", draft);
     });
     return kept;

@@ -15,7 +15,7 @@ export function createWorkKeeper<Kind extends WorkKind>(
   slot: WorkSlot<Kind>,
   onFailure: (error: unknown) => void,
 ) {
-  // Marks change as a finger lifts. After a pause, the write would fall into the next stroke.
+  // Marks are written at once, as the finger lifts. A delayed write would slow the next stroke.
   const pause = slot.kind === "markup" ? 0 : TYPING_PAUSE_MS;
   let latest: Work[Kind] | undefined;
   let written: Work[Kind] | undefined;

@@ -1,4 +1,4 @@
-import { readStandings } from "@packages/core/rows/task/taskRows";
+import { readDueStates } from "@packages/core/rows/task/taskRows";
 import type { Command, Store } from "@packages/core/store/store";
 import { undoUnlessChanged } from "@packages/core/store/undoUnlessChanged";
 
@@ -13,5 +13,5 @@ export const showDueUndo = (
 ) =>
   showUndo(
     message,
-    undoUnlessChanged(store, (db) => readStandings(db, tasks), undo),
+    undoUnlessChanged(store, (db) => readDueStates(db, tasks), undo),
   );
