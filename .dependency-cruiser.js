@@ -34,7 +34,7 @@ const rules = [
     name: "no-folder-cycle",
     comment: "Move what both folders need into one of them, or to a lower floor.",
     scope: "folder",
-    from: { pathNot: "^apps/backend/|^packages/domain/suggestion/" },
+    from: {},
     to: { circular: true },
   },
   {
