@@ -65,6 +65,28 @@ test("reminders: a draft saves with notifications denied; once allowed it fires,
   await expect(app.field("Title")).toHaveValue("Pay the bill");
 });
 
+test("reminders: after two missed days, today's notification and Done end today's nags", async ({
+  app,
+}) => {
+  await app.launch();
+  await app.addTask("Buy stamps today");
+  await app.row("Buy stamps").click();
+  await expect(app.button(/^Reminders/)).toContainText("no reminder will come");
+  await app.button("Back").click();
+
+  await app.addTask("Pills every day 10am");
+  await app.row("Pills").click();
+  await app.button("Reminders At due time").click();
+  await choice(app, "radio", "Every 10 min").click();
+  await app.button("Close").click();
+  await app.button("Back").click();
+  await app.setClock("2027-01-09T09:55");
+  await skipTo(app, "2027-01-09 10:00");
+  await banner(app).getByRole("button", { name: "Due: Today" }).click();
+  await app.button("Done").click();
+  await app.controls((panel) => expect(pending(panel).first()).toContainText("2027-01-10 10:00"));
+});
+
 test("reminders: a custom warning takes Pro, and after a refund it can only be removed", async ({
   app,
 }) => {

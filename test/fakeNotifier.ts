@@ -1,4 +1,5 @@
 import { createEmitter } from "@packages/core/lib/emitter";
+import { timeIn } from "@packages/domain/reminder/notificationTime";
 import type {
   LocalNotification,
   NotificationResponse,
@@ -41,9 +42,10 @@ export function createFakeNotifier(
     state = { ...state, ...patch };
     onChange(state);
     cancelTimer();
-    const [next] = state.pending;
+    const timeOf = (each: LocalNotification) => timeIn(clock.timeZone(), each);
+    const [next] = [...state.pending].sort((a, b) => timeOf(a) - timeOf(b));
     if (!next) return;
-    const wait = next.at - clock.now() + (state.isPunctual ? 0 : INEXACT_DELAY_MS);
+    const wait = timeOf(next) - clock.now() + (state.isPunctual ? 0 : INEXACT_DELAY_MS);
     cancelTimer = clock.after(wait, () => deliver(next));
   }
 

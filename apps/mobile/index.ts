@@ -4,6 +4,7 @@ import { createElement } from "react";
 
 import { registerRootComponent } from "expo";
 
+import { registerClockWork } from "./src/background/clockWork";
 import { registerNotificationWork } from "./src/background/notificationWork";
 import { registerPlaceWork } from "./src/background/placeWork";
 import { registerRefreshWork } from "./src/background/refreshWork";
@@ -17,6 +18,7 @@ const ports = createDevicePorts();
 // The system can start these with no screen, so they are registered outside React.
 for (const register of [
   registerRefreshWork,
+  registerClockWork,
   registerNotificationWork,
   registerPlaceWork,
   registerWidgetWork,

@@ -1,18 +1,19 @@
 import type { Due } from "../due/due";
-import { comingOccurrences } from "../repeat/occurrences";
+import { occurrencesFrom } from "../repeat/occurrences";
+import { momentAt } from "../time/timeZone";
 import { type Instant, MINUTE_MS, addDays } from "../time/wallTime";
 import { quietSpellAt } from "./quietHours";
 import { DAY_MINUTES } from "./reminderSet";
 import {
   type Alert,
   type AlertContext,
-  REPEAT_DAYS_AHEAD,
   type RemindedTask,
   minutesFromDue,
+  reminderAfter,
 } from "./taskAlerts";
 
-const LONGEST_DAYS = { day: 1, week: 7, month: 31, year: 366 };
-const DAILY_TAIL_MAX = 6;
+/** Nags are looked for up to `until`. A daily repeat with a daily nag, for one, never has any. */
+type NagContext = AlertContext & { until: Instant };
 
 /** The first moment past `after` that lies a whole number of steps after the due time. */
 function beatAfter(due: Due, minutes: number, after: Instant, context: AlertContext): Instant {
@@ -23,69 +24,58 @@ function beatAfter(due: Due, minutes: number, after: Instant, context: AlertCont
   }
 }
 
-/** From the last occurrence that has passed to the last that is scheduled. */
-function occurrencesAround(task: RemindedTask, { now }: AlertContext): Due[] {
-  const rule = task.repeatRule;
-  if (!rule) return [];
-  const from = addDays(now.date, -rule.interval * LONGEST_DAYS[rule.unit] - 1);
-  return comingOccurrences(task, from, addDays(now.date, REPEAT_DAYS_AHEAD));
+/** The occurrence that nags at a moment, and when the next one takes over from it. */
+function naggingAt(task: RemindedTask, own: Due, at: Instant, context: AlertContext) {
+  let due = own;
+  let endsAt = Infinity;
+  if (!task.repeatRule) return { due, endsAt };
+  // A series can only be read forwards, so look further and further back.
+  for (let days = 1; ; days *= 8) {
+    const from = addDays(momentAt(at, context.now.zone).date, -days);
+    for (const next of occurrencesFrom(task, from)) {
+      const startsAt = minutesFromDue(next, 0, context);
+      if (startsAt > at) {
+        endsAt = startsAt;
+        break;
+      }
+      due = next;
+    }
+    if (due !== own || from <= own.date) return { due, endsAt };
+  }
 }
 
-export type Nagger<Task> = {
-  first: Alert<Task>;
-  /** The last few come once a day, at the due time, so that they outlast a closed app. */
-  take(count: number): { alerts: Alert<Task>[]; firstLeftOutAt: Instant };
-};
-
-/** A task's endless nags, or null when it has none. They keep clear of its `timed` alerts. */
-export function createNagger<Task extends RemindedTask>(
+/** A task's first nag past `after`. Nags keep clear of its reminders, and rest during a snooze. */
+export function nagAfter<Task extends RemindedTask>(
   task: Task,
-  timed: Alert<Task>[],
-  context: AlertContext,
-): Nagger<Task> | null {
+  after: Instant,
+  context: NagContext,
+): Alert<Task> | null {
   const { due: own } = task;
   const every = task.reminders.nagEveryMinutes;
   if (!own || !every) return null;
-  const coming = occurrencesAround(task, context).map((due) => ({
-    due,
-    at: minutesFromDue(due, 0, context),
-  }));
-  const dueAt = (at: Instant) => coming.findLast((each) => each.at <= at)?.due ?? own;
   const quietAt = (at: Instant) => quietSpellAt(at, context.quietHours, context.now.zone);
 
-  // Each occurrence nags until the next one takes over.
-  const nextBeat = (after: Instant): Instant => {
-    const beat = beatAfter(dueAt(after), every, after, context);
-    const takeover = coming.find(({ at }) => at > after && at <= beat);
-    return takeover ? nextBeat(takeover.at) : beat;
-  };
-
-  // The nags of a quiet spell become one at its end, including those from before `after`.
-  const nextNag = (after: Instant): Alert<Task> => {
-    const quiet = quietAt(after);
-    const beat = nextBeat(quiet ? quiet.start - 1 : after);
+  let from = Math.max(after, task.snooze?.until ?? 0);
+  // The nags of a quiet spell become one at its end, including those that have passed.
+  const quiet = quietAt(from);
+  if (quiet) from = quiet.start - 1;
+  while (from < context.until) {
+    const { due, endsAt } = naggingAt(task, own, from, context);
+    const beat = beatAfter(due, every, from, context);
+    if (beat >= endsAt) {
+      from = endsAt;
+      continue;
+    }
     const at = quietAt(beat)?.end ?? beat;
-    const isTaken = timed.some((alert) => alert.at === at);
-    return isTaken ? nextNag(at) : { task, at, due: dueAt(at), isNag: true };
-  };
+    if (at <= context.until && reminderAfter(task, at - 1, context)?.at !== at)
+      return { task, at, due: naggingAt(task, own, at, context).due, kind: "nag" };
+    from = at;
+  }
+  return null;
+}
 
-  const first = nextNag(Math.max(context.now.instant, task.snooze?.until ?? 0));
-  return {
-    first,
-    take(count) {
-      const alerts: Alert<Task>[] = [];
-      let next = first;
-      while (alerts.length < count - Math.min(DAILY_TAIL_MAX, Math.floor(count / 2))) {
-        alerts.push(next);
-        next = nextNag(next.at);
-      }
-      while (alerts.length < count) {
-        const { at } = alerts.at(-1) ?? first;
-        alerts.push(nextNag(beatAfter(dueAt(at), DAY_MINUTES, at, context) - 1));
-      }
-      // A slow rhythm loses nothing by thinning out.
-      while (alerts.some(({ at }) => at === next.at)) next = nextNag(next.at);
-      return { alerts, firstLeftOutAt: next.at };
-    },
-  };
+/** The nag that follows `nag` once they have thinned out to one a day, at the due time. */
+export function dailyNagAfter<Task extends RemindedTask>(nag: Alert<Task>, context: NagContext) {
+  const { task, due, at } = nag;
+  return due && nagAfter(task, beatAfter(due, DAY_MINUTES, at, context) - 1, context);
 }

@@ -14,7 +14,7 @@ export const notificationBodySchema = z.object({
   target: targetSchema.nullable(),
   /** Done has to open the app, for the camera. */
   needsProof: z.boolean(),
-  /** The time zone whose clocks it was timed by. */
+  /** The time zone whose clocks it was timed by. It keeps that time on the clock in any other. */
   zone: z.string().optional(),
 });
 export type NotificationBody = z.infer<typeof notificationBodySchema>;

@@ -7,5 +7,3 @@ export const notificationIdPrefix = ({ taskId, occurrence }: AlertTarget): strin
 
 export const notificationId = (target: AlertTarget, at: Instant): string =>
   `${notificationIdPrefix(target)}${at}`;
-
-export const NOTICE_ID = "notice";

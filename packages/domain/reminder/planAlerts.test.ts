@@ -56,51 +56,134 @@ describe("across clock changes, in UTC", () => {
 });
 
 describe("sharing the 64 slots", () => {
-  const counts = (tasks) => {
-    const { alerts } = planAlerts(tasks, contextAt(NOW));
-    const nags = alerts.filter(({ isNag }) => isNag).length;
-    return { timed: alerts.length - nags, nags };
+  const plan = (tasks, isGivenElsewhere = undefined) => {
+    const { alerts, notices } = planAlerts(tasks, contextAt(NOW), isGivenElsewhere);
+    const timesOf = (kind, owner = null) =>
+      alerts
+        .filter((alert) => alert.kind === kind && (!owner || alert.task === owner))
+        .map(({ at }) => wall(at).slice(5));
+    return {
+      reminders: timesOf("reminder"),
+      nags: timesOf("nag"),
+      nagsOf: (owner) => timesOf("nag", owner),
+      notices: Object.fromEntries(notices.map(({ about, at }) => [about, wall(at)])),
+    };
   };
   const nagging = task(later(-60), [0], 5);
+  const week = (time) =>
+    ["08", "09", "10", "11", "12", "13", "14"].map((day) => `01-${day}T${time}`);
 
   it("needs no notice for 64 reminders, and puts one where the first of 65 is left out", () => {
-    expect(planAlerts(many(64, 10, 10), contextAt(NOW))).toMatchObject({
-      alerts: { length: 64 },
-      noticeAt: null,
-    });
-    const { alerts, noticeAt } = planAlerts(many(65, 10, 10), contextAt(NOW));
-    expect([alerts.length, wall(noticeAt)]).toEqual([63, later(640)]);
+    expect(plan(many(64, 10, 10)).reminders).toHaveLength(64);
+    const { reminders, notices } = plan(many(65, 10, 10));
+    expect([reminders.length, notices]).toEqual([63, { reminders: later(640) }]);
   });
 
-  it("leaves 12 slots for nags beside near reminders, and 32 beside later ones", () => {
-    expect(counts([nagging, ...many(100, 10, 60)])).toEqual({ timed: 51, nags: 12 });
-    expect(counts([nagging, ...many(100, 30_000, 60)])).toEqual({ timed: 31, nags: 32 });
-    expect(counts([nagging, ...many(3, 30_000, 60)])).toEqual({ timed: 3, nags: 60 });
+  it("keeps twelve slots for nags beside near reminders, and has a notice for each", () => {
+    expect(plan([nagging, ...many(100, 10, 60)])).toMatchObject({
+      reminders: { length: 50 },
+      nags: { length: 12 },
+      notices: { nags: later(65), reminders: later(3010) },
+    });
+  });
+
+  it("thins further nags to one a day, and gives the rest to later reminders", () => {
+    const { nags, reminders } = plan([nagging, ...many(100, 30_000, 60)]);
+    expect([nags.slice(11), reminders.length]).toEqual([["01-07T10:30", ...week("08:30")], 43]);
+  });
+
+  it("nags on at its rhythm in the slots that nothing else needs", () => {
+    const { nags, notices } = plan([nagging, ...many(3, 30_000, 60)]);
+    expect(nags.slice(52)).toEqual(["01-07T13:55", ...week("08:30")]);
+    expect(notices).toEqual({ nags: "2027-01-07T14:00" });
   });
 
   it("holds no slot for nags that start months from now", () => {
-    expect(counts([task(later(200_000), [0], 5), ...many(70, 10, 60)])).toEqual({
-      timed: 63,
-      nags: 0,
-    });
+    expect(plan([task(later(200_000), [0], 5), ...many(70, 10, 60)]).reminders).toHaveLength(63);
   });
 
-  it("shares nags in turn, and thins each task's last few to one a day", () => {
+  it("shares the twelve among tasks that nag at the same time", () => {
     const naggers = [1, 2, 3].map((minute) => task(later(-minute), [0], 5));
-    const { alerts } = planAlerts([...naggers, ...many(60, 10, 60)], contextAt(NOW));
-    const nagsOf = (each) =>
-      alerts.filter((alert) => alert.task === each).map(({ at }) => wall(at).slice(8));
-    expect(nagsOf(naggers[0])).toEqual(["07T09:34", "07T09:39", "08T09:29", "09T09:29"]);
+    const { nagsOf } = plan([...naggers, ...many(60, 10, 60)]);
     expect(naggers.map((each) => nagsOf(each).length)).toEqual([4, 4, 4]);
+  });
+
+  it("nags for two hours today, although nine later days will nag too", () => {
+    const tasks = Array.from({ length: 10 }, (_, day) => task(later(30 + day * 1440), [0], 10));
+    const { nagsOf, reminders } = plan(tasks);
+    expect([nagsOf(tasks[0])[11], reminders.length]).toEqual(["01-07T12:00", 10]);
+    expect(nagsOf(tasks[9])[0]).toBe("01-16T10:10");
+  });
+
+  it("gives the slot of an alert that the calendar gives to the next one", () => {
+    const tasks = many(100, 10, 10);
+    const { reminders } = plan(tasks, (alert) => tasks.indexOf(alert.task) < 20);
+    expect([reminders[0], reminders.length]).toEqual([later(210).slice(5), 63]);
+  });
+
+  it("fills them with a daily repeat that was last ticked years ago, and whose daily nag never comes", () => {
+    const { reminders, notices } = plan([task("2024-05-01", [0], 1440, DAILY)]);
+    expect([reminders[0], reminders.length]).toEqual(["01-08T09:00", 63]);
+    expect(notices).toEqual({ reminders: "2027-03-12T09:00" });
   });
 });
 
-it("keeps a daily reminder coming that was last ticked years ago, and says when that runs out", () => {
-  const { alerts, noticeAt } = planAlerts([task("2024-05-01", [0], null, DAILY)], contextAt(NOW));
-  expect(alerts.map(({ at }) => wall(at).slice(8))).toEqual(
-    ["08", "09", "10", "11", "12", "13", "14"].map((day) => `${day}T09:00`),
+it("leaves no reminder out while a slot is free, or without a notice by its time", () => {
+  const anyTask = fc.record({
+    dueIn: fc.oneof(fc.integer({ min: -5000, max: 5000 }), fc.integer({ min: 0, max: 90_000 })),
+    warnings: fc.subarray([15, 1440, 4320]),
+    nag: fc.constantFrom(null, null, null, null, 30, 120, 1440),
+    days: fc.constantFrom(null, null, null, 1, 7, 30),
+  });
+  const steps = (count, step) => Array.from({ length: count }, (_, index) => index * step);
+
+  // In minutes from now, worked out without the planner, and further ahead than the slots reach.
+  function owedBy({ dueIn, warnings, nag, days }) {
+    const dues = steps(days ? 80 : 1, days * 1440).map((minutes) => dueIn + minutes);
+    const reminders = dues.flatMap((due) => [0, ...warnings].map((offset) => due - offset));
+    // Each of these rhythms divides a day, so it runs on through the occurrences.
+    const firstNag = dueIn + Math.max(1, Math.floor(-dueIn / nag) + 1) * nag;
+    const nags = steps(nag ? 200 + (8 * 1440) / nag : 0, nag)
+      .map((minutes) => firstNag + minutes)
+      .filter((at) => !reminders.includes(at) && (!days || at < dues.at(-1)));
+    return { reminders: reminders.filter((at) => at > 0), nags };
+  }
+
+  fc.assert(
+    fc.property(fc.array(anyTask, { maxLength: 30, size: "medium" }), (given) => {
+      const context = contextAt(NOW, "UTC");
+      const tasks = given.map(({ dueIn, warnings, nag, days }) =>
+        task(later(dueIn), [0, ...warnings], nag, days && { ...DAILY, interval: days }),
+      );
+      const { alerts, notices } = planAlerts(tasks, context);
+      const minutesTo = (at) => (at - context.now.instant) / MINUTE_MS;
+      const planned = new Set(
+        alerts.map((each) => `${tasks.indexOf(each.task)} ${minutesTo(each.at)}`),
+      );
+      const owed = given.map(owedBy);
+      const [reminders, nags] = ["reminders", "nags"].map((kind) => {
+        const all = owed.flatMap((each, index) =>
+          each[kind].map((at) => ({ at, key: `${index} ${at}` })),
+        );
+        return {
+          keys: all.map(({ key }) => key),
+          firstMissed: Math.min(...all.filter(({ key }) => !planned.has(key)).map(({ at }) => at)),
+          notice: minutesTo(notices.find(({ about }) => about === kind)?.at ?? Infinity),
+        };
+      });
+
+      const owedKeys = new Set([...reminders.keys, ...nags.keys]);
+      expect([...planned].filter((key) => owedKeys.has(key))).toHaveLength(alerts.length);
+      expect(alerts.length + notices.length).toBe(Math.min(64, owedKeys.size));
+      expect(reminders.notice).toBe(reminders.firstMissed);
+      expect(Math.min(nags.notice, reminders.notice)).toBe(
+        Math.min(nags.firstMissed, reminders.firstMissed),
+      );
+      if (reminders.firstMissed <= 14 * 1440)
+        expect(alerts.filter(({ kind }) => kind === "nag").length).toBeLessThanOrEqual(12);
+    }),
+    { numRuns: 80 },
   );
-  expect(wall(noticeAt)).toBe("2027-01-15T09:00");
 });
 
 it("holds nags, but not the main reminder, until quiet hours end", () => {

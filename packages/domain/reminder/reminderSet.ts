@@ -14,7 +14,16 @@ export function spanOf(minutes: number) {
   return { count: minutes / UNIT_MINUTES[unit], unit };
 }
 
-export const PRESET_OFFSETS = [0, 5, 15, 30, HOUR_MINUTES, DAY_MINUTES, WEEK_MINUTES];
+export const PRESET_OFFSETS = [
+  0,
+  5,
+  15,
+  30,
+  HOUR_MINUTES,
+  DAY_MINUTES,
+  3 * DAY_MINUTES,
+  WEEK_MINUTES,
+];
 export const PRESET_NAGS = [5, 10, 15, 30, HOUR_MINUTES, DAY_MINUTES];
 
 const OFFSETS_MAX = 10;

@@ -2,11 +2,10 @@ import type { Due } from "../due/due";
 import {
   type Occurrence,
   type Repeating,
-  comingOccurrences,
   findComingOccurrence,
-  occurrenceAfter,
+  occurrencesFrom,
 } from "../repeat/occurrences";
-import { type Moment, instantOf } from "../time/timeZone";
+import { type Moment, instantOf, momentAt } from "../time/timeZone";
 import { type Instant, MINUTE_MS, type WallTime, addDays } from "../time/wallTime";
 import type { QuietHours } from "./quietHours";
 import { DAY_MINUTES, type ReminderSet } from "./reminderSet";
@@ -19,9 +18,16 @@ export type RemindedTask = Repeating & {
 export type AlertContext = { now: Moment; allDayTime: WallTime; quietHours: QuietHours | null };
 
 /** One notification to come. `due` is that of the occurrence which it is about. */
-export type Alert<Task = RemindedTask> = { task: Task; at: Instant; due: Due | null; isNag?: true };
+export type Alert<Task = RemindedTask> = {
+  task: Task;
+  at: Instant;
+  due: Due | null;
+  kind: "reminder" | "snooze" | "nag";
+};
 
-export const REPEAT_DAYS_AHEAD = 7;
+const CLOCK_CHANGE_MINUTES = 60;
+
+export const byTime = (a: { at: Instant }, b: { at: Instant }) => a.at - b.at;
 
 /** Whole days keep the time on the clock across a clock change; anything else is time that passes. */
 export function minutesFromDue(due: Due, minutes: number, context: AlertContext): Instant {
@@ -31,40 +37,33 @@ export function minutesFromDue(due: Due, minutes: number, context: AlertContext)
     : instantOf({ date: due.date, time }, context.now.zone) + minutes * MINUTE_MS;
 }
 
-/** The days of those occurrences whose reminder with this offset falls into the days ahead. */
-const firstDayFor = (offset: number, { now }: AlertContext) =>
-  addDays(now.date, Math.floor(offset / DAY_MINUTES) - 1);
-const lastDayFor = (offset: number, { now }: AlertContext) =>
-  addDays(now.date, Math.ceil(offset / DAY_MINUTES) + REPEAT_DAYS_AHEAD);
-
-/** A task's warnings, main reminders and snooze that are still to come. No two share a moment. */
-export function timedAlerts<Task extends RemindedTask>(task: Task, context: AlertContext) {
-  const alerts: Alert<Task>[] = [];
-  const add = (at: Instant, due: Due | null) => {
-    if (at > context.now.instant && !alerts.some((alert) => alert.at === at))
-      alerts.push({ task, at, due });
-  };
-  const { due: own, snooze } = task;
-  for (const offset of task.reminders.offsets) {
-    const coming = task.repeatRule
-      ? comingOccurrences(task, firstDayFor(offset, context), lastDayFor(offset, context))
-      : [];
-    for (const due of own ? [own, ...coming] : []) add(minutesFromDue(due, -offset, context), due);
+/** The first reminder past `after` that comes `offset` minutes before one of the task's due dates. */
+function withOffset(task: RemindedTask, offset: number, after: Instant, context: AlertContext) {
+  if (!task.due) return null;
+  const own = { due: task.due, at: minutesFromDue(task.due, -offset, context) };
+  if (own.at > after) return own;
+  const earliest = after + (offset - CLOCK_CHANGE_MINUTES) * MINUTE_MS;
+  for (const due of occurrencesFrom(task, momentAt(earliest, context.now.zone).date)) {
+    const at = minutesFromDue(due, -offset, context);
+    if (at > after) return { due, at };
   }
-  if (snooze) {
-    const { until, occurrence } = snooze;
-    add(until, (occurrence && findComingOccurrence(task, occurrence)) || own);
-  }
-  return alerts;
+  return null;
 }
 
-/** When a fixed repeat would first remind beyond the days that are scheduled. Infinity for never. */
-export function repeatRunsOutAt(task: RemindedTask, context: AlertContext): Instant {
-  if (!task.repeatRule) return Infinity;
-  return Math.min(
-    ...task.reminders.offsets.map((offset) => {
-      const due = occurrenceAfter(task, lastDayFor(offset, context));
-      return due ? minutesFromDue(due, -offset, context) : Infinity;
-    }),
-  );
+/** A task's first warning, main reminder or snooze past `after`. */
+export function reminderAfter<Task extends RemindedTask>(
+  task: Task,
+  after: Instant,
+  context: AlertContext,
+): Alert<Task> | null {
+  let first: Alert<Task> | null = null;
+  for (const offset of task.reminders.offsets) {
+    const next = withOffset(task, offset, after, context);
+    if (next && (!first || next.at < first.at))
+      first = { task, at: next.at, due: next.due, kind: "reminder" };
+  }
+  const { snooze } = task;
+  if (!snooze || snooze.until <= after || (first && first.at <= snooze.until)) return first;
+  const due = (snooze.occurrence && findComingOccurrence(task, snooze.occurrence)) || task.due;
+  return { task, at: snooze.until, due, kind: "snooze" };
 }

@@ -38,12 +38,21 @@ export function occurrenceAfter(task: Repeating, after: WallDate): Due | null {
   return date ? { date, time: slot.time } : null;
 }
 
-/** A fixed repeat's occurrences from `from` to `to`, both included, without its own due date. */
+/** A fixed repeat's occurrences from that day on, without its own due date. There may be no end. */
+export function* occurrencesFrom(task: Repeating, from: WallDate): Generator<Due> {
+  if (!task.repeatRule) return;
+  let next = occurrenceAfter(task, addDays(from, -1));
+  for (; next; next = occurrenceAfter(task, next.date)) yield next;
+}
+
+/** Those from `from` to `to`, both included. */
 export function comingOccurrences(task: Repeating, from: WallDate, to: WallDate): Due[] {
   if (!task.repeatRule || !task.due || task.due.date >= to) return [];
   const found: Due[] = [];
-  let next = occurrenceAfter(task, addDays(from, -1));
-  for (; next && next.date <= to; next = occurrenceAfter(task, next.date)) found.push(next);
+  for (const due of occurrencesFrom(task, from)) {
+    if (due.date > to) break;
+    found.push(due);
+  }
   return found;
 }
 
@@ -54,6 +63,10 @@ export function findComingOccurrence(task: Repeating, occurrence: Occurrence): D
     (due) => compareOccurrence(occurrence, due) === 0,
   );
 }
+
+/** The occurrence, unless it is the task's own due date or is no longer one of its series. */
+export const ifComing = (task: Repeating | null, occurrence?: Occurrence | null) =>
+  task && occurrence && findComingOccurrence(task, occurrence) ? occurrence : undefined;
 
 /** Where the next instance goes when this one is done on `doneOn`, up to `occurrence`. */
 export function successorSlot(

@@ -34,8 +34,11 @@ export function checkAndroidSurfaces({ root, read, manifest }: GeneratedProjects
   assert.match(read(`${APP}/java/app/shuttertick/MainActivity.kt`), /atLaunch.*super\.onCreate/s);
   for (const name of captures(ownManifest + shortcuts, /"app\.shuttertick\.glance\.(\w+)"/g))
     assert(kotlin.includes(`class ${name} `), `Kotlin lacks ${name}`);
-  const taskIn = (source: string) => captures(source, /TASK = "(.+)"/g);
-  assert.deepEqual(taskIn(kotlin), taskIn(read("src/background/widgetWork.ts")));
+  const registered = read("src/background/clockWork.ts") + read("src/background/widgetWork.ts");
+  assert.deepEqual(
+    new Set(captures(kotlin, /HeadlessWorker\.enqueue\(context, "(.+)"\)/g)),
+    new Set(captures(registered, /TASK = "(.+)"/g)),
+  );
 
   const resourceFiles = filesIn("res/**/*.xml");
   const xml = [ownManifest, shortcuts, ...resourceFiles.map(read)].join("\n");

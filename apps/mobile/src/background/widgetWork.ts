@@ -3,7 +3,7 @@ import { AppRegistry, AppState, Platform } from "react-native";
 
 import { appWidgets } from "../../modules/app-widgets";
 
-// InboxWorker.kt starts it.
+// TickReceiver.kt starts it.
 const TASK = "glance-inbox";
 
 /** Applies a tick at once, also when no screen is open. */

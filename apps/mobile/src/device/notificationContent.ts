@@ -25,7 +25,7 @@ export const packContent = (
   sound: true,
   interruptionLevel: body.target ? "timeSensitive" : "active",
   ...(body.target && { categoryIdentifier: body.needsProof ? "proof" : "task" }),
-  // iOS hands a date trigger back as an interval, so the time travels here. As one string, the
+  // iOS hands no instant back with a trigger, so the time travels here. As one string, the
   // whole comes back from both systems exactly as it went in.
   data: { reminder: JSON.stringify({ at, body }) },
 });

@@ -13,9 +13,7 @@ import {
   unpackRequest,
   unpackResponse,
 } from "./notificationContent";
-
-// iOS throws on a time that has just passed, and Android drops it.
-const TOO_SOON_MS = 2000;
+import { isTooSoon, triggerFor } from "./notificationTrigger";
 
 const isPunctual = () => Platform.OS !== "android" || exactAlarms().areAllowed();
 
@@ -43,10 +41,7 @@ const post = (id: string, at: Instant, body: NotificationBody) =>
   Notifications.scheduleNotificationAsync({
     identifier: id,
     content: packContent(at, body),
-    trigger:
-      at < Date.now() + TOO_SOON_MS
-        ? { channelId: CHANNEL }
-        : { channelId: CHANNEL, type: Notifications.SchedulableTriggerInputTypes.DATE, date: at },
+    trigger: triggerFor(at, body.zone),
   });
 
 export function createNotifier(): Notifier {
@@ -70,8 +65,7 @@ export function createNotifier(): Notifier {
       // On Android this list is the library's own. A force stop, or a change of the permission for
       // exact alarms, leaves it as it was while the alarms behind it are gone or inexact.
       if (Platform.OS === "android" && armedAsPunctual !== isPunctual()) {
-        for (const { id, at, body } of pending)
-          if (at > Date.now() + TOO_SOON_MS) await post(id, at, body);
+        for (const { id, at, body } of pending) if (!isTooSoon(at)) await post(id, at, body);
         armedAsPunctual = isPunctual();
       }
       return pending;

@@ -2,6 +2,7 @@ import type { SplitBase } from "@packages/core/commands/split/splitPhoto";
 import type { Completion } from "@packages/core/commands/task/completeTask";
 import type { AttachmentDraft } from "@packages/domain/attachment/attachmentSchema";
 import type { StoredPhoto } from "@packages/domain/attachment/storedPhoto";
+import type { Occurrence } from "@packages/domain/repeat/occurrences";
 import type { SplitPhoto } from "@packages/domain/split/splitPhoto";
 import type { TaskDraft } from "@packages/domain/task/taskSchema";
 import type { Moment } from "@packages/domain/time/timeZone";
@@ -44,7 +45,8 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Capture: { listId?: string } | undefined;
   ReviewCapture: DraftSource;
-  TaskDetail: { taskId: string };
+  /** `occurrence` is the one that a notification or widget showed, and that Done then means. */
+  TaskDetail: { taskId: string; occurrence?: Occurrence };
   AddPhoto: { taskId: string };
   PhotoViewer: { path: string };
   Proof: { taskId: string } & Completion;

@@ -1,5 +1,5 @@
 import { readAppLink } from "@packages/domain/incoming/appLink";
-import type { Occurrence } from "@packages/domain/repeat/occurrences";
+import { type Occurrence, ifComing } from "@packages/domain/repeat/occurrences";
 import { NOTES_MAX } from "@packages/domain/task/taskSchema";
 import { shorten } from "@packages/domain/text/shorten";
 import type { Arrival, SharedItem } from "@packages/platform/incoming";
@@ -16,7 +16,7 @@ export type SharedDraft = { imageUri?: string; text?: string; notes?: string };
 export type Route =
   | { to: "nowhere" | "today" | "capture" }
   | { to: "drafts"; drafts: SharedDraft[]; skippedCount: number }
-  | { to: "task"; taskId: string }
+  | { to: "task"; taskId: string; occurrence?: Occurrence }
   | { to: "proof"; taskId: string; occurrence: Occurrence | null };
 
 /** What a title can't hold goes in the notes, so nothing that was shared is lost. */
@@ -58,7 +58,7 @@ async function routeLink(db: Db, url: string): Promise<Route> {
   const open = await findOpenInstance(db, link.taskId, link.occurrence);
   return link.kind === "proof" && open
     ? { to: "proof", taskId: open.id, occurrence: link.occurrence }
-    : { to: "task", taskId: open?.id ?? link.taskId };
+    : { to: "task", taskId: open?.id ?? link.taskId, occurrence: ifComing(open, link.occurrence) };
 }
 
 /** Which screen a link or a share opens. It is a query: nothing that arrives changes data. */

@@ -1,4 +1,4 @@
-import { compareOccurrence } from "@packages/domain/repeat/occurrences";
+import { isOutdated } from "@packages/domain/reminder/notificationTime";
 import type { LocalNotification } from "@packages/platform/notifier";
 import { and, eq, inArray } from "drizzle-orm";
 
@@ -6,7 +6,11 @@ import { tasks } from "../../rows/task/taskTables";
 import type { Db } from "../../store/store";
 
 /** Of notifications whose time has come, the ids that still matter: each open task's newest. */
-export async function readCurrentIds(db: Db, past: LocalNotification[]): Promise<Set<string>> {
+export async function readCurrentIds(
+  db: Db,
+  past: LocalNotification[],
+  zone: string,
+): Promise<Set<string>> {
   const taskIds = past.flatMap(({ body }) => body.target?.taskId ?? []);
   if (taskIds.length === 0) return new Set();
   const open = await db
@@ -17,10 +21,8 @@ export async function readCurrentIds(db: Db, past: LocalNotification[]): Promise
 
   return new Set(
     open.flatMap(({ id, due }) => {
-      // One for an earlier day is left over from before a postponement or a catch-up.
-      const isCurrent = ({ body: { target } }: LocalNotification) =>
-        target?.taskId === id &&
-        !(due && target.occurrence && compareOccurrence(target.occurrence, due) < 0);
+      const isCurrent = (each: LocalNotification) =>
+        each.body.target?.taskId === id && !isOutdated(each, due, zone);
       return newestFirst.find(isCurrent)?.id ?? [];
     }),
   );

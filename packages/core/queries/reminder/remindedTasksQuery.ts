@@ -2,10 +2,11 @@ import { allDay } from "@packages/domain/due/due";
 import { PENDING_MAX } from "@packages/domain/reminder/planAlerts";
 import type { RemindedTask } from "@packages/domain/reminder/taskAlerts";
 import { type WallDate, addDays } from "@packages/domain/time/wallTime";
-import { type SQL, and, eq, gt, gte, isNotNull, lt, or } from "drizzle-orm";
+import { type SQL, and, eq, gt, gte, isNotNull, lt, notInArray, or } from "drizzle-orm";
 
 import { reminders, snoozes } from "../../rows/reminder/reminderTables";
 import { snoozeColumns, snoozeOfTask } from "../../rows/reminder/snoozeRows";
+import { selectTasksWithSystemAlerts } from "../../rows/sync/systemAlerts";
 import { liveSuccessorId } from "../../rows/task/taskRows";
 import { type Task, tasks } from "../../rows/task/taskTables";
 import type { Db } from "../../store/store";
@@ -29,7 +30,11 @@ export const hasReminders = async (db: Db): Promise<boolean> =>
 
 /** The day by which main reminders alone overfill every slot, if there is one. */
 async function findFullDay(db: Db, today: WallDate): Promise<WallDate | undefined> {
-  const isComing = and(gte(tasks.due, allDay(addDays(today, 1))), eq(reminders.offsetMinutes, 0));
+  const isComing = and(
+    gte(tasks.due, allDay(addDays(today, 1))),
+    eq(reminders.offsetMinutes, 0),
+    notInArray(tasks.id, selectTasksWithSystemAlerts(db)),
+  );
   const [row] = await selectRemindedDues(db, isComing).offset(PENDING_MAX);
   return row?.due?.date;
 }

@@ -1,4 +1,4 @@
-import { NOTICE_ID, notificationId } from "@packages/domain/reminder/notificationId";
+import { notificationId } from "@packages/domain/reminder/notificationId";
 import { planAlerts } from "@packages/domain/reminder/planAlerts";
 import { occurrenceOf } from "@packages/domain/repeat/occurrences";
 import { type Moment, momentAt } from "@packages/domain/time/timeZone";
@@ -6,7 +6,7 @@ import type { Translator } from "@packages/i18n/translator";
 import type { LocalNotification } from "@packages/platform/notifier";
 
 import { readAlertTimes } from "../../rows/reminder/reminderSettings";
-import { withoutSystemAlerts } from "../../rows/sync/systemAlerts";
+import { readSystemAlerts } from "../../rows/sync/systemAlerts";
 import type { Db } from "../../store/store";
 import { readTasksToRemind } from "./remindedTasksQuery";
 
@@ -16,23 +16,29 @@ export async function readWantedNotifications(
   now: Moment,
   { t, formats }: Translator,
 ): Promise<LocalNotification[]> {
-  const [tasks, times] = await Promise.all([readTasksToRemind(db, now.date), readAlertTimes(db)]);
-  const { alerts, noticeAt } = planAlerts(tasks, { now, ...times });
-  const own = await withoutSystemAlerts(db, alerts);
+  const [tasks, times, isGivenBySystem] = await Promise.all([
+    readTasksToRemind(db, now.date),
+    readAlertTimes(db),
+    readSystemAlerts(db),
+  ]);
+  const plan = planAlerts(tasks, { now, ...times }, isGivenBySystem);
 
-  const wanted: LocalNotification[] = own.map(({ task, at, due, isNag }) => {
+  const alerts = plan.alerts.map(({ task, at, due, kind }) => {
     const target = { taskId: task.id, occurrence: due && occurrenceOf(due) };
     const when = due && formats.due(due, momentAt(at, now.zone).date);
     const text = when
-      ? t(isNag ? "reminder.stillOpen" : "reminder.due", { when })
+      ? t(kind === "nag" ? "reminder.stillOpen" : "reminder.due", { when })
       : t("reminder.one");
-    const body = { title: task.title, text, target, needsProof: task.requireProof, zone: now.zone };
+    // A snooze lasts ten minutes wherever the phone is.
+    const zone = kind === "snooze" ? undefined : now.zone;
+    const body = { title: task.title, text, target, needsProof: task.requireProof, zone };
     return { id: notificationId(target, at), at, body };
   });
-  if (noticeAt === null) return wanted;
-  const notice = { title: t("reminder.noticeTitle"), text: t("reminder.notice") };
-  return [
-    ...wanted,
-    { id: NOTICE_ID, at: noticeAt, body: { ...notice, target: null, needsProof: false } },
-  ];
+  const notice = { text: t("reminder.notice"), target: null, needsProof: false, zone: now.zone };
+  const notices = plan.notices.map(({ about, at }) => ({
+    id: `notice_${about}`,
+    at,
+    body: { ...notice, title: t(`reminder.noticeTitle.${about}`) },
+  }));
+  return [...alerts, ...notices];
 }

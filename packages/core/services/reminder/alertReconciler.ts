@@ -1,5 +1,4 @@
-import { NOTICE_ID } from "@packages/domain/reminder/notificationId";
-import { type Moment, instantOf, momentAt } from "@packages/domain/time/timeZone";
+import { cameEarly, timeIn } from "@packages/domain/reminder/notificationTime";
 import { DAY_MS } from "@packages/domain/time/wallTime";
 import type { LocalNotification, Notifier } from "@packages/platform/notifier";
 import type { Unsubscribe } from "@packages/platform/subscription";
@@ -25,10 +24,6 @@ const REFILL_LEAD_MS = 30_000;
 const fingerprint = ({ id, at, body }: LocalNotification) =>
   JSON.stringify([id, at, body.title, body.text, body.needsProof, body.zone]);
 
-/** After a journey east, the clock can be past the time of one that is still waiting. */
-const isSkipped = ({ at, body: { zone } }: LocalNotification, now: Moment) =>
-  zone !== undefined && zone !== now.zone && instantOf(momentAt(at, zone), now.zone) <= now.instant;
-
 /** Cancels first, so that the system's cap is never passed, then schedules the nearest first. */
 async function applyDifference(
   notifier: Notifier,
@@ -48,10 +43,10 @@ export function createAlertReconciler({ ports, store }: Core): Reconciler {
   const refills = createEmitter();
   let cancelRefill: Unsubscribe | undefined;
 
-  /** While the app runs, it fills the slots again before the notice would ask to open it. */
-  function refillBefore(notice: LocalNotification | undefined): void {
+  /** While the app runs, it fills the slots again before a notice would ask to open it. */
+  function refillBefore(notices: LocalNotification[]): void {
     cancelRefill?.();
-    const wait = (notice?.at ?? 0) - REFILL_LEAD_MS - clock.now();
+    const wait = Math.min(...notices.map(({ at }) => at)) - REFILL_LEAD_MS - clock.now();
     // The run at midnight sees to a later one.
     if (wait > 0 && wait < 2 * DAY_MS) cancelRefill = clock.after(wait, refills.emit);
   }
@@ -62,20 +57,16 @@ export function createAlertReconciler({ ports, store }: Core): Reconciler {
     async run() {
       // "Now" is taken after these, so one that fires in between is never scheduled again.
       const [pending, delivered] = await Promise.all([notifier.pending(), notifier.delivered()]);
-      const { t, wanted, late, currentIds, badge } = await store.read(async (db) => {
-        const now = currentMoment(clock);
+      const now = currentMoment(clock);
+      // Android holds an inexact alarm back and loses all in a force stop, and a journey east skips times.
+      const late = pending.filter((each) => timeIn(now.zone, each) <= now.instant);
+      const shown = delivered.filter((each) => !cameEarly(each, now));
+      const { t, wanted, currentIds, badge } = await store.read(async (db) => {
         const translator = await readTranslator(db, ports.region());
-        const wanted = await readWantedNotifications(db, now, translator);
-        const late = pending.filter(
-          (each) =>
-            each.at <= now.instant ||
-            (isSkipped(each, now) && !wanted.some(({ id }) => id === each.id)),
-        );
         return {
           t: translator.t,
-          late,
-          wanted,
-          currentIds: await readCurrentIds(db, [...delivered, ...late]),
+          wanted: await readWantedNotifications(db, now, translator),
+          currentIds: await readCurrentIds(db, [...shown, ...late], now.zone),
           badge: (await readSetting(db, badgeSetting))
             ? (await readDated(db, now.date, 0, now.time)).toDoCount
             : 0,
@@ -83,10 +74,9 @@ export function createAlertReconciler({ ports, store }: Core): Reconciler {
       });
 
       const isUnseen = ({ id, at }: LocalNotification) =>
-        !delivered.some((shown) => shown.id === id && shown.at === at);
+        !shown.some((each) => each.id === id && each.at === at);
 
       await notifier.setLabels(notifierLabels(t));
-      // Android holds an inexact alarm back, and loses all in a force stop. Those are shown now.
       for (const notification of late) {
         const { id, at, body } = notification;
         await notifier.cancel(id);
@@ -97,7 +87,7 @@ export function createAlertReconciler({ ports, store }: Core): Reconciler {
       await applyDifference(notifier, waiting, wanted.filter(isUnseen));
       for (const { id } of delivered) if (!currentIds.has(id)) await notifier.dismiss(id);
       await notifier.setBadge(badge);
-      refillBefore(wanted.find(({ id }) => id === NOTICE_ID));
+      refillBefore(wanted.filter(({ body }) => !body.target));
     },
   };
 }

@@ -1,3 +1,5 @@
+import { isOutdated } from "@packages/domain/reminder/notificationTime";
+import { type Occurrence, ifComing } from "@packages/domain/repeat/occurrences";
 import { type Instant, MINUTE_MS } from "@packages/domain/time/wallTime";
 import type { NotificationResponse } from "@packages/platform/notifier";
 
@@ -15,7 +17,7 @@ const SNOOZE_MS = 10 * MINUTE_MS;
 /** What is left for the screen to do or say. */
 export type Outcome =
   | { kind: "nothing" }
-  | { kind: "open"; taskId: string }
+  | { kind: "open"; taskId: string; occurrence?: Occurrence }
   | { kind: "needsProof" | "completed"; task: Task }
   | { kind: "snoozed"; task: Task; until: Instant };
 
@@ -24,9 +26,11 @@ async function carryOut(tx: Tx, response: NotificationResponse): Promise<Outcome
   if (!notification.body.target) return { kind: "nothing" };
   const { taskId, occurrence } = notification.body.target;
   const task = await findOpenInstance(tx.db, taskId, occurrence);
-  if (action === "open") return { kind: "open", taskId: task?.id ?? taskId };
+  if (action === "open")
+    return { kind: "open", taskId: task?.id ?? taskId, occurrence: ifComing(task, occurrence) };
   if (!task) return { kind: "nothing" };
   if (action === "snooze") {
+    if (isOutdated(notification, task.due, tx.now.zone)) return { kind: "nothing" };
     const until = tappedAt + SNOOZE_MS;
     await saveSnooze(tx, task, { occurrence, until });
     return { kind: "snoozed", task, until };

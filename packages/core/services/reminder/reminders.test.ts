@@ -185,6 +185,20 @@ describe("a notification's buttons", () => {
     expect((await pendingTimes(app))[0]).toBe("2027-01-07T10:12");
   });
 
+  it.each(["2027-01-08T09:00", "2027-01-08"])(
+    "are gone once a task due %s is postponed to later that day, and Snooze then does nothing",
+    async (due) => {
+      const app = await launchReminding();
+      const id = await addTask(app, "Call", due);
+      await waitUntil(app, "2027-01-08T09:02");
+      await app.write((tx) => postponeTask(tx, id, dueFromText("2027-01-08T15:00")));
+      await app.runner.settle();
+      expect(await app.ports.notifier.delivered()).toEqual([]);
+      expect(await press(app, "snooze")).toEqual({ kind: "nothing" });
+      expect(await pendingTimes(app)).toEqual(["2027-01-08T15:00"]);
+    },
+  );
+
   it("Snooze on today's occurrence outlasts a tick on yesterday's", async () => {
     const app = await launchReminding();
     const id = await addTask(app, "Pill", "2027-01-06T10:00", {

@@ -26,7 +26,8 @@ export function useIncoming(): void {
     if (route.to === "today" && !hasOpenScreen("ReviewCapture", "Markup", "Split", "Backup"))
       openScreen("Tabs", { screen: "Today" });
     if (route.to === "capture") openScreen("Capture");
-    if (route.to === "task") openScreen("TaskDetail", { taskId: route.taskId });
+    if (route.to === "task")
+      openScreen("TaskDetail", { taskId: route.taskId, occurrence: route.occurrence });
     if (route.to === "proof")
       openScreen("Proof", { taskId: route.taskId, occurrence: route.occurrence, source: "widget" });
     if (route.to !== "drafts") return;

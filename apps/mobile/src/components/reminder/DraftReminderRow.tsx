@@ -15,7 +15,7 @@ export function DraftReminderRow({ draft, now, onChange }: Props) {
     <ReminderRow
       task={{ ...NEW_TASK, due: draft.due ?? null }}
       value={draft.reminders ?? defaults}
-      today={now.date}
+      now={now}
       onChange={onChange}
     />
   );

@@ -12,7 +12,5 @@ export function TaskReminderRow({ task, now }: { task: TaskDetail; now: Moment }
   const snooze = useLiveQuery(readSnooze, task.id) ?? null;
   const edit = useTaskEdit(task.id);
   if (task.status !== "open") return null;
-  return (
-    <ReminderRow task={{ ...task, snooze }} value={reminders} today={now.date} onChange={edit} />
-  );
+  return <ReminderRow task={{ ...task, snooze }} value={reminders} now={now} onChange={edit} />;
 }

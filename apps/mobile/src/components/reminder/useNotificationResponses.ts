@@ -20,7 +20,8 @@ export function useNotificationResponses(): void {
   const answer = useEffectEvent(async (response: NotificationResponse) => {
     const outcome = await answerNotification(core, response);
     if (outcome.kind === "nothing") return;
-    if (outcome.kind === "open") return openScreen("TaskDetail", { taskId: outcome.taskId });
+    if (outcome.kind === "open")
+      return openScreen("TaskDetail", { taskId: outcome.taskId, occurrence: outcome.occurrence });
 
     const { id: taskId, title } = outcome.task;
     if (outcome.kind === "snoozed") {

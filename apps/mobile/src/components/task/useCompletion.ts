@@ -4,6 +4,7 @@ import { readNextDue } from "@packages/core/queries/repeat/successorQueries";
 import type { TaskSummary } from "@packages/core/queries/task/taskSummary";
 import type { Task } from "@packages/core/rows/task/taskTables";
 import { currentMoment } from "@packages/core/store/store";
+import type { Occurrence } from "@packages/domain/repeat/occurrences";
 
 import { buzzSuccess } from "../../device/haptics";
 import { useCore } from "../../hooks/useCore";
@@ -31,18 +32,21 @@ export function useCompletion() {
   }
 
   /** Gives whether the task is done now. One that asks for proof is not: the camera opens instead. */
-  async function complete({
-    id,
-    title,
-    requireProof,
-    repeats,
-  }: Pick<TaskSummary, "id" | "title" | "requireProof" | "repeats">) {
+  async function complete(
+    {
+      id,
+      title,
+      requireProof,
+      repeats,
+    }: Pick<TaskSummary, "id" | "title" | "requireProof" | "repeats">,
+    occurrence?: Occurrence,
+  ) {
     if (requireProof) {
-      openScreen("Proof", { taskId: id });
+      openScreen("Proof", { taskId: id, occurrence });
       return false;
     }
     return attempt(async () => {
-      if (!(await store.write((tx) => completeTask(tx, id)))) return;
+      if (!(await store.write((tx) => completeTask(tx, id, { occurrence })))) return;
       offerUndo(
         title,
         { taskId: id },

@@ -4,7 +4,6 @@ import { readNextDue } from "@packages/core/queries/repeat/successorQueries";
 import { findTask } from "@packages/core/rows/task/taskRows";
 import { storePhoto } from "@packages/core/services/media/storePhoto";
 import type { StoredPhoto } from "@packages/domain/attachment/storedPhoto";
-import { dequal } from "dequal";
 
 import { offerAttachmentBack } from "../../components/task/offerAttachmentBack";
 import { useCompletion } from "../../components/task/useCompletion";
@@ -25,7 +24,9 @@ export function useProof({ route, navigation }: ScreenProps<"Proof">) {
   /** A new photo is shown on its task, except in Focus, which moves on to the next one. */
   function showPhotoOf(params: { taskId: string }): void {
     const below = navigation.getState().routes.at(-2);
-    if (below?.name === "Focus" || dequal(below?.params, params)) navigation.goBack();
+    const isItsTask =
+      below?.params && "taskId" in below.params && below.params.taskId === params.taskId;
+    if (below?.name === "Focus" || isItsTask) navigation.goBack();
     else navigation.replace("TaskDetail", params);
   }
 

@@ -1,4 +1,3 @@
-import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
 import Check from "lucide-react-native/icons/check";
 import Clock from "lucide-react-native/icons/clock";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
@@ -9,11 +8,12 @@ import { ScreenFoot } from "../../components/common/ScreenFoot";
 import { PostponeSheet } from "../../components/due/PostponeSheet";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openSheet } from "../../state/sheets";
-import { useTaskActions } from "./useTaskActions";
+import { type TaskActionsProps, useTaskActions } from "./useTaskActions";
 
-export function TaskActions({ task, onFinished }: { task: TaskDetail; onFinished(): void }) {
+export function TaskActions(props: TaskActionsProps) {
+  const { task } = props;
   const { t } = useTranslator();
-  const { finish, reopen, restore } = useTaskActions(task, onFinished);
+  const { finish, reopen, restore } = useTaskActions(props);
 
   return (
     <ScreenFoot>

@@ -92,7 +92,7 @@ export function TaskDetailScreen({ route, navigation }: ScreenProps<"TaskDetail"
         <TaskMemos task={task} />
         <TaskHistory taskId={task.id} now={now} />
       </ScreenBody>
-      <TaskActions task={task} onFinished={leave} />
+      <TaskActions task={task} occurrence={route.params.occurrence} onFinished={leave} />
     </Screen>
   );
 }

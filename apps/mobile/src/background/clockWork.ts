@@ -1,0 +1,12 @@
+import type { OpenCore } from "@packages/core/openCore";
+import { AppRegistry, Platform } from "react-native";
+
+// ClockReceiver.kt starts it.
+const TASK = "clock-changed";
+
+/** Moves Android's alarms when the time zone or the clock changes. iOS moves its own. */
+export function registerClockWork(getCore: () => Promise<OpenCore>): void {
+  if (Platform.OS !== "android") return;
+  const replan = async () => (await getCore()).runner.reconcile(["alerts", "widgets"]);
+  AppRegistry.registerHeadlessTask(TASK, () => () => replan().catch(console.error));
+}
