@@ -11,7 +11,6 @@ export function createTokenBuckets(capacity: number, periodMs: number) {
   });
 
   return (key: string, count: number): number => {
-    if (count <= 0) return 0;
     const at = performance.now();
     const last = buckets.get(key) ?? { tokens: capacity, at };
     const held = Math.min(capacity, last.tokens + ((at - last.at) * capacity) / periodMs);

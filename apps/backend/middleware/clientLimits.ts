@@ -31,44 +31,41 @@ function allowanceOf({ RATE_LIMIT_PER_MINUTE: writes }: Limits) {
   };
 }
 
-function createRateLimit(capacity: number, periodMs: number) {
-  const take = createTokenBuckets(capacity, periodMs);
-  return (address: string, count: number): void => {
-    // The app sends nothing for a link while it waits, not even a revoke, so a minute is the most.
-    const waitMs = Math.min(take(address, count), MINUTE_MS);
-    if (waitMs > 0) throw shareError("rate_limited", Math.ceil(waitMs / 1000));
-  };
-}
+export type ClientLimits = ReturnType<typeof createClientLimits>;
 
-/** A request's sender. Past its allowance, `hold…` gives null and the others throw `rate_limited`. */
-export type Client = ReturnType<ReturnType<typeof createClientLimits>>;
-
+/** Past the allowance of a request's sender, `hold…` gives null and the rest throw `rate_limited`. */
 export function createClientLimits(limits: Limits) {
   const { ofRequest } = createClientAddress(limits.TRUSTED_PROXIES);
   const { aMinute, aDay, atOnce } = allowanceOf(limits);
-  const reads = createRateLimit(aMinute.reads, MINUTE_MS);
-  const writes = createRateLimit(aMinute.writes, MINUTE_MS);
-  const newLists = createRateLimit(aMinute.newLists, MINUTE_MS);
-  const uploaded = createRateLimit(aMinute.uploadedBytes, MINUTE_MS);
-  const rewritten = createRateLimit(aMinute.rewrittenBytes, MINUTE_MS);
-  const added = createRateLimit(aDay.addedBytes, DAY_MS);
+
+  function rateLimit(capacity: number, periodMs: number) {
+    const take = createTokenBuckets(capacity, periodMs);
+    return (c: Context, count = 1): void => {
+      if (count <= 0) return;
+      // The app sends nothing for a link while it waits, not even a revoke, so a minute is the most.
+      const waitMs = Math.min(take(ofRequest(c), count), MINUTE_MS);
+      if (waitMs > 0) throw shareError("rate_limited", Math.ceil(waitMs / 1000));
+    };
+  }
+  const countNewList = rateLimit(aMinute.newLists, MINUTE_MS);
+  const countRewritten = rateLimit(aMinute.rewrittenBytes, MINUTE_MS);
+  const countAdded = rateLimit(aDay.addedBytes, DAY_MS);
   const waits = createSlots(atOnce.waits);
   const uploads = createSlots(atOnce.uploadBytes);
 
-  return (c: Context) => {
-    const address = ofRequest(c);
-    return {
-      countReads: (count: number) => reads(address, count),
-      countWrite: () => writes(address, 1),
-      countUpload: (bytes: number) => uploaded(address, bytes),
+  return {
+    countReads: rateLimit(aMinute.reads, MINUTE_MS),
+    countWrite: rateLimit(aMinute.writes, MINUTE_MS),
+    countUploaded: rateLimit(aMinute.uploadedBytes, MINUTE_MS),
+    senderOf: (c: Context) => ({
       admit({ isNewList, bytes, addedBytes }: WriteSize): void {
-        if (isNewList) newLists(address, 1);
-        rewritten(address, bytes);
-        added(address, addedBytes);
+        if (isNewList) countNewList(c);
+        countRewritten(c, bytes);
+        countAdded(c, addedBytes);
       },
-      holdWait: () => waits(address),
-      holdUpload: (bytes: number) => uploads(address, bytes),
-    };
+    }),
+    holdWait: (c: Context) => waits(ofRequest(c)),
+    holdUpload: (c: Context, bytes: number) => uploads(ofRequest(c), bytes),
   };
 }
 

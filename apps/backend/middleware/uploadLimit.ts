@@ -3,7 +3,7 @@ import { bodyLimit } from "hono/body-limit";
 
 import { shareError } from "../lib/shareError";
 import { createSlots } from "../lib/slots";
-import type { Client } from "./clientLimits";
+import type { ClientLimits } from "./clientLimits";
 
 const KIB = 1024;
 // Ticks and ordinary lists. One weighs no more than its connection, and others can't crowd it out.
@@ -24,20 +24,19 @@ async function readBody(c: Context, maxSize: number): Promise<string> {
 }
 
 /** Middleware that receives a body if there is room for it. Hono keeps it for the validator. */
-export function createUploadLimit(clientOf: (c: Context) => Client) {
+export function createUploadLimit(clients: ClientLimits) {
   const holdLarge = createSlots(LARGE_BYTES_IN_ALL);
 
   return (maxSize: number): MiddlewareHandler =>
     async (c, next) => {
       const length = Number(c.req.header("Content-Length") ?? maxSize);
       if (length > maxSize) throw shareError("too_large");
-      const client = clientOf(c);
-      const releaseOwn = client.holdUpload(Math.max(length, SMALL_BYTES));
+      const releaseOwn = clients.holdUpload(c, Math.max(length, SMALL_BYTES));
       const releaseShared = holdLarge("all", length > SMALL_BYTES ? length : 0);
       try {
         if (!releaseOwn) throw shareError("rate_limited", 1);
         if (!releaseShared) throw shareError("unavailable", 1);
-        client.countUpload(Buffer.byteLength(await readBody(c, maxSize)));
+        clients.countUploaded(c, Buffer.byteLength(await readBody(c, maxSize)));
       } finally {
         releaseOwn?.();
         releaseShared?.();

@@ -40,11 +40,11 @@ const owned: MiddlewareHandler<{ Variables: { owner: Owner } }> = (c, next) => {
 };
 
 export function createShareRoute(shares: ShareUsecase, limits: Limits) {
-  const clientOf = createClientLimits(limits);
-  const bodyAtMost = createUploadLimit(clientOf);
+  const clients = createClientLimits(limits);
+  const bodyAtMost = createUploadLimit(clients);
 
   const limited: MiddlewareHandler = (c, next) => {
-    clientOf(c).countWrite();
+    clients.countWrite(c);
     return next();
   };
 
@@ -54,17 +54,16 @@ export function createShareRoute(shares: ShareUsecase, limits: Limits) {
       return next();
     const { data: tick } = tickFormSchema.safeParse(await c.req.parseBody());
     if (!tick) throw shareError("malformed");
-    await shares.tick(clientOf(c), shareIdIn(c), tick);
+    await shares.tick(clients.senderOf(c), shareIdIn(c), tick);
     const query = tick.done ? `?itemId=${tick.itemId}&tickId=${tick.tickId}` : "";
     return c.redirect(listPath(shareIdIn(c)) + query, 303);
   };
 
   return new Hono()
     .get("/:shareId", (c) => {
-      const client = clientOf(c);
-      client.countReads(1);
+      clients.countReads(c);
       const owner = /^Bearer/i.test(c.req.header("Authorization") ?? "") ? ownerIn(c) : undefined;
-      return answerRead(c, shares, { client, shareId: shareIdIn(c), owner });
+      return answerRead(c, shares, { clients, shareId: shareIdIn(c), owner });
     })
     .put(
       "/:shareId",
@@ -73,7 +72,7 @@ export function createShareRoute(shares: ShareUsecase, limits: Limits) {
       bodyAtMost(KIB * KIB),
       zValidator("json", publicationSchema, refuseMalformed),
       async (c) => {
-        const list = await shares.publish(clientOf(c), c.var.owner, c.req.valid("json"));
+        const list = await shares.publish(clients.senderOf(c), c.var.owner, c.req.valid("json"));
         return answer(c, viewOf(shareIdIn(c), list, "owner"));
       },
     )
@@ -84,12 +83,12 @@ export function createShareRoute(shares: ShareUsecase, limits: Limits) {
       tickByForm,
       zValidator("json", tickRequestSchema, refuseMalformed),
       async (c) => {
-        const list = await shares.tick(clientOf(c), shareIdIn(c), c.req.valid("json"));
+        const list = await shares.tick(clients.senderOf(c), shareIdIn(c), c.req.valid("json"));
         return answer(c, viewOf(shareIdIn(c), list, "public"));
       },
     )
     .delete("/:shareId", limited, owned, async (c) => {
-      await shares.revoke(clientOf(c), c.var.owner);
+      await shares.revoke(clients.senderOf(c), c.var.owner);
       return c.body(null, 204);
     });
 }
