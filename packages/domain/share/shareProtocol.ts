@@ -66,7 +66,7 @@ export const ownerViewSchema = z.object({
   items: z.array(item.extend({ done: z.boolean() })).max(ITEMS_MAX),
   /** Items that left the list after `seenSeq`, with the ticks that they had by then. */
   removed: z.array(item.omit({ title: true })).optional(),
-  /** When each recipient's tick reached the server, by its id. Version 1.0.0 kept no times. */
+  /** When each tick reached the server, by its id. Version 1.0.0 kept no times. */
   tickTimes: z.record(z.string(), z.int()).optional(),
 });
 export type OwnerView = z.infer<typeof ownerViewSchema>;

@@ -1,7 +1,7 @@
 import type { Instant } from "../time/wallTime";
 import type { OwnerView, PublicView, Publication, TickRequest } from "./shareProtocol";
 
-/** A retracted tick needs only its id. `at` is when a recipient's tick reached the server. */
+/** A retracted tick needs only its id. `at` is when it reached the server. */
 type Tick = { id: string; itemId?: string; at?: Instant; isRetracted?: true };
 
 /** All that the server knows of a list. New ticks and retractions are added at the end. */
@@ -63,11 +63,15 @@ function removedUnseen(list: SharedList | null, { seq, seenSeq, items }: Publica
 }
 
 /** The owner is never refused: where there is no room, what matters least is forgotten. */
-export function publish(list: SharedList | null, publication: Publication): SharedList {
+export function publish(
+  list: SharedList | null,
+  publication: Publication,
+  at: Instant,
+): SharedList {
   const { seq, name, items, retract } = publication;
   if (list && seq <= list.seq) return list;
 
-  const added = items.flatMap((item) => item.ticks.map((id) => ({ id, itemId: item.id })));
+  const added = items.flatMap((item) => item.ticks.map((id) => ({ id, itemId: item.id, at })));
   const ticks = withRetractions(withTicks(list?.ticks ?? [], added), retract);
   const removed = removedUnseen(list, publication);
   const next = { seq, name, items: items.map(({ id, title }) => ({ id, title })), removed };

@@ -71,7 +71,7 @@ export function createShareUsecase(
     async publish(sender: Sender, owner: Owner, publication: Publication): Promise<SharedList> {
       const written = await writeFor(sender, owner.shareId, (state) => {
         requireOwner(state, owner);
-        const list = publish(state && requireList(state).list, publication);
+        const list = publish(state && requireList(state).list, publication, now());
         return withList(state, owner.secretHash, list);
       });
       return requireList(written).list;
