@@ -48,7 +48,10 @@ export function createNodeFiles(root: string): NodeFiles {
       return entries.filter((entry) => entry.isFile()).map((entry) => `${folder}/${entry.name}`);
     },
     remove: async (path) => fs.rmSync(at(path), { recursive: true, force: true }),
-    discard: async (uri) => fs.rmSync(fileURLToPath(uri), { force: true }),
+    async discard(uri) {
+      const file = fileURLToPath(uri);
+      if (!file.startsWith(root)) fs.rmSync(file, { force: true });
+    },
     folderBytes: async (folder) =>
       (fs.existsSync(at(folder)) ? fs.readdirSync(at(folder)) : []).reduce(
         (bytes, name) => bytes + (sizeOf(`${folder}/${name}`) ?? 0),

@@ -1,0 +1,1 @@
+export { buildPhoneBundles as setup } from "../../scripts/native/phoneBundles";

@@ -1,0 +1,26 @@
+import { expect } from "vitest";
+
+import { contract } from "./contract";
+
+const SIZE = { width: 1536, height: 2048 };
+
+contract(
+  "lines come in reading order, with boxes in fractions of the photo",
+  async ({ recognizer }, phone) => {
+    await recognizer.warmUp("de-AT");
+    const uri = await phone.photos.shoot("Miete zahlen\nbis 3. März");
+    const [first, second] = await recognizer.recognize({ uri, ...SIZE }, "de-AT");
+    expect([first.text, second.text]).toEqual(["Miete zahlen", "bis 3. März"]);
+    expect(first.box.y + first.box.height).toBeLessThan(second.box.y);
+    expect(second.box.y + second.box.height).toBeLessThan(1);
+  },
+);
+
+contract(
+  "a photo without text has no lines, and a missing one fails",
+  async ({ recognizer }, phone) => {
+    const uri = await phone.photos.shoot("");
+    expect(await recognizer.recognize({ uri, ...SIZE }, "en-GB")).toEqual([]);
+    await expect(recognizer.recognize({ uri: `${uri}.gone`, ...SIZE }, "en-GB")).rejects.toThrow();
+  },
+);

@@ -1,0 +1,74 @@
+import { expect } from "vitest";
+
+import { onBothPhones } from "../driver/phone";
+import { addTask } from "../driver/steps";
+
+onBothPhones(
+  "check 1: a fresh install has an empty Today and an Inbox, and no sign-in",
+  async (phone) => {
+    await phone.open();
+    await phone.see("Nothing due — snap a note");
+    expect(phone.screen()).not.toMatch(/sign in|log in/i);
+    await phone.tap("Lists");
+    await phone.see("Inbox");
+  },
+);
+
+onBothPhones(
+  "check 3: a swipe right completes a task into the Archive, and Undo restores it for 5 s",
+  async (phone) => {
+    await phone.open();
+    await addTask(phone, "Return the parcel today");
+    await phone.swipe("Return the parcel", "right");
+    expect(phone.shows("Return the parcel")).toBe(false);
+    await phone.tap("Undo");
+
+    await phone.swipe("Return the parcel", "right");
+    await phone.see("Undo");
+    await phone.wait(5000);
+    expect(phone.shows("Undo")).toBe(false);
+    await phone.tap("Review");
+    await phone.tap("Archive");
+    await phone.see(/^Return the parcel.*Today, 09:30/);
+  },
+);
+
+onBothPhones(
+  "check 5: every 3 days after completion, due Monday and done Wednesday, is next due Saturday",
+  async (phone) => {
+    await phone.open();
+    await addTask(phone, "Water the plants today 6pm");
+    await phone.tap("Water the plants");
+    await phone.tap("Repeat");
+    await phone.tap("After completion");
+    await phone.type("Every", "3");
+    await phone.tap("Days");
+    await phone.tap("Set repeat");
+
+    await phone.leave();
+    await phone.waitUntil("2027-01-06T12:00");
+    await phone.open();
+    await phone.tap("Done");
+    await phone.tap("Water the plants");
+    await phone.see("Sat 9 Jan, 18:00");
+  },
+  { now: "2027-01-04T09:30" },
+);
+
+onBothPhones("a swipe left postpones, in a sheet that closes afterwards", async (phone) => {
+  await phone.open();
+  await addTask(phone, "Ring the bank today 11am");
+  await phone.swipe("Ring the bank", "left");
+  await phone.tap("Tomorrow");
+  await phone.tap("Ring the bank");
+  await phone.see("Tomorrow, 11:00");
+});
+
+onBothPhones(
+  "a German phone gets German",
+  async (phone) => {
+    await phone.open();
+    await phone.see("Donnerstag, 7. Januar");
+  },
+  { locale: "de-DE" },
+);
