@@ -55,6 +55,8 @@ export function createNotifier(): Notifier {
     },
     async schedule(id, at, body) {
       if (!(await Notifications.getPermissionsAsync()).granted) return "denied";
+      // On Android, one that is shown at once leaves an earlier alarm with its id standing.
+      if (isTooSoon(at)) await Notifications.cancelScheduledNotificationAsync(id);
       await post(id, at, body);
       return "scheduled";
     },
