@@ -3,7 +3,8 @@ import { delimiter, join } from "node:path";
 
 import type { BrowserContextOptions, LaunchOptions } from "@playwright/test";
 
-const NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell draws no browser window, which saves a second or two in each test.
+const NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 export const chromiumPath: string | undefined =
   process.env.CHROMIUM_PATH ??
