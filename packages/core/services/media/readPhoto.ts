@@ -11,10 +11,11 @@ import { requirePhotoUri } from "./storePhoto";
 export async function readPhoto(
   core: Core,
   { filePath, width, height }: PhotoFile,
+  onProgress?: (share: number) => void,
 ): Promise<RecognizedLine[]> {
   const { recognizer, region } = core.ports;
   const uri = await requirePhotoUri(core, filePath);
-  return recognizer.recognize({ uri, width, height }, region().tag);
+  return recognizer.recognize({ uri, width, height }, region().tag, onProgress);
 }
 
 /** Saves a reading that ends after its photo was saved, for Search and Split. Typed text stays. */

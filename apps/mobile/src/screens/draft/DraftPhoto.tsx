@@ -3,6 +3,7 @@ import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 
 import { MediaImage } from "../../components/common/MediaImage";
+import { ProgressBar } from "../../components/common/ProgressBar";
 import { Spinner } from "../../components/common/Spinner";
 import { Tap } from "../../components/common/Tap";
 import { Text } from "../../components/common/Text";
@@ -58,6 +59,11 @@ export function DraftPhoto({ imageUri, state }: { imageUri?: string; state: Draf
           <Text size="detail" tone="on-night">
             {t("draft.reading")}
           </Text>
+          {state.percent > 0 && (
+            <View className="w-20">
+              <ProgressBar label={t("draft.reading")} percent={state.percent} />
+            </View>
+          )}
         </View>
       )}
     </Tap>

@@ -15,12 +15,15 @@ export type Reading = {
   error?: unknown;
 };
 
-function startWork(core: Core, image: string | StoredPhoto) {
+function startWork(core: Core, image: string | StoredPhoto, onProgress: (share: number) => void) {
   if (typeof image !== "string")
-    return { photo: Promise.resolve(image), lines: readPhoto(core, image) };
+    return { photo: Promise.resolve(image), lines: readPhoto(core, image, onProgress) };
   const { file, photo } = startStoringPhoto(core, image);
   // `lines` settles only after the photo is stored, and rejects if storing failed.
-  return { photo, lines: file.then((kept) => readPhoto(core, kept)).finally(() => photo) };
+  return {
+    photo,
+    lines: file.then((kept) => readPhoto(core, kept, onProgress)).finally(() => photo),
+  };
 }
 
 /** Stores a new photo, and reads its text. With `work`, Save can wait for the storing alone. */
@@ -31,11 +34,13 @@ export function usePhotoReading(image: string | StoredPhoto | undefined) {
     status: image ? "reading" : "noPhoto",
     photo: typeof image === "string" ? undefined : image,
   });
+  const [percent, setPercent] = useState(0);
   const isToStart = reading.status === "reading" && !work;
 
   useEffect(() => {
     if (!image || !isToStart) return;
-    const started = startWork(core, image);
+    // In tenths, so that the screen isn't drawn again for each line.
+    const started = startWork(core, image, (share) => setPercent(Math.floor(share * 10) * 10));
     setWork(started);
     started.photo.then(
       (photo) => setReading({ status: "reading", photo }),
@@ -52,5 +57,5 @@ export function usePhotoReading(image: string | StoredPhoto | undefined) {
     setWork(undefined);
     setReading({ status: "reading" });
   };
-  return { reading, work, retry };
+  return { reading, percent, work, retry };
 }
