@@ -3,7 +3,7 @@ import { expect } from "vitest";
 import { OFFICE } from "../../fakeGeofences";
 import { onBothPhones } from "../driver/phone";
 import { addTask, notificationsShown } from "../driver/steps";
-import { tickOnWidget } from "../native/appWidgets";
+import { flyTo, tickOnWidget } from "../native/appWidgets";
 import { runPeriodicTask } from "../native/backgroundTask";
 import { tapNotification } from "../native/notifications/responses";
 import { tasksFinished } from "../native/taskManager";
@@ -95,5 +95,49 @@ onBothPhones(
     await runPeriodicTask(phone);
     expect(phone.app).toBeNull();
     expect(await lastReminder()).toBeGreaterThan(before);
+  },
+);
+
+onBothPhones("after a flight, a closed app reminds by the new zone's clocks", async (phone) => {
+  await closeWith(phone, "Post the form tomorrow 11am");
+  await flyTo(phone, "America/New_York");
+  phone.kill();
+  await phone.waitUntil("2027-01-08T10:59");
+  expect(phone.notifier.fired).toHaveLength(0);
+  await phone.waitUntil("2027-01-08T11:00");
+  expect(phone.notifier.fired).toHaveLength(1);
+});
+
+onBothPhones(
+  "Done on a task that asks for proof opens the camera, and notifies no further",
+  async (phone) => {
+    await phone.open();
+    await addTask(phone, "Lock up today 11am");
+    await phone.tap("Lock up");
+    await phone.tap("Ask for proof");
+    phone.kill();
+    await phone.waitUntil("2027-01-07T11:05");
+    await tapNotification(phone, "Lock up", "Done");
+    await phone.tap("Take photo");
+    await phone.see("View proof photo");
+    expect(notificationsShown(phone)).toEqual(["11:00 Lock up"]);
+  },
+);
+
+onBothPhones(
+  "an app that was only left takes Done and a widget's tick once each",
+  async (phone) => {
+    await phone.open();
+    await addTask(phone, "Take the pill every day 9:35");
+    await addTask(phone, "Buy stamps today 5pm");
+    await phone.leave();
+    await phone.waitUntil("2027-01-07T09:40");
+    await tickOnWidget(phone, "Buy stamps");
+    expect(await phone.widgets.inbox()).toEqual({});
+    await tapNotification(phone, "Take the pill", "Done");
+
+    phone.kill();
+    await phone.waitUntil("2027-01-08T12:00");
+    expect(notificationsShown(phone)).toEqual(["09:35 Take the pill", "09:35 Take the pill"]);
   },
 );

@@ -6,14 +6,23 @@ import { startBackgroundWork } from "./reactNative/appState";
 
 const TIME_LIMIT_MS = 30_000;
 
-/** Ticks a row of the widget, which starts a closed app with no screen. */
+/** HeadlessWorker.kt. iOS only starts the app, and is never told that the work is done. */
+async function runWithNoScreen(phone: Device, task: string): Promise<void> {
+  const work = startBackgroundWork(phone, task);
+  if (phone.platform === "ios") await phone.wait(1000).then(work.finish);
+  await phone.until(() => assert(!work.isRunning(), "The task never ended"), TIME_LIMIT_MS);
+}
+
 export async function tickOnWidget(phone: Device, title: string): Promise<void> {
   const row = phone.widgets.face()?.rows.find((each) => each.title === title);
   await phone.widgets.tick(row ?? assert.fail(`The widget doesn't show "${title}"`));
-  const work = startBackgroundWork(phone, "glance-inbox");
-  // iOS is never told that the work is done.
-  if (phone.platform === "ios") await phone.wait(1000).then(work.finish);
-  await phone.until(() => assert(!work.isRunning(), "The task never ended"), TIME_LIMIT_MS);
+  await runWithNoScreen(phone, "glance-inbox");
+}
+
+/** Only Android tells a closed app: ClockReceiver.kt. */
+export async function flyTo(phone: Device, zone: string): Promise<void> {
+  phone.clock.setZone(zone);
+  if (phone.platform === "android") await runWithNoScreen(phone, "clock-changed");
 }
 
 export default expoModule("AppWidgets", ({ widgets, permissions, platform }, app) => {

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { mkdirSync, writeFileSync } from "node:fs";
-import { join } from "node:path";
+import { isAbsolute, join } from "node:path";
 import { fileURLToPath, pathToFileURL } from "node:url";
 
 import type { Device } from "../host/device";
@@ -8,7 +8,10 @@ import type { Device } from "../host/device";
 const PROVIDER = "content://other.app";
 
 export const uriOf = (path: string): string => pathToFileURL(path).href;
-export const pathOf = (uri: string): string => fileURLToPath(uri.replace(PROVIDER, "file://"));
+
+/** Expo takes a bare path for an address too. */
+export const pathOf = (uri: string): string =>
+  isAbsolute(uri) ? uri : fileURLToPath(uri.replace(PROVIDER, "file://"));
 
 /** How Android names a file that another app only lends. */
 export const lent = (uri: string): string => uri.replace("file://", PROVIDER);

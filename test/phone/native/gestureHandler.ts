@@ -6,12 +6,25 @@ import { FRAME_MS } from "../host/eventLoop";
 import type { View } from "../host/views";
 
 type Point = { x: number; y: number };
-type Config = { enabled?: boolean } & Partial<Record<`${string}Offset${string}`, number>>;
+type Config = { enabled?: boolean; minPointers?: number; needsPointerData?: boolean } & Partial<
+  Record<`${string}Offset${string}`, number>
+>;
 type Handler = { tag: number; kind: string; config: Config; viewTag?: number; action?: number };
 
 const STATE = { undetermined: 0, began: 2, active: 4, end: 5 };
+const TOUCH = { down: 1, move: 2, up: 3 };
 const RUNS_AS_WORKLET = 1;
-const STEPS = 5;
+
+const MOMENTS = [
+  { progress: 0, eventType: TOUCH.down, state: STATE.began, oldState: STATE.undetermined },
+  { progress: 0, eventType: TOUCH.move, state: STATE.active, oldState: STATE.began },
+  ...[0.25, 0.5, 0.75, 1].map((progress) => ({
+    progress,
+    eventType: TOUCH.move,
+    state: STATE.active,
+  })),
+  { progress: 1, eventType: TOUCH.up, state: STATE.end, oldState: STATE.active },
+];
 
 const handlersOn = phoneState(() => new Map<number, Handler>());
 
@@ -28,38 +41,41 @@ function isPast(config: Config, limit: "active" | "fail", { x, y }: Point) {
 const takes = ({ kind, config }: Handler, move: Point) =>
   kind === "PanGestureHandler" &&
   config.enabled !== false &&
+  (config.minPointers ?? 1) === 1 &&
   isPast(config, "active", move) !== false &&
   !isPast(config, "fail", move);
 
-/** Drags from the middle of a view. The innermost pan handler that takes the move gets it. */
+function send(phone: Device, view: View, { tag, action }: Handler, fields: object): void {
+  const name = "oldState" in fields ? "onGestureHandlerStateChange" : "onGestureHandlerEvent";
+  const payload = { handlerTag: tag, pointerType: 0, ...fields };
+  if (action === RUNS_AS_WORKLET)
+    view.tree.events.emit({ view, name, payload, isOnlyForWorklets: true });
+  else phone.app?.emitDeviceEvent(name, payload);
+}
+
+/** Drags one finger from the middle of a view. The innermost view that takes the move gets it. */
 export async function pan(phone: Device, from: View, by: Point): Promise<void> {
-  const handlers = [...handlersOn(phone).values()].filter((each) => takes(each, by));
-  const view = from.path.find(({ tag }) => handlers.some(({ viewTag }) => viewTag === tag));
-  const handler = handlers.find(({ viewTag }) => viewTag === view?.tag);
-  assert(view && handler, "Nothing here can be dragged that way");
+  const willing = [...handlersOn(phone).values()].filter((each) => takes(each, by));
+  const view = from.path.find(({ tag }) => willing.some(({ viewTag }) => viewTag === tag));
+  assert(view, "Nothing here can be dragged that way");
   const start = from.frameWithin(view);
   const origin = view.frameWithin(view.tree.root);
 
-  const send = (progress: number, states: { state: number; oldState?: number }) => {
-    const [translationX, translationY] = [by.x * progress, by.y * progress];
-    const x = start.x + start.width / 2 + translationX;
-    const y = start.y + start.height / 2 + translationY;
-    const name = "oldState" in states ? "onGestureHandlerStateChange" : "onGestureHandlerEvent";
-    const event = {
-      ...{ handlerTag: handler.tag, numberOfPointers: 1, pointerType: 0, ...states },
-      ...{ x, y, absoluteX: origin.x + x, absoluteY: origin.y + y },
-      ...{ translationX, translationY, velocityX: 0, velocityY: 0 },
-    };
-    if (handler.action === RUNS_AS_WORKLET)
-      view.tree.events.emit({ view, name, payload: event, isOnlyForWorklets: true });
-    else phone.app?.emitDeviceEvent(name, event);
-    return phone.wait(FRAME_MS);
-  };
+  for (const { progress, eventType, ...states } of MOMENTS) {
+    const moved = { translationX: by.x * progress, translationY: by.y * progress };
+    const x = start.x + start.width / 2 + moved.translationX;
+    const y = start.y + start.height / 2 + moved.translationY;
+    const finger = { id: 0, x, y, absoluteX: origin.x + x, absoluteY: origin.y + y };
+    const touches = { numberOfTouches: 1, changedTouches: [finger], allTouches: [finger] };
+    const motion = { ...finger, ...moved, velocityX: 0, velocityY: 0, numberOfPointers: 1 };
 
-  await send(0, { oldState: STATE.undetermined, state: STATE.began });
-  await send(0, { oldState: STATE.began, state: STATE.active });
-  for (let step = 1; step <= STEPS; step++) await send(step / STEPS, { state: STATE.active });
-  await send(1, { oldState: STATE.active, state: STATE.end });
+    for (const handler of willing.filter(({ viewTag }) => viewTag === view.tag)) {
+      if (handler.config.needsPointerData)
+        send(phone, view, handler, { ...touches, eventType, state: states.state });
+      send(phone, view, handler, { ...motion, ...states });
+    }
+    await phone.wait(FRAME_MS);
+  }
 }
 
 export default turboModule("RNGestureHandlerModule", (phone, app) => {

@@ -5,7 +5,7 @@ import type { ImageFile } from "@packages/platform/photos";
 import { NativeError } from "../host/bridge";
 import { expoModule, nativeView } from "../host/define";
 import { SharedRef } from "../host/expoClasses";
-import { pathOf } from "./fileUris";
+import { pathOf, uriOf } from "./fileUris";
 
 /** Stands for pixels in memory. `file` is where they came from. */
 export class DecodedImage extends SharedRef {
@@ -24,7 +24,8 @@ export default [
     Image: class extends SharedRef {},
     async loadAsync({ uri }: { uri: string }, { maxWidth = 4032, maxHeight = 4032 } = {}) {
       const file =
-        existsSync(pathOf(uri)) && (await photos.shrink(uri, Math.max(maxWidth, maxHeight)));
+        existsSync(pathOf(uri)) &&
+        (await photos.shrink(uriOf(pathOf(uri)), Math.max(maxWidth, maxHeight)));
       if (!file || file === "notAnImage") throw new NativeError("ERR_IMAGE_LOADING_FAILED");
       return new DecodedImage(file);
     },

@@ -10,8 +10,6 @@ import { expoModule } from "../host/define";
 import { SharedObject } from "../host/expoClasses";
 import { pathOf } from "./fileUris";
 
-const fileOf = (path: string) => (path.startsWith("file:") ? pathOf(path) : path);
-
 /** Runs `work` unless one of the things that it uses is closed, and words SQLite's errors. */
 async function using<Result>(resources: { isClosed: boolean }[], work: () => Result) {
   if (resources.some(({ isClosed }) => isClosed))
@@ -36,7 +34,7 @@ export default expoModule("ExpoSQLite", (phone, app) => {
 
     constructor(path: string) {
       super();
-      this.file = fileOf(path);
+      this.file = pathOf(path);
       this.connection = connectTo(this.file, "");
       app.onStop(() => this.isClosed || this.connection.close());
     }
@@ -89,7 +87,7 @@ export default expoModule("ExpoSQLite", (phone, app) => {
     defaultDatabaseDirectory: join(phone.folders.documents, "SQLite"),
     bundledExtensions: {},
     ensureDatabasePathExistsAsync: async (path: string) =>
-      void mkdirSync(dirname(fileOf(path)), { recursive: true }),
+      void mkdirSync(dirname(pathOf(path)), { recursive: true }),
     backupDatabaseAsync: (to: NativeDatabase, _schema: string, from: NativeDatabase) =>
       using([to, from], () => to.connection.replaceFrom(from.file)),
   };

@@ -1,3 +1,5 @@
+import { rmSync } from "node:fs";
+
 import { NativeError } from "../host/bridge";
 import { turboModule } from "../host/define";
 import { photoOf } from "./camera";
@@ -12,4 +14,5 @@ export default turboModule("RNViewShot", (phone, { views }) => ({
       ? pathOf(await photoOf(phone, "", phone.folders.outside))
       : photoOf(phone, "", cacheFolder(phone, ""));
   },
+  releaseCapture: (uri: string) => rmSync(pathOf(uri), { force: true }),
 }));
