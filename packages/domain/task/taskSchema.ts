@@ -36,7 +36,7 @@ export const taskContentSchema = z.object({
   attachments: z.array(attachmentDraftSchema),
   place: placeSchema.nullable(),
 });
-export type TaskContent = z.infer<typeof taskContentSchema>;
+export type TaskContent = Required<z.infer<typeof taskContentSchema>>;
 
 const { shape } = taskContentSchema;
 
