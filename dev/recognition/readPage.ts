@@ -80,5 +80,5 @@ export async function readPage(
     confidenceIn(turned) > confidenceIn(asFound)
       ? [...turned, ...(await readTurned(rest))]
       : [...asFound, ...(await withSecondOpinion(others))];
-  return lines.filter(isText);
+  return lines.filter(isText).map(({ text, corners }) => ({ text, corners }));
 }
