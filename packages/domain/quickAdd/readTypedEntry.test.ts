@@ -74,3 +74,14 @@ it.each([
 ])("finds no repeat in %s", (text) => {
   expect(readTypedEntry(text, { now, locale: "en-GB" }).repeatRule).toBeUndefined();
 });
+
+it.each([
+  ["Dentist 3pm", "2027-01-20T15:00"],
+  ["Dentist 8am", "2027-01-20T08:00"],
+  ["Dentist at 9", "2027-01-20T09:00"],
+  ["Pills every day at 8am", "2027-01-20T08:00"],
+  ["Dentist tomorrow 3pm", "2027-01-08T15:00"],
+])("reads %j with 20 January chosen", (text, expected) => {
+  const { due } = readTypedEntry(text, { now, locale: "en-GB", day: "2027-01-20" });
+  expect(dueToText(due)).toBe(expected);
+});

@@ -9,6 +9,8 @@ export const blockSchema = z.object({
   id: z.int(),
   lines: z.array(recognizedLineSchema.partial({ box: true })),
   isSelected: z.boolean(),
+  /** The date of its list, for when its own text has none. */
+  listDue: dueSchema.optional(),
   suggested: valuesSchema,
   /** The person's, which lie over what the block's text suggests. */
   edits: valuesSchema.partial(),

@@ -3,7 +3,7 @@ import { isProse, mayWrap } from "../attachment/layout/prose";
 import { groupNeighbours } from "../attachment/readingOrder";
 
 /** Lines that belong together, without their bullets. */
-export type FoundBlock = { lines: TextLine[]; isSelected: boolean };
+export type FoundBlock = { lines: TextLine[]; isSelected: boolean; isHeading: boolean };
 
 // Recognition often loses the space after a dash. A dash before a digit is a minus.
 const BULLET = /^(?:[-–—*+](?!\d)|[•·▪■●○◦‣→>☐□])?\s*(?:\[ ?\])?\s*/;
@@ -59,7 +59,10 @@ function runsOn(line: Line, block: Line[], widest: number): boolean {
 }
 
 /** Groups a photo's lines into paragraphs and list items, and selects the items that are still open. */
-export function findBlocks(recognized: TextLine[]): FoundBlock[] {
+export function findBlocks(
+  recognized: TextLine[],
+  withoutDate: (text: string) => string,
+): FoundBlock[] {
   const lines = withoutBullets(recognized);
   const widest = Math.max(...lines.map(widthOf));
   const continuations = new Set(findContinuations(lines));
@@ -77,12 +80,21 @@ export function findBlocks(recognized: TextLine[]): FoundBlock[] {
     lines.every((line) => line.hasBullet || wordCount(line) <= ITEM_WORDS_MAX) &&
     lines.filter((line) => !line.hasBullet && NOT_A_LIST.test(line.text)).length < 2;
   const firstBulleted = blocks.findIndex(([line]) => line.hasBullet);
-  const isHeading = ({ text }: Line, index: number) =>
-    text.endsWith(":") || (index === 0 && (firstBulleted === 1 || LIST_NAME.test(text)));
+  const isList = isListPage || firstBulleted >= 0;
+  function headsList({ text, hasBullet }: Line, index: number): boolean {
+    if (hasBullet || !isList) return false;
+    if (text.endsWith(":") || (index === 0 && firstBulleted === 1)) return true;
+    const name = isListPage ? withoutDate(text) : text;
+    return name === "" || (index === 0 && LIST_NAME.test(name));
+  }
 
-  return blocks.map((block, index) => ({
-    lines: block.map(({ text, box }) => ({ text, box })),
-    isSelected:
-      !block[0].isTicked && (block[0].hasBullet || (isListPage && !isHeading(block[0], index))),
-  }));
+  return blocks.map((block, index) => {
+    const [first] = block;
+    const isHeading = headsList(first, index);
+    return {
+      lines: block.map(({ text, box }) => ({ text, box })),
+      isSelected: !first.isTicked && (first.hasBullet || (isListPage && !isHeading)),
+      isHeading,
+    };
+  });
 }

@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 
 import { correctedLines } from "../attachment/correctedLines";
+import { dueFromText, dueToText } from "../due/due";
 import {
   addBlock,
   joinWithAbove,
@@ -145,4 +146,15 @@ it("keeps what was typed and picked when blocks are joined", () => {
   expect(partsOf(joinWithAbove(edited, 1, CONTEXT))).toMatchObject([
     { title: "Buy paint, Brushes", due },
   ]);
+});
+
+it.each([
+  [["To do by 15 January", "Buy paint", "Order wood by 12 Jan"], null, ["01-15", "01-12"]],
+  [["To do by 15 January", "- Buy paint", "- Dentist 3pm"], null, ["01-15", "01-15T15:00"]],
+  [["Saturday", "Buy paint", "Sunday", "Paint the shed"], null, ["01-09", "01-10"]],
+  [["Jobs", "Buy paint", "Order wood by 12 Jan"], "2027-01-20", ["01-20", "01-12"]],
+  [["Jobs", "Buy paint", "Order wood by 12 Jan"], "2027-01-12", [null, "01-12"]],
+])("dates the items of %j, due as a whole on %s", (texts, whole, expected) => {
+  const parts = partsOf(startBlocks(linesOf(...texts), CONTEXT, whole && dueFromText(whole)));
+  expect(parts.map(({ due }) => due && dueToText(due).slice(5))).toEqual(expected);
 });

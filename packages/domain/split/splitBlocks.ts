@@ -2,12 +2,13 @@ import type { z } from "zod";
 
 import type { TextLine } from "../attachment/correctedLines";
 import { textOfLines } from "../attachment/recognizedLine";
+import { type Due, isSameDue } from "../due/due";
 import { suggestTask } from "../suggestion/suggestTask";
 import { titleSchema } from "../task/taskSchema";
 import { MAX_TITLE } from "../text/shorten";
 import type { WallClock } from "../time/wallTime";
 import type { blockSchema } from "./blockSchema";
-import { type FoundBlock, findBlocks } from "./findBlocks";
+import { findBlocks } from "./findBlocks";
 
 type Context = { now: WallClock; locale: string };
 export type Block = z.infer<typeof blockSchema>;
@@ -16,17 +17,31 @@ export type BlockValues = Block["suggested"];
 /** One task of a split. Search finds it by its `partText`, and by the `ocrText` that all parts share. */
 export type SplitPart = BlockValues & { notes: string; ocrText: string; partText: string };
 
-const textOfBlock = ({ lines }: FoundBlock) => lines.map((line) => line.text).join(" ");
+const textOfBlock = ({ lines }: { lines: TextLine[] }) => lines.map((line) => line.text).join(" ");
 
 function withSuggestion(block: Omit<Block, "suggested">, context: Context): Block {
   const text = textOfBlock(block);
-  const { title, due } = suggestTask({ text }, context);
+  const { title, due } = suggestTask({ text }, { ...context, day: block.listDue?.date });
   const isWhole = !title || (!due && text.length <= MAX_TITLE);
-  return { ...block, suggested: { title: isWhole ? text : title.text, due: due?.due ?? null } };
+  const suggested = { title: isWhole ? text : title.text, due: due?.due ?? block.listDue ?? null };
+  return { ...block, suggested };
 }
 
-export const startBlocks = (lines: TextLine[], context: Context): Block[] =>
-  findBlocks(lines).map((block, id) => withSuggestion({ ...block, id, edits: {} }, context));
+/**
+ * An item without a date gets the one that was chosen for the whole, or else its heading's.
+ * `wholeDue` is no choice where it is merely the first date in the text.
+ */
+export function startBlocks(lines: TextLine[], context: Context, wholeDue?: Due | null): Block[] {
+  const dateIn = (text: string) => suggestTask({ text }, context).due;
+  const withoutDate = (text: string) => text.replace(dateIn(text)?.phrase ?? "", "").trim();
+  const isChosen = wholeDue && !isSameDue(wholeDue, dateIn(textOfLines(lines))?.due ?? null);
+  let headingDue: Due | undefined;
+  return findBlocks(lines, withoutDate).map(({ isHeading, ...block }, id) => {
+    if (isHeading) headingDue = dateIn(textOfBlock(block))?.due ?? headingDue;
+    const listDue = isChosen ? wholeDue : headingDue;
+    return withSuggestion({ ...block, id, listDue, edits: {} }, context);
+  });
+}
 
 /** Lays earlier work over a fresh start. A block whose text has been corrected since begins anew. */
 export function resumeBlocks(fresh: Block[], earlier: Block[], context: Context): Block[] {
@@ -68,7 +83,8 @@ export const addBlock = (blocks: Block[]): Block[] => [
     id: unusedId(blocks),
     lines: [],
     isSelected: true,
-    suggested: { title: "", due: null },
+    suggested: { title: "", due: blocks.at(-1)?.listDue ?? null },
+    listDue: blocks.at(-1)?.listDue,
     edits: {},
   },
 ];
@@ -82,7 +98,7 @@ export function joinWithAbove(blocks: Block[], id: number, context: Context): Bl
   if (edits.title !== undefined)
     edits.title = `${valuesOf(above).title} ${valuesOf(below).title}`.trim();
   const lines = [...above.lines, ...below.lines];
-  const joined = withSuggestion({ id: above.id, lines, isSelected: true, edits }, context);
+  const joined = withSuggestion({ ...above, lines, isSelected: true, edits }, context);
   return blocks.filter((block) => block !== below).map((each) => (each === above ? joined : each));
 }
 

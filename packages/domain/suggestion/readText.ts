@@ -1,5 +1,8 @@
+import type { WallDate } from "../time/wallTime";
 import { type FoundDate, findDates } from "./dates/findDates";
+import { namesDay } from "./dates/phrase";
 import { type ReadingContext, isMonthFirstIn } from "./dates/readingContext";
+import { resolveTime } from "./dates/resolvePhrase";
 import type { Language } from "./languages/language";
 import { blankChatClocks } from "./text/chatClocks";
 import { chooseLanguages } from "./text/chooseLanguages";
@@ -10,10 +13,17 @@ import type { Word } from "./text/word";
 
 const SHORT_WORD = 4;
 
+function onDay(day: WallDate, date: FoundDate): FoundDate {
+  const parts = date.phrases[0]?.parts;
+  return !parts || namesDay(parts)
+    ? date
+    : { ...date, due: { date: day, time: resolveTime(parts) } };
+}
+
 /** A tidied text's words and dates, in its own language or, failing that, the device's. */
 export function readText(
   tidied: string,
-  { now, locale }: ReadingContext,
+  { now, locale, day }: ReadingContext,
 ): { page: Page; dates: FoundDate[] } {
   const withoutLinks = blankLinks(tidied);
   const chat = blankChatClocks(withoutLinks);
@@ -22,7 +32,8 @@ export function readText(
 
   function readIn(language: Language | undefined, words: Word[]) {
     const page = readPage(text, words, language, chat !== undefined);
-    return { page, dates: language ? findDates(page, { now, language, isMonthFirst }) : [] };
+    const dates = language ? findDates(page, { now, language, isMonthFirst }) : [];
+    return { page, dates: day ? dates.map((date) => onDay(day, date)) : dates };
   }
 
   const words = splitWords(text);

@@ -3,7 +3,8 @@ import { z } from "zod";
 import type { Due } from "../due/due";
 import { wallTimeSchema } from "../due/dueSchema";
 import { INBOX_ID } from "../list/builtIns";
-import { titleSchema } from "../task/taskSchema";
+import { firstSeriesDate } from "../repeat/seriesDates";
+import { taskContentSchema, titleSchema } from "../task/taskSchema";
 import { lineSchema } from "../text/typedText";
 import { type WallDate, addDays } from "../time/wallTime";
 
@@ -16,7 +17,12 @@ export const templateNameSchema = lineSchema(NAME_MAX, {
   tooLong: "template.nameTooLong",
 });
 
-export const templateItemSchema = z.object({
+/** An item holds all that a task does, but for its files, and has its date in another form. */
+const keptContentSchema = taskContentSchema
+  .omit({ due: true, eventMinutes: true, attachments: true })
+  .partial();
+
+export const templateItemSchema = keptContentSchema.extend({
   id: z.uuid(),
   title: titleSchema,
   listId: z.uuid().default(INBOX_ID),
@@ -43,5 +49,11 @@ export const templateItemsSchema = z
   .max(TEMPLATE_ITEMS_MAX, "template.tooManyItems")
   .transform((items) => items.sort((a, b) => rankOf(a) - rankOf(b)));
 
-export const dueOfItem = ({ offsetDays, time }: TemplateItem, start: WallDate): Due | null =>
-  offsetDays === null ? null : { date: addDays(start, offsetDays), time };
+export function dueOfItem(
+  { offsetDays, time, repeatRule }: TemplateItem,
+  start: WallDate,
+): Due | null {
+  if (offsetDays === null) return null;
+  const date = addDays(start, offsetDays);
+  return { date: repeatRule ? firstSeriesDate(repeatRule, date) : date, time };
+}

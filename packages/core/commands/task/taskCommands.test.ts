@@ -13,6 +13,7 @@ import { createTask, createTasks } from "./createTasks";
 import { deleteTasks, restoreTask } from "./deleteTasks";
 import { editTask } from "./editTask";
 import { moveOverdueToToday, undoPostpone } from "./postponeTasks";
+import { readDoneState, undoReopen } from "./undoReopen";
 
 const read = (app, id) => app.read((db) => findTask(db, id));
 
@@ -110,4 +111,22 @@ describe("changing a task", () => {
     await app.write((tx) => restoreTask(tx, id));
     expect(await read(app, id)).toMatchObject({ status: "done", deletedAt: null });
   });
+});
+
+it("undoing a reopening keeps the completion time, and the date of the next instance", async () => {
+  const app = await launchTestApp();
+  const repeatRule = { mode: "fixed", interval: 1, unit: "day" };
+  const id = await app.write((tx) =>
+    createTask(tx, { title: "Pills", due: dueFromText("2027-01-02"), repeatRule }),
+  );
+  const at = Date.parse("2027-01-05T07:12Z");
+  await app.write((tx) => completeTask(tx, id, { at, occurrence: "2027-01-05" }));
+  const before = await app.read((db) => readDoneState(db, id));
+  await app.write((tx) => reopenTask(tx, id));
+
+  await app.write((tx) => undoReopen(tx, before));
+  const task = await read(app, id);
+  expect(task).toMatchObject({ status: "done", completedAt: at });
+  expect((await read(app, task.successorId)).due).toEqual(dueFromText("2027-01-06"));
+  await expect(app.write((tx) => undoReopen(tx, before))).rejects.toThrow("common.changedSince");
 });

@@ -5,6 +5,7 @@ import { expect, it } from "vitest";
 
 import { launchTestApp } from "../../../../test/testApp";
 import { refundPro, unlockPro } from "../../../../test/unlockPro";
+import { readTaskDetail } from "../../queries/task/taskDetailQuery";
 import { readTemplateDetail, readTemplates } from "../../queries/template/templateQueries";
 import { lists } from "../../rows/list/listTables";
 import { tasks } from "../../rows/task/taskTables";
@@ -89,7 +90,7 @@ it("saves a list's open tasks, with the earliest date as the first day", async (
     ]),
   );
   await app.write((tx) => completeTask(tx, done));
-  expect(await itemsOf(await save())).toMatchObject([
+  expect(await itemsOf((await save()).templateId)).toMatchObject([
     { title: "Pack", listId, offsetDays: 0, time: null },
     { title: "Check in", listId, offsetDays: 3, time: "08:00" },
     { title: "Socks", listId, offsetDays: null, time: null },
@@ -123,4 +124,26 @@ it("keeps templates after a refund, and lets them be deleted", async () => {
   ]);
   await app.write((tx) => deleteTemplate(tx, id));
   expect(await app.read((db) => readTemplates(db, 10))).toEqual([]);
+});
+
+it("keeps all of a task but its files, and says when it had some", async () => {
+  const { app, listId } = await launch();
+  const content = {
+    title: "Bins",
+    notes: "The green one",
+    listId,
+    requireProof: true,
+    repeatRule: { mode: "fixed", interval: 1, unit: "week", weekdays: [1] },
+  };
+  const attachments = [{ kind: "photo", filePath: "media/bins.jpg" }];
+  await app.write((tx) => createTasks(tx, [{ ...content, attachments }]));
+  const saved = await app.write((tx) => saveListAsTemplate(tx, listId, "Week"));
+  expect(saved.leavesOutFiles).toBe(true);
+
+  const [id] = await app.write((tx) => applyTemplate(tx, saved.templateId));
+  expect(await app.read((db) => readTaskDetail(db, id))).toMatchObject({
+    ...content,
+    due: dueFromText("2027-01-11"),
+    attachments: [],
+  });
 });

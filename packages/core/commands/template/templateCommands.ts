@@ -15,6 +15,7 @@ import { refusal } from "../../lib/refusal";
 import { ORDER_BY, openIn } from "../../queries/list/listQueries";
 import { requirePro } from "../../queries/pro/proGate";
 import { findTemplate } from "../../queries/template/templateQueries";
+import { readParts } from "../../rows/content/taskParts";
 import { tasks } from "../../rows/task/taskTables";
 import { type Template, templates } from "../../rows/template/templateTables";
 import type { Db, Tx } from "../../store/store";
@@ -83,37 +84,42 @@ export async function applyTemplate(tx: Tx, id: string): Promise<string[]> {
   const { items } = await openTemplate(tx.db, id);
   const draftOf = (item: TemplateItem): FullDraft => ({
     title: item.title,
-    notes: "",
+    notes: item.notes,
     listId: item.listId,
     due: dueOfItem(item, tx.now.date),
-    requireProof: false,
-    repeatRule: null,
+    requireProof: item.requireProof,
+    repeatRule: item.repeatRule,
     eventMinutes: null,
-    reminders: undefined,
+    reminders: item.reminders,
     attachments: [],
-    place: null,
+    place: item.place,
   });
   return createTasks(tx, items.map(draftOf));
 }
 
 /** The list's open tasks. The earliest due date becomes the template's first day. */
-export async function saveListAsTemplate(tx: Tx, listId: string, name: string): Promise<string> {
+export async function saveListAsTemplate(tx: Tx, listId: string, name: string) {
   const open = await tx.db
-    .select({ title: tasks.title, due: tasks.due })
+    .select()
     .from(tasks)
     .where(openIn(listId))
     .orderBy(ORDER_BY.manual)
     .limit(TEMPLATE_ITEMS_MAX + 1);
   if (open.length === 0) throw refusal("template.listEmpty");
   const [firstDay = tx.now.date] = open.flatMap((task) => task.due?.date ?? []).sort();
-  return createTemplate(
+  const wholes = await Promise.all(
+    open.map(async (task) => ({ ...task, ...(await readParts(tx.db, task.id)) })),
+  );
+  const templateId = await createTemplate(
     tx,
     name,
-    open.map(({ title, due }) => ({
-      title,
-      listId,
+    wholes.map(({ due, reminders, ...content }) => ({
+      ...content,
+      // One that gets a date later gets the default reminders with it.
+      reminders: due ? reminders : undefined,
       offsetDays: due && daysBetween(firstDay, due.date),
       time: due?.time,
     })),
   );
+  return { templateId, leavesOutFiles: wholes.some((task) => task.attachments.length > 0) };
 }

@@ -7,8 +7,8 @@ export const unsavedWork = sqliteTable(
   {
     kind: text("kind").$type<WorkKind>().notNull(),
     /**
-     * What the work belongs to: a list's or an attachment's id, or a media path. The sweep erases
-     * the work once that is gone.
+     * What the work belongs to: the id of a list, template or attachment, or a media path. The
+     * sweep erases the work once that is gone.
      */
     subject: text("subject").notNull(),
     /** JSON, whose schema depends on the kind. */

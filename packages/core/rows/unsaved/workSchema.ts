@@ -9,6 +9,7 @@ const workSchema = z.object({
   todayField: z.string(),
   calendarField: z.string(),
   listField: z.string(),
+  templateField: z.string(),
 });
 export type Work = z.infer<typeof workSchema>;
 export type WorkKind = keyof Work;

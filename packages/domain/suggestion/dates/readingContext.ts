@@ -1,6 +1,11 @@
-import type { WallClock } from "../../time/wallTime";
+import type { WallClock, WallDate } from "../../time/wallTime";
 
-export type ReadingContext = { now: WallClock; locale: string };
+export type ReadingContext = {
+  now: WallClock;
+  locale: string;
+  /** The day that a time alone falls on, where the person has chosen one. */
+  day?: WallDate;
+};
 
 const MONTH_FIRST_LOCALE = /^en(?:[-_]CA)?$|[-_](?:US|PH|PR|GU|AS|VI|MP|UM|FM|MH)(?:[-_]|$)/i;
 

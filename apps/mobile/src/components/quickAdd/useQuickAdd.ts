@@ -42,7 +42,9 @@ export function useQuickAdd({ now, listId, date, isScreenLoading }: QuickAddTarg
   useKeptWork({ ...slot, work: text || undefined, resume: putBack, isOnHold: isScreenLoading });
 
   const lines = useMemo(() => pastedLines(text), [text]);
-  const read = (line: string) => readTypedEntry(line, { now, locale: region.tag }, date);
+  // Today is no choice: there, an hour that has passed means the next one.
+  const day = date === now.date ? undefined : date;
+  const read = (line: string) => readTypedEntry(line, { now, locale: region.tag, day });
   const typed = lines.length === 1 ? read(text) : null;
   const isDismissed =
     dequal(typed?.due, dismissed?.due) && dequal(typed?.repeatRule, dismissed?.repeatRule);

@@ -11,7 +11,7 @@ import { usePro } from "../pro/usePro";
 export function SplitTaskRow({ task, photo }: { task: TaskDetail; photo: Attachment }) {
   const { t } = useTranslator();
   const { withPro } = usePro();
-  const split = () => openScreen("Split", { photo, base: { listId: task.listId } });
+  const split = () => openScreen("Split", { photo, base: { listId: task.listId, due: task.due } });
   return (
     <Row
       icon={Scissors}

@@ -1,5 +1,6 @@
 import { type Tick, undoTick } from "@packages/core/commands/proof/proofCommands";
 import { completeTask, reopenTask } from "@packages/core/commands/task/completeTask";
+import { readDoneState, undoReopen } from "@packages/core/commands/task/undoReopen";
 import { readNextDue } from "@packages/core/queries/repeat/successorQueries";
 import type { TaskSummary } from "@packages/core/queries/task/taskSummary";
 import type { Task } from "@packages/core/rows/task/taskTables";
@@ -11,7 +12,7 @@ import { useCore } from "../../hooks/useCore";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { attempt } from "../../state/failures";
-import { showToast, showUndo } from "../../state/toast";
+import { showUndo } from "../../state/toast";
 
 /** Ticking and unticking, the same on every screen. */
 export function useCompletion() {
@@ -57,8 +58,9 @@ export function useCompletion() {
 
   const reopen = ({ id, title }: Pick<Task, "id" | "title">) =>
     attempt(async () => {
+      const before = await store.read((db) => readDoneState(db, id));
       if (await store.write((tx) => reopenTask(tx, id)))
-        showToast({ message: t("task.reopened", { title }) });
+        showUndo(t("task.reopened", { title }), () => store.write((tx) => undoReopen(tx, before)));
     });
 
   return { complete, reopen, offerUndo };

@@ -16,11 +16,12 @@ export function useSaveAsTemplate(listId: string) {
 
   async function save() {
     closeAllSheets();
-    const templateId = await store.write(async (tx) =>
+    const { templateId, leavesOutFiles } = await store.write(async (tx) =>
       saveListAsTemplate(tx, listId, listLabel(await requireList(tx.db, listId), t)),
     );
     const run = () => openScreen("TemplateEditor", { templateId });
-    showToast({ message: t("template.saved"), action: { label: t("common.open"), run } });
+    const message = t(leavesOutFiles ? "template.savedWithoutFiles" : "template.saved");
+    showToast({ message, action: { label: t("common.open"), run } });
   }
 
   return () => withPro("templates", save);

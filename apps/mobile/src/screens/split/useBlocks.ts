@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState } from "react";
 import { readPhoto } from "@packages/core/services/media/readPhoto";
 import { currentMoment } from "@packages/core/store/store";
 import { correctedLines } from "@packages/domain/attachment/correctedLines";
+import type { Due } from "@packages/domain/due/due";
 import {
   type Block,
   type BlockValues,
@@ -29,11 +30,11 @@ const linesOf = ({ ocrLines, ocrText }: SplitPhoto) =>
   ocrLines && ocrText ? correctedLines(ocrLines, ocrText) : (ocrLines ?? []);
 
 /** The photo's blocks, and what can be done to them. A photo that brings no lines is read first. */
-export function useBlocks(photo: SplitPhoto) {
+export function useBlocks(photo: SplitPhoto, due?: Due | null) {
   const core = useCore();
   const { clock, region } = core.ports;
   const [context] = useState(() => ({ now: currentMoment(clock), locale: region().tag }));
-  const [blocks, setBlocks] = useState(() => startBlocks(linesOf(photo), context));
+  const [blocks, setBlocks] = useState(() => startBlocks(linesOf(photo), context, due));
   const [status, setStatus] = useState<"reading" | "read" | "unreadable">(
     photo.ocrLines ? "read" : "reading",
   );
@@ -45,7 +46,7 @@ export function useBlocks(photo: SplitPhoto) {
     readPhoto(core, { filePath: photo.filePath, ...sizeOf(photo) }).then(
       (lines) => {
         if (!isWanted) return;
-        setBlocks(startBlocks(lines, context));
+        setBlocks(startBlocks(lines, context, due));
         setStatus("read");
       },
       () => isWanted && setStatus("unreadable"),
@@ -53,7 +54,7 @@ export function useBlocks(photo: SplitPhoto) {
     return () => {
       isWanted = false;
     };
-  }, [core, photo, context, status]);
+  }, [core, photo, context, due, status]);
 
   const actions = useMemo(() => {
     const change = (update: (before: Block[]) => Block[]) => {

@@ -1,7 +1,4 @@
-import { useState } from "react";
-
-import { describeFailure } from "@packages/core/lib/refusal";
-import { pastedLines } from "@packages/domain/text/pastedLines";
+import type { Template } from "@packages/core/rows/template/templateTables";
 import Plus from "lucide-react-native/icons/plus";
 import { ScrollView, View } from "react-native";
 
@@ -9,23 +6,11 @@ import { FieldError } from "../../components/common/FieldError";
 import { IconButton } from "../../components/common/IconButton";
 import { Input } from "../../components/common/Input";
 import { useTranslator } from "../../hooks/useTranslator";
+import { useAddItems } from "./useAddItems";
 
-/** Each line of a pasted list becomes an item. */
-export function AddItems({ onAdd }: { onAdd(titles: string[]): Promise<void> }) {
+export function AddItems({ template }: { template: Template }) {
   const { t } = useTranslator();
-  const [text, setText] = useState("");
-  const [error, setError] = useState<string>();
-
-  async function add() {
-    setText("");
-    setError(undefined);
-    try {
-      await onAdd(pastedLines(text));
-    } catch (failure) {
-      setText((typedSince) => text + typedSince);
-      setError(describeFailure(failure, t));
-    }
-  }
+  const { text, setText, error, add } = useAddItems(template);
 
   return (
     <View className="gap-1">

@@ -2,7 +2,10 @@ import { useState } from "react";
 
 import { describeFailure } from "@packages/core/lib/refusal";
 import { type TemplateItem, templateItemSchema } from "@packages/domain/template/templateSchema";
+import { describeRepeat } from "@packages/i18n/describeRepeat";
 import Calendar from "lucide-react-native/icons/calendar";
+import Camera from "lucide-react-native/icons/camera";
+import Repeat from "lucide-react-native/icons/repeat";
 
 import { Field } from "../../components/common/Field";
 import { Rows } from "../../components/common/Row";
@@ -22,7 +25,8 @@ type Props = {
 };
 
 export function ItemSheet({ item, onSave, onRemove }: Props) {
-  const { t } = useTranslator();
+  const translator = useTranslator();
+  const { t } = translator;
   const { run } = useSingleRun();
   const [edited, setEdited] = useState(item);
   const [hasDate, setHasDate] = useState(item.offsetDays !== null);
@@ -33,7 +37,7 @@ export function ItemSheet({ item, onSave, onRemove }: Props) {
   const offsetDays = /^\d+$/.test(days.trim()) ? Number(days) : Number.NaN;
   const result = { ...edited, ...(hasDate ? { offsetDays } : { offsetDays: null, time: null }) };
 
-  function errorOf(field: "title" | "offsetDays") {
+  function errorOf(field: "title" | "notes" | "offsetDays") {
     const { error } = templateItemSchema.shape[field].safeParse(result[field]);
     return hasTried && error ? describeFailure(error, t) : undefined;
   }
@@ -50,8 +54,29 @@ export function ItemSheet({ item, onSave, onRemove }: Props) {
         error={errorOf("title")}
         onChangeText={(title) => change({ title })}
       />
+      <Field
+        label={t("task.notes")}
+        value={edited.notes ?? ""}
+        error={errorOf("notes")}
+        onChangeText={(notes) => change({ notes })}
+        multiline
+      />
       <Rows>
         <ListRow listId={edited.listId} onChange={(listId) => change({ listId })} />
+        {item.repeatRule && (
+          <SwitchRow
+            icon={Repeat}
+            label={describeRepeat(item.repeatRule, translator)}
+            isOn={Boolean(edited.repeatRule)}
+            onChange={(repeats) => change({ repeatRule: repeats ? item.repeatRule : null })}
+          />
+        )}
+        <SwitchRow
+          icon={Camera}
+          label={t("proof.ask")}
+          isOn={Boolean(edited.requireProof)}
+          onChange={(requireProof) => change({ requireProof })}
+        />
         <SwitchRow
           icon={Calendar}
           label={t("template.hasDate")}

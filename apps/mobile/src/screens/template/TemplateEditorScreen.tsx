@@ -58,7 +58,7 @@ export function TemplateEditorScreen({ route, navigation }: ScreenProps<"Templat
         {isPro === false ? (
           <ReadOnlyBanner feature="templates" />
         ) : (
-          <AddItems onAdd={editor.addItems} />
+          <AddItems template={template} />
         )}
       </View>
       <LongList

@@ -6,7 +6,6 @@ import {
 } from "@packages/core/commands/template/templateCommands";
 import { readTemplateDetail } from "@packages/core/queries/template/templateQueries";
 import type { TemplateItem, TemplateItemDraft } from "@packages/domain/template/templateSchema";
-import { v4 as newId } from "uuid";
 
 import { confirm } from "../../components/common/confirm";
 import { useSavedText } from "../../components/common/useSavedText";
@@ -27,12 +26,6 @@ export function useTemplateEditor(id: string, onDeleted: () => void) {
   const saveItems = (items: TemplateItemDraft[]) =>
     store.write((tx) => saveTemplateItems(tx, id, items));
 
-  /** New items go where the last one goes, on its day. */
-  function addItems(titles: string[]) {
-    const { listId, offsetDays } = template?.items.at(-1) ?? {};
-    return saveItems(titles.map((title) => ({ id: newId(), title, listId, offsetDays })));
-  }
-
   async function removeItem(item: TemplateItem) {
     await store.write((tx) => removeTemplateItem(tx, id, item.id));
     showUndo(t("template.itemRemoved", { title: item.title }), () => saveItems([item]));
@@ -52,7 +45,6 @@ export function useTemplateEditor(id: string, onDeleted: () => void) {
   return {
     template,
     name,
-    addItems,
     removeItem,
     saveItem: (item: TemplateItem) => saveItems([item]),
     askAndDelete: () => attempt(askAndDelete),

@@ -1,0 +1,42 @@
+import { useState } from "react";
+
+import { saveTemplateItems } from "@packages/core/commands/template/templateCommands";
+import { describeFailure } from "@packages/core/lib/refusal";
+import type { Template } from "@packages/core/rows/template/templateTables";
+import { forgetWork } from "@packages/core/rows/unsaved/unsavedRows";
+import { pastedLines } from "@packages/domain/text/pastedLines";
+import { v4 as newId } from "uuid";
+
+import { useCore } from "../../hooks/useCore";
+import { useKeptWork } from "../../hooks/useKeptWork";
+import { useTranslator } from "../../hooks/useTranslator";
+
+/** Each line becomes an item, which goes where the last one goes, on its day. */
+export function useAddItems(template: Template) {
+  const { store } = useCore();
+  const { t } = useTranslator();
+  const [text, setText] = useState("");
+  const [error, setError] = useState<string>();
+
+  const slot = { kind: "templateField", subject: template.id } as const;
+  const putBack = (earlier: string) => setText((typedSince) => earlier + typedSince);
+  useKeptWork({ ...slot, work: text || undefined, resume: putBack });
+
+  async function add() {
+    setText("");
+    setError(undefined);
+    const { listId, offsetDays } = template.items.at(-1) ?? {};
+    const items = pastedLines(text).map((title) => ({ id: newId(), title, listId, offsetDays }));
+    try {
+      await store.write(async (tx) => {
+        await forgetWork(tx, slot);
+        await saveTemplateItems(tx, template.id, items);
+      });
+    } catch (failure) {
+      putBack(text);
+      setError(describeFailure(failure, t));
+    }
+  }
+
+  return { text, setText, error, add };
+}
