@@ -37,6 +37,14 @@ async function pick(app, buffer) {
   });
 }
 
+async function restartAfter({ page }, control) {
+  await page.getByRole("button", { name: "Show controls" }).click();
+  await Promise.all([
+    page.waitForEvent("load"),
+    page.getByRole("button", { name: control }).click(),
+  ]);
+}
+
 /** Read from the browser's storage, not through the app. */
 const mediaHashes = ({ page }) =>
   page.evaluate(async () => {
@@ -224,5 +232,38 @@ test.describe(() => {
     const files = await unzip(await download(app, "Save a backup"));
     expect(rowsIn(files).filter(({ table }) => table === "tasks")).toHaveLength(18);
     expect(Object.keys(files).filter((name) => name.startsWith("media/"))).toHaveLength(10);
+  });
+});
+
+test.describe(() => {
+  test.use({ expectedErrors: /already exists|no such table|Failed query/ });
+
+  test("backup: over a damaged database an import brings the tasks back, and a lost one's photos are rescued", async ({
+    app,
+  }) => {
+    test.slow();
+    await app.addTask("Hand in keys");
+    await openBackup(app);
+    const backup = await download(app);
+    await app.pressControl("Add sample tasks");
+
+    await restartAfter(app, "Damage the database");
+    await expect(app.text("Shuttertick hit a problem")).toBeVisible();
+    await pick(app, Buffer.from("No zip"));
+    await expect(outcome(app)).toContainText("Nothing was changed");
+    await pick(app, backup);
+    await expect(app.text("Replace the damaged data?")).toBeVisible();
+    await app.button("Replace").click();
+    await expect(app.row("Hand in keys")).toBeVisible();
+    await openBackup(app);
+    await expect(app.text("The damaged database")).toBeVisible();
+
+    await restartAfter(app, "Lose the database");
+    await app.button("Take a look").click();
+    await expect(app.button(/^Photo \d/)).toHaveCount(5);
+    await app.button("Make 5 tasks").click();
+    await expect(app.row("Pay rent")).toBeVisible({ timeout: 90_000 });
+    await app.button("Back").click();
+    await expect(app.button("Take a look")).toBeHidden();
   });
 });

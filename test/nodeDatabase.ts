@@ -1,4 +1,4 @@
-import { cpSync, renameSync } from "node:fs";
+import { cpSync, mkdirSync, renameSync } from "node:fs";
 import { dirname, join } from "node:path";
 
 import type { Database, SqlConnection, SqlValue } from "@packages/platform/database";
@@ -48,5 +48,12 @@ export const createNodeDatabase = (
   appFolder = join(dirname(file), "documents"),
 ): Database => ({
   open: async () => connectTo(file, appFolder),
-  openFile: async (path) => connectTo(join(appFolder, path), appFolder),
+  async openFile(path) {
+    mkdirSync(dirname(join(appFolder, path)), { recursive: true });
+    return connectTo(join(appFolder, path), appFolder);
+  },
+  async swapIn(path, keepAt) {
+    cpSync(file, join(appFolder, keepAt));
+    renameSync(join(appFolder, path), file);
+  },
 });

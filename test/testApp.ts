@@ -3,6 +3,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 import { openCore } from "@packages/core/openCore";
+import { DAY_MS } from "@packages/domain/time/wallTime";
 import { onTestFinished } from "vitest";
 
 import { type TestPhoneOptions, type TestPorts, createTestPorts } from "./testPorts";
@@ -35,4 +36,14 @@ export async function kill(app: TestApp): Promise<void> {
 export async function relaunch(app: TestApp): Promise<TestApp> {
   await kill(app);
   return launchOn(app.ports);
+}
+
+/** Sweeps now, and again in a launch on the next day, which is what it takes to erase a file. */
+export async function sweepTwice(app: TestApp): Promise<TestApp> {
+  await app.runner.reconcile(["sweep"]);
+  await kill(app);
+  app.ports.clock.advance(DAY_MS);
+  const next = await launchOn(app.ports);
+  await next.runner.reconcile(["sweep"]);
+  return next;
 }

@@ -26,4 +26,13 @@ async function openInMemory(path: string): Promise<OpenSqlite> {
   };
 }
 
-export const devDatabase = fillableDatabase(createDatabase(openInMemory), isDiskFull);
+const database = createDatabase(openInMemory);
+
+/** The browser's database is no file that could be moved, so its pages are copied. */
+async function swapIn(path: string, keepAt: string): Promise<void> {
+  const own = await database.open();
+  await own.copyTo(keepAt);
+  await own.replaceFrom(path).finally(own.close);
+}
+
+export const devDatabase = fillableDatabase({ ...database, swapIn }, isDiskFull);

@@ -1,3 +1,4 @@
+import { DatabaseControls } from "../backup/DatabaseControls";
 import { IncomingControls } from "../incoming/IncomingControls";
 import { MemoControls } from "../memo/MemoControls";
 import { ClockControls } from "../phone/ClockControls";
@@ -27,6 +28,7 @@ export const ControlPanel = () => (
       <div>
         <ProControls />
         <PhoneControls />
+        <DatabaseControls />
         <MemoControls />
         <ShareControls />
         <PlaceControls />

@@ -15,4 +15,6 @@ export type Database = {
   open(): Promise<SqlConnection>;
   /** Opens another database, in the app's folder. */
   openFile(path: string): Promise<SqlConnection>;
+  /** Makes a file the app's database. The present one must be closed, and is moved to `keepAt` unread. */
+  swapIn(path: string, keepAt: string): Promise<void>;
 };

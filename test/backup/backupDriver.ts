@@ -1,5 +1,6 @@
 import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
+import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 
 import { readMediaPaths } from "@packages/core/queries/media/mediaPaths";
@@ -10,6 +11,8 @@ import { sourceOf } from "@packages/core/services/backup/zipFile";
 import { sql } from "drizzle-orm";
 
 export const onDisk = async (app, path) => fileURLToPath(await app.ports.files.uriOf(path));
+
+export const databaseFileOf = async (app) => join(await onDisk(app, "."), "../shuttertick.db");
 
 export const lastShared = async (app) =>
   readFileSync(await onDisk(app, app.ports.sharing.shared.at(-1).path));
@@ -25,12 +28,13 @@ export const stageBytes = (app, bytes, onProgress?) =>
 export const importBytes = async (app, bytes, onProgress?) =>
   restoreBackup(app, await stageBytes(app, bytes, onProgress), onProgress);
 
-/** Every row of every table, and a hash of every file that a row names. */
+/** Every row but the sweep's notes, and a hash of every file that a row names. */
 export const everything = (app) =>
   app.store.read(async (db) => {
     const rows = {};
     for (const [table] of await db.values(sql`select name from sqlite_master where type = 'table'`))
       rows[table] = (await db.values(sql`select * from ${sql.identifier(table)}`)).sort();
+    delete rows.pending_erasures;
     const media = {};
     for (const path of await readMediaPaths(db)) {
       const uri = await app.ports.files.uriOf(path);

@@ -26,13 +26,11 @@ export const PRESET_OFFSETS = [
 ];
 export const PRESET_NAGS = [5, 10, 15, 30, HOUR_MINUTES, DAY_MINUTES];
 
+export const SPAN_MAX_MINUTES = 365 * DAY_MINUTES;
 const OFFSETS_MAX = 10;
 const BAD_SPAN = "reminder.invalidSpan";
 
-export const spanSchema = z
-  .int(BAD_SPAN)
-  .min(1, BAD_SPAN)
-  .max(365 * DAY_MINUTES, BAD_SPAN);
+export const spanSchema = z.int(BAD_SPAN).min(1, BAD_SPAN).max(SPAN_MAX_MINUTES, BAD_SPAN);
 
 export const reminderSetSchema = z
   .object({

@@ -95,3 +95,28 @@ contract(
   },
   ["android"],
 );
+
+contract(
+  "only one with a zone keeps its time on the clock",
+  async ({ notifier }, phone) => {
+    const at = (await prepare(notifier, phone)) + 10 * MINUTE;
+    await notifier.schedule("by the clock", at, { ...body, zone: phone.clock.timeZone() });
+    await notifier.schedule("snooze", at, body);
+    phone.clock.setZone("Europe/London");
+    await phone.wait(69 * MINUTE);
+    expect(await notifier.delivered()).toMatchObject([{ id: "snooze" }]);
+    await phone.wait(MINUTE);
+    expect(await notifier.pending()).toEqual([]);
+  },
+  ["ios"],
+);
+
+contract("one for the second run of a repeated hour comes then", async ({ notifier }, phone) => {
+  phone.clock.set(Date.parse("2027-10-31T02:00+02:00"));
+  const at = (await prepare(notifier, phone)) + 90 * MINUTE;
+  await notifier.schedule("a", at, { ...body, zone: "Europe/Berlin" });
+  await phone.wait(89 * MINUTE);
+  expect(await notifier.delivered()).toEqual([]);
+  await phone.wait(MINUTE);
+  expect(await notifier.delivered()).toHaveLength(1);
+});

@@ -2,7 +2,12 @@ import type { Database, SqlConnection } from "@packages/platform/database";
 import { Paths } from "expo-file-system";
 import { type SQLiteDatabase, backupDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
+import { createFiles } from "./files";
 import { reusingStatements } from "./reusingStatements";
+
+const NAME = "shuttertick.db";
+// Where expo-sqlite keeps it in the app's folder, on both systems.
+const OWN_PATH = `SQLite/${NAME}`;
 
 export type OpenSqlite = { sqlite: SQLiteDatabase; close(): Promise<void> };
 
@@ -40,7 +45,14 @@ export function createDatabase(
   });
 
   return {
-    open: async () => connectionTo(await openOnDisk("shuttertick.db")),
+    open: async () => connectionTo(await openOnDisk(NAME)),
     openFile: async (path) => connectionTo(await openFile(path)),
+    async swapIn(path, keepAt) {
+      const files = createFiles();
+      // A journal that stayed would be played back into the new database.
+      for (const end of ["-journal", ""])
+        if (await files.uriOf(OWN_PATH + end)) await files.move(OWN_PATH + end, keepAt + end);
+      await files.move(path, OWN_PATH);
+    },
   };
 }

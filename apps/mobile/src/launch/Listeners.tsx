@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { i18n } from "@packages/i18n/translate";
 
 import { useIncoming } from "../components/incoming/useIncoming";
+import { useRestoredPlaces } from "../components/place/useRestoredPlaces";
 import { useNotificationPermission } from "../components/reminder/useNotificationPermission";
 import { useNotificationResponses } from "../components/reminder/useNotificationResponses";
 import { useSyncQuestions } from "../components/sync/useSyncQuestions";
@@ -27,6 +28,7 @@ export function Listeners() {
 
   useNotificationPermission();
   useNotificationResponses();
+  useRestoredPlaces();
   useIncoming();
   useSyncQuestions();
   return null;

@@ -10,3 +10,10 @@ export function coreFor(ports: Ports): Promise<OpenCore> {
   opening.catch(() => opened.delete(ports));
   return opening;
 }
+
+/** Lets go of the database. The next `coreFor` opens it anew. */
+export async function closeCore(ports: Ports): Promise<void> {
+  const core = await opened.get(ports)?.catch(() => {});
+  core?.runner.stop();
+  await core?.store.close().finally(() => opened.delete(ports));
+}

@@ -57,6 +57,7 @@ export type StackRoutes = {
   Settings: undefined;
   About: undefined;
   Backup: undefined;
+  Rescue: undefined;
   SyncSettings: undefined;
   WidgetHelp: undefined;
   Split: { photo: SplitPhoto; base: SplitBase };

@@ -10,6 +10,7 @@ import { MarkupScreen } from "../screens/markup/MarkupScreen";
 import { AddPhotoScreen } from "../screens/photo/AddPhotoScreen";
 import { PhotoViewerScreen } from "../screens/photo/PhotoViewerScreen";
 import { ProofScreen } from "../screens/proof/ProofScreen";
+import { RescueScreen } from "../screens/rescue/RescueScreen";
 import { RecentlyDeletedScreen } from "../screens/review/RecentlyDeletedScreen";
 import { SearchScreen } from "../screens/search/SearchScreen";
 import { AboutScreen } from "../screens/settings/AboutScreen";
@@ -45,6 +46,7 @@ export const RootStack = () => (
     <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
     <Stack.Screen name="About" getComponent={() => AboutScreen} />
     <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+    <Stack.Screen name="Rescue" getComponent={() => RescueScreen} />
     <Stack.Screen name="SyncSettings" getComponent={() => SyncSettingsScreen} />
     <Stack.Screen name="WidgetHelp" getComponent={() => WidgetHelpScreen} />
     <Stack.Screen name="Templates" getComponent={() => TemplatesScreen} />

@@ -7,8 +7,9 @@ import { requirePro } from "../../queries/pro/proGate";
 import { lists } from "../../rows/list/listTables";
 import type { Tx } from "../../store/store";
 
-export async function ensureInbox({ db, now }: Tx): Promise<void> {
-  await db
+/** True when there was none, and so the database is new. */
+export async function ensureInbox({ db, now }: Tx): Promise<boolean> {
+  const made = await db
     .insert(lists)
     .values({
       id: INBOX_ID,
@@ -18,7 +19,9 @@ export async function ensureInbox({ db, now }: Tx): Promise<void> {
       isInbox: true,
       createdAt: now.instant,
     })
-    .onConflictDoNothing();
+    .onConflictDoNothing()
+    .returning({ id: lists.id });
+  return made.length > 0;
 }
 
 export async function createList({ db, now }: Tx, input: ListDraft): Promise<string> {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 
 import { openMicrophone, readMemos } from "../../../../test/memoSteps";
-import { launchTestApp, relaunch } from "../../../../test/testApp";
+import { launchTestApp, sweepTwice } from "../../../../test/testApp";
 import { readMediaPaths } from "../../queries/media/mediaPaths";
 import { keepShared } from "../../services/incoming/keepShared";
 import { readPhoto } from "../../services/media/readPhoto";
@@ -18,7 +18,7 @@ describe("a draft that the app was ended on", () => {
     await keep(first, "Pay", { photo });
     await keep(first, "Pay Anna", { photo });
 
-    const app = await relaunch(first);
+    const app = await sweepTwice(first);
     await app.runner.settle();
     expect(await app.read(findNewestDraft)).toMatchObject({
       title: "Pay Anna",
@@ -27,7 +27,7 @@ describe("a draft that the app was ended on", () => {
     expect(await app.ports.files.list("media")).toHaveLength(2);
 
     await app.write((tx) => forgetDraft(tx, "a"));
-    await app.runner.reconcile(["sweep"]);
+    await sweepTwice(app);
     expect(await app.ports.files.list("media")).toEqual([]);
   });
 
@@ -41,7 +41,7 @@ describe("a draft that the app was ended on", () => {
     );
     for (const uri of uris) await files.discard(uri);
 
-    const app = await relaunch(first);
+    const app = await sweepTwice(first);
     await app.runner.settle();
     expect(await files.list("media")).toHaveLength(2);
     expect(await app.read(readMediaPaths)).toEqual(new Set());
@@ -56,7 +56,7 @@ describe("a draft that the app was ended on", () => {
       [{ text: "Call Anna" }],
     ]);
     await keep(app, "Call Anna", { ...content, photo });
-    await app.runner.reconcile(["sweep"]);
+    await sweepTwice(app);
     expect((await files.list("media")).sort()).toEqual(
       [photo.filePath, photo.thumbnailPath].sort(),
     );
@@ -70,7 +70,7 @@ describe("a draft that the app was ended on", () => {
     const { memo } = await recording.outcome;
     await keep(first, "Call Anna", { memo });
 
-    const app = await relaunch(first);
+    const app = await sweepTwice(first);
     await app.runner.settle();
     expect(await readMemos(app)).toEqual([]);
     expect(await app.ports.files.list("media")).toEqual([memo.filePath]);

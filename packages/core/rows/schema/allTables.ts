@@ -11,6 +11,7 @@ import { reminders, snoozes } from "../reminder/reminderTables";
 import { searchEntries, searchTexts } from "../search/searchTables";
 import { settings } from "../settings/settingTables";
 import { shareChanges, shareTicks, shares } from "../share/shareTables";
+import { foundFiles, pendingErasures } from "../sweep/sweepTables";
 import { syncLinks, syncStates } from "../sync/syncTables";
 import { taskEvents, tasks } from "../task/taskTables";
 import { templates } from "../template/templateTables";
@@ -21,7 +22,9 @@ export const ALL_TABLES: Record<TableName, SQLiteTable> = {
   attachment_texts: attachmentTexts,
   attachments,
   drafts,
+  found_files: foundFiles,
   lists,
+  pending_erasures: pendingErasures,
   places,
   purchases,
   recordings,

@@ -22,6 +22,7 @@ import {
 import { unzip } from "../../../../test/backup/zips";
 import { launchTestApp, relaunch } from "../../../../test/testApp";
 import { unlockPro } from "../../../../test/unlockPro";
+import { eraseDeletedTasks } from "../../commands/review/eraseDeleted";
 import { createTask, createTasks } from "../../commands/task/createTasks";
 import { dismissBackupHint, isBackupDue, lastBackupSetting } from "../../queries/backup/backupHint";
 import { hasPro } from "../../queries/pro/proGate";
@@ -88,7 +89,8 @@ describe("a backup", () => {
     await exportBackup(old);
     const before = await everything(old);
     const bytes = await exportBytes(old, async () => {
-      await old.write(({ db }) => db.delete(tasks));
+      await old.write(({ db }) => db.update(tasks).set({ status: "deleted" }));
+      await old.write((tx) => eraseDeletedTasks(tx));
       await old.write((tx) => createTask(tx, { title: "Added meanwhile" }));
       await old.runner.reconcile(["sweep"]);
     });

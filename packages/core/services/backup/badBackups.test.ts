@@ -98,6 +98,18 @@ it("a photo that a zip holds twice is unpacked once", async () => {
   expect(await everything(app)).toEqual(saved);
 });
 
+it("a zip full of manifests is refused without being read to its end", async () => {
+  const names = Array.from({ length: 300 }, (_, index) => `${index}/manifest.json`);
+  const bytes = await zip(Object.fromEntries(names.map((name) => [name, text("{}")])), {
+    level: 0,
+  });
+  const onEntry = vi.fn();
+  await expect(importBytes(await launchTestApp(), bytes, onEntry)).rejects.toThrow(
+    "backup.notABackup",
+  );
+  expect(onEntry).toHaveBeenCalledTimes(100);
+});
+
 it("a setting that only a later version knows falls back to its default", async () => {
   const { app, bytes } = await twoPhones();
   const french = `replace into settings values ('language', '"fr"')`;
@@ -162,6 +174,23 @@ const REFUSED = {
         ),
       ),
     "a column too few": (files) => zip(withSql(files, "alter table tasks drop column notes")),
+    ...Object.fromEntries(
+      [
+        "update tasks set repeat_rule = json_object('mode', 'fixed', 'interval', 0, 'unit', 'day')",
+        "update tasks set notes = x'ff00'",
+        "update tasks set due_at = '2027-02-31'",
+        "update tasks set due_at = '2027-02-03T10:00:30'",
+        "update tasks set created_at = 'yesterday'",
+        "update tasks set completed_at = 1e18",
+        "update tasks set status = 'deleted', deleted_at = null",
+        "update reminders set nag_every_minutes = -5",
+        "update reminders set offset_minutes = 1e12",
+        "update attachments set kind = 'film'",
+        "insert into snoozes select id, 'soon', 0, due_at from tasks",
+        "drop index reminders_by_task; create unique index reminders_by_task on reminders (id)",
+        "create trigger sqlitex after insert on lists begin delete from tasks; end",
+      ].map((statement) => [statement, (files) => zip(withSql(files, statement))]),
+    ),
     "a trigger": (files) =>
       zip(withSql(files, "create trigger wipe after insert on lists begin delete from tasks; end")),
   },

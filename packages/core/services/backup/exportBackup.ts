@@ -10,8 +10,8 @@ import { currentMoment } from "../../store/store";
 import type { Core } from "../core";
 import { inspectDatabase, withDatabaseFile } from "./databaseFile";
 import type { OnProgress } from "./progress";
+import { shareArchive } from "./shareArchive";
 import { createWorkFolder } from "./workFolder";
-import { writeArchive } from "./writeArchive";
 
 export type MadeBackup = {
   name: string;
@@ -34,7 +34,7 @@ async function shareBackup(
   copyDatabase: (path: string) => Promise<unknown>,
   onProgress?: OnProgress,
 ): Promise<MadeBackup> {
-  const { files, sharing, clock } = ports;
+  const { files, clock } = ports;
   const { date, instant: createdAt } = currentMoment(clock);
   const name = `shuttertick-backup-${date}.zip`;
   const folder = createWorkFolder(files);
@@ -49,11 +49,7 @@ async function shareBackup(
     const parts = mediaPaths.map((path) => ({ from: path, path }));
     if (isCopied) parts.unshift({ from: copy, path: DATABASE_PATH });
     const contents = { createdAt, counts: found?.counts ?? null, parts };
-    const written = await writeArchive(files, folder.pathOf(name), contents, onProgress);
-
-    const uri = await files.uriOf(folder.pathOf(name));
-    if (!uri) throw new Error("The backup was removed before it could be shared");
-    await sharing.shareFile({ uri, name, mimeType: "application/zip" });
+    const written = await shareArchive(ports, name, contents, onProgress);
     const database = found ? "sound" : isCopied ? "unreadable" : "missing";
     return { ...written, name, createdAt, database };
   } finally {

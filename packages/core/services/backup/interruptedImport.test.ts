@@ -5,7 +5,7 @@ import { expect, it } from "vitest";
 
 import { everything, onDisk } from "../../../../test/backup/backupDriver";
 import { addMedia, writeFile } from "../../../../test/backup/household";
-import { kill, launchOn, launchTestApp, newPhone } from "../../../../test/testApp";
+import { kill, launchOn, launchTestApp, newPhone, sweepTwice } from "../../../../test/testApp";
 import { createTask } from "../../commands/task/createTasks";
 import { isDiskFull } from "../../lib/refusal";
 import { exportBackup } from "./exportBackup";
@@ -80,8 +80,7 @@ it.each([
     expect(failure === undefined || isDiskFull(failure), where).toBe(true);
     expect(await everything(app), where).toEqual(expected);
     await kill(app);
-    const next = await launchOn(ports);
-    await next.runner.reconcile(["sweep"]);
+    const next = await sweepTwice(await launchOn(ports));
     expect(await everything(next), where).toEqual(expected);
     expect((await ports.files.list("media")).sort(), where).toEqual(
       Object.keys(expected.media).sort(),

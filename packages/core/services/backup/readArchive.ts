@@ -15,6 +15,10 @@ import { type ZipEntry, walkZip } from "./zipFile";
 
 // Room for a quarter of a million files.
 const MAX_MANIFEST_BYTES = 32_000_000;
+// Those files, and the twin that macOS adds to each.
+const MAX_ENTRIES = 500_000;
+// A backup has one. Each is held in memory, at some kilobytes, until the right one is known.
+const MAX_MANIFESTS = 100;
 
 const isNamed = ({ path }: ZipEntry, name: string) => `/${path}`.endsWith(`/${name}`);
 
@@ -52,11 +56,13 @@ export async function readArchive(file: FileReader, onProgress?: OnProgress) {
     inZip.add(fingerprint(entry));
     if (isNamed(entry, MANIFEST_PATH)) manifests.push(entry);
     if (isNamed(entry, DATABASE_PATH)) databases.push(entry);
+    if (databases.length > 1) throw refusal("backup.several");
+    if (manifests.length > MAX_MANIFESTS || inZip.size > MAX_ENTRIES)
+      throw refusal("backup.notABackup");
     await onProgress?.(0);
   });
 
-  const [database, anotherDatabase] = databases;
-  if (anotherDatabase) throw refusal("backup.several");
+  const [database] = databases;
   // A backup that was unzipped and zipped again may sit in a folder.
   const root = database?.path.slice(0, -DATABASE_PATH.length) ?? "";
   const nearest = manifests.find(({ path }) => path === root + MANIFEST_PATH) ?? manifests[0];

@@ -5,8 +5,9 @@ import { describe, expect, it } from "vitest";
 import { everything, importBytes, onDisk } from "../../../../test/backup/backupDriver";
 import { HOUSEHOLD_COUNTS } from "../../../../test/backup/household";
 import { kill, launchOn, launchTestApp } from "../../../../test/testApp";
+import { readShape } from "../../queries/backup/databaseFaults";
 import { tasks } from "../../rows/task/taskTables";
-import { inspectDatabase, readShape } from "./databaseFile";
+import { inspectDatabase } from "./databaseFile";
 
 const FIXTURES = "test/backup/fixtures";
 

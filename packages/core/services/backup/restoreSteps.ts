@@ -1,5 +1,6 @@
 import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 
+import { restoreSweepState } from "../../commands/rescue/foundCommands";
 import { restoreShares } from "../../commands/share/restoreShares";
 import { drafts } from "../../rows/draft/draftTables";
 import { recordings } from "../../rows/memo/memoTables";
@@ -32,4 +33,5 @@ export const RESTORE_STEPS: RestoreStep[] = [
   async ({ db }) => db.delete(watchedGeofences),
   async (backup, phone) => restoreShares(backup, await readShares(phone)),
   restoreSync,
+  restoreSweepState,
 ];

@@ -3,10 +3,11 @@ import type { Instant } from "@packages/domain/time/wallTime";
 import type { FileReader } from "@packages/platform/files";
 
 import { isDiskFull, isRefusal, refusal } from "../../lib/refusal";
+import { hasCode, readShape } from "../../queries/backup/databaseFaults";
 import { migrate } from "../../store/migrate";
 import type { Core } from "../core";
 import { fillSearchIndex } from "../search/searchIndex";
-import { inspectDatabase, readShape, withDatabaseFile } from "./databaseFile";
+import { inspectDatabase, withDatabaseFile } from "./databaseFile";
 import { type OnProgress, totalSize, trackProgress } from "./progress";
 import { readArchive } from "./readArchive";
 import { type WorkFolder, createWorkFolder, requireSpace } from "./workFolder";
@@ -28,6 +29,7 @@ async function checkDatabase({ ports, store }: Core, path: string) {
   const shape = await store.read(readShape);
   try {
     return await withDatabaseFile(ports, path, async (staged, connection) => {
+      if (await staged.read(hasCode)) throw refusal("backup.damaged");
       await migrate(connection, fillSearchIndex);
       if ((await staged.read(readShape)) !== shape) throw refusal("backup.damaged");
       return staged.read(inspectDatabase);

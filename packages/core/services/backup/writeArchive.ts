@@ -12,7 +12,7 @@ import { requireSpace } from "./workFolder";
 import { createZip, sourceOf } from "./zipFile";
 
 /** `from` is a path in the app's folder, and `path` its name in the zip. */
-type Contents = {
+export type Contents = {
   createdAt: Instant;
   counts: Counts | null;
   parts: { from: string; path: string }[];

@@ -3,7 +3,7 @@ import { readFile } from "node:fs/promises";
 import { marksFromJson } from "@packages/domain/markup/markupSchema";
 import { expect, it } from "vitest";
 
-import { launchTestApp, relaunch } from "../../../../test/testApp";
+import { launchTestApp, sweepTwice } from "../../../../test/testApp";
 import { createTasks } from "../../commands/task/createTasks";
 import { readTaskDetail } from "../../queries/task/taskDetailQuery";
 import { storePhoto } from "../media/storePhoto";
@@ -38,7 +38,7 @@ it("keeps the marks and a flat copy for one task, and leaves the shared original
   const { app, before, markFirst, readPhotos, contentOf } = await twoTasksWithOnePhoto();
   await markFirst([ARROW]);
   const [first, second] = await readPhotos();
-  await (await relaunch(app)).runner.reconcile(["sweep"]);
+  await sweepTwice(app);
 
   expect(marksFromJson(first.markupJson)).toEqual([ARROW]);
   expect(await contentOf(first.markedPath)).toContain("marked");

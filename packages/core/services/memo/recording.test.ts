@@ -3,7 +3,7 @@ import { readFile } from "node:fs/promises";
 import { describe, expect, it, vi } from "vitest";
 
 import { launchWithTask, openMicrophone, readMemos } from "../../../../test/memoSteps";
-import { relaunch } from "../../../../test/testApp";
+import { sweepTwice } from "../../../../test/testApp";
 import { forgetRecording } from "../../commands/memo/recordingCommands";
 import { createTask } from "../../commands/task/createTasks";
 import { readTaskDetail } from "../../queries/task/taskDetailQuery";
@@ -64,7 +64,7 @@ describe("recording", () => {
     arrange(app.ports);
     expect(await startRecording(app, { taskId }).outcome).toEqual({ obstacle });
 
-    const next = await relaunch(app);
+    const next = await sweepTwice(app);
     await next.runner.settle();
     expect(await next.read((db) => readTaskDetail(db, taskId))).toEqual(before);
     expect(await next.ports.files.list("media")).toEqual([]);
@@ -131,8 +131,7 @@ describe("recording", () => {
 
 describe("after a crash", () => {
   async function crash(app) {
-    const next = await relaunch(app);
-    await next.runner.reconcile(["sweep"]);
+    const next = await sweepTwice(app);
     await next.runner.settle();
     return next;
   }

@@ -1,31 +1,55 @@
-import { eraseExpiredTasks } from "../../commands/review/eraseDeleted";
+import { planErasures } from "@packages/domain/sweep/planErasures";
+import { v4 as newId } from "uuid";
+
+import { eraseDeletedTasks } from "../../commands/review/eraseDeleted";
 import { readMediaPaths } from "../../queries/media/mediaPaths";
+import { readExpiredIds } from "../../queries/review/recentlyDeleted";
 import { readWaitingImagePaths } from "../../rows/draft/keptDrafts";
+import { forgetErasures, insertErasures, readFoundPaths } from "../../rows/sweep/sweepRows";
+import { pendingErasures } from "../../rows/sweep/sweepTables";
 import { forgetOrphanedWork } from "../../rows/unsaved/unsavedRows";
 import { MEDIA_FOLDER } from "../../store/mediaHolds";
+import type { Db } from "../../store/store";
 import { removeLeftovers } from "../backup/workFolder";
 import type { Core } from "../core";
 import type { Reconciler } from "../reconcile/reconcilerRunner";
 
-/** Erases tasks deleted long enough ago, then the files and unsaved work that belong to nothing. */
-export function createMediaSweep({ ports, store, media }: Core): Reconciler {
-  return {
-    tables: [],
-    async run() {
-      await store.write(eraseExpiredTasks);
+const readKeptPaths = async (db: Db) =>
+  new Set([
+    ...(await readMediaPaths(db)),
+    ...(await readWaitingImagePaths(db)),
+    ...(await readFoundPaths(db)),
+  ]);
 
-      // Files are listed before rows are read: one that is committed in between is then seen as used.
-      const candidates = (await ports.files.list(MEDIA_FOLDER)).filter(
-        (path) => !media.isHeld(path),
-      );
-      const used = await store.read(
-        async (db) =>
-          new Set([...(await readMediaPaths(db)), ...(await readWaitingImagePaths(db))]),
-      );
-      const isUsed = (path: string) => used.has(path) || media.isHeld(path);
-      for (const path of candidates) if (!isUsed(path)) await ports.files.remove(path);
-      await store.write((tx) => forgetOrphanedWork(tx, isUsed));
-      await removeLeftovers(ports.files);
-    },
-  };
+/** Erases tasks deleted long enough ago, and the files and unsaved work that belong to nothing. */
+export function createMediaSweep({ ports, store, media }: Core): Reconciler {
+  const { files, clock } = ports;
+  let launchId: string | undefined;
+
+  async function run(): Promise<void> {
+    launchId ??= newId();
+    const now = clock.now();
+    // Files are listed before rows are read: one that is committed in between is then seen as used.
+    const onDisk = await files.list(MEDIA_FOLDER);
+    const [kept, expired, pending] = await store.read((db) =>
+      Promise.all([readKeptPaths(db), readExpiredIds(db, now), db.select().from(pendingErasures)]),
+    );
+    const isUsed = (path: string) => kept.has(path) || media.isHeld(path);
+    const unused = new Set(onDisk.filter((path) => !kept.has(path)));
+    const plan = planErasures([...unused, ...expired], pending, { now, launchId });
+
+    // Files go first, since nothing can be written to a full disk.
+    for (const path of plan.erase) if (unused.has(path) && !isUsed(path)) await files.remove(path);
+    await removeLeftovers(files);
+    const taskIds = plan.erase.filter((subject) => !unused.has(subject));
+    await store.write(async (tx) => {
+      await forgetErasures(tx, plan.forget);
+      await insertErasures(tx, plan.notice);
+      await forgetOrphanedWork(tx, isUsed);
+      if (taskIds.length > 0) await eraseDeletedTasks(tx, taskIds);
+    });
+    if (taskIds.length > 0) await run();
+  }
+
+  return { tables: [], run };
 }

@@ -17,6 +17,7 @@ import proof from "./proof.json";
 import quickAdd from "./quickAdd.json";
 import reminder from "./reminder.json";
 import repeat from "./repeat.json";
+import rescue from "./rescue.json";
 import review from "./review.json";
 import search from "./search.json";
 import settings from "./settings.json";
@@ -50,6 +51,7 @@ export const en = {
   quickAdd,
   reminder,
   repeat,
+  rescue,
   review,
   search,
   settings,

@@ -7,12 +7,17 @@ import type { OnProgress } from "@packages/core/services/backup/progress";
 const DRAW_EVERY_MS = 50;
 
 /** At 100 percent the work is past stopping: the file is being handed over, or the data switched. */
-export type Progress = { step: "exporting" | "checking" | "restoring"; percent: number };
+export type Progress = {
+  step: "exporting" | "checking" | "restoring" | "rescuing";
+  percent: number;
+};
+
+type Failure = "exportFailed" | "importFailed" | "rescueFailed";
 
 export type Outcome =
   | { kind: "made"; backup: MadeBackup; onNotSaved?(): void }
   | { kind: "restored" }
-  | { kind: "exportFailed" | "importFailed"; error: unknown };
+  | { kind: Failure; error: unknown };
 
 export type Job = {
   signal: AbortSignal;
@@ -20,7 +25,7 @@ export type Job = {
   begin(step: Progress["step"]): OnProgress;
 };
 
-/** One export or import at a time, with its progress and outcome. Leaving the screen cancels it. */
+/** One export, import or rescue at a time, with its progress and outcome. Leaving the screen cancels it. */
 export function useBackupJob() {
   const running = useRef<AbortController | null>(null);
   const [progress, setProgress] = useState<Progress | null>(null);
@@ -43,10 +48,7 @@ export function useBackupJob() {
     };
   }
 
-  async function run(
-    failure: "exportFailed" | "importFailed",
-    work: (job: Job) => Promise<Outcome | null>,
-  ): Promise<void> {
+  async function run(failure: Failure, work: (job: Job) => Promise<Outcome | null>): Promise<void> {
     if (running.current) return;
     running.current = new AbortController();
     setOutcome(null);

@@ -1,13 +1,11 @@
-import ArchiveRestore from "lucide-react-native/icons/archive-restore";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Share from "lucide-react-native/icons/share";
 import { View } from "react-native";
 
 import { BackupOutcome } from "../../components/backup/BackupOutcome";
 import { BackupProgress } from "../../components/backup/BackupProgress";
+import { ImportRow } from "../../components/backup/ImportRow";
+import { RestoreQuestion } from "../../components/backup/RestoreQuestion";
 import { Button } from "../../components/common/Button";
-import { Icon } from "../../components/common/Icon";
-import { Row, RowCard } from "../../components/common/Row";
 import { Screen } from "../../components/common/Screen";
 import { ScreenBody } from "../../components/common/ScreenBody";
 import { SectionLabel } from "../../components/common/SectionLabel";
@@ -15,7 +13,7 @@ import { StackHeader } from "../../components/common/StackHeader";
 import { Text } from "../../components/common/Text";
 import { useTranslator } from "../../hooks/useTranslator";
 import { BackupStatus } from "./BackupStatus";
-import { RestoreQuestion } from "./RestoreQuestion";
+import { DamagedDatabases } from "./DamagedDatabases";
 import { useBackup } from "./useBackup";
 
 function Content() {
@@ -24,7 +22,7 @@ function Content() {
     useBackup();
 
   if (!counts || lastBackupAt === undefined) return null;
-  if (offer) return <RestoreQuestion {...offer} onPhone={counts} />;
+  if (offer) return <RestoreQuestion {...offer} />;
   return (
     // A new outcome starts the page from the top, where it is shown.
     <ScreenBody key={outcome?.kind}>
@@ -40,17 +38,9 @@ function Content() {
           </Text>
           <View>
             <SectionLabel label={t("backup.restoreHeading")} />
-            <RowCard>
-              <Row
-                icon={ArchiveRestore}
-                label={t("backup.import")}
-                detail={t("backup.importDetail")}
-                onPress={startImport}
-              >
-                <Icon as={ChevronRight} tone="muted" />
-              </Row>
-            </RowCard>
+            <ImportRow detail={t("backup.importDetail")} onPress={startImport} />
           </View>
+          <DamagedDatabases />
         </>
       )}
     </ScreenBody>

@@ -1,12 +1,11 @@
-import { useCallback, useState } from "react";
+import { useCallback } from "react";
 
 import { lastBackupSetting } from "@packages/core/queries/backup/backupHint";
-import { countChangedSince, readCounts } from "@packages/core/queries/backup/backupQueries";
+import { readCounts } from "@packages/core/queries/backup/backupQueries";
 import { exportBackup } from "@packages/core/services/backup/exportBackup";
-import { restoreBackup } from "@packages/core/services/backup/restoreBackup";
-import { type StagedBackup, stageBackup } from "@packages/core/services/backup/stageBackup";
 
 import { type Job, type Outcome, useBackupJob } from "../../components/backup/useBackupJob";
+import { useImport } from "../../components/backup/useImport";
 import { useLeaveGuard } from "../../components/common/useLeaveGuard";
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
@@ -15,13 +14,6 @@ import { useTranslator } from "../../hooks/useTranslator";
 import { useWhileVisible } from "../../hooks/useWhileVisible";
 import { attempt } from "../../state/failures";
 import { closeAllSheets } from "../../state/sheets";
-import { hideToast } from "../../state/toast";
-
-export type RestoreOffer = {
-  staged: StagedBackup;
-  changedSince: number;
-  answer(isConfirmed: boolean): void;
-};
 
 export function useBackup() {
   const core = useCore();
@@ -29,7 +21,7 @@ export function useBackup() {
   const { progress, outcome, run, cancel, dismiss } = useBackupJob();
   const counts = useLiveQuery(readCounts);
   const [lastBackupAt, setLastBackupAt] = useSetting(lastBackupSetting);
-  const [offer, setOffer] = useState<RestoreOffer | null>(null);
+  const { offer, importInto } = useImport();
 
   const canStop = progress !== null && progress.percent < 100;
   // If the work ends while a sheet is asking whether to stop it, close that sheet.
@@ -48,28 +40,8 @@ export function useBackup() {
     return { kind: "made", backup, onNotSaved };
   }
 
-  async function ask(staged: StagedBackup, signal: AbortSignal): Promise<boolean> {
-    const changedSince = await core.store.read((db) => countChangedSince(db, staged.createdAt));
-    if (signal.aborted) return false;
-    return new Promise<boolean>((answer) => {
-      signal.addEventListener("abort", () => answer(false));
-      setOffer({ staged, changedSince, answer });
-    }).finally(() => setOffer(null));
-  }
-
-  async function importFile({ begin, signal }: Job): Promise<Outcome | null> {
-    const onProgress = begin("checking");
-    const file = await core.ports.sharing.pickDocument();
-    if (file === "cancelled") return null;
-    const staged = await stageBackup(core, file, onProgress);
-    try {
-      if (!(await ask(staged, signal))) return null;
-      // An Undo that is still on offer belongs to the old data.
-      hideToast();
-      await restoreBackup(core, staged, begin("restoring"));
-    } finally {
-      await staged.folder.remove();
-    }
+  async function importFile(job: Job): Promise<Outcome | null> {
+    if (!(await importInto(core, job))) return null;
     void attempt(() => core.runner.reconcile());
     return { kind: "restored" };
   }

@@ -11,6 +11,7 @@ import { DraftBanner } from "../../components/draft/DraftBanner";
 import { FocusButton } from "../../components/focus/FocusButton";
 import { QuickAdd } from "../../components/quickAdd/QuickAdd";
 import { ReminderBanner } from "../../components/reminder/ReminderBanner";
+import { RescueBanner } from "../../components/rescue/RescueBanner";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { TodayEntry } from "./TodayEntry";
@@ -19,6 +20,7 @@ import { useToday } from "./useToday";
 
 const Notices = () => (
   <>
+    <RescueBanner />
     <DraftBanner />
     <ReminderBanner />
     <BackupHint />

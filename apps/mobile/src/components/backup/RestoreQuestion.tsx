@@ -1,23 +1,21 @@
 import { COUNTED, type Counts } from "@packages/domain/backup/manifest";
-import { momentAt } from "@packages/domain/time/timeZone";
 import ImageOff from "lucide-react-native/icons/image-off";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { View } from "react-native";
 
-import { Banner } from "../../components/common/Banner";
-import { Button } from "../../components/common/Button";
-import { ButtonRow } from "../../components/common/ButtonRow";
-import { Card } from "../../components/common/Card";
-import { ScreenBody } from "../../components/common/ScreenBody";
-import { ScreenFoot } from "../../components/common/ScreenFoot";
-import { Text } from "../../components/common/Text";
-import { useNow } from "../../hooks/useNow";
 import { useTranslator } from "../../hooks/useTranslator";
-import type { RestoreOffer } from "./useBackup";
+import { Banner } from "../common/Banner";
+import { Button } from "../common/Button";
+import { ButtonRow } from "../common/ButtonRow";
+import { Card } from "../common/Card";
+import { ScreenBody } from "../common/ScreenBody";
+import { ScreenFoot } from "../common/ScreenFoot";
+import { Text } from "../common/Text";
+import type { RestoreOffer } from "./useImport";
 
 const COLUMN = "w-1/4 text-right";
 
-function Comparison({ onPhone, inBackup }: { onPhone: Counts; inBackup: Counts }) {
+function Comparison({ onPhone, inBackup }: { onPhone: Counts | null; inBackup: Counts }) {
   const { t, language } = useTranslator();
   return (
     <Card className="px-4">
@@ -31,7 +29,8 @@ function Comparison({ onPhone, inBackup }: { onPhone: Counts; inBackup: Counts }
       </View>
       {COUNTED.map((kind) => {
         const what = t(`backup.counts.${kind}`);
-        const label = t("backup.comparison", { what, now: onPhone[kind], saved: inBackup[kind] });
+        const now = onPhone?.[kind] ?? t("backup.unknown");
+        const label = t("backup.comparison", { what, now, saved: inBackup[kind] });
         return (
           <View
             key={kind}
@@ -44,7 +43,7 @@ function Comparison({ onPhone, inBackup }: { onPhone: Counts; inBackup: Counts }
               {what}
             </Text>
             <Text tone="muted" className={COLUMN}>
-              {onPhone[kind].toLocaleString(language)}
+              {onPhone?.[kind].toLocaleString(language) ?? "?"}
             </Text>
             <Text weight="semibold" className={COLUMN}>
               {inBackup[kind].toLocaleString(language)}
@@ -56,20 +55,15 @@ function Comparison({ onPhone, inBackup }: { onPhone: Counts; inBackup: Counts }
   );
 }
 
-export function RestoreQuestion({
-  staged,
-  changedSince,
-  answer,
-  onPhone,
-}: RestoreOffer & { onPhone: Counts }) {
+export function RestoreQuestion({ staged, madeAt, onPhone, changedSince, answer }: RestoreOffer) {
   const { t, formats } = useTranslator();
-  const { date, time } = momentAt(staged.createdAt, useNow().zone);
+  const { date, time } = madeAt;
   return (
     <>
       <ScreenBody>
         <View className="gap-1 px-1">
           <Text role="heading" aria-level={2} size="heading" weight="semibold">
-            {t("backup.question")}
+            {t(onPhone ? "backup.question" : "backup.questionDamaged")}
           </Text>
           <Text tone="muted">
             {t("backup.madeOn", { date: formats.date(date, "withYear"), time: formats.time(time) })}
@@ -88,7 +82,7 @@ export function RestoreQuestion({
             message={t("backup.missingInBackup", { count: staged.missingFiles })}
           />
         )}
-        <Text className="px-1">{t("backup.replaces")}</Text>
+        <Text className="px-1">{t(onPhone ? "backup.replaces" : "backup.replacesDamaged")}</Text>
         <Text size="detail" tone="muted" className="px-1">
           {t("backup.afterwards")}
         </Text>

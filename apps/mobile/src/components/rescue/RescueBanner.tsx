@@ -1,0 +1,21 @@
+import { readFoundMedia } from "@packages/core/queries/rescue/foundMedia";
+import LifeBuoy from "lucide-react-native/icons/life-buoy";
+
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useTranslator } from "../../hooks/useTranslator";
+import { openScreen } from "../../navigation/routes";
+import { Banner } from "../common/Banner";
+
+export function RescueBanner() {
+  const { t } = useTranslator();
+  const count = useLiveQuery(readFoundMedia)?.count;
+  if (!count) return null;
+  return (
+    <Banner
+      icon={LifeBuoy}
+      message={t("rescue.banner", { count })}
+      action={{ label: t("rescue.open"), onPress: () => openScreen("Rescue") }}
+      className="mt-2"
+    />
+  );
+}

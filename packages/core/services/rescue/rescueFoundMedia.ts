@@ -1,0 +1,76 @@
+import { textOfLines } from "@packages/domain/attachment/recognizedLine";
+import { PRESET_COLORS } from "@packages/domain/list/builtIns";
+import { suggestTask } from "@packages/domain/suggestion/suggestTask";
+import type { TaskDraft } from "@packages/domain/task/taskSchema";
+import type { Translator } from "@packages/i18n/translator";
+
+import { createList } from "../../commands/list/createList";
+import { giveUpFoundFiles } from "../../commands/rescue/foundCommands";
+import { createTask } from "../../commands/task/createTasks";
+import { isRefusal } from "../../lib/refusal";
+import { readFoundMedia } from "../../queries/rescue/foundMedia";
+import { readTranslator } from "../../queries/settings/translator";
+import { readLists } from "../../rows/list/listRows";
+import { recordings } from "../../rows/memo/memoTables";
+import { forgetFoundFiles, giveUpFiles } from "../../rows/sweep/sweepRows";
+import { type Tx, currentMoment } from "../../store/store";
+import { type OnProgress, trackProgress } from "../backup/progress";
+import type { Core } from "../core";
+import { readPhoto } from "../media/readPhoto";
+import { requirePhotoUri, storePhoto } from "../media/storePhoto";
+
+async function listNamed(tx: Tx, name: string): Promise<string> {
+  const existing = (await readLists(tx.db)).find((list) => list.name === name);
+  return existing?.id ?? createList(tx, { name, colorHex: PRESET_COLORS.stone });
+}
+
+/** It gets no date: nothing says whether the task was done long ago. */
+async function draftFromPhoto(
+  core: Core,
+  path: string,
+  { t, region }: Translator,
+): Promise<TaskDraft> {
+  const photo = await storePhoto(core, await requirePhotoUri(core, path));
+  // The task is whole without its text.
+  const lines = await readPhoto(core, photo).catch(() => undefined);
+  const text = textOfLines(lines ?? []);
+  const context = { now: currentMoment(core.ports.clock), locale: region.tag };
+  return {
+    title: suggestTask({ text, lines }, context).title?.text ?? t("rescue.untitled"),
+    attachments: [{ kind: "photo", ...photo, ocrLines: lines, ocrText: text || null }],
+  };
+}
+
+/**
+ * Gives each found photo and memo a task, in a list of their own, whose id it gives. Each is saved
+ * by itself, so the work can stop and go on later. A photo that is damaged stays among the found.
+ */
+export async function rescueFoundMedia(core: Core, onProgress?: OnProgress): Promise<string> {
+  const { store, ports } = core;
+  const translator = await store.read((db) => readTranslator(db, ports.region()));
+  const { photos, memos } = await store.read(readFoundMedia);
+  const listId = await store.write(async (tx) => {
+    const id = await listNamed(tx, translator.t("rescue.list"));
+    // `recoverRecordings` makes their tasks.
+    for (const filePath of memos) await tx.db.insert(recordings).values({ filePath, listId: id });
+    await forgetFoundFiles(tx, memos);
+    return id;
+  });
+
+  const advance = trackProgress(photos.length, onProgress);
+  for (const path of photos) {
+    try {
+      const draft = await draftFromPhoto(core, path, translator);
+      await store.write(async (tx) => {
+        await createTask(tx, { ...draft, listId });
+        await giveUpFiles(tx, [path]);
+      });
+    } catch (error) {
+      if (!isRefusal(error) || isRefusal(error, "capture.storageLow")) throw error;
+    }
+    await advance(1);
+  }
+  // All that is left then are the old thumbnails.
+  if ((await store.read(readFoundMedia)).photos.length === 0) await store.write(giveUpFoundFiles);
+  return listId;
+}
