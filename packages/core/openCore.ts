@@ -5,7 +5,7 @@ import { createMemoReconciler } from "./services/memo/memoReconciler";
 import { openStore } from "./services/openStore";
 import { createGeofenceReconciler } from "./services/place/geofenceReconciler";
 import { createPurchaseReconciler } from "./services/pro/purchaseReconciler";
-import { createReconcilerRunner } from "./services/reconcile/reconcilerRunner";
+import { createReconcilerRunner, watchReads } from "./services/reconcile/reconcilerRunner";
 import { createAlertReconciler } from "./services/reminder/alertReconciler";
 import { createShareReconciler } from "./services/share/shareReconciler";
 import { createMediaSweep } from "./services/sweep/mediaSweep";
@@ -20,14 +20,14 @@ export async function openCore(ports: Ports) {
   const store = await openStore(ports, await ports.database.open());
   const core: Core = { ports, store, media: createMediaHolds() };
   const reconcilers = {
-    alerts: createAlertReconciler(core),
-    widgets: createWidgetReconciler(core),
-    geofences: createGeofenceReconciler(core),
-    share: createShareReconciler(core),
-    sync: createSyncReconciler(core),
-    purchase: createPurchaseReconciler(core),
-    memos: createMemoReconciler(core),
-    sweep: createMediaSweep(core),
+    alerts: watchReads(core, createAlertReconciler),
+    widgets: watchReads(core, createWidgetReconciler),
+    geofences: watchReads(core, createGeofenceReconciler),
+    share: watchReads(core, createShareReconciler),
+    sync: watchReads(core, createSyncReconciler),
+    purchase: watchReads(core, createPurchaseReconciler),
+    memos: watchReads(core, createMemoReconciler),
+    sweep: watchReads(core, createMediaSweep),
   };
   return { ...core, reconcilers, runner: createReconcilerRunner(core, reconcilers) };
 }

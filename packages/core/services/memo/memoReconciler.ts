@@ -71,7 +71,6 @@ export function createMemoReconciler(core: Core): Reconciler {
   }
 
   return {
-    tables: [recordings, transcriptions],
     async run() {
       await recoverRecordings(core);
       for (const { transcription, draftPath } of await store.read(readTranscriptions))

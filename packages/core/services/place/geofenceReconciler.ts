@@ -3,8 +3,7 @@ import type { Geofence } from "@packages/platform/geofences";
 import { and, inArray, isNull, notInArray } from "drizzle-orm";
 
 import { readActivePlaces } from "../../queries/place/placeQueries";
-import { places, watchedGeofences } from "../../rows/place/placeTables";
-import { tasks } from "../../rows/task/taskTables";
+import { watchedGeofences } from "../../rows/place/placeTables";
 import type { Db, Tx } from "../../store/store";
 import type { Core } from "../core";
 import type { Reconciler } from "../reconcile/reconcilerRunner";
@@ -53,7 +52,7 @@ export function createGeofenceReconciler(core: Core): Reconciler {
   let registered: string | undefined;
 
   return {
-    tables: [places, tasks],
+    ignores: [watchedGeofences],
     // Android drops its geofences when location is switched off, so each return registers them anew.
     listen: () =>
       ports.lifecycle.onForegroundChange((isForeground) => {

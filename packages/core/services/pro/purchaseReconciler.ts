@@ -4,7 +4,7 @@ import { verifyPro } from "./purchase";
 
 /** Picks up what happened outside the Pro sheet: an approval, a refund, a reinstall. */
 export const createPurchaseReconciler = (core: Core): Reconciler => ({
-  tables: [],
+  ignores: "all",
   listen: (wake) => core.ports.billing.onChange(wake),
   run: async () => void (await verifyPro(core)),
 });

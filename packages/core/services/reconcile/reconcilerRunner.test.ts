@@ -2,8 +2,11 @@ import { describe, expect, it, vi } from "vitest";
 
 import { launchTestApp } from "../../../../test/testApp";
 import { createTask } from "../../commands/task/createTasks";
+import { lists } from "../../rows/list/listTables";
 import { tasks } from "../../rows/task/taskTables";
-import { createReconcilerRunner } from "./reconcilerRunner";
+import { createReconcilerRunner, watchReads } from "./reconcilerRunner";
+
+const countTasks = async (db) => db.$count(tasks);
 
 async function startRunner() {
   const app = await launchTestApp({ now: "2027-01-07T23:00" });
@@ -11,8 +14,8 @@ async function startRunner() {
   const onTasks = vi.fn(async () => {});
   const onNothing = vi.fn(async () => {});
   const runner = createReconcilerRunner(app, {
-    onTasks: { tables: [tasks], run: onTasks },
-    onNothing: { tables: [], run: onNothing },
+    onTasks: watchReads(app, ({ store }) => ({ run: () => store.read(countTasks).then(onTasks) })),
+    onNothing: watchReads(app, () => ({ run: onNothing })),
   });
   runner.start();
   const runCounts = async () => {
@@ -28,6 +31,22 @@ describe("the reconciler runner", () => {
     const { app, runCounts } = await startRunner();
     for (const title of ["a", "b", "c"]) await app.write((tx) => createTask(tx, { title }));
     expect(await runCounts()).toEqual([2, 1]);
+  });
+
+  it("wakes one that has never run on any commit, unless it ignores the table", async () => {
+    const app = await launchTestApp();
+    app.runner.stop();
+    const ran = [];
+    const named = (name, ignores) =>
+      watchReads(app, () => ({ ignores, run: async () => ran.push(name) }));
+    const runner = createReconcilerRunner(app, {
+      plain: named("plain"),
+      ignoringLists: named("ignoringLists", [lists]),
+      ignoringAll: named("ignoringAll", "all"),
+    });
+    await app.write(({ db }) => db.update(lists).set({ sortIndex: 1 }));
+    await runner.settle();
+    expect(ran).toEqual(["plain"]);
   });
 
   it.each([

@@ -3,14 +3,17 @@ import type { Unsubscribe } from "@packages/platform/subscription";
 import { type Table, getTableName } from "drizzle-orm";
 
 import { createEmitter } from "../../lib/emitter";
-import { currentMoment } from "../../store/store";
+import { type Store, currentMoment } from "../../store/store";
 import type { Core } from "../core";
 import { coalesce } from "./coalesce";
 
-/** Keeps something outside the database in step with it. `run` is safe at any time, and twice. */
+/**
+ * Keeps something outside the database in step with it. `run` is safe at any time, and twice. It
+ * is called after each commit to a table that it has read with `store.read`, its own commits too.
+ */
 export type Reconciler = {
-  /** A commit to one of these calls for a run. */
-  tables: Table[];
+  /** Tables whose changes call for no run, such as its own bookkeeping. */
+  ignores?: Table[] | "all";
   run(): Promise<void>;
   /** Subscribes to outside events that call for a run. */
   listen?(wake: () => void): Unsubscribe;
@@ -19,9 +22,31 @@ export type Reconciler = {
 // Screens read first after a commit, and a burst of edits needs one run.
 const QUIET_MS = 150;
 
+/** Makes a reconciler with a store that records which tables it reads. */
+export function watchReads<Made extends Reconciler>(core: Core, create: (core: Core) => Made) {
+  const tablesRead = new Set<string>();
+  const store: Store = { ...core.store, read: (query) => core.store.read(query, tablesRead) };
+  const reconciler = create({ ...core, store });
+  const { ignores = [] } = reconciler;
+  let hasRun = false;
+
+  return {
+    ...reconciler,
+    async run() {
+      await reconciler.run();
+      hasRun = true;
+    },
+    /** Until a run has ended, as after a start in the background, any table may matter. */
+    dependsOn: (table: string): boolean =>
+      ignores !== "all" &&
+      !ignores.some((ignored) => getTableName(ignored) === table) &&
+      (!hasRun || tablesRead.has(table)),
+  };
+}
+
 export function createReconcilerRunner<Name extends string>(
   { ports, store }: Core,
-  reconcilers: Record<Name, Reconciler>,
+  reconcilers: Record<Name, ReturnType<typeof watchReads>>,
 ) {
   const { clock, lifecycle } = ports;
   const names = Object.keys(reconcilers) as Name[];
@@ -86,11 +111,7 @@ export function createReconcilerRunner<Name extends string>(
   }
 
   const stopWatchingStore = store.onChange((changed) =>
-    wake(
-      names.filter((name) =>
-        reconcilers[name].tables.some((table) => changed.has(getTableName(table))),
-      ),
-    ),
+    wake(names.filter((name) => [...changed].some(reconcilers[name].dependsOn))),
   );
 
   return {

@@ -9,11 +9,7 @@ import { readWantedNotifications } from "../../queries/reminder/wantedNotificati
 import { readTranslator } from "../../queries/settings/translator";
 import { readDated } from "../../queries/today/todayQuery";
 import { badgeSetting } from "../../rows/reminder/reminderSettings";
-import { reminders, snoozes } from "../../rows/reminder/reminderTables";
 import { readSetting } from "../../rows/settings/setting";
-import { settings } from "../../rows/settings/settingTables";
-import { syncLinks } from "../../rows/sync/syncTables";
-import { tasks } from "../../rows/task/taskTables";
 import { currentMoment } from "../../store/store";
 import type { Core } from "../core";
 import type { Reconciler } from "../reconcile/reconcilerRunner";
@@ -52,7 +48,6 @@ export function createAlertReconciler({ ports, store }: Core): Reconciler {
   }
 
   return {
-    tables: [tasks, reminders, snoozes, settings, syncLinks],
     listen: refills.subscribe,
     async run() {
       // "Now" is taken after these, so one that fires in between is never scheduled again.

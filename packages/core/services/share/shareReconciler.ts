@@ -2,7 +2,7 @@ import { retryDelay } from "@packages/domain/share/retryDelay";
 import type { Unsubscribe } from "@packages/platform/subscription";
 
 import { readLiveShares } from "../../queries/share/shareQueries";
-import { type Share, shareChanges, shares } from "../../rows/share/shareTables";
+import type { Share } from "../../rows/share/shareTables";
 import type { Core } from "../core";
 import type { Reconciler } from "../reconcile/reconcilerRunner";
 import { createLinkWatcher } from "./linkWatcher";
@@ -84,7 +84,6 @@ export function createShareReconciler(core: Core): Reconciler {
   }
 
   return {
-    tables: [shares, shareChanges],
     async run() {
       if (!network.serverUrl) return;
       const live = await core.store.read(readLiveShares);

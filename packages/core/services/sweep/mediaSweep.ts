@@ -51,5 +51,5 @@ export function createMediaSweep({ ports, store, media }: Core): Reconciler {
     if (taskIds.length > 0) await run();
   }
 
-  return { tables: [], run };
+  return { ignores: "all", run };
 }

@@ -5,9 +5,7 @@ import type { Unsubscribe } from "@packages/platform/subscription";
 import { createEmitter } from "../../lib/emitter";
 import { isRefusal } from "../../lib/refusal";
 import { hasPro } from "../../queries/pro/proGate";
-import { purchases } from "../../rows/pro/proTables";
 import { readSetting } from "../../rows/settings/setting";
-import { settings } from "../../rows/settings/settingTables";
 import {
   ASK_AGAIN,
   type SyncChoice,
@@ -16,8 +14,8 @@ import {
   updateSyncState,
 } from "../../rows/sync/syncChoice";
 import type { SyncProblem } from "../../rows/sync/syncTables";
+import { syncLinks, syncStates } from "../../rows/sync/syncTables";
 import { forgetSystemAlerts } from "../../rows/sync/systemAlerts";
-import { tasks } from "../../rows/task/taskTables";
 import type { Tx } from "../../store/store";
 import type { Core } from "../core";
 import type { Reconciler } from "../reconcile/reconcilerRunner";
@@ -66,7 +64,7 @@ export function createSyncReconciler(core: Core) {
   }
 
   const reconciler: Reconciler = {
-    tables: [tasks, settings, purchases],
+    ignores: [syncLinks, syncStates],
     listen(wake) {
       const unsubscribe = wakes.subscribe(wake);
       return () => {

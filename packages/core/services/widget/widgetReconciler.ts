@@ -1,7 +1,4 @@
 import { applyInbox } from "../../commands/widget/applyInbox";
-import { purchases } from "../../rows/pro/proTables";
-import { settings } from "../../rows/settings/settingTables";
-import { tasks } from "../../rows/task/taskTables";
 import type { Core } from "../core";
 import type { Reconciler } from "../reconcile/reconcilerRunner";
 import { showTaskNotification } from "../reminder/showTaskNotification";
@@ -11,7 +8,6 @@ import { readSnapshots } from "./readSnapshots";
 export function createWidgetReconciler(core: Core): Reconciler {
   const { ports, store } = core;
   return {
-    tables: [tasks, settings, purchases],
     listen: ports.widgets.onAction,
     async run() {
       const inbox = await ports.widgets.inbox();
