@@ -84,7 +84,8 @@ export function successorSlot(
   const doneUpTo = occurrence ? dueFromText(occurrence) : own;
   const date = seriesDateAfter(repeatRule, slot, later(own.date, doneUpTo.date));
   if (!date) return null;
-  // Only a series of months has an anchor day. Another would bring a stale one to a changed rule.
+  // Only monthly and yearly series have an anchor day. Any other would carry a stale one into a
+  // changed rule.
   const isAnchored = repeatRule.unit === "month" || repeatRule.unit === "year";
   return isAnchored ? { ...slot, date } : slotAt({ date, time: slot.time });
 }

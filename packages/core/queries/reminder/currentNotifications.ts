@@ -5,7 +5,7 @@ import { and, eq, inArray } from "drizzle-orm";
 import { tasks } from "../../rows/task/taskTables";
 import type { Db } from "../../store/store";
 
-/** Of notifications whose time has come, the ids that still matter: each open task's newest. */
+/** Which of these past notifications should stay on show: the newest of each open task. */
 export async function readCurrentIds(
   db: Db,
   past: LocalNotification[],

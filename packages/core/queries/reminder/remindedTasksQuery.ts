@@ -28,7 +28,7 @@ const selectRemindedDues = (db: Db, condition?: SQL) =>
 export const hasReminders = async (db: Db): Promise<boolean> =>
   (await selectRemindedDues(db, isNotNull(tasks.due))).length > 0;
 
-/** The day by which main reminders alone overfill every slot, if there is one. */
+/** The day by which there are more due-time reminders than notification slots, if there is one. */
 async function findFullDay(db: Db, today: WallDate): Promise<WallDate | undefined> {
   const isComing = and(
     gte(tasks.due, allDay(addDays(today, 1))),

@@ -10,7 +10,7 @@ import { readSystemAlerts } from "../../rows/sync/systemAlerts";
 import type { Db } from "../../store/store";
 import { readTasksToRemind } from "./remindedTasksQuery";
 
-/** The plan in words. Each text is written for the day on which it is shown. */
+/** The planned notifications with their texts, each worded for the day on which it is shown. */
 export async function readWantedNotifications(
   db: Db,
   now: Moment,

@@ -50,7 +50,10 @@ export async function answerNotification(
   return outcome;
 }
 
-/** With no screen there is no camera and no toast, so the task is shown again with what is in the way. */
+/**
+ * In the background the app can't open the camera or show a toast, so it notifies again, saying
+ * what stopped the action.
+ */
 export async function answerInBackground(core: Core, response: NotificationResponse) {
   try {
     const outcome = await answerNotification(core, response);

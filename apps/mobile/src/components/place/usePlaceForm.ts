@@ -18,7 +18,8 @@ import { usePro } from "../pro/usePro";
 import { agreesToLocationUse } from "./locationDisclosure";
 import { useActivation } from "./useActivation";
 
-// Worse than this, as with "approximate location", a position would put the region somewhere else.
+// A less accurate position, such as "approximate location" gives, would put the geofence in the
+// wrong spot.
 const ACCURACY_MAX_M = 200;
 
 type Form = Pick<Place, "on" | "radiusM" | "label"> & { coordinates: string };
