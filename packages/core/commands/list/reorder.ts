@@ -2,7 +2,7 @@ import { INBOX_ID } from "@packages/domain/list/builtIns";
 import { and, eq, gt, ne, sql } from "drizzle-orm";
 
 import { refusal } from "../../lib/refusal";
-import { ORDER_BY, openIn } from "../../queries/list/listQueries";
+import { ORDER_BY, toDoIn } from "../../queries/list/listQueries";
 import { readLists } from "../../rows/list/listRows";
 import { lists } from "../../rows/list/listTables";
 import { UNEDITED, requireTask, updateTasks } from "../../rows/task/taskRows";
@@ -30,7 +30,7 @@ export async function reorderTask(tx: Tx, taskId: string, position: number): Pro
   const others = await tx.db
     .select({ id: tasks.id, listId: tasks.listId, sortIndex: tasks.sortIndex })
     .from(tasks)
-    .where(and(openIn(task.listId), ne(tasks.id, taskId)))
+    .where(and(toDoIn(task.listId, tx.now.date), ne(tasks.id, taskId)))
     .orderBy(ORDER_BY.manual)
     .limit(Math.max(position, 1));
   const neighbour = others.at(-1);

@@ -1,16 +1,21 @@
 import type { TaskOrder } from "@packages/domain/list/listSchema";
 import type { WallDate } from "@packages/domain/time/wallTime";
-import { type Column, and, count, eq, getTableColumns, sql } from "drizzle-orm";
+import { type Column, and, count, eq, getTableColumns, not, sql } from "drizzle-orm";
 
 import { type List, lists } from "../../rows/list/listTables";
 import { shares } from "../../rows/share/shareTables";
 import { tasks } from "../../rows/task/taskTables";
 import type { Db } from "../../store/store";
+import { isPastEvent } from "../task/importedEvents";
 import { selectTaskSummaries } from "../task/taskSummary";
 import { toDoBefore } from "../task/toDoBefore";
 
 export const openIn = (listId: string | Column) =>
   and(eq(tasks.listId, listId), eq(tasks.status, "open"));
+
+/** What a list shows and counts. */
+export const toDoIn = (listId: string | Column, today?: WallDate) =>
+  and(openIn(listId), not(isPastEvent(today)));
 
 /** A task that came from another list can share its `sortIndex`, so both orders break ties. */
 export const ORDER_BY = {
@@ -31,7 +36,7 @@ export function readCountedLists(db: Db, today: WallDate): Promise<CountedList[]
   return db
     .select({
       ...getTableColumns(lists),
-      openCount: db.$count(tasks, openIn(lists.id)),
+      openCount: db.$count(tasks, toDoIn(lists.id, today)),
       overdueCount: sql<number>`coalesce(${overdue.total}, 0)`,
       linkCount: db.$count(shares, eq(shares.listId, lists.id)),
     })
@@ -40,17 +45,19 @@ export function readCountedLists(db: Db, today: WallDate): Promise<CountedList[]
     .orderBy(lists.sortIndex);
 }
 
-export async function readListDetail(db: Db, listId: string, limit: number) {
+export async function readListDetail(db: Db, listId: string, limit: number, today?: WallDate) {
   const [list] = await db
     .select({
       ...getTableColumns(lists),
-      openCount: db.$count(tasks, openIn(listId)),
+      openCount: db.$count(tasks, toDoIn(listId, today)),
       doneCount: db.$count(tasks, and(eq(tasks.listId, listId), eq(tasks.status, "done"))),
     })
     .from(lists)
     .where(eq(lists.id, listId));
   if (!list) return null;
-  const open = selectTaskSummaries(db).where(openIn(listId)).orderBy(ORDER_BY[list.taskOrder]);
+  const open = selectTaskSummaries(db)
+    .where(toDoIn(listId, today))
+    .orderBy(ORDER_BY[list.taskOrder]);
   return { ...list, tasks: await open.limit(limit) };
 }
 

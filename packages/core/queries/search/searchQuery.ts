@@ -1,11 +1,13 @@
 import { searchWords } from "@packages/domain/search/foldText";
-import { type SQLWrapper, and, desc, eq, sql } from "drizzle-orm";
+import type { WallDate } from "@packages/domain/time/wallTime";
+import { type SQLWrapper, and, desc, eq, not, sql } from "drizzle-orm";
 
 import { attachments } from "../../rows/attachment/attachmentTables";
 import { searchEntries, searchTexts } from "../../rows/search/searchTables";
 import { tasks } from "../../rows/task/taskTables";
 import type { Db } from "../../store/store";
 import { ORDER_BY } from "../list/listQueries";
+import { isPastEvent } from "../task/importedEvents";
 import { type TaskSummary, selectTaskSummaries } from "../task/taskSummary";
 import { type FoundTask, describeMatches } from "./describeMatches";
 
@@ -55,18 +57,29 @@ async function fewMatches(db: Db, [first, ...others]: string[]): Promise<string[
   return ids.length < FEW ? ids : null;
 }
 
+/** The groups of results, in their order. Events that have passed come last. */
+function groupsOf(scope: SearchScope, today?: WallDate) {
+  const isPast = isPastEvent(today);
+  const groups = scope.map((status) => ({
+    status,
+    only: status === "open" ? not(isPast) : undefined,
+  }));
+  return scope.includes("open") ? [...groups, { status: "open" as const, only: isPast }] : groups;
+}
+
 export async function searchTasks(
   db: Db,
   query: string,
   scope: SearchScope,
   limit: number,
+  today?: WallDate,
 ): Promise<SearchResult> {
   // The longest word narrows the search most, so it is tested first and gets the first excerpt.
   const words = searchWords(query).sort((a, b) => b.length - a.length);
   const ids = await fewMatches(db, words);
 
   const found: TaskSummary[] = [];
-  for (const status of scope) {
+  for (const { status, only } of groupsOf(scope, today)) {
     if (found.length === limit || found.length === ids?.length) break;
     // A "+" before a column stops SQLite from using its index. Here, looking up the few ids is
     // faster.
@@ -74,7 +87,7 @@ export async function searchTasks(
       ? sql`${tasks.id} in (select value from json_each(${JSON.stringify(ids)})) and +${tasks.status} = ${status}`
       : and(eq(tasks.status, status), ...words.map(taskHolds(tasks.id)));
     const page = await selectTaskSummaries(db)
-      .where(isFound)
+      .where(and(only, isFound))
       .orderBy(ORDERS[status])
       .limit(limit - found.length);
     found.push(...page);

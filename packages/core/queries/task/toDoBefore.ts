@@ -3,6 +3,7 @@ import type { WallDate, WallTime } from "@packages/domain/time/wallTime";
 import { and, eq, gte, isNull, lt, or, sql } from "drizzle-orm";
 
 import { tasks } from "../../rows/task/taskTables";
+import { eventLength } from "./importedEvents";
 
 /** The open tasks that are due before `date`. An event that has passed is not something to do. */
 export function toDoBefore(date: WallDate, today: WallDate, time: WallTime = "00:00") {
@@ -10,5 +11,5 @@ export function toDoBefore(date: WallDate, today: WallDate, time: WallTime = "00
   const isAllDay = sql`length(${due}) = 10`;
   const endsLater = sql`datetime(${due}, ${eventMinutes} || ' minutes') > ${`${today} ${time}:00`}`;
   const isComing = and(gte(due, allDay(today)), or(isAllDay, endsLater));
-  return and(eq(status, "open"), lt(due, allDay(date)), or(isNull(eventMinutes), isComing));
+  return and(eq(status, "open"), lt(due, allDay(date)), or(isNull(eventLength), isComing));
 }

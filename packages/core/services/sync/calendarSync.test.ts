@@ -8,10 +8,11 @@ import { refundPro, unlockPro } from "../../../../test/unlockPro";
 import { shareList } from "../../commands/share/shareCommands";
 import { chooseSync, switchSyncOff } from "../../commands/sync/chooseSync";
 import { completeTask } from "../../commands/task/completeTask";
-import { moveOverdueToToday } from "../../commands/task/postponeTasks";
+import { moveOverdueToToday, postponeTask } from "../../commands/task/postponeTasks";
 import { readCalendar } from "../../queries/calendar/calendarQuery";
 import { readFocusRound } from "../../queries/focus/focusQueries";
-import { readCountedLists } from "../../queries/list/listQueries";
+import { readCountedLists, readListDetail } from "../../queries/list/listQueries";
+import { searchTasks } from "../../queries/search/searchQuery";
 import { readSyncStatus, readTaskLinks } from "../../queries/sync/syncQueries";
 import { readToday } from "../../queries/today/todayQuery";
 import { previewSync } from "./previewSync";
@@ -119,6 +120,41 @@ describe("events become tasks", () => {
     expect(await app.write(moveOverdueToToday)).toHaveLength(1);
     const day = await app.read((db) => readCalendar(db, "2027-01-07", "2027-01-08", 10));
     expect(day.tasks).toMatchObject([{ title: "Yesterday" }]);
+  });
+
+  it("an event that has passed leaves its list and its count, and comes last in Search", async () => {
+    const app = await launchSyncing();
+    app.addEvent("Dentist, past", "2027-01-07T15:00");
+    app.addEvent("Dentist, coming", "2027-01-20");
+    const done = await app.addTask("Dentist, done");
+    await app.write((tx) => completeTask(tx, done));
+    await app.addTask("Dentist, undated");
+    await app.sync();
+
+    const today = "2027-01-08";
+    const [, { id, openCount }] = await app.read((db) => readCountedLists(db, today));
+    expect(openCount).toBe(1);
+    expect(await app.read((db) => readListDetail(db, id, 10, today))).toMatchObject({
+      openCount: 1,
+      tasks: [{ title: "Dentist, coming" }],
+    });
+    const found = await app.read((db) => searchTasks(db, "dentist", ["open", "done"], 10, today));
+    expect(found.tasks.map(({ title }) => title.split(" ")[1]).join()).toBe(
+      "coming,undated,done,past",
+    );
+  });
+
+  it("an event that was postponed or given a reminder stays on Today until it is ticked", async () => {
+    const app = await launchSyncing();
+    for (const title of ["Postponed", "Nagging", "Plain"]) app.addEvent(title, "2027-01-07T15:00");
+    await app.sync();
+    const { id } = await app.task("Postponed");
+    await app.write((tx) => postponeTask(tx, id, dueFromText("2027-01-08T15:00")));
+    await app.editTask("Nagging", { reminders: { offsets: [0], nagEveryMinutes: 30 } });
+    await app.sync();
+
+    const { dated } = await app.read((db) => readToday(db, "2027-01-20", 10));
+    expect(dated.map(({ title }) => title)).toEqual(["Nagging", "Postponed"]);
   });
 });
 

@@ -5,6 +5,7 @@ import { searchWords } from "@packages/domain/search/foldText";
 
 import { useLatestCallback } from "../../hooks/useLatestCallback";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useNow } from "../../hooks/useNow";
 import { usePaging } from "../../hooks/usePaging";
 
 const PAGE_SIZE = 20;
@@ -14,7 +15,8 @@ export function useSearch(scope: SearchScope, whileBlank: SearchScope) {
   const [query, setQuery] = useState("");
   const { limit, showMore, restart } = usePaging(PAGE_SIZE);
   const isBlank = searchWords(query).length === 0;
-  const result = useLiveQuery(searchTasks, query, isBlank ? whileBlank : scope, limit);
+  const today = useNow().date;
+  const result = useLiveQuery(searchTasks, query, isBlank ? whileBlank : scope, limit, today);
   return {
     query,
     result,

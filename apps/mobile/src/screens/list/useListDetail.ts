@@ -5,13 +5,14 @@ import type { TaskOrder } from "@packages/domain/list/listSchema";
 
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useNow } from "../../hooks/useNow";
 import { usePaging } from "../../hooks/usePaging";
 import { attempt } from "../../state/failures";
 
 export function useListDetail(listId: string) {
   const { store } = useCore();
   const { limit, showMore } = usePaging();
-  const list = useLiveQuery(readListDetail, listId, limit);
+  const list = useLiveQuery(readListDetail, listId, limit, useNow().date);
   return {
     list,
     showMore: () => showMore(list?.tasks.length ?? 0),
