@@ -17,7 +17,8 @@ export const cameEarly = (shown: Notification, now: Moment): boolean =>
 /** Whether its task has been postponed or caught up since it came, and so is now `due`. */
 export function isOutdated({ at, body }: Notification, due: Due | null, zone: string): boolean {
   const occurrence = body.target?.occurrence;
-  if (!due || !occurrence) return false;
-  if (compareOccurrence(occurrence, due) < 0) return true;
-  return occurrenceOf(due) > occurrence && dueToText(due) > dueToText(momentAt(at, zone));
+  if (!due) return false;
+  if (occurrence && compareOccurrence(occurrence, due) < 0) return true;
+  const isMovedOn = !occurrence || occurrenceOf(due) > occurrence;
+  return isMovedOn && dueToText(due) > dueToText(momentAt(at, zone));
 }

@@ -43,7 +43,7 @@ function Content({ ports, error, onRetry }: Props) {
         {progress ? (
           <BackupProgress {...progress} onCancel={cancel} />
         ) : (
-          <View className="w-full max-w-80 gap-3">
+          <View className="w-full gap-3">
             <Button label={t("common.retry")} onPress={onRetry} />
             <Button
               variant="secondary"

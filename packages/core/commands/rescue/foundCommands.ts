@@ -1,3 +1,5 @@
+import { isMediaPath } from "@packages/domain/backup/manifest";
+
 import { readMediaPaths } from "../../queries/media/mediaPaths";
 import { giveUpFiles, insertFoundFiles, readFoundPaths } from "../../rows/sweep/sweepRows";
 import { foundFiles, pendingErasures } from "../../rows/sweep/sweepTables";
@@ -10,8 +12,10 @@ export const giveUpFoundFiles = async (tx: Tx): Promise<void> =>
 export async function restoreSweepState(backup: Tx, phone: Db): Promise<void> {
   const restored = await readMediaPaths(backup.db);
   const isLeft = (path: string) => !restored.has(path);
+  const foundInBackup = (await readFoundPaths(backup.db)).filter(isMediaPath);
+  const found = new Set([...foundInBackup, ...(await readFoundPaths(phone))]);
   await backup.db.delete(pendingErasures);
   await backup.db.delete(foundFiles);
   await giveUpFiles(backup, [...(await readMediaPaths(phone))].filter(isLeft));
-  await insertFoundFiles(backup, (await readFoundPaths(phone)).filter(isLeft));
+  await insertFoundFiles(backup, [...found].filter(isLeft));
 }

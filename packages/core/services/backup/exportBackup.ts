@@ -5,8 +5,9 @@ import type { Ports } from "@packages/platform/ports";
 import { isDiskFull } from "../../lib/refusal";
 import { lastBackupSetting } from "../../queries/backup/backupHint";
 import { writeSetting } from "../../rows/settings/setting";
+import { readFoundPaths } from "../../rows/sweep/sweepRows";
 import { MEDIA_FOLDER } from "../../store/mediaHolds";
-import { currentMoment } from "../../store/store";
+import { type Db, currentMoment } from "../../store/store";
 import type { Core } from "../core";
 import { inspectDatabase, withDatabaseFile } from "./databaseFile";
 import type { OnProgress } from "./progress";
@@ -28,6 +29,13 @@ function nullUnlessDiskFull(error: unknown): null {
   return null;
 }
 
+/** Media that wait to be rescued go along too. */
+async function readContents(db: Db) {
+  const { counts, mediaPaths } = await inspectDatabase(db);
+  const waiting = (await readFoundPaths(db)).filter(isMediaPath);
+  return { counts, mediaPaths: [...new Set([...mediaPaths, ...waiting])] };
+}
+
 /** `copyDatabase` resolves to null when there is none to be had. */
 async function shareBackup(
   ports: Ports,
@@ -42,7 +50,7 @@ async function shareBackup(
     // Everything else is read from the copy, so edits made from here on can't tear the backup.
     const copy = folder.pathOf(DATABASE_PATH);
     const isCopied = (await copyDatabase(copy)) !== null;
-    const inspect = () => withDatabaseFile(ports, copy, (store) => store.read(inspectDatabase));
+    const inspect = () => withDatabaseFile(ports, copy, (store) => store.read(readContents));
     const found = isCopied ? await inspect().catch(nullUnlessDiskFull) : null;
 
     const mediaPaths = found?.mediaPaths ?? (await files.list(MEDIA_FOLDER)).filter(isMediaPath);

@@ -240,11 +240,16 @@ describe("a notification's buttons", () => {
 
   it("work on one shown at once for a task without a date, which the reconciler leaves", async () => {
     const app = await launchReminding();
-    await app.write((tx) => createTask(tx, { title: "Unpack bag" }));
+    const id = await app.write((tx) => createTask(tx, { title: "Unpack bag" }));
     await showTaskNotification(app, (await tasksThatAre(app, "open"))[0], () => "At home");
     await app.runner.settle();
     expect(await app.ports.notifier.delivered()).toHaveLength(1);
     await press(app, "snooze");
     expect(await pendingTimes(app)).toEqual(["2027-01-07T09:40"]);
+
+    await waitUntil(app, "2027-01-07T09:41");
+    await app.write((tx) => postponeTask(tx, id, dueFromText("2027-01-08")));
+    await app.runner.settle();
+    expect(await app.ports.notifier.delivered()).toEqual([]);
   });
 });

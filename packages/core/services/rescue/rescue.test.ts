@@ -91,6 +91,14 @@ describe("when the database is lost", () => {
     expect((await app.read(readFoundMedia)).photos).toEqual([newer.filePath]);
   });
 
+  it("a backup takes them along to another phone", async () => {
+    const { app } = await launchWithoutDatabase();
+    const other = await launchTestApp();
+    await importBytes(other, await exportBytes(app));
+    await rescueFoundMedia(other);
+    expect(await titles(other)).toEqual(["Pay rent", "Renew permit"]);
+  });
+
   it("an import leaves what is newer than the backup to be rescued", async () => {
     const { app, backup, newer } = await launchWithoutDatabase();
     await importBytes(app, backup);

@@ -1,4 +1,5 @@
 import { readFoundMedia } from "@packages/core/queries/rescue/foundMedia";
+import { describeFound } from "@packages/i18n/describeFound";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
 
 import { useLiveQuery } from "../../hooks/useLiveQuery";
@@ -8,12 +9,12 @@ import { Banner } from "../common/Banner";
 
 export function RescueBanner() {
   const { t } = useTranslator();
-  const count = useLiveQuery(readFoundMedia)?.count;
-  if (!count) return null;
+  const found = useLiveQuery(readFoundMedia);
+  if (!found?.count) return null;
   return (
     <Banner
       icon={LifeBuoy}
-      message={t("rescue.banner", { count })}
+      message={t("rescue.banner", { found: describeFound(found, t) })}
       action={{ label: t("rescue.open"), onPress: () => openScreen("Rescue") }}
       className="mt-2"
     />

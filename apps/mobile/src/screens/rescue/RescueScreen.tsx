@@ -1,3 +1,4 @@
+import { describeFound } from "@packages/i18n/describeFound";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { View } from "react-native";
 
@@ -34,7 +35,6 @@ function Content({ onRescued }: { onRescued(listId: string): void }) {
       <EmptyState icon={CircleCheck} title={t("rescue.emptyTitle")} body={t("rescue.emptyBody")} />
     );
 
-  const kinds = (["photos", "memos"] as const).filter((kind) => found[kind].length > 0);
   const header = (
     <View className="gap-3">
       <View className="gap-1 px-1">
@@ -47,7 +47,7 @@ function Content({ onRescued }: { onRescued(listId: string): void }) {
         <ImportRow detail={t("rescue.importDetail")} onPress={() => openScreen("Backup")} />
       )}
       <SectionLabel
-        label={kinds.map((kind) => t(`rescue.${kind}`, { count: found[kind].length })).join(" · ")}
+        label={describeFound(found, t)}
         action={progress ? undefined : { label: t("rescue.erase"), onPress: erase }}
       />
     </View>
