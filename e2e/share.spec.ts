@@ -54,3 +54,53 @@ test("check 8: a tick on the shared link shows as done in the app, until the lin
   await expect(app.screen).toContainText(/Completed.*from the shared link/);
   await recipient.context().close();
 });
+
+test("a shared Inbox: restoring into it asks, its status ages, and an import names its link", async ({
+  app,
+}) => {
+  await app.launch();
+  await app.pressControl("Add sample tasks");
+  await app.button("Settings").click();
+  await app.button(/^Backup/).click();
+  const [backup] = await Promise.all([
+    app.page.waitForEvent("download"),
+    app.button("Export a backup").click(),
+  ]);
+  const backupPath = await backup.path();
+
+  await app.reload();
+  await app.openTab("Lists");
+  await app.button(/^Inbox/).click();
+  await app.button("Share list").click();
+  await app.button("Create link").click();
+  await expect(app.sheet).toContainText("Up to date");
+  const link = await app.sheet.getByText(/^http/).innerText();
+  await app.button("Dismiss").click({ position: { x: 20, y: 20 } });
+  await app.button("Back").click();
+  await app.row("School").click();
+  await app.button("More actions").click();
+  await app.button("Delete list").click();
+  await app.button(/^Delete tasks/).click();
+  await app.button("Recently deleted").click();
+  await app.button("Restore Sign the school trip form").click();
+  await expect(app.sheet).toContainText("“Inbox” is shared");
+  await app.button("Choose another list").click();
+  await expect(app.sheet.getByRole("radio", { name: /Shared by link/ })).toContainText("Inbox");
+  await app.sheet.getByRole("radio", { name: "Home" }).click();
+  await expect(app.toast).toContainText("Restored to Home");
+  await app.button("Back").click();
+  await expect(app.row("Inbox")).toContainText("Up to date");
+  expect(await (await fetch(link)).text()).not.toContain("school trip");
+
+  await app.controls((panel) => panel.getByLabel("Airplane mode").check());
+  await app.setClock("2027-01-10T09:30");
+  await expect(app.row("Inbox")).toContainText(/Last checked: .*7 Jan/);
+
+  await app.openTab("Today");
+  await app.button("Settings").click();
+  await app.button(/^Backup/).click();
+  const chooser = app.page.waitForEvent("filechooser");
+  await app.button(/^Import a backup/).click();
+  await (await chooser).setFiles(backupPath);
+  await expect(app.screen).toContainText("The link to “Inbox” is not in this backup");
+});

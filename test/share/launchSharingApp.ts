@@ -3,8 +3,13 @@ import { shareList } from "@packages/core/commands/share/shareCommands";
 import { createTasks } from "@packages/core/commands/task/createTasks";
 import { readListLink } from "@packages/core/queries/share/shareQueries";
 import { requireTask } from "@packages/core/rows/task/taskRows";
+import { tasks } from "@packages/core/rows/task/taskTables";
+import { currentMoment } from "@packages/core/store/store";
+import { dueToText } from "@packages/domain/due/due";
 import { PRESET_COLORS } from "@packages/domain/list/builtIns";
+import type { PublicView } from "@packages/domain/share/shareProtocol";
 import type { TaskDraft } from "@packages/domain/task/taskSchema";
+import { momentAt } from "@packages/domain/time/timeZone";
 
 import { type TestPhoneOptions, launchTestApp } from "../testApp";
 import { createMemoryShareServer } from "./memoryShareServer";
@@ -12,7 +17,11 @@ import { createMemoryShareServer } from "./memoryShareServer";
 /** An app that has shared the list "Picnic" with these tasks, on a server of its own. */
 export async function launchSharingApp(drafts: TaskDraft[], options?: TestPhoneOptions) {
   const app = await launchTestApp(options);
-  const server = createMemoryShareServer();
+  const serverClock = { offByMs: 0 };
+  const server = createMemoryShareServer(
+    undefined,
+    () => app.ports.clock.now() + serverClock.offByMs,
+  );
   const sent: { method: string; url: string; headers: Record<string, string>; body: string }[] = [];
   let internet: (request: Request) => Response | Promise<Response> = server.answer;
   app.ports.network.routeTo(async (request) => {
@@ -41,6 +50,7 @@ export async function launchSharingApp(drafts: TaskDraft[], options?: TestPhoneO
   return {
     ...app,
     server,
+    serverClock,
     sent,
     listId,
     shareId,
@@ -53,7 +63,23 @@ export async function launchSharingApp(drafts: TaskDraft[], options?: TestPhoneO
       app.ports.lifecycle.setForeground(true);
       await app.runner.settle();
     },
-    link: () => app.read((db) => readListLink(db, listId)),
+    /** A recipient ticks whatever the page shows as open. Gives how many that were. */
+    async tickAllOpen(): Promise<number> {
+      const { items }: PublicView = await server.view(shareId);
+      const open = items.filter((item) => !item.done);
+      for (const { id } of open) await server.tick(shareId, id);
+      return open.length;
+    },
+    /** Each task's due date, and the time at which it was done, oldest first. */
+    async timeline() {
+      const all = await app.read((db) => db.select().from(tasks).orderBy(tasks.seriesPosition));
+      const zone = app.ports.clock.timeZone();
+      return all.map(({ due, completedAt }) => [
+        due?.date,
+        completedAt && dueToText(momentAt(completedAt, zone)),
+      ]);
+    },
+    link: () => app.read((db) => readListLink(db, listId, currentMoment(app.ports.clock))),
     statuses: () =>
       app.read((db) => Promise.all(ids.map(async (id) => (await requireTask(db, id)).status))),
   };

@@ -5,6 +5,8 @@
 export const createChanges = () => ({
   /** Lists whose name, order or tasks changed, deleted lists included. */
   lists: new Set<string>(),
+  /** Tasks that the owner ticked when they were done already. */
+  doneAgain: new Set<string>(),
   /** Tasks whose title, notes or other texts of their own changed. */
   taskTexts: new Set<string>(),
   /** New rows of `attachmentTexts`. */

@@ -30,8 +30,8 @@ export async function createSuccessor(
   task: Task,
   slot: RepeatSlot,
   steps: number,
+  id = instanceIdAfter(task.id, steps, newId()),
 ): Promise<string> {
-  const id = instanceIdAfter(task.id, steps, newId());
   const due = { date: slot.date, time: slot.time };
   const [parts, snooze] = await Promise.all([
     readParts(tx.db, task.id),

@@ -26,6 +26,7 @@ export async function stopSharing(tx: Tx, listId: string): Promise<void> {
   await updateShare(tx, share.id, {
     state: "revoking",
     listId: share.state === "revoked" ? null : listId,
+    seqBeforeRestore: null,
   });
 }
 

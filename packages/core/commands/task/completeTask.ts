@@ -7,7 +7,7 @@ import type { Instant } from "@packages/domain/time/wallTime";
 import { findOpenInstance } from "../../queries/repeat/findOpenInstance";
 import { findUntouchedSuccessor } from "../../queries/repeat/successorQueries";
 import { recordChanges } from "../../rows/task/taskHistory";
-import { eraseTask, findTask, updateTask } from "../../rows/task/taskRows";
+import { eraseTask, findTask, noteDoneAgain, updateTask } from "../../rows/task/taskRows";
 import type { Task } from "../../rows/task/taskTables";
 import type { Tx } from "../../store/store";
 import { createSuccessor } from "../repeat/successor";
@@ -48,7 +48,10 @@ export async function completeTask(
   { source = "app", at = tx.now.instant, occurrence, steps }: Completion = {},
 ): Promise<boolean> {
   const task = await findOpenInstance(tx.db, taskId, occurrence);
-  if (!task) return false;
+  if (!task) {
+    if (source !== "link") await noteDoneAgain(tx, taskId);
+    return false;
+  }
   await saveCompletion(tx, task, at, await continueSeries(tx, task, { at, occurrence, steps }));
   await recordChanges(tx, [{ taskId: task.id, change: { kind: "completed" }, at }], source);
   return true;

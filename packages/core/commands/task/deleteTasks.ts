@@ -1,4 +1,5 @@
 import type { ChangeSource } from "@packages/domain/task/taskHistory";
+import type { Instant } from "@packages/domain/time/wallTime";
 
 import { readHistory, readLatestInstant, recordChanges } from "../../rows/task/taskHistory";
 import { requireTask, updateTask, updateTasks } from "../../rows/task/taskRows";
@@ -23,11 +24,16 @@ export async function deleteTasks(
 }
 
 /** For a tick that crossed the deletion. The task stays deleted, and is done if it is restored. */
-export async function completeDeletedTask(tx: Tx, taskId: string, source: ChangeSource) {
+export async function completeDeletedTask(
+  tx: Tx,
+  taskId: string,
+  source: ChangeSource,
+  at: Instant,
+) {
   const task = await requireTask(tx.db, taskId);
   if (task.status !== "deleted" || task.completedAt !== null) return;
-  await updateTask(tx, task, { completedAt: tx.now.instant });
-  await recordChanges(tx, [{ taskId, change: { kind: "completed" } }], source);
+  await updateTask(tx, task, { completedAt: at });
+  await recordChanges(tx, [{ taskId, change: { kind: "completed" }, at }], source);
 }
 
 export async function restoreTask(tx: Tx, taskId: string): Promise<void> {

@@ -46,3 +46,7 @@ export async function readOutbox(db: Db, shareId: string) {
   const all = (kind: keyof SharePayload) => new Set(rows.flatMap((row) => row.payload[kind]));
   return { isEmpty: rows.length === 0, ticks: all("ticks"), retract: all("retract") };
 }
+
+/** The last `seq` that this very phone sent. Null if, for all it knows, another serves the link. */
+export const seqServedHere = ({ state, seq, seqBeforeRestore }: Share): number | null =>
+  state === "active" || state === "revoked" ? seq : seqBeforeRestore;

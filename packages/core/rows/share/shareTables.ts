@@ -20,6 +20,13 @@ export const shares = sqliteTable("shares", {
    * The number of the latest publication that the server has confirmed; 0 until it has the list.
    */
   confirmedSeq: integer("confirmed_seq").notNull().default(0),
+  /** When this phone last took in the server's view. */
+  checkedAt: integer("checked_at"),
+  /**
+   * A restore sets `seq` back. For a link that this phone served until then, this is the `seq` that
+   * it had reached: a higher one on the server shows that another phone serves the link.
+   */
+  seqBeforeRestore: integer("seq_before_restore"),
 });
 
 export type Share = typeof shares.$inferSelect;

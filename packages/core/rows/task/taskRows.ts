@@ -110,6 +110,14 @@ export async function updateTask(tx: Tx, task: Task, patch: Partial<Task>): Prom
   if (title !== task.title || notes !== task.notes) tx.changed.taskTexts.add(task.id);
 }
 
+/** The owner ticked a task that was done already. Its row stays as it is. */
+export async function noteDoneAgain({ db, changed }: Tx, taskId: string): Promise<void> {
+  const task = await findTask(db, taskId);
+  if (task?.status !== "done") return;
+  changed.doneAgain.add(taskId);
+  changed.lists.add(task.listId);
+}
+
 /** Spread it into a patch that is no edit of the task itself. Sync and repeats ask about edits. */
 export const UNEDITED = {
   updatedAt: tasks.updatedAt,

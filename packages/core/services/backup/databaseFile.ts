@@ -8,6 +8,7 @@ import { hasFaults } from "../../queries/backup/databaseFaults";
 import { readMediaPaths } from "../../queries/media/mediaPaths";
 import { drafts } from "../../rows/draft/draftTables";
 import { PARSED_COLUMNS, parseEveryValue } from "../../rows/schema/parsedColumns";
+import { readShares } from "../../rows/share/shareRows";
 import { type Db, type Store, createStore } from "../../store/store";
 
 /** Opens a database in the app's folder for the length of `work`. */
@@ -30,5 +31,6 @@ export async function inspectDatabase(db: Db) {
   for (const column of CHECKED_COLUMNS) await parseEveryValue(db, column);
   const mediaPaths = [...(await readMediaPaths(db))];
   if (!mediaPaths.every(isMediaPath)) throw refusal("backup.damaged");
-  return { counts: await readCounts(db), mediaPaths };
+  const shareIds = (await readShares(db)).map(({ id }) => id);
+  return { counts: await readCounts(db), mediaPaths, shareIds };
 }

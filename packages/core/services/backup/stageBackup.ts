@@ -18,6 +18,7 @@ export type StagedBackup = {
   folder: WorkFolder;
   createdAt: Instant;
   counts: Counts;
+  shareIds: string[];
   /** Media files that its tasks refer to, but that were already gone when it was made. */
   missingFiles: number;
   /** The media that wait in the folder: those that the phone doesn't have. */
@@ -75,11 +76,18 @@ async function unpack(
   }
 
   await extract(database);
-  const { counts, mediaPaths } = await checkDatabase(core, folder.pathOf(DATABASE_PATH));
+  const { counts, mediaPaths, shareIds } = await checkDatabase(core, folder.pathOf(DATABASE_PATH));
   await walkMedia((entry) => (onPhone.has(entry.path) ? entry.read(count) : extract(entry)));
 
   const missingFiles = mediaPaths.filter((path) => !inBackup.has(path)).length;
-  return { folder, createdAt, counts, missingFiles, newMedia: fresh.map((entry) => entry.path) };
+  return {
+    folder,
+    createdAt,
+    counts,
+    shareIds,
+    missingFiles,
+    newMedia: fresh.map((entry) => entry.path),
+  };
 }
 
 /** Unpacks and verifies a picked file, and closes it. The phone's own data is not touched. */

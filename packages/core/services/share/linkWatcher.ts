@@ -1,3 +1,4 @@
+import { CHECK_EVERY_MS } from "@packages/domain/share/lastCheck";
 import type { Clock } from "@packages/platform/clock";
 
 import type { Answer, Seen, ShareClient } from "./shareClient";
@@ -18,7 +19,7 @@ export function createLinkWatcher(clock: Clock) {
   }
 
   /** Resolves to the first answer that is not what was `seen`. */
-  return async function nextNews(client: ShareClient, seen: Seen): Promise<Answer> {
+  async function nextChange(client: ShareClient, seen: Seen): Promise<Answer> {
     for (;;) {
       const pause = new Promise<void>((resolve) => clock.after(POLL_MS, resolve));
       const answer = await ask(client, seen.etag);
@@ -27,5 +28,12 @@ export function createLinkWatcher(clock: Clock) {
       if (answer.kind !== "unchanged" && !isSame) return answer;
       await pause;
     }
-  };
+  }
+
+  /** Time changes what a link should show, too, so a minute without a change also counts as news. */
+  return (client: ShareClient, seen: Seen) =>
+    new Promise<Answer>((resolve) => {
+      const cancel = clock.after(CHECK_EVERY_MS, () => resolve({ kind: "unchanged" }));
+      void nextChange(client, seen).then(resolve).finally(cancel);
+    });
 }

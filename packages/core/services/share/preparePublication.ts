@@ -3,8 +3,9 @@ import type { Region } from "@packages/domain/time/region";
 import { listLabel } from "@packages/i18n/listLabel";
 import { eq, inArray, or } from "drizzle-orm";
 
-import { ORDER_BY, openIn } from "../../queries/list/listQueries";
+import { ORDER_BY } from "../../queries/list/listQueries";
 import { readTranslator } from "../../queries/settings/translator";
+import { toDoOnLink } from "../../queries/share/shareQueries";
 import { requireList } from "../../rows/list/listRows";
 import { readOutbox, readTicksByTask, updateShare } from "../../rows/share/shareRows";
 import { type Share, shareChanges } from "../../rows/share/shareTables";
@@ -21,7 +22,7 @@ async function readContent(tx: Tx, share: Share, region: Region): Promise<Conten
   const chosen = tx.db
     .select({ id: tasks.id })
     .from(tasks)
-    .where(or(openIn(list.id), recentlyDoneIn(tx, share)))
+    .where(or(toDoOnLink(list.id, tx.now), recentlyDoneIn(tx, share)))
     .orderBy(eq(tasks.status, "done"), order)
     .limit(ITEMS_MAX);
   const items = await tx.db

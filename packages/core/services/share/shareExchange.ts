@@ -1,3 +1,4 @@
+import { CHECK_EVERY_MS, isRecentCheck } from "@packages/domain/share/lastCheck";
 import { and, eq, isNotNull } from "drizzle-orm";
 
 import { applyLinkTicks } from "../../commands/share/applyLinkTicks";
@@ -19,15 +20,25 @@ async function receive(tx: Tx, shareId: string, answer: Answer): Promise<void> {
   const share = await findShare(tx.db, shareId);
   if (!share) return;
   const update = (patch: Partial<Share>) => updateShare(tx, shareId, patch);
+  const seq = answer.kind === "view" ? answer.view.seq : 0;
 
   if (share.state === "revoking") {
-    if (answer.kind === "revoked") await tx.db.delete(shares).where(eq(shares.id, shareId));
+    // A restore ends only the links that this phone serves.
+    const isAnotherPhones = seq > (share.seqBeforeRestore ?? seq);
+    if (answer.kind === "revoked" || isAnotherPhones) {
+      await tx.db.delete(shares).where(eq(shares.id, shareId));
+      return;
+    }
   } else if (answer.kind === "revoked" || (answer.kind === "unknown" && share.confirmedSeq > 0))
     return update({ state: "revoked" });
 
-  const seq = answer.kind === "view" ? answer.view.seq : 0;
-  if (share.state === "resuming") {
-    await update({ state: "active", seq: Math.max(seq, share.seq) + TAKEOVER_SEQ_GAP });
+  // Stopping a paused link takes it over too, to collect its ticks.
+  if (share.state === "resuming" || (share.state === "revoking" && seq > share.seq)) {
+    await update({
+      state: share.state === "resuming" ? "active" : "revoking",
+      seq: Math.max(seq, share.seq) + TAKEOVER_SEQ_GAP,
+      seqBeforeRestore: null,
+    });
     await queueChange(tx, share);
   } else if (seq > share.seq) {
     if (share.state === "active") await update({ state: "paused" });
@@ -37,12 +48,15 @@ async function receive(tx: Tx, shareId: string, answer: Answer): Promise<void> {
   // A server that was restored from its own backup lacks ticks that nobody took back.
   if (answer.kind !== "view" || seq < share.confirmedSeq) return;
   const { items, removed = [] } = answer.view;
-  if (seq === share.confirmedSeq) return applyLinkTicks(tx, share, items);
+  // Noting the time wakes the reconciler again, so it is not noted every time.
+  if (!isRecentCheck(share.checkedAt, tx.now.instant, CHECK_EVERY_MS / 2))
+    await update({ checkedAt: tx.now.instant });
+  if (seq === share.confirmedSeq) return applyLinkTicks(tx, share, answer.view, items);
 
   // An item that left the list never got the owner's last tick, so it looks as if a recipient had
   // taken that tick back. Only the outbox shows otherwise, so removed items are applied once,
   // before it is emptied.
-  await applyLinkTicks(tx, share, [...items, ...removed]);
+  await applyLinkTicks(tx, share, answer.view, [...items, ...removed]);
   await update({ confirmedSeq: seq });
   if (seq === share.seq)
     await tx.db

@@ -1,5 +1,5 @@
 import { DAY_MS } from "@packages/domain/time/wallTime";
-import { and, eq, gte, notExists, sql } from "drizzle-orm";
+import { and, eq, gte, inArray, notExists, or, sql } from "drizzle-orm";
 import { v4 as newId } from "uuid";
 
 import { forgetTicks, readShares, updateShare } from "../../rows/share/shareRows";
@@ -21,7 +21,10 @@ export const recentlyDoneIn = ({ now }: Tx, { listId }: Share) =>
     gte(tasks.completedAt, now.instant - DONE_SHOWN_MS),
   );
 
-/** Makes a tick in the owner's name for each done task that has none, and returns their ids. */
+/**
+ * A done task with no tick gets one of the owner's. One that a recipient ticked needs none, unless the
+ * owner has ticked it too: then it must stay done when the recipient takes their tick back.
+ */
 async function tickCompleted(tx: Tx, share: Share): Promise<string[]> {
   const ticksOfTask = tx.db
     .select()
@@ -30,7 +33,12 @@ async function tickCompleted(tx: Tx, share: Share): Promise<string[]> {
   const unticked = await tx.db
     .select({ taskId: tasks.id })
     .from(tasks)
-    .where(and(recentlyDoneIn(tx, share), notExists(ticksOfTask)));
+    .where(
+      and(
+        recentlyDoneIn(tx, share),
+        or(notExists(ticksOfTask), inArray(tasks.id, [...tx.changed.doneAgain])),
+      ),
+    );
   const ticks = unticked.map(({ taskId }) => ({ shareId: share.id, taskId, id: newId() }));
   for (const batch of batches(ticks)) await tx.db.insert(shareTicks).values(batch);
   return ticks.map((tick) => tick.id);
@@ -69,12 +77,14 @@ export async function queueChange(tx: Tx, share: Share): Promise<void> {
 
 /** Queues a change for the link of each list that this transaction has changed since the last call. */
 export async function updateOutbox(tx: Tx): Promise<void> {
-  const { lists } = tx.changed;
+  const { lists, doneAgain } = tx.changed;
   if (lists.size === 0) return;
   for (const share of await readShares(tx.db)) {
     if (share.listId === null) {
-      if (share.state !== "revoking") await updateShare(tx, share.id, { state: "revoking" });
+      if (share.state !== "revoking")
+        await updateShare(tx, share.id, { state: "revoking", seqBeforeRestore: null });
     } else if (share.state !== "revoked" && lists.has(share.listId)) await queueChange(tx, share);
   }
   lists.clear();
+  doneAgain.clear();
 }

@@ -13,6 +13,7 @@ import { editTask } from "../../commands/task/editTask";
 import { openCore } from "../../openCore";
 import { readListLink } from "../../queries/share/shareQueries";
 import { requireTask } from "../../rows/task/taskRows";
+import { currentMoment } from "../../store/store";
 
 const ACTIONS = ["complete", "reopen", "reopen", "rename", "deleteOrRestore", "tick", "takeBack"];
 const EVENTS = ["sync", "sync", "sync", "deliverLate", "restartPhone", "restartServer"];
@@ -46,7 +47,8 @@ async function simulate({ steps, endsInRevoke, fates, meanwhile }) {
   const readTask = (id) => app.store.read((db) => requireTask(db, id));
 
   const listId = await write(createList, { name: "Picnic", colorHex: "#16a34a" });
-  const readLink = () => app.store.read((db) => readListLink(db, listId));
+  const readLink = () =>
+    app.store.read((db) => readListLink(db, listId, currentMoment(ports.clock)));
   const taskIds = await write(
     createTasks,
     ["Cups", "Rug"].map((title) => ({ title, listId })),
@@ -87,7 +89,8 @@ async function simulate({ steps, endsInRevoke, fates, meanwhile }) {
 
   const actions = {
     async complete(item) {
-      if (await write(completeTask, item.id)) item.isOwnerDone = true;
+      await write(completeTask, item.id);
+      item.isOwnerDone ||= !item.isDeleted;
     },
     async reopen(item) {
       if (!(await write(reopenTask, item.id))) return;

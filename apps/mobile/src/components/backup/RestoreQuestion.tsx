@@ -1,5 +1,7 @@
 import { COUNTED, type Counts } from "@packages/domain/backup/manifest";
+import { listLabel } from "@packages/i18n/listLabel";
 import ImageOff from "lucide-react-native/icons/image-off";
+import Link2Off from "lucide-react-native/icons/link-2-off";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { View } from "react-native";
 
@@ -55,9 +57,17 @@ function Comparison({ onPhone, inBackup }: { onPhone: Counts | null; inBackup: C
   );
 }
 
-export function RestoreQuestion({ staged, madeAt, onPhone, changedSince, answer }: RestoreOffer) {
+export function RestoreQuestion({
+  staged,
+  madeAt,
+  onPhone,
+  changedSince,
+  losingLinks,
+  answer,
+}: RestoreOffer) {
   const { t, formats } = useTranslator();
   const { date, time } = madeAt;
+  const names = losingLinks.map((list) => t("share.quoted", { name: listLabel(list, t) }));
   return (
     <>
       <ScreenBody>
@@ -74,6 +84,12 @@ export function RestoreQuestion({ staged, madeAt, onPhone, changedSince, answer 
           <Banner
             icon={TriangleAlert}
             message={t("backup.changedSince", { count: changedSince })}
+          />
+        )}
+        {names.length > 0 && (
+          <Banner
+            icon={Link2Off}
+            message={t("share.endedByRestore", { count: names.length, names: names.join(", ") })}
           />
         )}
         {staged.missingFiles > 0 && (

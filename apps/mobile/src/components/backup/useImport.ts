@@ -1,6 +1,8 @@
 import { useState } from "react";
 
 import { countChangedSince, readCounts } from "@packages/core/queries/backup/backupQueries";
+import { readListsLosingLinks } from "@packages/core/queries/share/shareQueries";
+import type { List } from "@packages/core/rows/list/listTables";
 import { restoreBackup } from "@packages/core/services/backup/restoreBackup";
 import { type StagedBackup, stageBackup } from "@packages/core/services/backup/stageBackup";
 import type { Core } from "@packages/core/services/core";
@@ -17,6 +19,7 @@ export type RestoreOffer = {
   /** Null when the phone's database is damaged. */
   onPhone: Counts | null;
   changedSince: number;
+  losingLinks: List[];
   answer(isConfirmed: boolean): void;
 };
 
@@ -33,10 +36,11 @@ export function useImport() {
     const madeAt = momentAt(staged.createdAt, ports.clock.timeZone());
     const onPhone = isDamaged ? null : await store.read(readCounts);
     const changedSince = await store.read((db) => countChangedSince(db, staged.createdAt));
+    const losingLinks = await store.read((db) => readListsLosingLinks(db, staged.shareIds));
     if (signal.aborted) return false;
     return new Promise<boolean>((answer) => {
       signal.addEventListener("abort", () => answer(false));
-      setOffer({ staged, madeAt, onPhone, changedSince, answer });
+      setOffer({ staged, madeAt, onPhone, changedSince, losingLinks, answer });
     }).finally(() => setOffer(null));
   }
 

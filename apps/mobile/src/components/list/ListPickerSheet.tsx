@@ -2,6 +2,7 @@ import { readLists } from "@packages/core/rows/list/listRows";
 import { listLabel } from "@packages/i18n/listLabel";
 import Plus from "lucide-react-native/icons/plus";
 
+import { useIsShared } from "../../hooks/useIsShared";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useTranslator } from "../../hooks/useTranslator";
 import { closeSheet, openSheet } from "../../state/sheets";
@@ -15,6 +16,7 @@ export type ListChoice = { listId: string; onChange(listId: string): void };
 
 export function ListPickerSheet({ listId, onChange }: ListChoice) {
   const { t } = useTranslator();
+  const isShared = useIsShared();
   const choose = (id: string) => {
     closeSheet();
     onChange(id);
@@ -31,6 +33,7 @@ export function ListPickerSheet({ listId, onChange }: ListChoice) {
             key={list.id}
             leading={<ListDot colorHex={list.colorHex} />}
             label={listLabel(list, t)}
+            detail={isShared(list.id) ? t("share.sharedList") : undefined}
             isChosen={list.id === listId}
             onPress={() => choose(list.id)}
           />

@@ -3,6 +3,7 @@ import { listLabel } from "@packages/i18n/listLabel";
 import ListIcon from "lucide-react-native/icons/list";
 import { View } from "react-native";
 
+import { useIsShared } from "../../hooks/useIsShared";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openSheet } from "../../state/sheets";
@@ -14,12 +15,14 @@ import { type ListChoice, ListPickerSheet } from "./ListPickerSheet";
 /** Shows which list a task or a draft is in, and changes it. */
 export function ListRow({ listId, onChange, readOnly }: ListChoice & { readOnly?: boolean }) {
   const { t } = useTranslator();
+  const isShared = useIsShared();
   const list = useLiveQuery(readLists)?.find((each) => each.id === listId);
   const pick = () => openSheet(<ListPickerSheet listId={listId} onChange={onChange} />);
   return (
     <Row
       icon={ListIcon}
       label={t("task.list")}
+      detail={isShared(listId) ? t("share.sharedList") : undefined}
       onPress={readOnly ? undefined : pick}
       value={
         list && (

@@ -1,12 +1,15 @@
 import { type LinkStatus, readListLink } from "@packages/core/queries/share/shareQueries";
+import { momentAt } from "@packages/domain/time/timeZone";
 import { View } from "react-native";
 
 import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useNow } from "../../hooks/useNow";
 import { useTranslator } from "../../hooks/useTranslator";
 import { Text } from "../common/Text";
 
 const DOTS: Record<LinkStatus, string> = {
   upToDate: "bg-done",
+  unchecked: "bg-faint",
   waiting: "bg-amber",
   revoking: "bg-amber",
   paused: "bg-faint",
@@ -14,15 +17,21 @@ const DOTS: Record<LinkStatus, string> = {
 };
 
 export function ShareStatus({ listId }: { listId: string }) {
-  const { t } = useTranslator();
-  const link = useLiveQuery(readListLink, listId);
+  const { t, formats } = useTranslator();
+  const now = useNow();
+  const link = useLiveQuery(readListLink, listId, now);
   if (!link) return null;
+  const { status, checkedAt } = link;
+  const label =
+    status === "unchecked" && checkedAt !== null
+      ? t("share.lastChecked", { when: formats.due(momentAt(checkedAt, now.zone), now.date) })
+      : t(`share.status.${status}`);
   return (
     <View>
       <View className="flex-row items-center gap-1.5">
-        <View className={`h-2 w-2 rounded-full ${DOTS[link.status]}`} />
+        <View className={`h-2 w-2 rounded-full ${DOTS[status]}`} />
         <Text size="detail" tone="muted" className="shrink">
-          {t(`share.status.${link.status}`)}
+          {label}
         </Text>
       </View>
       {link.leftOut > 0 && (

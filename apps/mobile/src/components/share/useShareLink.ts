@@ -6,6 +6,7 @@ import { listLabel } from "@packages/i18n/listLabel";
 
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useNow } from "../../hooks/useNow";
 import { useTranslator } from "../../hooks/useTranslator";
 import { attempt } from "../../state/failures";
 import { confirm } from "../common/confirm";
@@ -14,7 +15,7 @@ export function useShareLink(listId: string) {
   const { store, ports } = useCore();
   const { t } = useTranslator();
   const list = useLiveQuery(findList, listId);
-  const link = useLiveQuery(readListLink, listId);
+  const link = useLiveQuery(readListLink, listId, useNow());
   const run = (command: (tx: Tx, listId: string) => Promise<unknown>) =>
     attempt(() => store.write((tx) => command(tx, listId)));
 

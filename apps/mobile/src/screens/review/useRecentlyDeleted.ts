@@ -1,10 +1,9 @@
 import { eraseDeletedTasks } from "@packages/core/commands/review/eraseDeleted";
-import { restoreTask } from "@packages/core/commands/task/deleteTasks";
 import { readRecentlyDeleted } from "@packages/core/queries/review/recentlyDeleted";
 import type { TaskSummary } from "@packages/core/queries/task/taskSummary";
-import { listLabel } from "@packages/i18n/listLabel";
 
 import { confirm } from "../../components/common/confirm";
+import { useRestoreTask } from "../../components/list/useRestoreTask";
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { usePaging } from "../../hooks/usePaging";
@@ -17,11 +16,11 @@ export function useRecentlyDeleted() {
   const { t } = useTranslator();
   const { limit, showMore } = usePaging();
   const deleted = useLiveQuery(readRecentlyDeleted, limit);
+  const restoreTask = useRestoreTask();
 
-  const restore = ({ id, title, list, completedAt }: TaskSummary) =>
-    attempt(async () => {
-      await store.write((tx) => restoreTask(tx, id));
-      const destination = completedAt === null ? listLabel(list, t) : t("review.archive");
+  const restore = ({ id, title, completedAt }: TaskSummary) =>
+    restoreTask(id, (listName) => {
+      const destination = completedAt === null ? listName : t("review.archive");
       showToast({ message: t("review.restored", { title, destination }) });
     });
 

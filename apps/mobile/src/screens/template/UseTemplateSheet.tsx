@@ -1,10 +1,11 @@
-import { findTemplate } from "@packages/core/queries/template/templateQueries";
+import { readTemplateDetail } from "@packages/core/queries/template/templateQueries";
 import { dueOfItem } from "@packages/domain/template/templateSchema";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 
 import { Row, Rows } from "../../components/common/Row";
 import { Sheet } from "../../components/common/Sheet";
 import { SheetButtons } from "../../components/common/SheetButtons";
+import { useIsShared } from "../../hooks/useIsShared";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useNow } from "../../hooks/useNow";
 import { usePaging } from "../../hooks/usePaging";
@@ -20,7 +21,8 @@ function UseTemplateSheet({ templateId, onUsed }: { templateId: string; onUsed()
   const today = useNow().date;
   const create = useApplyTemplate(templateId, onUsed);
   const { limit, showMore } = usePaging(ROWS_AT_FIRST);
-  const template = useLiveQuery(findTemplate, templateId);
+  const template = useLiveQuery(readTemplateDetail, templateId);
+  const isShared = useIsShared();
 
   if (!template) return null;
   const count = template.items.length;
@@ -30,7 +32,8 @@ function UseTemplateSheet({ templateId, onUsed }: { templateId: string; onUsed()
         {template.items.slice(0, limit).map((item) => {
           const due = dueOfItem(item, today);
           const when = due ? formats.due(due, today) : t("due.none");
-          return <Row key={item.id} label={item.title} value={when} />;
+          const detail = isShared(item.listId) ? t("share.sharedList") : undefined;
+          return <Row key={item.id} label={item.title} detail={detail} value={when} />;
         })}
         {count > limit && (
           <Row

@@ -1,0 +1,74 @@
+import { DAY_MS, MINUTE_MS } from "@packages/domain/time/wallTime";
+import { expect, test } from "vitest";
+
+import { tasksThatAre } from "../../../../test/reminder/remindingApp";
+import { launchSharingApp } from "../../../../test/share/launchSharingApp";
+import { editTask } from "../../commands/task/editTask";
+
+const shareRepeat = (repeatRule, date = "2027-01-04") =>
+  launchSharingApp([{ title: "Chore", due: { date, time: "08:00" }, repeatRule }], {
+    now: "2027-01-04T09:00",
+  });
+const every = (unit) => ({ mode: "fixed", interval: 1, unit });
+
+async function comeBackAfter(app, milliseconds) {
+  app.ports.clock.advance(milliseconds);
+  await app.comeBack();
+}
+
+test.each([
+  [0, "2027-01-04T10:00", "2027-01-07"],
+  [-365, "2027-01-04T09:00", "2027-01-07"],
+  [365, "2027-01-07T10:00", "2027-01-10"],
+])(
+  "with the server's clock %i days off, a tick that waited counts at %s",
+  async (days, doneAt, next) => {
+    const app = await shareRepeat({ mode: "afterCompletion", interval: 3, unit: "day" });
+    app.serverClock.offByMs = days * DAY_MS;
+    app.ports.network.setOnline(false);
+    app.ports.clock.advance(60 * MINUTE_MS);
+    await app.tickAllOpen();
+    await comeBackAfter(app, 3 * DAY_MS);
+    app.ports.network.setOnline(true);
+    await app.runner.settle();
+    expect(await app.timeline()).toEqual([
+      ["2027-01-04", doneAt],
+      [next, null],
+    ]);
+  },
+);
+
+test.each(["2027-01-04", "2027-01-01"])(
+  "a daily repeat due %s stays done until tomorrow",
+  async (date) => {
+    const app = await shareRepeat(every("day"), date);
+    await app.tickAllOpen();
+    await comeBackAfter(app, (15 * 60 - 1) * MINUTE_MS);
+    expect(await app.tickAllOpen()).toBe(0);
+    expect(await app.timeline()).toEqual([
+      [date, "2027-01-04T09:00"],
+      ["2027-01-05", null],
+    ]);
+    await comeBackAfter(app, MINUTE_MS);
+    expect(await app.tickAllOpen()).toBe(1);
+  },
+);
+
+test("a monthly repeat that is behind loses no occurrence to a tick", async () => {
+  const app = await shareRepeat(every("month"), "2026-12-01");
+  await app.tickAllOpen();
+  await app.comeBack();
+  expect((await app.timeline()).at(-1)).toEqual(["2027-01-01", null]);
+});
+
+test("a successor that is due later on the same day waits for its time", async () => {
+  const app = await shareRepeat(every("day"));
+  await app.tickAllOpen();
+  await app.comeBack();
+  const [{ id }] = await tasksThatAre(app, "open");
+  await app.write((tx) => editTask(tx, id, { due: { date: "2027-01-04", time: "09:30" } }));
+  await comeBackAfter(app, 29 * MINUTE_MS);
+  expect(await app.tickAllOpen()).toBe(0);
+  await comeBackAfter(app, MINUTE_MS);
+  expect(await app.tickAllOpen()).toBe(1);
+});
