@@ -3,7 +3,7 @@
 const FLOORS = {
   "packages/domain": [
     "text|time|due",
-    "attachment|list|markup|memo|place|reminder|repeat|search",
+    "attachment|list|markup|memo|payment|place|reminder|repeat|search|step",
     "task",
   ],
   "packages/core": ["lib", "store", "rows", "queries", "commands", "services"],

@@ -1,10 +1,17 @@
 import type { Region } from "@packages/domain/time/region";
 
 import { type DateFormats, createDateFormats } from "./dateFormats";
+import { type MoneyFormats, createMoneyFormats } from "./moneyFormats";
 import { LANGUAGES, type Language, type Translate, i18n } from "./translate";
 
 /** The user's language and formats, for texts on a screen or outside the app. */
-export type Translator = { language: Language; region: Region; t: Translate; formats: DateFormats };
+export type Translator = {
+  language: Language;
+  region: Region;
+  t: Translate;
+  formats: DateFormats;
+  money: MoneyFormats;
+};
 
 export function createTranslator(region: Region, choice: Language | "system"): Translator {
   const [deviceLanguage, ...subtags] = region.tag.split("-");
@@ -13,10 +20,7 @@ export function createTranslator(region: Region, choice: Language | "system"): T
   // Dates take their words from the app's language and their order from the device's country.
   const country = subtags.find((subtag) => /^[A-Z]{2}$/.test(subtag));
   const t = i18n.getFixedT(language);
-  const formats = createDateFormats(
-    country ? `${language}-${country}` : language,
-    region.uses24Hours,
-    t,
-  );
-  return { language, region, t, formats };
+  const tag = country ? `${language}-${country}` : language;
+  const formats = createDateFormats(tag, region.uses24Hours, t);
+  return { language, region, t, formats, money: createMoneyFormats(tag, region.tag) };
 }

@@ -3,9 +3,11 @@ import { z } from "zod";
 import { attachmentDraftSchema } from "../attachment/attachmentSchema";
 import { dueSchema } from "../due/dueSchema";
 import { INBOX_ID } from "../list/builtIns";
+import { paymentSchema } from "../payment/paymentSchema";
 import { placeSchema } from "../place/placeSchema";
 import { reminderSetSchema } from "../reminder/reminderSet";
 import { repeatRuleSchema } from "../repeat/repeatRule";
+import { stepsSchema } from "../step/stepSchema";
 import { lineSchema, paragraphsSchema } from "../text/typedText";
 
 export const TITLE_MAX = 200;
@@ -35,6 +37,8 @@ export const taskContentSchema = z.object({
   reminders: reminderSetSchema,
   attachments: z.array(attachmentDraftSchema),
   place: placeSchema.nullable(),
+  steps: stepsSchema,
+  payment: paymentSchema.nullable(),
 });
 export type TaskContent = Required<z.infer<typeof taskContentSchema>>;
 
@@ -53,6 +57,8 @@ export const taskDraftSchema = taskContentSchema.extend({
   reminders: shape.reminders.optional(),
   attachments: shape.attachments.default([]),
   place: shape.place.default(null),
+  steps: shape.steps.default([]),
+  payment: shape.payment.default(null),
 });
 export type TaskDraft = z.input<typeof taskDraftSchema>;
 

@@ -28,6 +28,8 @@ export async function splitPhoto(
     reminders: base.reminders,
     attachments: [{ ...photo, kind: "photo", ocrText, partText, ocrLines: null }],
     place: null,
+    steps: [],
+    payment: null,
   });
   return createTasks(tx, parts.map(draftOf));
 }

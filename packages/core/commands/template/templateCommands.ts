@@ -1,3 +1,4 @@
+import { unticked } from "@packages/domain/step/stepSchema";
 import type { FullDraft } from "@packages/domain/task/taskSchema";
 import {
   TEMPLATE_ITEMS_MAX,
@@ -93,6 +94,8 @@ export async function applyTemplate(tx: Tx, id: string): Promise<string[]> {
     reminders: item.reminders,
     attachments: [],
     place: item.place,
+    steps: item.steps && unticked(item.steps),
+    payment: item.payment,
   });
   return createTasks(tx, items.map(draftOf));
 }

@@ -9,6 +9,7 @@ import { inArray, sql } from "drizzle-orm";
 
 import { textsOfAttachment } from "../../rows/attachment/attachmentRows";
 import { attachmentTexts, attachments } from "../../rows/attachment/attachmentTables";
+import { stepLines } from "../../rows/step/stepRows";
 import { tasks } from "../../rows/task/taskTables";
 import { readInBatches } from "../../store/batches";
 import type { Db } from "../../store/store";
@@ -17,7 +18,7 @@ import type { TaskSummary } from "../task/taskSummary";
 const MAX_EXCERPTS = 2;
 
 /** `word` is the one that the excerpt was chosen for. */
-export type Excerpt = { word: string; source: AttachmentKind | "notes"; pieces: Piece[] };
+export type Excerpt = { word: string; source: AttachmentKind | "notes" | "steps"; pieces: Piece[] };
 export type Match = { title: Piece[]; excerpts: Excerpt[] };
 export type FoundTask = TaskSummary & { match: Match };
 
@@ -26,6 +27,12 @@ const readTexts = (db: Db, taskIds: string[]) =>
     .select({ taskId: tasks.id, source: sql<Excerpt["source"]>`'notes'`, text: tasks.notes })
     .from(tasks)
     .where(inArray(tasks.id, taskIds))
+    .unionAll(
+      db
+        .select({ taskId: tasks.id, source: sql<Excerpt["source"]>`'steps'`, text: stepLines })
+        .from(tasks)
+        .where(inArray(tasks.id, taskIds)),
+    )
     .unionAll(
       db
         .select({

@@ -2,11 +2,15 @@ import { eq, isNotNull, sql } from "drizzle-orm";
 
 import { attachments } from "../../rows/attachment/attachmentTables";
 import { lists } from "../../rows/list/listTables";
+import { payments } from "../../rows/payment/paymentTables";
 import { reminders } from "../../rows/reminder/reminderTables";
+import { steps } from "../../rows/step/stepTables";
 import { tasks } from "../../rows/task/taskTables";
 import type { Db } from "../../store/store";
 
 const ofThisTask = sql`from ${attachments} where ${attachments.taskId} = ${tasks.id}`;
+const ofItsPayment = sql`from ${payments} where ${payments.taskId} = ${tasks.id}`;
+const ofItsSteps = sql`from ${steps} where ${steps.taskId} = ${tasks.id}`;
 
 /** What a row shows. None of it is JSON, so Today is drawn before zod loads. */
 export const summaryColumns = {
@@ -24,6 +28,10 @@ export const summaryColumns = {
   thumbnailPath: sql<string | null>`(
         select coalesce(${attachments.markedThumbnailPath}, ${attachments.thumbnailPath})
         ${ofThisTask} and ${attachments.kind} <> 'voiceMemo' order by ${attachments.kind} desc limit 1)`,
+  amount: sql<string | null>`(select ${payments.amount} ${ofItsPayment})`,
+  currency: sql<string | null>`(select ${payments.currency} ${ofItsPayment})`,
+  stepCount: sql<number>`(select count(*) ${ofItsSteps})`,
+  doneStepCount: sql<number>`(select count(*) ${ofItsSteps} and ${steps.isDone})`,
   hasMemo: sql`exists (select 1 ${ofThisTask} and ${attachments.kind} = 'voiceMemo')`.mapWith(
     Boolean,
   ),

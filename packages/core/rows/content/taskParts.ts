@@ -3,8 +3,10 @@ import type { TaskContent } from "@packages/domain/task/taskSchema";
 import type { TaskTableName } from "../../store/migrations/tableNames";
 import type { Db, Tx } from "../../store/store";
 import { insertAttachments, readAttachments } from "../attachment/attachmentRows";
+import { findPayment, insertPayments } from "../payment/paymentRows";
 import { findPlace, insertPlaces } from "../place/placeRows";
 import { insertReminders, readReminders } from "../reminder/reminderRows";
+import { insertSteps, readSteps } from "../step/stepRows";
 import { type NewTask, insertTasks } from "../task/taskRows";
 import type { Task } from "../task/taskTables";
 
@@ -19,6 +21,8 @@ type Part<Value> = {
 const PARTS = {
   reminders: { read: readReminders, insert: insertReminders },
   place: { read: findPlace, insert: insertPlaces },
+  steps: { read: readSteps, insert: insertSteps },
+  payment: { read: findPayment, insert: insertPayments },
   attachments: {
     read: readAttachments,
     insert: (tx, owners) =>
@@ -34,11 +38,13 @@ const PARTS = {
 // Only for the type check: a table that refers to `tasks` holds a part, or is declared not to.
 ({
   attachments: "attachments",
+  payments: "payment",
   places: "place",
   reminders: "reminders",
   search_entries: null,
   share_ticks: null,
   snoozes: null,
+  steps: "steps",
   task_events: null,
 }) satisfies Record<TaskTableName, PartName | null>;
 

@@ -5,12 +5,14 @@ import { attachmentTexts, attachments } from "../attachment/attachmentTables";
 import { drafts } from "../draft/draftTables";
 import { lists } from "../list/listTables";
 import { recordings, transcriptions } from "../memo/memoTables";
+import { payments } from "../payment/paymentTables";
 import { places, watchedGeofences } from "../place/placeTables";
 import { purchases } from "../pro/proTables";
 import { reminders, snoozes } from "../reminder/reminderTables";
 import { searchEntries, searchTexts } from "../search/searchTables";
 import { settings } from "../settings/settingTables";
 import { shareChanges, shareTicks, shares } from "../share/shareTables";
+import { steps } from "../step/stepTables";
 import { foundFiles, pendingErasures } from "../sweep/sweepTables";
 import { syncLinks, syncStates } from "../sync/syncTables";
 import { taskEvents, tasks } from "../task/taskTables";
@@ -25,6 +27,7 @@ export const ALL_TABLES: Record<TableName, SQLiteTable> = {
   found_files: foundFiles,
   lists,
   pending_erasures: pendingErasures,
+  payments,
   places,
   purchases,
   recordings,
@@ -37,6 +40,7 @@ export const ALL_TABLES: Record<TableName, SQLiteTable> = {
   share_ticks: shareTicks,
   shares,
   snoozes,
+  steps,
   sync_links: syncLinks,
   sync_states: syncStates,
   task_events: taskEvents,

@@ -9,7 +9,7 @@ export const searchEntries = sqliteTable("search_entries", {
   taskId: text("task_id")
     .primaryKey()
     .references(() => tasks.id, { onDelete: "cascade" }),
-  /** What the task shares with no other: its title, its notes and its lines of a split photo. */
+  /** What the task shares with no other: its title, notes, steps and lines of a split photo. */
   own: text("own").notNull().default(""),
 });
 

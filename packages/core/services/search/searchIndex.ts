@@ -3,6 +3,7 @@ import { eq, inArray, notInArray, sql } from "drizzle-orm";
 
 import { attachmentTexts, attachments } from "../../rows/attachment/attachmentTables";
 import { searchEntries, searchTexts } from "../../rows/search/searchTables";
+import { stepLines } from "../../rows/step/stepRows";
 import { tasks } from "../../rows/task/taskTables";
 import { batches } from "../../store/batches";
 import type { Db, Reaction } from "../../store/store";
@@ -11,7 +12,7 @@ async function indexTasks(db: Db, taskIds: string[]): Promise<void> {
   const partText = sql<string | null>`group_concat(${attachments.partText}, char(10))`;
   for (const ids of batches(taskIds)) {
     const rows = await db
-      .select({ taskId: tasks.id, title: tasks.title, notes: tasks.notes, partText })
+      .select({ taskId: tasks.id, title: tasks.title, notes: tasks.notes, stepLines, partText })
       .from(tasks)
       .leftJoin(attachments, eq(attachments.taskId, tasks.id))
       .where(inArray(tasks.id, ids))

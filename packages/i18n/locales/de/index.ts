@@ -11,6 +11,7 @@ import launch from "./launch.json";
 import lists from "./lists.json";
 import markup from "./markup.json";
 import memo from "./memo.json";
+import payment from "./payment.json";
 import place from "./place.json";
 import pro from "./pro.json";
 import proof from "./proof.json";
@@ -23,6 +24,7 @@ import search from "./search.json";
 import settings from "./settings.json";
 import share from "./share.json";
 import split from "./split.json";
+import steps from "./steps.json";
 import sync from "./sync.json";
 import tabs from "./tabs.json";
 import task from "./task.json";
@@ -45,6 +47,7 @@ export const de = {
   lists,
   markup,
   memo,
+  payment,
   place,
   pro,
   proof,
@@ -57,6 +60,7 @@ export const de = {
   settings,
   share,
   split,
+  steps,
   sync,
   tabs,
   task,

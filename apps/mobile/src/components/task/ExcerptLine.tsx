@@ -7,7 +7,13 @@ import { RowGlyph } from "../common/RowGlyph";
 import { Text } from "../common/Text";
 import { HighlightedText } from "./HighlightedText";
 
-const GLYPHS = { notes: "notes", photo: "scan", proofPhoto: "scan", voiceMemo: "sound" } as const;
+const GLYPHS = {
+  notes: "notes",
+  steps: "list",
+  photo: "scan",
+  proofPhoto: "scan",
+  voiceMemo: "sound",
+} as const;
 
 export function ExcerptLine({ excerpt: { source, pieces } }: { excerpt: Excerpt }) {
   const { t } = useTranslator();

@@ -1,0 +1,63 @@
+import { allDay } from "@packages/domain/due/due";
+import { expect, it } from "vitest";
+
+import { launchTestApp } from "../../../../test/testApp";
+import { selectTaskSummaries } from "../../queries/task/taskSummary";
+import { findPayment } from "../../rows/payment/paymentRows";
+import { findTask } from "../../rows/task/taskRows";
+import { catchUp, undoCatchUp } from "../repeat/catchUp";
+import { completeTask } from "../task/completeTask";
+import { createTask } from "../task/createTasks";
+import { setPayment } from "./paymentCommands";
+
+const IBAN = "DE89370400440532013000";
+const INSTALMENTS = [
+  { date: "2026-12-15", amount: "101.00", reference: "Rate 1" },
+  { date: "2027-01-15", amount: "99.00", reference: "Rate 2" },
+];
+
+async function monthlyBill(payment) {
+  const app = await launchTestApp();
+  const repeatRule = { mode: "fixed", unit: "month", every: 1 };
+  const id = await app.write((tx) =>
+    createTask(tx, { title: "Tax", due: allDay("2026-12-15"), repeatRule, payment }),
+  );
+  async function pay(taskId) {
+    await app.write((tx) => completeTask(tx, taskId));
+    return (await app.read((db) => findTask(db, taskId))).successorId;
+  }
+  return { ...app, id, pay, paymentOf: (taskId) => app.read((db) => findPayment(db, taskId)) };
+}
+
+it("a payment is given by hand, shown on the row and removed; a wrong IBAN changes nothing", async () => {
+  const { write, read, id, paymentOf } = await monthlyBill(null);
+  const typed = { amount: "1.124,6", currency: "eur", iban: "de89 3704 0044 0532 0130 00" };
+  await write((tx) => setPayment(tx, id, typed));
+  await expect(write((tx) => setPayment(tx, id, { iban: `${IBAN}1` }))).rejects.toThrow("iban");
+  expect(await paymentOf(id)).toMatchObject({ iban: IBAN, reference: null });
+  expect(await read(selectTaskSummaries)).toMatchObject([{ amount: "1124.60", currency: "EUR" }]);
+
+  await write((tx) => setPayment(tx, id, null));
+  expect(await read(selectTaskSummaries)).toMatchObject([{ amount: null }]);
+});
+
+it("rent is the same each month", async () => {
+  const { id, pay, paymentOf } = await monthlyBill({ amount: "950", reference: "Flat 4" });
+  expect(await paymentOf(await pay(id))).toMatchObject({ amount: "950.00", reference: "Flat 4" });
+});
+
+it("each instalment has its own amount and reference, or none", async () => {
+  const plan = { iban: IBAN, ...INSTALMENTS[0], instalments: INSTALMENTS };
+  const { write, id, pay, paymentOf } = await monthlyBill(plan);
+  const before = await write((tx) => catchUp(tx, id));
+  expect(await paymentOf(id)).toMatchObject({ amount: "99.00", reference: "Rate 2" });
+  await write((tx) => undoCatchUp(tx, before));
+
+  const second = await pay(id);
+  const third = await pay(second);
+  expect(await Promise.all([id, second, third].map(paymentOf))).toMatchObject([
+    { iban: IBAN, amount: "101.00", reference: "Rate 1" },
+    { iban: IBAN, amount: "99.00", reference: "Rate 2" },
+    { iban: IBAN, amount: null, reference: null },
+  ]);
+});

@@ -1,0 +1,28 @@
+import type { StepContent } from "@packages/domain/step/stepSchema";
+import { eq, sql } from "drizzle-orm";
+
+import { batches } from "../../store/batches";
+import { neighbouringIds } from "../../store/neighbouringIds";
+import type { Db, Tx } from "../../store/store";
+import { tasks } from "../task/taskTables";
+import { type Step, steps } from "./stepTables";
+
+/** For a query over `tasks`: the task's steps, a line for each. */
+export const stepLines = sql<string>`coalesce((select group_concat(step.title, char(10))
+  from ${steps} step where step.task_id = ${tasks}.id), '')`;
+
+export const readSteps = (db: Db, taskId: string): Promise<Step[]> =>
+  db.select().from(steps).where(eq(steps.taskId, taskId)).orderBy(steps.sortIndex);
+
+/** A step that brings an id keeps it. */
+export async function insertSteps(
+  { db, changed }: Tx,
+  owners: { id: string; steps: StepContent[] }[],
+): Promise<void> {
+  const newId = neighbouringIds();
+  const rows = owners.flatMap((owner) =>
+    owner.steps.map((step, sortIndex) => ({ id: newId(), ...step, taskId: owner.id, sortIndex })),
+  );
+  for (const batch of batches(rows)) await db.insert(steps).values(batch);
+  for (const { id } of owners) changed.taskTexts.add(id);
+}

@@ -1,0 +1,17 @@
+import type { WallDate } from "../time/wallTime";
+import type { Payment } from "./paymentSchema";
+
+/**
+ * The payment for another date of its series. Rent stays as it is. Of a plan, each instalment has
+ * its own amount and reference, or none.
+ */
+export function paymentOn(payment: Payment, date: WallDate): Payment {
+  if (payment.instalments.length === 0) return payment;
+  const own = payment.instalments.find((instalment) => instalment.date === date);
+  return {
+    ...payment,
+    amount: own?.amount ?? null,
+    reference: own?.reference ?? null,
+    sources: { ...payment.sources, amount: own?.sources.amount, reference: own?.sources.reference },
+  };
+}

@@ -1,0 +1,82 @@
+import { z } from "zod";
+
+import { recognizedLineSchema } from "../attachment/recognizedLine";
+import { wallDateSchema } from "../due/dueSchema";
+import { asLine, characterCount } from "../text/typedText";
+import { asSortCode, isIban, isRoutingNumber } from "./accountNumbers";
+import { asAmount, isAmbiguousAmount } from "./amount";
+
+// What a SEPA transfer carries.
+const PAYEE_MAX = 70;
+const REFERENCE_MAX = 140;
+
+const textSchema = (max: number, tooLong: string) =>
+  z
+    .string()
+    .overwrite(asLine)
+    .refine((text) => characterCount(text) <= max, tooLong);
+
+const compactSchema = z
+  .string()
+  .overwrite((text) => text.replace(/[\s\p{Cf}.–-]/gu, "").toUpperCase());
+
+/** Each takes a value as people type or paste it, and gives the form in which it is stored. */
+export const VALUE_SCHEMAS = {
+  amount: z
+    .string()
+    .overwrite(asAmount)
+    .refine((amount) => !isAmbiguousAmount(amount), "payment.invalid.ambiguousAmount")
+    .regex(/^(?!0\.00)\d{1,9}\.\d\d$/, "payment.invalid.amount"),
+  currency: compactSchema.regex(/^[A-Z]{3}$/, "payment.invalid.currency"),
+  payee: textSchema(PAYEE_MAX, "payment.invalid.payee"),
+  iban: compactSchema
+    .overwrite((iban) => iban.replace(/^IBAN:?/, ""))
+    .refine(isIban, "payment.invalid.iban"),
+  sortCode: compactSchema.regex(/^\d{6}$/, "payment.invalid.sortCode").overwrite(asSortCode),
+  routingNumber: compactSchema.refine(isRoutingNumber, "payment.invalid.routingNumber"),
+  accountNumber: compactSchema.regex(/^\d{4,17}$/, "payment.invalid.accountNumber"),
+  reference: textSchema(REFERENCE_MAX, "payment.invalid.reference"),
+};
+
+const orNull = (schema: z.ZodString) => schema.nullable().default(null);
+
+const valuesSchema = z.object({
+  amount: orNull(VALUE_SCHEMAS.amount),
+  currency: orNull(VALUE_SCHEMAS.currency),
+  payee: orNull(VALUE_SCHEMAS.payee),
+  iban: orNull(VALUE_SCHEMAS.iban),
+  sortCode: orNull(VALUE_SCHEMAS.sortCode),
+  routingNumber: orNull(VALUE_SCHEMAS.routingNumber),
+  accountNumber: orNull(VALUE_SCHEMAS.accountNumber),
+  reference: orNull(VALUE_SCHEMAS.reference),
+});
+export type PaymentValues = z.infer<typeof valuesSchema>;
+export type PaymentField = keyof PaymentValues;
+export const PAYMENT_FIELDS = valuesSchema.keyof().options;
+
+const sourceSchema = z.object({
+  /** The page's file, which stays the same when pages are moved or go to another task. */
+  filePath: z.string(),
+  boxes: z.array(recognizedLineSchema.shape.box),
+  isFromCode: z.boolean().optional(),
+  /** What the print says, where the payment code says something else. */
+  printed: z.string().optional(),
+});
+/** Where a value was read. One that was typed has none. */
+export type ValueSource = z.infer<typeof sourceSchema>;
+
+export const sourcesSchema = z.partialRecord(valuesSchema.keyof(), sourceSchema.optional());
+
+export const instalmentsSchema = z.array(
+  valuesSchema
+    .pick({ amount: true, reference: true })
+    .extend({ date: wallDateSchema, sources: sourcesSchema.default({}) }),
+);
+
+export const paymentSchema = valuesSchema.extend({
+  sources: sourcesSchema.default({}),
+  /** Each date of a plan. `amount` and `reference` above are those of the task's own date. */
+  instalments: instalmentsSchema.default([]),
+});
+export type Payment = z.infer<typeof paymentSchema>;
+export type PaymentDraft = z.input<typeof paymentSchema>;
