@@ -18,7 +18,7 @@ const INSTALMENTS = [
 
 async function monthlyBill(payment) {
   const app = await launchTestApp();
-  const repeatRule = { mode: "fixed", unit: "month", every: 1 };
+  const repeatRule = { mode: "fixed", unit: "month", interval: 1 };
   const id = await app.write((tx) =>
     createTask(tx, { title: "Tax", due: allDay("2026-12-15"), repeatRule, payment }),
   );

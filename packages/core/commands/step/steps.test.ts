@@ -21,7 +21,7 @@ async function withSteps(draft = {}) {
   return { ...app, app, id, stepsOf, shown };
 }
 
-const WEEKLY = { repeatRule: { mode: "fixed", unit: "week", every: 1 } };
+const WEEKLY = { repeatRule: { mode: "fixed", unit: "week", interval: 1 } };
 
 it("steps are added, renamed, ticked, moved, removed and put back", async () => {
   const { write, read, id, stepsOf, shown } = await withSteps();
