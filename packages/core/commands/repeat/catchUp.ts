@@ -5,11 +5,13 @@ import { recordChanges } from "../../rows/task/taskHistory";
 import { requireTask, updateTask } from "../../rows/task/taskRows";
 import type { Task } from "../../rows/task/taskTables";
 import type { Tx } from "../../store/store";
+import { followInstalment } from "../payment/paymentCommands";
 
 type Position = Pick<Task, "due" | "repeatSlot">;
 
 async function moveInSeries(tx: Tx, task: Task, { due, repeatSlot }: Position): Promise<void> {
   await updateTask(tx, task, { due, repeatSlot });
+  if (repeatSlot) await followInstalment(tx, task.id, repeatSlot.date);
   await recordChanges(tx, [{ taskId: task.id, change: { kind: "rescheduled", due } }], "app");
 }
 

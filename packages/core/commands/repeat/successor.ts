@@ -1,7 +1,9 @@
 import type { Due } from "@packages/domain/due/due";
+import { paymentOn } from "@packages/domain/payment/paymentOn";
 import { instanceIdAfter } from "@packages/domain/repeat/instanceIds";
 import { compareOccurrence } from "@packages/domain/repeat/occurrences";
 import type { RepeatSlot } from "@packages/domain/repeat/seriesDates";
+import { unticked } from "@packages/domain/step/stepSchema";
 import type { TaskContent } from "@packages/domain/task/taskSchema";
 import { v4 as newId } from "uuid";
 
@@ -22,6 +24,8 @@ const inheritedFrom = (before: TaskContent, due: Due): TaskContent => ({
   reminders: before.reminders,
   attachments: before.attachments.filter(({ kind }) => kind !== "proofPhoto"),
   place: before.place,
+  steps: unticked(before.steps),
+  payment: before.payment && paymentOn(before.payment, due.date),
 });
 
 /** It writes rows rather than calling commands, so what needed Pro is inherited after a refund too. */

@@ -6,6 +6,7 @@ export type TableName =
   | "drafts"
   | "found_files"
   | "lists"
+  | "payments"
   | "pending_erasures"
   | "places"
   | "purchases"
@@ -19,6 +20,7 @@ export type TableName =
   | "share_ticks"
   | "shares"
   | "snoozes"
+  | "steps"
   | "sync_links"
   | "sync_states"
   | "task_events"
@@ -31,9 +33,11 @@ export type TableName =
 /** The tables with a foreign key to `tasks`. */
 export type TaskTableName =
   | "attachments"
+  | "payments"
   | "places"
   | "reminders"
   | "search_entries"
   | "share_ticks"
   | "snoozes"
+  | "steps"
   | "task_events";
