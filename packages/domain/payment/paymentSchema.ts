@@ -38,17 +38,15 @@ export const VALUE_SCHEMAS = {
   reference: textSchema(REFERENCE_MAX, "payment.invalid.reference"),
 };
 
-const orNull = (schema: z.ZodString) => schema.nullable().default(null);
-
 const valuesSchema = z.object({
-  amount: orNull(VALUE_SCHEMAS.amount),
-  currency: orNull(VALUE_SCHEMAS.currency),
-  payee: orNull(VALUE_SCHEMAS.payee),
-  iban: orNull(VALUE_SCHEMAS.iban),
-  sortCode: orNull(VALUE_SCHEMAS.sortCode),
-  routingNumber: orNull(VALUE_SCHEMAS.routingNumber),
-  accountNumber: orNull(VALUE_SCHEMAS.accountNumber),
-  reference: orNull(VALUE_SCHEMAS.reference),
+  amount: VALUE_SCHEMAS.amount.nullable(),
+  currency: VALUE_SCHEMAS.currency.nullable(),
+  payee: VALUE_SCHEMAS.payee.nullable(),
+  iban: VALUE_SCHEMAS.iban.nullable(),
+  sortCode: VALUE_SCHEMAS.sortCode.nullable(),
+  routingNumber: VALUE_SCHEMAS.routingNumber.nullable(),
+  accountNumber: VALUE_SCHEMAS.accountNumber.nullable(),
+  reference: VALUE_SCHEMAS.reference.nullable(),
 });
 export type PaymentValues = z.infer<typeof valuesSchema>;
 export type PaymentField = keyof PaymentValues;
@@ -70,13 +68,25 @@ export const sourcesSchema = z.partialRecord(valuesSchema.keyof(), sourceSchema.
 export const instalmentsSchema = z.array(
   valuesSchema
     .pick({ amount: true, reference: true })
-    .extend({ date: wallDateSchema, sources: sourcesSchema.default({}) }),
+    .extend({ date: wallDateSchema, sources: sourcesSchema }),
 );
 
 export const paymentSchema = valuesSchema.extend({
-  sources: sourcesSchema.default({}),
+  sources: sourcesSchema,
   /** Each date of a plan. `amount` and `reference` above are those of the task's own date. */
-  instalments: instalmentsSchema.default([]),
+  instalments: instalmentsSchema,
 });
 export type Payment = z.infer<typeof paymentSchema>;
-export type PaymentDraft = z.input<typeof paymentSchema>;
+
+export const EMPTY_PAYMENT: Payment = {
+  amount: null,
+  currency: null,
+  payee: null,
+  iban: null,
+  sortCode: null,
+  routingNumber: null,
+  accountNumber: null,
+  reference: null,
+  sources: {},
+  instalments: [],
+};

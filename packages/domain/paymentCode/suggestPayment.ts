@@ -1,4 +1,5 @@
 import {
+  EMPTY_PAYMENT,
   PAYMENT_FIELDS,
   type Payment,
   type PaymentField,
@@ -15,7 +16,6 @@ import { readPaymentCode } from "./readPaymentCode";
 export type CodedPage = { filePath: string; codes: string[] };
 
 type Code = PaymentValues & { filePath: string };
-type Values = Partial<PaymentValues> & Pick<Payment, "sources">;
 
 const ACCOUNT_FIELDS = ["currency", "payee", "iban"] as const;
 const SUM_FIELDS = ["amount", "reference"] as const;
@@ -23,10 +23,10 @@ const SUM_FIELDS = ["amount", "reference"] as const;
 const compact = (text?: string | null) => text?.replaceAll(" ", "").toUpperCase() ?? "";
 
 function fromPrint(read: Partial<Record<PaymentField, Sourced | null>>, pages: CodedPage[]) {
-  const values: Values = { sources: {} };
+  const values: Payment = { ...EMPTY_PAYMENT, sources: {} };
   for (const field of PAYMENT_FIELDS) {
     const { value, page = 0, boxes = [] } = read[field] ?? {};
-    values[field] = VALUE_SCHEMAS[field].safeParse(value).data;
+    values[field] = VALUE_SCHEMAS[field].safeParse(value).data ?? null;
     const filePath = pages[page]?.filePath;
     if (values[field] && filePath) values.sources[field] = { filePath, boxes };
   }
@@ -38,7 +38,7 @@ const isSure = (field: PaymentField, printed: string) =>
   field === "amount" || field === "iban" || checkDigitsOf(compact(printed)) === "right";
 
 /** Takes each of the fields on which all the codes agree. */
-function withCodes(values: Values, codes: Code[], fields: readonly PaymentField[]): Values {
+function withCodes(values: Payment, codes: Code[], fields: readonly PaymentField[]): Payment {
   const merged = { ...values, sources: { ...values.sources } };
   const [code] = codes;
   for (const field of fields) {
@@ -57,7 +57,7 @@ function withCodes(values: Values, codes: Code[], fields: readonly PaymentField[
 }
 
 /** The slips that have this sum's amount and reference or, failing that, one of them. */
-function codesFor({ amount, reference }: Values, codes: Code[]): Code[] {
+function codesFor({ amount, reference }: Payment, codes: Code[]): Code[] {
   const ofAmount = codes.filter((code) => amount && code.amount === amount);
   const ofReference = codes.filter(
     (code) => reference && compact(code.reference) === compact(reference),
@@ -78,9 +78,9 @@ export function suggestPayment(document: DocumentFacts | null, pages: CodedPage[
   );
   if (!document?.payment && codes.length === 0) return null;
 
-  const { currency, ...read } = document?.payment ?? {};
+  const { currency = null, ...read } = document?.payment ?? {};
   const plan = document?.instalments ?? [];
-  function withItsCodes(values: Values) {
+  function withItsCodes(values: Payment) {
     const own = codesFor(values, codes);
     // Beside a plan, a code that fits no instalment is for the whole sum.
     const fitting = own.length > 0 || plan.length > 0 ? own : codes;

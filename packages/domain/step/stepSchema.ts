@@ -10,7 +10,7 @@ export const stepTitleSchema = lineSchema(STEP_TITLE_MAX, {
   tooLong: "steps.tooLong",
 });
 
-const stepSchema = z.object({ title: stepTitleSchema, isDone: z.boolean().default(false) });
+const stepSchema = z.object({ title: stepTitleSchema, isDone: z.boolean().optional() });
 export type StepContent = z.infer<typeof stepSchema>;
 
 export const stepsSchema = z.array(stepSchema).max(STEPS_MAX, "steps.tooMany");

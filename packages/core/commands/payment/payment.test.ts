@@ -1,4 +1,5 @@
 import { allDay } from "@packages/domain/due/due";
+import { EMPTY_PAYMENT } from "@packages/domain/payment/paymentSchema";
 import { expect, it } from "vitest";
 
 import { launchTestApp } from "../../../../test/testApp";
@@ -16,7 +17,8 @@ const INSTALMENTS = [
   { date: "2027-01-15", amount: "99.00", reference: "Rate 2" },
 ];
 
-async function monthlyBill(payment) {
+async function monthlyBill(values) {
+  const payment = values && { ...EMPTY_PAYMENT, ...values };
   const app = await launchTestApp();
   const repeatRule = { mode: "fixed", unit: "month", interval: 1 };
   const id = await app.write((tx) =>
@@ -31,9 +33,16 @@ async function monthlyBill(payment) {
 
 it("a payment is given by hand, shown on the row and removed; a wrong IBAN changes nothing", async () => {
   const { write, read, id, paymentOf } = await monthlyBill(null);
-  const typed = { amount: "1.124,6", currency: "eur", iban: "de89 3704 0044 0532 0130 00" };
+  const typed = {
+    ...EMPTY_PAYMENT,
+    amount: "1.124,6",
+    currency: "eur",
+    iban: "de89 3704 0044 0532 0130 00",
+  };
   await write((tx) => setPayment(tx, id, typed));
-  await expect(write((tx) => setPayment(tx, id, { iban: `${IBAN}1` }))).rejects.toThrow("iban");
+  await expect(write((tx) => setPayment(tx, id, { ...typed, iban: `${IBAN}1` }))).rejects.toThrow(
+    "iban",
+  );
   expect(await paymentOf(id)).toMatchObject({ iban: IBAN, reference: null });
   expect(await read(selectTaskSummaries)).toMatchObject([{ amount: "1124.60", currency: "EUR" }]);
 

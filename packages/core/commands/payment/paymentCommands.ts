@@ -1,5 +1,5 @@
 import { paymentOn } from "@packages/domain/payment/paymentOn";
-import { type PaymentDraft, paymentSchema } from "@packages/domain/payment/paymentSchema";
+import { type Payment, paymentSchema } from "@packages/domain/payment/paymentSchema";
 import type { WallDate } from "@packages/domain/time/wallTime";
 import { eq } from "drizzle-orm";
 
@@ -9,7 +9,7 @@ import { requireTask, updateTask } from "../../rows/task/taskRows";
 import type { Tx } from "../../store/store";
 
 /** Null removes it. */
-export async function setPayment(tx: Tx, taskId: string, input: PaymentDraft | null) {
+export async function setPayment(tx: Tx, taskId: string, input: Payment | null) {
   const payment = input && paymentSchema.parse(input);
   await updateTask(tx, await requireTask(tx.db, taskId), {});
   await tx.db.delete(payments).where(eq(payments.taskId, taskId));

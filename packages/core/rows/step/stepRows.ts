@@ -21,7 +21,13 @@ export async function insertSteps(
 ): Promise<void> {
   const newId = neighbouringIds();
   const rows = owners.flatMap((owner) =>
-    owner.steps.map((step, sortIndex) => ({ id: newId(), ...step, taskId: owner.id, sortIndex })),
+    owner.steps.map((step, sortIndex) => ({
+      id: newId(),
+      ...step,
+      isDone: Boolean(step.isDone),
+      taskId: owner.id,
+      sortIndex,
+    })),
   );
   for (const batch of batches(rows)) await db.insert(steps).values(batch);
   for (const { id } of owners) changed.taskTexts.add(id);
