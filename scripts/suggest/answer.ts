@@ -18,9 +18,10 @@ export function answerOf({ title, due, document }: Suggestion) {
 export const explanationOf = ({ weighings }: Suggestion): string[] =>
   Object.entries<Record<string, number>>(WEIGHTS).flatMap(([topic, weights]) =>
     weighings
-      .filter((weighing) => weighing.topic === topic && weighing.evidence.length > 0)
+      .filter((weighing) => weighing.topic === topic)
       .sort((a, b) => b.score - a.score)
-      .map(({ text, score, evidence }) => {
+      .map(({ text, score, signs }) => {
+        const evidence = Object.keys(signs).filter((name) => signs[name]);
         const reasons = evidence.map((name) => `${name} ${weights[name]}`).join(", ");
         return `  ${topic.padEnd(9)} ${String(score).padStart(5)}  ${JSON.stringify(text)}: ${reasons}`;
       }),

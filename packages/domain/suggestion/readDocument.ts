@@ -2,20 +2,16 @@ import { chooseDate, findDemands } from "./deadlines/chooseDate";
 import { findMentions } from "./deadlines/mentions";
 import { type DueCandidate, offeredDates } from "./deadlines/offeredDates";
 import { findOwnDate } from "./deadlines/ownDate";
+import { resolveDates } from "./deadlines/resolveDates";
 import { weighDates } from "./deadlines/weighDates";
-import { KIND_WORDS, has, named } from "./document/cues";
-import {
-  type Block,
-  type Cue,
-  type Document,
-  type Source,
-  type Zone,
-  isProse,
-} from "./document/document";
+import { has, named } from "./document/cues";
+import type { Document, Source, Zone } from "./document/document";
 import { findSalutation, markZones } from "./document/zones";
-import { type Title, documentTitles, textOf } from "./heading/documentTitle";
+import { type Title, documentTitles } from "./heading/documentTitle";
 import { findHeadings } from "./heading/findHeading";
 import { findSender } from "./heading/findSender";
+import { ownDescription } from "./heading/ownDescription";
+import { textOf } from "./heading/wording";
 import type { CueName } from "./languages/post/postWords";
 import { findAmounts, sumsDue } from "./payment/findAmounts";
 import { isSettled as weighSettled } from "./payment/isSettled";
@@ -61,26 +57,6 @@ function findStatedPages({ blocks }: Document): number | null {
   return counts.length > 0 ? Math.max(...counts.map(Number)) : null;
 }
 
-/** What the document calls itself: in its headings or, with none, in its labels and its opening. */
-function ownDescription({ blocks }: Document, headings: Block[]): Cue[] {
-  const [heading] = headings;
-  const cues = headings
-    .filter(
-      (block) => block === heading || block.zone === "letterhead" || block.zone === "information",
-    )
-    .flatMap((block) => block.cues);
-  if (has(cues, "bill", "reminder", "appointment", "form", "receipt", "renew")) return cues;
-  const labels = blocks
-    .filter((block) => block.page === 0 && !isProse(block))
-    .flatMap((block) => block.cues);
-  const opening = blocks.find((block) => block.zone === "body" && isProse(block))?.cues ?? [];
-  return [
-    ...cues,
-    ...named(labels, "amountDue", "bill", "invoiceNumber"),
-    ...named(opening, ...KIND_WORDS, "renew").filter(({ name }) => name !== "receipt"),
-  ];
-}
-
 /** What a letter, bill or notice asks of its reader. The first of `dates` is proposed if `isDue`. */
 export function readDocument(document: Document): {
   titles: Title[];
@@ -102,12 +78,8 @@ export function readDocument(document: Document): {
   const amounts = findAmounts(document, [...days, ...times]);
   const isSettled = weighSettled(document, heading, sumsDue(amounts));
   const others = mentions.filter((mention) => mention !== own?.mention);
-  const dates = weighDates(document, others, times, {
-    written: own?.date ?? today,
-    heading,
-    amounts,
-    isSettled,
-  });
+  const background = { written: own?.date ?? today, heading, amounts, isSettled };
+  const dates = weighDates(document, resolveDates(document, others, times, background), background);
   const demands = findDemands(dates, isSettled, today);
   const chosen = chooseDate(demands, heading, today);
 
@@ -121,9 +93,8 @@ export function readDocument(document: Document): {
   const bill = { document, amounts, demands, instalments };
 
   return {
-    titles: documentTitles(document, {
+    titles: documentTitles(document, sender, {
       headings,
-      sender,
       salutation,
       request: chosen?.sentence,
       kindWords: WORDS_FOR_KIND[isBill && kind === "nothing" ? "bill" : kind],
@@ -135,7 +106,12 @@ export function readDocument(document: Document): {
       kind,
       sender: name,
       ownDate: own?.date ?? null,
-      hasNothingToPay: isSettled && kind === "nothing" && amounts.length > 0,
+      hasNothingToPay:
+        isSettled &&
+        kind === "nothing" &&
+        (isBill ||
+          has(heading, "receipt") ||
+          amounts.some(({ wide }) => has(wide, "collects", "credit", "total"))),
       ...(mustPay ? readPayment(bill, chosen, sender, days) : { payment: null, instalments: [] }),
       statedPages: findStatedPages(document),
       blocks: document.blocks.map(({ zone, text, page, lines }) => ({

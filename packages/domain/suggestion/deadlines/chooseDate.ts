@@ -2,13 +2,12 @@ import { type WallDate, daysBetween } from "../../time/wallTime";
 import { has } from "../document/cues";
 import type { Cue } from "../document/document";
 import { ranked } from "../document/weigh";
+import { isDiscount } from "./dateRole";
 import type { WeighedDate } from "./weighDates";
 
 /** A date this far behind the best evidence doesn't win by being earlier. */
 const MARGIN = 4;
-
-export const isDiscount = ({ action, wide }: WeighedDate): boolean =>
-  action === "pay" && has(wide, "discount");
+const MAX_DEMANDS = 40;
 
 /** The earliest first. Of two mentions of a day, the one with a time says more, and then the surer one. */
 export const inOrder = (dates: WeighedDate[]): WeighedDate[] =>
@@ -26,10 +25,12 @@ export function findDemands(
   isSettled: boolean,
   today: WallDate,
 ): WeighedDate[] {
-  const demands = ranked(dates).filter(
-    ({ action, due }) =>
-      !(isSettled && action === "pay") && !(action === "attend" && due.date < today),
-  );
+  const demands = ranked(dates)
+    .filter(
+      ({ action, due }) =>
+        !(isSettled && action === "pay") && !(action === "attend" && due.date < today),
+    )
+    .slice(0, MAX_DEMANDS);
   // "Net 30" only explains a due date that is printed too.
   const isExplained = (counted: WeighedDate) =>
     demands.some(

@@ -13,7 +13,6 @@ export type DateRole =
   | "instalment"
   | "debit"
   | "refund"
-  | "objection"
   | "reading"
   | "delivery"
   | "starts"
@@ -40,12 +39,11 @@ function nearestAction(cues: Cue[], { start }: Mention): Action | undefined {
 
 /** The action that a date would be for, if it is for any. `heading` holds what the document calls itself. */
 export function actionOf(
-  mention: Mention,
-  heading: Cue[],
-  hasTime: boolean,
-  hasAmount: boolean,
+  mention: Mention & { hasTime: boolean; hasAmount: boolean; isRange: boolean },
+  { heading, isSettled }: { heading: Cue[]; isSettled: boolean },
 ): Action {
-  const { phrase, close, wide, nearby, isLimit } = mention;
+  const { phrase, close, wide, nearby, hasTime, hasAmount } = mention;
+  const isLimit = mention.isLimit || (mention.isRange && has(wide, "send", "pay"));
   const isDeadline = !phrase || isLimit || has(close, "due", "deadline", "ends");
   const meets = has(wide, "attend", "appointment");
   if (!isDeadline && (hasTime || (meets && !has(close, "pay", "send")))) return "attend";
@@ -54,7 +52,11 @@ export function actionOf(
   if (has(close, "ends") && has(heading, "renew", "ends")) return "renew";
   const said = nearestAction(close, mention) ?? nearestAction(wide, mention);
   if (said) return said;
-  if (hasAmount || (has(heading, "bill", "reminder") && isDeadline)) return "pay";
+  if (
+    hasAmount ||
+    (has(heading, "bill", "reminder") && isDeadline && !(isSettled && has(wide, "ask")))
+  )
+    return "pay";
   if (!isDeadline && has([...nearby, ...heading], "attend", "appointment")) return "attend";
   return (
     nearestAction(nearby, mention) ??
@@ -63,10 +65,21 @@ export function actionOf(
   );
 }
 
+/** Paying by this date costs less. A discount for signing up to something is none. */
+export const isDiscount = ({
+  action,
+  close,
+  wide,
+  isLimit,
+}: Mention & { action: Action }): boolean =>
+  action === "pay" &&
+  has(wide, "discount") &&
+  !has(wide, "noDebit", "offer", "threat") &&
+  (isLimit || has(close, "terms", "discount", "due"));
+
 const INFORMATION: Partial<Record<CueName, DateRole>> = {
   collects: "debit",
   credit: "refund",
-  objection: "objection",
   reading: "reading",
   delivery: "delivery",
   ends: "ends",
@@ -74,10 +87,19 @@ const INFORMATION: Partial<Record<CueName, DateRole>> = {
 };
 
 /** What a date is that asks for nothing. Without an answer it is not worth a chip. */
-export function informationOf({ close, wide, nearby, isLimit }: Mention): DateRole | undefined {
+export function informationOf({
+  close,
+  wide,
+  nearby,
+  isField,
+  hasAmount,
+  phrase,
+}: Mention & { hasAmount: boolean }): DateRole | undefined {
   if (has(wide, "closure", "offer", "threat", "record", "period")) return;
   const roles = [...close, ...named(nearby, "reading")].flatMap(
     ({ name }) => INFORMATION[name] ?? [],
   );
-  return roles.find((role) => role !== "objection" || isLimit);
+  // Many things start and end. A price or a contract does so without a time of day.
+  if (phrase?.parts.clock) return;
+  return roles.find((role) => role !== "starts" || isField || hasAmount);
 }

@@ -47,17 +47,25 @@ const isRange = (start: Phrase, end: Phrase) =>
 function findDays(document: Document, phrases: Phrase[]): When[] {
   const isShort = document.words.length <= SHORT_LETTER_WORDS;
   const days: When[] = [];
-  for (const phrase of phrases) {
+  for (const [index, phrase] of phrases.entries()) {
     const { calendar, offset, namedDay } = phrase.parts;
     const isDay =
       calendar?.month || (isShort && namesDay(phrase.parts) && !offset && namedDay !== "today");
     const value = isDay && valueAt(document, { start: phrase.first.start, end: phrase.last.end });
     if (!value || isPartOfName(phrase, document.language)) continue;
     const before = days.at(-1);
+    // "By 5 pm local time on 3 May".
+    const time = phrases[index - 1];
+    const followsLimit =
+      time !== undefined &&
+      !namesDay(time.parts) &&
+      isLedBy(time, "by") &&
+      value.start - time.last.end < 16 &&
+      time.last.end > value.sentence.start;
     const isMoved = named(value.sentence.cues, "moved").length > 0;
     if (before?.phrase && !before.until && !isMoved && isRange(before.phrase, phrase))
       Object.assign(before, { until: phrase, end: value.end });
-    else days.push({ ...value, phrase, isLimit: isLedBy(phrase, "by") });
+    else days.push({ ...value, phrase, isLimit: isLedBy(phrase, "by") || followsLimit });
   }
   return days;
 }

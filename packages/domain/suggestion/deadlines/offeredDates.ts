@@ -2,8 +2,9 @@ import type { Due } from "../../due/due";
 import { type WallDate, daysBetween } from "../../time/wallTime";
 import { has } from "../document/cues";
 import { type Document, type Source, sourceOf } from "../document/document";
-import { inOrder, isDiscount } from "./chooseDate";
-import { type DateRole, informationOf } from "./dateRole";
+import { isSmallPrint } from "../document/zones";
+import { inOrder } from "./chooseDate";
+import { type DateRole, informationOf, isDiscount } from "./dateRole";
 import type { WeighedDate } from "./weighDates";
 
 export type DueCandidate = Source & {
@@ -63,20 +64,14 @@ export function offeredDates(
   function roleOfDemand(date: WeighedDate): DateRole {
     if (instalments.includes(date)) return "instalment";
     if (date.action === "attend" && date !== chosen) return "event";
+    if (date !== chosen && has(date.close, "ends")) return "ends";
     const hasFullPrice = demands.some(
       ({ action, due }) => action === "pay" && due.date > date.due.date,
     );
     return isDiscount(date) && hasFullPrice ? "discount" : date.action;
   }
   function roleOfOther(date: WeighedDate): DateRole | undefined {
-    const { zone } = date.sentence.block;
-    if (
-      !date.phrase ||
-      date.isRange ||
-      date.change === "old" ||
-      zone === "terms" ||
-      zone === "footer"
-    )
+    if (!date.phrase || date.isRange || date.change === "old" || isSmallPrint(date.sentence.block))
       return;
     if (daysBetween(today, date.due.date) > INFORMATION_DAYS) return;
     return informationOf(date) ?? (isSettled && has(date.nearby, "collects") ? "debit" : undefined);
@@ -86,12 +81,20 @@ export function offeredDates(
     (date) =>
       date.due.date >= today && date.due.date !== chosen?.due.date && (date.phrase || date.length),
   );
-  const asked = [chosen ?? [], ahead.filter((date) => demands.includes(date))].flat();
+  // A rule such as "tell us within 7 days" is no date of this letter's, and a choice is no demand.
+  const isWorthChip = (date: WeighedDate) =>
+    demands.includes(date) &&
+    (date.phrase
+      ? !has(date.wide, "may", "condition", "offer") || has(date.close, "pay")
+      : date.action === "pay" && chosen && isDiscount(chosen));
+  const asked = [chosen ?? [], ahead.filter(isWorthChip)].flat();
+  const firstOfRole = new Map<DateRole, WeighedDate>();
+  for (const date of ahead) {
+    const role = asked.includes(date) ? undefined : roleOfOther(date);
+    if (role && !firstOfRole.has(role)) firstOfRole.set(role, date);
+  }
   return [
     ...asked.map((date) => candidateOf(date, roleOfDemand(date), document)),
-    ...ahead.flatMap((date) => {
-      const role = asked.includes(date) ? undefined : roleOfOther(date);
-      return role ? candidateOf(date, role, document) : [];
-    }),
+    ...Array.from(firstOfRole, ([role, date]) => candidateOf(date, role, document)),
   ];
 }

@@ -1,6 +1,7 @@
 import { isLedBy } from "../dates/findPhrases";
 import { has, named } from "../document/cues";
 import type { Sentence } from "../document/document";
+import type { Action } from "./dateRole";
 import type { Mention } from "./mentions";
 
 /** "If you need to move it" changes nothing. */
@@ -12,7 +13,11 @@ const states = (sentence: Sentence | undefined, ...names: ("cancelled" | "moved"
   (has(sentence.cues, "cancelled") || !has(sentence.cues, "may"));
 
 /** Whether a letter calls a day off ("old"), or sets it in the place of another ("new"). */
-export function changeOf(mention: Mention, neighbours: Mention[]): "old" | "new" | undefined {
+export function changeOf(
+  mention: Mention,
+  action: Action,
+  neighbours: Mention[],
+): "old" | "new" | undefined {
   const { sentence, close, phrase, isField } = mention;
   if (!phrase) return;
   const daysIn = (each: Sentence | undefined) =>
@@ -21,6 +26,7 @@ export function changeOf(mention: Mention, neighbours: Mention[]): "old" | "new"
   const nearest = named(before, "insteadOf", "anew", "cancelled").at(-1);
   if (nearest) return nearest.name === "anew" ? "new" : "old";
 
+  if (action !== "attend") return;
   if (states(sentence, "cancelled", "moved")) {
     const days = daysIn(sentence);
     if (days.length > 1)

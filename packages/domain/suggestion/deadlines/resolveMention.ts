@@ -9,7 +9,8 @@ import { calendarOf, dateOf } from "../dates/calendar";
 import type { Parts, Phrase } from "../dates/phrase";
 import { resolvePhrase, resolveTime } from "../dates/resolvePhrase";
 import { has } from "../document/cues";
-import { rowOf, walk } from "../document/neighbours";
+import type { Block } from "../document/document";
+import { walk } from "../document/neighbours";
 import { wordsFrom } from "../text/word";
 import type { Mention, TimeMention } from "./mentions";
 
@@ -80,12 +81,17 @@ export function findTime(
     block,
     ...walk(block, "below", TIME_GAP).slice(0, ROWS_APART),
   ];
-  const cells = new Set(column.flatMap(rowOf));
+  const [top = 0, bottom = 0] = [column[0]?.top, column.at(-1)?.bottom];
+  const isLevel = (cell: Block) =>
+    cell.page === block.page && cell.bottom > top && cell.top < bottom;
   const open = times.filter(
-    (time) => cells.has(time.sentence.block) && !has(time.wide, "closure", "contact"),
+    (time) => isLevel(time.sentence.block) && !has(time.wide, "closure", "contact"),
   );
   const labelled = open.find(
-    (time) => time.isField && has(time.close, "time") && time.start > sentence.start,
+    (time) =>
+      time.isField &&
+      has(time.close, "time") &&
+      (time.start > sentence.start || !phrase.parts.clock),
   );
   if (phrase.parts.clock) return labelled;
 
@@ -93,7 +99,12 @@ export function findTime(
   return (
     open.find((time) => time.sentence === sentence && isBeforeNextDay(time)) ??
     labelled ??
-    open.find((time) => time.isField && time.start > sentence.start && isBeforeNextDay(time)) ??
+    open.find(
+      (time) =>
+        (time.isField || time.sentence.block.lines.some(({ start }) => start === time.start)) &&
+        time.start > sentence.start &&
+        isBeforeNextDay(time),
+    ) ??
     open.find(
       (time) =>
         time.start > end &&

@@ -1,189 +1,148 @@
-import type { Due } from "../../due/due";
-import { type WallDate, daysBetween } from "../../time/wallTime";
+import { daysBetween } from "../../time/wallTime";
 import { isLedBy } from "../dates/findPhrases";
-import { resolveTime } from "../dates/resolvePhrase";
-import { has } from "../document/cues";
-import type { Cue, Document, Value } from "../document/document";
-import { rowOf } from "../document/neighbours";
-import { tally, weigh } from "../document/weigh";
-import { LARGE_PRINT } from "../document/zones";
+import { has, named } from "../document/cues";
+import type { Document } from "../document/document";
+import { ENOUGH, scoreOf, tally, weigh } from "../document/weigh";
+import { LARGE_PRINT, isSmallPrint } from "../document/zones";
+import type { CueName } from "../languages/post/postWords";
 import { overlap } from "../text/word";
-import { type Action, actionOf } from "./dateRole";
-import type { Mention, TimeMention } from "./mentions";
-import { changeOf } from "./replacedDates";
-import { deadlineTime, findTime, resolveMention } from "./resolveMention";
+import { type Action, isDiscount } from "./dateRole";
+import type { Background, ResolvedDate } from "./resolveDates";
 
-type Dated = Mention & {
-  due: Due;
-  action: Action;
-  /** Where the time stands, when that is apart from the day. */
-  time?: TimeMention;
-  change?: "old" | "new";
-  isRange: boolean;
-  hasAmount: boolean;
-};
-export type WeighedDate = Dated & { score: number };
+export type WeighedDate = ResolvedDate & { score: number };
 
-/** What is known of the document as a whole. */
-export type Background = {
-  written: WallDate;
-  heading: Cue[];
-  amounts: Value[];
-  isSettled: boolean;
-};
-
+const SOON_DAYS = 65;
 const FAR_DAYS = 400;
-const HEADINGS = {
+const VISIT_VERBS: CueName[] = ["attend", "appointment"];
+const DEADLINE_VERBS: CueName[] = ["pay", "send", "renew", "reach", "amountDue", "instalment"];
+const HEADINGS: Record<Action, CueName[]> = {
   pay: ["bill", "reminder", "pay", "amountDue"],
-  send: ["form", "send", "renew"],
+  send: ["form", "send", "renew", "ask"],
   renew: ["renew", "ends"],
   attend: ["appointment"],
-} as const;
+};
 
-function resolveAll(
-  { now }: Document,
-  mentions: Mention[],
-  times: TimeMention[],
-  { written, heading, amounts }: Background,
-): Dated[] {
-  const withAmount = new Set(amounts.map(({ sentence }) => sentence));
-  return mentions.flatMap((mention, index) => {
-    const { phrase, sentence, isField } = mention;
-    const { first, last } = resolveMention(mention, now, written);
-    if (!first) return [];
-    const row = isField ? rowOf(sentence.block).flatMap((cell) => cell.sentences) : [sentence];
-    const hasAmount = row.some((each) => withAmount.has(each));
-    const time =
-      first < now.date
-        ? undefined
-        : findTime(
-            mention,
-            times,
-            mentions.slice(index + 1, index + 4).find((next) => next.phrase),
-          );
-    const parts = { ...phrase?.parts, ...time?.phrase.parts };
-    const action = actionOf(
-      { ...mention, isLimit: mention.isLimit || Boolean(last && has(mention.wide, "send", "pay")) },
-      heading,
-      Boolean(parts.clock),
-      hasAmount,
-    );
-    const isVisit = action === "attend";
-    return {
-      ...mention,
-      due: isVisit
-        ? { date: first, time: resolveTime(parts) }
-        : { date: last ?? first, time: deadlineTime(mention) },
-      time: isVisit ? time : undefined,
-      change: changeOf(mention, mentions.slice(Math.max(0, index - 3), index + 4)),
-      isRange: Boolean(last),
-      action,
-      hasAmount,
-    };
-  });
-}
-
-function signsOf(date: Dated, { written, heading, isSettled }: Background) {
-  const { action, close, wide, nearby, phrase, length, isField, isLimit, isRange, due, sentence } =
-    date;
-  const { zone, size } = sentence.block;
+function signsFor(date: ResolvedDate, { written, heading }: Background) {
+  const { action, close, wide, phrase, length, isField, isLimit, due } = date;
   const isVisit = action === "attend";
-  const verbs = isVisit
-    ? (["attend", "appointment"] as const)
-    : (["pay", "send", "renew", "reach", "amountDue", "instalment"] as const);
-  const isRenewal = action === "renew" && has(close, "ends");
-  const hasVerb = has(wide, ...verbs) || isRenewal;
+  const verbs = isVisit ? VISIT_VERBS : DEADLINE_VERBS;
+  const hasVerb = has(wide, ...verbs) || (action === "renew" && has(close, "ends"));
+  // In "a deadline of 14 days" the word only leads up to the number.
   const isCalledDue =
-    !isVisit &&
-    has(
-      close.filter((cue) => phrase || !overlap(cue, date)),
-      "due",
-      "deadline",
-    );
-  const isTerms = !phrase && has(close, "terms");
-  const isAsked = has(wide, "ask");
-  const isCounted = length && has(close, "fromDocument", "issued");
-  // A choice counts when it is what the letter is about.
-  const isObjection = !isVisit && !has(heading, "objection") && has(wide, "objection");
-  const after = close.filter(({ start }) => start >= date.end && start <= date.end + 2);
+    !isVisit && named(close, "due", "deadline").some((cue) => phrase || !overlap(cue, date));
+  const daysOff = daysBetween(written, due.date);
   return {
     calledDue: isCalledDue,
     dueLabel: isCalledDue && isField,
-    paymentTerms: isTerms,
-    limit: (isLimit && !(isCalledDue && isField)) || (isRange && hasVerb && !isVisit),
+    paymentTerms: !phrase && has(close, "terms"),
+    limit: (isLimit && !(isCalledDue && isField)) || (date.isRange && hasVerb && !isVisit),
     atOnce: !phrase && !length && action === "pay",
     action: hasVerb,
-    actionNearby: !hasVerb && has(nearby, ...verbs, "due"),
-    request: isAsked,
+    actionNearby: !hasVerb && has(date.nearby, ...verbs, "due", "ask"),
+    request: has(wide, "ask"),
     withAmount: action === "pay" && date.hasAmount,
-    withDiscount: action === "pay" && has(wide, "discount") && (isLimit || isTerms),
-    withTime: isVisit && due.time,
+    withDiscount: isDiscount(date),
+    withTime: isVisit && due.time !== null,
     withWeekday: phrase?.parts.calendar && phrase.parts.weekday,
-    countedFromDocument: isCounted,
+    countedFromDocument: length && has(close, "fromDocument", "issued"),
+    soon: phrase && daysOff > 0 && daysOff <= SOON_DAYS,
     fitsHeading: has(heading, ...HEADINGS[action]),
-    setOff: size > LARGE_PRINT || (isVisit && isField && due.time),
+    setOff: date.sentence.block.size > LARGE_PRINT || (isVisit && isField && due.time !== null),
     newDate: date.change === "new",
+  };
+}
 
+function signsAgainst(
+  date: ResolvedDate,
+  good: ReturnType<typeof signsFor>,
+  { written, heading, isSettled }: Background,
+) {
+  const { action, close, wide, nearby, phrase, length, isField, isLimit, isRange } = date;
+  const { calledDue, request, countedFromDocument } = good;
+  const isVisit = action === "attend";
+  const isRenewal = action === "renew" && has(close, "ends");
+  const isPlainDay = !isVisit && !isLimit && !isRange && !calledDue;
+  // A choice counts when it is what the letter is about.
+  const canObject = !isVisit && !has(heading, "objection");
+  const isReadersTurn =
+    request || (isVisit && (good.action || phrase?.parts.clock)) || has(close, "reach", "discount");
+  const before = wide.filter(({ end }) => end <= date.start);
+  return {
     calledOff: date.change === "old",
-    recorded: has(close, "issued", "record") && !isCalledDue && !isCounted && !isAsked,
+    recorded: has(close, "issued", "record") && !calledDue && !countedFromDocument && !request,
     anotherBill:
-      has(close, "previous", "next") ||
-      (isField && !isCalledDue && !isLimit && has(nearby, "next")),
+      has(close, "previous", "next") || (isField && !calledDue && !isLimit && has(nearby, "next")),
     period:
       (has(close, "period") || isRange) &&
-      !isCalledDue &&
-      !(hasVerb && (isAsked || isVisit || isRange)),
+      !calledDue &&
+      !(good.action && (request || isVisit || isRange)),
     start:
-      !isVisit &&
-      !isLimit &&
-      !isRange &&
-      !isCalledDue &&
+      (isPlainDay || (isVisit && !good.action)) &&
       (has(close, "starts") || (phrase && isLedBy(phrase, "from"))),
-    noDeadline:
-      phrase && !isVisit && !isLimit && !isRange && !isCalledDue && !isField && !isRenewal,
-    expiry: has(close, "ends") && !isRenewal && !isCalledDue,
-    delivery: !isVisit && has(close, "delivery") && !isAsked,
+    noDeadline: phrase && isPlainDay && !isField && !isRenewal,
+    expiry: has(close, "ends") && !isRenewal && !calledDue && !request,
+    delivery: !isVisit && has(close, "delivery") && !request,
     closure: has(close, "closure"),
-    objection: isObjection && (has(close, "objection") || !has(close, "pay", "due")),
-    underObjection:
-      !isVisit && !isObjection && !isField && !has(close, "pay") && has(nearby, "objection"),
+    objection: canObject && has(close, "objection"),
+    objectionInSentence: canObject && has(wide, "objection") && !has(close, "pay", "due"),
+    underObjection: canObject && !isField && !has(close, "pay") && has(nearby, "objection"),
     threat: has(close, "threat") && !isLimit,
-    senderActs:
-      !(isVisit && (hasVerb || phrase?.parts.clock)) &&
-      has(close, "we") &&
-      !isAsked &&
-      !has(close, "reach", "discount"),
+    senderActs: has(close, "we") && !isReadersTurn,
+    senderActsEarlier:
+      !has(close, "we") &&
+      named(before, "we", "you").at(-1)?.name === "we" &&
+      !isReadersTurn &&
+      !calledDue,
     collected: has(wide, "collects") && !has(wide, "negation"),
-    optional: has(close, "may") && !isAsked,
-    conditional: has(wide, "condition") && !has(wide, "discount"),
-    offer: has(wide, "offer"),
+    optional: has(close, "may") && !request,
+    conditional: has(wide, "condition") && !good.withDiscount,
+    offer: has(wide, "offer") || (has(wide, "noDebit") && !request),
     aside: has(wide, "aside") || has(nearby, "aside"),
-    nothingToDo: isSettled && !isVisit,
-    bareLength: length && !isLimit && !isTerms && !isCounted && !(isCalledDue && isField),
-    countedFromEvent: length && !isCounted && has(after, "fromEvent"),
+    nothingToDo: isSettled && !(isVisit && (good.action || good.fitsHeading)),
+    bareLength: length && !isLimit && !good.paymentTerms && !countedFromDocument && !good.dueLabel,
+    countedFromEvent:
+      length &&
+      !countedFromDocument &&
+      named(close, "fromEvent").some(({ start }) => start === date.end + 1),
+    standingRule: length && !good.fitsHeading && !good.paymentTerms && !countedFromDocument,
     notAboutPaying: !phrase && !length && !has(close, "pay", "due", "terms", "amountDue"),
-    smallPrint: zone === "terms" || zone === "footer",
-    farOff: daysBetween(written, due.date) > FAR_DAYS,
+    smallPrint: isSmallPrint(date.sentence.block),
+    farOff: daysBetween(written, date.due.date) > FAR_DAYS,
   };
 }
 
 /** Scores each date by how surely the reader is asked to act by it, or to appear on it. */
 export function weighDates(
   document: Document,
-  mentions: Mention[],
-  times: TimeMention[],
+  dates: ResolvedDate[],
   background: Background,
 ): WeighedDate[] {
-  const dates = resolveAll(document, mentions, times, background);
+  const today = document.now.date;
   const counts = tally(
-    dates.flatMap(({ due, phrase }) => (phrase && due.date >= document.now.date ? due.date : [])),
+    dates.flatMap(({ due, phrase }) => (phrase && due.date >= today ? due.date : [])),
   );
-  return dates.map((date) => ({
-    ...date,
-    score: weigh(document, "date", date, {
-      ...signsOf(date, background),
-      repeated: date.phrase && (counts.get(date.due.date) ?? 0) > 1,
-      onlyDayAhead: date.phrase && counts.size === 1 && counts.has(date.due.date),
-    }),
-  }));
+  const cases = dates.map((date) => {
+    const good = signsFor(date, background);
+    const repeated = date.phrase && (counts.get(date.due.date) ?? 0) > 1;
+    const signs = { ...good, ...signsAgainst(date, good, background), repeated };
+    return {
+      date,
+      signs,
+      score: date.due.date < today && date.action !== "pay" ? 0 : scoreOf("date", signs),
+    };
+  });
+  // A document that calls itself a bill, a request or an invitation nearly always says when.
+  const best = Math.max(...cases.map(({ score }) => score));
+  const needsDate = best < ENOUGH && !background.isSettled;
+  return cases.map(({ date, signs, score }) => {
+    const bestThereIs =
+      needsDate &&
+      score === best &&
+      date.due.date >= today &&
+      (signs.limit || date.action === "attend") &&
+      signs.fitsHeading &&
+      !signs.offer &&
+      !signs.conditional;
+    return { ...date, score: weigh(document, "date", date, { ...signs, bestThereIs }) };
+  });
 }

@@ -1,7 +1,7 @@
 import type { Language } from "../languages/language";
 import { entriesOf, oncePerLanguage } from "../languages/lexicon";
 import type { CueName } from "../languages/post/postWords";
-import type { Word } from "../text/word";
+import { type Word, overlap } from "../text/word";
 import type { Cue } from "./document";
 
 /** A tree of phrases, with a word or a pattern on each branch. */
@@ -110,6 +110,15 @@ export function has(cues: Cue[], ...names: CueName[]): boolean {
 
 export const named = (cues: Cue[], ...names: CueName[]): Cue[] =>
   cues.filter(({ name }) => names.includes(name));
+
+/** Whether each of the words is part of a cue with one of these names. */
+export function isWholly(
+  { words, cues }: { words: Word[]; cues: Cue[] },
+  ...names: CueName[]
+): boolean {
+  const covering = named(cues, ...names);
+  return covering.length > 0 && words.every((word) => covering.some((cue) => overlap(cue, word)));
+}
 
 /** The words by which a document says what it is. */
 export const KIND_WORDS = ["reminder", "bill", "appointment", "form", "receipt", "notice"] as const;

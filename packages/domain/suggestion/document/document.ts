@@ -38,8 +38,13 @@ export interface Block extends Edges, Span, Neighbours<Block> {
   sentences: Sentence[];
 }
 
-/** A candidate for something, and the names of the evidence that gave it its score. */
-export type Weighing = { topic: string; text: string; score: number; evidence: string[] };
+/** A candidate for something, and the evidence that gave it its score. */
+export type Weighing = {
+  topic: string;
+  text: string;
+  score: number;
+  signs: Record<string, unknown>;
+};
 
 export type Document = DateContext & {
   /** Every span is a part of this. */
@@ -78,6 +83,13 @@ export const findValues = (document: Document, pattern: RegExp) =>
     const value = valueAt(document, { start: match.index, end: match.index + match[0].length });
     return value ? { ...value, match } : [];
   });
+
+/** Tells whether a span touches any of these, in a time that doesn't grow with their number. */
+export function coverageOf({ text }: Document, spans: Span[]): (span: Span) => boolean {
+  const covered = new Uint8Array(text.length);
+  for (const { start, end } of spans) covered.fill(1, start, end);
+  return ({ start, end }) => covered.subarray(start, end).includes(1);
+}
 
 const PROSE_WORDS = 9;
 

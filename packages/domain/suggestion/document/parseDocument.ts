@@ -15,6 +15,7 @@ import { printedLines } from "./printedLines";
 /** No phrase, date or sentence is read across this. */
 const BLOCK_END = "\n;\n";
 
+const LONGEST_SENTENCE = 70;
 const SHORT_BLOCK = 6;
 const SAMPLE_WORDS = 300;
 const SECOND_LANGUAGE_SHARE = 0.7;
@@ -61,14 +62,16 @@ function handOut<Part extends Span, Item extends Span>(
 }
 
 function sentencesOf(block: Block): Sentence[] {
+  const abbreviations = new Set(named(block.cues, "abbreviation").map(({ last }) => last));
+  // A short block is one label or value, whatever dots it has. After "p.m." can come a time zone.
+  const startsSentence = ({ sentence, previous, raw }: Word) =>
+    sentence > previous.sentence &&
+    block.words.length > SHORT_BLOCK &&
+    !abbreviations.has(previous) &&
+    !(previous.ends.meridiem && /^[A-Z]{2,4}$/.test(raw));
   for (const word of block.words) {
     let sentence = block.sentences.at(-1);
-    // A short block is one label or value, whatever dots it has: "Cod. Avviso".
-    const isNew = word.sentence > word.previous.sentence && block.words.length > SHORT_BLOCK;
-    if (
-      !sentence ||
-      (isNew && !named(block.cues, "abbreviation").some(({ last }) => last === word.previous))
-    ) {
+    if (!sentence || startsSentence(word) || sentence.words.length >= LONGEST_SENTENCE) {
       sentence = {
         block,
         start: word.start,

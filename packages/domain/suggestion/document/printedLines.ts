@@ -60,9 +60,14 @@ function measuredLines(placed: Placed[], isFlat: boolean): PrintedLine[] {
   const usualLetter = usual(
     lines.map(({ text, place, letters }) => ({ text, value: place.width / letters })),
   );
-  const usualHeight = usual(lines.map(({ text, place }) => ({ text, value: place.height })));
+
   // Engines leave margins of different widths around a line, so its letters are the surer measure.
-  const lineHeight = isFlat ? LETTERS_PER_HEIGHT * usualLetter : usualHeight;
+  // A box that lies askew is the taller the longer it is, so there the lowest tell most.
+  const heights = lines.map(({ place }) => place.height).sort((a, b) => a - b);
+  const usualHeight = isFlat
+    ? usual(lines.map(({ text, place }) => ({ text, value: place.height })))
+    : heights[heights.length >> 2] || 1;
+  const lineHeight = isFlat ? LETTERS_PER_HEIGHT * usualLetter : 0.8 * usualHeight;
   const margin = Math.max(0, usualHeight - 0.8 * lineHeight);
 
   return lines.map(({ text, box, letters, place: { x, y, width, height } }) => {

@@ -7,17 +7,25 @@ type Topic = keyof typeof WEIGHTS;
 /** A candidate below this score is not believed. */
 export const ENOUGH = 4;
 
-/** Adds up the weights of the evidence that holds, and keeps a record for `--explain`. */
+type Signs<Name extends Topic> = Record<keyof (typeof WEIGHTS)[Name], unknown>;
+
+/** The sum of the weights of the evidence that holds. */
+export function scoreOf<Name extends Topic>(topic: Name, signs: Partial<Signs<Name>>): number {
+  const weights: Record<string, number> = WEIGHTS[topic];
+  let score = 0;
+  for (const name in signs) if (signs[name]) score += weights[name] ?? 0;
+  return score;
+}
+
+/** Scores a candidate, and keeps a record for `--explain`. */
 export function weigh<Name extends Topic>(
   document: Document,
   topic: Name,
   { start, end }: Span,
-  signs: Record<keyof (typeof WEIGHTS)[Name], unknown>,
+  signs: Signs<Name>,
 ): number {
-  const weights: Record<string, number> = WEIGHTS[topic];
-  const evidence = Object.keys(signs).filter((name) => signs[name as keyof typeof signs]);
-  const score = evidence.reduce((sum, name) => sum + (weights[name] ?? 0), 0);
-  document.weighings.push({ topic, text: document.text.slice(start, end), score, evidence });
+  const score = scoreOf(topic, signs);
+  document.weighings.push({ topic, text: document.text.slice(start, end), score, signs });
   return score;
 }
 

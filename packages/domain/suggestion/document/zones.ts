@@ -1,4 +1,5 @@
 import { hasTag } from "../text/page";
+import { isLowerCase } from "../text/word";
 import { hasPostcode, isAddress } from "./address";
 import { has } from "./cues";
 import { type Block, type Document, isProse, lettered } from "./document";
@@ -13,6 +14,8 @@ const ADDRESS_LINES = 5;
 export const LINE_GAP = 1.1;
 const FOOTER_HEIGHT = 4;
 const FULL_PAGE = 35;
+
+export const isSmallPrint = ({ zone }: Block): boolean => zone === "terms" || zone === "footer";
 
 export const hasContact = ({ text, cues }: Block): boolean =>
   /@|www\.|\w\.[a-z]{2,3}$|^\W*\+?[\d ()/-]{10,}$/.test(text) ||
@@ -56,6 +59,13 @@ export function isLabel(block: Block | undefined, party: "buyer" | "seller" | "p
 
 /** Every address that is labelled as the reader's, and the likeliest of the others. */
 function findRecipient(document: Document, head: Block[]): Block[] {
+  const greeted = head
+    .flatMap(({ words }) =>
+      (words[0]?.is.salutation || words[0]?.is.greeting) && !words[0].is.honorific
+        ? words.slice(1, 5)
+        : [],
+    )
+    .filter((word) => !isLowerCase(word) && word.text.length > 2);
   const ends = head.filter(
     (block) =>
       !isProse(block) &&
@@ -74,6 +84,12 @@ function findRecipient(document: Document, head: Block[]): Block[] {
     const score = weigh(document, "recipient", first, {
       nameAboveAddress: lines.length > 1 && !isAddress(first),
       person: lines.some(({ words: [word] }) => word?.is.honorific || word?.is.addressee),
+      greeted: lines
+        .slice(0, 2)
+        .some(({ words }) =>
+          words.some((word) => greeted.some((name) => name !== word && name.text === word.text)),
+        ),
+      postBox: lines.some(({ cues }) => has(cues, "postBox")),
       buyerLabel: isLabelled,
       sellerLabel:
         labels.some((block) => isLabel(block, "seller") || isLabel(block, "payee")) &&

@@ -1,5 +1,5 @@
 import { isAddress } from "../document/address";
-import { has, named } from "../document/cues";
+import { has, isWholly, named } from "../document/cues";
 import { type Block, type Document, isProse } from "../document/document";
 import { walk } from "../document/neighbours";
 import { ranked, tally, weigh } from "../document/weigh";
@@ -26,9 +26,14 @@ export function nameFrom(
       cue.first !== first &&
       (!isLowerCase(cue.first) || cue.first !== cue.last || cue.first.raw.length > 3),
   );
+  const departments = block.lines
+    .slice(1)
+    .filter((line) => named(block.cues, "department").some((cue) => overlap(cue, line)));
   const words: Word[] = [];
   for (let word = first; word?.text && word.start < block.end; word = word.next) {
     const { gap, digits } = word;
+    if (departments.some(({ start }) => start === word.start) || word.raw + word.next.gap === "c/")
+      break;
     if (legalForms.some((cue) => cue.first === word)) break;
     if (isInSentence && isLowerCase(word) && (word.text.length > 3 || isLowerCase(word.next)))
       break;
@@ -75,7 +80,9 @@ export function findSender(document: Document, salutation: Block | undefined): N
     .replaceAll("-", "");
   const counts = tally(document.words.map(({ text }) => text));
   const recipient = new Set(
-    blocks.filter(({ zone }) => zone === "recipient").map(({ text }) => foldWord(text)),
+    blocks
+      .filter(({ zone, words }) => zone === "recipient" && words.length > 1)
+      .map(({ text }) => foldWord(text)),
   );
 
   const names = blocks.flatMap((block) => {
@@ -175,10 +182,8 @@ export function findSender(document: Document, salutation: Block | undefined): N
     below &&
     whole.end === whole.block.end &&
     !has(whole.block.cues, "organisation") &&
-    below.words.every(
-      (word) =>
-        !isLowerCase(word) && named(below.cues, "organisation").some((cue) => overlap(cue, word)),
-    );
+    !below.words.some(isLowerCase) &&
+    isWholly(below, "organisation");
   if (goesOn) return { ...whole, words: [...whole.words, ...below.words] };
   // "Supplier Ltd" is no name without its legal form.
   const last = whole.words.at(-1);

@@ -1,5 +1,5 @@
 import { daysBetween } from "../../time/wallTime";
-import { isDiscount } from "../deadlines/chooseDate";
+import { isDiscount } from "../deadlines/dateRole";
 import type { WeighedDate } from "../deadlines/weighDates";
 import { isBareValue } from "../document/context";
 import { has } from "../document/cues";

@@ -1,8 +1,8 @@
 import { type Context, inContext } from "../document/context";
 import { has } from "../document/cues";
-import { type Document, type Value, findValues } from "../document/document";
+import { type Document, type Value, coverageOf, findValues } from "../document/document";
 import type { CueName } from "../languages/post/postWords";
-import { type Span, overlap } from "../text/word";
+import type { Span } from "../text/word";
 
 /** `key` is the sum with a dot and two places, and with its sign. */
 export type Amount = Value & Context & { key: string; currency: string | undefined };
@@ -30,10 +30,11 @@ const LABELS: CueName[] = [
 
 /** Sums of money: numbers with a currency or with two places that are not part of a date or a time. */
 export function findAmounts(document: Document, dates: Span[]): Amount[] {
+  const isDate = coverageOf(document, dates);
   const amounts = findValues(document, AMOUNT).flatMap(({ match, ...value }) => {
     const [, minus, before, innerMinus, whole = "", cents, after, credit] = match;
     const currency = before ?? after;
-    if (!currency && (!cents || dates.some((date) => overlap(date, value)))) return [];
+    if (!currency && (!cents || isDate(value))) return [];
     const sum = Number(`${whole.replace(/\D/g, "")}.${Number(cents) ? cents : 0}`);
     return { ...value, currency, key: ((minus ?? innerMinus ?? credit) ? -sum : sum).toFixed(2) };
   });

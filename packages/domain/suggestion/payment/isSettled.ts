@@ -28,6 +28,10 @@ export function isSettled(document: Document, heading: Cue[], sumsDue: number[])
     "offer",
   ).length;
 
+  const requests = stating("ask").filter(
+    ({ cues }) =>
+      has(cues, "pay", "amountDue") && !has(cues, "collects", "debit", "noAction", "quote"),
+  );
   const score = weigh(
     document,
     "settled",
@@ -74,9 +78,9 @@ export function isSettled(document: Document, heading: Cue[], sumsDue: number[])
           has(cues, "negation") &&
           !has(cues, "condition", "may", "noAction"),
       ),
-      asksToPay: stating("ask").some(
-        ({ cues }) =>
-          has(cues, "pay", "amountDue") && !has(cues, "collects", "debit", "noAction", "quote"),
+      asksToPay: requests.length > 0,
+      asksToPayByDate: requests.some(({ words }) =>
+        words.some(({ is, next }) => (is.by || is.within) && (next.digits || next.next.digits)),
       ),
     },
   );

@@ -1,19 +1,18 @@
 import { daysBetween } from "../../time/wallTime";
-import { isDiscount } from "../deadlines/chooseDate";
+import { isDiscount } from "../deadlines/dateRole";
 import type { WeighedDate } from "../deadlines/weighDates";
 import { has, named } from "../document/cues";
 import { type Document, type Value, sourceOf } from "../document/document";
 import { walk } from "../document/neighbours";
 import { clearWinner, ranked } from "../document/weigh";
-import { textOf } from "../heading/documentTitle";
 import { isFieldLabel } from "../heading/findHeading";
 import { type Name, nameFrom } from "../heading/findSender";
-import { type Span, isLowerCase, wordsFrom } from "../text/word";
+import { type Span, isLowerCase } from "../text/word";
 import { type Bill, chooseAmount, valuesWith } from "./chooseAmount";
 import { findAccount, findIbanShapes } from "./findAccount";
 import { currencyOf } from "./findAmounts";
-import { type Reference, weighReferences } from "./findReference";
 import type { Instalment, PaymentReading, Sourced } from "./paymentReading";
+import { type Reference, weighReferences } from "./weighReferences";
 
 const MAX_INSTALMENTS = 24;
 
@@ -33,8 +32,10 @@ export function findInstalments(
   const cells = new Set(
     dates.filter(({ isField }) => isField).map(({ sentence }) => sentence.block),
   );
+  const isLongPlan = new Set(dates.map(({ due }) => due.date)).size > 2;
   const planned = dates.filter(
     ({ wide, nearby, isField, sentence: { block } }) =>
+      isLongPlan ||
       has(isField ? [...wide, ...nearby] : wide, "instalment") ||
       (isField && [block.above, block.below].some((cell) => cell && cells.has(cell))),
   );
@@ -72,7 +73,9 @@ function referenceFor(date: WeighedDate | undefined, references: Reference[]): S
         .filter((each) => Number.isFinite(distanceOf(each)))
         .sort((a, b) => distanceOf(a) - distanceOf(b))[0]
     : clearWinner(references);
-  return reference ? sourced(reference, reference.text) : null;
+  // Nothing tells a printed O from a 0 here, and no checksum would notice.
+  const isDoubtful = reference?.sentence.block.lines[0]?.box && /O\d|\d[OIl]/.test(reference.text);
+  return reference && !isDoubtful ? sourced(reference, reference.text) : null;
 }
 
 /** Who is named as the account's holder, with the legal form that a bank checks. Otherwise the sender. */
@@ -80,7 +83,13 @@ function findPayee(document: Document, sender: Name | undefined): Sourced | null
   const names = document.blocks.flatMap((block) =>
     named(block.cues, "payee").flatMap(({ last: { next } }) => {
       if (next.start < block.end)
-        return (!isLowerCase(next) && !/[·/-]/.test(next.gap) && nameFrom(next, block, true)) || [];
+        return (
+          (!isLowerCase(next) &&
+            !/[·/-]/.test(next.gap) &&
+            (next.gap.includes(":") || block.text !== block.text.toUpperCase()) &&
+            nameFrom(next, block, true)) ||
+          []
+        );
       const cell = [block.after, ...walk(block, "below", 1).slice(0, 2)].find(
         (each) =>
           each &&
@@ -96,15 +105,12 @@ function findPayee(document: Document, sender: Name | undefined): Sourced | null
   const legalForm = named(name.block.cues, "legalForm").find(
     ({ first }) => first === name.words.at(-1)?.next,
   );
-  const ending = legalForm
-    ? document.text
-        .slice(
-          name.end,
-          legalForm.end + (wordsFrom(legalForm.first, legalForm.last).length > 1 ? 1 : 0),
-        )
-        .trimEnd()
-    : "";
-  return { value: textOf(name.words, document, "name") + ending, ...sourceOf(name.block, name) };
+  // The dot of "S.A." is part of it.
+  const span = {
+    start: name.start,
+    end: legalForm ? legalForm.end + Number(legalForm.last.gap === ".") : name.end,
+  };
+  return { value: document.text.slice(span.start, span.end).trim(), ...sourceOf(name.block, span) };
 }
 
 /** How to pay by the proposed date, and the instalments. `dates` are all that the document has. */

@@ -11,8 +11,7 @@ export const es: PostWords = {
   form: `formulario, impreso, cuestionario, solicitud, autorización, declaración, documentación,
     documentos, justificante*, subsanación, requerimiento, matrícula, inscripción, boletín`,
   receipt: `factura simplificada, ticket, tique, justificante de pago, comprobante de pago, recibí,
-    nota de crédito, nota de abono, factura rectificativa, presupuesto, albarán, extracto, nómina,
-    por su visita`,
+    nota de crédito, nota de abono, factura rectificativa, presupuesto, albarán, extracto, nómina`,
   notice:
     "aviso, notificación, comunicación, comunicado, información, circular, resolución, certificado",
 
@@ -69,7 +68,7 @@ export const es: PostWords = {
   closure: `cerrad*, cierre, cerrará*, abiert*, abrimos, horario de atención, atendemos,
     lunes a viernes, vacaciones, festivo*, no lectivo`,
   cancelled: `anulad*, anula, cancelad*, suspendid*, sin efecto, inicialmente, tenía, teníamos,
-    estaba, no podrá, cita anterior, ya no`,
+    no podrá, cita anterior, estaba previst*, estaba citad*, estaba programad*`,
   moved: `aplazad*, aplaza, trasladad*, traslada, cambiad*, cambiar, reprogramad*, modificad*,
     pospuest*, adelantad*, pasa al, pasa del`,
   insteadOf: "en lugar de, en lugar del, en vez de, en vez del, sustituye",
@@ -97,7 +96,7 @@ export const es: PostWords = {
   noDebit: "domicilie*, domiciliar*, devuelt*, rechazad*",
   method: "forma de pago, método de pago, medio de pago, modo de pago, pago por",
   paid: `factura pagada, ha sido pagad*, ha sido abonad*, ya está pagad*, pagad* el, pagad* con,
-    pagad* en, cobrad* el, totalmente pagad*, estado pagad*`,
+    pagad* en, cobrad* el, totalmente pagad*, estado pagad*, por su visita`,
   credit: `a su favor, a tu favor, a devolver, devolveremos, le abonaremos, le ingresaremos,
     reembolsaremos, saldo a favor`,
   noAction: `no tiene que hacer nada, no tienes que hacer nada, no necesita hacer nada,
@@ -154,6 +153,9 @@ export const es: PostWords = {
     datos de, datos del, resumen, detalle, cómo pagar, observaciones, copia, ejemplar para, gracias`,
   hereIs: "esta es tu, esta es su, aquí tienes tu, aquí tiene su, aquí está tu",
   abbreviation: "ref, núm, incl, vto, tel, sra, dra",
+  you: "usted, ustedes",
+  postBox: "apartado",
+  topic: "prueba, servicio, especialidad, motivo, prestación, consulta",
   page: "página, pág, hoja",
   idiom: "cita previa, sin embargo, no obstante, en cuenta que, si bien",
 };

@@ -40,8 +40,9 @@ export const it: PostWords = {
   atOnce: `immediatamente, immediato, subito, a vista, vista fattura, rimessa diretta, al ricevimento,
     al più presto, quanto prima, sollecitudine, senza indugio, con urgenza, tempestivamente`,
 
-  due: `scadenza, scadenze, scad, scadut*, scadrà, da pagare entro, pagare entro, termine di pagamento,
-    data di pagamento`,
+  due: `scadenza, scadenze, scad, scadut*, scadrà, da pagare entro, pagare entro,
+    termine di pagamento, data di pagamento, scade il, scadono, quando scade, entro quando,
+    quando pagare`,
   deadline: "termine, entro e non oltre, non oltre, al più tardi, ultimo giorno, data limite",
   terms: `condizioni di pagamento, termini di pagamento, modalità di pagamento, d.f., df, dffm,
     d.f.f.m., riba, ri.ba., netto`,
@@ -62,7 +63,9 @@ export const it: PostWords = {
   next: `prossima bolletta, prossima fattura, prossima rata, prossima scadenza, prossimo anno,
     prossimo controllo, prossima manutenzione, rate successive, ultima rata`,
   starts: "a partire dal, a decorrere, decorrenza, in vigore, con effetto, inizierà, aumenterà",
-  ends: "scade, valid* fino, validità, termina, terminerà, in scadenza, fine contratto",
+  ends: `scade, valid* fino, validità, termina, terminerà, in scadenza, fine contratto, scade il,
+    scadenza offerta, scadenza dell offerta, scadenza contratto, scadenza del contratto,
+    scadenza condizioni, scadenza delle condizioni`,
   delivery: "data di consegna, consegna prevista, spedizione, spedit*",
   reading: "prossima lettura, lettura",
   closure: `chius*, apert*, orari, si riceve, lunedì al venerdì, lun-ven, ferie, vacanze, festiv*,
@@ -121,7 +124,8 @@ export const it: PostWords = {
   minimum: "minimo",
   slip: "valuta, sezione pagamento",
 
-  payee: "beneficiario, intestato a, intestata a, a favore di, ente creditore, intestazione",
+  payee: `beneficiario, intestato a, intestata a, a favore di, ente creditore, intestazione,
+    intestato ad`,
   ownAccount:
     "suo conto, tuo conto, vostro conto, suo iban, conto di addebito, vostra banca, vs banca",
   otherAccount: "donazioni, vecchio",
@@ -158,6 +162,9 @@ export const it: PostWords = {
     tipo documento`,
   hereIs: "ecco la tua, ecco la sua, ecco il tuo, questa è la tua",
   abbreviation: "rif, cod, num, prot, scad, fatt, incl, tel",
+  you: "lei, voi",
+  postBox: "casella postale",
+  topic: "prestazione, esame, visita, motivo, reparto",
   page: "pagina, pag, foglio",
-  idiom: "su appuntamento, con sé, se stesso, non appena",
+  idiom: "su appuntamento, con sé, se stesso, non appena, al termine",
 };

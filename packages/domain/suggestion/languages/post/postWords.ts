@@ -62,6 +62,7 @@ export type PostWords = {
   threat: string;
   /** The sender is the one who acts. */
   we: string;
+  you: string;
   offer: string;
   /** News that has nothing to do with the letter's business. */
   aside: string;
@@ -114,6 +115,7 @@ export type PostWords = {
   otherNumber: string;
   contact: string;
 
+  postBox: string;
   seller: string;
   buyer: string;
   legalForm: string;
@@ -121,6 +123,8 @@ export type PostWords = {
   department: string;
   /** Column heads, postal marks and other print that is never a title. */
   furniture: string;
+  /** The label of a field that says what an appointment is for. */
+  topic: string;
   /** What leads up to the subject in a chatty heading. */
   hereIs: string;
   /** A dot after one of these ends no sentence. */

@@ -5,11 +5,7 @@ const isShouted = (text: string) => text === text.toUpperCase();
 export const withCapital = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** Words in capitals, and a logo in small letters, as running text would write them. */
-export function inUsualCase(
-  words: Word[],
-  document: Document,
-  style: "name" | "sentence",
-): string[] {
+function inUsualCase(words: Word[], document: Document, style: "name" | "sentence"): string[] {
   const written = words.map(({ raw }) => raw.replace("-\n", ""));
   const all = written.join("");
   if (!isShouted(all) && !(style === "name" && all === all.toLowerCase())) return written;
@@ -34,4 +30,31 @@ export function inUsualCase(
       );
     return index === 0 || document.language.capitalisesNouns ? withCapital(lower) : lower;
   });
+}
+
+/** Without the "for" or "and" that a cut leaves dangling. */
+export function withoutLooseEnd(words: Word[]): Word[] {
+  const last = words.findLastIndex(
+    ({ is }) => !(is.joiner || is.by || is.on || is.from || is.of || is.in),
+  );
+  return words.slice(0, Math.max(0, last) + 1);
+}
+
+/** The words as one line. Where some were left out, a dash keeps the pause that was there. */
+export function textOf(words: Word[], document: Document, style: "name" | "sentence"): string {
+  const gapBefore = ({ gap, previous }: Word, index: number) => {
+    if (index === 0) return "";
+    if (previous !== words[index - 1] || gap.includes(";\n"))
+      return /[,:–—]| - /.test(gap) ? " – " : " ";
+    return gap.replace("-\n", "-").replace(/(?: ?[:·|•]| [-—]) /, " – ");
+  };
+  const text = inUsualCase(words, document, style)
+    .map((word, index) => (words[index] ? gapBefore(words[index], index) : "") + word)
+    .join("");
+  const closing = /^[)?"”“»]/.exec(words.at(-1)?.next.gap ?? "")?.[0] ?? "";
+  // A bracket whose other half was cut goes too.
+  return (text + closing)
+    .replace(/ ?\([^)]*$/, "")
+    .replace(/^([^(]*)\)/, "$1")
+    .replace(/\s+/g, " ");
 }

@@ -1,0 +1,60 @@
+import type { Due } from "../../due/due";
+import type { WallDate } from "../../time/wallTime";
+import { resolveTime } from "../dates/resolvePhrase";
+import type { Cue, Document, Value } from "../document/document";
+import { rowOf } from "../document/neighbours";
+import { type Action, actionOf } from "./dateRole";
+import type { Mention, TimeMention } from "./mentions";
+import { changeOf } from "./replacedDates";
+import { deadlineTime, findTime, resolveMention } from "./resolveMention";
+
+export type ResolvedDate = Mention & {
+  due: Due;
+  action: Action;
+  /** Where the time stands, when that is apart from the day. */
+  time?: TimeMention;
+  change?: "old" | "new";
+  isRange: boolean;
+  hasAmount: boolean;
+};
+
+/** What is known of the document as a whole. `heading` is what it calls itself. */
+export type Background = {
+  written: WallDate;
+  heading: Cue[];
+  amounts: Value[];
+  isSettled: boolean;
+};
+
+const NEIGHBOURS = 3;
+
+/** Gives each mention its day and time, and the action that it would be for. */
+export function resolveDates(
+  { now }: Document,
+  mentions: Mention[],
+  times: TimeMention[],
+  background: Background,
+): ResolvedDate[] {
+  const withAmount = new Set(background.amounts.map(({ sentence }) => sentence));
+  return mentions.flatMap((mention, index) => {
+    const { phrase, sentence, isField } = mention;
+    const { first, last } = resolveMention(mention, now, background.written);
+    if (!first) return [];
+    const row = isField ? rowOf(sentence.block).flatMap((cell) => cell.sentences) : [sentence];
+    const next = mentions.slice(index + 1, index + 1 + NEIGHBOURS).find((each) => each.phrase);
+    const time = first < now.date ? undefined : findTime(mention, times, next);
+    const parts = { ...phrase?.parts, ...time?.phrase.parts };
+    const date = {
+      ...mention,
+      isRange: Boolean(last),
+      hasAmount: row.some((each) => withAmount.has(each)),
+    };
+    const action = actionOf({ ...date, hasTime: Boolean(parts.clock) }, background);
+    const neighbours = mentions.slice(Math.max(0, index - NEIGHBOURS), index + 1 + NEIGHBOURS);
+    const change = changeOf(mention, action, neighbours);
+    // An event is due when it starts, and a time to pay or to reply in when it ends.
+    return action === "attend"
+      ? { ...date, action, change, time, due: { date: first, time: resolveTime(parts) } }
+      : { ...date, action, change, due: { date: last ?? first, time: deadlineTime(mention) } };
+  });
+}

@@ -1,0 +1,21 @@
+import { KIND_WORDS, has, named } from "../document/cues";
+import { type Block, type Cue, type Document, isProse } from "../document/document";
+
+/** What a document calls itself: in its headings or, failing that, in its labels and its opening. */
+export function ownDescription({ blocks }: Document, headings: Block[]): Cue[] {
+  const cues = headings
+    .filter(
+      (block, index) => index === 0 || block.zone === "letterhead" || block.zone === "information",
+    )
+    .flatMap((block) => block.cues);
+  if (has(cues, "bill", "reminder", "appointment", "form", "receipt", "renew", "ask")) return cues;
+  const labels = blocks
+    .filter((block) => block.page === 0 && !isProse(block))
+    .flatMap((block) => block.cues);
+  const opening = blocks.find((block) => block.zone === "body" && isProse(block))?.cues ?? [];
+  return [
+    ...cues,
+    ...named(labels, "amountDue", "bill", "invoiceNumber"),
+    ...named(opening, ...KIND_WORDS, "renew").filter(({ name }) => name !== "receipt"),
+  ];
+}

@@ -1,0 +1,173 @@
+import { isAddress } from "../document/address";
+import { KIND_WORDS, has, isWholly, named } from "../document/cues";
+import { type Block, type Cue, type Document, type Sentence, isProse } from "../document/document";
+import { walk } from "../document/neighbours";
+import { tally } from "../document/weigh";
+import { isSmallPrint } from "../document/zones";
+import type { CueName } from "../languages/post/postWords";
+import { hasTag } from "../text/page";
+import { type Span, type Word, overlap, wordsFrom } from "../text/word";
+import { afterSubjectLabel, isFieldLabel, namesKind } from "./findHeading";
+import { withoutLooseEnd } from "./wording";
+
+/** Some of a block's words. */
+export type Excerpt = { block: Block; words: Word[] };
+
+export type Findings = {
+  headings: Block[];
+  salutation: Block | undefined;
+  /** The sentence with the proposed date. */
+  request: Sentence | undefined;
+  /** The words that would name this kind of document. */
+  kindWords: CueName[];
+  /** Dates and amounts, which stay out of a title. */
+  cuts: Span[];
+};
+
+// In line heights.
+const SUBHEADING_GAP = 2;
+// In letters.
+const NEAR_REQUEST = 200;
+const YEAR = /^\(?20\d\d(?:[/-](?:20)?\d\d)?\W*$/;
+const LABELS: CueName[] = [
+  "number",
+  "reference",
+  "invoiceNumber",
+  "customerNumber",
+  "issued",
+  "period",
+  "record",
+];
+
+/** A heading without its label, greeting, dates, amounts and reference numbers. */
+function withoutDetails(block: Block, cuts: Span[], words = block.words): Excerpt {
+  const start = (named(block.cues, "hereIs")[0]?.last.next ?? afterSubjectLabel(block))?.start ?? 0;
+  const numbers = Array.from(block.text.matchAll(/\S+/g))
+    .filter(([code]) => code.replace(/\D/g, "").length > 2 && !YEAR.test(code))
+    .map(({ 0: code, index }) => ({
+      start: block.start + index,
+      end: block.start + index + code.length,
+    }));
+  const details = [...cuts.filter((cut) => overlap(cut, block)), ...numbers];
+  const labels = named(block.cues, ...LABELS)
+    .filter(
+      ({ name, last: { next } }) =>
+        (name === "number" && next.digits) || details.some((detail) => overlap(detail, next)),
+    )
+    .map(({ start, last }) => ({ start, end: last.next.end }));
+  const gone = [...details, ...labels];
+  const kept = words.filter(
+    (word) => word.start >= start && !gone.some((span) => overlap(span, word)),
+  );
+  return { block, words: kept.at(-1) === words.at(-1) ? kept : withoutLooseEnd(kept) };
+}
+
+/** With the noun that describes it, as English has them: "outpatient appointment". */
+function described(
+  { first, last }: Pick<Cue, "first" | "last">,
+  block: Block,
+  { language }: Document,
+): Excerpt {
+  const { previous, gap } = first;
+  const isNoun =
+    /^\D{4}/.test(previous.text) &&
+    !/(?:ed|ing)$/.test(previous.text) &&
+    !previous.is.joiner &&
+    !previous.is.common;
+  const describes =
+    language.hasEnglishHabits &&
+    gap === " " &&
+    isNoun &&
+    !block.cues.some((cue) => cue.last === previous);
+  return { block, words: wordsFrom(describes ? previous : first, last) };
+}
+
+/** The document's own word for its kind: the one that it uses most, or close to what it asks for. */
+function findKindWord(document: Document, { kindWords, request }: Findings): Excerpt | undefined {
+  const uses = document.blocks.flatMap((block) =>
+    named(block.cues, ...kindWords).map((cue) => ({ block, cue })),
+  );
+  const counts = tally(uses.map(({ cue }) => cue.last.text));
+  const rankOf = ({ block, cue }: (typeof uses)[number]) => {
+    const distance = request ? request.end - cue.start : -1;
+    const isNear = distance >= 0 && distance < NEAR_REQUEST;
+    return isSmallPrint(block)
+      ? 0
+      : isNear
+        ? uses.length + NEAR_REQUEST - distance
+        : (counts.get(cue.last.text) ?? 0);
+  };
+  const [best] = uses.sort((a, b) => rankOf(b) - rankOf(a));
+  return best && described(best.cue, best.block, document);
+}
+
+/** What a letter without a heading is about: a field such as "Clinic", or the topic that it names most. */
+function findTopic(document: Document, kindWord: Excerpt, cuts: Span[]): Excerpt | undefined {
+  const blocks = document.blocks.filter((block) => block.page === 0 && !isSmallPrint(block));
+  const label = blocks.find((block) => block.zone === "table" && isWholly(block, "topic"));
+  const value =
+    label && (label.text.endsWith(":") || !label.after?.cues.length ? label.after : label.below);
+  if (value && !isProse(value)) return withoutDetails(value, cuts);
+
+  const uses = blocks
+    .filter(isProse)
+    .flatMap((block) =>
+      block.words
+        .filter((word) => word.is.subject && !block.cues.some((cue) => overlap(cue, word)))
+        .map((word) => ({ block, word })),
+    );
+  const counts = tally(uses.map(({ word }) => word.text));
+  const most = Math.max(2, ...counts.values());
+  const use = uses.find(
+    ({ word }) =>
+      counts.get(word.text) === most && !kindWord.words.some(({ text }) => text === word.text),
+  );
+  return use && described({ first: use.word, last: use.word }, use.block, document);
+}
+
+/** "Payment notice" says little without the line that says what for. */
+function findSubheading(heading: Excerpt, { headings, cuts }: Findings): Excerpt | undefined {
+  const { block } = heading;
+  if (!isWholly({ ...heading, cues: block.cues }, ...KIND_WORDS)) return;
+  const [below] = walk(block, "below", SUBHEADING_GAP);
+  const isSubheading = (line: Block) =>
+    (namesKind(line) || hasTag(line, "subject") || line.size > block.size) &&
+    !(
+      isProse(line) ||
+      isFieldLabel(line) ||
+      isAddress(line) ||
+      /[:,.]$|: |\d{5}/.test(line.text)
+    ) &&
+    !has(line.cues, "number", "legalForm") &&
+    !["recipient", "table"].includes(line.zone) &&
+    !line.words.some(({ text }) => text === heading.words[0]?.text);
+  const line = [below, headings.find((other) => other !== block && other.size >= 1)].find(
+    (each) => each && isSubheading(each),
+  );
+  return line && withoutDetails(line, cuts);
+}
+
+/** What the document is about, and what adds to that if there is room. */
+export function findSubject(document: Document, findings: Findings): [Excerpt?, Excerpt?] {
+  const { headings, salutation, cuts } = findings;
+  const heading = headings
+    .map((block) => withoutDetails(block, cuts))
+    .find(({ words }) => words.length > 0);
+  if (heading) {
+    const { cues } = heading.block;
+    const isVague =
+      !has(cues, ...KIND_WORDS, "renew", "pay", "attend") && !hasTag(heading, "subject");
+    return [
+      heading,
+      isVague && findings.request
+        ? findKindWord(document, findings)
+        : findSubheading(heading, findings),
+    ];
+  }
+  const kindWord = findKindWord(document, findings);
+  if (kindWord) return [kindWord, findTopic(document, kindWord, cuts)];
+  const opening =
+    salutation &&
+    document.sentences.find(({ start, words }) => start > salutation.start && words.length > 3);
+  return [opening && withoutDetails(opening.block, cuts, opening.words)];
+}

@@ -1,0 +1,94 @@
+import { has, named } from "../document/cues";
+import {
+  type Document,
+  type Value,
+  coverageOf,
+  findValues,
+  isProse,
+  valueAt,
+} from "../document/document";
+import { walk } from "../document/neighbours";
+import type { CueName } from "../languages/post/postWords";
+import type { Span } from "../text/word";
+
+/** `key` is its text in capitals, without spaces and signs. */
+export type Code = Value & { text: string; key: string };
+
+export const NUMBER_LABELS: CueName[] = [
+  "invoiceNumber",
+  "bill",
+  "caseNumber",
+  "customerNumber",
+  "account",
+  "reference",
+];
+export const OTHER_LABELS: CueName[] = ["otherNumber", "contact", "sortCode", "routingNumber"];
+export const LABELS: CueName[] = [...NUMBER_LABELS, ...OTHER_LABELS, "paymentReference"];
+
+/** Groups of capitals and digits, whole and no part of a decimal: "RE 2027-0388", "7204 5518 93". */
+const CODE =
+  /(?<![\p{L}\d]|\d ?[.,])(?:[A-Z]{1,8}[ /.-]){0,3}[A-Z]{0,12}\d[A-Za-z\d]{0,30}(?:(?:[/._-]|-\n)[A-Za-z\d]{1,30}| [A-Z]{0,4}\d[A-Z\d]{0,30}| [A-Z](?=[.,]?\n)){0,9}(?![/._-]?[\p{L}\d])/gu;
+const QUOTED = /(?<=["“„«‘] ?)[^"“”„«»‘’\n]{3,50}?(?= ?["”“»’])/g;
+/** Words with capitals, and numbers: "Flat 11 Orchard". */
+const CAPITALISED_RUN = /^[\p{Lu}\d][\p{L}\d]*(?:[ /.-][\p{Lu}\d][\p{L}\d]*)*/u;
+const MIN_CHARACTERS = 4;
+const MAX_CHARACTERS = 60;
+
+/** The text for a transfer can hold words too, in a field of its own or after "quoting". */
+function findTexts(document: Document): Span[] {
+  return document.blocks.flatMap((block) =>
+    named(block.cues, "paymentReference", "quote").flatMap(({ name, first, last: { next } }) => {
+      const isLabel = name === "paymentReference" && first === block.words[0] && !isProse(block);
+      const cell =
+        isLabel && next.start > block.end ? (block.after ?? walk(block, "below", 1)[0]) : undefined;
+      const { start } = cell ?? next;
+      const rest = document.text.slice(
+        start,
+        Math.min((cell ?? block).end, start + MAX_CHARACTERS),
+      );
+      const isField =
+        isLabel && (cell || next.gap.includes(":")) && !/[(:·]|\d[.,]\d\d(?![\d.])/.test(rest);
+      const text = isField ? rest.replace(/\.$/, "") : (CAPITALISED_RUN.exec(rest)?.[0] ?? "");
+      const hasOwnLabel = named((cell ?? block).cues, ...LABELS, "number").some(
+        (cue) => cue.start >= start && cue.start < start + text.length,
+      );
+      return /\d/.test(text) && /\p{L}{2}/u.test(text) && (isField || !hasOwnLabel)
+        ? { start, end: start + text.length }
+        : [];
+    }),
+  );
+}
+
+function findPlainCodes(document: Document): Span[] {
+  return findValues(document, CODE).flatMap(({ start, end, sentence }) => {
+    const labels = named(sentence.cues, ...LABELS, "number");
+    // A label in capitals is no part of the code: "INVOICE NO. 12".
+    const label = labels.findLast(
+      (cue) => cue.end > start && cue.end < end && /\s/.test(cue.last.next.gap),
+    );
+    const code = { start: label?.last.next.start ?? start, end };
+    const isNumbered = named(labels, "number", "invoiceNumber").some(
+      ({ last }) => last.next.start === code.start,
+    );
+    return (isNumbered || end - code.start >= MIN_CHARACTERS) && sentence.block.zone !== "recipient"
+      ? code
+      : [];
+  });
+}
+
+/** Every text that a transfer might have to quote. `taken` are dates, amounts and accounts. */
+export function findCodes(document: Document, taken: Span[]): Code[] {
+  const quoted = findValues(document, QUOTED).filter(({ sentence }) =>
+    has(sentence.cues, "paymentReference", "quote", "reference"),
+  );
+  const isQuoted = coverageOf(document, quoted);
+  const texts = [...quoted, ...findTexts(document).filter((span) => !isQuoted(span))];
+  const isTaken = coverageOf(document, [...taken, ...texts]);
+  return [...texts, ...findPlainCodes(document).filter((span) => !isTaken(span))]
+    .sort((a, b) => a.start - b.start)
+    .flatMap((span, index, all) => {
+      const value = span.start !== all[index - 1]?.start && valueAt(document, span);
+      const text = document.text.slice(span.start, span.end).replace("\n", "");
+      return value ? { ...value, text, key: text.replace(/[^\p{L}\d]/gu, "").toUpperCase() } : [];
+    });
+}

@@ -1,0 +1,137 @@
+import { type Context, inContext, isBareValue } from "../document/context";
+import { has, named } from "../document/cues";
+import { type Cue, type Document, type Value, lettered } from "../document/document";
+import { rowOf } from "../document/neighbours";
+import { tally, weigh } from "../document/weigh";
+import { type Span, overlap } from "../text/word";
+import { checkDigitsOf } from "./checkDigits";
+import { type Code, LABELS, NUMBER_LABELS, OTHER_LABELS, findCodes } from "./findCodes";
+
+export type Reference = Code & { score: number };
+
+// In letters.
+const LABEL_REACH = 14;
+const QUOTE_REACH = 45;
+// In line heights.
+const ACCOUNT_REACH = 5;
+/** An Italian pagoPA notice, and a Belgian structured message. */
+const NOTICE_CODE = /^(?:\d{4} ){4}\d\d$|^\d{3}\/\d{4}\/\d{5}$/;
+
+const sortOf = ({ name }: Cue) =>
+  name === "bill" ? "invoiceNumber" : name === "account" ? "customerNumber" : name;
+
+/** The cues that say what a code is: right before it, or in the cell that labels it. */
+function labelsOf({ close, start, end, sentence }: Code & Context): Cue[] {
+  const numberBefore = sentence.words.findLast(
+    (word) => word.digits !== undefined && word.end <= start,
+  );
+  const from = Math.max(start - LABEL_REACH, numberBefore?.end ?? 0);
+  return named(close, ...LABELS, "number").filter(
+    (cue) =>
+      !overlap(cue, sentence) ||
+      (cue.start < start && cue.end >= from) ||
+      // "… as the reference".
+      (cue.name === "paymentReference" && cue.start === end + 1 && cue.first !== cue.last),
+  );
+}
+
+/** The numbers that the document asks the payer to quote: "please quote the invoice number". */
+const askedFor = ({ sentences }: Document): Cue[] =>
+  sentences.flatMap(({ cues, block }) => {
+    const [request] = named(cues, "quote", "paymentReference");
+    const isAboutPaying =
+      request &&
+      has(
+        [...block.cues, ...(block.above?.cues ?? [])],
+        "pay",
+        "payee",
+        "due",
+        "reference",
+        "paymentReference",
+      );
+    if (!isAboutPaying) return [];
+    // "Invoice" and "account" name a number only beside that word.
+    const isNumber = ({ name, start, end }: Cue) =>
+      (name !== "bill" && name !== "account") ||
+      named(cues, "number").some((cue) => cue.start <= end + 1 && cue.end >= start - LABEL_REACH);
+    const distanceOf = ({ start }: Cue) => Math.abs(start - request.end);
+    return named(cues, ...NUMBER_LABELS)
+      .filter(isNumber)
+      .sort((a, b) => distanceOf(a) - distanceOf(b))
+      .slice(0, 1);
+  });
+
+function signsOf(code: Code & Context, wanted: Cue[], accounts: Value[], { text }: Document) {
+  const { close, wide, nearby, sentence, isField, start } = code;
+  const { block } = sentence;
+  const labels = labelsOf(code);
+  const isNumbered = has(labels, "number") || text.slice(start - 2, start).includes("#");
+  const names = named(
+    isNumbered && block.zone === "heading" ? block.cues : labels,
+    ...NUMBER_LABELS,
+  );
+  const sorts = names.map(sortOf);
+  const sort = NUMBER_LABELS.find((each) => sorts.some((own) => own === each));
+  const isQuoted =
+    has(labels, "quote") ||
+    named(isField ? close : sentence.cues, "quote").some(
+      ({ end }) => isField || (end <= start && end > start - QUOTE_REACH),
+    );
+  const isAboutPaying =
+    has(isQuoted ? [...wide, ...nearby] : wide, "pay", "payee") ||
+    rowOf(block.above ?? block).some(({ cues }) => has(cues, "slip")) ||
+    accounts.some(
+      ({ sentence: { block: other } }) =>
+        other.page === block.page &&
+        other.zone !== "footer" &&
+        Math.abs(other.top - block.top) < ACCOUNT_REACH,
+    );
+  const labelWords = lettered([...code.label, ...sentence.words]).filter(
+    (word) => word.start < start && word.text.length > 1,
+  );
+  return {
+    paymentLabel: has(labels, "paymentReference"),
+    checkDigits: checkDigitsOf(code.key) === "right",
+    noticeCode: NOTICE_CODE.test(code.text),
+    askedFor: wanted.some((cue) => sorts.includes(sortOf(cue))),
+    askedForByName: wanted.some(({ first }) =>
+      names.some((name) => name.first.text.slice(0, 5) === first.text.slice(0, 5)),
+    ),
+    quoted: isQuoted,
+    withPayment: (isQuoted || sorts.includes("reference")) && isAboutPaying,
+    invoiceNumber: sort === "invoiceNumber",
+    bareNumberLabel:
+      isNumbered &&
+      isField &&
+      !sort &&
+      labelWords.length <= 1 &&
+      block.zone !== "body" &&
+      block.zone !== "footer",
+    otherLabel: sort && sort !== "invoiceNumber",
+    inHeading: block.zone === "heading",
+    notAReference: has(named(labels, ...LABELS).slice(-1), ...OTHER_LABELS),
+    anotherBill: has(close, "previous"),
+  };
+}
+
+/** Scores every code by how surely a transfer must quote it. `taken` are dates and amounts. */
+export function weighReferences(document: Document, taken: Span[], accounts: Value[]): Reference[] {
+  const codes = findCodes(document, [...taken, ...accounts]).filter(
+    ({ key }) => checkDigitsOf(key) !== "wrong" && !/^20[1-3]\d$/.test(key),
+  );
+  const counts = tally(codes.map(({ key }) => key));
+  const cells = new Set(codes.map(({ sentence }) => sentence.block));
+  const wanted = askedFor(document);
+
+  return inContext(codes, LABELS).map((code) => {
+    const { above, below, before, cues } = code.sentence.block;
+    const isLabelled = has([...cues, ...(before?.cues ?? [])], ...LABELS);
+    const score = weigh(document, "reference", code, {
+      ...signsOf(code, wanted, accounts, document),
+      repeated: (counts.get(code.key) ?? 0) > 1,
+      inColumn:
+        !isLabelled && [above, below].some((cell) => cell && cells.has(cell) && isBareValue(cell)),
+    });
+    return { ...code, score };
+  });
+}
