@@ -13,25 +13,37 @@ async function review(app, photo, title) {
   await expect(app.field("Title")).toHaveValue(title, { timeout: 60_000 });
 }
 
-test("suggestions: a bill's title and deadline are marked, and chips offer the others", async ({
+test("suggestions: a full-length bill gives its title and deadline, and each chip says what it is", async ({
   app,
 }) => {
-  await review(app, "water-bill", "Your water bill");
-  await expect(app.text("Due · from “by 21 January”")).toBeVisible();
-  await expect(dateChip(app, "21 Jan")).toBeChecked();
+  await review(app, "energy-bill", "Larkfield Energy: Your electricity bill");
+  await expect(app.screen.getByRole("radio")).toHaveText([
+    /26 Janpay by/,
+    /31 Marnext reading/,
+    "None",
+  ]);
+  await expect(dateChip(app, "26 Jan")).toBeChecked();
+  await expect(titleMark(app)).toHaveCount(2);
+  const [heading, date] = [
+    await titleMark(app).last().boundingBox(),
+    await dateMark(app).boundingBox(),
+  ];
+  expect(date.y).toBeGreaterThan(heading.y);
 
-  await app.button("Please pay £84.20").click();
-  await expect(app.field("Title")).toHaveValue("Please pay £84.20");
-  const [title, date] = [await titleMark(app).boundingBox(), await dateMark(app).boundingBox()];
-  expect(date.y).toBeCloseTo(title.y);
-  expect(date.x).toBeGreaterThan(title.x + title.width);
+  await app.button(/^Recognised text/).click();
+  const text = app.field("Recognised text");
+  const read = await text.inputValue();
+  await text.fill(read.replace("26 January", "6 January"));
+  await expect(dateChip(app, "Today was due 6 Jan")).toBeChecked();
+  await expect(dateMark(app)).toHaveCount(1);
+  await text.fill(read.replace("Please pay", "We will collect"));
+  await expect(dateChip(app, "None nothing to pay")).toBeChecked();
 
-  await dateChip(app, "6 Apr").click();
-  await expect(app.text("Due · from “6 April”")).toBeVisible();
-  await app.button("Your water bill").click();
+  await dateChip(app, "31 Mar").click();
+  await app.button("Your electricity bill").click();
   await app.button("Save task").click();
   await app.button("Back").click();
-  await expect(app.row("Your water bill")).toContainText("6 Apr");
+  await expect(app.row("Your electricity bill")).toContainText("31 Mar");
 });
 
 test("suggestions: editing the text suggests again, and leaves what was set alone", async ({

@@ -83,7 +83,10 @@ export function readDocument(document: Document): {
   const demands = findDemands(dates, isSettled, today);
   const chosen = chooseDate(demands, heading, today);
 
-  const isBill = has(heading, "bill", "reminder", "amountDue") && amounts.length > 0;
+  const isBill =
+    amounts.length > 0 &&
+    (has(heading, "amountDue", "invoiceNumber") ||
+      has(headings[0]?.cues ?? heading, "bill", "reminder"));
   const kind = chosen ? KINDS[chosen.action] : isBill && !isSettled ? "bill" : "nothing";
   const name = sender ? textOf(sender.words, document, "name") : null;
   const mustPay =

@@ -7,6 +7,8 @@ import type { WeighedDate } from "./weighDates";
 
 /** A date this far behind the best evidence doesn't win by being earlier. */
 const MARGIN = 4;
+/** It takes this much to replace a deadline that has passed, to beat a surer date, or to be a chip. */
+export const SURE = 5.5;
 const MAX_DEMANDS = 40;
 
 /** The earliest first. Of two mentions of a day, the one with a time says more, and then the surer one. */
@@ -37,7 +39,16 @@ export function findDemands(
       ({ phrase, action, due, score }) =>
         phrase && action === counted.action && due.date >= today && score > counted.score - MARGIN,
     );
-  return demands.filter((date) => date.phrase || isDiscount(date) || !isExplained(date));
+  const isReplaced = (old: WeighedDate) =>
+    old.action === "attend" &&
+    !old.change &&
+    demands.some(
+      ({ action, change, start, due }) =>
+        action === "attend" && change === "new" && start > old.start && due.date !== old.due.date,
+    );
+  return demands
+    .filter((date) => !isReplaced(date))
+    .filter((date) => date.phrase || isDiscount(date) || !isExplained(date));
 }
 
 /** The date to propose: the earliest ahead, or else a deadline that has passed, or else "at once". */
@@ -57,9 +68,18 @@ export function chooseDate(
     missed && has(heading, "reminder") && has(wide, "instalment", "next") && !has(wide, "ask");
   const ahead = dated.filter((date) => date.due.date >= today && !isOtherDebt(date));
   const surest = ahead[0];
-  if (!surest || (missed && surest.action !== missed.action && surest.score < best - MARGIN))
+  if (
+    !surest ||
+    (missed &&
+      surest.score <
+        (surest.action === missed.action ? Math.min(SURE, missed.score) : best - MARGIN))
+  )
     return missed;
   return inOrder(
-    ahead.filter((date) => date.score >= surest.score - MARGIN || isDiscount(date)),
+    ahead.filter(
+      (date) =>
+        date.score >= Math.max(surest.score - MARGIN, Math.min(SURE, surest.score - 1)) ||
+        isDiscount(date),
+    ),
   )[0];
 }

@@ -51,7 +51,7 @@ export function actionOf(
     return "attend";
   if (has(close, "ends") && has(heading, "renew", "ends")) return "renew";
   const said = nearestAction(close, mention) ?? nearestAction(wide, mention);
-  if (said) return said;
+  if (said) return said === "send" && hasAmount && !has(wide, "form") ? "pay" : said;
   if (
     hasAmount ||
     (has(heading, "bill", "reminder") && isDeadline && !(isSettled && has(wide, "ask")))

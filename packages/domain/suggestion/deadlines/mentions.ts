@@ -4,10 +4,10 @@ import { type Offset, type Phrase, namesDay } from "../dates/phrase";
 import { readLength } from "../dates/relativeDate";
 import { runsTo } from "../dates/surroundings";
 import { type Context, inContext } from "../document/context";
-import { named } from "../document/cues";
-import { type Document, type Sentence, type Value, valueAt } from "../document/document";
+import { has, named } from "../document/cues";
+import { type Document, type Sentence, type Value, isProse, valueAt } from "../document/document";
 import type { CueName } from "../languages/post/postWords";
-import type { Word } from "../text/word";
+import type { Read, Word } from "../text/word";
 
 /** A day (`until` ends its range), a number of days, or neither: "at once". */
 type When = Value & { phrase?: Phrase; until?: Phrase; length?: Offset; isLimit: boolean };
@@ -36,6 +36,7 @@ const LABELS: CueName[] = [
   "pay",
   "send",
 ];
+const PAYING: CueName[] = ["pay", "due", "terms", "amountDue"];
 /** In anything longer, "Friday" without a date is an opening day. */
 const SHORT_LETTER_WORDS = 120;
 const LABEL_WORDS = 5;
@@ -50,7 +51,12 @@ function findDays(document: Document, phrases: Phrase[]): When[] {
   for (const [index, phrase] of phrases.entries()) {
     const { calendar, offset, namedDay } = phrase.parts;
     const isDay =
-      calendar?.month || (isShort && namesDay(phrase.parts) && !offset && namedDay !== "today");
+      calendar?.month ||
+      (isShort &&
+        namesDay(phrase.parts) &&
+        !offset &&
+        namedDay !== "today" &&
+        !phrase.first.previous.ends.unit);
     const value = isDay && valueAt(document, { start: phrase.first.start, end: phrase.last.end });
     if (!value || isPartOfName(phrase, document.language)) continue;
     const before = days.at(-1);
@@ -70,18 +76,23 @@ function findDays(document: Document, phrases: Phrase[]): When[] {
   return days;
 }
 
-/** "Net 30" and "30 j" have no unit that a note would use. */
-function readDays(word: Word) {
+/** Forms that no note would use: "Net 30", "30 j", "sous quinzaine". */
+function readDays(word: Word): Read<Offset> {
+  const unit = word.previous.ends.within && word.is.unit?.value;
+  if (unit === "week" || unit === "fortnight") return { value: { amount: 1, unit }, last: word };
   const isNet =
     /^net/.test(word.previous.text) && /^ ?$/.test(word.gap) && !/^[.,]$|[%€]/.test(word.next.gap);
   if (!word.digits || word.digits > 180 || !(isNet || word.next.text === "j")) return;
-  return { value: { amount: word.digits, unit: "day" as const }, last: isNet ? word : word.next };
+  return { value: { amount: word.digits, unit: "day" }, last: isNet ? word : word.next };
 }
 
 function findLengths(sentence: Sentence): When[] {
   const lengths: When[] = [];
   for (const word of sentence.words) {
-    if ((word.digits === undefined && !word.is.number) || word.start < (lengths.at(-1)?.end ?? 0))
+    if (
+      (word.digits === undefined && !word.is.number && !word.is.unit) ||
+      word.start < (lengths.at(-1)?.end ?? 0)
+    )
       continue;
     const length = readLength(word) ?? readDays(word);
     if (
@@ -102,11 +113,32 @@ function findLengths(sentence: Sentence): When[] {
   return lengths;
 }
 
+/** Few of a page's words can start a date, and trying the readers on the others would take long. */
+function possibleStarts(words: Word[]): Word[] {
+  if (words.length <= SHORT_LETTER_WORDS) return words;
+  const starts = new Set<Word | undefined>();
+  for (const word of [...words].reverse()) {
+    const { is, digits, text } = word;
+    const isCore =
+      digits === undefined
+        ? is.month || is.weekday || is.shortWeekday || is.ordinal || is.partOfMonth || is.namedHour
+        : text.length <= 4;
+    const canLead =
+      is.by ?? is.on ?? is.at ?? is.from ?? is.filler ?? is.which ?? is.number ?? is.of;
+    if (isCore || (canLead && Object.values(is).some(({ last }) => starts.has(last.next))))
+      starts.add(word);
+  }
+  return words.filter((word) => starts.has(word));
+}
+
 /** Everything that says when, in the order of the text, and apart from it the times without a day. */
 export function findMentions(document: Document): { mentions: Mention[]; times: TimeMention[] } {
-  const phrases = findPhrases(document.words, document);
+  const phrases = findPhrases(possibleStarts(document.words), document);
   const others = document.sentences.flatMap((sentence) => [
-    ...findLengths(sentence),
+    ...findLengths(sentence).filter(
+      ({ isLimit }) =>
+        isLimit || !isProse(sentence) || has(sentence.cues, ...PAYING, "fromDocument"),
+    ),
     ...named(sentence.cues, "atOnce").map(({ start, end }) => ({
       start,
       end,
@@ -121,7 +153,9 @@ export function findMentions(document: Document): { mentions: Mention[]; times: 
       valueAt(document, { start: phrase.first.start, end: phrase.last.end });
     return value ? { ...value, phrase } : [];
   });
-  const mentions = inContext<When>(all, LABELS);
+  const mentions = inContext<When>(all, LABELS).filter(
+    ({ phrase, length, close }) => phrase || length || has(close, ...PAYING),
+  );
   for (const mention of mentions)
     mention.isLimit ||=
       mention.label.length <= LABEL_WORDS && mention.label.some(({ is }) => is.by);

@@ -3,7 +3,7 @@ import { type WallDate, daysBetween } from "../../time/wallTime";
 import { has } from "../document/cues";
 import { type Document, type Source, sourceOf } from "../document/document";
 import { isSmallPrint } from "../document/zones";
-import { inOrder } from "./chooseDate";
+import { SURE, inOrder } from "./chooseDate";
 import { type DateRole, informationOf, isDiscount } from "./dateRole";
 import type { WeighedDate } from "./weighDates";
 
@@ -64,7 +64,8 @@ export function offeredDates(
   function roleOfDemand(date: WeighedDate): DateRole {
     if (instalments.includes(date)) return "instalment";
     if (date.action === "attend" && date !== chosen) return "event";
-    if (date !== chosen && has(date.close, "ends")) return "ends";
+    if (date !== chosen && has(date.close, "ends", "reading"))
+      return informationOf(date) ?? date.action;
     const hasFullPrice = demands.some(
       ({ action, due }) => action === "pay" && due.date > date.due.date,
     );
@@ -84,10 +85,19 @@ export function offeredDates(
   // A rule such as "tell us within 7 days" is no date of this letter's, and a choice is no demand.
   const isWorthChip = (date: WeighedDate) =>
     demands.includes(date) &&
+    (date.score >= SURE || instalments.includes(date)) &&
+    (date.action !== "attend" ||
+      has(date.wide, "attend", "appointment") ||
+      date.phrase?.parts.weekday) &&
     (date.phrase
       ? !has(date.wide, "may", "condition", "offer") || has(date.close, "pay")
       : date.action === "pay" && chosen && isDiscount(chosen));
-  const asked = [chosen ?? [], ahead.filter(isWorthChip)].flat();
+  const asked = [
+    chosen ?? [],
+    ahead
+      .filter(isWorthChip)
+      .filter(({ due }, index, all) => due.date !== all[index - 1]?.due.date),
+  ].flat();
   const firstOfRole = new Map<DateRole, WeighedDate>();
   for (const date of ahead) {
     const role = asked.includes(date) ? undefined : roleOfOther(date);

@@ -16,6 +16,7 @@ export function findOwnDate(
   document: Document,
   mentions: Mention[],
 ): { mention: Mention; date: WallDate } | undefined {
+  const cells = new Set(mentions.map(({ sentence }) => sentence.block));
   const candidates = mentions.flatMap((mention) => {
     const { phrase, close, isField, sentence } = mention;
     const date = phrase?.parts.calendar?.year && resolvePhrase(phrase.parts, document.now)?.date;
@@ -43,11 +44,7 @@ export function findOwnDate(
       standsAlone: isField,
       inHead: zone === "information" || zone === "letterhead",
       inRunningText: !isField,
-      inColumn:
-        zone === "table" &&
-        below &&
-        isBareValue(below) &&
-        mentions.some((other) => other.sentence.block === below),
+      inColumn: zone === "table" && below && isBareValue(below) && cells.has(below),
       onLaterPage: page > 0,
       recent: age <= RECENT_DAYS,
       stale: age > STALE_DAYS,

@@ -27,6 +27,7 @@ export function changeOf(
   if (nearest) return nearest.name === "anew" ? "new" : "old";
 
   if (action !== "attend") return;
+  if (has(close, "previous")) return "old";
   if (states(sentence, "cancelled", "moved")) {
     const days = daysIn(sentence);
     if (days.length > 1)

@@ -1,5 +1,5 @@
 import type { Due } from "../../due/due";
-import type { WallDate } from "../../time/wallTime";
+import { type WallDate, daysBetween } from "../../time/wallTime";
 import { resolveTime } from "../dates/resolvePhrase";
 import type { Cue, Document, Value } from "../document/document";
 import { rowOf } from "../document/neighbours";
@@ -15,6 +15,7 @@ export type ResolvedDate = Mention & {
   time?: TimeMention;
   change?: "old" | "new";
   isRange: boolean;
+  rangeDays: number;
   hasAmount: boolean;
 };
 
@@ -47,6 +48,7 @@ export function resolveDates(
     const date = {
       ...mention,
       isRange: Boolean(last),
+      rangeDays: last ? daysBetween(first, last) : 0,
       hasAmount: row.some((each) => withAmount.has(each)),
     };
     const action = actionOf({ ...date, hasTime: Boolean(parts.clock) }, background);

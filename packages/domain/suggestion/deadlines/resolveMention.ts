@@ -10,7 +10,7 @@ import type { Parts, Phrase } from "../dates/phrase";
 import { resolvePhrase, resolveTime } from "../dates/resolvePhrase";
 import { has } from "../document/cues";
 import type { Block } from "../document/document";
-import { walk } from "../document/neighbours";
+import { rowOf, walk } from "../document/neighbours";
 import { wordsFrom } from "../text/word";
 import type { Mention, TimeMention } from "./mentions";
 
@@ -70,7 +70,7 @@ export const deadlineTime = ({ phrase }: Mention): WallTime | null =>
 
 /** An appointment's time where it stands apart: in a field close by, or in the same or the next sentence. */
 export function findTime(
-  { sentence, phrase, end }: Mention,
+  { sentence, phrase, end, isField }: Mention,
   times: TimeMention[],
   next: Mention | undefined,
 ) {
@@ -87,12 +87,17 @@ export function findTime(
   const open = times.filter(
     (time) => isLevel(time.sentence.block) && !has(time.wide, "closure", "contact"),
   );
-  const labelled = open.find(
-    (time) =>
-      time.isField &&
-      has(time.close, "time") &&
-      (time.start > sentence.start || !phrase.parts.clock),
+  const inRow = open.find(
+    (time) => isField && time.isField && rowOf(block).includes(time.sentence.block),
   );
+  const labelled =
+    inRow ??
+    open.find(
+      (time) =>
+        time.isField &&
+        has(time.close, "time") &&
+        (time.start > sentence.start || (isField && !phrase.parts.clock)),
+    );
   if (phrase.parts.clock) return labelled;
 
   const isBeforeNextDay = (time: TimeMention) => !next || time.start < next.start;
@@ -110,7 +115,8 @@ export function findTime(
         time.start > end &&
         time.start < end + NEXT_SENTENCE &&
         isBeforeNextDay(time) &&
-        has(time.wide, "attend", "appointment", "time", "starts"),
+        (has(time.sentence.cues, "attend", "appointment", "starts") ||
+          (time.sentence.block === block && has(sentence.cues, "attend"))),
     )
   );
 }

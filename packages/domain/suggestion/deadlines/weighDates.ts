@@ -17,7 +17,7 @@ const VISIT_VERBS: CueName[] = ["attend", "appointment"];
 const DEADLINE_VERBS: CueName[] = ["pay", "send", "renew", "reach", "amountDue", "instalment"];
 const HEADINGS: Record<Action, CueName[]> = {
   pay: ["bill", "reminder", "pay", "amountDue"],
-  send: ["form", "send", "renew", "ask"],
+  send: ["form", "send", "renew", "ask", "objection"],
   renew: ["renew", "ends"],
   attend: ["appointment"],
 };
@@ -26,16 +26,29 @@ function signsFor(date: ResolvedDate, { written, heading }: Background) {
   const { action, close, wide, phrase, length, isField, isLimit, due } = date;
   const isVisit = action === "attend";
   const verbs = isVisit ? VISIT_VERBS : DEADLINE_VERBS;
-  const hasVerb = has(wide, ...verbs) || (action === "renew" && has(close, "ends"));
+  const hasVerb =
+    has(wide, ...verbs) ||
+    (action === "renew" && has(close, "ends")) ||
+    (has(heading, "objection") && has(close, "objection"));
   // In "a deadline of 14 days" the word only leads up to the number.
   const isCalledDue =
-    !isVisit && named(close, "due", "deadline").some((cue) => phrase || !overlap(cue, date));
+    !isVisit &&
+    (isLimit || !has(close, "threat")) &&
+    named(close, "due", "deadline").some((cue) => phrase || !overlap(cue, date));
   const daysOff = daysBetween(written, due.date);
+  const fitsHeading = has(heading, ...HEADINGS[action]);
+  const isWindow =
+    date.isRange &&
+    !isVisit &&
+    (hasVerb ||
+      (fitsHeading && action !== "pay" && date.rangeDays <= SOON_DAYS && !has(close, "period")));
   return {
     calledDue: isCalledDue,
     dueLabel: isCalledDue && isField,
-    paymentTerms: !phrase && has(close, "terms"),
-    limit: (isLimit && !(isCalledDue && isField)) || (date.isRange && hasVerb && !isVisit),
+    paymentTerms: !phrase && has(close, "terms", "monthEnd"),
+    limit: (isLimit && !(isCalledDue && isField)) || isWindow,
+    unlessDone:
+      isLimit && ((has(close, "condition") && has(close, "negation")) || has(close, "unless")),
     atOnce: !phrase && !length && action === "pay",
     action: hasVerb,
     actionNearby: !hasVerb && has(date.nearby, ...verbs, "due", "ask"),
@@ -46,7 +59,7 @@ function signsFor(date: ResolvedDate, { written, heading }: Background) {
     withWeekday: phrase?.parts.calendar && phrase.parts.weekday,
     countedFromDocument: length && has(close, "fromDocument", "issued"),
     soon: phrase && daysOff > 0 && daysOff <= SOON_DAYS,
-    fitsHeading: has(heading, ...HEADINGS[action]),
+    fitsHeading,
     setOff: date.sentence.block.size > LARGE_PRINT || (isVisit && isField && due.time !== null),
     newDate: date.change === "new",
   };
@@ -65,17 +78,24 @@ function signsAgainst(
   // A choice counts when it is what the letter is about.
   const canObject = !isVisit && !has(heading, "objection");
   const isReadersTurn =
-    request || (isVisit && (good.action || phrase?.parts.clock)) || has(close, "reach", "discount");
+    request ||
+    good.unlessDone ||
+    (isVisit &&
+      (good.action || (good.withTime && (date.time ?? date).sentence === date.sentence))) ||
+    has(close, "reach", "discount");
   const before = wide.filter(({ end }) => end <= date.start);
   return {
     calledOff: date.change === "old",
     recorded: has(close, "issued", "record") && !calledDue && !countedFromDocument && !request,
     anotherBill:
-      has(close, "previous", "next") || (isField && !calledDue && !isLimit && has(nearby, "next")),
+      has(close, "previous", "next") ||
+      (has(close, "reading") && !request && !good.action) ||
+      (isField && !calledDue && !isLimit && has(nearby, "next")),
     period:
       (has(close, "period") || isRange) &&
       !calledDue &&
-      !(good.action && (request || isVisit || isRange)),
+      !(isRange && good.limit) &&
+      !(good.action && (request || isVisit)),
     start:
       (isPlainDay || (isVisit && !good.action)) &&
       (has(close, "starts") || (phrase && isLedBy(phrase, "from"))),
@@ -90,12 +110,14 @@ function signsAgainst(
     senderActs: has(close, "we") && !isReadersTurn,
     senderActsEarlier:
       !has(close, "we") &&
-      named(before, "we", "you").at(-1)?.name === "we" &&
+      named(before, "we", "you").findLast(
+        ({ name, first }) => name === "we" || !first.previous.is.joiner || first.previous.is.and,
+      )?.name === "we" &&
       !isReadersTurn &&
       !calledDue,
     collected: has(wide, "collects") && !has(wide, "negation"),
-    optional: has(close, "may") && !request,
-    conditional: has(wide, "condition") && !good.withDiscount,
+    optional: has(close, "may") && !request && (canObject || isVisit),
+    conditional: has(wide, "condition") && !good.withDiscount && !good.unlessDone,
     offer: has(wide, "offer") || (has(wide, "noDebit") && !request),
     aside: has(wide, "aside") || has(nearby, "aside"),
     nothingToDo: isSettled && !(isVisit && (good.action || good.fitsHeading)),
@@ -105,7 +127,12 @@ function signsAgainst(
       !countedFromDocument &&
       named(close, "fromEvent").some(({ start }) => start === date.end + 1),
     standingRule: length && !good.fitsHeading && !good.paymentTerms && !countedFromDocument,
-    notAboutPaying: !phrase && !length && !has(close, "pay", "due", "terms", "amountDue"),
+
+    noTime: isVisit && !good.withTime,
+    onlyIfUnable:
+      !isVisit && has(heading, "appointment") && has(wide, "condition") && !has(close, "pay"),
+    bygone: date.due.date <= written && phrase && !isLimit && !calledDue,
+    vagueDay: phrase && !phrase.parts.calendar && !good.action,
     smallPrint: isSmallPrint(date.sentence.block),
     farOff: daysBetween(written, date.due.date) > FAR_DAYS,
   };
@@ -124,7 +151,7 @@ export function weighDates(
   const cases = dates.map((date) => {
     const good = signsFor(date, background);
     const repeated = date.phrase && (counts.get(date.due.date) ?? 0) > 1;
-    const signs = { ...good, ...signsAgainst(date, good, background), repeated };
+    const signs = Object.assign(signsAgainst(date, good, background), good, { repeated });
     return {
       date,
       signs,
@@ -141,8 +168,7 @@ export function weighDates(
       date.due.date >= today &&
       (signs.limit || date.action === "attend") &&
       signs.fitsHeading &&
-      !signs.offer &&
-      !signs.conditional;
+      !(signs.offer || signs.conditional || signs.senderActs || signs.senderActsEarlier);
     return { ...date, score: weigh(document, "date", date, { ...signs, bestThereIs }) };
   });
 }

@@ -35,6 +35,18 @@ export const isBareValue = ({ words, text }: Block): boolean =>
     ({ is, text }) => text.length > 3 && !is.month && !is.weekday && !is.measure,
   ).length === 0;
 
+/** What is said of "1 May, 1 June and 1 July" is said of each. */
+function withItsList(value: Value, others: Span[]): Value {
+  const list = { start: value.start, end: value.end, sentence: value.sentence };
+  const areListed = (a: Span, b: Span) =>
+    value.sentence.words.every((word) => word.start < a.end || word.end > b.start || word.is.and);
+  for (const other of others)
+    if (other.start > list.start && areListed(list, other)) list.end = other.end;
+  for (const other of [...others].reverse())
+    if (other.start < list.start && areListed(other, list)) list.start = other.start;
+  return list;
+}
+
 /** Up to the next comma, conjunction or other value on each side, but never just a word or two. */
 function clauseOf(value: Value, others: Span[]): Span {
   const { words, cues } = value.sentence;
@@ -70,9 +82,17 @@ function cuesOfColumn(head: Block, value: Value, others: Span[], telling: CueNam
   }
   const isShared = [block.before, block.after].some((cell) => cell?.above === head);
   if (!isShared || head.lines.length > 1 || head.text.endsWith(":")) return cues;
-  const placeOf = (at: number) =>
-    head.left + ((at - head.start) / head.text.length) * (head.right - head.left);
-  return cues.filter(({ start, end }) => placeOf(start) < block.right && placeOf(end) > block.left);
+  const distanceOf = ({ start, end }: Cue) =>
+    Math.abs(
+      head.left +
+        (((start + end) / 2 - head.start) / head.text.length) * (head.right - head.left) -
+        (block.left + block.right) / 2,
+    );
+  const [nearest] = [...cues].sort((a, b) => distanceOf(a) - distanceOf(b));
+  return cues.filter(
+    (cue) =>
+      distanceOf(cue) < (cue.start === nearest?.start ? 1 : 0.5) * (block.right - block.left),
+  );
 }
 
 /** The head of the column that a cell is in, above any other values. */
@@ -92,7 +112,11 @@ function labelOf(
     before && !isProse(before) && !/\d\d[./-]\d+$|: \S/.test(before.text) ? before : undefined;
   if (beside?.text.endsWith(":")) return beside;
   const head = headOf(block);
-  const isHead = head && (isProse(head) ? head.text.endsWith(":") : !/: \S|\d{4}$/.test(head.text));
+  const isHead =
+    head &&
+    (isProse(head)
+      ? head.text.endsWith(":")
+      : !/: \S|\d{4}(?: \d|$)|\p{Ll}{6}\.$/u.test(head.text));
   const above = isHead
     ? { words: head.words, cues: cuesOfColumn(head, value, others, telling) }
     : undefined;
@@ -146,7 +170,7 @@ export function contextOf(value: Value, others: Value[], telling: CueName[]): Co
   const rivals = others.filter(
     (other) => other.sentence === sentence && other.start !== value.start,
   );
-  const clause = clauseOf(value, rivals);
+  const clause = clauseOf(withItsList(value, rivals), rivals);
   const own = sentence.cues.filter((cue) => overlap(cue, clause));
   const said = lettered(sentence.words).filter(
     (word) => ![value, ...rivals].some((each) => overlap(each, word)),

@@ -3,18 +3,24 @@ import type { Edges, Neighbours } from "./document";
 /** No row of a page has more cells, so the time grows in step with the page. */
 const REACH = 24;
 const LONGEST_WALK = 14;
+// In line heights.
+const FAR_BELOW = 7;
 
 export const gapBetween = (upper: Edges, lower: Edges): number => lower.top - upper.bottom;
 
 const heightOf = ({ top, bottom }: Edges) => bottom - top;
+
+const areLevel = (upper: Edges, lower: Edges) =>
+  Math.min(upper.bottom, lower.bottom) - lower.top >
+  0.4 * Math.min(heightOf(upper), heightOf(lower));
 
 /** Gives each item of a page the nearest one on each of its four sides. */
 export function linkNeighbours<Item extends Edges & Neighbours<Item>>(items: Item[]) {
   const sorted = [...items].sort((a, b) => a.top - b.top);
   sorted.forEach((upper, index) => {
     for (const lower of sorted.slice(index + 1, index + REACH)) {
-      const sharedHeight = Math.min(upper.bottom, lower.bottom) - lower.top;
-      if (sharedHeight > 0 && sharedHeight > 0.4 * Math.min(heightOf(upper), heightOf(lower))) {
+      if (upper.below && lower.top > upper.bottom + FAR_BELOW) break;
+      if (lower.top < upper.bottom && areLevel(upper, lower)) {
         const first = upper.left < lower.left ? upper : lower;
         const second = first === upper ? lower : upper;
         if (!first.after || second.left < first.after.left) first.after = second;

@@ -6,6 +6,8 @@ import type { PageText, PrintedLine } from "./document";
 
 /** Small print can fill half a page, so the usual size lies a little above the middle. */
 const USUAL_SHARE = 0.6;
+/** Several times what a full page has. */
+const MAX_LINES = 600;
 const USUAL_LETTERS = 50;
 const LETTERS_PER_HEIGHT = 2;
 const PLAIN_LINE_PITCH = 1.3;
@@ -97,5 +99,5 @@ export function printedLines({ text, lines }: PageText): PrintedLine[] {
   const all = lines?.length
     ? measuredLines(placedLines(searched, lines), lines[0]?.flatBox !== undefined)
     : typedLines(searched);
-  return all.filter((line) => /[\p{L}\d]/u.test(line.text));
+  return all.filter((line) => /[\p{L}\d]/u.test(line.text)).slice(0, MAX_LINES);
 }

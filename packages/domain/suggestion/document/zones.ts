@@ -9,6 +9,7 @@ import { ranked, weigh } from "./weigh";
 export const LARGE_PRINT = 1.18;
 const SMALL_PRINT = 0.88;
 const SALUTATION_WORDS = 10;
+const PARTIES = ["buyer", "seller", "payee"] as const;
 const ADDRESS_LINES = 5;
 // In line heights.
 export const LINE_GAP = 1.1;
@@ -18,16 +19,24 @@ const FULL_PAGE = 35;
 export const isSmallPrint = ({ zone }: Block): boolean => zone === "terms" || zone === "footer";
 
 export const hasContact = ({ text, cues }: Block): boolean =>
-  /@|www\.|\w\.[a-z]{2,3}$|^\W*\+?[\d ()/-]{10,}$/.test(text) ||
+  /@|www\.|\w\.[a-z]{2,3}$|^\W*\+?[\d ()/-]{10,}$|: [+(0][\d ()]{10,}$/.test(text) ||
   (has(cues, "contact") && /\d{3}/.test(text));
 
 /** An address can start like a salutation ("Madame Verdurier"), but has no comma. */
 export function findSalutation({ blocks }: Document): Block | undefined {
-  return blocks.find(({ page, words, text }) => {
+  return blocks.find((block) => {
+    const { page, words, text } = block;
     const is = words[0]?.is;
     if (page > 0 || !is || is.closing || !(is.salutation || is.greeting)) return false;
     const pauses = words.slice(0, SALUTATION_WORDS).some(({ next }) => /^[,:!]/.test(next.gap));
     if (is.honorific) return pauses && !/\d/.test(text.slice(0, 40));
+    if (
+      !pauses &&
+      walk(block, "below", LINE_GAP)
+        .slice(0, 3)
+        .some((line) => !isProse(line) && hasPostcode(line))
+    )
+      return false;
     return is.salutation || (words.length <= 4 && text.endsWith(","));
   });
 }
@@ -52,7 +61,7 @@ function addressEndingOn(last: Block): Block[] {
 }
 
 /** Whether a block only says who is named beside it or below it. */
-export function isLabel(block: Block | undefined, party: "buyer" | "seller" | "payee"): boolean {
+export function isLabel(block: Block | undefined, party: (typeof PARTIES)[number]): boolean {
   const cue = block?.cues.find(({ name, first }) => name === party && first === block.words[0]);
   return cue !== undefined && /^ ?[:/·\n-]/.test(cue.last.next.gap);
 }
@@ -78,9 +87,11 @@ function findRecipient(document: Document, head: Block[]): Block[] {
   const addresses = ends.map((last) => {
     const lines = addressEndingOn(last);
     const [first = last] = lines;
-    const labels = [first, first.above, first.before, first.before?.above];
+    const label = [first, first.above, first.before, first.before?.above].find((block) =>
+      PARTIES.some((party) => isLabel(block, party)),
+    );
     const [below] = walk(last, "below", LINE_GAP);
-    const isLabelled = labels.some((block) => isLabel(block, "buyer"));
+    const isLabelled = isLabel(label, "buyer");
     const score = weigh(document, "recipient", first, {
       nameAboveAddress: lines.length > 1 && !isAddress(first),
       person: lines.some(({ words: [word] }) => word?.is.honorific || word?.is.addressee),
@@ -91,10 +102,8 @@ function findRecipient(document: Document, head: Block[]): Block[] {
         ),
       postBox: lines.some(({ cues }) => has(cues, "postBox")),
       buyerLabel: isLabelled,
-      sellerLabel:
-        labels.some((block) => isLabel(block, "seller") || isLabel(block, "payee")) &&
-        !isLabel(first, "buyer") &&
-        !isLabel(first.above, "buyer"),
+      sellerLabel: label && !isLabelled,
+      capitals: lines.length > 2 && lines.every(({ text }) => text === text.toUpperCase()),
       organisation: has(first.cues, "organisation", "legalForm", "department"),
       contactBelow: below && hasContact(below),
       underLogo: walk(first, "above", LINE_GAP)

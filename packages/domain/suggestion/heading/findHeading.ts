@@ -126,8 +126,8 @@ export function findHeadings(
         size > LARGE_PRINT &&
         size === largest &&
         sender &&
-        sender.top > block.top &&
-        words.length > 2,
+        words.length > 2 &&
+        !words.some((word) => word.text === sender.words[0]?.text),
       sender: block === sender,
       underSender:
         sender &&
@@ -157,9 +157,9 @@ export function findHeadings(
       fieldLabel: !isLabelled && isDetail(block),
       besideValue:
         after && isBareValue(after) && after.left - block.right < 25 && size <= LARGE_PRINT,
-      sentence: /\p{L}{3}[.,]$|\d\.$/u.test(text) || (isLowerCase(first) && !isLabelled),
+      sentence: /(?:\p{L}{3}|\d\p{L}*)[.,]$/u.test(text) || (isLowerCase(first) && !isLabelled),
       greeting: (block === salutation && !hasKind) || first.is.closing || first.is.honorific,
-      address: !hasKind && !isLabelled && (isAddress(block) || hasContact(block)),
+      address: !isLabelled && ((!hasKind && isAddress(block)) || hasContact(block)),
       aboveAddress:
         below &&
         gapBetween(block, below) < LINE_GAP &&

@@ -1,62 +1,17 @@
 import { isAddress } from "../document/address";
-import { has, isWholly, named } from "../document/cues";
+import { has } from "../document/cues";
 import { type Block, type Document, isProse } from "../document/document";
 import { walk } from "../document/neighbours";
 import { ranked, tally, weigh } from "../document/weigh";
 import { LARGE_PRINT, LINE_GAP, hasContact, isLabel } from "../document/zones";
 import { foldWord } from "../languages/lexicon";
 import { hasTag } from "../text/page";
-import { type Span, type Word, isLowerCase, overlap } from "../text/word";
+import { isLowerCase, overlap } from "../text/word";
 import { afterSubjectLabel, isFieldLabel, lineAbove, namesKind } from "./findHeading";
+import { type Name, nameFrom, wholeName } from "./names";
 
-export type Name = Span & { block: Block; words: Word[]; hasLegalForm: boolean };
-
-const MAX_WORDS = 8;
 const TOP_LINES = 4;
 const WEB_ADDRESS = /(?:@|\b)[a-z\d-]{3,}(?:\.[a-z\d-]+)*\.[a-z]{2,7}\b/g;
-
-/** The name that starts at a word: up to its legal form, or to where an address or a slogan begins. */
-export function nameFrom(
-  first: Word | undefined,
-  block: Block,
-  isInSentence = false,
-): Name | undefined {
-  const legalForms = named(block.cues, "legalForm").filter(
-    (cue) =>
-      cue.first !== first &&
-      (!isLowerCase(cue.first) || cue.first !== cue.last || cue.first.raw.length > 3),
-  );
-  const departments = block.lines
-    .slice(1)
-    .filter((line) => named(block.cues, "department").some((cue) => overlap(cue, line)));
-  const words: Word[] = [];
-  for (let word = first; word?.text && word.start < block.end; word = word.next) {
-    const { gap, digits } = word;
-    if (departments.some(({ start }) => start === word.start) || word.raw + word.next.gap === "c/")
-      break;
-    if (legalForms.some((cue) => cue.first === word)) break;
-    if (isInSentence && isLowerCase(word) && (word.text.length > 3 || isLowerCase(word.next)))
-      break;
-    if (
-      words.length > 0 &&
-      (/[,·•|:(]| [-–—.*+»] /.test(gap) ||
-        (gap === ". " && word.previous.raw.length > 4) ||
-        (digits !== undefined && gap))
-    )
-      break;
-    if (words.push(word) > MAX_WORDS) return;
-  }
-  const last = words.at(-1);
-  if (!first || !last || !words.some(({ text, digits }) => text.length > 2 && digits === undefined))
-    return;
-  return {
-    block,
-    words,
-    start: first.start,
-    end: last.end,
-    hasLegalForm: legalForms.some((cue) => cue.first === last.next),
-  };
-}
 
 /** The words that tell this name from others. */
 const ownWords = ({ words, block }: Name) =>
@@ -86,12 +41,16 @@ export function findSender(document: Document, salutation: Block | undefined): N
   );
 
   const names = blocks.flatMap((block) => {
+    const isInBody = block.page !== blocks[0]?.page || (block.zone === "body" && isProse(block));
+    if (isInBody && !has(block.cues, "legalForm")) return [];
     const isLabelled = isLabel(block, "seller") || isLabel(block, "payee");
     const first = isLabelled
       ? block.words.find(({ gap }) => gap.includes(":"))
-      : block.words.find(({ text }) => text.length > 1 || !/^\S \S{3}/.test(block.text));
+      : block.words.find(
+          ({ text }) => text.length > 2 || !/^(?:\S|\S\S?[)\]]) \S{3}/.test(block.text),
+        );
     const name = nameFrom(first, block);
-    return name && (block.page === blocks[0]?.page || name.hasLegalForm) ? name : [];
+    return name && (name.hasLegalForm || !isInBody) ? name : [];
   });
   const largest = Math.max(
     ...names
@@ -128,7 +87,9 @@ export function findSender(document: Document, salutation: Block | undefined): N
         (block.end > name.end + 12 && isAddress(block)) ||
         walk(block, "below", 2 * LINE_GAP)
           .slice(0, 2)
-          .some((below) => below.zone !== "recipient" && isAddress(below)),
+          .some(
+            (below) => below.zone !== "recipient" && below.lines.length < 3 && isAddress(below),
+          ),
       inLetterhead: isInHead,
       atTop: block.page === blocks[0]?.page && block.top < top + TOP_LINES,
       firstLine: block === blocks[0],
@@ -170,23 +131,5 @@ export function findSender(document: Document, salutation: Block | undefined): N
     return { ...name, score };
   });
   const [best] = ranked(candidates);
-  if (!best) return;
-  // A logo is often misread, or gives only the start of the name.
-  const lettersOf = ({ words }: Name) => words.map(({ text }) => text).join("");
-  const whole =
-    names.find(
-      (name) => name.words.length < best.words.length && lettersOf(name) === lettersOf(best),
-    ) ?? best;
-  const [below] = walk(whole.block, "below", LINE_GAP);
-  const goesOn =
-    below &&
-    whole.end === whole.block.end &&
-    !has(whole.block.cues, "organisation") &&
-    !below.words.some(isLowerCase) &&
-    isWholly(below, "organisation");
-  if (goesOn) return { ...whole, words: [...whole.words, ...below.words] };
-  // "Supplier Ltd" is no name without its legal form.
-  const last = whole.words.at(-1);
-  const isCommon = whole.words.length === 1 && whole.block.cues.some(({ first }) => first === last);
-  return last && whole.hasLegalForm && isCommon ? { ...whole, words: [last, last.next] } : whole;
+  return best && wholeName(best, document);
 }

@@ -85,7 +85,13 @@ function described(
 /** The document's own word for its kind: the one that it uses most, or close to what it asks for. */
 function findKindWord(document: Document, { kindWords, request }: Findings): Excerpt | undefined {
   const uses = document.blocks.flatMap((block) =>
-    named(block.cues, ...kindWords).map((cue) => ({ block, cue })),
+    named(block.cues, ...kindWords)
+      .filter(
+        (cue) =>
+          !isWholly(block, "topic") &&
+          !named(block.cues, "ends").some((other) => overlap(cue, other)),
+      )
+      .map((cue) => ({ block, cue })),
   );
   const counts = tally(uses.map(({ cue }) => cue.last.text));
   const rankOf = ({ block, cue }: (typeof uses)[number]) => {

@@ -3,12 +3,12 @@ import { isDiscount } from "../deadlines/dateRole";
 import type { WeighedDate } from "../deadlines/weighDates";
 import { isBareValue } from "../document/context";
 import { has } from "../document/cues";
-import type { Block, Document, Value } from "../document/document";
+import type { Block, Document } from "../document/document";
 import { rowOf, walk } from "../document/neighbours";
 import { clearWinner, tally, weigh } from "../document/weigh";
 import { LARGE_PRINT } from "../document/zones";
 import { overlap } from "../text/word";
-import type { Amount } from "./findAmounts";
+import { type Amount, sumsDue } from "./findAmounts";
 
 /** What has been found in a document that asks for money. */
 export type Bill = {
@@ -21,14 +21,19 @@ export type Bill = {
 // In line heights.
 const ROW_GAP = 2.5;
 
-/** The values that go with a date: in its sentence, or else nearest in its row, or right above it. */
-export function valuesWith<Found extends Value>(date: WeighedDate, values: Found[]): Found[] {
+/** The sums that go with a date: in its sentence, or else nearest in its row, or right above it. */
+export function amountsWith(date: WeighedDate, values: Amount[]): Amount[] {
   const { block } = date.sentence;
   const said = values.filter(({ sentence }) => sentence === date.sentence);
   if (said.length > 0) return said;
   const distanceOf = (cell: typeof block) =>
     Math.max(cell.left - block.right, block.left - cell.right);
   const row = date.isField ? rowOf(block).sort((a, b) => distanceOf(a) - distanceOf(b)) : [];
+  // A row can give a charge, its costs and their total.
+  const totals = values.filter(
+    (value) => row.includes(value.sentence.block) && has(value.close, "total", "amountDue"),
+  );
+  if (totals.length === 1) return totals;
   const stacked = [walk(block, "above", 1.5)[0], walk(block, "below", 1.5)[0]].filter(
     (cell) => cell && isBareValue(cell),
   );
@@ -62,6 +67,22 @@ function addsUp(cell: Block, cents: Map<Block, number>): boolean {
   );
 }
 
+/** Read only once, and either one digit from a sum that is about as likely, or without the comma that the others have. */
+function isMisread(best: Amount & { score: number }, all: (Amount & { score: number })[]): boolean {
+  const others = all.filter(({ key }) => key !== best.key);
+  const isOneDigitOff = ({ key }: Amount) =>
+    key.length === best.key.length &&
+    Array.from(key).filter((digit, place) => digit !== best.key[place]).length === 1;
+  const lostComma =
+    !best.hasCents &&
+    /^\d{4}/.test(best.sentence.block.text.replace(/^\D+/, "")) &&
+    others.some(({ hasCents }) => hasCents);
+  return (
+    others.length === all.length - 1 &&
+    (lostComma || others.some((other) => other.score > best.score - 1.5 && isOneDigitOff(other)))
+  );
+}
+
 /** The sum to pay by a date, or the whole bill's where it has no date. */
 export function chooseAmount(
   { document, amounts, demands, instalments }: Bill,
@@ -69,6 +90,12 @@ export function chooseAmount(
 ): Amount | undefined {
   const sums = amounts.filter(({ key }) => Number(key) > 0);
   const counts = tally(sums.map(({ key }) => key));
+  const hasSumDue = sumsDue(sums).length > 0;
+  const prices = new Set(
+    sums
+      .filter(({ close }) => has(close, "amount", "pay", "total", "amountDue") || counts.size === 1)
+      .map(({ key }) => key),
+  );
   const largestTotal = Math.max(
     ...sums
       .filter((sum) => (isTotal(sum) || has(sum.close, "amountDue")) && !isPart(sum))
@@ -81,11 +108,11 @@ export function chooseAmount(
   );
   const withDate = payments.flatMap((other) =>
     date && dayOf(other) === dayOf(date) && (other === date || !instalments.includes(date))
-      ? valuesWith(other, sums)
+      ? amountsWith(other, sums)
       : [],
   );
   const later = payments.filter((other) => date && dayOf(other) > dayOf(date));
-  const withOtherDate = new Set(later.flatMap((other) => valuesWith(other, sums)));
+  const withOtherDate = new Set(later.flatMap((other) => amountsWith(other, sums)));
   const cells = new Map(
     amounts.map(({ sentence, key }) => [sentence.block, Math.round(Number(key) * 100)]),
   );
@@ -122,15 +149,17 @@ export function chooseAmount(
       largePrint: size > LARGE_PRINT,
       repeated: (counts.get(key) ?? 0) > 1,
       largestTotal: Number(key) === largestTotal,
-      onlyAmount: counts.size === 1,
-      part: isPart(amount),
+      onlyPrice: prices.size === 1 && prices.has(key) && !isDue && !isTotal(amount),
+      besideSumDue: hasSumDue && isTotal(amount) && !isDue,
+      part: isPart(amount) || (has(close, "discount") && Number(key) <= largestTotal / 3),
       anotherBill: has(close, "previous", "next", "paid", "credit"),
       fee: has(close, "fee") && !has(close, "included"),
       rate: has(close, "rate"),
-      whenLate: has(wide, "threat") && !isWithDate,
+      whenLate: has(isWithDate ? close : wide, "threat"),
       withOtherDate: !isWithDate && withOtherDate.has(amount),
       inColumn:
         isField &&
+        !isWithDate &&
         !hasLabelBeside &&
         !isSum &&
         [walk(block, "above", ROW_GAP)[0], walk(block, "below", ROW_GAP)[0]].some(
@@ -141,5 +170,6 @@ export function chooseAmount(
     });
     return { ...amount, score };
   });
-  return clearWinner(candidates);
+  const best = clearWinner(candidates);
+  return best && !isMisread(best, candidates) ? best : undefined;
 }

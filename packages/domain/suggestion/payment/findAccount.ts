@@ -106,7 +106,7 @@ const isRoutingNumber = ({ key }: AccountNumber) =>
 /** The account to pay into: an IBAN, and a British or American bank's code with an account number. */
 export function findAccount(document: Document) {
   const iban = choose(document, findIbanShapes(document).filter(isIban));
-  const sortCode = choose(document, labelled(document, /\b\d\d[- ]?\d\d[- ]?\d\d\b/g, "sortCode"));
+  const sortCode = choose(document, labelled(document, /\b\d\d-?\s?\d\d-?\s?\d\d\b/g, "sortCode"));
   const routingNumber = choose(
     document,
     labelled(document, /\b\d{9}\b/g, "routingNumber").filter(isRoutingNumber),

@@ -5,7 +5,8 @@ import type { CueName } from "../languages/post/postWords";
 import type { Span } from "../text/word";
 
 /** `key` is the sum with a dot and two places, and with its sign. */
-export type Amount = Value & Context & { key: string; currency: string | undefined };
+export type Amount = Value &
+  Context & { key: string; currency: string | undefined; hasCents: boolean };
 
 const CURRENCY = String.raw`[£$€]|\b(?:EUR|CHF|GBP|USD|CAD|AUD|[Ee]uros?|EUROS?|Franken)\b|\bS?Fr\.`;
 const WHOLE = String.raw`\d{1,3}(?:[.,'’ ]\d{3}){1,3}|\d{1,7}`;
@@ -36,7 +37,12 @@ export function findAmounts(document: Document, dates: Span[]): Amount[] {
     const currency = before ?? after;
     if (!currency && (!cents || isDate(value))) return [];
     const sum = Number(`${whole.replace(/\D/g, "")}.${Number(cents) ? cents : 0}`);
-    return { ...value, currency, key: ((minus ?? innerMinus ?? credit) ? -sum : sum).toFixed(2) };
+    return {
+      ...value,
+      currency,
+      hasCents: Boolean(cents),
+      key: ((minus ?? innerMinus ?? credit) ? -sum : sum).toFixed(2),
+    };
   });
   return inContext(amounts, LABELS);
 }

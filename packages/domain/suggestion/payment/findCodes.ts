@@ -27,8 +27,8 @@ export const LABELS: CueName[] = [...NUMBER_LABELS, ...OTHER_LABELS, "paymentRef
 
 /** Groups of capitals and digits, whole and no part of a decimal: "RE 2027-0388", "7204 5518 93". */
 const CODE =
-  /(?<![\p{L}\d]|\d ?[.,])(?:[A-Z]{1,8}[ /.-]){0,3}[A-Z]{0,12}\d[A-Za-z\d]{0,30}(?:(?:[/._-]|-\n)[A-Za-z\d]{1,30}| [A-Z]{0,4}\d[A-Z\d]{0,30}| [A-Z](?=[.,]?\n)){0,9}(?![/._-]?[\p{L}\d])/gu;
-const QUOTED = /(?<=["“„«‘] ?)[^"“”„«»‘’\n]{3,50}?(?= ?["”“»’])/g;
+  /(?<![\p{L}\d_]|\d ?[.,])(?:[A-Z]{1,8}[ /.-]){0,3}[A-Z]{0,12}\d[A-Za-z\d]{0,30}(?:(?:[/._-]|-\n)[A-Za-z\d]{1,30}| [A-Z]{0,4}\d[A-Z\d]{0,30}| [A-Z](?=[.,]?\n)){0,9}(?![/._-]?[\p{L}\d])/gu;
+const QUOTED = /(?<=["“„«‘] ?)(?! )[^"“”„«»‘’\n]{3,50}?(?= ?["”“»’])/g;
 /** Words with capitals, and numbers: "Flat 11 Orchard". */
 const CAPITALISED_RUN = /^[\p{Lu}\d][\p{L}\d]*(?:[ /.-][\p{Lu}\d][\p{L}\d]*)*/u;
 const MIN_CHARACTERS = 4;
@@ -78,8 +78,9 @@ function findPlainCodes(document: Document): Span[] {
 
 /** Every text that a transfer might have to quote. `taken` are dates, amounts and accounts. */
 export function findCodes(document: Document, taken: Span[]): Code[] {
-  const quoted = findValues(document, QUOTED).filter(({ sentence }) =>
-    has(sentence.cues, "paymentReference", "quote", "reference"),
+  const quoted = findValues(document, QUOTED).filter(
+    ({ sentence, match }) =>
+      /\d/.test(match[0]) && has(sentence.cues, "paymentReference", "quote", "reference"),
   );
   const isQuoted = coverageOf(document, quoted);
   const texts = [...quoted, ...findTexts(document).filter((span) => !isQuoted(span))];

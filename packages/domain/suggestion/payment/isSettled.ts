@@ -1,5 +1,5 @@
 import { headOf } from "../document/context";
-import { has, named } from "../document/cues";
+import { has, isWholly, named } from "../document/cues";
 import { type Cue, type Document, type Sentence, isProse } from "../document/document";
 import { ENOUGH, weigh } from "../document/weigh";
 import type { CueName } from "../languages/post/postWords";
@@ -8,9 +8,21 @@ const OFFERS_IN_ADVERT = 4;
 const PAID_STAMP =
   /^\W*(?:paid|bezahlt|pay[ée]e?|acquitt[ée]e?|pagad[oa]|cobrad[oa]|pagat[oa]|betaald|voldaan)\W*$/i;
 
+/** "Already paid? Then do nothing", but not "What must I do? Nothing". */
+function answersQuestion({ block, words: [first] }: Sentence): boolean {
+  const question =
+    first?.gap.includes("?") && block.sentences.find(({ end }) => end === first.previous.end);
+  return Boolean(question && !has(question.cues, "ask"));
+}
+
 /** Said of this document as a fact, and not as a possibility or of an earlier bill. */
-function isPlain({ cues, isQuestion }: Sentence): boolean {
-  return !isQuestion && !has(cues, "condition", "may", "offer", "previous", "noDebit", "objection");
+function isPlain(sentence: Sentence): boolean {
+  const { cues, isQuestion } = sentence;
+  return (
+    !isQuestion &&
+    !answersQuestion(sentence) &&
+    !has(cues, "condition", "may", "offer", "previous", "noDebit", "objection")
+  );
 }
 
 /** Whether there is nothing to pay by hand: it is paid, collected, in credit or mere information. */
@@ -21,8 +33,11 @@ export function isSettled(document: Document, heading: Cue[], sumsDue: number[])
     facts.filter(({ cues }) => has(cues, name) && !has(cues, "negation"));
   const isMethod = ({ block, cues }: Sentence) =>
     has(cues, "method") ||
+    named(cues, "pay").some(({ last }) => last.next.gap.includes(":")) ||
     (!isProse(block) &&
-      [block.before, headOf(block)].some((label) => label && has(label.cues, "method")));
+      [block.before, headOf(block)].some(
+        (label) => label && (has(label.cues, "method") || isWholly(label, "pay")),
+      ));
   const offers = named(
     blocks.flatMap(({ cues }) => cues),
     "offer",
@@ -49,7 +64,10 @@ export function isSettled(document: Document, heading: Cue[], sumsDue: number[])
       ),
       nothingDue: sumsDue.length > 0 && sumsDue.every((sum) => sum <= 0),
       noActionNeeded: sentences.some(
-        ({ cues }) => has(cues, "noAction") && !has(cues, "condition", "paid"),
+        (each) =>
+          has(each.cues, "noAction") &&
+          !has(each.cues, "condition", "paid") &&
+          !answersQuestion(each),
       ),
       receipt:
         has(heading, "receipt") &&
@@ -60,8 +78,14 @@ export function isSettled(document: Document, heading: Cue[], sumsDue: number[])
               has(cues, "due", "amountDue", "minimum") || (has(cues, "pay") && has(cues, "ask")),
           )
         ),
-      fromOwnAccount: stating("collects").some(
-        ({ cues }) => has(cues, "ownAccount") && !has(cues, "next"),
+      usesOwnAccount: stating("ownAccount").some(
+        ({ cues }) =>
+          !has(cues, "next", "ask") &&
+          (has(cues, "collects") ||
+            (has(cues, "we") &&
+              named(cues, "ownAccount").some(({ last }) =>
+                [last.next.next, last.next.next.next].some(({ digits }) => digits),
+              ))),
       ),
       advert:
         !has(heading, "bill", "reminder", "renew", "appointment") &&

@@ -6,9 +6,10 @@ import { type Document, type Value, sourceOf } from "../document/document";
 import { walk } from "../document/neighbours";
 import { clearWinner, ranked } from "../document/weigh";
 import { isFieldLabel } from "../heading/findHeading";
-import { type Name, nameFrom } from "../heading/findSender";
+import { type Name, nameFrom } from "../heading/names";
 import { type Span, isLowerCase } from "../text/word";
-import { type Bill, chooseAmount, valuesWith } from "./chooseAmount";
+import { checkDigitsOf } from "./checkDigits";
+import { type Bill, amountsWith, chooseAmount } from "./chooseAmount";
 import { findAccount, findIbanShapes } from "./findAccount";
 import { currencyOf } from "./findAmounts";
 import type { Instalment, PaymentReading, Sourced } from "./paymentReading";
@@ -50,6 +51,10 @@ export function findInstalments(
     : [];
 }
 
+/** Its check digits fail, or a camera may have taken a 0 for an O, which nothing would notice. */
+const isDoubtful = ({ key, text, sentence }: Reference) =>
+  checkDigitsOf(key) === "wrong" || (sentence.block.lines[0]?.box && /O\d|\d[OIl]/.test(text));
+
 /** Where each slip has a reference of its own, a date's is the nearest one beside or below it. */
 function referenceFor(date: WeighedDate | undefined, references: Reference[]): Sourced | null {
   const [best, ...others] = ranked(references);
@@ -73,9 +78,7 @@ function referenceFor(date: WeighedDate | undefined, references: Reference[]): S
         .filter((each) => Number.isFinite(distanceOf(each)))
         .sort((a, b) => distanceOf(a) - distanceOf(b))[0]
     : clearWinner(references);
-  // Nothing tells a printed O from a 0 here, and no checksum would notice.
-  const isDoubtful = reference?.sentence.block.lines[0]?.box && /O\d|\d[OIl]/.test(reference.text);
-  return reference && !isDoubtful ? sourced(reference, reference.text) : null;
+  return reference && !isDoubtful(reference) ? sourced(reference, reference.text) : null;
 }
 
 /** Who is named as the account's holder, with the legal form that a bank checks. Otherwise the sender. */
@@ -142,7 +145,7 @@ export function readPayment(
     reference: referenceFor(date, references),
   };
   const instalments = bill.instalments.map((each) => {
-    const [own, ...more] = valuesWith(each, amounts);
+    const [own, ...more] = amountsWith(each, amounts);
     return {
       date: sourced(each, each.due.date),
       amount: each === date ? payment.amount : sourcedKey(more.length === 0 ? own : undefined),

@@ -17,6 +17,10 @@ const ACCOUNT_REACH = 5;
 /** An Italian pagoPA notice, and a Belgian structured message. */
 const NOTICE_CODE = /^(?:\d{4} ){4}\d\d$|^\d{3}\/\d{4}\/\d{5}$/;
 
+/** Years, a British postcode and an American phone number. */
+const OTHER_SHAPE =
+  /^(?:(?:20)?\d\d[/-]\d\d|20[1-3]\d|[A-Z]{1,2}\d\d? ?\d[A-Z]{2}|(?:1-)?[2-9]\d\d-\d{3}-\d{4})$/;
+
 const sortOf = ({ name }: Cue) =>
   name === "bill" ? "invoiceNumber" : name === "account" ? "customerNumber" : name;
 
@@ -70,13 +74,20 @@ function signsOf(code: Code & Context, wanted: Cue[], accounts: Value[], { text 
     isNumbered && block.zone === "heading" ? block.cues : labels,
     ...NUMBER_LABELS,
   );
-  const sorts = names.map(sortOf);
+  const labelWords = lettered([...code.label, ...sentence.words]).filter(
+    (word) => word.start < start && word.text.length > 1,
+  );
+  // "Questions about your bill" is no label of the bill's number.
+  const sorts = names
+    .filter(
+      (cue) =>
+        cue.name !== "bill" || isNumbered || overlap(cue, sentence) || labelWords.length <= 1,
+    )
+    .map(sortOf);
   const sort = NUMBER_LABELS.find((each) => sorts.some((own) => own === each));
-  const isQuoted =
-    has(labels, "quote") ||
-    named(isField ? close : sentence.cues, "quote").some(
-      ({ end }) => isField || (end <= start && end > start - QUOTE_REACH),
-    );
+  const isQuoted = named(isField ? close : sentence.cues, "quote").some(
+    ({ end }) => isField || (end <= start && end > start - QUOTE_REACH),
+  );
   const isAboutPaying =
     has(isQuoted ? [...wide, ...nearby] : wide, "pay", "payee") ||
     rowOf(block.above ?? block).some(({ cues }) => has(cues, "slip")) ||
@@ -86,12 +97,12 @@ function signsOf(code: Code & Context, wanted: Cue[], accounts: Value[], { text 
         other.zone !== "footer" &&
         Math.abs(other.top - block.top) < ACCOUNT_REACH,
     );
-  const labelWords = lettered([...code.label, ...sentence.words]).filter(
-    (word) => word.start < start && word.text.length > 1,
-  );
   return {
-    paymentLabel: has(labels, "paymentReference"),
-    checkDigits: checkDigitsOf(code.key) === "right",
+    paymentLabel: has(
+      /["“„«‘]/.test(text.slice(start - 2, start)) ? wide : labels,
+      "paymentReference",
+    ),
+    checkDigits: checkDigitsOf(code.key),
     noticeCode: NOTICE_CODE.test(code.text),
     askedFor: wanted.some((cue) => sorts.includes(sortOf(cue))),
     askedForByName: wanted.some(({ first }) =>
@@ -101,15 +112,13 @@ function signsOf(code: Code & Context, wanted: Cue[], accounts: Value[], { text 
     withPayment: (isQuoted || sorts.includes("reference")) && isAboutPaying,
     invoiceNumber: sort === "invoiceNumber",
     bareNumberLabel:
-      isNumbered &&
-      isField &&
-      !sort &&
-      labelWords.length <= 1 &&
-      block.zone !== "body" &&
-      block.zone !== "footer",
+      isNumbered && isField && !sort && labelWords.length <= 1 && block.zone !== "footer",
     otherLabel: sort && sort !== "invoiceNumber",
+    numbered: isNumbered,
     inHeading: block.zone === "heading",
-    notAReference: has(named(labels, ...LABELS).slice(-1), ...OTHER_LABELS),
+    notAReference:
+      has(named(labels, ...LABELS).slice(-1), ...OTHER_LABELS) ||
+      (has(labels, "account") && has(wide, "sortCode", "routingNumber") && !isQuoted),
     anotherBill: has(close, "previous"),
   };
 }
@@ -117,17 +126,28 @@ function signsOf(code: Code & Context, wanted: Cue[], accounts: Value[], { text 
 /** Scores every code by how surely a transfer must quote it. `taken` are dates and amounts. */
 export function weighReferences(document: Document, taken: Span[], accounts: Value[]): Reference[] {
   const codes = findCodes(document, [...taken, ...accounts]).filter(
-    ({ key }) => checkDigitsOf(key) !== "wrong" && !/^20[1-3]\d$/.test(key),
+    ({ text }) => !OTHER_SHAPE.test(text),
   );
   const counts = tally(codes.map(({ key }) => key));
   const cells = new Set(codes.map(({ sentence }) => sentence.block));
   const wanted = askedFor(document);
 
-  return inContext(codes, LABELS).map((code) => {
+  const cases = inContext(codes, LABELS).map((code) => ({
+    code,
+    signs: signsOf(code, wanted, accounts, document),
+  }));
+  const labelled = new Set(
+    cases
+      .filter(({ signs }) => (signs.otherLabel || signs.invoiceNumber) && !signs.notAReference)
+      .map(({ code }) => code.key),
+  );
+  return cases.map(({ code, signs }) => {
     const { above, below, before, cues } = code.sentence.block;
     const isLabelled = has([...cues, ...(before?.cues ?? [])], ...LABELS);
     const score = weigh(document, "reference", code, {
-      ...signsOf(code, wanted, accounts, document),
+      ...signs,
+      onlyLabelled:
+        labelled.size === 1 && signs.otherLabel && code.sentence.block.zone !== "footer",
       repeated: (counts.get(code.key) ?? 0) > 1,
       inColumn:
         !isLabelled && [above, below].some((cell) => cell && cells.has(cell) && isBareValue(cell)),

@@ -12,9 +12,15 @@ function namesByShape() {
   return byShape;
 }
 
+let calendarWords: Set<string> | undefined;
+
+export function isCalendarWord(text: string): boolean {
+  calendarWords ??= new Set(namesByShape().values());
+  return calendarWords.has(text);
+}
+
 /** The month or day that this looks like: "april" for "apri1". */
-export const calendarWordLike = (text: string): string | undefined =>
-  namesByShape().get(shapeOf(text));
+const calendarWordLike = (text: string): string | undefined => namesByShape().get(shapeOf(text));
 
 const isKnown = (letters: string) =>
   LANGUAGES.some((language) => lexiconOf(language).has(foldWord(letters)));
@@ -68,11 +74,12 @@ const part = (written: string, text = foldWord(written) || written) => ({
 export function readChunk(chunk: string): { text: string; length: number }[] {
   const { text } = part(chunk);
   if (!/\D/.test(chunk)) return [part(chunk, chunk)];
+  // Short words look like too many others: "mal" is not "Mai".
+  if (text.length <= 3 && !/\d/.test(chunk)) return [part(chunk, text)];
   const meant = calendarWordLike(text);
   if (!/\d/.test(chunk)) {
-    // Short words look like too many others: "mal" is not "Mai".
-    if (meant && text.length > 3 && !isKnown(text)) return [part(chunk, meant)];
-    const at = lostSpaceIn(text);
+    if (meant && !isKnown(text)) return [part(chunk, meant)];
+    const at = text.length > 6 && lostSpaceIn(text);
     return at ? [part(chunk.slice(0, at)), part(chunk.slice(at))] : [part(chunk, text)];
   }
   if (meant) return [part(chunk, meant)];

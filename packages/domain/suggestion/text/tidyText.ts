@@ -32,4 +32,6 @@ export const blank = (text: string): string => " ".repeat(text.length);
 
 /** Links and mail addresses are full of numbers and words that mean nothing. */
 export const blankLinks = (text: string): string =>
-  text.replace(/\S{6,}/g, (chunk) => (LINK.test(chunk) ? blank(chunk) : chunk));
+  text.replace(/\S{6,}/g, (chunk) =>
+    (chunk.includes(".") || chunk.includes("/")) && LINK.test(chunk) ? blank(chunk) : chunk,
+  );

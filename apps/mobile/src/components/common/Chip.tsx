@@ -9,6 +9,8 @@ import { Text } from "./Text";
 
 type Props = Omit<PressableProps, "children"> & {
   label?: string;
+  /** A second line, which says what the label is. */
+  caption?: string;
   icon?: LucideIcon;
   /** With this prop the chip is one choice of several. Without it, the chip is a button. */
   isChosen?: boolean;
@@ -16,7 +18,7 @@ type Props = Omit<PressableProps, "children"> & {
   isRemovable?: boolean;
 };
 
-export function Chip({ label, icon, isChosen, isRemovable, ...props }: Props) {
+export function Chip({ label, caption, icon, isChosen, isRemovable, ...props }: Props) {
   const isLit = isChosen || isRemovable;
   const tone = isLit ? "accent" : "ink";
   const glyph = icon ?? (isChosen ? Check : undefined);
@@ -28,13 +30,20 @@ export function Chip({ label, icon, isChosen, isRemovable, ...props }: Props) {
       {...props}
     >
       <View
-        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3 ${isLit ? "border-amber bg-wash" : "border-line bg-card"}`}
+        className={`min-h-9 flex-row items-center justify-center gap-1.5 border px-3 ${caption ? "rounded-lg py-1" : "rounded-full"} ${isLit ? "border-amber bg-wash" : "border-line bg-card"}`}
       >
         {glyph && <Icon as={glyph} tone={tone} size={16} />}
         {label ? (
-          <Text size="detail" weight="medium" tone={tone} numberOfLines={1} className="shrink">
-            {label}
-          </Text>
+          <View className="shrink">
+            <Text size="detail" weight="medium" tone={tone} numberOfLines={1}>
+              {label}
+            </Text>
+            {caption ? (
+              <Text size="caption" tone={isLit ? "accent" : "muted"} numberOfLines={1}>
+                {caption}
+              </Text>
+            ) : null}
+          </View>
         ) : null}
         {isRemovable && <Icon as={X} tone={tone} size={14} />}
       </View>

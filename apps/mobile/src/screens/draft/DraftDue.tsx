@@ -8,29 +8,42 @@ import { Text } from "../../components/common/Text";
 import { DueSheet } from "../../components/due/DueSheet";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openSheet } from "../../state/sheets";
-import { chosenDueCandidate, dueChoices } from "./candidates";
+import { type DueChoice, chosenDueCandidate, dueChoices } from "./candidates";
 import type { DraftState } from "./useDraft";
 
 export function DraftDue({ state, today }: { state: DraftState; today: WallDate }) {
   const { t, formats } = useTranslator();
   const { draft, choose } = state;
-  const phrase = chosenDueCandidate(state)?.phrase;
+  const chosen = chosenDueCandidate(state);
+  // A document's chips say what they are, so only a note's date needs its words quoted.
+  const phrase = !chosen?.role && chosen?.phrase;
+
+  function captionOf({ role, wasDue, isAtOnce }: DueChoice) {
+    if (wasDue) {
+      const isThisYear = wasDue.slice(0, 4) === today.slice(0, 4);
+      return t("draft.wasDue", { date: formats.date(wasDue, isThisYear ? "short" : "withYear") });
+    }
+    return role && t(`draft.dateRole.${isAtOnce ? "atOnce" : role}`);
+  }
+
   return (
     <Card className="gap-0.5 px-4 pt-3 pb-2">
       <Text size="detail" tone="muted">
         {phrase ? t("draft.dueFrom", { phrase }) : t("task.due")}
       </Text>
       <Chips>
-        {dueChoices(state, today).map((due) => (
+        {dueChoices(state, today).map((choice) => (
           <Chip
-            key={dueToText(due)}
-            label={formats.due(due, today)}
-            isChosen={isSameDue(due, draft.due)}
-            onPress={() => choose({ due })}
+            key={dueToText(choice.due)}
+            label={formats.due(choice.due, today)}
+            caption={captionOf(choice)}
+            isChosen={isSameDue(choice.due, draft.due)}
+            onPress={() => choose({ due: choice.due })}
           />
         ))}
         <Chip
           label={t("common.none")}
+          caption={state.suggestion.document?.hasNothingToPay ? t("draft.nothingToPay") : undefined}
           isChosen={draft.due === null}
           onPress={() => choose({ due: null })}
         />

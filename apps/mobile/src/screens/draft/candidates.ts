@@ -1,7 +1,10 @@
-import { type Due, allDay, isSameDue } from "@packages/domain/due/due";
+import { allDay, isSameDue } from "@packages/domain/due/due";
+import type { DueCandidate } from "@packages/domain/suggestion/deadlines/offeredDates";
 import { type WallDate, addDays } from "@packages/domain/time/wallTime";
 
 import type { DraftState } from "./useDraft";
+
+export type DueChoice = Pick<DueCandidate, "due" | "role" | "wasDue" | "isAtOnce">;
 
 const dueCandidates = ({ suggestion }: DraftState) =>
   [suggestion.due ?? [], suggestion.otherDues].flat();
@@ -16,9 +19,10 @@ export const chosenTitleCandidate = ({ suggestion, draft }: DraftState) =>
   );
 
 /** The dates in the text, or today and tomorrow when it has none, and the one that was picked. */
-export function dueChoices(state: DraftState, today: WallDate): Due[] {
-  const found = dueCandidates(state).map((candidate) => candidate.due);
-  const offered = found.length > 0 ? found : [allDay(today), allDay(addDays(today, 1))];
+export function dueChoices(state: DraftState, today: WallDate): DueChoice[] {
+  const found = dueCandidates(state);
+  const offered =
+    found.length > 0 ? found : [today, addDays(today, 1)].map((date) => ({ due: allDay(date) }));
   const { due } = state.draft;
-  return due && !offered.some((each) => isSameDue(each, due)) ? [due, ...offered] : offered;
+  return due && !offered.some((each) => isSameDue(each.due, due)) ? [{ due }, ...offered] : offered;
 }

@@ -33,7 +33,7 @@ export const nl: PostWords = {
     meldt u zich, zien u, vertrek*, wanneer`,
   ask: `graag, gelieve, alstublieft, a.u.b., aub, s.v.p., verzoeken, wij verzoeken, verzoeken wij,
     verzocht, wij vragen, vragen wij, we vragen, vragen we, wilt u, moet, moeten, dient, dienen,
-    zorg, zorgt u, vergeet niet, nodig, betaal, stuur, vul, lever, geef, maak`,
+    zorg, zorgt u, vergeet niet, nodig, betaal, stuur, vul, lever, geef, maak, tegemoet`,
   atOnce: `direct, per direct, onmiddellijk, meteen, per omgaande, omgaand, zo snel mogelijk,
     zo spoedig mogelijk, vandaag nog, bij ontvangst, contant`,
 
@@ -88,7 +88,7 @@ export const nl: PostWords = {
   debit: "incasso, automatische incasso, machtiging, domiciliëring",
   collects: `afgeschreven, geïncasseerd, incasseren, afschrijven, schrijven wij, schrijven we,
     wij schrijven, we schrijven, automatisch af, incassodatum, stilzwijgend verlengd,
-    automatisch verlengd`,
+    automatisch verlengd, incasseren wij, wij incasseren, wordt afgeschreven`,
   noDebit:
     "gestorneerd, mislukt, geweigerd, teruggeboekt, niet gelukt, machtig ons, regel, regelt, kies voor",
   method:
@@ -156,6 +156,7 @@ export const nl: PostWords = {
   you: "u, je, jij",
   postBox: "postbus, antwoordnummer",
   topic: "onderzoek, afdeling, specialisme, behandeling, wat",
+  unless: "tenzij",
   page: "pagina, blad, blz, pag, bladzijde",
   idiom:
     "op afspraak, meer dan, minder dan, langer dan, hoger dan, lager dan, in rekening, zowel als",

@@ -56,6 +56,8 @@ export type PostWords = {
   may: string;
   condition: string;
   negation: string;
+  /** Both of these in one. */
+  unless: string;
   /** Complaints, appeals, cancellations and returns. */
   objection: string;
   /** What follows if the reader does nothing. */

@@ -1,0 +1,114 @@
+import { KIND_WORDS, has, isWholly, named } from "../document/cues";
+import type { Block, Document } from "../document/document";
+import { walk } from "../document/neighbours";
+import { LINE_GAP } from "../document/zones";
+import { type Span, type Word, isLowerCase, overlap } from "../text/word";
+
+export type Name = Span & { block: Block; words: Word[]; hasLegalForm: boolean };
+
+const MAX_WORDS = 8;
+const LOGO_WORDS = 3;
+
+/** The name that starts at a word: up to its legal form, or to where an address or a slogan begins. */
+export function nameFrom(
+  first: Word | undefined,
+  block: Block,
+  isInSentence = false,
+): Name | undefined {
+  const legalForms = named(block.cues, "legalForm").filter(
+    (cue) =>
+      cue.first !== first &&
+      (!isLowerCase(cue.first) || cue.first !== cue.last || cue.first.raw.length > 2),
+  );
+  const departments = block.lines
+    .slice(1)
+    .filter((line) => named(block.cues, "department").some((cue) => overlap(cue, line)));
+  const words: Word[] = [];
+  for (let word = first; word?.text && word.start < block.end; word = word.next) {
+    const { gap, digits } = word;
+    if (departments.some(({ start }) => start === word.start) || word.raw + word.next.gap === "c/")
+      break;
+    if (legalForms.some((cue) => cue.first === word)) break;
+    if (isInSentence && isLowerCase(word) && (word.text.length > 3 || isLowerCase(word.next)))
+      break;
+    if (
+      words.length > 0 &&
+      (/[,·•|:(]| [-–—.*+»] /.test(gap) ||
+        (gap === ". " && word.previous.raw.length > 4) ||
+        (digits !== undefined && gap))
+    )
+      break;
+    if (words.push(word) > MAX_WORDS) return;
+  }
+  const last = words.at(-1);
+  if (!first || !last || !words.some(({ text, digits }) => text.length > 2 && digits === undefined))
+    return;
+  return {
+    block,
+    words,
+    start: first.start,
+    end: last.end,
+    hasLegalForm: legalForms.some((cue) => cue.first === last.next),
+  };
+}
+
+/** Whether a line above or below a name is more of the same logo. */
+function isSameLogo(line: Block, logo: Block): boolean {
+  if (
+    line.words.length > LOGO_WORDS ||
+    /\d/.test(line.text) ||
+    line.zone !== "letterhead" ||
+    has(line.cues, ...KIND_WORDS, "department")
+  )
+    return false;
+  if (isWholly(line, "organisation") && !line.words.some(isLowerCase))
+    return !has(logo.cues, "organisation");
+  const standOut =
+    [line, logo].every(({ size }) => size > 1.12) ||
+    [line, logo].every(({ text, lines }) => lines[0]?.box && text === text.toUpperCase());
+  return (
+    standOut && logo.words.length <= LOGO_WORDS && Math.abs(line.size - logo.size) < 0.2 * logo.size
+  );
+}
+
+/** The same letters in fewer words, if the document has them: the wide print of a logo falls apart. */
+function unbroken(words: Word[], document: Document): Word[] {
+  const letters = words.map(({ text }) => text).join("");
+  for (const first of document.words) {
+    const run: Word[] = [];
+    let read = "";
+    for (
+      let word = first;
+      word.text && letters.startsWith(word.text, read.length);
+      word = word.next
+    ) {
+      read += word.text;
+      run.push(word);
+    }
+    if (
+      read === letters &&
+      run.length < words.length &&
+      !/\p{Ll}\p{Lu}/u.test(run.map(({ raw }) => raw).join(" "))
+    )
+      return run;
+  }
+  return words;
+}
+
+/** A name with the rest of its logo. "Supplier Ltd" keeps its legal form, being no name without. */
+export function wholeName(name: Name, document: Document): Name {
+  const { block, words } = name;
+  const [first] = words;
+  if (
+    name.hasLegalForm &&
+    first &&
+    words.length === 1 &&
+    block.cues.some((cue) => cue.first === first)
+  )
+    return { ...name, words: [first, first.next] };
+  const [above = [], below = []] = (["above", "below"] as const).map((side) => {
+    const [line] = words.at(-1) === block.words.at(-1) ? walk(block, side, LINE_GAP) : [];
+    return line && isSameLogo(line, block) ? line.words : [];
+  });
+  return { ...name, words: unbroken([...above, ...words, ...below], document) };
+}

@@ -1,0 +1,191 @@
+import { describe, expect, it } from "vitest";
+
+import { drawnPage, read, readLetter } from "../../../../test/suggestion/letters";
+
+const [IBAN, OTHER_IBAN] = ["DE89 3704 0044 0532 0130 00", "DE02 1001 0010 0006 8201 01"];
+const HEADINGS = {
+  en: "Invoice",
+  de: "Rechnung",
+  fr: "Facture",
+  es: "Factura",
+  it: "Fattura",
+  nl: "Factuur",
+};
+
+const paymentOf = (language, body) =>
+  readLetter(language, HEADINGS[language], body).document?.payment;
+const onPage = (body) =>
+  read(
+    drawnPage(
+      `#Tern Water Ltd\n4 Weir Road, York YO1 7HH\n\nMr Rowan Pike\n9 Elm Close\nHull HU5 2PT\n3 March 2027\n\n#Your bill\n\n${body}`,
+      -3,
+    ),
+  ).document;
+
+describe("the amount", () => {
+  it.each([
+    ["en", "Subtotal £100.00\nVAT £20.00\nTotal £120.00", "120.00 GBP"],
+    ["en", "Total £120.00\nDeposit £50.00\nBalance due £70.00", "70.00 GBP"],
+    ["en", "Total  120.00\nPaid  50.00\nBalance  70.00", "70.00 null"],
+    ["en", "Previous balance due $310.00\nAmount due $1,204.50", "1204.50 USD"],
+    ["en", "Amount due $80.00\nAmount due if paid after April 2 $88.00", "80.00 USD"],
+    ["en", "New balance $900.00\nMinimum payment $35.00", "35.00 USD"],
+    ["en", "Please pay £45 by 2 April, or we will add a late fee of £12.", "45.00 GBP"],
+    ["en", "The charge is £70.00. It is reduced to £35.00 if paid within 14 days.", "35.00 GBP"],
+    [
+      "en",
+      "The trip costs £18.50. Children may bring £3.00 to spend. Please pay by 2 April.",
+      "18.50 GBP",
+    ],
+    ["de", "Summe netto 1.000,00\nMwSt. 190,00\nSumme inkl. MwSt. 1.190,00 €", "1190.00 EUR"],
+    ["de", "Total Fr. 1'240.–", "1240.00 CHF"],
+    [
+      "de",
+      "Rechnungsbetrag 80,00 €\nMahngebühr 5,00 €\n\nBitte überweisen Sie 85,00 € bis zum 19.03.2027.",
+      "85.00 EUR",
+    ],
+    [
+      "de",
+      "Gesamt 500,00 €\n\nBei Zahlung bis 13.03.2027 ziehen Sie 10,00 € Skonto ab.",
+      "500.00 EUR",
+    ],
+    ["fr", "Total HT 1 000,00 €\nTotal TTC 1 200,00 €", "1200.00 EUR"],
+    ["es", "Base imponible 100,00\nTotal a pagar: 121,00 euros", "121.00 EUR"],
+    ["it", "La quota è di euro 48,00, da versare entro il 2 aprile.", "48.00 EUR"],
+    ["nl", "Totaal excl. btw € 50,00\nTotaal incl. btw € 60,50", "60.50 EUR"],
+  ])("in %s: %j", (language, body, sum) => {
+    const payment = paymentOf(language, body);
+    expect(`${payment?.amount?.value} ${payment?.currency}`).toBe(sum);
+  });
+
+  it("is left out where two readings are as good as each other", () => {
+    expect(
+      paymentOf("de", `Zahlbetrag 186,40 €\nZahlbetrag 136,40 €\nIBAN ${IBAN}`)?.amount,
+    ).toBeNull();
+  });
+
+  it("is that of the slip", () => {
+    expect(
+      onPage("Total          CHF 260.00\n\nCurrency    Amount\nCHF         130.00")?.payment?.amount
+        ?.value,
+    ).toBe("130.00");
+  });
+});
+
+describe("the account", () => {
+  const ibanOf = (body) => paymentOf("de", `Gesamt 20,00 €\n\n${body}`)?.iban?.value ?? null;
+  const iban = IBAN.replaceAll(" ", "");
+
+  it.each([
+    `IBAN:${iban}`,
+    "IBAN DE89 37O4 0044 0532 0l30 00",
+    `Bitte überweisen Sie den Betrag auf unser Konto ${IBAN.replace(" 0532", "\n0532")}.`,
+    `Ihr Konto ${OTHER_IBAN} war nicht gedeckt.\n\n${IBAN}`,
+    `Spendenkonto ${OTHER_IBAN}\n\n${IBAN}`,
+    `${OTHER_IBAN}\n\nBitte überweisen Sie auf ${IBAN}.`,
+  ])("is read from %j", (body) => expect(ibanOf(body)).toBe(iban));
+
+  it("is never an IBAN with a misread digit", () => {
+    for (let place = 2; place < iban.length; place++)
+      expect(
+        ibanOf(iban.slice(0, place) + ((Number(iban[place]) + 5) % 10) + iban.slice(place + 1)),
+      ).toBeNull();
+  });
+
+  it("can be a bank's code with its account number, and has a payee", () => {
+    const british =
+      "Account number 70001234\n\nTotal £20.00\n\n\nAccount name: Alder Trading Ltd\nSort code 20 45 77\nAccount no. 31926819";
+    expect(paymentOf("en", british)).toMatchObject({
+      payee: { value: "Alder Trading Ltd" },
+      sortCode: { value: "20-45-77" },
+      accountNumber: { value: "31926819" },
+    });
+    expect(paymentOf("en", "Total $20.00\nRouting 011000015, account 4400123987")).toMatchObject({
+      payee: { value: "Alder & Finch Ltd" },
+      routingNumber: { value: "011000015" },
+      accountNumber: { value: "4400123987" },
+    });
+    expect(
+      paymentOf("en", "Total $20.00\nRouting 011000016, account 4400123987")?.routingNumber,
+    ).toBeNull();
+  });
+});
+
+describe("the reference", () => {
+  it.each([
+    ["en", "Invoice no. 2291\nCustomer no. 88120\nVAT no. 220 4417 62", "2291"],
+    [
+      "en",
+      "Invoice no. 2291\nCustomer no. 88120\n\nPlease quote your customer number when you pay.",
+      "88120",
+    ],
+    ["en", "Invoice no. 2291\n\nWhen you pay, use QUILL 4471 as the reference.", "QUILL 4471"],
+    ["en", "Policy number HM-4471\n\nUse your policy number as the payment reference.", "HM-4471"],
+    ["en", "Write Plot 17 on the back when you pay by cheque.", "Plot 17"],
+    ["en", "Account number 7000 1234 56\n\nPay by 2 April.\n\n7000 1234 56", "7000 1234 56"],
+    ["en", "Customer no. 88120\nOur ref KL/4471", undefined],
+    ["de", "Rechnungsnummer 2291\nVerwendungszweck: Garten 17 Kiel", "Garten 17 Kiel"],
+    ["de", "Kassenzeichen  5.0102.447120.3\n(bitte stets angeben)", "5.0102.447120.3"],
+    [
+      "de",
+      "Rechnung Nr. 2291\n\n21 00000 00003 13947 14300 09017",
+      "21 00000 00003 13947 14300 09017",
+    ],
+    ["de", "Rechnung Nr. 2291\n\nReferenz\n21 00000 00003 13947 14300 09011", undefined],
+    ["fr", "N° client 88120\n\nMerci d'indiquer « PLUME 17 » sur votre virement.", "PLUME 17"],
+    ["es", "Número: F-2291", "F-2291"],
+    ["it", "Fattura n. 12\n\n3020 0000 1234 5678 90", "3020 0000 1234 5678 90"],
+    [
+      "nl",
+      "Factuurnummer 2291\n\nGraag betalen o.v.v. RF18 5390 0754 7034.",
+      "RF18 5390 0754 7034",
+    ],
+  ])("in %s: %j", (language, body, reference) => {
+    expect(paymentOf(language, `${body}\n\nTotal 20,00 €`)?.reference?.value).toBe(reference);
+  });
+
+  it("is left out where a camera may have taken a 0 for an O", () => {
+    expect(
+      onPage("Total £20.00\nInvoice no. 2291\nPayment reference: PIKEO7")?.payment?.reference,
+    ).toBeNull();
+  });
+});
+
+describe("instalments", () => {
+  const planOf = (body) =>
+    onPage(body)?.instalments.map(({ date, amount, reference }) =>
+      [date, amount, reference]
+        .map((each) => each?.value)
+        .join(" ")
+        .trim(),
+    );
+
+  it("each have their own sum, from the next one on", () => {
+    const table = `Total due      £301.00
+
+Due on         Amount
+01/03/2027     £101.00
+01/04/2027     £100.50
+01/05/2027     £99.50`;
+    expect(planOf(table)).toEqual(["2027-04-01 100.50", "2027-05-01 99.50"]);
+  });
+
+  it("each have the reference of their own slip", () => {
+    const slips = `First instalment                        Second instalment
+£60.00 due 01/04/2027                   £40.00 due 01/10/2027
+Payment reference: 7001 01              Payment reference: 7001 02`;
+    expect(planOf(slips)).toEqual(["2027-04-01 60.00 7001 01", "2027-10-01 40.00 7001 02"]);
+  });
+});
+
+describe("nothing is to pay", () => {
+  it.each([
+    "Total     £80.00\n\n#PAID",
+    "Total     £80.00\n\nYour account is £12.00 in credit.",
+    "Total     £80.00\n\nThis is not a bill.",
+    "Amount due     -£80.00",
+    "Amount due     £80.00\n\nIt will be taken from your account. Please make sure that you can pay.",
+  ])("with %j", (body) => {
+    expect(onPage(body)).toMatchObject({ kind: "nothing", hasNothingToPay: true, payment: null });
+  });
+});
