@@ -5,6 +5,7 @@ import { createMemoReconciler } from "./services/memo/memoReconciler";
 import { openStore } from "./services/openStore";
 import { createGeofenceReconciler } from "./services/place/geofenceReconciler";
 import { createPurchaseReconciler } from "./services/pro/purchaseReconciler";
+import { createReadingReconciler } from "./services/reading/readingReconciler";
 import { createReconcilerRunner, watchReads } from "./services/reconcile/reconcilerRunner";
 import { createAlertReconciler } from "./services/reminder/alertReconciler";
 import { createShareReconciler } from "./services/share/shareReconciler";
@@ -27,6 +28,7 @@ export async function openCore(ports: Ports) {
     sync: watchReads(core, createSyncReconciler),
     purchase: watchReads(core, createPurchaseReconciler),
     memos: watchReads(core, createMemoReconciler),
+    readings: watchReads(core, createReadingReconciler),
     sweep: watchReads(core, createMediaSweep),
   };
   return { ...core, reconcilers, runner: createReconcilerRunner(core, reconcilers) };

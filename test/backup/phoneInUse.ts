@@ -1,5 +1,6 @@
 import { editAttachment } from "@packages/core/commands/attachment/attachmentCommands";
 import { createList } from "@packages/core/commands/list/createList";
+import { changePages } from "@packages/core/commands/page/changePages";
 import { setPlace } from "@packages/core/commands/place/placeCommands";
 import { shareList } from "@packages/core/commands/share/shareCommands";
 import { splitPhoto } from "@packages/core/commands/split/splitPhoto";
@@ -14,7 +15,7 @@ import { readTaskDetail } from "@packages/core/queries/task/taskDetailQuery";
 import { keepDraft } from "@packages/core/rows/draft/keptDrafts";
 import { requireTask } from "@packages/core/rows/task/taskRows";
 import { keepWork } from "@packages/core/rows/unsaved/unsavedRows";
-import { keepShared } from "@packages/core/services/incoming/keepShared";
+import { startDrafts } from "@packages/core/services/draft/startDrafts";
 import { saveMarkup } from "@packages/core/services/markup/saveMarkup";
 import { readPhoto } from "@packages/core/services/media/readPhoto";
 import { storePhoto } from "@packages/core/services/media/storePhoto";
@@ -95,7 +96,7 @@ async function addRunningSeries(app: App): Promise<void> {
 
 async function addSplitPhotos(app: App): Promise<void> {
   const jobs = await photograph(app, "House jobs\n- Order firewood by 18 Jan\n- Clean the oven");
-  await app.store.write((tx) => splitPhoto(tx, jobs.photo, partsOf(jobs.blocks)));
+  await app.store.write((tx) => splitPhoto(tx, [jobs.photo], partsOf(jobs.blocks)));
 
   const { photo, blocks } = await photograph(app, "- Tent\n- Stove by 20 Jan");
   await add(app, "Pack", "2027-01-20", { attachments: [photo] });
@@ -108,18 +109,20 @@ async function addSplitPhotos(app: App): Promise<void> {
 }
 
 async function addUnsavedEntries(app: App): Promise<void> {
-  await keepShared(app, [{ imageUri: await app.ports.photos.shoot("Parcel"), notes: "From Ben" }]);
+  await startDrafts(app, [
+    { images: [{ uri: await app.ports.photos.shoot("Parcel") }], text: "From Ben" },
+  ]);
   const { file } = await photograph(app, "Water bil\nPay by 1 February");
   const memo = await record(app, "Ask about the meter");
   await app.store.write(async (tx) => {
+    const id = crypto.randomUUID();
     await keepDraft(tx, "", {
-      id: crypto.randomUUID(),
+      id,
       now: tx.now,
-      photo: file,
       memo,
       text: memo.transcript,
       listId: INBOX_ID,
-      editedText: "Water bill\nPay by 1 February",
+      editedPages: { [id]: "Water bill\nPay by 1 February" },
       // A draft may hold what no task could, such as a title that has been cleared.
       chosen: {
         title: "",
@@ -127,6 +130,7 @@ async function addUnsavedEntries(app: App): Promise<void> {
         reminders: { offsets: [0, 60], nagEveryMinutes: 30 },
       },
     });
+    await changePages(tx, { draftId: id }, () => [{ id, ...file }]);
     for (const kind of ["todayField", "calendarField", "listField"] as const)
       await keepWork(tx, { kind, subject: INBOX_ID }, `Half typed in ${kind}`);
   });

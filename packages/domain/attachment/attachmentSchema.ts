@@ -19,6 +19,9 @@ export const attachmentDraftSchema = z.object({
   /** The flattened copy with the marks drawn in. */
   markedPath: z.string().nullish(),
   markedThumbnailPath: z.string().nullish(),
+  /** For a page that was drawn from a file, such as a PDF: that file, and the name that it came with. */
+  originalPath: z.string().nullish(),
+  originalName: z.string().nullish(),
   ocrText: readTextSchema.nullish(),
   /** For a task from a split: its own lines. `ocrText` then has the lines that went to no task. */
   partText: readTextSchema.nullish(),

@@ -1,7 +1,7 @@
 import type { Box, RecognizedLine } from "./recognizedLine";
 
-/** A line that the person added has no box on the photo. */
-export type TextLine = { text: string; box?: Box };
+/** A line that the person added has no box on the photo. Without `page`, it is on the first. */
+export type TextLine = { text: string; box?: Box; page?: number };
 
 const ALIKE = 0.5;
 

@@ -1,8 +1,4 @@
-import { z } from "zod";
+export type PhotoFile = { filePath: string; width: number; height: number };
 
-const photoFileSchema = z.object({ filePath: z.string(), width: z.number(), height: z.number() });
-export type PhotoFile = z.infer<typeof photoFileSchema>;
-
-export const storedPhotoSchema = photoFileSchema.extend({ thumbnailPath: z.string() });
 /** Spread it into an attachment draft. */
-export type StoredPhoto = z.infer<typeof storedPhotoSchema>;
+export type StoredPhoto = PhotoFile & { thumbnailPath: string };

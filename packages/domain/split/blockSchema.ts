@@ -7,7 +7,7 @@ const valuesSchema = z.object({ title: z.string(), due: dueSchema.nullable() });
 
 export const blockSchema = z.object({
   id: z.int(),
-  lines: z.array(recognizedLineSchema.partial({ box: true })),
+  lines: z.array(recognizedLineSchema.partial({ box: true }).extend({ page: z.int().optional() })),
   isSelected: z.boolean(),
   /** The date of its list, for when its own text has none. */
   listDue: dueSchema.optional(),

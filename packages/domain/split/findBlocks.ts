@@ -26,7 +26,7 @@ function withoutBullets(lines: TextLine[]): Line[] {
       const whole = line.text.trim();
       const rest = (isNumbered ? whole.replace(NUMBER, "") : whole).replace(BULLET, "");
       const text = rest.replace(TICKED, "");
-      return { box: line.box, text, hasBullet: text !== whole, isTicked: text !== rest };
+      return { ...line, text, hasBullet: text !== whole, isTicked: text !== rest };
     })
     .filter((line) => /[\p{L}\p{N}]/u.test(line.text));
 }
@@ -34,8 +34,8 @@ function withoutBullets(lines: TextLine[]): Line[] {
 const widthOf = ({ box }: Line) => box?.width ?? 0;
 const wordCount = (line: Line) => line.text.split(/\s+/).length;
 
-function standsUnder({ box }: Line, { box: above }: Line): boolean {
-  if (!box || !above) return false;
+function standsUnder({ box, page }: Line, { box: above, page: pageAbove }: Line): boolean {
+  if (!box || !above || page !== pageAbove) return false;
   const overlaps = box.x < above.x + above.width && above.x < box.x + box.width;
   return overlaps && box.y > above.y && box.y - (above.y + above.height) < above.height;
 }
@@ -92,7 +92,7 @@ export function findBlocks(
     const [first] = block;
     const isHeading = headsList(first, index);
     return {
-      lines: block.map(({ text, box }) => ({ text, box })),
+      lines: block.map(({ text, box, page }) => ({ text, box, page })),
       isSelected: !first.isTicked && (first.hasBullet || (isListPage && !isHeading)),
       isHeading,
     };

@@ -24,10 +24,10 @@ contract("another kind of file is not an image", async ({ photos }, phone) => {
 });
 
 contract("the gallery can be closed with no choice", async ({ photos }) => {
-  expect(await photos.pickFromGallery()).toBe("cancelled");
+  expect(await photos.pickFromGallery(1)).toBe("cancelled");
 });
 
 adapterContract("the gallery hands over the chosen photo", async ({ photos }, phone) => {
   gallery(phone).picks = ["A bill"];
-  expect(wordsOn(await photos.pickFromGallery())).toContain("A bill");
+  expect(wordsOn((await photos.pickFromGallery(1))[0])).toContain("A bill");
 });

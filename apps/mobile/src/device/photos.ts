@@ -23,13 +23,18 @@ async function decode(uri: string, longestSide: number): Promise<ImageRef> {
 }
 
 export const createPhotos = (): Photos => ({
-  // The system's picker hands over one photo, and needs no permission.
-  async pickFromGallery() {
+  // The system's picker needs no permission.
+  async pickFromGallery(limit) {
     try {
-      const { assets } = await launchImageLibraryAsync({ mediaTypes: "images" });
-      const [asset] = assets ?? [];
-      if (!asset) return "cancelled";
-      return asset.type === "video" ? "notAnImage" : { uri: asset.uri };
+      const { assets } = await launchImageLibraryAsync({
+        mediaTypes: "images",
+        allowsMultipleSelection: limit > 1,
+        selectionLimit: limit,
+        orderedSelection: true,
+      });
+      if (!assets?.length) return "cancelled";
+      if (assets.some(({ type }) => type === "video")) return "notAnImage";
+      return assets.map(({ uri }) => ({ uri }));
     } catch (error) {
       if (error instanceof Error && UNREADABLE.test(error.message)) return "notAnImage";
       throw error;

@@ -1,11 +1,11 @@
 import type { SplitBase } from "@packages/core/commands/split/splitPhoto";
 import type { Completion } from "@packages/core/commands/task/completeTask";
 import type { AttachmentDraft } from "@packages/domain/attachment/attachmentSchema";
-import type { StoredPhoto } from "@packages/domain/attachment/storedPhoto";
+import type { Page, PageOwner } from "@packages/domain/attachment/page";
 import type { Occurrence } from "@packages/domain/repeat/occurrences";
-import type { SplitPhoto } from "@packages/domain/split/splitPhoto";
 import type { TaskDraft } from "@packages/domain/task/taskSchema";
 import type { Moment } from "@packages/domain/time/timeZone";
+import type { WallDate } from "@packages/domain/time/wallTime";
 import {
   type NavigatorScreenParams,
   StackActions,
@@ -26,28 +26,28 @@ export type TabRoutes = {
 export type DraftSource = {
   /** Text to suggest from, such as something shared or a memo's transcript. */
   text?: string;
-  notes?: string;
   listId?: string;
+  /** The day that it gets when it names none. */
+  day?: WallDate;
   memo?: AttachmentDraft;
-  /** A temporary image, which is stored and read. */
-  imageUri?: string;
-  /** Among several images that were shared at once. */
-  position?: { number: number; total: number };
-  // The rest is for carrying on with a kept draft.
+  /** Among several pictures that came at once. */
+  queue?: { total: number; waiting: DraftSource[] };
+  // The rest is for carrying on with a kept draft, whose pages are found by its id.
   id?: string;
   now?: Moment;
-  photo?: StoredPhoto;
   chosen?: Partial<TaskDraft>;
   editedText?: string;
+  editedPages?: Record<string, string>;
 };
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Capture: { listId?: string } | undefined;
+  Capture: { day?: WallDate } | undefined;
   ReviewCapture: DraftSource;
   /** `occurrence` is the one that a notification or widget showed, and that Done then means. */
   TaskDetail: { taskId: string; occurrence?: Occurrence };
-  AddPhoto: { taskId: string };
+  AddPage: { owner: PageOwner; replacedId?: string };
+  PageViewer: { owner: PageOwner; index: number; readOnly?: boolean };
   PhotoViewer: { path: string };
   Proof: { taskId: string } & Completion;
   Markup: { attachmentId: string };
@@ -60,7 +60,7 @@ export type StackRoutes = {
   Rescue: undefined;
   SyncSettings: undefined;
   WidgetHelp: undefined;
-  Split: { photo: SplitPhoto; base: SplitBase };
+  Split: { pages: Page[]; base: SplitBase };
   Focus: undefined;
   Templates: undefined;
   TemplateEditor: { templateId: string };

@@ -7,7 +7,8 @@ import { ReviewCaptureScreen } from "../screens/draft/ReviewCaptureScreen";
 import { FocusScreen } from "../screens/focus/FocusScreen";
 import { ListDetailScreen } from "../screens/list/ListDetailScreen";
 import { MarkupScreen } from "../screens/markup/MarkupScreen";
-import { AddPhotoScreen } from "../screens/photo/AddPhotoScreen";
+import { AddPageScreen } from "../screens/photo/AddPageScreen";
+import { PageViewerScreen } from "../screens/photo/PageViewerScreen";
 import { PhotoViewerScreen } from "../screens/photo/PhotoViewerScreen";
 import { ProofScreen } from "../screens/proof/ProofScreen";
 import { RescueScreen } from "../screens/rescue/RescueScreen";
@@ -54,7 +55,8 @@ export const RootStack = () => (
     <Stack.Group screenOptions={RISING}>
       <Stack.Screen name="Capture" getComponent={() => CaptureScreen} />
       <Stack.Screen name="ReviewCapture" getComponent={() => ReviewCaptureScreen} />
-      <Stack.Screen name="AddPhoto" getComponent={() => AddPhotoScreen} />
+      <Stack.Screen name="AddPage" getComponent={() => AddPageScreen} />
+      <Stack.Screen name="PageViewer" getComponent={() => PageViewerScreen} />
       <Stack.Screen name="PhotoViewer" getComponent={() => PhotoViewerScreen} />
       <Stack.Screen name="Proof" getComponent={() => ProofScreen} />
       <Stack.Screen name="Markup" getComponent={() => MarkupScreen} />

@@ -14,6 +14,7 @@ import { Text } from "../components/common/Text";
 import { useIsTyping } from "../hooks/useIsTyping";
 import { useTranslator } from "../hooks/useTranslator";
 import { type TabRoutes, openScreen } from "../navigation/routes";
+import { useCalendarDay } from "../state/calendarDay";
 
 const ICONS = { Today: Sun, Lists: ListChecks, Calendar: CalendarDays, Review: Images };
 
@@ -54,13 +55,12 @@ const TabButton = memo(function TabButton({ name, isCurrent, navigation }: TabPr
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslator();
   const isTyping = useIsTyping();
+  const current = state.routes[state.index]?.name;
+  const openCamera = () =>
+    openScreen("Capture", current === "Calendar" ? useCalendarDay.getState() : undefined);
 
   const tab = (name: keyof TabRoutes) => (
-    <TabButton
-      name={name}
-      isCurrent={state.routes[state.index]?.name === name}
-      navigation={navigation}
-    />
+    <TabButton name={name} isCurrent={current === name} navigation={navigation} />
   );
 
   if (isTyping) return null;
@@ -78,7 +78,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       </View>
       <Tap
         aria-label={t("capture.open")}
-        onPress={() => openScreen("Capture")}
+        onPress={openCamera}
         className="absolute -top-3 h-15 w-15 items-center justify-center rounded-full bg-amber shadow-raised"
       >
         <Icon as={Camera} tone="on-amber" size={26} />

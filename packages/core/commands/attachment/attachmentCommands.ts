@@ -11,6 +11,7 @@ import {
   updateAttachment,
 } from "../../rows/attachment/attachmentRows";
 import { attachments } from "../../rows/attachment/attachmentTables";
+import { oweReading } from "../../rows/reading/readingRows";
 import { recordChanges } from "../../rows/task/taskHistory";
 import { requireTask, updateTask } from "../../rows/task/taskRows";
 import type { Tx } from "../../store/store";
@@ -19,10 +20,10 @@ type AttachmentEdit = Partial<Omit<AttachmentDraft, "kind">>;
 
 const editSchema = attachmentDraftSchema.omit({ kind: true }).partial();
 
-const touchTask = async (tx: Tx, taskId: string) =>
+export const touchTask = async (tx: Tx, taskId: string) =>
   updateTask(tx, await requireTask(tx.db, taskId), {});
 
-/** A task has one photo, one proof photo and any number of memos, so a photo replaces the one before. */
+/** Adds a memo, or replaces the proof photo. Pages are added by `changePages`. */
 export async function addAttachment(
   tx: Tx,
   taskId: string,
@@ -30,12 +31,13 @@ export async function addAttachment(
 ): Promise<string> {
   const draft = attachmentDraftSchema.parse(input);
   await touchTask(tx, taskId);
-  if (draft.kind !== "voiceMemo")
+  if (draft.kind === "proofPhoto")
     await deleteAttachments(
       tx,
       and(eq(attachments.taskId, taskId), eq(attachments.kind, draft.kind)),
     );
   const [id] = await insertAttachments(tx, [{ ...draft, taskId }]);
+  if (draft.kind === "proofPhoto" && !draft.ocrLines) await oweReading(tx, draft.filePath);
   await recordChanges(tx, [{ taskId, change: { kind: `${draft.kind}Added` } }], "app");
   return id as string;
 }

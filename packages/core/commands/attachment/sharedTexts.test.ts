@@ -107,7 +107,7 @@ it("stores a split's heading once, and finds each part by it and by its own line
     text,
   }));
   await app.write((tx) =>
-    splitPhoto(tx, PHOTO, partsOf(startBlocks(lines, { now: tx.now, locale: "en-GB" }))),
+    splitPhoto(tx, [PHOTO], partsOf(startBlocks(lines, { now: tx.now, locale: "en-GB" }))),
   );
   expect(await copiesOnDisk(app, "House jobs")).toBe(1);
   expect(await search(app, "house")).toHaveLength(2);

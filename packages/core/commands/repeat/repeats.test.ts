@@ -14,7 +14,7 @@ import {
 import { readCalendar } from "../../queries/calendar/calendarQuery";
 import { readTaskDetail } from "../../queries/task/taskDetailQuery";
 import { readReminders } from "../../rows/reminder/reminderRows";
-import { keepReading } from "../../services/media/readPhoto";
+import { fillInAttachment } from "../attachment/attachmentCommands";
 import { createList } from "../list/createList";
 import { deleteList } from "../list/deleteList";
 import { completeWithProof, undoTick } from "../proof/proofCommands";
@@ -169,7 +169,8 @@ describe("taking a completion back", () => {
     await tick();
     const [successor] = await open();
     await tick();
-    await keepReading(app, photo, Promise.resolve([]));
+    const detail = await app.read((db) => readTaskDetail(db, successor.id));
+    await app.write((tx) => fillInAttachment(tx, detail.photo.id, { ocrLines: [] }));
     for (const taskId of [successor.id, id]) await app.write((tx) => reopenTask(tx, taskId));
     expect(await openDues()).toEqual(["2027-04-09"]);
   });

@@ -36,7 +36,7 @@ it("shares one file, which stays until the last of its tasks is erased", async (
   const { files } = app.ports;
   const bytesOf = async (path) => readFile(new URL(await files.uriOf(path)));
   const before = await bytesOf(photo.filePath);
-  const [paint, brushes] = await app.write((tx) => splitPhoto(tx, photo, parts));
+  const [paint, brushes] = await app.write((tx) => splitPhoto(tx, [photo], parts));
   expect((await files.list("media")).sort()).toEqual([photo.filePath, photo.thumbnailPath].sort());
 
   const next = await eraseAndSweep(app, paint);
@@ -52,7 +52,7 @@ it("shares one file, which stays until the last of its tasks is erased", async (
 it("saves every task or none", async () => {
   const { app, photo, parts } = await photographList();
   const withUntitled = [...parts, { ...parts[0], title: "" }];
-  await expect(app.write((tx) => splitPhoto(tx, photo, withUntitled))).rejects.toThrow(
+  await expect(app.write((tx) => splitPhoto(tx, [photo], withUntitled))).rejects.toThrow(
     "task.titleEmpty",
   );
   expect(await app.read((db) => db.$count(tasks))).toBe(0);

@@ -15,14 +15,14 @@ const follow = (url, db = null) => routeArrival(db, { kind: "link", url });
 
 describe("a share", () => {
   it.each([
-    [[" Buy stamps\n"], undefined],
+    [[" Buy stamps\n"], "Buy stamps"],
     [["Buy stamps\r\nand envelopes"], "Buy stamps\r\nand envelopes"],
     [["See example.org/a"], "See example.org/a"],
     [[URL, URL], URL],
     [["Permits", URL], `Permits\n${URL}`],
     [[`Look at ${URL}`, URL], `Look at ${URL}`],
-  ])("of %j keeps %j in the notes", async (texts, notes) => {
-    expect((await share(...texts.map(text))).drafts.map((draft) => draft.notes)).toEqual([notes]);
+  ])("of %j has the text %j", async (texts, whole) => {
+    expect((await share(...texts.map(text))).drafts.map((draft) => draft.text)).toEqual([whole]);
   });
 
   it("of a page is titled by it, and takes no date from its address", async () => {
@@ -41,8 +41,8 @@ describe("a share", () => {
       await share(image("a"), { kind: "unsupported" }, image("b"), text("From Sam")),
     ).toMatchObject({
       drafts: [
-        { imageUri: "a", notes: "From Sam" },
-        { imageUri: "b", notes: "From Sam" },
+        { images: [{ uri: "a" }], text: "From Sam" },
+        { images: [{ uri: "b" }], text: "From Sam" },
       ],
       skippedCount: 1,
     });

@@ -1,7 +1,6 @@
 import { readAppLink } from "@packages/domain/incoming/appLink";
 import { type Occurrence, ifComing } from "@packages/domain/repeat/occurrences";
 import { NOTES_MAX } from "@packages/domain/task/taskSchema";
-import { shorten } from "@packages/domain/text/shorten";
 import type { Arrival, SharedItem } from "@packages/platform/incoming";
 
 import { refusal } from "../../lib/refusal";
@@ -9,9 +8,8 @@ import type { Db } from "../../store/store";
 import { findOpenInstance } from "../repeat/findOpenInstance";
 
 const MAX_IMAGES = 20;
-const LINK = /\w:\/\/|\w\.[a-z]{2}/i;
 
-export type SharedDraft = { imageUri?: string; text?: string; notes?: string };
+export type SharedDraft = { images?: { uri: string }[]; text?: string };
 
 export type Route =
   | { to: "nowhere" | "today" | "capture" }
@@ -19,12 +17,9 @@ export type Route =
   | { to: "task"; taskId: string; occurrence?: Occurrence }
   | { to: "proof"; taskId: string; occurrence: Occurrence | null };
 
-/** What a title can't hold goes in the notes, so nothing that was shared is lost. */
 function draftOfText(text: string): SharedDraft {
   if (text.length > NOTES_MAX) throw refusal("incoming.tooLong");
-  if (!text) return {};
-  const fitsTitle = !/[\r\n]/.test(text) && shorten(text) === text && !LINK.test(text);
-  return fitsTitle ? { text } : { text, notes: text };
+  return text ? { text } : {};
 }
 
 function routeShare(items: SharedItem[]): Route {
@@ -40,9 +35,7 @@ function routeShare(items: SharedItem[]): Route {
   const ofText = draftOfText(text);
   return {
     to: "drafts",
-    drafts: imageUris[0]
-      ? imageUris.map((imageUri) => ({ imageUri, text: ofText.text, notes: ofText.text }))
-      : [ofText],
+    drafts: imageUris[0] ? imageUris.map((uri) => ({ ...ofText, images: [{ uri }] })) : [ofText],
     skippedCount: items.filter((item) => item.kind === "unsupported").length,
   };
 }

@@ -5,9 +5,9 @@ import type { Db } from "../../store/store";
 
 /** Every media file that a row refers to, deleted tasks, drafts and unsaved recordings included. */
 export async function readMediaPaths(db: Db): Promise<Set<string>> {
-  const { filePath, thumbnailPath, markedPath, markedThumbnailPath } = attachments;
+  const { filePath, thumbnailPath, markedPath, markedThumbnailPath, originalPath } = attachments;
   const rows = await db
-    .select({ filePath, thumbnailPath, markedPath, markedThumbnailPath })
+    .select({ filePath, thumbnailPath, markedPath, markedThumbnailPath, originalPath })
     .from(attachments);
   const unsaved = await db.select({ filePath: recordings.filePath }).from(recordings);
   const paths = [...rows, ...unsaved].flatMap((row) =>

@@ -26,7 +26,7 @@ const ITEM = { id: randomUUID(), title: "Pack" };
 const remind = (offset, nagEveryMinutes) => ({ reminders: { offsets: [offset], nagEveryMinutes } });
 
 const COMMANDS = {
-  splitting: (tx) => splitPhoto(tx, { filePath: "media/a.jpg" }, [{ title: "Buy paint" }]),
+  splitting: (tx) => splitPhoto(tx, [{ filePath: "media/a.jpg" }], [{ title: "Buy paint" }]),
   focusing: (tx) => readFocusRound(tx.db, tx.now.date),
   "a list of any colour": (tx) => createList(tx, { name: "Garden", colorHex: "#0ea5e9" }),
   "any reminder offset": (tx, { taskId }) => editTask(tx, taskId, remind(7, null)),

@@ -7,6 +7,8 @@ import type { Db } from "../../store/store";
 export type TaskDetail = Task &
   TaskParts & {
     repeats: boolean;
+    pages: Attachment[];
+    /** The first page. */
     photo?: Attachment;
     proofPhoto?: Attachment;
     memos: Attachment[];
@@ -21,6 +23,7 @@ export async function readTaskDetail(db: Db, taskId: string): Promise<TaskDetail
       ...task,
       ...parts,
       repeats: task.repeatRule !== null,
+      pages: ofKind("photo"),
       photo: ofKind("photo")[0],
       proofPhoto: ofKind("proofPhoto")[0],
       memos: ofKind("voiceMemo"),

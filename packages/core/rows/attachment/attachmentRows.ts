@@ -17,14 +17,19 @@ export const selectAttachments = (db: Db) =>
     .leftJoin(attachmentTexts, textsOfAttachment);
 
 export const readAttachments = (db: Db, taskId: string): Promise<Attachment[]> =>
-  selectAttachments(db).where(eq(attachments.taskId, taskId)).orderBy(attachments.createdAt);
+  selectAttachments(db)
+    .where(eq(attachments.taskId, taskId))
+    .orderBy(attachments.position, attachments.createdAt);
 
 export async function findAttachment(db: Db, id: string): Promise<Attachment | null> {
   const [attachment] = await selectAttachments(db).where(eq(attachments.id, id));
   return attachment ?? null;
 }
 
-/** Each row gets a new id, so another task's attachment can be passed to share its files and texts. */
+/**
+ * Each row gets a new id, so another task's attachment can be passed to share its files and texts.
+ * Pages keep the order in which they are given.
+ */
 export async function insertAttachments(
   tx: Tx,
   drafts: (AttachmentDraft & { taskId: string })[],
@@ -32,7 +37,12 @@ export async function insertAttachments(
   const newId = neighbouringIds();
   const rows = await withTextsIds(
     tx,
-    drafts.map((draft) => ({ createdAt: tx.now.instant, ...draft, id: newId() })),
+    drafts.map((draft, index) => ({
+      createdAt: tx.now.instant,
+      ...draft,
+      id: newId(),
+      position: draft.kind === "photo" ? index : 0,
+    })),
   );
   for (const batch of batches(rows)) await tx.db.insert(attachments).values(batch);
   for (const { taskId } of rows) tx.changed.taskTexts.add(taskId);

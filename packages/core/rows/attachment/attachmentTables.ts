@@ -36,6 +36,10 @@ export const attachments = sqliteTable(
     thumbnailPath: text("thumbnail_path"),
     markedPath: text("marked_path"),
     markedThumbnailPath: text("marked_thumbnail_path"),
+    originalPath: text("original_path"),
+    originalName: text("original_name"),
+    /** Orders a task's pages. */
+    position: integer("position").notNull().default(0),
     width: integer("width"),
     height: integer("height"),
     durationSec: integer("duration_sec"),

@@ -3,27 +3,30 @@ import { describe, expect, it } from "vitest";
 import { openMicrophone, readMemos } from "../../../../test/memoSteps";
 import { launchTestApp, sweepTwice } from "../../../../test/testApp";
 import { readMediaPaths } from "../../queries/media/mediaPaths";
-import { keepShared } from "../../services/incoming/keepShared";
-import { readPhoto } from "../../services/media/readPhoto";
+import { changePages } from "../../commands/page/changePages";
+import { readDraftPages } from "../../queries/page/pageQueries";
+import { startDrafts } from "../../services/draft/startDrafts";
+import { storeWaitingImage } from "../../services/draft/storeWaitingImage";
 import { storePhoto } from "../../services/media/storePhoto";
-import { findNewestDraft, forgetDraft, keepDraft, waitingImagePath } from "./keptDrafts";
+import { findNewestDraft, forgetDraft, keepDraft } from "./keptDrafts";
 
 const keep = (app, title, content) =>
   app.write((tx) => keepDraft(tx, title, { id: "a", now: tx.now, chosen: { title }, ...content }));
+
+const pagesOf = (app, id) => app.read((db) => readDraftPages(db, id));
 
 describe("a draft that the app was ended on", () => {
   it("keeps its photo and its last title until it is discarded", async () => {
     const first = await launchTestApp();
     const photo = await storePhoto(first, await first.ports.photos.shoot("Pay rent"));
-    await keep(first, "Pay", { photo });
-    await keep(first, "Pay Anna", { photo });
+    await keep(first, "Pay", {});
+    await first.write((tx) => changePages(tx, { draftId: "a" }, () => [{ id: "1", ...photo }]));
+    await keep(first, "Pay Anna", {});
 
     const app = await sweepTwice(first);
     await app.runner.settle();
-    expect(await app.read(findNewestDraft)).toMatchObject({
-      title: "Pay Anna",
-      content: { photo },
-    });
+    expect(await app.read(findNewestDraft)).toMatchObject({ title: "Pay Anna" });
+    expect(await pagesOf(app, "a")).toMatchObject([photo]);
     expect(await app.ports.files.list("media")).toHaveLength(2);
 
     await app.write((tx) => forgetDraft(tx, "a"));
@@ -35,9 +38,9 @@ describe("a draft that the app was ended on", () => {
     const first = await launchTestApp();
     const { files, photos } = first.ports;
     const uris = await Promise.all(["Pay rent", "Call Anna"].map(photos.shoot));
-    await keepShared(
+    await startDrafts(
       first,
-      uris.map((imageUri) => ({ imageUri, notes: "From Ben" })),
+      uris.map((uri) => ({ images: [{ uri }], text: "From Ben" })),
     );
     for (const uri of uris) await files.discard(uri);
 
@@ -47,19 +50,13 @@ describe("a draft that the app was ended on", () => {
     expect(await app.read(readMediaPaths)).toEqual(new Set());
     await app.write(async (tx) => forgetDraft(tx, (await findNewestDraft(tx.db)).id));
 
-    const { content } = await app.read(findNewestDraft);
-    // A phone's `discard` leaves the app's own files alone.
-    files.discard = async () => {};
-    const photo = await storePhoto(app, await files.uriOf(waitingImagePath(content)));
-    expect([content.notes, await readPhoto(app, photo)]).toMatchObject([
-      "From Ben",
-      [{ text: "Call Anna" }],
-    ]);
-    await keep(app, "Call Anna", { ...content, photo });
+    const { id, content } = await app.read(findNewestDraft);
+    await storeWaitingImage(app, (await pagesOf(app, id))[0].filePath);
+    await app.runner.settle();
+    const [page] = await pagesOf(app, id);
+    expect([content.text, page.ocrLines]).toMatchObject(["From Ben", [{ text: "Call Anna" }]]);
     await sweepTwice(app);
-    expect((await files.list("media")).sort()).toEqual(
-      [photo.filePath, photo.thumbnailPath].sort(),
-    );
+    expect((await files.list("media")).sort()).toEqual([page.filePath, page.thumbnailPath].sort());
   });
 
   it("keeps its memo, which does not become a task of its own too", async () => {

@@ -1,10 +1,10 @@
 import { isMediaPath } from "@packages/domain/backup/manifest";
 import { desc, eq, sql } from "drizzle-orm";
 
-import { MEDIA_FOLDER } from "../../store/mediaHolds";
 import type { Db, Tx } from "../../store/store";
-import { drafts } from "./draftTables";
+import { draftPages, drafts } from "./draftTables";
 import type { KeptDraft } from "./keptDraftSchema";
+import { isWaitingImage } from "./waitingImage";
 
 export async function keepDraft({ db }: Tx, title: string, content: KeptDraft): Promise<void> {
   await db
@@ -34,21 +34,20 @@ export async function findNewestDraftTitle(db: Db) {
   return draft ?? null;
 }
 
-/**
- * Where an image from another app lies until its draft is opened, and makes a photo of it. It still
- * has its metadata, and without an extension it gets into no backup.
- */
-export const waitingImagePath = ({ id }: KeptDraft): string => `${MEDIA_FOLDER}/${id}`;
-
-export async function readWaitingImagePaths(db: Db): Promise<string[]> {
-  const rows = await db.select().from(drafts);
-  return rows.flatMap(({ content }) => (content.photo ? [] : waitingImagePath(content)));
+async function readPagePaths(db: Db): Promise<string[]> {
+  const { filePath, thumbnailPath, originalPath } = draftPages;
+  const rows = await db.select({ filePath, thumbnailPath, originalPath }).from(draftPages);
+  return rows.flatMap((row) => Object.values(row).filter((path) => path !== null));
 }
+
+export const readWaitingImagePaths = async (db: Db): Promise<string[]> =>
+  (await readPagePaths(db)).filter(isWaitingImage);
 
 /** Wherever in a draft they stand, so that no change to its shape can leave a file to the sweep. */
 export async function readDraftPaths(db: Db): Promise<string[]> {
   const texts = await db.values<[string]>(
     sql`select node.value from ${drafts}, json_tree(${drafts.content}) node where node.type = 'text'`,
   );
-  return texts.flat().filter(isMediaPath);
+  const ofPages = (await readPagePaths(db)).filter((path) => !isWaitingImage(path));
+  return [...texts.flat().filter(isMediaPath), ...ofPages];
 }

@@ -15,15 +15,18 @@ import { driveSync } from "../../../../test/sync/syncingApp";
 import { kill, launchOn, launchTestApp } from "../../../../test/testApp";
 import { completeTask } from "../../commands/task/completeTask";
 import { restoreTask } from "../../commands/task/deleteTasks";
+import { readDraftPages } from "../../queries/page/pageQueries";
 import { findOpenInstance } from "../../queries/repeat/findOpenInstance";
 import { searchTasks } from "../../queries/search/searchQuery";
 import { readTaskDetail } from "../../queries/task/taskDetailQuery";
 import { findAttachment } from "../../rows/attachment/attachmentRows";
 import { attachmentTexts } from "../../rows/attachment/attachmentTables";
-import { findNewestDraft } from "../../rows/draft/keptDrafts";
+import { findNewestDraft, forgetDraft } from "../../rows/draft/keptDrafts";
 import { PARSED_COLUMNS } from "../../rows/schema/parsedColumns";
 import { findWork } from "../../rows/unsaved/unsavedRows";
 import { unsavedWork } from "../../rows/unsaved/unsavedTables";
+import { storeWaitingImage } from "../draft/storeWaitingImage";
+import { addPages } from "../page/addPages";
 import { answerNotification } from "../reminder/answerNotification";
 
 // `test/backup/phoneInUse.ts` tells what is on this phone.
@@ -88,22 +91,46 @@ describe.each(readdirSync(FIXTURES))("after an update from version %s", (version
       expect([await app.read((db) => findWork(db, row))]).toMatchObject([JSON.parse(row.content)]);
   });
 
-  it("the sweep leaves every file, and the draft opens as it was", async () => {
+  it("the sweep leaves every file, and the draft opens as it was, with its photo as page 1", async () => {
     const app = await update();
     expect((await app.ports.files.list("media")).sort()).toEqual(
       readdirSync(`${folder}/media`).map((name) => `media/${name}`),
     );
-    expect((await app.read(findNewestDraft)).content).toMatchObject({
+    const { id, content } = await app.read(findNewestDraft);
+    const pages = await app.read((db) => readDraftPages(db, id));
+    expect(pages).toMatchObject([
+      { filePath: expect.stringMatching(/\.jpg$/), ocrLines: [{ text: "Water bil" }, {}] },
+    ]);
+    expect(content).toMatchObject({
       now: { date: "2027-01-07", time: "09:30" },
-      photo: { filePath: expect.stringMatching(/\.jpg$/) },
       memo: { transcript: "Ask about the meter" },
-      editedText: "Water bill\nPay by 1 February",
+      editedPages: { [pages[0].id]: "Water bill\nPay by 1 February" },
       chosen: {
         title: "",
         due: { date: "2027-01-29", time: "17:00" },
         reminders: { offsets: [0, 60], nagEveryMinutes: 30 },
       },
     });
+  });
+
+  it("a shared image that was waiting becomes its draft's page, and keeps its caption", async () => {
+    const app = await update();
+    await app.write(async (tx) => forgetDraft(tx, (await findNewestDraft(tx.db)).id));
+    const { id, content } = await app.read(findNewestDraft);
+    const pages = () => app.read((db) => readDraftPages(db, id));
+    await storeWaitingImage(app, (await pages())[0].filePath);
+    await app.runner.settle();
+    expect([content.text, await pages()]).toMatchObject([
+      "From Ben",
+      [{ ocrLines: [{ text: "Parcel" }] }],
+    ]);
+  });
+
+  it("a task's photo is page 1, and stays so when another is added", async () => {
+    const app = await update();
+    const { id, photo } = await openTask(app, "Tablets");
+    await addPages(app, { taskId: id }, [{ uri: await app.ports.photos.shoot("Leaflet") }]);
+    expect((await openTask(app, "Tablets")).pages).toMatchObject([photo, { ocrText: null }]);
   });
 
   it("unsaved marks, an unsaved split and typed text are still there", async () => {

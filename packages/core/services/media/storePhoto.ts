@@ -1,5 +1,5 @@
 import { PHOTO_SIDE, THUMBNAIL_SIDE } from "@packages/domain/attachment/photoSize";
-import type { PhotoFile, StoredPhoto } from "@packages/domain/attachment/storedPhoto";
+import type { StoredPhoto } from "@packages/domain/attachment/storedPhoto";
 
 import { refusal } from "../../lib/refusal";
 import type { Core } from "../core";
@@ -17,30 +17,19 @@ async function keepShrunk({ ports, media }: Core, uri: string, side: number, ext
   return { filePath, width: image.width, height: image.height };
 }
 
-async function keepFullSize(core: Core, uri: string): Promise<PhotoFile> {
-  if (await isStorageLow(core)) throw refusal("capture.storageLow");
-  return keepShrunk(core, uri, PHOTO_SIDE, "jpg");
-}
-
 export async function requirePhotoUri({ ports }: Core, filePath: string): Promise<string> {
   const uri = await ports.files.uriOf(filePath);
   if (!uri) throw refusal("common.photoMissing");
   return uri;
 }
 
-/** `file` comes first, so that its text can be read while the thumbnail is made. */
-export function startStoringPhoto(core: Core, uri: string) {
-  const file = keepFullSize(core, uri);
-  const photo = file.then(async (kept): Promise<StoredPhoto> => {
-    const source = await requirePhotoUri(core, kept.filePath);
-    const thumbnail = await keepShrunk(core, source, THUMBNAIL_SIDE, "thumb.jpg");
-    // The camera's own copy is large, and may say where it was taken.
-    await core.ports.files.discard(uri);
-    return { ...kept, thumbnailPath: thumbnail.filePath };
-  });
-  return { file, photo };
-}
-
 /** Keeps an upright, shrunken copy of an image and its thumbnail. */
-export const storePhoto = (core: Core, uri: string): Promise<StoredPhoto> =>
-  startStoringPhoto(core, uri).photo;
+export async function storePhoto(core: Core, uri: string): Promise<StoredPhoto> {
+  if (await isStorageLow(core)) throw refusal("capture.storageLow");
+  const kept = await keepShrunk(core, uri, PHOTO_SIDE, "jpg");
+  const source = await requirePhotoUri(core, kept.filePath);
+  const thumbnail = await keepShrunk(core, source, THUMBNAIL_SIDE, "thumb.jpg");
+  // The camera's own copy is large, and may say where it was taken.
+  await core.ports.files.discard(uri);
+  return { ...kept, thumbnailPath: thumbnail.filePath };
+}

@@ -1,5 +1,6 @@
 import type { RecordedMemo } from "@packages/domain/memo/recordedMemo";
 import { type Sound, loudnessOf } from "@packages/domain/memo/sound";
+import type { WallDate } from "@packages/domain/time/wallTime";
 
 import { forgetRecording } from "../../commands/memo/recordingCommands";
 import { createEmitter } from "../../lib/emitter";
@@ -11,7 +12,7 @@ import { MEMO_MAX_SEC, memoInFile, openMemoFile } from "./memoFile";
 // No event says that a call has taken the microphone. The sound just stops coming.
 const STALL_MS = 5000;
 
-export type RecordingTarget = { taskId: string } | { listId?: string };
+export type RecordingTarget = { taskId: string } | { listId?: string; day?: WallDate };
 export type RecordingObstacle = "denied" | "unavailable" | "storageLow";
 type Ending = "stopped" | "discarded" | "full" | "interrupted";
 type Outcome = { obstacle: RecordingObstacle } | { ending: Ending; memo: RecordedMemo | null };

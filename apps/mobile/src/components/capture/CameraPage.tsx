@@ -18,7 +18,7 @@ import { ScreenFoot } from "../common/ScreenFoot";
 import { Spinner } from "../common/Spinner";
 import { Tap } from "../common/Tap";
 import { Text } from "../common/Text";
-import { useCamera } from "./useCamera";
+import { type OnImages, useCamera } from "./useCamera";
 
 const OBSTACLES = {
   storageLow: { icon: HardDrive, title: "capture.storageLowTitle", body: "capture.storageLow" },
@@ -27,17 +27,19 @@ const OBSTACLES = {
 } as const;
 
 type Props = {
-  /** Gets a temporary image from the shutter or the gallery. The shutter waits for it. */
-  onPhoto(uri: string): unknown;
+  /** Gets temporary images from the shutter or the gallery. The shutter waits for it. */
+  onImages: OnImages;
+  /** How many the gallery lets the person choose. */
+  limit?: number;
   hint?: { icon: LucideIcon; text: string };
   /** Stands to the right of the shutter. */
   children?: ReactNode;
 };
 
 /** The full-screen camera, whatever the photo is for. */
-export function CameraPage({ onPhoto, hint, children }: Props) {
+export function CameraPage({ onImages, limit = 1, hint, children }: Props) {
   const { t } = useTranslator();
-  const camera = useCamera(onPhoto);
+  const camera = useCamera(onImages, limit);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const obstacle = camera.obstacle && OBSTACLES[camera.obstacle];
 

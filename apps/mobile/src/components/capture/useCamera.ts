@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef, useState } from "react";
 
 import { refusal } from "@packages/core/lib/refusal";
 import { isStorageLow } from "@packages/core/services/media/storePhoto";
+import type { PageImage } from "@packages/core/services/page/pageImage";
 import { useIsFocused } from "@react-navigation/native";
 
 import type { Shutter } from "../../device/Viewfinder";
@@ -13,7 +14,9 @@ import { attempt } from "../../state/failures";
 
 export type Obstacle = "storageLow" | "denied" | "missing";
 
-export function useCamera(onPhoto: (uri: string) => unknown) {
+export type OnImages = (images: [PageImage, ...PageImage[]]) => unknown;
+
+export function useCamera(onImages: OnImages, limit: number) {
   const core = useCore();
   const { state, request, openSettings } = usePermission("camera");
   const { run, isBusy } = useSingleRun();
@@ -58,13 +61,14 @@ export function useCamera(onPhoto: (uri: string) => unknown) {
     shoot: () =>
       run(async () => {
         const uri = await shutter.current?.shoot();
-        if (uri) await onPhoto(uri);
+        if (uri) await onImages([{ uri }]);
       }),
     pick: () =>
       run(async () => {
-        const picked = await core.ports.photos.pickFromGallery();
+        const picked = await core.ports.photos.pickFromGallery(limit);
         if (picked === "notAnImage") throw refusal("capture.notAnImage");
-        if (picked !== "cancelled") await onPhoto(picked.uri);
+        const [first, ...others] = picked === "cancelled" ? [] : picked;
+        if (first) await onImages([first, ...others]);
       }),
   };
 }

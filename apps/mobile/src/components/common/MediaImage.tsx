@@ -7,10 +7,26 @@ import { useTranslator } from "../../hooks/useTranslator";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
-type Props = { path: string; label: string; fit?: ImageContentFit; className?: string };
+type Props = {
+  path: string;
+  label: string;
+  fit?: ImageContentFit;
+  /** Which part a crop keeps. */
+  position?: "center" | "top";
+  /** Whether its pixels stay in memory after it has left the screen. */
+  isCached?: boolean;
+  className?: string;
+};
 
 /** A stored photo. Its classes give it a size. */
-export function MediaImage({ path, label, fit = "cover", className = "" }: Props) {
+export function MediaImage({
+  path,
+  label,
+  fit = "cover",
+  position,
+  isCached = true,
+  className = "",
+}: Props) {
   const { t } = useTranslator();
   const { uri, onDamaged } = useMediaUri(path);
   return (
@@ -21,9 +37,10 @@ export function MediaImage({ path, label, fit = "cover", className = "" }: Props
         <Image
           source={uri}
           recyclingKey={path}
-          cachePolicy="memory"
+          cachePolicy={isCached ? "memory" : "none"}
           accessibilityLabel={label}
           contentFit={fit}
+          contentPosition={position}
           draggable={false}
           onError={onDamaged}
           style={StyleSheet.absoluteFill}

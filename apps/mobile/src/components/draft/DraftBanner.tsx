@@ -5,14 +5,13 @@ import PencilLine from "lucide-react-native/icons/pencil-line";
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useTranslator } from "../../hooks/useTranslator";
-import { openScreen } from "../../navigation/routes";
 import { attempt } from "../../state/failures";
 import { Banner } from "../common/Banner";
-import { sourceOfDraft } from "./sourceOfDraft";
+import { reviewDrafts } from "./draftQueue";
 
 /** A draft is offered and not opened, so that it can't take over a launch, or crash each one. */
 export function DraftBanner() {
-  const { ports, store } = useCore();
+  const { store } = useCore();
   const { t } = useTranslator();
   const draft = useLiveQuery(findNewestDraftTitle);
   if (!draft) return null;
@@ -20,7 +19,7 @@ export function DraftBanner() {
   async function resume() {
     // For a moment the banner still shows a draft that has just been saved or discarded.
     const next = await store.read(findNewestDraft);
-    if (next) openScreen("ReviewCapture", await sourceOfDraft(ports.files, next.content));
+    if (next) reviewDrafts([next.content]);
   }
 
   const title = shorten(draft.title.trim());

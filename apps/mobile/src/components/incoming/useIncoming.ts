@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from "react";
 
 import { routeArrival } from "@packages/core/queries/incoming/routeArrival";
-import { keepShared } from "@packages/core/services/incoming/keepShared";
+import { startDrafts } from "@packages/core/services/draft/startDrafts";
 import type { Arrival } from "@packages/platform/incoming";
 
 import { useCore } from "../../hooks/useCore";
@@ -9,16 +9,14 @@ import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { attempt } from "../../state/failures";
 import { showToast } from "../../state/toast";
-import { sourceOfDraft } from "../draft/sourceOfDraft";
+import { reviewDrafts } from "../draft/draftQueue";
 import { hasOpenScreen } from "./hasOpenScreen";
-import { useDraftQueue } from "./useDraftQueue";
 
 /** Opens the screen for each deep link and share, including the one that launched the app. */
 export function useIncoming(): void {
   const core = useCore();
   const { ports, store } = core;
   const { t } = useTranslator();
-  const review = useDraftQueue();
 
   const open = useEffectEvent(async (arrival: Arrival) => {
     const route = await store.read((db) => routeArrival(db, arrival));
@@ -31,9 +29,9 @@ export function useIncoming(): void {
     if (route.to === "proof")
       openScreen("Proof", { taskId: route.taskId, occurrence: route.occurrence, source: "widget" });
     if (route.to !== "drafts") return;
-    if (arrival.kind === "link") return review(route.drafts);
-    const kept = await keepShared(core, route.drafts);
-    review(await Promise.all(kept.map((draft) => sourceOfDraft(ports.files, draft))));
+    if (arrival.kind === "link")
+      return openScreen("ReviewCapture", { text: route.drafts[0]?.text });
+    reviewDrafts(await startDrafts(core, route.drafts));
     if (route.skippedCount > 0)
       showToast({ message: t("incoming.skipped", { count: route.skippedCount }), isFailure: true });
   });

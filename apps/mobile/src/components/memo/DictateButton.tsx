@@ -1,3 +1,4 @@
+import type { WallDate } from "@packages/domain/time/wallTime";
 import Mic from "lucide-react-native/icons/mic";
 
 import { useCore } from "../../hooks/useCore";
@@ -6,7 +7,7 @@ import { useTranslator } from "../../hooks/useTranslator";
 import { IconButton } from "../common/IconButton";
 import { recordMemo } from "./recordMemo";
 
-export function DictateButton({ listId }: { listId?: string }) {
+export function DictateButton(target: { listId?: string; day?: WallDate }) {
   const core = useCore();
   const { t } = useTranslator();
   const { run } = useSingleRun();
@@ -15,7 +16,7 @@ export function DictateButton({ listId }: { listId?: string }) {
       icon={Mic}
       tone="muted"
       label={t("memo.dictate")}
-      onPress={() => run(() => recordMemo(core, { listId }))}
+      onPress={() => run(() => recordMemo(core, target))}
     />
   );
 }

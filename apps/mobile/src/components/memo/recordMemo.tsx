@@ -25,7 +25,7 @@ function recordInSheet(core: Core, target: RecordingTarget) {
 
 async function keep(core: Core, target: RecordingTarget, memo: RecordedMemo): Promise<void> {
   if ("taskId" in target) await core.store.write((tx) => attachRecording(tx, target.taskId, memo));
-  else openScreen("ReviewCapture", { memo, listId: target.listId });
+  else openScreen("ReviewCapture", { memo, ...target });
   await requestTranscript(core, memo.filePath);
 }
 

@@ -49,3 +49,12 @@ export function frameAround(boxes: Box[], photo: Size, frame: Size) {
     top: offsetFor(down.centre, height, frame.height),
   };
 }
+
+/** Fills the frame with the photo from `y` down, a fraction of its height. */
+export function frameFromTop(y: number, photo: Size, frame: Size) {
+  const filling = frameAround([], photo, frame);
+  return {
+    ...filling,
+    top: Math.min(0, Math.max(frame.height - filling.height, (MARGIN / 2 - y) * filling.height)),
+  };
+}

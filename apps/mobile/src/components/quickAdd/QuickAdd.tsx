@@ -20,7 +20,7 @@ import { type QuickAddTarget, useQuickAdd } from "./useQuickAdd";
 export function QuickAdd(target: QuickAddTarget) {
   const translator = useTranslator();
   const { t, formats } = translator;
-  const { text, error, lineCount, found, dismiss, onChangeText, addAsOne, submit } =
+  const { text, error, day, lineCount, found, dismiss, onChangeText, addAsOne, submit } =
     useQuickAdd(target);
   const when = found?.due && formats.due(found.due, target.now.date);
   const repeat = found?.repeatRule && describeRepeat(found.repeatRule, translator);
@@ -52,7 +52,7 @@ export function QuickAdd(target: QuickAddTarget) {
             className="my-0.5"
           />
         </ScrollView>
-        {lineCount === 0 && <DictateButton listId={target.listId} />}
+        {lineCount === 0 && <DictateButton listId={target.listId} day={day} />}
         {lineCount === 1 && (
           <Tap
             aria-label={t("quickAdd.submit")}

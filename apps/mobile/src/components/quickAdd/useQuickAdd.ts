@@ -83,6 +83,7 @@ export function useQuickAdd({ now, listId, date, isScreenLoading }: QuickAddTarg
   return {
     text,
     error,
+    day,
     lineCount: lines.length,
     found,
     /** Keeps the words of the date and the repeat in the title. */

@@ -1,5 +1,4 @@
 import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
-import type { Attachment } from "@packages/core/rows/attachment/attachmentTables";
 import Scissors from "lucide-react-native/icons/scissors";
 
 import { useTranslator } from "../../hooks/useTranslator";
@@ -8,10 +7,11 @@ import { Row } from "../common/Row";
 import { ProBadge } from "../pro/ProBadge";
 import { usePro } from "../pro/usePro";
 
-export function SplitTaskRow({ task, photo }: { task: TaskDetail; photo: Attachment }) {
+export function SplitTaskRow({ task }: { task: TaskDetail }) {
   const { t } = useTranslator();
   const { withPro } = usePro();
-  const split = () => openScreen("Split", { photo, base: { listId: task.listId, due: task.due } });
+  const split = () =>
+    openScreen("Split", { pages: task.pages, base: { listId: task.listId, due: task.due } });
   return (
     <Row
       icon={Scissors}

@@ -23,6 +23,7 @@ export function TaskTiles({ task }: { task: TaskSummary }) {
         <MediaImage
           path={task.thumbnailPath}
           label={t("task.photo")}
+          position="top"
           className="h-11 w-11 rounded-sm"
         />
       ) : null}

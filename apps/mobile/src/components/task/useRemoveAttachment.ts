@@ -5,7 +5,7 @@ import { useCore } from "../../hooks/useCore";
 import { attempt } from "../../state/failures";
 import { offerAttachmentBack } from "./offerAttachmentBack";
 
-/** Removes a photo or a memo, and offers it back under `message`. */
+/** Removes a proof photo or a memo, and offers it back under `message`. */
 export function useRemoveAttachment() {
   const core = useCore();
   return (attachment: Attachment, message: string) =>

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 
 import { type Calendar, readCalendar } from "@packages/core/queries/calendar/calendarQuery";
 import type { TaskSummary } from "@packages/core/queries/task/taskSummary";
@@ -9,6 +9,7 @@ import { useLatestCallback } from "../../hooks/useLatestCallback";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useNow } from "../../hooks/useNow";
 import { usePaging } from "../../hooks/usePaging";
+import { useCalendarDay } from "../../state/calendarDay";
 
 export type DayItem = { kind: "task" | "coming"; task: TaskSummary };
 
@@ -20,14 +21,13 @@ const dayItems = ({ tasks, coming }: Calendar): DayItem[] => [
 export function useCalendar() {
   const now = useNow();
   // With no choice the calendar follows today, also past midnight.
-  const [chosen, setChosen] = useState<WallDate>();
-  const date = chosen ?? now.date;
+  const date = useCalendarDay().day ?? now.date;
   const { limit, showMore, restart } = usePaging();
   const calendar = useLiveQuery(readCalendar, date, now.date, limit);
 
   // The same functions on every render, so that the month is drawn once, when its answer arrives.
   const choose = useLatestCallback((next: WallDate) => {
-    setChosen(next === now.date ? undefined : next);
+    useCalendarDay.setState({ day: next === now.date ? undefined : next });
     restart();
   });
   const turn = useLatestCallback((months: number) => {

@@ -1,28 +1,26 @@
-import { useEffect } from "react";
-
+import { PAGES_MAX } from "@packages/domain/attachment/page";
 import Keyboard from "lucide-react-native/icons/keyboard";
 import Lock from "lucide-react-native/icons/lock";
 
 import { CameraPage } from "../../components/capture/CameraPage";
 import { IconButton } from "../../components/common/IconButton";
-import { useCore } from "../../hooks/useCore";
 import { useTranslator } from "../../hooks/useTranslator";
 import type { ScreenProps } from "../../navigation/routes";
+import { useCapture } from "./useCapture";
 
-export function CaptureScreen({ route, navigation }: ScreenProps<"Capture">) {
+export function CaptureScreen(screen: ScreenProps<"Capture">) {
   const { t } = useTranslator();
-  const { recognizer, region } = useCore().ports;
-  // The models load while the person aims, so a launch that only ticks a task never pays for them.
-  useEffect(() => void recognizer.warmUp(region().tag), [recognizer, region]);
-
-  const review = (imageUri?: string) =>
-    navigation.replace("ReviewCapture", { imageUri, listId: route.params?.listId });
+  const { review, type } = useCapture(screen);
   return (
-    <CameraPage onPhoto={review} hint={{ icon: Lock, text: t("capture.private") }}>
+    <CameraPage
+      onImages={review}
+      limit={PAGES_MAX}
+      hint={{ icon: Lock, text: t("capture.private") }}
+    >
       <IconButton
         icon={Keyboard}
         label={t("capture.type")}
-        onPress={() => review()}
+        onPress={type}
         className="h-13 w-13 bg-card"
       />
     </CameraPage>

@@ -1,14 +1,12 @@
-import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import Camera from "lucide-react-native/icons/camera";
 
 import { Button } from "../../components/common/Button";
 import { ButtonRow } from "../../components/common/ButtonRow";
-import { IconButton } from "../../components/common/IconButton";
 import { RowCard } from "../../components/common/Row";
 import { Screen } from "../../components/common/Screen";
 import { ScreenBody } from "../../components/common/ScreenBody";
 import { ScreenFoot } from "../../components/common/ScreenFoot";
 import { StackHeader } from "../../components/common/StackHeader";
-import { useLeaveGuard } from "../../components/common/useLeaveGuard";
 import { ListRow } from "../../components/list/ListRow";
 import { DraftMemo } from "../../components/memo/DraftMemo";
 import { DraftReminderRow } from "../../components/reminder/DraftReminderRow";
@@ -16,7 +14,7 @@ import { useNow } from "../../hooks/useNow";
 import { useTranslator } from "../../hooks/useTranslator";
 import type { ScreenProps } from "../../navigation/routes";
 import { DraftDue } from "./DraftDue";
-import { DraftPhoto } from "./DraftPhoto";
+import { DraftPages } from "./DraftPages";
 import { DraftText } from "./DraftText";
 import { DraftTitle } from "./DraftTitle";
 import { ReadingNotice } from "./ReadingNotice";
@@ -24,73 +22,63 @@ import { SplitDraftButton } from "./SplitDraftButton";
 import { useDraft } from "./useDraft";
 import { useSaveDraft } from "./useSaveDraft";
 
-export function ReviewCaptureScreen({
-  route: { params: source },
-  navigation,
-}: ScreenProps<"ReviewCapture">) {
+export function ReviewCaptureScreen(screen: ScreenProps<"ReviewCapture">) {
   const { t } = useTranslator();
   const now = useNow();
+  const source = screen.route.params;
+  const { memo, queue } = source;
   const state = useDraft(source);
-  const { draft, reading, choose } = state;
-  const isFromPhoto = reading.status !== "noPhoto";
-  const isAwaitingTitle = reading.status === "reading" && draft.title === "";
-  const hasPhoto = isFromPhoto && reading.status !== "notStored";
+  const { draft, choose } = state;
+  const { save, isSaving, titleError } = useSaveDraft(screen, state);
+  const isAwaitingTitle = state.isReading && draft.title === "";
+  const position = queue && { number: queue.total - queue.waiting.length, total: queue.total };
 
-  const allowLeaving = useLeaveGuard(state.isTouched || hasPhoto || Boolean(source.memo), {
-    title: t("draft.discardTitle"),
-    body: t("draft.discardBody"),
-    confirmLabel: t("draft.discard"),
-    cancelLabel: t("draft.keep"),
-  });
-  const { save, isSaving, titleError } = useSaveDraft(source, state, (taskId) => {
-    allowLeaving();
-    navigation.replace("TaskDetail", { taskId });
-  });
-  const retake = () => {
-    if (!state.isTouched) allowLeaving();
-    navigation.replace("Capture", { listId: draft.listId });
-  };
-
+  if (source.id && !state.isLoaded) return <Screen>{null}</Screen>;
   return (
     <Screen>
       <StackHeader
-        title={source.position ? t("incoming.position", source.position) : t("draft.heading")}
+        title={position ? t("incoming.position", position) : t("draft.heading")}
         exit="close"
       >
-        {isFromPhoto ? (
-          <IconButton icon={RotateCcw} label={t("draft.retake")} onPress={retake} />
-        ) : null}
+        <SplitDraftButton state={state} />
       </StackHeader>
       <ScreenBody>
-        {source.memo && <DraftMemo memo={source.memo} text={state.text} />}
-        {hasPhoto && <DraftPhoto imageUri={source.imageUri} state={state} />}
-        <ReadingNotice reading={reading} onRetry={state.retry} onRetake={retake} />
+        {memo && <DraftMemo memo={memo} text={state.text} />}
+        <DraftPages state={state} />
+        <ReadingNotice state={state} />
         <DraftTitle
           state={state}
           error={titleError}
-          autoFocus={!(isFromPhoto || source.text || source.memo)}
+          autoFocus={!(source.id || source.text || memo)}
         />
         <DraftDue state={state} today={now.date} />
         <RowCard>
-          <ListRow listId={draft.listId} onChange={(listId) => choose({ listId })} />
+          <ListRow
+            listId={draft.listId}
+            isAsLastTime={state.isListAsLastTime}
+            onChange={(listId) => choose({ listId })}
+          />
           <DraftReminderRow draft={draft} now={now} onChange={choose} />
-          {hasPhoto || source.text ? (
-            <DraftText
-              label={t(source.memo ? "memo.transcript" : "draft.text")}
-              text={state.text}
-              onChange={state.setText}
-            />
-          ) : null}
+          <DraftText label={t(memo ? "memo.transcript" : "draft.text")} state={state} />
         </RowCard>
       </ScreenBody>
       <ScreenFoot>
         <ButtonRow>
-          <SplitDraftButton state={state} />
+          {state.pages.length > 0 && !queue && (
+            <Button
+              variant="secondary"
+              icon={Camera}
+              label={t("page.saveAndNext")}
+              disabled={isAwaitingTitle}
+              onPress={() => save("camera")}
+              className="grow"
+            />
+          )}
           <Button
             label={t("draft.save")}
             disabled={isAwaitingTitle}
             isBusy={isSaving}
-            onPress={save}
+            onPress={() => save("task")}
             className="grow-[8]"
           />
         </ButtonRow>

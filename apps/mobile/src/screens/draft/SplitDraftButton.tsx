@@ -1,41 +1,37 @@
-import { useEffect, useState } from "react";
-
 import Scissors from "lucide-react-native/icons/scissors";
 
-import { Button } from "../../components/common/Button";
+import { Icon } from "../../components/common/Icon";
+import { Spinner } from "../../components/common/Spinner";
+import { Tap } from "../../components/common/Tap";
+import { Text } from "../../components/common/Text";
 import { ProBadge } from "../../components/pro/ProBadge";
 import { usePro } from "../../components/pro/usePro";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import type { DraftState } from "./useDraft";
+import { useWhenReady } from "./useWhenReady";
 
 export function SplitDraftButton({ state }: { state: DraftState }) {
   const { t } = useTranslator();
   const { withPro } = usePro();
-  const [isWanted, setIsWanted] = useState(false);
-  const { status, photo } = state.reading;
-  const { ocrText, ocrLines } = state.photoText;
-  const { draft } = state;
-  const awaitsLines = state.isTextEdited && status === "reading";
+  const { pages, draft } = state;
+  const { ask, isWaiting } = useWhenReady<true>(!state.isReading && !state.isBehind, () => {
+    if (!state.notStored) openScreen("Split", { pages, base: draft });
+  });
 
-  // A quick tap comes before the photo is stored, or before the lines that an edit belongs to.
-  useEffect(() => {
-    if (!isWanted || !photo || awaitsLines) return;
-    setIsWanted(false);
-    openScreen("Split", { photo: { ...photo, ocrText, ocrLines }, base: draft });
-  }, [isWanted, photo, awaitsLines, ocrText, ocrLines, draft]);
-
-  if (status === "noPhoto" || status === "notStored") return null;
+  if (pages.length === 0 || state.notStored) return null;
   return (
-    <Button
-      variant="secondary"
-      icon={Scissors}
-      label={t("split.title")}
-      isBusy={isWanted}
-      onPress={() => withPro("split", () => setIsWanted(true))}
-      className="grow"
+    <Tap
+      aria-label={t("split.title")}
+      aria-busy={isWaiting}
+      onPress={() => withPro("split", () => ask(true))}
+      className="flex-row items-center gap-1.5 px-2"
     >
+      {isWaiting ? <Spinner /> : <Icon as={Scissors} />}
+      <Text weight="medium" maxFontSizeMultiplier={1.2}>
+        {t("split.title")}
+      </Text>
       <ProBadge />
-    </Button>
+    </Tap>
   );
 }

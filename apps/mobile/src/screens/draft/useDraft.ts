@@ -1,17 +1,18 @@
-import { useDeferredValue, useMemo, useState } from "react";
+import { useState } from "react";
 
+import { findListOfSender } from "@packages/core/queries/reading/readingQueries";
 import { currentMoment } from "@packages/core/store/store";
-import { textOfLines } from "@packages/domain/attachment/recognizedLine";
 import { INBOX_ID } from "@packages/domain/list/builtIns";
-import { suggestTask } from "@packages/domain/suggestion/suggestTask";
 import type { TaskDraft } from "@packages/domain/task/taskSchema";
 import { v4 as newId } from "uuid";
 
 import { useCore } from "../../hooks/useCore";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useTranslator } from "../../hooks/useTranslator";
 import type { DraftSource } from "../../navigation/routes";
+import { useDraftPages } from "./useDraftPages";
 import { useKeptDraft } from "./useKeptDraft";
-import { usePhotoReading } from "./usePhotoReading";
+import { useProposal } from "./useProposal";
 
 export type DraftState = ReturnType<typeof useDraft>;
 
@@ -19,50 +20,52 @@ export type DraftState = ReturnType<typeof useDraft>;
 export function useDraft(source: DraftSource) {
   const { clock } = useCore().ports;
   const locale = useTranslator().region.tag;
-  const photoReading = usePhotoReading(source.photo ?? source.imageUri);
-  const { lines, photo, status } = photoReading.reading;
   const [{ id, now }] = useState(() => ({
     id: source.id ?? newId(),
     now: source.now ?? currentMoment(clock),
   }));
   const [chosen, setChosen] = useState(source.chosen ?? {});
   const [editedText, setText] = useState(source.editedText);
+  const { memo, listId, day } = source;
+  const text = editedText ?? source.text ?? "";
 
-  const ocrText = editedText ?? (lines?.length ? textOfLines(lines) : undefined);
-  const text = ocrText ?? source.text ?? "";
-  const input = useDeferredValue(useMemo(() => ({ text, lines }), [text, lines]));
-  const suggestion = useMemo(() => suggestTask(input, { now, locale }), [input, now, locale]);
+  const paging = useDraftPages(id, source.editedPages);
+  const { pages, editedPages, isReading } = paging;
+  const proposal = useProposal({ text, pages, isReading }, { now, locale, day });
+  const { suggestion } = proposal;
+  const senderListId = useLiveQuery(findListOfSender, suggestion.document?.sender);
 
   const draft = {
     id,
-    title: suggestion.title?.text ?? "",
-    due: suggestion.due?.due ?? null,
-    listId: source.listId ?? INBOX_ID,
-    notes: source.notes,
+    title: proposal.title,
+    due: proposal.due,
+    listId: listId ?? senderListId ?? INBOX_ID,
+    // What was spoken stays with its memo.
+    notes: memo ? undefined : proposal.notes,
     ...chosen,
   } satisfies TaskDraft;
 
-  const isTouched = editedText !== undefined || Object.keys(chosen).length > 0;
-  const { memo, notes, listId } = source;
+  const isTouched =
+    editedText !== undefined || editedPages !== undefined || Object.keys(chosen).length > 0;
   useKeptDraft(
     draft.title,
-    { id, now, photo, memo, text: source.text, notes, listId, chosen, editedText },
-    isTouched || Boolean(photo || memo),
+    { id, now, memo, text: source.text, listId, day, chosen, editedText, editedPages },
+    isTouched || pages.length > 0 || Boolean(memo),
   );
 
   return {
-    ...photoReading,
+    ...paging,
     draft,
     suggestion,
+    /** The draft does not yet follow the latest text. */
+    isBehind: proposal.isBehind,
+    /** What was shared or spoken. */
     text,
     setText,
-    photoText: {
-      // A share's caption is not the photo's text: it would pass for a correction of a late reading.
-      ocrText: ocrText || null,
-      // Text that was typed for an unreadable photo counts as its reading.
-      ocrLines: status === "unreadable" && editedText ? [] : lines,
-    },
     isTextEdited: editedText !== undefined,
+    /** Once a shared text is edited in the notes, that is its one place. */
+    canEditText: Boolean(source.text) && pages.length === 0 && chosen.notes === undefined,
+    isListAsLastTime: !chosen.listId && draft.listId === senderListId && senderListId !== INBOX_ID,
     isTouched,
     choose: (change: Partial<TaskDraft>) => setChosen((before) => ({ ...before, ...change })),
   };

@@ -1,50 +1,81 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 
-import { createTask } from "@packages/core/commands/task/createTasks";
+import { saveDraft } from "@packages/core/commands/draft/saveDraft";
 import { describeFailure } from "@packages/core/lib/refusal";
-import { forgetDraft } from "@packages/core/rows/draft/keptDrafts";
-import { keepReading } from "@packages/core/services/media/readPhoto";
-import type { AttachmentDraft } from "@packages/domain/attachment/attachmentSchema";
 import { titleSchema } from "@packages/domain/task/taskSchema";
 
+import { confirm } from "../../components/common/confirm";
+import { useLeaveGuard } from "../../components/common/useLeaveGuard";
+import { nextInQueue } from "../../components/draft/draftQueue";
 import { useCore } from "../../hooks/useCore";
+import { useOnLeave } from "../../hooks/useOnLeave";
 import { useSingleRun } from "../../hooks/useSingleRun";
 import { useTranslator } from "../../hooks/useTranslator";
-import type { DraftSource } from "../../navigation/routes";
-import { attempt } from "../../state/failures";
+import { type ScreenProps, openScreen } from "../../navigation/routes";
+import { showToast } from "../../state/toast";
 import type { DraftState } from "./useDraft";
+import { useWhenReady } from "./useWhenReady";
 
+type Destination = "task" | "camera";
+
+/** Saves the draft, and decides what follows it. */
 export function useSaveDraft(
-  { memo }: DraftSource,
-  { draft, text, photoText, isTextEdited, reading, work }: DraftState,
-  onSaved: (taskId: string) => void,
+  { route, navigation }: ScreenProps<"ReviewCapture">,
+  state: DraftState,
 ) {
-  const core = useCore();
+  const { store } = useCore();
   const { t } = useTranslator();
   const { run, isBusy } = useSingleRun();
   const [hasTried, setHasTried] = useState(false);
+  const { memo, day, queue } = route.params;
+  const { draft, text, editedPages, isReading } = state;
   const { error } = titleSchema.safeParse(draft.title);
 
-  async function save() {
-    setHasTried(true);
-    if (error) return;
-    const photo = reading.status === "notStored" ? undefined : await work?.photo;
-    const attachments: AttachmentDraft[] = [];
-    if (photo) attachments.push({ kind: "photo", ...photo, ...photoText });
-    if (memo) attachments.push(isTextEdited ? { ...memo, transcript: text } : memo);
+  const allowLeaving = useLeaveGuard(state.isTouched || state.pages.length > 0 || Boolean(memo), {
+    title: t("draft.discardTitle"),
+    body: t("draft.discardBody"),
+    confirmLabel: t("draft.discard"),
+    cancelLabel: t("draft.keep"),
+  });
+  // A queue also goes on after a draft that was discarded or split.
+  const next = nextInQueue(queue);
+  const isSaved = useRef(false);
+  useOnLeave(() => next && !isSaved.current && openScreen("ReviewCapture", next));
 
-    const taskId = await core.store.write(async (tx) => {
-      await forgetDraft(tx, draft.id);
-      return createTask(tx, { ...draft, attachments });
-    });
-    onSaved(taskId);
-    if (photo && work && reading.status === "reading")
-      attempt(() => keepReading(core, photo, work.lines));
+  function leaveFor(destination: Destination, taskId: string) {
+    isSaved.current = true;
+    allowLeaving();
+    if (!next && destination === "task") return navigation.replace("TaskDetail", { taskId });
+    if (next) navigation.replace("ReviewCapture", next);
+    else navigation.replace("Capture", { day });
+    showToast({ message: t("quickAdd.added", { title: draft.title }) });
   }
 
+  const agreesToLeaveOut = () =>
+    confirm({
+      title: t("page.leaveOutTitle"),
+      body: t("page.leaveOutBody"),
+      confirmLabel: t("page.leaveOut"),
+    });
+
+  async function save(destination: Destination) {
+    setHasTried(true);
+    if (error || (state.notStored && !(await agreesToLeaveOut()))) return;
+    const attachments = memo && [state.isTextEdited ? { ...memo, transcript: text } : memo];
+    const review = { editedPages, isReading, sender: state.suggestion.document?.sender };
+    leaveFor(
+      destination,
+      await store.write((tx) => saveDraft(tx, { ...draft, attachments }, review)),
+    );
+  }
+
+  const { ask, isWaiting } = useWhenReady(
+    !state.isStoring && !state.isBehind,
+    (destination: Destination) => run(() => save(destination)),
+  );
   return {
-    save: () => run(save),
-    isSaving: isBusy,
+    save: ask,
+    isSaving: isBusy || isWaiting,
     titleError: hasTried && error ? describeFailure(error, t) : undefined,
   };
 }

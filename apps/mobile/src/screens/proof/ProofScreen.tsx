@@ -13,7 +13,7 @@ export function ProofScreen(screen: ScreenProps<"Proof">) {
   const { title, isOpen, keepPhoto, skipPhoto } = useProof(screen);
   return (
     <CameraPage
-      onPhoto={keepPhoto}
+      onImages={([{ uri }]) => keepPhoto(uri)}
       hint={title ? { icon: Camera, text: t("proof.hint", { title }) } : undefined}
     >
       {isOpen && (

@@ -22,7 +22,12 @@ const tile = (task: DoneTask | undefined, column: number) => (
         className="aspect-square overflow-hidden rounded-md"
       >
         {task.thumbnailPath ? (
-          <MediaImage path={task.thumbnailPath} label={task.title} className="absolute inset-0" />
+          <MediaImage
+            path={task.thumbnailPath}
+            label={task.title}
+            position="top"
+            className="absolute inset-0"
+          />
         ) : (
           <TitleTile title={task.title} />
         )}

@@ -1,10 +1,13 @@
+import { useState } from "react";
+
+import type { Page } from "@packages/domain/attachment/page";
 import type { Box } from "@packages/domain/attachment/recognizedLine";
 import type { Block } from "@packages/domain/split/splitBlocks";
-import type { SplitPhoto } from "@packages/domain/split/splitPhoto";
 import { Pressable, View } from "react-native";
 
 import { oncePerDoubleTap } from "../../components/common/doubleTap";
 import { MediaImage } from "../../components/common/MediaImage";
+import { PageTurner } from "../../components/page/PageTurner";
 import { boxStyle, frameAround } from "../../components/photo/photoLayout";
 import { useSize } from "../../hooks/useSize";
 import { useTranslator } from "../../hooks/useTranslator";
@@ -21,33 +24,45 @@ function outlineOf(block: Block): Box {
   return { x, y, width: right - x, height: bottom - y };
 }
 
-type Props = { photo: SplitPhoto; blocks: Block[]; onToggle(id: number): void };
+type Props = { pages: Page[]; blocks: Block[]; onToggle(id: number): void };
 
 /** The outlines are a shortcut. The list below does the same with full-size, labelled controls. */
-export function OutlinedPhoto({ photo, blocks, onToggle }: Props) {
+export function OutlinedPhoto({ pages, blocks, onToggle }: Props) {
   const { t } = useTranslator();
   const { size, onLayout } = useSize();
-  const outlined = blocks.filter((block) => boxesOf(block).length > 0);
+  const [index, turnTo] = useState(0);
+  const photo = pages[index];
+  const outlined = blocks
+    .map((block) => ({ ...block, lines: block.lines.filter(({ page = 0 }) => page === index) }))
+    .filter((block) => boxesOf(block).length > 0);
 
   return (
-    <View onLayout={onLayout} className="h-60 overflow-hidden rounded-lg bg-line">
-      {size && (
-        <View
-          className="absolute"
-          style={frameAround(outlined.map(outlineOf), sizeOf(photo), size)}
-        >
-          <MediaImage path={photo.filePath} label={t("task.photo")} fit="fill" className="flex-1" />
-          {outlined.map((block) => (
-            <View key={block.id} aria-hidden style={boxStyle(outlineOf(block))}>
-              <Pressable
-                tabIndex={-1}
-                onPress={oncePerDoubleTap(() => onToggle(block.id))}
-                className={`absolute -inset-0.5 rounded-xs ${block.isSelected ? "border-2 border-amber bg-highlight" : "border border-faint border-dashed"}`}
-              />
-            </View>
-          ))}
-        </View>
-      )}
-    </View>
+    <>
+      <View onLayout={onLayout} className="h-60 overflow-hidden rounded-lg bg-line">
+        {size && photo && (
+          <View
+            className="absolute"
+            style={frameAround(outlined.map(outlineOf), sizeOf(photo), size)}
+          >
+            <MediaImage
+              path={photo.filePath}
+              label={t("task.photo")}
+              fit="fill"
+              className="flex-1"
+            />
+            {outlined.map((block) => (
+              <View key={block.id} aria-hidden style={boxStyle(outlineOf(block))}>
+                <Pressable
+                  tabIndex={-1}
+                  onPress={oncePerDoubleTap(() => onToggle(block.id))}
+                  className={`absolute -inset-0.5 rounded-xs ${block.isSelected ? "border-2 border-amber bg-highlight" : "border border-faint border-dashed"}`}
+                />
+              </View>
+            ))}
+          </View>
+        )}
+      </View>
+      <PageTurner index={index} count={pages.length} onTurn={turnTo} />
+    </>
   );
 }

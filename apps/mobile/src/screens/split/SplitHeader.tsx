@@ -1,4 +1,4 @@
-import type { SplitPhoto } from "@packages/domain/split/splitPhoto";
+import type { Page } from "@packages/domain/attachment/page";
 import ScanText from "lucide-react-native/icons/scan-text";
 import { View } from "react-native";
 
@@ -38,9 +38,9 @@ function Guidance({ split: { status, blocks, count, actions, readAgain } }: { sp
   return <SectionLabel label={t("split.hint")} action={selectAll} />;
 }
 
-export const SplitHeader = ({ photo, split }: { photo: SplitPhoto; split: Split }) => (
+export const SplitHeader = ({ pages, split }: { pages: Page[]; split: Split }) => (
   <>
-    <OutlinedPhoto photo={photo} blocks={split.blocks} onToggle={split.actions.toggle} />
+    <OutlinedPhoto pages={pages} blocks={split.blocks} onToggle={split.actions.toggle} />
     <Guidance split={split} />
   </>
 );

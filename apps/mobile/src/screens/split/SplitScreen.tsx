@@ -17,9 +17,9 @@ import { useSplit } from "./useSplit";
 export function SplitScreen({ route, navigation }: ScreenProps<"Split">) {
   const { t } = useTranslator();
   const today = useNow().date;
-  const { photo, base } = route.params;
+  const { pages, base } = route.params;
   // The screen that the photo came from closes too, so that the new tasks are in view.
-  const split = useSplit(photo, base, () => navigation.pop(2));
+  const split = useSplit(pages, base, () => navigation.pop(2));
   const { count, actions } = split;
 
   const footer = (
@@ -44,7 +44,7 @@ export function SplitScreen({ route, navigation }: ScreenProps<"Split">) {
             showsError={split.hasTried}
           />
         )}
-        ListHeaderComponent={<SplitHeader photo={photo} split={split} />}
+        ListHeaderComponent={<SplitHeader pages={pages} split={split} />}
         ListFooterComponent={split.status === "reading" ? null : footer}
       />
       <ScreenFoot>

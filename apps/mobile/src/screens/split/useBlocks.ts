@@ -2,7 +2,8 @@ import { useEffect, useMemo, useState } from "react";
 
 import { readPhoto } from "@packages/core/services/media/readPhoto";
 import { currentMoment } from "@packages/core/store/store";
-import { correctedLines } from "@packages/domain/attachment/correctedLines";
+import { type TextLine, correctedLines } from "@packages/domain/attachment/correctedLines";
+import type { Page } from "@packages/domain/attachment/page";
 import type { Due } from "@packages/domain/due/due";
 import {
   type Block,
@@ -13,37 +14,51 @@ import {
   separateLines,
   startBlocks,
 } from "@packages/domain/split/splitBlocks";
-import type { SplitPhoto } from "@packages/domain/split/splitPhoto";
 
 import { useCore } from "../../hooks/useCore";
 
 export type BlockActions = ReturnType<typeof useBlocks>["actions"];
 
-export const sizeOf = ({ width, height }: SplitPhoto) => ({
+export const sizeOf = ({ width, height }: Page) => ({
   width: width ?? 1,
   height: height ?? 1,
 });
 
 // Corrections apply only to a photo with stored lines. A task that came from a split has none, and
 // only its own part of the text.
-const linesOf = ({ ocrLines, ocrText }: SplitPhoto) =>
+const linesOf = ({ ocrLines, ocrText }: Page) =>
   ocrLines && ocrText ? correctedLines(ocrLines, ocrText) : (ocrLines ?? []);
 
-/** The photo's blocks, and what can be done to them. A photo that brings no lines is read first. */
-export function useBlocks(photo: SplitPhoto, due?: Due | null) {
+const inOrder = (linesByPage: TextLine[][]) =>
+  linesByPage.flatMap((lines, page) => lines.map((line) => ({ ...line, page })));
+
+/** The pages' blocks, and what can be done to them. A page that brings no lines is read first. */
+export function useBlocks(pages: Page[], due?: Due | null) {
   const core = useCore();
   const { clock, region } = core.ports;
   const [context] = useState(() => ({ now: currentMoment(clock), locale: region().tag }));
-  const [blocks, setBlocks] = useState(() => startBlocks(linesOf(photo), context, due));
+  const [blocks, setBlocks] = useState(() =>
+    startBlocks(inOrder(pages.map(linesOf)), context, due),
+  );
+  const hasLines = pages.every((page) => page.ocrLines);
   const [status, setStatus] = useState<"reading" | "read" | "unreadable">(
-    photo.ocrLines ? "read" : "reading",
+    hasLines ? "read" : "reading",
   );
   const [isTouched, setIsTouched] = useState(false);
 
   useEffect(() => {
     if (status !== "reading") return;
     let isWanted = true;
-    readPhoto(core, { filePath: photo.filePath, ...sizeOf(photo) }).then(
+    async function readAll() {
+      const linesByPage: TextLine[][] = [];
+      for (const page of pages)
+        if (isWanted)
+          linesByPage.push(
+            page.ocrLines ? linesOf(page) : await readPhoto(core, { ...page, ...sizeOf(page) }),
+          );
+      return inOrder(linesByPage);
+    }
+    readAll().then(
       (lines) => {
         if (!isWanted) return;
         setBlocks(startBlocks(lines, context, due));
@@ -54,7 +69,7 @@ export function useBlocks(photo: SplitPhoto, due?: Due | null) {
     return () => {
       isWanted = false;
     };
-  }, [core, photo, context, due, status]);
+  }, [core, pages, context, due, status]);
 
   const actions = useMemo(() => {
     const change = (update: (before: Block[]) => Block[]) => {
@@ -76,7 +91,7 @@ export function useBlocks(photo: SplitPhoto, due?: Due | null) {
   }, [context]);
 
   function resume(kept: Block[]) {
-    setBlocks((fresh) => (photo.ocrLines ? resumeBlocks(fresh, kept, context) : kept));
+    setBlocks((fresh) => (hasLines ? resumeBlocks(fresh, kept, context) : kept));
     setStatus("read");
     setIsTouched(true);
   }

@@ -1,9 +1,9 @@
 import { useMemo, useRef, useState } from "react";
 
 import { type SplitBase, splitPhoto } from "@packages/core/commands/split/splitPhoto";
+import type { Page } from "@packages/domain/attachment/page";
 import { INBOX_ID } from "@packages/domain/list/builtIns";
 import { type Block, partsOf, titleErrorOf } from "@packages/domain/split/splitBlocks";
-import type { SplitPhoto } from "@packages/domain/split/splitPhoto";
 import type { FlashListRef } from "@shopify/flash-list";
 
 import { useLeaveGuard } from "../../components/common/useLeaveGuard";
@@ -17,12 +17,12 @@ import { useBlocks } from "./useBlocks";
 
 export type Split = ReturnType<typeof useSplit>;
 
-export function useSplit(photo: SplitPhoto, base: SplitBase, onSaved: () => void) {
+export function useSplit(pages: Page[], base: SplitBase, onSaved: () => void) {
   const core = useCore();
   const { t } = useTranslator();
   const { run } = useSingleRun();
   const list = useRef<FlashListRef<Block>>(null);
-  const { isTouched, resume, ...state } = useBlocks(photo, base.due);
+  const { isTouched, resume, ...state } = useBlocks(pages, base.due);
   const { blocks } = state;
   const [pickedListId, setListId] = useState<string>();
   const listId = pickedListId ?? base.listId ?? INBOX_ID;
@@ -30,7 +30,7 @@ export function useSplit(photo: SplitPhoto, base: SplitBase, onSaved: () => void
 
   const discard = useKeptWork({
     kind: "split",
-    subject: photo.filePath,
+    subject: pages[0]?.filePath ?? "",
     work: useMemo(
       () => (isTouched ? { blocks, listId: pickedListId } : undefined),
       [isTouched, blocks, pickedListId],
@@ -56,7 +56,7 @@ export function useSplit(photo: SplitPhoto, base: SplitBase, onSaved: () => void
       return void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
     }
     const taskIds = await core.store.write((tx) =>
-      splitPhoto(tx, photo, partsOf(blocks), { ...base, listId }),
+      splitPhoto(tx, pages, partsOf(blocks), { ...base, listId }),
     );
     allowLeaving();
     onSaved();

@@ -13,7 +13,7 @@ import { ScreenBody } from "../../components/common/ScreenBody";
 import { StackHeader } from "../../components/common/StackHeader";
 import { Text } from "../../components/common/Text";
 import { TaskMemos } from "../../components/memo/TaskMemos";
-import { ProofPhoto } from "../../components/proof/ProofPhoto";
+import { DateOfferBanner } from "../../components/page/DateOfferBanner";
 import { CatchUpBanner } from "../../components/repeat/CatchUpBanner";
 import { TickCircle } from "../../components/task/TickCircle";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
@@ -25,7 +25,7 @@ import { TaskActions } from "./TaskActions";
 import { TaskHistory } from "./TaskHistory";
 import { TaskMenuSheet } from "./TaskMenuSheet";
 import { TaskOptions } from "./TaskOptions";
-import { TaskPhoto } from "./TaskPhoto";
+import { TaskPages } from "./TaskPages";
 import { TaskTexts } from "./TaskTexts";
 import { useDeleteTask } from "./useDeleteTask";
 
@@ -81,12 +81,8 @@ export function TaskDetailScreen({ route, navigation }: ScreenProps<"TaskDetail"
           </View>
         )}
         <TaskTexts task={task} />
-        {(task.photo || task.proofPhoto || task.status === "done") && (
-          <View className="flex-row gap-3">
-            {task.photo && <TaskPhoto photo={task.photo} readOnly={isDeleted} />}
-            <ProofPhoto task={task} />
-          </View>
-        )}
+        {photo && <DateOfferBanner taskId={task.id} />}
+        <TaskPages task={task} />
         <CatchUpBanner task={task} now={now} />
         <TaskOptions task={task} now={now} />
         <TaskMemos task={task} />

@@ -1,13 +1,15 @@
 import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
 import type { Attachment } from "@packages/core/rows/attachment/attachmentTables";
 import Camera from "lucide-react-native/icons/camera";
+import Files from "lucide-react-native/icons/files";
 import ImageMinus from "lucide-react-native/icons/image-minus";
 import Trash from "lucide-react-native/icons/trash";
 
 import { Row, Rows } from "../../components/common/Row";
 import { Sheet } from "../../components/common/Sheet";
+import { removePage } from "../../components/page/pageActions";
 import { SplitTaskRow } from "../../components/split/SplitTaskRow";
-import { useRemoveAttachment } from "../../components/task/useRemoveAttachment";
+import { useCore } from "../../hooks/useCore";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { closeSheet } from "../../state/sheets";
@@ -15,12 +17,13 @@ import { closeSheet } from "../../state/sheets";
 type Props = { task: TaskDetail; photo: Attachment; onDelete(): void };
 
 export function TaskMenuSheet({ task, photo, onDelete }: Props) {
-  const removeWithUndo = useRemoveAttachment();
+  const core = useCore();
+  const owner = { taskId: task.id };
   const { t } = useTranslator();
 
   function removePhoto() {
     closeSheet();
-    removeWithUndo(photo, t("task.photoRemoved"));
+    removePage(core, owner, photo.id);
   }
 
   function deleteTask() {
@@ -31,13 +34,23 @@ export function TaskMenuSheet({ task, photo, onDelete }: Props) {
   return (
     <Sheet title={t("task.more")} subject={task.title}>
       <Rows>
-        <Row
-          icon={Camera}
-          label={t("task.replacePhoto")}
-          onPress={() => openScreen("AddPhoto", { taskId: task.id })}
-        />
-        <Row icon={ImageMinus} label={t("task.removePhoto")} onPress={removePhoto} />
-        <SplitTaskRow task={task} photo={photo} />
+        {task.pages.length > 1 ? (
+          <Row
+            icon={Files}
+            label={t("page.editAll")}
+            onPress={() => openScreen("PageViewer", { owner, index: 0 })}
+          />
+        ) : (
+          <>
+            <Row
+              icon={Camera}
+              label={t("task.replacePhoto")}
+              onPress={() => openScreen("AddPage", { owner, replacedId: photo.id })}
+            />
+            <Row icon={ImageMinus} label={t("task.removePhoto")} onPress={removePhoto} />
+          </>
+        )}
+        <SplitTaskRow task={task} />
         <Row icon={Trash} label={t("task.delete")} isDestructive onPress={deleteTask} />
       </Rows>
     </Sheet>

@@ -52,7 +52,7 @@ export function TaskOptions({ task, now }: { task: TaskDetail; now: Moment }) {
         <Row
           icon={ImagePlus}
           label={t("task.addPhoto")}
-          onPress={() => openScreen("AddPhoto", { taskId: task.id })}
+          onPress={() => openScreen("AddPage", { owner: { taskId: task.id } })}
         />
       )}
     </RowCard>

@@ -9,6 +9,7 @@ import { Screen } from "../../components/common/Screen";
 import { TabHeader } from "../../components/common/TabHeader";
 import { DraftBanner } from "../../components/draft/DraftBanner";
 import { FocusButton } from "../../components/focus/FocusButton";
+import { DateOfferBanner } from "../../components/page/DateOfferBanner";
 import { QuickAdd } from "../../components/quickAdd/QuickAdd";
 import { ReminderBanner } from "../../components/reminder/ReminderBanner";
 import { RescueBanner } from "../../components/rescue/RescueBanner";
@@ -22,6 +23,7 @@ const Notices = () => (
   <>
     <RescueBanner />
     <DraftBanner />
+    <DateOfferBanner className="mt-2" />
     <ReminderBanner />
     <BackupHint />
   </>

@@ -1,0 +1,64 @@
+import { attachmentDraftSchema } from "@packages/domain/attachment/attachmentSchema";
+import { PAGES_MAX, type Page, type PageOwner } from "@packages/domain/attachment/page";
+import { eq } from "drizzle-orm";
+
+import { refusal } from "../../lib/refusal";
+import { readPages } from "../../queries/page/pageQueries";
+import { deleteAttachments, insertAttachments } from "../../rows/attachment/attachmentRows";
+import { attachments } from "../../rows/attachment/attachmentTables";
+import { draftPages } from "../../rows/draft/draftTables";
+import { isWaitingImage } from "../../rows/draft/waitingImage";
+import { oweDateOffer, oweReading } from "../../rows/reading/readingRows";
+import { recordChanges } from "../../rows/task/taskHistory";
+import type { Tx } from "../../store/store";
+import { touchTask } from "../attachment/attachmentCommands";
+
+type Change = { pages: Page[]; added: Page[]; removed: Page[] };
+
+async function writeDraftPages({ db }: Tx, draftId: string, { pages, added, removed }: Change) {
+  for (const { id } of removed) await db.delete(draftPages).where(eq(draftPages.id, id));
+  for (const page of added) await db.insert(draftPages).values({ ...page, draftId });
+  for (const [position, { id }] of pages.entries())
+    await db.update(draftPages).set({ position }).where(eq(draftPages.id, id));
+}
+
+async function writeTaskPages(tx: Tx, taskId: string, { pages, added, removed }: Change) {
+  await touchTask(tx, taskId);
+  const insert = (page: Page) =>
+    insertAttachments(tx, [{ ...attachmentDraftSchema.parse({ ...page, kind: "photo" }), taskId }]);
+  for (const { id } of removed) await deleteAttachments(tx, eq(attachments.id, id));
+  for (const [position, page] of pages.entries()) {
+    const [id = page.id] = added.includes(page) ? await insert(page) : [];
+    await tx.db.update(attachments).set({ position }).where(eq(attachments.id, id));
+  }
+  if (added.length > 0)
+    await recordChanges(tx, [{ taskId, change: { kind: "photoAdded" } }], "app");
+  if (added.length + removed.length > 0) await oweDateOffer(tx, taskId);
+}
+
+export function requireRoomFor(pageCount: number): void {
+  if (pageCount > PAGES_MAX) throw refusal("page.tooMany", { max: PAGES_MAX });
+}
+
+/** Adds, removes and reorders pages, which are told apart by their ids. Gives them as they were. */
+export async function changePages(
+  tx: Tx,
+  owner: PageOwner,
+  edit: (pages: Page[]) => Page[],
+): Promise<Page[]> {
+  const before = await readPages(tx.db, owner);
+  const pages = edit([...before]);
+  requireRoomFor(pages.length);
+  const isNotIn = (others: Page[]) => (page: Page) => !others.some(({ id }) => id === page.id);
+  const change = {
+    pages,
+    added: pages.filter(isNotIn(before)),
+    removed: before.filter(isNotIn(pages)),
+  };
+
+  if ("draftId" in owner) await writeDraftPages(tx, owner.draftId, change);
+  else await writeTaskPages(tx, owner.taskId, change);
+  for (const { filePath, ocrLines } of change.added)
+    if (!ocrLines && !isWaitingImage(filePath)) await oweReading(tx, filePath);
+  return before;
+}

@@ -1,0 +1,34 @@
+import type { Page, PageOwner } from "@packages/domain/attachment/page";
+
+import { changePages, requireRoomFor } from "../../commands/page/changePages";
+import { readPages } from "../../queries/page/pageQueries";
+import type { Core } from "../core";
+import { type PageImage, storedPage, waitingPage } from "./pageImage";
+
+const pageFor = (core: Core, owner: PageOwner, image: PageImage) =>
+  "draftId" in owner ? waitingPage(core, image) : storedPage(core, image);
+
+/** Each shows as soon as it is there. One that fails doesn't stop the others. */
+export async function addPages(core: Core, owner: PageOwner, images: PageImage[]): Promise<void> {
+  const { store } = core;
+  requireRoomFor((await store.read((db) => readPages(db, owner))).length + images.length);
+  const failures: unknown[] = [];
+  for (const image of images)
+    await pageFor(core, owner, image)
+      .then((page) => store.write((tx) => changePages(tx, owner, (pages) => [...pages, page])))
+      .catch((error) => failures.push(error));
+  if (failures.length > 0) throw failures[0];
+}
+
+/** The old page stays until the new one is stored. Gives the pages as they were. */
+export async function replacePage(
+  core: Core,
+  owner: PageOwner,
+  id: string,
+  image: PageImage,
+): Promise<Page[]> {
+  const page = await storedPage(core, image);
+  return core.store.write((tx) =>
+    changePages(tx, owner, (pages) => pages.map((each) => (each.id === id ? page : each))),
+  );
+}

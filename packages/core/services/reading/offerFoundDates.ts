@@ -1,0 +1,42 @@
+import { textOfPage } from "@packages/domain/attachment/page";
+import { isSameDue } from "@packages/domain/due/due";
+import { suggestTask } from "@packages/domain/suggestion/suggestTask";
+import { momentAt } from "@packages/domain/time/timeZone";
+import { and, eq, isNull, notExists } from "drizzle-orm";
+
+import { readPages } from "../../queries/page/pageQueries";
+import { attachments } from "../../rows/attachment/attachmentTables";
+import { dropDateOffer, noteSender } from "../../rows/reading/readingRows";
+import { dateOffers, owedReadings } from "../../rows/reading/readingTables";
+import { findTask } from "../../rows/task/taskRows";
+import type { Db } from "../../store/store";
+import type { Core } from "../core";
+
+function readReadyOffers(db: Db) {
+  const unreadPages = db
+    .select({ id: attachments.id })
+    .from(attachments)
+    .innerJoin(owedReadings, eq(owedReadings.filePath, attachments.filePath))
+    .where(eq(attachments.taskId, dateOffers.taskId));
+  return db
+    .select()
+    .from(dateOffers)
+    .where(and(isNull(dateOffers.due), notExists(unreadPages)));
+}
+
+/** A date that is read after Save is offered, and never set: the person did not see it. */
+export async function offerFoundDates({ ports, store }: Core): Promise<void> {
+  for (const { taskId, since } of await store.read(readReadyOffers))
+    await store.write(async (tx) => {
+      const [task, pages] = await Promise.all([
+        findTask(tx.db, taskId),
+        readPages(tx.db, { taskId }),
+      ]);
+      const context = { now: momentAt(since, tx.now.zone), locale: ports.region().tag };
+      const { due: found, document } = suggestTask(pages.map(textOfPage), context);
+      await noteSender(tx, taskId, document?.sender);
+      const isOnNewPage = found && (pages[found.page]?.createdAt ?? 0) >= since;
+      if (!isOnNewPage || isSameDue(found.due, task?.due ?? null)) return dropDateOffer(tx, taskId);
+      await tx.db.update(dateOffers).set({ due: found.due }).where(eq(dateOffers.taskId, taskId));
+    });
+}

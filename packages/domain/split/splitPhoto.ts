@@ -1,3 +1,0 @@
-import type { AttachmentDraft } from "../attachment/attachmentSchema";
-
-export type SplitPhoto = Omit<AttachmentDraft, "kind">;
