@@ -105,7 +105,7 @@ async function holdEngine(context) {
   return release;
 }
 
-test("capture: a shared photo that is saved under its caption is still found by its text", async ({
+test("capture: a shared photo that is saved under its caption is still found by its text, and its date is offered", async ({
   app,
   context,
 }) => {
@@ -120,6 +120,9 @@ test("capture: a shared photo that is saved under its caption is still found by 
   await app.button("Save task").click();
   await app.button("Back").click();
   release();
+  await expect(app.text("A date was read for “Ask Ben”: Wed 3 Mar")).toBeVisible();
+  await app.button("Use this date").click();
+  await expect(app.row("Ask Ben")).toContainText("3 Mar");
   await app.button("Search").click();
   await app.field("Search all tasks").fill("rent");
   await expect(app.row("Ask Ben")).toBeVisible();

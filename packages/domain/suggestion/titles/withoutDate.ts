@@ -3,6 +3,7 @@ import { type Span, startsLine } from "../text/word";
 
 const LOOSE_AT_START = /^(?:[\s,;:.!?|·•>→=–—-]|@ )/;
 const LOOSE_AT_END = /(?:[\s,;:|·•@→=–—-]|[\s=-]>)$/;
+const EMOJI = /\p{So}[^\s\p{L}\p{N}]*/gu;
 
 /** A phrase with the label that would be left dangling: "– deadline 31 January". */
 function spanOf({ first, last }: Phrase): Span {
@@ -32,6 +33,9 @@ export function spansWithout(text: string, span: Span, phrases: Phrase[]): Span[
       ? 1
       : 0;
     kept.push({ start, end: cut.start - brackets });
+    // An emoji is no word, so it can stand inside a phrase: "Friday 🎂 at 5".
+    for (const { 0: emoji, index } of text.slice(cut.start, cut.end).matchAll(EMOJI))
+      kept.push({ start: cut.start + index, end: cut.start + index + emoji.length });
     start = cut.end + brackets;
   }
   kept.push({ start, end: span.end });

@@ -1,0 +1,157 @@
+import { readFileSync } from "node:fs";
+
+import { expect } from "vitest";
+
+import { TWO_PAGE_BILL } from "../../twoPageBill";
+import { onBothPhones } from "../driver/phone";
+import { photograph } from "../driver/steps";
+import { camera, photoOf } from "../native/camera";
+import { gallery } from "../native/imagePicker";
+import { shareToApp } from "../native/sharing";
+import { speech } from "../native/speechRecognition";
+
+const [FRONT, BACK] = TWO_PAGE_BILL;
+const STACK = ["Pay rent", "Call the dentist", "Return the form"];
+
+const picture = async (phone, words) => ({
+  uri: await photoOf(phone, words, phone.folders.outside),
+  mimeType: "image/jpeg",
+});
+
+async function wordsOnPage(phone, number) {
+  const [uri] = await phone.picturesIn(`View page ${number}`);
+  return readFileSync(new URL(uri), "utf8");
+}
+
+onBothPhones(
+  "a two-page bill gets its deadline from page 2, though the app is ended between the pages",
+  async (phone) => {
+    await phone.open();
+    await photograph(phone, FRONT);
+    await phone.tap("Add the next page");
+    await phone.see("Page 2");
+    phone.kill();
+
+    await phone.open();
+    await phone.tap("Continue");
+    await phone.tap("Add the next page");
+    camera(phone).sees = BACK;
+    await phone.tap("Take photo");
+    await phone.see(/Fri 5 Feb/);
+    await phone.tap("Save task");
+    await phone.see("Done");
+    await phone.see(/Fri 5 Feb/);
+    expect(await phone.textIn("Title")).toMatch(/^Birch Plumbing/);
+    expect(await wordsOnPage(phone, 1)).toContain(FRONT);
+    expect(await wordsOnPage(phone, 2)).toContain(BACK);
+  },
+);
+
+onBothPhones(
+  "pictures from the gallery become pages, which are swiped, moved and removed",
+  async (phone) => {
+    await phone.open();
+    await phone.tap("Open camera");
+    gallery(phone).picks = STACK;
+    await phone.tap("Choose from gallery");
+    await phone.tap("One letter");
+    await phone.tap("Save task");
+    await phone.see("Done");
+
+    await phone.tap("View page 1");
+    await phone.swipe("Photo", "left");
+    await phone.see("Page 2 of 3");
+    await phone.tap("Edit page");
+    await phone.tap("Move earlier");
+    await phone.see("Page 1 of 3");
+    await phone.tap("Edit page");
+    await phone.tap("Remove page");
+    await phone.see("Page 1 of 2");
+    await phone.tap("Undo");
+    await phone.tap("Close");
+    await phone.see("View page 3");
+    expect(await wordsOnPage(phone, 1)).toContain("Call the dentist");
+  },
+);
+
+onBothPhones("a stack of three takes two taps a letter", async (phone) => {
+  await phone.open();
+  await phone.tap("Open camera");
+  for (const words of STACK) {
+    camera(phone).sees = words;
+    await phone.tap("Take photo");
+    await phone.tap("Save, next");
+  }
+  await phone.tap("Close");
+  for (const title of STACK) expect(await phone.picturesIn(title)).toHaveLength(1);
+});
+
+onBothPhones(
+  "shared pictures take their turns over an open camera, and end with one Back",
+  async (phone) => {
+    await phone.open();
+    await phone.tap("Open camera");
+    await phone.leave();
+    await shareToApp(phone, ...(await Promise.all(STACK.map((words) => picture(phone, words)))));
+    await phone.tap("Save task");
+    await phone.see("Photo 2 of 3");
+    await phone.tap("Close");
+    await phone.tap("Discard");
+    await phone.see("Photo 3 of 3");
+    await phone.tap("Save task");
+    await phone.tap("Back");
+    await phone.see("Add a task");
+    expect(STACK.map(phone.shows)).toEqual([true, false, true]);
+  },
+);
+
+onBothPhones(
+  "a caption's date wins, and a Retake that is given up loses nothing",
+  async (phone) => {
+    await shareToApp(phone, await picture(phone, "Pay rent by 3 March"), {
+      text: "Pay this by Friday",
+    });
+    await phone.tap("Retake photo");
+    await phone.tap("Close");
+    await phone.see("Due · from “by Friday”");
+    await phone.see(/Wed 3 Mar/);
+    await phone.tap("Save task");
+    await phone.see("Done");
+    expect(await phone.textIn("Notes")).toBe("Pay this by Friday");
+    expect(await phone.picturesIn("View photo")).toHaveLength(1);
+  },
+);
+
+onBothPhones("a shared text is saved whole, as it was corrected", async (phone) => {
+  await shareToApp(phone, { text: "Pick up the parcel by Friday. Locker code 482913" });
+  expect(await phone.textIn("Notes")).toContain("482913");
+  await phone.tap("Recognised text");
+  await phone.type("Recognised text", "Pick up the parcel by Friday. Locker code 482914");
+  await phone.tap("Save task");
+  await phone.see("Done");
+  expect(await phone.textIn("Notes")).toContain("482914");
+});
+
+onBothPhones(
+  "what is photographed or spoken in Calendar is due on the chosen day",
+  async (phone) => {
+    async function saveAndExpect(due) {
+      await phone.tap("Save task");
+      await phone.see("Done");
+      await phone.see(due);
+      await phone.tap("Back");
+    }
+    await phone.open();
+    await phone.tap("Calendar");
+    await phone.tap(/20 January/);
+    await photograph(phone, "Buy paint");
+    await saveAndExpect("Wed 20 Jan");
+
+    speech(phone).hears = "Dentist at 3pm";
+    await phone.tap("Speak a task");
+    phone.recorder.hum(2);
+    await phone.tap("Stop");
+    await phone.see(/15:00/);
+    await saveAndExpect("Wed 20 Jan, 15:00");
+  },
+);
