@@ -42,7 +42,7 @@ export type DraftSource = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Capture: { day?: WallDate } | undefined;
+  Capture: Pick<DraftSource, "listId" | "day"> | undefined;
   ReviewCapture: DraftSource;
   /** `occurrence` is the one that a notification or widget showed, and that Done then means. */
   TaskDetail: { taskId: string; occurrence?: Occurrence };

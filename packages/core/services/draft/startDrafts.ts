@@ -8,7 +8,7 @@ import { currentMoment } from "../../store/store";
 import type { Core } from "../core";
 import { type PageImage, waitingPage } from "../page/pageImage";
 
-type Start = Pick<KeptDraft, "text" | "day"> & { images?: PageImage[] };
+type Start = Pick<KeptDraft, "text" | "listId" | "day"> & { images?: PageImage[] };
 
 /** Keeps drafts from their first moment, so that those which wait their turn outlast the app too. */
 export async function startDrafts(core: Core, starts: Start[]): Promise<KeptDraft[]> {

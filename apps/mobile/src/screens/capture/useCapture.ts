@@ -11,7 +11,6 @@ import { askIfOneLetter } from "./askIfOneLetter";
 export function useCapture({ route, navigation }: ScreenProps<"Capture">) {
   const core = useCore();
   const { recognizer, region } = core.ports;
-  const day = route.params?.day;
   // The models load while the person aims, so a launch that only ticks a task never pays for them.
   useEffect(() => void recognizer.warmUp(region().tag), [recognizer, region]);
 
@@ -22,10 +21,10 @@ export function useCapture({ route, navigation }: ScreenProps<"Capture">) {
     reviewDrafts(
       await startDrafts(
         core,
-        letters.map((images) => ({ images, day })),
+        letters.map((images) => ({ ...route.params, images })),
       ),
     );
   }
 
-  return { review, type: () => navigation.replace("ReviewCapture", { day }) };
+  return { review, type: () => navigation.replace("ReviewCapture", { ...route.params }) };
 }

@@ -27,7 +27,7 @@ export function useSaveDraft(
   const { t } = useTranslator();
   const { run, isBusy } = useSingleRun();
   const [hasTried, setHasTried] = useState(false);
-  const { memo, day, queue } = route.params;
+  const { memo, listId, day, queue } = route.params;
   const { draft, text, editedPages, isReading } = state;
   const { error } = titleSchema.safeParse(draft.title);
 
@@ -47,7 +47,7 @@ export function useSaveDraft(
     allowLeaving();
     if (!next && destination === "task") return navigation.replace("TaskDetail", { taskId });
     if (next) navigation.replace("ReviewCapture", next);
-    else navigation.replace("Capture", { day });
+    else navigation.replace("Capture", { listId, day });
     showToast({ message: t("quickAdd.added", { title: draft.title }) });
   }
 
