@@ -9,10 +9,10 @@ import { createTasks } from "../task/createTasks";
 /** What had been chosen for the one task that is now split. */
 export type SplitBase = Partial<TaskDraft>;
 
-/** Each task gets an attachment of its own, and all of them point at the same files. */
+/** Each task gets every page, and all of them point at the same files. */
 export async function splitPhoto(
   tx: Tx,
-  photo: Omit<AttachmentDraft, "kind">,
+  pages: Omit<AttachmentDraft, "kind">[],
   parts: SplitPart[],
   base: SplitBase = {},
 ): Promise<string[]> {
@@ -26,7 +26,12 @@ export async function splitPhoto(
     repeatRule: null,
     eventMinutes: null,
     reminders: base.reminders,
-    attachments: [{ ...photo, kind: "photo", ocrText, partText, ocrLines: null }],
+    attachments: pages.map((page, index) => ({
+      ...page,
+      kind: "photo",
+      ocrLines: null,
+      ...(index === 0 ? { ocrText, partText } : { ocrText: "", partText: "" }),
+    })),
     place: null,
     steps: [],
     payment: null,

@@ -27,7 +27,8 @@ export const summaryColumns = {
   // "proofPhoto" sorts after "photo", so a done task shows its proof.
   thumbnailPath: sql<string | null>`(
         select coalesce(${attachments.markedThumbnailPath}, ${attachments.thumbnailPath})
-        ${ofThisTask} and ${attachments.kind} <> 'voiceMemo' order by ${attachments.kind} desc limit 1)`,
+        ${ofThisTask} and ${attachments.kind} <> 'voiceMemo'
+        order by ${attachments.kind} desc, ${attachments.position} limit 1)`,
   amount: sql<string | null>`(select ${payments.amount} ${ofItsPayment})`,
   currency: sql<string | null>`(select ${payments.currency} ${ofItsPayment})`,
   stepCount: sql<number>`(select count(*) ${ofItsSteps})`,

@@ -38,10 +38,12 @@ const PARTS = {
 // Only for the type check: a table that refers to `tasks` holds a part, or is declared not to.
 ({
   attachments: "attachments",
+  date_offers: null,
   payments: "payment",
   places: "place",
   reminders: "reminders",
   search_entries: null,
+  senders: null,
   share_ticks: null,
   snoozes: null,
   steps: "steps",

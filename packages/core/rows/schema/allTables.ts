@@ -2,12 +2,13 @@ import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 
 import type { TableName } from "../../store/migrations/tableNames";
 import { attachmentTexts, attachments } from "../attachment/attachmentTables";
-import { drafts } from "../draft/draftTables";
+import { draftPages, drafts } from "../draft/draftTables";
 import { lists } from "../list/listTables";
 import { recordings, transcriptions } from "../memo/memoTables";
 import { payments } from "../payment/paymentTables";
 import { places, watchedGeofences } from "../place/placeTables";
 import { purchases } from "../pro/proTables";
+import { dateOffers, owedReadings, senders } from "../reading/readingTables";
 import { reminders, snoozes } from "../reminder/reminderTables";
 import { searchEntries, searchTexts } from "../search/searchTables";
 import { settings } from "../settings/settingTables";
@@ -23,9 +24,12 @@ import { settledActions } from "../widget/widgetTables";
 export const ALL_TABLES: Record<TableName, SQLiteTable> = {
   attachment_texts: attachmentTexts,
   attachments,
+  date_offers: dateOffers,
+  draft_pages: draftPages,
   drafts,
   found_files: foundFiles,
   lists,
+  owed_readings: owedReadings,
   pending_erasures: pendingErasures,
   payments,
   places,
@@ -34,6 +38,7 @@ export const ALL_TABLES: Record<TableName, SQLiteTable> = {
   reminders,
   search_entries: searchEntries,
   search_texts: searchTexts,
+  senders,
   settings,
   settled_actions: settledActions,
   share_changes: shareChanges,

@@ -3,9 +3,12 @@
 export type TableName =
   | "attachment_texts"
   | "attachments"
+  | "date_offers"
+  | "draft_pages"
   | "drafts"
   | "found_files"
   | "lists"
+  | "owed_readings"
   | "payments"
   | "pending_erasures"
   | "places"
@@ -14,6 +17,7 @@ export type TableName =
   | "reminders"
   | "search_entries"
   | "search_texts"
+  | "senders"
   | "settings"
   | "settled_actions"
   | "share_changes"
@@ -33,10 +37,12 @@ export type TableName =
 /** The tables with a foreign key to `tasks`. */
 export type TaskTableName =
   | "attachments"
+  | "date_offers"
   | "payments"
   | "places"
   | "reminders"
   | "search_entries"
+  | "senders"
   | "share_ticks"
   | "snoozes"
   | "steps"

@@ -11,6 +11,7 @@ import launch from "./launch.json";
 import lists from "./lists.json";
 import markup from "./markup.json";
 import memo from "./memo.json";
+import page from "./page.json";
 import payment from "./payment.json";
 import place from "./place.json";
 import pro from "./pro.json";
@@ -47,6 +48,7 @@ export const en = {
   lists,
   markup,
   memo,
+  page,
   payment,
   place,
   pro,

@@ -13,7 +13,12 @@ import { ListDot } from "./ListDot";
 import { type ListChoice, ListPickerSheet } from "./ListPickerSheet";
 
 /** Shows which list a task or a draft is in, and changes it. */
-export function ListRow({ listId, onChange, readOnly }: ListChoice & { readOnly?: boolean }) {
+export function ListRow({
+  listId,
+  onChange,
+  readOnly,
+  isAsLastTime,
+}: ListChoice & { readOnly?: boolean; isAsLastTime?: boolean }) {
   const { t } = useTranslator();
   const isShared = useIsShared();
   const list = useLiveQuery(readLists)?.find((each) => each.id === listId);
@@ -29,7 +34,9 @@ export function ListRow({ listId, onChange, readOnly }: ListChoice & { readOnly?
           <View className="max-w-full flex-row items-center gap-1.5">
             <ListDot colorHex={list.colorHex} />
             <Text tone="muted" numberOfLines={1} className="shrink">
-              {listLabel(list, t)}
+              {isAsLastTime
+                ? t("page.asLastTime", { list: listLabel(list, t) })
+                : listLabel(list, t)}
             </Text>
           </View>
         )
