@@ -2,8 +2,8 @@ import { describe, expect, it } from "vitest";
 
 import { openMicrophone, readMemos } from "../../../../test/memoSteps";
 import { launchTestApp, sweepTwice } from "../../../../test/testApp";
-import { readMediaPaths } from "../../queries/media/mediaPaths";
 import { changePages } from "../../commands/page/changePages";
+import { readMediaPaths } from "../../queries/media/mediaPaths";
 import { readDraftPages } from "../../queries/page/pageQueries";
 import { startDrafts } from "../../services/draft/startDrafts";
 import { storeWaitingImage } from "../../services/draft/storeWaitingImage";
