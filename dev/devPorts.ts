@@ -7,6 +7,7 @@ import { devIncoming } from "./incoming/devIncoming";
 import { devPlayer } from "./memo/devPlayer";
 import { devRecorder } from "./memo/devRecorder";
 import { devTranscriber } from "./memo/devTranscriber";
+import { devCodeReader } from "./paymentCode/devCodeReader";
 import { readBrowserRegion } from "./phone/browserRegion";
 import { devPhone } from "./phone/devPhone";
 import { devGeofences } from "./place/devGeofences";
@@ -24,6 +25,7 @@ export const devPorts: Ports = {
   database: devDatabase,
   photos: createPhotos(),
   recognizer: devRecognizer,
+  codeReader: devCodeReader,
   notifier: devNotifier,
   recorder: devRecorder,
   player: devPlayer,

@@ -6,6 +6,8 @@ import { pathToFileURL } from "node:url";
 import type { Photos } from "@packages/platform/photos";
 import type { Recognizer } from "@packages/platform/recognizer";
 
+import { isQrCode } from "./fakeCodeReader";
+
 // In Node a "photo" is a text file: this mark, then the words that it shows.
 const MARK = "PHOTO\n";
 
@@ -34,7 +36,7 @@ export const createFakeRecognizer = (): Recognizer => ({
     const lines = (await readFile(new URL(uri), "utf8"))
       .slice(MARK.length)
       .split("\n")
-      .filter(Boolean);
+      .filter((line) => line && !isQrCode(line));
     const height = 1 / lines.length;
     return lines.map((text, row) => ({
       text,

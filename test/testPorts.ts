@@ -6,6 +6,7 @@ import type { Ports } from "@packages/platform/ports";
 
 import { createFakeBilling } from "../dev/pro/fakeBilling";
 import { createFakeClock } from "./fakeClock";
+import { createFakeCodeReader } from "./fakeCodeReader";
 import { createFakeGeofences } from "./fakeGeofences";
 import { createFakeIncoming } from "./fakeIncoming";
 import { createFakeLifecycle } from "./fakeLifecycle";
@@ -46,6 +47,7 @@ export function createTestPorts(
     database: createNodeDatabase(join(folder, "shuttertick.db")),
     photos: createFakePhotos(folder),
     recognizer: createFakeRecognizer(),
+    codeReader: createFakeCodeReader(),
     notifier,
     recorder: createFakeRecorder(phone),
     player: createFakePlayer(phone),

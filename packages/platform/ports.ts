@@ -2,6 +2,7 @@ import type { Region } from "@packages/domain/time/region";
 
 import type { Billing } from "./billing";
 import type { Clock } from "./clock";
+import type { CodeReader } from "./codeReader";
 import type { Database } from "./database";
 import type { Files } from "./files";
 import type { Geofences } from "./geofences";
@@ -29,6 +30,7 @@ export type Ports = {
   permissions: Permissions;
   photos: Photos;
   recognizer: Recognizer;
+  codeReader: CodeReader;
   notifier: Notifier;
   recorder: Recorder;
   player: Player;

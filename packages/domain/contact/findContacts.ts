@@ -12,32 +12,30 @@ import { findAddress } from "./findAddress";
 import { type Link, findLinks } from "./findLinks";
 
 /** Later pages are small print, with the numbers of other bodies. */
-export const CONTACT_PAGES = 2;
+const CONTACT_PAGES = 2;
 
 /** `lead` is what introduces it, and `context` its sentence with the heading above. Both are folded. */
 type Mention = { link: Link; block: Block; lead: string; context: string };
 
-const SENTENCE_END = /(?<=\p{Ll}{4}|\d)[.!?] (?=\p{Lu})/u;
+// A question belongs with its answer: "Smell gas? Call…".
+const SENTENCE_END = /(?<=\p{Ll}{3}|\d)[.!] (?=\p{Lu})/u;
+
+const asLabel = (cell?: Block) =>
+  cell && !isProse(cell) && !/\d{4}/.test(cell.text) ? cell.text : "";
 
 function mentionsIn(block: Block, locale: string): Mention[] {
   const { text, before } = block;
   return findLinks(text, locale).map((link, index, all) => {
-    const [above] = walk(block, "above", 1.5);
-    const labels = [before, above].map((cell) => (cell && !isProse(cell) ? cell.text : ""));
-    const opening = (from = 0) => text.slice(from, link.start).split(SENTENCE_END).at(-1) ?? "";
-    const ownLead = opening(all[index - 1]?.end);
+    const heading = asLabel(walk(block, "above", 1.5)[0]);
     const isBeside = before && before.zone !== "recipient" && block.left - before.right < 20;
-    const lead = /\p{L}/u.test(ownLead) ? ownLead : labels[isBeside ? 0 : 1];
-    const [rest] = all[index + 1] ? [] : text.slice(link.end).split(SENTENCE_END);
-    const context = isProse(block)
-      ? [labels[1], text.slice(0, link.start).slice(-120), rest]
-      : [lead, /\d{4}/.test(labels[1] ?? "") ? "" : labels[1], rest];
-    return {
-      link,
-      block,
-      lead: foldText(lead ?? ""),
-      context: foldText([link.label, ...context].join(" ")),
-    };
+    const opening =
+      text
+        .slice(all[index - 1]?.end, link.start)
+        .split(SENTENCE_END)
+        .at(-1) ?? "";
+    const lead = /\p{L}/u.test(opening) ? opening : (isBeside && asLabel(before)) || heading;
+    const [rest] = all[index + 1] ? [link.label] : text.slice(link.start).split(SENTENCE_END);
+    return { link, block, lead: foldText(lead), context: foldText(`${heading} ${lead} ${rest}`) };
   });
 }
 
@@ -53,7 +51,7 @@ function scoreNumber({ link, block, lead }: Mention): number {
   return 1 + 2 * Number(isInHead(block)) + Number(CALLING.test(lead));
 }
 
-function scoreAddress({ link, block }: Mention, sender: string[], reader: string[]): number {
+function scoreLink({ link, block }: Mention, sender: string[], reader: string[]): number {
   const address = foldText(link.label);
   if (link.kind === "mail" && reader.some((name) => address.includes(name))) return 0;
   // Recognition can put a space after a dot, and what follows it is then another site.
@@ -90,7 +88,7 @@ export function findContacts(pages: PageText[], context: ReadingContext): Contac
       .filter(({ link }) => link.kind === kind)
       .map((mention) => ({
         link: mention.link,
-        score: kind === "phone" ? scoreNumber(mention) : scoreAddress(mention, sender, reader),
+        score: kind === "phone" ? scoreNumber(mention) : scoreLink(mention, sender, reader),
       }))
       .sort((a, b) => b.score - a.score)
       .find(({ score }) => score > 0)?.link;

@@ -50,6 +50,17 @@ export type ReminderSet = z.infer<typeof reminderSetSchema>;
 
 export const NO_REMINDERS: ReminderSet = { offsets: [], nagEveryMinutes: null };
 
+/** What a document's date is. Each kind has default reminders of its own. */
+export const DUE_KINDS = ["deadline", "appointment"] as const;
+export type DueKind = (typeof DUE_KINDS)[number];
+
+const EARLY_WARNINGS = { deadline: [3 * DAY_MINUTES], appointment: [HOUR_MINUTES, DAY_MINUTES] };
+
+/** A set that is full already stays as it is. */
+export const withEarlyWarnings = (set: ReminderSet, kind: DueKind): ReminderSet =>
+  reminderSetSchema.safeParse({ ...set, offsets: [...set.offsets, ...EARLY_WARNINGS[kind]] })
+    .data ?? set;
+
 /** Whether `next` has a value that is neither a preset nor already `held`. That takes Pro. */
 export const addsCustomValue = (next: ReminderSet, held: ReminderSet): boolean =>
   next.offsets.some((offset) => ![...PRESET_OFFSETS, ...held.offsets].includes(offset)) ||

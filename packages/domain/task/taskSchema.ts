@@ -5,7 +5,7 @@ import { dueSchema } from "../due/dueSchema";
 import { INBOX_ID } from "../list/builtIns";
 import { paymentSchema } from "../payment/paymentSchema";
 import { placeSchema } from "../place/placeSchema";
-import { reminderSetSchema } from "../reminder/reminderSet";
+import { DUE_KINDS, reminderSetSchema } from "../reminder/reminderSet";
 import { repeatRuleSchema } from "../repeat/repeatRule";
 import { stepsSchema } from "../step/stepSchema";
 import { lineSchema, paragraphsSchema } from "../text/typedText";
@@ -55,6 +55,8 @@ export const taskDraftSchema = taskContentSchema.extend({
   eventMinutes: shape.eventMinutes.default(null),
   /** Left out, a task with a due date gets the default from Settings. */
   reminders: shape.reminders.optional(),
+  /** For a document: which default that is. */
+  dueKind: z.enum(DUE_KINDS).optional(),
   attachments: shape.attachments.default([]),
   place: shape.place.default(null),
   steps: shape.steps.default([]),

@@ -1,5 +1,7 @@
-import { readFileSync } from "node:fs";
+import assert from "node:assert/strict";
+import { existsSync, readFileSync } from "node:fs";
 
+import { NativeError } from "../host/bridge";
 import { expoModule, nativeView, phoneState } from "../host/define";
 import type { Device } from "../host/device";
 import { SharedRef } from "../host/expoClasses";
@@ -21,6 +23,16 @@ export default [
     Type: undefined,
     FlashMode: undefined,
     Picture: class extends SharedRef {},
+    async scanFromURLAsync(uri: string, types: string[]) {
+      assert.deepEqual([...types], ["qr"], "iOS reads no other kind from a file");
+      if (!existsSync(pathOf(uri))) throw new NativeError("ERR_FAILED_TO_LOAD_IMAGE");
+      // ML Kit's text for display need not be all of a code.
+      return (await phone.codeReader.read(uri)).map((text) =>
+        phone.platform === "ios"
+          ? { type: "qr", data: text }
+          : { type: 256, data: text.split("\n")[0], raw: text },
+      );
+    },
     ViewPrototypes: {
       ExpoCamera: app.expose({
         async takePicture() {

@@ -2,6 +2,7 @@ import type { Ports } from "@packages/platform/ports";
 
 import { createBilling } from "./billing";
 import { createClock } from "./clock";
+import { createCodeReader } from "./codeReader";
 import { createDatabase } from "./database";
 import { createFiles } from "./files";
 import { createGeofences } from "./geofences";
@@ -29,6 +30,7 @@ export const createDevicePorts = (): Ports => ({
   permissions: createPermissions(),
   photos: createPhotos(),
   recognizer: createRecognizer(),
+  codeReader: createCodeReader(),
   notifier: createNotifier(),
   recorder: createRecorder(),
   player: createPlayer(),

@@ -13,8 +13,8 @@ import { setPayment } from "./paymentCommands";
 
 const IBAN = "DE89370400440532013000";
 const INSTALMENTS = [
-  { date: "2026-12-15", amount: "101.00", reference: "Rate 1" },
-  { date: "2027-01-15", amount: "99.00", reference: "Rate 2" },
+  { date: "2026-12-15", amount: "101.00", reference: "Rate 1", sources: {} },
+  { date: "2027-01-15", amount: "99.00", reference: "Rate 2", sources: {} },
 ];
 
 async function monthlyBill(values) {

@@ -10,7 +10,7 @@ import { and, eq, inArray, min } from "drizzle-orm";
 import { requirePro } from "../../queries/pro/proGate";
 import { insertWholeTasks } from "../../rows/content/taskParts";
 import { readLists } from "../../rows/list/listRows";
-import { readDefaultReminders } from "../../rows/reminder/reminderSettings";
+import { readAllDefaultReminders } from "../../rows/reminder/reminderSettings";
 import { recordChanges } from "../../rows/task/taskHistory";
 import { tasks } from "../../rows/task/taskTables";
 import { readInBatches } from "../../store/batches";
@@ -42,18 +42,19 @@ export async function createTasks(
 ): Promise<string[]> {
   const newId = neighbouringIds();
   const knownLists = new Set((await readLists(tx.db)).map((list) => list.id));
-  const defaults = await readDefaultReminders(tx.db);
+  const { defaults, documentDefaults } = await readAllDefaultReminders(tx.db);
   const drafts = input.map((each) => {
-    const { id = newId(), listId, ...draft } = taskDraftSchema.parse(each);
+    const { id = newId(), listId, dueKind, ...draft } = taskDraftSchema.parse(each);
     const { repeatRule } = draft;
     const due = draft.due ?? (repeatRule && allDay(firstSeriesDate(repeatRule, tx.now.date)));
+    const usual = dueKind ? documentDefaults[dueKind] : defaults;
     // What sync brings in is already announced by the app that it came from.
-    const reminders = draft.reminders ?? (due && source !== "sync" ? defaults : NO_REMINDERS);
+    const reminders = draft.reminders ?? (due && source !== "sync" ? usual : NO_REMINDERS);
     return { ...draft, id, due, reminders, listId: knownLists.has(listId) ? listId : INBOX_ID };
   });
   await requireProForCustom(
     tx.db,
-    drafts.map((draft) => draft.reminders),
+    input.flatMap((draft) => draft.reminders ?? []),
     defaults,
   );
   if (drafts.some((draft) => draft.place)) await requirePro(tx.db, "places");

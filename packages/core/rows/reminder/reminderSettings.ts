@@ -1,6 +1,10 @@
 import { wallTimeSchema } from "@packages/domain/due/dueSchema";
 import { quietHoursSchema } from "@packages/domain/reminder/quietHours";
-import { reminderSetSchema } from "@packages/domain/reminder/reminderSet";
+import {
+  type DueKind,
+  reminderSetSchema,
+  withEarlyWarnings,
+} from "@packages/domain/reminder/reminderSet";
 import { z } from "zod";
 
 import type { Db } from "../../store/store";
@@ -10,6 +14,11 @@ export const defaultRemindersSetting = defineSetting("defaultReminders", () => r
   offsets: [0],
   nagEveryMinutes: null,
 });
+/** Until one is set, it follows the default above, with earlier warnings added. */
+export const DOCUMENT_REMINDER_SETTINGS = {
+  deadline: defineSetting("deadlineReminders", () => reminderSetSchema.nullable(), null),
+  appointment: defineSetting("appointmentReminders", () => reminderSetSchema.nullable(), null),
+};
 export const quietHoursSetting = defineSetting(
   "quietHours",
   () => quietHoursSchema.nullable(),
@@ -18,7 +27,23 @@ export const quietHoursSetting = defineSetting(
 export const allDayTimeSetting = defineSetting("allDayReminderTime", () => wallTimeSchema, "09:00");
 export const badgeSetting = defineSetting("badge", () => z.boolean(), true);
 
-export const readDefaultReminders = (db: Db) => readSetting(db, defaultRemindersSetting);
+export async function readDefaultReminders(db: Db, kind?: DueKind) {
+  const { defaults, documentDefaults } = await readAllDefaultReminders(db);
+  return kind ? documentDefaults[kind] : defaults;
+}
+
+export async function readAllDefaultReminders(db: Db) {
+  const [defaults, deadline, appointment] = await Promise.all([
+    readSetting(db, defaultRemindersSetting),
+    readSetting(db, DOCUMENT_REMINDER_SETTINGS.deadline),
+    readSetting(db, DOCUMENT_REMINDER_SETTINGS.appointment),
+  ]);
+  const documentDefaults = {
+    deadline: deadline ?? withEarlyWarnings(defaults, "deadline"),
+    appointment: appointment ?? withEarlyWarnings(defaults, "appointment"),
+  };
+  return { defaults, documentDefaults };
+}
 
 export async function readAlertTimes(db: Db) {
   const [allDayTime, quietHours] = await Promise.all([
@@ -30,11 +55,11 @@ export async function readAlertTimes(db: Db) {
 
 export async function readReminderSettings(db: Db) {
   const [defaults, times, hasBadge] = await Promise.all([
-    readDefaultReminders(db),
+    readAllDefaultReminders(db),
     readAlertTimes(db),
     readSetting(db, badgeSetting),
   ]);
-  return { defaults, ...times, hasBadge };
+  return { ...defaults, ...times, hasBadge };
 }
 
 export type ReminderSettings = Awaited<ReturnType<typeof readReminderSettings>>;

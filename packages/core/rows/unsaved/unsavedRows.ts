@@ -3,6 +3,7 @@ import { and, eq, notExists } from "drizzle-orm";
 import type { Db, Tx } from "../../store/store";
 import { attachments } from "../attachment/attachmentTables";
 import { lists } from "../list/listTables";
+import { tasks } from "../task/taskTables";
 import { templates } from "../template/templateTables";
 import { unsavedWork } from "./unsavedTables";
 import { WORK_SCHEMAS, type Work, type WorkKind } from "./workSchema";
@@ -29,10 +30,10 @@ export async function forgetWork({ db }: Tx, slot: WorkSlot): Promise<void> {
   await db.delete(unsavedWork).where(inSlot(slot));
 }
 
-/** Erases the work whose list, template, attachment or file is gone. */
+/** Erases the work whose list, task, template, attachment or file is gone. */
 export async function forgetOrphanedWork({ db }: Tx, isFileUsed: (path: string) => boolean) {
   const { subject } = unsavedWork;
-  const isOnNoRow = [lists, templates, attachments].map((table) =>
+  const isOnNoRow = [lists, tasks, templates, attachments].map((table) =>
     notExists(db.select({ id: table.id }).from(table).where(eq(table.id, subject))),
   );
   const candidates = await db

@@ -10,6 +10,7 @@ const workSchema = z.object({
   calendarField: z.string(),
   listField: z.string(),
   templateField: z.string(),
+  stepField: z.string(),
 });
 export type Work = z.infer<typeof workSchema>;
 export type WorkKind = keyof Work;

@@ -2,9 +2,11 @@ import backup from "./backup.json";
 import calendar from "./calendar.json";
 import capture from "./capture.json";
 import common from "./common.json";
+import contact from "./contact.json";
 import draft from "./draft.json";
 import due from "./due.json";
 import focus from "./focus.json";
+import followUp from "./followUp.json";
 import history from "./history.json";
 import incoming from "./incoming.json";
 import launch from "./launch.json";
@@ -22,6 +24,7 @@ import repeat from "./repeat.json";
 import rescue from "./rescue.json";
 import review from "./review.json";
 import search from "./search.json";
+import send from "./send.json";
 import settings from "./settings.json";
 import share from "./share.json";
 import split from "./split.json";
@@ -38,9 +41,11 @@ export const de = {
   calendar,
   capture,
   common,
+  contact,
   draft,
   due,
   focus,
+  followUp,
   widgets,
   history,
   incoming,
@@ -59,6 +64,7 @@ export const de = {
   rescue,
   review,
   search,
+  send,
   settings,
   share,
   split,

@@ -34,10 +34,11 @@ export function ToastHost() {
   }, [toast, clock]);
 
   if (!toast) return null;
-  const { message, isFailure, action } = toast;
-  const act = () => {
+  const { message, isFailure, action, offer } = toast;
+  const actions = [offer, action].flatMap((each) => each ?? []);
+  const act = (run: () => unknown) => {
     hideToast();
-    attempt(() => action?.run());
+    attempt(run);
   };
   return (
     <View
@@ -46,23 +47,29 @@ export function ToastHost() {
     >
       <View
         role={isFailure ? "alert" : "status"}
-        className="flex-row items-center gap-3 rounded-md bg-ink px-4 shadow-raised"
+        className="flex-row flex-wrap items-center justify-end gap-x-3 rounded-md bg-ink px-4 shadow-raised"
       >
-        <Icon as={isFailure ? CircleAlert : Check} tone="inverse" size={18} />
-        <Text
-          tone="inverse"
-          numberOfLines={isFailure ? undefined : 2}
-          maxFontSizeMultiplier={MAX_SCALE}
-          className="my-3 flex-1"
-        >
-          {message}
-        </Text>
-        {action && (
-          <Tap onPress={act} className="items-end justify-center">
-            <Text weight="semibold" tone="accent-inverse" maxFontSizeMultiplier={MAX_SCALE}>
-              {action.label}
-            </Text>
-          </Tap>
+        <View className="min-w-36 flex-1 flex-row items-center gap-3">
+          <Icon as={isFailure ? CircleAlert : Check} tone="inverse" size={18} />
+          <Text
+            tone="inverse"
+            numberOfLines={isFailure ? undefined : 2}
+            maxFontSizeMultiplier={MAX_SCALE}
+            className="my-3 flex-1"
+          >
+            {message}
+          </Text>
+        </View>
+        {actions.length > 0 && (
+          <View className="flex-row gap-4">
+            {actions.map(({ label, run }) => (
+              <Tap key={label} onPress={() => act(run)} className="items-end justify-center">
+                <Text weight="semibold" tone="accent-inverse" maxFontSizeMultiplier={MAX_SCALE}>
+                  {label}
+                </Text>
+              </Tap>
+            ))}
+          </View>
         )}
       </View>
     </View>

@@ -10,7 +10,7 @@ type Props = { draft: TaskDraft; now: Moment; onChange(change: Partial<TaskDraft
 const NEW_TASK = { repeatRule: null, repeatSlot: null, successorId: null, snooze: null };
 
 export function DraftReminderRow({ draft, now, onChange }: Props) {
-  const defaults = useLiveQuery(readDefaultReminders);
+  const defaults = useLiveQuery(readDefaultReminders, draft.dueKind);
   return (
     <ReminderRow
       task={{ ...NEW_TASK, due: draft.due ?? null }}

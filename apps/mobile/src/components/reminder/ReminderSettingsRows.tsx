@@ -1,8 +1,12 @@
 import type { ReminderSettings } from "@packages/core/rows/reminder/reminderSettings";
+import type { DueKind } from "@packages/domain/reminder/reminderSet";
 import { describeReminders } from "@packages/i18n/describeReminders";
+import type { LucideIcon } from "lucide-react-native";
 import Bell from "lucide-react-native/icons/bell";
 import BellDot from "lucide-react-native/icons/bell-dot";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import Clock from "lucide-react-native/icons/clock";
+import Hourglass from "lucide-react-native/icons/hourglass";
 import { Platform } from "react-native";
 
 import { useTranslator } from "../../hooks/useTranslator";
@@ -16,6 +20,7 @@ import { useSaveReminderSettings } from "./useSaveReminderSettings";
 
 export function ReminderSettingsRows({
   defaults,
+  documentDefaults,
   allDayTime,
   quietHours,
   hasBadge,
@@ -24,24 +29,33 @@ export function ReminderSettingsRows({
   const { t } = translator;
   const save = useSaveReminderSettings();
 
-  const editDefaults = () =>
-    openSheet(
-      <ReminderSheet
-        title={t("reminder.default")}
-        subtitle={t("reminder.defaultHint")}
-        value={defaults}
-        onChange={save.defaults}
-      />,
+  function defaultsRow(icon: LucideIcon, kind?: DueKind) {
+    const name = kind ?? "default";
+    const value = kind ? documentDefaults[kind] : defaults;
+    const edit = () =>
+      openSheet(
+        <ReminderSheet
+          title={t(`reminder.${name}`)}
+          subtitle={t(`reminder.${name}Hint`)}
+          value={value}
+          onChange={(next) => save.defaults(next, kind)}
+        />,
+      );
+    return (
+      <Row
+        icon={icon}
+        label={t(`reminder.${name}`)}
+        value={describeReminders(value, null, translator)}
+        onPress={edit}
+      />
     );
+  }
 
   return (
     <>
-      <Row
-        icon={Bell}
-        label={t("reminder.default")}
-        value={describeReminders(defaults, null, translator)}
-        onPress={editDefaults}
-      />
+      {defaultsRow(Bell)}
+      {defaultsRow(Hourglass, "deadline")}
+      {defaultsRow(CalendarClock, "appointment")}
       <TimeRow
         icon={Clock}
         label={t("reminder.allDayTime")}

@@ -32,13 +32,20 @@ const Sign = ({ icon, label }: { icon: LucideIcon; label: string }) => (
   </View>
 );
 
-/** The line under a task's title: its list, when it is due or was done, and how it behaves. */
+const Dot = () => (
+  <Text aria-hidden size="detail" tone="muted">
+    {"·  "}
+  </Text>
+);
+
+/** The line under a task's title: its list, when it is due or was done, what it takes, and how it behaves. */
 export function TaskFacts(props: Props) {
   const translator = useTranslator();
-  const { t } = translator;
+  const { t, money } = translator;
   const { task, now, isInItsList } = props;
   const when = describeWhen(props, translator);
   const isOpen = task.status === "open";
+  const isAmountFirst = isInItsList && !when;
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-1.5">
@@ -60,6 +67,18 @@ export function TaskFacts(props: Props) {
           {when}
         </Text>
       ) : null}
+      {task.amount && (
+        <Text size="detail" weight="semibold" className="max-w-full">
+          {isAmountFirst || <Dot />}
+          {money.shown(task.amount, task.currency)}
+        </Text>
+      )}
+      {task.stepCount > 0 && (
+        <Text size="detail" tone="muted" className="max-w-full">
+          {(isAmountFirst && !task.amount) || <Dot />}
+          {t("steps.progress", { done: task.doneStepCount, total: task.stepCount })}
+        </Text>
+      )}
       {isOpen && task.nags && <Sign icon={BellRing} label={t("task.nags")} />}
       {task.repeats && <Sign icon={Repeat} label={t("task.repeats")} />}
       {isOpen && task.requireProof && <Sign icon={Camera} label={t("task.needsProof")} />}

@@ -13,6 +13,7 @@ import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { attempt } from "../../state/failures";
 import { showUndo } from "../../state/toast";
+import { offerFollowUp } from "../followUp/FollowUpSheet";
 
 /** Ticking and unticking, the same on every screen. */
 export function useCompletion() {
@@ -29,7 +30,15 @@ export function useCompletion() {
           when: formats.day(nextDue.date, currentMoment(ports.clock).date),
         })
       : t("task.completed", { title });
-    showUndo(message, () => store.write((tx) => undoTick(tx, tick)));
+    const followUp = {
+      label: t("followUp.action"),
+      run: () => offerFollowUp({ id: tick.taskId, title }),
+    };
+    showUndo(
+      message,
+      () => store.write((tx) => undoTick(tx, tick)),
+      nextDue ? undefined : followUp,
+    );
   }
 
   /** Gives whether the task is done now. One that asks for proof is not: the camera opens instead. */

@@ -16,8 +16,11 @@ import { openScreen } from "../../navigation/routes";
 
 export function FocusTask({ task, now }: { task: TaskDetail; now: Moment }) {
   const translator = useTranslator();
-  const { t, formats } = translator;
+  const { t, formats, money } = translator;
   const list = useLiveQuery(readLists)?.find(({ id }) => id === task.listId);
+  const { steps, payment } = task;
+  const progress = { done: steps.filter((step) => step.isDone).length, total: steps.length };
+  const nextStep = steps.find((step) => !step.isDone);
 
   return (
     <ScrollView key={task.id} contentContainerClassName="grow justify-center gap-5 px-4 pt-3 pb-16">
@@ -42,6 +45,17 @@ export function FocusTask({ task, now }: { task: TaskDetail; now: Moment }) {
             )}
           </Text>
         </View>
+        {payment?.amount && (
+          <Text size="heading" weight="semibold" className="max-w-full text-center">
+            {money.shown(payment.amount, payment.currency)}
+          </Text>
+        )}
+        {steps.length > 0 && (
+          <Text numberOfLines={2} className="max-w-full text-center">
+            {t("steps.progress", progress)}
+            {nextStep && ` · ${t("steps.next", { title: nextStep.title })}`}
+          </Text>
+        )}
         {task.repeatRule && (
           <Text size="detail" tone="muted" className="max-w-full text-center">
             {describeRepeat(task.repeatRule, translator)}

@@ -1,0 +1,48 @@
+// Invented letters, for tests on every level.
+
+export const PAINTER_IBAN = "DE89370400440532013000";
+
+export const painterBill = (iban = "DE89 3704 0044 0532 0130 00") => `Malerbetrieb Grünwald GmbH
+Leimweg 7, 73990 Steinach
+Tel. 089 99998 271
+Fax 089 99998 279
+
+Frau Erika Beispiel
+Hopfengasse 9
+73992 Unterried
+
+Rechnung Nr. 2027-0388
+Rechnungsdatum: 05.01.2027
+
+Sehr geehrte Frau Beispiel,
+für das Streichen von Flur und Küche am 15.12.2026 berechnen wir Ihnen wie vereinbart:
+Rechnungsbetrag: 1.124,60 €
+Bitte überweisen Sie den Betrag bis zum 26.01.2027 auf unser Konto.
+IBAN: ${iban}
+Verwendungszweck: 2027-0388
+Mit freundlichen Grüßen`;
+
+export const epcCode = (amount: string, reference: string, iban = PAINTER_IBAN) =>
+  `BCD\n002\n1\nSCT\n\nMalerbetrieb Grünwald GmbH\n${iban}\nEUR${amount}\n\n\n${reference}`;
+
+export const HOSPITAL_LETTER = `Northbrook General Hospital
+40 Infirmary Road, Northbrook NB2 5HH
+Fax: 01632 960418
+Hospital number: 0204 771 9033
+Booking office: 01632 960417
+www.northbrook.example.org
+
+Mr Sam Example
+14 Example Street
+Northbrook NB4 7QT
+
+Dear Mr Example,
+Your eye clinic appointment is on Tuesday 9 February 2027 at 8:15am.
+Please bring:
+• this letter
+• a list of your medicines
+• your glasses or contact lenses
+If your sight gets worse before then, ring the emergency line on 01632 960999.
+For large print, write to bookings@northbrook.example.org.
+Yours sincerely,
+Outpatient bookings`;
