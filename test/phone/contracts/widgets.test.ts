@@ -1,12 +1,12 @@
 import { expect } from "vitest";
 
-import { newPhone } from "../driver/phone";
+import { launchTestApp } from "../../testApp";
 import { contract, heardFrom } from "./contract";
 
-async function realSnapshot(platform) {
-  const other = newPhone(platform);
-  await other.open();
-  return other.widgets.state().phone;
+async function realSnapshot() {
+  const { runner, ports } = await launchTestApp();
+  await runner.settle();
+  return ports.widgets.state().phone;
 }
 
 contract(
@@ -17,7 +17,7 @@ contract(
     expect(await widgets.inbox()).toEqual({ first: "{}", second: "[]" });
     expect(actions).toHaveLength(1);
 
-    const watch = await realSnapshot(phone.platform);
+    const watch = await realSnapshot();
     const snapshots = { phone: { ...watch, settledIds: ["first"] }, watch };
     await widgets.publish(snapshots);
     expect(phone.widgets.state()).toMatchObject(snapshots);
