@@ -3,7 +3,7 @@ import { expect, it } from "vitest";
 
 import { dueFromText, dueToText } from "../due/due";
 import { addDays, addToDate, daysBetween, startOfWeek, weekdayOf } from "../time/wallTime";
-import { catchUpDue, comingOccurrences, successorSlot } from "./occurrences";
+import { catchUpSlot, comingOccurrences, successorSlot } from "./occurrences";
 import { REPEAT_UNITS } from "./repeatRule";
 import { slotAt } from "./seriesDates";
 
@@ -73,7 +73,7 @@ it.each([
   ["2027-01-01", "2027-01-07"],
 ])("catches a daily repeat from %s up to %s", (due, expected) => {
   const now = { date: "2027-01-07", time: "09:30" };
-  expect(dueToText(catchUpDue(series(due, { unit: "day" }), now))).toBe(expected);
+  expect(dueToText(catchUpSlot(series(due, { unit: "day" }), now))).toBe(expected);
 });
 
 it("ends a series at the end of the calendar", () => {

@@ -1,7 +1,7 @@
 import { type Due, allDay, dueFromText, dueToText, isOverdue } from "../due/due";
-import { type WallClock, type WallDate, addDays, daysBetween } from "../time/wallTime";
+import { type WallClock, type WallDate, addDays } from "../time/wallTime";
 import type { RepeatRule } from "./repeatRule";
-import { type RepeatSlot, seriesDateAfter, slotAt } from "./seriesDates";
+import { type RepeatSlot, slotAt, slotFor, slotsAfter } from "./seriesDates";
 
 /** The part of a task that says how it repeats. */
 export type Repeating = {
@@ -19,35 +19,45 @@ export type Occurrence = string;
 
 export const occurrenceOf = (due: Due): Occurrence => dueToText(due);
 
+const compare = (a: string, b: string) => (a < b ? -1 : Number(a > b));
+
 /**
- * Below zero when the occurrence comes before `due`, above zero when after. A rule gives one a day,
- * so on the same day they are the same, even if the time has been edited or postponed since.
+ * Below zero when the occurrence comes before `due`, above zero when after. Unless the rule has
+ * several times a day, on the same day they are the same, even if the time has been changed since.
  */
-export const compareOccurrence = (occurrence: Occurrence, due: Due): number =>
-  daysBetween(due.date, dueFromText(occurrence).date);
-
-const later = (a: WallDate, b: WallDate) => (a > b ? a : b);
-
-/** A fixed repeat's first occurrence after both its own due date and `after`. */
-export function occurrenceAfter(task: Repeating, after: WallDate): Due | null {
-  const { due, repeatRule } = task;
-  // An instance with a successor has handed the series on.
-  if (!due || repeatRule?.mode !== "fixed" || task.successorId) return null;
-  const slot = task.repeatSlot ?? slotAt(due);
-  const date = seriesDateAfter(repeatRule, slot, later(due.date, after));
-  return date ? { date, time: slot.time } : null;
+export function compareOccurrence(occurrence: Occurrence, due: Due, rule?: RepeatRule | null) {
+  const { date, time } = dueFromText(occurrence);
+  return compare(date, due.date) || (rule?.times && time && due.time ? compare(time, due.time) : 0);
 }
 
-/** A fixed repeat's occurrences from that day on, without its own due date. There may be no end. */
+/** Whether one late tick stands for the dates that were missed. The rent never loses a date. */
+export const coversMissed = ({ unit, interval, dates }: RepeatRule): boolean =>
+  !dates && (unit === "day" ? interval <= 7 : unit === "week" && interval === 1);
+
+export const dueOfSlot = ({ date, time }: RepeatSlot): Due => ({ date, time });
+
+const endOf = ({ date, time }: Due) => date + (time ?? "24");
+
+/** A fixed repeat's slots past `after` that its own instance doesn't stand for. */
+function comingSlots(task: Repeating, after?: Due): Iterable<RepeatSlot> {
+  const { due, repeatRule: rule } = task;
+  // An instance with a successor has handed the series on.
+  if (!due || rule?.mode !== "fixed" || task.successorId) return [];
+  const slot = task.repeatSlot ?? slotFor(rule, due);
+  const own = coversMissed(rule) ? { date: due.date, time: due.time ?? slot.time } : slot;
+  return slotsAfter(rule, slot, after && endOf(after) > endOf(own) ? after : own);
+}
+
+/** A fixed repeat's occurrences past its own due date, from that day on. There may be no end. */
 export function* occurrencesFrom(task: Repeating, from: WallDate): Generator<Due> {
-  if (!task.repeatRule) return;
-  let next = occurrenceAfter(task, addDays(from, -1));
-  for (; next; next = occurrenceAfter(task, next.date)) yield next;
+  if (!task.repeatRule || !task.due) return;
+  const after = from > task.due.date ? allDay(addDays(from, -1)) : task.due;
+  for (const slot of comingSlots(task, after)) yield dueOfSlot(slot);
 }
 
 /** Those from `from` to `to`, both included. */
 export function comingOccurrences(task: Repeating, from: WallDate, to: WallDate): Due[] {
-  if (!task.repeatRule || !task.due || task.due.date >= to) return [];
+  if (!task.due || task.due.date > to) return [];
   const found: Due[] = [];
   for (const due of occurrencesFrom(task, from)) {
     if (due.date > to) break;
@@ -56,11 +66,18 @@ export function comingOccurrences(task: Repeating, from: WallDate, to: WallDate)
   return found;
 }
 
+/** The first few after the task's own. */
+export function nextOccurrences(task: Repeating, limit: number): Due[] {
+  const found: Due[] = [];
+  for (const slot of comingSlots(task)) if (found.push(dueOfSlot(slot)) === limit) break;
+  return found;
+}
+
 /** The occurrence's due date, if it is one of those that a fixed repeat has after its own. */
 export function findComingOccurrence(task: Repeating, occurrence: Occurrence): Due | undefined {
   const { date } = dueFromText(occurrence);
   return comingOccurrences(task, date, date).find(
-    (due) => compareOccurrence(occurrence, due) === 0,
+    (due) => compareOccurrence(occurrence, due, task.repeatRule) === 0,
   );
 }
 
@@ -68,35 +85,28 @@ export function findComingOccurrence(task: Repeating, occurrence: Occurrence): D
 export const ifComing = (task: Repeating | null, occurrence?: Occurrence | null) =>
   task && occurrence && findComingOccurrence(task, occurrence) ? occurrence : undefined;
 
-/** Where the next instance goes when this one is done on `doneOn`, up to `occurrence`. */
+/** Where the next instance goes when this one is done on `doneOn`, up to `occurrence`. Null at the end. */
 export function successorSlot(
   { due, repeatRule, repeatSlot }: Omit<Repeating, "successorId">,
   doneOn: WallDate,
   occurrence?: Occurrence | null,
 ): RepeatSlot | null {
   if (!repeatRule) return null;
-  const own = due ?? allDay(doneOn);
-  const slot = repeatSlot ?? slotAt(own);
   if (repeatRule.mode === "afterCompletion") {
-    const date = seriesDateAfter(repeatRule, slotAt(allDay(doneOn)), doneOn);
-    return date ? slotAt({ date, time: slot.time }) : null;
+    const done = slotAt({ date: doneOn, time: (repeatSlot ?? due)?.time ?? null });
+    const [next = null] = slotsAfter(repeatRule, { ...repeatSlot, ...done }, done);
+    return next;
   }
-  const doneUpTo = occurrence ? dueFromText(occurrence) : own;
-  const date = seriesDateAfter(repeatRule, slot, later(own.date, doneUpTo.date));
-  if (!date) return null;
-  // Only monthly and yearly series have an anchor day. Any other would carry a stale one into a
-  // changed rule.
-  const isAnchored = repeatRule.unit === "month" || repeatRule.unit === "year";
-  return isAnchored ? { ...slot, date } : slotAt({ date, time: slot.time });
+  const task = { due: due ?? allDay(doneOn), repeatRule, repeatSlot, successorId: null };
+  const doneUpTo = coversMissed(repeatRule) ? occurrence : ifComing(task, occurrence);
+  const [next = null] = comingSlots(task, doneUpTo ? dueFromText(doneUpTo) : undefined);
+  return next;
 }
 
-/** The first occurrence that is not past, for a fixed repeat that is overdue. */
-export function catchUpDue(task: Repeating, now: WallClock): Due | null {
+/** The first slot that is not past, for a fixed repeat that is overdue. */
+export function catchUpSlot(task: Repeating, now: WallClock): RepeatSlot | null {
   if (!task.due || !isOverdue(task.due, now)) return null;
-  const next = occurrenceAfter(task, addDays(now.date, -1));
-  return next && isOverdue(next, now) ? occurrenceAfter(task, now.date) : next;
+  for (const slot of comingSlots(task, allDay(addDays(now.date, -1))))
+    if (!isOverdue(slot, now)) return slot;
+  return null;
 }
-
-/** The slot after an edit of the due date or the rule. On the same day, the anchor day holds. */
-export const movedSlot = (slot: RepeatSlot | null, due: Due): RepeatSlot =>
-  slot?.date === due.date ? { ...slot, ...due } : slotAt(due);

@@ -1,65 +1,86 @@
 import type { z } from "zod";
 
-import type { Due } from "../due/due";
-import { DAY_MS, type WallDate, addDays, wallFromMillis, weekdayOf } from "../time/wallTime";
+import { type Due, isOverdue } from "../due/due";
+import {
+  type WallClock,
+  type WallDate,
+  addDays,
+  daysBetween,
+  wallToMillis,
+} from "../time/wallTime";
 import type { RepeatRule, repeatSlotSchema } from "./repeatRule";
+import { seriesDays } from "./seriesDays";
 
 /**
  * Where its series put an instance. Postponing leaves it alone, so the rhythm holds.
  * `anchorDay` is the day of the month that the series returns to after a short month.
+ * `passed` counts the occurrences before it, in a series that ends after a number of them.
  */
 export type RepeatSlot = z.infer<typeof repeatSlotSchema>;
 
-export const slotAt = (due: Due): RepeatSlot => ({ ...due, anchorDay: Number(due.date.slice(8)) });
+const dayOfMonth = (date: WallDate) => Number(date.slice(8));
 
-const END_OF_CALENDAR = Date.parse("9999-12-31");
+export const slotAt = ({ date, time }: Due): RepeatSlot => ({
+  date,
+  time,
+  anchorDay: dayOfMonth(date),
+});
 
-// Each of these counts days from the slot, and gives the series' first day past `passed`.
+/** A dose that is moved from 08:00 to 07:30 is still that dose, and not one more. */
+function nearestTime({ times }: RepeatRule, { date, time }: Due) {
+  if (!times) return time;
+  const wanted = wallToMillis({ date, time: time ?? "00:00" });
+  const gap = (each: string) => Math.abs(wallToMillis({ date, time: each }) - wanted);
+  return times.reduce((best, each) => (gap(each) < gap(best) ? each : best));
+}
 
-const nextByDays = (step: number, passed: number) => (Math.floor(passed / step) + 1) * step;
+/** The slot for a new rule or due date. On the day where it was `before`, the anchor day holds. */
+export const slotFor = (rule: RepeatRule, due: Due, before?: RepeatSlot | null): RepeatSlot => ({
+  date: due.date,
+  time: nearestTime(rule, due),
+  anchorDay: before?.date === due.date ? before.anchorDay : dayOfMonth(due.date),
+  ...(rule.count && before?.passed && { passed: before.passed }),
+});
 
-function nextByWeekdays(slot: RepeatSlot, weeks: number, weekdays: number[], passed: number) {
-  const weekday = weekdayOf(slot.date);
-  const sinceMonday = (weekday + 6) % 7;
-  for (let day = passed + 1; ; day++) {
-    const week = Math.floor((sinceMonday + day) / 7);
-    if (week % weeks === 0 && weekdays.includes((weekday + day) % 7)) return day;
+const END_OF_CALENDAR = "9999-12-31";
+
+/** The series' slots past both `slot` and `after`, in order. Without a time, `after` is its whole day. */
+export function* slotsAfter(rule: RepeatRule, slot: RepeatSlot, after: Due): Generator<RepeatSlot> {
+  const { unit, times, count, until = END_OF_CALENDAR } = rule;
+  const nextDay = seriesDays(rule, slot.date, slot.anchorDay);
+  const afterDay = daysBetween(slot.date, after.date);
+  const lastDay = daysBetween(slot.date, until);
+  const isPast = (time: string | null, other: Due) => times && time && time > (other.time ?? "24");
+  // Only monthly and yearly series have an anchor day. Any other would carry a stale one into a
+  // changed rule.
+  const isAnchored = (unit === "month" || unit === "year") && !rule.nth && !rule.monthDays;
+
+  let passed = slot.passed ?? 0;
+  const mustWalk = count || afterDay <= 0;
+  for (let day = mustWalk ? 0 : nextDay(afterDay - 1); day <= lastDay; day = nextDay(day)) {
+    for (const time of times ?? [slot.time]) {
+      if (day === 0 && !isPast(time, slot)) continue;
+      if (count && ++passed >= count) return;
+      if (day < afterDay || (day === afterDay && !isPast(time, after))) continue;
+      const date = addDays(slot.date, day);
+      const anchorDay = isAnchored ? slot.anchorDay : dayOfMonth(date);
+      yield count ? { date, time, anchorDay, passed } : { date, time, anchorDay };
+    }
   }
 }
 
-function nextByMonths(slot: RepeatSlot, step: number, passed: number) {
-  const start = new Date(slot.date);
-  const year = start.getUTCFullYear();
-  for (let steps = Math.max(1, Math.floor(passed / (31 * step))); ; steps++) {
-    const month = start.getUTCMonth() + steps * step;
-    const millis = Math.min(Date.UTC(year, month, slot.anchorDay), Date.UTC(year, month + 1, 0));
-    const day = (millis - start.getTime()) / DAY_MS;
-    if (day > passed) return day;
-  }
+/** Where a new series starts: on the first of its days from `from` on. A list that is all past gives its last. */
+export function firstSeriesDate(rule: RepeatRule, from: WallDate): WallDate {
+  const wait = seriesDays({ ...rule, interval: 1 }, from, dayOfMonth(from))(-1);
+  return Number.isFinite(wait) ? addDays(from, wait) : (rule.dates?.at(-1) ?? from);
 }
 
-function nextDay({ interval, unit, weekdays }: RepeatRule, slot: RepeatSlot, passed: number) {
-  if (unit === "day") return nextByDays(interval, passed);
-  if (unit !== "week") return nextByMonths(slot, interval * (unit === "year" ? 12 : 1), passed);
-  return weekdays?.length
-    ? nextByWeekdays(slot, interval, weekdays, passed)
-    : nextByDays(interval * 7, passed);
-}
-
-/** The series' first date after both its slot and `after`. Null once the calendar ends. */
-export function seriesDateAfter(
-  rule: RepeatRule,
-  slot: RepeatSlot,
-  after: WallDate,
-): WallDate | null {
-  const start = Date.parse(slot.date);
-  const passed = after > slot.date ? (Date.parse(after) - start) / DAY_MS : 0;
-  const millis = start + nextDay(rule, slot, passed) * DAY_MS;
-  return millis > END_OF_CALENDAR ? null : wallFromMillis(millis).date;
-}
-
-/** Where a new series starts: on `from`, or on the first of its weekdays from then on. */
-export function firstSeriesDate({ weekdays }: RepeatRule, from: WallDate): WallDate {
-  const waits = weekdays?.map((weekday) => (weekday - weekdayOf(from) + 7) % 7);
-  return waits?.length ? addDays(from, Math.min(...waits)) : from;
+/** A new series' first due date from that day on. Given `now`, it is one that has not passed. */
+export function firstDue(rule: RepeatRule, from: Due, now?: WallClock): Due {
+  const date = firstSeriesDate(rule, now && now.date > from.date ? now.date : from.date);
+  const times = rule.times ?? [from.time];
+  const time = times.find((each) => !now || !isOverdue({ date, time: each }, now));
+  return time === undefined
+    ? { date: firstSeriesDate(rule, addDays(date, 1)), time: times[0] ?? null }
+    : { date, time };
 }

@@ -1,21 +1,23 @@
 import {
   type Occurrence,
   type Repeating,
+  comingOccurrences,
+  compareOccurrence,
+  coversMissed,
   occurrenceOf,
-  occurrencesFrom,
 } from "../repeat/occurrences";
-import { type WallClock, daysBetween } from "../time/wallTime";
+import type { WallClock } from "../time/wallTime";
 
 /**
  * The occurrence that a tick on the link means, if not the task's own. A recipient sees no dates, so
  * a tick on a chore that is behind also covers the days that were missed, or the row would be back
  * at once. What comes less often than weekly, such as the rent, never loses an occurrence.
  */
-export function tickedOccurrence(task: Repeating, { date, time }: WallClock): Occurrence | null {
-  if (!task.due) return null;
-  const [next, afterNext] = occurrencesFrom(task, task.due.date);
-  const isBehind = next && afterNext && next.date <= date;
-  return isBehind && daysBetween(next.date, afterNext.date) <= 7
-    ? occurrenceOf({ date, time })
-    : null;
+export function tickedOccurrence(task: Repeating, at: WallClock): Occurrence | null {
+  const { due, repeatRule } = task;
+  if (!due || !repeatRule || !coversMissed(repeatRule)) return null;
+  const latest = comingOccurrences(task, due.date, at.date).findLast(
+    (each) => compareOccurrence(occurrenceOf(at), each, repeatRule) >= 0,
+  );
+  return latest ? occurrenceOf(latest) : null;
 }

@@ -3,7 +3,7 @@ import { z } from "zod";
 import type { Due } from "../due/due";
 import { wallTimeSchema } from "../due/dueSchema";
 import { INBOX_ID } from "../list/builtIns";
-import { firstSeriesDate } from "../repeat/seriesDates";
+import { firstDue } from "../repeat/seriesDates";
 import { taskContentSchema, titleSchema } from "../task/taskSchema";
 import { lineSchema } from "../text/typedText";
 import { type WallDate, addDays } from "../time/wallTime";
@@ -54,6 +54,6 @@ export function dueOfItem(
   start: WallDate,
 ): Due | null {
   if (offsetDays === null) return null;
-  const date = addDays(start, offsetDays);
-  return { date: repeatRule ? firstSeriesDate(repeatRule, date) : date, time };
+  const due = { date: addDays(start, offsetDays), time };
+  return repeatRule ? firstDue(repeatRule, due) : due;
 }

@@ -1,5 +1,4 @@
-import { catchUpDue, successorSlot } from "@packages/domain/repeat/occurrences";
-import { addDays } from "@packages/domain/time/wallTime";
+import { catchUpSlot, dueOfSlot } from "@packages/domain/repeat/occurrences";
 
 import { recordChanges } from "../../rows/task/taskHistory";
 import { requireTask, updateTask } from "../../rows/task/taskRows";
@@ -18,11 +17,9 @@ async function moveInSeries(tx: Tx, task: Task, { due, repeatSlot }: Position): 
 /** Skips the occurrences that are past. Gives the task as it was, for Undo. */
 export async function catchUp(tx: Tx, taskId: string): Promise<Task> {
   const task = await requireTask(tx.db, taskId);
-  const due = catchUpDue(task, tx.now);
-  if (due && task.status === "open") {
-    const repeatSlot = successorSlot(task, tx.now.date, addDays(due.date, -1));
-    await moveInSeries(tx, task, { due, repeatSlot });
-  }
+  const repeatSlot = catchUpSlot(task, tx.now);
+  if (repeatSlot && task.status === "open")
+    await moveInSeries(tx, task, { due: dueOfSlot(repeatSlot), repeatSlot });
   return task;
 }
 

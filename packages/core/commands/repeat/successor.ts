@@ -1,7 +1,7 @@
 import type { Due } from "@packages/domain/due/due";
 import { paymentOn } from "@packages/domain/payment/paymentOn";
 import { instanceIdAfter } from "@packages/domain/repeat/instanceIds";
-import { compareOccurrence } from "@packages/domain/repeat/occurrences";
+import { compareOccurrence, dueOfSlot } from "@packages/domain/repeat/occurrences";
 import type { RepeatSlot } from "@packages/domain/repeat/seriesDates";
 import { unticked } from "@packages/domain/step/stepSchema";
 import type { TaskContent } from "@packages/domain/task/taskSchema";
@@ -36,7 +36,7 @@ export async function createSuccessor(
   steps: number,
   id = instanceIdAfter(task.id, steps, newId()),
 ): Promise<string> {
-  const due = { date: slot.date, time: slot.time };
+  const due = dueOfSlot(slot);
   const [parts, snooze] = await Promise.all([
     readParts(tx.db, task.id),
     readSnooze(tx.db, task.id),
@@ -55,7 +55,11 @@ export async function createSuccessor(
     },
   ]);
   const isFixed = task.repeatRule?.mode === "fixed";
-  if (isFixed && snooze?.occurrence && compareOccurrence(snooze.occurrence, due) >= 0)
+  if (
+    isFixed &&
+    snooze?.occurrence &&
+    compareOccurrence(snooze.occurrence, due, task.repeatRule) >= 0
+  )
     await saveSnooze(tx, { id, due }, snooze);
   await recordChanges(tx, [{ taskId: id, change: { kind: "repeated" } }], "app");
   return id;

@@ -2,7 +2,7 @@ import { allDay } from "@packages/domain/due/due";
 import { INBOX_ID } from "@packages/domain/list/builtIns";
 import { NO_REMINDERS } from "@packages/domain/reminder/reminderSet";
 import { seriesOf } from "@packages/domain/repeat/instanceIds";
-import { firstSeriesDate, slotAt } from "@packages/domain/repeat/seriesDates";
+import { firstDue, slotFor } from "@packages/domain/repeat/seriesDates";
 import type { ChangeSource } from "@packages/domain/task/taskHistory";
 import { type TaskDraft, taskDraftSchema } from "@packages/domain/task/taskSchema";
 import { and, eq, inArray, min } from "drizzle-orm";
@@ -46,7 +46,7 @@ export async function createTasks(
   const drafts = input.map((each) => {
     const { id = newId(), listId, dueKind, ...draft } = taskDraftSchema.parse(each);
     const { repeatRule } = draft;
-    const due = draft.due ?? (repeatRule && allDay(firstSeriesDate(repeatRule, tx.now.date)));
+    const due = draft.due ?? (repeatRule && firstDue(repeatRule, allDay(tx.now.date), tx.now));
     const usual = dueKind ? documentDefaults[dueKind] : defaults;
     // What sync brings in is already announced by the app that it came from.
     const reminders = draft.reminders ?? (due && source !== "sync" ? usual : NO_REMINDERS);
@@ -72,7 +72,7 @@ export async function createTasks(
       ...draft,
       // An instance that sync brings back under its old id joins its series again.
       seriesId: seriesOf(draft.id),
-      repeatSlot: draft.repeatRule && draft.due && slotAt(draft.due),
+      repeatSlot: draft.repeatRule && draft.due && slotFor(draft.repeatRule, draft.due),
       sortIndex: firstIndex + position,
       createdAt: tx.now.instant,
       updatedAt: tx.now.instant,

@@ -1,6 +1,5 @@
 import { allDay, isSameDue } from "@packages/domain/due/due";
-import { movedSlot } from "@packages/domain/repeat/occurrences";
-import { firstSeriesDate } from "@packages/domain/repeat/seriesDates";
+import { firstDue, slotFor } from "@packages/domain/repeat/seriesDates";
 import type { ChangeSource, TaskChange } from "@packages/domain/task/taskHistory";
 import { type TaskEdit, taskEditSchema } from "@packages/domain/task/taskSchema";
 
@@ -22,13 +21,13 @@ export async function editTask(
   const task = await requireTask(tx.db, taskId);
   const patch: Partial<Task> = edit;
   if (edit.repeatRule && !edit.due && !task.due)
-    patch.due = allDay(firstSeriesDate(edit.repeatRule, tx.now.date));
+    patch.due = firstDue(edit.repeatRule, allDay(tx.now.date), tx.now);
   const { title = task.title, listId = task.listId, due = task.due } = patch;
   const { repeatRule = task.repeatRule } = patch;
   const isRescheduled = !isSameDue(due, task.due);
   const isNewRule = JSON.stringify(repeatRule) !== JSON.stringify(task.repeatRule);
   if (isRescheduled || isNewRule)
-    patch.repeatSlot = repeatRule && due && movedSlot(task.repeatSlot, due);
+    patch.repeatSlot = repeatRule && due && slotFor(repeatRule, due, task.repeatSlot);
   // An event has a date. Without one this is an ordinary task, which can be overdue later on.
   if (!due) patch.eventMinutes = null;
 

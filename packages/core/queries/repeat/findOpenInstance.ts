@@ -16,9 +16,9 @@ export async function findOpenInstance(
 ): Promise<Task | null> {
   let task = await findTask(db, taskId);
   while (occurrence && task?.due && task.repeatRule?.mode === "fixed") {
-    const { due, repeatSlot, status } = task;
-    const order = compareOccurrence(occurrence, due);
-    if (order < 0 && compareOccurrence(occurrence, repeatSlot ?? due) < 0) return null;
+    const { due, repeatRule, repeatSlot, status } = task;
+    const order = compareOccurrence(occurrence, due, repeatRule);
+    if (order < 0 && compareOccurrence(occurrence, repeatSlot ?? due, repeatRule) < 0) return null;
     if (status !== "done" || order <= 0) break;
     task = await findSuccessor(db, task);
   }

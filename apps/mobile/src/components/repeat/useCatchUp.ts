@@ -1,6 +1,6 @@
 import { catchUp, undoCatchUp } from "@packages/core/commands/repeat/catchUp";
 import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
-import { catchUpDue } from "@packages/domain/repeat/occurrences";
+import { catchUpSlot } from "@packages/domain/repeat/occurrences";
 import type { Moment } from "@packages/domain/time/timeZone";
 
 import { useCore } from "../../hooks/useCore";
@@ -13,7 +13,7 @@ export function useCatchUp(task: TaskDetail, now: Moment) {
   const { store } = useCore();
   const { t, formats } = useTranslator();
   const { run } = useSingleRun();
-  const due = task.status === "open" && catchUpDue(task, now);
+  const due = task.status === "open" && catchUpSlot(task, now);
   if (!due) return null;
   const when = formats.due(due, now.date);
 

@@ -1,15 +1,14 @@
 import { useState } from "react";
 
 import { describeFailure } from "@packages/core/lib/refusal";
-import { type Due, allDay } from "@packages/domain/due/due";
+import { allDay } from "@packages/domain/due/due";
 import {
   type Repeating,
-  movedSlot,
-  occurrenceAfter,
+  nextOccurrences,
   successorSlot,
 } from "@packages/domain/repeat/occurrences";
 import { type RepeatRule, repeatRuleSchema } from "@packages/domain/repeat/repeatRule";
-import { firstSeriesDate } from "@packages/domain/repeat/seriesDates";
+import { firstSeriesDate, slotFor } from "@packages/domain/repeat/seriesDates";
 import { type WallDate, weekdayOf } from "@packages/domain/time/wallTime";
 import { dequal } from "dequal";
 
@@ -34,17 +33,15 @@ export function useRepeatEditor(task: Repeating, today: WallDate) {
 
   function describeDates(repeatRule: RepeatRule): string {
     const due = task.due ?? allDay(firstSeriesDate(repeatRule, today));
-    const repeatSlot = slot ?? movedSlot(task.repeatSlot, due);
+    const repeatSlot = slot ?? slotFor(repeatRule, due, task.repeatSlot);
     const series = { due, repeatRule, repeatSlot, successorId: null };
     if (repeatRule.mode === "afterCompletion") {
       const next = successorSlot(series, today);
       return t("repeat.ifDoneToday", { when: next && formats.due(next, today) });
     }
-    const dates: string[] = [];
-    for (let next: Due | null = due; next && dates.length < DATES_SHOWN;) {
-      dates.push(formats.day(next.date, today).replaceAll(" ", NO_BREAK_SPACE));
-      next = occurrenceAfter(series, next.date);
-    }
+    const dates = [due, ...nextOccurrences(series, DATES_SHOWN - 1)].map(({ date }) =>
+      formats.day(date, today).replaceAll(" ", NO_BREAK_SPACE),
+    );
     return t("repeat.dates", { dates: dates.join(" · ") });
   }
 
