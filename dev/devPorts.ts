@@ -8,6 +8,7 @@ import { devPlayer } from "./memo/devPlayer";
 import { devRecorder } from "./memo/devRecorder";
 import { devTranscriber } from "./memo/devTranscriber";
 import { devCodeReader } from "./paymentCode/devCodeReader";
+import { devPdfs } from "./pdf/devPdfs";
 import { readBrowserRegion } from "./phone/browserRegion";
 import { devPhone } from "./phone/devPhone";
 import { devGeofences } from "./place/devGeofences";
@@ -26,6 +27,7 @@ export const devPorts: Ports = {
   photos: createPhotos(),
   recognizer: devRecognizer,
   codeReader: devCodeReader,
+  pdfs: devPdfs,
   notifier: devNotifier,
   recorder: devRecorder,
   player: devPlayer,

@@ -19,6 +19,16 @@ export function createFakeSharing({ files }: FakePhone) {
     },
     shareText: async (text) => void sharedTexts.push(text),
     pickDocument: async () => (await choice?.files.openReader(choice.path)) ?? "cancelled",
+    async pickFile() {
+      const original = await choice?.files.openReader(choice.path);
+      if (!choice || !original) return "cancelled";
+      const name = choice.path.replace(/.*\//, "");
+      const copy = await files.openWriter(`picked/${name}`);
+      await copy.write(await original.read(0, original.size));
+      await Promise.all([copy.close(), original.close()]);
+      const uri = String(await files.uriOf(`picked/${name}`));
+      return { uri, name, mimeType: "", size: original.size };
+    },
   };
 
   return {

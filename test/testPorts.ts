@@ -12,6 +12,7 @@ import { createFakeIncoming } from "./fakeIncoming";
 import { createFakeLifecycle } from "./fakeLifecycle";
 import { createFakeNetwork } from "./fakeNetwork";
 import { createFakeNotifier } from "./fakeNotifier";
+import { createFakePdfs } from "./fakePdfs";
 import { createFakePermissions } from "./fakePermissions";
 import { createFakePhotos, createFakeRecognizer } from "./fakePhotos";
 import { createFakePlayer } from "./fakePlayer";
@@ -41,11 +42,13 @@ export function createTestPorts(
     files: createNodeFiles(join(folder, "documents")),
   };
   const notifier = createFakeNotifier(phone);
+  const photos = createFakePhotos(folder);
   return {
     ...phone,
     region: () => ({ tag: locale, uses24Hours: true, firstWeekday: 1 }),
     database: createNodeDatabase(join(folder, "shuttertick.db")),
-    photos: createFakePhotos(folder),
+    photos,
+    pdfs: createFakePdfs(photos.shoot),
     recognizer: createFakeRecognizer(),
     codeReader: createFakeCodeReader(),
     notifier,

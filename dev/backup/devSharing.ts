@@ -16,6 +16,12 @@ export const devSharing: Sharing = {
     Object.assign(document.createElement("a"), { href, download: name }).click();
   },
   shareText: async (text) => showToast({ message: `A phone’s share sheet would send: ${text}` }),
+  async pickFile(type) {
+    const [picked] = (await getDocumentAsync({ type, base64: false })).assets ?? [];
+    if (!picked) return "cancelled";
+    const { uri, name, mimeType = "", size = 0 } = picked;
+    return { uri, name, mimeType, size };
+  },
   async pickDocument() {
     const { assets } = await getDocumentAsync({ base64: false });
     return assets?.[0]?.file ? readerOf(assets[0].file) : "cancelled";

@@ -15,9 +15,13 @@ const itemOf = (file: File) =>
     // A text file stands in for the caption that an app sends with its pictures.
     if (file.type === "text/plain")
       return resolve(file.text().then((text) => ({ kind: "text", text })));
-    if (!file.type.startsWith("image/")) return resolve({ kind: "unsupported" });
+    const { name, type: mimeType, size } = file;
     const reader = new FileReader();
-    reader.onload = () => resolve({ kind: "image", uri: String(reader.result) });
+    reader.onload = () => {
+      const uri = String(reader.result);
+      if (mimeType.startsWith("image/")) resolve({ kind: "image", uri });
+      else resolve({ kind: "file", file: { uri, name, mimeType, size } });
+    };
     reader.readAsDataURL(file);
   });
 

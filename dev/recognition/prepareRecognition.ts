@@ -6,6 +6,7 @@ import { build } from "esbuild";
 import { ENGINE_PATH, PADDLE_FILES, TESSERACT_LANGUAGES } from "./engineFiles";
 
 const LIBRARY_FILES = [
+  "@embedpdf/pdfium/dist/pdfium.wasm",
   "onnxruntime-web/dist/ort-wasm-simd-threaded.wasm",
   "zxing-wasm/dist/reader/zxing_reader.wasm",
   "tesseract.js/dist/worker.min.js",
@@ -26,6 +27,7 @@ export async function prepareRecognition(): Promise<void> {
       "dev/recognition/engineWorker.ts",
       "dev/recognition/readPhotoFile.ts",
       "dev/paymentCode/codeWorker.ts",
+      "dev/pdf/pdfWorker.ts",
     ],
     entryNames: "[name]",
     outdir,

@@ -1,3 +1,9 @@
+/**
+ * A temporary copy of a file from outside, which the app may move or delete. Its name and type are
+ * as the other app gave them, and may be wrong or empty.
+ */
+export type ReceivedFile = { uri: string; name: string; mimeType: string; size: number };
+
 export type FileReader = {
   size: number;
   read(offset: number, length: number): Promise<Uint8Array>;

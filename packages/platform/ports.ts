@@ -10,6 +10,7 @@ import type { Incoming } from "./incoming";
 import type { Lifecycle } from "./lifecycle";
 import type { Network } from "./network";
 import type { Notifier } from "./notifier";
+import type { Pdfs } from "./pdfs";
 import type { Permissions } from "./permissions";
 import type { Photos } from "./photos";
 import type { Player } from "./player";
@@ -31,6 +32,7 @@ export type Ports = {
   photos: Photos;
   recognizer: Recognizer;
   codeReader: CodeReader;
+  pdfs: Pdfs;
   notifier: Notifier;
   recorder: Recorder;
   player: Player;

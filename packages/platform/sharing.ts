@@ -1,4 +1,4 @@
-import type { FileReader } from "./files";
+import type { FileReader, ReceivedFile } from "./files";
 
 /** `name` is what the receiver sees, with its extension. */
 export type OutgoingFile = { uri: string; name: string; mimeType: string };
@@ -12,4 +12,6 @@ export type Sharing = {
   shareText(text: string): Promise<void>;
   /** Lets the user choose a file of any kind. The original is only ever read. */
   pickDocument(): Promise<FileReader | "cancelled">;
+  /** Offers files of these types. A system may still let another one through. */
+  pickFile(mimeTypes: string[]): Promise<ReceivedFile | "cancelled">;
 };

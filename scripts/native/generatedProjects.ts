@@ -46,3 +46,9 @@ export function openGeneratedProjects(root: string) {
     },
   };
 }
+
+export function requireIntentFilter(manifest: string, parts: string[]): void {
+  const filters = manifest.match(/<intent-filter.*?<\/intent-filter>/gs) ?? [];
+  const isThere = filters.some((filter) => parts.every((part) => filter.includes(part)));
+  assert(isThere, `Android lacks an intent filter with ${parts.join(", ")}`);
+}

@@ -5,7 +5,9 @@ import { join } from "node:path";
 
 import { inReadingOrder } from "@packages/domain/attachment/readingOrder";
 import type { RecognizedLine } from "@packages/domain/attachment/recognizedLine";
+import { PNG } from "pngjs";
 
+import type { Pixels } from "../../dev/pdf/pdfium";
 import type { EngineReading } from "../../dev/recognition/readPhotoFile";
 import type { BrowserEngine } from "./browserEngine";
 
@@ -35,11 +37,18 @@ export function createPhotoReader(cache?: string) {
     return reading;
   }
 
+  async function linesOf(name: string, picture: Buffer, locale: string): Promise<RecognizedLine[]> {
+    const reading = await recognizeOnce(picture, locale);
+    if (reading === "notAnImage") throw new Error(`${name} is not an image`);
+    return inReadingOrder(reading.found, reading.size);
+  }
+
   return {
-    async read(path: string, locale: string): Promise<RecognizedLine[]> {
-      const reading = await recognizeOnce(await readFile(path), locale);
-      if (reading === "notAnImage") throw new Error(`${path} is not an image`);
-      return inReadingOrder(reading.found, reading.size);
+    read: async (path: string, locale: string) => linesOf(path, await readFile(path), locale),
+    readPixels({ data, ...size }: Pixels, locale: string) {
+      const png = new PNG(size);
+      png.data.set(data);
+      return linesOf("a page", PNG.sync.write(png), locale);
     },
     close: async () => engine?.close(),
   };

@@ -4,6 +4,7 @@ import { dirname, resolve } from "node:path";
 import { parseArgs } from "node:util";
 
 import { textOfLines } from "@packages/domain/attachment/recognizedLine";
+import { readTextLayer } from "@packages/domain/pdf/readTextLayer";
 import type { PageText } from "@packages/domain/suggestion/document/document";
 import { suggestTask } from "@packages/domain/suggestion/suggestTask";
 
@@ -43,7 +44,18 @@ if (!content.trim()) stop(`${name} is empty.`);
 
 const photoReader = createPhotoReader(options.cache && fromCaller(options.cache));
 
-async function pagesOf({ text, photo, pages, locale }: SuggestionCase): Promise<PageText[]> {
+async function pagesOfPdf(path: string, locale: string): Promise<PageText[]> {
+  const { drawPdf } = await import("./drawPdf");
+  const read = [];
+  for (const { pixels, words } of drawPdf(await readFile(resolve(dirname(file), path)))) {
+    const lines = readTextLayer(words, pixels) ?? (await photoReader.readPixels(pixels, locale));
+    read.push({ text: textOfLines(lines), lines });
+  }
+  return read;
+}
+
+async function pagesOf({ text, photo, pages, pdf, locale }: SuggestionCase): Promise<PageText[]> {
+  if (pdf) return pagesOfPdf(pdf, locale);
   const paths = photo ? [photo] : pages;
   if (!paths) return [{ text: text ?? "" }];
   const read = [];

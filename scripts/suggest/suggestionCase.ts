@@ -22,14 +22,14 @@ const caseSchema = z
       text: z.string("must be a text").nullish(),
       photo: z.string("must be a path").nullish(),
       pages: z.array(z.string(PAGES), PAGES).min(1, PAGES).nullish(),
+      pdf: z.string("must be a path").nullish(),
     },
     "a case must be a JSON object",
   )
-  .refine(
-    ({ text, photo, pages }) =>
-      [text, photo, pages].filter(Boolean).length === 1 || (text === "" && !photo && !pages),
-    'a case needs one of "text", "photo" and "pages"',
-  );
+  .refine(({ text, photo, pages, pdf }) => {
+    const inputs = [text, photo, pages, pdf].filter(Boolean).length;
+    return inputs === 1 || (inputs === 0 && text === "");
+  }, 'a case needs one of "text", "photo", "pages" and "pdf"');
 
 export type SuggestionCase = z.infer<typeof caseSchema>;
 

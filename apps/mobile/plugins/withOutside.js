@@ -1,11 +1,12 @@
 const { withPlugins } = require("expo/config-plugins");
 
+const { FILE_MIME_TYPES, withFileTypes } = require("./withFileTypes");
 const withOutsideAndroid = require("./withOutsideAndroid");
 const withOutsideIos = require("./withOutsideIos");
 const withSharePrivacyManifest = require("./withSharePrivacyManifest");
 
 // More than the app takes, so that it can say why in place of missing from the menu.
-const OFFERED_FOR_IMAGES = 100;
+const OFFERED_FOR_ITEMS = 100;
 
 module.exports = (config) => {
   const appGroupId = `group.${config.ios.bundleIdentifier}`;
@@ -22,16 +23,18 @@ module.exports = (config) => {
           activationRule: {
             supportsText: true,
             supportsWebUrlWithMaxCount: 1,
-            supportsImageWithMaxCount: OFFERED_FOR_IMAGES,
+            supportsImageWithMaxCount: OFFERED_FOR_ITEMS,
+            supportsFileWithMaxCount: OFFERED_FOR_ITEMS,
           },
         },
         android: {
           enabled: true,
-          singleShareMimeTypes: ["text/plain", "image/*"],
-          multipleShareMimeTypes: ["image/*"],
+          singleShareMimeTypes: ["text/plain", "image/*", ...FILE_MIME_TYPES],
+          multipleShareMimeTypes: ["image/*", ...FILE_MIME_TYPES],
         },
       },
     ],
+    withFileTypes,
     [withOutsideIos, { appGroupId }],
     withOutsideAndroid,
   ]);

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 
 import { globSync } from "tinyglobby";
 
-import type { GeneratedProjects } from "../generatedProjects";
+import { type GeneratedProjects, requireIntentFilter } from "../generatedProjects";
 
 const MODULE = "modules/app-widgets/android/src/main";
 const APP = "android/app/src/main";
@@ -17,7 +17,6 @@ export function checkAndroidSurfaces({ root, read, manifest }: GeneratedProjects
   const ownManifest = read(`${MODULE}/AndroidManifest.xml`);
   const shortcuts = read(`${APP}/res/xml/shortcuts.xml`);
 
-  const filters = `${manifest}${ownManifest}`.match(/<intent-filter.*?<\/intent-filter>/gs) ?? [];
   for (const parts of [
     ['action.VIEW"', "category.BROWSABLE", 'scheme="shuttertick"'],
     ['action.SEND"', '"text/plain"', '"image/*"'],
@@ -25,10 +24,8 @@ export function checkAndroidSurfaces({ root, read, manifest }: GeneratedProjects
     ["APPWIDGET_UPDATE"],
     ["QS_TILE"],
     ["BOOT_COMPLETED", "TIMEZONE_CHANGED"],
-  ]) {
-    const isThere = filters.some((filter) => parts.every((part) => filter.includes(part)));
-    assert(isThere, `Android lacks an intent filter with ${parts.join(", ")}`);
-  }
+  ])
+    requireIntentFilter(manifest + ownManifest, parts);
   assert(manifest.includes("@xml/shortcuts"), "Android lists no launcher shortcuts");
   assert.match(shortcuts, /shuttertick:\/\/capture/);
   assert.match(read(`${APP}/java/app/shuttertick/MainActivity.kt`), /atLaunch.*super\.onCreate/s);

@@ -3,7 +3,7 @@ import { readFileSync } from "node:fs";
 import { expect } from "vitest";
 
 import { writeInto } from "../native/fileUris";
-import { sendLink } from "../native/linking";
+import { linkToFile, sendLink } from "../native/linking";
 import { sendShare } from "../native/sharing";
 import { adapterContract, contract, heardFrom } from "./contract";
 
@@ -51,5 +51,26 @@ adapterContract(
 
     expect(arrivals).toMatchObject([{ items: [{ kind: "image" }, { kind: "unsupported" }] }]);
     expect(readFileSync(new URL(arrivals[0].items[0].uri), "utf8")).toBe("image/png");
+  },
+);
+
+adapterContract(
+  "a file comes the same way from the share menu and from Open with",
+  async ({ incoming }, phone) => {
+    const arrivals = heardFrom(incoming.onArrival);
+    await phone.wait(0);
+    sendLink(phone, linkToFile(phone, "Gebühren 2027.pdf", "opened"));
+    await phone.wait(0);
+    const mimeType = "application/pdf";
+    sendShare(phone, [{ mimeType, uri: writeInto(phone.folders.outside, "bin", "shared") }]);
+    await phone.wait(0);
+
+    const files = arrivals.map(({ items }) => items[0].file);
+    expect(files).toMatchObject([{ name: "Gebühren 2027.pdf", mimeType, size: 6 }, { mimeType }]);
+    expect(files.map(({ uri }) => readFileSync(new URL(uri), "utf8"))).toEqual([
+      "opened",
+      "shared",
+    ]);
+    expect(await phone.files.list("Inbox")).toEqual([]);
   },
 );

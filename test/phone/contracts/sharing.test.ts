@@ -27,6 +27,18 @@ contract(
   },
 );
 
+contract("a picked file is a copy under its own name", async ({ sharing, files }, phone) => {
+  const uri = writeInto(phone.folders.cache, "tmp", "bill");
+  await sharing.shareFile({ uri, name: "Gas März.pdf", mimeType: "application/pdf" });
+  const [original] = phone.sharing.shared;
+  phone.sharing.choose(original);
+
+  const picked = await sharing.pickFile(["application/pdf"]);
+  expect(picked).toMatchObject({ name: "Gas März.pdf", size: 4 });
+  await files.adopt(picked.uri, "media/kept.pdf");
+  expect([await files.sizeOf("media/kept.pdf"), await files.sizeOf(original.path)]).toEqual([4, 4]);
+});
+
 contract("the picker can be closed with no choice", async ({ sharing }) => {
   expect(await sharing.pickDocument()).toBe("cancelled");
 });

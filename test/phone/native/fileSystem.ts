@@ -71,6 +71,9 @@ export default expoModule("FileSystem", (phone) => {
     get size() {
       return statOf(this.uri)?.size ?? null;
     }
+    get type() {
+      return this.uri.endsWith(".pdf") ? "application/pdf" : null;
+    }
     get lastModified() {
       const writtenAt = statOf(this.uri)?.mtimeMs;
       return writtenAt ? phone.clock.now() - (Date.now() - writtenAt) : null;

@@ -1,5 +1,9 @@
+import { mkdirSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+
 import { expoModule, ignored, phoneState, turboModule } from "../host/define";
 import type { Device } from "../host/device";
+import { lent, uriOf } from "./fileUris";
 
 /** `opened` is what the app has handed to other apps. */
 export const links = phoneState(() => ({ latest: null as string | null, opened: [] as string[] }));
@@ -13,6 +17,16 @@ export function sendLink(phone: Device, url: string): void {
 export function openLink(phone: Device, url: string): Promise<void> {
   sendLink(phone, url);
   return phone.open();
+}
+
+/** The link by which "Open with" hands over a file: a copy on iOS, and a loan on Android. */
+export function linkToFile(phone: Device, name: string, content: string): string {
+  const isIos = phone.platform === "ios";
+  const folder = isIos ? join(phone.folders.documents, "Inbox") : phone.folders.outside;
+  mkdirSync(folder, { recursive: true });
+  writeFileSync(join(folder, name), content);
+  const uri = uriOf(join(folder, name));
+  return isIos ? uri : lent(uri);
 }
 
 const reactNativeLinking = (phone: Device) => ({

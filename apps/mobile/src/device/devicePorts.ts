@@ -10,6 +10,7 @@ import { createIncoming } from "./incoming";
 import { createLifecycle } from "./lifecycle";
 import { createNetwork } from "./network";
 import { createNotifier } from "./notifier";
+import { createPdfs } from "./pdfs";
 import { createPermissions } from "./permissions";
 import { createPhotos } from "./photos";
 import { createPlayer } from "./player";
@@ -31,6 +32,7 @@ export const createDevicePorts = (): Ports => ({
   photos: createPhotos(),
   recognizer: createRecognizer(),
   codeReader: createCodeReader(),
+  pdfs: createPdfs(),
   notifier: createNotifier(),
   recorder: createRecorder(),
   player: createPlayer(),

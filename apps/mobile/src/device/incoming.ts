@@ -1,29 +1,30 @@
 import { coalesce } from "@packages/core/services/reconcile/coalesce";
 import type { Incoming, SharedItem } from "@packages/platform/incoming";
-import { File, Paths } from "expo-file-system";
 import { addEventListener, clearInitialURL, getLinkingURL } from "expo-linking";
 import { type SharePayload, clearSharedPayloads, getSharedPayloads } from "expo-sharing";
 import { AppState, Platform } from "react-native";
-import { v4 as newId } from "uuid";
+
+import { receiveFile } from "./receiveFile";
 
 // expo-sharing opens the app with this address, and holds the content itself.
 const SHARE_SIGNAL = /^\w+:\/\/expo-sharing/;
 
-async function keep({ shareType, value }: SharePayload): Promise<SharedItem> {
+// Where "Open with" puts a file. An address anywhere else could be one of the app's own files.
+const OPENED_FILE = Platform.OS === "ios" ? /^file:.*(Documents\/|-)Inbox\/[^/]+$/ : /^content:/;
+
+const UNSUPPORTED: SharedItem = { kind: "unsupported" };
+
+// Clearing a share deletes its files on iOS, so they are copied first.
+async function itemOf({ shareType, value, mimeType }: SharePayload): Promise<SharedItem> {
   // Android gives a text file the same type as text, with its address as the value.
   if ((shareType === "text" || shareType === "url") && !value.startsWith("content://"))
     return { kind: "text", text: value };
-  if (shareType !== "image") return { kind: "unsupported" };
-  // Clearing the share deletes its files on iOS, and Android only lends them.
-  const copy = new File(Paths.cache, `shared-${newId()}`);
-  try {
-    await new File(value).copy(copy);
-    return { kind: "image", uri: copy.uri };
-  } catch {
-    if (copy.exists) copy.delete();
-    return { kind: "unsupported" };
-  }
+  if (shareType === "audio" || shareType === "video") return UNSUPPORTED;
+  const file = await receiveFile(value, mimeType);
+  return shareType === "image" ? { kind: "image", uri: file.uri } : { kind: "file", file };
 }
+
+const keep = (payload: SharePayload) => itemOf(payload).catch(() => UNSUPPORTED);
 
 export const createIncoming = (): Incoming => ({
   onArrival(listener) {
@@ -41,7 +42,7 @@ export const createIncoming = (): Incoming => ({
     const lookForShare = () =>
       takeShare().catch((error) => {
         console.error(error);
-        listener({ kind: "share", items: [{ kind: "unsupported" }] });
+        listener({ kind: "share", items: [UNSUPPORTED] });
       });
 
     function hear(url: string | null): void {
@@ -51,7 +52,11 @@ export const createIncoming = (): Incoming => ({
         // Android also signals a share of which the library could read nothing.
         isShareExpected = Platform.OS === "android";
         lookForShare();
-      } else listener({ kind: "link", url });
+      } else if (OPENED_FILE.test(url))
+        keep({ shareType: "file", value: url }).then((item) =>
+          listener({ kind: "share", items: [item] }),
+        );
+      else listener({ kind: "link", url });
     }
 
     const subscriptions: { remove(): void }[] = [addEventListener("url", ({ url }) => hear(url))];

@@ -3,9 +3,10 @@ import type { Sharing } from "@packages/platform/sharing";
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { Platform, Share } from "react-native";
+import { Share } from "react-native";
 
 import { readerOf } from "./files";
+import { receiveFile } from "./receiveFile";
 
 // A file is given a day: an Android app may go on reading after the sheet has closed, and iOS
 // reports the end when one choice is cancelled, though the sheet stays open for another.
@@ -17,18 +18,11 @@ function outgoingFolder(): Directory {
   return folder;
 }
 
-/** iOS hands over a copy; Android, the address of the original, which may not allow seeking. */
-async function ownCopyOf(uri: string): Promise<File> {
-  if (Platform.OS === "ios") return new File(uri);
-  const copy = new File(Paths.cache, "picked-document");
-  try {
-    await new File(uri).copy(copy, { overwrite: true });
-    return copy;
-  } catch (error) {
-    if (copy.exists) copy.delete();
-    throw error;
-  }
-}
+const pickFile: Sharing["pickFile"] = async (type) => {
+  // The picker's own copying runs on the main thread, where a large file would freeze the app.
+  const { assets } = await getDocumentAsync({ type, copyToCacheDirectory: false });
+  return assets?.[0] ? receiveFile(assets[0].uri, assets[0].mimeType) : "cancelled";
+};
 
 export const createSharing = (): Sharing => ({
   async shareFile({ uri, name, mimeType }) {
@@ -37,11 +31,13 @@ export const createSharing = (): Sharing => ({
     await shareAsync(named.uri, { mimeType });
   },
   shareText: async (message) => void (await Share.share({ message })),
+  pickFile,
   async pickDocument() {
-    // The picker's own copying runs on the main thread, where a large file would freeze the app.
-    const { assets } = await getDocumentAsync({ copyToCacheDirectory: false });
-    if (!assets?.[0]) return "cancelled";
-    const copy = await ownCopyOf(assets[0].uri);
+    const picked = await pickFile(["*/*"]);
+    if (picked === "cancelled") return picked;
+    // Under one name, so that what an interrupted import left behind is replaced.
+    const copy = new File(Paths.cache, "picked-document");
+    await new File(picked.uri).move(copy, { overwrite: true });
     const reader = readerOf(copy);
     return { ...reader, close: () => reader.close().then(() => copy.delete()) };
   },

@@ -1,0 +1,54 @@
+import { groupNeighbours } from "../attachment/readingOrder";
+import { type PdfWord, heightOf, joined, widthOf } from "./pdfWord";
+
+// A wider gap parts two cells. Android's boxes hug the ink, so a word's height alone says too little.
+const GAP_IN_HEIGHTS = 0.8;
+const GAP_IN_LETTERS = 1.7;
+// In heights. No typeface is narrower.
+const NARROWEST_LETTER = 0.15;
+const MIN_SPACED_LETTERS = 4;
+
+const letterWidthOf = (...words: PdfWord[]) =>
+  words.reduce((sum, word) => sum + widthOf(word), 0) /
+  words.reduce((sum, word) => sum + word.text.length, 0);
+
+/** Whether its shape shows that it runs up or down. */
+export const standsOnEnd = (word: PdfWord): boolean =>
+  word.text.length > 3 && letterWidthOf(word) < NARROWEST_LETTER * heightOf(word);
+
+function follows(a: PdfWord, b: PdfWord): boolean {
+  const height = Math.max(heightOf(a), heightOf(b));
+  const overlap = Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
+  const gap = b.left - a.right;
+  return (
+    !standsOnEnd(a) &&
+    !standsOnEnd(b) &&
+    overlap >= Math.min(heightOf(a), heightOf(b)) / 2 &&
+    gap > -height / 2 &&
+    gap < Math.max(GAP_IN_HEIGHTS * height, GAP_IN_LETTERS * letterWidthOf(a, b))
+  );
+}
+
+/** Words that follow each other from left to right: a line of prose, or a table's cell. */
+export const findRuns = <Word extends PdfWord>(words: Word[]): Word[][] =>
+  groupNeighbours(words, follows);
+
+/** "T A X  B I L L" has a wider gap between its words than between their letters. */
+function closeUp(letters: PdfWord[]): PdfWord[] {
+  const singles = letters.filter(({ text }) => /^[\p{L}\d]$/u.test(text)).length;
+  if (singles < Math.max(MIN_SPACED_LETTERS, letters.length * 0.6)) return letters;
+  const gaps = letters.slice(1).map(({ left }, index) => left - (letters[index]?.right ?? 0));
+  const usual = gaps.sort((a, b) => a - b)[Math.floor(gaps.length / 2)] ?? 0;
+  const widest = usual + letterWidthOf(...letters) / 3;
+  return groupNeighbours(letters, (a, b) => b.left - a.right < widest).map((word) =>
+    joined(word, ""),
+  );
+}
+
+// Kerning pulls some pairs together.
+const mayBeSpaced = ({ text }: PdfWord) => text.length <= 2;
+
+export function joinRun(run: PdfWord[]): PdfWord {
+  const parts = groupNeighbours(run, (a, b) => mayBeSpaced(a) && mayBeSpaced(b));
+  return joined(parts.flatMap(closeUp), " ");
+}
