@@ -79,7 +79,6 @@ export function RestoreQuestion({
             {t("backup.madeOn", { date: formats.date(date, "withYear"), time: formats.time(time) })}
           </Text>
         </View>
-        <Comparison onPhone={onPhone} inBackup={staged.counts} />
         {changedSince > 0 && (
           <Banner
             icon={TriangleAlert}
@@ -92,6 +91,7 @@ export function RestoreQuestion({
             message={t("share.endedByRestore", { count: names.length, names: names.join(", ") })}
           />
         )}
+        <Comparison onPhone={onPhone} inBackup={staged.counts} />
         {staged.missingFiles > 0 && (
           <Banner
             icon={ImageOff}
