@@ -7,13 +7,13 @@ test("check 5: every 3 days after completion, due Monday and done Wednesday, is 
   await app.addTask("Water the plants today 6pm");
   await app.row("Water the plants").click();
   await app.button("Repeat Never").click();
-  await expect(app.sheet).toContainText("Today · Mon 11 Jan · Mon 18 Jan");
+  await expect(app.sheet).toContainText("Today, 18:00 · Mon 11 Jan, 18:00");
   await app.sheet.getByRole("radio", { name: "After completion" }).click();
-  await app.field("Every").fill("366");
+  await app.sheet.getByRole("radio", { name: "Daily" }).click();
+  await app.field("Every … days").fill("366");
   await expect(app.sheet.getByRole("alert")).toContainText("from 1 to 365");
-  await app.field("Every").fill("3");
-  await app.sheet.getByRole("radio", { name: "Days" }).click();
-  await app.button("Set repeat").click();
+  await app.field("Every … days").fill("3");
+  await app.sheet.getByRole("button", { name: "Done" }).click();
   await expect(app.button("Repeat Every 3 days after completion")).toBeVisible();
 
   await app.setClock("2027-01-06T12:00");

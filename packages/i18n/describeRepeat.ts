@@ -1,5 +1,11 @@
-import { MONDAY_TO_FRIDAY, type RepeatRule } from "@packages/domain/repeat/repeatRule";
-import { addDays } from "@packages/domain/time/wallTime";
+import type { Due } from "@packages/domain/due/due";
+import {
+  LAST_DAY,
+  MONDAY_TO_FRIDAY,
+  NTH_WEEKS,
+  type RepeatRule,
+} from "@packages/domain/repeat/repeatRule";
+import { type WallDate, addDays } from "@packages/domain/time/wallTime";
 
 import type { Translator } from "./translator";
 
@@ -17,20 +23,67 @@ export const namedWeekdays = ({ region, formats }: Translator) =>
     };
   });
 
-/** "Every week on Mon and Thu", "Every 3 days after completion". */
-export function describeRepeat(rule: RepeatRule, translator: Translator): string {
+const listed = (names: string[], { t }: Translator) =>
+  names.length > 1
+    ? t("repeat.and", { first: names.slice(0, -1).join(", "), last: names.at(-1) })
+    : names.join();
+
+/** "day 15 and the last day". */
+export const describeMonthDays = (days: number[], translator: Translator) =>
+  listed(
+    days.map((day) =>
+      day === LAST_DAY ? translator.t("repeat.lastDay") : translator.t("repeat.day", { day }),
+    ),
+    translator,
+  );
+
+function describeDays(rule: RepeatRule, translator: Translator): string {
   const { t } = translator;
-  const { mode, interval, unit, weekdays = [] } = rule;
+  const { mode, interval, unit, weekdays = [], nth, monthDays, dates } = rule;
+  if (dates) return t("repeat.onDates", { count: dates.length });
   const every = t(`repeat.every.${unit}`, { count: interval });
   if (mode === "afterCompletion") return t("repeat.afterCompletion", { every });
+  if (monthDays)
+    return t("repeat.onDays", { every, days: describeMonthDays(monthDays, translator) });
   if (weekdays.length === 0) return every;
-  if (interval === 1 && weekdays.join() === MONDAY_TO_FRIDAY.join())
-    return t("repeat.everyWeekday");
 
   const names = namedWeekdays(translator)
     .filter(({ weekday }) => weekdays.includes(weekday))
     .map(({ name, shortName }) => (weekdays.length === 1 ? name : shortName));
-  const last = names.pop();
-  const days = names.length > 0 ? t("repeat.and", { first: names.join(", "), last }) : last;
-  return interval === 1 ? t("repeat.everyNamed", { days }) : t("repeat.onDays", { every, days });
+  const days = listed(names, translator);
+  if (nth) {
+    const weeks = NTH_WEEKS.filter((n) => nth.includes(n)).map((n) => t(`repeat.nth.${n}`));
+    return t("repeat.onNth", { every, nth: listed(weeks, translator), days });
+  }
+  if (interval > 1) return t("repeat.onDays", { every, days });
+  return weekdays.join() === MONDAY_TO_FRIDAY.join()
+    ? t("repeat.everyWeekday")
+    : t("repeat.everyNamed", { days });
 }
+
+/** "Every week on Mon and Thu", "Twice a day until 16 Jan 2027". */
+export function describeRepeat(rule: RepeatRule, translator: Translator): string {
+  const { t, formats } = translator;
+  const { times, until, count } = rule;
+  let repeat = describeDays(rule, translator);
+  if (times) {
+    const isDaily = rule.unit === "day" && rule.interval === 1 && !rule.dates;
+    const often = times.length === 2 ? "twice" : "more";
+    repeat = isDaily
+      ? t(`repeat.daily.${often}`, { times: times.length })
+      : t(`repeat.onEachDay.${often}`, { repeat, times: times.length });
+  }
+  if (until) repeat = t("repeat.until", { repeat, day: formats.date(until, "withYear") });
+  return count ? t("repeat.inAll", { repeat, count }) : repeat;
+}
+
+/** "Today, 20:00 · Tomorrow, 08:00 · 20:00". A line breaks only between dates. */
+export const describeDues = (dues: Due[], today: WallDate, { formats }: Translator): string =>
+  dues
+    .map((due, index) =>
+      due.time && due.date === dues[index - 1]?.date
+        ? formats.time(due.time)
+        : formats.due(due, today),
+    )
+    .map((text) => text.replaceAll(" ", "\u00a0"))
+    .join(" · ");

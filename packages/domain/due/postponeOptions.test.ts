@@ -29,6 +29,8 @@ describe("postpone options", () => {
       "2027-01-11T20:59",
       ["2027-01-11T23:59", "2027-01-12", "2027-01-18"],
     ],
+    ["hide what is earlier", "2027-01-20", "2027-01-06T09:30", []],
+    ["hide what is the same", "2027-01-07T16:00", "2027-01-06T09:30", ["2027-01-11T16:00"]],
   ])("%s", (_, due, now, expected) => {
     const options = postponeOptions(dueFromText(due), dueFromText(now));
     expect(options.map((option) => dueToText(option.due))).toEqual(expected);

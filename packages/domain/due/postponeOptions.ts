@@ -1,10 +1,23 @@
 import { type WallClock, addDays, addMinutes, startOfWeek } from "../time/wallTime";
-import type { Due } from "./due";
+import { type Due, isOverdue } from "./due";
 
 export type PostponeOption = { kind: "laterToday" | "tomorrow" | "nextWeek"; due: Due };
 
 const LATER_MINUTES = 180;
 const MONDAY = 1;
+
+/** Whether moving to `to` postpones. A task for all of today can still go to a later hour. */
+export function isLater(to: Due, due: Due | null, now: WallClock): boolean {
+  if (isOverdue(to, now)) return false;
+  if (!due || to.date !== due.date) return !due || to.date > due.date;
+  return to.time !== null && (due.time ? to.time > due.time : due.date === now.date);
+}
+
+/** The nearest day that postpones, with the time of day kept. */
+export function firstLaterDue(due: Due | null, now: WallClock): Due {
+  const to = { date: due && due.date > now.date ? due.date : now.date, time: due?.time ?? null };
+  return isLater(to, due, now) ? to : { ...to, date: addDays(to.date, 1) };
+}
 
 export function postponeOptions(due: Due | null, now: WallClock): PostponeOption[] {
   const time = due?.time ?? null;
@@ -17,5 +30,7 @@ export function postponeOptions(due: Due | null, now: WallClock): PostponeOption
     { kind: "tomorrow", due: { date: addDays(now.date, 1), time } },
     { kind: "nextWeek", due: { date: addDays(startOfWeek(now.date, MONDAY), 7), time } },
   ];
-  return later.date === now.date ? [{ kind: "laterToday", due: later }, ...otherDays] : otherDays;
+  const today: PostponeOption[] =
+    later.date === now.date ? [{ kind: "laterToday", due: later }] : [];
+  return [...today, ...otherDays].filter((option) => isLater(option.due, due, now));
 }

@@ -1,4 +1,4 @@
-import { type Due, allDay, dueFromText, dueToText, isOverdue } from "../due/due";
+import { type Due, allDay, dueFromText, dueToText, isOverdue, isSameDue } from "../due/due";
 import { type WallClock, type WallDate, addDays } from "../time/wallTime";
 import type { RepeatRule } from "./repeatRule";
 import { type RepeatSlot, slotAt, slotFor, slotsAfter } from "./seriesDates";
@@ -109,4 +109,25 @@ export function catchUpSlot(task: Repeating, now: WallClock): RepeatSlot | null 
   for (const slot of comingSlots(task, allDay(addDays(now.date, -1))))
     if (!isOverdue(slot, now)) return slot;
   return null;
+}
+
+/** Where the task goes when this occurrence is left out. Null when it is the last. */
+export const slotAfterSkip = (task: Repeating, today: WallDate): RepeatSlot | null =>
+  task.successorId
+    ? null
+    : successorSlot(task, task.due && task.due.date > today ? task.due.date : today);
+
+/** The coming occurrences up to that moment, such as those that a postponement passes. */
+export const occurrencesUpTo = (task: Repeating, to: Due): Due[] =>
+  comingOccurrences(task, task.due?.date ?? to.date, to.date).filter(
+    (due) => compareOccurrence(occurrenceOf(to), due, task.repeatRule) >= 0,
+  );
+
+const rhythmOf = (rule: RepeatRule | null) =>
+  JSON.stringify({ ...rule, until: undefined, count: undefined });
+
+/** A new due date or rhythm moves the whole series. A new end leaves it where it is. */
+export function slotAfterEdit(task: Repeating, rule: RepeatRule, due: Due): RepeatSlot {
+  const stays = isSameDue(due, task.due) && rhythmOf(rule) === rhythmOf(task.repeatRule);
+  return slotFor(rule, (stays && task.repeatSlot) || due, task.repeatSlot);
 }

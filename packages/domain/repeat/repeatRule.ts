@@ -13,6 +13,7 @@ export const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 export const LAST_DAY = 31;
 /** In `nth`. */
 export const LAST_WEEK = -1;
+export const NTH_WEEKS = [1, 2, 3, 4, LAST_WEEK] as const;
 
 const BAD_INTERVAL = "repeat.invalidInterval";
 const BAD_COUNT = "repeat.invalidCount";
@@ -24,7 +25,7 @@ const ruleSchema = z.object({
   /** For weekly repeats, and for monthly ones with `nth`. 0 is Sunday. */
   weekdays: z.array(z.int().min(0).max(6)).optional(),
   /** Which of a month's `weekdays`: `[1, 3]` is the first and the third. */
-  nth: z.array(z.literal([1, 2, 3, 4, LAST_WEEK])).optional(),
+  nth: z.array(z.literal(NTH_WEEKS)).optional(),
   /** For monthly repeats that don't simply keep their due date's day. */
   monthDays: z.array(z.int().min(1).max(LAST_DAY)).optional(),
   /** Exactly these days, in place of a rhythm. */

@@ -1,10 +1,9 @@
 import {
   type Occurrence,
   type Repeating,
-  comingOccurrences,
-  compareOccurrence,
   coversMissed,
   occurrenceOf,
+  occurrencesUpTo,
 } from "../repeat/occurrences";
 import type { WallClock } from "../time/wallTime";
 
@@ -14,10 +13,7 @@ import type { WallClock } from "../time/wallTime";
  * at once. What comes less often than weekly, such as the rent, never loses an occurrence.
  */
 export function tickedOccurrence(task: Repeating, at: WallClock): Occurrence | null {
-  const { due, repeatRule } = task;
-  if (!due || !repeatRule || !coversMissed(repeatRule)) return null;
-  const latest = comingOccurrences(task, due.date, at.date).findLast(
-    (each) => compareOccurrence(occurrenceOf(at), each, repeatRule) >= 0,
-  );
+  const latest =
+    task.repeatRule && coversMissed(task.repeatRule) && occurrencesUpTo(task, at).at(-1);
   return latest ? occurrenceOf(latest) : null;
 }

@@ -1,14 +1,11 @@
 import type { TextLine } from "../attachment/correctedLines";
 import { isProse, mayWrap } from "../attachment/layout/prose";
 import { groupNeighbours } from "../attachment/readingOrder";
+import { withoutListMarks } from "../text/listMarks";
 
 /** Lines that belong together, without their bullets. */
 export type FoundBlock = { lines: TextLine[]; isSelected: boolean; isHeading: boolean };
 
-// Recognition often loses the space after a dash. A dash before a digit is a minus.
-const BULLET = /^(?:[-–—*+](?!\d)|[•·▪■●○◦‣→>☐□])?\s*(?:\[ ?\])?\s*/;
-const TICKED = /^(?:[☑☒✓✔✅]|\[[xX]\])\ufe0f?\s*/;
-const NUMBER = /^(\d{1,3})[.)](?!\d)\s*/;
 const LIST_NAME =
   /(?:list[ae]?|lijst(?:je)?|\b(?:to.?dos?|jobs|chores|errands|tasks|aufgaben|faire|tareas|da fare|taken))$|^(?:shopping|groceries|einkauf(?:en)?|courses|compras?|spesa|boodschappen)$/i;
 // Prices, long numbers, addresses, form fields and time stamps: two make a receipt, a card or a chat.
@@ -16,20 +13,6 @@ const NOT_A_LIST = /\d[.,]\d\d\b(?!\.)|\d{3}[ -]?\d\d|@|www\.|: \d|^\d+:\d\d$/;
 const ITEM_WORDS_MAX = 8;
 
 type Line = TextLine & { hasBullet: boolean; isTicked: boolean };
-
-function withoutBullets(lines: TextLine[]): Line[] {
-  // "3. März" starts with a number too, so numbers are bullets only where they count up from 1.
-  const numbers = lines.flatMap((line) => NUMBER.exec(line.text.trim())?.[1] ?? []).map(Number);
-  const isNumbered = numbers[0] === 1 && numbers[1] === 2;
-  return lines
-    .map((line) => {
-      const whole = line.text.trim();
-      const rest = (isNumbered ? whole.replace(NUMBER, "") : whole).replace(BULLET, "");
-      const text = rest.replace(TICKED, "");
-      return { ...line, text, hasBullet: text !== whole, isTicked: text !== rest };
-    })
-    .filter((line) => /[\p{L}\p{N}]/u.test(line.text));
-}
 
 const widthOf = ({ box }: Line) => box?.width ?? 0;
 const wordCount = (line: Line) => line.text.split(/\s+/).length;
@@ -63,7 +46,7 @@ export function findBlocks(
   recognized: TextLine[],
   withoutDate: (text: string) => string,
 ): FoundBlock[] {
-  const lines = withoutBullets(recognized);
+  const lines = withoutListMarks(recognized).filter((line) => /[\p{L}\p{N}]/u.test(line.text));
   const widest = Math.max(...lines.map(widthOf));
   const continuations = new Set(findContinuations(lines));
   const blocks: [Line, ...Line[]][] = [];

@@ -10,10 +10,21 @@ it.each([
   "- Milk\n- Eggs\n- ",
   "1. Milk\n2. Eggs\n3. ",
   "Milk\n\u200b\nEggs",
+  "○ Milk\n● Eggs",
   "- [ ] Milk\n☐ Eggs",
-])("reads %j as two items", (text) => expect(pastedLines(text)).toEqual(["Milk", "Eggs"]));
+])("reads %j as two items", (text) => expect(pastedLines(text).items).toEqual(["Milk", "Eggs"]));
 
 it("keeps numbers that belong to the text", () => {
-  expect(pastedLines("1. Rate zahlen")).toEqual(["1. Rate zahlen"]);
-  expect(pastedLines("3. März Miete\n-5 degrees")).toEqual(["3. März Miete", "-5 degrees"]);
+  expect(pastedLines("1. Rate zahlen").items).toEqual(["1. Rate zahlen"]);
+  expect(pastedLines("3. März Miete\n-5 degrees").items).toEqual(["3. März Miete", "-5 degrees"]);
+});
+
+it.each([
+  "Packing\n1. Socks\n2. [x] Charger",
+  "Packing:\n- [ ] Socks\n- [X] Charger",
+  "Packing\n☐ Socks\n☑\ufe0f Charger",
+])("leaves the heading and the ticked item out of %j", (text) => {
+  const { items, leftOut } = pastedLines(text);
+  expect(items).toEqual(["Socks"]);
+  expect(leftOut).toEqual([expect.stringMatching(/^Packing/), "Charger"]);
 });

@@ -41,9 +41,9 @@ onBothPhones(
     await phone.tap("Water the plants");
     await phone.tap("Repeat");
     await phone.tap("After completion");
-    await phone.type("Every", "3");
-    await phone.tap("Days");
-    await phone.tap("Set repeat");
+    await phone.tap("Daily");
+    await phone.type("Every … days", "3");
+    await phone.tap("Done");
 
     await phone.leave();
     await phone.waitUntil("2027-01-06T12:00");

@@ -6,9 +6,9 @@ import { launchTestApp } from "../../../../test/testApp";
 import { selectTaskSummaries } from "../../queries/task/taskSummary";
 import { findPayment } from "../../rows/payment/paymentRows";
 import { findTask } from "../../rows/task/taskRows";
-import { catchUp, undoCatchUp } from "../repeat/catchUp";
 import { completeTask } from "../task/completeTask";
 import { createTask } from "../task/createTasks";
+import { catchUp, undoMoveInSeries } from "../task/moveInSeries";
 import { setPayment } from "./paymentCommands";
 
 const IBAN = "DE89370400440532013000";
@@ -60,7 +60,7 @@ it("each instalment has its own amount and reference, or none", async () => {
   const { write, id, pay, paymentOf } = await monthlyBill(plan);
   const before = await write((tx) => catchUp(tx, id));
   expect(await paymentOf(id)).toMatchObject({ amount: "99.00", reference: "Rate 2" });
-  await write((tx) => undoCatchUp(tx, before));
+  await write((tx) => undoMoveInSeries(tx, before));
 
   const second = await pay(id);
   const third = await pay(second);

@@ -21,7 +21,7 @@ const STEPS = {
   reopen: reopenTask,
   delete: async (tx, id) => deleteTasks(tx, [await requireTask(tx.db, id)]),
   restore: restoreTask,
-  erase: eraseDeletedTasks,
+  erase: (tx, id) => eraseDeletedTasks(tx, [id]),
   edit: (tx, id) => editTask(tx, id, { notes: "The blue ones" }),
   async deleteWithList(tx, id) {
     const listId = await createList(tx, { name: "Flat", colorHex: "#16a34a" });

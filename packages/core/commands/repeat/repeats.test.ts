@@ -21,8 +21,8 @@ import { completeWithProof, undoTick } from "../proof/proofCommands";
 import { completeTask, reopenTask } from "../task/completeTask";
 import { deleteTasks, restoreTask } from "../task/deleteTasks";
 import { editTask } from "../task/editTask";
+import { catchUp, undoMoveInSeries } from "../task/moveInSeries";
 import { postponeTask, undoPostpone } from "../task/postponeTasks";
-import { catchUp, undoCatchUp } from "./catchUp";
 
 const rule = (unit, more) => ({ mode: "fixed", interval: 1, unit, ...more });
 
@@ -63,7 +63,7 @@ describe("a fixed repeat", () => {
     const [{ id }] = await open();
     const before = await app.write((tx) => catchUp(tx, id));
     expect(await openDues()).toEqual(["2027-06-22T19:00"]);
-    await app.write((tx) => undoCatchUp(tx, before));
+    await app.write((tx) => undoMoveInSeries(tx, before));
     expect(await tick()).toEqual(["2027-06-15T19:00"]);
   });
 

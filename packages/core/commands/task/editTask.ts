@@ -1,5 +1,6 @@
 import { allDay, isSameDue } from "@packages/domain/due/due";
-import { firstDue, slotFor } from "@packages/domain/repeat/seriesDates";
+import { slotAfterEdit } from "@packages/domain/repeat/occurrences";
+import { firstDue } from "@packages/domain/repeat/seriesDates";
 import type { ChangeSource, TaskChange } from "@packages/domain/task/taskHistory";
 import { type TaskEdit, taskEditSchema } from "@packages/domain/task/taskSchema";
 
@@ -22,12 +23,14 @@ export async function editTask(
   const patch: Partial<Task> = edit;
   if (edit.repeatRule && !edit.due && !task.due)
     patch.due = firstDue(edit.repeatRule, allDay(tx.now.date), tx.now);
+  // A repeat needs a date. Sync has no Undo, so there the rule waits for the next one.
+  if (edit.due === null && !edit.repeatRule && source !== "sync") patch.repeatRule = null;
   const { title = task.title, listId = task.listId, due = task.due } = patch;
   const { repeatRule = task.repeatRule } = patch;
   const isRescheduled = !isSameDue(due, task.due);
   const isNewRule = JSON.stringify(repeatRule) !== JSON.stringify(task.repeatRule);
   if (isRescheduled || isNewRule)
-    patch.repeatSlot = repeatRule && due && slotFor(repeatRule, due, task.repeatSlot);
+    patch.repeatSlot = repeatRule && due && slotAfterEdit(task, repeatRule, due);
   // An event has a date. Without one this is an ordinary task, which can be overdue later on.
   if (!due) patch.eventMinutes = null;
 

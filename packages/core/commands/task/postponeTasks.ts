@@ -1,7 +1,9 @@
 import { type Due, dueToText } from "@packages/domain/due/due";
 import { dueSchema } from "@packages/domain/due/dueSchema";
+import { isLater } from "@packages/domain/due/postponeOptions";
 import { sql } from "drizzle-orm";
 
+import { refusal } from "../../lib/refusal";
 import { toDoBefore } from "../../queries/task/toDoBefore";
 import { recordChanges } from "../../rows/task/taskHistory";
 import { requireTask, updateTasks } from "../../rows/task/taskRows";
@@ -36,22 +38,27 @@ async function applyMoves(
 }
 
 export async function postponeTask(tx: Tx, taskId: string, to: Due): Promise<DueMove[]> {
-  const { id, listId, due } = await requireTask(tx.db, taskId);
+  const { id, listId, due, status } = await requireTask(tx.db, taskId);
+  if (status !== "open") throw refusal("due.notOpen");
+  if (!isLater(to, due, tx.now)) throw refusal("due.notLater");
   await applyMoves(tx, [{ id, listId, due: dueSchema.parse(to) }], "postponed");
   if (!due) await giveDefaultReminders(tx, id);
   return [{ id, listId, due }];
 }
 
-/** Each task keeps its time of day. */
+/** Each task keeps its time of day. One with several goes to the first, so that today loses none. */
 export async function moveOverdueToToday(tx: Tx): Promise<DueMove[]> {
   const { date } = tx.now;
   const overdue = await tx.db
-    .select({ id: tasks.id, listId: tasks.listId, due: tasks.due })
+    .select({ id: tasks.id, listId: tasks.listId, due: tasks.due, repeatRule: tasks.repeatRule })
     .from(tasks)
     .where(toDoBefore(date, date));
   await applyMoves(
     tx,
-    overdue.map((task) => ({ ...task, due: { date, time: task.due?.time ?? null } })),
+    overdue.map((task) => ({
+      ...task,
+      due: { date, time: task.repeatRule?.times?.[0] ?? task.due?.time ?? null },
+    })),
     "postponed",
   );
   return overdue;

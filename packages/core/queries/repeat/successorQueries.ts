@@ -14,8 +14,8 @@ export async function findUntouchedSuccessor(db: Db, taskId: string): Promise<Ta
   return made?.isUntouchedSuccessor && made.status === "open" && !made.successorId ? made : null;
 }
 
-/** When a task that was just completed comes back. */
-export async function readNextDue(db: Db, taskId: string): Promise<Task["due"]> {
+/** The instance as which a task that was just completed comes back. */
+export async function readSuccessor(db: Db, taskId: string): Promise<Task | null> {
   const task = await findTask(db, taskId);
-  return (task && (await findSuccessor(db, task)))?.due ?? null;
+  return task && findSuccessor(db, task);
 }

@@ -1,3 +1,4 @@
+import { isLater } from "@packages/domain/due/postponeOptions";
 import { instantOf, momentAt } from "@packages/domain/time/timeZone";
 import { MINUTE_MS, addDays } from "@packages/domain/time/wallTime";
 import fc from "fast-check";
@@ -22,7 +23,8 @@ const ACTS = {
     await completeTask(tx, id);
     return (later) => undoTick(later, { taskId: id });
   },
-  async postpone(tx, { id }, { due }) {
+  async postpone(tx, { id, status, due: before }, { due }) {
+    if (status !== "open" || !isLater(due, before, tx.now)) return;
     const moves = await postponeTask(tx, id, due);
     return (later) => undoPostpone(later, moves);
   },

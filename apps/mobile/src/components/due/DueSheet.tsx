@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { type Due, allDay } from "@packages/domain/due/due";
-import { addToDate } from "@packages/domain/time/wallTime";
+import { type WallDate, addToDate } from "@packages/domain/time/wallTime";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { View } from "react-native";
@@ -9,6 +9,7 @@ import { View } from "react-native";
 import { useNow } from "../../hooks/useNow";
 import { useTranslator } from "../../hooks/useTranslator";
 import { closeSheet } from "../../state/sheets";
+import { FieldError } from "../common/FieldError";
 import { IconButton } from "../common/IconButton";
 import { Sheet } from "../common/Sheet";
 import { SheetButtons } from "../common/SheetButtons";
@@ -16,14 +17,26 @@ import { Text } from "../common/Text";
 import { MonthGrid } from "./MonthGrid";
 import { TimeChips } from "./TimeChips";
 
-type Props = { value: Due | null; onPick(due: Due): void; onClear?(): void };
+type Props = {
+  value: Due | null;
+  earliest?: WallDate;
+  isDayOnly?: boolean;
+  /** Why a date can't be set, */
+  errorOf?(due: Due): string | undefined;
+  /** and what else setting it would do. */
+  noteOn?(due: Due): string | undefined;
+  onPick(due: Due): void;
+  onClear?(): void;
+};
 
-export function DueSheet({ value, onPick, onClear }: Props) {
+export function DueSheet({ value, earliest, isDayOnly, errorOf, noteOn, onPick, onClear }: Props) {
   const { t, formats } = useTranslator();
   const today = useNow().date;
   const [due, setDue] = useState(value ?? allDay(today));
   const [month, setMonth] = useState(due.date);
   const clear = value ? onClear : undefined;
+  const error = errorOf?.(due);
+  const note = !error && noteOn?.(due);
   const closeAnd = (then?: () => void) => () => {
     closeSheet();
     then?.();
@@ -55,13 +68,21 @@ export function DueSheet({ value, onPick, onClear }: Props) {
             month={month}
             today={today}
             selected={due.date}
+            earliest={earliest}
             onSelect={(date) => setDue({ ...due, date })}
           />
         </View>
       </View>
-      <TimeChips value={due.time} onChange={(time) => setDue({ ...due, time })} />
+      {!isDayOnly && <TimeChips value={due.time} onChange={(time) => setDue({ ...due, time })} />}
+      <FieldError message={error} />
+      {note ? (
+        <Text size="detail" tone="muted" aria-live="polite">
+          {note}
+        </Text>
+      ) : null}
       <SheetButtons
         label={t("due.set")}
+        disabled={Boolean(error)}
         onPress={closeAnd(() => onPick(due))}
         cancel={clear && { label: t("due.none"), onPress: closeAnd(clear) }}
       />

@@ -13,13 +13,15 @@ type Props = {
   month: WallDate;
   today: WallDate;
   selected: WallDate | null;
+  /** The days before this one can't be chosen. */
+  earliest?: WallDate;
   onSelect(date: WallDate): void;
   /** Drawn under a day's number, with words for it for a screen reader. */
   annotate?(date: WallDate): { view: ReactNode; label?: string };
 };
 
 /** The grid of both the date picker and the Calendar tab. */
-export function MonthGrid({ month, today, selected, onSelect, annotate }: Props) {
+export function MonthGrid({ month, today, selected, earliest = "", onSelect, annotate }: Props) {
   const { formats, region } = useTranslator();
   const weeks = monthWeeks(month, region.firstWeekday);
 
@@ -39,7 +41,8 @@ export function MonthGrid({ month, today, selected, onSelect, annotate }: Props)
         aria-checked={isSelected}
         aria-label={[formats.date(date, "long"), note?.label].filter(Boolean).join(", ")}
         onPress={oncePerDoubleTap(() => onSelect(date))}
-        className="min-h-11 flex-1 items-center justify-center active:opacity-60"
+        disabled={date < earliest}
+        className={`min-h-11 flex-1 items-center justify-center active:opacity-60 ${date < earliest ? "opacity-30" : ""}`}
       >
         <View
           className={`min-h-9 min-w-9 items-center justify-center overflow-hidden rounded-full ${disc}`}

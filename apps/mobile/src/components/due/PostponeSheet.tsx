@@ -1,9 +1,16 @@
 import type { Task } from "@packages/core/rows/task/taskTables";
 import type { Due } from "@packages/domain/due/due";
-import { type PostponeOption, postponeOptions } from "@packages/domain/due/postponeOptions";
+import {
+  type PostponeOption,
+  firstLaterDue,
+  isLater,
+  postponeOptions,
+} from "@packages/domain/due/postponeOptions";
+import { slotAfterSkip } from "@packages/domain/repeat/occurrences";
 import Calendar from "lucide-react-native/icons/calendar";
 import CalendarArrowUp from "lucide-react-native/icons/calendar-arrow-up";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import SkipForward from "lucide-react-native/icons/skip-forward";
 import Sunrise from "lucide-react-native/icons/sunrise";
 import Sunset from "lucide-react-native/icons/sunset";
 
@@ -14,30 +21,37 @@ import { Icon } from "../common/Icon";
 import { Row, Rows } from "../common/Row";
 import { Sheet } from "../common/Sheet";
 import { DueSheet } from "./DueSheet";
+import { useMoveInSeries } from "./useMoveInSeries";
 import { usePostpone } from "./usePostpone";
 
 const ICONS = { laterToday: Sunset, tomorrow: Sunrise, nextWeek: CalendarArrowUp };
 
 export function PostponeSheet({
   task,
-  onPostponed,
 }: {
-  task: Pick<Task, "id" | "title" | "due">;
-  onPostponed?(): void;
+  task: Pick<Task, "id" | "title" | "due"> & { repeats: boolean };
 }) {
   const { t, formats } = useTranslator();
   const now = useNow();
-  const postpone = usePostpone(task.id, onPostponed);
+  const { current, postpone, describePassed } = usePostpone(task.id);
+  const { skip } = useMoveInSeries();
+  const { due } = current ?? task;
+  const afterSkip = current && slotAfterSkip(current, now.date);
 
-  const choose = (due: Due) => {
+  const closeAnd = (then: () => unknown) => () => {
     closeSheet();
-    postpone(due);
+    then();
   };
-  const pickDate = () => {
-    closeSheet();
-    const start = task.due && task.due.date < now.date ? { ...task.due, date: now.date } : task.due;
-    openSheet(<DueSheet value={start} onPick={postpone} />);
-  };
+  const pickDate = () =>
+    openSheet(
+      <DueSheet
+        value={firstLaterDue(due, now)}
+        earliest={due && due.date > now.date ? due.date : now.date}
+        errorOf={(to: Due) => (isLater(to, due, now) ? undefined : t("due.notLater"))}
+        noteOn={describePassed}
+        onPick={postpone}
+      />,
+    );
   const describe = ({ kind, due }: PostponeOption) =>
     [kind !== "laterToday" && formats.date(due.date, "medium"), due.time && formats.time(due.time)]
       .filter(Boolean)
@@ -46,18 +60,31 @@ export function PostponeSheet({
   return (
     <Sheet title={t("due.postpone")} subject={task.title}>
       <Rows>
-        {postponeOptions(task.due, now).map((option) => (
+        {postponeOptions(due, now).map((option) => (
           <Row
             key={option.kind}
             icon={ICONS[option.kind]}
             label={t(`due.${option.kind}`)}
             value={describe(option)}
-            onPress={() => choose(option.due)}
+            detail={describePassed(option.due)}
+            onPress={closeAnd(() => postpone(option.due))}
           />
         ))}
-        <Row icon={Calendar} label={t("due.pick")} onPress={pickDate}>
+        <Row icon={Calendar} label={t("due.pick")} onPress={closeAnd(pickDate)}>
           <Icon as={ChevronRight} tone="muted" />
         </Row>
+        {task.repeats && (
+          <Row
+            icon={SkipForward}
+            label={t("repeat.skip")}
+            detail={
+              afterSkip === null
+                ? t("repeat.isLast")
+                : afterSkip && t("repeat.next", { dates: formats.due(afterSkip, now.date) })
+            }
+            onPress={closeAnd(() => skip(task.id))}
+          />
+        )}
       </Rows>
     </Sheet>
   );

@@ -41,7 +41,7 @@ export function useQuickAdd({ now, listId, date, isScreenLoading }: QuickAddTarg
   const putBack = (earlier: string) => setText((typedSince) => earlier + typedSince);
   useKeptWork({ ...slot, work: text || undefined, resume: putBack, isOnHold: isScreenLoading });
 
-  const lines = useMemo(() => pastedLines(text), [text]);
+  const lines = useMemo(() => pastedLines(text).items, [text]);
   // Today is no choice: there, an hour that has passed means the next one.
   const day = date === now.date ? undefined : date;
   const read = (line: string) => readTypedEntry(line, { now, locale: region.tag, day });

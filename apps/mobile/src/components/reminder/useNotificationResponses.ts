@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from "react";
 
+import { readSuccessor } from "@packages/core/queries/repeat/successorQueries";
 import { answerNotification } from "@packages/core/services/reminder/answerNotification";
 import { momentAt } from "@packages/domain/time/timeZone";
 import type { NotificationResponse } from "@packages/platform/notifier";
@@ -28,7 +29,8 @@ export function useNotificationResponses(): void {
       const time = formats.time(momentAt(outcome.until, core.ports.clock.timeZone()).time);
       return showToast({ message: t("reminder.snoozed", { time, title }) });
     }
-    if (outcome.kind === "completed") return offerUndo(title, { taskId });
+    if (outcome.kind === "completed")
+      return offerUndo(title, { taskId }, await core.store.read((db) => readSuccessor(db, taskId)));
     const occurrence = response.notification.body.target?.occurrence;
     openScreen("Proof", { taskId, source: "notification", occurrence });
   });

@@ -1,22 +1,23 @@
 import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
+import { catchUpSlot } from "@packages/domain/repeat/occurrences";
 import type { Moment } from "@packages/domain/time/timeZone";
 import FastForward from "lucide-react-native/icons/fast-forward";
 
 import { useTranslator } from "../../hooks/useTranslator";
 import { Banner } from "../common/Banner";
-import { useCatchUp } from "./useCatchUp";
+import { useMoveInSeries } from "../due/useMoveInSeries";
 
 export function CatchUpBanner({ task, now }: { task: TaskDetail; now: Moment }) {
-  const { t } = useTranslator();
-  const offer = useCatchUp(task, now);
-  if (!offer) return null;
-  const { when, skipAhead } = offer;
+  const { t, formats } = useTranslator();
+  const { catchUp } = useMoveInSeries();
+  const next = task.status === "open" && catchUpSlot(task, now);
+  if (!next) return null;
 
   return (
     <Banner
       icon={FastForward}
-      message={t("repeat.behind", { when })}
-      action={{ label: t("repeat.catchUp"), onPress: skipAhead }}
+      message={t("repeat.behind", { when: formats.due(next, now.date) })}
+      action={{ label: t("repeat.catchUp"), onPress: () => catchUp(task.id) }}
     />
   );
 }

@@ -1,31 +1,29 @@
-import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
-import type { Moment } from "@packages/domain/time/timeZone";
+import type { Repeating } from "@packages/domain/repeat/occurrences";
 import { describeRepeat } from "@packages/i18n/describeRepeat";
 import Repeat from "lucide-react-native/icons/repeat";
 
 import { useTranslator } from "../../hooks/useTranslator";
 import { openSheet } from "../../state/sheets";
 import { Row } from "../common/Row";
-import { useTaskEdit } from "../task/useTaskEdit";
-import { RepeatSheet } from "./RepeatSheet";
+import { type RepeatChoice, RepeatSheet } from "./RepeatSheet";
 
-export function RepeatRow({ task, now }: { task: TaskDetail; now: Moment }) {
+type Props = { task: Repeating; readOnly?: boolean; onChange(choice: RepeatChoice): void };
+
+export function RepeatRow({ task, readOnly, onChange }: Props) {
   const translator = useTranslator();
-  const edit = useTaskEdit(task.id);
-  const isOpen = task.status === "open";
-  if (!isOpen && !task.repeatRule) return null;
-  const openEditor = () =>
-    openSheet(
-      <RepeatSheet task={task} today={now.date} onPick={(repeatRule) => edit({ repeatRule })} />,
-    );
+  const { t } = translator;
+  const { repeatRule: rule, repeatSlot } = task;
+  if (readOnly && !rule) return null;
+  const position = (repeatSlot?.passed ?? 0) + 1;
   return (
     <Row
       icon={Repeat}
-      label={translator.t("repeat.title")}
-      value={
-        task.repeatRule ? describeRepeat(task.repeatRule, translator) : translator.t("repeat.never")
+      label={t("repeat.title")}
+      value={rule ? describeRepeat(rule, translator) : t("repeat.never")}
+      detail={rule?.count ? t("repeat.position", { position, total: rule.count }) : undefined}
+      onPress={
+        readOnly ? undefined : () => openSheet(<RepeatSheet task={task} onPick={onChange} />)
       }
-      onPress={isOpen ? openEditor : undefined}
     />
   );
 }

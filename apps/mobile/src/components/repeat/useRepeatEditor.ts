@@ -1,59 +1,72 @@
 import { useState } from "react";
 
-import { describeFailure } from "@packages/core/lib/refusal";
-import { allDay } from "@packages/domain/due/due";
-import {
-  type Repeating,
-  nextOccurrences,
-  successorSlot,
-} from "@packages/domain/repeat/occurrences";
+import { type Due, allDay } from "@packages/domain/due/due";
+import { type Repeating, slotAfterEdit } from "@packages/domain/repeat/occurrences";
 import { type RepeatRule, repeatRuleSchema } from "@packages/domain/repeat/repeatRule";
-import { firstSeriesDate, slotFor } from "@packages/domain/repeat/seriesDates";
-import { type WallDate, weekdayOf } from "@packages/domain/time/wallTime";
+import { firstDue } from "@packages/domain/repeat/seriesDates";
+import { type WallClock, type WallTime, weekdayOf } from "@packages/domain/time/wallTime";
 import { dequal } from "dequal";
 
-import { useTranslator } from "../../hooks/useTranslator";
 import { readCount } from "../common/CountField";
 
 const WEEKLY: RepeatRule = { mode: "fixed", interval: 1, unit: "week" };
-const DATES_SHOWN = 4;
-const NO_BREAK_SPACE = "\u00a0";
 
-export function useRepeatEditor(task: Repeating, today: WallDate) {
-  const { t, formats } = useTranslator();
-  const [draft, setDraft] = useState(task.repeatRule ?? WEEKLY);
+export type RepeatEditor = ReturnType<typeof useRepeatEditor>;
+
+export function useRepeatEditor(task: Repeating, now: WallClock) {
+  const start = task.repeatSlot ?? task.due ?? allDay(now.date);
+  const timesBefore = task.repeatRule?.times ?? (start.time ? [start.time] : []);
+  const [draft, setDraft] = useState({ ...(task.repeatRule ?? WEEKLY), times: timesBefore });
   const [intervalText, setIntervalText] = useState(String(draft.interval));
-  const { data: rule, error } = repeatRuleSchema.safeParse({
-    ...draft,
-    interval: readCount(intervalText),
-  });
-  const slot = dequal(rule, task.repeatRule) ? task.repeatSlot : null;
-  const weekdays = draft.weekdays ?? [weekdayOf((slot ?? task.due)?.date ?? today)];
-  const change = (patch: Partial<RepeatRule>) => setDraft({ ...draft, ...patch });
+  const [countText, setCountText] = useState(draft.count ? String(draft.count) : null);
+  const change = (patch: Partial<typeof draft>) => setDraft((before) => ({ ...before, ...patch }));
 
-  function describeDates(repeatRule: RepeatRule): string {
-    const due = task.due ?? allDay(firstSeriesDate(repeatRule, today));
-    const repeatSlot = slot ?? slotFor(repeatRule, due, task.repeatSlot);
-    const series = { due, repeatRule, repeatSlot, successorId: null };
-    if (repeatRule.mode === "afterCompletion") {
-      const next = successorSlot(series, today);
-      return t("repeat.ifDoneToday", { when: next && formats.due(next, today) });
-    }
-    const dates = [due, ...nextOccurrences(series, DATES_SHOWN - 1)].map(({ date }) =>
-      formats.day(date, today).replaceAll(" ", NO_BREAK_SPACE),
-    );
-    return t("repeat.dates", { dates: dates.join(" · ") });
+  const { times, dates } = draft;
+  const { data: rule, error } = repeatRuleSchema.safeParse(
+    dates
+      ? { ...WEEKLY, dates, times }
+      : {
+          ...draft,
+          interval: readCount(intervalText),
+          count: countText === null ? undefined : readCount(countText),
+        },
+  );
+
+  /** A due date stays where it is, unless its time or its date has been taken out of the rule. */
+  function dueFor(edited: RepeatRule): Due {
+    const first = { date: start.date, time: times[0] ?? null };
+    if (!task.due) return firstDue(edited, first, now);
+    if (dates && !dates.includes(start.date)) return firstDue(edited, first);
+    if (dequal(times, timesBefore) || (start.time && times.includes(start.time))) return task.due;
+    const { date } = task.due;
+    return {
+      date,
+      time: times.find((time) => date !== now.date || time >= now.time) ?? first.time,
+    };
   }
+  const due = rule && dueFor(rule);
+  const weekdays = draft.weekdays ?? [weekdayOf(start.date)];
 
   return {
     draft,
-    rule,
+    start,
     weekdays,
     intervalText,
+    countText,
     setIntervalText,
+    setCountText,
     change,
-    error: error && describeFailure(error, t),
-    dates: rule && describeDates(rule),
+    isInvalid: (field: keyof RepeatRule) => error?.issues.some(({ path }) => path[0] === field),
+    /** The task as it would be. Undefined while a field is invalid. */
+    series: rule &&
+      due && {
+        due,
+        repeatRule: rule,
+        repeatSlot: slotAfterEdit(task, rule, due),
+        successorId: null,
+      },
+    addTime: (time: WallTime) =>
+      change({ times: draft.mode === "fixed" ? [...new Set([...times, time])].sort() : [time] }),
     toggleWeekday(weekday: number) {
       const others = weekdays.filter((each) => each !== weekday);
       if (others.length > 0)

@@ -1,11 +1,12 @@
 import { type Tick, undoTick } from "@packages/core/commands/proof/proofCommands";
 import { completeTask, reopenTask } from "@packages/core/commands/task/completeTask";
 import { readDoneState, undoReopen } from "@packages/core/commands/task/undoReopen";
-import { readNextDue } from "@packages/core/queries/repeat/successorQueries";
+import { readSuccessor } from "@packages/core/queries/repeat/successorQueries";
 import type { TaskSummary } from "@packages/core/queries/task/taskSummary";
 import type { Task } from "@packages/core/rows/task/taskTables";
 import { currentMoment } from "@packages/core/store/store";
-import type { Occurrence } from "@packages/domain/repeat/occurrences";
+import { allDay } from "@packages/domain/due/due";
+import { type Occurrence, catchUpSlot } from "@packages/domain/repeat/occurrences";
 
 import { buzzSuccess } from "../../device/haptics";
 import { useCore } from "../../hooks/useCore";
@@ -13,23 +14,28 @@ import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { attempt } from "../../state/failures";
 import { showUndo } from "../../state/toast";
+import { useMoveInSeries } from "../due/useMoveInSeries";
 import { offerFollowUp } from "../followUp/FollowUpSheet";
 
 /** Ticking and unticking, the same on every screen. */
 export function useCompletion() {
   const { store, media, ports } = useCore();
   const { t, formats } = useTranslator();
+  const { catchUp } = useMoveInSeries();
 
-  function offerUndo(title: string, tick: Tick, nextDue?: Task["due"]): void {
+  function offerUndo(title: string, tick: Tick, next?: Task | null): void {
     const { replacedProof } = tick;
     if (replacedProof) media.hold([replacedProof.filePath, replacedProof.thumbnailPath]);
     buzzSuccess();
+    const now = currentMoment(ports.clock);
+    const nextDue = next?.due && (next.repeatRule?.times ? next.due : allDay(next.due.date));
     const message = nextDue
-      ? t("task.completedUntil", {
-          title,
-          when: formats.day(nextDue.date, currentMoment(ports.clock).date),
-        })
+      ? t("task.completedUntil", { title, when: formats.due(nextDue, now.date) })
       : t("task.completed", { title });
+    const isBehind = next && catchUpSlot(next, now);
+    const toCatchUp = isBehind
+      ? { label: t("repeat.catchUp"), run: () => catchUp(next.id) }
+      : undefined;
     const followUp = {
       label: t("followUp.action"),
       run: () => offerFollowUp({ id: tick.taskId, title }),
@@ -37,7 +43,7 @@ export function useCompletion() {
     showUndo(
       message,
       () => store.write((tx) => undoTick(tx, tick)),
-      nextDue ? undefined : followUp,
+      nextDue ? toCatchUp : followUp,
     );
   }
 
@@ -60,7 +66,7 @@ export function useCompletion() {
       offerUndo(
         title,
         { taskId: id },
-        repeats ? await store.read((db) => readNextDue(db, id)) : null,
+        repeats ? await store.read((db) => readSuccessor(db, id)) : null,
       );
     });
   }

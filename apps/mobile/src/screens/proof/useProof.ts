@@ -1,6 +1,6 @@
 import { completeWithProof } from "@packages/core/commands/proof/proofCommands";
 import { findOpenInstance } from "@packages/core/queries/repeat/findOpenInstance";
-import { readNextDue } from "@packages/core/queries/repeat/successorQueries";
+import { readSuccessor } from "@packages/core/queries/repeat/successorQueries";
 import { findTask } from "@packages/core/rows/task/taskRows";
 import { storePhoto } from "@packages/core/services/media/storePhoto";
 import type { StoredPhoto } from "@packages/domain/attachment/storedPhoto";
@@ -35,7 +35,7 @@ export function useProof({ route, navigation }: ScreenProps<"Proof">) {
     if (!navigation.isFocused()) return;
     const tick = await core.store.write((tx) => completeWithProof(tx, taskId, photo, completion));
     if (tick.didComplete)
-      offerUndo(title, tick, await core.store.read((db) => readNextDue(db, tick.taskId)));
+      offerUndo(title, tick, await core.store.read((db) => readSuccessor(db, tick.taskId)));
     else if (tick.replacedProof) offerAttachmentBack(core, tick.replacedProof, t("proof.replaced"));
 
     if (!navigation.isFocused()) return;

@@ -6,6 +6,7 @@ import ImagePlus from "lucide-react-native/icons/image-plus";
 
 import { Row, RowCard } from "../../components/common/Row";
 import { DueSheet } from "../../components/due/DueSheet";
+import { useMoveInSeries } from "../../components/due/useMoveInSeries";
 import { ListRow } from "../../components/list/ListRow";
 import { PlaceRow } from "../../components/place/PlaceRow";
 import { ProofRow } from "../../components/proof/ProofRow";
@@ -20,6 +21,7 @@ import { openSheet } from "../../state/sheets";
 export function TaskOptions({ task, now }: { task: TaskDetail; now: Moment }) {
   const { t, formats } = useTranslator();
   const edit = useTaskEdit(task.id);
+  const { removeDue } = useMoveInSeries();
   const isOpen = task.status === "open";
   const isDeleted = task.status === "deleted";
   const pickDue = () =>
@@ -27,7 +29,7 @@ export function TaskOptions({ task, now }: { task: TaskDetail; now: Moment }) {
       <DueSheet
         value={task.due}
         onPick={(due) => edit({ due })}
-        onClear={() => edit({ due: null })}
+        onClear={() => removeDue(task.id)}
       />,
     );
 
@@ -43,7 +45,7 @@ export function TaskOptions({ task, now }: { task: TaskDetail; now: Moment }) {
         />
       )}
       <TaskReminderRow task={task} now={now} />
-      <RepeatRow task={task} now={now} />
+      <RepeatRow task={task} readOnly={!isOpen} onChange={edit} />
       <ListRow listId={task.listId} onChange={(listId) => edit({ listId })} readOnly={isDeleted} />
       <PlaceRow task={task} />
       <ProofRow task={task} />

@@ -26,7 +26,12 @@ export function useAddItems(template: Template) {
     setText("");
     setError(undefined);
     const { listId, offsetDays } = template.items.at(-1) ?? {};
-    const items = pastedLines(text).map((title) => ({ id: newId(), title, listId, offsetDays }));
+    const items = pastedLines(text).items.map((title) => ({
+      id: newId(),
+      title,
+      listId,
+      offsetDays,
+    }));
     try {
       await store.write(async (tx) => {
         await forgetWork(tx, slot);
