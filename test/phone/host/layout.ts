@@ -64,6 +64,8 @@ for (const side of [
   SETTERS[`margin${side}`] = (node, value) => node.setMargin(edge, value);
   SETTERS[`padding${side}`] = (node, value) => node.setPadding(edge, value);
   SETTERS[`border${side}Width`] = (node, value) => node.setBorder(edge, value);
+  // `horizontal` is a scroll view's prop, and no position.
+  if (side === "Horizontal") continue;
   SETTERS[side.toLowerCase() || "inset"] = (node, value) => node.setPosition(edge, value);
 }
 
