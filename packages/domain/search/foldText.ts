@@ -49,6 +49,3 @@ export function foldText(text: string): string {
       .normalize("NFC")
   );
 }
-
-/** A search finds what holds every one of these, in any order. */
-export const searchWords = (query: string): string[] => [...new Set(foldText(query).match(/\S+/g))];

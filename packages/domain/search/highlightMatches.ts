@@ -1,41 +1,63 @@
-import { foldText } from "./foldText";
+import { type SearchWord, holdsWord, searchText } from "./searchText";
 
 /** A run of the original text. `start` is its offset there. */
 export type Piece = { start: number; text: string; isMatch: boolean };
 
 const LEAD_IN = 24;
 const EXCERPT_LENGTH = 110;
+const MARKS_MAX = 8;
 
 /** Steps back from between the two halves of an emoji. */
 const atCharacter = (text: string, offset: number): number =>
   (text.codePointAt(offset - 1) ?? 0) > 0xffff ? offset - 1 : offset;
 
-/** Folding changes lengths, so this finds the longest start of `text` that folds to at most `length`. */
-function unfoldOffset(text: string, length: number): number {
-  let [low, high] = [0, text.length];
-  while (low < high) {
-    // Most texts fold to about their own length, which spares folding the whole of a long one.
-    const probe = Math.min(Math.ceil((low + high) / 2), low + length + 1);
-    if (foldText(text.slice(0, probe)).length <= length) low = probe;
-    else high = probe - 1;
+/** The least number up to `max` that `isEnough`. Small ones are tried first, since they cost least. */
+function least(start: number, max: number, isEnough: (count: number) => boolean): number {
+  let [low, high] = [0, Math.min(start, max)];
+  while (high < max && !isEnough(high)) [low, high] = [high, Math.min(high * 2, max)];
+  while (high - low > 1) {
+    const middle = (low + high) >> 1;
+    if (isEnough(middle)) high = middle;
+    else low = middle;
   }
-  return atCharacter(text, low);
+  return high;
 }
 
-/** Where a folded word first stands in the original text, in whole characters with their accents. */
-function locate(text: string, word: string): { start: number; end: number } | null {
-  const at = foldText(text).indexOf(word);
-  if (at === -1) return null;
-  const last = unfoldOffset(text, at + word.length - 1);
-  const [lastCharacter = ""] = text.slice(last, last + 2);
+/** About where the word is. A spelled-out umlaut is listed at the end, so its "e" is optional here. */
+function guessOffset(text: string, [spelling = ""]: SearchWord, searched: string): number {
+  const pattern = spelling.replace(/[$()*+.?[\\\]^{|}]/g, "\\$&").replace(/[aou]e/g, "$&?");
+  return Math.round(Math.max(0, searched.search(pattern) / searched.length) * text.length);
+}
+
+/**
+ * Where a word stands in the original text, in whole characters with their accents. Folding changes
+ * lengths, so this folds ever smaller stretches, and never the whole of a long text.
+ */
+function locate(text: string, word: SearchWord, searched: string) {
+  if (!holdsWord(searched, word)) return null;
+  const holds = (start: number, end: number) => holdsWord(searchText(text.slice(start, end)), word);
+  const length = word[0]?.length ?? 1;
+
+  const guess = guessOffset(text, word, searched);
+  let [from, to] = [guess, guess];
+  for (let reach = length + LEAD_IN; to - from < text.length && !holds(from, to); reach *= 2)
+    [from, to] = [Math.max(0, guess - reach), Math.min(text.length, guess + reach)];
+  for (let third = Math.floor((to - from) / 3); third > length; third = Math.floor((to - from) / 3))
+    if (holds(from, to - third)) to -= third;
+    else if (holds(from + third, to)) from += third;
+    else break;
+
+  const end = from + least(to - from, to - from, (count) => holds(from, from + count));
+  const start = end - least(length, end - from, (count) => holds(end - count, end));
   return {
-    start: unfoldOffset(text, at),
-    end: Math.max(unfoldOffset(text, at + word.length), last + lastCharacter.length),
+    start,
+    end: end + (text.slice(end, end + MARKS_MAX).match(/^\p{M}+/u)?.[0].length ?? 0),
   };
 }
 
-export function highlightMatches(text: string, words: string[]): Piece[] {
-  const spans = words.flatMap((word) => locate(text, word) ?? []);
+export function highlightMatches(text: string, words: SearchWord[]): Piece[] {
+  const searched = searchText(text);
+  const spans = words.flatMap((word) => locate(text, word, searched) ?? []);
   const cuts = [...new Set([0, ...spans.flatMap(({ start, end }) => [start, end])])]
     .filter((cut) => cut < text.length)
     .sort((a, b) => a - b);
@@ -47,8 +69,8 @@ export function highlightMatches(text: string, words: string[]): Piece[] {
 }
 
 /** One line of a long text, which starts at a word shortly before the match. */
-export function excerptAround(text: string, word: string): string {
-  const { start, end } = locate(text, word) ?? { start: 0, end: 0 };
+export function excerptAround(text: string, word: SearchWord, searched: string): string {
+  const { start, end } = locate(text, word, searched) ?? { start: 0, end: 0 };
   const earliest = atCharacter(text, Math.max(0, start - LEAD_IN));
   const from = earliest === 0 ? 0 : earliest + text.slice(earliest, start).search(/\s/) + 1;
   const to = atCharacter(text, Math.max(end, from + EXCERPT_LENGTH));

@@ -1,6 +1,6 @@
-import { searchWords } from "@packages/domain/search/foldText";
+import { type SearchWord, searchWords } from "@packages/domain/search/searchText";
 import type { WallDate } from "@packages/domain/time/wallTime";
-import { type SQLWrapper, and, desc, eq, not, sql } from "drizzle-orm";
+import { type SQL, type SQLWrapper, and, desc, eq, not, or, sql } from "drizzle-orm";
 
 import { attachments } from "../../rows/attachment/attachmentTables";
 import { searchEntries, searchTexts } from "../../rows/search/searchTables";
@@ -15,7 +15,7 @@ const ORDERS = { open: ORDER_BY.due, done: desc(tasks.completedAt) };
 export type SearchScope = (keyof typeof ORDERS)[];
 
 /** `words` says which search this answers. With none, every task in the scope is found. */
-export type SearchResult = { words: string[]; tasks: FoundTask[] };
+export type SearchResult = { words: SearchWord[]; tasks: FoundTask[] };
 
 const FEW = 500;
 
@@ -23,33 +23,49 @@ const FEW = 500;
  * GLOB skips ahead to a word's first letter, where `instr` tries every byte. In brackets, its own
  * signs stand for themselves.
  */
-const holds = (column: SQLWrapper, word: string) =>
-  sql`${column} glob ${`*${word.replace(/[*?[]/g, "[$&]")}*`}`;
+const holds = (column: SQLWrapper, word: SearchWord) =>
+  or(...word.map((spelling) => sql`${column} glob ${`*${spelling.replace(/[*?[]/g, "[$&]")}*`}`));
 
-const ofAttachment = eq(searchTexts.textsId, attachments.textsId);
+const entryHolds = (taskId: SQLWrapper, word: SearchWord) =>
+  sql`exists (select 1 from ${searchEntries}
+    where ${and(eq(searchEntries.taskId, taskId), holds(searchEntries.own, word))})`;
 
-/** One pass over both tables, which tests a shared text once. A task can come up several times. */
-const tasksHolding = (word: string) => sql`
-  select ${searchEntries.taskId} from ${searchEntries} where ${holds(searchEntries.own, word)}
-  union all
-  select ${attachments.taskId} from ${searchTexts} cross join ${attachments}
-  where ${and(holds(searchTexts.folded, word), ofAttachment)}`;
+const attachmentHolds = (taskId: SQLWrapper, word: SearchWord, only?: SQL) =>
+  sql`exists (select 1 from ${attachments} cross join ${searchTexts} using (texts_id)
+    where ${and(eq(attachments.taskId, taskId), only, holds(searchTexts.folded, word))})`;
 
-const taskHolds = (taskId: SQLWrapper) => (word: string) =>
-  sql`(exists (select 1 from ${searchEntries}
-      where ${and(eq(searchEntries.taskId, taskId), holds(searchEntries.own, word))})
-    or exists (select 1 from ${attachments} cross join ${searchTexts}
-      where ${and(eq(attachments.taskId, taskId), ofAttachment, holds(searchTexts.folded, word))}))`;
+/**
+ * One pass over both tables for the first word, which tests a shared text once. The other words are
+ * looked for in the same row, and only then in the task's others. A task can come up several times.
+ */
+function tasksHolding(first: SearchWord, others: SearchWord[]) {
+  const [own, folded, taskId] = [sql`found.own`, sql`text.folded`, sql`found.task_id`];
+  const besideEntry = (word: SearchWord) => or(holds(own, word), attachmentHolds(taskId, word));
+  const besideText = (word: SearchWord) =>
+    or(
+      entryHolds(taskId, word),
+      holds(folded, word),
+      attachmentHolds(taskId, word, sql`${attachments}.rowid <> found.rowid`),
+    );
+  return sql`
+    select task_id from ${searchEntries} found
+    where ${and(holds(own, first), ...others.map(besideEntry))}
+    union all
+    select task_id from ${searchTexts} text cross join ${attachments} found using (texts_id)
+    where ${and(holds(folded, first), ...others.map(besideText))}`;
+}
+
+const taskHolds = (word: SearchWord) =>
+  or(entryHolds(tasks.id, word), attachmentHolds(tasks.id, word));
 
 /**
  * The browser's SQLite has no full-text index, and one would not find the middle of a word. A few
  * matches are found fastest in one pass over the entries. With many this gives null: walking the
  * tasks in their order then fills a page sooner.
  */
-async function fewMatches(db: Db, [first, ...others]: string[]): Promise<string[] | null> {
+async function fewMatches(db: Db, [first, ...others]: SearchWord[]): Promise<string[] | null> {
   if (!first) return null;
-  const matches = sql`(select distinct task_id from (${tasksHolding(first)}) found
-    where ${and(sql`true`, ...others.map(taskHolds(sql`found.task_id`)))} limit ${FEW})`;
+  const matches = sql`(select distinct task_id from (${tasksHolding(first, others)}) limit ${FEW})`;
   // Asking for one JSON row lets SQLite do the whole search in one call, while the keystroke is
   // drawn.
   const [json] = await db.get<[string]>(sql`select json_group_array(task_id) from ${matches}`);
@@ -67,15 +83,13 @@ function groupsOf(scope: SearchScope, today?: WallDate) {
   return scope.includes("open") ? [...groups, { status: "open" as const, only: isPast }] : groups;
 }
 
-export async function searchTasks(
+export async function findTasksHolding(
   db: Db,
-  query: string,
+  words: SearchWord[],
   scope: SearchScope,
   limit: number,
   today?: WallDate,
-): Promise<SearchResult> {
-  // The longest word narrows the search most, so it is tested first and gets the first excerpt.
-  const words = searchWords(query).sort((a, b) => b.length - a.length);
+): Promise<TaskSummary[]> {
   const ids = await fewMatches(db, words);
 
   const found: TaskSummary[] = [];
@@ -85,12 +99,25 @@ export async function searchTasks(
     // faster.
     const isFound = ids
       ? sql`${tasks.id} in (select value from json_each(${JSON.stringify(ids)})) and +${tasks.status} = ${status}`
-      : and(eq(tasks.status, status), ...words.map(taskHolds(tasks.id)));
+      : and(eq(tasks.status, status), ...words.map(taskHolds));
     const page = await selectTaskSummaries(db)
       .where(and(only, isFound))
       .orderBy(ORDERS[status])
       .limit(limit - found.length);
     found.push(...page);
   }
+  return found;
+}
+
+export async function searchTasks(
+  db: Db,
+  query: string,
+  scope: SearchScope,
+  limit: number,
+  today?: WallDate,
+): Promise<SearchResult> {
+  // The longest word narrows the search most, so it is tested first and gets the first excerpt.
+  const words = searchWords(query).sort(([a = ""], [b = ""]) => b.length - a.length);
+  const found = await findTasksHolding(db, words, scope, limit, today);
   return { words, tasks: await describeMatches(db, found, words) };
 }

@@ -3,13 +3,13 @@ import { sqliteTable, text } from "drizzle-orm/sqlite-core";
 import { attachmentTexts } from "../attachment/attachmentTables";
 import { tasks } from "../task/taskTables";
 
-// Folded copies of every searchable text. Rows that a migration deletes are made anew after it.
+// Every searchable text, as `searchText` gives it. Rows that a migration deletes are made anew.
 
 export const searchEntries = sqliteTable("search_entries", {
   taskId: text("task_id")
     .primaryKey()
     .references(() => tasks.id, { onDelete: "cascade" }),
-  /** What the task shares with no other: its title, notes, steps and lines of a split photo. */
+  /** What no other task shares, a line for each: notes, title, steps, and its part of a split photo. */
   own: text("own").notNull().default(""),
 });
 

@@ -1,4 +1,4 @@
-import { foldText } from "@packages/domain/search/foldText";
+import { searchText } from "@packages/domain/search/searchText";
 import { eq, inArray, notInArray, sql } from "drizzle-orm";
 
 import { attachmentTexts, attachments } from "../../rows/attachment/attachmentTables";
@@ -9,10 +9,10 @@ import { batches } from "../../store/batches";
 import type { Db, Reaction } from "../../store/store";
 
 async function indexTasks(db: Db, taskIds: string[]): Promise<void> {
-  const partText = sql<string | null>`group_concat(${attachments.partText}, char(10))`;
+  const partText = sql<string>`coalesce(group_concat(${attachments.partText}, char(10)), '')`;
   for (const ids of batches(taskIds)) {
     const rows = await db
-      .select({ taskId: tasks.id, title: tasks.title, notes: tasks.notes, stepLines, partText })
+      .select({ taskId: tasks.id, notes: tasks.notes, title: tasks.title, stepLines, partText })
       .from(tasks)
       .leftJoin(attachments, eq(attachments.taskId, tasks.id))
       .where(inArray(tasks.id, ids))
@@ -20,7 +20,7 @@ async function indexTasks(db: Db, taskIds: string[]): Promise<void> {
     // No search word holds a line break, so none is found across two texts.
     const entries = rows.map(({ taskId, ...texts }) => ({
       taskId,
-      own: foldText(Object.values(texts).join("\n")),
+      own: Object.values(texts).map(searchText).join("\n"),
     }));
     if (entries.length > 0)
       await db
@@ -39,7 +39,7 @@ async function indexTexts(db: Db, textsIds: string[]): Promise<void> {
       .where(inArray(id, ids));
     const entries = rows.map((row) => ({
       textsId: row.id,
-      folded: foldText(row.ocrText ?? row.transcript ?? ""),
+      folded: searchText(row.ocrText ?? row.transcript ?? ""),
     }));
     if (entries.length > 0) await db.insert(searchTexts).values(entries);
   }

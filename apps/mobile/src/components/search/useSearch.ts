@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { type SearchScope, searchTasks } from "@packages/core/queries/search/searchQuery";
-import { searchWords } from "@packages/domain/search/foldText";
+import { searchWords } from "@packages/domain/search/searchText";
 
 import { useLatestCallback } from "../../hooks/useLatestCallback";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
