@@ -53,6 +53,39 @@ describe("Today", () => {
     ]);
   });
 
+  it("puts all of the next seven days first, in each list and among the lists", async () => {
+    const app = await launchTestApp();
+    const add = (tx, listId, dues) =>
+      createTasks(
+        tx,
+        dues.map((day) => ({
+          title: day ?? "none",
+          listId,
+          due: day && dueFromText(`2027-${day}`),
+        })),
+      );
+    await app.write(async (tx) => {
+      const list = (name) => createList(tx, { name, colorHex: "#16a34a" });
+      await add(tx, undefined, ["12-01"]);
+      await add(tx, await list("School"), ["01-14T23:59", null, "01-12", "01-13", "01-11"]);
+      await add(tx, await list("Bills"), ["12-24", null, "03-01", "01-15", "01-10"]);
+    });
+    const previews = async (limit) =>
+      (await app.read((db) => readToday(db, "2027-01-07", limit))).previews.map((each) => [
+        each.list.name,
+        titlesOf(each.tasks),
+        each.moreCount,
+      ]);
+
+    const bills = ["Bills", ["01-10", "12-24", "none", "03-01"], 1];
+    expect(await previews(50)).toEqual([
+      bills,
+      ["School", ["01-11", "01-12", "01-13", "01-14T23:59", "none"], 0],
+      ["Inbox", ["12-01"], 0],
+    ]);
+    expect(await previews(3)).toEqual([bills, ["School", ["01-11", "01-12"], 0]]);
+  });
+
   it("reads a page at a time, and still counts everything", async () => {
     const app = await launchWithTasks();
     const today = await app.read((db) => readToday(db, "2027-01-07", 2));

@@ -19,6 +19,6 @@ export function useToday() {
     now,
     items: useMemo(() => today && todayItems(today, now.date), [today, now.date]),
     subtitle: today?.toDoCount ? `${date} · ${t("today.toDo", { count: today.toDoCount })}` : date,
-    showMore: () => showMore(today?.dated.length ?? 0),
+    showMore: () => showMore(today?.hasMore ? limit : 0),
   };
 }
