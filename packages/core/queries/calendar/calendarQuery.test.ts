@@ -25,6 +25,7 @@ it("marks the month's days in list colours, and lists a day's done tasks last", 
   await app.write((tx) => completeTask(tx, done));
 
   const calendar = await open(app, "2027-02-28");
+  expect(calendar.doneDots).toEqual({ "2027-02-28": { count: 1, colors: [stone] } });
   expect(calendar.openDots).toEqual({
     "2027-02-01": { count: 1, colors: [stone] },
     "2027-02-28": { count: 2, colors: [blue, stone] },

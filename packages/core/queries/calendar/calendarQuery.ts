@@ -17,6 +17,7 @@ export type Calendar = {
   date: WallDate;
   /** The open tasks of the month that holds `date`. */
   openDots: DayDots;
+  doneDots: DayDots;
   /** That month's occurrences of fixed repeats, which are no tasks yet. */
   comingDots: DayDots;
   /** What is due on `date`: open tasks, then done ones. */
@@ -28,13 +29,18 @@ export type Calendar = {
 const dueWithin = (first: WallDate, last: WallDate) =>
   between(tasks.due, allDay(first), { date: last, time: "23:59" });
 
-async function readOpenDots(db: Db, first: WallDate, last: WallDate): Promise<DayDots> {
+async function readDots(
+  db: Db,
+  status: "open" | "done",
+  first: WallDate,
+  last: WallDate,
+): Promise<DayDots> {
   const day = sql<WallDate>`substr(${tasks.due}, 1, 10)`;
   const rows = await db
     .select({ day, count: count(), colors: sql<string>`group_concat(distinct ${lists.colorHex})` })
     .from(tasks)
     .innerJoin(lists, eq(lists.id, tasks.listId))
-    .where(and(eq(tasks.status, "open"), dueWithin(first, last)))
+    .where(and(eq(tasks.status, status), dueWithin(first, last)))
     .groupBy(day);
   return Object.fromEntries(
     rows.map((row) => [row.day, { count: row.count, colors: row.colors.split(",").sort() }]),
@@ -58,8 +64,9 @@ export async function readCalendar(
 ): Promise<Calendar> {
   const first = startOfMonth(date);
   const last = addDays(addToDate(first, 1, "month"), -1);
-  const [openDots, dayTasks, repeating] = await Promise.all([
-    readOpenDots(db, first, last),
+  const [openDots, doneDots, dayTasks, repeating] = await Promise.all([
+    readDots(db, "open", first, last),
+    readDots(db, "done", first, last),
     selectTaskSummaries(db)
       .where(and(inArray(tasks.status, ["open", "done"]), dueWithin(date, date)))
       .orderBy(desc(tasks.status), tasks.due, tasks.sortIndex)
@@ -81,5 +88,5 @@ export async function readCalendar(
   const coming = occurrences
     .filter(({ due }) => due.date === date)
     .sort((a, b) => (a.due.time ?? "").localeCompare(b.due.time ?? ""));
-  return { date, openDots, comingDots, tasks: dayTasks, coming };
+  return { date, openDots, doneDots, comingDots, tasks: dayTasks, coming };
 }

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { RowGlyph } from "../../components/common/RowGlyph";
 import { listFill } from "../../components/pro/useListColor";
 import { useColors } from "../../theme/Theme";
 
@@ -27,3 +28,6 @@ export function DayDots({ solid = [], faint = [] }: Props) {
     />
   );
 }
+
+/** As high as the dots with their margins. */
+export const AllDoneMark = () => <RowGlyph name="tick" color={useColors().done} size={12} />;

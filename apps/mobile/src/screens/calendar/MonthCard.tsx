@@ -9,7 +9,7 @@ import { Card } from "../../components/common/Card";
 import { MonthGrid } from "../../components/due/MonthGrid";
 import { useSwipe } from "../../components/task/useSwipe";
 import { useTranslator } from "../../hooks/useTranslator";
-import { DayDots } from "./DayDots";
+import { AllDoneMark, DayDots } from "./DayDots";
 
 type Props = {
   calendar: Calendar;
@@ -24,6 +24,9 @@ export const MonthCard = memo(function MonthCard({ calendar, today, onSelect, on
 
   function annotate(date: WallDate) {
     const [open, coming] = [calendar.openDots[date], calendar.comingDots[date]];
+    const done = calendar.doneDots[date];
+    if (done && !open && !coming)
+      return { view: <AllDoneMark />, label: t("review.doneOnDay", { count: done.count }) };
     return {
       view: <DayDots solid={open?.colors} faint={coming?.colors} />,
       label: [
