@@ -52,12 +52,29 @@ export function extendMark(mark: Mark, to: Point): Mark {
     : mark;
 }
 
+const pointsOf = (mark: Mark): Point[] =>
+  mark.kind === "stroke" ? mark.points : [mark.from, mark.to];
+
+/** Moves a mark as far as a finger went `from` one point `to` another. It stops at the photo's edges. */
+export function moveMark(mark: Mark, from: Point, to: Point, { width, height }: Size): Mark {
+  const shift = (axis: 0 | 1, edge: number) =>
+    pointsOf(mark).reduce(
+      (by, point) => Math.min(edge - point[axis], Math.max(-point[axis], by)),
+      to[axis] - from[axis],
+    );
+  const [across, down] = [shift(0, width), shift(1, height)];
+  const move = ([x, y]: Point): Point => [tenths(x + across), tenths(y + down)];
+  return mark.kind === "stroke"
+    ? { ...mark, points: mark.points.map(move) }
+    : { ...mark, from: move(mark.from), to: move(mark.to) };
+}
+
 /**
  * A tap with the pen makes a dot. A tap with a shape tool is ignored, as is a mark wholly outside
  * the photo.
  */
 export function isSlip(mark: Mark, { width, height }: Size): boolean {
-  const points = mark.kind === "stroke" ? mark.points : [mark.from, mark.to];
+  const points = pointsOf(mark);
   const liesAlong = (axis: 0 | 1, edge: number) => points.every((point) => point[axis] === edge);
   if (liesAlong(0, 0) || liesAlong(0, width) || liesAlong(1, 0) || liesAlong(1, height))
     return true;

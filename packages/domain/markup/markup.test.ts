@@ -1,7 +1,15 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import { extendMark, isSlip, keptInside, markAt, photoPointAt, startMark } from "./drawing";
+import {
+  extendMark,
+  isSlip,
+  keptInside,
+  markAt,
+  moveMark,
+  photoPointAt,
+  startMark,
+} from "./drawing";
 import { inkPathsOf, linesOf } from "./markShapes";
 import { MARKS_MAX, marksFromJson, marksToJson } from "./markupSchema";
 
@@ -92,4 +100,13 @@ describe("the eraser", () => {
     expect(markAt([box, line], [100, 502], 50)).toBe(line);
     expect(markAt([line, box], [102, 500], 50)).toBe(box);
   });
+});
+
+it("moves a mark with the finger, and keeps its shape at the photo's edge", () => {
+  expect(moveMark(drawn("stroke", [10, 10], [50, 90]), [20, 20], [120, 25], photo)).toEqual(
+    drawn("stroke", [110, 15], [150, 95]),
+  );
+  expect(moveMark(drawn("arrow", [300, 100], [100, 300]), [0, 0], [-900, 9000], photo)).toEqual(
+    drawn("arrow", [200, 1800], [0, 2000]),
+  );
 });

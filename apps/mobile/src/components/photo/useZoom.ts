@@ -10,6 +10,8 @@ export function useZoom({ width, height }: Size = { width: 0, height: 0 }) {
   const scale = useSharedValue(1);
   const x = useSharedValue(0);
   const y = useSharedValue(0);
+  /** While a finger drags something on the view, the view itself stays where it is. */
+  const isPinned = useSharedValue(false);
 
   // The scale is handed in, because a button's `set` reaches a phone's UI thread only later.
   const moveTo = (nextScale: number, nextX: number, nextY: number) => {
@@ -40,13 +42,16 @@ export function useZoom({ width, height }: Size = { width: 0, height: 0 }) {
     scale,
     x,
     y,
+    isPinned,
     zoomBy,
     pinch: Gesture.Pinch().onChange((event) =>
       zoomBy(event.scaleChange, event.focalX, event.focalY),
     ),
     pan: Gesture.Pan()
       .averageTouches(true)
-      .onChange((event) => moveTo(scale.get(), x.get() + event.changeX, y.get() + event.changeY)),
+      .onChange((event) => {
+        if (!isPinned.get()) moveTo(scale.get(), x.get() + event.changeX, y.get() + event.changeY);
+      }),
     style: useAnimatedStyle(() => ({
       transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }],
     })),

@@ -1,3 +1,6 @@
+import { useState } from "react";
+
+import type { Mark } from "@packages/domain/markup/markupSchema";
 import type { ImageFile } from "@packages/platform/photos";
 import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
@@ -36,14 +39,19 @@ export function MarkupCanvas({ photo, frame, zoom, ...drawing }: Props) {
   const colors = useColors();
   const { marks, pen } = drawing;
   const size = fitInside(photo, frame);
-  const { gesture, touched } = useDrawing(drawing, () => ({
+  const [held, setHeld] = useState<Mark>();
+  const readView = () => ({
     photo,
     frame,
     fit: size.width / photo.width,
     zoom: zoom.scale.get(),
     x: zoom.x.get(),
     y: zoom.y.get(),
-  }));
+  });
+  const { gesture, touched } = useDrawing(drawing, readView, (mark) => {
+    zoom.isPinned.set(mark !== undefined);
+    setHeld(mark);
+  });
   const pan = zoom.pan.minPointers(pen.tool === "move" ? 1 : 2);
 
   return (
@@ -63,7 +71,7 @@ export function MarkupCanvas({ photo, frame, zoom, ...drawing }: Props) {
             allowDownscaling={false}
             style={StyleSheet.absoluteFill}
           />
-          <MarkLayer photo={photo} size={size} marks={marks} />
+          <MarkLayer photo={photo} size={size} marks={marks.filter((mark) => mark !== held)} />
           <TouchedMark
             photo={photo}
             size={size}

@@ -68,10 +68,12 @@ export function MarkupEditor({ attachmentId, photo, markupJson }: Props) {
             photo={photo}
             frame={frame}
             zoom={zoom}
-            pen={isSaving ? { ...pen, tool: "move" } : pen}
+            pen={pen}
+            isLocked={isSaving}
             marks={marks}
             onAdd={history.add}
             onRemove={history.remove}
+            onReplace={history.replace}
           />
         )}
       </View>

@@ -44,6 +44,8 @@ export function useMarks(attachmentId: string, markupJson: string | null) {
       marks.length < MARKS_MAX
         ? change((before) => [...before, mark])
         : showFailure(refusal("markup.full")),
+    replace: (mark: Mark, moved: Mark) =>
+      change((before) => before.map((other) => (other === mark ? moved : other))),
     remove: (mark: Mark) => change((before) => before.filter((other) => other !== mark)),
   };
 }
