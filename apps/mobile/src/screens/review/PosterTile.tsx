@@ -5,6 +5,7 @@ import { Image } from "expo-image";
 import { View } from "react-native";
 
 import { Text } from "../../components/common/Text";
+import { TickCircle } from "../../components/task/TickCircle";
 import { useMediaUri } from "../../hooks/useMediaUri";
 import { useTranslator } from "../../hooks/useTranslator";
 import { TitleTile } from "./TitleTile";
@@ -20,7 +21,7 @@ function CroppedPhoto({ path, task: { id, title }, onPhotoSettled }: Props & { p
     if (isMissing) onPhotoSettled(id);
   }, [isMissing, id, onPhotoSettled]);
 
-  if (isMissing) return <TitleTile title={title} />;
+  if (isMissing) return <TickCircle isTicked />;
   return (
     <Image
       source={uri}
@@ -39,20 +40,21 @@ function CroppedPhoto({ path, task: { id, title }, onPhotoSettled }: Props & { p
 export function PosterTile(props: Props) {
   const { formats } = useTranslator();
   const { title, thumbnailPath, date } = props.task;
-  return (
+  const day = (
+    <Text size="caption" weight="semibold" maxFontSizeMultiplier={1}>
+      {formats.date(date, "weekdayShort")}
+    </Text>
+  );
+  return thumbnailPath ? (
     <View className="w-1/3 p-1">
-      <View className="aspect-square items-center justify-center overflow-hidden rounded-md">
-        {thumbnailPath ? (
-          <CroppedPhoto path={thumbnailPath} {...props} />
-        ) : (
-          <TitleTile title={title} />
-        )}
-        <View className="absolute top-1.5 right-1.5 rounded-full bg-card px-1.5">
-          <Text size="caption" weight="semibold" maxFontSizeMultiplier={1}>
-            {formats.date(date, "weekdayShort")}
-          </Text>
-        </View>
+      <View className="aspect-square items-center justify-center overflow-hidden rounded-md bg-page">
+        <CroppedPhoto path={thumbnailPath} {...props} />
+        <View className="absolute top-1.5 right-1.5 rounded-full bg-card px-1.5">{day}</View>
       </View>
+    </View>
+  ) : (
+    <View className="w-full px-1 py-0.5">
+      <TitleTile title={title}>{day}</TitleTile>
     </View>
   );
 }

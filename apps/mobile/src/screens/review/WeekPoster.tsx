@@ -22,6 +22,9 @@ export function WeekPoster({ ref, week, highlights, onPhotoSettled }: Props) {
   const { t, formats } = useTranslator();
   const moreCount = week.count - highlights.length;
   const dates = weekLabel(week.first, formats);
+  const photosFirst = [...highlights].sort(
+    (a, b) => Number(!a.thumbnailPath) - Number(!b.thumbnailPath),
+  );
   return (
     <View
       ref={ref}
@@ -42,7 +45,7 @@ export function WeekPoster({ ref, week, highlights, onPhotoSettled }: Props) {
         </View>
         <WeekFigures week={week} />
         <View className="-mx-1 flex-row flex-wrap">
-          {highlights.map((task) => (
+          {photosFirst.map((task) => (
             <PosterTile key={task.id} task={task} onPhotoSettled={onPhotoSettled} />
           ))}
         </View>

@@ -19,7 +19,7 @@ const tile = (task: DoneTask | undefined, column: number) => (
       <Tap
         aria-label={task.title}
         onPress={() => openScreen("TaskDetail", { taskId: task.id })}
-        className="aspect-square overflow-hidden rounded-md"
+        className={`overflow-hidden rounded-md ${task.thumbnailPath ? "aspect-square" : ""}`}
       >
         {task.thumbnailPath ? (
           <MediaImage
@@ -58,7 +58,9 @@ export const WeekTiles = memo(function WeekTiles({
           </>
         )}
       </View>
-      {Array.from({ length: columns }, (_, column) => tile(tasks[column], column))}
+      {Array.from({ length: tasks[0]?.thumbnailPath ? columns : 1 }, (_, column) =>
+        tile(tasks[column], column),
+      )}
     </View>
   );
 }, dequal);
