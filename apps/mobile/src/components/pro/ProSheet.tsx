@@ -1,5 +1,6 @@
 import type { ProFeature } from "@packages/core/queries/pro/proGate";
 import { View } from "react-native";
+import { ScrollView } from "react-native-gesture-handler";
 
 import { useTranslator } from "../../hooks/useTranslator";
 import { Button } from "../common/Button";
@@ -7,8 +8,12 @@ import { Icon } from "../common/Icon";
 import { Logo } from "../common/Logo";
 import { Sheet } from "../common/Sheet";
 import { Text } from "../common/Text";
+import { useSheetRoom } from "../common/useSheetRoom";
 import { PRO_FEATURES } from "./proFeatures";
 import { usePurchase } from "./usePurchase";
+
+// The promise under the title, and the two buttons.
+const RESERVED = 200;
 
 type Props = { feature?: ProFeature; onUnlocked?(): unknown };
 
@@ -16,11 +21,15 @@ export function ProSheet({ feature, onUnlocked }: Props) {
   const { t } = useTranslator();
   const { price, waitingFor, notice, ask } = usePurchase(onUnlocked);
   const withoutPrice = t(waitingFor === "price" ? "pro.asking" : "common.retry");
+  const maxHeight = useSheetRoom(RESERVED);
+  const askedForFirst = [...PRO_FEATURES].sort(
+    (a, b) => Number(b.name === feature) - Number(a.name === feature),
+  );
 
   return (
     <Sheet title={t("pro.name")} subtitle={t("pro.promise")} leading={<Logo size={52} />}>
-      <View role="list">
-        {PRO_FEATURES.map(({ name, icon }) => (
+      <ScrollView role="list" tabIndex={0} style={{ maxHeight }}>
+        {askedForFirst.map(({ name, icon }) => (
           <View
             key={name}
             role="listitem"
@@ -33,7 +42,7 @@ export function ProSheet({ feature, onUnlocked }: Props) {
             </Text>
           </View>
         ))}
-      </View>
+      </ScrollView>
       {notice && (
         <Text
           role="alert"
