@@ -18,7 +18,7 @@ export function ListRow({
   onChange,
   readOnly,
   isAsLastTime,
-}: ListChoice & { readOnly?: boolean; isAsLastTime?: boolean }) {
+}: Required<ListChoice> & { readOnly?: boolean; isAsLastTime?: boolean }) {
   const { t } = useTranslator();
   const isShared = useIsShared();
   const list = useLiveQuery(readLists)?.find((each) => each.id === listId);
