@@ -54,6 +54,7 @@ export function useQuickAdd({ now, listId, date, isScreenLoading }: QuickAddTarg
     // The field clears first, so that a second Return adds nothing and typing can go on.
     setText("");
     setDismissed(null);
+    setError(undefined);
     try {
       const drafts = entries.map((entry) => ({
         ...entry,
