@@ -3,7 +3,13 @@ import { create } from "zustand";
 
 type Action = { label: string; run(): unknown };
 /** `offer` is a way to go on, shown before the `action`. */
-type Toast = { message: string; isFailure?: boolean; action?: Action; offer?: Action };
+type Toast = {
+  message: string;
+  isFailure?: boolean;
+  isUndo?: boolean;
+  action?: Action;
+  offer?: Action;
+};
 
 export const useToast = create<{ toast: Toast | null; waiting: Toast[] }>(() => ({
   toast: null,
@@ -14,5 +20,16 @@ export const showToast = (toast: Toast) => useToast.setState({ toast });
 export const hideToast = () =>
   useToast.setState(({ waiting: [toast = null, ...waiting] }) => ({ toast, waiting }));
 
-export const showUndo = (message: string, undo: () => Promise<unknown>, offer?: Action) =>
-  showToast({ message, action: { label: i18n.t("common.undo"), run: undo }, offer });
+/** Once it is used, the Undo that it covered shows again, so that quick changes can all be undone. */
+export function showUndo(message: string, undo: () => Promise<unknown>, offer?: Action): void {
+  const covered = useToast.getState().toast;
+  const run = () => {
+    if (covered?.isUndo)
+      useToast.setState(({ toast, waiting }) => ({
+        toast: covered,
+        waiting: toast ? [toast, ...waiting] : waiting,
+      }));
+    return undo();
+  };
+  showToast({ message, isUndo: true, action: { label: i18n.t("common.undo"), run }, offer });
+}
