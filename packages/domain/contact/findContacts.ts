@@ -53,7 +53,8 @@ function scoreNumber({ link, block, lead }: Mention): number {
 
 function scoreLink({ link, block }: Mention, sender: string[], reader: string[]): number {
   const address = foldText(link.label);
-  if (link.kind === "mail" && reader.some((name) => address.includes(name))) return 0;
+  if (link.kind === "mail" && reader.some((name) => address.split("@")[0]?.includes(name)))
+    return 0;
   // Recognition can put a space after a dot, and what follows it is then another site.
   if (/[a-z\d][.@-] $/.test(block.text.slice(0, link.start)) && !link.text.includes("www"))
     return 0;

@@ -50,6 +50,7 @@ export type StackRoutes = {
   PageViewer: { owner: PageOwner; index: number; readOnly?: boolean };
   PhotoViewer: { path: string };
   Proof: { taskId: string } & Completion;
+  AllText: { taskId: string };
   Markup: { attachmentId: string };
   ListDetail: { listId: string };
   Search: undefined;

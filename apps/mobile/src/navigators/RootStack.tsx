@@ -18,6 +18,7 @@ import { AboutScreen } from "../screens/settings/AboutScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { SplitScreen } from "../screens/split/SplitScreen";
 import { SyncSettingsScreen } from "../screens/sync/SyncSettingsScreen";
+import { AllTextScreen } from "../screens/task/AllTextScreen";
 import { TaskDetailScreen } from "../screens/task/TaskDetailScreen";
 import { TemplateEditorScreen } from "../screens/template/TemplateEditorScreen";
 import { TemplatesScreen } from "../screens/template/TemplatesScreen";
@@ -41,6 +42,7 @@ export const RootStack = () => (
   <Stack.Navigator screenOptions={PUSHED}>
     <Stack.Screen name="Tabs" component={Tabs} />
     <Stack.Screen name="TaskDetail" getComponent={() => TaskDetailScreen} />
+    <Stack.Screen name="AllText" getComponent={() => AllTextScreen} />
     <Stack.Screen name="ListDetail" getComponent={() => ListDetailScreen} />
     <Stack.Screen name="Search" getComponent={() => SearchScreen} />
     <Stack.Screen name="RecentlyDeleted" getComponent={() => RecentlyDeletedScreen} />

@@ -11,6 +11,7 @@ import { dateOffers, owedReadings } from "../../rows/reading/readingTables";
 import { findTask } from "../../rows/task/taskRows";
 import type { Db } from "../../store/store";
 import type { Core } from "../core";
+import { completePayment } from "../payment/readPayment";
 
 function readReadyOffers(db: Db) {
   const unreadPages = db
@@ -25,8 +26,10 @@ function readReadyOffers(db: Db) {
 }
 
 /** A date that is read after Save is offered, and never set: the person did not see it. */
-export async function offerFoundDates({ ports, store }: Core): Promise<void> {
-  for (const { taskId, since } of await store.read(readReadyOffers))
+export async function offerFoundDates(core: Core): Promise<void> {
+  const { ports, store } = core;
+  for (const { taskId, since } of await store.read(readReadyOffers)) {
+    await completePayment(core, taskId, since);
     await store.write(async (tx) => {
       const [task, pages] = await Promise.all([
         findTask(tx.db, taskId),
@@ -39,4 +42,5 @@ export async function offerFoundDates({ ports, store }: Core): Promise<void> {
       if (!isOnNewPage || isSameDue(found.due, task?.due ?? null)) return dropDateOffer(tx, taskId);
       await tx.db.update(dateOffers).set({ due: found.due }).where(eq(dateOffers.taskId, taskId));
     });
+  }
 }

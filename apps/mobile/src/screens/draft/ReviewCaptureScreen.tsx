@@ -15,6 +15,8 @@ import { useTranslator } from "../../hooks/useTranslator";
 import type { ScreenProps } from "../../navigation/routes";
 import { DraftDue } from "./DraftDue";
 import { DraftPages } from "./DraftPages";
+import { DraftPaymentRow } from "./DraftPaymentRow";
+import { DraftStepsRow } from "./DraftStepsRow";
 import { DraftText } from "./DraftText";
 import { DraftTitle } from "./DraftTitle";
 import { ReadingNotice } from "./ReadingNotice";
@@ -53,6 +55,8 @@ export function ReviewCaptureScreen(screen: ScreenProps<"ReviewCapture">) {
         />
         <DraftDue state={state} today={now.date} />
         <RowCard>
+          <DraftPaymentRow state={state} />
+          <DraftStepsRow state={state} />
           <ListRow
             listId={draft.listId}
             isAsLastTime={state.isListAsLastTime}

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { findListOfSender } from "@packages/core/queries/reading/readingQueries";
 import { currentMoment } from "@packages/core/store/store";
 import { INBOX_ID } from "@packages/domain/list/builtIns";
+import { paymentByDue } from "@packages/domain/paymentCode/paymentByDue";
 import type { TaskDraft } from "@packages/domain/task/taskSchema";
 import { v4 as newId } from "uuid";
 
@@ -11,10 +12,18 @@ import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useTranslator } from "../../hooks/useTranslator";
 import type { DraftSource } from "../../navigation/routes";
 import { useDraftPages } from "./useDraftPages";
+import { useFoundPayment } from "./useFoundPayment";
 import { useKeptDraft } from "./useKeptDraft";
 import { useProposal } from "./useProposal";
 
 export type DraftState = ReturnType<typeof useDraft>;
+
+const DUE_KINDS = {
+  bill: "deadline",
+  form: "deadline",
+  appointment: "appointment",
+  nothing: undefined,
+} as const;
 
 /** The person's choices override the suggestion, so a late suggestion never replaces them. */
 export function useDraft(source: DraftSource) {
@@ -34,11 +43,15 @@ export function useDraft(source: DraftSource) {
   const proposal = useProposal({ text, pages, isReading }, { now, locale, day });
   const { suggestion } = proposal;
   const senderListId = useLiveQuery(findListOfSender, suggestion.document?.sender);
+  const found = useFoundPayment(suggestion.document, pages);
+  const { due = proposal.due } = chosen;
 
   const draft = {
     id,
     title: proposal.title,
-    due: proposal.due,
+    due,
+    dueKind: DUE_KINDS[suggestion.document?.kind ?? "nothing"],
+    payment: found.payment && paymentByDue(found.payment, suggestion.due, due),
     listId: listId ?? senderListId ?? INBOX_ID,
     // What was spoken stays with its memo.
     notes: memo ? undefined : proposal.notes,
@@ -58,7 +71,7 @@ export function useDraft(source: DraftSource) {
     draft,
     suggestion,
     /** The draft does not yet follow the latest text. */
-    isBehind: proposal.isBehind,
+    isBehind: proposal.isBehind || found.isReading,
     /** What was shared or spoken. */
     text,
     setText,

@@ -1,3 +1,4 @@
+import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Check from "lucide-react-native/icons/check";
 import Clock from "lucide-react-native/icons/clock";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
@@ -6,6 +7,7 @@ import { Button } from "../../components/common/Button";
 import { ButtonRow } from "../../components/common/ButtonRow";
 import { ScreenFoot } from "../../components/common/ScreenFoot";
 import { PostponeSheet } from "../../components/due/PostponeSheet";
+import { offerFollowUp } from "../../components/followUp/FollowUpSheet";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openSheet } from "../../state/sheets";
 import { type TaskActionsProps, useTaskActions } from "./useTaskActions";
@@ -31,13 +33,22 @@ export function TaskActions(props: TaskActionsProps) {
           </>
         )}
         {task.status === "done" && (
-          <Button
-            variant="secondary"
-            icon={RotateCcw}
-            label={t("task.reopen")}
-            onPress={reopen}
-            className="grow"
-          />
+          <>
+            <Button
+              variant="secondary"
+              icon={RotateCcw}
+              label={t("task.reopen")}
+              onPress={reopen}
+              className="grow"
+            />
+            <Button
+              variant="secondary"
+              icon={CalendarPlus}
+              label={t("followUp.action")}
+              onPress={() => offerFollowUp(task)}
+              className="grow"
+            />
+          </>
         )}
         {task.status === "deleted" && (
           <Button icon={RotateCcw} label={t("task.restore")} onPress={restore} className="grow" />

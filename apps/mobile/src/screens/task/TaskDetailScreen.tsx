@@ -2,6 +2,7 @@ import { readTaskDetail } from "@packages/core/queries/task/taskDetailQuery";
 import { momentAt } from "@packages/domain/time/timeZone";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import SearchX from "lucide-react-native/icons/search-x";
+import Share from "lucide-react-native/icons/share";
 import Trash from "lucide-react-native/icons/trash";
 import { View } from "react-native";
 
@@ -14,7 +15,10 @@ import { StackHeader } from "../../components/common/StackHeader";
 import { Text } from "../../components/common/Text";
 import { TaskMemos } from "../../components/memo/TaskMemos";
 import { DateOfferBanner } from "../../components/page/DateOfferBanner";
+import { PaymentCard } from "../../components/payment/PaymentCard";
 import { CatchUpBanner } from "../../components/repeat/CatchUpBanner";
+import { SendSheet } from "../../components/send/SendSheet";
+import { StepsCard } from "../../components/step/StepsCard";
 import { TickCircle } from "../../components/task/TickCircle";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useNow } from "../../hooks/useNow";
@@ -22,12 +26,14 @@ import { useTranslator } from "../../hooks/useTranslator";
 import type { ScreenProps } from "../../navigation/routes";
 import { openSheet } from "../../state/sheets";
 import { TaskActions } from "./TaskActions";
+import { TaskChips } from "./TaskChips";
 import { TaskHistory } from "./TaskHistory";
 import { TaskMenuSheet } from "./TaskMenuSheet";
 import { TaskOptions } from "./TaskOptions";
 import { TaskPages } from "./TaskPages";
 import { TaskTexts } from "./TaskTexts";
 import { useDeleteTask } from "./useDeleteTask";
+import { useStepOffer } from "./useStepOffer";
 
 export function TaskDetailScreen({ route, navigation }: ScreenProps<"TaskDetail">) {
   const { t, formats } = useTranslator();
@@ -37,6 +43,7 @@ export function TaskDetailScreen({ route, navigation }: ScreenProps<"TaskDetail"
     if (navigation.isFocused()) navigation.goBack();
   };
   const deleteTask = useDeleteTask(leave);
+  const { offered, offerFor } = useStepOffer();
 
   if (!task) {
     return (
@@ -51,22 +58,23 @@ export function TaskDetailScreen({ route, navigation }: ScreenProps<"TaskDetail"
   const { photo } = task;
   const isDeleted = task.status === "deleted";
   const remove = () => deleteTask(task);
+  const openMenu = () =>
+    openSheet(<TaskMenuSheet task={task} onAddSteps={() => offerFor(task)} onDelete={remove} />);
 
   return (
     <Screen>
       <StackHeader>
-        {!isDeleted &&
-          (photo ? (
+        {!isDeleted && (
+          <>
+            {!photo && <IconButton icon={Trash} label={t("task.delete")} onPress={remove} />}
             <IconButton
-              icon={Ellipsis}
-              label={t("task.more")}
-              onPress={() =>
-                openSheet(<TaskMenuSheet task={task} photo={photo} onDelete={remove} />)
-              }
+              icon={Share}
+              label={t("send.share")}
+              onPress={() => openSheet(<SendSheet task={task} />)}
             />
-          ) : (
-            <IconButton icon={Trash} label={t("task.delete")} onPress={remove} />
-          ))}
+            <IconButton icon={Ellipsis} label={t("task.more")} onPress={openMenu} />
+          </>
+        )}
       </StackHeader>
       <ScreenBody>
         {isDeleted && <Banner icon={Trash} message={t("task.isDeleted")} />}
@@ -82,6 +90,9 @@ export function TaskDetailScreen({ route, navigation }: ScreenProps<"TaskDetail"
         )}
         <TaskTexts task={task} />
         {photo && <DateOfferBanner taskId={task.id} />}
+        {task.payment && <PaymentCard task={task} payment={task.payment} />}
+        <StepsCard task={task} offered={offered} />
+        <TaskChips task={task} />
         <TaskPages task={task} />
         <CatchUpBanner task={task} now={now} />
         <TaskOptions task={task} now={now} />

@@ -1,57 +1,79 @@
 import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
-import type { Attachment } from "@packages/core/rows/attachment/attachmentTables";
+import Banknote from "lucide-react-native/icons/banknote";
 import Camera from "lucide-react-native/icons/camera";
+import FileText from "lucide-react-native/icons/file-text";
 import Files from "lucide-react-native/icons/files";
 import ImageMinus from "lucide-react-native/icons/image-minus";
+import ListChecks from "lucide-react-native/icons/list-checks";
 import Trash from "lucide-react-native/icons/trash";
 
 import { Row, Rows } from "../../components/common/Row";
 import { Sheet } from "../../components/common/Sheet";
 import { removePage } from "../../components/page/pageActions";
+import { useTaskPayment } from "../../components/payment/useTaskPayment";
 import { SplitTaskRow } from "../../components/split/SplitTaskRow";
 import { useCore } from "../../hooks/useCore";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { closeSheet } from "../../state/sheets";
 
-type Props = { task: TaskDetail; photo: Attachment; onDelete(): void };
+type Props = { task: TaskDetail; onAddSteps(): void; onDelete(): void };
 
-export function TaskMenuSheet({ task, photo, onDelete }: Props) {
+const closing = (act: () => unknown) => () => {
+  closeSheet();
+  act();
+};
+
+export function TaskMenuSheet({ task, onAddSteps, onDelete }: Props) {
   const core = useCore();
   const owner = { taskId: task.id };
   const { t } = useTranslator();
-
-  function removePhoto() {
-    closeSheet();
-    removePage(core, owner, photo.id);
-  }
-
-  function deleteTask() {
-    closeSheet();
-    onDelete();
-  }
+  const addPayment = useTaskPayment(task);
+  const { photo, pages } = task;
 
   return (
     <Sheet title={t("task.more")} subject={task.title}>
       <Rows>
-        {task.pages.length > 1 ? (
+        {task.steps.length === 0 && (
+          <Row icon={ListChecks} label={t("steps.addSome")} onPress={closing(onAddSteps)} />
+        )}
+        {!task.payment && (
+          <Row icon={Banknote} label={t("payment.add")} onPress={closing(addPayment)} />
+        )}
+        {(photo || task.proofPhoto) && (
+          <Row
+            icon={FileText}
+            label={t("task.allText")}
+            onPress={() => openScreen("AllText", owner)}
+          />
+        )}
+        {pages.length > 1 && (
           <Row
             icon={Files}
             label={t("page.editAll")}
             onPress={() => openScreen("PageViewer", { owner, index: 0 })}
           />
-        ) : (
+        )}
+        {photo && pages.length === 1 && (
           <>
             <Row
               icon={Camera}
               label={t("task.replacePhoto")}
               onPress={() => openScreen("AddPage", { owner, replacedId: photo.id })}
             />
-            <Row icon={ImageMinus} label={t("task.removePhoto")} onPress={removePhoto} />
+            <Row
+              icon={ImageMinus}
+              label={t("task.removePhoto")}
+              onPress={closing(() => removePage(core, owner, photo.id))}
+            />
           </>
         )}
-        <SplitTaskRow task={task} />
-        <Row icon={Trash} label={t("task.delete")} isDestructive onPress={deleteTask} />
+        {photo && (
+          <>
+            <SplitTaskRow task={task} />
+            <Row icon={Trash} label={t("task.delete")} isDestructive onPress={closing(onDelete)} />
+          </>
+        )}
       </Rows>
     </Sheet>
   );

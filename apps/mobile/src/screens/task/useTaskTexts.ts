@@ -1,4 +1,6 @@
+import { editAttachment } from "@packages/core/commands/attachment/attachmentCommands";
 import { editTask } from "@packages/core/commands/task/editTask";
+import type { Attachment } from "@packages/core/rows/attachment/attachmentTables";
 import type { Task } from "@packages/core/rows/task/taskTables";
 
 import { useSavedText } from "../../components/common/useSavedText";
@@ -14,4 +16,13 @@ export function useTaskTexts(task: Task) {
   );
   const readOnly = task.status === "deleted";
   return { title, notes, readOnly };
+}
+
+export type PageTextName = "ocrText" | "partText";
+
+export function usePageText(page: Attachment, field: PageTextName) {
+  const { store } = useCore();
+  return useSavedText(page[field] ?? "", (text) =>
+    store.write((tx) => editAttachment(tx, page.id, { [field]: text })),
+  );
 }

@@ -1,0 +1,62 @@
+import { useState } from "react";
+
+import {
+  addSteps,
+  moveStep,
+  removeStep,
+  renameStep,
+  tickStep,
+} from "@packages/core/commands/step/stepCommands";
+import { describeFailure } from "@packages/core/lib/refusal";
+import type { Step } from "@packages/core/rows/step/stepTables";
+import { pastedLines } from "@packages/domain/text/pastedLines";
+
+import { useCore } from "../../hooks/useCore";
+import { useKeptWork } from "../../hooks/useKeptWork";
+import { useTranslator } from "../../hooks/useTranslator";
+import { attempt } from "../../state/failures";
+import { showUndo } from "../../state/toast";
+import { useSavedText } from "../common/useSavedText";
+
+export function useStep(step: Step) {
+  const { store } = useCore();
+  const { t } = useTranslator();
+  const putAt = (position: number) => store.write((tx) => moveStep(tx, step, position));
+  return {
+    title: useSavedText(step.title, (text) => store.write((tx) => renameStep(tx, step, text))),
+    toggle: () => attempt(() => store.write((tx) => tickStep(tx, step, !step.isDone))),
+    move: (position: number) => attempt(() => putAt(position)),
+    remove: () =>
+      attempt(async () => {
+        await store.write((tx) => removeStep(tx, step));
+        showUndo(t("steps.removed", { title: step.title }), () => putAt(step.sortIndex));
+      }),
+  };
+}
+
+/** The field under the steps. Return adds a step for each line in it, so a list can be pasted. */
+export function useNewSteps(taskId: string, onAdded: () => void) {
+  const { store } = useCore();
+  const { t } = useTranslator();
+  const [text, setText] = useState("");
+  const [error, setError] = useState<string>();
+  useKeptWork({ kind: "stepField", subject: taskId, work: text || undefined, resume: setText });
+
+  async function add(titles: string[]) {
+    await store.write((tx) => addSteps(tx, taskId, titles));
+    onAdded();
+  }
+
+  async function submit() {
+    const titles = pastedLines(text);
+    setText("");
+    setError(undefined);
+    if (titles.length === 0) return;
+    await add(titles).catch((failure) => {
+      setText((typedSince) => text + typedSince);
+      setError(describeFailure(failure, t));
+    });
+  }
+
+  return { text, setText, error, submit, accept: (titles: string[]) => attempt(() => add(titles)) };
+}

@@ -1,0 +1,82 @@
+import { textOfPage } from "@packages/domain/attachment/page";
+import { textOfLines } from "@packages/domain/attachment/recognizedLine";
+import { EMPTY_PAYMENT, PAYMENT_FIELDS } from "@packages/domain/payment/paymentSchema";
+import { suggestPayment } from "@packages/domain/paymentCode/suggestPayment";
+import type { PageText } from "@packages/domain/suggestion/document/document";
+import { suggestTask } from "@packages/domain/suggestion/suggestTask";
+
+import { setPayment } from "../../commands/payment/paymentCommands";
+import { withTimeout } from "../../lib/withTimeout";
+import { type TaskDetail, readTaskDetail } from "../../queries/task/taskDetailQuery";
+import type { Attachment } from "../../rows/attachment/attachmentTables";
+import { currentMoment } from "../../store/store";
+import type { Core } from "../core";
+import { readPhoto } from "../media/readPhoto";
+import { requirePhotoUri } from "../media/storePhoto";
+
+/** Save waits for the codes. */
+const CODES_MS = 5000;
+
+/** Never rejects: a phone that can't read codes, such as one without Google Play, still has the print. */
+export async function readCodes(core: Core, filePath: string): Promise<string[]> {
+  const { clock, codeReader } = core.ports;
+  const read = () => requirePhotoUri(core, filePath).then(codeReader.read);
+  const codes = await withTimeout(clock, CODES_MS, read).catch(() => []);
+  return codes === "timeout" ? [] : codes;
+}
+
+async function suggestFor(core: Core, { pages, due }: TaskDetail, texts: PageText[]) {
+  const coded = [];
+  for (const { filePath } of pages)
+    coded.push({ filePath, codes: await readCodes(core, filePath) });
+  // As of its due day, the next instalment is the task's own.
+  const now = due ? { date: due.date, time: "00:00" } : currentMoment(core.ports.clock);
+  const { document } = suggestTask(texts, { now, locale: core.ports.region().tag });
+  return suggestPayment(document, coded);
+}
+
+/** Version 1.0.0 kept too little of a page's layout, so such a page is read again, unless it was corrected. */
+async function readIfOld(core: Core, page: Attachment): Promise<PageText> {
+  const { filePath, width, height, ocrLines, partText } = page;
+  const stored = partText ? { text: partText } : textOfPage(page);
+  const isCorrected = stored.text !== textOfLines(ocrLines ?? []);
+  if (ocrLines?.[0]?.flatBox || isCorrected || !width || !height) return stored;
+  const lines = await readPhoto(core, { filePath, width, height }).catch(() => undefined);
+  return lines ? { text: textOfLines(lines), lines } : stored;
+}
+
+/** What a saved task's pages say about paying by its due date. */
+export async function readPaymentOf(core: Core, task: TaskDetail) {
+  const texts = [];
+  for (const page of task.pages) texts.push(await readIfOld(core, page));
+  return suggestFor(core, task, texts);
+}
+
+/** For pages that were read after Save, or added `since`: fills in what the task's payment lacks. */
+export async function completePayment(core: Core, taskId: string, since: number): Promise<void> {
+  const task = await core.store.read((db) => readTaskDetail(db, taskId));
+  const found = task && (await suggestFor(core, task, task.pages.map(textOfPage)));
+  if (!found) return;
+  const newPaths = task.pages
+    .filter(({ createdAt }) => createdAt >= since)
+    .map(({ filePath }) => filePath);
+
+  await core.store.write(async (tx) => {
+    const latest = await readTaskDetail(tx.db, taskId);
+    if (latest?.status !== "open") return;
+    const payment = latest.payment ?? {
+      ...EMPTY_PAYMENT,
+      sources: {},
+      instalments: found.instalments,
+    };
+    const lacking = PAYMENT_FIELDS.filter(
+      (field) => !payment[field] && newPaths.includes(found.sources[field]?.filePath ?? ""),
+    );
+    for (const field of lacking) {
+      payment[field] = found[field];
+      payment.sources[field] = found.sources[field];
+    }
+    if (lacking.includes("amount")) payment.currency = found.currency;
+    if (lacking.length > 0) await setPayment(tx, taskId, payment);
+  });
+}

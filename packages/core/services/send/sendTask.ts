@@ -1,0 +1,71 @@
+import { asFileName } from "@packages/domain/send/fileName";
+import { writePagesPdf } from "@packages/domain/send/pagesPdf";
+import { describeTask } from "@packages/i18n/describeTask";
+import type { FileWriter } from "@packages/platform/files";
+
+import { refusal } from "../../lib/refusal";
+import { readTranslator } from "../../queries/settings/translator";
+import type { TaskDetail } from "../../queries/task/taskDetailQuery";
+import type { Attachment } from "../../rows/attachment/attachmentTables";
+import { createWorkFolder } from "../backup/workFolder";
+import type { Core } from "../core";
+
+const MIME_TYPES = { jpg: "image/jpeg", pdf: "application/pdf" };
+
+async function readFile({ ports }: Core, path: string): Promise<Uint8Array> {
+  const reader = await ports.files.openReader(path);
+  if (!reader) throw refusal("send.missing");
+  return reader.read(0, reader.size).finally(reader.close);
+}
+
+/** The share sheet takes its file away, so it is never given a stored one. */
+async function sendNewFile(
+  { ports: { files, sharing } }: Core,
+  name: string,
+  extension: keyof typeof MIME_TYPES,
+  fill: (writer: FileWriter) => Promise<void>,
+): Promise<void> {
+  const folder = createWorkFolder(files);
+  const path = folder.pathOf(`sent.${extension}`);
+  try {
+    const writer = await files.openWriter(path);
+    await fill(writer).finally(writer.close);
+    const uri = await files.uriOf(path);
+    if (!uri) throw refusal("send.missing");
+    await sharing.shareFile({ uri, name: `${name}.${extension}`, mimeType: MIME_TYPES[extension] });
+  } finally {
+    await folder.remove();
+  }
+}
+
+const copyOf = (core: Core, path: string) => async (writer: FileWriter) =>
+  writer.write(await readFile(core, path));
+
+const pathOf = (page: Attachment, withMarks: boolean) =>
+  (withMarks && page.markedPath) || page.filePath;
+
+/** A page, or the proof photo. */
+export function sendPhoto(core: Core, task: TaskDetail, photo: Attachment, withMarks: boolean) {
+  const number = task.pages.length > 1 && task.pages.indexOf(photo) + 1;
+  const name = [asFileName(task.title), number].filter(Boolean).join(" ");
+  return sendNewFile(core, name, "jpg", copyOf(core, pathOf(photo, withMarks)));
+}
+
+export function sendPagesAsPdf(core: Core, task: TaskDetail, withMarks: boolean) {
+  const pages = task.pages.map((page) => ({
+    width: page.width ?? 1,
+    height: page.height ?? 1,
+    readJpeg: () => readFile(core, pathOf(page, withMarks)),
+  }));
+  return sendNewFile(core, asFileName(task.title), "pdf", (writer) =>
+    writePagesPdf(pages, (bytes) => writer.write(bytes)),
+  );
+}
+
+export const sendOriginal = (core: Core, path: string, name: string) =>
+  sendNewFile(core, asFileName(name.replace(/\.pdf$/i, "")), "pdf", copyOf(core, path));
+
+export async function sendAsText({ store, ports }: Core, task: TaskDetail): Promise<void> {
+  const translator = await store.read((db) => readTranslator(db, ports.region()));
+  await ports.sharing.shareText(describeTask(task, translator));
+}

@@ -1,0 +1,18 @@
+import type { Due } from "../due/due";
+import { paymentOn } from "../payment/paymentOn";
+import type { Payment } from "../payment/paymentSchema";
+import type { DueCandidate } from "../suggestion/deadlines/offeredDates";
+
+/** What was read belongs to the `proposed` date. Another instalment has its own sum, and a discount runs out. */
+export function paymentByDue(
+  payment: Payment,
+  proposed: DueCandidate | null,
+  due: Due | null,
+): Payment {
+  if (!due) return payment;
+  if (payment.instalments.some(({ date }) => date === due.date))
+    return paymentOn(payment, due.date);
+  const missesDiscount = proposed?.role === "discount" && due.date > proposed.due.date;
+  if (!missesDiscount || payment.sources.amount?.printed) return payment;
+  return { ...payment, amount: null, sources: { ...payment.sources, amount: undefined } };
+}
