@@ -1,0 +1,85 @@
+import { EMPTY_PAYMENT } from "@packages/domain/payment/paymentSchema";
+import { expect, it } from "vitest";
+
+import { exportBytes, importBytes } from "../../../../test/backup/backupDriver";
+import { qrCode } from "../../../../test/fakeCodeReader";
+import { PAINTER_IBAN, epcCode, painterBill } from "../../../../test/letters";
+import { launchSharingApp } from "../../../../test/share/launchSharingApp";
+import { driveSync } from "../../../../test/sync/syncingApp";
+import { launchTestApp } from "../../../../test/testApp";
+import { createTask } from "../../commands/task/createTasks";
+import { readTaskDetail } from "../../queries/task/taskDetailQuery";
+import { storePhoto } from "../media/storePhoto";
+import { addPages } from "../page/addPages";
+import { readPaymentOf } from "./readPayment";
+
+const detailOf = (app, id) => app.read((db) => readTaskDetail(db, id));
+const WITH_CODE = `${painterBill()}\n${qrCode(epcCode("1124.60", "RE 2027-0388"))}`;
+
+it("a photo from 1.0.0 is read again, with its code, or without where the phone reads none", async () => {
+  const app = await launchTestApp({ locale: "de-DE" });
+  const photo = await storePhoto(app, await app.ports.photos.shoot(WITH_CODE));
+  const ocrLines = [{ text: "Rechnunq", box: { x: 0, y: 0, width: 1, height: 0.1 } }];
+  const attachments = [{ ...photo, kind: "photo", ocrLines, ocrText: "Rechnunq" }];
+  const task = await detailOf(
+    app,
+    await app.write((tx) => createTask(tx, { title: "Maler", attachments })),
+  );
+  expect(await readPaymentOf(app, task)).toMatchObject({ reference: "RE 2027-0388" });
+
+  app.ports.codeReader.read = () => Promise.reject(new Error("ML Kit is unavailable"));
+  expect(await readPaymentOf(app, task)).toMatchObject({
+    amount: "1124.60",
+    iban: PAINTER_IBAN,
+    reference: "2027-0388",
+  });
+});
+
+it("a page that is added later fills in what the payment lacks, and changes nothing else", async () => {
+  const app = await launchTestApp({ locale: "de-DE" });
+  const payment = { ...EMPTY_PAYMENT, amount: "500.00", currency: "EUR" };
+  const taskId = await app.write((tx) => createTask(tx, { title: "Maler", payment }));
+  await addPages(app, { taskId }, [{ uri: await app.ports.photos.shoot(WITH_CODE) }]);
+  await app.runner.settle();
+  expect((await detailOf(app, taskId)).payment).toMatchObject({
+    amount: "500.00",
+    iban: PAINTER_IBAN,
+    reference: "RE 2027-0388",
+  });
+});
+
+it("a payment and steps reach a backup, and no link, calendar, widget or notification", async () => {
+  const payment = {
+    ...EMPTY_PAYMENT,
+    amount: "731.95",
+    payee: "Secret Ltd",
+    iban: PAINTER_IBAN,
+    reference: "Secret 1",
+  };
+  const content = {
+    title: "Pay caterer",
+    due: { date: "2027-01-07", time: "18:00" },
+    payment,
+    steps: [{ title: "Secret step" }],
+  };
+  const sharing = await launchSharingApp([content]);
+  const app = driveSync(sharing);
+  app.ports.permissions.set("notifications", "granted");
+  await app.start("calendar", "reminders");
+  await sharing.comeBack();
+
+  const { notifier, widgets } = app.ports;
+  for (const outside of [
+    sharing.sent,
+    app.system.items(),
+    await notifier.pending(),
+    widgets.state(),
+  ]) {
+    expect(JSON.stringify(outside)).toContain("Pay caterer");
+    expect(JSON.stringify(outside)).not.toMatch(/731[.,]95|Secret |DE89/);
+  }
+
+  const other = await launchTestApp();
+  await importBytes(other, await exportBytes(app));
+  expect(await detailOf(other, sharing.ids[0])).toMatchObject(content);
+});
