@@ -48,12 +48,13 @@ export function useNewSteps(taskId: string, onAdded: () => void) {
   }
 
   async function submit() {
-    const titles = pastedLines(text);
-    setText("");
+    const { items: titles, leftOut } = pastedLines(text);
+    // A heading or a ticked line stays in the field, so that nothing is dropped unseen.
+    setText(leftOut.join("\n"));
     setError(undefined);
     if (titles.length === 0) return;
     await add(titles).catch((failure) => {
-      setText((typedSince) => text + typedSince);
+      setText(text);
       setError(describeFailure(failure, t));
     });
   }
