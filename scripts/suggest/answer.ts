@@ -1,17 +1,42 @@
+import { type Due, dueToText } from "@packages/domain/due/due";
+import { readTypedEntry } from "@packages/domain/quickAdd/readTypedEntry";
+import { nextOccurrences } from "@packages/domain/repeat/occurrences";
+import type { RepeatRule } from "@packages/domain/repeat/repeatRule";
 import { WEIGHTS } from "@packages/domain/suggestion/document/weights";
 import type { Suggestion } from "@packages/domain/suggestion/suggestTask";
+import { pastedLines } from "@packages/domain/text/pastedLines";
 
-export function answerOf({ title, due, document }: Suggestion) {
+import type { SuggestionCase } from "./suggestionCase";
+
+type Task = { title: string; due: Due | null; repeatRule?: RepeatRule | null };
+
+const NEXT_SHOWN = 3;
+
+function fieldsOf({ title, due, repeatRule = null }: Task, document?: Suggestion["document"]) {
   const payment = document?.payment;
+  const series = { due, repeatRule, repeatSlot: null, successorId: null };
   return {
-    title: title?.text ?? "",
-    date: due?.due.date ?? null,
-    time: due?.due.time ?? null,
+    title,
+    date: due?.date ?? null,
+    time: due?.time ?? null,
+    next: nextOccurrences(series, NEXT_SHOWN).map(dueToText),
     amount: payment?.amount?.value ?? null,
     currency: payment?.currency ?? null,
     iban: payment?.iban?.value ?? null,
     reference: payment?.reference?.value ?? null,
   };
+}
+
+export const answerOf = ({ title, due, document }: Suggestion) =>
+  fieldsOf({ title: title?.text ?? "", due: due?.due ?? null }, document);
+
+/** A case without a zone is in the first one of its locale's country. */
+export function answerOfTyped(typed: string, { now, locale, zone }: SuggestionCase) {
+  const { timeZones } = new Intl.Locale(locale) as { timeZones?: string[] };
+  const [line = typed] = pastedLines(typed).items;
+  return fieldsOf(
+    readTypedEntry(line, { now: { ...now, zone: zone ?? timeZones?.[0] ?? "UTC" }, locale }),
+  );
 }
 
 /** A row for each candidate of a document: by topic, the best first, with its evidence. */

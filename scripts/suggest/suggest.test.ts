@@ -28,7 +28,7 @@ test("suggest answers each case of a file saved on Windows, and names a bad line
     { encoding: "utf8" },
   );
   const noPayment = { amount: null, currency: null, iban: null, reference: null };
-  const answer = { title: "Pay rent", date: "2027-03-03", time: null, ...noPayment };
+  const answer = { title: "Pay rent", date: "2027-03-03", time: null, next: [], ...noPayment };
   expect(
     stdout
       .trim()

@@ -8,7 +8,7 @@ import { readTextLayer } from "@packages/domain/pdf/readTextLayer";
 import type { PageText } from "@packages/domain/suggestion/document/document";
 import { suggestTask } from "@packages/domain/suggestion/suggestTask";
 
-import { answerOf, explanationOf } from "./answer";
+import { answerOf, answerOfTyped, explanationOf } from "./answer";
 import { createPhotoReader } from "./photoReader";
 import { type SuggestionCase, parseCase } from "./suggestionCase";
 
@@ -75,6 +75,10 @@ for (const [index, line] of bytes
   if (!json) continue;
   try {
     const input = parseCase(json);
+    if (input.typed) {
+      console.log(JSON.stringify({ id: input.id, ...answerOfTyped(input.typed, input) }));
+      continue;
+    }
     const suggestion = suggestTask(await pagesOf(input), input);
     console.log(JSON.stringify({ id: input.id, ...answerOf(suggestion) }));
     if (options.explain) for (const row of explanationOf(suggestion)) console.log(row);

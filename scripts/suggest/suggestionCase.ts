@@ -20,16 +20,18 @@ const caseSchema = z
         .pipe(z.iso.datetime({ local: true, error: NOW }).refine((now) => !now.endsWith("Z"), NOW))
         .transform((now) => ({ date: now.slice(0, 10), time: now.slice(11, 16) })),
       text: z.string("must be a text").nullish(),
+      typed: z.string("must be a text").nullish(),
+      zone: z.string("must be a time zone such as Europe/London").nullish(),
       photo: z.string("must be a path").nullish(),
       pages: z.array(z.string(PAGES), PAGES).min(1, PAGES).nullish(),
       pdf: z.string("must be a path").nullish(),
     },
     "a case must be a JSON object",
   )
-  .refine(({ text, photo, pages, pdf }) => {
-    const inputs = [text, photo, pages, pdf].filter(Boolean).length;
+  .refine(({ text, typed, photo, pages, pdf }) => {
+    const inputs = [text, typed, photo, pages, pdf].filter(Boolean).length;
     return inputs === 1 || (inputs === 0 && text === "");
-  }, 'a case needs one of "text", "photo", "pages" and "pdf"');
+  }, 'a case needs one of "text", "typed", "photo", "pages" and "pdf"');
 
 export type SuggestionCase = z.infer<typeof caseSchema>;
 

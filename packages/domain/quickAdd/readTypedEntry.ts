@@ -1,23 +1,56 @@
-import { type Due, isOverdue } from "../due/due";
+import type { Due } from "../due/due";
+import { PRESET_OFFSETS, SPAN_MAX_MINUTES } from "../reminder/reminderSet";
 import type { RepeatRule } from "../repeat/repeatRule";
-import { firstSeriesDate, slotAt } from "../repeat/seriesDates";
+import { foldText } from "../search/foldText";
 import type { ReadingContext } from "../suggestion/dates/readingContext";
 import { readTypedTask } from "../suggestion/readTypedTask";
-import { addDays } from "../time/wallTime";
-import { findRepeatPhrase } from "./repeatPhrase";
 
-export type TypedEntry = { title: string; due: Due | null; repeatRule?: RepeatRule };
+export type TypedEntry = {
+  title: string;
+  due: Due | null;
+  repeatRule?: RepeatRule;
+  listId?: string;
+  /** Minutes before the due date. */
+  warning?: number;
+  /** Why words that ask for something are still in the title. */
+  hint?: "unclearRepeat" | "warningNeedsPro";
+};
 
-/** One typed line, split into its repeat, its date and the rest. What names no day falls on the chosen one. */
-export function readTypedEntry(text: string, context: ReadingContext): TypedEntry {
-  const phrase = findRepeatPhrase(text);
-  if (!phrase?.rest) return readTypedTask(text, context);
-  const { rule, rest, dayOfMonth } = phrase;
-  const { title, due: typed } = readTypedTask(rest, context);
+type NamedList = { id: string; name: string };
+type TypingContext = ReadingContext & { lists?: NamedList[]; isPro?: boolean };
 
-  const start = context.day ?? context.now.date;
-  const due = { date: typed?.date ?? start, time: typed?.time ?? phrase.time ?? null };
-  if (!typed && isOverdue(due, context.now)) due.date = addDays(due.date, 1);
-  while (dayOfMonth && slotAt(due).anchorDay !== dayOfMonth) due.date = addDays(due.date, 1);
-  return { title, due: { ...due, date: firstSeriesDate(rule, due.date) }, repeatRule: rule };
+const TAG = /(?:^|\s)#(?=\S)/g;
+const NAME_LENGTH_MAX = 80;
+
+const lettersOf = (text: string) => foldText(text).replace(/[^\p{L}\p{N}]/gu, "");
+
+/** Takes out "#Shopping", or "#Mum's house" however it is spaced. The longest name counts. */
+export function withoutListTag(text: string, lists: NamedList[] = []) {
+  for (const { 0: sign, index } of lists.length > 0 ? text.matchAll(TAG) : []) {
+    const start = index + sign.length;
+    const rest = text.slice(start, start + NAME_LENGTH_MAX);
+    const names = new Map(lists.map(({ id, name }) => [lettersOf(name), id]));
+    for (const word of [...rest.matchAll(/[\p{L}\p{N}](?=[,.:;]?(?:\s|$))/gu)].reverse()) {
+      const end = word.index + word[0].length;
+      const listId = names.get(lettersOf(rest.slice(0, end)));
+      const title =
+        listId && (text.slice(0, index) + text.slice(start + end)).replace(/^[\s,.:;]+/, "");
+      if (title) return { title, listId };
+    }
+  }
+  return { title: text };
+}
+
+/** One typed line as a task. What names no day falls on the chosen one. */
+export function readTypedEntry(text: string, context: TypingContext): TypedEntry {
+  const tagged = withoutListTag(text, context.lists);
+  const { repeat, warning, hasUnclearRepeat, ...task } = readTypedTask(tagged.title, context);
+  const entry = { ...tagged, ...task, ...(repeat && { repeatRule: repeat.repeatRule }) };
+  if (hasUnclearRepeat) return { ...entry, hint: "unclearRepeat" };
+  if (!warning) return entry;
+  const kept = { ...entry, title: `${entry.title}, ${warning.words}` };
+  if (warning.minutes > SPAN_MAX_MINUTES) return kept;
+  return context.isPro || PRESET_OFFSETS.includes(warning.minutes)
+    ? { ...entry, warning: warning.minutes }
+    : { ...kept, hint: "warningNeedsPro" };
 }

@@ -57,9 +57,11 @@ export type DueKind = (typeof DUE_KINDS)[number];
 const EARLY_WARNINGS = { deadline: [3 * DAY_MINUTES], appointment: [HOUR_MINUTES, DAY_MINUTES] };
 
 /** A set that is full already stays as it is. */
+export const withWarnings = (set: ReminderSet, offsets: number[]): ReminderSet =>
+  reminderSetSchema.safeParse({ ...set, offsets: [...set.offsets, ...offsets] }).data ?? set;
+
 export const withEarlyWarnings = (set: ReminderSet, kind: DueKind): ReminderSet =>
-  reminderSetSchema.safeParse({ ...set, offsets: [...set.offsets, ...EARLY_WARNINGS[kind]] })
-    .data ?? set;
+  withWarnings(set, EARLY_WARNINGS[kind]);
 
 /** Whether `next` has a value that is neither a preset nor already `held`. That takes Pro. */
 export const addsCustomValue = (next: ReminderSet, held: ReminderSet): boolean =>

@@ -42,6 +42,12 @@ export const slotFor = (rule: RepeatRule, due: Due, before?: RepeatSlot | null):
   ...(rule.count && before?.passed && { passed: before.passed }),
 });
 
+/** A new due date moves a series that is on one day of the month to that day. */
+export function movedRule(rule: RepeatRule, { date }: Due): RepeatRule {
+  const { monthDays, ...rest } = rule;
+  return monthDays?.length === 1 && firstSeriesDate(rule, date) !== date ? rest : rule;
+}
+
 const END_OF_CALENDAR = "9999-12-31";
 
 /** The series' slots past both `slot` and `after`, in order. Without a time, `after` is its whole day. */

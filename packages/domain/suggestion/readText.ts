@@ -3,7 +3,10 @@ import { type FoundDate, findDates } from "./dates/findDates";
 import { namesDay } from "./dates/phrase";
 import { type ReadingContext, isMonthFirstIn } from "./dates/readingContext";
 import { resolveTime } from "./dates/resolvePhrase";
+import { inOwnZone } from "./dates/zonedTime";
 import type { Language } from "./languages/language";
+import { findRepeat } from "./repeats/findRepeat";
+import type { Repeat } from "./repeats/resolveRepeat";
 import { blankChatClocks } from "./text/chatClocks";
 import { chooseLanguages } from "./text/chooseLanguages";
 import { type Page, readPage } from "./text/page";
@@ -12,6 +15,9 @@ import { blankLinks } from "./text/tidyText";
 import type { Word } from "./text/word";
 
 const SHORT_WORD = 4;
+
+/** With a repeat that no rule can hold, no date is proposed, so that the words stay together. */
+type Reading = { page: Page; dates: FoundDate[]; repeat?: Repeat; hasUnclearRepeat?: boolean };
 
 function onDay(day: WallDate, date: FoundDate): FoundDate {
   const parts = date.phrases[0]?.parts;
@@ -24,23 +30,36 @@ function onDay(day: WallDate, date: FoundDate): FoundDate {
 export function readText(
   tidied: string,
   { now, locale, day }: ReadingContext,
-): { page: Page; dates: FoundDate[] } {
+  isTyped = false,
+): Reading {
   const withoutLinks = blankLinks(tidied);
   const chat = blankChatClocks(withoutLinks);
   const text = chat ?? withoutLinks;
   const isMonthFirst = isMonthFirstIn(locale);
 
-  function readIn(language: Language | undefined, words: Word[]) {
+  function readIn(language: Language | undefined, words: Word[]): Reading {
     const page = readPage(text, words, language, chat !== undefined);
-    const dates = language ? findDates(page, { now, language, isMonthFirst }) : [];
-    return { page, dates: day ? dates.map((date) => onDay(day, date)) : dates };
+    if (!language) return { page, dates: [] };
+    const context = { now, language, isMonthFirst, day, isTyped };
+    const dates = findDates(page, context)
+      .map((date) => (day ? onDay(day, date) : date))
+      .map((date) => inOwnZone(date, now.zone));
+    const repeat = isTyped && findRepeat(words, context);
+    if (repeat === "unclear")
+      return {
+        page,
+        dates: dates.map((date) => ({ ...date, isProposed: false })),
+        hasUnclearRepeat: true,
+      };
+    return repeat ? { page, dates: [{ ...repeat, isProposed: true }], repeat } : { page, dates };
   }
 
   const words = splitWords(text);
   const [likeliest, device] = chooseLanguages(words, locale);
   const reading = readIn(likeliest, words);
   // A few words can be taken for the wrong language, but not a whole letter.
-  if (reading.dates.length > 0 || !device || reading.page.lines.length > 1) return reading;
+  const isRead = reading.dates.length > 0 || reading.hasUnclearRepeat;
+  if (isRead || !device || reading.page.lines.length > 1) return reading;
   const second = readIn(device, splitWords(text));
   const isBeyondDoubt = second.dates.some(({ phrases }) =>
     phrases.some(({ core, last }) => last.end - core.start > SHORT_WORD),

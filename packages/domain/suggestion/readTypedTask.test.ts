@@ -50,7 +50,7 @@ describe("a typed line", () => {
     ["fr-FR", "Appeler Léa apres-demain a 18h30", "Appeler Léa", "2027-03-12T18:30"],
     ["fr-FR", "Loyer le 1er avril", "Loyer", "2027-04-01"],
     ["fr-FR", "Garage mardi prochain à huit heures et demie", "Garage", "2027-03-16T08:30"],
-    ["es-ES", "Mañana por la mañana ir al banco", "ir al banco", "2027-03-11"],
+    ["es-ES", "Mañana por la mañana ir al banco", "ir al banco", "2027-03-11T09:00"],
     ["es-ES", "Fisio el lunes a las cinco menos cuarto", "Fisio", "2027-03-15T16:45"],
     ["es-ES", "ITV dentro de dos semanas", "ITV", "2027-03-24"],
     ["it-IT", "Pagare il bollo entro l'8 aprile", "Pagare il bollo", "2027-04-08"],

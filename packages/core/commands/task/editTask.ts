@@ -1,6 +1,6 @@
 import { allDay, isSameDue } from "@packages/domain/due/due";
 import { slotAfterEdit } from "@packages/domain/repeat/occurrences";
-import { firstDue } from "@packages/domain/repeat/seriesDates";
+import { firstDue, movedRule } from "@packages/domain/repeat/seriesDates";
 import type { ChangeSource, TaskChange } from "@packages/domain/task/taskHistory";
 import { type TaskEdit, taskEditSchema } from "@packages/domain/task/taskSchema";
 
@@ -23,6 +23,13 @@ export async function editTask(
   const patch: Partial<Task> = edit;
   if (edit.repeatRule && !edit.due && !task.due)
     patch.due = firstDue(edit.repeatRule, allDay(tx.now.date), tx.now);
+  if (
+    edit.due &&
+    edit.repeatRule === undefined &&
+    task.repeatRule &&
+    edit.due.date !== task.due?.date
+  )
+    patch.repeatRule = movedRule(task.repeatRule, edit.due);
   // A repeat needs a date. Sync has no Undo, so there the rule waits for the next one.
   if (edit.due === null && !edit.repeatRule && source !== "sync") patch.repeatRule = null;
   const { title = task.title, listId = task.listId, due = task.due } = patch;

@@ -57,15 +57,18 @@ function readMinutesLast(word: Word): Read<number> {
 
 const isMinutes = ({ gap, text }: Word) => /^(?: ?: ?|\.)$/.test(gap) && /^[0-5]\d$/.test(text);
 
-function readTime(word: Word, { language, lead }: PartContext): Time {
+export function readTime(word: Word, { language, lead }: PartContext): Time {
   const before = readMinutesFirst(word);
   const first = before?.last.next ?? word;
   const named = numberOf(first, "namedHour");
   const hour = named ?? readNumber(first);
   if (!hour || (first.digits === undefined && first.text.length <= 2)) return;
-  // "930am" and "1430 hrs".
+  // "930am", "1430 hrs" and "tomorrow at 1430".
   const isRunTogether =
-    /^\d\d?[0-5]\d$/.test(first.text) && (first.next.is.meridiem || first.next.is.oClock);
+    /^\d\d?[0-5]\d$/.test(first.text) &&
+    (first.next.is.meridiem ||
+      first.next.is.oClock ||
+      (lead.at && /^\d{3}[05]$/.test(first.text) && endsClause(first)));
 
   const clock: Clock = isRunTogether
     ? { hour: Math.floor(hour.value / 100), minutes: hour.value % 100, afternoonUpTo: 0 }
@@ -112,7 +115,7 @@ function readTime(word: Word, { language, lead }: PartContext): Time {
 }
 
 /** "2–4pm" and "von 8 bis 12 Uhr" are due at their start. */
-function withEnd(start: NonNullable<Time>, context: PartContext): NonNullable<Time> {
+export function withEnd(start: NonNullable<Time>, context: PartContext): NonNullable<Time> {
   const { next } = start.last;
   const word = skip(context.lead.from ? skip(next, "and") : next, "to");
   const end = word !== next || /^ ?[-–—] ?$/.test(next.gap) ? readTime(word, context) : undefined;
@@ -134,7 +137,10 @@ export function readClockTime(word: Word, context: PartContext): Part {
   if (/^[./,:-]$/.test(last.next.gap) && last.next.digits !== undefined) return;
   const part = { parts: { clock }, last };
   if (form === "sure") return part;
-  if (countsSomething(last)) return;
+  // The second date of "6. April bis zum 6. Juli" and of "22.03.–02.04.".
+  const isDate =
+    last.next.gap.startsWith(".") && (last.next.is.month || /^\. ?[-–]/.test(word.gap));
+  if (countsSomething(last) || isDate) return;
   const isLabelled = word.previous.ends.timeLabel;
   const isPriceLike =
     last.gap === "." && (clock.minutes % 5 !== 0 || clock.minutes === 50) && word.line === 0;

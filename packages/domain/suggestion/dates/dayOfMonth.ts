@@ -82,7 +82,7 @@ export function readDayOfMonth(word: Word, context: PartContext): Part {
   const isPlainDay =
     !language.hasOrdinalDot && !language.hasEnglishHabits && (word.digits || said.weekday);
   const isDay = said.weekday
-    ? isOrdinal || (isPlainDay && !lead.at && isClosed)
+    ? isOrdinal || ((isPlainDay || (word.digits && next.is.at)) && !lead.at && isClosed)
     : isClosed &&
       (isOrdinal
         ? lead.on || lead.by

@@ -1,11 +1,11 @@
 import type { Due } from "../../due/due";
 import { type Page, hasTag } from "../text/page";
-import { startsLine, wordsFrom } from "../text/word";
+import { type Word, startsLine, wordsFrom } from "../text/word";
 import { CASUAL_AFTERNOON } from "./clockTime";
 import { findPhrases } from "./findPhrases";
 import { type Judged, judgePhrases } from "./judgePhrases";
 import { withoutLookalikes } from "./lookalikes";
-import { type DateContext, type Phrase, namesDay } from "./phrase";
+import { type Clock, type DateContext, type Phrase, namesDay } from "./phrase";
 import { resolveTime } from "./resolvePhrase";
 import { runsTo, wordsBefore } from "./surroundings";
 
@@ -48,14 +48,20 @@ function dayOf(time: Phrase, neighbours: (Judged | undefined)[]): Judged | undef
   );
 }
 
+/** "Dinner at 7" is in the evening. */
+export function leanToEvening(words: Word[], times: { clock?: Clock }[]): void {
+  if (!hasTag({ words }, "evening")) return;
+  for (const { clock } of times)
+    if (clock?.afternoonUpTo === CASUAL_AFTERNOON) clock.afternoonUpTo = LATE_EVENING;
+}
+
 /** The dates worth offering: those of something to do first, and each kind from the earliest. */
 export function findDates(page: Page, context: DateContext): FoundDate[] {
   const phrases = withoutLookalikes(findPhrases(page.words, context), page, context);
-  if (hasTag(page, "evening"))
-    for (const {
-      parts: { clock },
-    } of phrases)
-      if (clock?.afternoonUpTo === CASUAL_AFTERNOON) clock.afternoonUpTo = LATE_EVENING;
+  leanToEvening(
+    page.words,
+    phrases.map(({ parts }) => parts),
+  );
   const judged = judgePhrases(page, phrases, context);
   const hasDay = judged.some(({ phrase }) => namesDay(phrase.parts));
 

@@ -66,17 +66,24 @@ function belongsTo({ parts, core, last }: Phrase, part: { parts: Parts; core: Wo
     : endsClause(part.last);
 }
 
-function readPhrase(first: Word, context: DateContext): Phrase | undefined {
+/** The phrase that starts at this word. Asked for a "day", it ends before any time. */
+export function readPhrase(first: Word, context: DateContext, only?: "day"): Phrase | undefined {
   const opening = readPart(first, {}, context);
   // The "on" of "put the heating on tomorrow" and the "A" of "vitamina A" belong to the title.
   const isInitial = /^[A-Z]$/.test(first.raw) && first.gap === " " && isLowerCase(first.previous);
   if (!opening || isInitial || (opening.parts.namedDay && first !== opening.core && first.is.on))
     return;
+  if (only && !namesDay(opening.parts)) return;
   const phrase: Phrase = { parts: opening.parts, first, core: opening.core, last: opening.last };
   let { isDoubtful } = opening;
   for (;;) {
     const part = readPart(phrase.last.next, phrase.parts, context);
-    if (!part || !belongsTo(phrase, part)) break;
+    if (
+      !part ||
+      !belongsTo(phrase, part) ||
+      (only && (!namesDay(part.parts) || phrase.last.next.is.every))
+    )
+      break;
     Object.assign(phrase.parts, part.parts);
     phrase.last = part.last;
     // Two doubtful numbers are still only numbers: "2.10 by 1.12".
@@ -84,7 +91,8 @@ function readPhrase(first: Word, context: DateContext): Phrase | undefined {
   }
   if (isDoubtful || !(namesDay(phrase.parts) || phrase.parts.clock)) return;
   const { next } = phrase.last;
-  return next.is.tail && !startsLine(next) ? { ...phrase, last: next.is.tail.last } : phrase;
+  const tail = next.is.tail ?? (phrase.parts.clock && next.is.zone);
+  return tail && !startsLine(next) ? { ...phrase, last: tail.last } : phrase;
 }
 
 /** Every run of words that could say when, in reading order. */

@@ -1,7 +1,8 @@
 import type { WallClock, WallDate } from "../../time/wallTime";
 
 export type ReadingContext = {
-  now: WallClock;
+  /** With its zone, a time in another one is converted. */
+  now: WallClock & { zone?: string };
   locale: string;
   /** The day that a time alone falls on, where the person has chosen one. */
   day?: WallDate;

@@ -76,12 +76,19 @@ export function readLength(word: Word): Read<Offset> {
   return unit && { value: { amount: count.value, unit: unit.value as Unit }, last: unit.last };
 }
 
+/** The "45m" of "1h45m", and the "30" of "1h30". */
+function readBareMinutes({ text, next }: Word): Read<Offset> {
+  const hasUnit = next.next.text === "m" && next.next.gap === "";
+  if (text !== "h" || !next.digits || next.digits > 59 || (next.gap && !hasUnit)) return;
+  return { value: { amount: next.digits, unit: "minute" }, last: hasUnit ? next.next : next };
+}
+
 /** "In 3 days", "within two weeks", "30 minutes later", and the start of "a week from Friday". */
 export function readOffset(word: Word): Part {
   const opening = word.is.within ?? word.is.in;
   const length = readLength(opening?.last.next ?? word);
   if (!length) return;
-  const more = readLength(skip(length.last.next, "and"));
+  const more = readLength(skip(length.last.next, "and")) ?? readBareMinutes(length.last);
   const { last } = more ?? length;
   const { later, after, before, on } = last.next.is;
   // "A week on Friday" and "a week today".

@@ -48,6 +48,15 @@ function resolveRelative({ namedDay, weekday, week, periodEnd, offset }: Parts, 
   return resolveWeekday(weekday, today);
 }
 
+const USUAL_TIMES: Partial<Record<string, WallTime>> = {
+  morning: "09:00",
+  noon: "12:00",
+  afternoon: "15:00",
+};
+
+/** For a part of the day that comes without an hour. */
+export const usualTimeOf = (dayPart = ""): WallTime => USUAL_TIMES[dayPart] ?? "19:00";
+
 export function resolveTime({ clock, dayPart }: Parts): WallTime | null {
   if (!clock) return null;
   const { hour, minutes, meridiem, afternoonUpTo } = clock;
@@ -77,7 +86,7 @@ function addWorkdays(from: WallDate, amount: number): WallDate {
   return date;
 }
 
-function addOffset({ date, time }: Due, { amount, unit }: Offset, now: WallClock): Due {
+export function addOffset({ date, time }: Due, { amount, unit }: Offset, now: WallClock): Due {
   if (unit === "minute" || unit === "hour")
     return addMinutes({ date, time: time ?? now.time }, unit === "hour" ? amount * 60 : amount);
   if (unit === "workday") return { date: addWorkdays(date, amount), time };

@@ -1,5 +1,7 @@
 import type { Language } from "./language";
 import { de as post } from "./post/de";
+import { de as repeat } from "./repeat/de";
+import { ZONES } from "./zones";
 
 export const de: Language = {
   code: "de",
@@ -7,6 +9,7 @@ export const de: Language = {
   capitalisesNouns: true,
   post,
   words: {
+    ...repeat,
     month: `januar|jan|jänner, februar|feb|febr|feber, märz|mär|mrz|maerz, april|apr, mai,
       juni|jun, juli|jul, august|aug, september|sep|sept, oktober|okt, november|nov, dezember|dez`,
     weekday: "montag, dienstag, mittwoch, donnerstag, freitag, samstag|sonnabend, sonntag",
@@ -109,6 +112,7 @@ export const de: Language = {
       night: "nacht",
     },
     namedHour: { 12: "mittag", 24: "mitternacht" },
+    zone: ZONES,
     oClock: "uhr, h",
     beforeHour: {
       15: "viertel nach",

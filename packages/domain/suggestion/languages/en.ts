@@ -1,11 +1,14 @@
 import type { Language } from "./language";
 import { en as post } from "./post/en";
+import { en as repeat } from "./repeat/en";
+import { ZONES } from "./zones";
 
 export const en: Language = {
   code: "en",
   hasEnglishHabits: true,
   post,
   words: {
+    ...repeat,
     month: `january|jan, february|feb|febuary, march|mar, april|apr, may, june|jun, july|jul,
       august|aug, september|sep|sept, october|oct, november|nov, december|dec`,
     weekday: "monday, tuesday, wednesday|wensday, thursday, friday, saturday, sunday",
@@ -99,6 +102,7 @@ export const en: Language = {
     },
     meridiem: { am: "am, a.m.", pm: "pm, p.m." },
     namedHour: { 12: "noon, midday, 12 noon", 24: "midnight, 12 midnight" },
+    zone: { ...ZONES, "America/New_York": `${ZONES["America/New_York"]}, est, et, eastern` },
     oClock: "o'clock, oclock, hrs, h",
     beforeHour: {
       15: "quarter past, a quarter past, quarter after",
@@ -114,7 +118,7 @@ export const en: Language = {
     at: "at, around, at about, at around, approx",
     from: "from, after, between, starting, as of",
     filler: "the, for, of",
-    tail: "at the latest, latest, sharp, ish, eod, cob, gmt, bst, est, edt, pst, pdt, cet",
+    tail: "at the latest, latest, sharp, ish, eod, cob",
     of: "of, the, day of",
     ofMonth: {
       this: "of the month, of this month, of each month, of every month",

@@ -1,10 +1,13 @@
 import type { Language } from "./language";
 import { es as post } from "./post/es";
+import { es as repeat } from "./repeat/es";
+import { ZONES } from "./zones";
 
 export const es: Language = {
   code: "es",
   post,
   words: {
+    ...repeat,
     month: `enero|ene, febrero|feb, marzo|mar, abril|abr, mayo|may, junio|jun, julio|jul,
       agosto|ago, septiembre|setiembre|sep|sept, octubre|oct, noviembre|nov, diciembre|dic`,
     weekday: "lunes, martes, miércoles, jueves, viernes, sábado, domingo",
@@ -73,6 +76,7 @@ export const es: Language = {
     },
     meridiem: { am: "am, a.m.", pm: "pm, p.m." },
     namedHour: { 12: "mediodía", 24: "medianoche" },
+    zone: ZONES,
     oClock: "h, hs, hrs, horas, en punto",
     afterHour: { 15: "y cuarto", 30: "y media", "-15": "menos cuarto" },
     minutesLast: { 1: "y", "-1": "menos" },

@@ -1,10 +1,13 @@
 import type { Language } from "./language";
 import { fr as post } from "./post/fr";
+import { fr as repeat } from "./repeat/fr";
+import { ZONES } from "./zones";
 
 export const fr: Language = {
   code: "fr",
   post,
   words: {
+    ...repeat,
     month: `janvier|janv|jan, février|févr|fév, mars, avril|avr, mai, juin, juillet|juil|juill,
       août, septembre|sept|sep, octobre|oct, novembre|nov, décembre|déc`,
     weekday: "lundi, mardi, mercredi, jeudi, vendredi, samedi, dimanche",
@@ -79,6 +82,7 @@ export const fr: Language = {
       night: "cette nuit",
     },
     namedHour: { 12: "midi", 24: "minuit" },
+    zone: ZONES,
     oClock: "h, heure, heures",
     afterHour: { 15: "et quart", 30: "et demie, et demi", "-15": "moins le quart, moins quart" },
     minutesLast: { 1: "et", "-1": "moins" },

@@ -1,10 +1,13 @@
 import type { Language } from "./language";
 import { it as post } from "./post/it";
+import { it as repeat } from "./repeat/it";
+import { ZONES } from "./zones";
 
 export const it: Language = {
   code: "it",
   post,
   words: {
+    ...repeat,
     month: `gennaio|gen, febbraio|feb, marzo|mar, aprile|apr, maggio|mag, giugno|giu, luglio|lug,
       agosto|ago, settembre|set|sett, ottobre|ott, novembre|nov, dicembre|dic`,
     weekday: "lunedì, martedì, mercoledì, giovedì, venerdì, sabato, domenica",
@@ -80,6 +83,7 @@ export const it: Language = {
       night: "notte, stanotte",
     },
     namedHour: { 12: "mezzogiorno", 24: "mezzanotte" },
+    zone: ZONES,
     oClock: "h, in punto",
     afterHour: {
       15: "e un quarto",

@@ -1,4 +1,5 @@
 import type { PostWords } from "./post/postWords";
+import type { RepeatWords } from "./repeat/repeatWords";
 
 /**
  * Words and phrases, separated by commas. Letter case, accents and punctuation don't matter.
@@ -11,7 +12,7 @@ type Counted = string;
 type DayPart = "morning" | "afternoon" | "evening" | "night";
 export type Unit = "minute" | "hour" | "day" | "workday" | "week" | "fortnight" | "month" | "year";
 
-type Vocabulary = {
+type Vocabulary = RepeatWords & {
   month: Counted;
   /** From Monday. */
   weekday: Counted;
@@ -42,6 +43,8 @@ type Vocabulary = {
   joinedDayPart?: Partial<Record<DayPart, Words>>;
   meridiem?: Record<"am" | "pm", Words>;
   namedHour: Record<"12" | "24", Words>;
+  /** Each key is a time zone. */
+  zone: Record<string, Words>;
   oClock: Words;
   /** Each key is the minutes that the words add to the hour after them: "halb drei". */
   beforeHour?: Record<string, Words>;

@@ -1,10 +1,13 @@
 import type { Language } from "./language";
 import { nl as post } from "./post/nl";
+import { nl as repeat } from "./repeat/nl";
+import { ZONES } from "./zones";
 
 export const nl: Language = {
   code: "nl",
   post,
   words: {
+    ...repeat,
     month: `januari|jan, februari|feb|febr, maart|mrt, april|apr, mei, juni|jun, juli|jul,
       augustus|aug, september|sep|sept, oktober|okt, november|nov, december|dec`,
     weekday: "maandag, dinsdag, woensdag, donderdag, vrijdag, zaterdag, zondag",
@@ -96,6 +99,7 @@ export const nl: Language = {
       night: "nacht",
     },
     namedHour: { 12: "het middaguur", 24: "middernacht" },
+    zone: ZONES,
     oClock: "uur, u",
     beforeHour: { 15: "kwart over, kwart na", "-15": "kwart voor", "-30": "half" },
     minutesFirst: { 1: "over, na", "-1": "voor" },

@@ -18,14 +18,11 @@ export const tidyLine = (line: string): string =>
     .replace(/[\s\p{Cc}]+/gu, " ")
     .trim();
 
+export const tidyMessage = (line: string): string => tidyLine(line).replace(MESSAGE_STAMP, "");
+
 /** The searched part of a text, with plain spaces and line ends, and no blank lines. */
 export const tidyText = (text: string): string =>
-  text
-    .slice(0, SEARCHED_CHARACTERS)
-    .split(LINE_END)
-    .map((line) => tidyLine(line).replace(MESSAGE_STAMP, ""))
-    .filter(Boolean)
-    .join("\n");
+  text.slice(0, SEARCHED_CHARACTERS).split(LINE_END).map(tidyMessage).filter(Boolean).join("\n");
 
 /** Spaces in place of text, so that everything else stays where it is. */
 export const blank = (text: string): string => " ".repeat(text.length);

@@ -1,29 +1,26 @@
-import { describeRepeat } from "@packages/i18n/describeRepeat";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
-import Calendar from "lucide-react-native/icons/calendar";
 import Plus from "lucide-react-native/icons/plus";
-import Repeat from "lucide-react-native/icons/repeat";
 import { ScrollView, View } from "react-native";
 
 import { useTranslator } from "../../hooks/useTranslator";
 import { Button } from "../common/Button";
 import { ButtonRow } from "../common/ButtonRow";
-import { Chip, Chips } from "../common/Chip";
 import { FieldError } from "../common/FieldError";
 import { Icon } from "../common/Icon";
 import { Input } from "../common/Input";
 import { Tap } from "../common/Tap";
 import { Text } from "../common/Text";
 import { DictateButton } from "../memo/DictateButton";
+import { EntryChips } from "./EntryChips";
 import { type QuickAddTarget, useQuickAdd } from "./useQuickAdd";
 
 export function QuickAdd(target: QuickAddTarget) {
-  const translator = useTranslator();
-  const { t, formats } = translator;
-  const { text, error, day, lineCount, found, dismiss, onChangeText, addAsOne, submit } =
-    useQuickAdd(target);
-  const when = found?.due && formats.due(found.due, target.now.date);
-  const repeat = found?.repeatRule && describeRepeat(found.repeatRule, translator);
+  const { t } = useTranslator();
+  const field = useQuickAdd(target);
+  const { text, error, day, lineCount, leftOut, entry, onChangeText, addAsOne, submit } = field;
+  const hint = entry?.hint
+    ? t(`quickAdd.${entry.hint}`)
+    : leftOut.length > 0 && t("quickAdd.leftOut", { lines: leftOut.join(", ") });
 
   return (
     <View className="gap-1">
@@ -44,6 +41,7 @@ export function QuickAdd(target: QuickAddTarget) {
             label={t("quickAdd.label")}
             value={text}
             onChangeText={onChangeText}
+            onFocus={field.onFocus}
             // A one-line field would drop the line breaks of a pasted list.
             multiline
             submitBehavior="submit"
@@ -66,25 +64,24 @@ export function QuickAdd(target: QuickAddTarget) {
         )}
       </View>
       <FieldError message={error} />
-      {when ? (
-        <Chips>
-          <Chip
-            icon={Calendar}
-            label={when}
-            isRemovable
-            aria-label={t("quickAdd.dismissDate", { when })}
-            onPress={dismiss}
-          />
-          {repeat ? (
-            <Chip
-              icon={Repeat}
-              label={repeat}
-              isRemovable
-              aria-label={t("quickAdd.dismissRepeat", { repeat })}
-              onPress={dismiss}
-            />
-          ) : null}
-        </Chips>
+      {entry && (
+        <EntryChips
+          entry={entry}
+          today={target.now.date}
+          listName={entry.listId === target.listId ? undefined : field.listName}
+          onDismiss={field.dismiss}
+          onPickList={field.pickList}
+        />
+      )}
+      {hint ? (
+        <Text
+          size="detail"
+          tone="muted"
+          aria-live="polite"
+          numberOfLines={entry?.hint ? undefined : 2}
+        >
+          {hint}
+        </Text>
       ) : null}
       {lineCount > 1 && (
         <ButtonRow className="py-1">

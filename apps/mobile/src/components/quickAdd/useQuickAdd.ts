@@ -1,22 +1,31 @@
 import { useMemo, useState } from "react";
 
-import { createTasks } from "@packages/core/commands/task/createTasks";
+import { addTypedTasks } from "@packages/core/commands/quickAdd/addTypedTasks";
 import { describeFailure } from "@packages/core/lib/refusal";
+import { hasPro } from "@packages/core/queries/pro/proGate";
+import { readLists } from "@packages/core/rows/list/listRows";
 import { forgetWork } from "@packages/core/rows/unsaved/unsavedRows";
+import type { Db } from "@packages/core/store/store";
 import { allDay } from "@packages/domain/due/due";
 import { INBOX_ID } from "@packages/domain/list/builtIns";
-import { type TypedEntry, readTypedEntry } from "@packages/domain/quickAdd/readTypedEntry";
-import type { TaskDraft } from "@packages/domain/task/taskSchema";
+import {
+  type TypedEntry,
+  readTypedEntry,
+  withoutListTag,
+} from "@packages/domain/quickAdd/readTypedEntry";
 import { pastedLines } from "@packages/domain/text/pastedLines";
 import type { Moment } from "@packages/domain/time/timeZone";
 import type { WallDate } from "@packages/domain/time/wallTime";
+import { listLabel } from "@packages/i18n/listLabel";
 import { dequal } from "dequal";
 
 import { useCore } from "../../hooks/useCore";
 import { useKeptWork } from "../../hooks/useKeptWork";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { showToast } from "../../state/toast";
+import { warmUpReader } from "./warmUpReader";
 
 const MAX_LINES = 500;
 
@@ -29,11 +38,16 @@ export type QuickAddTarget = {
   isScreenLoading?: boolean;
 };
 
+/** An empty field reads nothing, so that a launch doesn't wait for it. */
+const readWhileTyping = async (db: Db, isTyping: boolean) =>
+  isTyping ? { lists: await readLists(db), isPro: await hasPro(db) } : null;
+
 export function useQuickAdd({ now, listId, date, isScreenLoading }: QuickAddTarget) {
   const { store } = useCore();
   const { t, region } = useTranslator();
   const [text, setText] = useState("");
   const [dismissed, setDismissed] = useState<TypedEntry | null>(null);
+  const [pickedListId, setPickedListId] = useState<string>();
   const [error, setError] = useState<string>();
 
   const kind = listId ? "listField" : date ? "calendarField" : "todayField";
@@ -41,62 +55,79 @@ export function useQuickAdd({ now, listId, date, isScreenLoading }: QuickAddTarg
   const putBack = (earlier: string) => setText((typedSince) => earlier + typedSince);
   useKeptWork({ ...slot, work: text || undefined, resume: putBack, isOnHold: isScreenLoading });
 
-  const lines = useMemo(() => pastedLines(text).items, [text]);
+  const stored = useLiveQuery(readWhileTyping, text !== "");
+  const { items, leftOut } = useMemo(() => pastedLines(text), [text]);
   // Today is no choice: there, an hour that has passed means the next one.
   const day = date === now.date ? undefined : date;
-  const read = (line: string) => readTypedEntry(line, { now, locale: region.tag, day });
-  const typed = lines.length === 1 ? read(text) : null;
-  const isDismissed =
-    dequal(typed?.due, dismissed?.due) && dequal(typed?.repeatRule, dismissed?.repeatRule);
-  const found = typed?.due && !isDismissed ? typed : null;
+  const context = { now, locale: region.tag, day };
+  const namedLists = (known = stored) =>
+    known?.lists.map((list) => ({ id: list.id, name: listLabel(list, t) }));
 
-  async function add(entries: TaskDraft[]) {
+  function read(line: string, known = stored): TypedEntry {
+    const lists = namedLists(known);
+    const entry = readTypedEntry(line, { ...context, lists, isPro: known?.isPro });
+    const isDismissed =
+      dismissed && dequal([entry.due, entry.repeatRule], [dismissed.due, dismissed.repeatRule]);
+    return {
+      listId: pickedListId ?? listId ?? INBOX_ID,
+      ...(isDismissed ? { ...withoutListTag(line, lists), due: null } : entry),
+    };
+  }
+  const [line] = items;
+  const entry = line && items.length === 1 ? read(line) : null;
+
+  async function add(entriesOf: (known: typeof stored) => TypedEntry[]) {
     // The field clears first, so that a second Return adds nothing and typing can go on.
-    setText("");
-    setDismissed(null);
-    setError(undefined);
+    changeText("");
     try {
-      const drafts = entries.map((entry) => ({
-        ...entry,
-        listId,
-        due: entry.due ?? (date ? allDay(date) : null),
-      }));
-      const [taskId, ...others] = await store.write(async (tx) => {
+      const { ids, title } = await store.write(async (tx) => {
+        const drafts = entriesOf(stored ?? (await readWhileTyping(tx.db, true))).map((each) => ({
+          ...each,
+          due: each.due ?? (date ? allDay(date) : null),
+        }));
         await forgetWork(tx, slot);
-        return createTasks(tx, drafts);
+        return { ids: await addTypedTasks(tx, drafts), title: drafts[0]?.title };
       });
-      if (!taskId || others.length > 0)
-        return showToast({ message: t("quickAdd.addedMany", { count: drafts.length }) });
+      const [taskId] = ids;
+      if (!taskId || ids.length > 1)
+        return showToast({ message: t("quickAdd.addedMany", { count: ids.length }) });
       const action = { label: t("common.open"), run: () => openScreen("TaskDetail", { taskId }) };
-      showToast({ message: t("quickAdd.added", { title: drafts[0]?.title }), action });
+      showToast({ message: t("quickAdd.added", { title }), action });
     } catch (failure) {
       putBack(text);
+      setPickedListId(pickedListId);
       setError(describeFailure(failure, t));
     }
   }
 
-  const addAsOne = () => add([found ?? { title: text }]);
-  const addEachLine = () =>
-    lines.length > MAX_LINES
-      ? setError(t("quickAdd.tooManyLines", { max: MAX_LINES }))
-      : add(lines.map(read));
+  function changeText(next: string) {
+    setText(next);
+    setError(undefined);
+    if (next === "") setPickedListId(undefined);
+    // A date is dismissed only for as long as its words stand in the field.
+    if (dismissed && !readTypedEntry(next, context).due) setDismissed(null);
+  }
 
   return {
     text,
     error,
     day,
-    lineCount: lines.length,
-    found,
-    /** Keeps the words of the date and the repeat in the title. */
-    dismiss: () => setDismissed(found),
-    onChangeText(next: string) {
-      setText(next);
-      setError(undefined);
+    lineCount: items.length,
+    leftOut,
+    entry,
+    listName: namedLists()?.find(({ id }) => id === entry?.listId)?.name,
+    pickList(picked: string) {
+      setPickedListId(picked);
+      setText((typed) => withoutListTag(typed, namedLists()).title);
     },
-    addAsOne,
+    /** Keeps the words of the date, the repeat and the warning in the title. */
+    dismiss: () => setDismissed(entry),
+    onFocus: () => void warmUpReader(context),
+    onChangeText: changeText,
+    addAsOne: () => add(() => [{ title: text, due: null, listId }]),
     submit() {
-      if (lines.length === 1) addAsOne();
-      if (lines.length > 1) addEachLine();
+      if (items.length > MAX_LINES) setError(t("quickAdd.tooManyLines", { max: MAX_LINES }));
+      else if (line) add((known) => items.map((each) => read(each, known)));
     },
   };
 }

@@ -4,6 +4,8 @@ import { saveTemplateItems } from "@packages/core/commands/template/templateComm
 import { describeFailure } from "@packages/core/lib/refusal";
 import type { Template } from "@packages/core/rows/template/templateTables";
 import { forgetWork } from "@packages/core/rows/unsaved/unsavedRows";
+import { currentMoment } from "@packages/core/store/store";
+import { readTypedItem } from "@packages/domain/template/readTypedItem";
 import { pastedLines } from "@packages/domain/text/pastedLines";
 import { v4 as newId } from "uuid";
 
@@ -13,8 +15,8 @@ import { useTranslator } from "../../hooks/useTranslator";
 
 /** Each line becomes an item, which goes where the last one goes, on its day. */
 export function useAddItems(template: Template) {
-  const { store } = useCore();
-  const { t } = useTranslator();
+  const { store, ports } = useCore();
+  const { t, region } = useTranslator();
   const [text, setText] = useState("");
   const [error, setError] = useState<string>();
 
@@ -26,11 +28,12 @@ export function useAddItems(template: Template) {
     setText("");
     setError(undefined);
     const { listId, offsetDays } = template.items.at(-1) ?? {};
-    const items = pastedLines(text).items.map((title) => ({
+    const context = { now: currentMoment(ports.clock), locale: region.tag };
+    const items = pastedLines(text).items.map((line) => ({
       id: newId(),
-      title,
       listId,
       offsetDays,
+      ...readTypedItem(line, context),
     }));
     try {
       await store.write(async (tx) => {

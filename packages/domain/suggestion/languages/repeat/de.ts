@@ -1,0 +1,68 @@
+import type { RepeatWords } from "./repeatWords";
+
+export const de: RepeatWords = {
+  every: { 0: "alle, aller", 1: "jeden, jede, jedes, jedem, jeder, eines jeden, immer, jeweils" },
+  rhythm: {
+    "1 hour": "stündlich",
+    "1 day": "täglich, taeglich, tägl, tgl",
+    "2 day": "zweitäglich",
+    "1 week": "wöchentlich, woechentlich, wöchentl",
+    "2 week":
+      "zweiwöchentlich, vierzehntägig, vierzehntäglich, 14-tägig, 14-täglich, 2-wöchentlich",
+    "1 month": "monatlich, monatl, mtl",
+    "2 month": "zweimonatlich",
+    "3 month":
+      "vierteljährlich, quartalsweise, jedes quartal, jedes vierteljahr, einmal im quartal",
+    "6 month": "halbjährlich, jedes halbe jahr, jedes halbjahr, alle halbe jahre",
+    "1 year": "jährlich, jaehrlich, alljährlich",
+  },
+  pluralWeekday: `montags, dienstags, mittwochs, donnerstags, freitags, samstags|sonnabends,
+    sonntags`,
+  dayGroup: { 12345: "werktag, wochentag, arbeitstag", 6: "wochenende" },
+  pluralDayGroup: {
+    12345: "werktags, wochentags, werktäglich, unter der woche, an werktagen, an wochentagen",
+    67: "wochenends, an wochenenden, an den wochenenden",
+  },
+  timeOfDay: {
+    morning: "morgen",
+    noon: "mittag, mittags",
+    afternoon: "am nachmittag",
+    evening: "am abend",
+    night: "zur nacht",
+  },
+  nth: {
+    1: "erste, erstes",
+    2: "zweite, zweites",
+    3: "dritte, drittes",
+    4: "vierte, viertes",
+    "-1": "letzten, letzter, letzte",
+  },
+  monthDay: {
+    1: "monatsersten, monatserster, monatsanfang",
+    15: "monatsmitte",
+    31: "monatsletzten",
+  },
+  inMonth: "im monat, des monats, eines monats, vom monat",
+  often: {
+    1: "einmal",
+    2: "zweimal",
+    3: "dreimal",
+    4: "viermal",
+    5: "fünfmal",
+    6: "sechsmal",
+    10: "zehnmal",
+  },
+  times: "mal, x",
+  sessions: "termine, sitzungen, raten, einheiten",
+  per: "am, pro, im, die, in der, je",
+  except: "außer, ausser, ausgenommen, nicht, aber nicht, nur nicht",
+  starting: "ab, beginnend, erstmals, start, vom, von",
+  until: "bis, bis zum, bis einschließlich, bis inkl, endet",
+  lasting: "für, für die nächsten, die nächsten, über, insgesamt",
+  long: "lang, insgesamt, hintereinander",
+  afterCompletion: "nach erledigung, nach der erledigung, ab erledigung, nach abschluss",
+  irregular: `alle paar, mehrmals, im sommer, im winter, schulzeit, in den ferien, gerade woche,
+    geraden wochen, ungerade woche, ungeraden wochen, vorletzten, halbe stunde`,
+  remind: "erinnere mich, erinner mich, erinnern, erinnerung, mit erinnerung",
+  earlier: "vorher, davor, zuvor, früher, im voraus, vorab",
+};

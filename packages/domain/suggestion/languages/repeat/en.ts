@@ -1,0 +1,51 @@
+import type { RepeatWords } from "./repeatWords";
+
+export const en: RepeatWords = {
+  every: {
+    1: "every, each, each and every, every single",
+    2: "every other, every alternate, alternate, alternating",
+  },
+  rhythm: {
+    "1 hour": "hourly",
+    "1 day": "daily, everyday, nightly",
+    "1 week": "weekly",
+    "2 week": "fortnightly, biweekly, bi-weekly, two-weekly",
+    "1 month": "monthly",
+    "3 month": "quarterly, every quarter, each quarter, once a quarter",
+    "6 month": "half-yearly, every half year, semi-annually",
+    "1 year": "yearly, annually",
+  },
+  pluralWeekday: "mondays, tuesdays, wednesdays, thursdays, fridays, saturdays, sundays",
+  dayGroup: {
+    12345: "weekday, week day, workday, work day, working day, business day",
+    6: "weekend",
+  },
+  pluralDayGroup: { 12345: "weekdays, week days, workdays, on working days", 67: "weekends" },
+  timeOfDay: {
+    morning: "morning, mornings, in the mornings",
+    noon: "lunchtime",
+    afternoon: "afternoon, afternoons",
+    evening: "evening, evenings, in the evenings",
+    night: "night, nights, nightly",
+  },
+  nth: { "-1": "last, final" },
+  inMonth: "of the month, of month, in the month, of a month",
+  often: { 1: "once", 2: "twice", 3: "thrice" },
+  times: "times, x",
+  sessions: "sessions, lessons, classes, doses, payments, instalments, installments, occurrences",
+  per: "a, per, each, every",
+  except: "except, except for, but not, but, apart from, other than, excluding, not, skip",
+  starting: "starting, start, starts, beginning, from, as of, as from, commencing",
+  until: "until, till, til, up to, up until, through, thru, ending, ends, to",
+  lasting: "for, for the next, for another, over",
+  long: "in a row, in total, running",
+  afterCompletion: `after completion, from completion, after done, after it's done,
+    after it is done, after last done, after I finish, after I do it, after completing`,
+  irregular: `bimonthly, bi-monthly, every few, every so often, few times, several times, unless,
+    term time, during term, in term, school days, school day, in summer, in winter, in spring,
+    in autumn, in the summer, in the winter, odd weeks, even weeks, to last, second last,
+    penultimate, quarter of an hour, quarter hour, half hour, half an hour`,
+  remind:
+    "remind me, remind, reminder, with a reminder, with reminder, alert, alert me, warn me, notify me",
+  earlier: "before, beforehand, earlier, early, ahead, in advance, prior",
+};

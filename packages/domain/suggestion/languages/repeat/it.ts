@@ -1,0 +1,56 @@
+import type { RepeatWords } from "./repeatWords";
+
+export const it: RepeatWords = {
+  every: { 1: "ogni, tutti i, tutti gli, tutte le" },
+  alternate: "alterni, alterne, sì e uno no, sì e una no",
+  rhythm: {
+    "1 day": "quotidianamente, giornalmente",
+    "2 day": "a giorni alterni, un giorno sì e uno no, un giorno sì e un giorno no",
+    "1 week": "settimanalmente",
+    "2 week": "a settimane alterne, una settimana sì e una no",
+    "1 month": "mensilmente",
+    "2 month": "ogni bimestre, a mesi alterni",
+    "3 month": "trimestralmente, ogni trimestre",
+    "6 month": "semestralmente, ogni semestre",
+    "1 year": "annualmente",
+  },
+  pluralWeekday: "i lunedì, i martedì, i mercoledì, i giovedì, i venerdì, sabati, domeniche",
+  habitual: "il, la, i, le",
+  dayGroup: {
+    12345: "giorno feriale, giorni feriali, giorno lavorativo, giorni lavorativi",
+    6: "fine settimana, weekend, week-end",
+  },
+  pluralDayGroup: {
+    12345: "nei giorni feriali, nei giorni lavorativi, nei feriali",
+    67: "nei fine settimana, nei weekend",
+  },
+  timeOfDay: {
+    morning: "mattine",
+    noon: "mezzogiorno",
+    afternoon: "pomeriggi",
+    evening: "sere",
+    night: "notti",
+  },
+  nth: {
+    1: "prima, primi",
+    2: "secondo, seconda",
+    3: "terzo, terza",
+    4: "quarto, quarta",
+    "-1": "ultimo, ultima, ultimi",
+  },
+  inMonth: "del mese",
+  times: "volta, volte, x",
+  sessions: "sedute, lezioni, rate, dosi",
+  per: "al, alla, all', a, la, l', per",
+  except: "tranne, tranne che, eccetto, escluso, esclusa, esclusi, salvo, ma non",
+  starting:
+    "a partire da, a partire dal, a partire dall', a partire dalle, a cominciare da, da, dal, dall'",
+  until: "fino a, fino al, fino all', fino alla, sino al, al",
+  lasting: "per, per i prossimi, per le prossime",
+  long: "di fila, in tutto, in totale",
+  afterCompletion: "dopo il completamento, dal completamento, dopo averlo fatto",
+  irregular: `più volte, ogni tanto, in estate, in inverno, d'estate, d'inverno, settimane pari,
+    settimane dispari, penultimo, mezz'ora`,
+  remind: "ricordami, ricordamelo, promemoria, con promemoria, avvisami, avviso",
+  earlier: "prima, in anticipo",
+};
