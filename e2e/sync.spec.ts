@@ -112,3 +112,115 @@ test("a denied permission and a failed read say what to do, and Android has no R
   await app.controls((panel) => panel.getByLabel("Reads fail").uncheck());
   await expect(app.button("Try again")).toHaveCount(0);
 });
+
+async function startSyncing(app, choose = async () => {}) {
+  await app.pressControl("Unlock Pro");
+  await openSync(app);
+  await switchOf(app, "Calendar").click();
+  await choose();
+  await app.button("Start syncing").click();
+}
+
+async function deleteTask(app, title) {
+  await app.row(title).click();
+  await app.button("Delete task").click();
+  await app.button("Delete").click();
+}
+
+test("the user's own events go only after a question that names them, and Undo closes one", async ({
+  app,
+}) => {
+  const question = (title) => app.screen.getByRole("dialog", { name: title, exact: true });
+  await app.launch();
+  await app.addTask("Pay rent tomorrow 14:00");
+  for (const title of ["Dentist", "Wedding"]) await addEvent(app, title, "10:00");
+  await addInSystem(app, "System calendar", "Add with invitees", "Review");
+  await startSyncing(app);
+  await backToToday(app);
+  await app.row("Review").click();
+  await expect(app.text(/edits made here stay here/)).toBeVisible();
+  await app.button("Back").click();
+
+  await deleteTask(app, "Pay rent");
+  await question("Delete this event too?").getByRole("button", { name: "Delete" }).click();
+  await deleteTask(app, "Dentist");
+  await expect(question("Delete your own event too?")).toBeVisible();
+  await app.button("Undo").click();
+  await expect(app.sheet).toHaveCount(0);
+
+  await app.openTab("Lists");
+  await app.row("Calendar").click();
+  await app.button("More actions").click();
+  await app.button("Delete list").click();
+  await app.button(/^Delete tasks too/).click();
+  await expect(question("Delete 2 of your own events too?")).toContainText(/Dentist.*Wedding/);
+  await app.button("Keep").click();
+  await withEntry(app, "Event Wedding", (entry) => expect(entry).toHaveCount(1));
+
+  await app.openTab("Today");
+  await openSync(app);
+  await app.button("Start afresh").click();
+  await app.button("Sync everything").click();
+  await backToToday(app);
+  await expect(app.row("Wedding")).toHaveCount(1);
+});
+
+test("a deselected calendar is left alone, and moving its events is offered", async ({ app }) => {
+  const writeTo = (name) => app.sheet.getByRole("radio", { name }).click();
+  await app.launch();
+  await app.addTask("Doctor tomorrow 14:00");
+  await startSyncing(app, () => writeTo("Work"));
+  await withEntry(app, "Event Doctor", (entry) => expect(entry).toContainText("Work"));
+  await app.button(/^Write tasks to/).click();
+  await writeTo("Personal");
+  await app.sheet.getByRole("checkbox", { name: "Work" }).click();
+  await app.button("Save").click();
+  await backToToday(app);
+
+  await app.row("Doctor").click();
+  await app.field("Notes").fill("Private");
+  await expect(app.button(/^Calendar Sync again/)).toContainText("leaves alone");
+  await app.button("Back").click();
+  await openSync(app);
+  await app.button("Sync now").click();
+  await expect(app.screen.locator("[aria-busy=true]")).toHaveCount(0);
+  await withEntry(app, "Event Doctor", (entry) =>
+    expect(entry.getByLabel("Notes")).toHaveValue(""),
+  );
+
+  await app.button("Move to “Personal”").click();
+  await app.button("Move").click();
+  await withEntry(app, "Event Doctor", async (entry) => {
+    await expect(entry).toContainText("Personal");
+    await expect(entry.getByLabel("Notes")).toHaveValue("Private");
+  });
+});
+
+test("Today says what has stopped, and a link to it keeps a half-filled sheet", async ({ app }) => {
+  const openToday = () =>
+    app.controls(async (panel) => {
+      await panel.getByLabel("Deep link address").fill("shuttertick://today");
+      await panel.getByRole("button", { name: "Open the deep link" }).click();
+    });
+  await app.launch();
+  await app.addTask("Hand in keys");
+  await startSyncing(app);
+  await expect(app.sheet).toHaveCount(0);
+  await app.button("Back").click();
+  await app.button(/^Backup/).click();
+  await openToday();
+
+  await app.setPermission("location", "granted");
+  await app.row("Hand in keys").click();
+  await app.button(/^Place/).click();
+  await app.field("Name of the place").fill("Office");
+  await openToday();
+  await app.field("Coordinates or a map link").fill("google.com/maps/place/52.52,13.405");
+  await app.button("Save place").click();
+  await expect(app.field("Add a task")).toBeVisible();
+
+  for (const kind of ["location", "calendar"]) await app.setPermission(kind, "denied");
+  await expect(app.text(/^Place reminders have stopped/)).toBeVisible();
+  await app.button("Go to Sync").click();
+  await expect(app.button("Open settings")).toBeVisible();
+});

@@ -1,6 +1,6 @@
 import type { SyncMark } from "@packages/domain/sync/syncMark";
 import type { Span } from "@packages/domain/sync/syncWindow";
-import type { SyncKind, SyncValues, SystemItem } from "@packages/domain/sync/systemItem";
+import type { ItemPatch, SyncKind, SyncValues, SystemItem } from "@packages/domain/sync/systemItem";
 
 import type { Subscribe } from "./subscription";
 
@@ -27,7 +27,7 @@ export type ItemStore = {
   /** The new item has no alarm. */
   create(collectionId: string, values: SyncValues, mark: SyncMark): Promise<SystemItem>;
   /** Leaves all else as it is. Like `remove`, it would act on the whole of a recurring event. */
-  update(id: string, patch: Partial<SyncValues & Pick<SyncMark, "repeat">>): Promise<SystemItem>;
+  update(id: string, patch: ItemPatch): Promise<SystemItem>;
   remove(id: string): Promise<void>;
 };
 

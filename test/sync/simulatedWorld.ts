@@ -1,7 +1,7 @@
 import { completeTask, reopenTask } from "@packages/core/commands/task/completeTask";
 import { deleteTasks } from "@packages/core/commands/task/deleteTasks";
 import { editTask } from "@packages/core/commands/task/editTask";
-import { updateSyncState } from "@packages/core/rows/sync/syncChoice";
+import { updateSyncState } from "@packages/core/rows/sync/syncSettings";
 import { taskEvents } from "@packages/core/rows/task/taskTables";
 import { previewSync } from "@packages/core/services/sync/previewSync";
 import { syncOnce } from "@packages/core/services/sync/syncOnce";

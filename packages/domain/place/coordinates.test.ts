@@ -26,6 +26,9 @@ it.each([
   "https://maps.apple.com/?ll=52.52,13.405&q=Pin",
   "https://www.google.com/maps/search/?api=1&query=52.52%2C13.405",
   "https://www.google.com/maps/place/Home/@52.5,13.3,17z/data=!3m1!3d52.52!4d13.405",
+  "google.com/maps/place/52.52,13.405",
+  "https://www.google.com/maps/place/52.52,+13.405/@52.5,13.3,17z",
+  "maps.apple.com/?ll=52.52,13.405",
   "https://www.openstreetmap.org/#map=17/52.52/13.405",
 ])("reads %j", (text) => {
   expect(readCoordinates(text, "de-DE")).toEqual({ lat: 52.52, lon: 13.405 });

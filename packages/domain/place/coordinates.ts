@@ -10,6 +10,7 @@ const IN_LINKS = [
   `!3d${NUMBER}!4d${NUMBER}`,
   `mlat=${NUMBER}&mlon=${NUMBER}`,
   `[?&](?:q|query|ll|coordinate|destination|daddr)=${NUMBER},[ +]?${NUMBER}`,
+  `/(?:place|search)/${NUMBER},[ +]?${NUMBER}(?=[/?#\\s]|$)`,
   `(?:@|geo:(?!0,0\\?))${NUMBER},${NUMBER}`,
   `map=\\d+/${NUMBER}/${NUMBER}`,
 ].map((source) => new RegExp(source, "i"));
@@ -62,7 +63,7 @@ function sideOf(letter: string, locale: string): string | null {
 /** Decimal degrees with points or commas, degrees with minutes and seconds, or a map's link. */
 export function readCoordinates(typed: string, locale: string): Position | CoordinateProblem {
   if (typed.length > TEXT_MAX) return "unreadable";
-  if (/\b(https?|geo):/i.test(typed)) return readLink(typed);
+  if (/\b(https?|geo):|[a-z]\.[a-z]{2,}\//i.test(typed)) return readLink(typed);
 
   const tidy = tidied(typed);
   // "52,13" may be one number or two, and "52,5,13" may be cut at either comma.

@@ -2,8 +2,6 @@ import { z } from "zod";
 
 import { lineSchema } from "../text/typedText";
 
-/** iOS watches no more geofences than this for one app. */
-export const ACTIVE_PLACES_MAX = 20;
 export const RADIUS_MIN = 100;
 export const RADIUS_MAX = 1000;
 const LABEL_MAX = 60;

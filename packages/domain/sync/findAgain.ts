@@ -1,21 +1,9 @@
 import { dueToText } from "../due/due";
 import { instanceOf } from "../repeat/instanceIds";
-import type { Instant } from "../time/wallTime";
 import { groupBy } from "./groupBy";
-import type { Synced } from "./syncedSchema";
+import type { Link } from "./link";
 import { readValues } from "./syncValues";
-import type { Side, SyncValues, SystemItem } from "./systemItem";
-
-type Stray = {
-  origin: Side;
-  taskId: string;
-  stamp: string | null;
-  itemId: string;
-  occurrence: string | null;
-  collectionId: string;
-  itemCreatedAt: Instant | null;
-  synced: Synced | null;
-};
+import type { SyncValues, SystemItem } from "./systemItem";
 
 type Traits = Pick<SystemItem, "id" | "occurrence" | "seriesId" | "collectionId" | "createdAt"> &
   Partial<SyncValues> & { taskId: string | null; stamp: string | null; mayBeDetached: boolean };
@@ -31,7 +19,7 @@ const traitsOf = (item: SystemItem, zone: string): Traits => ({
   mayBeDetached: item.seriesId !== item.id,
 });
 
-const lastTraits = (link: Stray): Traits => ({
+const lastTraits = (link: Link): Traits => ({
   ...link,
   ...link.synced?.system,
   id: link.itemId,
@@ -59,22 +47,23 @@ const CLUES: ((traits: Traits) => unknown[])[] = [
 ];
 
 /** Whatever else agrees, a marked item belongs to its own task, or to the one made from its copy. */
-const isAnothers = ({ origin, taskId, stamp }: Stray, { mark }: SystemItem) =>
+const isAnothers = ({ origin, taskId, stamp }: Link, { mark }: SystemItem) =>
   mark &&
+  mark.taskId !== taskId &&
   (origin === "app" ? instanceOf(mark.taskId) !== instanceOf(taskId) : mark.stamp !== stamp);
 
 /**
  * Finds the items of links whose ids no longer hold. Ids change when an account is added again, a
  * series is moved, one occurrence is edited, or a backup comes from another phone.
  */
-export function findAgain<Link extends Stray>(
-  strays: Link[],
+export function findAgain(
+  sought: Link[],
   items: SystemItem[],
   zone: string,
 ): Map<Link, SystemItem> {
   const found = new Map<Link, SystemItem>();
   const free = new Set(items);
-  const byZone = groupBy(strays, (link) => link.synced?.zone ?? zone);
+  const byZone = groupBy(sought, (link) => link.synced?.zone ?? zone);
 
   for (const clue of CLUES) {
     const textOf = (traits: Traits) => {

@@ -2,7 +2,16 @@ import type { Instant } from "../time/wallTime";
 import { isAsStamped, stampedAt } from "./stamp";
 import type { Synced } from "./syncedSchema";
 import type { SyncMark } from "./syncMark";
-import { FIELDS, type Field, agreeOn, fieldsOf, pick, readValues } from "./syncValues";
+import {
+  FIELDS,
+  type Field,
+  agree,
+  agreeOn,
+  fieldsOf,
+  isEmpty,
+  pick,
+  readValues,
+} from "./syncValues";
 import type { ItemValues, Side, SyncValues } from "./systemItem";
 
 export const syncedAs = (app: SyncValues, system: ItemValues, zone: string): Synced => ({
@@ -11,6 +20,9 @@ export const syncedAs = (app: SyncValues, system: ItemValues, zone: string): Syn
   zone,
   sending: {},
 });
+
+export const syncedWith = (system: ItemValues, zone: string): Synced =>
+  syncedAs(readValues(system, zone), system, zone);
 
 /** As if both sides had last been open, so that a tick on either counts and nothing is reopened. */
 export const withoutTick = ({
@@ -25,7 +37,7 @@ export const withoutTick = ({
   sending,
 });
 
-type Sides = {
+type Versions = {
   /** Null for a pair that meets for the first time. */
   synced: Synced | null;
   app: { values: SyncValues; editedAt: Instant };
@@ -41,38 +53,43 @@ export type Merged = {
   synced: Synced;
 };
 
-function newerSide({ app, system, origin }: Sides): Side {
+function newerSide({ app, system, origin }: Versions): Side {
   if (system.editedAt === null || system.editedAt === app.editedAt) return origin;
   return system.editedAt > app.editedAt ? "system" : "app";
 }
 
 /** With no synced values, the stamp tells which side has changed. A tick counts from either. */
-function firstWinner(sides: Sides, field: Field, theirs: SyncValues): Side {
-  const { app, system } = sides;
+function firstWinner(versions: Versions, field: Field, theirs: SyncValues): Side {
+  const { app, system } = versions;
   if (field === "isDone") return theirs.isDone ? "system" : "app";
-  if (!system.mark) return newerSide(sides);
+  if (!system.mark) return newerSide(versions);
   const { stamp } = system.mark;
   // A task from a backup can be older than its item.
   if (app.editedAt < stampedAt(stamp) || isAsStamped(stamp, field, app.values)) return "system";
-  return isAsStamped(stamp, field, theirs) ? "app" : newerSide(sides);
+  return isAsStamped(stamp, field, theirs) ? "app" : newerSide(versions);
 }
 
 /** Field by field, the side that changed wins; if both did, the newer; on a tie, the origin. */
-export function mergeValues(sides: Sides): Merged {
-  const { synced, origin, zone } = sides;
-  const ours = sides.app.values;
-  const theirs = readValues(sides.system.values, zone);
+export function mergeValues(versions: Versions): Merged {
+  const { synced, origin, zone } = versions;
+  const ours = versions.app.values;
+  const theirs = readValues(versions.system.values, zone);
+  // Nearly every pair, in nearly every run.
+  const isAtRest = synced?.zone === zone && isEmpty(synced.sending);
+  if (isAtRest && agree(ours, synced.app) && agree(theirs, synced.system))
+    return { toApp: {}, isZoneShift: false, synced };
+
   const inOldZone =
-    synced && synced.zone !== zone ? readValues(sides.system.values, synced.zone) : theirs;
+    synced && synced.zone !== zone ? readValues(versions.system.values, synced.zone) : theirs;
 
   function winnerOf(field: Field): Side | "zone" | null {
     if (agreeOn(field, ours, theirs)) return null;
-    if (!synced) return firstWinner(sides, field, theirs);
+    if (!synced) return firstWinner(versions, field, theirs);
     const isSending = field in synced.sending;
     if (isSending && agreeOn(field, synced.app, inOldZone)) return "app";
     const appChanged = isSending || !agreeOn(field, ours, synced.app);
     const systemChanged = !agreeOn(field, inOldZone, synced.system);
-    if (appChanged) return systemChanged ? newerSide(sides) : "app";
+    if (appChanged) return systemChanged ? newerSide(versions) : "app";
     if (systemChanged) return "system";
     return origin === "system" && agreeOn(field, ours, inOldZone) ? "zone" : null;
   }

@@ -33,10 +33,12 @@ export const agreeOn = (field: Field, a: SyncValues, b: SyncValues): boolean =>
   field === "due" ? isSameDue(a.due, b.due) : a[field] === b[field];
 
 export const agree = (a: SyncValues, b: SyncValues): boolean =>
-  FIELDS.every((field) => agreeOn(field, a, b));
+  a.title === b.title && a.notes === b.notes && a.isDone === b.isDone && isSameDue(a.due, b.due);
 
 export const fieldsOf = (patch: Partial<SyncValues>): Field[] =>
   FIELDS.filter((field) => field in patch);
+
+export const isEmpty = (patch: object): boolean => Object.keys(patch).length === 0;
 
 export const pick = (values: SyncValues, fields: Field[]): Partial<SyncValues> =>
   Object.fromEntries(fields.map((field) => [field, values[field]]));

@@ -13,6 +13,8 @@ export type SyncValues = { title: string; notes: string; due: Due | null; isDone
 /** As the system holds them: a time may be an instant, and a text may break a task's limits. */
 export type ItemValues = Omit<SyncValues, "due"> & { due: Due | Instant | null };
 
+export type ItemPatch = Partial<SyncValues & Pick<SyncMark, "repeat">>;
+
 /** An event, one occurrence of a recurring event, or a reminder. */
 export type SystemItem = {
   id: string;

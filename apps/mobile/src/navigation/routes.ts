@@ -13,7 +13,7 @@ import {
 } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
-import { closeAllSheets } from "../state/sheets";
+import { closeIdleSheets } from "../state/sheets";
 
 export type TabRoutes = {
   Today: undefined;
@@ -79,7 +79,7 @@ type Destination = {
 
 /** Opens a screen on top, from anywhere: a row, a sheet, a notification. A double tap opens one. */
 export function openScreen(...[name, params]: Destination): void {
-  closeAllSheets();
+  closeIdleSheets();
   const current = navigationRef.getCurrentRoute();
   const isShowing =
     current?.name === name && JSON.stringify(current.params) === JSON.stringify(params);

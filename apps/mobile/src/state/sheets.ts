@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, createContext, use, useEffect } from "react";
 
 import { Keyboard } from "react-native";
 import { create } from "zustand";
@@ -26,15 +26,35 @@ export function openSheet(content: ReactNode, onClosed?: () => void): void {
   change((sheets) => [...sheets, { id: lastId, content, isClosing: false, onClosed }]);
 }
 
-/** Closes the sheet on top. */
-export function closeSheet(): void {
-  change((sheets) =>
-    sheets.map((sheet) => (sheet === topSheet(sheets) ? { ...sheet, isClosing: true } : sheet)),
+const closeWhere = (isMeant: (sheet: OpenSheet, all: OpenSheet[]) => boolean) =>
+  change((all) =>
+    all.map((sheet) => (isMeant(sheet, all) ? { ...sheet, isClosing: true } : sheet)),
   );
+
+/** Closes the sheet on top. */
+export const closeSheet = () => closeWhere((sheet, all) => sheet === topSheet(all));
+
+export const closeSheetWithId = (id: number) => closeWhere((sheet) => sheet.id === id);
+
+export const closeAllSheets = () => closeWhere(() => true);
+
+export const SheetId = createContext(0);
+
+/** The sheet that the calling component is in. */
+export const useSheetId = () => use(SheetId);
+
+const withUnsavedWork = new Set<number>();
+
+/** While its form has unsaved work, a sheet stays up when a link or a notification opens a screen. */
+export function useUnsavedSheet(hasUnsavedWork: boolean): void {
+  const id = useSheetId();
+  useEffect(() => {
+    if (hasUnsavedWork) withUnsavedWork.add(id);
+    return () => void withUnsavedWork.delete(id);
+  }, [id, hasUnsavedWork]);
 }
 
-export const closeAllSheets = () =>
-  change((sheets) => sheets.map((sheet) => ({ ...sheet, isClosing: true })));
+export const closeIdleSheets = () => closeWhere(({ id }) => !withUnsavedWork.has(id));
 
 /** For the host, once a sheet has left the screen. */
 export function forgetSheet(id: number): void {

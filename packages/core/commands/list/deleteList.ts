@@ -4,6 +4,7 @@ import { eq, max, sql } from "drizzle-orm";
 import { refusal } from "../../lib/refusal";
 import { openIn } from "../../queries/list/listQueries";
 import { lists } from "../../rows/list/listTables";
+import { noteDeletedInBulk } from "../../rows/sync/linkRows";
 import { recordChanges } from "../../rows/task/taskHistory";
 import { UNEDITED, updateTasks } from "../../rows/task/taskRows";
 import { tasks } from "../../rows/task/taskTables";
@@ -26,8 +27,10 @@ export async function deleteList(tx: Tx, listId: string, fate: TasksFate): Promi
     .where(eq(tasks.listId, listId))
     .orderBy(tasks.sortIndex);
   const living = held.filter((task) => task.status !== "deleted");
-  if (fate === "delete") await deleteTasks(tx, living);
-  else
+  if (fate === "delete") {
+    await deleteTasks(tx, living);
+    await noteDeletedInBulk(tx, living);
+  } else
     await recordChanges(
       tx,
       living.map(({ id }) => ({ taskId: id, change: { kind: "moved" } })),

@@ -1,12 +1,6 @@
-import { type DeletionQuestion, readAsking } from "../../queries/sync/deletionQuestions";
-import {
-  dropLinks,
-  keepTasksAlone,
-  readSyncTasks,
-  saveLinks,
-  taskIdsOf,
-} from "../../rows/sync/linkRows";
-import { updateSyncState } from "../../rows/sync/syncChoice";
+import { type DeletionQuestion, readStillAsked } from "../../queries/sync/deletionQuestions";
+import { endLinks, setLinkStates, unlinkTasks } from "../../rows/sync/linkRows";
+import { CONFIRMATIONS, updateSyncState } from "../../rows/sync/syncSettings";
 import type { Tx } from "../../store/store";
 import { deleteTasks } from "../task/deleteTasks";
 
@@ -16,21 +10,16 @@ export async function answerDeletion(
   question: DeletionQuestion,
   answer: "delete" | "keep",
 ): Promise<void> {
-  const shown = new Set(question.entries.map((entry) => entry.taskId));
-  const links = (await readAsking(tx.db, question)).filter((link) => shown.has(link.taskId));
+  const { kind, state, owner } = question;
+  const asked = await readStillAsked(tx.db, question);
+  if (asked.length === 0) return;
+  const links = asked.map(({ link }) => link);
+  const tasks = asked.flatMap(({ task }) => task ?? []);
 
-  if (question.state === "taskDeleted") {
-    const state = answer === "delete" ? "removing" : "unlinked";
-    await saveLinks(
-      tx,
-      links.map((link) => ({ ...link, state })),
-    );
-    if (answer === "delete") await updateSyncState(tx, question.kind, { mayDeleteItems: true });
-  } else if (answer === "keep") {
-    await keepTasksAlone(tx, links);
-  } else {
-    await deleteTasks(tx, [...(await readSyncTasks(tx.db, taskIdsOf(links))).values()], "sync");
-    await dropLinks(tx, question.kind, links);
-    await updateSyncState(tx, question.kind, { mayDeleteTasks: true });
-  }
+  if (answer === "keep")
+    return state === "taskDeleted" ? setLinkStates(tx, links, "ignored") : unlinkTasks(tx, links);
+  await updateSyncState(tx, kind, { [CONFIRMATIONS[state][owner]]: true });
+  if (state === "taskDeleted") return setLinkStates(tx, links, "removing");
+  await deleteTasks(tx, tasks, "sync");
+  await endLinks(tx, links);
 }

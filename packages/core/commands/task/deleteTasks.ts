@@ -1,6 +1,8 @@
+import { UNASKED_MAX } from "@packages/domain/sync/link";
 import type { ChangeSource } from "@packages/domain/task/taskHistory";
 import type { Instant } from "@packages/domain/time/wallTime";
 
+import { noteDeletedInBulk } from "../../rows/sync/linkRows";
 import { readHistory, readLatestInstant, recordChanges } from "../../rows/task/taskHistory";
 import { requireTask, updateTask, updateTasks } from "../../rows/task/taskRows";
 import type { Task } from "../../rows/task/taskTables";
@@ -16,6 +18,7 @@ export async function deleteTasks(
   // Dated by a clock that was set back, they would be erased as soon as it is put right.
   const deletedAt = Math.max(tx.now.instant, await readLatestInstant(tx.db));
   await updateTasks(tx, targets, { status: "deleted", deletedAt });
+  if (targets.length > UNASKED_MAX) await noteDeletedInBulk(tx, targets);
   await recordChanges(
     tx,
     targets.map(({ id }) => ({ taskId: id, change: { kind: "deleted" } })),

@@ -13,7 +13,7 @@ import { eq } from "drizzle-orm";
 import { v4 as newId } from "uuid";
 
 import { refusal } from "../../lib/refusal";
-import { ORDER_BY, openIn } from "../../queries/list/listQueries";
+import { ORDER_BY, toDoIn } from "../../queries/list/listQueries";
 import { requirePro } from "../../queries/pro/proGate";
 import { findTemplate } from "../../queries/template/templateQueries";
 import { readParts } from "../../rows/content/taskParts";
@@ -105,7 +105,7 @@ export async function saveListAsTemplate(tx: Tx, listId: string, name: string) {
   const open = await tx.db
     .select()
     .from(tasks)
-    .where(openIn(listId))
+    .where(toDoIn(listId, tx.now.date))
     .orderBy(ORDER_BY.manual)
     .limit(TEMPLATE_ITEMS_MAX + 1);
   if (open.length === 0) throw refusal("template.listEmpty");

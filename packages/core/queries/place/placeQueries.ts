@@ -1,4 +1,4 @@
-import { ACTIVE_PLACES_MAX } from "@packages/domain/place/placeSchema";
+import { ACTIVE_PLACES_MAX } from "@packages/domain/place/activePlaces";
 import { and, desc, eq, isNull } from "drizzle-orm";
 
 import { findPlace } from "../../rows/place/placeRows";
@@ -9,15 +9,33 @@ import type { Db } from "../../store/store";
 const RECENT_SHOWN = 5;
 const RECENT_READ = 200;
 
-/** The places of the open tasks that are due soonest. The cross join has SQLite start from places. */
-export const readActivePlaces = (db: Db) =>
+/** The open tasks' places, those due soonest first. The cross join has SQLite start from places. */
+const selectOpenPlaces = (db: Db) =>
   db
-    .select({ taskId: places.taskId, lat: places.lat, lon: places.lon, radiusM: places.radiusM })
+    .select({
+      taskId: places.taskId,
+      title: tasks.title,
+      lat: places.lat,
+      lon: places.lon,
+      radiusM: places.radiusM,
+    })
     .from(places)
     .crossJoin(tasks)
     .where(and(eq(tasks.id, places.taskId), eq(tasks.status, "open")))
-    .orderBy(isNull(tasks.due), tasks.due, places.savedAt, places.taskId)
-    .limit(ACTIVE_PLACES_MAX);
+    .orderBy(isNull(tasks.due), tasks.due, places.savedAt, places.taskId);
+
+export const readActivePlaces = async (db: Db) =>
+  (await selectOpenPlaces(db).limit(ACTIVE_PLACES_MAX)).map(({ title: _, ...place }) => place);
+
+/** What keeps any place from reminding, as far as the database knows. */
+export async function readPlacesState(db: Db) {
+  const open = await selectOpenPlaces(db);
+  const refused = eq(watchedGeofences.isRefused, true);
+  const isRefused = open.length > 0 && (await db.$count(watchedGeofences, refused)) > 0;
+  return { count: open.length, isRefused, firstWaiting: open[ACTIVE_PLACES_MAX] };
+}
+
+export type PlacesState = Awaited<ReturnType<typeof readPlacesState>>;
 
 export async function readPlace(db: Db, taskId: string) {
   const place = await findPlace(db, taskId);

@@ -1,16 +1,7 @@
-import { eq, isNotNull } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import { tasks } from "../../rows/task/taskTables";
 import type { Db } from "../../store/store";
-
-/** The series of every task that has a rule, whether open, done or deleted. */
-export async function readRepeatSeries(db: Db): Promise<Set<string>> {
-  const rows = await db
-    .selectDistinct({ series: tasks.seriesId })
-    .from(tasks)
-    .where(isNotNull(tasks.repeatRule));
-  return new Set(rows.map(({ series }) => series));
-}
 
 /** The instances of a series, oldest first. */
 export const readSeries = (db: Db, seriesId: string) =>

@@ -1,9 +1,11 @@
+import { ownerOf } from "@packages/domain/sync/link";
+import { mayChange } from "@packages/domain/sync/syncChoice";
 import { SYNC_KINDS, type SyncKind } from "@packages/domain/sync/systemItem";
-import { and, eq, ne } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import { readSetting } from "../../rows/settings/setting";
-import { readSyncState, syncSettings } from "../../rows/sync/syncChoice";
-import { syncLinks } from "../../rows/sync/syncTables";
+import { readSyncState, syncSettings } from "../../rows/sync/syncSettings";
+import { syncLinks, syncStates } from "../../rows/sync/syncTables";
 import type { Db } from "../../store/store";
 
 export async function readSyncStatus(db: Db, kind: SyncKind) {
@@ -20,12 +22,29 @@ export async function readSyncSummary(db: Db): Promise<"on" | "off" | "attention
   return all.some(({ choice }) => choice.isOn) ? "on" : "off";
 }
 
+/** Each sync that is on and can't go on until the user acts. Switching off clears a problem. */
+export async function readStandstills(db: Db) {
+  const states = await db.select().from(syncStates);
+  return states.flatMap(({ kind, problem }) =>
+    problem && problem !== "failed" ? { kind, problem } : [],
+  );
+}
+
 /** Where a task came from, and where it has been written to. */
 export async function readTaskLinks(db: Db, taskId: string) {
-  const { kind, origin, collectionName, isLocked, isStray } = syncLinks;
-  const links = await db
-    .select({ kind, origin, collectionName, isLocked, isStray })
-    .from(syncLinks)
-    .where(and(eq(syncLinks.taskId, taskId), ne(syncLinks.state, "unlinked")));
-  return links.filter((link) => link.origin === "system" || !link.isStray);
+  const links = await db.select().from(syncLinks).where(eq(syncLinks.taskId, taskId));
+  const shown = links.map(async (link) => {
+    const { kind, origin, state, itemId, collectionName, isLocked } = link;
+    const choice = await readSetting(db, syncSettings[kind]);
+    const isKept = state === "ignored" || state === "unlinked";
+    if (isKept ? !choice.isOn : state === "searching" && origin !== "system") return [];
+    const isLeftAlone = choice.isOn && state === "linked" && !mayChange(choice, link);
+    const stoppedAs = (isKept && ("kept" as const)) || (isLeftAlone && ("leftAlone" as const));
+    const canMove = isLeftAlone && ownerOf(link) === "app" && !isLocked;
+    const canResume = state === "ignored" || (choice.writeId !== null && (isKept || canMove));
+    return { kind, origin, itemId, collectionName, isLocked, stoppedAs, canResume };
+  });
+  return (await Promise.all(shown)).flat();
 }
+
+export type TaskLink = Awaited<ReturnType<typeof readTaskLinks>>[number];

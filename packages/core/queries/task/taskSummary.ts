@@ -7,6 +7,7 @@ import { reminders } from "../../rows/reminder/reminderTables";
 import { steps } from "../../rows/step/stepTables";
 import { tasks } from "../../rows/task/taskTables";
 import type { Db } from "../../store/store";
+import { eventLength } from "./importedEvents";
 
 const ofThisTask = sql`from ${attachments} where ${attachments.taskId} = ${tasks.id}`;
 const ofItsPayment = sql`from ${payments} where ${payments.taskId} = ${tasks.id}`;
@@ -22,7 +23,7 @@ export const summaryColumns = {
   deletedAt: tasks.deletedAt,
   requireProof: tasks.requireProof,
   repeats: isNotNull(tasks.repeatRule).mapWith(Boolean),
-  eventMinutes: tasks.eventMinutes,
+  eventMinutes: eventLength,
   list: { id: lists.id, name: lists.name, colorHex: lists.colorHex, isInbox: lists.isInbox },
   // "proofPhoto" sorts after "photo", so a done task shows its proof.
   thumbnailPath: sql<string | null>`(

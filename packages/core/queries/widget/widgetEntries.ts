@@ -13,8 +13,10 @@ import {
 } from "@packages/domain/time/wallTime";
 import type { WidgetCount, WidgetEntry, WidgetRow } from "@packages/domain/widget/snapshot";
 import type { Translator } from "@packages/i18n/translator";
+import { eq } from "drizzle-orm";
 
-import type { Store } from "../../store/store";
+import { tasks } from "../../rows/task/taskTables";
+import type { Db, Store } from "../../store/store";
 import type { TaskSummary } from "../task/taskSummary";
 import { readDated } from "../today/todayQuery";
 
@@ -47,9 +49,16 @@ function rowOf(
   };
 }
 
-const countOf = (count: number, { t }: Translator): WidgetCount => ({
+const hasDoneTasks = async (db: Db) =>
+  (await db.select({ id: tasks.id }).from(tasks).where(eq(tasks.status, "done")).limit(1)).length >
+  0;
+
+const countOf = (count: number, hasDoneAny: boolean, { t }: Translator): WidgetCount => ({
   figure: String(count),
-  summary: count > 0 ? t("today.toDo", { count }) : t("widgets.allDone"),
+  summary:
+    count > 0
+      ? t("today.toDo", { count })
+      : t(hasDoneAny ? "widgets.allDone" : "widgets.nothingDue"),
 });
 
 const minutesAfter = (due: Due | null, minutes: number): number[] =>
@@ -77,6 +86,7 @@ async function readStretch(store: Store, from: number, translator: Translator) {
   const { dated, hasMoreDated, toDoCount } = await store.read((db) =>
     readDated(db, date, ROWS, time),
   );
+  const hasDoneAny = toDoCount === 0 && (await store.read(hasDoneTasks));
   const dayEndsAt = midnightAfter(date);
   const until = Math.min(dayEndsAt, ...dated.flatMap(leavesAt).filter((at) => at > from));
   const lateTimes = dated.flatMap(turnsLateAt).filter((at) => at > from && at < until);
@@ -85,7 +95,9 @@ async function readStretch(store: Store, from: number, translator: Translator) {
     task.due ? { task, row: rowOf(task, task.due, date, translator) } : [],
   );
   const length = worded.filter(({ row }) => row.isCounted).length + 1;
-  const counts = Array.from({ length }, (_, ticks) => countOf(toDoCount - ticks, translator));
+  const counts = Array.from({ length }, (_, ticks) =>
+    countOf(toDoCount - ticks, ticks > 0 || hasDoneAny, translator),
+  );
   const emptyText = translator.t(hasMoreDated ? "widgets.outdated" : "today.emptyTitle");
   const entries = [...new Set([from, ...lateTimes])].map((startsAt): WidgetEntry => {
     const now = wallFromMillis(startsAt);

@@ -1,55 +1,31 @@
-import { allDay } from "@packages/domain/due/due";
-import type { SyncKind } from "@packages/domain/sync/systemItem";
-import { type WallDate, addDays } from "@packages/domain/time/wallTime";
 import {
-  type SQL,
-  and,
-  eq,
-  getTableColumns,
-  gt,
-  gte,
-  inArray,
-  isNull,
-  ne,
-  notExists,
-  or,
-  sql,
-} from "drizzle-orm";
+  type Link,
+  type Linked,
+  type SyncTask,
+  asUnlinked,
+  newLink,
+} from "@packages/domain/sync/link";
+import type { SyncKind } from "@packages/domain/sync/systemItem";
+import type { WallDate } from "@packages/domain/time/wallTime";
+import { type SQL, and, eq, getTableColumns, gt, inArray, isNull, ne, or, sql } from "drizzle-orm";
 
 import { batches, readInBatches } from "../../store/batches";
 import type { Db, Tx } from "../../store/store";
-import { UNEDITED, clearEventMinutes, updateTasks } from "../task/taskRows";
-import { type Task, tasks } from "../task/taskTables";
+import { readSetting } from "../settings/setting";
+import { clearEventMinutes } from "../task/taskRows";
+import { tasks } from "../task/taskTables";
 import { asOneColumn } from "./asOneColumn";
-import { type Link, syncLinks } from "./syncTables";
-
-const { id, due, status, updatedAt } = tasks;
-const TASK = {
-  id,
-  listId: tasks.listId,
-  title: tasks.title,
-  notes: tasks.notes,
-  due,
-  status,
-  updatedAt,
-  eventMinutes: tasks.eventMinutes,
-  repeatRule: tasks.repeatRule,
-  repeatSlot: tasks.repeatSlot,
-  successorId: tasks.successorId,
-  isUntouchedSuccessor: tasks.isUntouchedSuccessor,
-};
-
-export type SyncTask = Pick<Task, keyof typeof TASK>;
-/** The task is null once it has been erased. */
-export type Linked = { link: Link; task: SyncTask | null };
+import { syncSettings } from "./syncSettings";
+import { syncLinks } from "./syncTables";
+import { syncTaskColumns } from "./syncTasks";
 
 export const taskIdsOf = (links: Link[]): string[] => links.map((link) => link.taskId);
 
-const selectLinked = (db: Db, kind: SyncKind, condition?: SQL): Promise<Linked[]> =>
+export const readLinks = (db: Db, kind: SyncKind, condition?: SQL): Promise<Linked[]> =>
   db
     .select({
       link: asOneColumn<Link>(getTableColumns(syncLinks)),
-      task: asOneColumn<SyncTask>(TASK),
+      task: asOneColumn<SyncTask>(syncTaskColumns),
     })
     .from(syncLinks)
     .leftJoin(tasks, eq(tasks.id, syncLinks.taskId))
@@ -58,8 +34,8 @@ const selectLinked = (db: Db, kind: SyncKind, condition?: SQL): Promise<Linked[]
 
 export function readWatchedLinks(db: Db, kind: SyncKind, today: WallDate): Promise<Linked[]> {
   const { restsFrom, taskUpdatedAt } = syncLinks;
-  const isWatched = or(isNull(restsFrom), gt(restsFrom, today), ne(taskUpdatedAt, updatedAt));
-  return selectLinked(db, kind, isWatched);
+  const isWatched = or(isNull(restsFrom), gt(restsFrom, today), ne(taskUpdatedAt, tasks.updatedAt));
+  return readLinks(db, kind, isWatched);
 }
 
 export const readLinksBy = (
@@ -67,30 +43,7 @@ export const readLinksBy = (
   kind: SyncKind,
   column: "itemId" | "taskId" | "itemCreatedAt",
   keys: (string | number)[],
-) =>
-  readInBatches(keys, (batch) => selectLinked(db, kind, inArray(sql`${syncLinks[column]}`, batch)));
-
-export async function readSyncTasks(db: Db, ids: string[]): Promise<Map<string, SyncTask>> {
-  const rows = await readInBatches(ids, (batch) =>
-    db.select(TASK).from(tasks).where(inArray(id, batch)),
-  );
-  return new Map(rows.map((task) => [task.id, task]));
-}
-
-/** The app's own open tasks that have no item yet. What came from the system is not passed on. */
-export function readUnsentTasks(db: Db, kind: SyncKind, today: WallDate): Promise<SyncTask[]> {
-  const isSettled = or(eq(syncLinks.isStray, false), eq(syncLinks.state, "unlinked"));
-  const barring = or(eq(syncLinks.origin, "system"), and(eq(syncLinks.kind, kind), isSettled));
-  const links = db
-    .select({ kind: syncLinks.kind })
-    .from(syncLinks)
-    .where(and(eq(syncLinks.taskId, id), barring));
-  const isWanted = kind === "calendar" ? gte(due, allDay(today)) : undefined;
-  return db
-    .select(TASK)
-    .from(tasks)
-    .where(and(eq(status, "open"), isWanted, notExists(links)));
-}
+) => readInBatches(keys, (batch) => readLinks(db, kind, inArray(sql`${syncLinks[column]}`, batch)));
 
 const EVERY_COLUMN = Object.fromEntries(
   Object.entries(getTableColumns(syncLinks)).map(([field, { name }]) => [
@@ -107,14 +60,12 @@ export async function saveLinks({ db }: Tx, links: Link[]): Promise<void> {
       .onConflictDoUpdate({ target: [syncLinks.taskId, syncLinks.kind], set: EVERY_COLUMN });
 }
 
-/** What a task takes from one store is as old as the edit there, or it would beat the other's newer one. */
-export async function backdateTasks(tx: Tx, edits: Pick<Task, "id" | "listId" | "updatedAt">[]) {
-  const cases = edits.map((edit) => sql`when ${edit.id} then ${edit.updatedAt}`);
-  await updateTasks(tx, edits, {
-    ...UNEDITED,
-    updatedAt: sql`case ${id} ${sql.join(cases, sql` `)} end`,
-  });
-}
+/** The next sync looks at these links, also if they were resting. */
+export const setLinkStates = (tx: Tx, links: Link[], state: Link["state"]): Promise<void> =>
+  saveLinks(
+    tx,
+    links.map((link) => ({ ...link, state, restsFrom: null })),
+  );
 
 /** A task whose event is gone is an ordinary task, which can be overdue. */
 async function endEvents(db: Db, links: Link[]): Promise<void> {
@@ -122,27 +73,43 @@ async function endEvents(db: Db, links: Link[]): Promise<void> {
   await clearEventMinutes(db, taskIdsOf(events));
 }
 
-/** Both sides are gone. A task that is restored after this is written anew. */
-export async function dropLinks({ db }: Tx, kind: SyncKind, links: Link[]): Promise<void> {
+/** The next sync takes what is left of each pair for something new. */
+export async function forgetLinks({ db }: Tx, links: Link[]): Promise<void> {
   await endEvents(db, links);
-  for (const ids of batches(taskIdsOf(links)))
-    await db.delete(syncLinks).where(and(eq(syncLinks.kind, kind), inArray(syncLinks.taskId, ids)));
+  for (const { taskId, kind } of links)
+    await db.delete(syncLinks).where(and(eq(syncLinks.taskId, taskId), eq(syncLinks.kind, kind)));
 }
 
-/** The items are gone and the tasks stay, without being written again, unless an item returns. */
-export async function keepTasksAlone(tx: Tx, links: Link[]): Promise<void> {
+/** The tasks stay without an item, and are not written again. */
+export async function unlinkTasks(tx: Tx, links: Link[]): Promise<void> {
   await endEvents(tx.db, links);
-  const alone = links.map((link): Link => {
-    const due = link.kind === "calendar" && link.synced?.system.due;
-    const restsFrom = due ? addDays(due.date, 1) : tx.now.date;
-    return {
-      ...link,
-      state: "unlinked",
-      isStray: true,
-      restsFrom,
-      taskUpdatedAt: null,
-      alertsAt: null,
-    };
-  });
-  await saveLinks(tx, alone);
+  await saveLinks(
+    tx,
+    links.map((link) => asUnlinked(link, tx.now.date)),
+  );
+}
+
+/**
+ * The items are gone. A task that is restored after this is written anew, unless that would put
+ * the user's own event into another calendar than it came from.
+ */
+export async function endLinks(tx: Tx, links: Link[]): Promise<void> {
+  await forgetLinks(tx, links);
+  const { writeId } = await readSetting(tx.db, syncSettings.calendar);
+  const fromElsewhere = links.filter(
+    (link) => link.kind === "calendar" && link.origin === "system" && link.collectionId !== writeId,
+  );
+  await unlinkTasks(
+    tx,
+    fromElsewhere.map(({ kind, taskId, origin }) => newLink(kind, taskId, origin)),
+  );
+}
+
+/** For tasks that go with their list, or many at once. Their items go only after a question. */
+export async function noteDeletedInBulk({ db }: Tx, deleted: { id: string }[]): Promise<void> {
+  for (const ids of batches(deleted.map(({ id }) => id)))
+    await db
+      .update(syncLinks)
+      .set({ state: "deletedInBulk" })
+      .where(and(inArray(syncLinks.taskId, ids), eq(syncLinks.state, "linked")));
 }

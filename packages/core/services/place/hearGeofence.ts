@@ -1,18 +1,19 @@
+import { isPlaceResting } from "@packages/domain/place/activePlaces";
 import type { GeofenceReport } from "@packages/platform/geofences";
 import { eq } from "drizzle-orm";
 
 import { findPlace } from "../../rows/place/placeRows";
 import { watchedGeofences } from "../../rows/place/placeTables";
 import { findTask } from "../../rows/task/taskRows";
-import type { Db } from "../../store/store";
+import type { Tx } from "../../store/store";
 import type { Core } from "../core";
 import { showTaskNotification } from "../reminder/showTaskNotification";
 
-async function findAwaited(db: Db, taskId: string, isInside: boolean) {
+async function findAwaited({ db, now }: Tx, taskId: string, isInside: boolean) {
   const task = await findTask(db, taskId);
   const place = await findPlace(db, taskId);
   const isAwaited = task?.status === "open" && place?.on === (isInside ? "arrive" : "leave");
-  return isAwaited ? { task, place } : undefined;
+  return isAwaited && !isPlaceResting(task, now.date) ? { task, place } : undefined;
 }
 
 /**
@@ -21,10 +22,11 @@ async function findAwaited(db: Db, taskId: string, isInside: boolean) {
  */
 export async function hearGeofence(core: Core, { id, isInside }: GeofenceReport): Promise<void> {
   let awaited: Awaited<ReturnType<typeof findAwaited>>;
-  const recording = core.store.write(async ({ db }) => {
+  const recording = core.store.write(async (tx) => {
+    const { db } = tx;
     const [geofence] = await db.select().from(watchedGeofences).where(eq(watchedGeofences.id, id));
     if (!geofence || geofence.isInside === isInside) return;
-    if (geofence.isInside !== null) awaited = await findAwaited(db, geofence.taskId, isInside);
+    if (geofence.isInside !== null) awaited = await findAwaited(tx, geofence.taskId, isInside);
     await db.update(watchedGeofences).set({ isInside }).where(eq(watchedGeofences.id, id));
   });
 

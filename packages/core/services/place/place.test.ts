@@ -10,7 +10,7 @@ import { removePlace, setPlace } from "../../commands/place/placeCommands";
 import { completeTask, reopenTask } from "../../commands/task/completeTask";
 import { createTask } from "../../commands/task/createTasks";
 import { openCore } from "../../openCore";
-import { readPlace, readRecentPlaces } from "../../queries/place/placeQueries";
+import { readPlace, readPlacesState, readRecentPlaces } from "../../queries/place/placeQueries";
 import { hearGeofence } from "./hearGeofence";
 
 const MINUTE = 60_000;
@@ -168,6 +168,10 @@ it("watches the 20 due soonest, and lets the next in when one is done", async ()
     return all.filter((place) => place.isWaiting).map((place) => place.taskId);
   };
   expect(await waiting()).toEqual(ids.slice(0, 2));
+  expect(await app.read(readPlacesState)).toMatchObject({
+    count: 22,
+    firstWaiting: { title: "Day 21" },
+  });
 
   await app.write((tx) => completeTask(tx, ids.pop()));
   await app.runner.settle();
@@ -177,7 +181,7 @@ it("watches the 20 due soonest, and lets the next in when one is done", async ()
   expect(fired(app)).toContain("Day 21");
 });
 
-it("hands the place to a repeat's successor, which waits for the next arrival", async () => {
+it("hands the place to a repeat's successor, where it rests until the due day, also with the app closed", async () => {
   const app = await launchAt(HOME);
   const id = await addTask(app, "Water the plants", ARRIVING_HOME, {
     due: allDay("2027-01-08"),
@@ -185,7 +189,9 @@ it("hands the place to a repeat's successor, which waits for the next arrival", 
   });
   await app.write((tx) => completeTask(tx, id));
   await app.runner.settle();
-  await app.ports.geofences.moveTo(OFFICE);
+  for (const position of [OFFICE, HOME, OFFICE]) await app.ports.geofences.moveTo(position);
+  app.runner.stop();
+  app.ports.clock.set(Date.parse("2027-01-10T08:00+01:00"));
   expect(fired(app)).toEqual([]);
   await app.ports.geofences.moveTo(HOME);
   expect(fired(app)).toEqual(["Water the plants"]);

@@ -1,4 +1,4 @@
-import { dueFromText } from "@packages/domain/due/due";
+import { dueFromText, isLate } from "@packages/domain/due/due";
 import { MINUTE_MS } from "@packages/domain/time/wallTime";
 import { describe, expect, it } from "vitest";
 
@@ -155,6 +155,8 @@ describe("events become tasks", () => {
 
     const { dated } = await app.read((db) => readToday(db, "2027-01-20", 10));
     expect(dated.map(({ title }) => title)).toEqual(["Nagging", "Postponed"]);
+    for (const task of dated)
+      expect(isLate(task, { date: "2027-01-20", time: "09:00" })).toBe(true);
   });
 });
 

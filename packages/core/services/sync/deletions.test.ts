@@ -1,4 +1,5 @@
 import { dueFromText } from "@packages/domain/due/due";
+import { UNDO_MS } from "@packages/domain/sync/operation";
 import { DAY_MS } from "@packages/domain/time/wallTime";
 import { describe, expect, it } from "vitest";
 
@@ -9,7 +10,6 @@ import { eraseDeletedTasks } from "../../commands/review/eraseDeleted";
 import { switchSyncOff } from "../../commands/sync/chooseSync";
 import { restoreTask } from "../../commands/task/deleteTasks";
 import { readSyncStatus } from "../../queries/sync/syncQueries";
-import { UNDO_MS } from "./carryDeletions";
 
 const titles = (count) => Array.from({ length: count }, (_, index) => `Event ${index}`);
 

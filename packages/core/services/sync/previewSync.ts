@@ -1,10 +1,11 @@
+import { countOf } from "@packages/domain/sync/operation";
+import type { SyncChoice } from "@packages/domain/sync/syncChoice";
 import type { SyncKind } from "@packages/domain/sync/systemItem";
 
-import type { SyncChoice } from "../../rows/sync/syncChoice";
 import type { Core } from "../core";
-import { surveySides } from "./surveySides";
+import { readSides } from "./readSides";
+import { catchTasksUp } from "./syncOnce";
 import { type SyncRun, beginRun } from "./syncRun";
-import { takeIn } from "./takeIn";
 
 /** Does the work in one transaction, and rolls that back. */
 function rehearse<Result>({ store }: Core, run: SyncRun, work: (run: SyncRun) => Promise<Result>) {
@@ -22,10 +23,12 @@ function rehearse<Result>({ store }: Core, run: SyncRun, work: (run: SyncRun) =>
 
 /** How many tasks and items a sync with this choice would create. A repeat that moves on is not new. */
 export async function previewSync(core: Core, kind: SyncKind, choice: SyncChoice) {
-  const run = { ...(await beginRun(core, kind, choice)), state: {} };
-  const survey = await surveySides(run);
-  const { imported, arrivals, unsent } = await rehearse(core, run, (trial) =>
-    takeIn(trial, survey),
+  const sides = await readSides(core, kind, choice, true);
+  const { applied, plan } = await rehearse(core, beginRun(core, kind, choice), (trial) =>
+    catchTasksUp(trial, sides),
   );
-  return { tasks: imported + arrivals.length, items: unsent.length };
+  return {
+    tasks: countOf([...applied, ...plan], "createTask"),
+    items: countOf(plan, "createItem"),
+  };
 }

@@ -1,11 +1,11 @@
 import { dueFromText } from "@packages/domain/due/due";
+import { UNDO_MS } from "@packages/domain/sync/operation";
 import { DAY_MS, MINUTE_MS } from "@packages/domain/time/wallTime";
 import { expect, it } from "vitest";
 
 import { launchSyncing } from "../../../../test/sync/syncingApp";
 import { switchSyncOff } from "../../commands/sync/chooseSync";
 import { completeTask, reopenTask } from "../../commands/task/completeTask";
-import { UNDO_MS } from "./carryDeletions";
 
 const kinds = ["reminders"];
 

@@ -1,12 +1,14 @@
+import { type Link, STATES_WITHOUT_ITEM } from "@packages/domain/sync/link";
 import { withoutTick } from "@packages/domain/sync/mergeValues";
 import { SYNC_KINDS } from "@packages/domain/sync/systemItem";
-import { and, eq, ne, or, sql } from "drizzle-orm";
+import { eq, notInArray, or, sql } from "drizzle-orm";
 
 import { chooseSync } from "../../commands/sync/chooseSync";
 import { readSetting } from "../../rows/settings/setting";
-import { readSyncTasks, saveLinks, taskIdsOf } from "../../rows/sync/linkRows";
-import { NO_SYNC, syncSettings } from "../../rows/sync/syncChoice";
-import { type Link, syncLinks, syncStates } from "../../rows/sync/syncTables";
+import { saveLinks, taskIdsOf } from "../../rows/sync/linkRows";
+import { NO_SYNC, syncSettings } from "../../rows/sync/syncSettings";
+import { syncLinks, syncStates } from "../../rows/sync/syncTables";
+import { readSyncTasks } from "../../rows/sync/syncTasks";
 import { tasks } from "../../rows/task/taskTables";
 import { batches } from "../../store/batches";
 import type { Db, Tx } from "../../store/store";
@@ -16,13 +18,13 @@ async function keepCurrentLinks({ db }: Tx, phone: Db): Promise<void> {
   const own = await phone
     .select()
     .from(syncLinks)
-    .where(and(eq(syncLinks.isStray, false), ne(syncLinks.state, "itemDeleted")));
+    .where(notInArray(syncLinks.state, STATES_WITHOUT_ITEM));
   const restored = await readSyncTasks(db, taskIdsOf(own));
   const links = own.flatMap((link): Link | [] => {
     if (restored.has(link.taskId))
       return { ...link, state: "linked", alertsAt: null, synced: null, repeat: null };
     // An item that outlasts its task, kept or still in question, doesn't bring that task back.
-    return link.origin === "app" && ["taskDeleted", "unlinked"].includes(link.state) ? link : [];
+    return link.origin === "app" && ["taskDeleted", "ignored"].includes(link.state) ? link : [];
   });
   for (const batch of batches(links))
     await db
@@ -31,7 +33,7 @@ async function keepCurrentLinks({ db }: Tx, phone: Db): Promise<void> {
       .onConflictDoUpdate({
         target: [syncLinks.taskId, syncLinks.kind],
         set: {
-          isStray: false,
+          state: sql`case ${syncLinks.state} when 'unlinked' then 'ignored' else 'linked' end`,
           itemId: sql`excluded.item_id`,
           occurrence: sql`excluded.occurrence`,
           collectionId: sql`excluded.collection_id`,
@@ -59,18 +61,17 @@ async function forgetReopenings(tx: Tx): Promise<void> {
 
 /**
  * Sync starts switched off. The backup may be from another phone, where the same id names another
- * event, so its links become strays: they can recognise their items, and delete nothing unasked.
+ * event, so its links must recognise their items again, and until then delete nothing unasked.
  */
 export async function restoreSync(backup: Tx, phone: Db): Promise<void> {
   const { db } = backup;
   const { state, origin } = syncLinks;
   // The question about an import stands, since what may have replaced it has come in already.
-  const lapses = or(ne(state, "itemDeleted"), eq(origin, "app"));
-  await db
-    .update(syncLinks)
-    .set({ state: "linked" })
-    .where(and(ne(state, "unlinked"), lapses));
-  await db.update(syncLinks).set({ isStray: true, isProvisional: false, repeat: null });
+  const afterRestore = sql`case
+    when ${state} in ('ignored', 'unlinked') then 'unlinked'
+    when ${state} = 'itemDeleted' and ${origin} = 'system' then 'itemDeleted'
+    else 'searching' end`;
+  await db.update(syncLinks).set({ state: afterRestore, isProvisional: false, repeat: null });
   await forgetReopenings(backup);
   await keepCurrentLinks(backup, phone);
   await db.update(syncStates).set({ syncedAt: null });

@@ -1,81 +1,68 @@
+import { type Operation, countOf, itemsTouchedBy } from "@packages/domain/sync/operation";
+import { planSync } from "@packages/domain/sync/planSync";
+import type { Sides } from "@packages/domain/sync/sides";
+import type { SyncChoice } from "@packages/domain/sync/syncChoice";
 import type { SyncKind } from "@packages/domain/sync/systemItem";
 
-import { type SyncChoice, chosenIds, updateSyncState } from "../../rows/sync/syncChoice";
-import type { SyncProblem } from "../../rows/sync/syncTables";
-import { batches } from "../../store/batches";
+import { refusal } from "../../lib/refusal";
+import { readAppSide } from "../../queries/sync/readAppSide";
+import { readSyncState, updateSyncState } from "../../rows/sync/syncSettings";
 import type { Core } from "../core";
-import { canBeUndone, removeLeftItems } from "./carryDeletions";
-import { exportTasks } from "./exportTasks";
-import { importItems } from "./importItems";
-import { pushEdits } from "./mergePairs";
-import type { Pair } from "./pairs";
-import { type Survey, surveySides } from "./surveySides";
-import { type SyncRun, beginRun, isWritable } from "./syncRun";
-import { takeIn } from "./takeIn";
-import { removeTwins } from "./twins";
+import { type OnProgress, applyOperations } from "./applyOperations";
+import { readSides } from "./readSides";
+import { type SyncRun, beginRun } from "./syncRun";
 
-const IMPORTS_AT_ONCE = 250;
-const EXPORTS_AT_ONCE = 100;
+// A run takes one to three. This only keeps a fault from becoming an endless loop.
+const PLANS_MAX = 200;
 
-async function noteKnowsItems(run: SyncRun, knowsItems: boolean): Promise<void> {
-  if (knowsItems === (run.state.knowsItems === true)) return;
-  await run.write((tx) => updateSyncState(tx, run.kind, { knowsItems }));
-  run.state.knowsItems = knowsItems;
+/** Applies plans until the tasks are up to date. Gives the last one, which is still to be applied. */
+export async function catchTasksUp(run: SyncRun, read: Sides) {
+  let sides = read;
+  const applied: Operation[] = [];
+  for (let count = 0; count < PLANS_MAX; count++) {
+    const plan = planSync(sides);
+    if (plan.at(-1)?.type !== "planAgain") return { sides, applied, plan };
+    await applyOperations(run, sides, plan);
+    applied.push(...plan);
+    sides = { ...sides, ...(await run.read((db) => readAppSide(db, read))) };
+  }
+  throw refusal("sync.failed");
 }
 
-/** An empty search may have missed an item, and what is created after it may be a twin. */
-function knowsItems(run: SyncRun, { searched, listed }: Survey, hasCreated: boolean): boolean {
-  if (run.hasFailed) return run.state.knowsItems === true;
-  return searched?.length !== 0 || (listed.length > 0 && !hasCreated);
+/** Asks which of the items that a plan touches have invitees. One that gives no answer is left alone. */
+async function withoutInvitations(run: SyncRun, sides: Sides, plan: Operation[]) {
+  const ids = plan.flatMap(itemsTouchedBy).map(({ id }) => id);
+  const answers = await Promise.all(ids.map((id) => run.tolerate(run.system.hasInvitees(id))));
+  const invitations = new Set(ids.filter((_, index) => answers[index]));
+  const unanswered = new Set(ids.filter((_, index) => answers[index] === undefined));
+  return (invitations.size > 0 ? planSync({ ...sides, invitations }) : plan).filter(
+    (operation) => !itemsTouchedBy(operation).some(({ id }) => unanswered.has(id)),
+  );
 }
 
-/** A recurring reminder moves on for good when it is ticked, so that tick waits for its Undo. */
-const isHeldBack = ({ kind, now }: SyncRun, pair: Pair) =>
-  kind === "reminders" &&
-  pair.item.seriesId !== null &&
-  pair.task?.status === "done" &&
-  canBeUndone(pair, now.instant);
-
-function problemOf(run: SyncRun): SyncProblem | null {
-  const { choice, collections } = run;
-  if (run.hasFailed) return "failed";
-  const canWrite = choice.writeId === null || isWritable(run, choice.writeId);
-  return canWrite && chosenIds(choice).every((id) => collections.has(id)) ? null : "missing";
-}
-
+/** Reads both sides, plans, and applies the plan. */
 export async function syncOnce(
   core: Core,
   kind: SyncKind,
   choice: SyncChoice,
-  onProgress: (done: number, total: number) => void,
+  onProgress?: OnProgress,
 ) {
-  const run = await beginRun(core, kind, choice);
-  const survey = await surveySides(run);
-  if (survey.searched || survey.twins.folds.length > 0) await noteKnowsItems(run, false);
-  await removeTwins(run, survey.twins);
-  const held = core.ports.lifecycle.isForeground()
-    ? survey.pairs.filter((pair) => isHeldBack(run, pair))
-    : [];
-  const { pulled, arrivals, unsent } = await takeIn(run, survey, held);
+  const run = beginRun(core, kind, choice);
+  const noteKnowsItems = (knowsItems: boolean) =>
+    run.write((tx) => updateSyncState(tx, kind, { knowsItems }));
+  const { knowsItems } = await run.read((db) => readSyncState(db, kind));
+  const read = await readSides(core, kind, choice, !knowsItems);
 
-  const total = arrivals.length + unsent.length;
-  let done = 0;
-  // Each batch goes on top of its list, so the earliest goes last.
-  for (const batch of batches(arrivals, IMPORTS_AT_ONCE).reverse()) {
-    onProgress(done, total);
-    await run.write((tx) => importItems(tx, run, batch, survey.ownItems));
-    done += batch.length;
-  }
-  for (const batch of batches(unsent, EXPORTS_AT_ONCE)) {
-    onProgress(done, total);
-    await noteKnowsItems(run, false);
-    await exportTasks(run, batch, choice.writeId ?? "");
-    done += batch.length;
-  }
+  // A run that searches or creates, and doesn't finish, leaves the next one to search.
+  if (knowsItems && read.searched) await noteKnowsItems(false);
+  const { sides, plan } = await catchTasksUp(run, read);
+  const creates = countOf(plan, "createItem") > 0;
+  const isUnsure = read.searched !== null || creates || countOf(plan, "removeDuplicates") > 0;
+  if (isUnsure && !read.searched) await noteKnowsItems(false);
+  await applyOperations(run, sides, await withoutInvitations(run, sides, plan), onProgress);
+  // An empty search may have missed an item, and what is created after it may be a duplicate.
+  const mayHaveMissed = read.searched?.length === 0 && (read.listed.length === 0 || creates);
+  if (isUnsure && !mayHaveMissed && !run.hasFailed) await noteKnowsItems(true);
 
-  // Last, so that a repeat's rule leaves one item only when it is on another.
-  for (const pair of pulled) await pushEdits(run, pair);
-  const isWaiting = await removeLeftItems(run, survey.pairs);
-  await noteKnowsItems(run, knowsItems(run, survey, unsent.length > 0));
-  return { problem: problemOf(run), isWaiting: isWaiting || held.length > 0 };
+  return { sides, hasFailed: run.hasFailed, isWaiting: countOf(plan, "syncLater") > 0 };
 }

@@ -1,3 +1,6 @@
+import { UNDO_MS } from "@packages/domain/sync/operation";
+import { type SystemSide, isWritable } from "@packages/domain/sync/sides";
+import { type SyncChoice, chosenIds } from "@packages/domain/sync/syncChoice";
 import { SYNC_KINDS, type SyncKind } from "@packages/domain/sync/systemItem";
 import { MINUTE_MS } from "@packages/domain/time/wallTime";
 import type { Unsubscribe } from "@packages/platform/subscription";
@@ -8,23 +11,27 @@ import { hasPro } from "../../queries/pro/proGate";
 import { readSetting } from "../../rows/settings/setting";
 import {
   ASK_AGAIN,
-  type SyncChoice,
   readSyncState,
   syncSettings,
   updateSyncState,
-} from "../../rows/sync/syncChoice";
-import type { SyncProblem } from "../../rows/sync/syncTables";
-import { syncLinks, syncStates } from "../../rows/sync/syncTables";
+} from "../../rows/sync/syncSettings";
+import { type SyncProblem, syncLinks, syncStates } from "../../rows/sync/syncTables";
 import { forgetSystemAlerts } from "../../rows/sync/systemAlerts";
 import type { Tx } from "../../store/store";
 import type { Core } from "../core";
 import type { Reconciler } from "../reconcile/reconcilerRunner";
-import { UNDO_MS } from "./carryDeletions";
 import { syncOnce } from "./syncOnce";
 
 export type SyncProgress = { kind: SyncKind; done: number; total: number };
 
+function hasWhatWasChosen(sides: SystemSide): boolean {
+  const { choice, collections } = sides;
+  const canWrite = choice.writeId === null || isWritable(sides, choice.writeId);
+  return canWrite && chosenIds(choice).every((id) => collections.has(id));
+}
+
 async function noteOutcome(tx: Tx, kind: SyncKind, problem: SyncProblem | null): Promise<void> {
+  if (!(await readSetting(tx.db, syncSettings[kind])).isOn) return;
   const state = await readSyncState(tx.db, kind);
   const syncedAt = problem ? state.syncedAt : tx.now.instant - (tx.now.instant % MINUTE_MS);
   if (problem === state.problem && syncedAt === state.syncedAt) return;
@@ -47,14 +54,15 @@ export function createSyncReconciler(core: Core) {
     // Android refuses an observer until the permission is there.
     stopWatching ??= ports.systemCalendar.onChange(wakes.emit);
     try {
-      const { problem, isWaiting } = await syncOnce(core, kind, choice, (done, total) =>
+      const { sides, hasFailed, isWaiting } = await syncOnce(core, kind, choice, (done, total) =>
         progress.emit({ kind, done, total }),
       );
       if (isWaiting) {
         cancelWait?.();
         cancelWait = ports.clock.after(UNDO_MS, wakes.emit);
       }
-      return problem;
+      if (hasFailed) return "failed";
+      return hasWhatWasChosen(sides) ? null : "missing";
     } catch (error) {
       if (isRefusal(error, "sync.failed")) return "failed";
       throw error;

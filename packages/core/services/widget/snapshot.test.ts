@@ -9,7 +9,6 @@ import { createTasks } from "../../commands/task/createTasks";
 import { setLive } from "../../commands/widget/setLive";
 import { languageSetting } from "../../rows/settings/displaySettings";
 import { writeSetting } from "../../rows/settings/setting";
-import { updateTask } from "../../rows/task/taskRows";
 import { currentMoment } from "../../store/store";
 
 const lines = (app, device?) =>
@@ -73,8 +72,8 @@ it("follows the wall clock to another time zone with the app closed", async () =
 
 it("drops a calendar event when it ends, and never calls it late", async () => {
   const app = await launchTestApp();
-  const id = await addTask(app, "Stand-up", "2027-01-07T10:00");
-  await app.write((tx) => updateTask(tx, { id }, { eventMinutes: 30 }));
+  const due = dueFromText("2027-01-07T10:00");
+  await app.write((tx) => createTasks(tx, [{ title: "Stand-up", due, eventMinutes: 30 }], "sync"));
   await close(app);
   await waitUntil(app, "2027-01-07T10:29");
   expect(lines(app)).toEqual(["Stand-up: Today, 10:00"]);
@@ -117,4 +116,10 @@ it("gives the live view and the watch only to Pro, and ends them on a refund", a
   expect(await shown()).toEqual([true, 1, 1]);
   await refundPro(app);
   expect(await shown()).toEqual([false, 0, 1]);
+});
+
+it("doesn't say that all is done before anything was", async () => {
+  const app = await launchTestApp();
+  await close(app);
+  expect(app.ports.widgets.face().count.summary).toBe("Nothing due");
 });

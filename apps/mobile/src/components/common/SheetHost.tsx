@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 
-import { forgetAllSheets, topSheet, useSheets } from "../../state/sheets";
+import { SheetId, forgetAllSheets, topSheet, useSheets } from "../../state/sheets";
 import { SlidingSheet } from "./SlidingSheet";
 
 export function SheetHost() {
@@ -8,6 +8,8 @@ export function SheetHost() {
   // After a crash the app starts again on Today, and a sheet may have been the cause.
   useEffect(() => forgetAllSheets, []);
   return sheets.map((sheet) => (
-    <SlidingSheet key={sheet.id} sheet={sheet} isOnTop={sheet === topSheet(sheets)} />
+    <SheetId key={sheet.id} value={sheet.id}>
+      <SlidingSheet sheet={sheet} isOnTop={sheet === topSheet(sheets)} />
+    </SheetId>
   ));
 }

@@ -21,8 +21,9 @@ export function useIncoming(): void {
   const open = useEffectEvent(async (arrival: Arrival) => {
     const route = await store.read((db) => routeArrival(db, arrival));
     // Going to Today closes every screen, and unsaved work with it.
-    if (route.to === "today" && !hasOpenScreen("ReviewCapture", "Markup", "Split", "Backup"))
-      openScreen("Tabs", { screen: "Today" });
+    if (route.to === "today" && hasOpenScreen("ReviewCapture", "Markup", "Split"))
+      return showToast({ message: t("incoming.finishFirst") });
+    if (route.to === "today") openScreen("Tabs", { screen: "Today" });
     if (route.to === "capture") openScreen("Capture");
     if (route.to === "task")
       openScreen("TaskDetail", { taskId: route.taskId, occurrence: route.occurrence });

@@ -13,7 +13,7 @@ import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useSingleRun } from "../../hooks/useSingleRun";
 import { useTranslator } from "../../hooks/useTranslator";
-import { closeSheet } from "../../state/sheets";
+import { closeSheet, useUnsavedSheet } from "../../state/sheets";
 
 /** With no `list`, it makes a new one. */
 export type ListEditing = { list?: List; onCreated?(listId: string): void };
@@ -31,6 +31,7 @@ export function useListEditor({ list, onCreated }: ListEditing) {
   const [error, setError] = useState<string>();
   const lists = useLiveQuery(readLists);
   const colorHex = chosenColor ?? unusedColor(lists);
+  useUnsavedSheet(name !== (list?.name ?? ""));
 
   async function save() {
     const checked = listNameSchema.safeParse(name);

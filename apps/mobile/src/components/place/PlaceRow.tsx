@@ -14,7 +14,7 @@ import { usePlace } from "./usePlace";
 export function PlaceRow({ task }: { task: TaskDetail }) {
   const { t } = useTranslator();
   const { isPro, withPro } = usePro();
-  const { place, hindrance } = usePlace(task);
+  const { place, hindrance, isResting } = usePlace(task);
   const open = () => openSheet(<PlaceSheet taskId={task.id} saved={place ?? undefined} />);
   const isOpen = task.status === "open";
 
@@ -36,6 +36,7 @@ export function PlaceRow({ task }: { task: TaskDetail }) {
         icon={hindrance ? MapPinOff : MapPin}
         label={t("place.title")}
         value={t(`place.summary.${place.on}`, { label: place.label })}
+        detail={isResting ? t("place.resting") : undefined}
         onPress={isOpen ? open : undefined}
       />
       {hindrance && <PlaceWarning hindrance={hindrance} />}

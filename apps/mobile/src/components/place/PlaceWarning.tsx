@@ -1,4 +1,4 @@
-import { ACTIVE_PLACES_MAX } from "@packages/domain/place/placeSchema";
+import { ACTIVE_PLACES_MAX } from "@packages/domain/place/activePlaces";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 

@@ -1,14 +1,17 @@
 import { readPlace } from "@packages/core/queries/place/placeQueries";
 import type { Task } from "@packages/core/rows/task/taskTables";
+import { isPlaceResting } from "@packages/domain/place/activePlaces";
 
 import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useNow } from "../../hooks/useNow";
 import { usePermission } from "../../hooks/usePermission";
 
 export type Hindrance = "permission" | "waiting" | "switchedOff" | "notifications";
 
 /** A task's place, and what keeps it from reminding, if anything does. */
-export function usePlace(task: Pick<Task, "id" | "status">) {
+export function usePlace(task: Pick<Task, "id" | "status" | "due" | "seriesPosition">) {
   const place = useLiveQuery(readPlace, task.id);
+  const today = useNow().date;
   const location = usePermission("location");
   const notifications = usePermission("notifications");
 
@@ -20,5 +23,9 @@ export function usePlace(task: Pick<Task, "id" | "status">) {
     if (place.isRefused) return "switchedOff";
     return notifications.state === "granted" ? undefined : "notifications";
   }
-  return { place, hindrance: findHindrance() };
+  return {
+    place,
+    hindrance: findHindrance(),
+    isResting: task.status === "open" && isPlaceResting(task, today),
+  };
 }

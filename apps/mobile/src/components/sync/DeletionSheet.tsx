@@ -1,7 +1,6 @@
 import { useState } from "react";
 
 import type { DeletionQuestion } from "@packages/core/queries/sync/deletionQuestions";
-import type { Translate } from "@packages/i18n/translate";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 
 import { useNow } from "../../hooks/useNow";
@@ -17,26 +16,24 @@ import { useDeletionAnswer } from "./useDeletionAnswer";
 const NAMED_AT_FIRST = 3;
 const NAMED_PER_TAP = 20;
 
-export const questionTitle = ({ kind, state, entries }: DeletionQuestion, t: Translate): string =>
-  t(state === "itemDeleted" ? "sync.deleteTasks" : `sync.${kind}.deleteItems`, {
-    count: entries.length,
-  });
-
-export function DeletionSheet({ question }: { question: DeletionQuestion }) {
+export function DeletionSheet({ question: asked }: { question: DeletionQuestion }) {
   const { t, formats } = useTranslator();
-  const answer = useDeletionAnswer(question);
-  const { kind, state, entries } = question;
+  const { question, answer } = useDeletionAnswer(asked);
+  const { kind, state, owner, entries } = question;
+  const titleKey =
+    state === "itemDeleted" ? "sync.deleteTasks" : (`sync.${kind}.deleteItems.${owner}` as const);
   const today = useNow().date;
   const [named, setNamed] = useState(NAMED_AT_FIRST);
 
   return (
-    <Sheet title={questionTitle(question, t)} subtitle={t(`sync.${kind}.${state}`)}>
+    <Sheet title={t(titleKey, { count: entries.length })} subtitle={t(`sync.${kind}.${state}`)}>
       <Rows>
-        {entries.slice(0, named).map(({ taskId, title, due }) => (
+        {entries.slice(0, named).map(({ taskId, title, due, collectionName }) => (
           <Row
             key={taskId}
             icon={SYNC_ICONS[kind]}
             label={title}
+            detail={collectionName}
             value={due ? formats.due(due, today) : undefined}
           />
         ))}
@@ -49,7 +46,7 @@ export function DeletionSheet({ question }: { question: DeletionQuestion }) {
         )}
       </Rows>
       <Text size="detail" tone="muted">
-        {t("sync.fromNowOn")}
+        {t(`sync.${kind}.fromNowOn.${owner}`)}
       </Text>
       <SheetButtons
         variant="destructive"

@@ -1,4 +1,4 @@
-import type { SyncChoice } from "@packages/core/rows/sync/syncChoice";
+import type { SyncChoice } from "@packages/domain/sync/syncChoice";
 import { DAYS_AHEAD } from "@packages/domain/sync/syncWindow";
 import type { SyncKind } from "@packages/domain/sync/systemItem";
 import { momentAt } from "@packages/domain/time/timeZone";
@@ -11,10 +11,11 @@ import { Row, RowCard } from "../../components/common/Row";
 import { SwitchRow } from "../../components/common/SwitchRow";
 import { ProBadge } from "../../components/pro/ProBadge";
 import { SYNC_ICONS } from "../../components/sync/syncIcons";
+import { useAnswer } from "../../hooks/useAnswer";
 import { useCore } from "../../hooks/useCore";
 import { useNow } from "../../hooks/useNow";
 import { useTranslator } from "../../hooks/useTranslator";
-import { useAnswer } from "./useAnswer";
+import { SyncOffers } from "./SyncOffers";
 import { useSyncCard } from "./useSyncCard";
 
 type ChosenProps = { kind: SyncKind; choice: SyncChoice; onPress(): void };
@@ -64,6 +65,7 @@ export function SyncCard({ kind }: { kind: SyncKind }) {
         )}
       </RowCard>
       {notice && <Banner icon={TriangleAlert} {...notice} />}
+      {choice.isOn && !notice && <SyncOffers kind={kind} writeId={choice.writeId} />}
     </>
   );
 }

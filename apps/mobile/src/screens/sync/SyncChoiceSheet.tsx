@@ -3,10 +3,10 @@ import CalendarOff from "lucide-react-native/icons/calendar-off";
 import { Banner } from "../../components/common/Banner";
 import { Sheet } from "../../components/common/Sheet";
 import { Spinner } from "../../components/common/Spinner";
+import { useAnswer } from "../../hooks/useAnswer";
 import { useCore } from "../../hooks/useCore";
 import { useTranslator } from "../../hooks/useTranslator";
 import { ChoiceForm } from "./ChoiceForm";
-import { useAnswer } from "./useAnswer";
 import type { ChoiceProps } from "./useChoiceForm";
 
 function Content(props: Omit<ChoiceProps, "collections">) {

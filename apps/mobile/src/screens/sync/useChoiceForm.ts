@@ -1,15 +1,15 @@
 import { useCallback, useState } from "react";
 
 import { chooseSync } from "@packages/core/commands/sync/chooseSync";
-import { type SyncChoice, chosenIds } from "@packages/core/rows/sync/syncChoice";
 import { previewSync } from "@packages/core/services/sync/previewSync";
+import { type SyncChoice, chosenIds } from "@packages/domain/sync/syncChoice";
 import type { SyncKind } from "@packages/domain/sync/systemItem";
 import type { Collection } from "@packages/platform/systemCalendar";
 
+import { useAnswer } from "../../hooks/useAnswer";
 import { useCore } from "../../hooks/useCore";
 import { attempt } from "../../state/failures";
 import { closeSheet } from "../../state/sheets";
-import { useAnswer } from "./useAnswer";
 
 export type ChoiceProps = { kind: SyncKind; saved: SyncChoice; collections: Collection[] };
 

@@ -16,7 +16,7 @@ import { TimeChips } from "../../components/due/TimeChips";
 import { ListRow } from "../../components/list/ListRow";
 import { useSingleRun } from "../../hooks/useSingleRun";
 import { useTranslator } from "../../hooks/useTranslator";
-import { closeSheet } from "../../state/sheets";
+import { closeSheet, useUnsavedSheet } from "../../state/sheets";
 
 type Props = {
   item: TemplateItem;
@@ -32,6 +32,7 @@ export function ItemSheet({ item, onSave, onRemove }: Props) {
   const [hasDate, setHasDate] = useState(item.offsetDays !== null);
   const [days, setDays] = useState(String(item.offsetDays ?? 0));
   const [hasTried, setHasTried] = useState(false);
+  useUnsavedSheet(edited !== item);
 
   const change = (patch: Partial<TemplateItem>) => setEdited((before) => ({ ...before, ...patch }));
   const offsetDays = /^\d+$/.test(days.trim()) ? Number(days) : Number.NaN;

@@ -8,6 +8,7 @@ import { useCore } from "../../hooks/useCore";
 import { useSingleRun } from "../../hooks/useSingleRun";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
+import { closeSheet, useUnsavedSheet } from "../../state/sheets";
 
 export function useNewTemplate() {
   const { store } = useCore();
@@ -16,11 +17,13 @@ export function useNewTemplate() {
   const [name, setName] = useState("");
   const [hasTried, setHasTried] = useState(false);
   const { error } = templateNameSchema.safeParse(name);
+  useUnsavedSheet(name !== "");
 
   const create = () =>
     run(async () => {
       if (error) return setHasTried(true);
       const templateId = await store.write((tx) => createTemplate(tx, name));
+      closeSheet();
       openScreen("TemplateEditor", { templateId });
     });
 

@@ -10,9 +10,11 @@ import { TabHeader } from "../../components/common/TabHeader";
 import { DraftBanner } from "../../components/draft/DraftBanner";
 import { FocusButton } from "../../components/focus/FocusButton";
 import { DateOfferBanner } from "../../components/page/DateOfferBanner";
+import { PlaceBanner } from "../../components/place/PlaceBanner";
 import { QuickAdd } from "../../components/quickAdd/QuickAdd";
 import { ReminderBanner } from "../../components/reminder/ReminderBanner";
 import { RescueBanner } from "../../components/rescue/RescueBanner";
+import { SyncBanners } from "../../components/sync/SyncBanners";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { TodayEntry } from "./TodayEntry";
@@ -25,6 +27,8 @@ const Notices = () => (
     <DraftBanner />
     <DateOfferBanner className="mt-2" />
     <ReminderBanner />
+    <PlaceBanner />
+    <SyncBanners />
     <BackupHint />
   </>
 );

@@ -1,34 +1,37 @@
+import type { AppSide } from "@packages/domain/sync/sides";
+import { type SyncChoice, syncChoiceSchema } from "@packages/domain/sync/syncChoice";
 import type { SyncKind } from "@packages/domain/sync/systemItem";
 import { eq, ne } from "drizzle-orm";
-import { z } from "zod";
 
 import type { Db, Tx } from "../../store/store";
 import { defineSetting } from "../settings/setting";
 import { type SyncState, syncStates } from "./syncTables";
 
-const choiceSchema = z.object({
-  isOn: z.boolean(),
-  /** The collections whose items become tasks. */
-  readIds: z.array(z.string()),
-  /** The collection that tasks are written to. */
-  writeId: z.string().nullable(),
-});
-
-export type SyncChoice = z.infer<typeof choiceSchema>;
-
 export const NO_SYNC: SyncChoice = { isOn: false, readIds: [], writeId: null };
 
 export const syncSettings = {
-  calendar: defineSetting("calendarSync", () => choiceSchema, NO_SYNC),
-  reminders: defineSetting("remindersSync", () => choiceSchema, NO_SYNC),
+  calendar: defineSetting("calendarSync", () => syncChoiceSchema, NO_SYNC),
+  reminders: defineSetting("remindersSync", () => syncChoiceSchema, NO_SYNC),
 };
 
-export const chosenIds = ({ readIds, writeId }: SyncChoice): string[] => [
-  ...new Set(writeId ? [...readIds, writeId] : readIds),
-];
+/** Where a yes to each sort of question is kept. */
+export const CONFIRMATIONS = {
+  itemDeleted: { app: "mayDeleteTasks", user: "mayDeleteImportedTasks" },
+  taskDeleted: { app: "mayDeleteItems", user: "mayDeleteUsersItems" },
+} as const;
+
+export const confirmationsOf = (state: Partial<SyncState>): AppSide["confirmed"] => ({
+  itemDeleted: { app: !!state.mayDeleteTasks, user: !!state.mayDeleteImportedTasks },
+  taskDeleted: { app: !!state.mayDeleteItems, user: !!state.mayDeleteUsersItems },
+});
 
 /** What is deleted while sync stands still was not meant for the other side, so it asks again. */
-export const ASK_AGAIN = { mayDeleteTasks: false, mayDeleteItems: false };
+export const ASK_AGAIN = {
+  mayDeleteTasks: false,
+  mayDeleteImportedTasks: false,
+  mayDeleteItems: false,
+  mayDeleteUsersItems: false,
+};
 
 /** A task that comes back from one store may have an item in the other that is not listed. */
 export async function searchOtherStoreAgain({ db }: Tx, kind: SyncKind): Promise<void> {
