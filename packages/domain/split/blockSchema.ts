@@ -9,6 +9,8 @@ export const blockSchema = z.object({
   id: z.int(),
   lines: z.array(recognizedLineSchema.partial({ box: true }).extend({ page: z.int().optional() })),
   isSelected: z.boolean(),
+  /** A part of a letter that has no date. It is out of sight until it is asked for. */
+  isFolded: z.boolean().optional(),
   /** The date of its list, for when its own text has none. */
   listDue: dueSchema.optional(),
   suggested: valuesSchema,

@@ -4,12 +4,20 @@ import { groupNeighbours } from "../attachment/readingOrder";
 import { withoutListMarks } from "../text/listMarks";
 
 /** Lines that belong together, without their bullets. */
-export type FoundBlock = { lines: TextLine[]; isSelected: boolean; isHeading: boolean };
+export type FoundBlock = {
+  lines: TextLine[];
+  isSelected: boolean;
+  isHeading: boolean;
+  /** Nothing but a date, with other text in its row. */
+  isDateCell: boolean;
+};
 
 const LIST_NAME =
   /(?:list[ae]?|lijst(?:je)?|\b(?:to.?dos?|jobs|chores|errands|tasks|aufgaben|faire|tareas|da fare|taken))$|^(?:shopping|groceries|einkauf(?:en)?|courses|compras?|spesa|boodschappen)$/i;
-// Prices, long numbers, addresses, form fields and time stamps: two make a receipt, a card or a chat.
-const NOT_A_LIST = /\d[.,]\d\d\b(?!\.)|\d{3}[ -]?\d\d|@|www\.|: \d|^\d+:\d\d$/;
+// A bare address, a field with a date or a time, and a time stamp: two make a card or a chat.
+const NOT_A_LIST = /^\S*(?:@|www\.)\S*$|^\S+: \d+(?:[/:]|\.\d+\.)\d|^\d+:\d\d$/;
+const RECEIPT_TOTAL = /^(?:totale?|totaal|summe|gesamt\S*)\b.*\d[.,]\d\d/i;
+const PRICE_OR_PHONE = /^[£$€]? ?\d+(?:[.,]\d{3})?[.,]\d\d ?€?$|^[+(]?\d(?:[ ()-]*\d){8,}$/;
 const ITEM_WORDS_MAX = 8;
 
 type Line = TextLine & { hasBullet: boolean; isTicked: boolean };
@@ -22,6 +30,9 @@ function standsUnder({ box, page }: Line, { box: above, page: pageAbove }: Line)
   const overlaps = box.x < above.x + above.width && above.x < box.x + box.width;
   return overlaps && box.y > above.y && box.y - (above.y + above.height) < above.height;
 }
+
+const areLevel = (line?: Line, other?: Line) =>
+  Boolean(line?.box && other?.box && Math.abs(line.box.y - other.box.y) < line.box.height / 2);
 
 /** The lines that carry on a sentence. In a narrow column they are as short as a list's items. */
 const findContinuations = (lines: Line[]) =>
@@ -52,7 +63,8 @@ export function findBlocks(
   const blocks: [Line, ...Line[]][] = [];
   for (const line of lines) {
     const last = blocks.at(-1);
-    if (last && (continuations.has(line) || runsOn(line, last, widest))) last.push(line);
+    const goesOn = continuations.has(line) || PRICE_OR_PHONE.test(line.text);
+    if (last && (goesOn || runsOn(line, last, widest))) last.push(line);
     else blocks.push([line]);
   }
 
@@ -61,6 +73,7 @@ export function findBlocks(
     lines.length > 1 &&
     continuations.size <= lines.length / 3 &&
     lines.every((line) => line.hasBullet || wordCount(line) <= ITEM_WORDS_MAX) &&
+    !blocks.some((block) => RECEIPT_TOTAL.test(block.map(({ text }) => text).join(" "))) &&
     lines.filter((line) => !line.hasBullet && NOT_A_LIST.test(line.text)).length < 2;
   const firstBulleted = blocks.findIndex(([line]) => line.hasBullet);
   const isList = isListPage || firstBulleted >= 0;
@@ -74,7 +87,11 @@ export function findBlocks(
   return blocks.map((block, index) => {
     const [first] = block;
     const isHeading = headsList(first, index);
+    const isCell = [blocks[index - 1], blocks[index + 1]].some((other) =>
+      areLevel(first, other?.[0]),
+    );
     return {
+      isDateCell: isHeading && isCell,
       lines: block.map(({ text, box, page }) => ({ text, box, page })),
       isSelected: !first.isTicked && (first.hasBullet || (isListPage && !isHeading)),
       isHeading,

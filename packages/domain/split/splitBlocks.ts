@@ -5,10 +5,11 @@ import { textOfLines } from "../attachment/recognizedLine";
 import { type Due, isSameDue } from "../due/due";
 import { suggestTask } from "../suggestion/suggestTask";
 import { titleSchema } from "../task/taskSchema";
-import { MAX_TITLE } from "../text/shorten";
+import { MAX_TITLE, shorten } from "../text/shorten";
 import type { WallClock } from "../time/wallTime";
 import type { blockSchema } from "./blockSchema";
-import { findBlocks } from "./findBlocks";
+import { type FoundBlock, findBlocks } from "./findBlocks";
+import { type LetterBlock, findLetterBlocks } from "./letterBlocks";
 
 type Context = { now: WallClock; locale: string };
 export type Block = z.infer<typeof blockSchema>;
@@ -27,19 +28,55 @@ function withSuggestion(block: Omit<Block, "suggested">, context: Context): Bloc
   return { ...block, suggested };
 }
 
+export const withPageNumbers = (linesByPage: TextLine[][]): TextLine[] =>
+  linesByPage.flatMap((lines, page) => lines.map((line) => ({ ...line, page })));
+
+const dateIn = (text: string, context: Context) => suggestTask({ text }, context).due;
+
+const TABLE_ROWS = 3;
+
+/** A list is split into its items. A letter, or a table of dates, is split by its dates. */
+function cutUp(
+  lines: TextLine[],
+  context: Context,
+): { items: FoundBlock[]; letter?: LetterBlock[] } {
+  const items = findBlocks(lines, (text) =>
+    text.replace(dateIn(text, context)?.phrase ?? "", "").trim(),
+  );
+  const isList = items.filter((item) => item.isSelected).length >= items.length / 2;
+  const isTable = items.filter((item) => item.isDateCell).length >= TABLE_ROWS;
+  const letter = isList && !isTable ? [] : findLetterBlocks(lines, context);
+  return letter.some(({ task }) => task) ? { items, letter } : { items };
+}
+
+/** How many dated tasks Split offers for a letter. */
+export const countDates = (lines: TextLine[], context: Context): number =>
+  cutUp(lines, context).letter?.filter(({ task }) => task).length ?? 0;
+
+const blockOfLetter = ({ lines, task }: LetterBlock, id: number): Block => ({
+  id,
+  lines,
+  isSelected: Boolean(task),
+  isFolded: !task,
+  listDue: task?.due,
+  suggested: task ?? { title: shorten(textOfBlock({ lines })), due: null },
+  edits: {},
+});
+
 /**
  * An item without a date gets the one that was chosen for the whole, or else its heading's.
  * `wholeDue` is no choice where it is merely the first date in the text.
  */
 export function startBlocks(lines: TextLine[], context: Context, wholeDue?: Due | null): Block[] {
-  const dateIn = (text: string) => suggestTask({ text }, context).due;
-  const withoutDate = (text: string) => text.replace(dateIn(text)?.phrase ?? "", "").trim();
-  const isChosen = wholeDue && !isSameDue(wholeDue, dateIn(textOfLines(lines))?.due ?? null);
+  const { items, letter } = cutUp(lines, context);
+  if (letter) return letter.map(blockOfLetter);
+  const isChosen =
+    wholeDue && !isSameDue(wholeDue, dateIn(textOfLines(lines), context)?.due ?? null);
   let headingDue: Due | undefined;
-  return findBlocks(lines, withoutDate).map(({ isHeading, ...block }, id) => {
-    if (isHeading) headingDue = dateIn(textOfBlock(block))?.due ?? headingDue;
+  return items.map(({ isHeading, isSelected, lines }, id) => {
+    if (isHeading) headingDue = dateIn(textOfBlock({ lines }), context)?.due ?? headingDue;
     const listDue = isChosen ? wholeDue : headingDue;
-    return withSuggestion({ ...block, id, listDue, edits: {} }, context);
+    return withSuggestion({ id, lines, isSelected, listDue, edits: {} }, context);
   });
 }
 
@@ -61,7 +98,8 @@ export function resumeBlocks(fresh: Block[], earlier: Block[], context: Context)
   }
   for (const block of fresh) {
     const lines = block.lines.filter((line) => free.has(line));
-    if (lines.length > 0) blocks.push(withSuggestion({ ...block, lines }, context));
+    if (lines.length === block.lines.length) blocks.push(block);
+    else if (lines.length > 0) blocks.push(withSuggestion({ ...block, lines }, context));
   }
 
   const positionOf = ({ lines: [first] }: Block) => (first ? all.indexOf(first) : all.length);

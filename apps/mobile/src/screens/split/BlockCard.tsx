@@ -24,11 +24,11 @@ type Props = {
   block: Block;
   actions: BlockActions;
   today: WallDate;
-  isFirst: boolean;
+  canJoin: boolean;
   showsError: boolean;
 };
 
-function BlockFields({ block, actions, today, isFirst, showsError }: Props) {
+function BlockFields({ block, actions, today, canJoin, showsError }: Props) {
   const { t, formats } = useTranslator();
   const { id, lines } = block;
   const { title, due } = valuesOf(block);
@@ -58,7 +58,7 @@ function BlockFields({ block, actions, today, isFirst, showsError }: Props) {
           label={due ? formats.due(due, today) : t("due.none")}
           onPress={pickDue}
         />
-        {!isFirst && (
+        {canJoin && (
           <Chip icon={ArrowUpToLine} label={t("split.join")} onPress={() => actions.join(id)} />
         )}
         {lines.length > 1 && (
@@ -74,8 +74,9 @@ function BlockFields({ block, actions, today, isFirst, showsError }: Props) {
 }
 
 export const BlockCard = memo(function BlockCard(props: Props) {
-  const { t } = useTranslator();
+  const { t, formats } = useTranslator();
   const { id, isSelected } = props.block;
+  const { due } = valuesOf(props.block);
   const title = valuesOf(props.block).title || t("draft.heading");
 
   return (
@@ -97,9 +98,16 @@ export const BlockCard = memo(function BlockCard(props: Props) {
           {isSelected && <Icon as={Check} tone="on-amber" size={16} strokeWidth={3} />}
         </View>
         {!isSelected && (
-          <Text tone="muted" numberOfLines={2} className="flex-1">
-            {title}
-          </Text>
+          <View className="flex-1">
+            <Text tone="muted" numberOfLines={2}>
+              {title}
+            </Text>
+            {due && (
+              <Text size="detail" tone="muted">
+                {formats.due(due, props.today)}
+              </Text>
+            )}
+          </View>
         )}
       </Tap>
       {/* The key keeps a recycled row from carrying its keyboard focus over to another block. */}

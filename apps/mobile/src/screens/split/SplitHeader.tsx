@@ -10,7 +10,7 @@ import { useTranslator } from "../../hooks/useTranslator";
 import { OutlinedPhoto } from "./OutlinedPhoto";
 import type { Split } from "./useSplit";
 
-function Guidance({ split: { status, blocks, count, actions, readAgain } }: { split: Split }) {
+function Guidance({ split: { status, shown, count, actions, readAgain } }: { split: Split }) {
   const { t } = useTranslator();
   if (status === "reading")
     return (
@@ -19,7 +19,7 @@ function Guidance({ split: { status, blocks, count, actions, readAgain } }: { sp
         <Text tone="muted">{t("draft.reading")}</Text>
       </View>
     );
-  if (blocks.length === 0) {
+  if (shown.length === 0) {
     const retry = { label: t("common.retry"), onPress: readAgain };
     return (
       <Banner
@@ -30,7 +30,7 @@ function Guidance({ split: { status, blocks, count, actions, readAgain } }: { sp
       />
     );
   }
-  const areAllSelected = count === blocks.length;
+  const areAllSelected = count === shown.length;
   const selectAll = {
     label: t(areAllSelected ? "split.selectNone" : "split.selectAll"),
     onPress: () => actions.selectAll(!areAllSelected),

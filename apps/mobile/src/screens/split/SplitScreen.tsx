@@ -1,3 +1,4 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
 import Plus from "lucide-react-native/icons/plus";
 
 import { Button } from "../../components/common/Button";
@@ -24,6 +25,9 @@ export function SplitScreen({ route, navigation }: ScreenProps<"Split">) {
 
   const footer = (
     <RowCard>
+      {split.shown.length < split.blocks.length && (
+        <Row icon={ChevronDown} label={t("split.unfold")} onPress={actions.unfold} />
+      )}
       <Row icon={Plus} label={t("split.add")} onPress={actions.add} />
       <ListRow listId={split.listId} onChange={split.setListId} />
     </RowCard>
@@ -33,14 +37,14 @@ export function SplitScreen({ route, navigation }: ScreenProps<"Split">) {
       <StackHeader title={t("split.title")} exit="close" />
       <LongList
         ref={split.list}
-        data={split.blocks}
+        data={split.shown}
         keyExtractor={(block) => String(block.id)}
-        renderItem={({ item, index }) => (
+        renderItem={({ item }) => (
           <BlockCard
             block={item}
             actions={actions}
             today={today}
-            isFirst={index === 0}
+            canJoin={split.canJoin(item)}
             showsError={split.hasTried}
           />
         )}

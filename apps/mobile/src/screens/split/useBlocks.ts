@@ -13,6 +13,7 @@ import {
   resumeBlocks,
   separateLines,
   startBlocks,
+  withPageNumbers,
 } from "@packages/domain/split/splitBlocks";
 
 import { useCore } from "../../hooks/useCore";
@@ -29,16 +30,13 @@ export const sizeOf = ({ width, height }: Page) => ({
 const linesOf = ({ ocrLines, ocrText }: Page) =>
   ocrLines && ocrText ? correctedLines(ocrLines, ocrText) : (ocrLines ?? []);
 
-const inOrder = (linesByPage: TextLine[][]) =>
-  linesByPage.flatMap((lines, page) => lines.map((line) => ({ ...line, page })));
-
 /** The pages' blocks, and what can be done to them. A page that brings no lines is read first. */
 export function useBlocks(pages: Page[], due?: Due | null) {
   const core = useCore();
   const { clock, region } = core.ports;
   const [context] = useState(() => ({ now: currentMoment(clock), locale: region().tag }));
   const [blocks, setBlocks] = useState(() =>
-    startBlocks(inOrder(pages.map(linesOf)), context, due),
+    startBlocks(withPageNumbers(pages.map(linesOf)), context, due),
   );
   const hasLines = pages.every((page) => page.ocrLines);
   const [status, setStatus] = useState<"reading" | "read" | "unreadable">(
@@ -56,7 +54,7 @@ export function useBlocks(pages: Page[], due?: Due | null) {
           linesByPage.push(
             page.ocrLines ? linesOf(page) : await readPhoto(core, { ...page, ...sizeOf(page) }),
           );
-      return inOrder(linesByPage);
+      return withPageNumbers(linesByPage);
     }
     readAll().then(
       (lines) => {
@@ -82,9 +80,11 @@ export function useBlocks(pages: Page[], due?: Due | null) {
       add: () => change(addBlock),
       join: (id: number) => change((all) => joinWithAbove(all, id, context)),
       separate: (id: number) => change((all) => separateLines(all, id, context)),
-      toggle: (id: number) => patch(id, ({ isSelected }) => ({ isSelected: !isSelected })),
+      toggle: (id: number) =>
+        patch(id, ({ isSelected }) => ({ isSelected: !isSelected, isFolded: false })),
       selectAll: (isSelected: boolean) =>
-        change((all) => all.map((each) => ({ ...each, isSelected }))),
+        change((all) => all.map((each) => (each.isFolded ? each : { ...each, isSelected }))),
+      unfold: () => setBlocks((all) => all.map((each) => ({ ...each, isFolded: false }))),
       edit: (id: number, values: Partial<BlockValues>) =>
         patch(id, ({ edits }) => ({ edits: { ...edits, ...values } })),
     };

@@ -24,6 +24,7 @@ export function useSplit(pages: Page[], base: SplitBase, onSaved: () => void) {
   const list = useRef<FlashListRef<Block>>(null);
   const { isTouched, resume, ...state } = useBlocks(pages, base.due);
   const { blocks } = state;
+  const shown = useMemo(() => blocks.filter((block) => !block.isFolded), [blocks]);
   const [pickedListId, setListId] = useState<string>();
   const listId = pickedListId ?? base.listId ?? INBOX_ID;
   const [hasTried, setHasTried] = useState(false);
@@ -50,7 +51,7 @@ export function useSplit(pages: Page[], base: SplitBase, onSaved: () => void) {
   });
 
   async function save() {
-    const index = blocks.findIndex((block) => block.isSelected && titleErrorOf(block));
+    const index = shown.findIndex((block) => block.isSelected && titleErrorOf(block));
     if (index >= 0) {
       setHasTried(true);
       return void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
@@ -63,6 +64,21 @@ export function useSplit(pages: Page[], base: SplitBase, onSaved: () => void) {
     showCreated(core, taskIds);
   }
 
+  function canJoin(block: Block): boolean {
+    const above = blocks[blocks.indexOf(block) - 1];
+    return above !== undefined && !above.isFolded;
+  }
+
   const count = blocks.filter((block) => block.isSelected).length;
-  return { ...state, list, count, listId, setListId, hasTried, save: () => run(save) };
+  return {
+    ...state,
+    shown,
+    canJoin,
+    list,
+    count,
+    listId,
+    setListId,
+    hasTried,
+    save: () => run(save),
+  };
 }

@@ -1,0 +1,91 @@
+import { expect, it } from "vitest";
+
+import { dueToText } from "../due/due";
+import { countDates, partsOf, resumeBlocks, startBlocks, withPageNumbers } from "./splitBlocks";
+
+const contextIn = (locale) => ({ now: { date: "2027-01-07", time: "09:30" }, locale });
+
+/** An empty line is a gap, and two spaces part a table's cells. */
+const linesOf = (...pages) =>
+  withPageNumbers(
+    pages.map((page) =>
+      page.split("\n").flatMap((row, top) =>
+        Array.from(row.matchAll(/\S+(?: \S+)*/g), ({ 0: text, index }) => {
+          const box = { x: index * 0.01, y: top * 0.026, width: text.length * 0.01, height: 0.02 };
+          return { text, box, flatBox: box };
+        }),
+      ),
+    ),
+  );
+const tasksOf = (blocks) => partsOf(blocks).map(({ title, due }) => [title, dueToText(due)]);
+
+const NEWSLETTER = linesOf(
+  `Grundschule am Mühlbach
+Mühlbach, 6. Januar 2027
+
+Liebe Eltern,
+
+wir wünschen Ihnen ein gutes neues Jahr und danken allen, die
+am 12. Dezember beim Basar geholfen haben.
+
+Elternabend
+Am Mittwoch, 20. Januar, treffen wir uns um 19:30 Uhr in der
+Aula und sprechen über die Zeugnisse.
+
+Fundsachen
+Im Foyer liegen viele Mützen, die noch niemand vermisst hat.`,
+  `Ausflug in den Zoo
+Die dritten Klassen fahren am 9. Februar mit dem Bus. Bitte
+zahlen Sie acht Euro bis zum 29. Januar.
+
+Herzliche Grüße`,
+);
+
+it("marks a newsletter's dates ahead under their headings, and folds the rest away", () => {
+  const context = contextIn("de-DE");
+  const blocks = startBlocks(NEWSLETTER, context);
+  expect(tasksOf(blocks)).toEqual([
+    ["Elternabend", "2027-01-20T19:30"],
+    ["Ausflug in den Zoo", "2027-02-09"],
+    ["Ausflug in den Zoo: Bitte zahlen Sie acht Euro", "2027-01-29"],
+  ]);
+  expect(blocks.filter((block) => !block.isFolded).map(({ lines }) => lines[0].page)).toEqual([
+    0, 1, 1,
+  ]);
+  expect(partsOf(blocks)[0].ocrText).toMatch(/Liebe Eltern,.*Fundsachen/s);
+  expect(countDates(NEWSLETTER, context)).toBe(3);
+});
+
+it("keeps a letter's titles and edits when the work is resumed", () => {
+  const context = contextIn("de-DE");
+  const earlier = startBlocks(NEWSLETTER, context);
+  earlier.findLast((block) => block.isSelected).edits = { title: "Zoo bezahlen" };
+  expect(resumeBlocks(startBlocks(NEWSLETTER, context), earlier, context)).toEqual(earlier);
+});
+
+it.each([
+  ["on its left", "Book fair      1 March\nInset day      8 March\nSpring play    8 March"],
+  ["on its right", "1 March    Book fair\n8 March    Inset day\n8 March    Spring play"],
+  ["above it", "Book fair    Inset day    Spring play\n1 March      8 March      8 March"],
+])("names each date of a table by the cell %s", (_, table) => {
+  expect(
+    tasksOf(startBlocks(linesOf(`Dates for the term\n\n${table}`), contextIn("en-GB"))),
+  ).toEqual([
+    ["Book fair", "2027-03-01"],
+    ["Inset day", "2027-03-08"],
+    ["Spring play", "2027-03-08"],
+  ]);
+});
+
+it("titles a date without a heading by its sentence, and marks a repeated one once", () => {
+  const letter = linesOf(`Dear parents,
+
+Our class will visit the castle on 9 February. The school is
+closed for half term from 15 to 19 February.
+
+I allow my child to visit the castle on 9 February.`);
+  expect(tasksOf(startBlocks(letter, contextIn("en-GB")))).toEqual([
+    ["Our class will visit the castle", "2027-02-09"],
+    ["The school is closed for half term", "2027-02-15"],
+  ]);
+});

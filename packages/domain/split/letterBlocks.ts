@@ -1,0 +1,86 @@
+import type { TextLine } from "../attachment/correctedLines";
+import { textOfLines } from "../attachment/recognizedLine";
+import type { Due } from "../due/due";
+import type { ReadingContext } from "../suggestion/dates/readingContext";
+import { type Block, lettered } from "../suggestion/document/document";
+import { parseDocument } from "../suggestion/document/parseDocument";
+import { readDocument } from "../suggestion/readDocument";
+import { boxOfSpan } from "../suggestion/text/photoBoxes";
+import { type Span, overlap } from "../suggestion/text/word";
+import { type Passage, findDatedPassages } from "./datedPassages";
+import { headingOf, titleOf } from "./passageTitles";
+
+export type LetterBlock = { lines: TextLine[]; task?: { title: string; due: Due } };
+
+const NAMING_LETTERS = 4;
+
+const pagesOf = (lines: TextLine[]) =>
+  Array.from({ length: (lines.at(-1)?.page ?? 0) + 1 }, (_, index) => {
+    const own = lines.filter(({ page = 0 }) => page === index);
+    return {
+      text: textOfLines(own),
+      lines: own.flatMap(({ box, ...line }) => (box ? { ...line, box } : [])),
+    };
+  });
+
+const linesOf = (block: Block, span: Span = block): TextLine[] =>
+  block.lines
+    .filter((line) => overlap(line, span))
+    .map(({ box, ...line }) => ({
+      text: line.text.slice(Math.max(0, span.start - line.start), span.end - line.start).trim(),
+      box: box && boxOfSpan(span, { ...line, box }),
+      page: block.page,
+    }));
+
+type Headed = Passage & { heading?: Block };
+
+const namingWordsOf = ({ date, heading }: Headed) =>
+  lettered([...date.sentence.words, ...(heading?.words ?? [])])
+    .filter((word) => word.text.length >= NAMING_LETTERS && !overlap(word, date))
+    .map(({ text }) => text);
+
+/** A reply slip names the trip's day again, but a newsletter can have two events on one day. */
+function repeats(later: Headed, earlier: Headed): boolean {
+  if (later.date.due.date !== earlier.date.due.date) return false;
+  const words = namingWordsOf(earlier);
+  const isNamed = (later.heading && later.heading !== earlier.heading) || later.date.isField;
+  return !isNamed || namingWordsOf(later).some((word) => words.includes(word));
+}
+
+/** A letter's paragraphs and cells. Each date ahead has a block of its own, with its heading. */
+export function findLetterBlocks(lines: TextLine[], context: ReadingContext): LetterBlock[] {
+  const document = parseDocument(pagesOf(lines), context);
+  if (!document) return [];
+  const { titles, dates, isDue, facts } = readDocument(document);
+  const all = findDatedPassages(document, facts.ownDate);
+  const withDate = new Set(all.map(({ block }) => block));
+  const passages: Headed[] = [];
+  for (const passage of all) {
+    const heading = headingOf(passage.block);
+    const headed = heading && !withDate.has(heading) ? { ...passage, heading } : passage;
+    if (!passages.some((earlier) => repeats(headed, earlier))) passages.push(headed);
+  }
+
+  function blockOf(passage: Headed): LetterBlock {
+    const { block, heading, date } = passage;
+    const section = passages.filter((other) => other.heading === heading);
+    const isMain = isDue && date.due.date === dates[0]?.due.date;
+    const letterTitle = isMain ? titles[0]?.text : undefined;
+    // Whatever was said about a repeated date stays with its neighbour.
+    const siblings = passages.filter((other) => other.block === block);
+    const start = passage === siblings[0] ? block.start : passage.start;
+    const end = siblings[siblings.indexOf(passage) + 1]?.start ?? block.end;
+    const headingLines = heading && passage === section[0] ? linesOf(heading) : [];
+    return {
+      lines: [...headingLines, ...linesOf(block, { start, end })],
+      task: { title: titleOf(passage, { heading, section, letterTitle }, context), due: date.due },
+    };
+  }
+
+  const headings = new Set(passages.map(({ heading }) => heading));
+  return document.blocks.flatMap((block) => {
+    const own = withDate.has(block) ? passages.filter((passage) => passage.block === block) : [];
+    if (own.length > 0) return own.map(blockOf);
+    return headings.has(block) ? [] : { lines: linesOf(block) };
+  });
+}

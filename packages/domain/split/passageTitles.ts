@@ -1,0 +1,110 @@
+import type { ReadingContext } from "../suggestion/dates/readingContext";
+import { isBareValue } from "../suggestion/document/context";
+import { has } from "../suggestion/document/cues";
+import { type Block, isProse, lettered } from "../suggestion/document/document";
+import { gapBetween, walk } from "../suggestion/document/neighbours";
+import { LARGE_PRINT } from "../suggestion/document/zones";
+import { withCapital } from "../suggestion/heading/wording";
+import { readNote } from "../suggestion/readNote";
+import { type Span, overlap } from "../suggestion/text/word";
+import { MAX_TITLE, shorten } from "../text/shorten";
+import type { Passage } from "./datedPassages";
+
+const HEADING_WORDS = 8;
+const CLAUSE_WORDS = 5;
+const SECTION_PARAGRAPHS = 3;
+// In line heights.
+const PARAGRAPH_GAP = 2.6;
+
+const isParagraph = (block: Block) => isProse(block) || /\D[.!?]$|\d{4}[.!]$/.test(block.text);
+
+/** The last line of a list or a table is no closer to the paragraph below than to its own kind. */
+const isSetOff = ({ above, below, ...block }: Block) =>
+  !above ||
+  !below ||
+  block.size > LARGE_PRINT ||
+  gapBetween(above, block) > gapBetween(block, below) ||
+  isParagraph(above);
+
+function isHeading(block: Block): boolean {
+  const { words, text, zone } = block;
+  const is = words[0]?.is;
+  return (
+    words.length <= HEADING_WORDS &&
+    /^\P{Ll}.*[^.,;]$/su.test(text) &&
+    zone !== "recipient" &&
+    isSetOff(block) &&
+    !(is?.salutation || is?.greeting || is?.closing || /\d{5}/.test(text) || isBareValue(block))
+  );
+}
+
+/** "Due date" or "When?" names no task. */
+const onlyLabelsDate = ({ words, cues, text }: Block) =>
+  has(cues, "date", "due", "deadline", "time") || words[0]?.is.by || /^\S+\?$/.test(text);
+
+const fitted = (text: string) => (text.length > MAX_TITLE ? `${shorten(text)}…` : text);
+
+/** A date in a table has its name in the same row or above it, and a paragraph has its heading. */
+export function headingOf(block: Block): Block | undefined {
+  if (isBareValue(block))
+    return [walk(block, "before"), walk(block, "after"), walk(block, "above", PARAGRAPH_GAP)]
+      .flatMap((cells) => cells.find((cell) => !isBareValue(cell)) ?? [])
+      .find((cell) => cell.lines.length <= 2);
+  if (!isParagraph(block)) return;
+  const nearest = walk(block, "above", PARAGRAPH_GAP)
+    .slice(0, SECTION_PARAGRAPHS)
+    .find((above) => isHeading(above) || !isParagraph(above));
+  // A letter's subject says little about the asides further down.
+  const isOwn = nearest && (nearest.zone !== "heading" || nearest === block.above);
+  return isOwn && isHeading(nearest) ? nearest : undefined;
+}
+
+/** What a passage says: its sentence, or the clause with the date if that is too long. */
+function ownWordsOf({ block, date, ...passage }: Passage, context: ReadingContext) {
+  const { sentence, clause } = date;
+  const says = (span: Span, atLeast = 1) =>
+    lettered(sentence.words).filter((word) => overlap(word, span) && !overlap(word, date)).length >=
+    atLeast;
+  const textOf = ({ start, end }: Span) =>
+    block.text
+      .slice(start - block.start, end - block.start)
+      .replace(/-\n(?=\p{Ll})|\n|[\s,;]+$/gu, "");
+  const part = {
+    start: Math.max(passage.start, sentence.start),
+    end:
+      sentence.words.findLast(({ end, is }) => end <= passage.end && !is.and)?.end ?? sentence.end,
+  };
+  const isLabelled = date.isField && block.text.includes(": ") && onlyLabelsDate(block);
+  if (isLabelled || !says(sentence)) return { text: "", isWhole: false };
+  const whole = textOf(says(part, 2) ? part : sentence);
+  const isWhole = whole.length <= MAX_TITLE;
+  const text = withCapital(isWhole || !says(clause, CLAUSE_WORDS) ? whole : textOf(clause));
+  const withoutDate = readNote({ text }, 0, context).titles[0]?.text ?? text;
+  // A sentence that starts with its date falls apart without it.
+  return {
+    text: text.startsWith(withoutDate) || !isParagraph(block) ? withoutDate : text,
+    isWhole,
+  };
+}
+
+type Naming = {
+  heading?: Block;
+  /** All the passages under that heading. */
+  section: Passage[];
+  /** Given for the date that the letter is about. */
+  letterTitle?: string;
+};
+
+export function titleOf(passage: Passage, naming: Naming, context: ReadingContext): string {
+  const { heading, section, letterTitle } = naming;
+  const own = ownWordsOf(passage, context);
+  const saysLittle = heading
+    ? !own.text && onlyLabelsDate(heading)
+    : !own.isWhole || passage.date.action === "pay";
+  if (letterTitle && saysLittle) return letterTitle;
+  if (!heading) return fitted(own.text || passage.block.text);
+  // A trip gets its heading alone, and the deadline for its form says which it is.
+  const name = heading.text.replace(/\n|:$/g, "");
+  const event = section.find(({ date }) => !date.isLimit);
+  return fitted(passage === event || !own.text ? name : `${name}: ${own.text}`);
+}
