@@ -3,7 +3,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 import { launchOptions } from "../scripts/browser/chromium";
-import { cameraRollPhoto, storedImages, transparentImage } from "./capturePhotos";
+import { cameraRollPhoto, printedPage, storedImages, transparentImage } from "./capturePhotos";
 import { samplePhoto } from "./support/appDriver";
 import { expect as baseExpect, test } from "./support/test";
 
@@ -163,4 +163,15 @@ test("capture: after a failed reading the next photos are read, also turned and 
     await app.chooseFromGallery(await transparentImage(app.page, title, degrees));
     await expect(app.field("Title")).toHaveValue(title);
   }
+});
+
+test("a long screenshot keeps its width, and is read down to its last line", async ({ app }) => {
+  await app.launch();
+  const lines = ["Renew the parking permit", "Keep it in the car", "Apply by 3 March"];
+  const screenshot = await printedPage(app.page, lines.join("\n".repeat(46)));
+  await app.button("Open camera").first().click();
+  await app.chooseFromGallery(screenshot);
+  await expect(app.field("Title")).toHaveValue(lines[0]);
+  await expect(app.screen.getByRole("radio", { name: /3 Mar/ })).toBeChecked();
+  expect((await storedImages(app.page))[0]).toMatchObject({ width: 900, height: 7580 });
 });

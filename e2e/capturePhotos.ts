@@ -52,13 +52,14 @@ export async function transparentImage(page: Page, text: string, degrees: number
   return asFile("screenshot.png", dataUrl);
 }
 
-/** A sheet of paper with these lines on it. */
+/** A sheet of paper with these lines on it, as long as they need. */
 export async function printedPage(page: Page, text: string) {
   const dataUrl = await page.evaluate((lines) => {
-    const canvas = Object.assign(document.createElement("canvas"), { width: 900, height: 1200 });
+    const height = Math.max(1200, 140 + lines.length * 80);
+    const canvas = Object.assign(document.createElement("canvas"), { width: 900, height });
     const context = canvas.getContext("2d");
     context.fillStyle = "white";
-    context.fillRect(0, 0, 900, 1200);
+    context.fillRect(0, 0, 900, height);
     Object.assign(context, { font: "28px sans-serif", fillStyle: "black" });
     for (const [row, line] of lines.entries()) context.fillText(line, 70, 110 + row * 80);
     return canvas.toDataURL();

@@ -2,11 +2,12 @@ import { inReadingOrder } from "@packages/domain/attachment/readingOrder";
 import type { Recognizer } from "@packages/platform/recognizer";
 
 import { askEngine } from "./askEngine";
+import { findText } from "./findText";
 
 export const devRecognizer: Recognizer = {
   async warmUp(locale) {
     await askEngine({ locale }).catch(() => {});
   },
   recognize: async (image, locale, onProgress) =>
-    inReadingOrder(await askEngine({ uri: image.uri, locale }, onProgress), image),
+    inReadingOrder(await findText(image, locale, onProgress), image),
 };

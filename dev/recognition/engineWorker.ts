@@ -1,3 +1,4 @@
+import type { Piece } from "@packages/domain/attachment/readInPieces";
 import { likelyLanguage } from "@packages/domain/attachment/readingLanguage";
 import type { FoundText } from "@packages/domain/attachment/readingOrder";
 
@@ -7,17 +8,17 @@ import { readPage } from "./readPage";
 import { loadTesseract } from "./tesseract";
 
 /** Without a photo, it only warms the engine up. */
-export type EngineRequest = { locale: string; uri?: string };
+export type EngineRequest = { locale: string; uri?: string; piece?: Piece };
 export type EngineReply = { progress: number } | { found: FoundText[] } | { error: string };
 
 async function recognize(
-  { locale, uri }: EngineRequest,
+  { locale, uri, piece }: EngineRequest,
   onProgress: (share: number) => void,
 ): Promise<FoundText[]> {
   const language = likelyLanguage(locale);
   await Promise.all([loadPaddle(), loadTesseract(language)]);
   if (!uri) return [];
-  const photo = await openPhoto(uri);
+  const photo = await openPhoto(uri, piece);
   try {
     return await readPage(photo, language, onProgress);
   } finally {

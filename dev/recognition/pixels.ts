@@ -5,6 +5,7 @@ import {
   thicknessOf,
 } from "@packages/domain/attachment/lineOutline";
 import type { Size } from "@packages/domain/attachment/photoSize";
+import type { Piece } from "@packages/domain/attachment/readInPieces";
 
 // What both readers' models take.
 const LINE_HEIGHT = 48;
@@ -14,8 +15,13 @@ const PAPER = 200;
 // Keeps the grain of dark areas from being blown up.
 const NOISE = 16;
 
-export const openPhoto = async (uri: string): Promise<ImageBitmap> =>
-  createImageBitmap(await (await fetch(uri)).blob());
+export async function openPhoto(uri: string, piece?: Piece): Promise<ImageBitmap> {
+  const whole = await createImageBitmap(await (await fetch(uri)).blob());
+  if (!piece) return whole;
+  return createImageBitmap(whole, 0, piece.top, whole.width, piece.height).finally(() =>
+    whole.close(),
+  );
+}
 
 function whiteSheet({ width, height }: Size) {
   const sheet = new OffscreenCanvas(width, height).getContext("2d", { willReadFrequently: true });

@@ -6,7 +6,7 @@ import {
 } from "@packages/domain/attachment/photoSize";
 import type { FoundText } from "@packages/domain/attachment/readingOrder";
 
-import { askEngine } from "./askEngine";
+import { findText } from "./findText";
 import { drawnAt, openPhoto } from "./pixels";
 
 export type EngineReading = { size: Size; found: FoundText[] };
@@ -24,6 +24,6 @@ export async function readPhotoFile(
   const uri = URL.createObjectURL(
     await canvas.convertToBlob({ type: "image/jpeg", quality: JPEG_QUALITY }),
   );
-  const found = await askEngine({ uri, locale }).finally(() => URL.revokeObjectURL(uri));
+  const found = await findText({ uri, ...size }, locale).finally(() => URL.revokeObjectURL(uri));
   return { size, found };
 }

@@ -1,6 +1,9 @@
-import { expect } from "vitest";
+import { readdirSync } from "node:fs";
 
-import { contract } from "./contract";
+import { expect, vi } from "vitest";
+
+import { cacheFolder } from "../native/fileUris";
+import { adapterContract, contract } from "./contract";
 
 const SIZE = { width: 1536, height: 2048 };
 
@@ -24,3 +27,12 @@ contract(
     await expect(recognizer.recognize({ uri: `${uri}.gone`, ...SIZE }, "en-GB")).rejects.toThrow();
   },
 );
+
+adapterContract("a long screenshot is read in pieces, each line once", async (ports, phone) => {
+  const texts = Array.from({ length: 90 }, (_, row) => `Message ${row}`);
+  const image = { uri: await phone.photos.shoot(texts.join("\n")), width: 910, height: 7585 };
+  const engine = vi.spyOn(phone.recognizer, "recognize");
+  expect((await ports.recognizer.recognize(image, "en-GB")).map(({ text }) => text)).toEqual(texts);
+  expect(engine).toHaveBeenCalledTimes(5);
+  expect(readdirSync(cacheFolder(phone, "ImageManipulator"))).toEqual([]);
+});

@@ -33,10 +33,20 @@ export default expoModule("ExpoImageManipulator", (phone) => {
       this.file = { ...this.file, ...size };
       return this;
     }
+    crop({ originY, width, height }: { originY: number; width: number; height: number }) {
+      const piece = `${readFileSync(pathOf(this.file.uri))}\nCROP ${originY} ${height}`;
+      this.file = { uri: writeInto(phone.folders.outside, "jpg", piece), width, height };
+      return this;
+    }
     async renderAsync() {
       return new Image(this.file);
     }
   }
 
-  return { Image, Context, manipulate: (source: DecodedImage) => new Context(source.file) };
+  return {
+    Image,
+    Context,
+    manipulate: (source: DecodedImage | string) =>
+      new Context(typeof source === "string" ? { uri: source, width: 0, height: 0 } : source.file),
+  };
 });

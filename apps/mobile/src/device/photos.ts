@@ -1,4 +1,4 @@
-import { JPEG_QUALITY, shrunkTo } from "@packages/domain/attachment/photoSize";
+import { JPEG_QUALITY, screensIn, shrunkTo } from "@packages/domain/attachment/photoSize";
 import type { Photos } from "@packages/platform/photos";
 import { Image } from "expo-image";
 import { ImageManipulator, type ImageRef, SaveFormat } from "expo-image-manipulator";
@@ -8,12 +8,20 @@ import { launchImageLibraryAsync } from "expo-image-picker";
 const UNREADABLE = /unsupported file type|failed to read|cannot handle/i;
 
 // expo-image shrinks while it decodes. The manipulator alone takes 200 MB for 50 megapixels.
+async function load(uri: string, side: number) {
+  const source = await Image.loadAsync(uri, { maxWidth: side, maxHeight: side });
+  const maxHeight = Math.round(side * screensIn(source));
+  if (maxHeight === side) return source;
+  source.release();
+  return Image.loadAsync(uri, { maxWidth: side, maxHeight });
+}
+
 async function decode(uri: string, longestSide: number): Promise<ImageRef> {
-  const source = await Image.loadAsync(uri, { maxWidth: longestSide, maxHeight: longestSide });
+  const source = await load(uri, longestSide);
+  const size = shrunkTo(source, longestSide);
   const context = ImageManipulator.manipulate(source);
   try {
-    if (Math.max(source.width, source.height) > longestSide)
-      context.resize(shrunkTo(source, longestSide));
+    if (size.width < source.width || size.height < source.height) context.resize(size);
     return await context.renderAsync();
   } finally {
     // The garbage collector doesn't see how large decoded pixels are.

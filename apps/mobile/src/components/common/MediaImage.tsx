@@ -15,6 +15,8 @@ type Props = {
   position?: "center" | "top";
   /** Whether its pixels stay in memory after it has left the screen. */
   isCached?: boolean;
+  /** For zooming. Otherwise a phone keeps only as many pixels as the view has. */
+  isFullSize?: boolean;
   className?: string;
 };
 
@@ -25,6 +27,7 @@ export function MediaImage({
   fit = "cover",
   position,
   isCached = true,
+  isFullSize = false,
   className = "",
 }: Props) {
   const { t } = useTranslator();
@@ -38,6 +41,7 @@ export function MediaImage({
           source={uri}
           recyclingKey={path}
           cachePolicy={isCached ? "memory" : "none"}
+          allowDownscaling={!isFullSize}
           accessibilityLabel={label}
           contentFit={fit}
           contentPosition={position}

@@ -38,6 +38,7 @@ export function PhotoPager({ paths, actions, ...paging }: Props) {
           label={t("task.photo")}
           fit="contain"
           isCached={false}
+          isFullSize
           className="flex-1"
         />
       </View>
