@@ -1,5 +1,7 @@
 import { type Locator, type Page, expect } from "@playwright/test";
 
+type Files = Parameters<Locator["setInputFiles"]>[0];
+
 export type AppDriver = ReturnType<typeof driveApp>;
 type Point = { x: number; y: number };
 
@@ -44,6 +46,12 @@ export function driveApp(page: Page) {
   /** Takes a wall time such as "2027-01-07T09:30". */
   const setClock = (wallTime: string) =>
     controls((panel) => panel.getByLabel("Date and time").fill(wallTime));
+
+  async function choose(label: string, files: Files) {
+    const chooser = page.waitForEvent("filechooser");
+    await button(label).click();
+    await (await chooser).setFiles(files);
+  }
 
   return {
     page,
@@ -92,11 +100,9 @@ export function driveApp(page: Page) {
       await expect(screen.getByRole("status")).toContainText(`Added: ${text.split(" ")[0]}`);
     },
     /** On a camera screen. */
-    async chooseFromGallery(file: Parameters<Locator["setInputFiles"]>[0]) {
-      const chooser = page.waitForEvent("filechooser");
-      await button("Choose from gallery").click();
-      await (await chooser).setFiles(file);
-    },
+    chooseFromGallery: (files: Files) => choose("Choose from gallery", files),
+    choosePdf: (buffer: Buffer) =>
+      choose("Choose a PDF", { name: "Letter.pdf", mimeType: "application/pdf", buffer }),
   };
 }
 

@@ -4,6 +4,7 @@ import { type PdfWord, heightOf, joined, widthOf } from "./pdfWord";
 // A wider gap parts two cells. Android's boxes hug the ink, so a word's height alone says too little.
 const GAP_IN_HEIGHTS = 0.8;
 const GAP_IN_LETTERS = 1.7;
+const MAX_STRETCH = 4;
 // In heights. No typeface is narrower.
 const NARROWEST_LETTER = 0.15;
 const MIN_SPACED_LETTERS = 4;
@@ -16,29 +17,43 @@ const letterWidthOf = (...words: PdfWord[]) =>
 export const standsOnEnd = (word: PdfWord): boolean =>
   word.text.length > 3 && letterWidthOf(word) < NARROWEST_LETTER * heightOf(word);
 
-function follows(a: PdfWord, b: PdfWord): boolean {
+const gapsIn = (words: PdfWord[]) =>
+  words.slice(1).map(({ left }, index) => left - (words[index]?.right ?? 0));
+
+function follows(a: PdfWord, b: PdfWord, stretch = 1): boolean {
   const height = Math.max(heightOf(a), heightOf(b));
   const overlap = Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
   const gap = b.left - a.right;
   return (
-    !standsOnEnd(a) &&
-    !standsOnEnd(b) &&
     overlap >= Math.min(heightOf(a), heightOf(b)) / 2 &&
     gap > -height / 2 &&
-    gap < Math.max(GAP_IN_HEIGHTS * height, GAP_IN_LETTERS * letterWidthOf(a, b))
+    gap < stretch * Math.max(GAP_IN_HEIGHTS * height, GAP_IN_LETTERS * letterWidthOf(a, b)) &&
+    !standsOnEnd(a) &&
+    !standsOnEnd(b)
+  );
+}
+
+/** In a narrow column, justified prose has gaps as wide as a table's, but all of one width. */
+function isJustified(words: PdfWord[]): boolean {
+  const gaps = gapsIn(words);
+  return (
+    gaps.length > 1 &&
+    Math.max(...gaps) - Math.min(...gaps) < letterWidthOf(...words) &&
+    words.some(({ text }) => /^\p{Ll}{2}/u.test(text))
   );
 }
 
 /** Words that follow each other from left to right: a line of prose, or a table's cell. */
 export const findRuns = <Word extends PdfWord>(words: Word[]): Word[][] =>
-  groupNeighbours(words, follows);
+  groupNeighbours(words, (a, b) => follows(a, b, MAX_STRETCH)).flatMap((row) =>
+    isJustified(row) ? [row] : groupNeighbours(row, follows),
+  );
 
 /** "T A X  B I L L" has a wider gap between its words than between their letters. */
 function closeUp(letters: PdfWord[]): PdfWord[] {
   const singles = letters.filter(({ text }) => /^[\p{L}\d]$/u.test(text)).length;
   if (singles < Math.max(MIN_SPACED_LETTERS, letters.length * 0.6)) return letters;
-  const gaps = letters.slice(1).map(({ left }, index) => left - (letters[index]?.right ?? 0));
-  const usual = gaps.sort((a, b) => a - b)[Math.floor(gaps.length / 2)] ?? 0;
+  const usual = gapsIn(letters).sort((a, b) => a - b)[(letters.length - 1) >> 1] ?? 0;
   const widest = usual + letterWidthOf(...letters) / 3;
   return groupNeighbours(letters, (a, b) => b.left - a.right < widest).map((word) =>
     joined(word, ""),

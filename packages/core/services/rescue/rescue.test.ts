@@ -11,6 +11,7 @@ import {
   onDisk,
 } from "../../../../test/backup/backupDriver";
 import { unzip } from "../../../../test/backup/zips";
+import { pdfOf } from "../../../../test/fakePdfs";
 import { openMicrophone } from "../../../../test/memoSteps";
 import { tasksThatAre } from "../../../../test/reminder/remindingApp";
 import { kill, launchOn, launchTestApp, sweepTwice } from "../../../../test/testApp";
@@ -69,6 +70,21 @@ describe("when the database is lost", () => {
     await app.write(giveUpFoundFiles);
     await app.runner.reconcile(["sweep"]);
     expect(await ports.files.list("media")).toEqual([]);
+  });
+
+  it("a rescue keeps a PDF as the original of a task", async () => {
+    const { ports, file } = await closedPhone();
+    const uri = await ports.photos.shoot("");
+    writeFileSync(new URL(uri), pdfOf("Water bill"));
+    await ports.files.adopt(uri, "media/bill.pdf");
+    rmSync(file);
+    const app = await launchOn(ports);
+    await rescueFoundMedia(app);
+
+    expect(await titles(app)).toContain("Water bill");
+    expect((await app.read(readFoundMedia)).count).toBe(0);
+    await sweepTwice(app);
+    expect(await ports.files.list("media")).toContain("media/bill.pdf");
   });
 
   it("a rescue gives each a task, once, also when it was stopped", async () => {

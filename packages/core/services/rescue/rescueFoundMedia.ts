@@ -18,6 +18,8 @@ import { type OnProgress, trackProgress } from "../backup/progress";
 import type { Core } from "../core";
 import { readPhoto } from "../media/readPhoto";
 import { requirePhotoUri, storePhoto } from "../media/storePhoto";
+import type { PageImage } from "../page/pageImage";
+import { drawPdfPage } from "../pdf/readPdf";
 
 async function listNamed(tx: Tx, name: string): Promise<string> {
   const existing = (await readLists(tx.db)).find((list) => list.name === name);
@@ -27,28 +29,28 @@ async function listNamed(tx: Tx, name: string): Promise<string> {
 /** It gets no date: nothing says whether the task was done long ago. */
 async function draftFromPhoto(
   core: Core,
-  path: string,
+  { uri, ocrLines, ...original }: PageImage,
   { t, region }: Translator,
 ): Promise<TaskDraft> {
-  const photo = await storePhoto(core, await requirePhotoUri(core, path));
+  const photo = await storePhoto(core, uri);
   // The task is whole without its text.
-  const lines = await readPhoto(core, photo).catch(() => undefined);
+  const lines = ocrLines ?? (await readPhoto(core, photo).catch(() => undefined));
   const text = textOfLines(lines ?? []);
   const context = { now: currentMoment(core.ports.clock), locale: region.tag };
   return {
     title: suggestTask({ text, lines }, context).title?.text ?? t("rescue.untitled"),
-    attachments: [{ kind: "photo", ...photo, ocrLines: lines, ocrText: text || null }],
+    attachments: [{ kind: "photo", ...photo, ...original, ocrLines: lines, ocrText: text || null }],
   };
 }
 
 /**
- * Gives each found photo and memo a task, in a list of their own, whose id it gives. Each is saved
- * by itself, so the work can stop and go on later. A photo that is damaged stays among the found.
+ * Gives each found photo, PDF and memo a task, in a list of their own, whose id it gives. Each is
+ * saved by itself, so the work can stop and go on later. A damaged file stays among the found.
  */
 export async function rescueFoundMedia(core: Core, onProgress?: OnProgress): Promise<string> {
   const { store, ports } = core;
   const translator = await store.read((db) => readTranslator(db, ports.region()));
-  const { photos, memos } = await store.read(readFoundMedia);
+  const { photos, pdfs, memos } = await store.read(readFoundMedia);
   const listId = await store.write(async (tx) => {
     const id = await listNamed(tx, translator.t("rescue.list"));
     // `recoverRecordings` makes their tasks.
@@ -57,13 +59,21 @@ export async function rescueFoundMedia(core: Core, onProgress?: OnProgress): Pro
     return id;
   });
 
-  const advance = trackProgress(photos.length, onProgress);
-  for (const path of photos) {
+  // A PDF's other pages are among the photos.
+  async function imageOf(path: string): Promise<PageImage> {
+    const uri = await requirePhotoUri(core, path);
+    if (!pdfs.includes(path)) return { uri };
+    return { ...(await drawPdfPage(core, uri, 0)), originalPath: path, originalName: "PDF.pdf" };
+  }
+
+  const advance = trackProgress(photos.length + pdfs.length, onProgress);
+  for (const path of [...photos, ...pdfs]) {
     try {
-      const draft = await draftFromPhoto(core, path, translator);
+      const image = await imageOf(path);
+      const draft = await draftFromPhoto(core, image, translator);
       await store.write(async (tx) => {
         await createTask(tx, { ...draft, listId });
-        await giveUpFiles(tx, [path]);
+        await (image.originalPath ? forgetFoundFiles : giveUpFiles)(tx, [path]);
       });
     } catch (error) {
       if (!isRefusal(error) || isRefusal(error, "capture.storageLow")) throw error;
@@ -71,6 +81,6 @@ export async function rescueFoundMedia(core: Core, onProgress?: OnProgress): Pro
     await advance(1);
   }
   // All that is left then are the old thumbnails.
-  if ((await store.read(readFoundMedia)).photos.length === 0) await store.write(giveUpFoundFiles);
+  if ((await store.read(readFoundMedia)).count === 0) await store.write(giveUpFoundFiles);
   return listId;
 }

@@ -15,6 +15,7 @@ import markup from "./markup.json";
 import memo from "./memo.json";
 import page from "./page.json";
 import payment from "./payment.json";
+import pdf from "./pdf.json";
 import place from "./place.json";
 import pro from "./pro.json";
 import proof from "./proof.json";
@@ -55,6 +56,7 @@ export const de = {
   memo,
   page,
   payment,
+  pdf,
   place,
   pro,
   proof,

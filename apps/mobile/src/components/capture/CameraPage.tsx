@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 
 import type { LucideIcon } from "lucide-react-native";
 import CameraOff from "lucide-react-native/icons/camera-off";
+import FileUp from "lucide-react-native/icons/file-up";
 import HardDrive from "lucide-react-native/icons/hard-drive";
 import ImageIcon from "lucide-react-native/icons/image";
 import Zap from "lucide-react-native/icons/zap";
@@ -31,13 +32,15 @@ type Props = {
   onImages: OnImages;
   /** How many the gallery lets the person choose. */
   limit?: number;
+  /** Offers the file button. The pages of a PDF come as images too. */
+  takesPdf?: boolean;
   hint?: { icon: LucideIcon; text: string };
   /** Stands to the right of the shutter. */
   children?: ReactNode;
 };
 
 /** The full-screen camera, whatever the photo is for. */
-export function CameraPage({ onImages, limit = 1, hint, children }: Props) {
+export function CameraPage({ onImages, limit = 1, takesPdf, hint, children }: Props) {
   const { t } = useTranslator();
   const camera = useCamera(onImages, limit);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -74,14 +77,23 @@ export function CameraPage({ onImages, limit = 1, hint, children }: Props) {
         )}
       </View>
       <ScreenFoot className="w-full max-w-[480px] flex-row items-center gap-2 self-center px-3 py-8">
-        <View className="flex-1 items-center">
+        <View className="flex-1 flex-row justify-evenly gap-1">
           <IconButton
             icon={ImageIcon}
             label={t("capture.gallery")}
             disabled={camera.obstacle === "storageLow"}
             onPress={camera.pick}
-            className="h-13 w-13 bg-card"
+            className="h-12 w-12 bg-card"
           />
+          {takesPdf && (
+            <IconButton
+              icon={FileUp}
+              label={t("pdf.choose")}
+              disabled={camera.obstacle === "storageLow"}
+              onPress={camera.pickPdf}
+              className="h-12 w-12 bg-card"
+            />
+          )}
         </View>
         <Tap
           aria-label={t("capture.shutter")}

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useRef, useState } from "react";
 import { refusal } from "@packages/core/lib/refusal";
 import { isStorageLow } from "@packages/core/services/media/storePhoto";
 import type { PageImage } from "@packages/core/services/page/pageImage";
+import { PDF_TYPE } from "@packages/domain/pdf/pdfFile";
 import { useIsFocused } from "@react-navigation/native";
 
 import type { Shutter } from "../../device/Viewfinder";
@@ -11,6 +12,7 @@ import { usePermission } from "../../hooks/usePermission";
 import { useSingleRun } from "../../hooks/useSingleRun";
 import { useWhileVisible } from "../../hooks/useWhileVisible";
 import { attempt } from "../../state/failures";
+import { openPdfs } from "../pdf/openPdfs";
 
 export type Obstacle = "storageLow" | "denied" | "missing";
 
@@ -47,6 +49,8 @@ export function useCamera(onImages: OnImages, limit: number) {
   // A viewfinder that comes back has to start again before the shutter works.
   if (!isLive && lens === "ready") setLens("starting");
 
+  const handOver = ([first, ...others]: PageImage[]) => first && onImages([first, ...others]);
+
   return {
     obstacle,
     isLive,
@@ -67,8 +71,12 @@ export function useCamera(onImages: OnImages, limit: number) {
       run(async () => {
         const picked = await core.ports.photos.pickFromGallery(limit);
         if (picked === "notAnImage") throw refusal("capture.notAnImage");
-        const [first, ...others] = picked === "cancelled" ? [] : picked;
-        if (first) await onImages([first, ...others]);
+        if (picked !== "cancelled") await handOver(picked);
+      }),
+    pickPdf: () =>
+      run(async () => {
+        const picked = await core.ports.sharing.pickFile([PDF_TYPE]);
+        if (picked !== "cancelled") await handOver((await openPdfs(core, [picked], limit)).flat());
       }),
   };
 }

@@ -15,13 +15,14 @@ export function CaptureScreen(screen: ScreenProps<"Capture">) {
     <CameraPage
       onImages={review}
       limit={PAGES_MAX}
+      takesPdf
       hint={{ icon: Lock, text: t("capture.private") }}
     >
       <IconButton
         icon={Keyboard}
         label={t("capture.type")}
         onPress={type}
-        className="h-13 w-13 bg-card"
+        className="h-12 w-12 bg-card"
       />
     </CameraPage>
   );

@@ -15,7 +15,8 @@ export function useCapture({ route, navigation }: ScreenProps<"Capture">) {
   useEffect(() => void recognizer.warmUp(region().tag), [recognizer, region]);
 
   async function review(all: PageImage[]) {
-    const isOneLetter = all.length === 1 || (await askIfOneLetter(all.length));
+    const isOneFile = all.length === 1 || all.every((image) => image.originalPath);
+    const isOneLetter = isOneFile || (await askIfOneLetter(all.length));
     if (isOneLetter === undefined) return;
     const letters = isOneLetter ? [all] : all.map((image) => [image]);
     reviewDrafts(

@@ -37,6 +37,7 @@ export function useAddPage({ route, navigation }: ScreenProps<"AddPage">) {
   return {
     onImages,
     limit: replacedId ? 1 : Math.max(1, PAGES_MAX - pages.length),
+    takesPdf: !replacedId,
     hint: number > 1 ? { icon: FileText, text: t("page.numbered", { number }) } : undefined,
   };
 }
