@@ -48,6 +48,18 @@ describe("a share", () => {
     });
   });
 
+  it("knows a PDF by its type or its name, and leaves other files out", async () => {
+    const files = [
+      { name: "download", mimeType: "application/pdf" },
+      { name: "Bill.PDF", mimeType: "application/octet-stream" },
+      { name: "Photos.zip", mimeType: "application/zip" },
+    ];
+    expect(await share(...files.map((file) => ({ kind: "file", file })))).toMatchObject({
+      drafts: [{ pdf: files[0] }, { pdf: files[1] }],
+      skippedCount: 1,
+    });
+  });
+
   it.each([
     ["incoming.unsupported", []],
     ["incoming.unsupported", [{ kind: "unsupported" }, text(" ")]],

@@ -1,15 +1,17 @@
 import { readAppLink } from "@packages/domain/incoming/appLink";
+import { isPdf } from "@packages/domain/pdf/pdfFile";
 import { type Occurrence, ifComing } from "@packages/domain/repeat/occurrences";
 import { NOTES_MAX } from "@packages/domain/task/taskSchema";
+import type { ReceivedFile } from "@packages/platform/files";
 import type { Arrival, SharedItem } from "@packages/platform/incoming";
 
 import { refusal } from "../../lib/refusal";
 import type { Db } from "../../store/store";
 import { findOpenInstance } from "../repeat/findOpenInstance";
 
-const MAX_IMAGES = 20;
+const MAX_FILES = 20;
 
-export type SharedDraft = { images?: { uri: string }[]; text?: string };
+export type SharedDraft = { images?: { uri: string }[]; pdf?: ReceivedFile; text?: string };
 
 export type Route =
   | { to: "nowhere" | "today" | "capture" }
@@ -22,11 +24,16 @@ function draftOfText(text: string): SharedDraft {
   return text ? { text } : {};
 }
 
+function letterOf(item: SharedItem): SharedDraft[] {
+  if (item.kind === "image") return [{ images: [{ uri: item.uri }] }];
+  return item.kind === "file" && isPdf(item.file) ? [{ pdf: item.file }] : [];
+}
+
 function routeShare(items: SharedItem[]): Route {
   const texts = items.flatMap((item) => (item.kind === "text" && item.text.trim()) || []);
-  const imageUris = items.flatMap((item) => (item.kind === "image" ? item.uri : []));
-  if (texts.length + imageUris.length === 0) throw refusal("incoming.unsupported");
-  if (imageUris.length > MAX_IMAGES) throw refusal("incoming.tooManyImages", { max: MAX_IMAGES });
+  const letters = items.flatMap(letterOf);
+  if (texts.length + letters.length === 0) throw refusal("incoming.unsupported");
+  if (letters.length > MAX_FILES) throw refusal("incoming.tooManyImages", { max: MAX_FILES });
 
   // Apps often send a link twice: alone, and in a sentence.
   const text = [...new Set(texts)]
@@ -35,8 +42,8 @@ function routeShare(items: SharedItem[]): Route {
   const ofText = draftOfText(text);
   return {
     to: "drafts",
-    drafts: imageUris[0] ? imageUris.map((uri) => ({ ...ofText, images: [{ uri }] })) : [ofText],
-    skippedCount: items.filter((item) => item.kind === "unsupported").length,
+    drafts: letters[0] ? letters.map((letter) => ({ ...ofText, ...letter })) : [ofText],
+    skippedCount: items.filter((item) => item.kind !== "text").length - letters.length,
   };
 }
 

@@ -11,6 +11,7 @@ import { attempt } from "../../state/failures";
 import { showToast } from "../../state/toast";
 import { reviewDrafts } from "../draft/draftQueue";
 import { hasOpenScreen } from "./hasOpenScreen";
+import { withPdfPages } from "./withPdfPages";
 
 /** Opens the screen for each deep link and share, including the one that launched the app. */
 export function useIncoming(): void {
@@ -32,7 +33,7 @@ export function useIncoming(): void {
     if (route.to !== "drafts") return;
     if (arrival.kind === "link")
       return openScreen("ReviewCapture", { text: route.drafts[0]?.text });
-    reviewDrafts(await startDrafts(core, route.drafts));
+    reviewDrafts(await startDrafts(core, await withPdfPages(core, route.drafts)));
     if (route.skippedCount > 0)
       showToast({ message: t("incoming.skipped", { count: route.skippedCount }), isFailure: true });
   });
