@@ -1,10 +1,12 @@
-import { type WallClock, addDays, addMinutes, startOfWeek } from "../time/wallTime";
+import { type WallClock, type WallDate, addDays, addMinutes, startOfWeek } from "../time/wallTime";
 import { type Due, isOverdue } from "./due";
 
 export type PostponeOption = { kind: "laterToday" | "tomorrow" | "nextWeek"; due: Due };
 
 const LATER_MINUTES = 180;
 const MONDAY = 1;
+
+export const nextMonday = (today: WallDate): WallDate => addDays(startOfWeek(today, MONDAY), 7);
 
 /** Whether moving to `to` postpones. A task for all of today can still go to a later hour. */
 export function isLater(to: Due, due: Due | null, now: WallClock): boolean {
@@ -28,7 +30,7 @@ export function postponeOptions(due: Due | null, now: WallClock): PostponeOption
   );
   const otherDays: PostponeOption[] = [
     { kind: "tomorrow", due: { date: addDays(now.date, 1), time } },
-    { kind: "nextWeek", due: { date: addDays(startOfWeek(now.date, MONDAY), 7), time } },
+    { kind: "nextWeek", due: { date: nextMonday(now.date), time } },
   ];
   const today: PostponeOption[] =
     later.date === now.date ? [{ kind: "laterToday", due: later }] : [];

@@ -7,7 +7,13 @@ import type { Instant } from "@packages/domain/time/wallTime";
 import { findOpenInstance } from "../../queries/repeat/findOpenInstance";
 import { findUntouchedSuccessor } from "../../queries/repeat/successorQueries";
 import { recordChanges } from "../../rows/task/taskHistory";
-import { eraseTask, findTask, noteDoneAgain, updateTask } from "../../rows/task/taskRows";
+import {
+  UNEDITED,
+  eraseTask,
+  findTask,
+  noteDoneAgain,
+  updateTasks,
+} from "../../rows/task/taskRows";
 import type { Task } from "../../rows/task/taskTables";
 import type { Tx } from "../../store/store";
 import { createSuccessor } from "../repeat/successor";
@@ -23,12 +29,17 @@ export type Completion = {
 };
 
 /** A tick is no edit, so a successor that is ticked and unticked is still untouched. */
-const saveCompletion = (tx: Tx, task: Task, at: Instant | null, successorId?: string | null) =>
-  updateTask(tx, task, {
+export const saveCompletion = (
+  tx: Tx,
+  targets: Pick<Task, "id" | "listId">[],
+  at: Instant | null,
+  successorId?: string | null,
+) =>
+  updateTasks(tx, targets, {
     status: at === null ? "open" : "done",
     completedAt: at,
     successorId,
-    isUntouchedSuccessor: task.isUntouchedSuccessor,
+    isUntouchedSuccessor: UNEDITED.isUntouchedSuccessor,
   });
 
 /** Makes the next instance of a task that was done `at`, and gives its id, unless there is one. */
@@ -52,7 +63,7 @@ export async function completeTask(
     if (source !== "link") await noteDoneAgain(tx, taskId);
     return false;
   }
-  await saveCompletion(tx, task, at, await continueSeries(tx, task, { at, occurrence, steps }));
+  await saveCompletion(tx, [task], at, await continueSeries(tx, task, { at, occurrence, steps }));
   await recordChanges(tx, [{ taskId: task.id, change: { kind: "completed" }, at }], source);
   return true;
 }
@@ -67,7 +78,7 @@ export async function reopenTask(
   if (task?.status !== "done") return false;
   const untouched = await findUntouchedSuccessor(tx.db, taskId);
   if (untouched) await eraseTask(tx, untouched);
-  await saveCompletion(tx, task, null, untouched ? null : undefined);
+  await saveCompletion(tx, [task], null, untouched ? null : undefined);
   await recordChanges(tx, [{ taskId, change: { kind: "reopened" } }], source);
   return true;
 }

@@ -54,7 +54,7 @@ export async function editTask(
 
   await updateTask(tx, task, patch);
   if (reminders) await replaceReminders(tx, taskId, reminders);
-  else if (due && !task.due && source !== "sync") await giveDefaultReminders(tx, taskId);
+  else if (due && !task.due && source !== "sync") await giveDefaultReminders(tx, [taskId]);
   await recordChanges(
     tx,
     changes.map((change) => ({ taskId, change })),

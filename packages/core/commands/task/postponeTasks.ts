@@ -42,7 +42,7 @@ export async function postponeTask(tx: Tx, taskId: string, to: Due): Promise<Due
   if (status !== "open") throw refusal("due.notOpen");
   if (!isLater(to, due, tx.now)) throw refusal("due.notLater");
   await applyMoves(tx, [{ id, listId, due: dueSchema.parse(to) }], "postponed");
-  if (!due) await giveDefaultReminders(tx, id);
+  if (!due) await giveDefaultReminders(tx, [id]);
   return [{ id, listId, due }];
 }
 

@@ -1,6 +1,6 @@
 import type { TaskOrder } from "@packages/domain/list/listSchema";
 import type { WallDate } from "@packages/domain/time/wallTime";
-import { type Column, and, count, eq, getTableColumns, not, sql } from "drizzle-orm";
+import { type Column, and, count, desc, eq, getTableColumns, not, sql } from "drizzle-orm";
 
 import { type List, lists } from "../../rows/list/listTables";
 import { shares } from "../../rows/share/shareTables";
@@ -45,12 +45,19 @@ export function readCountedLists(db: Db, today: WallDate): Promise<CountedList[]
     .orderBy(lists.sortIndex);
 }
 
-export async function readListDetail(db: Db, listId: string, limit: number, today?: WallDate) {
+export async function readListDetail(
+  db: Db,
+  listId: string,
+  limit: number,
+  today?: WallDate,
+  isDoneShown = false,
+) {
+  const isDone = and(eq(tasks.listId, listId), eq(tasks.status, "done"));
   const [list] = await db
     .select({
       ...getTableColumns(lists),
       openCount: db.$count(tasks, toDoIn(listId, today)),
-      doneCount: db.$count(tasks, and(eq(tasks.listId, listId), eq(tasks.status, "done"))),
+      doneCount: db.$count(tasks, isDone),
     })
     .from(lists)
     .where(eq(lists.id, listId));
@@ -58,7 +65,10 @@ export async function readListDetail(db: Db, listId: string, limit: number, toda
   const open = selectTaskSummaries(db)
     .where(toDoIn(listId, today))
     .orderBy(ORDER_BY[list.taskOrder]);
-  return { ...list, tasks: await open.limit(limit) };
+  const doneTasks = isDoneShown
+    ? await selectTaskSummaries(db).where(isDone).orderBy(desc(tasks.completedAt)).limit(limit)
+    : [];
+  return { ...list, tasks: await open.limit(limit), doneTasks };
 }
 
 export type ListDetail = NonNullable<Awaited<ReturnType<typeof readListDetail>>>;

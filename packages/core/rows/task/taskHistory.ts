@@ -21,6 +21,14 @@ export async function recordChanges(
   }
 }
 
+/** The same change to many tasks, made in the app. */
+export const recordForEach = (tx: Tx, targets: { id: string }[], change: TaskChange) =>
+  recordChanges(
+    tx,
+    targets.map(({ id }) => ({ taskId: id, change })),
+    "app",
+  );
+
 /** Newest first. */
 export const readHistory = (db: Db, taskId: string, limit: number): Promise<TaskEvent[]> =>
   db

@@ -25,6 +25,7 @@ import repeat from "./repeat.json";
 import rescue from "./rescue.json";
 import review from "./review.json";
 import search from "./search.json";
+import selection from "./selection.json";
 import send from "./send.json";
 import settings from "./settings.json";
 import share from "./share.json";
@@ -66,6 +67,7 @@ export const de = {
   rescue,
   review,
   search,
+  selection,
   send,
   settings,
   share,

@@ -1,3 +1,5 @@
+import type { TaskSummary } from "@packages/core/queries/task/taskSummary";
+import { listLabel } from "@packages/i18n/listLabel";
 import Link from "lucide-react-native/icons/link";
 import ListIcon from "lucide-react-native/icons/list";
 
@@ -9,24 +11,38 @@ import { Sheet } from "../common/Sheet";
 import { Text } from "../common/Text";
 import { ListPickerSheet } from "./ListPickerSheet";
 
-type Props = { title: string; listId: string; name: string; onRestore(listId: string): void };
+type Props = {
+  tasks: Pick<TaskSummary, "title" | "list">[];
+  /** With no list, each goes to its own. */
+  onRestore(listId?: string): void;
+};
 
-export function RestoreToSharedSheet({ title, listId, name, onRestore }: Props) {
+export function RestoreToSharedSheet({ tasks, onRestore }: Props) {
   const { t } = useTranslator();
+  const only = tasks.length === 1 ? tasks[0] : undefined;
+  const name = [...new Set(tasks.map((task) => listLabel(task.list, t)))].join(", ");
   const restoreHere = () => {
     closeSheet();
-    onRestore(listId);
+    onRestore();
   };
   const chooseAnother = () => {
     closeSheet();
-    openSheet(<ListPickerSheet listId={listId} onChange={onRestore} />);
+    openSheet(<ListPickerSheet listId={only?.list.id} onChange={onRestore} />);
   };
   return (
     <Sheet title={t("share.restoreTitle")}>
-      <Text tone="muted">{t("share.restoreBody", { title, name })}</Text>
+      <Text tone="muted">
+        {only
+          ? t("share.restoreBody", { title: only.title, name })
+          : t("selection.restoreBody", { count: tasks.length, name })}
+      </Text>
       <Rows>
         <Row icon={ListIcon} label={t("share.restoreElsewhere")} onPress={chooseAnother} />
-        <Row icon={Link} label={t("share.restoreHere", { name })} onPress={restoreHere} />
+        <Row
+          icon={Link}
+          label={only ? t("share.restoreHere", { name }) : t("selection.restoreThere")}
+          onPress={restoreHere}
+        />
       </Rows>
       <Button variant="secondary" label={t("common.cancel")} onPress={closeSheet} />
     </Sheet>

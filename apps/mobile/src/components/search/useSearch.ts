@@ -1,6 +1,11 @@
 import { useState } from "react";
 
-import { type SearchScope, searchTasks } from "@packages/core/queries/search/searchQuery";
+import {
+  type SearchScope,
+  findTasksHolding,
+  searchTasks,
+} from "@packages/core/queries/search/searchQuery";
+import type { Db } from "@packages/core/store/store";
 import { searchWords } from "@packages/domain/search/searchText";
 
 import { useLatestCallback } from "../../hooks/useLatestCallback";
@@ -24,6 +29,7 @@ export function useSearch(scope: SearchScope, whileBlank: SearchScope) {
       setQuery(next);
       restart();
     },
+    readAll: (db: Db, most: number) => findTasksHolding(db, searchWords(query), scope, most, today),
     showMore: useLatestCallback(() => showMore(result?.tasks.length ?? 0)),
   };
 }

@@ -9,11 +9,12 @@ const MAX_POINTS_PER_MS = 1.4;
 export function trackDrag<Item>(
   list: () => FlashListRef<Item> | null,
   from: number,
+  count: number,
   travel: SharedValue<number>,
   onPosition: (position: number) => void,
 ) {
   const rowAt = (index: number) =>
-    list()?.props.data?.[index] ? list()?.getLayout(index) : undefined;
+    index < count && list()?.props.data?.[index] ? list()?.getLayout(index) : undefined;
   const middleOf = (index: number) => {
     const row = rowAt(index);
     return row ? row.y + row.height / 2 : Number.NaN;

@@ -12,7 +12,7 @@ import { trackDrag } from "./trackDrag";
 
 export type Sortable<Item> = {
   data: Item[];
-  /** How many there are, with those that are not read yet. */
+  /** How many can move, with those that are not read yet. Rows after them stay where they are. */
   count: number;
   onMove(id: string, position: number): Promise<unknown>;
 };
@@ -52,7 +52,13 @@ export function useSorting<Item extends { id: string }>(props: Sortable<Item>) {
         drag.current?.stop();
         drag.current = {
           id,
-          ...trackDrag(() => list.current, positionOf(id), travel, setPosition),
+          ...trackDrag(
+            () => list.current,
+            positionOf(id),
+            latest.current.count,
+            travel,
+            setPosition,
+          ),
         };
         setPosition(positionOf(id));
         setLifted(drag.current);

@@ -10,6 +10,7 @@ import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 
+import { useRowSelection } from "../../hooks/useRowSelection";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { openSheet } from "../../state/sheets";
@@ -21,6 +22,7 @@ import { PostponeSheet } from "../due/PostponeSheet";
 import { DragHandle } from "../sortable/DragHandle";
 import { ExcerptLine } from "./ExcerptLine";
 import { HighlightedText } from "./HighlightedText";
+import { SelectBox } from "./SelectBox";
 import { TaskFacts } from "./TaskFacts";
 import { TaskTiles } from "./TaskTiles";
 import { TickCircle } from "./TickCircle";
@@ -59,9 +61,16 @@ function SwipeableTaskRow({ task, isMovable, ...placing }: Props) {
   const { t } = useTranslator();
   const { card } = useColors();
   const { complete, reopen } = useCompletion();
+  const { isSelecting, isSelected, start, toggle } = useRowSelection(task);
+  const hasHandle = isMovable && !isSelecting;
   const isOpen = task.status === "open";
+  const tickLabel = isOpen ? "task.complete" : "task.reopenNamed";
+  const tick = () => (isOpen ? complete(task) : reopen(task));
+  const open = () => openScreen("TaskDetail", { taskId: task.id });
   const postpone = () => openSheet(<PostponeSheet task={task} />);
-  const swipe = useSwipe(isOpen, (toward) => (toward === "right" ? complete(task) : postpone()));
+  const swipe = useSwipe(isOpen && !isSelecting, (toward) =>
+    toward === "right" ? complete(task) : postpone(),
+  );
 
   return (
     <View className="mb-2 overflow-hidden rounded-lg bg-card shadow-soft">
@@ -70,18 +79,23 @@ function SwipeableTaskRow({ task, isMovable, ...placing }: Props) {
         <Animated.View style={[styles.face, { backgroundColor: card }, swipe.style]}>
           <Tap
             role="checkbox"
-            aria-checked={!isOpen}
-            aria-label={t(isOpen ? "task.complete" : "task.reopenNamed", { title: task.title })}
-            onPress={swipe.unlessSwiping(() => (isOpen ? complete(task) : reopen(task)))}
+            aria-checked={isSelecting ? isSelected : !isOpen}
+            aria-label={t(isSelecting ? "selection.named" : tickLabel, { title: task.title })}
+            onPress={swipe.unlessSwiping(toggle ?? tick)}
             className="justify-center pr-3 pl-3.5"
           >
-            <TickCircle isTicked={!isOpen} />
+            {isSelecting ? (
+              <SelectBox isSelected={isSelected} />
+            ) : (
+              <TickCircle isTicked={!isOpen} />
+            )}
           </Tap>
           <Tap
-            onPress={swipe.unlessSwiping(() => openScreen("TaskDetail", { taskId: task.id }))}
+            onPress={swipe.unlessSwiping(toggle ?? open)}
+            onLongPress={start && swipe.unlessSwiping(start)}
             accessibilityActions={isOpen ? [{ name: "postpone", label: t("due.postpone") }] : []}
             onAccessibilityAction={postpone}
-            className={`flex-1 flex-row items-center gap-2 py-2.5 ${isMovable ? "" : "pr-3"}`}
+            className={`flex-1 flex-row items-center gap-2 py-2.5 ${hasHandle ? "" : "pr-3"}`}
           >
             <View className="flex-1">
               <Text weight="medium" numberOfLines={2}>
@@ -94,7 +108,7 @@ function SwipeableTaskRow({ task, isMovable, ...placing }: Props) {
             </View>
             <TaskTiles task={task} />
           </Tap>
-          {isMovable && <DragHandle id={task.id} name={task.title} />}
+          {hasHandle && <DragHandle id={task.id} name={task.title} />}
         </Animated.View>
       </GestureDetector>
     </View>

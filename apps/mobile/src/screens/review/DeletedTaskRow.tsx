@@ -8,7 +8,9 @@ import { Card } from "../../components/common/Card";
 import { IconButton } from "../../components/common/IconButton";
 import { Tap } from "../../components/common/Tap";
 import { Text } from "../../components/common/Text";
+import { SelectBox } from "../../components/task/SelectBox";
 import { TaskTiles } from "../../components/task/TaskTiles";
+import { useRowSelection } from "../../hooks/useRowSelection";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 
@@ -16,11 +18,24 @@ type Props = { task: TaskSummary; now: Instant; onRestore(): void };
 
 export function DeletedTaskRow({ task, now, onRestore }: Props) {
   const { t } = useTranslator();
+  const { isSelecting, isSelected, start, toggle } = useRowSelection(task);
   return (
-    <Card className="mb-2 min-h-16 flex-row gap-1 pr-1">
+    <Card className="mb-2 min-h-16 flex-row pr-1">
+      {isSelecting && (
+        <Tap
+          role="checkbox"
+          aria-checked={isSelected}
+          aria-label={t("selection.named", { title: task.title })}
+          onPress={toggle}
+          className="items-end justify-center"
+        >
+          <SelectBox isSelected={isSelected} />
+        </Tap>
+      )}
       <Tap
-        onPress={() => openScreen("TaskDetail", { taskId: task.id })}
-        className="flex-1 flex-row items-center gap-2 py-2.5 pl-4"
+        onPress={toggle ?? (() => openScreen("TaskDetail", { taskId: task.id }))}
+        onLongPress={start}
+        className="flex-1 flex-row items-center gap-2 py-2.5 pr-2 pl-4"
       >
         <View className="flex-1">
           <Text weight="medium" numberOfLines={2}>
@@ -32,12 +47,14 @@ export function DeletedTaskRow({ task, now, onRestore }: Props) {
         </View>
         <TaskTiles task={task} />
       </Tap>
-      <IconButton
-        icon={RotateCcw}
-        tone="accent"
-        label={t("review.restore", { title: task.title })}
-        onPress={onRestore}
-      />
+      {!isSelecting && (
+        <IconButton
+          icon={RotateCcw}
+          tone="accent"
+          label={t("review.restore", { title: task.title })}
+          onPress={onRestore}
+        />
+      )}
     </Card>
   );
 }

@@ -1,4 +1,7 @@
-import { DAYS_IN_RECENTLY_DELETED } from "@packages/core/queries/review/recentlyDeleted";
+import {
+  DAYS_IN_RECENTLY_DELETED,
+  readRecentlyDeleted,
+} from "@packages/core/queries/review/recentlyDeleted";
 import Trash from "lucide-react-native/icons/trash";
 
 import { EmptyState } from "../../components/common/EmptyState";
@@ -6,6 +9,8 @@ import { LongList } from "../../components/common/LongList";
 import { Screen } from "../../components/common/Screen";
 import { SectionLabel } from "../../components/common/SectionLabel";
 import { StackHeader } from "../../components/common/StackHeader";
+import { Selectable } from "../../components/selection/Selectable";
+import { SelectButton } from "../../components/selection/SelectButton";
 import { useNow } from "../../hooks/useNow";
 import { useTranslator } from "../../hooks/useTranslator";
 import { DeletedTaskRow } from "./DeletedTaskRow";
@@ -17,32 +22,41 @@ export function RecentlyDeletedScreen() {
   const { deleted, restore, eraseAll, showMore } = useRecentlyDeleted();
   return (
     <Screen>
-      <StackHeader title={t("review.deleted")} />
-      {deleted && (
-        <LongList
-          data={deleted.tasks}
-          keyExtractor={(task) => task.id}
-          renderItem={({ item }) => (
-            <DeletedTaskRow task={item} now={now.instant} onRestore={() => restore(item)} />
-          )}
-          onEndReached={showMore}
-          ListHeaderComponent={
-            deleted.count > 0 ? (
-              <SectionLabel
-                label={t("calendar.tasks", { count: deleted.count })}
-                action={{ label: t("review.eraseAll"), onPress: eraseAll }}
+      <Selectable
+        areDeleted
+        readAll={async (db, limit) => (await readRecentlyDeleted(db, limit)).tasks}
+        header={
+          <StackHeader title={t("review.deleted")}>
+            {Boolean(deleted?.count) && <SelectButton />}
+          </StackHeader>
+        }
+      >
+        {deleted && (
+          <LongList
+            data={deleted.tasks}
+            keyExtractor={(task) => task.id}
+            renderItem={({ item }) => (
+              <DeletedTaskRow task={item} now={now.instant} onRestore={() => restore(item)} />
+            )}
+            onEndReached={showMore}
+            ListHeaderComponent={
+              deleted.count > 0 ? (
+                <SectionLabel
+                  label={t("calendar.tasks", { count: deleted.count })}
+                  action={{ label: t("review.eraseAll"), onPress: eraseAll }}
+                />
+              ) : null
+            }
+            ListEmptyComponent={
+              <EmptyState
+                icon={Trash}
+                title={t("review.deletedEmptyTitle")}
+                body={t("review.deletedEmptyBody", { days: DAYS_IN_RECENTLY_DELETED })}
               />
-            ) : null
-          }
-          ListEmptyComponent={
-            <EmptyState
-              icon={Trash}
-              title={t("review.deletedEmptyTitle")}
-              body={t("review.deletedEmptyBody", { days: DAYS_IN_RECENTLY_DELETED })}
-            />
-          }
-        />
-      )}
+            }
+          />
+        )}
+      </Selectable>
     </Screen>
   );
 }

@@ -1,27 +1,33 @@
 import { eraseDeletedTasks } from "@packages/core/commands/review/eraseDeleted";
 import { readRecentlyDeleted } from "@packages/core/queries/review/recentlyDeleted";
 import type { TaskSummary } from "@packages/core/queries/task/taskSummary";
+import { requireList } from "@packages/core/rows/list/listRows";
+import { requireTask } from "@packages/core/rows/task/taskRows";
+import { listLabel } from "@packages/i18n/listLabel";
 
 import { confirm } from "../../components/common/confirm";
-import { useRestoreTask } from "../../components/list/useRestoreTask";
+import { showDueUndo } from "../../components/due/showDueUndo";
+import { useRestoreTasks } from "../../components/list/useRestoreTasks";
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { usePaging } from "../../hooks/usePaging";
 import { useTranslator } from "../../hooks/useTranslator";
 import { attempt } from "../../state/failures";
-import { showToast } from "../../state/toast";
 
 export function useRecentlyDeleted() {
   const { store, runner } = useCore();
   const { t } = useTranslator();
   const { limit, showMore } = usePaging();
   const deleted = useLiveQuery(readRecentlyDeleted, limit);
-  const restoreTask = useRestoreTask();
+  const restoreTasks = useRestoreTasks();
 
   const restore = ({ id, title, completedAt }: TaskSummary) =>
-    restoreTask(id, (listName) => {
-      const destination = completedAt === null ? listName : t("review.archive");
-      showToast({ message: t("review.restored", { title, destination }) });
+    restoreTasks([id], async ({ tasks, undo }) => {
+      const list = await store.read(async (db) =>
+        requireList(db, (await requireTask(db, id)).listId),
+      );
+      const destination = completedAt === null ? listLabel(list, t) : t("review.archive");
+      showDueUndo(store, t("review.restored", { title, destination }), tasks, undo);
     });
 
   const eraseAll = () =>

@@ -8,6 +8,8 @@ import { StackHeader } from "../../components/common/StackHeader";
 import { FoundTasks } from "../../components/search/FoundTasks";
 import { SearchField } from "../../components/search/SearchField";
 import { useSearch } from "../../components/search/useSearch";
+import { Selectable } from "../../components/selection/Selectable";
+import { SelectButton } from "../../components/selection/SelectButton";
 import { useTranslator } from "../../hooks/useTranslator";
 
 const statusOf = ({ status }: FoundTask, { t }: Translator) =>
@@ -22,12 +24,20 @@ function NothingTyped() {
 
 export function SearchScreen() {
   const { t } = useTranslator();
-  const { query, changeQuery, ...found } = useSearch(["open", "done"], []);
+  const { query, changeQuery, readAll, ...found } = useSearch(["open", "done"], []);
+  const header = (
+    <>
+      <StackHeader title={t("today.search")}>
+        {Boolean(found.result?.tasks.length) && <SelectButton />}
+      </StackHeader>
+      <SearchField label={t("search.label")} value={query} onChangeText={changeQuery} autoFocus />
+    </>
+  );
   return (
     <Screen>
-      <StackHeader title={t("today.search")} />
-      <SearchField label={t("search.label")} value={query} onChangeText={changeQuery} autoFocus />
-      <FoundTasks {...found} headingOf={statusOf} blank={NothingTyped} />
+      <Selectable header={header} readAll={readAll}>
+        <FoundTasks {...found} headingOf={statusOf} blank={NothingTyped} />
+      </Selectable>
     </Screen>
   );
 }

@@ -1,16 +1,16 @@
 import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
 import { type Occurrence, ifComing } from "@packages/domain/repeat/occurrences";
 
-import { useRestoreTask } from "../../components/list/useRestoreTask";
+import { useRestoreTasks } from "../../components/list/useRestoreTasks";
 import { useCompletion } from "../../components/task/useCompletion";
 
 export type TaskActionsProps = { task: TaskDetail; occurrence?: Occurrence; onFinished(): void };
 
 export function useTaskActions({ task, occurrence, onFinished }: TaskActionsProps) {
-  const restore = useRestoreTask();
+  const restore = useRestoreTasks();
   const { complete, reopen } = useCompletion();
   const finish = async () => {
     if (await complete(task, ifComing(task, occurrence))) onFinished();
   };
-  return { finish, restore: () => restore(task.id), reopen: () => reopen(task) };
+  return { finish, restore: () => restore([task.id]), reopen: () => reopen(task) };
 }

@@ -1,0 +1,52 @@
+import { type ReactNode, useCallback, useId } from "react";
+
+import { BackHandler, Platform, View } from "react-native";
+
+import { SelectableScreenId } from "../../hooks/useRowSelection";
+import { useWhileVisible } from "../../hooks/useWhileVisible";
+import { endSelection, useSelection } from "../../state/selection";
+import { SelectionBar } from "./SelectionBar";
+import { type ReadAll, SelectionHeader } from "./SelectionHeader";
+
+type Props = {
+  /** What stands above the list. It makes way while tasks are selected, and keeps what was typed. */
+  header: ReactNode;
+  readAll: ReadAll;
+  areDeleted?: boolean;
+  children: ReactNode;
+};
+
+/** Lets the task rows in it be selected, by a long press or a `SelectButton`. */
+export function Selectable({ header, readAll, areDeleted, children }: Props) {
+  const screenId = useId();
+  const isSelecting = useSelection((selection) => selection.screenId === screenId);
+
+  useWhileVisible(
+    useCallback(() => {
+      if (!isSelecting) return () => {};
+      const onBack = () => {
+        endSelection();
+        return true;
+      };
+      const back =
+        Platform.OS === "android"
+          ? BackHandler.addEventListener("hardwareBackPress", onBack)
+          : null;
+      return () => {
+        back?.remove();
+        endSelection();
+      };
+    }, [isSelecting]),
+  );
+
+  return (
+    <SelectableScreenId value={screenId}>
+      {isSelecting && <SelectionHeader readAll={readAll} />}
+      <View collapsable={false} style={{ display: isSelecting ? "none" : "flex" }}>
+        {header}
+      </View>
+      {children}
+      {isSelecting && <SelectionBar areDeleted={areDeleted} />}
+    </SelectableScreenId>
+  );
+}

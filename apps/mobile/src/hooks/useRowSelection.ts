@@ -1,0 +1,29 @@
+import { createContext, use } from "react";
+
+import type { TaskSummary } from "@packages/core/queries/task/taskSummary";
+
+import { buzzLift } from "../device/haptics";
+import { select, toggleSelected, useSelection } from "../state/selection";
+
+/** Set by `Selectable`. Elsewhere, rows can't be selected. */
+export const SelectableScreenId = createContext<string | null>(null);
+
+export function useRowSelection(task: TaskSummary) {
+  const screenId = use(SelectableScreenId);
+  const isSelected = useSelection((selection) =>
+    screenId && selection.screenId === screenId ? selection.tasks.has(task.id) : undefined,
+  );
+  const isSelecting = isSelected !== undefined;
+  const start = () => {
+    buzzLift();
+    select(screenId, [task]);
+  };
+  return {
+    isSelecting,
+    isSelected: Boolean(isSelected),
+    /** For a long press. */
+    start: screenId && !isSelecting ? start : undefined,
+    /** For any tap on the row, in place of what that does otherwise. */
+    toggle: isSelecting ? () => toggleSelected(task) : undefined,
+  };
+}

@@ -1,0 +1,113 @@
+import { isLater } from "@packages/domain/due/postponeOptions";
+import type { WallDate } from "@packages/domain/time/wallTime";
+
+import { requireList } from "../../rows/list/listRows";
+import { type TaskState, readTaskStates, updateEachTask } from "../../rows/task/manyTasks";
+import { recordChanges, recordForEach } from "../../rows/task/taskHistory";
+import { updateTasks } from "../../rows/task/taskRows";
+import type { Command, Tx } from "../../store/store";
+import { giveDefaultReminders } from "../reminder/giveDefaultReminders";
+import { completeTask, reopenTask, saveCompletion } from "../task/completeTask";
+import { deleteTasks } from "../task/deleteTasks";
+import { restoreTasks } from "../task/restoreTasks";
+
+/** The tasks that were changed, as they were. Those to which a change does not apply are left out. */
+export type BulkChange = { tasks: TaskState[]; undo: Command<void> };
+
+/** Repeats go one by one, since each has a successor to make or to take back. */
+async function setDone(tx: Tx, tasks: TaskState[], isDone: boolean): Promise<void> {
+  for (const { id, repeatRule } of tasks)
+    if (repeatRule) await (isDone ? completeTask(tx, id) : reopenTask(tx, id));
+  const plain = tasks.filter((task) => !task.repeatRule);
+  await saveCompletion(tx, plain, isDone ? tx.now.instant : null);
+  await recordForEach(tx, plain, { kind: isDone ? "completed" : "reopened" });
+}
+
+export async function completeSelected(tx: Tx, ids: string[]): Promise<BulkChange> {
+  const tasks = await readTaskStates(tx.db, ids, ["open"]);
+  await setDone(tx, tasks, true);
+  return { tasks, undo: (later) => setDone(later, tasks, false) };
+}
+
+type NewDate = TaskState & { isPostponed?: boolean };
+
+async function saveDates(tx: Tx, tasks: NewDate[]): Promise<void> {
+  await updateEachTask(tx, tasks, ["due", "postponedCount", "eventMinutes"]);
+  await recordChanges(
+    tx,
+    tasks.map(({ id, due, isPostponed }) => ({
+      taskId: id,
+      change: { kind: isPostponed ? "postponed" : "rescheduled", due },
+    })),
+    "app",
+  );
+}
+
+/**
+ * Each task keeps its time of day. A repeat moves only this once, as when it is postponed, and it
+ * never loses its date, which would end it.
+ */
+export async function dateSelected(
+  tx: Tx,
+  ids: string[],
+  date: WallDate | null,
+): Promise<BulkChange> {
+  const open = await readTaskStates(tx.db, ids, ["open"]);
+  const tasks = open.filter(({ due, repeatRule }) =>
+    date ? due?.date !== date : due && !repeatRule,
+  );
+  const withNewDate = (task: TaskState): NewDate => {
+    if (!date) return { ...task, due: null, eventMinutes: null };
+    const due = { date, time: task.repeatRule?.times?.[0] ?? task.due?.time ?? null };
+    const isPostponed = task.due !== null && isLater(due, task.due, tx.now);
+    return { ...task, due, isPostponed, postponedCount: task.postponedCount + Number(isPostponed) };
+  };
+  await saveDates(tx, tasks.map(withNewDate));
+  await giveDefaultReminders(
+    tx,
+    tasks.flatMap((task) => (task.due ? [] : task.id)),
+  );
+  return { tasks, undo: (later) => saveDates(later, tasks) };
+}
+
+async function moveTo(tx: Tx, tasks: TaskState[], listId: string): Promise<void> {
+  await requireList(tx.db, listId);
+  await updateTasks(tx, tasks, { listId });
+  await recordForEach(tx, tasks, { kind: "moved" });
+}
+
+export async function moveSelected(tx: Tx, ids: string[], listId: string): Promise<BulkChange> {
+  const living = await readTaskStates(tx.db, ids, ["open", "done"]);
+  const tasks = living.filter((task) => task.listId !== listId);
+  await moveTo(tx, tasks, listId);
+  async function undo(later: Tx) {
+    for (const home of new Set(tasks.map((task) => task.listId))) {
+      const moved = tasks.flatMap((task) => (task.listId === home ? { ...task, listId } : []));
+      await moveTo(later, moved, home);
+    }
+  }
+  return { tasks, undo };
+}
+
+export async function deleteSelected(tx: Tx, ids: string[]): Promise<BulkChange> {
+  const tasks = await readTaskStates(tx.db, ids, ["open", "done"]);
+  await deleteTasks(tx, tasks);
+  const deletedIds = tasks.map((task) => task.id);
+  return { tasks, undo: async (later) => void (await restoreTasks(later, deletedIds)) };
+}
+
+/** `elsewhere` names those that go to another list than their own. Undo leaves each its days. */
+export async function restoreSelected(
+  tx: Tx,
+  ids: string[],
+  elsewhere?: { ids: string[]; listId: string },
+): Promise<BulkChange> {
+  const tasks = await restoreTasks(tx, ids);
+  const move = elsewhere && (await moveSelected(tx, elsewhere.ids, elsewhere.listId));
+  async function undo(later: Tx) {
+    await move?.undo(later);
+    await deleteTasks(later, tasks);
+    await updateEachTask(later, tasks, ["deletedAt"]);
+  }
+  return { tasks, undo };
+}
