@@ -1,9 +1,10 @@
 import { INBOX_ID, PRESET_COLORS, isPresetColor } from "@packages/domain/list/builtIns";
 import { type ListDraft, listDraftSchema } from "@packages/domain/list/listSchema";
-import { max } from "drizzle-orm";
 import { v4 as newId } from "uuid";
 
+import { freeListName } from "../../queries/list/listNames";
 import { requirePro } from "../../queries/pro/proGate";
+import { readLists } from "../../rows/list/listRows";
 import { lists } from "../../rows/list/listTables";
 import type { Tx } from "../../store/store";
 
@@ -24,13 +25,14 @@ export async function ensureInbox({ db, now }: Tx): Promise<boolean> {
   return made.length > 0;
 }
 
+/** A name that is taken gets a number, so that a list which the app makes by itself never fails. */
 export async function createList({ db, now }: Tx, input: ListDraft): Promise<string> {
   const draft = listDraftSchema.parse(input);
   if (!isPresetColor(draft.colorHex)) await requirePro(db, "customise");
   const id = newId();
-  const [last] = await db.select({ sortIndex: max(lists.sortIndex) }).from(lists);
-  await db
-    .insert(lists)
-    .values({ ...draft, id, sortIndex: (last?.sortIndex ?? 0) + 1, createdAt: now.instant });
+  const others = await readLists(db);
+  const name = freeListName(others, draft.name);
+  const sortIndex = (others.at(-1)?.sortIndex ?? 0) + 1;
+  await db.insert(lists).values({ ...draft, id, name, sortIndex, createdAt: now.instant });
   return id;
 }

@@ -3,8 +3,9 @@ import { type ListDraft, type TaskOrder, listDraftSchema } from "@packages/domai
 import { eq } from "drizzle-orm";
 
 import { refusal } from "../../lib/refusal";
+import { findListNamed } from "../../queries/list/listNames";
 import { requirePro } from "../../queries/pro/proGate";
-import { requireList } from "../../rows/list/listRows";
+import { readLists, requireList } from "../../rows/list/listRows";
 import { lists } from "../../rows/list/listTables";
 import type { Tx } from "../../store/store";
 
@@ -12,6 +13,8 @@ export async function editList(tx: Tx, listId: string, edit: Partial<ListDraft>)
   const list = await requireList(tx.db, listId);
   const { name, colorHex } = listDraftSchema.parse({ ...list, ...edit });
   if (list.isInbox && name !== list.name) throw refusal("lists.inboxStays");
+  const others = (await readLists(tx.db)).filter(({ id }) => id !== listId);
+  if (name !== list.name && findListNamed(others, name)) throw refusal("lists.nameTaken");
   // After a refund, a list may keep the custom colour that it has.
   if (colorHex !== list.colorHex && !isPresetColor(colorHex)) await requirePro(tx.db, "customise");
   await tx.db.update(lists).set({ name, colorHex }).where(eq(lists.id, listId));

@@ -11,11 +11,12 @@ import { findTask } from "../../rows/task/taskRows";
 import { tasks } from "../../rows/task/taskTables";
 import { completeTask } from "../task/completeTask";
 import { createTasks } from "../task/createTasks";
-import { restoreTask } from "../task/deleteTasks";
+import { deleteTasks, restoreTask } from "../task/deleteTasks";
 import { createList } from "./createList";
 import { deleteList } from "./deleteList";
 import { editList, setTaskOrder } from "./editList";
 import { reorderList, reorderTask } from "./reorder";
+import { readListState, undoDeleteList } from "./undoDeleteList";
 
 const addList = (app, name, colorHex = PRESET_COLORS.green) =>
   app.write((tx) => createList(tx, { name, colorHex }));
@@ -31,6 +32,19 @@ const titlesIn = async (app, listId) =>
 const names = async (app) => (await app.read(readLists)).map((list) => list.name);
 
 describe("a list's name and colour", () => {
+  it("can be seen, and is no other list's", async () => {
+    const app = await launchTestApp();
+    for (const blank of ["\u200b", "\u3164 \u2800", "\u200e\ufe0f"])
+      await expect(addList(app, blank)).rejects.toThrow("lists.nameEmpty");
+    await addList(app, "Home");
+    const id = await addList(app, "home");
+    const rename = (name) => app.write((tx) => editList(tx, id, { name }));
+    for (const name of ["HOME", "Ho\u200bme", "inbox", "Eingang"])
+      await expect(rename(name)).rejects.toThrow("lists.nameTaken");
+    expect(await names(app)).toEqual(["Inbox", "Home", "home 2"]);
+    await rename("Home 2");
+  });
+
   it("holds 1 to 40 characters", async () => {
     const app = await launchTestApp();
     await expect(addList(app, " \n ")).rejects.toThrow("lists.nameEmpty");
@@ -160,5 +174,25 @@ describe("order", () => {
     expect(await titlesIn(app, INBOX_ID)).toEqual(["all day", "noon", "never"]);
     await app.write((tx) => setTaskOrder(tx, INBOX_ID, "manual"));
     expect(await titlesIn(app, INBOX_ID)).toEqual(["never", "noon", "all day"]);
+  });
+});
+
+it.each(["moveToInbox", "delete"])("Undo brings a list back whole after %s", async (fate) => {
+  const app = await launchTestApp();
+  const listId = await addList(app, "Home");
+  await addList(app, "Work");
+  await addTasks(app, INBOX_ID, ["x"]);
+  const [done, deleted] = await addTasks(app, listId, ["done", "deleted", "a", "b"]);
+  await app.write((tx) => completeTask(tx, done));
+  await app.write((tx) => deleteTasks(tx, [{ id: deleted, listId }]));
+  const before = await app.read((db) => readListState(db, listId));
+
+  await app.write((tx) => deleteList(tx, listId, fate));
+  await app.write((tx) => undoDeleteList(tx, before));
+  expect(await app.read((db) => readListState(db, listId))).toEqual(before);
+  expect(await names(app)).toEqual(["Inbox", "Home", "Work"]);
+  expect(await app.read((db) => readListDetail(db, listId, 9, undefined, true))).toMatchObject({
+    tasks: [{ title: "a" }, { title: "b" }],
+    doneTasks: [{ title: "done" }],
   });
 });

@@ -4,7 +4,7 @@ import { undoUnlessChanged } from "@packages/core/store/undoUnlessChanged";
 
 import { showUndo } from "../../state/toast";
 
-/** The Undo toast for tasks that were just given another date. */
+/** The Undo toast for tasks that were just given another date, list or status. */
 export const showDueUndo = (
   store: Store,
   message: string,

@@ -1,13 +1,14 @@
 import { type TasksFate, deleteList } from "@packages/core/commands/list/deleteList";
+import { readListState, undoDeleteList } from "@packages/core/commands/list/undoDeleteList";
 import type { ListDetail } from "@packages/core/queries/list/listQueries";
 import { INBOX_ID } from "@packages/domain/list/builtIns";
 
+import { showDueUndo } from "../../components/due/showDueUndo";
 import { useCore } from "../../hooks/useCore";
 import { useIsShared } from "../../hooks/useIsShared";
 import { useTranslator } from "../../hooks/useTranslator";
 import { attempt } from "../../state/failures";
 import { closeSheet } from "../../state/sheets";
-import { showToast } from "../../state/toast";
 
 export function useDeleteList({ id, name }: ListDetail, onLeave: () => void) {
   const { store } = useCore();
@@ -18,8 +19,14 @@ export function useDeleteList({ id, name }: ListDetail, onLeave: () => void) {
     attempt(async () => {
       closeSheet();
       onLeave();
-      await store.write((tx) => deleteList(tx, id, fate));
-      showToast({ message: t("lists.deleted", { name }) });
+      const before = await store.write(async (tx) => {
+        const state = await readListState(tx.db, id);
+        await deleteList(tx, id, fate);
+        return state;
+      });
+      showDueUndo(store, t("lists.deleted", { name }), before.held, (tx) =>
+        undoDeleteList(tx, before),
+      );
     });
 
   return { remove, isShared: isShared(id), isInboxShared: isShared(INBOX_ID) };
