@@ -2,8 +2,9 @@ import { DAY_MS } from "@packages/domain/time/wallTime";
 import { expect, it } from "vitest";
 
 import { launchTestApp } from "../../../../test/testApp";
+import { completeWithProof } from "../../commands/proof/proofCommands";
 import { eraseDeletedTasks } from "../../commands/review/eraseDeleted";
-import { completeTask } from "../../commands/task/completeTask";
+import { completeTask, reopenTask } from "../../commands/task/completeTask";
 import { createTask } from "../../commands/task/createTasks";
 import { deleteTasks } from "../../commands/task/deleteTasks";
 import { findTask, requireTask } from "../../rows/task/taskRows";
@@ -34,6 +35,19 @@ it("counts a week by local days across a clock change, however few tasks are rea
     proofCount: 1,
     tasks: [{ title: "Monday", date: "2027-03-22", thumbnailPath: "proofPhoto" }],
   });
+});
+
+it("takes no earlier photo for the proof of a task that was reopened and done without one", async () => {
+  const app = await launchTestApp({ now: "2027-03-23T12:00" });
+  const id = await app.write((tx) => createTask(tx, { title: "Bins", requireProof: true }));
+  const week = () => app.read((db) => readWeek(db, WEEK, 1));
+  await app.write((tx) => completeWithProof(tx, id, picture("proofPhoto")));
+  expect(await week()).toMatchObject({ proofCount: 1, tasks: [{ thumbnailPath: "proofPhoto" }] });
+
+  await app.write((tx) => reopenTask(tx, id));
+  app.ports.clock.advance(DAY_MS);
+  await app.write((tx) => completeWithProof(tx, id, null));
+  expect(await week()).toMatchObject({ proofCount: 0, tasks: [{ thumbnailPath: null }] });
 });
 
 it("fills the week's picture with proofs and photos first, in the order of the week", async () => {

@@ -6,6 +6,7 @@ import { type SQL, and, desc, eq, gte, lt, sql } from "drizzle-orm";
 import { attachments } from "../../rows/attachment/attachmentTables";
 import { tasks } from "../../rows/task/taskTables";
 import type { Db } from "../../store/store";
+import { notEarlierProof } from "../task/earlierProof";
 import { type TaskSummary, selectTaskSummaries } from "../task/taskSummary";
 
 /** Seven days from `first`, as the clocks of `zone` count them. */
@@ -27,7 +28,7 @@ const doneWithin = ({ first, zone }: WeekSpan, days: number) =>
   );
 
 const has = (kind: "photo" | "proofPhoto") =>
-  sql`exists (select 1 from ${attachments} where ${and(eq(attachments.taskId, tasks.id), eq(attachments.kind, kind))})`;
+  sql`exists (select 1 from ${attachments} where ${and(eq(attachments.taskId, tasks.id), eq(attachments.kind, kind), notEarlierProof)})`;
 
 const countOf = (condition?: SQL) => sql<number>`count(*) filter (where ${condition})`;
 

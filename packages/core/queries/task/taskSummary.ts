@@ -7,6 +7,7 @@ import { reminders } from "../../rows/reminder/reminderTables";
 import { steps } from "../../rows/step/stepTables";
 import { tasks } from "../../rows/task/taskTables";
 import type { Db } from "../../store/store";
+import { notEarlierProof } from "./earlierProof";
 import { eventLength } from "./importedEvents";
 
 const ofThisTask = sql`from ${attachments} where ${attachments.taskId} = ${tasks.id}`;
@@ -28,7 +29,7 @@ export const summaryColumns = {
   // "proofPhoto" sorts after "photo", so a done task shows its proof.
   thumbnailPath: sql<string | null>`(
         select coalesce(${attachments.markedThumbnailPath}, ${attachments.thumbnailPath})
-        ${ofThisTask} and ${attachments.kind} <> 'voiceMemo'
+        ${ofThisTask} and ${attachments.kind} <> 'voiceMemo' and ${notEarlierProof}
         order by ${attachments.kind} desc, ${attachments.position} limit 1)`,
   amount: sql<string | null>`(select ${payments.amount} ${ofItsPayment})`,
   currency: sql<string | null>`(select ${payments.currency} ${ofItsPayment})`,

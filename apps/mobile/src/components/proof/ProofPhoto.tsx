@@ -1,3 +1,4 @@
+import { isEarlierProof } from "@packages/core/queries/task/earlierProof";
 import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
 import Camera from "lucide-react-native/icons/camera";
 import Check from "lucide-react-native/icons/check";
@@ -38,6 +39,7 @@ export function ProofPhoto({ task }: { task: TaskDetail }) {
       )
     );
   }
+  const isEarlier = isEarlierProof(proof, task);
   return (
     <View className="flex-1">
       <Tap
@@ -45,10 +47,12 @@ export function ProofPhoto({ task }: { task: TaskDetail }) {
         onPress={() => openScreen("PhotoViewer", { path: proof.filePath })}
       >
         <MediaImage path={proof.filePath} label={t("proof.photo")} className="h-48 rounded-lg" />
-        <View className="absolute top-2 left-2 flex-row items-center gap-1 rounded-full bg-done px-2 py-1">
-          <Icon as={Check} tone="inverse" size={14} strokeWidth={3} />
+        <View
+          className={`absolute top-2 left-2 flex-row items-center gap-1 rounded-full px-2 py-1 ${isEarlier ? "bg-muted" : "bg-done"}`}
+        >
+          {!isEarlier && <Icon as={Check} tone="inverse" size={14} strokeWidth={3} />}
           <Text size="caption" weight="semibold" tone="inverse">
-            {t("proof.label")}
+            {t(isEarlier ? "proof.earlier" : "proof.label")}
           </Text>
         </View>
       </Tap>
