@@ -35,7 +35,10 @@ test.beforeEach(async ({ app }) => {
 
 test("accessibility: from the first launch, through the camera, to a task", async ({ app }) => {
   await audit(app.text("Nothing due — snap a note"));
+  await app.addTask("Water the plants");
   await auditSheet(app, "Focus");
+  await auditScreen(app, "Select several", app.button("Select all"));
+  await app.button("Cancel").click();
   await app.pressControl("Unlock Pro");
   await auditScreen(app, "Open camera", app.button("Take photo"));
   await app.chooseFromGallery(samplePhoto("rent-note"));

@@ -6,7 +6,7 @@ import { tasks } from "../../rows/task/taskTables";
 import type { Db } from "../../store/store";
 import { requirePro } from "../pro/proGate";
 import { readTaskDetail } from "../task/taskDetailQuery";
-import { readToday } from "../today/todayQuery";
+import { readToday, tasksOf } from "../today/todayQuery";
 
 const ROUND_MAX = 200;
 
@@ -21,14 +21,14 @@ export async function readFocusRound(
   time?: WallTime,
 ) {
   await requirePro(db, "focus");
-  const { dated, previews, hasMore } = await readToday(db, today, ROUND_MAX, time);
+  const shown = await readToday(db, today, ROUND_MAX, time);
   const seen = new Set(earlier?.map((entry) => entry.id));
-  const unseen = [...dated, ...previews.flatMap((preview) => preview.tasks)]
+  const unseen = tasksOf(shown)
     .filter((task) => !seen.has(task.id))
     .map(({ id, due }): RoundEntry => ({ id, due }));
   const dueNow = unseen.filter(({ due }) => due !== null && due.date <= today);
   const entries = earlier && dueNow.length === 0 ? unseen : dueNow;
-  return { entries, hasNext: hasMore || unseen.length > entries.length };
+  return { entries, hasNext: shown.hasMore || unseen.length > entries.length };
 }
 
 export async function readFocus(db: Db, round: RoundEntry[] | undefined, skippedIds: string[]) {

@@ -112,3 +112,9 @@ export async function readToday(
   if (dated.hasMoreDated) return { ...dated, previews: [], hasMore: true };
   return { ...dated, ...(await readPreviews(db, today, limit)) };
 }
+
+/** In the order in which they are shown. */
+export const tasksOf = ({ dated, previews }: Today): TaskSummary[] => [
+  ...dated,
+  ...previews.flatMap((preview) => preview.tasks),
+];

@@ -1,4 +1,4 @@
-import Focus from "lucide-react-native/icons/focus";
+import Target from "lucide-react-native/icons/target";
 
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
@@ -10,7 +10,7 @@ export function FocusButton() {
   const { withPro } = usePro();
   return (
     <IconButton
-      icon={Focus}
+      icon={Target}
       label={t("focus.title")}
       onPress={() => withPro("focus", () => openScreen("Focus"))}
     />

@@ -25,10 +25,15 @@ export function FocusEnd({ counts, onRevisit, onLookAhead, onClose }: Props) {
         title={t(tally ? "focus.finished" : "focus.empty")}
         body={tally || t("focus.emptyBody")}
       >
-        {counts.skipped > 0 ? (
+        {counts.skipped > 0 && (
           <Button label={t("focus.revisit", { count: counts.skipped })} onPress={onRevisit} />
-        ) : (
-          onLookAhead && <Button label={t("focus.lookAhead")} onPress={onLookAhead} />
+        )}
+        {onLookAhead && (
+          <Button
+            variant={counts.skipped > 0 ? "secondary" : "primary"}
+            label={t("focus.lookAhead")}
+            onPress={onLookAhead}
+          />
         )}
         <Button variant="quiet" label={t("focus.close")} onPress={onClose} />
       </EmptyState>

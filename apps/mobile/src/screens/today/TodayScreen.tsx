@@ -14,6 +14,8 @@ import { PlaceBanner } from "../../components/place/PlaceBanner";
 import { QuickAdd } from "../../components/quickAdd/QuickAdd";
 import { ReminderBanner } from "../../components/reminder/ReminderBanner";
 import { RescueBanner } from "../../components/rescue/RescueBanner";
+import { Selectable } from "../../components/selection/Selectable";
+import { SelectButton } from "../../components/selection/SelectButton";
 import { SyncBanners } from "../../components/sync/SyncBanners";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
@@ -35,13 +37,14 @@ const Notices = () => (
 
 export function TodayScreen() {
   const { t } = useTranslator();
-  const { now, items, subtitle, showMore } = useToday();
+  const { now, items, hasTasks, subtitle, showMore, readAll } = useToday();
   usePreloadedTabs(Boolean(items));
-  return (
-    <Screen>
+  const header = (
+    <>
       <TabHeader title={t("tabs.Today")} subtitle={subtitle}>
         <IconButton icon={Search} label={t("today.search")} onPress={() => openScreen("Search")} />
-        <FocusButton />
+        {hasTasks && <FocusButton />}
+        {hasTasks && <SelectButton />}
         <IconButton
           icon={Settings}
           label={t("today.settings")}
@@ -51,16 +54,22 @@ export function TodayScreen() {
       <View className="px-4 pb-1">
         <QuickAdd now={now} isScreenLoading={!items} />
       </View>
-      {items && (
-        <LongList
-          data={items}
-          keyExtractor={(item) => item.key}
-          getItemType={(item) => item.kind}
-          renderItem={({ item }) => <TodayEntry item={item} now={now} />}
-          onEndReached={showMore}
-          ListHeaderComponent={Notices}
-        />
-      )}
+    </>
+  );
+  return (
+    <Screen>
+      <Selectable header={header} readAll={readAll}>
+        {items && (
+          <LongList
+            data={items}
+            keyExtractor={(item) => item.key}
+            getItemType={(item) => item.kind}
+            renderItem={({ item }) => <TodayEntry item={item} now={now} />}
+            onEndReached={showMore}
+            ListHeaderComponent={Notices}
+          />
+        )}
+      </Selectable>
     </Screen>
   );
 }

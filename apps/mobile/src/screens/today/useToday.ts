@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 
-import { readToday } from "@packages/core/queries/today/todayQuery";
+import { readToday, tasksOf } from "@packages/core/queries/today/todayQuery";
+import type { Db } from "@packages/core/store/store";
 
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useNow } from "../../hooks/useNow";
@@ -18,6 +19,8 @@ export function useToday() {
   return {
     now,
     items: useMemo(() => today && todayItems(today, now.date), [today, now.date]),
+    hasTasks: today !== undefined && tasksOf(today).length > 0,
+    readAll: async (db: Db, most: number) => tasksOf(await readToday(db, now.date, most, now.time)),
     subtitle: today?.toDoCount ? `${date} · ${t("today.toDo", { count: today.toDoCount })}` : date,
     showMore: () => showMore(today?.hasMore ? limit : 0),
   };
