@@ -24,6 +24,9 @@ test("lists: create, drag, rename, and delete with or without the tasks", async 
   await expect(app.sheet.getByRole("alert")).toHaveText(
     "A list’s name can have up to 40 characters.",
   );
+  await app.field("Name").fill("school");
+  await app.button("Create list").click();
+  await expect(app.sheet.getByRole("alert")).toHaveText("Another list has this name.");
   await app.field("Name").fill("Garden");
   await app.sheet.getByRole("radio", { name: "Blue" }).click();
   await app.button("Create list").click();
@@ -45,6 +48,13 @@ test("lists: create, drag, rename, and delete with or without the tasks", async 
   await expect(app.sheet).toContainText(/Delete “Shopping”\?.*4 open, 1 done/);
   await app.button(/^Move tasks to Inbox/).click();
   await expect(app.row("Inbox")).toHaveText("Inbox5");
+
+  await app.row("School").click();
+  await fromMenu(app, "Delete list");
+  await app.button(/^Delete tasks too/).click();
+  await expect(app.toast).toContainText("Deleted the list School");
+  await app.button("Undo").click();
+  await expect(app.row("School")).toHaveText("School1 overdue1");
 
   await app.row("School").click();
   await fromMenu(app, "Delete list");

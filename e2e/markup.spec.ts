@@ -77,6 +77,14 @@ test.beforeEach(async ({ app }) => {
   await app.button("Markup").click();
 });
 
+test("markup: Move drags a mark, and leaves the others", async ({ app }) => {
+  await draw(app, [200, 300], [1200, 300]);
+  await draw(app, [200, 1500], [1200, 1500]);
+  await choose(app, "Move");
+  await draw(app, [700, 300], [700, 900]);
+  await saveAndExpect(app, [700, 300, "white"], [700, 900, "red"], [700, 1500, "red"]);
+});
+
 test("markup: marks are flattened at full size, and stay editable", async ({ app, page }) => {
   await draw(app, [200, 300], [1200, 300]);
   await choose(app, "Yellow");

@@ -15,6 +15,7 @@ import { isTappable, touch } from "./touch";
 
 // After each action: longer than a sheet takes to slide, and than the gap in a double tap.
 const PAUSE_MS = 500;
+const LONG_PRESS_MS = 700;
 
 export type Phone = ReturnType<typeof newPhone>;
 
@@ -59,6 +60,10 @@ export function newPhone(platform: Platform, options?: TestPhoneOptions) {
     async tap(name: Name, role?: string) {
       const isMeant = (each: Element) => isTappable(each) && (!role || each.role === role);
       await touch(phone, await find(name, role ?? "control", isMeant));
+      await pause();
+    },
+    async longPress(name: Name) {
+      await touch(phone, await find(name, "control", isTappable), LONG_PRESS_MS);
       await pause();
     },
     /** Replaces what is in a field. */

@@ -11,7 +11,7 @@ export const isTappable = ({ role, view }: Element): boolean =>
   !view.path.some(({ props }) => props.pointerEvents === "none");
 
 /** Puts a finger on the middle of a view, and lifts it. */
-export async function touch(phone: Device, view: View): Promise<void> {
+export async function touch(phone: Device, view: View, pressMs = PRESS_MS): Promise<void> {
   // The system's own switch takes the touch itself.
   if (view.name.endsWith("Switch"))
     return view.emit("onChange", { value: !(view.props.value ?? view.props.on) });
@@ -27,6 +27,6 @@ export async function touch(phone: Device, view: View): Promise<void> {
     timestamp: phone.app?.uptime(),
   });
   view.emit("onTouchStart", { ...finger(), touches: [finger()], changedTouches: [finger()] });
-  await phone.wait(PRESS_MS);
+  await phone.wait(pressMs);
   view.emit("onTouchEnd", { ...finger(), touches: [], changedTouches: [finger()] });
 }

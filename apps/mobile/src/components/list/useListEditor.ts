@@ -3,6 +3,7 @@ import { useState } from "react";
 import { createList } from "@packages/core/commands/list/createList";
 import { editList } from "@packages/core/commands/list/editList";
 import { describeFailure } from "@packages/core/lib/refusal";
+import { findListNamed } from "@packages/core/queries/list/listNames";
 import { readLists } from "@packages/core/rows/list/listRows";
 import type { List } from "@packages/core/rows/list/listTables";
 import { PRESET_COLORS } from "@packages/domain/list/builtIns";
@@ -36,6 +37,9 @@ export function useListEditor({ list, onCreated }: ListEditing) {
   async function save() {
     const checked = listNameSchema.safeParse(name);
     if (!checked.success) return setError(describeFailure(checked.error, t));
+    const others = lists?.filter(({ id }) => id !== list?.id) ?? [];
+    if (checked.data !== list?.name && findListNamed(others, name))
+      return setError(t("lists.nameTaken"));
     setColor(colorHex);
     if (list) await store.write((tx) => editList(tx, list.id, { name, colorHex }));
     else {
