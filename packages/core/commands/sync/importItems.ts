@@ -1,10 +1,10 @@
 import { PRESET_COLORS } from "@packages/domain/list/builtIns";
-import { foldText } from "@packages/domain/search/foldText";
 import type { Operation } from "@packages/domain/sync/operation";
 import type { SyncKind } from "@packages/domain/sync/systemItem";
 import type { Region } from "@packages/domain/time/region";
 import { v7 as newId } from "uuid";
 
+import { findListNamed } from "../../queries/list/listNames";
 import { readTranslator } from "../../queries/settings/translator";
 import { readLists } from "../../rows/list/listRows";
 import { readDefaultReminders } from "../../rows/reminder/reminderSettings";
@@ -30,11 +30,11 @@ async function ensureImportList(tx: Tx, kind: SyncKind, region: Region): Promise
   if (lastId && !(await findShareOfList(tx.db, lastId))) return lastId;
 
   const name = (await readTranslator(tx.db, region)).t(`sync.${kind}.name`);
-  let listId: string | undefined;
-  for (const list of await readLists(tx.db))
-    if (foldText(list.name) === foldText(name) && !(await findShareOfList(tx.db, list.id)))
-      listId ??= list.id;
-  listId ??= await createList(tx, { name, colorHex: LIST_COLORS[kind] });
+  const named = findListNamed(await readLists(tx.db), name);
+  const listId =
+    named && !(await findShareOfList(tx.db, named.id))
+      ? named.id
+      : await createList(tx, { name, colorHex: LIST_COLORS[kind] });
   await updateSyncState(tx, kind, { listId });
   return listId;
 }

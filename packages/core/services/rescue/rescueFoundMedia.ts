@@ -8,6 +8,7 @@ import { createList } from "../../commands/list/createList";
 import { giveUpFoundFiles } from "../../commands/rescue/foundCommands";
 import { createTask } from "../../commands/task/createTasks";
 import { isRefusal } from "../../lib/refusal";
+import { findListNamed } from "../../queries/list/listNames";
 import { readFoundMedia } from "../../queries/rescue/foundMedia";
 import { readTranslator } from "../../queries/settings/translator";
 import { readLists } from "../../rows/list/listRows";
@@ -22,7 +23,7 @@ import type { PageImage } from "../page/pageImage";
 import { drawPdfPage } from "../pdf/readPdf";
 
 async function listNamed(tx: Tx, name: string): Promise<string> {
-  const existing = (await readLists(tx.db)).find((list) => list.name === name);
+  const existing = findListNamed(await readLists(tx.db), name);
   return existing?.id ?? createList(tx, { name, colorHex: PRESET_COLORS.stone });
 }
 
