@@ -28,7 +28,10 @@ function fieldsOf({ title, due, repeatRule = null }: Task, document?: Suggestion
 }
 
 export const answerOf = ({ title, due, document }: Suggestion) =>
-  fieldsOf({ title: title?.text ?? "", due: due?.due ?? null }, document);
+  fieldsOf(
+    { title: title?.text ?? "", due: due?.due ?? null, repeatRule: due?.repeatRule },
+    document,
+  );
 
 /** A case without a zone is in the first one of its locale's country. */
 export function answerOfTyped(typed: string, { now, locale, zone }: SuggestionCase) {

@@ -39,6 +39,7 @@ export function proposeTask(text: string, ofPages: Suggestion | null, context: R
     suggestion,
     title: suggestion.title?.text ?? "",
     due: suggestion.due?.due ?? (context.day ? allDay(context.day) : null),
+    repeatRule: suggestion.due?.repeatRule ?? ofPages?.due?.repeatRule ?? null,
     notes: text && (ofPages || !saysItAll(text, ofText)) ? text : undefined,
   };
 }

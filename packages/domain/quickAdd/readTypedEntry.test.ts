@@ -117,10 +117,22 @@ it.each([
 
 it("sets a warning, and keeps one that needs Pro in a free user's title", () => {
   const read = (span, isPro) =>
-    readTypedEntry(`MOT 3 March, remind me ${span} before`, { ...inLondon, isPro });
+    readTypedEntry(`MOT 3 March, remind me ${span} before`, {
+      ...inLondon,
+      isPro,
+      reminders: { offsets: [0], nagEveryMinutes: null },
+    });
   const due = { date: "2027-03-03", time: null };
-  expect(read("1 week", false)).toEqual({ title: "MOT", due, warning: 10_080 });
-  expect(read("2 weeks", true)).toEqual({ title: "MOT", due, warning: 20_160 });
+  expect(read("1 week", false)).toMatchObject({
+    title: "MOT",
+    due,
+    reminders: { offsets: [0, 10_080] },
+  });
+  expect(read("2 weeks", true)).toMatchObject({
+    title: "MOT",
+    due,
+    reminders: { offsets: [0, 20_160] },
+  });
   expect(read("2 weeks", false)).toEqual({
     title: "MOT, remind me 2 weeks before",
     due,

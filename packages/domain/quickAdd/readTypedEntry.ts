@@ -1,5 +1,11 @@
 import type { Due } from "../due/due";
-import { PRESET_OFFSETS, SPAN_MAX_MINUTES } from "../reminder/reminderSet";
+import {
+  NO_REMINDERS,
+  PRESET_OFFSETS,
+  type ReminderSet,
+  SPAN_MAX_MINUTES,
+  withWarnings,
+} from "../reminder/reminderSet";
 import type { RepeatRule } from "../repeat/repeatRule";
 import { foldText } from "../search/foldText";
 import type { ReadingContext } from "../suggestion/dates/readingContext";
@@ -12,12 +18,18 @@ export type TypedEntry = {
   listId?: string;
   /** Minutes before the due date. */
   warning?: number;
+  /** The default ones, and that warning. */
+  reminders?: ReminderSet;
   /** Why words that ask for something are still in the title. */
   hint?: "unclearRepeat" | "warningNeedsPro";
 };
 
 type NamedList = { id: string; name: string };
-type TypingContext = ReadingContext & { lists?: NamedList[]; isPro?: boolean };
+type TypingContext = ReadingContext & {
+  lists?: NamedList[];
+  isPro?: boolean;
+  reminders?: ReminderSet;
+};
 
 const TAG = /(?:^|\s)#(?=\S)/g;
 const NAME_LENGTH_MAX = 80;
@@ -51,6 +63,10 @@ export function readTypedEntry(text: string, context: TypingContext): TypedEntry
   const kept = { ...entry, title: `${entry.title}, ${warning.words}` };
   if (warning.minutes > SPAN_MAX_MINUTES) return kept;
   return context.isPro || PRESET_OFFSETS.includes(warning.minutes)
-    ? { ...entry, warning: warning.minutes }
+    ? {
+        ...entry,
+        warning: warning.minutes,
+        reminders: withWarnings(context.reminders ?? NO_REMINDERS, [warning.minutes]),
+      }
     : { ...kept, hint: "warningNeedsPro" };
 }

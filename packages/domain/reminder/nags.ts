@@ -1,7 +1,7 @@
 import type { Due } from "../due/due";
-import { occurrencesFrom } from "../repeat/occurrences";
 import { momentAt } from "../time/timeZone";
 import { type Instant, MINUTE_MS, addDays } from "../time/wallTime";
+import { findOccurrence } from "./knownOccurrences";
 import { quietSpellAt } from "./quietHours";
 import { DAY_MINUTES } from "./reminderSet";
 import {
@@ -32,14 +32,12 @@ function naggingAt(task: RemindedTask, own: Due, at: Instant, context: AlertCont
   // A series can only be read forwards, so look further and further back.
   for (let days = 1; ; days *= 8) {
     const from = addDays(momentAt(at, context.now.zone).date, -days);
-    for (const next of occurrencesFrom(task, from)) {
+    findOccurrence(task, from, (next) => {
       const startsAt = minutesFromDue(next, 0, context);
-      if (startsAt > at) {
-        endsAt = startsAt;
-        break;
-      }
-      due = next;
-    }
+      if (startsAt > at) endsAt = startsAt;
+      else due = next;
+      return startsAt > at;
+    });
     if (due !== own || from <= own.date) return { due, endsAt };
   }
 }
@@ -68,7 +66,12 @@ export function nagAfter<Task extends RemindedTask>(
     }
     const at = quietAt(beat)?.end ?? beat;
     if (at <= context.until && reminderAfter(task, at - 1, context)?.at !== at)
-      return { task, at, due: naggingAt(task, own, at, context).due, kind: "nag" };
+      return {
+        task,
+        at,
+        due: at < endsAt ? due : naggingAt(task, own, at, context).due,
+        kind: "nag",
+      };
     from = at;
   }
   return null;

@@ -1,12 +1,8 @@
 import type { Due } from "../due/due";
-import {
-  type Occurrence,
-  type Repeating,
-  findComingOccurrence,
-  occurrencesFrom,
-} from "../repeat/occurrences";
+import { type Occurrence, type Repeating, findComingOccurrence } from "../repeat/occurrences";
 import { type Moment, instantOf, momentAt } from "../time/timeZone";
 import { type Instant, MINUTE_MS, type WallTime, addDays } from "../time/wallTime";
+import { findOccurrence } from "./knownOccurrences";
 import type { QuietHours } from "./quietHours";
 import { DAY_MINUTES, type ReminderSet } from "./reminderSet";
 
@@ -42,12 +38,14 @@ function withOffset(task: RemindedTask, offset: number, after: Instant, context:
   if (!task.due) return null;
   const own = { due: task.due, at: minutesFromDue(task.due, -offset, context) };
   if (own.at > after) return own;
+  if (!task.repeatRule) return null;
   const earliest = after + (offset - CLOCK_CHANGE_MINUTES) * MINUTE_MS;
-  for (const due of occurrencesFrom(task, momentAt(earliest, context.now.zone).date)) {
-    const at = minutesFromDue(due, -offset, context);
-    if (at > after) return { due, at };
-  }
-  return null;
+  let { at } = own;
+  const due = findOccurrence(task, momentAt(earliest, context.now.zone).date, (each) => {
+    at = minutesFromDue(each, -offset, context);
+    return at > after;
+  });
+  return due ? { due, at } : null;
 }
 
 /** A task's first warning, main reminder or snooze past `after`. */

@@ -1,13 +1,7 @@
 import type { z } from "zod";
 
 import { type Due, isOverdue } from "../due/due";
-import {
-  type WallClock,
-  type WallDate,
-  addDays,
-  daysBetween,
-  wallToMillis,
-} from "../time/wallTime";
+import { DAY_MS, type WallClock, type WallDate, addDays, wallToMillis } from "../time/wallTime";
 import type { RepeatRule, repeatSlotSchema } from "./repeatRule";
 import { seriesDays } from "./seriesDays";
 
@@ -34,9 +28,15 @@ function nearestTime({ times }: RepeatRule, { date, time }: Due) {
   return times.reduce((best, each) => (gap(each) < gap(best) ? each : best));
 }
 
+/** Likewise, an instalment that is paid a few days early is not due again on its own date. */
+function listedDate({ dates }: RepeatRule, { date }: Due, before?: RepeatSlot | null): WallDate {
+  const known = [date, before?.date].find((each) => each && dates?.includes(each));
+  return known ?? dates?.[0] ?? date;
+}
+
 /** The slot for a new rule or due date. On the day where it was `before`, the anchor day holds. */
 export const slotFor = (rule: RepeatRule, due: Due, before?: RepeatSlot | null): RepeatSlot => ({
-  date: due.date,
+  date: listedDate(rule, due, before),
   time: nearestTime(rule, due),
   anchorDay: before?.date === due.date ? before.anchorDay : dayOfMonth(due.date),
   ...(rule.count && before?.passed && { passed: before.passed }),
@@ -48,14 +48,17 @@ export function movedRule(rule: RepeatRule, { date }: Due): RepeatRule {
   return monthDays?.length === 1 && firstSeriesDate(rule, date) !== date ? rest : rule;
 }
 
-const END_OF_CALENDAR = "9999-12-31";
+const END_OF_CALENDAR = Date.parse("9999-12-31");
 
-/** The series' slots past both `slot` and `after`, in order. Without a time, `after` is its whole day. */
+/**
+ * The series' slots past both `slot` and `after`, in order. Without a time, `after` is its whole day.
+ */
 export function* slotsAfter(rule: RepeatRule, slot: RepeatSlot, after: Due): Generator<RepeatSlot> {
-  const { unit, times, count, until = END_OF_CALENDAR } = rule;
+  const { unit, times, count, until } = rule;
   const nextDay = seriesDays(rule, slot.date, slot.anchorDay);
-  const afterDay = daysBetween(slot.date, after.date);
-  const lastDay = daysBetween(slot.date, until);
+  const start = Date.parse(slot.date);
+  const afterDay = (Date.parse(after.date) - start) / DAY_MS;
+  const lastDay = ((until ? Date.parse(until) : END_OF_CALENDAR) - start) / DAY_MS;
   const isPast = (time: string | null, other: Due) => times && time && time > (other.time ?? "24");
   // Only monthly and yearly series have an anchor day. Any other would carry a stale one into a
   // changed rule.

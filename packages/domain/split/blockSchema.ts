@@ -2,8 +2,13 @@ import { z } from "zod";
 
 import { recognizedLineSchema } from "../attachment/recognizedLine";
 import { dueSchema } from "../due/dueSchema";
+import { repeatRuleSchema } from "../repeat/repeatRule";
 
-const valuesSchema = z.object({ title: z.string(), due: dueSchema.nullable() });
+const valuesSchema = z.object({
+  title: z.string(),
+  due: dueSchema.nullable(),
+  repeatRule: repeatRuleSchema.nullish(),
+});
 
 export const blockSchema = z.object({
   id: z.int(),

@@ -24,7 +24,11 @@ function withSuggestion(block: Omit<Block, "suggested">, context: Context): Bloc
   const text = textOfBlock(block);
   const { title, due } = suggestTask({ text }, { ...context, day: block.listDue?.date });
   const isWhole = !title || (!due && text.length <= MAX_TITLE);
-  const suggested = { title: isWhole ? text : title.text, due: due?.due ?? block.listDue ?? null };
+  const suggested = {
+    title: isWhole ? text : title.text,
+    due: due?.due ?? block.listDue ?? null,
+    ...(due?.repeatRule && { repeatRule: due.repeatRule }),
+  };
   return { ...block, suggested };
 }
 

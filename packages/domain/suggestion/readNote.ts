@@ -15,7 +15,7 @@ export function readNote(
 ) {
   const tidied = tidyText(text);
   const locate = locator(tidied, lines);
-  const { page, dates } = readText(tidied, context);
+  const { page, dates, repeat, hasUnclearRepeat } = readText(tidied, context);
   const proposed = dates.find((date) => date.isProposed);
   const titles = findTitles(page, proposed?.phrases ?? [], locate);
   // A bare link, or emoji alone, is still better than no title.
@@ -30,6 +30,7 @@ export function readNote(
     })),
     dates: dates.map(({ due, phrases }) => ({
       due,
+      ...(repeat && { repeatRule: repeat.repeatRule }),
       phrase: textOfSpans(
         tidied,
         phrases.map(({ first, last }) => ({ start: first.start, end: last.end })),
@@ -37,6 +38,7 @@ export function readNote(
       page: pageIndex,
       boxes: phrases.flatMap(({ core, last }) => locate({ start: core.start, end: last.end })),
     })),
+    hasUnclearRepeat,
     isDue: Boolean(proposed),
   };
 }

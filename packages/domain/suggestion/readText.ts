@@ -6,6 +6,7 @@ import { resolveTime } from "./dates/resolvePhrase";
 import { inOwnZone } from "./dates/zonedTime";
 import type { Language } from "./languages/language";
 import { findRepeat } from "./repeats/findRepeat";
+import { repeatOfNote } from "./repeats/repeatOfNote";
 import type { Repeat } from "./repeats/resolveRepeat";
 import { blankChatClocks } from "./text/chatClocks";
 import { chooseLanguages } from "./text/chooseLanguages";
@@ -44,7 +45,7 @@ export function readText(
     const dates = findDates(page, context)
       .map((date) => (day ? onDay(day, date) : date))
       .map((date) => inOwnZone(date, now.zone));
-    const repeat = isTyped && findRepeat(words, context);
+    const repeat = isTyped ? findRepeat(words, context) : repeatOfNote(page, dates, context);
     if (repeat === "unclear")
       return {
         page,

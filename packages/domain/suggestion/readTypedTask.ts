@@ -54,7 +54,8 @@ function asTyped(
   const weekday = opening?.is.notADate && !namesDay(parts) && !day && numberOf(opening, "weekday");
   if (weekday) return resolvePhrase({ ...parts, weekday: { day: weekday.value } }, now) ?? due;
   if (dayPart && !due.time) {
-    const usual = { date: due.date, time: usualTimeOf(dayPart) };
+    const named = phrases[0]?.last.is.timeOfDay?.value;
+    const usual = { date: due.date, time: usualTimeOf(named === "noon" ? named : dayPart) };
     const nextHour = addMinutes({ ...now, time: `${now.time.slice(0, 2)}:00` }, 60);
     return isOverdue(usual, now) ? nextHour : usual;
   }

@@ -1,4 +1,5 @@
 import { dueToText } from "../due/due";
+import type { RepeatRule } from "../repeat/repeatRule";
 import type { ReadingContext } from "./dates/readingContext";
 import type { DueCandidate } from "./deadlines/offeredDates";
 import type { PageText, Weighing } from "./document/document";
@@ -9,18 +10,29 @@ import { type DocumentFacts, readDocument } from "./readDocument";
 import { readNote } from "./readNote";
 import { blankChatClocks } from "./text/chatClocks";
 
+/** A note's date can be the first of a repeat. */
+type SuggestedDue = DueCandidate & { repeatRule?: RepeatRule };
+
 export type Suggestion = {
   title: Title | null;
-  due: DueCandidate | null;
+  due: SuggestedDue | null;
   otherTitles: Title[];
-  otherDues: DueCandidate[];
+  otherDues: SuggestedDue[];
+  /** A note asks for a repeat that no rule can hold. */
+  hasUnclearRepeat?: boolean;
   /** Null for a note, a list, a card or a chat. */
   document: DocumentFacts | null;
   /** How a document's candidates were scored. */
   weighings: Weighing[];
 };
 
-type Reading = { titles: Title[]; dates: DueCandidate[]; isDue: boolean; facts?: DocumentFacts };
+type Reading = {
+  titles: Title[];
+  dates: SuggestedDue[];
+  isDue: boolean;
+  facts?: DocumentFacts;
+  hasUnclearRepeat?: boolean;
+};
 
 const MAX_TITLES = 4;
 const MAX_DUES = 4;
@@ -40,6 +52,7 @@ function readNotes(pages: PageText[], context: ReadingContext): Reading {
     titles: notes.flatMap(({ titles }) => titles),
     dates: [dated ?? [], notes].flat().flatMap(({ dates }) => dates),
     isDue: Boolean(dated),
+    hasUnclearRepeat: notes[0]?.hasUnclearRepeat,
   };
 }
 
@@ -57,6 +70,7 @@ export function suggestTask(input: PageText | PageText[], context: ReadingContex
         : { ...reading, titles: readNotes(pages.slice(0, 1), context).titles };
     }
     const notes = readNotes(pages, context);
+    if (notes.dates[0]?.repeatRule) return notes;
     const excerpt = document && !isChat && isExcerpt(document) ? readDocument(document) : undefined;
     return excerpt?.isDue ? { ...excerpt, titles: notes.titles } : notes;
   }
@@ -69,6 +83,7 @@ export function suggestTask(input: PageText | PageText[], context: ReadingContex
     due: (isDue && dues[0]) || null,
     otherTitles: titles.slice(1),
     otherDues: dues.slice(isDue ? 1 : 0),
+    hasUnclearRepeat: found.hasUnclearRepeat,
     document: facts ?? null,
     weighings: document?.weighings ?? [],
   };

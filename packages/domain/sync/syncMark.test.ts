@@ -19,11 +19,18 @@ const repeats = fc.record({
       interval: fc.integer({ min: 1, max: 365 }),
       unit: fc.constantFrom(...REPEAT_UNITS),
       weekdays: fc.array(fc.nat(6)),
+      nth: fc.subarray([1, 4, -1]),
+      monthDays: fc.subarray([1, 15, 31]),
+      dates: fc.oneof(fc.constant([]), fc.subarray(["2027-01-05", "2027-01-12", "2031-12-01"])),
+      times: fc.subarray(["00:00", "08:30", "20:00"]),
+      until: fc.constantFrom(undefined, "2028-02-29"),
+      count: fc.constantFrom(undefined, 1, 1000),
     })
     .map((rule) => repeatRuleSchema.parse(rule)),
   repeatSlot: fc.constantFrom(
     slotAt(due),
     { ...due, anchorDay: 31 },
+    { ...slotAt(due), passed: 12 },
     slotAt(dueFromText("2027-02-01T09:30")),
   ),
 });

@@ -17,13 +17,13 @@ export async function splitPhoto(
   base: SplitBase = {},
 ): Promise<string[]> {
   await requirePro(tx.db, "split");
-  const draftOf = ({ title, due, notes, ocrText, partText }: SplitPart): FullDraft => ({
+  const draftOf = ({ title, due, repeatRule, notes, ocrText, partText }: SplitPart): FullDraft => ({
     title,
     notes: [notes, base.notes].filter(Boolean).join("\n\n"),
     listId: base.listId,
     due,
     requireProof: false,
-    repeatRule: null,
+    repeatRule: due && repeatRule,
     eventMinutes: null,
     reminders: base.reminders,
     attachments: pages.map((page, index) => ({

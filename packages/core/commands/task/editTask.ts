@@ -8,6 +8,7 @@ import { readHistory, recordChanges } from "../../rows/task/taskHistory";
 import { requireTask, updateTask } from "../../rows/task/taskRows";
 import type { Task } from "../../rows/task/taskTables";
 import type { Tx } from "../../store/store";
+import { followInstalment } from "../payment/paymentCommands";
 import { giveDefaultReminders } from "../reminder/giveDefaultReminders";
 import { replaceReminders } from "../reminder/replaceReminders";
 
@@ -53,6 +54,12 @@ export async function editTask(
   if (isNewRule) changes.push({ kind: repeatRule ? "repeatSet" : "repeatEnded" });
 
   await updateTask(tx, task, patch);
+  if (
+    repeatRule?.dates &&
+    patch.repeatSlot &&
+    patch.repeatSlot.date !== (task.repeatSlot ?? task.due)?.date
+  )
+    await followInstalment(tx, taskId, patch.repeatSlot.date);
   if (reminders) await replaceReminders(tx, taskId, reminders);
   else if (due && !task.due && source !== "sync") await giveDefaultReminders(tx, [taskId]);
   await recordChanges(

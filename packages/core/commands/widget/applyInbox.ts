@@ -7,14 +7,14 @@ import { type AddAction, type TickAction, readAction } from "@packages/domain/wi
 import type { Inbox } from "@packages/platform/widgets";
 import { desc, inArray, lt } from "drizzle-orm";
 
-import { hasPro } from "../../queries/pro/proGate";
+import { readTypingContext } from "../../queries/quickAdd/typingContext";
 import { findOpenInstance } from "../../queries/repeat/findOpenInstance";
 import type { Task } from "../../rows/task/taskTables";
 import { settledActions } from "../../rows/widget/widgetTables";
 import { batches } from "../../store/batches";
 import type { Db, Tx } from "../../store/store";
-import { addTypedTasks } from "../quickAdd/addTypedTasks";
 import { completeTask } from "../task/completeTask";
+import { createTask } from "../task/createTasks";
 
 const REMEMBERED_MS = 365 * DAY_MS;
 const TOLD_TO_THE_WATCH = 50;
@@ -60,10 +60,10 @@ async function tick(tx: Tx, { taskId, occurrence, source, at }: TickAction): Pro
 async function add(tx: Tx, { text, at }: AddAction, locale: string): Promise<void> {
   const now = momentAt(Math.min(at, tx.now.instant), tx.now.zone);
   const said = text.trim().slice(0, NOTES_MAX);
-  const entry = readTypedEntry(said, { now, locale, isPro: await hasPro(tx.db) });
+  const entry = readTypedEntry(said, { now, locale, ...(await readTypingContext(tx.db, true)) });
   const draft =
     entry.title.length > TITLE_MAX ? { ...entry, title: shorten(entry.title), notes: said } : entry;
-  if (titleSchema.safeParse(draft.title).success) await addTypedTasks(tx, [draft], "shortcut");
+  if (titleSchema.safeParse(draft.title).success) await createTask(tx, draft, "shortcut");
 }
 
 /**

@@ -113,7 +113,7 @@ function merged(parts: FoundPart[]): Said | undefined {
 function isImplied(parts: FoundPart[]): boolean {
   const { weekdays = [], times = [], dates = [] } = merged(parts) ?? {};
   if (dates.length > 0) return dates.length > 1 && dates.every(({ calendar }) => calendar?.month);
-  if (weekdays.length > 0) return weekdays.length > 2 && times.length > 0;
+  if (weekdays.length > 0) return weekdays.length > 1 && times.length > 0;
   return times.length > 1 && times.every(({ dayPart }) => dayPart);
 }
 
@@ -154,12 +154,15 @@ export function findRepeat(
   if (words.length > MAX_WORDS) return;
   const found = findParts(words, context);
   const parts = withoutStrays(found);
-  if (!parts.some(({ kind }) => kind === "repeat") && !(context.isTyped && isImplied(parts)))
-    return;
+  const isSaid = parts.some(({ kind }) => kind === "repeat");
+  if (!isSaid && !(context.isTyped && isImplied(parts))) return;
 
   const said = merged(parts);
   const used = new Set(parts.flatMap(({ first, last }) => wordsFrom(first, last)));
   if (!said || words.some((word) => narrows(word, used))) return "unclear";
+  // "Tuesday and Thursday at 6" is just those two.
+  if (!isSaid && said.weekdays?.length === 2 && !said.until && !said.length)
+    said.count ??= 2 * (said.times?.length ?? 1);
   if (said.times?.length === 1) {
     // "Morning run every day at 6".
     said.dayPart ??= found.find((part) => part.said.dayPart)?.said.dayPart;

@@ -35,7 +35,9 @@ export const readAdverb: PartReader = (word, { language }) => {
   const isAdjective =
     language.hasEnglishHabits &&
     !word.is.every &&
-    (word.previous.is.article || !(isClosed(last) || longestOf(last.next, AFTER_ADVERB)));
+    (word.previous.is.article ||
+      word.previous.is.joiner ||
+      !(isClosed(last) || longestOf(last.next, AFTER_ADVERB)));
   return isAdjective
     ? undefined
     : { said: { period: period.value, dayPart: word.is.timeOfDay?.value }, last, kind: "repeat" };

@@ -3,7 +3,7 @@ import { readTime, withEnd } from "../dates/clockTime";
 import { continuesSomething, countsSomething, isHouseNumber } from "../dates/otherNumbers";
 import type { Clock, PartContext } from "../dates/phrase";
 import { resolveTime, usualTimeOf } from "../dates/resolvePhrase";
-import { type Read, type Word, endsClause, skip } from "../text/word";
+import { type Read, type Word, endsClause, skip, wordsFrom } from "../text/word";
 import { readUntil } from "./ends";
 import { type PartReader, type TimeOfDay, isClosed, readList, readPast } from "./repeatPart";
 
@@ -30,13 +30,18 @@ function readClock(word: Word, context: PartContext, isExpected: boolean): Read<
   const { next } = time.last;
   const mayRunOn = !next.gap.includes(",") && !readUntil(next, context);
   const { clock, last, form } = mayRunOn ? withEnd(time, context) : time;
-  const after = readPast(last.next, ["filler"], readDayPart);
+  const after = readPast(last.next, ["filler", "every"], readDayPart);
   const isOther =
     countsSomething(last) ||
     isHouseNumber(last) ||
     skip(last.next, "of").is.month ||
     (last.next.gap === "" && last.next.is.ordinalEnding);
-  if (form !== "sure" && (isOther || !(isExpected || after || word.is.namedHour))) return;
+  if (
+    form !== "sure" &&
+    (isOther ||
+      !(isExpected || after || word.is.namedHour || (form === "likely" && isClosed(last))))
+  )
+    return;
   const end =
     last === time.last
       ? undefined
@@ -65,7 +70,7 @@ function readTimeOfDay(
   const isExpected = before
     ? word.previous.ends.at ||
       (isListed && (hasMinutes || word.next.is.oClock || word.is.beforeHour || isClosed(word)))
-    : at || ((by || from) && isClosed(word)) || (hasMinutes && isClosed(word.next));
+    : at || ((by || from) && isClosed(word));
   return readClock(word, context, Boolean(isExpected));
 }
 
@@ -77,14 +82,18 @@ export const readTimes: PartReader = (word, context) => {
   const isIrregular = Boolean(list.last.next.is.zone);
   const last = list.last.next.is.tail?.last ?? list.last;
   const [{ clock, dayPart } = {}, other] = times;
-  // "Date night" and "pay 12.50".
+  // "Date night", "pay 12.50" and "2 uur oefenen".
   const isDoubtful = clock
-    ? last === word.next && last.gap === "." && !context.lead.at
+    ? last === word.next && (last.gap === "." || last.is.unit) && !context.lead.at
     : last === word && !(word.is.dayPart && endsClause(last));
   return {
     said: clock || other ? { times, isIrregular } : { dayPart },
     last,
-    kind: isDoubtful ? "doubtful" : "sure",
+    kind: wordsFrom(word, last).some(({ is }) => is.every)
+      ? "repeat"
+      : isDoubtful
+        ? "doubtful"
+        : "sure",
   };
 };
 

@@ -1,11 +1,9 @@
 import { useMemo, useState } from "react";
 
-import { addTypedTasks } from "@packages/core/commands/quickAdd/addTypedTasks";
+import { createTasks } from "@packages/core/commands/task/createTasks";
 import { describeFailure } from "@packages/core/lib/refusal";
-import { hasPro } from "@packages/core/queries/pro/proGate";
-import { readLists } from "@packages/core/rows/list/listRows";
+import { readTypingContext } from "@packages/core/queries/quickAdd/typingContext";
 import { forgetWork } from "@packages/core/rows/unsaved/unsavedRows";
-import type { Db } from "@packages/core/store/store";
 import { allDay } from "@packages/domain/due/due";
 import { INBOX_ID } from "@packages/domain/list/builtIns";
 import {
@@ -16,7 +14,6 @@ import {
 import { pastedLines } from "@packages/domain/text/pastedLines";
 import type { Moment } from "@packages/domain/time/timeZone";
 import type { WallDate } from "@packages/domain/time/wallTime";
-import { listLabel } from "@packages/i18n/listLabel";
 import { dequal } from "dequal";
 
 import { useCore } from "../../hooks/useCore";
@@ -38,10 +35,6 @@ export type QuickAddTarget = {
   isScreenLoading?: boolean;
 };
 
-/** An empty field reads nothing, so that a launch doesn't wait for it. */
-const readWhileTyping = async (db: Db, isTyping: boolean) =>
-  isTyping ? { lists: await readLists(db), isPro: await hasPro(db) } : null;
-
 export function useQuickAdd({ now, listId, date, isScreenLoading }: QuickAddTarget) {
   const { store } = useCore();
   const { t, region } = useTranslator();
@@ -55,22 +48,19 @@ export function useQuickAdd({ now, listId, date, isScreenLoading }: QuickAddTarg
   const putBack = (earlier: string) => setText((typedSince) => earlier + typedSince);
   useKeptWork({ ...slot, work: text || undefined, resume: putBack, isOnHold: isScreenLoading });
 
-  const stored = useLiveQuery(readWhileTyping, text !== "");
+  const stored = useLiveQuery(readTypingContext, text !== "");
   const { items, leftOut } = useMemo(() => pastedLines(text), [text]);
   // Today is no choice: there, an hour that has passed means the next one.
   const day = date === now.date ? undefined : date;
   const context = { now, locale: region.tag, day };
-  const namedLists = (known = stored) =>
-    known?.lists.map((list) => ({ id: list.id, name: listLabel(list, t) }));
 
   function read(line: string, known = stored): TypedEntry {
-    const lists = namedLists(known);
-    const entry = readTypedEntry(line, { ...context, lists, isPro: known?.isPro });
+    const entry = readTypedEntry(line, { ...context, ...known });
     const isDismissed =
       dismissed && dequal([entry.due, entry.repeatRule], [dismissed.due, dismissed.repeatRule]);
     return {
       listId: pickedListId ?? listId ?? INBOX_ID,
-      ...(isDismissed ? { ...withoutListTag(line, lists), due: null } : entry),
+      ...(isDismissed ? { ...withoutListTag(line, known?.lists), due: null } : entry),
     };
   }
   const [line] = items;
@@ -81,12 +71,12 @@ export function useQuickAdd({ now, listId, date, isScreenLoading }: QuickAddTarg
     changeText("");
     try {
       const { ids, title } = await store.write(async (tx) => {
-        const drafts = entriesOf(stored ?? (await readWhileTyping(tx.db, true))).map((each) => ({
+        const drafts = entriesOf(stored ?? (await readTypingContext(tx.db, true))).map((each) => ({
           ...each,
           due: each.due ?? (date ? allDay(date) : null),
         }));
         await forgetWork(tx, slot);
-        return { ids: await addTypedTasks(tx, drafts), title: drafts[0]?.title };
+        return { ids: await createTasks(tx, drafts), title: drafts[0]?.title };
       });
       const [taskId] = ids;
       if (!taskId || ids.length > 1)
@@ -115,10 +105,10 @@ export function useQuickAdd({ now, listId, date, isScreenLoading }: QuickAddTarg
     lineCount: items.length,
     leftOut,
     entry,
-    listName: namedLists()?.find(({ id }) => id === entry?.listId)?.name,
+    listName: stored?.lists.find(({ id }) => id === entry?.listId)?.name,
     pickList(picked: string) {
       setPickedListId(picked);
-      setText((typed) => withoutListTag(typed, namedLists()).title);
+      setText((typed) => withoutListTag(typed, stored?.lists).title);
     },
     /** Keeps the words of the date, the repeat and the warning in the title. */
     dismiss: () => setDismissed(entry),

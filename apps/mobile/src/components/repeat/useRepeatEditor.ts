@@ -7,6 +7,7 @@ import { firstDue } from "@packages/domain/repeat/seriesDates";
 import { type WallClock, type WallTime, weekdayOf } from "@packages/domain/time/wallTime";
 import { dequal } from "dequal";
 
+import { useUnsavedSheet } from "../../state/sheets";
 import { readCount } from "../common/CountField";
 
 const WEEKLY: RepeatRule = { mode: "fixed", interval: 1, unit: "week" };
@@ -16,10 +17,14 @@ export type RepeatEditor = ReturnType<typeof useRepeatEditor>;
 export function useRepeatEditor(task: Repeating, now: WallClock) {
   const start = task.repeatSlot ?? task.due ?? allDay(now.date);
   const timesBefore = task.repeatRule?.times ?? (start.time ? [start.time] : []);
-  const [draft, setDraft] = useState({ ...(task.repeatRule ?? WEEKLY), times: timesBefore });
+  const initial = { ...(task.repeatRule ?? WEEKLY), times: timesBefore };
+  const [draft, setDraft] = useState(initial);
   const [intervalText, setIntervalText] = useState(String(draft.interval));
   const [countText, setCountText] = useState(draft.count ? String(draft.count) : null);
   const change = (patch: Partial<typeof draft>) => setDraft((before) => ({ ...before, ...patch }));
+  const count = countText === null ? undefined : readCount(countText);
+  const interval = readCount(intervalText);
+  useUnsavedSheet(!dequal({ ...draft, interval, count }, { ...initial, count: initial.count }));
 
   const { times, dates } = draft;
   const { data: rule, error } = repeatRuleSchema.safeParse(
@@ -27,8 +32,8 @@ export function useRepeatEditor(task: Repeating, now: WallClock) {
       ? { ...WEEKLY, dates, times }
       : {
           ...draft,
-          interval: readCount(intervalText),
-          count: countText === null ? undefined : readCount(countText),
+          interval,
+          count,
         },
   );
 

@@ -9,7 +9,11 @@ import type { DraftState } from "./useDraft";
 
 type Props = { state: DraftState; error?: string; autoFocus: boolean };
 
-export function DraftTitle({ state: { draft, suggestion, choose }, error, autoFocus }: Props) {
+export function DraftTitle({
+  state: { draft, suggestion, hint, choose },
+  error,
+  autoFocus,
+}: Props) {
   const { t } = useTranslator();
   const others = [suggestion.title, ...suggestion.otherTitles].flatMap((each) =>
     each && each.text !== draft.title ? each.text : [],
@@ -25,6 +29,11 @@ export function DraftTitle({ state: { draft, suggestion, choose }, error, autoFo
         autoFocus={autoFocus}
       />
       <FieldError message={error} />
+      {hint && !draft.repeatRule && (
+        <Text size="detail" tone="muted" aria-live="polite">
+          {t(hint === "unclearRepeat" ? "repeat.notSet" : `quickAdd.${hint}`)}
+        </Text>
+      )}
       <Chips>
         {others.map((title) => (
           <Chip key={title} label={title} onPress={() => choose({ title })} />

@@ -16,6 +16,7 @@ import type { ScreenProps } from "../../navigation/routes";
 import { DraftDue } from "./DraftDue";
 import { DraftPages } from "./DraftPages";
 import { DraftPaymentRow } from "./DraftPaymentRow";
+import { DraftRepeatRow } from "./DraftRepeatRow";
 import { DraftStepsRow } from "./DraftStepsRow";
 import { DraftText } from "./DraftText";
 import { DraftTitle } from "./DraftTitle";
@@ -56,6 +57,7 @@ export function ReviewCaptureScreen(screen: ScreenProps<"ReviewCapture">) {
         <DraftDue state={state} today={now.date} />
         <RowCard>
           <DraftPaymentRow state={state} />
+          <DraftRepeatRow state={state} />
           <DraftStepsRow state={state} />
           <ListRow
             listId={draft.listId}

@@ -15,6 +15,7 @@ import { useDraftPages } from "./useDraftPages";
 import { useFoundPayment } from "./useFoundPayment";
 import { useKeptDraft } from "./useKeptDraft";
 import { useProposal } from "./useProposal";
+import { useTypedTitle } from "./useTypedTitle";
 
 export type DraftState = ReturnType<typeof useDraft>;
 
@@ -44,7 +45,12 @@ export function useDraft(source: DraftSource) {
   const { suggestion } = proposal;
   const senderListId = useLiveQuery(findListOfSender, suggestion.document?.sender);
   const found = useFoundPayment(suggestion.document, pages);
-  const { due = proposal.due } = chosen;
+  const isTyped = paging.isLoaded && pages.length === 0 && !text && !memo;
+  const typed = useTypedTitle(isTyped, chosen, { now, locale, day });
+  const {
+    due = typed?.due ?? proposal.due,
+    repeatRule = typed?.repeatRule ?? proposal.repeatRule,
+  } = chosen;
 
   const draft = {
     id,
@@ -52,10 +58,12 @@ export function useDraft(source: DraftSource) {
     due,
     dueKind: DUE_KINDS[suggestion.document?.kind ?? "nothing"],
     payment: found.payment && paymentByDue(found.payment, suggestion.due, due),
-    listId: listId ?? senderListId ?? INBOX_ID,
+    reminders: typed?.reminders,
+    listId: typed?.listId ?? listId ?? senderListId ?? INBOX_ID,
     // What was spoken stays with its memo.
     notes: memo ? undefined : proposal.notes,
     ...chosen,
+    repeatRule: due && repeatRule,
   } satisfies TaskDraft;
 
   const isTouched =
@@ -70,6 +78,9 @@ export function useDraft(source: DraftSource) {
     ...paging,
     draft,
     suggestion,
+    /** The title without the words that became its date, its repeat or its list. */
+    savedTitle: typed?.title ?? draft.title,
+    hint: typed?.hint ?? (suggestion.hasUnclearRepeat ? ("unclearRepeat" as const) : undefined),
     /** The draft does not yet follow the latest text. */
     isBehind: proposal.isBehind || found.isReading,
     /** What was shared or spoken. */

@@ -28,7 +28,8 @@ export function useSaveDraft(
   const { run, isBusy } = useSingleRun();
   const [hasTried, setHasTried] = useState(false);
   const { memo, listId, day, queue } = route.params;
-  const { draft, text, editedPages, isReading } = state;
+  const { text, editedPages, isReading } = state;
+  const draft = { ...state.draft, title: state.savedTitle };
   const { error } = titleSchema.safeParse(draft.title);
 
   const allowLeaving = useLeaveGuard(state.isTouched || state.pages.length > 0 || Boolean(memo), {

@@ -3,9 +3,11 @@ import { memo } from "react";
 import { describeFailure } from "@packages/core/lib/refusal";
 import { type Block, titleErrorOf, valuesOf } from "@packages/domain/split/splitBlocks";
 import type { WallDate } from "@packages/domain/time/wallTime";
+import { describeRepeat } from "@packages/i18n/describeRepeat";
 import ArrowUpToLine from "lucide-react-native/icons/arrow-up-to-line";
 import Calendar from "lucide-react-native/icons/calendar";
 import Check from "lucide-react-native/icons/check";
+import Repeat from "lucide-react-native/icons/repeat";
 import UnfoldVertical from "lucide-react-native/icons/unfold-vertical";
 import { View } from "react-native";
 
@@ -15,6 +17,7 @@ import { Icon } from "../../components/common/Icon";
 import { Tap } from "../../components/common/Tap";
 import { Text } from "../../components/common/Text";
 import { DueSheet } from "../../components/due/DueSheet";
+import { RepeatSheet } from "../../components/repeat/RepeatSheet";
 import { TitleInput } from "../../components/task/TitleInput";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openSheet } from "../../state/sheets";
@@ -29,9 +32,10 @@ type Props = {
 };
 
 function BlockFields({ block, actions, today, canJoin, showsError }: Props) {
-  const { t, formats } = useTranslator();
+  const translator = useTranslator();
+  const { t, formats } = translator;
   const { id, lines } = block;
-  const { title, due } = valuesOf(block);
+  const { title, due, repeatRule } = valuesOf(block);
   const error = showsError && titleErrorOf(block);
   const pickDue = () =>
     openSheet(
@@ -58,6 +62,20 @@ function BlockFields({ block, actions, today, canJoin, showsError }: Props) {
           label={due ? formats.due(due, today) : t("due.none")}
           onPress={pickDue}
         />
+        {due && repeatRule && (
+          <Chip
+            icon={Repeat}
+            label={describeRepeat(repeatRule, translator)}
+            onPress={() =>
+              openSheet(
+                <RepeatSheet
+                  task={{ due, repeatRule, repeatSlot: null, successorId: null }}
+                  onPick={(choice) => actions.edit(id, choice)}
+                />,
+              )
+            }
+          />
+        )}
         {canJoin && (
           <Chip icon={ArrowUpToLine} label={t("split.join")} onPress={() => actions.join(id)} />
         )}

@@ -56,7 +56,7 @@ export const de: RepeatWords = {
   sessions: "termine, sitzungen, raten, einheiten",
   per: "am, pro, im, die, in der, je",
   except: "außer, ausser, ausgenommen, nicht, aber nicht, nur nicht",
-  starting: "ab, beginnend, erstmals, start, vom, von",
+  starting: "ab, beginnend, erstmals, start, vom, von, dann, danach",
   until: "bis, bis zum, bis einschließlich, bis inkl, endet",
   lasting: "für, für die nächsten, die nächsten, über, insgesamt",
   long: "lang, insgesamt, hintereinander",

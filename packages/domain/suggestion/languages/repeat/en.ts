@@ -35,7 +35,7 @@ export const en: RepeatWords = {
   sessions: "sessions, lessons, classes, doses, payments, instalments, installments, occurrences",
   per: "a, per, each, every",
   except: "except, except for, but not, but, apart from, other than, excluding, not, skip",
-  starting: "starting, start, starts, beginning, from, as of, as from, commencing",
+  starting: "starting, start, starts, beginning, from, as of, as from, commencing, then",
   until: "until, till, til, up to, up until, through, thru, ending, ends, to",
   lasting: "for, for the next, for another, over",
   long: "in a row, in total, running",
