@@ -128,6 +128,9 @@ test("template: it is written, shows its dates, creates its tasks, and Undo take
   await app.field("Name").fill("Weekend trip");
   await app.button("Create").click();
   await app.field("Add to the template").fill("- Check in\r\n- Pack\r\n");
+  await app.button("Back").click();
+  await app.row("Weekend trip").click();
+  await expect(app.field("Add to the template")).toHaveValue(/Check in\s+- Pack/);
   await app.button("Add").click();
 
   await app.row("Check in").click();

@@ -28,6 +28,10 @@ test("archive: newest first, searched without accents, reopened, deleted and era
   await expect.poll(() => archived(app)).toEqual(["Reopen Update résumé"]);
   await app.screen.getByRole("checkbox").click();
   await expect(app.text("Nothing found")).toBeVisible();
+  await app.button("Undo").click();
+  await expect(app.row("Update résumé")).toContainText("5 Mar, 09:35");
+  await app.screen.getByRole("checkbox").click();
+  await expect(app.text("Nothing found")).toBeVisible();
   await app.button("Clear the search").click();
 
   await app.row("Order piñata").click();

@@ -155,3 +155,37 @@ onBothPhones(
     await saveAndExpect("Wed 20 Jan, 15:00");
   },
 );
+
+onBothPhones(
+  "shared pictures are joined into one letter, whose text can be corrected",
+  async (phone) => {
+    await shareToApp(phone, ...(await Promise.all(STACK.map((words) => picture(phone, words)))));
+    await phone.tap("Use the next photo as a page");
+    await phone.see("Photo 1 of 2");
+    await phone.tap("Use the next photo as a page");
+    await phone.tap("3 pages");
+    await phone.type("Page 3", "Return the form by 3 March");
+    await phone.tap("Save task");
+    await phone.see("Done");
+    await phone.see("Wed 3 Mar");
+    await phone.tap("Back");
+    expect(phone.shows("Continue")).toBe(false);
+  },
+);
+
+onBothPhones(
+  "Split takes a list from both of its pages, with its heading's date",
+  async (phone) => {
+    await phone.open();
+    await phone.tap("Open camera");
+    gallery(phone).picks = ["To do by 15 January\n- Buy paint", "- Call the plumber"];
+    await phone.tap("Choose from gallery");
+    await phone.tap("One letter");
+    await phone.tap("Split");
+    await phone.tap("Unlock for €9.99");
+    await phone.tap("Create 2 tasks");
+    await phone.see(/^Buy paint.*15 Jan/);
+    await phone.tap(/^Call the plumber.*15 Jan/);
+    await phone.see("View page 2");
+  },
+);

@@ -39,6 +39,6 @@ export async function saveDraft(
     attachments: [...pages, ...(draft.attachments ?? [])],
   });
   await noteSender(tx, taskId, sender);
-  if (isReading) await oweDateOffer(tx, taskId);
+  if (isReading) await oweDateOffer(tx, taskId, tx.now.instant);
   return taskId;
 }

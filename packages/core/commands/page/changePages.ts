@@ -8,7 +8,7 @@ import { deleteAttachments, insertAttachments } from "../../rows/attachment/atta
 import { attachments } from "../../rows/attachment/attachmentTables";
 import { draftPages } from "../../rows/draft/draftTables";
 import { isWaitingImage } from "../../rows/draft/waitingImage";
-import { oweDateOffer, oweReading } from "../../rows/reading/readingRows";
+import { oweReading, reconsiderDateOffer } from "../../rows/reading/readingRows";
 import { recordChanges } from "../../rows/task/taskHistory";
 import type { Tx } from "../../store/store";
 import { touchTask } from "../attachment/attachmentCommands";
@@ -33,7 +33,7 @@ async function writeTaskPages(tx: Tx, taskId: string, { pages, added, removed }:
   }
   if (added.length > 0)
     await recordChanges(tx, [{ taskId, change: { kind: "photoAdded" } }], "app");
-  if (added.length + removed.length > 0) await oweDateOffer(tx, taskId);
+  if (removed.length > 0) await reconsiderDateOffer(tx, taskId);
 }
 
 export function requireRoomFor(pageCount: number): void {

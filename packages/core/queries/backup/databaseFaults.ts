@@ -7,6 +7,7 @@ import { type Column, type SQL, getTableColumns, notInArray, or, sql } from "dri
 import { attachments } from "../../rows/attachment/attachmentTables";
 import { lists } from "../../rows/list/listTables";
 import { places } from "../../rows/place/placeTables";
+import { dateOffers } from "../../rows/reading/readingTables";
 import { reminders, snoozes } from "../../rows/reminder/reminderTables";
 import { ALL_TABLES } from "../../rows/schema/allTables";
 import { settings } from "../../rows/settings/settingTables";
@@ -43,6 +44,7 @@ const faults = (): SQL[] => [
   sql`${reminders} where ${reminders.offsetMinutes} not between 0 and ${SPAN_MAX_MINUTES}
     or ${reminders.nagEveryMinutes} not between 1 and ${SPAN_MAX_MINUTES}`,
   sql`${snoozes} where ${isNoDue(snoozes.occurrence)}`,
+  sql`${dateOffers} where ${isNoDue(dateOffers.due)}`,
   sql`${attachments} where ${notInArray(attachments.kind, attachmentDraftSchema.shape.kind.options)}`,
   sql`${places} where abs(${places.lat}) > 90 or abs(${places.lon}) > 180 or ${places.radiusM} <= 0
     or ${places.on} not in ('arrive', 'leave')`,

@@ -4,6 +4,7 @@ import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { View } from "react-native";
 
 import { Chip, Chips } from "../../components/common/Chip";
+import { TextButton } from "../../components/common/TextButton";
 import { PageStrip } from "../../components/page/PageStrip";
 import { boxStyle } from "../../components/photo/photoLayout";
 import { useTranslator } from "../../hooks/useTranslator";
@@ -11,6 +12,7 @@ import { chosenDueCandidate, chosenTitleCandidate } from "./candidates";
 import { DraftPhoto } from "./DraftPhoto";
 import { ReadingProgress } from "./ReadingProgress";
 import type { DraftState } from "./useDraft";
+import { useJoinNext } from "./useJoinNext";
 
 const boxesOn = (index: number, found?: { page: number; boxes: Box[] } | null) =>
   found?.page === index ? found.boxes : [];
@@ -26,6 +28,7 @@ const highlights = (boxes: Box[], label: string) =>
 export function DraftPages({ state }: { state: DraftState }) {
   const { t } = useTranslator();
   const { pages, isReading, viewPage, addPage } = state;
+  const joinNext = useJoinNext();
   const [first] = pages;
   if (!first) return null;
 
@@ -38,31 +41,36 @@ export function DraftPages({ state }: { state: DraftState }) {
   );
 
   return (
-    <View>
-      {pages.length > 1 ? (
-        <PageStrip pages={pages} onOpen={viewPage} onAdd={addPage} overlayOf={overlayOf} />
-      ) : (
-        <>
-          <DraftPhoto
-            key={first.id}
-            page={first}
-            boxes={[...boxesOn(0, title), ...boxesOn(0, due)]}
-            isReading={isReading}
-            onPress={() => viewPage(0)}
-          >
-            {overlayOf(0)}
-          </DraftPhoto>
-          <Chips className="absolute right-2 bottom-1 max-w-[95%] justify-end">
-            <Chip
-              icon={RotateCcw}
-              aria-label={t("draft.retake")}
-              onPress={() => state.retake(first)}
-            />
-            <Chip icon={Plus} label={t("page.add")} onPress={addPage} />
-          </Chips>
-        </>
+    <>
+      <View>
+        {pages.length > 1 ? (
+          <PageStrip pages={pages} onOpen={viewPage} onAdd={addPage} overlayOf={overlayOf} />
+        ) : (
+          <>
+            <DraftPhoto
+              key={first.id}
+              page={first}
+              boxes={[...boxesOn(0, title), ...boxesOn(0, due)]}
+              isReading={isReading}
+              onPress={() => viewPage(0)}
+            >
+              {overlayOf(0)}
+            </DraftPhoto>
+            <Chips className="absolute right-2 bottom-1 max-w-[95%] justify-end">
+              <Chip
+                icon={RotateCcw}
+                aria-label={t("draft.retake")}
+                onPress={() => state.retake(first)}
+              />
+              <Chip icon={Plus} label={t("page.add")} onPress={addPage} />
+            </Chips>
+          </>
+        )}
+        {isReading && <ReadingProgress pages={pages} />}
+      </View>
+      {joinNext && (
+        <TextButton label={t("page.joinNext")} onPress={joinNext} className="-my-3 self-end px-1" />
       )}
-      {isReading && <ReadingProgress pages={pages} />}
-    </View>
+    </>
   );
 }
