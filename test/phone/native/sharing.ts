@@ -44,6 +44,6 @@ export default expoModule("ExpoSharing", (phone) => ({
   clearSharedPayloads() {
     // On iOS these are the extension's copies.
     for (const { value } of received(phone).splice(0))
-      if (value.startsWith("file:")) rmSync(pathOf(value));
+      if (value.startsWith("file:")) rmSync(pathOf(value), { force: true });
   },
 }));
