@@ -13,6 +13,7 @@ import { DraftReminderRow } from "../../components/reminder/DraftReminderRow";
 import { useNow } from "../../hooks/useNow";
 import { useTranslator } from "../../hooks/useTranslator";
 import type { ScreenProps } from "../../navigation/routes";
+import { DatesFoundRow } from "./DatesFoundRow";
 import { DraftDue } from "./DraftDue";
 import { DraftPages } from "./DraftPages";
 import { DraftPaymentRow } from "./DraftPaymentRow";
@@ -56,6 +57,7 @@ export function ReviewCaptureScreen(screen: ScreenProps<"ReviewCapture">) {
         />
         <DraftDue state={state} today={now.date} />
         <RowCard>
+          <DatesFoundRow state={state} />
           <DraftPaymentRow state={state} />
           <DraftRepeatRow state={state} />
           <DraftStepsRow state={state} />
