@@ -13,7 +13,7 @@ type EventHandler = (reactHandle: unknown, type: string, payload: object) => voi
 const PRIORITY = { default: 0, discrete: 1, continuous: 2, idle: 3 };
 
 /** What React's renderer calls, after React Native's UIManagerBinding.cpp. */
-export function fabricGlobals({ runtime, loop, views }: AppProcess) {
+export function fabricGlobals({ runtime, loop, views, expose }: AppProcess) {
   let handleEvent: EventHandler = () => {};
   let priority = PRIORITY.default;
 
@@ -39,7 +39,8 @@ export function fabricGlobals({ runtime, loop, views }: AppProcess) {
     appendChild: (parent: ShadowNode, child: ShadowNode) => void parent.children.push(child),
     createChildSet: () => [],
     appendChildToSet: (set: ShadowNode[], child: ShadowNode) => void set.push(child),
-    completeRoot: (_rootTag: number, set: ShadowNode[]) => views.commit(set),
+    // React would call an error of the layout's "unspecified". The bridge reports it as it is.
+    ...expose({ completeRoot: (_rootTag: number, set: ShadowNode[]) => views.commit(set) }),
     findShadowNodeByTag_DEPRECATED: (tag: number) => views.mounted.get(tag)?.shadowNode ?? null,
     dispatchCommand({ view }: ShadowNode, name: string, args: never[]) {
       const command = viewFakes.get(view.name)?.commands?.[name];

@@ -45,6 +45,7 @@ const SETTERS: Record<string, Setter> = {
   height: (node, value) => node.setHeight(value),
   minHeight: (node, value) => node.setMinHeight(value),
   maxHeight: (node, value) => node.setMaxHeight(value),
+  inset: (node, value) => node.setPosition(Edge.All, value),
   gap: (node, value) => node.setGap(Gutter.All, value),
   rowGap: (node, value) => node.setGap(Gutter.Row, value),
   columnGap: (node, value) => node.setGap(Gutter.Column, value),
@@ -64,10 +65,9 @@ for (const side of [
   SETTERS[`margin${side}`] = (node, value) => node.setMargin(edge, value);
   SETTERS[`padding${side}`] = (node, value) => node.setPadding(edge, value);
   SETTERS[`border${side}Width`] = (node, value) => node.setBorder(edge, value);
-  // `horizontal` is a scroll view's prop, and no position.
-  if (side === "Horizontal") continue;
-  SETTERS[side.toLowerCase() || "inset"] = (node, value) => node.setPosition(edge, value);
 }
+for (const side of ["top", "right", "bottom", "left", "start", "end"])
+  SETTERS[side] = (node, value) => node.setPosition(member(Edge, side), value);
 
 export function applyStyle(node: Node, props: Props): void {
   node.copyStyle(UNSTYLED);
