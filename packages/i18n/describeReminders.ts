@@ -23,6 +23,21 @@ export function describeNag(minutes: number, { t }: Translator): string {
   return t(`reminder.every.${unit}`, { count });
 }
 
+/** "3 days before, on the day". More than two warnings are only counted. */
+function describeOffsets(offsets: number[], allDayTime: WallTime | null, translator: Translator) {
+  const { t } = translator;
+  const [first] = offsets;
+  const warnings = offsets.filter(Boolean).reverse().map(spanOf);
+  if (first === undefined) return t("common.none");
+  if (offsets.length === 1) return describeOffset(first, allDayTime, translator);
+  if (warnings.length > 2) return t("reminder.several", { count: offsets.length });
+  const span = warnings.map(({ count, unit }) => t(`reminder.span.${unit}`, { count })).join(", ");
+  const before = t("reminder.before", { span });
+  return first > 0
+    ? before
+    : t(allDayTime ? "reminder.andOnTheDay" : "reminder.andWhenDue", { before });
+}
+
 /** "1 day before · until done". */
 export function describeReminders(
   set: ReminderSet,
@@ -32,11 +47,7 @@ export function describeReminders(
   const { t } = translator;
   const { offsets, nagEveryMinutes } = set;
   // "Until done" already says that there is a main reminder.
-  const [only, ...more] = nagEveryMinutes && offsets.length === 2 ? offsets.slice(1) : offsets;
-  if (only === undefined) return t("common.none");
-  const when =
-    more.length > 0
-      ? t("reminder.several", { count: offsets.length })
-      : describeOffset(only, allDayTime, translator);
+  const named = nagEveryMinutes && [2, 3].includes(offsets.length) ? offsets.slice(1) : offsets;
+  const when = describeOffsets(named, allDayTime, translator);
   return nagEveryMinutes ? `${when} · ${t("reminder.untilDone")}` : when;
 }

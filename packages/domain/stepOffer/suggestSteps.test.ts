@@ -33,3 +33,24 @@ it.each([
     steps,
   );
 });
+
+it("a list keeps its items when recognition drops their bullets", () => {
+  const lines = [
+    ["Please bring", 0.1, 0.1],
+    ["· this letter", 0.11, 0.1],
+    ["your medicines", 0.13, 0.15],
+    ["your glasses", 0.13, 0.12],
+    ["If you cannot come", 0.1, 0.2],
+  ].map(([text, x, width], row) => ({ text, box: { x, y: row / 50, width, height: 0.01 } }));
+  const blocks = [[0], [1, 2], [3], [4]].map((rows) => ({
+    zone: "body",
+    page: 0,
+    text: rows.map((row) => lines[row].text).join(" "),
+    boxes: rows.map((row) => lines[row].box),
+  }));
+  expect(suggestSteps({ kind: "appointment", blocks }, [{ lines }])).toEqual([
+    "This letter",
+    "Your medicines",
+    "Your glasses",
+  ]);
+});

@@ -4,7 +4,8 @@ import { STEPS_MAX, stepTitleSchema } from "../step/stepSchema";
 import type { PageText } from "../suggestion/document/document";
 import type { DocumentFacts } from "../suggestion/readDocument";
 import { tidyText } from "../suggestion/text/tidyText";
-import { thingsToBring } from "./thingsToBring";
+import { listedThings } from "./listedThings";
+import { requestedThings } from "./requestedThings";
 
 // Lines without bullets are more likely a card if they are few, or have a time, a code or a sentence.
 const BARE_LIST_MIN = 4;
@@ -21,8 +22,24 @@ function listItems({ text, lines = [] }: PageText): string[] {
   return hasBullets || !isCard ? titles : [];
 }
 
+function asStep(words: string): string {
+  const [firstSentence = ""] = words
+    .replace(/-\n(?=\p{Ll})|\n/gu, "")
+    .split(/(?<=\p{Ll}{4}|[€)])\. (?=\p{Lu})/u);
+  const thing = firstSentence.replace(/^(?:de (?=vo|l|ce)|d['’])|[\s;,.]+$/g, "");
+  return thing.charAt(0).toUpperCase() + thing.slice(1);
+}
+
+/** What a letter asks its reader to bring or send: a list under such words, or else a sentence. */
+function thingsToBring({ kind, blocks }: DocumentFacts, pages: PageText[]): string[] {
+  if (kind === "nothing") return [];
+  const body = blocks.filter(({ zone }) => zone !== "footer" && zone !== "recipient");
+  const listed = listedThings(body, pages);
+  return (listed.length > 0 ? listed : requestedThings(body.map(({ text }) => text))).map(asStep);
+}
+
 /** The steps to offer for a letter's pages, or for a list. */
 export const suggestSteps = (document: DocumentFacts | null, pages: PageText[]): string[] =>
-  [...new Set(document ? thingsToBring(document) : pages.flatMap(listItems))]
+  [...new Set(document ? thingsToBring(document, pages) : pages.flatMap(listItems))]
     .flatMap((title) => stepTitleSchema.safeParse(title).data ?? [])
     .slice(0, STEPS_MAX);

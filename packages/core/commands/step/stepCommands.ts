@@ -40,8 +40,12 @@ export const renameStep = (tx: Tx, step: Step, title: string) =>
 
 export const tickStep = (tx: Tx, step: Step, isDone: boolean) => updateStep(tx, step, { isDone });
 
-export const removeStep = (tx: Tx, step: Step) =>
-  rewriteSteps(tx, step.taskId, (before) => without(before, step));
+/** Gives the step as it was, for Undo. */
+export async function removeStep(tx: Tx, step: Step): Promise<Step> {
+  const [removed = step] = await tx.db.select().from(steps).where(eq(steps.id, step.id));
+  await rewriteSteps(tx, step.taskId, (before) => without(before, step));
+  return removed;
+}
 
 /** Also puts back a step that was removed. */
 export const moveStep = (tx: Tx, step: Step, position: number) =>

@@ -21,15 +21,16 @@ import { useSavedText } from "../common/useSavedText";
 export function useStep(step: Step) {
   const { store } = useCore();
   const { t } = useTranslator();
-  const putAt = (position: number) => store.write((tx) => moveStep(tx, step, position));
   return {
     title: useSavedText(step.title, (text) => store.write((tx) => renameStep(tx, step, text))),
     toggle: () => attempt(() => store.write((tx) => tickStep(tx, step, !step.isDone))),
-    move: (position: number) => attempt(() => putAt(position)),
+    move: (position: number) => attempt(() => store.write((tx) => moveStep(tx, step, position))),
     remove: () =>
       attempt(async () => {
-        await store.write((tx) => removeStep(tx, step));
-        showUndo(t("steps.removed", { title: step.title }), () => putAt(step.sortIndex));
+        const removed = await store.write((tx) => removeStep(tx, step));
+        showUndo(t("steps.removed", { title: step.title }), () =>
+          store.write((tx) => moveStep(tx, removed, removed.sortIndex)),
+        );
       }),
   };
 }
