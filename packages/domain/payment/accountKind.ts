@@ -1,7 +1,7 @@
 import type { PaymentValues } from "./paymentSchema";
 
 export const ACCOUNT_KINDS = ["iban", "sortCode", "routingNumber"] as const;
-export type AccountKind = (typeof ACCOUNT_KINDS)[number];
+type AccountKind = (typeof ACCOUNT_KINDS)[number];
 
 const BY_COUNTRY: Record<string, { currency: string; kind?: AccountKind }> = {
   AU: { currency: "AUD" },

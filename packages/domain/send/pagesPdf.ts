@@ -3,6 +3,21 @@ import type { Size } from "../attachment/photoSize";
 // In points. A page is as wide as A4, and as high as its photo's shape makes it.
 const PAGE_WIDTH = 595;
 
+const FRAME_MARKERS = [0xffc0, 0xffc1, 0xffc2];
+
+/** A JPEG's own header. A scan can be grey, and a copy with marks need not have its photo's size. */
+function frameOf(jpeg: Uint8Array) {
+  const view = new DataView(jpeg.buffer, jpeg.byteOffset, jpeg.length);
+  for (let at = 2; at + 9 < jpeg.length; at += 2 + view.getUint16(at + 2))
+    if (FRAME_MARKERS.includes(view.getUint16(at)))
+      return {
+        height: view.getUint16(at + 5),
+        width: view.getUint16(at + 7),
+        isGrey: jpeg[at + 9] === 1,
+      };
+  return null;
+}
+
 /**
  * Writes a PDF with a JPEG on each page. A PDF holds a JPEG as it is, so one page at a time is in
  * memory, where a PDF library would hold them all.
@@ -34,7 +49,9 @@ export async function writePagesPdf(
   await putObject("/Type /Catalog /Pages 2 0 R");
   const kids = pages.map((_, index) => `${numberOfPage(index)} 0 R`).join(" ");
   await putObject(`/Type /Pages /Count ${pages.length} /Kids [${kids}]`);
-  for (const [index, { width, height, readJpeg }] of pages.entries()) {
+  for (const [index, page] of pages.entries()) {
+    const jpeg = await page.readJpeg();
+    const { width, height, isGrey } = { ...page, ...frameOf(jpeg) };
     const [contents, image] = [numberOfPage(index) + 1, numberOfPage(index) + 2];
     const pageHeight = Math.round((PAGE_WIDTH * height) / width);
     await putObject(
@@ -44,8 +61,8 @@ export async function writePagesPdf(
     await putObject("", `${PAGE_WIDTH} 0 0 ${pageHeight} 0 0 cm /Photo Do`);
     await putObject(
       `/Type /XObject /Subtype /Image /Width ${width} /Height ${height}
-      /ColorSpace /DeviceRGB /BitsPerComponent 8 /Filter /DCTDecode`,
-      await readJpeg(),
+      /ColorSpace /Device${isGrey ? "Gray" : "RGB"} /BitsPerComponent 8 /Filter /DCTDecode`,
+      jpeg,
     );
   }
   const size = offsets.length + 1;

@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 
 import { describeFailure } from "@packages/core/lib/refusal";
 import {
-  type AccountKind,
+  ACCOUNT_KINDS,
   accountKindOf,
   transferFields,
   usualCurrency,
@@ -37,7 +37,7 @@ export function usePaymentForm({ payment, reading, kept, onSave, onUnsaved }: Pa
   const [start, setStart] = useState(payment);
   const [isReading, setIsReading] = useState(Boolean(reading));
   const [typed, setTyped] = useState(kept ?? {});
-  const [chosenKind, setKind] = useState<AccountKind>();
+  const [chosenKind, setKind] = useState(ACCOUNT_KINDS.find((kind) => kept?.[kind]));
   const [hasTried, setHasTried] = useState(false);
 
   useEffect(() => {
