@@ -1,4 +1,6 @@
 import { type Due, dueToText } from "@packages/domain/due/due";
+import type { Payment } from "@packages/domain/payment/paymentSchema";
+import { type CodedPage, suggestPayment } from "@packages/domain/paymentCode/suggestPayment";
 import { readTypedEntry } from "@packages/domain/quickAdd/readTypedEntry";
 import { nextOccurrences } from "@packages/domain/repeat/occurrences";
 import type { RepeatRule } from "@packages/domain/repeat/repeatRule";
@@ -12,25 +14,24 @@ type Task = { title: string; due: Due | null; repeatRule?: RepeatRule | null };
 
 const NEXT_SHOWN = 3;
 
-function fieldsOf({ title, due, repeatRule = null }: Task, document?: Suggestion["document"]) {
-  const payment = document?.payment;
+function fieldsOf({ title, due, repeatRule = null }: Task, payment?: Payment | null) {
   const series = { due, repeatRule, repeatSlot: null, successorId: null };
   return {
     title,
     date: due?.date ?? null,
     time: due?.time ?? null,
     next: nextOccurrences(series, NEXT_SHOWN).map(dueToText),
-    amount: payment?.amount?.value ?? null,
+    amount: payment?.amount ?? null,
     currency: payment?.currency ?? null,
-    iban: payment?.iban?.value ?? null,
-    reference: payment?.reference?.value ?? null,
+    iban: payment?.iban ?? null,
+    reference: payment?.reference ?? null,
   };
 }
 
-export const answerOf = ({ title, due, document }: Suggestion) =>
+export const answerOf = ({ title, due, document }: Suggestion, pages: CodedPage[]) =>
   fieldsOf(
     { title: title?.text ?? "", due: due?.due ?? null, repeatRule: due?.repeatRule },
-    document,
+    suggestPayment(document, pages),
   );
 
 /** A case without a zone is in the first one of its locale's country. */

@@ -11,4 +11,4 @@ const wasm = readFileSync(
 prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(wasm).buffer } });
 
 /** The browser build's code reader, in Node. It is quick, so its results are not cached. */
-export const readCodes = (picture: Uint8Array): Promise<string[]> => decodeCodes(picture);
+export const readCodes = decodeCodes;

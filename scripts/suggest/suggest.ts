@@ -4,12 +4,14 @@ import { dirname, resolve } from "node:path";
 import { parseArgs } from "node:util";
 
 import { textOfLines } from "@packages/domain/attachment/recognizedLine";
+import type { CodedPage } from "@packages/domain/paymentCode/suggestPayment";
 import { readTextLayer } from "@packages/domain/pdf/readTextLayer";
 import type { PageText } from "@packages/domain/suggestion/document/document";
 import { suggestTask } from "@packages/domain/suggestion/suggestTask";
 
 import { answerOf, answerOfTyped, explanationOf } from "./answer";
 import { createPhotoReader } from "./photoReader";
+import { readCodes } from "./readCodes";
 import { type SuggestionCase, parseCase } from "./suggestionCase";
 
 function stop(message: string): never {
@@ -44,24 +46,28 @@ if (!content.trim()) stop(`${name} is empty.`);
 
 const photoReader = createPhotoReader(options.cache && fromCaller(options.cache));
 
-async function pagesOfPdf(path: string, locale: string): Promise<PageText[]> {
+type ReadPage = PageText & CodedPage;
+
+async function pagesOfPdf(path: string, locale: string): Promise<ReadPage[]> {
   const { drawPdf } = await import("./drawPdf");
   const read = [];
   for (const { pixels, words } of drawPdf(await readFile(resolve(dirname(file), path)))) {
     const lines = readTextLayer(words, pixels) ?? (await photoReader.readPixels(pixels, locale));
-    read.push({ text: textOfLines(lines), lines });
+    read.push({ text: textOfLines(lines), lines, filePath: path, codes: await readCodes(pixels) });
   }
   return read;
 }
 
-async function pagesOf({ text, photo, pages, pdf, locale }: SuggestionCase): Promise<PageText[]> {
+async function pagesOf({ text, photo, pages, pdf, locale }: SuggestionCase): Promise<ReadPage[]> {
   if (pdf) return pagesOfPdf(pdf, locale);
   const paths = photo ? [photo] : pages;
-  if (!paths) return [{ text: text ?? "" }];
+  if (!paths) return [{ text: text ?? "", filePath: file, codes: [] }];
   const read = [];
   for (const path of paths) {
-    const lines = await photoReader.read(resolve(dirname(file), path), locale);
-    read.push({ text: textOfLines(lines), lines });
+    const filePath = resolve(dirname(file), path);
+    const lines = await photoReader.read(filePath, locale);
+    const codes = await readCodes(await readFile(filePath));
+    read.push({ text: textOfLines(lines), lines, filePath, codes });
   }
   return read;
 }
@@ -79,8 +85,9 @@ for (const [index, line] of bytes
       console.log(JSON.stringify({ id: input.id, ...answerOfTyped(input.typed, input) }));
       continue;
     }
-    const suggestion = suggestTask(await pagesOf(input), input);
-    console.log(JSON.stringify({ id: input.id, ...answerOf(suggestion) }));
+    const pages = await pagesOf(input);
+    const suggestion = suggestTask(pages, input);
+    console.log(JSON.stringify({ id: input.id, ...answerOf(suggestion, pages) }));
     if (options.explain) for (const row of explanationOf(suggestion)) console.log(row);
   } catch (error) {
     console.error(`${name}, line ${index + 1}: ${(error as Error).message}`);

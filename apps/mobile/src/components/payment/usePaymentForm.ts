@@ -14,7 +14,7 @@ import { shownValue } from "@packages/i18n/describePayment";
 import { useSingleRun } from "../../hooks/useSingleRun";
 import { useTranslator } from "../../hooks/useTranslator";
 import { showFailure } from "../../state/failures";
-import { closeSheet } from "../../state/sheets";
+import { closeSheet, useUnsavedSheet } from "../../state/sheets";
 import type { SourcePage } from "./PageExcerpt";
 
 export type PaymentEditing = {
@@ -39,6 +39,7 @@ export function usePaymentForm({ payment, reading, kept, onSave, onUnsaved }: Pa
   const [typed, setTyped] = useState(kept ?? {});
   const [chosenKind, setKind] = useState(ACCOUNT_KINDS.find((kind) => kept?.[kind]));
   const [hasTried, setHasTried] = useState(false);
+  useUnsavedSheet(Object.keys(typed).length > 0);
 
   useEffect(() => {
     reading?.then(setStart, showFailure).finally(() => setIsReading(false));
