@@ -20,13 +20,17 @@ Sewerage                     £34.20
 
 ~If you think that this bill is wrong, you must tell us so in writing within 7 days.
 ${"\n".repeat(16)}
-~Tern Water Ltd, 4 Weir Road, York YO1 7HH                ~Page 1 of 2`;
+~Tern Water Ltd, GB29 NWBK 6016 1331 9268 19              ~Page 1 of 2`;
 
 const BACK = `
 *How to pay                                     *Saving water
 Please send us the £84.20 so that it            A butt in the garden fills up by
 reaches our bank no later than                  12 March in most years, and we
-26 March 2027.                                  sell them at cost.`;
+26 March 2027.                                  sell them at cost.
+
+
+
+GB82 WEST 1234 5698 7654 32`;
 
 const pages = [drawnPage(FRONT, 2), drawnPage(BACK, -4)];
 
@@ -40,8 +44,17 @@ it("reads a letter's pages as one, and says where each thing stands", () => {
     sender: "Tern Water",
     ownDate: "2027-03-03",
     statedPages: 2,
-    payment: { amount: { value: "84.20", page: 1, boxes: [{}] }, payee: { page: 0 } },
+    payment: {
+      amount: { value: "84.20", page: 1, boxes: [{}] },
+      payee: { page: 0 },
+      iban: { page: 1 },
+    },
   });
+});
+
+it("takes no date from small print alone", () => {
+  const smallPrint = "~Forms for the staff lottery are completed in the canteen by 16 March.";
+  expect(read(drawnPage(FRONT.replace(/~If you.*/, smallPrint))).due).toBeNull();
 });
 
 it("gives each block its zone", () => {

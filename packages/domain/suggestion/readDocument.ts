@@ -67,13 +67,13 @@ export function readDocument(document: Document): {
   const today = document.now.date;
   const salutation = findSalutation(document);
   markZones(document, salutation);
-  const { mentions, times } = findMentions(document);
-  const own = findOwnDate(document, mentions);
   const sender = findSender(document, salutation);
   const headings = findHeadings(document, salutation, sender?.block);
   const heading = ownDescription(document, headings);
   if (headings[0]) headings[0].zone = "heading";
 
+  const { mentions, times } = findMentions(document);
+  const own = findOwnDate(document, mentions);
   const days = mentions.filter(({ phrase }) => phrase);
   const amounts = findAmounts(document, [...days, ...times]);
   const isSettled = weighSettled(document, heading, sumsDue(amounts));

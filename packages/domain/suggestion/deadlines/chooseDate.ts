@@ -78,7 +78,7 @@ export function chooseDate(
   return inOrder(
     ahead.filter(
       (date) =>
-        date.score >= Math.max(surest.score - MARGIN, Math.min(SURE, surest.score - 1)) ||
+        date.score >= Math.max(surest.score - MARGIN, Math.min(SURE, surest.score - MARGIN / 2)) ||
         isDiscount(date),
     ),
   )[0];

@@ -11,6 +11,7 @@ export type DateRole =
   | Action
   | "discount"
   | "instalment"
+  | "due"
   | "debit"
   | "refund"
   | "reading"
@@ -54,14 +55,16 @@ export function actionOf(
   if (said) return said === "send" && hasAmount && !has(wide, "form") ? "pay" : said;
   if (
     hasAmount ||
-    (has(heading, "bill", "reminder") && isDeadline && !(isSettled && has(wide, "ask")))
+    (has(heading, "bill", "reminder") &&
+      (isDeadline || has(close, "amount")) &&
+      !(isSettled && has(wide, "ask")))
   )
     return "pay";
   if (!isDeadline && has([...nearby, ...heading], "attend", "appointment")) return "attend";
   return (
     nearestAction(nearby, mention) ??
     nearestAction(heading, mention) ??
-    (has(close, "due") ? "pay" : "send")
+    (has(close, "due") ? "pay" : has(heading, "ends") ? "renew" : "send")
   );
 }
 

@@ -53,6 +53,7 @@ describe("the day to pay", () => {
     ["de", "Gebührenbescheid", "Die Gebühr wird einen Monat nach Bekanntgabe fällig.", "04-03"],
     ["fr", "Facture", "Règlement à 45 jours fin de mois", "04-30"],
     ["fr", "Facture", "Merci de régler sous quinzaine.", "03-17"],
+    ["es", "Factura", "Pago: 30 días", "04-02"],
     ["es", "Factura", "Forma de pago: transferencia a 30 días", "04-02"],
     ["it", "Fattura", "Bonifico 60 gg d.f.", "05-02"],
     ["it", "Verbale", "Il pagamento deve avvenire entro trenta giorni dalla notifica.", "04-02"],
@@ -77,6 +78,12 @@ describe("the day to pay", () => {
       "de",
       "Grundsteuerbescheid",
       "Die Raten sind am 15.02.2027, 15.05.2027 und 15.08.2027 fällig.",
+      "05-15",
+    ],
+    [
+      "de",
+      "Abgabenbescheid",
+      "Fällig   15.02.2027   15.05.2027\nBetrag   81,00        80,00",
       "05-15",
     ],
     ["en", "Final notice", "It was due on 12 February. Please pay by 19 March.", "03-19"],
@@ -107,6 +114,7 @@ describe("the day to pay", () => {
     "Payments received after 15 March will appear on your next bill.",
     "Join us for our open day on Saturday 20 March at 10am.",
     "Please allow 10 working days for a cheque to reach us.",
+    "Old meters are returned to the maker by 15 March.",
     "Return unwanted goods within 14 days of delivery.",
   ])("is not beaten by %j", (other) =>
     expectDay("en", "Invoice", `Due date: 02/04/2027\n\n${other}`, "04-02"),
@@ -121,6 +129,7 @@ describe("the day to pay", () => {
     expect(overdue.due).toMatchObject({ due: { date: "2027-03-10" }, wasDue: "2027-02-12" });
     const atOnce = readLetter("de", "Rechnung", "Der Betrag ist sofort fällig.");
     expect(atOnce.due).toMatchObject({ due: { date: "2027-03-10" }, isAtOnce: true });
+    expect(readLetter("de", "2. Mahnung", "Offen sind 80,00 €.").due?.isAtOnce).toBe(true);
     const laterInstalment =
       "The first instalment was due on 1 February. The second instalment is due on 1 May.";
     expect(readLetter("en", "Payment reminder", laterInstalment).due?.wasDue).toBe("2027-02-01");
@@ -143,6 +152,14 @@ describe("the day to send or renew", () => {
       "03-22",
     ],
     ["en", "Time to renew your permit", "Your permit expires on 30 April 2027.", "04-30"],
+    [
+      "en",
+      "Your licence",
+      "Your licence for the stall in the market runs out on 31 March 2027.",
+      "03-31",
+    ],
+    ["de", "Mietvertrag", "Ihre Zustimmung brauchen wir bis zum Ablauf des 31.05.2027.", "05-31"],
+    ["en", "Your tariff", "There is nothing to pay. We need your choice by 22 March.", "03-22"],
     ["en", "Enrolment form", "Submit it by 5 p.m. ET on Monday, March 22.", "03-22"],
     ["en", "Your right to object", "You may object in writing until 22 March 2027.", "03-22"],
     ["de", "Ihr Antrag", "Lassen Sie uns die Nachweise bis Ende März zukommen.", "03-31"],
@@ -165,6 +182,42 @@ describe("the day to send or renew", () => {
     ["it", "Iscrizione alla mensa", "C'è tempo fino al 22 marzo per la domanda.", "03-22"],
     ["nl", "Uw aanvraag", "Wij ontvangen de stukken graag uiterlijk 22 maart.", "03-22"],
     ["nl", "Meterstanden", "U kunt de standen doorgeven tot en met 22 maart 2027.", "03-22"],
+  ])("in %s, %s: %j", expectDay);
+});
+
+describe("slight evidence adds up", () => {
+  it.each([
+    ["en", "Your cover", "Unless the gate is mended by 22 March, the sheep get out.", "03-22"],
+    ["en", "Your cover", "Pay the £20 immediately.", "03-10"],
+    ["en", "Your cover", "Please sign the card. It is wanted here in York by 22 March.", "03-22"],
+    [
+      "en",
+      "Your cover",
+      "Please sign the card. It is wanted here within 14 days of this letter.",
+      "03-17",
+    ],
+    [
+      "en",
+      "Your cover",
+      "Please sign the card. It is wanted here in York by 2 July. Note 2 July.",
+      "07-02",
+    ],
+    ["en", "Your cover", "First instalment £20.00 on 22/03/2027", "03-22"],
+    ["de", "Ihre Police", "2 % Skonto bis 13.03.2027", "03-13"],
+    [
+      "en",
+      "Choir",
+      "The hall is all yours and the choir's on Thursday 8 April at 9am.",
+      "04-08T09:00",
+    ],
+    ["en", "Choir", "8 July 2027, 9am", "07-08T09:00"],
+    [
+      "en",
+      "Choir",
+      "As the hall is taken, the new date for all classes is 8 April at 9am.",
+      "04-08T09:00",
+    ],
+    ["en", "Your form", "It is wanted by 2 July.", "07-02"],
   ])("in %s, %s: %j", expectDay);
 });
 
@@ -198,7 +251,7 @@ describe("an appointment", () => {
     [
       "en",
       "Your appointment",
-      "We will see you on 8 April at 9am. If you cannot come, tell us by 6 April.",
+      "We will see you on 8 April at 9am. If you are away, please reply no later than 1 April.",
       "04-08T09:00",
     ],
     [
@@ -322,6 +375,57 @@ describe("no date is proposed", () => {
   ])("in %s, %s: %j", (language, heading, body) => expectDay(language, heading, body, null));
 
   it.each([
+    "Payments posted by 12 March are shown.",
+    "Your next bill is due on 2 April.",
+    "Payment for the period until 2 April: £20",
+    "The payment card is valid until 15 March.",
+    "Delivery will be completed by 15 March.",
+    "The payment desk is closed until 15 March.",
+    "Payment disputes are heard until 15 March.",
+    "For complaints about this, contact us by 15 March.",
+    "Is something wrong? Then get in touch with the team by 15 March.",
+    "We will send a summary to your doctor, Dr Lee, by 15 March.",
+    "Tell us within 14 days about new drivers.",
+    "You can book a free check until 15 March.",
+    "Apply by 15 March if your roof is flat.",
+    "No action is needed. The work is completed by 15 March.",
+    "Saturday 9am",
+    "Sign again by 1 May 2032.",
+  ])("for %j", (body) => expectDay("en", "Your cover", body, null));
+
+  it.each([
+    ["Invoice", "From 1 April you and your family must pay £3 more."],
+    ["Invoice", "Your pay day falls on 1 April this time, as it did before."],
+    ["Invoice", "Otherwise a further £20 must be paid to us on 15 March."],
+    ["Invoice", "Your payment buys 30 days."],
+    ["Invoice", "Payment £20.00 on 05/02/2027"],
+    ["Your form", "Please reply within 14 days of moving."],
+    ["Your visit", "No action is needed. Another visit is likely on 1 July."],
+    ["Receipt", "Due date: 02/04/2027\nTotal £80.00"],
+    ["Your bill", "We draw the £80 that is due on 2 April from your account ending 4471."],
+    ["Your bill", "Due date: 02/04/2027\n\nAs you have a Direct Debit, just sit back."],
+    ["Your bill", "Due date: 02/04/2027\n\nAutoPay runs for $84.10 on that day."],
+    ["Spring sale", "Book by 31 March."],
+  ])("under %s for %j", (heading, body) => expectDay("en", heading, body, null));
+
+  it.each([
+    [
+      "en",
+      "Invoice",
+      "Due date: 02/04/2027\n\nPlease pay, quoting Q-17 as the reference. The monthly fees will be collected.",
+    ],
+    ["en", "Overdue bill", "Payment method: Direct Debit\nDue date: 02/04/2027"],
+    ["en", "Invoice", "Due date: 02/04/2027\n\nThe surplus is shown below."],
+    [
+      "en",
+      "Invoice",
+      "Due date: 02/04/2027\nPaid by: Direct Debit\n\nYour Direct Debit is not active.",
+    ],
+    [
+      "de",
+      "Rechnung",
+      "Bitte überweisen Sie bis 02.04.2027. Der am 15.03.2027 fällige Abschlag wird von Ihrem Konto abgebucht.",
+    ],
     ["en", "Invoice", "Due date: 02/04/2027\n\nIf you pay by Direct Debit, you need do nothing."],
     ["en", "Invoice", "Due date: 02/04/2027\n\nAlready paid? Then no action is needed."],
     ["en", "Invoice", "Due date: 02/04/2027\n\nYour last bill has been paid."],
@@ -383,6 +487,23 @@ Total                                   £80.00`;
   });
 });
 
+describe("the document's own date", () => {
+  it.each([
+    ["1 January 2027", "", "2027-01-01"],
+    ["", "York, 1 March 2027", "2027-03-01"],
+    ["", "This notice was printed on 1 March 2027 by our office in York.", "2027-03-01"],
+    ["Date: 01/03/2027\nSeen 05/03/2027", "", "2027-03-01"],
+    ["Invoice of 01/03/2027\nSeen 05/03/2027", "", "2027-03-01"],
+    ["1 March 2027\nOrder date 05/03/2027", "", "2027-03-01"],
+    ["Lease dated 12 June 1998\n1 January 2027", "", "2027-01-01"],
+    ["Invoice date 04/01/2027\n1 March 2027", "", "2027-03-01"],
+    ["", "Date        Item\n02/03/2027  Nails\n05/03/2027  Paint", null],
+  ])("with %j in the head and %j below", (head, body, date) => {
+    const text = `Tern Ltd\nYork YO1 7HH\n\n${head}\n\nDear Ms Quill,\n\n${body}\n\nYours sincerely`;
+    expect(read(text).document?.ownDate).toBe(date);
+  });
+});
+
 describe("the other dates", () => {
   const chipsOf = (...letter) => {
     const { due, otherDues } = readLetter(...letter);
@@ -407,6 +528,12 @@ describe("the other dates", () => {
       "04-02 debit",
       "06-06 reading",
       "07-31 ends",
+    ]);
+  });
+
+  it("keep the due date of a bill that seems settled, in case it is not", () => {
+    expect(chipsOf("en", "Your bill", "Due date: 02/04/2027\nPaid by: Direct Debit")).toEqual([
+      "04-02 due",
     ]);
   });
 

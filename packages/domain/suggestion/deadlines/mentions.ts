@@ -36,6 +36,9 @@ const LABELS: CueName[] = [
   "pay",
   "send",
 ];
+const URGENT: CueName[] = ["atOnce"];
+/** A reminder that names no day wants its money now. */
+const URGENT_HEADING: CueName[] = ["atOnce", "reminder"];
 const PAYING: CueName[] = ["pay", "due", "terms", "amountDue"];
 /** In anything longer, "Friday" without a date is an opening day. */
 const SHORT_LETTER_WORDS = 120;
@@ -71,7 +74,15 @@ function findDays(document: Document, phrases: Phrase[]): When[] {
     const isMoved = named(value.sentence.cues, "moved").length > 0;
     if (before?.phrase && !before.until && !isMoved && isRange(before.phrase, phrase))
       Object.assign(before, { until: phrase, end: value.end });
-    else days.push({ ...value, phrase, isLimit: isLedBy(phrase, "by") || followsLimit });
+    else
+      days.push({
+        ...value,
+        phrase,
+        isLimit:
+          isLedBy(phrase, "by") ||
+          followsLimit ||
+          named(value.sentence.cues, "until").some(({ end }) => end === phrase.core.previous.end),
+      });
   }
   return days;
 }
@@ -139,12 +150,14 @@ export function findMentions(document: Document): { mentions: Mention[]; times: 
       ({ isLimit }) =>
         isLimit || !isProse(sentence) || has(sentence.cues, ...PAYING, "fromDocument"),
     ),
-    ...named(sentence.cues, "atOnce").map(({ start, end }) => ({
-      start,
-      end,
-      sentence,
-      isLimit: false,
-    })),
+    ...named(sentence.cues, ...(sentence.block.zone === "heading" ? URGENT_HEADING : URGENT)).map(
+      ({ start, end }) => ({
+        start,
+        end,
+        sentence,
+        isLimit: false,
+      }),
+    ),
   ]);
   const all = [...findDays(document, phrases), ...others].sort((a, b) => a.start - b.start);
   const times = phrases.flatMap((phrase) => {
@@ -154,7 +167,11 @@ export function findMentions(document: Document): { mentions: Mention[]; times: 
     return value ? { ...value, phrase } : [];
   });
   const mentions = inContext<When>(all, LABELS).filter(
-    ({ phrase, length, close }) => phrase || length || has(close, ...PAYING),
+    ({ phrase, length, close, sentence }) =>
+      phrase ||
+      length ||
+      has(close, ...PAYING) ||
+      (sentence.block.zone === "heading" && has(close, "reminder")),
   );
   for (const mention of mentions)
     mention.isLimit ||=

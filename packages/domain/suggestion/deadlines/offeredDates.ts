@@ -2,6 +2,7 @@ import type { Due } from "../../due/due";
 import { type WallDate, daysBetween } from "../../time/wallTime";
 import { has } from "../document/cues";
 import { type Document, type Source, sourceOf } from "../document/document";
+import { ENOUGH } from "../document/weigh";
 import { isSmallPrint } from "../document/zones";
 import { SURE, inOrder } from "./chooseDate";
 import { type DateRole, informationOf, isDiscount } from "./dateRole";
@@ -75,7 +76,10 @@ export function offeredDates(
     if (!date.phrase || date.isRange || date.change === "old" || isSmallPrint(date.sentence.block))
       return;
     if (daysBetween(today, date.due.date) > INFORMATION_DAYS) return;
-    return informationOf(date) ?? (isSettled && has(date.nearby, "collects") ? "debit" : undefined);
+    const role = informationOf(date);
+    if (role || !isSettled) return role;
+    if (has(date.nearby, "collects")) return "debit";
+    return date.action === "pay" && date.score >= ENOUGH ? "due" : undefined;
   }
 
   const ahead = inOrder(dates).filter(

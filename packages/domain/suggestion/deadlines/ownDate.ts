@@ -17,13 +17,13 @@ export function findOwnDate(
   mentions: Mention[],
 ): { mention: Mention; date: WallDate } | undefined {
   const cells = new Set(mentions.map(({ sentence }) => sentence.block));
-  const candidates = mentions.flatMap((mention) => {
+  const cases = mentions.flatMap((mention) => {
     const { phrase, close, isField, sentence } = mention;
     const date = phrase?.parts.calendar?.year && resolvePhrase(phrase.parts, document.now)?.date;
     const age = date ? daysBetween(date, document.now.date) : 0;
     if (!date || age < -POSTDATED_DAYS || mention.until || mention.isLimit) return [];
-    const { zone, below, page } = sentence.block;
-    const score = weigh(document, "ownDate", mention, {
+    const { zone, above, below } = sentence.block;
+    const signs = {
       issuedLabel: has(close, "issued"),
       dateLabel: isField && has(close, "date") && !has(close, "otherNumber"),
       afterKindWord: isField && has(close, "bill", "reminder", "notice", "invoiceNumber"),
@@ -42,14 +42,24 @@ export function findOwnDate(
           "attend",
         ) && !has(close, "issued"),
       standsAlone: isField,
-      inHead: zone === "information" || zone === "letterhead",
-      inRunningText: !isField,
-      inColumn: zone === "table" && below && isBareValue(below) && cells.has(below),
-      onLaterPage: page > 0,
+      inHead: isField && ["information", "letterhead", "heading"].includes(zone),
+
+      inColumn:
+        zone === "table" &&
+        !has(close, "issued") &&
+        [above, below].some((cell) => cell && isBareValue(cell) && cells.has(cell)) &&
+        !has(sentence.block.before?.cues ?? [], "date"),
+
       recent: age <= RECENT_DAYS,
       stale: age > STALE_DAYS,
-    });
-    return { mention, date, score };
+    };
+    return { mention, date, signs };
+  });
+  // A reminder labels the date of the old bill, and has a later one of its own at its head.
+  const hasFreshHead = cases.some(({ signs }) => signs.inHead && signs.recent && !signs.otherLabel);
+  const candidates = cases.map(({ mention, date, signs }) => {
+    const superseded = hasFreshHead && !signs.recent;
+    return { mention, date, score: weigh(document, "ownDate", mention, { ...signs, superseded }) };
   });
   return ranked(candidates.sort((a, b) => daysBetween(a.date, b.date)))[0];
 }

@@ -85,7 +85,9 @@ export function findTime(
   const isLevel = (cell: Block) =>
     cell.page === block.page && cell.bottom > top && cell.top < bottom;
   const open = times.filter(
-    (time) => isLevel(time.sentence.block) && !has(time.wide, "closure", "contact"),
+    (time) =>
+      isLevel(time.sentence.block) &&
+      !has(time.sentence === sentence ? time.close : time.wide, "closure", "contact"),
   );
   const inRow = open.find(
     (time) => isField && time.isField && rowOf(block).includes(time.sentence.block),

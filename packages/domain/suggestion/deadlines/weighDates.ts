@@ -12,6 +12,7 @@ import type { Background, ResolvedDate } from "./resolveDates";
 export type WeighedDate = ResolvedDate & { score: number };
 
 const SOON_DAYS = 65;
+const SLIGHT_DOUBT = -2.5;
 const FAR_DAYS = 400;
 const VISIT_VERBS: CueName[] = ["attend", "appointment"];
 const DEADLINE_VERBS: CueName[] = ["pay", "send", "renew", "reach", "amountDue", "instalment"];
@@ -45,7 +46,12 @@ function signsFor(date: ResolvedDate, { written, heading }: Background) {
   return {
     calledDue: isCalledDue,
     dueLabel: isCalledDue && isField,
-    paymentTerms: !phrase && has(close, "terms", "monthEnd"),
+    paymentTerms:
+      !phrase &&
+      (has(close, "terms", "monthEnd") ||
+        (isField && action === "pay" && has(close, "fromDocument")) ||
+        (length && named(close, "pay").some(({ last }) => last.next.gap.includes(":")))),
+    reminderHeading: !phrase && !length && date.sentence.block.zone === "heading",
     limit: (isLimit && !(isCalledDue && isField)) || isWindow,
     unlessDone:
       isLimit && ((has(close, "condition") && has(close, "negation")) || has(close, "unless")),
@@ -90,7 +96,7 @@ function signsAgainst(
     anotherBill:
       has(close, "previous", "next") ||
       (has(close, "reading") && !request && !good.action) ||
-      (isField && !calledDue && !isLimit && has(nearby, "next")),
+      (isField && isPlainDay && has(nearby, "next")),
     period:
       (has(close, "period") || isRange) &&
       !calledDue &&
@@ -99,7 +105,7 @@ function signsAgainst(
     start:
       (isPlainDay || (isVisit && !good.action)) &&
       (has(close, "starts") || (phrase && isLedBy(phrase, "from"))),
-    noDeadline: phrase && isPlainDay && !isField && !isRenewal,
+    noDeadline: phrase && isPlainDay && !isField && !isRenewal && !request,
     expiry: has(close, "ends") && !isRenewal && !calledDue && !request,
     delivery: !isVisit && has(close, "delivery") && !request,
     closure: has(close, "closure"),
@@ -116,11 +122,23 @@ function signsAgainst(
       !isReadersTurn &&
       !calledDue,
     collected: has(wide, "collects") && !has(wide, "negation"),
-    optional: has(close, "may") && !request && (canObject || isVisit),
+    optional:
+      has(isVisit && !has(close, "appointment") ? wide : close, "may") &&
+      !request &&
+      (canObject || isVisit),
     conditional: has(wide, "condition") && !good.withDiscount && !good.unlessDone,
     offer: has(wide, "offer") || (has(wide, "noDebit") && !request),
     aside: has(wide, "aside") || has(nearby, "aside"),
-    nothingToDo: isSettled && !(isVisit && (good.action || good.fitsHeading)),
+    nothingToDo:
+      isSettled &&
+      !(
+        action !== "pay" &&
+        phrase &&
+        request &&
+        (isLimit || calledDue) &&
+        !has(heading, "offer")
+      ) &&
+      !(isVisit && (good.action || good.fitsHeading)),
     bareLength: length && !isLimit && !good.paymentTerms && !countedFromDocument && !good.dueLabel,
     countedFromEvent:
       length &&
@@ -131,7 +149,7 @@ function signsAgainst(
     noTime: isVisit && !good.withTime,
     onlyIfUnable:
       !isVisit && has(heading, "appointment") && has(wide, "condition") && !has(close, "pay"),
-    bygone: date.due.date <= written && phrase && !isLimit && !calledDue,
+    bygone: date.due.date <= written && phrase && !isLimit && !calledDue && !request,
     vagueDay: phrase && !phrase.parts.calendar && !good.action,
     smallPrint: isSmallPrint(date.sentence.block),
     farOff: daysBetween(written, date.due.date) > FAR_DAYS,
@@ -151,24 +169,26 @@ export function weighDates(
   const cases = dates.map((date) => {
     const good = signsFor(date, background);
     const repeated = date.phrase && (counts.get(date.due.date) ?? 0) > 1;
-    const signs = Object.assign(signsAgainst(date, good, background), good, { repeated });
+    const bad = signsAgainst(date, good, background);
+    const isPossible =
+      date.due.date >= today &&
+      (good.fitsHeading || good.withAmount) &&
+      (date.phrase || good.action || good.actionNearby) &&
+      (good.limit || good.withTime) &&
+      scoreOf("date", bad) >= SLIGHT_DOUBT;
+    const signs = Object.assign(bad, good, { repeated });
     return {
       date,
       signs,
+      isPossible,
       score: date.due.date < today && date.action !== "pay" ? 0 : scoreOf("date", signs),
     };
   });
   // A document that calls itself a bill, a request or an invitation nearly always says when.
   const best = Math.max(...cases.map(({ score }) => score));
   const needsDate = best < ENOUGH && !background.isSettled;
-  return cases.map(({ date, signs, score }) => {
-    const bestThereIs =
-      needsDate &&
-      score === best &&
-      date.due.date >= today &&
-      (signs.limit || date.action === "attend") &&
-      signs.fitsHeading &&
-      !(signs.offer || signs.conditional || signs.senderActs || signs.senderActsEarlier);
+  return cases.map(({ date, signs, score, isPossible }) => {
+    const bestThereIs = needsDate && score === best && isPossible;
     return { ...date, score: weigh(document, "date", date, { ...signs, bestThereIs }) };
   });
 }

@@ -109,14 +109,19 @@ function labelOf(
     ({ text }) => !/^(?:EUR|CHF|GBP|USD|[\d., ]+%)$/.test(text),
   );
   const beside =
-    before && !isProse(before) && !/\d\d[./-]\d+$|: \S/.test(before.text) ? before : undefined;
+    before &&
+    !isProse(before) &&
+    !/: \S/.test(before.text) &&
+    !(telling.includes("date") && /\d\d[./-]\d+$/.test(before.text))
+      ? before
+      : undefined;
   if (beside?.text.endsWith(":")) return beside;
   const head = headOf(block);
   const isHead =
     head &&
     (isProse(head)
       ? head.text.endsWith(":")
-      : !/: \S|\d{4}(?: \d|$)|\p{Ll}{6}\.$/u.test(head.text));
+      : !/: \S|\d[.,]\d\d\b|\d{4}(?: \d|$)|\p{Ll}{6}\.$/u.test(head.text));
   const above = isHead
     ? { words: head.words, cues: cuesOfColumn(head, value, others, telling) }
     : undefined;
@@ -129,6 +134,14 @@ function labelOf(
     block.left - beside.right > 12;
   const tells = (label: typeof above) =>
     label && (has(label.cues, ...telling) || hasTag(label, "by"));
+  const rowHead = walk(block, "before").find(
+    (cell) =>
+      !isBareValue(cell) &&
+      cell.words.length <= 2 &&
+      cell !== before &&
+      before &&
+      isBareValue(before),
+  );
   // A label of two lines, as in two languages.
   const upper = [isHead ? head : undefined, beside].flatMap((label) => {
     const [line] = label && !/\d/.test(label.text) ? walk(label, "above", TIGHT_GAP) : [];
@@ -141,7 +154,7 @@ function labelOf(
       : [];
   });
   return (
-    [isStacked ? above : undefined, beside, above, ...upper].find(tells) ??
+    [isStacked ? above : undefined, beside, above, ...upper, rowHead].find(tells) ??
     (beside && has(beside.cues, "number") ? beside : above)
   );
 }
@@ -175,7 +188,7 @@ export function contextOf(value: Value, others: Value[], telling: CueName[]): Co
   const said = lettered(sentence.words).filter(
     (word) => ![value, ...rivals].some((each) => overlap(each, word)),
   );
-  const isField = said.length <= FIELD_WORDS && !isProse(block);
+  const isField = said.length <= FIELD_WORDS && !isProse(block) && !has(own, "we");
   const label =
     isField && !has(own, ...telling) && !/: \S/.test(block.text)
       ? labelOf(value, rivals, telling)

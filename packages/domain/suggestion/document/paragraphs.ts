@@ -15,6 +15,8 @@ const LARGE_PRINT = 1.2;
 const INDENT = 4;
 const FULL_LINE = 55;
 
+const ENDS_IN_SUM = /\d[.,]\d\d(?: ?€)?$/;
+
 const means = (phrase: string, ...tags: Tag[]) =>
   LANGUAGES.some((language) =>
     lexiconOf(language)
@@ -67,7 +69,13 @@ function runsOn(line: Line, next: Line, paragraph: Line[]): boolean {
   const { text } = line;
   if (/^[-–•·▪■●○*»>] |^\d\d?\) /.test(next.text) || (isField(next) && /[.:]$|: /.test(text)))
     return false;
-  if (hasValueBeside(line) && hasValueBeside(next) && text.length < FULL_LINE) return false;
+  if (
+    (hasValueBeside(line) || (line.after && /^\d\S*$/.test(next.text))) &&
+    hasValueBeside(next) &&
+    text.length < FULL_LINE
+  )
+    return false;
+  if (ENDS_IN_SUM.test(text) && ENDS_IN_SUM.test(next.text)) return false;
   if (startsInLowerCase(next)) return !text.endsWith(":") || text.length > FULL_LINE / 2;
 
   const words = text.split(" ");
@@ -89,7 +97,7 @@ function runsOn(line: Line, next: Line, paragraph: Line[]): boolean {
     text.length > (line.box && /\p{Ll}\.(?: |$)/u.test(next.text) ? FULL_LINE / 2 : FULL_LINE);
   return (
     isFull &&
-    (paragraph.length > 1 ? Boolean(line.box) || isLong : isLong && !/\d[.,]\d\d$/.test(text))
+    (paragraph.length > 1 ? Boolean(line.box) || isLong : isLong && !ENDS_IN_SUM.test(text))
   );
 }
 

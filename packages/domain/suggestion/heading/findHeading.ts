@@ -72,6 +72,9 @@ export function isFieldLabel(block: Block): boolean {
 const isDetail = (block: Block) =>
   isFieldLabel(block) ||
   isBareValue(block) ||
+  (block.after &&
+    isBareValue(block.after) &&
+    block.words.slice(-1).some(({ is }) => is.joiner || is.on)) ||
   (!namesKind(block) &&
     /^[^,]{2,30}, (?:\p{Ll}+ )?\d.{0,20}\d{4}$/u.test(block.text) &&
     !hasTag(block, "subject"));
@@ -158,7 +161,11 @@ export function findHeadings(
       besideValue:
         after && isBareValue(after) && after.left - block.right < 25 && size <= LARGE_PRINT,
       sentence: /(?:\p{L}{3}|\d\p{L}*)[.,]$/u.test(text) || (isLowerCase(first) && !isLabelled),
-      greeting: (block === salutation && !hasKind) || first.is.closing || first.is.honorific,
+      greeting:
+        (block === salutation && !hasKind) ||
+        first.is.closing ||
+        first.is.honorific ||
+        (first.is.addressee && first.is.addressee.last !== first),
       address: !isLabelled && ((!hasKind && isAddress(block)) || hasContact(block)),
       aboveAddress:
         below &&

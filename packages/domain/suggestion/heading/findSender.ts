@@ -47,7 +47,7 @@ export function findSender(document: Document, salutation: Block | undefined): N
     const first = isLabelled
       ? block.words.find(({ gap }) => gap.includes(":"))
       : block.words.find(
-          ({ text }) => text.length > 2 || !/^(?:\S|\S\S?[)\]]) \S{3}/.test(block.text),
+          ({ text }) => text.length > 2 || !/^(?:\D|\S\S?[)\]]) \S{3}/.test(block.text),
         );
     const name = nameFrom(first, block);
     return name && (name.hasLegalForm || !isInBody) ? name : [];
@@ -56,6 +56,16 @@ export function findSender(document: Document, salutation: Block | undefined): N
     ...names
       .filter(({ block }) => block !== heading && block.zone === "letterhead" && !namesKind(block))
       .map(({ block }) => block.size),
+  );
+
+  const firstName = names.find(
+    ({ block }) =>
+      block.top < top + TOP_LINES &&
+      block.zone !== "recipient" &&
+      (block === blocks[0] ||
+        !(/\d/.test(block.text) || namesKind(block) || isFieldLabel(block))) &&
+      !/^\d/.test(block.text) &&
+      !has(block.cues, "postBox"),
   );
 
   const candidates = names.map((name) => {
@@ -92,7 +102,7 @@ export function findSender(document: Document, salutation: Block | undefined): N
           ),
       inLetterhead: isInHead,
       atTop: block.page === blocks[0]?.page && block.top < top + TOP_LINES,
-      firstLine: block === blocks[0],
+      firstName: name === firstName,
       largePrint: isInHead && block.size > LARGE_PRINT,
       largestPrint: isInHead && block.size > LARGE_PRINT && block.size === largest,
 
@@ -121,6 +131,7 @@ export function findSender(document: Document, salutation: Block | undefined): N
           hasContact(part)),
       sentence:
         (isProse(block) && !name.hasLegalForm && !isAddress(block)) ||
+        (words[0]?.is.joiner && isLowerCase(words[0])) ||
         words[0]?.is.salutation ||
         words[0]?.is.closing ||
         words[0]?.is.month,

@@ -3,6 +3,7 @@ import type { Block, Document } from "../document/document";
 import { walk } from "../document/neighbours";
 import { LINE_GAP } from "../document/zones";
 import { type Span, type Word, isLowerCase, overlap } from "../text/word";
+import { withoutLooseEnd } from "./wording";
 
 export type Name = Span & { block: Block; words: Word[]; hasLegalForm: boolean };
 
@@ -34,7 +35,7 @@ export function nameFrom(
     if (
       words.length > 0 &&
       (/[,·•|:(]| [-–—.*+»] /.test(gap) ||
-        (gap === ". " && word.previous.raw.length > 4) ||
+        (gap === ". " && word.previous.raw.length > (isInSentence ? 3 : 4)) ||
         (digits !== undefined && gap))
     )
       break;
@@ -103,12 +104,24 @@ export function wholeName(name: Name, document: Document): Name {
     name.hasLegalForm &&
     first &&
     words.length === 1 &&
-    block.cues.some((cue) => cue.first === first)
+    named(block.cues, "seller", "buyer").some((cue) => cue.first === first)
   )
     return { ...name, words: [first, first.next] };
   const [above = [], below = []] = (["above", "below"] as const).map((side) => {
     const [line] = words.at(-1) === block.words.at(-1) ? walk(block, side, LINE_GAP) : [];
     return line && isSameLogo(line, block) ? line.words : [];
   });
-  return { ...name, words: unbroken([...above, ...words, ...below], document) };
+  const [mark, ...rest] = [...above, ...words, ...below];
+  // A logo's initials stand before the name that they come from.
+  const isMonogram =
+    rest.length > 1 &&
+    rest
+      .map(({ text }) => text.charAt(0))
+      .join("")
+      .startsWith(mark?.text ?? "") &&
+    mark?.text.length !== 1;
+  return {
+    ...name,
+    words: withoutLooseEnd(unbroken(mark && !isMonogram ? [mark, ...rest] : rest, document)),
+  };
 }

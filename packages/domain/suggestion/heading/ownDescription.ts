@@ -15,7 +15,9 @@ export function ownDescription({ blocks }: Document, headings: Block[]): Cue[] {
   const opening = blocks.find((block) => block.zone === "body" && isProse(block))?.cues ?? [];
   return [
     ...cues,
+    ...named(labels, "receipt").filter(({ start }) => named(labels, "bill")[0]?.start === start),
     ...named(labels, "amountDue", "bill", "invoiceNumber"),
+    ...(has(cues, "notice", "objection") ? [] : named(opening, "ends")),
     ...named(opening, ...KIND_WORDS, "renew").filter(({ name }) => name !== "receipt"),
   ];
 }

@@ -108,7 +108,11 @@ function findKindWord(document: Document, { kindWords, request }: Findings): Exc
 }
 
 /** What a letter without a heading is about: a field such as "Clinic", or the topic that it names most. */
-function findTopic(document: Document, kindWord: Excerpt, cuts: Span[]): Excerpt | undefined {
+function findTopic(
+  document: Document,
+  kindWord: Excerpt | undefined,
+  cuts: Span[],
+): Excerpt | undefined {
   const blocks = document.blocks.filter((block) => block.page === 0 && !isSmallPrint(block));
   const label = blocks.find((block) => block.zone === "table" && isWholly(block, "topic"));
   const value =
@@ -123,10 +127,10 @@ function findTopic(document: Document, kindWord: Excerpt, cuts: Span[]): Excerpt
         .map((word) => ({ block, word })),
     );
   const counts = tally(uses.map(({ word }) => word.text));
-  const most = Math.max(2, ...counts.values());
+  const most = Math.max(kindWord ? 2 : 1, ...counts.values());
   const use = uses.find(
     ({ word }) =>
-      counts.get(word.text) === most && !kindWord.words.some(({ text }) => text === word.text),
+      counts.get(word.text) === most && !kindWord?.words.some(({ text }) => text === word.text),
   );
   return use && described({ first: use.word, last: use.word }, use.block, document);
 }
@@ -172,6 +176,8 @@ export function findSubject(document: Document, findings: Findings): [Excerpt?, 
   }
   const kindWord = findKindWord(document, findings);
   if (kindWord) return [kindWord, findTopic(document, kindWord, cuts)];
+  const topic = findings.request && findTopic(document, undefined, cuts);
+  if (topic) return [topic];
   const opening =
     salutation &&
     document.sentences.find(({ start, words }) => start > salutation.start && words.length > 3);

@@ -39,6 +39,12 @@ describe("the subject", () => {
     ],
     [
       "de",
+      "An die Eltern von Jo Kiel",
+      "für die Klassenfahrt zahlen Sie bitte noch 20 Euro bis zum 1. April ein.",
+      "Klassenfahrt",
+    ],
+    [
+      "de",
       "Seite 2 von 2",
       "Bitte zahlen Sie die Rechnung über 20,00 € bis zum 01.04.2027.",
       "Rechnung",
@@ -191,5 +197,77 @@ ${BODY}`,
     ],
   ])("the title is right for %s", (_layout, drawing, title) => {
     expect(read(drawnPage(drawing, 3)).title?.text).toBe(title);
+  });
+});
+
+const READER = "Mr Rowan Pike\n9 Elm Close\nHull HU5 2PT";
+const readHead = (head) =>
+  read(drawnPage(`${head}\n\n${BODY}\n${BODY}\n\nYours sincerely\nTotal 0.00`));
+
+describe("the reader's address", () => {
+  const [PLAIN, OTHER] = ["Rowan Pike\n9 Elm Close\nHull HU5 2PT", "4 Weir Road\nYork YO1 7HH"];
+  it.each([
+    [READER, "Mr Rowan Pike"],
+    [`${PLAIN}\n\nDear Rowan,`, "Rowan Pike"],
+    [`Sold to\n${PLAIN}\n\n\n\nMr Al Tern\n${OTHER}`, "Sold to"],
+    [`#Invoice\n\n\n${PLAIN}\n\n\n\nSupplier\nTern\n${OTHER}`, "Rowan Pike"],
+    [`#Invoice\n\n\n${PLAIN}\n\n\n\nTern Ltd\n${OTHER}`, "Rowan Pike"],
+    [`#Invoice\n\n\n${PLAIN}\n\n\n\nTern\n${OTHER}\nTel 01632 960111`, "Rowan Pike"],
+    [`#Invoice\n\n\n${PLAIN}\n\n\n\n#Tern\nMill House\n${OTHER}`, "Rowan Pike"],
+    [`Al Tern\n${OTHER}`, undefined],
+  ])("is found in %j", (head, name) => {
+    expect(readHead(head).document?.blocks.find(({ zone }) => zone === "recipient")?.text).toBe(
+      name,
+    );
+  });
+});
+
+describe("the sender", () => {
+  it.each([
+    ["Ecolabel                    Tern Ltd", "Tern"],
+    [`#TG Tern Gardens\n\n${READER}`, "Tern Gardens"],
+    ["Ecolabel Ltd                #Tern\n\n\n\n\nAsk Tern", "Tern"],
+    ["Ecolabel                    Tern School", "Tern School"],
+    ["Ecolabel                    #Tern\n\n\n\n\n#Gold", "Tern"],
+    ["~Est 1999\nEcolabel                    Ternmoor\n\n\n\n\nAsk Ternmoor", "Ternmoor"],
+    [`Tern\n\n\n\n${READER}`, "Tern"],
+    [`${READER}\n\n\n\nEcolabel Ltd\nPayable to: Tern Ltd`, "Tern"],
+    ["Bill to\nPike Motors Ltd             Tern Ltd\n9 Elm Close\nHull HU5 2PT", "Tern"],
+    [`Tern\n\n#School garden\n\nDear parent,`, "Tern"],
+    ["Tern                    #Gold Certificate", "Tern"],
+    ["Tern                    #Parking Permit", "Tern"],
+    ["Tern                    #Garden Team", "Tern"],
+    ["Tern Ltd                #Health", "Tern"],
+    ["Tern                    #Always warm inside", "Tern"],
+    ["Tern                    #Your Invoice Date", "Tern"],
+    ["Tern                    #4 Weir Road", "Tern"],
+    ["Tern                    #March Issue", "Tern"],
+    ["_Ecolabel Ltd           Tern Ltd", "Tern"],
+  ])("is found in %j", (head, name) => expect(readHead(head).document?.sender).toBe(name));
+});
+
+describe("the heading", () => {
+  it.each([
+    [`${READER}\n\n*Summary\n\n\n\n*Gas invoice`, "Gas invoice"],
+    [`${READER}\n\n*Your parking permit`, "Your parking permit"],
+    [`${READER}\n\nGarden report\n\n\nGARDEN NOTICE`, "Garden notice"],
+    [`${READER}\n\nDear Mr Pike,\n\nOur new garden`, "Our new garden"],
+    [`${READER}\n\n*Survey      12\n\n\nGarden notice`, "Garden notice"],
+    [`${READER}\n\n#Mrs Pike and family\n\nDear Mrs Pike,\n\nOur new garden`, "Our new garden"],
+    [`*Survey makers\n\n${READER}\n\nGarden notice`, "Garden notice"],
+    [`${READER}\n\n*Booking 4471902\n\n\nGarden notice`, "Garden notice"],
+    [`${READER}\n\n\n*Survey House\n4 Weir Road\n\n\nGarden notice`, "Garden notice"],
+    [`\n\nBill to\n*Survey Makers\nMill House\nHull HU5 2PT\n\n\nGarden notice`, "Garden notice"],
+    [`${READER}\n\n*Survey Team\n\n\nGarden notice`, "Garden notice"],
+    [`${READER}\n\n~Printed report\n\n\nGarden notice`, "Garden notice"],
+    [`${READER}\n\nGas       20.00\n*Roof survey         Done\n\n\nGarden notice`, "Garden notice"],
+  ])("is found in %j", (head, subject) => {
+    expect(readHead(`#Tern Ltd\n${head}`).otherTitles[0]?.text).toBe(subject);
+  });
+
+  it("is not the sender's name", () => {
+    expect(readHead(`#Tern Survey Ltd\n${READER}\n\nGarden notice`).title?.text).toBe(
+      "Tern Survey: Garden notice",
+    );
   });
 });

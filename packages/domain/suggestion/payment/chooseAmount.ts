@@ -47,24 +47,18 @@ const isTotal = ({ close, isField }: Amount) =>
   has(close, "total") || (isField && has(close, "included"));
 const isPart = ({ close }: Amount) => has(close, "part") && !has(close, "included", "amountDue");
 
-/** Whether the last sum of a column follows from those above it. `cents` are the sums by their cells. */
-function addsUp(cell: Block, cents: Map<Block, number>): boolean {
-  if (
-    walk(cell, "below", ROW_GAP)
-      .slice(0, 1)
-      .some((below) => cents.has(below))
-  )
-    return false;
+/** How the last sum of a column follows from those above it. `cents` are the sums by their cells. */
+function resultOf(cell: Block, cents: Map<Block, number>): "sum" | "remainder" | undefined {
+  const [below] = walk(cell, "below", ROW_GAP);
+  if (below && cents.has(below)) return;
   const column = walk(cell, "above", ROW_GAP).flatMap((above) => cents.get(above) ?? []);
   const [less = 0, whole = 0] = column;
-  let sum = 0;
-  return (
-    (less > 0 && whole - less === cents.get(cell)) ||
-    column.some((each, index) => {
-      sum += each;
-      return index > 0 && sum === cents.get(cell);
-    })
-  );
+  if (less !== 0 && whole - Math.abs(less) === cents.get(cell)) return "remainder";
+  let sum = less;
+  for (const each of column.slice(1)) {
+    sum += each;
+    if (sum === cents.get(cell)) return "sum";
+  }
 }
 
 /** Read only once, and either one digit from a sum that is about as likely, or without the comma that the others have. */
@@ -93,7 +87,11 @@ export function chooseAmount(
   const hasSumDue = sumsDue(sums).length > 0;
   const prices = new Set(
     sums
-      .filter(({ close }) => has(close, "amount", "pay", "total", "amountDue") || counts.size === 1)
+      .filter(
+        ({ close }) =>
+          (has(close, "amount", "pay", "total", "amountDue") && !has(close, "previous", "fee")) ||
+          counts.size === 1,
+      )
       .map(({ key }) => key),
   );
   const largestTotal = Math.max(
@@ -120,17 +118,18 @@ export function chooseAmount(
   const candidates = sums.map((amount) => {
     const { close, wide, key, isField } = amount;
     const { block } = amount.sentence;
-    const { size, zone, before, above } = block;
-    const isSum = addsUp(block, cells);
+    const { size, before, above } = block;
+    const result = isField ? resultOf(block, cells) : undefined;
     const isDue =
       has(close, "amountDue") || (isField && has(close, "due") && !has(close, "threat"));
     const isWithDate = withDate.includes(amount);
+    const isInClause = isWithDate && date && overlap(date.clause, amount);
     const hasLabelBeside = close.some(
       (cue) => overlap(cue, amount.sentence) || (before && overlap(cue, before)),
     );
     const score = weigh(document, "amount", amount, {
       dueLabel: isDue,
-      inRunningText: !isField && has(close, "amountDue", "total"),
+      inRunningText: !isField && (isDue || isTotal(amount)),
       underNextBill: !isField && has(amount.nearby, "next"),
       totalLabel: isTotal(amount) && !isDue,
       amountLabel: has(close, "amount") && !has(close, "total", "amountDue"),
@@ -138,7 +137,7 @@ export function chooseAmount(
       toBePaid: has(close, "pay", "due") && !isDue,
       request: !isField && has(wide, "ask"),
       withDate: isWithDate,
-      inClauseOfDate: isWithDate && date && overlap(date.clause, amount),
+      inClauseOfDate: isInClause,
       instalmentOfDate: isWithDate && date && instalments.includes(date),
       discountOfDate:
         date &&
@@ -149,9 +148,11 @@ export function chooseAmount(
       largePrint: size > LARGE_PRINT,
       repeated: (counts.get(key) ?? 0) > 1,
       largestTotal: Number(key) === largestTotal,
-      onlyPrice: prices.size === 1 && prices.has(key) && !isDue && !isTotal(amount),
+      onlyPrice: prices.size === 1 && prices.has(key) && !(isField && (isDue || isTotal(amount))),
       besideSumDue: hasSumDue && isTotal(amount) && !isDue,
-      part: isPart(amount) || (has(close, "discount") && Number(key) <= largestTotal / 3),
+      part:
+        (isPart(amount) && !isInClause) ||
+        (has(close, "discount") && Number(key) <= largestTotal / 3),
       anotherBill: has(close, "previous", "next", "paid", "credit"),
       fee: has(close, "fee") && !has(close, "included"),
       rate: has(close, "rate"),
@@ -161,12 +162,12 @@ export function chooseAmount(
         isField &&
         !isWithDate &&
         !hasLabelBeside &&
-        !isSum &&
+        !result &&
         [walk(block, "above", ROW_GAP)[0], walk(block, "below", ROW_GAP)[0]].some(
           (cell) => cell && cells.has(cell) && isBareValue(cell),
         ),
-      addsUp: isSum,
-      smallPrint: zone === "terms",
+      addsUp: result === "sum",
+      remainder: result === "remainder" && !isDue && !hasSumDue,
     });
     return { ...amount, score };
   });

@@ -51,7 +51,7 @@ function choose(document: Document, accounts: AccountNumber[]): AccountNumber | 
   const own = new Set(
     found.filter(({ close }) => has(close, "ownAccount", "collects")).map(({ key }) => key),
   );
-  const candidates = found.map((account, index) => {
+  const candidates = found.map((account) => {
     const { close, wide, nearby, key, sentence } = account;
     const score = weigh(document, "account", account, {
       wellFormed: true,
@@ -62,7 +62,7 @@ function choose(document: Document, accounts: AccountNumber[]): AccountNumber | 
         "quote",
       ),
       repeated: (counts.get(key) ?? 0) > 1,
-      first: index === 0,
+
       aboveFooter: sentence.block.zone !== "footer",
       readersOwn: own.has(key),
       forOtherUse: has(
@@ -78,12 +78,15 @@ function choose(document: Document, accounts: AccountNumber[]): AccountNumber | 
   return ranked(candidates)[0];
 }
 
-const labelled = (document: Document, pattern: RegExp, label: CueName): AccountNumber[] =>
+const labelled = (document: Document, pattern: RegExp, ...names: CueName[]): AccountNumber[] =>
   inContext(findValues(document, pattern), LABELS)
-    .filter(
-      ({ close, start, sentence }) =>
-        named(close, ...LABELS).findLast((cue) => cue.start < start || cue.start > sentence.end)
-          ?.name === label,
+    .filter(({ close, start, sentence }) =>
+      has(
+        named(close, ...LABELS, ...names)
+          .filter((cue) => cue.start < start || cue.start > sentence.end)
+          .slice(-1),
+        ...names,
+      ),
     )
     .map(({ match, start, end, sentence }) => ({
       start,
@@ -115,7 +118,10 @@ export function findAccount(document: Document) {
   // The reader's customer account has a number too, but not next to the bank's code.
   const accountNumber =
     bank &&
-    labelled(document, sortCode ? /\b\d{4} ?\d{4}\b(?! \d)/g : /\b\d{6,17}\b/g, "account").find(
+    (sortCode
+      ? labelled(document, /\b\d{4} ?\d{4}\b(?! \d)/g, "account", "number")
+      : labelled(document, /\b\d{6,17}\b/g, "account")
+    ).find(
       ({ sentence: { block } }) =>
         block.page === bank.sentence.block.page &&
         Math.abs(block.top - bank.sentence.block.top) < 4,

@@ -38,6 +38,12 @@ export function isSettled(document: Document, heading: Cue[], sumsDue: number[])
       [block.before, headOf(block)].some(
         (label) => label && (has(label.cues, "method") || isWholly(label, "pay")),
       ));
+  // With a sum or a day, or "as agreed", it is more than one of the ways to pay.
+  const isArranged = ({ words, cues }: Sentence) =>
+    has(cues, "agreed") ||
+    (words.length > 5 &&
+      !has(cues, "contact", "ask", "fee", "discount", "otherNumber", "sortCode") &&
+      words.some(({ digits, next }) => digits && (next.is.month || /^[.,/-]$/.test(next.gap))));
   const offers = named(
     blocks.flatMap(({ cues }) => cues),
     "offer",
@@ -53,19 +59,20 @@ export function isSettled(document: Document, heading: Cue[], sumsDue: number[])
     { start: 0, end: 0 },
     {
       willBeCollected: stating("collects").some(({ cues }) => !has(cues, "next")),
-      paysByDebit: stating("debit").some(isMethod) || has(heading, "debit"),
+      paysByDebit:
+        stating("debit").some((each) => isMethod(each) || isArranged(each)) ||
+        has(heading, "debit"),
       paid: stating("paid").length > 0,
       paidStamp: blocks.some(
         ({ text, size, zone }) => PAID_STAMP.test(text) && (size > 1.3 || zone !== "table"),
       ),
       inCredit: stating("credit").some(({ block }) => block.page === 0),
-      paymentReference: sentences.some(
-        ({ cues }) => has(cues, "paymentReference", "sortCode") && !has(cues, "condition"),
-      ),
+
       nothingDue: sumsDue.length > 0 && sumsDue.every((sum) => sum <= 0),
       noActionNeeded: sentences.some(
         (each) =>
           has(each.cues, "noAction") &&
+          each.block.zone !== "terms" &&
           !has(each.cues, "condition", "paid") &&
           !answersQuestion(each),
       ),
@@ -83,12 +90,10 @@ export function isSettled(document: Document, heading: Cue[], sumsDue: number[])
           !has(cues, "next", "ask") &&
           (has(cues, "collects") ||
             (has(cues, "we") &&
-              named(cues, "ownAccount").some(({ last }) =>
-                [last.next.next, last.next.next.next].some(({ digits }) => digits),
-              ))),
+              named(cues, "ownAccount").some(({ first }) => first.previous.is.from))),
       ),
       advert:
-        !has(heading, "bill", "reminder", "renew", "appointment") &&
+        !has(heading, "bill", "reminder", "renew", "appointment", "ends", "form") &&
         (offers >= OFFERS_IN_ADVERT ||
           has(heading, "offer") ||
           (offers > 1 && stating("advert").length > 0)),
@@ -101,6 +106,9 @@ export function isSettled(document: Document, heading: Cue[], sumsDue: number[])
           has(cues, "debit", "collects") &&
           has(cues, "negation") &&
           !has(cues, "condition", "may", "noAction"),
+      ),
+      explainsTransfer: stating("paymentReference").some(
+        ({ cues }) => has(cues, "ask") && has(cues, "pay") && !has(cues, "collects", "debit"),
       ),
       asksToPay: requests.length > 0,
       asksToPayByDate: requests.some(({ words }) =>

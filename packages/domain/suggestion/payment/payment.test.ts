@@ -26,6 +26,7 @@ describe("the amount", () => {
   it.each([
     ["en", "Subtotal £100.00\nVAT £20.00\nTotal £120.00", "120.00 GBP"],
     ["en", "Total £120.00\nDeposit £50.00\nBalance due £70.00", "70.00 GBP"],
+    ["en", "Item   Amount\nParts  100.00\nWork   20.00\nAll    120.00", "120.00 null"],
     ["en", "Total  120.00\nPaid  50.00\nBalance  70.00", "70.00 null"],
     ["en", "Previous balance due $310.00\nAmount due $1,204.50", "1204.50 USD"],
     ["en", "Amount due $80.00\nAmount due if paid after April 2 $88.00", "80.00 USD"],
@@ -37,7 +38,40 @@ describe("the amount", () => {
       "The trip costs £18.50. Children may bring £3.00 to spend. Please pay by 2 April.",
       "18.50 GBP",
     ],
+    ["en", "Pay £45 at the desk of the hall when you come. Tea is £2.", "45.00 GBP"],
+    [
+      "en",
+      "Please transfer £45 to us for the hall and the piano. Others have been paying £60 for the same room.",
+      "45.00 GBP",
+    ],
+    ["en", "Pay £45 by 2 April, and pay £60 at the gate.", "45.00 GBP"],
+    [
+      "en",
+      "Total £70.00\n\nReduced fee £35.00\n\nThe discount applies if paid within 14 days.",
+      "35.00 GBP",
+    ],
+    ["en", "Total £30.00\n\nTotal £120.00", "120.00 GBP"],
+    ["en", "Parts  100.00\nWork   20.00\nTotal  120.00\n\n\n\nBalance due £70.00", "70.00 GBP"],
+    ["en", "Previous balance due $910.00\nAmount due $204.50", "204.50 USD"],
+    ["en", "Total interest £150.00\nTotal per year £480.00\nTotal £42.00", "42.00 GBP"],
+    [
+      "en",
+      "A deposit of £45 is needed by 2 April.\n\n\n\nBalance due £300.00 by 1 June",
+      "45.00 GBP",
+    ],
+    [
+      "en",
+      "Invoice no. 12\n\nItem   Total\nNails  30.00\nPaint  92.00\nTape   5.00",
+      "undefined null",
+    ],
+    ["en", "Total £80.00\n\nThe deposit has been paid. Please transfer the rest.", "80.00 GBP"],
+    [
+      "de",
+      "Gesamt 140,00 €\n\nIhr künftiger Abschlag steigt. Er beträgt dann 108,00 € und ist wie gewohnt zu zahlen.",
+      "140.00 EUR",
+    ],
     ["de", "Summe netto 1.000,00\nMwSt. 190,00\nSumme inkl. MwSt. 1.190,00 €", "1190.00 EUR"],
+    ["de", "Gesamt 1.190,00 €\nabzüglich Anzahlung 500,00 €\nEs bleiben 690,00 €", "690.00 EUR"],
     ["de", "Total Fr. 1'240.–", "1240.00 CHF"],
     [
       "de",
@@ -64,6 +98,12 @@ describe("the amount", () => {
     ).toBeNull();
   });
 
+  it("stands out by its print", () => {
+    expect(
+      onPage("Amount\n#£48.00\n\nWater     48.00\n\n\n\nPrice     1.20")?.payment?.amount?.value,
+    ).toBe("48.00");
+  });
+
   it("is that of the slip", () => {
     expect(
       onPage("Total          CHF 260.00\n\nCurrency    Amount\nCHF         130.00")?.payment?.amount
@@ -81,6 +121,8 @@ describe("the account", () => {
     "IBAN DE89 37O4 0044 0532 0l30 00",
     `Bitte überweisen Sie den Betrag auf unser Konto ${IBAN.replace(" 0532", "\n0532")}.`,
     `Ihr Konto ${OTHER_IBAN} war nicht gedeckt.\n\n${IBAN}`,
+    `${OTHER_IBAN}\n\n${IBAN}\nVerwendungszweck 4471`,
+    `${OTHER_IBAN}\n\n${IBAN}\n\n${IBAN}`,
     `Spendenkonto ${OTHER_IBAN}\n\n${IBAN}`,
     `${OTHER_IBAN}\n\nBitte überweisen Sie auf ${IBAN}.`,
   ])("is read from %j", (body) => expect(ibanOf(body)).toBe(iban));
@@ -124,6 +166,19 @@ describe("the reference", () => {
     ["en", "Write Plot 17 on the back when you pay by cheque.", "Plot 17"],
     ["en", "Account number 7000 1234 56\n\nPay by 2 April.\n\n7000 1234 56", "7000 1234 56"],
     ["en", "Customer no. 88120\nOur ref KL/4471", undefined],
+    ["en", "Customer no. 88120\nOur ref KL/4471\n\nPlot 88120", "88120"],
+    [
+      "en",
+      "Policy no. HM-4471\nClaim no. 88120\n\nQuote your policy number when you pay.",
+      "HM-4471",
+    ],
+    ["en", "Invoice no. 2291\n\nPlease use your surname as the reference.", undefined],
+    ["en", "Booking ref SC-9044", "SC-9044"],
+    ["en", "Citation no. FG-4471\nViolation 10.36.120", "FG-4471"],
+    ["en", "Subject: Invoice no. 2291\n\nIt replaces invoice no. 2204.", "2291"],
+    ["en", "Hello.\n\nPrevious invoice no. 2204\nInvoice no. 2291", "2291"],
+    ["en", "Invoice no. 2291\nQuote VAT no. 220441762 when you pay.", "2291"],
+    ["en", `Invoice no. 2291\n\nReference\nA321\nB654\n${IBAN}`, "2291"],
     ["de", "Rechnungsnummer 2291\nVerwendungszweck: Garten 17 Kiel", "Garten 17 Kiel"],
     ["de", "Kassenzeichen  5.0102.447120.3\n(bitte stets angeben)", "5.0102.447120.3"],
     [

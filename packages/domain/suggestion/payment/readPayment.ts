@@ -33,13 +33,27 @@ export function findInstalments(
   const cells = new Set(
     dates.filter(({ isField }) => isField).map(({ sentence }) => sentence.block),
   );
-  const isLongPlan = new Set(dates.map(({ due }) => due.date)).size > 2;
-  const planned = dates.filter(
-    ({ wide, nearby, isField, sentence: { block } }) =>
-      isLongPlan ||
+  const isInSeries = (date: WeighedDate) =>
+    new Set(
+      dates
+        .filter((other) =>
+          date.isField ? other.isField && other.hasAmount : other.sentence === date.sentence,
+        )
+        .map(({ due }) => due.date),
+    ).size > 2;
+  const planned = dates.filter((date) => {
+    const {
+      wide,
+      nearby,
+      isField,
+      sentence: { block },
+    } = date;
+    return (
+      isInSeries(date) ||
       has(isField ? [...wide, ...nearby] : wide, "instalment") ||
-      (isField && [block.above, block.below].some((cell) => cell && cells.has(cell))),
-  );
+      (isField && [block.above, block.below].some((cell) => cell && cells.has(cell)))
+    );
+  });
   const plan = planned
     .sort((a, b) => daysBetween(b.due.date, a.due.date) || a.start - b.start)
     .filter(

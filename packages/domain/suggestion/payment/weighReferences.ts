@@ -112,7 +112,12 @@ function signsOf(code: Code & Context, wanted: Cue[], accounts: Value[], { text 
     withPayment: (isQuoted || sorts.includes("reference")) && isAboutPaying,
     invoiceNumber: sort === "invoiceNumber",
     bareNumberLabel:
-      isNumbered && isField && !sort && labelWords.length <= 1 && block.zone !== "footer",
+      isNumbered &&
+      isField &&
+      !sort &&
+      labelWords.length <= 1 &&
+      labelWords.every(({ text }) => text.startsWith("n")) &&
+      block.zone !== "footer",
     otherLabel: sort && sort !== "invoiceNumber",
     numbered: isNumbered,
     inHeading: block.zone === "heading",
@@ -132,6 +137,11 @@ export function weighReferences(document: Document, taken: Span[], accounts: Val
   const cells = new Set(codes.map(({ sentence }) => sentence.block));
   const wanted = askedFor(document);
 
+  const asksForText =
+    wanted.length === 0 &&
+    document.sentences.some(
+      ({ cues }) => has(cues, "paymentReference") && has(cues, "quote", "ask"),
+    );
   const cases = inContext(codes, LABELS).map((code) => ({
     code,
     signs: signsOf(code, wanted, accounts, document),
@@ -146,6 +156,16 @@ export function weighReferences(document: Document, taken: Span[], accounts: Val
     const isLabelled = has([...cues, ...(before?.cues ?? [])], ...LABELS);
     const score = weigh(document, "reference", code, {
       ...signs,
+      notWhatIsAsked:
+        asksForText &&
+        !(
+          signs.askedFor ||
+          signs.quoted ||
+          signs.paymentLabel ||
+          signs.withPayment ||
+          signs.checkDigits ||
+          signs.noticeCode
+        ),
       onlyLabelled:
         labelled.size === 1 && signs.otherLabel && code.sentence.block.zone !== "footer",
       repeated: (counts.get(code.key) ?? 0) > 1,

@@ -26,6 +26,8 @@ export type PostWords = {
   due: string;
   /** or to do anything. */
   deadline: string;
+  /** These make the date after them a limit, as "by" does. */
+  until: string;
   /** With these, a bare "30 days" is the time to pay in. */
   terms: string;
   /** What a number of days is counted from: the document, or something else. */
@@ -78,6 +80,7 @@ export type PostWords = {
   /** and as something that failed or that is only suggested. */
   noDebit: string;
   method: string;
+  agreed: string;
   paid: string;
   credit: string;
   noAction: string;
