@@ -135,6 +135,9 @@ export function readClockTime(word: Word, context: PartContext): Part {
   if (word.is.dayPart && word.next.is.at) return;
   const { clock, last, form } = withEnd(start, context);
   if (/^[./,:-]$/.test(last.next.gap) && last.next.digits !== undefined) return;
+  // The last day of "6. April bis zum 6. Juli" and of "22.03.–02.04."
+  const endsInDot = last.next.gap.startsWith(".") && context.language.hasOrdinalDot;
+  if (endsInDot && (form === "bare" ? last.next.is.month : /^\. ?[-–]/.test(word.gap))) return;
   const part = { parts: { clock }, last };
   if (form === "sure") return part;
   // The second date of "6. April bis zum 6. Juli" and of "22.03.–02.04.".

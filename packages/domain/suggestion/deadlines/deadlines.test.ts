@@ -260,6 +260,8 @@ describe("an appointment", () => {
       "Die Versammlung findet am 8. April statt. Beginn ist um 19 Uhr.",
       "04-08T19:00",
     ],
+    ["de", "Einladung", "Der Kurs findet vom 6. April bis zum 6. Juli statt.", "04-06"],
+    ["de", "Einladung", "Der Kurs findet 22.03.–02.04. statt.", "03-22"],
     [
       "de",
       "Zählerwechsel",

@@ -5,7 +5,6 @@ import type { Document } from "../document/document";
 import { ENOUGH, scoreOf, tally, weigh } from "../document/weigh";
 import { LARGE_PRINT, isSmallPrint } from "../document/zones";
 import type { CueName } from "../languages/post/postWords";
-import { overlap } from "../text/word";
 import { type Action, isDiscount } from "./dateRole";
 import type { Background, ResolvedDate } from "./resolveDates";
 
@@ -35,7 +34,9 @@ function signsFor(date: ResolvedDate, { written, heading }: Background) {
   const isCalledDue =
     !isVisit &&
     (isLimit || !has(close, "threat")) &&
-    named(close, "due", "deadline").some((cue) => phrase || !overlap(cue, date));
+    named(close, "due", "deadline").some(
+      (cue) => phrase || cue.start < date.start || cue.start >= date.end,
+    );
   const daysOff = daysBetween(written, due.date);
   const fitsHeading = has(heading, ...HEADINGS[action]);
   const isWindow =
@@ -89,6 +90,12 @@ function signsAgainst(
     (isVisit &&
       (good.action || (good.withTime && (date.time ?? date).sentence === date.sentence))) ||
     has(close, "reach", "discount");
+  // That nothing is to pay says little about a visit, or about papers that are asked for.
+  const asksForPapers =
+    (request && phrase && (isLimit || calledDue)) || (good.action && good.fitsHeading);
+  const isOtherBusiness = isVisit
+    ? good.action || good.fitsHeading
+    : action !== "pay" && asksForPapers && !has(heading, "offer");
   const before = wide.filter(({ end }) => end <= date.start);
   return {
     calledOff: date.change === "old",
@@ -129,16 +136,7 @@ function signsAgainst(
     conditional: has(wide, "condition") && !good.withDiscount && !good.unlessDone,
     offer: has(wide, "offer") || (has(wide, "noDebit") && !request),
     aside: has(wide, "aside") || has(nearby, "aside"),
-    nothingToDo:
-      isSettled &&
-      !(
-        action !== "pay" &&
-        phrase &&
-        request &&
-        (isLimit || calledDue) &&
-        !has(heading, "offer")
-      ) &&
-      !(isVisit && (good.action || good.fitsHeading)),
+    nothingToDo: isSettled && !isOtherBusiness,
     bareLength: length && !isLimit && !good.paymentTerms && !countedFromDocument && !good.dueLabel,
     countedFromEvent:
       length &&
@@ -174,7 +172,7 @@ export function weighDates(
       date.due.date >= today &&
       (good.fitsHeading || good.withAmount) &&
       (date.phrase || good.action || good.actionNearby) &&
-      (good.limit || good.withTime) &&
+      (good.limit || good.withTime || (date.action === "attend" && good.action && good.soon)) &&
       scoreOf("date", bad) >= SLIGHT_DOUBT;
     const signs = Object.assign(bad, good, { repeated });
     return {

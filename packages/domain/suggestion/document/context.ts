@@ -24,7 +24,7 @@ const CLAUSE_WORDS = 2;
 const FIELD_WORDS = 5;
 // In line heights.
 const TIGHT_GAP = 0.8;
-const LABEL_GAP = 2.6;
+const LABEL_GAP = 3.4;
 const LEAD_IN_GAP = 3.5;
 
 /** A number, a date or a time, with next to no words. */
@@ -131,7 +131,9 @@ function labelOf(
     head === block.above &&
     gapBetween(head, block) < TIGHT_GAP &&
     beside &&
-    block.left - beside.right > 12;
+    block.left - beside.right > 12 &&
+    head.words.length <= FIELD_WORDS &&
+    !/\d/.test(head.text);
   const tells = (label: typeof above) =>
     label && (has(label.cues, ...telling) || hasTag(label, "by"));
   const rowHead = walk(block, "before").find(

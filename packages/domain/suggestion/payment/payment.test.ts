@@ -56,7 +56,7 @@ describe("the amount", () => {
     ["en", "Total interest £150.00\nTotal per year £480.00\nTotal £42.00", "42.00 GBP"],
     [
       "en",
-      "A deposit of £45 is needed by 2 April.\n\n\n\nBalance due £300.00 by 1 June",
+      "A deposit of £45 from each family in the class is needed by 2 April.\n\n\n\nBalance due £300.00 by 1 June",
       "45.00 GBP",
     ],
     [

@@ -103,7 +103,7 @@ export const de: PostWords = {
     auf wunsch, freiwillig, gern, gerne, berechtigt, steht ihnen, das recht, wer`,
   condition: `wenn, falls, sofern, soweit, im falle, ob, sollten sie, sollten wir, sollte ich,
     sollte sich, sollte ihnen, sollte ihr*, sollte der, sollte die, sollte das, sollte dies*,
-    sollte es, sollte bis`,
+    sollte es, sollte bis, wir würden, würden wir`,
   negation: "nicht, kein, keine, keinen, keiner, nie",
   objection: `*widerspruch*, widersprechen, einspruch*, einsprache*, einwend*, einwände, beanstand*,
     reklam*, beschwerde*, rechtsbehelf*, rechtsmittel*, rekurs, klage, widerruf*, kündigen,
