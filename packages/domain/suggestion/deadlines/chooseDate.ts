@@ -36,8 +36,13 @@ export function findDemands(
   // "Net 30" only explains a due date that is printed too.
   const isExplained = (counted: WeighedDate) =>
     demands.some(
-      ({ phrase, action, due, score }) =>
-        phrase && action === counted.action && due.date >= today && score > counted.score - MARGIN,
+      ({ phrase, action, due, score, wide }) =>
+        phrase &&
+        action === counted.action &&
+        due.date >= today &&
+        score > counted.score - MARGIN &&
+        (has(wide, "due", "deadline", "ask") ||
+          Math.abs(daysBetween(due.date, counted.due.date)) <= 7),
     );
   const isReplaced = (old: WeighedDate) =>
     old.action === "attend" &&

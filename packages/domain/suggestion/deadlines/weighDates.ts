@@ -12,6 +12,8 @@ export type WeighedDate = ResolvedDate & { score: number };
 
 const SOON_DAYS = 65;
 const SLIGHT_DOUBT = -2.5;
+/** A longer stretch is a billing period, and no time to pay or reply in. */
+const LONGEST_WINDOW_DAYS = 95;
 const FAR_DAYS = 400;
 const VISIT_VERBS: CueName[] = ["attend", "appointment"];
 const DEADLINE_VERBS: CueName[] = ["pay", "send", "renew", "reach", "amountDue", "instalment"];
@@ -42,8 +44,8 @@ function signsFor(date: ResolvedDate, { written, heading }: Background) {
   const isWindow =
     date.isRange &&
     !isVisit &&
-    (hasVerb ||
-      (fitsHeading && action !== "pay" && date.rangeDays <= SOON_DAYS && !has(close, "period")));
+    date.rangeDays <= LONGEST_WINDOW_DAYS &&
+    (hasVerb || (fitsHeading && action !== "pay" && !has(close, "period")));
   return {
     calledDue: isCalledDue,
     dueLabel: isCalledDue && isField,
@@ -96,42 +98,50 @@ function signsAgainst(
   const isOtherBusiness = isVisit
     ? good.action || good.fitsHeading
     : action !== "pay" && asksForPapers && !has(heading, "offer");
-  const before = wide.filter(({ end }) => end <= date.start);
+  // "We" acts until "you" do, or until it only reports: "we remind you that".
+  const actor = named(wide, "we", "you", "that").findLast(
+    ({ name, first, end }) =>
+      end <= date.start &&
+      (name !== "you" ||
+        (end <= date.clause.start ? !first.previous.is.joiner : !has(close, "we")) ||
+        first.previous.is.and),
+  );
+  const isWeClose = named(close, "we").some((cue) => cue === actor || cue.start > date.start);
+  // "Please return the holiday form by 3 May" is a request, whatever else its words bring to mind.
+  const isPlainRequest = request && phrase && isLimit && !has(wide, "condition");
   return {
     calledOff: date.change === "old",
     recorded: has(close, "issued", "record") && !calledDue && !countedFromDocument && !request,
     anotherBill:
-      has(close, "previous", "next") ||
+      (has(close, "next") && !good.withTime) ||
+      (has(close, "previous") && !isPlainRequest) ||
       (has(close, "reading") && !request && !good.action) ||
       (isField && isPlainDay && has(nearby, "next")),
     period:
-      (has(close, "period") || isRange) &&
-      !calledDue &&
-      !(isRange && good.limit) &&
-      !(good.action && (request || isVisit)),
+      date.rangeDays > 2 * LONGEST_WINDOW_DAYS ||
+      ((has(close, "period") || isRange) &&
+        !calledDue &&
+        !(isRange && good.limit) &&
+        !(good.action && (request || isVisit))),
     start:
-      (isPlainDay || (isVisit && !good.action)) &&
+      (isPlainDay || (isVisit && !good.action && !request)) &&
       (has(close, "starts") || (phrase && isLedBy(phrase, "from"))),
     noDeadline: phrase && isPlainDay && !isField && !isRenewal && !request,
     expiry: has(close, "ends") && !isRenewal && !calledDue && !request,
-    delivery: !isVisit && has(close, "delivery") && !request,
-    closure: has(close, "closure"),
+    delivery: !isVisit && has(close, "delivery") && !request && !has(close, "pay"),
+    closure: has(close, "closure") && !isPlainRequest && !has(close, "form"),
     objection: canObject && has(close, "objection"),
-    objectionInSentence: canObject && has(wide, "objection") && !has(close, "pay", "due"),
+    objectionInSentence:
+      canObject && !isPlainRequest && has(wide, "objection") && !has(close, "pay", "due"),
     underObjection: canObject && !isField && !has(close, "pay") && has(nearby, "objection"),
     threat: has(close, "threat") && !isLimit,
-    senderActs: has(close, "we") && !isReadersTurn,
-    senderActsEarlier:
-      !has(close, "we") &&
-      named(before, "we", "you").findLast(
-        ({ name, first }) => name === "we" || !first.previous.is.joiner || first.previous.is.and,
-      )?.name === "we" &&
-      !isReadersTurn &&
-      !calledDue,
+    senderActs: isWeClose && !isReadersTurn,
+    senderActsEarlier: !isWeClose && actor?.name === "we" && !isReadersTurn && !calledDue,
     collected: has(wide, "collects") && !has(wide, "negation"),
     optional:
       has(isVisit && !has(close, "appointment") ? wide : close, "may") &&
       !request &&
+      !(phrase && isLimit && good.action && good.fitsHeading) &&
       (canObject || isVisit),
     conditional: has(wide, "condition") && !good.withDiscount && !good.unlessDone,
     offer: has(wide, "offer") || (has(wide, "noDebit") && !request),

@@ -9,7 +9,8 @@ export const es: PostWords = {
   appointment: `cita, citación, convocatoria, invitación, reunión, junta, asamblea, consulta, visita,
     inspección, revisión, entrevista, tutoría, juicio, prueba, examen, intervención, comparecencia`,
   form: `formulario, impreso, cuestionario, solicitud, autorización, declaración, documentación,
-    documentos, justificante*, subsanación, requerimiento, matrícula, inscripción, boletín`,
+    documentos, justificante*, subsanación, requerimiento, matrícula, inscripción, boletín,
+    inscripciones, solicitudes`,
   receipt: `factura simplificada, ticket, tique, justificante de pago, comprobante de pago, recibí,
     nota de crédito, nota de abono, factura rectificativa, presupuesto, albarán, extracto, nómina`,
   notice:
@@ -42,7 +43,7 @@ export const es: PostWords = {
     plazo de pago, plazo de ingreso, periodo de pago, periodo voluntario, periodo de ingreso,
     último día de pago, pago voluntario, pagar antes`,
   deadline: `fecha límite, plazo, último día, como máximo, a más tardar, como muy tarde, fecha tope,
-    improrrogable`,
+    improrrogable, tiene hasta, tienes hasta, tienen hasta`,
   terms: "condiciones de pago, forma de pago, términos de pago, plazo de pago, neto, pronto pago",
   fromDocument: `fecha factura, fecha de factura, fecha de la factura, f.f., de esta carta,
     de este escrito, de esta notificación, de la presente, del presente, de este aviso, recepción,
@@ -58,9 +59,8 @@ export const es: PostWords = {
   record: `nacimiento, nacid*, fecha de solicitud, fecha de pedido, del hecho, de la infracción,
     fecha de operación, escrito de, aprobad*, publicada, ocurrid*, realizad*, cliente desde, alta`,
   previous: "anterior, anteriores, última factura, últimas facturas, año pasado, último pago",
-  next: `próxima factura, próximo recibo, próxima cuota, próxima inspección, próxima revisión,
-    año que viene, próximo año, próximos recibos, próximo ejercicio, siguiente revisión,
-    siguiente factura`,
+  next: `próxima factura, próximo recibo, próxima inspección, próxima revisión, año que viene,
+    próximo año, próximos recibos, próximo ejercicio, siguiente revisión, siguiente factura`,
   starts:
     "a partir del, en vigor, con efecto*, fecha de efecto, comienza*, empieza*, subirá, se aplicará*",
   ends: `caduca*, caducidad, expira*, válid* hasta, vigente hasta, finaliza*, termina, fin del contrato,
@@ -123,7 +123,8 @@ export const es: PostWords = {
   fee: "recargo*, intereses, gastos de, comisión, reconexión",
   rate: "al mes, mensual*, por mes, al día, por día, al año",
   discount: "descuento, reducción, reducid*, reduce, pronto pago, bonificad*",
-  instalment: "primer plazo, segundo plazo, tercer plazo, plazos, fracción, fraccion*, cuotas",
+  instalment: `primer plazo, segundo plazo, tercer plazo, plazos, fracción, fraccion*, cuotas,
+    próxima cuota`,
   minimum: "mínimo",
   slip: "moneda, emisora",
 
@@ -167,6 +168,7 @@ export const es: PostWords = {
   unless: "de no, a menos que, salvo que",
   agreed: "como de costumbre, habitual, según lo acordado, como siempre",
   until: "hasta el próximo día",
+  that: "que",
   page: "página, pág, hoja",
   idiom: "cita previa, sin embargo, no obstante, en cuenta que, si bien",
 };

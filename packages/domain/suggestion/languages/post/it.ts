@@ -10,8 +10,9 @@ export const it: PostWords = {
   appointment: `appuntamento, convocazione, invito, prenotazione, visita, assemblea, riunione,
     colloquio, colloqui, udienza, esame, sopralluogo, intervento, incontro, screening, vaccinazione,
     ricovero, seduta`,
-  form: `modulo, questionario, domanda, autorizzazione, dichiarazione, autocertificazione, documenti,
-    documentazione, integrazione, iscrizione, adesione, tagliando, consenso, autolettura`,
+  form: `modulo, questionario, domanda, autorizzazione, dichiarazione, autocertificazione,
+    documenti, documentazione, integrazione, iscrizione, adesione, tagliando, consenso, autolettura,
+    iscrizioni, domande, moduli`,
   receipt: `ricevuta, scontrino, documento commerciale, quietanza, nota di credito, preventivo,
     documento di trasporto, busta paga, conferma di pagamento`,
   notice:
@@ -62,8 +63,8 @@ export const it: PostWords = {
     delibera, violazione, infrazione, accertat*, eseguit*, aggiornat*, ddt, incassato il`,
   previous:
     "precedent*, ultima bolletta, ultima fattura, anno scorso, scorso anno, ultimo controllo",
-  next: `prossima bolletta, prossima fattura, prossima rata, prossima scadenza, prossimo anno,
-    prossimo controllo, prossima manutenzione, rate successive, ultima rata`,
+  next: `prossima bolletta, prossima fattura, prossima scadenza, prossimo anno, prossimo controllo,
+    prossima manutenzione, rate successive, ultima rata`,
   starts: "a partire dal, a decorrere, decorrenza, in vigore, con effetto, inizierà, aumenterà",
   ends: `scade, valid* fino, validità, termina, terminerà, in scadenza, fine contratto, scade il,
     scadenza offerta, scadenza dell offerta, scadenza contratto, scadenza del contratto,
@@ -173,6 +174,7 @@ export const it: PostWords = {
   agreed: `come di consueto, come concordato, come da accordi, come da sua richiesta, hai scelto,
     ha scelto`,
   until: "entro la data del, entro il termine del",
+  that: "che",
   page: "pagina, pag, foglio",
   idiom: "su appuntamento, con sé, se stesso, non appena, al termine",
 };

@@ -10,7 +10,8 @@ export const nl: PostWords = {
     *gesprekken, ouderavond, *zitting, *onderzoek, *controle, *keuring, *bezoek, *bijeenkomst,
     onderhoud, inspectie, vaccinatie, opname, examen`,
   form: `*formulier, vragenlijst, *strook, *strookje, aanvraag, aangifte, *verklaring, toestemming,
-    gegevens, *stukken, documenten, inschrijving, aanmelding, meterstand, meterstanden, antwoordkaart`,
+    gegevens, *stukken, documenten, inschrijving, aanmelding, meterstand, meterstanden,
+    antwoordkaart, inschrijvingen`,
   receipt: `kassabon, kwitantie, creditnota, creditfactuur, betaalbewijs, betalingsbevestiging, offerte,
     pakbon, rekeningafschrift, loonstrook, jaaropgave`,
   notice:
@@ -57,8 +58,8 @@ export const nl: PostWords = {
   record: `geboren, geboortedatum, besteldatum, orderdatum, behandeldatum, pleegdatum, overtreding,
     peildatum, sinds, brief van, vastgesteld, verwerkt, bijgewerkt, ontvangen op`,
   previous: "vorig, vorige, eerder, eerdere, laatste betaling, afgelopen jaar",
-  next: `volgende factuur, volgende nota, volgende termijn, volgende afrekening, volgend jaar,
-    nieuwe termijnbedrag, nieuw termijnbedrag, voortaan, volgende controle`,
+  next: `volgende factuur, volgende nota, volgende afrekening, volgend jaar, nieuwe termijnbedrag,
+    nieuw termijnbedrag, voortaan, volgende controle`,
   starts:
     "vanaf, met ingang, ingangsdatum, gaat in, ingaan, stijgt, verandert, wijzigt, begint, start",
   ends: "verloopt, verlopen, geldig tot, eindigt, einddatum, loopt af, afloopt, loopt tot, vast tot",
@@ -163,6 +164,7 @@ export const nl: PostWords = {
   unless: "tenzij",
   agreed: "zoals afgesproken, zoals altijd, zoals gewoonlijk, zoals u gewend",
   until: "tot uiterlijk",
+  that: "dat",
   page: "pagina, blad, blz, pag, bladzijde",
   idiom:
     "op afspraak, meer dan, minder dan, langer dan, hoger dan, lager dan, in rekening, zowel als",

@@ -67,6 +67,7 @@ export type PostWords = {
   /** The sender is the one who acts. */
   we: string;
   you: string;
+  that: string;
   offer: string;
   /** News that has nothing to do with the letter's business. */
   aside: string;
