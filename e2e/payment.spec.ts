@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 
-import { readCodes } from "../scripts/suggest/readCodes";
+import { readCodes } from "../dev/paymentCode/readCodesInNode";
 import { PAINTER_IBAN } from "../test/letters";
 import { samplePhoto } from "./support/appDriver";
 import { expect as baseExpect, test } from "./support/test";

@@ -9,9 +9,9 @@ import { readTextLayer } from "@packages/domain/pdf/readTextLayer";
 import type { PageText } from "@packages/domain/suggestion/document/document";
 import { suggestTask } from "@packages/domain/suggestion/suggestTask";
 
+import { readCodes } from "../../dev/paymentCode/readCodesInNode";
 import { answerOf, answerOfTyped, explanationOf } from "./answer";
 import { createPhotoReader } from "./photoReader";
-import { readCodes } from "./readCodes";
 import { type SuggestionCase, parseCase } from "./suggestionCase";
 
 function stop(message: string): never {

@@ -23,7 +23,7 @@ export const OTHER_NUMBER =
 
 /** Lines for emergencies, and bodies that a sender must name but that are not the sender. */
 export const OTHER_PURPOSE =
-  anyOf(`emergenc, smell, gas leak, leak, power cut, outage, burst, flood,
+  anyOf(`emergenc, smell, 0800 111 999, leak, power cut, outage, burst, flood,
   out of hours, after hours, lost or stolen, fraud, ombuds, citizens advice, debt advice, stepchange,
   debtline, regulator, commissioner, privacy, data protection, *notdienst, notruf, notfall, *storung,
   gasgeruch, sperr, *schlichtung, netzagentur, aufsicht, datenschutz, verbraucher, urgen, depannage,

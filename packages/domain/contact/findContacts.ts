@@ -44,7 +44,8 @@ const isInHead = ({ zone }: Block) => zone === "letterhead" || zone === "informa
 /** Zero or less rules it out. */
 function scoreNumber({ link, block, lead }: Mention): number {
   const label = lead.trim().split(" ").slice(-2).join(" ");
-  if (/fax/.test(label) || (OTHER_NUMBER.test(label) && !CALLING.test(label))) return 0;
+  const isFax = /fax/.test(lead) || /^ ?\(fax\)/i.test(block.text.slice(link.end));
+  if (isFax || (OTHER_NUMBER.test(label) && !CALLING.test(label))) return 0;
   const looksLikeOne =
     /^(?:\+|\(|0[1-9]).*[ ./-]|^(?:1-)?\d{3}-\d{3}-\d{4}$|^[89]\d\d \d{3} \d{3}$/.test(link.text);
   if (!CALLING.test(lead) && !looksLikeOne) return 0;

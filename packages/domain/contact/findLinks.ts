@@ -1,4 +1,4 @@
-import { findPhoneNumbersInText, isSupportedCountry } from "libphonenumber-js/min";
+import { findPhoneNumbersInText, isSupportedCountry } from "libphonenumber-js/min/es6";
 import { find } from "linkifyjs";
 
 import type { Contact } from "./contact";
@@ -25,10 +25,11 @@ function findNumbers(text: string, locale: string): Link[] {
     const digits = digitsOf(written);
     const isInternational =
       /^\(?(?:\+|00)/.test(written) && digits.includes(number.countryCallingCode);
-    // A customer number can be a phone number without its leading zero.
+    // A customer number can be a phone number without its leading zero, or in a range without a format.
+    const national = number.formatNational();
     const isWhole =
       /^0[1-9]/.test(digits) ||
-      (number.isValid() && digits.endsWith(digitsOf(number.formatNational())));
+      (number.isValid() && /\D/.test(national) && digits.endsWith(digitsOf(national)));
     const isPartOfLonger =
       /\d{3}[ /-]$|[A-Z]{2}\d\d ?[A-Z]{4} ?$/.test(text.slice(Math.max(0, start - 12), start)) ||
       /^[ /-]\d{3}/.test(text.slice(end));

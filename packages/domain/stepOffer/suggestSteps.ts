@@ -22,6 +22,7 @@ function listItems({ text, lines = [] }: PageText): string[] {
   return hasBullets || !isCard ? titles : [];
 }
 
+/** Its first sentence, without the "de" that a French list repeats. */
 function asStep(words: string): string {
   const [firstSentence = ""] = words
     .replace(/-\n(?=\p{Ll})|\n/gu, "")

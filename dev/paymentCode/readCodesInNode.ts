@@ -3,7 +3,7 @@ import { createRequire } from "node:module";
 
 import { prepareZXingModule } from "zxing-wasm/reader";
 
-import { ZXING_FILE, decodeCodes } from "../../dev/paymentCode/decodeCodes";
+import { ZXING_FILE, decodeCodes } from "./decodeCodes";
 
 const wasm = readFileSync(
   createRequire(import.meta.url).resolve(`zxing-wasm/reader/${ZXING_FILE}`),
