@@ -30,13 +30,8 @@ function itemsOf({ text, page, boxes }: Block, pages: PageText[], widest: number
 
 /** The items of the first list under words such as "Please bring:". */
 export function listedThings(blocks: Block[], pages: PageText[]): string[] {
-  for (const [
-    index,
-    {
-      text,
-      boxes: [leadBox],
-    },
-  ] of blocks.entries()) {
+  for (const [index, { text, boxes }] of blocks.entries()) {
+    const [leadBox] = boxes;
     const isLead = text.endsWith(":") || text.split(" ").length <= 6;
     if (!isLead || !LEADS_LIST.test(text.slice(-90))) continue;
 
@@ -46,7 +41,7 @@ export function listedThings(blocks: Block[], pages: PageText[]): string[] {
       return !BULLET.test(block.text) && !(indent > INDENT.min && indent < INDENT.max);
     });
     const list = following.slice(0, end < 0 ? undefined : end);
-    const widest = Math.max(...list.flatMap(({ boxes }) => boxes.map(({ width }) => width)));
+    const widest = Math.max(...list.flatMap((block) => block.boxes.map(({ width }) => width)));
     const items = list.flatMap((block) => itemsOf(block, pages, widest));
     if (items.length > 1) return items.map((item) => item.replace(BULLET, ""));
   }

@@ -29,9 +29,9 @@ it.each([
   ["Neem uw paspoort en deze brief mee.", ["Uw paspoort", "Deze brief"]],
   ["We have arranged a trip to bring history alive.", []],
 ])("a request: %s", (text, steps) => {
-  expect(suggestSteps({ kind: "appointment", blocks: [{ zone: "body", text }] }, [])).toEqual(
-    steps,
-  );
+  expect(
+    suggestSteps({ kind: "appointment", blocks: [{ zone: "body", text, boxes: [] }] }, []),
+  ).toEqual(steps);
 });
 
 it("a list keeps its items when recognition drops their bullets", () => {
