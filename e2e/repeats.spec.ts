@@ -99,7 +99,7 @@ test("repeats: quick add forgets a dismissed date, says what it left, and Type i
 });
 
 test("repeats: Postpone closes when its task is ticked from a notification", async ({ app }) => {
-  await app.launch({ isTicking: false });
+  await app.launch();
   await app.setPermission("notifications", "granted");
   await app.addTask("Tablets today 10am");
   await app.row("Tablets").click();

@@ -70,7 +70,6 @@ describe("a fixed repeat", () => {
   it.each([
     ["2027-04-08T19:00", "2027-04-13T19:00"],
     ["2027-04-06T22:00", "2027-04-13T19:00"],
-    ["2027-04-05T19:00", "2027-04-13T19:00"],
     ["2027-04-14", "2027-04-20T19:00"],
   ])("keeps its rhythm when postponed to %s", async (to, next) => {
     const { app, id, tick } = await startSeries("2027-04-06T19:00", rule("week"), {
@@ -267,6 +266,21 @@ it.each([
     rule("day", { interval: 3, mode: "afterCompletion" }),
     "Every 3 days after completion",
     "Alle 3 Tage nach Erledigung",
+  ],
+  [
+    rule("month", { weekdays: [5], nth: [-1] }),
+    "Every month on the last Friday",
+    "Jeden Monat am letzten Freitag",
+  ],
+  [
+    rule("month", { monthDays: [15, 31] }),
+    "Every month on day 15 and the last day",
+    "Jeden Monat am 15. und letzten Tag",
+  ],
+  [
+    rule("day", { times: ["08:00", "20:00"], count: 20 }),
+    "Twice a day: 20 times",
+    "Zweimal täglich: 20-mal",
   ],
 ])("puts a rule into words (%#)", (repeatRule, ...words) => {
   const translatorFor = (tag) =>

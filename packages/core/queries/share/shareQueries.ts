@@ -8,7 +8,7 @@ import { and, eq, exists, getTableColumns, notInArray, sql } from "drizzle-orm";
 import { readLists } from "../../rows/list/listRows";
 import { readShares, seqServedHere } from "../../rows/share/shareRows";
 import { shareChanges, shares } from "../../rows/share/shareTables";
-import { tasks } from "../../rows/task/taskTables";
+import { taskEvents, tasks } from "../../rows/task/taskTables";
 import type { Db } from "../../store/store";
 import { openIn } from "../list/listQueries";
 
@@ -23,7 +23,8 @@ export type ListLink = {
 
 /**
  * The open tasks that a link shows. A repeat's successor waits for its day, or the item that was just
- * ticked would seem to be open again. One that follows another on the same day waits for its time.
+ * ticked would seem to be open again. One that follows another on the same day waits for its time,
+ * and so does a task whose date was last changed by a skip.
  */
 export const toDoOnLink = (listId: string, now: WallClock) =>
   and(
@@ -34,6 +35,10 @@ export const toDoOnLink = (listId: string, now: WallClock) =>
         where earlier.series_id = ${tasks}.series_id
           and earlier.series_position = ${tasks}.series_position - 1
           and earlier.due_at >= ${now.date})))`,
+    sql`(${tasks.repeatRule} is null or ${tasks.due} <= ${dueToText(now)} or 'skipped' is not (
+      select json_extract(moved.change, '$.kind') as kind from ${taskEvents} moved
+      where moved.task_id = ${tasks}.id and kind in ('skipped', 'rescheduled')
+      order by moved.id desc limit 1))`,
   );
 
 const selectShares = (db: Db) =>

@@ -4,6 +4,7 @@ import { expect, test } from "vitest";
 import { tasksThatAre } from "../../../../test/reminder/remindingApp";
 import { launchSharingApp } from "../../../../test/share/launchSharingApp";
 import { editTask } from "../../commands/task/editTask";
+import { skipOccurrence } from "../../commands/task/moveInSeries";
 
 const shareRepeat = (repeatRule, date = "2027-01-04") =>
   launchSharingApp([{ title: "Chore", due: { date, time: "08:00" }, repeatRule }], {
@@ -68,6 +69,16 @@ test("a successor that is due later on the same day waits for its time", async (
   const [{ id }] = await tasksThatAre(app, "open");
   await app.write((tx) => editTask(tx, id, { due: { date: "2027-01-04", time: "09:30" } }));
   await comeBackAfter(app, 29 * MINUTE_MS);
+  expect(await app.tickAllOpen()).toBe(0);
+  await comeBackAfter(app, MINUTE_MS);
+  expect(await app.tickAllOpen()).toBe(1);
+});
+
+test("a dose that is skipped leaves the link until the next is due", async () => {
+  const app = await shareRepeat({ ...every("day"), times: ["08:00", "20:00"] });
+  const [{ id }] = await tasksThatAre(app, "open");
+  await app.write((tx) => skipOccurrence(tx, id));
+  await comeBackAfter(app, (11 * 60 - 1) * MINUTE_MS);
   expect(await app.tickAllOpen()).toBe(0);
   await comeBackAfter(app, MINUTE_MS);
   expect(await app.tickAllOpen()).toBe(1);

@@ -4,8 +4,11 @@ import { describeMonthDays } from "@packages/i18n/describeRepeat";
 
 import { useTranslator } from "../../hooks/useTranslator";
 import { Chip, Chips } from "../common/Chip";
+import { Segments } from "../common/Segments";
 import type { RepeatEditor } from "./useRepeatEditor";
 import { WeekdayPicker } from "./WeekdayPicker";
+
+const WEEKS = NTH_WEEKS.map((week) => `${week}` as const);
 
 /** Which day of the month: the same as now, the last, or a weekday such as the third Thursday. */
 export function MonthDayPicker({ editor }: { editor: RepeatEditor }) {
@@ -43,16 +46,13 @@ export function MonthDayPicker({ editor }: { editor: RepeatEditor }) {
       </Chips>
       {nth && (
         <>
-          <Chips role="radiogroup" aria-label={t("repeat.monthDay.which")}>
-            {NTH_WEEKS.map((week) => (
-              <Chip
-                key={week}
-                label={t(`repeat.week.${week}`)}
-                isChosen={nth.includes(week)}
-                onPress={() => change({ nth: [week] })}
-              />
-            ))}
-          </Chips>
+          <Segments
+            label={t("repeat.monthDay.which")}
+            options={WEEKS}
+            value={`${nth[0] ?? ownWeek}`}
+            describe={(week) => t(`repeat.week.${week}`)}
+            onChange={(week) => change({ nth: NTH_WEEKS.filter((each) => `${each}` === week) })}
+          />
           <WeekdayPicker chosen={weekdays} onToggle={editor.toggleWeekday} />
         </>
       )}

@@ -47,7 +47,9 @@ const CalendarPage = memo(function CalendarPage({
       <LongList
         subject={calendar.date.slice(0, 7)}
         data={items}
-        keyExtractor={({ kind, task }) => `${kind} ${task.id}`}
+        keyExtractor={({ kind, task }) =>
+          kind === "task" ? task.id : `${task.id} ${task.due?.time}`
+        }
         getItemType={({ kind }) => kind}
         renderItem={({ item }) => <DayRow {...item} now={now} />}
         onEndReached={showMore}
