@@ -24,7 +24,7 @@ function least(start: number, max: number, isEnough: (count: number) => boolean)
 }
 
 /** About where the word is. A spelled-out umlaut is listed at the end, so its "e" is optional here. */
-function guessOffset(text: string, [spelling = ""]: SearchWord, searched: string): number {
+function guessOffset(text: string, spelling: string, searched: string): number {
   const pattern = spelling.replace(/[$()*+.?[\\\]^{|}]/g, "\\$&").replace(/[aou]e/g, "$&?");
   return Math.round(Math.max(0, searched.search(pattern) / searched.length) * text.length);
 }
@@ -36,9 +36,18 @@ function guessOffset(text: string, [spelling = ""]: SearchWord, searched: string
 function locate(text: string, word: SearchWord, searched: string) {
   if (!holdsWord(searched, word)) return null;
   const holds = (start: number, end: number) => holdsWord(searchText(text.slice(start, end)), word);
-  const length = word[0]?.length ?? 1;
+  const span = (start: number, end: number) => ({
+    start,
+    end: end + (text.slice(end, end + MARKS_MAX).match(/^\p{M}+/u)?.[0].length ?? 0),
+  });
+  const [spelling = ""] = word;
+  const { length } = spelling;
 
-  const guess = guessOffset(text, word, searched);
+  // Mostly it stands there just as it was typed.
+  const plainAt = text.toLowerCase().indexOf(spelling);
+  if (plainAt !== -1 && holds(plainAt, plainAt + length)) return span(plainAt, plainAt + length);
+
+  const guess = guessOffset(text, spelling, searched);
   let [from, to] = [guess, guess];
   for (let reach = length + LEAD_IN; to - from < text.length && !holds(from, to); reach *= 2)
     [from, to] = [Math.max(0, guess - reach), Math.min(text.length, guess + reach)];
@@ -49,10 +58,7 @@ function locate(text: string, word: SearchWord, searched: string) {
 
   const end = from + least(to - from, to - from, (count) => holds(from, from + count));
   const start = end - least(length, end - from, (count) => holds(end - count, end));
-  return {
-    start,
-    end: end + (text.slice(end, end + MARKS_MAX).match(/^\p{M}+/u)?.[0].length ?? 0),
-  };
+  return span(start, end);
 }
 
 export function highlightMatches(text: string, words: SearchWord[]): Piece[] {

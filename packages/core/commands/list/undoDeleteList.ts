@@ -9,7 +9,7 @@ import { updateEachTask } from "../../rows/task/manyTasks";
 import { UNEDITED } from "../../rows/task/taskRows";
 import { tasks } from "../../rows/task/taskTables";
 import type { Db, Tx } from "../../store/store";
-import { restoreTasks } from "../task/restoreTasks";
+import { restoreTasks } from "../task/deleteTasks";
 
 /** What deleting a list takes away. */
 export async function readListState(db: Db, listId: string) {

@@ -2,34 +2,27 @@ import { isLater } from "@packages/domain/due/postponeOptions";
 import type { WallDate } from "@packages/domain/time/wallTime";
 
 import { requireList } from "../../rows/list/listRows";
-import { type TaskState, readTaskStates, updateEachTask } from "../../rows/task/manyTasks";
+import { findTasks, updateEachTask } from "../../rows/task/manyTasks";
 import { recordChanges, recordForEach } from "../../rows/task/taskHistory";
 import { updateTasks } from "../../rows/task/taskRows";
+import type { Task } from "../../rows/task/taskTables";
 import type { Command, Tx } from "../../store/store";
 import { giveDefaultReminders } from "../reminder/giveDefaultReminders";
-import { completeTask, reopenTask, saveCompletion } from "../task/completeTask";
-import { deleteTasks } from "../task/deleteTasks";
-import { restoreTasks } from "../task/restoreTasks";
+import { completeOpenTasks, reopenTasks } from "../task/completeTask";
+import { deleteTasks, restoreTasks } from "../task/deleteTasks";
 
 /** The tasks that were changed, as they were. Those to which a change does not apply are left out. */
-export type BulkChange = { tasks: TaskState[]; undo: Command<void> };
+export type BulkChange = { tasks: Task[]; undo: Command<unknown> };
 
-/** Repeats go one by one, since each has a successor to make or to take back. */
-async function setDone(tx: Tx, tasks: TaskState[], isDone: boolean): Promise<void> {
-  for (const { id, repeatRule } of tasks)
-    if (repeatRule) await (isDone ? completeTask(tx, id) : reopenTask(tx, id));
-  const plain = tasks.filter((task) => !task.repeatRule);
-  await saveCompletion(tx, plain, isDone ? tx.now.instant : null);
-  await recordForEach(tx, plain, { kind: isDone ? "completed" : "reopened" });
-}
+const idsOf = (tasks: Task[]) => tasks.map((task) => task.id);
 
 export async function completeSelected(tx: Tx, ids: string[]): Promise<BulkChange> {
-  const tasks = await readTaskStates(tx.db, ids, ["open"]);
-  await setDone(tx, tasks, true);
-  return { tasks, undo: (later) => setDone(later, tasks, false) };
+  const tasks = await findTasks(tx.db, ids, ["open"]);
+  await completeOpenTasks(tx, tasks);
+  return { tasks, undo: (later) => reopenTasks(later, idsOf(tasks)) };
 }
 
-type NewDate = TaskState & { isPostponed?: boolean };
+type NewDate = Task & { isPostponed?: boolean };
 
 async function saveDates(tx: Tx, tasks: NewDate[]): Promise<void> {
   await updateEachTask(tx, tasks, ["due", "postponedCount", "eventMinutes"]);
@@ -52,11 +45,11 @@ export async function dateSelected(
   ids: string[],
   date: WallDate | null,
 ): Promise<BulkChange> {
-  const open = await readTaskStates(tx.db, ids, ["open"]);
+  const open = await findTasks(tx.db, ids, ["open"]);
   const tasks = open.filter(({ due, repeatRule }) =>
     date ? due?.date !== date : due && !repeatRule,
   );
-  const withNewDate = (task: TaskState): NewDate => {
+  const withNewDate = (task: Task): NewDate => {
     if (!date) return { ...task, due: null, eventMinutes: null };
     const due = { date, time: task.repeatRule?.times?.[0] ?? task.due?.time ?? null };
     const isPostponed = task.due !== null && isLater(due, task.due, tx.now);
@@ -70,14 +63,14 @@ export async function dateSelected(
   return { tasks, undo: (later) => saveDates(later, tasks) };
 }
 
-async function moveTo(tx: Tx, tasks: TaskState[], listId: string): Promise<void> {
+async function moveTo(tx: Tx, tasks: Task[], listId: string): Promise<void> {
   await requireList(tx.db, listId);
   await updateTasks(tx, tasks, { listId });
   await recordForEach(tx, tasks, { kind: "moved" });
 }
 
 export async function moveSelected(tx: Tx, ids: string[], listId: string): Promise<BulkChange> {
-  const living = await readTaskStates(tx.db, ids, ["open", "done"]);
+  const living = await findTasks(tx.db, ids, ["open", "done"]);
   const tasks = living.filter((task) => task.listId !== listId);
   await moveTo(tx, tasks, listId);
   async function undo(later: Tx) {
@@ -90,10 +83,9 @@ export async function moveSelected(tx: Tx, ids: string[], listId: string): Promi
 }
 
 export async function deleteSelected(tx: Tx, ids: string[]): Promise<BulkChange> {
-  const tasks = await readTaskStates(tx.db, ids, ["open", "done"]);
+  const tasks = await findTasks(tx.db, ids, ["open", "done"]);
   await deleteTasks(tx, tasks);
-  const deletedIds = tasks.map((task) => task.id);
-  return { tasks, undo: async (later) => void (await restoreTasks(later, deletedIds)) };
+  return { tasks, undo: (later) => restoreTasks(later, idsOf(tasks)) };
 }
 
 /** `elsewhere` names those that go to another list than their own. Undo leaves each its days. */

@@ -5,18 +5,13 @@ import { momentAt } from "@packages/domain/time/timeZone";
 import type { Instant } from "@packages/domain/time/wallTime";
 
 import { findOpenInstance } from "../../queries/repeat/findOpenInstance";
-import { findUntouchedSuccessor } from "../../queries/repeat/successorQueries";
-import { recordChanges } from "../../rows/task/taskHistory";
-import {
-  UNEDITED,
-  eraseTask,
-  findTask,
-  noteDoneAgain,
-  updateTasks,
-} from "../../rows/task/taskRows";
+import { findUntouchedSuccessors } from "../../queries/repeat/successorQueries";
+import { findTasks, updateEachTask } from "../../rows/task/manyTasks";
+import { recordChanges, recordForEach } from "../../rows/task/taskHistory";
+import { UNEDITED, eraseTasks, noteDoneAgain, updateTasks } from "../../rows/task/taskRows";
 import type { Task } from "../../rows/task/taskTables";
 import type { Tx } from "../../store/store";
-import { createSuccessor } from "../repeat/successor";
+import { type Succession, createSuccessors, nextInstanceId } from "../repeat/successor";
 
 export type Completion = {
   source?: ChangeSource;
@@ -28,57 +23,100 @@ export type Completion = {
   steps?: number;
 };
 
-/** A tick is no edit, so a successor that is ticked and unticked is still untouched. */
-export const saveCompletion = (
+/**
+ * A tick is no edit, so a successor that is ticked and unticked is still untouched. Only the tasks
+ * in `successorIds` get another successor.
+ */
+async function saveCompletion(
   tx: Tx,
-  targets: Pick<Task, "id" | "listId">[],
+  targets: Task[],
   at: Instant | null,
-  successorId?: string | null,
-) =>
-  updateTasks(tx, targets, {
+  successorIds: Map<string, string | null>,
+): Promise<void> {
+  const patch = {
     status: at === null ? "open" : "done",
     completedAt: at,
-    successorId,
     isUntouchedSuccessor: UNEDITED.isUntouchedSuccessor,
+  } as const;
+  const relinked = targets.flatMap(({ id, listId }) => {
+    const successorId = successorIds.get(id);
+    return successorId === undefined ? [] : { id, listId, successorId };
   });
+  await updateEachTask(tx, relinked, ["successorId"], patch);
+  await updateTasks(
+    tx,
+    targets.filter(({ id }) => !successorIds.has(id)),
+    patch,
+  );
+}
+
+/** None when the series ends here, or has gone on already. */
+function successionOf(
+  tx: Tx,
+  task: Task,
+  { at, occurrence, steps = 1 }: Completion & { at: Instant },
+): Succession[] {
+  if (!task.repeatRule || task.successorId) return [];
+  const slot = successorSlot(task, momentAt(at, tx.now.zone).date, occurrence);
+  return slot ? [{ task, slot, id: nextInstanceId(task, steps) }] : [];
+}
 
 /** Makes the next instance of a task that was done `at`, and gives its id, unless there is one. */
 export async function continueSeries(
   tx: Tx,
   task: Task,
-  { at, occurrence, steps = 1 }: Completion & { at: Instant },
+  completion: Completion & { at: Instant },
 ): Promise<string | undefined> {
-  const slot = successorSlot(task, momentAt(at, tx.now.zone).date, occurrence);
-  return slot && !task.successorId ? createSuccessor(tx, task, slot, steps) : undefined;
+  const successions = successionOf(tx, task, completion);
+  await createSuccessors(tx, successions);
+  return successions[0]?.id;
+}
+
+export async function completeOpenTasks(
+  tx: Tx,
+  open: Task[],
+  { source = "app", at = tx.now.instant, ...completion }: Completion = {},
+): Promise<void> {
+  const successions = open.flatMap((task) => successionOf(tx, task, { ...completion, at }));
+  await createSuccessors(tx, successions);
+  await saveCompletion(tx, open, at, new Map(successions.map(({ task, id }) => [task.id, id])));
+  await recordChanges(
+    tx,
+    open.map(({ id }) => ({ taskId: id, change: { kind: "completed" }, at })),
+    source,
+  );
 }
 
 /** False when the task was not open, so the same tick from two sources counts once. */
 export async function completeTask(
   tx: Tx,
   taskId: string,
-  { source = "app", at = tx.now.instant, occurrence, steps }: Completion = {},
+  completion: Completion = {},
 ): Promise<boolean> {
-  const task = await findOpenInstance(tx.db, taskId, occurrence);
-  if (!task) {
-    if (source !== "link") await noteDoneAgain(tx, taskId);
-    return false;
-  }
-  await saveCompletion(tx, [task], at, await continueSeries(tx, task, { at, occurrence, steps }));
-  await recordChanges(tx, [{ taskId: task.id, change: { kind: "completed" }, at }], source);
-  return true;
+  const task = await findOpenInstance(tx.db, taskId, completion.occurrence);
+  if (task) await completeOpenTasks(tx, [task], completion);
+  else if (completion.source !== "link") await noteDoneAgain(tx, taskId);
+  return task !== null;
 }
 
-/** Takes the successor back too, unless that has been touched. */
-export async function reopenTask(
+/** Takes each successor back too, unless that has been touched. Gives how many tasks were done. */
+export async function reopenTasks(
   tx: Tx,
-  taskId: string,
+  taskIds: string[],
   source: ChangeSource = "app",
-): Promise<boolean> {
-  const task = await findTask(tx.db, taskId);
-  if (task?.status !== "done") return false;
-  const untouched = await findUntouchedSuccessor(tx.db, taskId);
-  if (untouched) await eraseTask(tx, untouched);
-  await saveCompletion(tx, [task], null, untouched ? null : undefined);
-  await recordChanges(tx, [{ taskId, change: { kind: "reopened" } }], source);
-  return true;
+): Promise<number> {
+  const done = await findTasks(tx.db, taskIds, ["done"]);
+  const untouched = await findUntouchedSuccessors(
+    tx.db,
+    done.flatMap((task) => (task.successorId ? task.id : [])),
+  );
+  await eraseTasks(tx, untouched);
+  const erased = new Set<string | null>(untouched.map(({ id }) => id));
+  const unlinked = done.filter((task) => erased.has(task.successorId));
+  await saveCompletion(tx, done, null, new Map(unlinked.map(({ id }) => [id, null])));
+  await recordForEach(tx, done, { kind: "reopened" }, source);
+  return done.length;
 }
+
+export const reopenTask = async (tx: Tx, taskId: string, source?: ChangeSource): Promise<boolean> =>
+  (await reopenTasks(tx, [taskId], source)) > 0;

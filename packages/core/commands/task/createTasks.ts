@@ -1,6 +1,10 @@
 import { allDay } from "@packages/domain/due/due";
 import { INBOX_ID } from "@packages/domain/list/builtIns";
-import { NO_REMINDERS } from "@packages/domain/reminder/reminderSet";
+import {
+  type DueKind,
+  NO_REMINDERS,
+  type ReminderSet,
+} from "@packages/domain/reminder/reminderSet";
 import { seriesOf } from "@packages/domain/repeat/instanceIds";
 import { firstDue, slotFor } from "@packages/domain/repeat/seriesDates";
 import type { ChangeSource } from "@packages/domain/task/taskHistory";
@@ -9,8 +13,8 @@ import { and, eq, inArray, min } from "drizzle-orm";
 
 import { requirePro } from "../../queries/pro/proGate";
 import { insertWholeTasks } from "../../rows/content/taskParts";
-import { readLists } from "../../rows/list/listRows";
-import { readAllDefaultReminders } from "../../rows/reminder/reminderSettings";
+import { lists } from "../../rows/list/listTables";
+import { readDefaultReminders } from "../../rows/reminder/reminderSettings";
 import { recordChanges } from "../../rows/task/taskHistory";
 import { tasks } from "../../rows/task/taskTables";
 import { readInBatches } from "../../store/batches";
@@ -41,13 +45,18 @@ export async function createTasks(
   source: ChangeSource = "app",
 ): Promise<string[]> {
   const newId = neighbouringIds();
-  const knownLists = new Set((await readLists(tx.db)).map((list) => list.id));
-  const { defaults, documentDefaults } = await readAllDefaultReminders(tx.db);
+  const knownLists = new Set(
+    (await tx.db.select({ id: lists.id }).from(lists)).map((list) => list.id),
+  );
+  const defaults = await readDefaultReminders(tx.db);
+  const documentDefaults: Partial<Record<DueKind, ReminderSet>> = {};
+  for (const { dueKind } of input)
+    if (dueKind) documentDefaults[dueKind] ??= await readDefaultReminders(tx.db, dueKind);
   const drafts = input.map((each) => {
     const { id = newId(), listId, dueKind, ...draft } = taskDraftSchema.parse(each);
     const { repeatRule } = draft;
     const due = draft.due ?? (repeatRule && firstDue(repeatRule, allDay(tx.now.date), tx.now));
-    const usual = dueKind ? documentDefaults[dueKind] : defaults;
+    const usual = (dueKind && documentDefaults[dueKind]) ?? defaults;
     // What sync brings in is already announced by the app that it came from.
     const reminders = draft.reminders ?? (due && source !== "sync" ? usual : NO_REMINDERS);
     return { ...draft, id, due, reminders, listId: knownLists.has(listId) ? listId : INBOX_ID };

@@ -1,11 +1,18 @@
 import { UNASKED_MAX } from "@packages/domain/sync/link";
 import type { ChangeSource } from "@packages/domain/task/taskHistory";
 import type { Instant } from "@packages/domain/time/wallTime";
+import { sql } from "drizzle-orm";
 
 import { noteDeletedInBulk } from "../../rows/sync/linkRows";
-import { readHistory, readLatestInstant, recordChanges } from "../../rows/task/taskHistory";
+import { findTasks } from "../../rows/task/manyTasks";
+import {
+  readHistory,
+  readLatestInstant,
+  recordChanges,
+  recordForEach,
+} from "../../rows/task/taskHistory";
 import { requireTask, updateTask, updateTasks } from "../../rows/task/taskRows";
-import type { Task } from "../../rows/task/taskTables";
+import { type Task, tasks } from "../../rows/task/taskTables";
 import type { Tx } from "../../store/store";
 import { continueSeries } from "./completeTask";
 
@@ -19,11 +26,7 @@ export async function deleteTasks(
   const deletedAt = Math.max(tx.now.instant, await readLatestInstant(tx.db));
   await updateTasks(tx, targets, { status: "deleted", deletedAt });
   if (targets.length > UNASKED_MAX) await noteDeletedInBulk(tx, targets);
-  await recordChanges(
-    tx,
-    targets.map(({ id }) => ({ taskId: id, change: { kind: "deleted" } })),
-    source,
-  );
+  await recordForEach(tx, targets, { kind: "deleted" }, source);
 }
 
 /** For a tick that crossed the deletion. The task stays deleted, and is done if it is restored. */
@@ -39,16 +42,21 @@ export async function completeDeletedTask(
   await recordChanges(tx, [{ taskId, change: { kind: "completed" }, at }], source);
 }
 
-export async function restoreTask(tx: Tx, taskId: string): Promise<void> {
-  const task = await requireTask(tx.db, taskId);
-  if (task.status !== "deleted") return;
-  const at = task.completedAt;
-  const [last] = await readHistory(tx.db, taskId, 1);
-  const isDoneSince = at !== null && last?.change.kind === "completed";
-  await updateTask(tx, task, {
-    status: at === null ? "open" : "done",
-    deletedAt: null,
-    successorId: isDoneSince ? await continueSeries(tx, task, { at }) : undefined,
-  });
-  await recordChanges(tx, [{ taskId, change: { kind: "restored" } }], "app");
+/** Gives the tasks that it restored, as they were. */
+export async function restoreTasks(tx: Tx, taskIds: string[]): Promise<Task[]> {
+  const deleted = await findTasks(tx.db, taskIds, ["deleted"]);
+  const status = sql`iif(${tasks.completedAt} is null, 'open', 'done')`;
+  await updateTasks(tx, deleted, { status, deletedAt: null });
+  for (const { id, repeatRule, completedAt: at } of deleted) {
+    if (!repeatRule || at === null) continue;
+    // A repeat that was ticked while it was deleted has made no successor yet.
+    const [last] = await readHistory(tx.db, id, 1);
+    if (last?.change.kind !== "completed") continue;
+    const task = await requireTask(tx.db, id);
+    await updateTask(tx, task, { successorId: await continueSeries(tx, task, { at }) });
+  }
+  await recordForEach(tx, deleted, { kind: "restored" });
+  return deleted;
 }
+
+export const restoreTask = (tx: Tx, taskId: string) => restoreTasks(tx, [taskId]);

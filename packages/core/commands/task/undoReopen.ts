@@ -1,5 +1,5 @@
 import { refusal } from "../../lib/refusal";
-import { findUntouchedSuccessor } from "../../queries/repeat/successorQueries";
+import { findUntouchedSuccessors } from "../../queries/repeat/successorQueries";
 import { findTask, updateTask } from "../../rows/task/taskRows";
 import type { Db, Tx } from "../../store/store";
 import { createSuccessor } from "../repeat/successor";
@@ -7,9 +7,9 @@ import { completeTask } from "./completeTask";
 
 /** What reopening a task takes away. */
 export async function readDoneState(db: Db, taskId: string) {
-  const [task, next] = await Promise.all([
+  const [task, [next]] = await Promise.all([
     findTask(db, taskId),
-    findUntouchedSuccessor(db, taskId),
+    findUntouchedSuccessors(db, [taskId]),
   ]);
   return { taskId, at: task?.completedAt, nextSlot: next?.repeatSlot };
 }

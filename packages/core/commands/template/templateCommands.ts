@@ -16,7 +16,7 @@ import { refusal } from "../../lib/refusal";
 import { ORDER_BY, toDoIn } from "../../queries/list/listQueries";
 import { requirePro } from "../../queries/pro/proGate";
 import { findTemplate } from "../../queries/template/templateQueries";
-import { readParts } from "../../rows/content/taskParts";
+import { withParts } from "../../rows/content/taskParts";
 import { tasks } from "../../rows/task/taskTables";
 import { type Template, templates } from "../../rows/template/templateTables";
 import type { Db, Tx } from "../../store/store";
@@ -110,9 +110,7 @@ export async function saveListAsTemplate(tx: Tx, listId: string, name: string) {
     .limit(TEMPLATE_ITEMS_MAX + 1);
   if (open.length === 0) throw refusal("template.listEmpty");
   const [firstDay = tx.now.date] = open.flatMap((task) => task.due?.date ?? []).sort();
-  const wholes = await Promise.all(
-    open.map(async (task) => ({ ...task, ...(await readParts(tx.db, task.id)) })),
-  );
+  const wholes = await withParts(tx.db, open);
   const templateId = await createTemplate(
     tx,
     name,

@@ -1,17 +1,23 @@
-import { eq } from "drizzle-orm";
+import { inArray } from "drizzle-orm";
 
-import { findTask } from "../../rows/task/taskRows";
+import { findTask, selectTasks } from "../../rows/task/taskRows";
 import { type Task, tasks } from "../../rows/task/taskTables";
+import { readInBatches } from "../../store/batches";
 import type { Db } from "../../store/store";
 
 export const findSuccessor = async (db: Db, { successorId }: Task): Promise<Task | null> =>
   successorId ? findTask(db, successorId) : null;
 
-/** The successor that this very task made, while nothing has happened to it. */
-export async function findUntouchedSuccessor(db: Db, taskId: string): Promise<Task | null> {
-  const [asStored] = await db.select().from(tasks).where(eq(tasks.id, taskId));
-  const made = asStored && (await findSuccessor(db, asStored));
-  return made?.isUntouchedSuccessor && made.status === "open" && !made.successorId ? made : null;
+/** The successors that these very tasks made, while nothing has happened to them. */
+export async function findUntouchedSuccessors(db: Db, taskIds: string[]): Promise<Task[]> {
+  const madeBy = (ids: string[]) =>
+    db.select({ id: tasks.successorId }).from(tasks).where(inArray(tasks.id, ids));
+  const made = await readInBatches(taskIds, (ids) =>
+    selectTasks(db).where(inArray(tasks.id, madeBy(ids))),
+  );
+  return made.filter(
+    (task) => task.isUntouchedSuccessor && task.status === "open" && !task.successorId,
+  );
 }
 
 /** The instance as which a task that was just completed comes back. */

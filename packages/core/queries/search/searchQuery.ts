@@ -1,6 +1,6 @@
 import { type SearchWord, searchWords } from "@packages/domain/search/searchText";
 import type { WallDate } from "@packages/domain/time/wallTime";
-import { type SQL, type SQLWrapper, and, desc, eq, not, or, sql } from "drizzle-orm";
+import { type Column, type SQL, type SQLWrapper, and, desc, eq, not, or, sql } from "drizzle-orm";
 
 import { attachments } from "../../rows/attachment/attachmentTables";
 import { searchEntries, searchTexts } from "../../rows/search/searchTables";
@@ -18,6 +18,7 @@ export type SearchScope = (keyof typeof ORDERS)[];
 export type SearchResult = { words: SearchWord[]; tasks: FoundTask[] };
 
 const FEW = 500;
+const SAMPLE = 60;
 
 /**
  * GLOB skips ahead to a word's first letter, where `instr` tries every byte. In brackets, its own
@@ -58,6 +59,20 @@ function tasksHolding(first: SearchWord, others: SearchWord[]) {
 const taskHolds = (word: SearchWord) =>
   or(entryHolds(tasks.id, word), attachmentHolds(tasks.id, word));
 
+/** Each task that holds the first word costs several look-ups, so a sample says which is rarest. */
+async function rarestFirst(db: Db, words: SearchWord[]): Promise<SearchWord[]> {
+  if (words.length < 2) return words;
+  const estimate = (column: Column, word: SearchWord) =>
+    sql`coalesce((select avg(${holds(sql`text`, word)}) * max(number) from
+      (select ${column} text, rowid number from ${column.table} order by rowid desc limit ${SAMPLE})), 0)`;
+  const estimates = words.map(
+    (word) => sql`${estimate(searchEntries.own, word)} + ${estimate(searchTexts.folded, word)}`,
+  );
+  const counts = await db.get<number[]>(sql`select ${sql.join(estimates, sql`, `)}`);
+  const countOf = (word: SearchWord) => counts[words.indexOf(word)] ?? 0;
+  return [...words].sort((a, b) => countOf(a) - countOf(b));
+}
+
 /**
  * The browser's SQLite has no full-text index, and one would not find the middle of a word. A few
  * matches are found fastest in one pass over the entries. With many this gives null: walking the
@@ -90,7 +105,7 @@ export async function findTasksHolding(
   limit: number,
   today?: WallDate,
 ): Promise<TaskSummary[]> {
-  const ids = await fewMatches(db, words);
+  const ids = await fewMatches(db, await rarestFirst(db, words));
 
   const found: TaskSummary[] = [];
   for (const { status, only } of groupsOf(scope, today)) {
@@ -116,7 +131,7 @@ export async function searchTasks(
   limit: number,
   today?: WallDate,
 ): Promise<SearchResult> {
-  // The longest word narrows the search most, so it is tested first and gets the first excerpt.
+  // The longest word says most, so it gets the first excerpt.
   const words = searchWords(query).sort(([a = ""], [b = ""]) => b.length - a.length);
   const found = await findTasksHolding(db, words, scope, limit, today);
   return { words, tasks: await describeMatches(db, found, words) };

@@ -1,7 +1,7 @@
-import type { AttachmentDraft } from "@packages/domain/attachment/attachmentSchema";
-import { type SQL, eq, getTableColumns } from "drizzle-orm";
+import type { AttachmentDraft, AttachmentKind } from "@packages/domain/attachment/attachmentSchema";
+import { type SQL, and, eq, getTableColumns, inArray, sql } from "drizzle-orm";
 
-import { batches } from "../../store/batches";
+import { batches, readInBatches } from "../../store/batches";
 import { neighbouringIds } from "../../store/neighbouringIds";
 import type { Db, Tx } from "../../store/store";
 import { type Attachment, attachmentTexts, attachments } from "./attachmentTables";
@@ -47,6 +47,29 @@ export async function insertAttachments(
   for (const batch of batches(rows)) await tx.db.insert(attachments).values(batch);
   for (const { taskId } of rows) tx.changed.taskTexts.add(taskId);
   return rows.map((row) => row.id);
+}
+
+/** `heirs` says which task gets the attachments of which. Their long texts are shared unread. */
+export async function copyAttachments(
+  tx: Tx,
+  heirs: Map<string, string>,
+  kinds: AttachmentKind[],
+): Promise<void> {
+  const newId = neighbouringIds();
+  const originals = await readInBatches([...heirs.keys()], (ids) =>
+    tx.db
+      .select()
+      .from(attachments)
+      .where(and(inArray(attachments.taskId, ids), inArray(attachments.kind, kinds)))
+      .orderBy(sql`rowid`),
+  );
+  const rows = originals.map((row) => ({
+    ...row,
+    id: newId(),
+    taskId: heirs.get(row.taskId) as string,
+  }));
+  for (const batch of batches(rows)) await tx.db.insert(attachments).values(batch);
+  for (const { taskId } of rows) tx.changed.taskTexts.add(taskId);
 }
 
 /** Others that shared its texts keep them as they were. */

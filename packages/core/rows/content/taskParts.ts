@@ -1,12 +1,20 @@
+import { NO_REMINDERS } from "@packages/domain/reminder/reminderSet";
 import type { TaskContent } from "@packages/domain/task/taskSchema";
+import { type Table, sql } from "drizzle-orm";
 
+import { readInBatches } from "../../store/batches";
 import type { TaskTableName } from "../../store/migrations/tableNames";
 import type { Db, Tx } from "../../store/store";
 import { insertAttachments, readAttachments } from "../attachment/attachmentRows";
+import { attachments } from "../attachment/attachmentTables";
 import { findPayment, insertPayments } from "../payment/paymentRows";
+import { payments } from "../payment/paymentTables";
 import { findPlace, insertPlaces } from "../place/placeRows";
+import { places } from "../place/placeTables";
 import { insertReminders, readReminders } from "../reminder/reminderRows";
+import { reminders } from "../reminder/reminderTables";
 import { insertSteps, readSteps } from "../step/stepRows";
+import { steps } from "../step/stepTables";
 import { type NewTask, insertTasks } from "../task/taskRows";
 import type { Task } from "../task/taskTables";
 
@@ -14,23 +22,25 @@ import type { Task } from "../task/taskTables";
 type PartName = Exclude<keyof TaskContent, keyof Task>;
 
 type Part<Value> = {
+  table: Table;
+  none: Value;
   read(db: Db, taskId: string): Promise<Value>;
   insert(tx: Tx, owners: (TaskContent & { id: string })[]): Promise<unknown>;
 };
 
 const PARTS = {
-  reminders: { read: readReminders, insert: insertReminders },
-  place: { read: findPlace, insert: insertPlaces },
-  steps: { read: readSteps, insert: insertSteps },
-  payment: { read: findPayment, insert: insertPayments },
+  reminders: { table: reminders, none: NO_REMINDERS, read: readReminders, insert: insertReminders },
+  place: { table: places, none: null, read: findPlace, insert: insertPlaces },
+  steps: { table: steps, none: [], read: readSteps, insert: insertSteps },
+  payment: { table: payments, none: null, read: findPayment, insert: insertPayments },
   attachments: {
+    table: attachments,
+    none: [],
     read: readAttachments,
     insert: (tx, owners) =>
       insertAttachments(
         tx,
-        owners.flatMap(({ id, attachments }) =>
-          attachments.map((each) => ({ ...each, taskId: id })),
-        ),
+        owners.flatMap((owner) => owner.attachments.map((each) => ({ ...each, taskId: owner.id }))),
       ),
   },
 } satisfies { [Name in PartName]: Part<TaskContent[Name]> };
@@ -52,12 +62,34 @@ const PARTS = {
 
 export type TaskParts = { [Name in PartName]: Awaited<ReturnType<(typeof PARTS)[Name]["read"]>> };
 
-export async function readParts(db: Db, taskId: string): Promise<TaskParts> {
-  const reads = Object.entries(PARTS).map(async ([name, { read }]) => [
-    name,
-    await read(db, taskId),
-  ]);
-  return Object.fromEntries(await Promise.all(reads));
+/** Most tasks have few parts, so one statement first asks which. A `skipped` part is given as empty. */
+export async function withParts<Owner extends { id: string }>(
+  db: Db,
+  owners: Owner[],
+  skipped?: PartName,
+): Promise<(Owner & TaskParts)[]> {
+  const parts = Object.entries(PARTS);
+  const held = await readInBatches(
+    owners.map(({ id }) => id),
+    (ids) => {
+      const selects = parts.map(
+        ([name, { table }]) => sql`select ${name} || task_id from ${table} where task_id in wanted`,
+      );
+      return db.values<[string]>(
+        sql`with wanted as (select value from json_each(${JSON.stringify(ids)})) ${sql.join(selects, sql` union `)}`,
+      );
+    },
+  );
+  const isHeld = new Set(held.flat());
+  return Promise.all(
+    owners.map(async (owner) => {
+      const reads = parts.map(async ([name, { read, none }]) => [
+        name,
+        name !== skipped && isHeld.has(name + owner.id) ? await read(db, owner.id) : none,
+      ]);
+      return { ...owner, ...Object.fromEntries(await Promise.all(reads)) };
+    }),
+  );
 }
 
 export async function insertWholeTasks(tx: Tx, wholes: (NewTask & TaskContent)[]): Promise<void> {

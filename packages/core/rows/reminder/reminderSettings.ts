@@ -28,8 +28,9 @@ export const allDayTimeSetting = defineSetting("allDayReminderTime", () => wallT
 export const badgeSetting = defineSetting("badge", () => z.boolean(), true);
 
 export async function readDefaultReminders(db: Db, kind?: DueKind) {
-  const { defaults, documentDefaults } = await readAllDefaultReminders(db);
-  return kind ? documentDefaults[kind] : defaults;
+  return kind
+    ? (await readAllDefaultReminders(db)).documentDefaults[kind]
+    : readSetting(db, defaultRemindersSetting);
 }
 
 export async function readAllDefaultReminders(db: Db) {

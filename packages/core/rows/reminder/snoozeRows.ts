@@ -1,6 +1,7 @@
 import type { Due } from "@packages/domain/due/due";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, inArray, sql } from "drizzle-orm";
 
+import { readInBatches } from "../../store/batches";
 import type { Db, Tx } from "../../store/store";
 import { tasks } from "../task/taskTables";
 import { snoozes } from "./reminderTables";
@@ -15,14 +16,19 @@ export const snoozeOfTask = and(
 );
 export const snoozeColumns = { until: snoozes.until, occurrence: snoozes.occurrence };
 
-export async function readSnooze(db: Db, taskId: string): Promise<Snooze | null> {
-  const [snooze] = await db
-    .select(snoozeColumns)
-    .from(snoozes)
-    .innerJoin(tasks, snoozeOfTask)
-    .where(eq(snoozes.taskId, taskId));
-  return snooze ?? null;
+export async function readSnoozes(db: Db, taskIds: string[]): Promise<Map<string, Snooze>> {
+  const rows = await readInBatches(taskIds, (ids) =>
+    db
+      .select({ id: snoozes.taskId, ...snoozeColumns })
+      .from(snoozes)
+      .innerJoin(tasks, snoozeOfTask)
+      .where(inArray(snoozes.taskId, ids)),
+  );
+  return new Map(rows.map(({ id, ...snooze }) => [id, snooze]));
 }
+
+export const readSnooze = async (db: Db, taskId: string): Promise<Snooze | null> =>
+  (await readSnoozes(db, [taskId])).get(taskId) ?? null;
 
 export async function saveSnooze({ db }: Tx, task: Owner, snooze: Snooze): Promise<void> {
   const set = { ...snooze, taskDue: task.due };

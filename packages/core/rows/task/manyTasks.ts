@@ -3,31 +3,17 @@ import { inArray, sql } from "drizzle-orm";
 
 import { batches, readInBatches } from "../../store/batches";
 import type { Db, Tx } from "../../store/store";
-import { updateTasks } from "./taskRows";
+import { selectTasks, updateTasks } from "./taskRows";
 import { type Task, tasks } from "./taskTables";
 
-const stateColumns = {
-  id: tasks.id,
-  listId: tasks.listId,
-  status: tasks.status,
-  due: tasks.due,
-  completedAt: tasks.completedAt,
-  deletedAt: tasks.deletedAt,
-  postponedCount: tasks.postponedCount,
-  eventMinutes: tasks.eventMinutes,
-  repeatRule: tasks.repeatRule,
-};
-
-export type TaskState = Pick<Task, keyof typeof stateColumns>;
-
-/** Those of the tasks that still have one of these statuses. Of a series, the older comes first. */
-export async function readTaskStates(
+/** Those of the tasks that still have one of these statuses. */
+export async function findTasks(
   db: Db,
   taskIds: string[],
   statuses: TaskStatus[],
-): Promise<TaskState[]> {
+): Promise<Task[]> {
   const found = await readInBatches(taskIds, (ids) =>
-    db.select(stateColumns).from(tasks).where(inArray(tasks.id, ids)).orderBy(tasks.seriesPosition),
+    selectTasks(db).where(inArray(tasks.id, ids)),
   );
   return found.filter((task) => statuses.includes(task.status));
 }

@@ -21,12 +21,17 @@ export async function recordChanges(
   }
 }
 
-/** The same change to many tasks, made in the app. */
-export const recordForEach = (tx: Tx, targets: { id: string }[], change: TaskChange) =>
+/** The same change to many tasks. */
+export const recordForEach = (
+  tx: Tx,
+  targets: { id: string }[],
+  change: TaskChange,
+  source: ChangeSource = "app",
+) =>
   recordChanges(
     tx,
     targets.map(({ id }) => ({ taskId: id, change })),
-    "app",
+    source,
   );
 
 /** Newest first. */

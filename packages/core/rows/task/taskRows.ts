@@ -33,11 +33,12 @@ export const repeatingColumns = {
   successorId: liveSuccessorId,
 };
 
+/** Add `where`. */
+export const selectTasks = (db: Db) =>
+  db.select({ ...getTableColumns(tasks), successorId: liveSuccessorId }).from(tasks);
+
 export async function findTask(db: Db, id: string): Promise<Task | null> {
-  const [task] = await db
-    .select({ ...getTableColumns(tasks), successorId: liveSuccessorId })
-    .from(tasks)
-    .where(eq(tasks.id, id));
+  const [task] = await selectTasks(db).where(eq(tasks.id, id));
   return task ?? null;
 }
 
@@ -88,11 +89,14 @@ export async function insertTasks(tx: Tx, added: NewTask[]): Promise<void> {
   }
 }
 
-/** Erases a task at once, bypassing Recently deleted. */
-export async function eraseTask(tx: Tx, task: Task): Promise<void> {
-  await tx.db.delete(tasks).where(eq(tasks.id, task.id));
-  tx.changed.lists.add(task.listId);
-  tx.changed.mayHaveUnusedTexts = true;
+/** Erases tasks at once, bypassing Recently deleted. */
+export async function eraseTasks(tx: Tx, targets: Pick<Task, "id" | "listId">[]): Promise<void> {
+  for (const ids of batches(targets.map((task) => task.id)))
+    await tx.db.delete(tasks).where(inArray(tasks.id, ids));
+  for (const { listId } of targets) {
+    tx.changed.lists.add(listId);
+    tx.changed.mayHaveUnusedTexts = true;
+  }
 }
 
 /** Erases those in Recently deleted that match, which no list shows. Their files go with the next sweep. */

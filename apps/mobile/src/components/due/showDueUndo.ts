@@ -9,7 +9,7 @@ export const showDueUndo = (
   store: Store,
   message: string,
   tasks: { id: string }[],
-  undo: Command<void>,
+  undo: Command<unknown>,
 ) =>
   showUndo(
     message,
