@@ -57,6 +57,7 @@ test("purchase: the sheet meets each answer of the store, and an approval carrie
 }) => {
   const notice = app.sheet.getByRole("alert");
   await app.launch();
+  await app.addTask("Water the plants");
   await storeWill(app, "hang");
   await app.button("Focus").click();
   await expect(app.button("Asking the store…").getByRole("progressbar")).toBeVisible();
