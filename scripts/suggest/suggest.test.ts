@@ -39,7 +39,9 @@ test("suggest answers each case of a file saved on Windows, and names a bad line
     { id: 2, ...answer },
   ]);
   expect(stderr).toContain('line 3: "now" must be a local time');
-  expect(stderr).toContain('line 5: a case needs one of "text", "photo", "pages" and "pdf"');
+  expect(stderr).toContain(
+    'line 5: a case needs one of "text", "typed", "photo", "pages" and "pdf"',
+  );
   expect(stderr).toContain("line 8: each line must be one JSON object");
   expect(status).toBe(1);
 });

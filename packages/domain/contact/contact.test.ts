@@ -52,7 +52,7 @@ it.each([
     "01.01.-31.12.2027, 03.03.2027, 1.124,60 €, Kunde 4471880213, Zähler 12345 67 890, Müller & Co.KG",
     [],
   ],
-  ["nl-NL", "NL81 ABNA 0114 6533 93 en DE89 3704 0044 0532 0130 00", []],
+  ["nl-NL", "03-02-1957, NL81 ABNA 0114 6533 93 en DE89 3704 0044 0532 0130 00", []],
   ["en-GB", "javascript:alert(1) file:///etc/hosts.txt ftp://example.com shuttertick://add", []],
 ])("notes in %s: %s", (locale, notes, expected) => {
   expect(urls(linksInNotes(notes, locale))).toEqual(expected);

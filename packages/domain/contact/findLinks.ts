@@ -9,7 +9,8 @@ export type Link = Contact & { start: number; end: number };
 const MAY_HOLD_NUMBER = /\d(?:[ ()./-]{0,3}\d){6}/;
 const MAY_HOLD_ADDRESS = /[\p{L}\d]\.\p{L}{2}|:\/\//u;
 // A date or a range of dates, unless it is five pairs of digits, as French numbers are.
-const DATE = /^(?!(?:\d\d\W){4}\d\d$)\(?(?:\d\d?[./-]){1,2}(?:20\d\d\b|-)|^\d{4}-\d\d-\d\d$|;/;
+const DATE =
+  /^(?!(?:\d\d\W){4}\d\d$)\(?(?:\d\d?[./-]){1,2}(?:(?:19|20)\d\d\b|-)|^\d{4}-\d\d-\d\d$|;/;
 
 const digitsOf = (text: string) => text.replace(/\D/g, "");
 

@@ -1,49 +1,70 @@
-import type { Box } from "../attachment/recognizedLine";
+import { type Box, textOfLines } from "../attachment/recognizedLine";
 import type { PageText } from "../suggestion/document/document";
-import type { DocumentFacts } from "../suggestion/readDocument";
+import { tidyText } from "../suggestion/text/tidyText";
 
-type Block = DocumentFacts["blocks"][number];
+type Line = { text: string; box?: Box };
 
 const LEADS_LIST =
   /\bbring|will need|we need|send us|provide|mit(?:zu)?bring|unterlagen|benötig|munir|muni\b|apport|fournir|pièces|traer|traig|aport|document|portare|\bporti\b|meenemen|\bmee\b|nodig/i;
-// A recogniser reads a printed bullet as one of many small signs, or drops it.
+// A recogniser reads a printed bullet as one of many small signs, or drops it. So do most PDFs.
 const BULLET = /^(?:[^\p{L}\d\s(£$€"“'‘¿¡]|[eo] (?=\p{Lu})|\d\d?[.)] )\s*/u;
-// Items that are set close together are read as one paragraph.
-const NEXT_BULLET = /(?<=[.;]) (?=[«»*+-] )| (?=• |[«+] \p{Lu}[^»]*$)/u;
-// In fractions of the photo's width.
+// In fractions of the page's width.
 const INDENT = { min: 0.01, max: 0.06 };
-const WRAPPED_WIDTH_MIN = 0.25;
+const LINES_MAX = 30;
 
-/** A line that ends far short of the longest has ended its item. */
-function itemsOf({ text, page, boxes }: Block, pages: PageText[], widest: number): string[] {
-  const lineAt = ({ x, y }: Box) =>
-    pages[page]?.lines?.find(({ box }) => box.x === x && box.y === y);
-  const starts = boxes.flatMap((box, index) => {
-    const above = boxes[index - 1];
-    const line = above && above.width < Math.max(WRAPPED_WIDTH_MIN, 0.75 * widest) && lineAt(box);
-    return line && text.includes(line.text) ? text.lastIndexOf(line.text) : [];
-  });
-  return [0, ...starts].flatMap((start, index) =>
-    text.slice(start, starts[index]).split(NEXT_BULLET),
-  );
+const rightOf = ({ box }: Line) => (box ? box.x + box.width : 0);
+const indentOf = ({ box }: Line, lead: Line) => (box && lead.box ? box.x - lead.box.x : 0);
+const pitchOf = ({ box }: Line, above?: Line) => (box && above?.box ? box.y - above.box.y : 0);
+
+function linesOf({ text, lines = [] }: PageText): Line[] {
+  if (text === textOfLines(lines))
+    return lines.map((line) => ({ text: line.text, box: line.flatBox ?? line.box }));
+  return tidyText(text)
+    .split("\n")
+    .map((each) => ({ text: each }));
 }
 
-/** The items of the first list under words such as "Please bring:". */
-export function listedThings(blocks: Block[], pages: PageText[]): string[] {
-  for (const [index, { text, boxes }] of blocks.entries()) {
-    const [leadBox] = boxes;
-    const isLead = text.endsWith(":") || text.split(" ").length <= 6;
-    if (!isLead || !LEADS_LIST.test(text.slice(-90))) continue;
+/** An item has a bullet or is indented. It runs on after a line that is full and unfinished. */
+function itemsUnder(lead: Line, column: Line[]): string[] {
+  const pitches = column
+    .map((line, at) => pitchOf(line, column[at - 1]))
+    .filter((pitch) => pitch > 0);
+  const prosePitch = pitches.sort((a, b) => a - b)[pitches.length >> 2] ?? 0;
+  const items: string[] = [];
 
-    const following = blocks.slice(index + 1);
-    const end = following.findIndex((block) => {
-      const indent = leadBox && block.boxes[0] ? block.boxes[0].x - leadBox.x : 0;
-      return !BULLET.test(block.text) && !(indent > INDENT.min && indent < INDENT.max);
-    });
-    const list = following.slice(0, end < 0 ? undefined : end);
-    const widest = Math.max(...list.flatMap((block) => block.boxes.map(({ width }) => width)));
-    const items = list.flatMap((block) => itemsOf(block, pages, widest));
-    if (items.length > 1) return items.map((item) => item.replace(BULLET, ""));
+  for (const [at, line] of column.entries()) {
+    const above = column[at - 1];
+    const edge = Math.max(...column.slice(0, at + 5).map(rightOf));
+    const isFull = above?.box
+      ? edge - rightOf(above) < 0.2 * above.box.width && above.text.length > 30
+      : /^\p{Ll}/u.test(line.text);
+    const isSetClose = pitchOf(line, above) <= 1.15 * prosePitch || BULLET.test(above?.text ?? "");
+    const hasBullet = BULLET.test(line.text);
+    const isIndented = indentOf(line, lead) > INDENT.min;
+    const mayRunOn = !hasBullet && (isIndented || /^\p{Ll}|\.$/u.test(line.text));
+
+    if (above && mayRunOn && isFull && isSetClose && !/[.;]$/.test(above.text))
+      items.push(`${items.pop()} ${line.text}`.replace(/(\p{Ll})- (?=\p{Ll}{4})/u, "$1"));
+    else if (hasBullet || isIndented) items.push(line.text.replace(BULLET, ""));
+    else break;
+  }
+  return items;
+}
+
+/** The items of a page's first list under words such as "Please bring:". */
+export function listedThings(page: PageText): string[] {
+  const lines = linesOf(page);
+  for (const [at, lead] of lines.entries()) {
+    const isHeading = lead.text.split(" ").length <= 6 && !/[.,]$/.test(lead.text);
+    const words = lead.text.endsWith(":")
+      ? `${lines[at - 1]?.text} ${lead.text}`.slice(-90)
+      : isHeading && lead.text;
+    if (!words || !LEADS_LIST.test(words)) continue;
+    const column = lines
+      .slice(at + 1, at + LINES_MAX)
+      .filter((line) => Math.abs(indentOf(line, lead)) < INDENT.max);
+    const items = itemsUnder(lead, column);
+    if (items.length > 1) return items;
   }
   return [];
 }

@@ -37,7 +37,7 @@ function splitThings(list: string, and: string): string[] {
 /** The things that sentences in these paragraphs ask the reader to bring. */
 export const requestedThings = (texts: string[]): string[] =>
   texts
-    .flatMap((text) => text.replaceAll("\n", "").split(/[.!?](?: |$)/))
+    .flatMap((text) => text.replace(/-\n(?=\p{Ll})|\n/gu, "").split(/[.!?](?: |$)/))
     .flatMap((sentence) =>
       REQUESTS.flatMap(([request, and]) => {
         const list = request.exec(sentence)?.[1];

@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 
 import { HOSPITAL_LETTER, painterBill } from "../../../test/letters";
+import { textOfLines } from "../attachment/recognizedLine";
 import { suggestTask } from "../suggestion/suggestTask";
 import { suggestSteps } from "./suggestSteps";
 
@@ -42,13 +43,8 @@ it("a list keeps its items when recognition drops their bullets", () => {
     ["your glasses", 0.13, 0.12],
     ["If you cannot come", 0.1, 0.2],
   ].map(([text, x, width], row) => ({ text, box: { x, y: row / 50, width, height: 0.01 } }));
-  const blocks = [[0], [1, 2], [3], [4]].map((rows) => ({
-    zone: "body",
-    page: 0,
-    text: rows.map((row) => lines[row].text).join(" "),
-    boxes: rows.map((row) => lines[row].box),
-  }));
-  expect(suggestSteps({ kind: "appointment", blocks }, [{ lines }])).toEqual([
+  const page = { text: textOfLines(lines), lines };
+  expect(suggestSteps({ kind: "appointment", blocks: [] }, [page])).toEqual([
     "This letter",
     "Your medicines",
     "Your glasses",

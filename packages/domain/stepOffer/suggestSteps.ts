@@ -24,9 +24,7 @@ function listItems({ text, lines = [] }: PageText): string[] {
 
 /** Its first sentence, without the "de" that a French list repeats. */
 function asStep(words: string): string {
-  const [firstSentence = ""] = words
-    .replace(/-\n(?=\p{Ll})|\n/gu, "")
-    .split(/(?<=\p{Ll}{4}|[€)])\. (?=\p{Lu})/u);
+  const [firstSentence = ""] = words.split(/(?<=\p{Ll}{4}|[€)])\. (?=\p{Lu})/u);
   const thing = firstSentence.replace(/^(?:de (?=vo|l|ce)|d['’])|[\s;,.]+$/g, "");
   return thing.charAt(0).toUpperCase() + thing.slice(1);
 }
@@ -35,7 +33,7 @@ function asStep(words: string): string {
 function thingsToBring({ kind, blocks }: DocumentFacts, pages: PageText[]): string[] {
   if (kind === "nothing") return [];
   const body = blocks.filter(({ zone }) => zone !== "footer" && zone !== "recipient");
-  const listed = listedThings(body, pages);
+  const listed = pages.flatMap(listedThings);
   return (listed.length > 0 ? listed : requestedThings(body.map(({ text }) => text))).map(asStep);
 }
 

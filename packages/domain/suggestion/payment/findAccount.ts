@@ -1,5 +1,6 @@
-import { ValidationErrorsIBAN, countrySpecs, validateIBAN } from "ibantools";
+import { countrySpecs } from "ibantools";
 
+import { asSortCode, isIban, isRoutingNumber } from "../../payment/accountNumbers";
 import { inContext } from "../document/context";
 import { has, named } from "../document/cues";
 import { type Document, type Value, findValues } from "../document/document";
@@ -95,24 +96,16 @@ const labelled = (document: Document, pattern: RegExp, ...names: CueName[]): Acc
       key: match[0].replace(/\D/g, ""),
     }));
 
-/** Not every bank keeps to its country's own check digits, so only the IBAN's count. */
-const isIban = ({ key }: AccountNumber) =>
-  validateIBAN(key).errorCodes.every(
-    (code) => code === ValidationErrorsIBAN.WrongAccountBankBranchChecksum,
-  );
-
-const isRoutingNumber = ({ key }: AccountNumber) =>
-  Array.from(key).reduce((sum, digit, index) => sum + Number(digit) * Number("371"[index % 3]), 0) %
-    10 ===
-  0;
-
 /** The account to pay into: an IBAN, and a British or American bank's code with an account number. */
 export function findAccount(document: Document) {
-  const iban = choose(document, findIbanShapes(document).filter(isIban));
+  const iban = choose(
+    document,
+    findIbanShapes(document).filter(({ key }) => isIban(key)),
+  );
   const sortCode = choose(document, labelled(document, /\b\d\d-?\s?\d\d-?\s?\d\d\b/g, "sortCode"));
   const routingNumber = choose(
     document,
-    labelled(document, /\b\d{9}\b/g, "routingNumber").filter(isRoutingNumber),
+    labelled(document, /\b\d{9}\b/g, "routingNumber").filter(({ key }) => isRoutingNumber(key)),
   );
   const bank = sortCode ?? routingNumber;
   // The reader's customer account has a number too, but not next to the bank's code.
@@ -131,6 +124,6 @@ export function findAccount(document: Document) {
     iban,
     accountNumber,
     routingNumber,
-    sortCode: sortCode && { ...sortCode, key: sortCode.key.replace(/(..)(..)/, "$1-$2-") },
+    sortCode: sortCode && { ...sortCode, key: asSortCode(sortCode.key) },
   };
 }
