@@ -1,7 +1,7 @@
 import type { ReadingContext } from "../suggestion/dates/readingContext";
-import { isBareValue } from "../suggestion/document/context";
 import { has } from "../suggestion/document/cues";
 import { type Block, isProse, lettered } from "../suggestion/document/document";
+import { isBareValue } from "../suggestion/document/labels";
 import { gapBetween, walk } from "../suggestion/document/neighbours";
 import { LARGE_PRINT } from "../suggestion/document/zones";
 import { withCapital } from "../suggestion/heading/wording";

@@ -1,6 +1,6 @@
 import { hasPostcode } from "./document/address";
 import { KIND_WORDS, has } from "./document/cues";
-import { type Document, isProse } from "./document/document";
+import { type Block, type Document, isProse } from "./document/document";
 import { findSalutation } from "./document/zones";
 import { afterSubjectLabel, namesKind } from "./heading/findHeading";
 
@@ -32,23 +32,37 @@ export function isDocument(document: Document, hasChatClocks: boolean): boolean 
   return signs.filter(Boolean).length >= 2 && !isFriendly && !isList && !isChat;
 }
 
+/** "Net 30" and "20 Tage netto". */
+const isOnlyTerms = (blocks: Block[]) =>
+  blocks.some(({ words, cues }) => words.length <= 4 && has(cues, "terms"));
+
 /** A few lines in a document's words, such as a text message from a clinic or the foot of a bill. */
-export const isExcerpt = ({ blocks }: Document): boolean => {
+export function isExcerpt({ blocks, sentences }: Document): boolean {
   const cues = blocks.flatMap((block) => block.cues);
-  return (
-    (has(cues, "appointment") && has(cues, "cancelled", "moved", "anew")) ||
-    (has(cues, "due", "pay") &&
+  const isAboutPaying = has(cues, "due", "pay", "bill", "issued");
+  if (has(cues, "terms", "fromDocument") && (isAboutPaying || isOnlyTerms(blocks))) return true;
+  if (sentences.length < 2) return false;
+  return has(cues, "appointment")
+    ? has(cues, "cancelled", "moved", "anew")
+    : has(cues, "due", "pay") &&
+        has(cues, "issued", "objection", "closure", "we", "delivery", "ends", "reminder");
+}
+
+/** A poster or a short mail that asks for nothing in so many words still has its date, as a note does. */
+export const isInformal = ({ words, blocks }: Document): boolean =>
+  words.length < FULL_PAGE_WORDS &&
+  !blocks.some(
+    ({ zone, cues, words: [first] }) =>
+      (zone === "recipient" && (first?.is.honorific || first?.is.addressee)) ||
       has(
         cues,
-        "issued",
-        "objection",
-        "fromDocument",
-        "closure",
-        "we",
-        "delivery",
-        "ends",
-        "reminder",
-      )) ||
-    has(cues, "terms")
+        "total",
+        "amountDue",
+        "bill",
+        "receipt",
+        "cancelled",
+        "noAction",
+        "collects",
+        "paid",
+      ),
   );
-};

@@ -113,3 +113,25 @@ it("takes neither a note nor a long list for a document", () => {
     "Weekend\nPaint the shed\nBuy nails\nCall Ann\nDentist 3 April 2027\nWash the car\nMow\nPost the form\nRest";
   expect(read(list)).toMatchObject({ document: null, due: { due: { date: "2027-04-03" } } });
 });
+
+it.each([
+  ["Buy a net 30 cm wide tomorrow", "Buy a net 30 cm wide", "03-11"],
+  [
+    "Summer Fair\nHill School\nSaturday 12 June\n12 - 4pm\nCakes\nRaffle\nGames\nMill Lane, York YO1 7HH",
+    "Summer Fair",
+    "06-12T12:00",
+  ],
+  [
+    "Your appointment on 18 March has been cancelled. Your new appointment: 8 April",
+    "Your new appointment",
+    "04-08",
+  ],
+])("reads %j with a note's title", (text, title, day) => {
+  const suggestion = read(text);
+  expect([suggestion.title?.text, dayOf(suggestion)]).toEqual([title, day]);
+});
+
+it("offers today beside a note's date that has only just passed", () => {
+  expect(read("Pay rent by 3 March").otherDues).toMatchObject([{ due: { date: "2027-03-10" } }]);
+  expect(read("Pay rent by 3 February").otherDues).toEqual([]);
+});

@@ -1,4 +1,6 @@
+import { allDay } from "../due/due";
 import { shorten } from "../text/shorten";
+import { addToDate, daysBetween } from "../time/wallTime";
 import type { ReadingContext } from "./dates/readingContext";
 import type { PageText } from "./document/document";
 import { readText } from "./readText";
@@ -6,6 +8,8 @@ import { locator } from "./text/photoBoxes";
 import { tidyText } from "./text/tidyText";
 import { findTitles } from "./titles/findTitles";
 import { textOfSpans } from "./titles/withoutDate";
+
+const JUST_PASSED_DAYS = 14;
 
 /** The titles and dates of a note, a list, a card or a chat. The first date is proposed if `isDue`. */
 export function readNote(
@@ -21,6 +25,14 @@ export function readNote(
   // A bare link, or emoji alone, is still better than no title.
   if (tidied && page.words.length === 0 && lines.length === 0)
     titles.push({ text: shorten(tidied.split("\n", 1).join()), spans: [] });
+
+  // "3 March", read a week after it, may well be late and not a year off.
+  const { calendar } = proposed?.phrases[0]?.parts ?? {};
+  const today = context.now.date;
+  if (proposed && calendar?.month && !calendar.year && !repeat) {
+    const daysLate = daysBetween(addToDate(proposed.due.date, -1, "year"), today);
+    if (daysLate <= JUST_PASSED_DAYS) dates.splice(1, 0, { ...proposed, due: allDay(today) });
+  }
 
   return {
     titles: titles.map(({ text, spans }) => ({

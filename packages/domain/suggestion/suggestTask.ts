@@ -5,7 +5,7 @@ import type { DueCandidate } from "./deadlines/offeredDates";
 import type { PageText, Weighing } from "./document/document";
 import { parseDocument } from "./document/parseDocument";
 import type { Title } from "./heading/documentTitle";
-import { isDocument, isExcerpt } from "./isDocument";
+import { isDocument, isExcerpt, isInformal } from "./isDocument";
 import { type DocumentFacts, readDocument } from "./readDocument";
 import { readNote } from "./readNote";
 import { blankChatClocks } from "./text/chatClocks";
@@ -65,6 +65,10 @@ export function suggestTask(input: PageText | PageText[], context: ReadingContex
   function read(): Reading {
     if (document && isDocument(document, isChat)) {
       const reading = readDocument(document);
+      if (!reading.isDue && isInformal(document)) {
+        const notes = readNotes(pages, context);
+        if (notes.isDue && notes.dates[0]?.due.time) return notes;
+      }
       return reading.titles.length > 0
         ? reading
         : { ...reading, titles: readNotes(pages.slice(0, 1), context).titles };
@@ -72,7 +76,19 @@ export function suggestTask(input: PageText | PageText[], context: ReadingContex
     const notes = readNotes(pages, context);
     if (notes.dates[0]?.repeatRule) return notes;
     const excerpt = document && !isChat && isExcerpt(document) ? readDocument(document) : undefined;
-    return excerpt?.isDue ? { ...excerpt, titles: notes.titles } : notes;
+    const date = excerpt?.isDue && excerpt.dates[0];
+    if (!document || !date) return notes;
+    // A title from the sentence that calls a day off would mislead.
+    const isMoved = date.role === "attend" && date.due.date !== notes.dates[0]?.due.date;
+    const text =
+      isMoved &&
+      document.sentences
+        .map(({ start, end }) => document.text.slice(start, end))
+        .find((each) => each.includes(date.phrase));
+    return {
+      ...excerpt,
+      titles: [...(text ? readNote({ text }, 0, context).titles : []), ...notes.titles],
+    };
   }
 
   const { isDue, facts, ...found } = read();

@@ -1,8 +1,8 @@
 import { type WallDate, daysBetween } from "../../time/wallTime";
 import { resolvePhrase } from "../dates/resolvePhrase";
-import { isBareValue } from "../document/context";
 import { has } from "../document/cues";
 import type { Document } from "../document/document";
+import { isBareValue } from "../document/labels";
 import { ranked, weigh } from "../document/weigh";
 import type { Mention } from "./mentions";
 

@@ -1,9 +1,9 @@
 import type { CueName } from "../languages/post/postWords";
-import { hasTag } from "../text/page";
 import { type Span, type Word, isLowerCase, overlap } from "../text/word";
 import { has, named } from "./cues";
 import { type Block, type Cue, type Sentence, type Value, isProse, lettered } from "./document";
-import { gapBetween, walk } from "./neighbours";
+import { LABEL_GAP, headOf, labelOf } from "./labels";
+import { walk } from "./neighbours";
 
 /** What is said about a value, from the closest words outwards. */
 export type Context = {
@@ -20,20 +20,12 @@ export type Context = {
   isField: boolean;
 };
 
+/** More than the densest statement has. */
+const VALUES_PER_PAGE = 400;
 const CLAUSE_WORDS = 2;
 const FIELD_WORDS = 5;
 // In line heights.
-const TIGHT_GAP = 0.8;
-const LABEL_GAP = 3.4;
 const LEAD_IN_GAP = 3.5;
-
-/** A number, a date or a time, with next to no words. */
-export const isBareValue = ({ words, text }: Block): boolean =>
-  words.length <= 12 &&
-  /\d/.test(text) &&
-  lettered(words).filter(
-    ({ is, text }) => text.length > 3 && !is.month && !is.weekday && !is.measure,
-  ).length === 0;
 
 /** What is said of "1 May, 1 June and 1 July" is said of each. */
 function withItsList(value: Value, others: Span[]): Value {
@@ -50,9 +42,9 @@ function withItsList(value: Value, others: Span[]): Value {
 /** Up to the next comma, conjunction or other value on each side, but never just a word or two. */
 function clauseOf(value: Value, others: Span[]): Span {
   const { words, cues } = value.sentence;
+  const conjunctions = named(cues, "conjunction").map(({ first }) => first);
   const startsClause = (word: Word) =>
-    /, |[()]| [-–—·] /.test(word.gap) ||
-    cues.some(({ name, first }) => first === word && name === "conjunction");
+    /, |[()]| [-–—·] /.test(word.gap) || conjunctions.includes(word);
   const isOther = (word: Word) => others.some((other) => overlap(other, word));
 
   const before = words.filter(({ end }) => end <= value.start).reverse();
@@ -69,96 +61,6 @@ function clauseOf(value: Value, others: Span[]): Span {
     clause.end = word.end;
   }
   return clause;
-}
-
-/** Recognition can run a row of column heads together: "Invoice date Due date". */
-function cuesOfColumn(head: Block, value: Value, others: Span[], telling: CueName[]): Cue[] {
-  const { block } = value.sentence;
-  const cues = head.sentences.at(-1)?.cues ?? [];
-  const starts = [...new Set(named(cues, ...telling).map(({ start }) => start))];
-  if (others.length > 0 && starts.length === others.length + 1) {
-    const own = starts[others.filter(({ start }) => start < value.start).length];
-    return cues.filter(({ start }) => start === own);
-  }
-  const isShared = [block.before, block.after].some((cell) => cell?.above === head);
-  if (!isShared || head.lines.length > 1 || head.text.endsWith(":")) return cues;
-  const distanceOf = ({ start, end }: Cue) =>
-    Math.abs(
-      head.left +
-        (((start + end) / 2 - head.start) / head.text.length) * (head.right - head.left) -
-        (block.left + block.right) / 2,
-    );
-  const [nearest] = [...cues].sort((a, b) => distanceOf(a) - distanceOf(b));
-  return cues.filter(
-    (cue) =>
-      distanceOf(cue) < (cue.start === nearest?.start ? 1 : 0.5) * (block.right - block.left),
-  );
-}
-
-/** The head of the column that a cell is in, above any other values. */
-export const headOf = (block: Block): Block | undefined =>
-  walk(block, "above", LABEL_GAP).find((above) => !isBareValue(above));
-
-function labelOf(
-  value: Value,
-  others: Span[],
-  telling: CueName[],
-): Pick<Block, "cues" | "words"> | undefined {
-  const { block } = value.sentence;
-  const before = walk(block, "before").find(
-    ({ text }) => !/^(?:EUR|CHF|GBP|USD|[\d., ]+%)$/.test(text),
-  );
-  const beside =
-    before &&
-    !isProse(before) &&
-    !/: \S/.test(before.text) &&
-    !(telling.includes("date") && /\d\d[./-]\d+$/.test(before.text))
-      ? before
-      : undefined;
-  if (beside?.text.endsWith(":")) return beside;
-  const head = headOf(block);
-  const isHead =
-    head &&
-    (isProse(head)
-      ? head.text.endsWith(":")
-      : !/: \S|\d[.,]\d\d\b|\d{4}(?: \d|$)|\p{Ll}{6}\.$/u.test(head.text));
-  const above = isHead
-    ? { words: head.words, cues: cuesOfColumn(head, value, others, telling) }
-    : undefined;
-  // A label right on top beats whatever stands far to the left.
-  const isStacked =
-    head &&
-    head === block.above &&
-    gapBetween(head, block) < TIGHT_GAP &&
-    beside &&
-    block.left - beside.right > 12 &&
-    head.words.length <= FIELD_WORDS &&
-    !/\d/.test(head.text);
-  const tells = (label: typeof above) =>
-    label && (has(label.cues, ...telling) || hasTag(label, "by"));
-  const rowHead = walk(block, "before").find(
-    (cell) =>
-      !isBareValue(cell) &&
-      cell.words.length <= 2 &&
-      cell !== before &&
-      before &&
-      isBareValue(before),
-  );
-  // A label of two lines, as in two languages.
-  const upper = [isHead ? head : undefined, beside].flatMap((label) => {
-    const [line] = label && !/\d/.test(label.text) ? walk(label, "above", TIGHT_GAP) : [];
-    return line &&
-      !isProse(line) &&
-      !/\d/.test(line.text) &&
-      (label === head || !line.after || line.after === block) &&
-      line.lines[0]?.box
-      ? line
-      : [];
-  });
-  return (
-    [isStacked ? above : undefined, beside, above, ...upper, rowHead].find(tells) ??
-    (beside && has(beside.cues, "number") ? beside : above)
-  );
 }
 
 /** The sentence that introduces a table or a box. */
@@ -179,7 +81,7 @@ function openingOf(block: Block): Sentence | undefined {
 }
 
 /** `others` are the values of the same sort, and `telling` the cues that a label of one can have. */
-export function contextOf(value: Value, others: Value[], telling: CueName[]): Context {
+function contextOf(value: Value, others: Value[], telling: CueName[]): Context {
   const { sentence } = value;
   const { block } = sentence;
   const rivals = others.filter(
@@ -187,10 +89,12 @@ export function contextOf(value: Value, others: Value[], telling: CueName[]): Co
   );
   const clause = clauseOf(withItsList(value, rivals), rivals);
   const own = sentence.cues.filter((cue) => overlap(cue, clause));
-  const said = lettered(sentence.words).filter(
-    (word) => ![value, ...rivals].some((each) => overlap(each, word)),
-  );
-  const isField = said.length <= FIELD_WORDS && !isProse(block) && !has(own, "we");
+  const values = [value, ...rivals];
+  const isField =
+    !isProse(block) &&
+    !has(own, "we") &&
+    lettered(sentence.words).filter((word) => !values.some((each) => overlap(each, word))).length <=
+      FIELD_WORDS;
   const label =
     isField && !has(own, ...telling) && !/: \S/.test(block.text)
       ? labelOf(value, rivals, telling)
@@ -222,7 +126,9 @@ export const inContext = <Found extends Value>(
   values: Found[],
   telling: CueName[],
 ): (Found & Context)[] =>
-  values.map((value, index) => ({
-    ...value,
-    ...contextOf(value, values.slice(Math.max(0, index - 4), index + 5), telling),
-  }));
+  values
+    .slice(0, VALUES_PER_PAGE * ((values.at(-1)?.sentence.block.page ?? 0) + 1))
+    .map((value, index) => ({
+      ...value,
+      ...contextOf(value, values.slice(Math.max(0, index - 4), index + 5), telling),
+    }));

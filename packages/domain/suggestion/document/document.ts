@@ -97,5 +97,10 @@ export const lettered = (words: Word[]): Word[] =>
   words.filter(({ digits }) => digits === undefined);
 
 /** Running text, as opposed to a label, a value or a heading. */
-export const isProse = ({ words }: { words: Word[] }): boolean =>
-  words.length >= PROSE_WORDS && lettered(words).length >= PROSE_WORDS;
+export function isProse({ words }: { words: Word[] }): boolean {
+  let count = 0;
+  return (
+    words.length >= PROSE_WORDS &&
+    words.some(({ digits }) => digits === undefined && ++count >= PROSE_WORDS)
+  );
+}

@@ -58,7 +58,12 @@ function usual(values: { text: string; value: number }[]): number {
 }
 
 function measuredLines(placed: Placed[], isFlat: boolean): PrintedLine[] {
-  const lines = placed.map((line) => ({ ...line, letters: widthOf(line.text) || 1 }));
+  const lines = placed.map(({ text, box, place }) => ({
+    text,
+    box,
+    place,
+    letters: widthOf(text) || 1,
+  }));
   const usualLetter = usual(
     lines.map(({ text, place, letters }) => ({ text, value: place.width / letters })),
   );

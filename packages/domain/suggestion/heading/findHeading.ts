@@ -1,7 +1,7 @@
 import { isAddress } from "../document/address";
-import { isBareValue } from "../document/context";
 import { KIND_WORDS, has, named } from "../document/cues";
 import { type Block, type Document, lettered } from "../document/document";
+import { isBareValue } from "../document/labels";
 import { gapBetween, walk } from "../document/neighbours";
 import { ranked, weigh } from "../document/weigh";
 import { LARGE_PRINT, LINE_GAP, hasContact } from "../document/zones";

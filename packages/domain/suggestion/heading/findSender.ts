@@ -43,6 +43,12 @@ export function findSender(document: Document, salutation: Block | undefined): N
   const names = blocks.flatMap((block) => {
     const isInBody = block.page !== blocks[0]?.page || (block.zone === "body" && isProse(block));
     if (isInBody && !has(block.cues, "legalForm")) return [];
+    if (
+      block.zone === "table" &&
+      /\d/.test(block.text) &&
+      !has(block.cues, "legalForm", "organisation")
+    )
+      return [];
     const isLabelled = isLabel(block, "seller") || isLabel(block, "payee");
     const first = isLabelled
       ? block.words.find(({ gap }) => gap.includes(":"))

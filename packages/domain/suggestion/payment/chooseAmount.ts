@@ -1,9 +1,9 @@
 import { daysBetween } from "../../time/wallTime";
 import { isDiscount } from "../deadlines/dateRole";
 import type { WeighedDate } from "../deadlines/weighDates";
-import { isBareValue } from "../document/context";
 import { has } from "../document/cues";
 import type { Block, Document } from "../document/document";
+import { isBareValue } from "../document/labels";
 import { rowOf, walk } from "../document/neighbours";
 import { clearWinner, tally, weigh } from "../document/weigh";
 import { LARGE_PRINT } from "../document/zones";

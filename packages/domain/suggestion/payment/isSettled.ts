@@ -1,6 +1,6 @@
-import { headOf } from "../document/context";
 import { has, isWholly, named } from "../document/cues";
 import { type Cue, type Document, type Sentence, isProse } from "../document/document";
+import { headOf } from "../document/labels";
 import { ENOUGH, weigh } from "../document/weigh";
 import type { CueName } from "../languages/post/postWords";
 

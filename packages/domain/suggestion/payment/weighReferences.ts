@@ -1,6 +1,7 @@
-import { type Context, inContext, isBareValue } from "../document/context";
+import { type Context, inContext } from "../document/context";
 import { has, named } from "../document/cues";
 import { type Cue, type Document, type Value, lettered } from "../document/document";
+import { isBareValue } from "../document/labels";
 import { rowOf } from "../document/neighbours";
 import { tally, weigh } from "../document/weigh";
 import { type Span, overlap } from "../text/word";

@@ -43,6 +43,15 @@ export function mendNearMisses(words: Word[], language: Language) {
       Object.assign(word, { digits, text: String(digits) });
     if (text.length < MIN_LETTERS || word.digits !== undefined || lexicon.has(text)) continue;
 
+    // Most words of a page are nowhere near a number or a word that leads up to a date.
+    if (
+      previous.digits === undefined &&
+      next.digits === undefined &&
+      next.text &&
+      !lexicon.has(previous.text) &&
+      !lexicon.has(next.text)
+    )
+      continue;
     const day = means(previous.text, "of", "ordinalEnding") ? previous.previous : previous;
     const canBeMonth = isDay(day) || (isDay(next) && isLed(word));
     const canBeDay = isLed(word) || means(next.text, "at") || isDay(next) || !next.text;

@@ -1,0 +1,111 @@
+import type { CueName } from "../languages/post/postWords";
+import { hasTag } from "../text/page";
+import type { Span } from "../text/word";
+import { has, named } from "./cues";
+import { type Block, type Cue, type Value, isProse } from "./document";
+import { gapBetween, walk } from "./neighbours";
+
+type Label = Pick<Block, "cues" | "words">;
+
+const LABEL_WORDS = 5;
+// In line heights.
+const TIGHT_GAP = 0.8;
+export const LABEL_GAP = 3.4;
+// In letters.
+const FAR_LEFT = 12;
+const CURRENCY_OR_RATE = /^(?:EUR|CHF|GBP|USD|[\d., ]+%)$/;
+/** A line with a value of its own, or a finished sentence. */
+const IS_COMPLETE = /: \S|\d[.,]\d\d\b|\d{4}(?: \d|$)|\p{Ll}{6}\.$/u;
+
+/** A number, a date or a time, with next to no words. */
+export const isBareValue = ({ words, text }: Block): boolean =>
+  words.length <= 12 &&
+  words.every(
+    (word) =>
+      word.digits !== undefined ||
+      word.text.length <= 3 ||
+      word.is.month ||
+      word.is.weekday ||
+      word.is.measure,
+  ) &&
+  /\d/.test(text);
+
+const isOnlyWords = (block: Block) => !isProse(block) && !/\d/.test(block.text);
+
+/** Recognition can run a row of column heads together: "Invoice date Due date". */
+function cuesOfColumn(head: Block, value: Value, others: Span[], telling: CueName[]): Cue[] {
+  const { block } = value.sentence;
+  const cues = head.sentences.at(-1)?.cues ?? [];
+  const starts = [...new Set(named(cues, ...telling).map(({ start }) => start))];
+  if (others.length > 0 && starts.length === others.length + 1) {
+    const own = starts[others.filter(({ start }) => start < value.start).length];
+    return cues.filter(({ start }) => start === own);
+  }
+  const isShared = [block.before, block.after].some((cell) => cell?.above === head);
+  if (!isShared || head.lines.length > 1 || head.text.endsWith(":")) return cues;
+  const distanceOf = ({ start, end }: Cue) =>
+    Math.abs(
+      head.left +
+        (((start + end) / 2 - head.start) / head.text.length) * (head.right - head.left) -
+        (block.left + block.right) / 2,
+    );
+  const [nearest] = [...cues].sort((a, b) => distanceOf(a) - distanceOf(b));
+  return cues.filter(
+    (cue) =>
+      distanceOf(cue) < (cue.start === nearest?.start ? 1 : 0.5) * (block.right - block.left),
+  );
+}
+
+/** The head of the column that a cell is in, above any other values. */
+export const headOf = (block: Block): Block | undefined =>
+  walk(block, "above", LABEL_GAP).find((above) => !isBareValue(above));
+
+/** The cell to the left, unless that is running text or has its own value. */
+function cellBeside(block: Block, isDate: boolean): Block | undefined {
+  const cell = walk(block, "before").find(({ text }) => !CURRENCY_OR_RATE.test(text));
+  const hasValue = cell && (/: \S/.test(cell.text) || (isDate && /\d\d[./-]\d+$/.test(cell.text)));
+  return cell && !isProse(cell) && !hasValue ? cell : undefined;
+}
+
+/** The first line of a label that has two, as in two languages. */
+function lineOver(label: Block | undefined): Block | undefined {
+  const [line] = label && isOnlyWords(label) ? walk(label, "above", TIGHT_GAP) : [];
+  return line?.lines[0]?.box && isOnlyWords(line) ? line : undefined;
+}
+
+/** The word at the start of a whole row of values. */
+function headOfRow(block: Block): Block | undefined {
+  const head = walk(block, "before").find((cell) => !isBareValue(cell));
+  return head && head !== block.before && head.words.length <= 2 ? head : undefined;
+}
+
+/** The label of a value that stands alone. `telling` are the cues that such a label can have. */
+export function labelOf(value: Value, others: Span[], telling: CueName[]): Label | undefined {
+  const { block } = value.sentence;
+  const beside = cellBeside(block, telling.includes("date"));
+  if (beside?.text.endsWith(":")) return beside;
+  const top = headOf(block);
+  const head =
+    top && (isProse(top) ? top.text.endsWith(":") : !IS_COMPLETE.test(top.text)) ? top : undefined;
+  const above = head && { words: head.words, cues: cuesOfColumn(head, value, others, telling) };
+
+  // A label right on top beats whatever stands far to the left.
+  const isOnTop =
+    head &&
+    gapBetween(head, block) < TIGHT_GAP &&
+    head.words.length <= LABEL_WORDS &&
+    isOnlyWords(head);
+  const overBeside = lineOver(beside);
+  const labels = [
+    isOnTop && beside && block.left - beside.right > FAR_LEFT ? above : undefined,
+    beside,
+    above,
+    lineOver(head),
+    (overBeside?.after ?? block) === block ? overBeside : undefined,
+    headOfRow(block),
+  ];
+  return (
+    labels.find((label) => label && (has(label.cues, ...telling) || hasTag(label, "by"))) ??
+    (beside && has(beside.cues, "number") ? beside : above)
+  );
+}
