@@ -8,6 +8,7 @@ import {
   templateItemsSchema,
   templateNameSchema,
 } from "@packages/domain/template/templateSchema";
+import { undatedRule } from "@packages/domain/template/undatedRule";
 import { daysBetween } from "@packages/domain/time/wallTime";
 import { eq } from "drizzle-orm";
 import { v4 as newId } from "uuid";
@@ -116,6 +117,7 @@ export async function saveListAsTemplate(tx: Tx, listId: string, name: string) {
     name,
     wholes.map(({ due, reminders, ...content }) => ({
       ...content,
+      repeatRule: undatedRule({ ...content, due }),
       // One that gets a date later gets the default reminders with it.
       reminders: due ? reminders : undefined,
       offsetDays: due && daysBetween(firstDay, due.date),
