@@ -239,7 +239,7 @@ describe("the sender", () => {
     ["Tern                    #Garden Team", "Tern"],
     ["Tern Ltd                #Health", "Tern"],
     ["Tern                    #Always warm inside", "Tern"],
-    ["Tern                    #Total Savings", "Tern"],
+    ["Tern                    #Confidential Matter", "Tern"],
     ["2291\nEcolabel 5                  Fir Ltd\nTern Ltd\n4 Weir Road", "Tern"],
     ["Tern                    #4 Weir Road", "Tern"],
     ["Tern                    #March Issue", "Tern"],
