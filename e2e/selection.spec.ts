@@ -23,7 +23,7 @@ test("selection: date, tick, move, delete and restore several tasks, each with o
   await expect(app.text("2 selected")).toBeVisible();
   await act(app, "Date");
   await app.button(/^Next week/).click();
-  await expect(app.row("Pay dentist")).toContainText(/Mon.*15:00/);
+  await expect(app.row("Pay dentist")).toContainText("11 Jan, 15:00");
 
   await selectAll(app, 4);
   await act(app, "Done");

@@ -9,6 +9,8 @@ const NONE: Selection = { screenId: null, tasks: new Map() };
 
 export const useSelection = create(() => NONE);
 
+export const useIsSelecting = () => useSelection(({ screenId }) => screenId !== null);
+
 export function select(screenId: string | null, tasks: TaskSummary[]): void {
   Keyboard.dismiss();
   useSelection.setState({ screenId, tasks: new Map(tasks.map((task) => [task.id, task])) });

@@ -1,4 +1,5 @@
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 // The gap above a sheet, its handle and its title.
 const SHEET_HEAD = 120;
@@ -10,5 +11,5 @@ const MIN_ROOM = 120;
  */
 export function useSheetRoom(reserved: number): number {
   const { top, bottom } = useSafeAreaInsets();
-  return Math.max(MIN_ROOM, useSafeAreaFrame().height - top - bottom - SHEET_HEAD - reserved);
+  return Math.max(MIN_ROOM, useWindowDimensions().height - top - bottom - SHEET_HEAD - reserved);
 }

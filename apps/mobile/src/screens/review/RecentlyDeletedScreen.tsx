@@ -13,12 +13,14 @@ import { Selectable } from "../../components/selection/Selectable";
 import { SelectButton } from "../../components/selection/SelectButton";
 import { useNow } from "../../hooks/useNow";
 import { useTranslator } from "../../hooks/useTranslator";
+import { useIsSelecting } from "../../state/selection";
 import { DeletedTaskRow } from "./DeletedTaskRow";
 import { useRecentlyDeleted } from "./useRecentlyDeleted";
 
 export function RecentlyDeletedScreen() {
   const { t } = useTranslator();
   const now = useNow();
+  const isSelecting = useIsSelecting();
   const { deleted, restore, eraseAll, showMore } = useRecentlyDeleted();
   return (
     <Screen>
@@ -43,7 +45,9 @@ export function RecentlyDeletedScreen() {
               deleted.count > 0 ? (
                 <SectionLabel
                   label={t("calendar.tasks", { count: deleted.count })}
-                  action={{ label: t("review.eraseAll"), onPress: eraseAll }}
+                  action={
+                    isSelecting ? undefined : { label: t("review.eraseAll"), onPress: eraseAll }
+                  }
                 />
               ) : null
             }
