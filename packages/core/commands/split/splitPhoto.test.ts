@@ -4,7 +4,7 @@ import { partsOf, startBlocks } from "@packages/domain/split/splitBlocks";
 import { DAY_MS } from "@packages/domain/time/wallTime";
 import { expect, it } from "vitest";
 
-import { launchTestApp, relaunch } from "../../../../test/testApp";
+import { launchTestApp, sweepTwice } from "../../../../test/testApp";
 import { unlockPro } from "../../../../test/unlockPro";
 import { readTaskDetail } from "../../queries/task/taskDetailQuery";
 import { tasks } from "../../rows/task/taskTables";
@@ -26,9 +26,7 @@ async function eraseAndSweep(app, taskId) {
   await app.write(async (tx) => deleteTasks(tx, [await readTaskDetail(tx.db, taskId)]));
   app.runner.stop();
   app.ports.clock.advance(31 * DAY_MS);
-  const next = await relaunch(app);
-  await next.runner.settle();
-  return next;
+  return sweepTwice(app);
 }
 
 it("shares one file, which stays until the last of its tasks is erased", async () => {

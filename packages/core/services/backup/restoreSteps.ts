@@ -2,10 +2,12 @@ import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 
 import { restoreSweepState } from "../../commands/rescue/foundCommands";
 import { restoreShares } from "../../commands/share/restoreShares";
-import { drafts } from "../../rows/draft/draftTables";
+import { draftPages, drafts } from "../../rows/draft/draftTables";
 import { recordings } from "../../rows/memo/memoTables";
 import { watchedGeofences } from "../../rows/place/placeTables";
 import { purchases } from "../../rows/pro/proTables";
+import { oweReading } from "../../rows/reading/readingRows";
+import { owedReadings } from "../../rows/reading/readingTables";
 import { readShares } from "../../rows/share/shareRows";
 import { unsavedWork } from "../../rows/unsaved/unsavedTables";
 import type { Db, Tx } from "../../store/store";
@@ -28,6 +30,11 @@ export const RESTORE_STEPS: RestoreStep[] = [
   // What is on no task yet exists only on the phone where it was begun.
   keepCurrentRows(recordings),
   keepCurrentRows(drafts),
+  keepCurrentRows(draftPages),
+  async (backup, phone) => {
+    for (const { filePath } of await phone.select().from(owedReadings))
+      await oweReading(backup, filePath);
+  },
   keepCurrentRows(unsavedWork),
   // The backup's record of where the phone was is out of date, and could fire a place reminder.
   async ({ db }) => db.delete(watchedGeofences),

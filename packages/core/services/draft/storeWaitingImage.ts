@@ -10,7 +10,7 @@ export async function storeWaitingImage(core: Core, path: string): Promise<void>
   const { ports, store } = core;
   const itsPage = eq(draftPages.filePath, path);
   const uri = await ports.files.uriOf(path);
-  // No backup holds a waiting image, and version 1.0.0 did not note whether a draft had one.
+  // Version 1.0.0 did not note whether a draft had an image, so its drafts may have a page too many.
   if (!uri) return void (await store.write(({ db }) => db.delete(draftPages).where(itsPage)));
 
   const photo = await storePhoto(core, uri);

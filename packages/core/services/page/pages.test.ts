@@ -2,6 +2,7 @@ import { dueFromText } from "@packages/domain/due/due";
 import { PRESET_COLORS } from "@packages/domain/list/builtIns";
 import { describe, expect, it } from "vitest";
 
+import { exportBytes, importBytes } from "../../../../test/backup/backupDriver";
 import { launchTestApp, relaunch, sweepTwice } from "../../../../test/testApp";
 import { saveDraft } from "../../commands/draft/saveDraft";
 import { createList } from "../../commands/list/createList";
@@ -64,6 +65,19 @@ describe("a task's pages", () => {
     await app.write((tx) => completeTask(tx, owner.taskId));
     const { successorId } = await app.read((db) => readTaskDetail(db, owner.taskId));
     expect(await textsOf(app, { taskId: successorId })).toEqual(["gamma", "beta", "alpha"]);
+  });
+
+  it("come back from a backup in their order, while the phone keeps its draft's", async () => {
+    const first = await launchTestApp();
+    const owner = await taskWith(first, ["alpha", "beta"]);
+    await first.write((tx) => changePages(tx, owner, (pages) => pages.reverse()));
+
+    const app = await launchTestApp();
+    const draftId = await draftWith(app, await shoot(app, "gamma", "delta"));
+    await importBytes(app, await exportBytes(first));
+    expect(await textsOf(app, owner)).toEqual(["beta", "alpha"]);
+    const drafted = await app.read((db) => readDraftPages(db, draftId));
+    expect(drafted.map((page) => page.ocrLines[0].text)).toEqual(["gamma", "delta"]);
   });
 
   it("are at most 30", async () => {
