@@ -8,6 +8,7 @@ import due from "./due.json";
 import focus from "./focus.json";
 import followUp from "./followUp.json";
 import history from "./history.json";
+import imports from "./imports.json";
 import incoming from "./incoming.json";
 import launch from "./launch.json";
 import lists from "./lists.json";
@@ -50,6 +51,7 @@ export const de = {
   followUp,
   widgets,
   history,
+  imports,
   incoming,
   launch,
   lists,

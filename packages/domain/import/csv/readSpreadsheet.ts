@@ -1,0 +1,110 @@
+import { type Due, allDay, dueToText } from "../../due/due";
+import {
+  type Entry,
+  type Extra,
+  type ImportContext,
+  type Schedule,
+  type Source,
+  extrasOf,
+  importedTask,
+} from "../entry/entry";
+import { remembering } from "../entry/remembering";
+import { dueAt } from "../entry/zones";
+import { COLUMNS } from "./columns";
+import { readDateInWords } from "./dateInWords";
+import { createFullDateReader } from "./fullDate";
+import { readRepeatCell, readStepsCell, withoutApostrophe } from "./ownCells";
+import { type Row, type Table, cellAt, indexOfColumn } from "./parseTable";
+
+const DONE =
+  /^(?:[x✓✔☑✅1y]\ufe0f?|true|yes|done|completed?|finished|closed|cancell?ed|ja|wahr|erledigt|fertig|abgeschlossen|oui|vrai|fait|terminée?|s[iíì]|hecho|completad[oa]|fatto|completato|klaar|voltooid)$/iu;
+const NOTHING = /^(?:[-–—]|n\/?a|none|null|no|never|once|false|nie|nein|keine?)?$/i;
+
+/** Any table with a column of titles, such as our own export. */
+export function readSpreadsheet(table: Table, context: ImportContext): Source {
+  const { now } = context;
+  const unused: string[] = [...table.keys];
+  const taken = new Set<number>();
+  function take(names: string[]) {
+    const index = indexOfColumn({ keys: unused }, names);
+    if (index >= 0) unused[index] = "";
+    taken.add(index);
+    const cell = cellAt(index);
+    return (row: Row) => withoutApostrophe(cell(row));
+  }
+  const title = take([...COLUMNS.title, ...COLUMNS.vagueTitle]);
+  const date = take(COLUMNS.date);
+  const time = take(COLUMNS.time);
+  const list = take(COLUMNS.list);
+  const notes = take(COLUMNS.notes);
+  const repeat = take(COLUMNS.repeat);
+  const steps = take(COLUMNS.steps);
+  const done = take(COLUMNS.done);
+
+  const { readFull, ambiguousDate } = createFullDateReader(table.rows.map(date), context);
+  const readWords = remembering((text) => readDateInWords(text, context));
+
+  function readDate(cell: string): Schedule | undefined {
+    const { written, instant } = readFull(cell) ?? {};
+    if (!written) return readWords(cell);
+    // Spreadsheets and databases write a plain day as its midnight.
+    if (written.time === "00:00") return { due: allDay(written.date), repeatRule: null };
+    return { due: instant ? dueAt(instant, now.zone) : written, repeatRule: null };
+  }
+
+  /** A bare number may as well be a length. */
+  const readTime = (cell: string) =>
+    /\D/.test(cell) && readFull(`${now.date} ${cell}`)?.written.time;
+
+  function readRepeat(cell: string, due: Due | null) {
+    const coded = readRepeatCell(cell, due);
+    if (coded) return coded;
+    const read = readWords(cell);
+    if (read?.repeatRule)
+      return {
+        ...read,
+        due: due ? { ...due, time: due.time ?? read.due?.time ?? null } : read.due,
+      };
+  }
+
+  const otherCells = (row: Row) =>
+    row.flatMap((cell, index): Extra | [] => {
+      if (taken.has(index) || !cell.trim()) return [];
+      const name = table.header[index]?.trim();
+      return { kind: "column", text: name ? `${name}: ${cell.trim()}` : cell.trim() };
+    });
+
+  function taskOf(row: Row) {
+    const [dateCell, timeCell, repeatCell] = [date(row), time(row), repeat(row)];
+    const schedule = readDate(dateCell);
+    const clock = schedule?.due && readTime(timeCell);
+    const due = schedule?.due
+      ? { date: schedule.due.date, time: clock || schedule.due.time }
+      : null;
+    const repeating = repeatCell ? readRepeat(repeatCell, due) : undefined;
+    const unread = extrasOf({
+      date: !schedule && !NOTHING.test(dateCell) && dateCell,
+      time: !clock && !NOTHING.test(timeCell) && timeCell,
+      repeat: !repeating && !NOTHING.test(repeatCell) && repeatCell,
+    });
+    return importedTask({
+      title: title(row),
+      list: list(row),
+      notes: notes(row),
+      steps: readStepsCell(steps(row)),
+      due,
+      repeatRule: schedule?.repeatRule ?? null,
+      ...repeating,
+      writtenDate: due && readFull(dateCell) ? dueToText(due) : dateCell,
+      extras: unread.concat(otherCells(row)),
+    });
+  }
+
+  function* entries(): Generator<Entry> {
+    for (const row of table.rows)
+      yield DONE.test(done(row)) || readFull(done(row))
+        ? { state: "done", task: importedTask({}) }
+        : { state: "open", task: taskOf(row) };
+  }
+  return { entries: entries(), ambiguousDate };
+}

@@ -1,0 +1,53 @@
+import { dueToText } from "../../due/due";
+import { DATES_MAX, onDates } from "../../repeat/repeatRule";
+import { groupBy } from "../../sync/groupBy";
+import { type Extra, type ImportedTask, paragraphs } from "./entry";
+
+/** What all the events say is kept once, and the rest with the dates that it is for. */
+function merged<Detail extends Pick<Extra, "text">>(
+  events: ImportedTask[],
+  detailsOf: (event: ImportedTask) => Detail[],
+): Detail[] {
+  const all = events.flatMap((event) => detailsOf(event).map((detail) => ({ event, detail })));
+  return [...groupBy(all, ({ detail }) => detail.text)].map(([text, same]) => {
+    const dates = same.map(({ event }) => event.due?.date).join(", ");
+    const needsDates = same.length < events.length && !text.startsWith(dates);
+    return { ...same[0].detail, text: needsDates ? `${text} (${dates})` : text };
+  });
+}
+
+function asRepeat(events: [ImportedTask, ...ImportedTask[]]): ImportedTask[] {
+  const [first] = events;
+  if (!first.due || events.length === 1) return events;
+  const { time } = first.due;
+  const { dates: all = [] } = onDates(
+    events.flatMap(({ due, repeatRule }) => repeatRule?.dates ?? due?.date ?? []),
+  );
+  const notes = merged(events, ({ notes: text }) => (text ? [{ text }] : []));
+  const extras = merged(events, (event) => event.extras);
+
+  return Array.from({ length: Math.ceil(all.length / DATES_MAX) }, (_, index) => {
+    const dates = all.slice(index * DATES_MAX, (index + 1) * DATES_MAX);
+    return {
+      ...first,
+      notes: paragraphs(notes.map(({ text }) => text)),
+      extras,
+      due: { date: String(dates[0]), time },
+      repeatRule: dates.length > 1 ? onDates(dates) : null,
+      // The last date is the one that stays as the others pass.
+      writtenDate: dueToText({ date: String(dates.at(-1)), time }),
+    };
+  });
+}
+
+/** Events with the same title and time of day become one task that repeats on their dates. */
+export function groupEvents(tasks: ImportedTask[]): ImportedTask[] {
+  const groups = groupBy(
+    tasks.flatMap((task) => (task.laterParts ? [task, ...task.laterParts] : task)),
+    (task) =>
+      task.isEvent && task.due && (!task.repeatRule || task.repeatRule.dates)
+        ? `${task.due.time} ${task.title.toLowerCase()}`
+        : task,
+  );
+  return [...groups.values()].flatMap(asRepeat);
+}

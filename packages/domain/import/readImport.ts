@@ -1,0 +1,82 @@
+import { joinSplitCharacters } from "./calendar/parseCalendar";
+import { isCalendar, readCalendar } from "./calendar/readCalendar";
+import { parseTable } from "./csv/parseTable";
+import { readSpreadsheet } from "./csv/readSpreadsheet";
+import { isTickTick, readTickTick } from "./csv/readTickTick";
+import { isTodoist, readTodoist } from "./csv/readTodoist";
+import type { Entry, ImportContext, ImportFault, ImportedTask, Source } from "./entry/entry";
+import { fitListName, fitTask } from "./entry/fitTask";
+import { nestEntries } from "./entry/nestEntries";
+import { remembering } from "./entry/remembering";
+import { IMPORT_MAX_LISTS, IMPORT_MAX_TASKS, isTooLarge } from "./importFile";
+
+export type Reading = Omit<Source, "entries"> & {
+  /** The open top-level tasks, before events are grouped. */
+  tasks: ImportedTask[];
+  doneCount: number;
+  pastCount: number;
+};
+
+function decode(bytes: Uint8Array): string | undefined {
+  try {
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+  } catch {
+    return;
+  }
+}
+
+function sourceOf(bytes: Uint8Array, context: ImportContext): Source | ImportFault {
+  if (isTooLarge(bytes.length)) return { fault: "tooLarge" };
+  const text = decode(joinSplitCharacters(bytes))?.replace(/\r\r\n|\r\n?/g, "\n");
+  if (text === undefined || text.includes("\0")) return { fault: "notUtf8" };
+  if (!text.trim()) return { fault: "empty" };
+  if (isCalendar(text)) return readCalendar(text, context.now);
+
+  const table = parseTable(text);
+  if ("fault" in table) return table;
+  if (isTickTick(table)) return readTickTick(table, context);
+  if (isTodoist(table)) return readTodoist(table, context);
+  return readSpreadsheet(table, context);
+}
+
+/** Reads a file from Todoist, TickTick, a calendar or a spreadsheet. Its content says which. */
+export function readImport(bytes: Uint8Array, context: ImportContext): Reading | ImportFault {
+  const source = sourceOf(bytes, context);
+  if ("fault" in source) return source;
+
+  const entries: Entry[] = [];
+  let openCount = 0;
+  for (const entry of source.entries) {
+    if (entry.state === "open" && ++openCount > IMPORT_MAX_TASKS) return { fault: "tooMany" };
+    entries.push(entry);
+  }
+
+  const topLevel = nestEntries(entries);
+  const inState = (wanted: Entry["state"]) => topLevel.filter(({ state }) => state === wanted);
+  const listName = remembering(fitListName);
+  const tasks = inState("open")
+    .map(({ task }) => Object.assign(fitTask(task), { list: listName(task.list) }))
+    .filter(({ title, due, steps }) => title || due || steps.length > 0);
+  if (new Set(tasks.map(({ list }) => list)).size > IMPORT_MAX_LISTS)
+    return { fault: "tooManyLists" };
+
+  const { name, ambiguousDate } = source;
+  return {
+    tasks,
+    name,
+    ambiguousDate,
+    doneCount: inState("done").length,
+    pastCount: inState("past").length,
+  };
+}
+
+/** "Bins" for "bins-2027 (1).ics", and "Home" for Todoist's "Home [6Xq2].csv". */
+export function listNameOfFile(fileName: string): string {
+  const base = fileName.replace(/\.\w+$/, "");
+  const name =
+    base
+      .replace(/\[\w+\]/, "")
+      .replace(/[_-]+/g, " ")
+      .replace(/(?: +\(\d+\)| +\d{4}[\d ]*)* *$/, "") || base;
+  return fitListName(name.charAt(0).toUpperCase() + name.slice(1));
+}
