@@ -7,6 +7,8 @@ const INVISIBLE = /[\p{Cf}\p{Cc}]/gu;
 // Symbol fonts keep their bullets and tick boxes in the private range.
 const SYMBOL = /^\p{Co}$/u;
 const EACH_LETTER_TWICE = /^(?:(\p{L})\1){4,}(?:([.,:!?])\2)?$/u;
+// No overprint lies further off.
+const ROW_PIXELS = 8;
 
 function tidyText(text: string): string {
   const single = EACH_LETTER_TWICE.test(text) ? text.replace(/(.)\1/gu, "$1") : text;
@@ -28,10 +30,10 @@ const covers = (a: PdfWord, b: PdfWord) =>
 function withoutOverprints(words: PdfWord[]): PdfWord[] {
   const seen = new Map<string, PdfWord[]>();
   return words.filter((word) => {
-    const same = seen.get(word.text) ?? [];
-    if (same.some((other) => covers(other, word))) return false;
-    same.push(word);
-    seen.set(word.text, same);
+    const row = Math.round(word.top / ROW_PIXELS);
+    const sameIn = (near: number) => seen.get(`${near} ${word.text}`) ?? [];
+    if ([row - 1, row, row + 1].flatMap(sameIn).some((other) => covers(other, word))) return false;
+    seen.set(`${row} ${word.text}`, [...sameIn(row), word]);
     return true;
   });
 }

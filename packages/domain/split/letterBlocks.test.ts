@@ -66,6 +66,10 @@ it("keeps a letter's titles and edits when the work is resumed", () => {
 it.each([
   ["on its left", "Book fair      1 March\nInset day      8 March\nSpring play    8 March"],
   ["on its right", "1 March    Book fair\n8 March    Inset day\n8 March    Spring play"],
+  [
+    "below it",
+    "1 March\nBook fair\n\n8 March\nInset day\n\n8 March\nSpring play\n\nWe hope to see many of you at all of these events.",
+  ],
   ["above it", "Book fair    Inset day    Spring play\n1 March      8 March      8 March"],
 ])("names each date of a table by the cell %s", (_, table) => {
   expect(

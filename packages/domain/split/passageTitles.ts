@@ -15,6 +15,7 @@ const CLAUSE_WORDS = 5;
 const SECTION_PARAGRAPHS = 3;
 // In line heights.
 const PARAGRAPH_GAP = 2.6;
+const SLACK = 0.2;
 
 const isParagraph = (block: Block) => isProse(block) || /\D[.!?]$|\d{4}[.!]$/.test(block.text);
 
@@ -44,12 +45,19 @@ const onlyLabelsDate = ({ words, cues, text }: Block) =>
 
 const fitted = (text: string) => (text.length > MAX_TITLE ? `${shorten(text)}…` : text);
 
-/** A date in a table has its name in the same row or above it, and a paragraph has its heading. */
+/** A date that stands alone is named in its row, or else by the closer of the texts above and below. */
+function labelOf(date: Block): Block | undefined {
+  const nearestIn = (cells: Block[]) => cells.find((cell) => !isBareValue(cell)) ?? [];
+  const gapTo = (cell: Block) => Math.max(gapBetween(cell, date), gapBetween(date, cell) + SLACK);
+  const inRow = [walk(date, "before"), walk(date, "after")].flatMap(nearestIn);
+  const inColumn = [walk(date, "above", PARAGRAPH_GAP), walk(date, "below", PARAGRAPH_GAP)]
+    .flatMap(nearestIn)
+    .sort((a, b) => gapTo(a) - gapTo(b));
+  return [...inRow, ...inColumn].find((cell) => cell.lines.length <= 2);
+}
+
 export function headingOf(block: Block): Block | undefined {
-  if (isBareValue(block))
-    return [walk(block, "before"), walk(block, "after"), walk(block, "above", PARAGRAPH_GAP)]
-      .flatMap((cells) => cells.find((cell) => !isBareValue(cell)) ?? [])
-      .find((cell) => cell.lines.length <= 2);
+  if (isBareValue(block)) return labelOf(block);
   if (!isParagraph(block)) return;
   const nearest = walk(block, "above", PARAGRAPH_GAP)
     .slice(0, SECTION_PARAGRAPHS)
