@@ -8,7 +8,9 @@ const asFile = (buffer) => ({ name: "Invoice 20417.pdf", mimeType: "application/
 
 test("a shared PDF becomes one task, with its deadline from page 2", async ({ app }) => {
   await app.launch();
-  await app.page.getByLabel("Share files").setInputFiles(asFile(printPdf(PAGES)));
+  await app.controls((panel) =>
+    panel.getByLabel("Share files").setInputFiles(asFile(printPdf(PAGES))),
+  );
   await expect(app.field("Title")).toHaveValue(/^Birch Plumbing/);
   await expect(app.screen.getByRole("radio", { name: /5 Feb/ })).toBeChecked();
   await app.button("Save task").click();

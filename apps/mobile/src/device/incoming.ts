@@ -10,7 +10,7 @@ import { receiveFile } from "./receiveFile";
 const SHARE_SIGNAL = /^\w+:\/\/expo-sharing/;
 
 // Where "Open with" puts a file. An address anywhere else could be one of the app's own files.
-const OPENED_FILE = Platform.OS === "ios" ? /^file:.*(Documents\/|-)Inbox\/[^/]+$/ : /^content:/;
+const OPENED_FILE = Platform.OS === "ios" ? /^file:.*(Documents\/|-)Inbox\/[^/]+$/i : /^content:/;
 
 const UNSUPPORTED: SharedItem = { kind: "unsupported" };
 

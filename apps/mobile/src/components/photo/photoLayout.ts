@@ -1,3 +1,4 @@
+import { screensIn } from "@packages/domain/attachment/photoSize";
 import type { Box } from "@packages/domain/attachment/recognizedLine";
 import type { ViewStyle } from "react-native";
 
@@ -26,7 +27,9 @@ function offsetFor(centre: number, length: number, frameLength: number): number 
 }
 
 /** Where a photo lies in a frame: filling it if it can, with all of the boxes in view. */
-export function frameAround(boxes: Box[], photo: Size, frame: Size) {
+export function frameAround(all: Box[], photo: Size, frame: Size) {
+  // More than a screenful of a long screenshot would be a sliver.
+  const boxes = all.filter(({ y }) => Math.abs(y - (all[0]?.y ?? 0)) <= 1 / screensIn(photo));
   const across = spanOf(
     boxes.map((box) => box.x),
     boxes.map((box) => box.x + box.width),

@@ -28,10 +28,11 @@ type Props = {
   actions: BlockActions;
   today: WallDate;
   canJoin: boolean;
+  canSeparate: boolean;
   showsError: boolean;
 };
 
-function BlockFields({ block, actions, today, canJoin, showsError }: Props) {
+function BlockFields({ block, actions, today, canJoin, canSeparate, showsError }: Props) {
   const translator = useTranslator();
   const { t, formats } = translator;
   const { id, lines } = block;
@@ -79,7 +80,7 @@ function BlockFields({ block, actions, today, canJoin, showsError }: Props) {
         {canJoin && (
           <Chip icon={ArrowUpToLine} label={t("split.join")} onPress={() => actions.join(id)} />
         )}
-        {lines.length > 1 && (
+        {canSeparate && lines.length > 1 && (
           <Chip
             icon={UnfoldVertical}
             label={t("split.separate")}

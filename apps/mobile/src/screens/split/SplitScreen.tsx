@@ -25,7 +25,7 @@ export function SplitScreen({ route, navigation }: ScreenProps<"Split">) {
 
   const footer = (
     <RowCard>
-      {split.shown.length < split.blocks.length && (
+      {split.isFolded && (
         <Row icon={ChevronDown} label={t("split.unfold")} onPress={actions.unfold} />
       )}
       <Row icon={Plus} label={t("split.add")} onPress={actions.add} />
@@ -39,12 +39,13 @@ export function SplitScreen({ route, navigation }: ScreenProps<"Split">) {
         ref={split.list}
         data={split.shown}
         keyExtractor={(block) => String(block.id)}
-        renderItem={({ item }) => (
+        renderItem={({ item, index }) => (
           <BlockCard
             block={item}
             actions={actions}
             today={today}
-            canJoin={split.canJoin(item)}
+            canJoin={!split.isFolded && index > 0}
+            canSeparate={!split.isFolded}
             showsError={split.hasTried}
           />
         )}

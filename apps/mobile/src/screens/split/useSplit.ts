@@ -64,16 +64,11 @@ export function useSplit(pages: Page[], base: SplitBase, onSaved: () => void) {
     showCreated(core, taskIds);
   }
 
-  function canJoin(block: Block): boolean {
-    const above = blocks[blocks.indexOf(block) - 1];
-    return above !== undefined && !above.isFolded;
-  }
-
   const count = blocks.filter((block) => block.isSelected).length;
   return {
     ...state,
     shown,
-    canJoin,
+    isFolded: shown.length < blocks.length,
     list,
     count,
     listId,
