@@ -44,6 +44,8 @@ describe("a typed line", () => {
     ["de-DE", "Zahnarzt Fr 15 Uhr", "Zahnarzt", "2027-03-12T15:00"],
     ["de-DE", "Friseur morgen halb drei", "Friseur", "2027-03-11T14:30"],
     ["de-DE", "TÜV 14.4. 15 Uhr", "TÜV", "2027-04-14T15:00"],
+    ["de-DE", "Kurs vom 6. April bis zum 9. April", "Kurs", "2027-04-06"],
+    ["de-DE", "22.03.–02.04. Osterferien", "Osterferien", "2027-03-22"],
     ["de-DE", "Steuer bis 31.7. abgeben", "Steuer abgeben", "2027-07-31"],
     ["de-DE", "Freitagabend um 9 Skat", "Skat", "2027-03-12T21:00"],
     ["de-DE", "Abo kündigen bis Ende März", "Abo kündigen", "2027-03-31"],

@@ -35,6 +35,7 @@ it.each([
   ["en-GB", "Physio on 12, 19 and 28 January", "Physio: 01-12 01-19 01-28"],
   ["en-GB", "Pills at 6 every morning", "Pills: 01-09T06:00 01-10T06:00 01-11T06:00"],
   ["en-GB", "Exam Tue and Thu 9am", "Exam: 01-12T09:00 01-14T09:00"],
+  ["en-GB", "Patch every 3 days starting yesterday, 3 times", "Patch: 01-10 01-13"],
   ["en-GB", "Date night every Friday", "Date night: 01-08 01-15 01-22"],
   ["en-GB", "Pay 12.50 every Friday", "Pay 12.50: 01-08 01-15 01-22"],
   ["en-GB", "Walk for 30 minutes every day", "Walk for 30 minutes: 01-08 01-09 01-10"],

@@ -1,4 +1,5 @@
 import type { Due } from "../../due/due";
+import { catchUpSlot, dueOfSlot } from "../../repeat/occurrences";
 import { type RepeatRule, onDates, repeatRuleSchema } from "../../repeat/repeatRule";
 import { firstDue } from "../../repeat/seriesDates";
 import {
@@ -112,12 +113,21 @@ export function resolveRepeat(said: Said, now: WallClock, day = now.date): Repea
     !rule.weekdays &&
     !rule.times &&
     (rule.unit !== "day" || rule.interval > 1);
-  const due = firstDue(rule, { date: start, time }, setsRhythm ? undefined : firstDose);
+  const due = firstDue(
+    rule,
+    { date: start, time },
+    setsRhythm || (named.length > 0 && start < now.date) ? undefined : firstDose,
+  );
 
   const until = said.until
     ? dateOf(said.until, due.date)
     : said.length && addDays(addOffset(due, said.length, now).date, -1);
   if ((until !== undefined && until < due.date) || (said.until && said.length)) return;
   const isDated = named.length > 0 || Boolean(until);
-  return { repeatRule: { ...rule, ...(until && { until }) }, due, isDated };
+  const repeatRule = { ...rule, ...(until && { until }) };
+  if (due.date >= now.date || named.length === 0) return { repeatRule, due, isDated };
+  // One that has begun already goes on in its rhythm, with the times that are left.
+  const slot = catchUpSlot({ due, repeatRule, repeatSlot: null, successorId: null }, now);
+  if (repeatRule.count) repeatRule.count -= slot?.passed ?? 0;
+  return slot ? { repeatRule, due: dueOfSlot(slot), isDated } : undefined;
 }
