@@ -18,12 +18,13 @@ export function useRowSelection(task: TaskSummary) {
     buzzLift();
     select(screenId, [task]);
   };
+  const toggle = isSelecting ? () => toggleSelected(task) : undefined;
   return {
     isSelecting,
     isSelected: Boolean(isSelected),
-    /** For a long press. */
-    start: screenId && !isSelecting ? start : undefined,
+    /** It stays set once selecting has begun, or a phone would take the finger's lift for a tap. */
+    onLongPress: screenId ? (toggle ?? start) : undefined,
     /** For any tap on the row, in place of what that does otherwise. */
-    toggle: isSelecting ? () => toggleSelected(task) : undefined,
+    toggle,
   };
 }

@@ -61,7 +61,7 @@ function SwipeableTaskRow({ task, isMovable, ...placing }: Props) {
   const { t } = useTranslator();
   const { card } = useColors();
   const { complete, reopen } = useCompletion();
-  const { isSelecting, isSelected, start, toggle } = useRowSelection(task);
+  const { isSelecting, isSelected, onLongPress, toggle } = useRowSelection(task);
   const hasHandle = isMovable && !isSelecting;
   const isOpen = task.status === "open";
   const tickLabel = isOpen ? "task.complete" : "task.reopenNamed";
@@ -92,7 +92,7 @@ function SwipeableTaskRow({ task, isMovable, ...placing }: Props) {
           </Tap>
           <Tap
             onPress={swipe.unlessSwiping(toggle ?? open)}
-            onLongPress={start && swipe.unlessSwiping(start)}
+            onLongPress={onLongPress && swipe.unlessSwiping(onLongPress)}
             accessibilityActions={isOpen ? [{ name: "postpone", label: t("due.postpone") }] : []}
             onAccessibilityAction={postpone}
             className={`flex-1 flex-row items-center gap-2 py-2.5 ${hasHandle ? "" : "pr-3"}`}

@@ -18,7 +18,7 @@ type Props = { task: TaskSummary; now: Instant; onRestore(): void };
 
 export function DeletedTaskRow({ task, now, onRestore }: Props) {
   const { t } = useTranslator();
-  const { isSelecting, isSelected, start, toggle } = useRowSelection(task);
+  const { isSelecting, isSelected, onLongPress, toggle } = useRowSelection(task);
   return (
     <Card className="mb-2 min-h-16 flex-row pr-1">
       {isSelecting && (
@@ -34,7 +34,7 @@ export function DeletedTaskRow({ task, now, onRestore }: Props) {
       )}
       <Tap
         onPress={toggle ?? (() => openScreen("TaskDetail", { taskId: task.id }))}
-        onLongPress={start}
+        onLongPress={onLongPress}
         className="flex-1 flex-row items-center gap-2 py-2.5 pr-2 pl-4"
       >
         <View className="flex-1">
