@@ -12,7 +12,6 @@ const EMPTY_STRING_BYTES = 2;
 const WHITE = 0xffffffff;
 
 export type Pixels = Size & { data: Uint8ClampedArray<ArrayBuffer> };
-export type Pdfium = Awaited<ReturnType<typeof loadPdfium>>;
 
 /** The engine of Android's PdfRenderer, as WebAssembly. It runs in a browser and in Node. */
 export async function loadPdfium(wasmBinary: ArrayBuffer) {

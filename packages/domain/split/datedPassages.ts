@@ -13,9 +13,10 @@ const YEAR_DAYS = 366;
 
 /** Holidays are due when they start, and only a time to pay or to reply in when it ends. */
 function asOneDay(date: ResolvedDate): ResolvedDate {
-  const { isRange, action, wide, due, rangeDays } = date;
+  const { isRange, action, close, wide, due, rangeDays } = date;
   if (!isRange) return date;
-  const back = action === "attend" || has(wide, "pay", "send") ? 0 : rangeDays;
+  const isTimeToAct = has(wide, "pay", "send") && !has(close, "we");
+  const back = action === "attend" || isTimeToAct ? 0 : rangeDays;
   return { ...date, due: { date: addToDate(due.date, -back, "day"), time: null } };
 }
 
