@@ -13,7 +13,7 @@ import { findSender } from "./heading/findSender";
 import { ownDescription } from "./heading/ownDescription";
 import { textOf } from "./heading/wording";
 import type { CueName } from "./languages/post/postWords";
-import { findAmounts, sumsDue } from "./payment/findAmounts";
+import { findAmounts } from "./payment/findAmounts";
 import { isSettled as weighSettled } from "./payment/isSettled";
 import type { Instalment, PaymentReading } from "./payment/paymentReading";
 import { findInstalments, readPayment } from "./payment/readPayment";
@@ -76,7 +76,7 @@ export function readDocument(document: Document): {
   const own = findOwnDate(document, mentions);
   const days = mentions.filter(({ phrase }) => phrase);
   const amounts = findAmounts(document, [...days, ...times]);
-  const isSettled = weighSettled(document, heading, sumsDue(amounts));
+  const isSettled = weighSettled(document, heading, amounts);
   const others = mentions.filter((mention) => mention !== own?.mention);
   const background = { written: own?.date ?? today, heading, amounts, isSettled };
   const dates = weighDates(document, resolveDates(document, others, times, background), background);

@@ -119,7 +119,7 @@ export function withEnd(start: NonNullable<Time>, context: PartContext): NonNull
   const { next } = start.last;
   const word = skip(context.lead.from ? skip(next, "and") : next, "to");
   const end = word !== next || /^ ?[-–—] ?$/.test(next.gap) ? readTime(word, context) : undefined;
-  if (!end || startsLine(next) || end.last.next.is.month) return start;
+  if (!end || startsLine(next) || next.gap.includes(",") || end.last.next.is.month) return start;
   const sharesMeridiem = start.clock.hour % 12 <= end.clock.hour % 12;
   const meridiem = start.clock.meridiem ?? (sharesMeridiem ? end.clock.meridiem : undefined);
   const isWindow = end.form === "bare" && namesDay(context.said) && endsClause(end.last);
@@ -140,10 +140,7 @@ export function readClockTime(word: Word, context: PartContext): Part {
   if (endsInDot && (form === "bare" ? last.next.is.month : /^\. ?[-–]/.test(word.gap))) return;
   const part = { parts: { clock }, last };
   if (form === "sure") return part;
-  // The second date of "6. April bis zum 6. Juli" and of "22.03.–02.04.".
-  const isDate =
-    last.next.gap.startsWith(".") && (last.next.is.month || /^\. ?[-–]/.test(word.gap));
-  if (countsSomething(last) || isDate) return;
+  if (countsSomething(last)) return;
   const isLabelled = word.previous.ends.timeLabel;
   const isPriceLike =
     last.gap === "." && (clock.minutes % 5 !== 0 || clock.minutes === 50) && word.line === 0;

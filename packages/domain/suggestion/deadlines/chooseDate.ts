@@ -9,6 +9,8 @@ import type { WeighedDate } from "./weighDates";
 const MARGIN = 4;
 /** It takes this much to replace a deadline that has passed, to beat a surer date, or to be a chip. */
 export const SURE = 5.5;
+/** With this much, a date wins by being earlier however sure a later one is. */
+const CERTAIN = 9;
 const MAX_DEMANDS = 40;
 
 /** The earliest first. Of two mentions of a day, the one with a time says more, and then the surer one. */
@@ -21,18 +23,43 @@ export const inOrder = (dates: WeighedDate[]): WeighedDate[] =>
       b.score - a.score,
   );
 
+/** Without this, a date is taken for a payment's only because it is on a bill. */
+const saysWhatFor = ({ wide, hasAmount, isField }: WeighedDate) =>
+  isField ||
+  hasAmount ||
+  has(
+    wide,
+    "pay",
+    "due",
+    "terms",
+    "reach",
+    "amount",
+    "amountDue",
+    "total",
+    "instalment",
+    "discount",
+  );
+
 /** The dates by or on which the reader is asked to act, surest first. */
 export function findDemands(
   dates: WeighedDate[],
   isSettled: boolean,
   today: WallDate,
 ): WeighedDate[] {
-  const demands = ranked(dates)
+  const believed = ranked(dates)
     .filter(
       ({ action, due }) =>
         !(isSettled && action === "pay") && !(action === "attend" && due.date < today),
     )
     .slice(0, MAX_DEMANDS);
+  // A bill can ask for other things by a date too: "keep off the lawn until 14 June".
+  const stated = believed.find(
+    (date) => date.action === "pay" && date.due.date > today && saysWhatFor(date),
+  );
+  const demands = believed.filter(
+    (date) =>
+      date.action !== "pay" || saysWhatFor(date) || !stated || date.score > stated.score + 1,
+  );
   // "Net 30" only explains a due date that is printed too.
   const isExplained = (counted: WeighedDate) =>
     demands.some(
@@ -80,11 +107,14 @@ export function chooseDate(
         (surest.action === missed.action ? Math.min(SURE, missed.score) : best - MARGIN))
   )
     return missed;
+  const bar = Math.max(
+    Math.min(CERTAIN, surest.score - MARGIN),
+    Math.min(SURE, surest.score - MARGIN / 2),
+  );
+  // A letter that asks for something can mention an event before its deadline.
+  const isSideEvent = ({ action, wide }: WeighedDate) =>
+    action === "attend" && surest.action !== "attend" && !has([...heading, ...wide], "appointment");
   return inOrder(
-    ahead.filter(
-      (date) =>
-        date.score >= Math.max(surest.score - MARGIN, Math.min(SURE, surest.score - MARGIN / 2)) ||
-        isDiscount(date),
-    ),
+    ahead.filter((date) => (date.score >= bar && !isSideEvent(date)) || isDiscount(date)),
   )[0];
 }

@@ -51,7 +51,17 @@ export function actionOf(
   if (hasTime && has(close, "attend") && !has(close, "pay", "send", "reach", "form"))
     return "attend";
   if (has(close, "ends") && has(heading, "renew", "ends")) return "renew";
-  const said = nearestAction(close, mention) ?? nearestAction(wide, mention);
+  // What is threatened after the date is not what is asked for.
+  const threat = named(wide, "threat").find(({ start }) => start > mention.end)?.start;
+  const asked = wide.filter(({ start }) => !threat || start < threat);
+  const said = nearestAction(close, mention) ?? nearestAction(asked, mention);
+  if (
+    threat &&
+    said !== "pay" &&
+    !has(heading, "bill", "reminder", "amountDue") &&
+    has(heading, "form")
+  )
+    return said ?? "send";
   if (said) return said === "send" && hasAmount && !has(wide, "form") ? "pay" : said;
   if (
     hasAmount ||
@@ -77,7 +87,7 @@ export const isDiscount = ({
 }: Mention & { action: Action }): boolean =>
   action === "pay" &&
   has(wide, "discount") &&
-  !has(wide, "noDebit", "offer", "threat") &&
+  !has(wide, "noDebit", "offer", "threat", "next") &&
   (isLimit || has(close, "terms", "discount", "due"));
 
 const INFORMATION: Partial<Record<CueName, DateRole>> = {

@@ -4,10 +4,10 @@ import { type Offset, type Phrase, namesDay } from "../dates/phrase";
 import { readLength } from "../dates/relativeDate";
 import { runsTo } from "../dates/surroundings";
 import { type Context, inContext } from "../document/context";
-import { has, named } from "../document/cues";
+import { has, isWholly, named } from "../document/cues";
 import { type Document, type Sentence, type Value, isProse, valueAt } from "../document/document";
 import type { CueName } from "../languages/post/postWords";
-import type { Read, Word } from "../text/word";
+import { type Read, type Word, wordsFrom } from "../text/word";
 
 /** A day (`until` ends its range), a number of days, or neither: "at once". */
 type When = Value & { phrase?: Phrase; until?: Phrase; length?: Offset; isLimit: boolean };
@@ -48,13 +48,18 @@ const isRange = (start: Phrase, end: Phrase) =>
   runsTo(start.last, end) ||
   (isLedBy(start, "from") && start.last.next.is.and?.last.next === end.first);
 
+/** "The 15th of this month", but not "of each month". */
+const isInThisMonth = ({ core, last }: Phrase) =>
+  last.ends.ofMonth && !wordsFrom(core, last).some(({ is }) => is.every);
+
 function findDays(document: Document, phrases: Phrase[]): When[] {
   const isShort = document.words.length <= SHORT_LETTER_WORDS;
   const days: When[] = [];
   for (const [index, phrase] of phrases.entries()) {
-    const { calendar, offset, namedDay } = phrase.parts;
+    const { calendar, offset, namedDay, periodEnd } = phrase.parts;
     const isDay =
       calendar?.month ||
+      ((periodEnd || isInThisMonth(phrase)) && isLedBy(phrase, "by")) ||
       (isShort &&
         namesDay(phrase.parts) &&
         !offset &&
@@ -132,7 +137,13 @@ function possibleStarts(words: Word[]): Word[] {
     const { is, digits, text } = word;
     const isCore =
       digits === undefined
-        ? is.month || is.weekday || is.shortWeekday || is.ordinal || is.partOfMonth || is.namedHour
+        ? is.month ||
+          is.weekday ||
+          is.shortWeekday ||
+          is.ordinal ||
+          is.partOfMonth ||
+          is.periodEnd ||
+          is.namedHour
         : text.length <= 4;
     const canLead =
       is.by ?? is.on ?? is.at ?? is.from ?? is.filler ?? is.which ?? is.number ?? is.of;
@@ -140,6 +151,16 @@ function possibleStarts(words: Word[]): Word[] {
       starts.add(word);
   }
   return words.filter((word) => starts.has(word));
+}
+
+/** "07.50" could be a price, but not in a field for the time. */
+function findTimeCells({ blocks }: Document): Phrase[] {
+  return blocks.flatMap(({ text, words: [first, last], above, before }) => {
+    if (!first || !last || !/^(?:[01]?\d|2[0-3])\.[0-5]\d$/.test(text)) return [];
+    if (![above, before].some((label) => label && isWholly(label, "time"))) return [];
+    const clock = { hour: Number(first.text), minutes: Number(last.text), afternoonUpTo: 0 };
+    return { parts: { clock }, first, core: first, last };
+  });
 }
 
 /** Everything that says when, in the order of the text, and apart from it the times without a day. */
@@ -160,7 +181,7 @@ export function findMentions(document: Document): { mentions: Mention[]; times: 
     ),
   ]);
   const all = [...findDays(document, phrases), ...others].sort((a, b) => a.start - b.start);
-  const times = phrases.flatMap((phrase) => {
+  const times = [...phrases, ...findTimeCells(document)].flatMap((phrase) => {
     const value =
       !namesDay(phrase.parts) &&
       valueAt(document, { start: phrase.first.start, end: phrase.last.end });

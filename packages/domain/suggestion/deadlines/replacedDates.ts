@@ -30,6 +30,9 @@ export function changeOf(
   if (has(close, "previous")) return "old";
   if (states(sentence, "cancelled", "moved")) {
     const days = daysIn(sentence);
+    const isLastSaid = mention === days.at(-1) && !has(sentence.cues, "moved", "insteadOf");
+    if (isLastSaid && named(sentence.cues, "cancelled").every(({ start }) => start > mention.start))
+      return "old";
     if (days.length > 1)
       return mention === days[0] && !has(sentence.cues, "insteadOf") ? "old" : "new";
     const isTarget =

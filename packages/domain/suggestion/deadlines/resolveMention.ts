@@ -25,10 +25,10 @@ const NEXT_SENTENCE = 120;
 function resolveDay({ calendar, ...parts }: Parts, now: WallClock, written: WallDate) {
   const date = resolvePhrase(
     calendar?.month ? { calendar } : { calendar, ...parts },
-    now,
+    parts.periodEnd ? { ...now, date: written } : now,
     written,
   )?.date;
-  const liesBehind = date && !calendar?.year && daysBetween(written, date) > FAR_DAYS;
+  const liesBehind = date && calendar && !calendar.year && daysBetween(written, date) > FAR_DAYS;
   return liesBehind ? addToDate(date, -1, "year") : date;
 }
 

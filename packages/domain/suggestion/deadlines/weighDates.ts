@@ -1,6 +1,6 @@
 import { daysBetween } from "../../time/wallTime";
 import { isLedBy } from "../dates/findPhrases";
-import { has, named } from "../document/cues";
+import { has, isDenied, named } from "../document/cues";
 import type { Document } from "../document/document";
 import { ENOUGH, scoreOf, tally, weigh } from "../document/weigh";
 import { LARGE_PRINT, isSmallPrint } from "../document/zones";
@@ -95,8 +95,8 @@ function signsAgainst(
   // That nothing is to pay says little about a visit, or about papers that are asked for.
   const asksForPapers =
     (request && phrase && (isLimit || calledDue)) || (good.action && good.fitsHeading);
-  const isOtherBusiness = isVisit
-    ? good.action || good.fitsHeading
+  const isStillAsked = isVisit
+    ? good.action || good.fitsHeading || (good.setOff && good.actionNearby)
     : action !== "pay" && asksForPapers && !has(heading, "offer");
   // "We" acts until "you" do, or until it only reports: "we remind you that".
   const actor = named(wide, "we", "you", "that").findLast(
@@ -129,24 +129,26 @@ function signsAgainst(
     noDeadline: phrase && isPlainDay && !isField && !isRenewal && !request,
     expiry: has(close, "ends") && !isRenewal && !calledDue && !request,
     delivery: !isVisit && has(close, "delivery") && !request && !has(close, "pay"),
-    closure: has(close, "closure") && !isPlainRequest && !has(close, "form"),
+    closure: has(close, "closure") && !isPlainRequest && !has(close, "form", "reach"),
     objection: canObject && has(close, "objection"),
     objectionInSentence:
       canObject && !isPlainRequest && has(wide, "objection") && !has(close, "pay", "due"),
-    underObjection: canObject && !isField && !has(close, "pay") && has(nearby, "objection"),
+    underObjection:
+      canObject && !isField && !isPlainRequest && !has(close, "pay") && has(nearby, "objection"),
     threat: has(close, "threat") && !isLimit,
     senderActs: isWeClose && !isReadersTurn,
     senderActsEarlier: !isWeClose && actor?.name === "we" && !isReadersTurn && !calledDue,
-    collected: has(wide, "collects") && !has(wide, "negation"),
+    collected: has(wide, "collects") && !isDenied(date.sentence, "collects"),
     optional:
       has(isVisit && !has(close, "appointment") ? wide : close, "may") &&
       !request &&
       !(phrase && isLimit && good.action && good.fitsHeading) &&
       (canObject || isVisit),
     conditional: has(wide, "condition") && !good.withDiscount && !good.unlessDone,
-    offer: has(wide, "offer") || (has(wide, "noDebit") && !request),
+    offer: has(wide, "offer") || (has(wide, "noDebit") && !request && !good.reminderHeading),
     aside: has(wide, "aside") || has(nearby, "aside"),
-    nothingToDo: isSettled && !isOtherBusiness,
+    otherBusiness: isVisit && !good.fitsHeading && has(heading, "bill", "reminder", "amountDue"),
+    nothingToDo: isSettled && !isStillAsked,
     bareLength: length && !isLimit && !good.paymentTerms && !countedFromDocument && !good.dueLabel,
     countedFromEvent:
       length &&

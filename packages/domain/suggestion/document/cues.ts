@@ -111,6 +111,18 @@ export function has(cues: Cue[], ...names: CueName[]): boolean {
 export const named = (cues: Cue[], ...names: CueName[]): Cue[] =>
   cues.filter(({ name }) => names.includes(name));
 
+/** Whether a "not" stands in the same clause as one of these cues. */
+export function isDenied({ words, cues }: { words: Word[]; cues: Cue[] }, ...names: CueName[]) {
+  const conjunctions = named(cues, "conjunction").map(({ first }) => first);
+  const clauseOf = ({ start }: Cue) =>
+    words.findLast(
+      (word) => word.start <= start && (/[,:] /.test(word.gap) || conjunctions.includes(word)),
+    );
+  return named(cues, "negation").some((not) =>
+    named(cues, ...names).some((cue) => clauseOf(cue) === clauseOf(not)),
+  );
+}
+
 /** Whether each of the words is part of a cue with one of these names. */
 export function isWholly(
   { words, cues }: { words: Word[]; cues: Cue[] },

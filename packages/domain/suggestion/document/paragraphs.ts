@@ -79,9 +79,9 @@ function runsOn(line: Line, next: Line, paragraph: Line[]): boolean {
   if (startsInLowerCase(next)) return !text.endsWith(":") || text.length > FULL_LINE / 2;
 
   const words = text.split(" ");
-  if (words.length > 2 && means(words.at(-1) ?? "", "joiner", "by", "on", "at", "from"))
+  if (words.length > 2 && means(words.at(-1) ?? "", "joiner", "by", "on", "at", "from", "within"))
     return true;
-  if (Math.min(line.size, next.size) > LARGE_PRINT)
+  if (Math.min(line.size, next.size) > LARGE_PRINT && text.length < 1.5 * FULL_LINE)
     return (
       Math.abs(line.size - next.size) < 0.12 * line.size &&
       isShouted(line) === isShouted(next) &&

@@ -6,6 +6,10 @@ import type { PageText, PrintedLine } from "./document";
 
 /** Small print can fill half a page, so the usual size lies a little above the middle. */
 const USUAL_SHARE = 0.6;
+/** Where it fills even more, the body is the largest print that still has this share of full lines. */
+const BODY_SHARE = 0.15;
+const FULL_LINE = 60;
+const SIZE_STEP = 1.15;
 /** Several times what a full page has. */
 const MAX_LINES = 600;
 const USUAL_LETTERS = 50;
@@ -47,14 +51,23 @@ function placedLines(text: string, recognized: RecognizedLine[]): Placed[] {
   });
 }
 
-/** What is usual among the page's letters, so that long lines count for more. */
-function usual(values: { text: string; value: number }[]): number {
-  let left = USUAL_SHARE * values.reduce((sum, { text }) => sum + text.length, 0);
+type Measure = { text: string; value: number };
+
+/** The value that this share of the letters stays within, so that long lines count for more. */
+function quantile(values: Measure[], share: number): number {
+  let left = share * values.reduce((sum, { text }) => sum + text.length, 0);
   for (const { text, value } of values.sort((a, b) => a.value - b.value)) {
     left -= text.length;
-    if (left <= 0) return value || 1;
+    if (left <= 0) return value;
   }
-  return 1;
+  return 0;
+}
+
+function usual(values: Measure[]): number {
+  const common = quantile(values, USUAL_SHARE) || 1;
+  const fullLines = values.filter(({ text }) => text.length > FULL_LINE);
+  const body = fullLines.length > 1 / BODY_SHARE ? quantile(fullLines, 1 - BODY_SHARE) : 0;
+  return body > SIZE_STEP * common ? body : common;
 }
 
 function measuredLines(placed: Placed[], isFlat: boolean): PrintedLine[] {

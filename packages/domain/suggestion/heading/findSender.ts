@@ -92,13 +92,19 @@ export function findSender(document: Document, salutation: Block | undefined): N
       );
     const isInHead = block.zone === "letterhead";
     const isOrganisation = has(cues, "organisation");
+    const isRepeated = own.length > 0 && own.every(({ text }) => (counts.get(text) ?? 0) > 1);
+    // "Elm Screening Hub" at the top is a name, although it holds a word for a kind of letter.
+    const isSurelyName =
+      isOrganisation ||
+      name.hasLegalForm ||
+      (name === firstName && isRepeated && salutation && block !== heading && !has(cues, "bill"));
     const score = weigh(document, "sender", name, {
       sellerLabel: labels.some((label) => isLabel(label, "seller")),
       payeeLabel: labels.some((label) => isLabel(label, "payee")),
       legalForm: name.hasLegalForm,
       organisation: isOrganisation,
       inWebAddress: own.some(({ text }) => web.includes(text)),
-      repeated: own.length > 0 && own.every(({ text }) => (counts.get(text) ?? 0) > 1),
+      repeated: isRepeated,
       beforeAddress:
         (block.end > name.end + 12 && isAddress(block)) ||
         walk(block, "below", 2 * LINE_GAP)
@@ -120,12 +126,12 @@ export function findSender(document: Document, salutation: Block | undefined): N
         (block === heading && block !== blocks[0] && !name.hasLegalForm) ||
         afterSubjectLabel(block),
       tinyPrint: block.size < 0.5,
-      topicWord: hasTag(name, "subject") && !isOrganisation && !name.hasLegalForm,
+      topicWord: hasTag(name, "subject") && !isSurelyName,
       commonWords:
         own.length === 0 &&
         words.every((word) => cues.some((cue) => overlap(cue, word))) &&
         !name.hasLegalForm,
-      kindWord: namesKind(part) && !isOrganisation && !name.hasLegalForm,
+      kindWord: namesKind(part) && !isSurelyName,
       department: has(cues, "department"),
       fieldLabel: isFieldLabel(part) && !name.hasLegalForm,
       address:

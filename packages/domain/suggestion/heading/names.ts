@@ -108,7 +108,8 @@ export function wholeName(name: Name, document: Document): Name {
   )
     return { ...name, words: [first, first.next] };
   const [above = [], below = []] = (["above", "below"] as const).map((side) => {
-    const [line] = words.at(-1) === block.words.at(-1) ? walk(block, side, LINE_GAP) : [];
+    const endsLine = words.at(-1) === block.words.at(-1) || (name.hasLegalForm && side === "above");
+    const [line] = endsLine ? walk(block, side, LINE_GAP) : [];
     return line && isSameLogo(line, block) ? line.words : [];
   });
   const [mark, ...rest] = [...above, ...words, ...below];

@@ -1,12 +1,12 @@
 import { daysBetween } from "../../time/wallTime";
 import { isDiscount } from "../deadlines/dateRole";
 import type { WeighedDate } from "../deadlines/weighDates";
-import { has } from "../document/cues";
+import { has, named } from "../document/cues";
 import type { Block, Document } from "../document/document";
 import { isBareValue } from "../document/labels";
 import { rowOf, walk } from "../document/neighbours";
 import { clearWinner, tally, weigh } from "../document/weigh";
-import { LARGE_PRINT } from "../document/zones";
+import { LARGE_PRINT, isSmallPrint } from "../document/zones";
 import { overlap } from "../text/word";
 import { type Amount, sumsDue } from "./findAmounts";
 
@@ -37,15 +37,24 @@ export function amountsWith(date: WeighedDate, values: Amount[]): Amount[] {
   const stacked = [walk(block, "above", 1.5)[0], walk(block, "below", 1.5)[0]].filter(
     (cell) => cell && isBareValue(cell),
   );
-  const cell = [...row, ...stacked].find((each) =>
+  // Where dates and sums take turns in a row, the sum before a date is another date's.
+  const next = date.isField && block.after && isBareValue(block.after) ? [block.after] : [];
+  const cell = [...next, ...row, ...stacked].find((each) =>
     values.some(({ sentence }) => sentence.block === each),
   );
   return values.filter(({ sentence }) => sentence.block === cell);
 }
 
+const centsOf = (key: string) => Math.round(Number(key) * 100);
 const isTotal = ({ close, isField }: Amount) =>
   has(close, "total") || (isField && has(close, "included"));
 const isPart = ({ close }: Amount) => has(close, "part") && !has(close, "included", "amountDue");
+
+/** The second sum of "£145, of which £30 is for the rack". */
+const isShareOf = (whole: Amount | undefined, { sentence, start, close }: Amount) =>
+  whole?.sentence === sentence &&
+  !has(close, "total", "amountDue", "pay") &&
+  named(sentence.cues, "included").some((cue) => cue.end < start && /[,(]/.test(cue.first.gap));
 
 /** How the last sum of a column follows from those above it. `cents` are the sums by their cells. */
 function resultOf(cell: Block, cents: Map<Block, number>): "sum" | "remainder" | undefined {
@@ -59,6 +68,14 @@ function resultOf(cell: Block, cents: Map<Block, number>): "sum" | "remainder" |
     sum += each;
     if (sum === cents.get(cell)) return "sum";
   }
+}
+
+/** In running text, a sum that follows from two just before it is what they come to. */
+function isWorkedOut({ key }: Amount, earlier: Amount[]): boolean {
+  const cents = earlier.map((each) => centsOf(each.key));
+  return cents.some((a, index) =>
+    cents.slice(index + 1).some((b) => a !== 2 * b && [a + b, a - b].includes(centsOf(key))),
+  );
 }
 
 /** Read only once, and either one digit from a sum that is about as likely, or without the comma that the others have. */
@@ -82,7 +99,9 @@ export function chooseAmount(
   { document, amounts, demands, instalments }: Bill,
   date: WeighedDate | undefined,
 ): Amount | undefined {
-  const sums = amounts.filter(({ key }) => Number(key) > 0);
+  const sums = amounts.filter(
+    (sum, index) => Number(sum.key) > 0 && !isShareOf(amounts[index - 1], sum),
+  );
   const counts = tally(sums.map(({ key }) => key));
   const hasSumDue = sumsDue(sums).length > 0;
   const prices = new Set(
@@ -91,6 +110,16 @@ export function chooseAmount(
         ({ close }) =>
           (has(close, "amount", "pay", "total", "amountDue") && !has(close, "previous", "fee")) ||
           counts.size === 1,
+      )
+      .map(({ key }) => key),
+  );
+  const plausible = new Set(
+    sums
+      .filter(
+        ({ close, wide, sentence }) =>
+          !isSmallPrint(sentence.block) &&
+          !has(close, "previous", "next", "fee", "rate") &&
+          !has(wide, "threat"),
       )
       .map(({ key }) => key),
   );
@@ -111,11 +140,9 @@ export function chooseAmount(
   );
   const later = payments.filter((other) => date && dayOf(other) > dayOf(date));
   const withOtherDate = new Set(later.flatMap((other) => amountsWith(other, sums)));
-  const cells = new Map(
-    amounts.map(({ sentence, key }) => [sentence.block, Math.round(Number(key) * 100)]),
-  );
+  const cells = new Map(amounts.map(({ sentence, key }) => [sentence.block, centsOf(key)]));
 
-  const candidates = sums.map((amount) => {
+  const candidates = sums.map((amount, index) => {
     const { close, wide, key, isField } = amount;
     const { block } = amount.sentence;
     const { size, before, above } = block;
@@ -149,6 +176,8 @@ export function chooseAmount(
       repeated: (counts.get(key) ?? 0) > 1,
       largestTotal: Number(key) === largestTotal,
       onlyPrice: prices.size === 1 && prices.has(key) && !(isField && (isDue || isTotal(amount))),
+      onlySumOfBill:
+        date?.action === "pay" && plausible.size === 1 && plausible.has(key) && amount.currency,
       besideSumDue: hasSumDue && isTotal(amount) && !isDue,
       part:
         (isPart(amount) && !isInClause) ||
@@ -166,6 +195,7 @@ export function chooseAmount(
         [walk(block, "above", ROW_GAP)[0], walk(block, "below", ROW_GAP)[0]].some(
           (cell) => cell && cells.has(cell) && isBareValue(cell),
         ),
+      workedOut: !isField && isWorkedOut(amount, sums.slice(Math.max(0, index - 3), index)),
       addsUp: result === "sum",
       remainder: result === "remainder" && !isDue && !hasSumDue,
     });

@@ -9,7 +9,7 @@ import {
 } from "../document/document";
 import { walk } from "../document/neighbours";
 import type { CueName } from "../languages/post/postWords";
-import type { Span } from "../text/word";
+import { type Span, isLowerCase } from "../text/word";
 
 /** `key` is its text in capitals, without spaces and signs. */
 export type Code = Value & { text: string; key: string };
@@ -31,13 +31,15 @@ const CODE =
 const QUOTED = /(?<=["“„«‘] ?)(?! )[^"“”„«»‘’\n]{3,50}?(?= ?["”“»’])/g;
 /** Words with capitals, and numbers: "Flat 11 Orchard". */
 const CAPITALISED_RUN = /^[\p{Lu}\d][\p{L}\d]*(?:[ /.-][\p{Lu}\d][\p{L}\d]*)*/u;
+const LINKING_VERB = /^(?:is|ist|lautet|est|es|è)$/;
 const MIN_CHARACTERS = 4;
 const MAX_CHARACTERS = 60;
 
 /** The text for a transfer can hold words too, in a field of its own or after "quoting". */
 function findTexts(document: Document): Span[] {
   return document.blocks.flatMap((block) =>
-    named(block.cues, "paymentReference", "quote").flatMap(({ name, first, last: { next } }) => {
+    named(block.cues, "paymentReference", "quote", "reference").flatMap(({ name, first, last }) => {
+      const next = LINKING_VERB.test(last.next.raw) ? last.next.next : last.next;
       const isLabel = name === "paymentReference" && first === block.words[0] && !isProse(block);
       const cell =
         isLabel && next.start > block.end ? (block.after ?? walk(block, "below", 1)[0]) : undefined;
@@ -46,13 +48,29 @@ function findTexts(document: Document): Span[] {
         start,
         Math.min((cell ?? block).end, start + MAX_CHARACTERS),
       );
+      const endsBlock =
+        name === "paymentReference" &&
+        /^[^,;)]{4,30}$/.test(rest) &&
+        !/\p{Ll}{4}\.|\d\. /u.test(rest);
       const isField =
-        isLabel && (cell || next.gap.includes(":")) && !/[(:·]|\d[.,]\d\d(?![\d.])/.test(rest);
+        (isLabel || endsBlock) &&
+        (cell || next.gap.includes(":")) &&
+        !/[(:·]|\d[.,]\d\d(?![\d.])/.test(rest);
       const text = isField ? rest.replace(/\.$/, "") : (CAPITALISED_RUN.exec(rest)?.[0] ?? "");
       const hasOwnLabel = named((cell ?? block).cues, ...LABELS, "number").some(
         (cue) => cue.start >= start && cue.start < start + text.length,
       );
-      return /\d/.test(text) && /\p{L}{2}/u.test(text) && (isField || !hasOwnLabel)
+      // In running text, capitals mark it: "use the reference QUILL-A".
+      const standsOut =
+        name !== "quote" &&
+        isLowerCase(last) &&
+        /^\p{Lu}{4}[^\p{Ll}]*$/u.test(text) &&
+        !text.startsWith("IBAN");
+      return standsOut ||
+        (name !== "reference" &&
+          /\d/.test(text) &&
+          /\p{L}{2}/u.test(text) &&
+          (isField || !hasOwnLabel))
         ? { start, end: start + text.length }
         : [];
     }),

@@ -1,8 +1,9 @@
-import { has, isWholly, named } from "../document/cues";
+import { has, isDenied, isWholly, named } from "../document/cues";
 import { type Cue, type Document, type Sentence, isProse } from "../document/document";
 import { headOf } from "../document/labels";
 import { ENOUGH, weigh } from "../document/weigh";
 import type { CueName } from "../languages/post/postWords";
+import { type Amount, sumsDue } from "./findAmounts";
 
 const OFFERS_IN_ADVERT = 4;
 const PAID_STAMP =
@@ -26,11 +27,13 @@ function isPlain(sentence: Sentence): boolean {
 }
 
 /** Whether there is nothing to pay by hand: it is paid, collected, in credit or mere information. */
-export function isSettled(document: Document, heading: Cue[], sumsDue: number[]): boolean {
+export function isSettled(document: Document, heading: Cue[], amounts: Amount[]): boolean {
+  const sums = sumsDue(amounts);
+  const withAmount = new Set(amounts.map(({ sentence }) => sentence));
   const { sentences, blocks } = document;
   const facts = sentences.filter((each) => each.block.zone !== "terms" && isPlain(each));
   const stating = (name: CueName) =>
-    facts.filter(({ cues }) => has(cues, name) && !has(cues, "negation"));
+    facts.filter((each) => has(each.cues, name) && !isDenied(each, name));
   const isMethod = ({ block, cues }: Sentence) =>
     has(cues, "method") ||
     named(cues, "pay").some(({ last }) => last.next.gap.includes(":")) ||
@@ -50,8 +53,11 @@ export function isSettled(document: Document, heading: Cue[], sumsDue: number[])
   ).length;
 
   const requests = stating("ask").filter(
-    ({ cues }) =>
-      has(cues, "pay", "amountDue") && !has(cues, "collects", "debit", "noAction", "quote"),
+    (each) =>
+      (has(each.cues, "pay", "amountDue") || (has(each.cues, "reach") && withAmount.has(each))) &&
+      !has(each.cues, "collects", "debit", "noAction", "quote") &&
+      // "Total to pay" labels a sum, however that is paid.
+      !(has(each.cues, "total", "amount") && isWholly(each, "total", "amount", "amountDue")),
   );
   const score = weigh(
     document,
@@ -62,13 +68,15 @@ export function isSettled(document: Document, heading: Cue[], sumsDue: number[])
       paysByDebit:
         stating("debit").some((each) => isMethod(each) || isArranged(each)) ||
         has(heading, "debit"),
-      paid: stating("paid").length > 0,
+      paid: stating("paid").some(
+        ({ cues }) => !has(cues, "part", "instalment") || has(cues, "total"),
+      ),
       paidStamp: blocks.some(
         ({ text, size, zone }) => PAID_STAMP.test(text) && (size > 1.3 || zone !== "table"),
       ),
       inCredit: stating("credit").some(({ block }) => block.page === 0),
 
-      nothingDue: sumsDue.length > 0 && sumsDue.every((sum) => sum <= 0),
+      nothingDue: sums.length > 0 && sums.every((sum) => sum <= 0),
       noActionNeeded: sentences.some(
         (each) =>
           has(each.cues, "noAction") &&
@@ -98,14 +106,14 @@ export function isSettled(document: Document, heading: Cue[], sumsDue: number[])
           has(heading, "offer") ||
           (offers > 1 && stating("advert").length > 0)),
       sumDue:
-        sumsDue.some((sum) => sum > 0) ||
-        (sumsDue.length === 0 && blocks.some((block) => has(block.cues, "due") && !isProse(block))),
+        sums.some((sum) => sum > 0) ||
+        (sums.length === 0 && blocks.some((block) => has(block.cues, "due") && !isProse(block))),
       reminder: has(heading, "reminder"),
       noDebit: sentences.some(
-        ({ cues }) =>
-          has(cues, "debit", "collects") &&
-          has(cues, "negation") &&
-          !has(cues, "condition", "may", "noAction"),
+        (each) =>
+          has(each.cues, "debit", "collects") &&
+          isDenied(each, "debit", "collects") &&
+          !has(each.cues, "condition", "may", "noAction"),
       ),
       explainsTransfer: stating("paymentReference").some(
         ({ cues }) => has(cues, "ask") && has(cues, "pay") && !has(cues, "collects", "debit"),

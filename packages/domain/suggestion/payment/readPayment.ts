@@ -127,7 +127,14 @@ function findPayee(document: Document, sender: Name | undefined): Sourced | null
     start: name.start,
     end: legalForm ? legalForm.end + Number(legalForm.last.gap === ".") : name.end,
   };
-  return { value: document.text.slice(span.start, span.end).trim(), ...sourceOf(name.block, span) };
+  // A logo can take several lines.
+  const logo = name.words.some(({ start }) => start === name.start) ? name.words : [];
+  const value = [
+    ...logo.filter(({ end }) => end <= span.start).map(({ raw }) => raw),
+    document.text.slice(span.start, span.end).trim(),
+    ...logo.filter(({ start }) => start >= span.end).map(({ raw }) => raw),
+  ].join(" ");
+  return { value, ...sourceOf(name.block, span) };
 }
 
 /** How to pay by the proposed date, and the instalments. `dates` are all that the document has. */
@@ -139,6 +146,7 @@ export function readPayment(
 ): { payment: PaymentReading | null; instalments: Instalment[] } {
   const { document, amounts } = bill;
   const date = bill.instalments[0] ?? chosen;
+  const isBill = !date || date.action === "pay" || has(date.close, "pay");
   const amount = chooseAmount(bill, date);
   const { iban, sortCode, routingNumber, accountNumber } = findAccount(document);
   const accounts = [sortCode, routingNumber, accountNumber].flatMap((number) => number ?? []);
@@ -167,7 +175,8 @@ export function readPayment(
     };
   });
   return {
-    payment: amount || iban || accountNumber || payment.reference ? payment : null,
+    // Any letter has a reference, and many an account at their foot.
+    payment: amount || (isBill && (iban || accountNumber || payment.reference)) ? payment : null,
     instalments,
   };
 }

@@ -22,8 +22,9 @@ const NOTICE_CODE = /^(?:\d{4} ){4}\d\d$|^\d{3}\/\d{4}\/\d{5}$/;
 const OTHER_SHAPE =
   /^(?:(?:20)?\d\d[/-]\d\d|20[1-3]\d|[A-Z]{1,2}\d\d? ?\d[A-Z]{2}|(?:1-)?[2-9]\d\d-\d{3}-\d{4})$/;
 
+const ACCOUNTS = ["account", "ownAccount"];
 const sortOf = ({ name }: Cue) =>
-  name === "bill" ? "invoiceNumber" : name === "account" ? "customerNumber" : name;
+  name === "bill" ? "invoiceNumber" : ACCOUNTS.includes(name) ? "customerNumber" : name;
 
 /** The cues that say what a code is: right before it, or in the cell that labels it. */
 function labelsOf({ close, start, end, sentence }: Code & Context): Cue[] {
@@ -57,11 +58,13 @@ const askedFor = ({ sentences }: Document): Cue[] =>
     if (!isAboutPaying) return [];
     // "Invoice" and "account" name a number only beside that word.
     const isNumber = ({ name, start, end }: Cue) =>
-      (name !== "bill" && name !== "account") ||
+      (name !== "bill" && !ACCOUNTS.includes(name)) ||
       named(cues, "number").some((cue) => cue.start <= end + 1 && cue.end >= start - LABEL_REACH);
     const distanceOf = ({ start }: Cue) => Math.abs(start - request.end);
-    return named(cues, ...NUMBER_LABELS)
-      .filter(isNumber)
+    const isRuledOut = ({ first }: Cue) =>
+      named(cues, "negation").some(({ last }) => last.next.next === first);
+    return named(cues, ...NUMBER_LABELS, "ownAccount")
+      .filter((cue) => isNumber(cue) && !isRuledOut(cue))
       .sort((a, b) => distanceOf(a) - distanceOf(b))
       .slice(0, 1);
   });
