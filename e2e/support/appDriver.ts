@@ -47,7 +47,7 @@ export function driveApp(page: Page) {
   const setClock = (wallTime: string) =>
     controls((panel) => panel.getByLabel("Date and time").fill(wallTime));
 
-  async function choose(label: string, files: Files) {
+  async function choose(label: string | RegExp, files: Files) {
     const chooser = page.waitForEvent("filechooser");
     await button(label).click();
     await (await chooser).setFiles(files);
@@ -99,6 +99,7 @@ export function driveApp(page: Page) {
       await field("Add a task").press("Enter");
       await expect(screen.getByRole("status")).toContainText(`Added: ${text.split(" ")[0]}`);
     },
+    chooseFile: choose,
     /** On a camera screen. */
     chooseFromGallery: (files: Files) => choose("Choose from gallery", files),
     choosePdf: (buffer: Buffer) =>

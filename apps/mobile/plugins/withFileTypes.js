@@ -1,5 +1,13 @@
 /** What the app takes from the share menu and from "Open with". `uti` is Apple's name for a type. */
-const FILE_TYPES = [{ name: "PDF", uti: "com.adobe.pdf", mimeTypes: ["application/pdf"] }];
+const FILE_TYPES = [
+  { name: "PDF", uti: "com.adobe.pdf", mimeTypes: ["application/pdf"] },
+  {
+    name: "CSV",
+    uti: "public.comma-separated-values-text",
+    mimeTypes: ["text/csv", "text/comma-separated-values", "application/csv"],
+  },
+  { name: "iCalendar", uti: "com.apple.ical.ics", mimeTypes: ["text/calendar", "application/ics"] },
+];
 
 const FILE_MIME_TYPES = FILE_TYPES.flatMap(({ mimeTypes }) => mimeTypes);
 

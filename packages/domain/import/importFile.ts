@@ -2,13 +2,11 @@ export const IMPORT_MAX_MB = 20;
 export const IMPORT_MAX_TASKS = 20_000;
 export const IMPORT_MAX_LISTS = 200;
 
-/** Android's file manager, and mail from Windows, each have their own name for CSV. */
-export const IMPORT_TYPES = [
+/** The phones learn of these in `plugins/withFileTypes.js`. */
+const IMPORT_TYPES = [
   "text/csv",
   "text/comma-separated-values",
-  "text/tab-separated-values",
   "application/csv",
-  "application/vnd.ms-excel",
   "text/calendar",
   "application/ics",
 ];

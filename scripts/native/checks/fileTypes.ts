@@ -2,7 +2,11 @@ import assert from "node:assert/strict";
 
 import { type NativeCheck, requireIntentFilter } from "../generatedProjects";
 
-const TYPES = { "com.adobe.pdf": "application/pdf" };
+const TYPES = {
+  "com.adobe.pdf": "application/pdf",
+  "public.comma-separated-values-text": "text/csv",
+  "com.apple.ical.ics": "text/calendar",
+};
 
 export const check: NativeCheck = ({ infoPlist, manifest, read }) => {
   for (const [uti, mimeType] of Object.entries(TYPES)) {

@@ -6,6 +6,7 @@ import type { Occurrence } from "@packages/domain/repeat/occurrences";
 import type { TaskDraft } from "@packages/domain/task/taskSchema";
 import type { Moment } from "@packages/domain/time/timeZone";
 import type { WallDate } from "@packages/domain/time/wallTime";
+import type { ReceivedFile } from "@packages/platform/files";
 import {
   type NavigatorScreenParams,
   StackActions,
@@ -58,6 +59,8 @@ export type StackRoutes = {
   Settings: undefined;
   About: undefined;
   Backup: undefined;
+  /** `hasNext` when the preview of another file waits under it. */
+  Import: { file: ReceivedFile; hasNext?: boolean };
   Rescue: undefined;
   SyncSettings: undefined;
   WidgetHelp: undefined;

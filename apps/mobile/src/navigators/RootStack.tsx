@@ -5,6 +5,7 @@ import { BackupScreen } from "../screens/backup/BackupScreen";
 import { CaptureScreen } from "../screens/capture/CaptureScreen";
 import { ReviewCaptureScreen } from "../screens/draft/ReviewCaptureScreen";
 import { FocusScreen } from "../screens/focus/FocusScreen";
+import { ImportScreen } from "../screens/import/ImportScreen";
 import { ListDetailScreen } from "../screens/list/ListDetailScreen";
 import { MarkupScreen } from "../screens/markup/MarkupScreen";
 import { AddPageScreen } from "../screens/photo/AddPageScreen";
@@ -63,6 +64,7 @@ export const RootStack = () => (
       <Stack.Screen name="Proof" getComponent={() => ProofScreen} />
       <Stack.Screen name="Markup" getComponent={() => MarkupScreen} />
       <Stack.Screen name="Split" getComponent={() => SplitScreen} />
+      <Stack.Screen name="Import" getComponent={() => ImportScreen} />
       <Stack.Screen name="Focus" getComponent={() => FocusScreen} />
     </Stack.Group>
   </Stack.Navigator>

@@ -1,3 +1,4 @@
+import { isImportFile } from "@packages/domain/import/importFile";
 import { readAppLink } from "@packages/domain/incoming/appLink";
 import { isPdf } from "@packages/domain/pdf/pdfFile";
 import { type Occurrence, ifComing } from "@packages/domain/repeat/occurrences";
@@ -15,7 +16,7 @@ export type SharedDraft = { images?: { uri: string }[]; pdf?: ReceivedFile; text
 
 export type Route =
   | { to: "nowhere" | "today" | "capture" }
-  | { to: "drafts"; drafts: SharedDraft[]; skippedCount: number }
+  | { to: "drafts"; drafts: SharedDraft[]; imports?: ReceivedFile[]; skippedCount: number }
   | { to: "task"; taskId: string; occurrence?: Occurrence }
   | { to: "proof"; taskId: string; occurrence: Occurrence | null };
 
@@ -32,8 +33,15 @@ function letterOf(item: SharedItem): SharedDraft[] {
 function routeShare(items: SharedItem[]): Route {
   const texts = items.flatMap((item) => (item.kind === "text" && item.text.trim()) || []);
   const letters = items.flatMap(letterOf);
-  if (texts.length + letters.length === 0) throw refusal("incoming.unsupported");
-  if (letters.length > MAX_FILES) throw refusal("incoming.tooManyImages", { max: MAX_FILES });
+  const imports = items.flatMap((item) =>
+    item.kind === "file" && isImportFile(item.file) && !isPdf(item.file) ? item.file : [],
+  );
+  const fileCount = letters.length + imports.length;
+  if (texts.length + fileCount === 0) throw refusal("incoming.unsupported");
+  if (fileCount > MAX_FILES) throw refusal("incoming.tooManyImages", { max: MAX_FILES });
+
+  const skippedCount = items.filter((item) => item.kind !== "text").length - fileCount;
+  if (imports[0] && !letters[0]) return { to: "drafts", drafts: [], imports, skippedCount };
 
   // Apps often send a link twice: alone, and in a sentence.
   const text = [...new Set(texts)]
@@ -43,7 +51,8 @@ function routeShare(items: SharedItem[]): Route {
   return {
     to: "drafts",
     drafts: letters[0] ? letters.map((letter) => ({ ...ofText, ...letter })) : [ofText],
-    skippedCount: items.filter((item) => item.kind !== "text").length - letters.length,
+    ...(imports[0] && { imports }),
+    skippedCount,
   };
 }
 

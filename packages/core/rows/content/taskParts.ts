@@ -49,6 +49,7 @@ const PARTS = {
 ({
   attachments: "attachments",
   date_offers: null,
+  import_origins: null,
   payments: "payment",
   places: "place",
   reminders: "reminders",

@@ -3,6 +3,7 @@ import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { TableName } from "../../store/migrations/tableNames";
 import { attachmentTexts, attachments } from "../attachment/attachmentTables";
 import { draftPages, drafts } from "../draft/draftTables";
+import { importOrigins } from "../import/importTables";
 import { lists } from "../list/listTables";
 import { recordings, transcriptions } from "../memo/memoTables";
 import { payments } from "../payment/paymentTables";
@@ -28,6 +29,7 @@ export const ALL_TABLES: Record<TableName, SQLiteTable> = {
   draft_pages: draftPages,
   drafts,
   found_files: foundFiles,
+  import_origins: importOrigins,
   lists,
   owed_readings: owedReadings,
   pending_erasures: pendingErasures,

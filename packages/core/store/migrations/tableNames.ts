@@ -7,6 +7,7 @@ export type TableName =
   | "draft_pages"
   | "drafts"
   | "found_files"
+  | "import_origins"
   | "lists"
   | "owed_readings"
   | "payments"
@@ -38,6 +39,7 @@ export type TableName =
 export type TaskTableName =
   | "attachments"
   | "date_offers"
+  | "import_origins"
   | "payments"
   | "places"
   | "reminders"

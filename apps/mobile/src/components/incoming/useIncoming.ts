@@ -33,6 +33,9 @@ export function useIncoming(): void {
     if (route.to !== "drafts") return;
     if (arrival.kind === "link")
       return openScreen("ReviewCapture", { text: route.drafts[0]?.text });
+    // Each preview covers the one before, which shows again when it is done.
+    for (const [index, file] of route.imports?.entries() ?? [])
+      openScreen("Import", { file, hasNext: index > 0 });
     reviewDrafts(await startDrafts(core, await withPdfPages(core, route.drafts)));
     if (route.skippedCount > 0)
       showToast({ message: t("incoming.skipped", { count: route.skippedCount }), isFailure: true });

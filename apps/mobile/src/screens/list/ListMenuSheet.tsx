@@ -7,6 +7,7 @@ import Trash from "lucide-react-native/icons/trash";
 
 import { Row, Rows } from "../../components/common/Row";
 import { Sheet } from "../../components/common/Sheet";
+import { ExportListRow } from "../../components/import/TaskFileRows";
 import { ListEditorSheet } from "../../components/list/ListEditorSheet";
 import { SaveAsTemplateRow } from "../../components/template/SaveAsTemplateRow";
 import { useTranslator } from "../../hooks/useTranslator";
@@ -29,6 +30,7 @@ export function ListMenuSheet({ list, onLeave }: { list: ListDetail; onLeave(): 
           onPress={goOnTo(<ListEditorSheet list={list} />)}
         />
         <SaveAsTemplateRow listId={list.id} />
+        <ExportListRow listId={list.id} />
         {!list.isInbox && (
           <Row
             icon={Trash}

@@ -15,6 +15,7 @@ import { Screen } from "../../components/common/Screen";
 import { ScreenBody } from "../../components/common/ScreenBody";
 import { SectionLabel } from "../../components/common/SectionLabel";
 import { StackHeader } from "../../components/common/StackHeader";
+import { ExportAllRow, ImportTasksRow } from "../../components/import/TaskFileRows";
 import { ProSettingsCard } from "../../components/pro/ProSettingsCard";
 import { usePro } from "../../components/pro/usePro";
 import { ReminderSettingsRows } from "../../components/reminder/ReminderSettingsRows";
@@ -69,6 +70,8 @@ function Sections() {
       </Section>
       <Section label={t("settings.data")}>
         <BackupSettingsRow />
+        <ImportTasksRow />
+        <ExportAllRow />
         <StorageRow />
         <Row
           icon={ShieldCheck}

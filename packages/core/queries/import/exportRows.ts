@@ -1,0 +1,50 @@
+import { repeatCell, stepsCell } from "@packages/domain/import/csv/ownCells";
+import { groupBy } from "@packages/domain/sync/groupBy";
+import { momentAt } from "@packages/domain/time/timeZone";
+import { describeRepeat } from "@packages/i18n/describeRepeat";
+import { listLabel } from "@packages/i18n/listLabel";
+import type { Translator } from "@packages/i18n/translator";
+import { and, desc, eq, ne } from "drizzle-orm";
+
+import { readLists } from "../../rows/list/listRows";
+import { lists } from "../../rows/list/listTables";
+import { steps } from "../../rows/step/stepTables";
+import { tasks } from "../../rows/task/taskTables";
+import type { Db } from "../../store/store";
+
+const COLUMNS = ["title", "date", "time", "list", "notes", "repeat", "steps", "done"] as const;
+
+/** A header, the open tasks and then the done ones: of one list, or of all. */
+export async function readExportRows(
+  db: Db,
+  translator: Translator,
+  zone: string,
+  listId?: string,
+) {
+  const { t } = translator;
+  const names = new Map((await readLists(db)).map((list) => [list.id, listLabel(list, t)]));
+  const allSteps = await db.select().from(steps).orderBy(steps.sortIndex);
+  const stepsOf = groupBy(allSteps, ({ taskId }) => taskId);
+  const { id, title, due, notes, repeatRule, repeatSlot, completedAt } = tasks;
+  const found = await db
+    .select({ id, listId: tasks.listId, title, due, notes, repeatRule, repeatSlot, completedAt })
+    .from(tasks)
+    .innerJoin(lists, eq(lists.id, tasks.listId))
+    .where(and(ne(tasks.status, "deleted"), listId ? eq(tasks.listId, listId) : undefined))
+    .orderBy(desc(tasks.status), lists.sortIndex, tasks.sortIndex);
+
+  return {
+    listName: listId && names.get(listId),
+    header: COLUMNS.map((column) => t(`imports.columns.${column}`)),
+    rows: found.map((task) => [
+      task.title,
+      task.due?.date ?? "",
+      task.due?.time ?? "",
+      names.get(task.listId) ?? "",
+      task.notes,
+      task.repeatRule ? repeatCell(describeRepeat(task.repeatRule, translator), task) : "",
+      stepsCell(stepsOf.get(task.id) ?? []),
+      task.completedAt === null ? "" : momentAt(task.completedAt, zone).date,
+    ]),
+  };
+}
