@@ -6,7 +6,8 @@ import { expect, test } from "./support/test";
 const fileOf = (name, content) => ({ name, mimeType: "text/csv", buffer: Buffer.from(content) });
 
 test("files are previewed, added once, undone and exported", async ({ app }) => {
-  const share = (...files) => app.page.getByLabel("Share files").setInputFiles(files);
+  const share = (file) =>
+    app.controls((panel) => panel.getByLabel("Share files").setInputFiles(file));
   const bins = fileOf("bins-2027.ics", BIN_CALENDAR);
   await app.launch();
   await share(bins);

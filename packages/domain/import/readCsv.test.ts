@@ -138,6 +138,13 @@ describe("a spreadsheet", () => {
     ]);
   });
 
+  it("leaves out what is done, and keeps any other status", () => {
+    expect(tasksOf("Task,Status\nA,Waiting\n---,---\nB,No\nC,DONE")).toMatchObject([
+      { title: "A", extras: [{ text: "Status: Waiting" }] },
+      { title: "B", extras: [] },
+    ]);
+  });
+
   it("keeps the whole of a long title, and steps past the hundredth", () => {
     const title = "word ".repeat(60).trim();
     const [task] = tasksOf(`Title,Steps\n${title},"${"Step\n".repeat(100)}Last"`);

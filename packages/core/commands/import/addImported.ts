@@ -8,6 +8,7 @@ import { originOf } from "../../queries/import/knownTasks";
 import { importOrigins } from "../../rows/import/importTables";
 import { updateEachTask } from "../../rows/task/manyTasks";
 import { batches } from "../../store/batches";
+import { insertRows } from "../../store/insertRows";
 import type { Tx } from "../../store/store";
 import { createList } from "../list/createList";
 import { deleteList } from "../list/deleteList";
@@ -66,11 +67,11 @@ export async function addImported(
       batch.map((task) => draftOf(task, { ...choice, listId: listIdOf(task) })),
     );
     const added = batch.map((task, index) => ({ task, id: String(ids[index]) }));
-    await tx.db
-      .insert(importOrigins)
-      .values(
-        added.map(({ task, id }) => ({ taskId: id, origin: originOf(task), list: task.list })),
-      );
+    await insertRows(
+      tx.db,
+      importOrigins,
+      added.map(({ task, id }) => ({ taskId: id, origin: originOf(task), list: task.list })),
+    );
     const placed = added.flatMap(({ task, id }) =>
       task.repeatSlot ? { id, listId: listIdOf(task), repeatSlot: task.repeatSlot } : [],
     );

@@ -1,7 +1,7 @@
 import type { ReminderSet } from "@packages/domain/reminder/reminderSet";
 import { eq } from "drizzle-orm";
 
-import { batches } from "../../store/batches";
+import { insertRows } from "../../store/insertRows";
 import { neighbouringIds } from "../../store/neighbouringIds";
 import type { Db, Tx } from "../../store/store";
 import { reminders } from "./reminderTables";
@@ -32,5 +32,5 @@ export async function insertReminders(
       nagEveryMinutes: offsetMinutes === 0 ? nagEveryMinutes : null,
     })),
   );
-  for (const batch of batches(rows)) await db.insert(reminders).values(batch);
+  await insertRows(db, reminders, rows);
 }

@@ -1,7 +1,7 @@
 import type { StepContent } from "@packages/domain/step/stepSchema";
 import { eq, sql } from "drizzle-orm";
 
-import { batches } from "../../store/batches";
+import { insertRows } from "../../store/insertRows";
 import { neighbouringIds } from "../../store/neighbouringIds";
 import type { Db, Tx } from "../../store/store";
 import { tasks } from "../task/taskTables";
@@ -29,6 +29,6 @@ export async function insertSteps(
       sortIndex,
     })),
   );
-  for (const batch of batches(rows)) await db.insert(steps).values(batch);
+  await insertRows(db, steps, rows);
   for (const { id } of owners) changed.taskTexts.add(id);
 }

@@ -1,7 +1,7 @@
 import type { ChangeSource, TaskChange } from "@packages/domain/task/taskHistory";
 import { desc, eq, max } from "drizzle-orm";
 
-import { batches } from "../../store/batches";
+import { insertRows } from "../../store/insertRows";
 import type { Db, Tx } from "../../store/store";
 import { taskEvents } from "./taskTables";
 
@@ -14,11 +14,11 @@ export async function recordChanges(
   entries: { taskId: string; change: TaskChange; at?: number }[],
   source: ChangeSource,
 ): Promise<void> {
-  for (const batch of batches(entries)) {
-    await db
-      .insert(taskEvents)
-      .values(batch.map((entry) => ({ at: now.instant, ...entry, source })));
-  }
+  await insertRows(
+    db,
+    taskEvents,
+    entries.map((entry) => ({ at: now.instant, ...entry, source })),
+  );
 }
 
 /** The same change to many tasks. */

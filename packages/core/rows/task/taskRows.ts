@@ -3,6 +3,7 @@ import type { SQLiteUpdateSetSource } from "drizzle-orm/sqlite-core";
 
 import { refusal } from "../../lib/refusal";
 import { batches, readInBatches } from "../../store/batches";
+import { insertRows } from "../../store/insertRows";
 import type { Db, Tx } from "../../store/store";
 import { type Task, tasks } from "./taskTables";
 
@@ -82,7 +83,7 @@ export async function insertTasks(tx: Tx, added: NewTask[]): Promise<void> {
     lastPositions.set(task.seriesId, seriesPosition);
     return { ...task, seriesPosition };
   });
-  for (const batch of batches(rows)) await tx.db.insert(tasks).values(batch);
+  await insertRows(tx.db, tasks, rows);
   for (const { id, listId } of rows) {
     tx.changed.taskTexts.add(id);
     tx.changed.lists.add(listId);

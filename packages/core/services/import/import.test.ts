@@ -92,6 +92,12 @@ describe("an import", () => {
     expect((await openTasks(app)).map(({ title }) => title)).toEqual(titles);
   });
 
+  it("cuts notes that are too long, even in the middle of an emoji", async () => {
+    const app = await launchTestApp();
+    await importFile(app, "Long.csv", `Title,Notes\nA,x${"🙂".repeat(50_000)}`);
+    expect((await openTasks(app))[0].notes.slice(-3)).toBe("🙂\ufffd");
+  });
+
   it("takes shared files by their type or their name", async () => {
     const app = await launchTestApp();
     const files = [

@@ -16,7 +16,8 @@ export const COLUMNS = {
   vagueTitle:
     names(`name, item, task description, text, content, reminder, description, bezeichnung,
     beschreibung, nom, nombre, nome, naam`),
-  date: names(`due date, due, due on, due at, due by, date due, deadline, date, when, target date,
+  date: names(`due date, due, due on, due at, due by, date due, next due, next due date, deadline, date,
+    when, target date, date time, complete by, zu erledigen bis,
     start date, end date, start, day, fällig, fällig am, fälligkeit, fälligkeitsdatum, frist, datum,
     termin, wann, bis, beginnt am, échéance, date d'échéance, date limite, fecha, fecha límite,
     vencimiento, scadenza, data, vervaldatum`),
@@ -32,7 +33,7 @@ export const COLUMNS = {
   steps: names("steps, sub-tasks, checklist, schritte, unteraufgaben"),
   done: names(`done, completed, complete, is done, is completed, is complete, finished, status, state,
     completed at, completed on, date completed, erledigt, erledigt am, terminé, statut, hecho, estado,
-    fatto, stato, klaar`),
+    fait, fatto, stato, klaar`),
 };
 
 export const TODOIST_COLUMNS = names("type, content");

@@ -55,9 +55,12 @@ export function parseTable(text: string): Table | ImportFault {
   );
   if (error) return { fault: "quote", line: csv.slice(0, error.index).split("\n").length };
 
+  // Empty rows, ruled lines and a repeated header are no tasks.
   const rows = data
     .slice(index + 1)
-    .filter((row) => row.some((cell, column) => cell.trim() && cell !== header[column]));
+    .filter((row) =>
+      row.some((cell, column) => /[^\s`*=_-]/.test(cell) && cell !== header[column]),
+    );
   return {
     header,
     keys: header.map(columnKey),

@@ -17,8 +17,8 @@ import { readRepeatCell, readStepsCell, withoutApostrophe } from "./ownCells";
 import { type Row, type Table, cellAt, indexOfColumn } from "./parseTable";
 
 const DONE =
-  /^(?:[x✓✔☑✅1y]\ufe0f?|true|yes|done|completed?|finished|closed|cancell?ed|ja|wahr|erledigt|fertig|abgeschlossen|oui|vrai|fait|terminée?|s[iíì]|hecho|completad[oa]|fatto|completato|klaar|voltooid)$/iu;
-const NOTHING = /^(?:[-–—]|n\/?a|none|null|no|never|once|false|nie|nein|keine?)?$/i;
+  /^(?:[x✓✔☑✅1yjo]\ufe0f?|true|yes|done|completed?|finished|closed|cancell?ed|ja|wahr|erledigt|fertig|abgeschlossen|oui|vrai|fait|terminée?|s[iíì]|hecho|completad[oa]|fatto|completato|klaar|voltooid)$/iu;
+const NOTHING = /^(?:[-–—0n]|n\/?a|none|null|no|never|once|false|falsch|nie|nein|keine?)?$/i;
 
 /** Any table with a column of titles, such as our own export. */
 export function readSpreadsheet(table: Table, context: ImportContext): Source {
@@ -39,7 +39,8 @@ export function readSpreadsheet(table: Table, context: ImportContext): Source {
   const notes = take(COLUMNS.notes);
   const repeat = take(COLUMNS.repeat);
   const steps = take(COLUMNS.steps);
-  const done = take(COLUMNS.done);
+  const statusIndex = indexOfColumn({ keys: unused }, COLUMNS.done);
+  const done = cellAt(statusIndex);
 
   const { readFull, ambiguousDate } = createFullDateReader(table.rows.map(date), context);
   const readWords = remembering((text) => readDateInWords(text, context));
@@ -70,6 +71,8 @@ export function readSpreadsheet(table: Table, context: ImportContext): Source {
   const otherCells = (row: Row) =>
     row.flatMap((cell, index): Extra | [] => {
       if (taken.has(index) || !cell.trim()) return [];
+      // A status such as "waiting" is worth keeping, and "no" isn't.
+      if (index === statusIndex && NOTHING.test(done(row))) return [];
       const name = table.header[index]?.trim();
       return { kind: "column", text: name ? `${name}: ${cell.trim()}` : cell.trim() };
     });
@@ -95,7 +98,7 @@ export function readSpreadsheet(table: Table, context: ImportContext): Source {
       due,
       repeatRule: schedule?.repeatRule ?? null,
       ...repeating,
-      writtenDate: due && readFull(dateCell) ? dueToText(due) : dateCell,
+      writtenDate: due && !ambiguousDate && readFull(dateCell) ? dueToText(due) : dateCell,
       extras: unread.concat(otherCells(row)),
     });
   }

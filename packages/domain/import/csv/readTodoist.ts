@@ -137,7 +137,7 @@ export function readTodoist(table: Table, context: ImportContext): Source {
       title,
       notes: paragraphs([description(row), ...links]),
       ...schedule,
-      writtenDate: full ? dueToText(full.written) : text,
+      writtenDate: full && !ambiguousDate ? dueToText(full.written) : text,
       extras: extrasOf({
         date: !schedule && text,
         deadline: date(row) && deadline(row),

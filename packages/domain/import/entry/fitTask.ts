@@ -28,7 +28,7 @@ export function fitTask(task: ImportedTask): ImportedTask {
       title: fitLine("step", asLine(step.title), index < STEPS_MAX ? STEP_TITLE_MAX : 0),
     }))
     .filter((step, index) => step.title && index < STEPS_MAX);
-  return { ...task, title, steps, extras };
+  return { ...task, title, steps, extras, laterParts: task.laterParts?.map(fitTask) };
 }
 
 /** A column's text begins with the column's own name. */

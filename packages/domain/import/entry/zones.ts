@@ -1,5 +1,3 @@
-import { findIana } from "windows-iana";
-
 import type { Due } from "../../due/due";
 import { instantOf, momentAt } from "../../time/timeZone";
 import type { Instant } from "../../time/wallTime";
@@ -17,15 +15,39 @@ function isZone(name: string): boolean {
   }
 }
 
+/** Outlook defines its zone in the file. Other senders only name it, and these are the usual ones. */
+const WINDOWS_ZONES = new Map([
+  ["GMT", "Europe/London"],
+  ["W. Europe", "Europe/Berlin"],
+  ["Romance", "Europe/Paris"],
+  ["Central Europe", "Europe/Budapest"],
+  ["Central European", "Europe/Warsaw"],
+  ["FLE", "Europe/Helsinki"],
+  ["GTB", "Europe/Bucharest"],
+  ["Russian", "Europe/Moscow"],
+  ["Atlantic", "America/Halifax"],
+  ["Eastern", "America/New_York"],
+  ["Central", "America/Chicago"],
+  ["Mountain", "America/Denver"],
+  ["US Mountain", "America/Phoenix"],
+  ["Pacific", "America/Los_Angeles"],
+  ["E. South America", "America/Sao_Paulo"],
+  ["India", "Asia/Calcutta"],
+  ["China", "Asia/Shanghai"],
+  ["Singapore", "Asia/Singapore"],
+  ["Tokyo", "Asia/Tokyo"],
+  ["AUS Eastern", "Australia/Sydney"],
+  ["New Zealand", "Pacific/Auckland"],
+]);
 const AREAS = ["Europe", "America", "Asia", "Australia", "Africa"];
 
 /** The IANA zone for "/mozilla.org/1/Europe/Rome", "W. Europe Standard Time" or "Berlin, Rome, Vienna". */
 export const findZone = remembering((name): string | undefined => {
   const path = name.split("/");
-  const windowsName = name.replace(/.*\b(\w+) Time \(US .*/, "$1 Standard Time");
+  const windowsName = /^(?:\(.*?\) )?(.+?) (?:Standard |Daylight )?Time\b/.exec(name)?.[1] ?? "";
   const city = /, (\w+)$/.exec(name)?.[1];
   const candidates = [
-    ...findIana(windowsName, "001"),
+    WINDOWS_ZONES.get(windowsName) ?? "",
     ...[3, 2].map((length) => path.slice(-length).join("/")),
     ...(city ? AREAS.map((area) => `${area}/${city}`) : []),
   ];
