@@ -8,6 +8,7 @@ import { Screen } from "../../components/common/Screen";
 import { ScreenBody } from "../../components/common/ScreenBody";
 import { Spinner } from "../../components/common/Spinner";
 import { StackHeader } from "../../components/common/StackHeader";
+import { Text } from "../../components/common/Text";
 import { useTaskFiles } from "../../components/import/useTaskFiles";
 import { useTranslator } from "../../hooks/useTranslator";
 import type { ScreenProps } from "../../navigation/routes";
@@ -38,7 +39,7 @@ function Content({ route, navigation }: ScreenProps<"Import">) {
     <ScreenBody>
       <EmptyState
         icon={FileInput}
-        title={t(preview ? "imports.nothingTitle" : "imports.failedTitle", { name: file.name })}
+        title={t(preview ? "imports.nothingTitle" : "imports.failedTitle")}
         body={
           preview
             ? `${t("imports.nothingBody")} ${describeImport(preview, translator)}`.trim()
@@ -46,6 +47,9 @@ function Content({ route, navigation }: ScreenProps<"Import">) {
         }
       >
         <Button label={t("imports.another")} onPress={pickAnother} />
+        <Text size="detail" tone="muted" numberOfLines={1} className="max-w-full">
+          {file.name}
+        </Text>
       </EmptyState>
     </ScreenBody>
   );

@@ -80,6 +80,9 @@ export function Preview({ name, preview, dateOrder, onAdded }: Props) {
           />
         ) : (
           <>
+            <Text size="detail" tone="muted" className="text-center">
+              {t("imports.adding")}
+            </Text>
             <ProgressBar label={t("imports.adding")} percent={percent} />
             <Button
               variant="secondary"
