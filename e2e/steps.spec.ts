@@ -39,6 +39,7 @@ test("steps: pasted, edited, ticked, moved and removed, and counted on the row",
   await expect(app.field("Add a step")).toHaveValue("Half typ");
   await app.button("Back").click();
   await app.button("Focus").click();
+  await app.button("Unlock for €9.99").click();
   await expect(app.text("1 of 3 · next: Letter")).toBeVisible();
 });
 

@@ -41,11 +41,12 @@ function itemsUnder(lead: Line, column: Line[]): string[] {
     const isSetClose = pitchOf(line, above) <= 1.15 * prosePitch || BULLET.test(above?.text ?? "");
     const hasBullet = BULLET.test(line.text);
     const isIndented = indentOf(line, lead) > INDENT.min;
+    const isAmongBullets = [above, column[at + 1]].every((each) => each && BULLET.test(each.text));
     const mayRunOn = !hasBullet && (isIndented || /^\p{Ll}|\.$/u.test(line.text));
 
     if (above && mayRunOn && isFull && isSetClose && !/[.;]$/.test(above.text))
       items.push(`${items.pop()} ${line.text}`.replace(/(\p{Ll})- (?=\p{Ll}{4})/u, "$1"));
-    else if (hasBullet || isIndented) items.push(line.text.replace(BULLET, ""));
+    else if (hasBullet || isIndented || isAmongBullets) items.push(line.text.replace(BULLET, ""));
     else break;
   }
   return items;

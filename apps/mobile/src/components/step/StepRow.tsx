@@ -19,7 +19,7 @@ type Props = Step & { count: number; isArranging: boolean; readOnly: boolean };
 
 export const StepRow = memo(function StepRow({ count, isArranging, readOnly, ...step }: Props) {
   const { t } = useTranslator();
-  const { title, toggle, move, remove } = useStep(step);
+  const { title, isDone, toggle, move, remove } = useStep(step);
   const name = { title: step.title };
   const offerMoves = () =>
     openSheet(
@@ -30,19 +30,19 @@ export const StepRow = memo(function StepRow({ count, isArranging, readOnly, ...
     <View className="flex-row items-start border-line border-t py-1">
       <Tap
         role="checkbox"
-        aria-checked={step.isDone}
+        aria-checked={isDone}
         aria-label={step.title}
         disabled={readOnly}
         onPress={toggle}
         className="justify-center"
       >
-        <TickCircle isTicked={step.isDone} />
+        <TickCircle isTicked={isDone} />
       </Tap>
       <View className="flex-1">
         <Input
           label={t("steps.step", { number: step.sortIndex + 1 })}
-          tone={step.isDone ? "muted" : "ink"}
-          style={step.isDone ? { textDecorationLine: "line-through" } : undefined}
+          tone={isDone ? "muted" : "ink"}
+          style={isDone ? { textDecorationLine: "line-through" } : undefined}
           multiline
           blurOnSubmit
           enterKeyHint="done"

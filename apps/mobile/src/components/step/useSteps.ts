@@ -21,9 +21,21 @@ import { useSavedText } from "../common/useSavedText";
 export function useStep(step: Step) {
   const { store } = useCore();
   const { t } = useTranslator();
+  // A tick shows at once, and not only when the whole task has been read again.
+  const [tapped, setTapped] = useState<boolean>();
+  if (tapped === step.isDone) setTapped(undefined);
+  const isDone = tapped ?? step.isDone;
+
+  async function toggle() {
+    setTapped(!isDone);
+    if (!(await attempt(() => store.write((tx) => tickStep(tx, step, !isDone)))))
+      setTapped(undefined);
+  }
+
   return {
+    isDone,
+    toggle,
     title: useSavedText(step.title, (text) => store.write((tx) => renameStep(tx, step, text))),
-    toggle: () => attempt(() => store.write((tx) => tickStep(tx, step, !step.isDone))),
     move: (position: number) => attempt(() => store.write((tx) => moveStep(tx, step, position))),
     remove: () =>
       attempt(async () => {
