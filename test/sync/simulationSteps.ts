@@ -3,15 +3,18 @@ import fc from "fast-check";
 export const kindsOn = (system) => (system === "ios" ? ["calendar", "reminders"] : ["calendar"]);
 
 const WEIGHTS = {
-  create: 5,
+  create: 7,
   edit: 9,
   tick: 3,
   advance: 5,
   undo: 3,
   remove: 2,
-  sync: 8,
+  removeEverywhere: 2,
+  deleteImports: 1,
+  chooseOthers: 1,
+  sync: 9,
   crash: 4,
-  answer: 2,
+  answer: 3,
   backUp: 2,
   restore: 1,
   reinstall: 1,

@@ -1,15 +1,22 @@
 import fc from "fast-check";
-import { it } from "vitest";
+import { expect, it } from "vitest";
 
 import { createWorld } from "../../../../test/sync/simulatedWorld";
 import { stepsFor } from "../../../../test/sync/simulationSteps";
 
 it.each(["ios", "android"])(
-  "on %s, edits, repeats, bad reads, crashes, new ids, reinstalls and restores end in agreement, with nothing doubled or lost",
-  (system) =>
-    fc.assert(
+  "on %s, through bad reads, crashes, new ids, reinstalls and restores, edits and deletions arrive, nothing doubles, and nothing is written or deleted without leave",
+  async (system) => {
+    const tally = {
+      edits: 0,
+      editsChecked: 0,
+      editsGivenUp: 0,
+      deletionsChecked: 0,
+      ownItemsRemoved: 0,
+    };
+    await fc.assert(
       fc.asyncProperty(stepsFor(system), async (steps) => {
-        const world = await createWorld(system);
+        const world = await createWorld(system, tally);
         try {
           for (const step of steps) await world.take(step);
           await world.calmDown();
@@ -19,6 +26,10 @@ it.each(["ios", "android"])(
         }
       }),
       { numRuns: Number(process.env.SYNC_RUNS ?? 10) },
-    ),
+    );
+    // The checks excuse some histories, such as an edit of an instance that Undo takes back, but must not excuse many.
+    expect(tally.editsChecked).toBeGreaterThan(0.75 * (tally.edits - tally.editsGivenUp));
+    expect(tally.deletionsChecked).toBeGreaterThan(0);
+  },
   3_600_000,
 );
