@@ -24,9 +24,6 @@ export type LinkState =
   /** The task was kept without an item, and is not written again. If the item returns, they link. */
   | "unlinked";
 
-/** More deletions than this at once always ask. */
-export const UNASKED_MAX = 5;
-
 /** Ties a task to its item in the calendar or in Reminders. */
 export type Link = {
   kind: SyncKind;

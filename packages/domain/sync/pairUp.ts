@@ -9,6 +9,8 @@ import { readValues } from "./syncValues";
 import { type MarkedItem, type SystemItem, itemKey } from "./systemItem";
 
 const isOwn = ({ link }: Linked) => link.origin === "app";
+const ownTaskIds = (links: Linked[]) =>
+  links.flatMap((each) => (isOwn(each) && hasTask(each) ? each.task.id : []));
 
 /** An instance that Undo took back, and a second tick made again, takes over the first one's link. */
 function handOverLinks({ links, unsent }: Sides) {
@@ -25,12 +27,7 @@ function handOverLinks({ links, unsent }: Sides) {
   });
 
   const all = [...links, ...handedOver];
-  const instances = new Set(
-    all
-      .filter(isOwn)
-      .filter(hasTask)
-      .map(({ task }) => instanceOf(task.id)),
-  );
+  const instances = new Set(ownTaskIds(all).map(instanceOf));
   const replaced = left.filter((link) => instances.has(instanceOf(link.taskId)));
   return { links: all.filter(({ link }) => !replaced.includes(link)), replaced };
 }
@@ -69,13 +66,7 @@ function comesIn(sides: Sides, item: SystemItem, isTheApps: boolean): boolean {
 /** Works out which task and item belong together: by id, and then by other clues. */
 export function pairUp(sides: Sides) {
   const { links, replaced } = handOverLinks(sides);
-  const ownTaskIds = new Set(
-    links
-      .filter(isOwn)
-      .filter(hasTask)
-      .map(({ task }) => task.id),
-  );
-  const { duplicated, copies } = findDuplicates(sides, ownTaskIds);
+  const { duplicated, copies } = findDuplicates(sides, new Set(ownTaskIds(links)));
   const free = new Map(sides.items);
   for (const { kept } of duplicated) free.set(itemKey(kept), kept);
   for (const item of [...duplicated.flatMap((each) => each.duplicates), ...copies])

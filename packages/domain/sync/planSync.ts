@@ -3,8 +3,9 @@ import { type Pair, hasTask, knowsItem } from "./link";
 import { type Operation, saveIfChanged } from "./operation";
 import { pairUp } from "./pairUp";
 import { planExports, planImports, planSameEntries } from "./planCreations";
-import { planMissingItems, planRemovals } from "./planDeletions";
 import { planEdits } from "./planEdits";
+import { planMissingItems } from "./planMissingItems";
+import { planRemovals } from "./planRemovals";
 import { planRepeats } from "./planRepeats";
 import { type Sides, linkOf } from "./sides";
 import { isChosen } from "./syncChoice";
@@ -21,6 +22,7 @@ function keepTrack(sides: Sides, pair: Pair): Operation[] {
   if (isIgnored(pair))
     return saveIfChanged(link, linkOf(sides, { ...pair, task: null }, "ignored"));
   const next = linkOf(sides, pair, knowsItem(link) ? link.state : "linked");
+  // The task's edits stay unseen, so that they go out if the collection is chosen again.
   return saveIfChanged(link, { ...next, taskUpdatedAt: link.taskUpdatedAt ?? 0, alertsAt: null });
 }
 

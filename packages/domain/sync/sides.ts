@@ -1,6 +1,7 @@
 import type { Moment } from "../time/timeZone";
 import { type WallDate, addDays } from "../time/wallTime";
-import type { Link, LinkState, Linked, Owner, Pair, SyncTask } from "./link";
+import type { Confirmed } from "./deletionRule";
+import type { Link, LinkState, Linked, Pair, SyncTask } from "./link";
 import type { SyncChoice } from "./syncChoice";
 import { dueIn, isEmpty } from "./syncValues";
 import { isInWindow } from "./syncWindow";
@@ -26,8 +27,6 @@ export type SystemSide = {
   invitations: Set<string>;
 };
 
-export type Question = Extract<LinkState, "itemDeleted" | "taskDeleted">;
-
 /** What was read from the database. */
 export type AppSide = {
   links: Linked[];
@@ -36,7 +35,7 @@ export type AppSide = {
   /** The instances, oldest first, of each series that the mark of an item without a link names. */
   series: Map<string, SyncTask[]>;
   /** The sorts of deletion that the user has said yes to. */
-  confirmed: Record<Question, Record<Owner, boolean>>;
+  confirmed: Confirmed;
 };
 
 export type Sides = SystemSide & AppSide;
@@ -50,6 +49,11 @@ export const isLocked = (sides: SystemSide, item: SystemItem): boolean =>
 
 export const isInReach = ({ kind, now }: SystemSide, { values }: SystemItem): boolean =>
   kind === "reminders" ? !values.isDone : isInWindow(dueIn(values.due, now.zone), now.date);
+
+export function isPastEvent({ kind, now }: Sides, { link, task }: Linked): boolean {
+  const due = link.synced?.system.due ?? task?.due;
+  return kind === "calendar" && (due?.date ?? now.date) < now.date;
+}
 
 /** A link rests once its event has passed or its reminder is done, and nothing is left to do. */
 function restsFrom(link: Link, state: LinkState, today: WallDate): WallDate | null {

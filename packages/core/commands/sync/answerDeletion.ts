@@ -1,6 +1,8 @@
+import { CONFIRMATIONS } from "@packages/domain/sync/deletionRule";
+
 import { type DeletionQuestion, readStillAsked } from "../../queries/sync/deletionQuestions";
 import { endLinks, setLinkStates, unlinkTasks } from "../../rows/sync/linkRows";
-import { CONFIRMATIONS, updateSyncState } from "../../rows/sync/syncSettings";
+import { updateSyncState } from "../../rows/sync/syncSettings";
 import type { Tx } from "../../store/store";
 import { deleteTasks } from "../task/deleteTasks";
 

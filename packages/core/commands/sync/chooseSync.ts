@@ -1,9 +1,10 @@
+import { ASK_AGAIN } from "@packages/domain/sync/deletionRule";
 import type { SyncChoice } from "@packages/domain/sync/syncChoice";
 import type { SyncKind } from "@packages/domain/sync/systemItem";
 
 import { requirePro } from "../../queries/pro/proGate";
 import { readSetting, writeSetting } from "../../rows/settings/setting";
-import { ASK_AGAIN, syncSettings, updateSyncState } from "../../rows/sync/syncSettings";
+import { syncSettings, updateSyncState } from "../../rows/sync/syncSettings";
 import { forgetSystemAlerts } from "../../rows/sync/systemAlerts";
 import type { Tx } from "../../store/store";
 

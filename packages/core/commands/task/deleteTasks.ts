@@ -1,4 +1,4 @@
-import { UNASKED_MAX } from "@packages/domain/sync/link";
+import { UNASKED_MAX } from "@packages/domain/sync/deletionRule";
 import type { ChangeSource } from "@packages/domain/task/taskHistory";
 import type { Instant } from "@packages/domain/time/wallTime";
 import { sql } from "drizzle-orm";

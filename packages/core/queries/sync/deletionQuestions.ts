@@ -1,6 +1,6 @@
 import { type Due, dueToText } from "@packages/domain/due/due";
+import type { Question } from "@packages/domain/sync/deletionRule";
 import { type Linked, type Owner, hasTask, ownerOf } from "@packages/domain/sync/link";
-import type { Question } from "@packages/domain/sync/sides";
 import { mayChange } from "@packages/domain/sync/syncChoice";
 import type { SyncKind } from "@packages/domain/sync/systemItem";
 import { eq, inArray, sql } from "drizzle-orm";

@@ -5,7 +5,7 @@ import { type SyncKind, type SystemItem, itemKey } from "@packages/domain/sync/s
 import { momentAt } from "@packages/domain/time/timeZone";
 
 import { readLinksBy, readWatchedLinks } from "../../rows/sync/linkRows";
-import { confirmationsOf, readSyncState } from "../../rows/sync/syncSettings";
+import { readSyncState } from "../../rows/sync/syncSettings";
 import { readInstances, readSyncTasks, readUnsentTasks } from "../../rows/sync/syncTasks";
 import type { Db } from "../../store/store";
 
@@ -50,6 +50,6 @@ export async function readAppSide(db: Db, { kind, now, items }: SystemSide): Pro
     links: [...new Map([...watched, ...named].map((each) => [each.link.taskId, each])).values()],
     unsent: await readUnsentTasks(db, kind, now.date),
     series: await readInstances(db, seriesIds),
-    confirmed: confirmationsOf(state),
+    confirmed: state,
   };
 }

@@ -21,12 +21,14 @@ import { syncTaskColumns } from "./syncTasks";
 
 export const taskIdsOf = (links: Link[]): string[] => links.map((link) => link.taskId);
 
+const LINKED = {
+  link: asOneColumn<Link>(getTableColumns(syncLinks)),
+  task: asOneColumn<SyncTask>(syncTaskColumns),
+};
+
 export const readLinks = (db: Db, kind: SyncKind, condition?: SQL): Promise<Linked[]> =>
   db
-    .select({
-      link: asOneColumn<Link>(getTableColumns(syncLinks)),
-      task: asOneColumn<SyncTask>(syncTaskColumns),
-    })
+    .select(LINKED)
     .from(syncLinks)
     .leftJoin(tasks, eq(tasks.id, syncLinks.taskId))
     .where(and(eq(syncLinks.kind, kind), condition))

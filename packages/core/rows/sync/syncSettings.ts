@@ -1,4 +1,3 @@
-import type { AppSide } from "@packages/domain/sync/sides";
 import { type SyncChoice, syncChoiceSchema } from "@packages/domain/sync/syncChoice";
 import type { SyncKind } from "@packages/domain/sync/systemItem";
 import { eq, ne } from "drizzle-orm";
@@ -12,25 +11,6 @@ export const NO_SYNC: SyncChoice = { isOn: false, readIds: [], writeId: null };
 export const syncSettings = {
   calendar: defineSetting("calendarSync", () => syncChoiceSchema, NO_SYNC),
   reminders: defineSetting("remindersSync", () => syncChoiceSchema, NO_SYNC),
-};
-
-/** Where a yes to each sort of question is kept. */
-export const CONFIRMATIONS = {
-  itemDeleted: { app: "mayDeleteTasks", user: "mayDeleteImportedTasks" },
-  taskDeleted: { app: "mayDeleteItems", user: "mayDeleteUsersItems" },
-} as const;
-
-export const confirmationsOf = (state: Partial<SyncState>): AppSide["confirmed"] => ({
-  itemDeleted: { app: !!state.mayDeleteTasks, user: !!state.mayDeleteImportedTasks },
-  taskDeleted: { app: !!state.mayDeleteItems, user: !!state.mayDeleteUsersItems },
-});
-
-/** What is deleted while sync stands still was not meant for the other side, so it asks again. */
-export const ASK_AGAIN = {
-  mayDeleteTasks: false,
-  mayDeleteImportedTasks: false,
-  mayDeleteItems: false,
-  mayDeleteUsersItems: false,
 };
 
 /** A task that comes back from one store may have an item in the other that is not listed. */

@@ -259,7 +259,7 @@ it("a person's exact copy of the app's event stays, through new ids and a reinst
   expect(app.inSystem()).toEqual(all);
 });
 
-it("two phones on one calendar keep the same twin, and come to rest", async () => {
+it("two phones on one calendar keep the same one of two duplicates, and come to rest", async () => {
   const one = await launchSyncing();
   await one.addTask("Rent", "2027-01-31", { repeatRule });
   await one.runner.settle();
@@ -284,7 +284,7 @@ it("two phones on one calendar keep the same twin, and come to rest", async () =
   expect(systemCalendar.writes.log).toEqual([]);
 });
 
-it("a phone that writes to a calendar of its own leaves the other phone its twin", async () => {
+it("a phone that writes to a calendar of its own leaves the other phone its duplicate", async () => {
   const other = await launchSyncing({ kinds: [] });
   const { systemCalendar, permissions, clock } = other.ports;
   const collections = async () => COLLECTIONS.calendar.filter(({ id }) => id === "Personal");

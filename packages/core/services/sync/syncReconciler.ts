@@ -1,3 +1,4 @@
+import { ASK_AGAIN } from "@packages/domain/sync/deletionRule";
 import { UNDO_MS } from "@packages/domain/sync/operation";
 import { type SystemSide, isWritable } from "@packages/domain/sync/sides";
 import { type SyncChoice, chosenIds } from "@packages/domain/sync/syncChoice";
@@ -9,12 +10,7 @@ import { createEmitter } from "../../lib/emitter";
 import { isRefusal } from "../../lib/refusal";
 import { hasPro } from "../../queries/pro/proGate";
 import { readSetting } from "../../rows/settings/setting";
-import {
-  ASK_AGAIN,
-  readSyncState,
-  syncSettings,
-  updateSyncState,
-} from "../../rows/sync/syncSettings";
+import { readSyncState, syncSettings, updateSyncState } from "../../rows/sync/syncSettings";
 import { type SyncProblem, syncLinks, syncStates } from "../../rows/sync/syncTables";
 import { forgetSystemAlerts } from "../../rows/sync/systemAlerts";
 import type { Tx } from "../../store/store";
