@@ -179,7 +179,7 @@ test("a deselected calendar is left alone, and moving its events is offered", as
 
   await app.row("Doctor").click();
   await app.field("Notes").fill("Private");
-  await expect(app.button(/^Calendar Sync again/)).toContainText("leaves alone");
+  await expect(app.button(/^Calendar Move/)).toContainText("leaves alone");
   await app.button("Back").click();
   await openSync(app);
   await app.button("Sync now").click();

@@ -33,8 +33,12 @@ export function createExpectedValues(name, keyOf, tally) {
   return {
     edited(copy, field, value) {
       const key = `${keyOf(copy)} ${field}`;
-      const { bySide = new Map(), edits = [] } = slots.get(key) ?? {};
-      slots.set(key, { bySide: bySide.set(copy.side, value), edits: [...edits, copy.side] });
+      const { bySide = new Map(), edits = [], typed = [] } = slots.get(key) ?? {};
+      slots.set(key, {
+        bySide: bySide.set(copy.side, value),
+        edits: [...edits, copy.side],
+        typed: [...typed, value],
+      });
     },
     /** Anything may come of this edit. */
     contested: (copy, field) => slots.delete(`${keyOf(copy)} ${field}`),
@@ -62,15 +66,22 @@ export function createExpectedValues(name, keyOf, tally) {
         const slot = before.get(key);
         const inSystem = fields.filter(({ side }) => side !== "app");
         const newest = inSystem.filter(
-          ({ value }) => slot && allowedIn(slot).some((each) => isDeepStrictEqual(each, value)),
+          ({ value }) =>
+            slot &&
+            [...allowedIn(slot), ...(slot.typed ?? [])].some((each) =>
+              isDeepStrictEqual(each, value),
+            ),
         );
         const appCounts = inSystem.length === 0 || unsyncedInBackup.has(key);
         const counting = [
           ...(newest.length > 0 ? newest : inSystem),
           ...fields.filter(({ side }) => side === "app" && appCounts),
         ];
+        const isAlone = (side) => fields.filter((field) => field.side === side).length === 1;
         slots.set(key, {
-          bySide: new Map(counting.map(({ side, value }) => [side, value])),
+          bySide: new Map(
+            counting.map(({ side, id, value }) => [isAlone(side) ? side : id, value]),
+          ),
           edits: slot?.edits ?? [],
         });
       }

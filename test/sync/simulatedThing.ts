@@ -102,8 +102,11 @@ export function createThing({ name, id, sides, repeatRule }, tally) {
         tally.deletionsChecked += 1;
       }
       const inQuestion = (copy) => isTask(copy) && asked.some(({ taskId }) => taskId === copy.id);
+      // What is done doesn't come back after a reinstall, and then has no task to pass edits on.
+      const isOver = (copy) =>
+        copy.isDone && !copies.some((each) => isTask(each) && keyOf(each) === keyOf(copy));
       expected.check(
-        copies.filter((copy) => !inQuestion(copy)),
+        copies.filter((copy) => !inQuestion(copy) && !isOver(copy)),
         !isParted,
       );
       unsyncedReopenings = [];

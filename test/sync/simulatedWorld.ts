@@ -8,7 +8,7 @@ import { readSyncState, updateSyncState } from "@packages/core/rows/sync/syncSet
 import { taskEvents } from "@packages/core/rows/task/taskTables";
 import { previewSync } from "@packages/core/services/sync/previewSync";
 import { syncOnce } from "@packages/core/services/sync/syncOnce";
-import { stepsBetween } from "@packages/domain/repeat/instanceIds";
+import { instanceOf, stepsBetween } from "@packages/domain/repeat/instanceIds";
 import { onDates } from "@packages/domain/repeat/repeatRule";
 import { withSyncMark } from "@packages/domain/sync/syncMark";
 import { readValues } from "@packages/domain/sync/syncValues";
@@ -61,6 +61,7 @@ export async function createWorld(system, tally) {
   let nights = 0;
   const watch = watchWrites(systemCalendar, kinds, tally);
   const narrowed = new Set();
+  const leftOver = new Set();
 
   async function choose(kind, chosen = CHOICES[kind]) {
     await app.switchOn(kind, chosen);
@@ -85,11 +86,25 @@ export async function createWorld(system, tally) {
     for (const thing of things) thing.synced(await copiesOf(thing, all), asked);
   }
 
+  /** An older duplicate in another collection than the app writes to stays, for a second phone's sake. */
+  function itemsInUse() {
+    const items = systemCalendar.items();
+    const isNewer = (a, b) =>
+      a.mark?.stamp > b.mark.stamp &&
+      instanceOf(a.mark.taskId) === instanceOf(b.mark.taskId) &&
+      a.collectionId === CHOICES[b.minutes === null ? "reminders" : "calendar"].writeId &&
+      a.collectionId !== b.collectionId;
+    const keyOf = ({ collectionId, mark }) => `${collectionId} ${mark?.taskId} ${mark?.stamp}`;
+    for (const item of items)
+      if (item.mark && items.some((other) => isNewer(other, item))) leftOver.add(keyOf(item));
+    return items.filter((item) => !leftOver.has(keyOf(item)));
+  }
+
   async function allCopies() {
     const tasks = (await app.allTasks())
       .filter(({ status }) => status !== "deleted")
       .map((task) => ({ ...task, side: "app", taskId: task.id, isDone: task.status === "done" }));
-    const items = systemCalendar.items().map(({ id, mark, values, minutes }) => ({
+    const items = itemsInUse().map(({ id, mark, values, minutes }) => ({
       ...mark,
       ...readValues(values, clock.timeZone()),
       id,
@@ -214,6 +229,8 @@ export async function createWorld(system, tally) {
       if (narrowed.has(kind)) return choose(kind);
       for (const thing of things) thing.unsettle();
       await choose(kind, NARROW_CHOICES[kind][number % NARROW_CHOICES[kind].length]);
+      await actions.edit({ side: "app", field: "notes", number });
+      await actions.sync({ reads: "good", number: 1 });
       if (number % 3) return;
       for (const id of CHOICES[kind].readIds) watch.askedToMove(kind, id);
       await app.write((tx) => moveItems(tx, kind));

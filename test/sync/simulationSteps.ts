@@ -11,7 +11,7 @@ const WEIGHTS = {
   remove: 2,
   removeEverywhere: 2,
   deleteImports: 1,
-  chooseOthers: 1,
+  chooseOthers: 2,
   sync: 9,
   crash: 4,
   answer: 3,

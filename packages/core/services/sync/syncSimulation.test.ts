@@ -25,7 +25,8 @@ it.each(["ios", "android"])(
           await world.close();
         }
       }),
-      { numRuns: Number(process.env.SYNC_RUNS ?? 10) },
+      // Shrinking a failure takes minutes, so it is left to those who explore.
+      { numRuns: Number(process.env.SYNC_RUNS ?? 10), endOnFailure: !process.env.SYNC_RUNS },
     );
     // The checks excuse some histories, such as an edit of an instance that Undo takes back, but must not excuse many.
     expect(tally.editsChecked).toBeGreaterThan(0.75 * (tally.edits - tally.editsGivenUp));

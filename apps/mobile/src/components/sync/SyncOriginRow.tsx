@@ -19,7 +19,7 @@ function LinkRow({ task, link }: { task: TaskDetail; link: TaskLink }) {
         icon={SYNC_ICONS[kind]}
         label={t(`sync.${kind}.name`)}
         detail={t(`sync.${stoppedAs}`, { name: collectionName })}
-        value={canResume ? t("sync.again") : undefined}
+        value={canResume ? t(stoppedAs === "kept" ? "sync.again" : "sync.move.confirm") : undefined}
         valueTone="accent"
         onPress={canResume ? syncAgain : undefined}
       />
