@@ -77,6 +77,16 @@ it.each([
     "2027-01-29",
     { nth: [-1], weekdays: [5] },
   ],
+  [
+    "20261130 | RRULE:FREQ=MONTHLY;BYMONTHDAY=28,29,30;BYSETPOS=-1",
+    "2027-01-30",
+    { monthDays: [30] },
+  ],
+  [
+    "19500201 | RRULE:FREQ=DAILY;BYMONTH=2;UNTIL=20270202",
+    "2027-02-01",
+    { dates: ["2027-02-01", "2027-02-02"] },
+  ],
   ["19800229 | RRULE:FREQ=YEARLY", "2027-02-28", { unit: "year" }],
   [
     "20270111 | RRULE:FREQ=WEEKLY;COUNT=3 | EXDATE;VALUE=DATE:20270118",
@@ -101,6 +111,7 @@ it.each([
 
 it.each([
   [":20270201T100000 | RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30", "repeat"],
+  [":20270201T100000 | RRULE:FREQ=YEARLY;BYWEEKNO=5;BYDAY=MO", "repeat"],
   [":20270201T100000 | RRULE:FREQ=MINUTELY", "repeat"],
   [";TZID=Somewhere:20270201T100000", "zone"],
 ])("says what it can't follow in %s", (start, kind) => {

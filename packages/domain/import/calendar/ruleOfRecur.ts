@@ -25,6 +25,9 @@ const weekdaysOf = (days: string[]) => [
 ];
 
 function daysInMonth({ BYDAY, BYMONTHDAY, BYSETPOS }: Recur["parts"]) {
+  // Outlook's way to say "the 30th, or the last day of a shorter month".
+  if (!BYDAY && BYMONTHDAY?.[0] === 28 && String(BYSETPOS) === "-1")
+    return { monthDays: BYMONTHDAY.slice(-1) };
   if (!BYDAY)
     return !BYSETPOS && { monthDays: BYMONTHDAY?.map((day) => (day === -1 ? LAST_DAY : day)) };
   const weekdays = weekdaysOf(BYDAY);

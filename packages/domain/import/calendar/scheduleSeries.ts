@@ -46,21 +46,39 @@ function* byOurRule(rule: RepeatRule, start: Due, from: WallDate) {
   yield* slotsAfter(rule, slot, from > start.date ? allDay(from) : start);
 }
 
-function* byLibrary(recur: Recur, { date, time }: Due): Generator<Due & { passed?: number }> {
+const isByDays = ({ freq }: Recur) => freq === "DAILY" || freq === "WEEKLY";
+
+function* byLibrary(
+  recur: Recur,
+  start: Due,
+  from: WallDate,
+): Generator<Due & { passed?: number }> {
+  const { time } = start;
+  // The library visits each day since the start, so whole periods are skipped for it.
+  const period = 7 * recur.interval;
+  const passed =
+    isByDays(recur) && !recur.count ? daysBetween(start.date, later(start.date, from)) : 0;
+  const date = addDays(start.date, passed - (passed % period));
+
   const endless = Object.assign(recur.clone(), { until: null });
   const iterator = endless.iterator(ICAL.Time.fromDateTimeString(`${date}T${time ?? "00:00"}:00`));
   for (let step = 0, next = iterator.next(); next; next = iterator.next()) {
     if (++step > LIBRARY_STEPS_MAX) throw new RangeError("The series began too long ago");
-    yield { date: next.toString().slice(0, 10), time };
+    // It lets 29 February run over into March.
+    if (recur.parts.BYMONTH?.includes(next.month) ?? true)
+      yield { date: next.toString().slice(0, 10), time };
   }
 }
 
-/** With any other rule, ical.js can search for ever, as for each day that is 30 February. */
-const isSafeToList = ({ freq, parts, interval }: Recur) =>
-  freq === "MONTHLY" ||
-  freq === "YEARLY" ||
-  ((freq === "WEEKLY" || (freq === "DAILY" && interval % 7 !== 0)) &&
-    !(parts.BYMONTHDAY || parts.BYYEARDAY || parts.BYWEEKNO || /\d/.test(String(parts.BYDAY))));
+/** ical.js miscounts the weeks of a year, often ignores BYSETPOS, and never gives up a search by days. */
+function isSafeToList(recur: Recur): boolean {
+  const { freq, parts, interval } = recur;
+  if (parts.BYWEEKNO || /\d\d/.test(String(parts.BYDAY)) || interval > LISTED_DAYS) return false;
+  if (parts.BYSETPOS && (isByDays(recur) || !parts.BYDAY)) return false;
+  if (!isByDays(recur)) return freq === "MONTHLY" || freq === "YEARLY";
+  if (freq === "DAILY" && parts.BYDAY && interval % 7 === 0) return false;
+  return !(parts.BYMONTHDAY || parts.BYYEARDAY || /\d/.test(String(parts.BYDAY)));
+}
 
 function follow(recur: Recur, series: Series, now: Moment) {
   const { start, toLocal, without = [], skipsPast } = series;
@@ -75,7 +93,7 @@ function follow(recur: Recur, series: Series, now: Moment) {
   let first: Due | undefined;
   let isWhole = !rule?.times && !recur.parts.BYHOUR?.[1];
 
-  for (const each of rule ? byOurRule(rule, start, from) : byLibrary(recur, start)) {
+  for (const each of rule ? byOurRule(rule, start, from) : byLibrary(recur, start, from)) {
     if (until && each.date > until && each.date > start.date) break;
     const due = toLocal(each);
     if (without.includes(due.date) || (skipsPast && isOverdue(due, now))) continue;

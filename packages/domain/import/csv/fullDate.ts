@@ -63,7 +63,7 @@ function readFullDate(text: string, isMonthFirst: boolean): FullDate | undefined
   };
 }
 
-const tidy = (cell: string) => foldWord(cell).replace(/\s+/g, " ");
+const tidy = (cell: string) => foldWord(cell.slice(0, 100)).replace(/\s+/g, " ");
 
 /**
  * Reads a column's dates, in the past too. One date such as 25/03/2027 shows the order of all. With

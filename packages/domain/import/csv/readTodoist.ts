@@ -21,9 +21,9 @@ import { type FullDate, createFullDateReader } from "./fullDate";
 import { type Row, type Table, columnOf } from "./parseTable";
 
 const LABEL = /(?:^|\s)@([^\s@\d][^\s@]*|\d+[_-]?(?![ap]m\b)\p{L}[^\s@]*)/gu;
-const LINK = /\[([^[\]]+)\]\((\w+:[^\s)]+)\)/g;
+const LINK = /\[([^[\]]+)\]\((\w+:[^\s[)]+)\)/g;
 const BOLD = /(\*\*|__)(.+?)\1/g;
-const FILE = /\[\[file\s*(\{.*?\})\s*\]\]/g;
+const FILE = /\[\[file\s*(\{(?:(?!\[\[file).)*?\})\s*\]\]/g;
 const AFTER_COMPLETION = /^(?:(\p{L}+) ?!|after\b)/iu;
 
 const fileSchema = z.object({ file_name: z.string().nullish(), file_url: z.string().nullish() });
