@@ -51,6 +51,8 @@ test("payment: a photographed bill can be paid, checked and sent on without the 
   await expect.poll(() => clipboard(app)).toContain("Standing charge");
   await app.field("Recognised text").fill("Corrected by me");
   await app.button("Back").click();
+  await expect(app.button("Copy Amount: £200.00")).toBeVisible();
+  await expect(app.button(/^Phone number/)).toHaveCount(0);
 
   await app.reload();
   await app.button("Search").click();
