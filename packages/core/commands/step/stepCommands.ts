@@ -4,7 +4,7 @@ import {
   stepTitleSchema,
   stepsSchema,
 } from "@packages/domain/step/stepSchema";
-import { eq } from "drizzle-orm";
+import { eq, inArray } from "drizzle-orm";
 
 import { refusal } from "../../lib/refusal";
 import { insertSteps, readSteps } from "../../rows/step/stepRows";
@@ -39,6 +39,13 @@ export const renameStep = (tx: Tx, step: Step, title: string) =>
   updateStep(tx, step, { title: stepTitleSchema.parse(title) });
 
 export const tickStep = (tx: Tx, step: Step, isDone: boolean) => updateStep(tx, step, { isDone });
+
+export async function tickOnly({ db }: Tx, taskId: string, stepIds: string[]): Promise<void> {
+  await db
+    .update(steps)
+    .set({ isDone: inArray(steps.id, stepIds) })
+    .where(eq(steps.taskId, taskId));
+}
 
 /** Gives the step as it was, for Undo. */
 export async function removeStep(tx: Tx, step: Step): Promise<Step> {

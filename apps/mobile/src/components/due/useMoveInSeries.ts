@@ -1,4 +1,5 @@
 import {
+  type BeforeMove,
   catchUp,
   removeDue,
   skipOccurrence,
@@ -21,7 +22,7 @@ export function useMoveInSeries() {
   /** `when` is the new due date, while the task is still open and has one. */
   const withUndo =
     (
-      command: (tx: Tx, taskId: string) => Promise<Task>,
+      command: (tx: Tx, taskId: string) => Promise<BeforeMove>,
       describe: (when: string | null, before: Task) => string,
     ) =>
     (taskId: string) =>
