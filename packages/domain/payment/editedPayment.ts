@@ -25,5 +25,11 @@ export function editedPayment(before: Payment | null, typed: TypedPayment) {
     payment[field] = data;
   }
   const { amount, iban, accountNumber, reference } = payment;
+  // Instalments often share one reference. A misread one must not come back with the next.
+  for (const instalment of payment.instalments)
+    if (before?.reference && instalment.reference === before.reference) {
+      instalment.reference = reference;
+      if (reference !== before.reference) instalment.sources.reference = undefined;
+    }
   return { payment, errors, isEmpty: !(amount || iban || accountNumber || reference) };
 }

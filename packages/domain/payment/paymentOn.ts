@@ -1,6 +1,9 @@
 import type { WallDate } from "../time/wallTime";
 import type { Payment } from "./paymentSchema";
 
+export const hasInstalmentOn = ({ instalments }: Payment, date: WallDate): boolean =>
+  instalments.some((instalment) => instalment.date === date);
+
 /**
  * The payment for another date of its series. Rent stays as it is. Of a plan, each instalment has
  * its own amount and reference, or none.

@@ -1,5 +1,5 @@
 import type { Due } from "../due/due";
-import { paymentOn } from "../payment/paymentOn";
+import { hasInstalmentOn, paymentOn } from "../payment/paymentOn";
 import type { Payment } from "../payment/paymentSchema";
 import type { DueCandidate } from "../suggestion/deadlines/offeredDates";
 
@@ -10,8 +10,7 @@ export function paymentByDue(
   due: Due | null,
 ): Payment {
   if (!due) return payment;
-  if (payment.instalments.some(({ date }) => date === due.date))
-    return paymentOn(payment, due.date);
+  if (hasInstalmentOn(payment, due.date)) return paymentOn(payment, due.date);
   const missesDiscount = proposed?.role === "discount" && due.date > proposed.due.date;
   if (!missesDiscount || payment.sources.amount?.printed) return payment;
   return { ...payment, amount: null, sources: { ...payment.sources, amount: undefined } };

@@ -1,4 +1,5 @@
 import { allDay } from "@packages/domain/due/due";
+import { editedPayment } from "@packages/domain/payment/editedPayment";
 import { EMPTY_PAYMENT } from "@packages/domain/payment/paymentSchema";
 import { expect, it } from "vitest";
 
@@ -8,6 +9,7 @@ import { findPayment } from "../../rows/payment/paymentRows";
 import { findTask } from "../../rows/task/taskRows";
 import { completeTask } from "../task/completeTask";
 import { createTask } from "../task/createTasks";
+import { editTask } from "../task/editTask";
 import { catchUp, undoMoveInSeries } from "../task/moveInSeries";
 import { setPayment } from "./paymentCommands";
 
@@ -69,4 +71,23 @@ it("each instalment has its own amount and reference, or none", async () => {
     { iban: IBAN, amount: "99.00", reference: "Rate 2" },
     { iban: IBAN, amount: null, reference: null },
   ]);
+});
+
+it("a bill that is given another instalment's date gets its sum, and on any other day keeps its own", async () => {
+  const { write, id, paymentOf } = await monthlyBill({
+    ...INSTALMENTS[0],
+    instalments: INSTALMENTS,
+  });
+  await write((tx) => editTask(tx, id, { repeatRule: null, due: allDay("2027-01-08") }));
+  expect(await paymentOf(id)).toMatchObject({ amount: "101.00", reference: "Rate 1" });
+  await write((tx) => editTask(tx, id, { due: allDay("2027-01-15") }));
+  expect(await paymentOf(id)).toMatchObject({ amount: "99.00", reference: "Rate 2" });
+});
+
+it("a reference that all instalments share is corrected for all", async () => {
+  const instalments = INSTALMENTS.map((each) => ({ ...each, reference: "CT 4O71" }));
+  const { write, id, pay, paymentOf } = await monthlyBill({ ...instalments[0], instalments });
+  const { payment } = editedPayment(await paymentOf(id), { reference: "CT 4071" });
+  await write((tx) => setPayment(tx, id, payment));
+  expect(await paymentOf(await pay(id))).toMatchObject({ amount: "99.00", reference: "CT 4071" });
 });

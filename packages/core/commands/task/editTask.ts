@@ -1,9 +1,11 @@
 import { allDay, isSameDue } from "@packages/domain/due/due";
+import { hasInstalmentOn } from "@packages/domain/payment/paymentOn";
 import { slotAfterEdit } from "@packages/domain/repeat/occurrences";
 import { firstDue, movedRule } from "@packages/domain/repeat/seriesDates";
 import type { ChangeSource, TaskChange } from "@packages/domain/task/taskHistory";
 import { type TaskEdit, taskEditSchema } from "@packages/domain/task/taskSchema";
 
+import { findPayment } from "../../rows/payment/paymentRows";
 import { readHistory, recordChanges } from "../../rows/task/taskHistory";
 import { requireTask, updateTask } from "../../rows/task/taskRows";
 import type { Task } from "../../rows/task/taskTables";
@@ -54,12 +56,12 @@ export async function editTask(
   if (isNewRule) changes.push({ kind: repeatRule ? "repeatSet" : "repeatEnded" });
 
   await updateTask(tx, task, patch);
-  if (
-    repeatRule?.dates &&
-    patch.repeatSlot &&
-    patch.repeatSlot.date !== (task.repeatSlot ?? task.due)?.date
-  )
-    await followInstalment(tx, taskId, patch.repeatSlot.date);
+  const date = (patch.repeatSlot ?? (isRescheduled ? due : null))?.date;
+  if (date && date !== (task.repeatSlot ?? task.due)?.date) {
+    const payment = await findPayment(tx.db, taskId);
+    if (payment && (repeatRule?.dates || hasInstalmentOn(payment, date)))
+      await followInstalment(tx, taskId, date);
+  }
   if (reminders) await replaceReminders(tx, taskId, reminders);
   else if (due && !task.due && source !== "sync") await giveDefaultReminders(tx, [taskId]);
   await recordChanges(
