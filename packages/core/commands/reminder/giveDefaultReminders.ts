@@ -1,7 +1,11 @@
-import { inArray } from "drizzle-orm";
+import type { DueKind } from "@packages/domain/reminder/reminderSet";
+import { eq, inArray } from "drizzle-orm";
 
-import { insertReminders } from "../../rows/reminder/reminderRows";
-import { readDefaultReminders } from "../../rows/reminder/reminderSettings";
+import { insertReminders, readReminders } from "../../rows/reminder/reminderRows";
+import {
+  readAllDefaultReminders,
+  readDefaultReminders,
+} from "../../rows/reminder/reminderSettings";
 import { reminders } from "../../rows/reminder/reminderTables";
 import { readInBatches } from "../../store/batches";
 import type { Tx } from "../../store/store";
@@ -17,4 +21,12 @@ export async function giveDefaultReminders(tx: Tx, taskIds: string[]): Promise<v
     tx,
     taskIds.flatMap((id) => (reminded.has(id) ? [] : { id, reminders: defaults })),
   );
+}
+
+/** For a task that turns out to be a document. Reminders that the person chose stay. */
+export async function giveDocumentReminders(tx: Tx, id: string, kind: DueKind): Promise<void> {
+  const { defaults, documentDefaults } = await readAllDefaultReminders(tx.db);
+  if (JSON.stringify(await readReminders(tx.db, id)) !== JSON.stringify(defaults)) return;
+  await tx.db.delete(reminders).where(eq(reminders.taskId, id));
+  await insertReminders(tx, [{ id, reminders: documentDefaults[kind] }]);
 }

@@ -1,9 +1,11 @@
 import { textOfPage } from "@packages/domain/attachment/page";
 import { textOfLines } from "@packages/domain/attachment/recognizedLine";
 import { EMPTY_PAYMENT, PAYMENT_FIELDS } from "@packages/domain/payment/paymentSchema";
+import { paymentByDue } from "@packages/domain/paymentCode/paymentByDue";
 import { suggestPayment } from "@packages/domain/paymentCode/suggestPayment";
 import type { PageText } from "@packages/domain/suggestion/document/document";
 import { suggestTask } from "@packages/domain/suggestion/suggestTask";
+import type { WallDate } from "@packages/domain/time/wallTime";
 
 import { setPayment } from "../../commands/payment/paymentCommands";
 import { withTimeout } from "../../lib/withTimeout";
@@ -25,14 +27,19 @@ export async function readCodes(core: Core, filePath: string): Promise<string[]>
   return codes === "timeout" ? [] : codes;
 }
 
-async function suggestFor(core: Core, { pages, due }: TaskDetail, texts: PageText[]) {
+async function suggestFor(
+  core: Core,
+  { pages, due }: TaskDetail,
+  texts: PageText[],
+  day: WallDate,
+) {
   const coded = [];
   for (const { filePath } of pages)
     coded.push({ filePath, codes: await readCodes(core, filePath) });
-  // As of its due day, the next instalment is the task's own.
-  const now = due ? { date: due.date, time: "00:00" } : currentMoment(core.ports.clock);
-  const { document } = suggestTask(texts, { now, locale: core.ports.region().tag });
-  return suggestPayment(document, coded);
+  const context = { now: { date: day, time: "00:00" }, locale: core.ports.region().tag };
+  const suggestion = suggestTask(texts, context);
+  const payment = suggestPayment(suggestion.document, coded);
+  return payment && paymentByDue(payment, suggestion.due, due);
 }
 
 /** Version 1.0.0 kept too little of a page's layout, so such a page is read again, unless it was corrected. */
@@ -49,13 +56,17 @@ async function readIfOld(core: Core, page: Attachment): Promise<PageText> {
 export async function readPaymentOf(core: Core, task: TaskDetail) {
   const texts = [];
   for (const page of task.pages) texts.push(await readIfOld(core, page));
-  return suggestFor(core, task, texts);
+  // As of its due day, the next instalment is the task's own.
+  return suggestFor(core, task, texts, (task.due ?? currentMoment(core.ports.clock)).date);
 }
 
 /** For pages that were read after Save, or added `since`: fills in what the task's payment lacks. */
 export async function completePayment(core: Core, taskId: string, since: number): Promise<void> {
   const task = await core.store.read((db) => readTaskDetail(db, taskId));
-  const found = task && (await suggestFor(core, task, task.pages.map(textOfPage)));
+  const today = currentMoment(core.ports.clock).date;
+  // The plan must hold the date that is about to be offered, even if the task is due later.
+  const day = task?.due && task.due.date < today ? task.due.date : today;
+  const found = task && (await suggestFor(core, task, task.pages.map(textOfPage), day));
   if (!found) return;
   const newPaths = task.pages
     .filter(({ createdAt }) => createdAt >= since)
@@ -76,7 +87,10 @@ export async function completePayment(core: Core, taskId: string, since: number)
       payment[field] = found[field];
       payment.sources[field] = found.sources[field];
     }
-    if (lacking.includes("amount")) payment.currency = found.currency;
+    if (lacking.includes("amount")) {
+      payment.currency = found.currency;
+      if (payment.instalments.length === 0) payment.instalments = found.instalments;
+    }
     if (lacking.length > 0) await setPayment(tx, taskId, payment);
   });
 }

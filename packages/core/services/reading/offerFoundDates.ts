@@ -1,10 +1,7 @@
-import { textOfPage } from "@packages/domain/attachment/page";
 import { isSameDue } from "@packages/domain/due/due";
-import { suggestTask } from "@packages/domain/suggestion/suggestTask";
-import { momentAt } from "@packages/domain/time/timeZone";
 import { and, eq, isNull, notExists } from "drizzle-orm";
 
-import { readPages } from "../../queries/page/pageQueries";
+import { suggestFromPages } from "../../queries/reading/suggestFromPages";
 import { attachments } from "../../rows/attachment/attachmentTables";
 import { dropDateOffer, noteSender } from "../../rows/reading/readingRows";
 import { dateOffers, owedReadings } from "../../rows/reading/readingTables";
@@ -28,18 +25,16 @@ function readReadyOffers(db: Db) {
 /** A date that is read after Save is offered, and never set: the person did not see it. */
 export async function offerFoundDates(core: Core): Promise<void> {
   const { ports, store } = core;
-  for (const { taskId, since } of await store.read(readReadyOffers)) {
+  for (const offer of await store.read(readReadyOffers)) {
+    const { taskId, since } = offer;
     await completePayment(core, taskId, since);
     await store.write(async (tx) => {
-      const [task, pages] = await Promise.all([
+      const [task, { found, document }] = await Promise.all([
         findTask(tx.db, taskId),
-        readPages(tx.db, { taskId }),
+        suggestFromPages(tx.db, offer, tx.now.zone, ports.region().tag),
       ]);
-      const context = { now: momentAt(since, tx.now.zone), locale: ports.region().tag };
-      const { due: found, document } = suggestTask(pages.map(textOfPage), context);
       await noteSender(tx, taskId, document?.sender);
-      const isOnNewPage = found && (pages[found.page]?.createdAt ?? 0) >= since;
-      if (!isOnNewPage || isSameDue(found.due, task?.due ?? null)) return dropDateOffer(tx, taskId);
+      if (!found || isSameDue(found.due, task?.due ?? null)) return dropDateOffer(tx, taskId);
       await tx.db.update(dateOffers).set({ due: found.due }).where(eq(dateOffers.taskId, taskId));
     });
   }

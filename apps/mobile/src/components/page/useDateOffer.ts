@@ -1,4 +1,4 @@
-import { editTask } from "@packages/core/commands/task/editTask";
+import { acceptDateOffer } from "@packages/core/commands/reading/acceptDateOffer";
 import { findDateOffer } from "@packages/core/queries/reading/readingQueries";
 import { dropDateOffer } from "@packages/core/rows/reading/readingRows";
 
@@ -7,17 +7,16 @@ import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { attempt } from "../../state/failures";
 
 export function useDateOffer(onlyTaskId?: string) {
-  const { store } = useCore();
+  const { store, ports } = useCore();
   const offer = useLiveQuery(findDateOffer, onlyTaskId);
   if (!offer?.due) return null;
   const { taskId, title, due } = offer;
 
-  const answer = (isTaken: boolean) =>
-    attempt(() =>
-      store.write(async (tx) => {
-        await dropDateOffer(tx, taskId);
-        if (isTaken) await editTask(tx, taskId, { due });
-      }),
-    );
-  return { title, due, accept: () => answer(true), decline: () => answer(false) };
+  return {
+    title,
+    due,
+    accept: () =>
+      attempt(() => store.write((tx) => acceptDateOffer(tx, taskId, ports.region().tag))),
+    decline: () => attempt(() => store.write((tx) => dropDateOffer(tx, taskId))),
+  };
 }

@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { findListOfSender } from "@packages/core/queries/reading/readingQueries";
 import { currentMoment } from "@packages/core/store/store";
+import { dueKindOf } from "@packages/domain/draft/dueKind";
 import { INBOX_ID } from "@packages/domain/list/builtIns";
 import { paymentByDue } from "@packages/domain/paymentCode/paymentByDue";
 import type { TaskDraft } from "@packages/domain/task/taskSchema";
@@ -18,13 +19,6 @@ import { useProposal } from "./useProposal";
 import { useTypedTitle } from "./useTypedTitle";
 
 export type DraftState = ReturnType<typeof useDraft>;
-
-const DUE_KINDS = {
-  bill: "deadline",
-  form: "deadline",
-  appointment: "appointment",
-  nothing: undefined,
-} as const;
 
 /** The person's choices override the suggestion, so a late suggestion never replaces them. */
 export function useDraft(source: DraftSource) {
@@ -56,7 +50,7 @@ export function useDraft(source: DraftSource) {
     id,
     title: proposal.title,
     due,
-    dueKind: DUE_KINDS[suggestion.document?.kind ?? "nothing"],
+    dueKind: dueKindOf(suggestion.document),
     payment: found.payment && paymentByDue(found.payment, suggestion.due, due),
     reminders: typed?.reminders,
     listId: typed?.listId ?? listId ?? senderListId ?? INBOX_ID,

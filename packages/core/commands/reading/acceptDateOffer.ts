@@ -1,0 +1,23 @@
+import { dueKindOf } from "@packages/domain/draft/dueKind";
+import { eq } from "drizzle-orm";
+
+import { suggestFromPages } from "../../queries/reading/suggestFromPages";
+import { dropDateOffer } from "../../rows/reading/readingRows";
+import { dateOffers } from "../../rows/reading/readingTables";
+import { requireTask } from "../../rows/task/taskRows";
+import type { Tx } from "../../store/store";
+import { giveDocumentReminders } from "../reminder/giveDefaultReminders";
+import { editTask } from "../task/editTask";
+
+/** The date brings what it would have brought before Save: its repeat, and a document's reminders. */
+export async function acceptDateOffer(tx: Tx, taskId: string, locale: string): Promise<void> {
+  const [offer] = await tx.db.select().from(dateOffers).where(eq(dateOffers.taskId, taskId));
+  if (!offer?.due) return;
+  const task = await requireTask(tx.db, taskId);
+  const { found, document } = await suggestFromPages(tx.db, offer, tx.now.zone, locale);
+  const repeatRule = !task.repeatRule && found?.repeatRule;
+  await dropDateOffer(tx, taskId);
+  await editTask(tx, taskId, { due: offer.due, ...(repeatRule && { repeatRule }) });
+  const kind = dueKindOf(document);
+  if (kind) await giveDocumentReminders(tx, taskId, kind);
+}
