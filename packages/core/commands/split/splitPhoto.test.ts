@@ -1,5 +1,7 @@
 import { readFile } from "node:fs/promises";
 
+import { allDay } from "@packages/domain/due/due";
+import { EMPTY_PAYMENT } from "@packages/domain/payment/paymentSchema";
 import { partsOf, startBlocks } from "@packages/domain/split/splitBlocks";
 import { DAY_MS } from "@packages/domain/time/wallTime";
 import { expect, it } from "vitest";
@@ -54,4 +56,22 @@ it("saves every task or none", async () => {
     "task.titleEmpty",
   );
   expect(await app.read((db) => db.$count(tasks))).toBe(0);
+});
+
+it("gives a letter's tasks earlier reminders, and the one on its date the payment and steps", async () => {
+  const { app, photo, parts } = await photographList();
+  const due = allDay("2027-06-01");
+  const dated = [
+    { ...parts[0], due: { date: "2027-06-10", time: "18:00" } },
+    { ...parts[1], due },
+  ];
+  const own = { payment: { ...EMPTY_PAYMENT, amount: "12.00" }, steps: [{ title: "Signed slip" }] };
+  const base = { ...own, due, dueKind: "deadline" };
+  const ids = await app.write((tx) => splitPhoto(tx, [photo], dated, base));
+  expect(
+    await app.read((db) => Promise.all(ids.map((id) => readTaskDetail(db, id)))),
+  ).toMatchObject([
+    { payment: null, steps: [], reminders: { offsets: [0, 60, 1440] } },
+    { ...own, reminders: { offsets: [0, 4320] } },
+  ]);
 });

@@ -17,7 +17,13 @@ export async function splitPhoto(
   base: SplitBase = {},
 ): Promise<string[]> {
   await requirePro(tx.db, "split");
-  const draftOf = ({ title, due, repeatRule, notes, ocrText, partText }: SplitPart): FullDraft => ({
+  // A letter's payment and its things to bring belong to its date. A list's steps are now the tasks.
+  const main = parts.findIndex(({ due }) => due && due.date === base.due?.date);
+  const steps = base.dueKind && base.steps;
+  const draftOf = (
+    { title, due, repeatRule, notes, ocrText, partText }: SplitPart,
+    position: number,
+  ): FullDraft & Pick<TaskDraft, "dueKind"> => ({
     title,
     notes: [notes, base.notes].filter(Boolean).join("\n\n"),
     listId: base.listId,
@@ -26,6 +32,8 @@ export async function splitPhoto(
     repeatRule: due && repeatRule,
     eventMinutes: null,
     reminders: base.reminders,
+    dueKind:
+      position === main ? base.dueKind : base.dueKind && (due?.time ? "appointment" : "deadline"),
     attachments: pages.map((page, index) => ({
       ...page,
       kind: "photo",
@@ -33,8 +41,8 @@ export async function splitPhoto(
       ...(index === 0 ? { ocrText, partText } : { ocrText: "", partText: "" }),
     })),
     place: null,
-    steps: [],
-    payment: null,
+    steps: position === main ? steps : [],
+    payment: position === main ? base.payment : null,
   });
   return createTasks(tx, parts.map(draftOf));
 }
