@@ -1,5 +1,6 @@
 import { dueFromText, dueToText } from "@packages/domain/due/due";
 import { INBOX_ID, PRESET_COLORS } from "@packages/domain/list/builtIns";
+import { EMPTY_PAYMENT } from "@packages/domain/payment/paymentSchema";
 import { eq } from "drizzle-orm";
 import { expect, it } from "vitest";
 
@@ -146,4 +147,21 @@ it("keeps all of a task but its files, and says when it had some", async () => {
     due: dueFromText("2027-01-11"),
     attachments: [],
   });
+});
+
+it("keeps the rent's sum, but not that of one instalment", async () => {
+  const { app, listId } = await launch();
+  const sum = { amount: "99.00", reference: "Flat 4", sources: {} };
+  const rent = { ...EMPTY_PAYMENT, ...sum, payee: "Quill" };
+  const plan = { ...rent, instalments: [{ ...sum, date: "2027-01-15" }] };
+  const ids = await app.write(async (tx) => {
+    await createTasks(
+      tx,
+      [rent, plan].map((payment) => ({ title: "Pay", listId, payment })),
+    );
+    return applyTemplate(tx, (await saveListAsTemplate(tx, listId, "Bills")).templateId);
+  });
+  expect(
+    await app.read((db) => Promise.all(ids.map((id) => readTaskDetail(db, id)))),
+  ).toMatchObject([{ payment: rent }, { payment: { ...EMPTY_PAYMENT, payee: "Quill" } }]);
 });

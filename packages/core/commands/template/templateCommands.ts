@@ -8,6 +8,7 @@ import {
   templateItemsSchema,
   templateNameSchema,
 } from "@packages/domain/template/templateSchema";
+import { undatedPayment } from "@packages/domain/template/undatedPayment";
 import { undatedRule } from "@packages/domain/template/undatedRule";
 import { daysBetween } from "@packages/domain/time/wallTime";
 import { eq } from "drizzle-orm";
@@ -118,6 +119,7 @@ export async function saveListAsTemplate(tx: Tx, listId: string, name: string) {
     wholes.map(({ due, reminders, ...content }) => ({
       ...content,
       repeatRule: undatedRule({ ...content, due }),
+      payment: content.payment && undatedPayment(content.payment),
       // One that gets a date later gets the default reminders with it.
       reminders: due ? reminders : undefined,
       offsetDays: due && daysBetween(firstDay, due.date),

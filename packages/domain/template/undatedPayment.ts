@@ -1,0 +1,9 @@
+import type { Payment } from "../payment/paymentSchema";
+
+/** A task's payment for use on any day, and without its pages. An instalment's sum is paid only once. */
+export const undatedPayment = (payment: Payment): Payment => ({
+  ...payment,
+  ...(payment.instalments.length > 0 && { amount: null, reference: null }),
+  instalments: [],
+  sources: {},
+});
