@@ -5,10 +5,8 @@ import type { WallDate } from "../time/wallTime";
 export const ACTIVE_PLACES_MAX = 20;
 
 /**
- * A repeat's next instance keeps quiet until its day. Its place is watched all the while, since the
+ * A repeat that moved on keeps quiet until its day. Its place is watched all the while, since the
  * app may not run again before then.
  */
-export const isPlaceResting = (
-  task: { seriesPosition: number; due: Due | null },
-  today: WallDate,
-) => task.seriesPosition > 1 && task.due !== null && task.due.date > today;
+export const isPlaceResting = (hasMovedOn: boolean, due: Due | null, today: WallDate) =>
+  hasMovedOn && due !== null && due.date > today;

@@ -1,10 +1,11 @@
 import { ACTIVE_PLACES_MAX } from "@packages/domain/place/activePlaces";
-import { and, desc, eq, isNull } from "drizzle-orm";
+import { and, desc, eq, gt, isNull, or } from "drizzle-orm";
 
 import { findPlace } from "../../rows/place/placeRows";
 import { places, watchedGeofences } from "../../rows/place/placeTables";
 import { tasks } from "../../rows/task/taskTables";
 import type { Db } from "../../store/store";
+import { wasSkipped } from "../repeat/wasSkipped";
 
 const RECENT_SHOWN = 5;
 const RECENT_READ = 200;
@@ -37,6 +38,11 @@ export async function readPlacesState(db: Db) {
 
 export type PlacesState = Awaited<ReturnType<typeof readPlacesState>>;
 
+/** Whether a repeat came to its due date by a tick or a skip. */
+export const hasMovedOn = async (db: Db, taskId: string): Promise<boolean> =>
+  (await db.$count(tasks, and(eq(tasks.id, taskId), or(gt(tasks.seriesPosition, 1), wasSkipped)))) >
+  0;
+
 export async function readPlace(db: Db, taskId: string) {
   const place = await findPlace(db, taskId);
   if (!place) return null;
@@ -45,7 +51,12 @@ export async function readPlace(db: Db, taskId: string) {
     db.select().from(watchedGeofences).where(eq(watchedGeofences.taskId, taskId)),
   ]);
   const isWaiting = !active.some((each) => each.taskId === taskId);
-  return { ...place, isWaiting, isRefused: geofence?.isRefused ?? false };
+  return {
+    ...place,
+    isWaiting,
+    isRefused: geofence?.isRefused ?? false,
+    hasMovedOn: await hasMovedOn(db, taskId),
+  };
 }
 
 /** The newest place of each name. */

@@ -8,9 +8,10 @@ import { and, eq, exists, getTableColumns, notInArray, sql } from "drizzle-orm";
 import { readLists } from "../../rows/list/listRows";
 import { readShares, seqServedHere } from "../../rows/share/shareRows";
 import { shareChanges, shares } from "../../rows/share/shareTables";
-import { taskEvents, tasks } from "../../rows/task/taskTables";
+import { tasks } from "../../rows/task/taskTables";
 import type { Db } from "../../store/store";
 import { openIn } from "../list/listQueries";
+import { wasSkipped } from "../repeat/wasSkipped";
 
 export type LinkStatus = "upToDate" | "unchecked" | "waiting" | "paused" | "revoking" | "revoked";
 /** `leftOut` counts the open tasks that the link has no room for. */
@@ -35,10 +36,7 @@ export const toDoOnLink = (listId: string, now: WallClock) =>
         where earlier.series_id = ${tasks}.series_id
           and earlier.series_position = ${tasks}.series_position - 1
           and earlier.due_at >= ${now.date})))`,
-    sql`(${tasks.repeatRule} is null or ${tasks.due} <= ${dueToText(now)} or 'skipped' is not (
-      select json_extract(moved.change, '$.kind') as kind from ${taskEvents} moved
-      where moved.task_id = ${tasks}.id and kind in ('skipped', 'rescheduled')
-      order by moved.id desc limit 1))`,
+    sql`(${tasks.repeatRule} is null or ${tasks.due} <= ${dueToText(now)} or not ${wasSkipped})`,
   );
 
 const selectShares = (db: Db) =>

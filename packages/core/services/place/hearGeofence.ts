@@ -2,6 +2,7 @@ import { isPlaceResting } from "@packages/domain/place/activePlaces";
 import type { GeofenceReport } from "@packages/platform/geofences";
 import { eq } from "drizzle-orm";
 
+import { hasMovedOn } from "../../queries/place/placeQueries";
 import { findPlace } from "../../rows/place/placeRows";
 import { watchedGeofences } from "../../rows/place/placeTables";
 import { findTask } from "../../rows/task/taskRows";
@@ -13,7 +14,8 @@ async function findAwaited({ db, now }: Tx, taskId: string, isInside: boolean) {
   const task = await findTask(db, taskId);
   const place = await findPlace(db, taskId);
   const isAwaited = task?.status === "open" && place?.on === (isInside ? "arrive" : "leave");
-  return isAwaited && !isPlaceResting(task, now.date) ? { task, place } : undefined;
+  if (!isAwaited || isPlaceResting(await hasMovedOn(db, taskId), task.due, now.date)) return;
+  return { task, place };
 }
 
 /**

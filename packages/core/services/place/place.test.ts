@@ -9,6 +9,7 @@ import { refundPro, unlockPro } from "../../../../test/unlockPro";
 import { removePlace, setPlace } from "../../commands/place/placeCommands";
 import { completeTask, reopenTask } from "../../commands/task/completeTask";
 import { createTask } from "../../commands/task/createTasks";
+import { skipOccurrence } from "../../commands/task/moveInSeries";
 import { openCore } from "../../openCore";
 import { readPlace, readPlacesState, readRecentPlaces } from "../../queries/place/placeQueries";
 import { hearGeofence } from "./hearGeofence";
@@ -181,21 +182,27 @@ it("watches the 20 due soonest, and lets the next in when one is done", async ()
   expect(fired(app)).toContain("Day 21");
 });
 
-it("hands the place to a repeat's successor, where it rests until the due day, also with the app closed", async () => {
-  const app = await launchAt(HOME);
-  const id = await addTask(app, "Water the plants", ARRIVING_HOME, {
-    due: allDay("2027-01-08"),
-    repeatRule: { mode: "afterCompletion", interval: 3, unit: "day" },
-  });
-  await app.write((tx) => completeTask(tx, id));
-  await app.runner.settle();
-  for (const position of [OFFICE, HOME, OFFICE]) await app.ports.geofences.moveTo(position);
-  app.runner.stop();
-  app.ports.clock.set(Date.parse("2027-01-10T08:00+01:00"));
-  expect(fired(app)).toEqual([]);
-  await app.ports.geofences.moveTo(HOME);
-  expect(fired(app)).toEqual(["Water the plants"]);
-});
+it.each([
+  ["ticked", completeTask, "2027-01-10"],
+  ["skipped", skipOccurrence, "2027-01-11"],
+])(
+  "the place of a repeat that is %s rests until the due day, also with the app closed",
+  async (_, moveOn, day) => {
+    const app = await launchAt(HOME);
+    const id = await addTask(app, "Water the plants", ARRIVING_HOME, {
+      due: allDay("2027-01-08"),
+      repeatRule: { mode: "afterCompletion", interval: 3, unit: "day" },
+    });
+    await app.write((tx) => moveOn(tx, id));
+    await app.runner.settle();
+    for (const position of [OFFICE, HOME, OFFICE]) await app.ports.geofences.moveTo(position);
+    app.runner.stop();
+    app.ports.clock.set(Date.parse(`${day}T08:00+01:00`));
+    expect(fired(app)).toEqual([]);
+    await app.ports.geofences.moveTo(HOME);
+    expect(fired(app)).toEqual(["Water the plants"]);
+  },
+);
 
 it("still fires after a refund, and can be removed", async () => {
   const app = await launchAt(OFFICE);

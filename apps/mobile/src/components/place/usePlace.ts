@@ -9,7 +9,7 @@ import { usePermission } from "../../hooks/usePermission";
 export type Hindrance = "permission" | "waiting" | "switchedOff" | "notifications";
 
 /** A task's place, and what keeps it from reminding, if anything does. */
-export function usePlace(task: Pick<Task, "id" | "status" | "due" | "seriesPosition">) {
+export function usePlace(task: Pick<Task, "id" | "status" | "due">) {
   const place = useLiveQuery(readPlace, task.id);
   const today = useNow().date;
   const location = usePermission("location");
@@ -26,6 +26,7 @@ export function usePlace(task: Pick<Task, "id" | "status" | "due" | "seriesPosit
   return {
     place,
     hindrance: findHindrance(),
-    isResting: task.status === "open" && isPlaceResting(task, today),
+    isResting:
+      task.status === "open" && isPlaceResting(Boolean(place?.hasMovedOn), task.due, today),
   };
 }
