@@ -4,6 +4,7 @@ import { findListOfSender } from "@packages/core/queries/reading/readingQueries"
 import { currentMoment } from "@packages/core/store/store";
 import { dueKindOf } from "@packages/domain/draft/dueKind";
 import { INBOX_ID } from "@packages/domain/list/builtIns";
+import { withoutPayment } from "@packages/domain/payment/withoutPayment";
 import { paymentByDue } from "@packages/domain/paymentCode/paymentByDue";
 import type { TaskDraft } from "@packages/domain/task/taskSchema";
 import { v4 as newId } from "uuid";
@@ -44,18 +45,20 @@ export function useDraft(source: DraftSource) {
   const {
     due = typed?.due ?? proposal.due,
     repeatRule = typed?.repeatRule ?? proposal.repeatRule,
+    payment = found.payment && paymentByDue(found.payment, suggestion.due, due),
   } = chosen;
+  // What was spoken stays with its memo.
+  const notes = memo ? undefined : proposal.notes;
 
   const draft = {
     id,
     title: proposal.title,
     due,
     dueKind: dueKindOf(suggestion.document),
-    payment: found.payment && paymentByDue(found.payment, suggestion.due, due),
+    payment,
     reminders: typed?.reminders,
     listId: typed?.listId ?? listId ?? senderListId ?? INBOX_ID,
-    // What was spoken stays with its memo.
-    notes: memo ? undefined : proposal.notes,
+    notes: notes && payment ? withoutPayment(notes, payment) : notes,
     ...chosen,
     repeatRule: due && repeatRule,
   } satisfies TaskDraft;
