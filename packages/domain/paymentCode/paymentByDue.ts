@@ -15,3 +15,13 @@ export function paymentByDue(
   if (!missesDiscount || payment.sources.amount?.printed) return payment;
   return { ...payment, amount: null, sources: { ...payment.sources, amount: undefined } };
 }
+
+/** A payment that was checked by hand still follows a new date. A sum that was typed is no discount. */
+export function checkedPaymentByDue(
+  checked: Payment,
+  read: Payment | null,
+  proposed: DueCandidate | null,
+  due: Due,
+): Payment {
+  return paymentByDue(checked, checked.amount === read?.amount ? proposed : null, due);
+}

@@ -5,7 +5,7 @@ import { currentMoment } from "@packages/core/store/store";
 import { dueKindOf } from "@packages/domain/draft/dueKind";
 import { INBOX_ID } from "@packages/domain/list/builtIns";
 import { withoutPayment } from "@packages/domain/payment/withoutPayment";
-import { paymentByDue } from "@packages/domain/paymentCode/paymentByDue";
+import { checkedPaymentByDue, paymentByDue } from "@packages/domain/paymentCode/paymentByDue";
 import type { TaskDraft } from "@packages/domain/task/taskSchema";
 import { v4 as newId } from "uuid";
 
@@ -71,6 +71,17 @@ export function useDraft(source: DraftSource) {
     isTouched || pages.length > 0 || Boolean(memo),
   );
 
+  const choose = (change: Partial<TaskDraft>) =>
+    setChosen((before) => ({
+      ...before,
+      ...(before.payment &&
+        change.due &&
+        change.due.date !== due?.date && {
+          payment: checkedPaymentByDue(before.payment, found.payment, suggestion.due, change.due),
+        }),
+      ...change,
+    }));
+
   return {
     ...paging,
     draft,
@@ -88,6 +99,6 @@ export function useDraft(source: DraftSource) {
     canEditText: Boolean(source.text) && pages.length === 0 && chosen.notes === undefined,
     isListAsLastTime: !chosen.listId && draft.listId === senderListId && senderListId !== INBOX_ID,
     isTouched,
-    choose: (change: Partial<TaskDraft>) => setChosen((before) => ({ ...before, ...change })),
+    choose,
   };
 }
