@@ -7,6 +7,9 @@ const TASK = "clock-changed";
 /** Moves Android's alarms when the time zone or the clock changes. iOS moves its own. */
 export function registerClockWork(getCore: () => Promise<OpenCore>): void {
   if (Platform.OS !== "android") return;
-  const replan = async () => (await getCore()).runner.reconcile(["alerts", "widgets"]);
+  async function replan(): Promise<void> {
+    const { runner } = await getCore();
+    await runner.reconcile(["alerts", "widgets"]).finally(runner.settle);
+  }
   AppRegistry.registerHeadlessTask(TASK, () => () => replan().catch(console.error));
 }
