@@ -1,8 +1,9 @@
-import { allDay } from "@packages/domain/due/due";
+import { allDay, dueFromText } from "@packages/domain/due/due";
 import { EMPTY_PAYMENT } from "@packages/domain/payment/paymentSchema";
 import { onDates } from "@packages/domain/repeat/repeatRule";
 import { expect, it } from "vitest";
 
+import { launchSharingApp } from "../../../../test/share/launchSharingApp";
 import { launchTestApp } from "../../../../test/testApp";
 import { readTaskDetail } from "../../queries/task/taskDetailQuery";
 import { createTask } from "./createTasks";
@@ -41,3 +42,19 @@ it.each([
     expect(await read((db) => readTaskDetail(db, id))).toMatchObject(content);
   },
 );
+
+it("a link's tick that crosses a skip leaves the next dose to do", async () => {
+  const repeatRule = { mode: "fixed", unit: "day", interval: 1, times: ["08:00", "20:00"] };
+  const tablets = { title: "Tablets", due: dueFromText("2027-01-06T08:00"), repeatRule };
+  const app = await launchSharingApp([tablets], { now: "2027-01-06T09:00" });
+  expect(await app.tickAllOpen()).toBe(1);
+  await app.write((tx) => skipOccurrence(tx, app.ids[0]));
+  await app.comeBack();
+  expect(await app.statuses()).toEqual(["open"]);
+
+  app.ports.clock.advance(11 * 3_600_000);
+  await app.comeBack();
+  expect(await app.tickAllOpen()).toBe(1);
+  await app.comeBack();
+  expect(await app.statuses()).toEqual(["done"]);
+});
