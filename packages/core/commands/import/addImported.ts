@@ -2,11 +2,13 @@ import type { ImportedTask } from "@packages/domain/import/entry/entry";
 import { PRESET_COLORS } from "@packages/domain/list/builtIns";
 import { asSeen } from "@packages/domain/list/listSchema";
 import { type FullDraft, NOTES_MAX } from "@packages/domain/task/taskSchema";
+import { and, eq, ne } from "drizzle-orm";
 
 import { type Reminding, readTargetLists } from "../../queries/import/importPreview";
 import { originOf } from "../../queries/import/knownTasks";
 import { importOrigins } from "../../rows/import/importTables";
 import { updateEachTask } from "../../rows/task/manyTasks";
+import { tasks as taskTable } from "../../rows/task/taskTables";
 import { batches } from "../../store/batches";
 import { insertRows } from "../../store/insertRows";
 import type { Tx } from "../../store/store";
@@ -84,5 +86,12 @@ export async function addImported(
 
 export async function takeBackImport(tx: Tx, { taskIds, newListIds }: Added): Promise<void> {
   await takeBackTasks(tx, taskIds);
-  for (const id of newListIds) await deleteList(tx, id, "moveToInbox");
+  // A list that still holds something stays, since the Inbox may be shared.
+  for (const id of newListIds) {
+    const left = await tx.db.$count(
+      taskTable,
+      and(eq(taskTable.listId, id), ne(taskTable.status, "deleted")),
+    );
+    if (left === 0) await deleteList(tx, id, "moveToInbox");
+  }
 }

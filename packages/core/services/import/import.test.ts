@@ -47,6 +47,14 @@ describe("an import", () => {
     expect((await importFile(app, "bins-2027.ics", BIN_CALENDAR)).taskIds).toHaveLength(4);
   });
 
+  it("keeps the list of a task that was ticked before Undo, and moves nothing to the Inbox", async () => {
+    const app = await launchTestApp();
+    const added = await importFile(app, "bins-2027.ics", BIN_CALENDAR);
+    await app.write((tx) => completeTask(tx, added.taskIds[0]));
+    await app.write((tx) => takeBackImport(tx, added));
+    expect(await openTasks(app)).toMatchObject([{ listId: added.newListIds[0] }]);
+  });
+
   it.each(Object.entries({ ...largeFiles(12), "bins.ics": BIN_CALENDAR }))(
     "adds nothing from %s a second time: renamed, weeks later, after a tick and an edit",
     async (name, content) => {
