@@ -10,7 +10,7 @@ import { launchTestApp } from "../../../../test/testApp";
 import { createTask } from "../../commands/task/createTasks";
 import { readTaskDetail } from "../../queries/task/taskDetailQuery";
 import { storePhoto } from "../media/storePhoto";
-import { addPages } from "../page/addPages";
+import { addPages, replacePage } from "../page/addPages";
 import { readPaymentOf } from "./readPayment";
 
 const detailOf = (app, id) => app.read((db) => readTaskDetail(db, id));
@@ -45,6 +45,25 @@ it("a page that is added later fills in what the payment lacks, and changes noth
     amount: "500.00",
     iban: PAINTER_IBAN,
     reference: "RE 2027-0388",
+  });
+});
+
+it("a bill that replaces another brings its own amount and reference", async () => {
+  const app = await launchTestApp({ locale: "de-DE" });
+  const shoot = async (words) => ({ uri: await app.ports.photos.shoot(words) });
+  const taskId = await app.write((tx) => createTask(tx, { title: "Maler" }));
+  await addPages(app, { taskId }, [await shoot(painterBill())]);
+  await app.runner.settle();
+  const { pages, payment } = await detailOf(app, taskId);
+  expect(payment.amount).toBe("1124.60");
+
+  const next = painterBill().replace("1.124,60", "310,00").replaceAll("0388", "0412");
+  await replacePage(app, { taskId }, pages[0].id, await shoot(next));
+  await app.runner.settle();
+  expect((await detailOf(app, taskId)).payment).toMatchObject({
+    amount: "310.00",
+    iban: PAINTER_IBAN,
+    reference: "2027-0412",
   });
 });
 

@@ -1,6 +1,6 @@
 import { textOfPage } from "@packages/domain/attachment/page";
 import { textOfLines } from "@packages/domain/attachment/recognizedLine";
-import { EMPTY_PAYMENT, PAYMENT_FIELDS } from "@packages/domain/payment/paymentSchema";
+import { completedPayment } from "@packages/domain/payment/completedPayment";
 import { paymentByDue } from "@packages/domain/paymentCode/paymentByDue";
 import { suggestPayment } from "@packages/domain/paymentCode/suggestPayment";
 import type { PageText } from "@packages/domain/suggestion/document/document";
@@ -75,22 +75,8 @@ export async function completePayment(core: Core, taskId: string, since: number)
   await core.store.write(async (tx) => {
     const latest = await readTaskDetail(tx.db, taskId);
     if (latest?.status !== "open") return;
-    const payment = latest.payment ?? {
-      ...EMPTY_PAYMENT,
-      sources: {},
-      instalments: found.instalments,
-    };
-    const lacking = PAYMENT_FIELDS.filter(
-      (field) => !payment[field] && newPaths.includes(found.sources[field]?.filePath ?? ""),
-    );
-    for (const field of lacking) {
-      payment[field] = found[field];
-      payment.sources[field] = found.sources[field];
-    }
-    if (lacking.includes("amount")) {
-      payment.currency = found.currency;
-      if (payment.instalments.length === 0) payment.instalments = found.instalments;
-    }
-    if (lacking.length > 0) await setPayment(tx, taskId, payment);
+    const paths = latest.pages.map(({ filePath }) => filePath);
+    const payment = completedPayment(latest.payment, found, { paths, newPaths });
+    if (payment) await setPayment(tx, taskId, payment);
   });
 }
