@@ -1,4 +1,4 @@
-import type { ReadingLanguage } from "@packages/domain/attachment/readingLanguage";
+import { byLanguage } from "@packages/domain/text/languages";
 
 /** Where the page finds the worker, its WebAssembly and its models. */
 export const ENGINE_PATH = "/recognition";
@@ -9,11 +9,4 @@ export const PADDLE_FILES = {
   alphabet: "ppocr_keys_v1.txt",
 };
 
-export const TESSERACT_LANGUAGES: Record<ReadingLanguage, string> = {
-  en: "eng",
-  de: "deu",
-  fr: "fra",
-  es: "spa",
-  it: "ita",
-  nl: "nld",
-};
+export const TESSERACT_LANGUAGES = byLanguage(({ threeLetters }) => threeLetters);

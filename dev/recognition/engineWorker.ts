@@ -1,6 +1,6 @@
 import type { Piece } from "@packages/domain/attachment/readInPieces";
-import { likelyLanguage } from "@packages/domain/attachment/readingLanguage";
 import type { FoundText } from "@packages/domain/attachment/readingOrder";
+import { likelyLanguage } from "@packages/domain/text/languages";
 
 import { loadPaddle } from "./paddle";
 import { openPhoto } from "./pixels";

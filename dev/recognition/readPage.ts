@@ -4,8 +4,8 @@ import {
   outlineAround,
   thicknessOf,
 } from "@packages/domain/attachment/lineOutline";
-import type { ReadingLanguage } from "@packages/domain/attachment/readingLanguage";
 import { type FoundText, groupIntoLines } from "@packages/domain/attachment/readingOrder";
+import type { Language } from "@packages/domain/text/languages";
 
 import { type Reading, type WordedReading, combined, isSure } from "./lineReading";
 import { findLines, readWithPaddle } from "./paddle";
@@ -53,7 +53,7 @@ async function withSecondOpinion(readings: Promise<Line>[]): Promise<Line[]> {
 /** Paddle finds the lines, Tesseract reads them, and Paddle reads again where Tesseract is unsure. */
 export async function readPage(
   photo: ImageBitmap,
-  language: ReadingLanguage,
+  language: Language,
   onProgress: (share: number) => void,
 ): Promise<FoundText[]> {
   const found = wholeLines(await findLines(photo));

@@ -1,4 +1,4 @@
-import type { ReadingLanguage } from "@packages/domain/attachment/readingLanguage";
+import type { Language } from "@packages/domain/text/languages";
 import { OEM, PSM, createScheduler, createWorker } from "tesseract.js";
 
 import { ENGINE_PATH, TESSERACT_LANGUAGES } from "./engineFiles";
@@ -8,7 +8,7 @@ import { loadOnce } from "./loadOnce";
 // A letter has dozens of lines, which can be read side by side.
 const WORKERS = 3;
 
-async function startWorker(language: ReadingLanguage) {
+async function startWorker(language: Language) {
   const worker = await new Promise<Tesseract.Worker>((resolve, reject) => {
     createWorker(TESSERACT_LANGUAGES[language], OEM.LSTM_ONLY, {
       // Without these three paths it calls a CDN.
@@ -30,7 +30,7 @@ async function startWorker(language: ReadingLanguage) {
   return worker;
 }
 
-export const loadTesseract = loadOnce(async (language: ReadingLanguage) => {
+export const loadTesseract = loadOnce(async (language: Language) => {
   const scheduler = createScheduler();
   const starts = Array.from({ length: WORKERS }, () => startWorker(language));
   for (const worker of await Promise.all(starts)) scheduler.addWorker(worker);
@@ -50,7 +50,7 @@ const asReading = ({ text, confidence }: Reading): Reading => ({
 
 export async function readWithTesseract(
   line: ImageData,
-  language: ReadingLanguage,
+  language: Language,
 ): Promise<WordedReading> {
   const scheduler = await loadTesseract(language);
   const { data } = await scheduler.addJob("recognize", asGreyFile(line), {}, { blocks: true });

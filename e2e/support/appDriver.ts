@@ -1,9 +1,14 @@
+import { LANGUAGES } from "@packages/domain/text/languages";
 import { type Locator, type Page, expect } from "@playwright/test";
+
+import { textsIn } from "./texts";
 
 type Files = Parameters<Locator["setInputFiles"]>[0];
 
 export type AppDriver = ReturnType<typeof driveApp>;
 type Point = { x: number; y: number };
+
+const TODAY = new RegExp(`^(${LANGUAGES.map((code) => textsIn(code)("common.today")).join("|")})$`);
 
 /** The app as a person handles it. Tests and benchmarks share this. */
 export function driveApp(page: Page) {
@@ -15,7 +20,7 @@ export function driveApp(page: Page) {
   // A question or a shared note may cover Today as soon as it shows.
   const ready = () =>
     expect(
-      screen.getByRole("heading", { name: /^(Today|Heute)$/, level: 1, includeHidden: true }),
+      screen.getByRole("heading", { name: TODAY, level: 1, includeHidden: true }),
     ).toBeAttached({
       timeout: 60_000,
     });

@@ -1,7 +1,11 @@
+// Hermes has no Intl.PluralRules, and without them i18next counts every language as English.
+import "intl-pluralrules";
+
+import { byLanguage } from "@packages/domain/text/languages";
 import { type ParseKeys, type TFunction, createInstance } from "i18next";
 
-import { de } from "./locales/de";
-import { en } from "./locales/en";
+import { TEXTS } from "./locales";
+import type { en } from "./locales/en";
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -9,8 +13,6 @@ declare module "i18next" {
   }
 }
 
-export const LANGUAGES = ["en", "de"] as const;
-export type Language = (typeof LANGUAGES)[number];
 export type MessageKey = ParseKeys;
 export type Translate = TFunction;
 
@@ -23,8 +25,13 @@ i18n.use({
 });
 
 void i18n.init({
-  resources: { en: { translation: en }, de: { translation: de } },
-  lng: "en",
+  resources: byLanguage(({ code }) => ({
+    get translation() {
+      return TEXTS[code]();
+    },
+  })),
+  // i18next's name for no language. With "en" it would load English at every launch.
+  lng: "dev",
   fallbackLng: "en",
   initAsync: false,
   // Texts go into native views, never into markup.

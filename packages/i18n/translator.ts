@@ -1,12 +1,15 @@
+import { type Language, likelyLanguage } from "@packages/domain/text/languages";
 import type { Region } from "@packages/domain/time/region";
 
 import { type DateFormats, createDateFormats } from "./dateFormats";
 import { type MoneyFormats, createMoneyFormats } from "./moneyFormats";
-import { LANGUAGES, type Language, type Translate, i18n } from "./translate";
+import { type Translate, i18n } from "./translate";
 
 /** The user's language and formats, for texts on a screen or outside the app. */
 export type Translator = {
   language: Language;
+  /** Formats take their words from the app's language, and the rest from the device's country. */
+  tag: string;
   region: Region;
   t: Translate;
   formats: DateFormats;
@@ -14,13 +17,10 @@ export type Translator = {
 };
 
 export function createTranslator(region: Region, choice: Language | "system"): Translator {
-  const [deviceLanguage, ...subtags] = region.tag.split("-");
-  const language =
-    choice === "system" ? (LANGUAGES.find((known) => known === deviceLanguage) ?? "en") : choice;
-  // Dates take their words from the app's language and their order from the device's country.
-  const country = subtags.find((subtag) => /^[A-Z]{2}$/.test(subtag));
-  const t = i18n.getFixedT(language);
+  const language = choice === "system" ? likelyLanguage(region.tag) : choice;
+  const country = region.tag.split("-").find((subtag) => /^[A-Z]{2}$/.test(subtag));
   const tag = country ? `${language}-${country}` : language;
+  const t = i18n.getFixedT(tag);
   const formats = createDateFormats(tag, region.uses24Hours, t);
-  return { language, region, t, formats, money: createMoneyFormats(tag, region.tag) };
+  return { language, tag, region, t, formats, money: createMoneyFormats(tag, region.tag) };
 }

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
+import { TRANSLATED } from "@packages/domain/text/languages";
 import plist from "plist";
 
 export type GeneratedProjects = ReturnType<typeof openGeneratedProjects>;
@@ -36,13 +37,14 @@ export function openGeneratedProjects(root: string) {
         `Android doesn't block the permission ${name}`,
       );
     },
-    /** The reason that iOS shows: in our own words, not a library's, and in German too. */
+    /** The reason that iOS shows: in our own words, not a library's, and in every language. */
     requireUsageText(key: string): void {
       assert.match(String(infoPlist[key]), /^Shuttertick /, `iOS lacks our text for ${key}`);
-      assert(
-        read("ios/Shuttertick/Supporting/de.lproj/InfoPlist.strings").includes(key),
-        `${key} has no German text`,
-      );
+      for (const language of TRANSLATED)
+        assert(
+          read(`ios/Shuttertick/Supporting/${language}.lproj/InfoPlist.strings`).includes(key),
+          `${key} has no text in ${language}`,
+        );
     },
   };
 }

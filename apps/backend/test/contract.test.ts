@@ -277,7 +277,7 @@ function contract(openRepository) {
     ]);
     const { text, headers } = await list.get({
       ...BROWSER,
-      "Accept-Language": "fr,en;q=0.5,de-AT;q=0.8",
+      "Accept-Language": "pl,en;q=0.5,de-AT;q=0.8",
     });
     expect(text).toContain("0 von 200 erledigt");
     expect(text).toContain("&lt;img src=x onerror=&quot;go()&quot;&gt;");

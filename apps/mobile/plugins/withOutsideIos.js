@@ -21,9 +21,18 @@ const withAppOnlyFiles = (config) =>
     const project = mod.modResults;
     const file = (name) => ({ project, groupName: GROUP, filepath: `../${APP_ONLY}/${name}` });
     ensureGroupRecursively(project, GROUP);
-    for (const name of readdirSync(join(mod.modRequest.projectRoot, APP_ONLY)))
+    for (const name of readdirSync(join(mod.modRequest.projectRoot, APP_ONLY))) {
       if (name.endsWith(".swift")) addBuildSourceFileToGroup(file(name));
-    addResourceFileToGroup({ ...file("de.lproj/AppShortcuts.strings"), isBuildFile: true });
+      if (!name.endsWith(".lproj")) continue;
+      // A group takes a file name only once, so each language gets its own.
+      const groupName = `${GROUP}/${name}`;
+      ensureGroupRecursively(project, groupName);
+      addResourceFileToGroup({
+        ...file(`${name}/AppShortcuts.strings`),
+        groupName,
+        isBuildFile: true,
+      });
+    }
     return mod;
   });
 

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 
+import { TRANSLATED } from "@packages/domain/text/languages";
 import { globSync } from "tinyglobby";
 
 import { type GeneratedProjects, requireIntentFilter } from "../generatedProjects";
@@ -52,7 +53,8 @@ export function checkAndroidSurfaces({ root, read, manifest }: GeneratedProjects
 
   const namesIn = (folder: string) =>
     captures(read(`${MODULE}/res/${folder}/strings.xml`), /name="(\w+)"/g);
-  assert.deepEqual(namesIn("values-de"), namesIn("values"));
+  for (const language of TRANSLATED)
+    assert.deepEqual(namesIn(`values-${language}`), namesIn("values"));
   const palette = JSON.parse(read("src/theme/palette.json"));
   for (const [scheme, folder] of Object.entries({ light: "values", dark: "values-night" })) {
     const colors = read(`${MODULE}/res/${folder}/colors.xml`);

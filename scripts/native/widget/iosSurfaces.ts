@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { basename } from "node:path";
 
+import { TRANSLATED } from "@packages/domain/text/languages";
 import { globSync } from "tinyglobby";
 
 import type { GeneratedProjects } from "../generatedProjects";
@@ -50,9 +51,15 @@ export function checkIosSurfaces({ root, read, readPlist, infoPlist }: Generated
     assert.match(JSON.stringify(share), new RegExp(`ActivationSupports${kind}`));
 
   const { strings } = JSON.parse(read("targets/_shared/Localizable.xcstrings"));
-  for (const [, text = ""] of swift.matchAll(SHOWN_TEXT))
-    assert(strings[text]?.localizations.de, `"${text}" has no German text`);
-  assert(project.includes("AppShortcuts.strings in Resources"), "Siri lacks the German phrases");
+  for (const language of TRANSLATED) {
+    for (const [, text = ""] of swift.matchAll(SHOWN_TEXT))
+      assert(strings[text]?.localizations[language], `"${text}" has no text in ${language}`);
+    assert(project.includes(`${language}.lproj/AppShortcuts.strings`), `Siri lacks ${language}`);
+  }
+  assert.equal(
+    project.match(/AppShortcuts\.strings in Resources \*\/,/g)?.length,
+    TRANSLATED.length,
+  );
 
   for (const target of ["widget", "watch"]) {
     for (const [, name] of filesIn(target)

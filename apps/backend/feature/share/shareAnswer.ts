@@ -3,11 +3,11 @@ import { accepts } from "hono/accepts";
 import type { ContentfulStatusCode } from "hono/utils/http-status";
 
 import { ERROR_STATUS } from "@packages/domain/share/shareProtocol";
+import { LANGUAGES, type Language } from "@packages/domain/text/languages";
 
 import type { ShareError } from "../../lib/shareError";
 import { CONTENT_SECURITY_POLICY } from "./page/layout";
 import { messagePage } from "./page/messagePage";
-import { type Language, PAGE_TEXTS } from "./page/pageTexts";
 import { type View, pageView } from "./shareViews";
 
 const HEADERS = {
@@ -30,7 +30,7 @@ export const preferredType = (c: Context) =>
 export const languageOf = (c: Context) =>
   accepts(c, {
     header: "Accept-Language",
-    supports: Object.keys(PAGE_TEXTS),
+    supports: LANGUAGES,
     default: "en",
     match: (wanted, { supports, default: fallback }) =>
       wanted

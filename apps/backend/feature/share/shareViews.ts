@@ -2,9 +2,9 @@ import { hash } from "node:crypto";
 import { gzipSync } from "node:zlib";
 
 import { type SharedList, ownerViewOf, publicViewOf } from "@packages/domain/share/sharedList";
+import type { Language } from "@packages/domain/text/languages";
 
 import { type PagePart, listPage } from "./page/listPage";
-import type { Language } from "./page/pageTexts";
 
 /** A language stands for the page in that language. */
 export type ViewKind = "public" | "owner" | Language;

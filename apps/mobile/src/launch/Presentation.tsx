@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useMemo, useState } from "react";
 
-import { type Language, i18n } from "@packages/i18n/translate";
+import type { Language } from "@packages/domain/text/languages";
+import { i18n } from "@packages/i18n/translate";
 import { createTranslator } from "@packages/i18n/translator";
 import type { Ports } from "@packages/platform/ports";
 import { hide as hideSplash } from "expo-splash-screen";

@@ -1,6 +1,7 @@
 import { LIST_NAME_MAX, asSeen } from "@packages/domain/list/listSchema";
+import { LANGUAGES } from "@packages/domain/text/languages";
 import { listLabel } from "@packages/i18n/listLabel";
-import { LANGUAGES, i18n } from "@packages/i18n/translate";
+import { i18n } from "@packages/i18n/translate";
 
 import type { List } from "../../rows/list/listTables";
 

@@ -9,5 +9,5 @@ import type { Db } from "../../store/store";
 /** For words that are stored or leave the app, and so come without the screens' soft hyphens. */
 export async function readTranslator(db: Db, region: Region): Promise<Translator> {
   const translator = createTranslator(region, await readSetting(db, languageSetting));
-  return { ...translator, t: unhyphenated.getFixedT(translator.language) };
+  return { ...translator, t: unhyphenated.getFixedT(translator.tag) };
 }

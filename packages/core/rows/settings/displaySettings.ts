@@ -1,4 +1,4 @@
-import { LANGUAGES } from "@packages/i18n/translate";
+import { LANGUAGES } from "@packages/domain/text/languages";
 import { z } from "zod";
 
 import { defineSetting } from "./setting";

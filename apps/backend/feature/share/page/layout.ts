@@ -2,9 +2,11 @@ import { html, raw } from "hono/html";
 
 import { hash } from "node:crypto";
 
+import type { Language } from "@packages/domain/text/languages";
+
 import { hasAsset, readAsset } from "../../../readAsset";
 import { compileScript } from "./compileScript";
-import { type Language, PAGE_TEXTS } from "./pageTexts";
+import { PAGE_TEXTS } from "./pageTexts";
 
 // Everything is inline, so the page needs one request on a weak signal.
 const STYLE = readAsset("page.css");

@@ -2,10 +2,11 @@ import { html, raw } from "hono/html";
 
 import { listPath } from "@packages/domain/share/shareIdentity";
 import type { PublicItem, PublicView } from "@packages/domain/share/shareProtocol";
+import type { Language } from "@packages/domain/text/languages";
 
 import { layout, liveScript } from "./layout";
 import { message } from "./messagePage";
-import { type Language, PAGE_TEXTS } from "./pageTexts";
+import { PAGE_TEXTS } from "./pageTexts";
 import { progressText } from "./script/progressText";
 import type { OwnTick } from "./tickForm";
 

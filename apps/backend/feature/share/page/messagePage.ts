@@ -2,9 +2,10 @@ import { html } from "hono/html";
 
 import { isShareId, listPath } from "@packages/domain/share/shareIdentity";
 import type { ShareErrorCode } from "@packages/domain/share/shareProtocol";
+import type { Language } from "@packages/domain/text/languages";
 
 import { layout } from "./layout";
-import { type Language, PAGE_TEXTS } from "./pageTexts";
+import { PAGE_TEXTS } from "./pageTexts";
 
 const MESSAGES = {
   revoked: "revoked",

@@ -16,9 +16,9 @@ import type { Outcome } from "./useBackupJob";
 
 function describeBackup(
   { name, size, missingFiles, database }: MadeBackup,
-  { t, language }: Translator,
+  { t }: Translator,
 ): string[] {
-  const lines = [`${name} (${formatBytes(size, language)})`];
+  const lines = [`${name} (${formatBytes(size, t)})`];
   if (missingFiles > 0) lines.push(t("backup.missingOnPhone", { count: missingFiles }));
   if (database !== "sound") lines.push(t(`backup.database.${database}`));
   return lines;

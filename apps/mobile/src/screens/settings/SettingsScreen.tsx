@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { readReminderSettings } from "@packages/core/rows/reminder/reminderSettings";
 import { appearanceSetting, languageSetting } from "@packages/core/rows/settings/displaySettings";
+import { byLanguage } from "@packages/domain/text/languages";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Languages from "lucide-react-native/icons/languages";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
@@ -61,7 +62,7 @@ function Sections() {
           icon={Languages}
           label={t("settings.language")}
           setting={languageSetting}
-          choices={{ system, en: "English", de: "Deutsch" }}
+          choices={{ system, ...byLanguage(({ name }) => name) }}
         />
       </Section>
       <Section label={t("settings.beyond")}>

@@ -11,7 +11,7 @@ import { useStorageUse } from "./useStorageUse";
 
 function StorageSheet() {
   const bytes = useStorageUse();
-  const { t, language } = useTranslator();
+  const { t } = useTranslator();
   return (
     <Sheet title={t("settings.storage.title")} subtitle={t("settings.storage.deletedHint")}>
       <Rows>
@@ -19,7 +19,7 @@ function StorageSheet() {
           <Row
             key={part}
             label={t(`settings.storage.${part}`)}
-            value={bytes && formatBytes(bytes[part], language)}
+            value={bytes && formatBytes(bytes[part], t)}
           />
         ))}
       </Rows>
@@ -33,13 +33,13 @@ function StorageSheet() {
 }
 
 export function StorageRow() {
-  const { t, language } = useTranslator();
+  const { t } = useTranslator();
   const bytes = useStorageUse();
   return (
     <Row
       icon={HardDrive}
       label={t("settings.storage.title")}
-      value={bytes && formatBytes(bytes.media + bytes.database, language)}
+      value={bytes && formatBytes(bytes.media + bytes.database, t)}
       onPress={() => openSheet(<StorageSheet />)}
     />
   );
