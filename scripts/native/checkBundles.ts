@@ -8,6 +8,7 @@ import { PLATFORMS, buildPhoneBundles, bundlePath } from "./phoneBundles";
 type SourceMap = { sources: string[]; sourcesContent: (string | null)[] };
 
 const MEGABYTES_MAX = 8.5;
+const PLURAL_RULES = "intl-pluralrules/polyfill.js";
 
 // Each has been read: it looks before it calls, or the app doesn't use that part.
 const HARMLESS = [
@@ -16,8 +17,9 @@ const HARMLESS = [
   "zip.js/lib/core/util/sync-access-handle-temp-stream.js",
   "drizzle-orm/cache/core/cache.js",
   "drizzle-orm/sqlite-core/columns/blob.js",
-  // Without Intl.PluralRules it knows "one" and "other", which is all that English and German need.
+  // No text uses its formats for lists and relative times.
   "i18next/dist/esm/i18next.js",
+  PLURAL_RULES,
   "uuid/dist/v4.js",
 ];
 
@@ -43,6 +45,10 @@ export async function checkBundles(): Promise<void> {
       ours.filter((source) => /(^|\/)(dev|test|e2e)\/|\.test\./.test(source)),
       [],
       `The ${platform} bundle holds development files`,
+    );
+    assert(
+      sourceMap.sources.some((source) => source.endsWith(PLURAL_RULES)),
+      `The ${platform} bundle lacks plural rules`,
     );
     const missing = usesBeyondHermes(sourceMap);
     assert(missing.length === 0, `A phone lacks what these use:\n${missing.join("\n")}`);
