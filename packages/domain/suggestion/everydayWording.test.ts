@@ -79,6 +79,41 @@ describe("a letter's day", () => {
       "Datum         Zeit\n08.04.2027    07.50",
       "04-08T07:50",
     ],
+    [
+      "where a time to apply ends",
+      "de",
+      "Anmeldung",
+      "Die Frist beginnt am 15.03.2027 und endet am 15.04.2027.",
+      "04-15",
+    ],
+    [
+      "in a condition without an if",
+      "de",
+      "Rückgabe",
+      "Ist das Gerät am 26.03.2027 nicht eingetroffen, berechnen wir es.",
+      "03-26",
+    ],
+    [
+      "the end of a deal that it is about",
+      "en",
+      "Your fixed rate is ending",
+      "Your deal finishes on 31 March 2027.",
+      "03-31",
+    ],
+    [
+      "not what the reader may wish",
+      "en",
+      "New prices",
+      "If you would like a leaflet, tell us by 26 March.",
+      null,
+    ],
+    [
+      "not what the sender will send",
+      "en",
+      "Your claim",
+      "Our office will send you the outcome by 26 March, so you don't need to ask.",
+      null,
+    ],
   ])("is %s", expectDay);
 });
 
@@ -101,6 +136,16 @@ describe("a letter's payment", () => {
       "the only one that could be",
       "We act for Tern Mobile over £88.10. Please pay by 26 March, or a late fee of £12.00 follows.",
       "88.10",
+    ],
+    [
+      "the last of a column with no label",
+      "Our fee    450.00\nStamps      90.00\n           540.00\n\nPlease pay by 26 March.",
+      "540.00",
+    ],
+    [
+      "not an hour",
+      "That is £216 in all. Please let me have the money by 26 March to keep her usual 4.30 lesson.",
+      "216.00",
     ],
   ])("has as its sum %s", (_, body, sum) =>
     expect(paymentOf("en", "Your account", body)?.amount?.value).toBe(sum),
@@ -125,6 +170,12 @@ describe("a letter's payment", () => {
       "La preghiamo di versare 20,00 € entro il 26 marzo sul nostro conto. Causale: Int. 4 rata 1",
       "Int. 4 rata 1",
     ],
+    [
+      "en",
+      "Invoice 5512",
+      "Plot number: P0412\n\nPlease pay £20 by 26 March and quote your plot number.",
+      "P0412",
+    ],
   ])("has the reference that is asked for in %s, %s: %j", (language, heading, body, reference) =>
     expect(paymentOf(language, heading, body)?.reference?.value).toBe(reference),
   );
@@ -135,10 +186,34 @@ describe("a letter's payment", () => {
       "Pension form",
       "It should be with us by 26 March, failing which your instalment of £600.00 is held.",
     ],
+    [
+      "Your fixed rate is ending",
+      "It ends on 26 March 2027. At the moment the balance of your loan is £90,000.00.",
+    ],
   ])("is none where only papers are wanted: %s", (heading, body) => {
     expect(dayOf(readLetter("en", heading, body))).toBe("03-26");
     expect(paymentOf("en", heading, body)).toBeNull();
   });
+});
+
+describe("a letter's title", () => {
+  it.each([
+    [
+      "de",
+      "lhre Jahresrechnung",
+      "Bitte zahlen Sie bis 26. März.",
+      "Erle & Fink: Ihre Jahresrechnung",
+    ],
+    [
+      "en",
+      "Notice of balance due",
+      "Please pay by 26 March.",
+      "Alder & Finch: Notice of balance due",
+    ],
+    ["en", "", "Please return the consent form by 26 March.", "Alder & Finch: Consent form"],
+  ])("reads well in %s, under %j", (language, heading, body, title) =>
+    expect(readLetter(language, heading, body).title?.text).toBe(title),
+  );
 });
 
 describe("a page", () => {

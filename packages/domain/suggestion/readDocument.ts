@@ -91,7 +91,11 @@ export function readDocument(document: Document): {
   const name = sender ? textOf(sender.words, document, "name") : null;
   const mustPay =
     !isSettled &&
-    (kind === "bill" || (chosen && has(chosen.wide, "pay")) || chosen?.action === "renew");
+    (kind === "bill" ||
+      (chosen && has(kind === "appointment" ? chosen.close : chosen.wide, "pay")) ||
+      (kind === "form" && isBill) ||
+      (chosen?.action === "renew" &&
+        amounts.some(({ close, isField }) => isField || has(close, "amount", "pay"))));
   const instalments = mustPay ? findInstalments(demands, chosen) : [];
   const bill = { document, amounts, demands, instalments };
 

@@ -31,6 +31,7 @@ const saysWhatFor = ({ wide, hasAmount, isField }: WeighedDate) =>
     wide,
     "pay",
     "due",
+    "deadline",
     "terms",
     "reach",
     "amount",
@@ -58,7 +59,10 @@ export function findDemands(
   );
   const demands = believed.filter(
     (date) =>
-      date.action !== "pay" || saysWhatFor(date) || !stated || date.score > stated.score + 1,
+      date.action !== "pay" ||
+      saysWhatFor(date) ||
+      !stated ||
+      (date.phrase && date.score > stated.score + 1),
   );
   // "Net 30" only explains a due date that is printed too.
   const isExplained = (counted: WeighedDate) =>
@@ -107,10 +111,7 @@ export function chooseDate(
         (surest.action === missed.action ? Math.min(SURE, missed.score) : best - MARGIN))
   )
     return missed;
-  const bar = Math.max(
-    Math.min(CERTAIN, surest.score - MARGIN),
-    Math.min(SURE, surest.score - MARGIN / 2),
-  );
+  const bar = Math.max(Math.min(CERTAIN, surest.score - MARGIN), Math.min(SURE, surest.score - 1));
   // A letter that asks for something can mention an event before its deadline.
   const isSideEvent = ({ action, wide }: WeighedDate) =>
     action === "attend" && surest.action !== "attend" && !has([...heading, ...wide], "appointment");

@@ -52,7 +52,9 @@ export function actionOf(
     return "attend";
   if (has(close, "ends") && has(heading, "renew", "ends")) return "renew";
   // What is threatened after the date is not what is asked for.
-  const threat = named(wide, "threat").find(({ start }) => start > mention.end)?.start;
+  const threat = has(close, "negation", "unless")
+    ? mention.clause.end
+    : named(wide, "threat").find(({ start }) => start > mention.end)?.start;
   const asked = wide.filter(({ start }) => !threat || start < threat);
   const said = nearestAction(close, mention) ?? nearestAction(asked, mention);
   if (

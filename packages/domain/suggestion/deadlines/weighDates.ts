@@ -1,7 +1,7 @@
 import { daysBetween } from "../../time/wallTime";
 import { isLedBy } from "../dates/findPhrases";
 import { has, isDenied, named } from "../document/cues";
-import type { Document } from "../document/document";
+import type { Cue, Document } from "../document/document";
 import { ENOUGH, scoreOf, tally, weigh } from "../document/weigh";
 import { LARGE_PRINT, isSmallPrint } from "../document/zones";
 import type { CueName } from "../languages/post/postWords";
@@ -24,6 +24,10 @@ const HEADINGS: Record<Action, CueName[]> = {
   attend: ["appointment"],
 };
 
+/** "Don't need to" asks for nothing. */
+const isWaived = ({ first }: Cue, cues: Cue[]) =>
+  first.gap === " " && named(cues, "negation").some(({ last }) => last.next === first);
+
 function signsFor(date: ResolvedDate, { written, heading }: Background) {
   const { action, close, wide, phrase, length, isField, isLimit, due } = date;
   const isVisit = action === "attend";
@@ -36,7 +40,9 @@ function signsFor(date: ResolvedDate, { written, heading }: Background) {
   const isCalledDue =
     !isVisit &&
     (isLimit || !has(close, "threat")) &&
-    named(close, "due", "deadline").some(
+    // "The time to apply starts on 1 May and ends on 31 May."
+    !(has(close, "starts") && has(wide, "ends")) &&
+    named(has(close, "ends") ? wide : close, "due", "deadline").some(
       (cue) => phrase || cue.start < date.start || cue.start >= date.end,
     );
   const daysOff = daysBetween(written, due.date);
@@ -57,11 +63,13 @@ function signsFor(date: ResolvedDate, { written, heading }: Background) {
     reminderHeading: !phrase && !length && date.sentence.block.zone === "heading",
     limit: (isLimit && !(isCalledDue && isField)) || isWindow,
     unlessDone:
-      isLimit && ((has(close, "condition") && has(close, "negation")) || has(close, "unless")),
+      (isLimit && ((has(close, "condition") && has(close, "negation")) || has(close, "unless"))) ||
+      // "Ist es am 3. Mai nicht eingegangen" needs no "if".
+      (daysOff > 0 && phrase && has(close, "reach") && has(close, "negation")),
     atOnce: !phrase && !length && action === "pay",
     action: hasVerb,
     actionNearby: !hasVerb && has(date.nearby, ...verbs, "due", "ask"),
-    request: has(wide, "ask"),
+    request: named(wide, "ask").some((ask) => !isWaived(ask, wide)),
     withAmount: action === "pay" && date.hasAmount,
     withDiscount: isDiscount(date),
     withTime: isVisit && due.time !== null,
@@ -109,6 +117,11 @@ function signsAgainst(
   const isWeClose = named(close, "we").some((cue) => cue === actor || cue.start > date.start);
   // "Please return the holiday form by 3 May" is a request, whatever else its words bring to mind.
   const isPlainRequest = request && phrase && isLimit && !has(wide, "condition");
+  // "If you would like a copy, tell us by 3 May."
+  const isIfWished =
+    has(wide, "condition") &&
+    !good.unlessDone &&
+    named(wide, "may").some(({ end }) => end < date.clause.start);
   return {
     calledOff: date.change === "old",
     recorded: has(close, "issued", "record") && !calledDue && !countedFromDocument && !request,
@@ -140,12 +153,14 @@ function signsAgainst(
     senderActsEarlier: !isWeClose && actor?.name === "we" && !isReadersTurn && !calledDue,
     collected: has(wide, "collects") && !isDenied(date.sentence, "collects"),
     optional:
-      has(isVisit && !has(close, "appointment") ? wide : close, "may") &&
+      (has(isVisit && !has(close, "appointment") ? wide : close, "may") || isIfWished) &&
       !request &&
       !(phrase && isLimit && good.action && good.fitsHeading) &&
       (canObject || isVisit),
     conditional: has(wide, "condition") && !good.withDiscount && !good.unlessDone,
-    offer: has(wide, "offer") || (has(wide, "noDebit") && !request && !good.reminderHeading),
+    offer:
+      (has(wide, "offer") && !(isRenewal && good.fitsHeading)) ||
+      (has(wide, "noDebit") && !request && !good.reminderHeading),
     aside: has(wide, "aside") || has(nearby, "aside"),
     otherBusiness: isVisit && !good.fitsHeading && has(heading, "bill", "reminder", "amountDue"),
     nothingToDo: isSettled && !isStillAsked,
@@ -154,13 +169,17 @@ function signsAgainst(
       length &&
       !countedFromDocument &&
       named(close, "fromEvent").some(({ start }) => start === date.end + 1),
-    standingRule: length && !good.fitsHeading && !good.paymentTerms && !countedFromDocument,
+    standingRule:
+      length &&
+      (!good.fitsHeading || (has(wide, "condition") && !good.unlessDone && !has(close, "pay"))) &&
+      !good.paymentTerms &&
+      !countedFromDocument,
 
     noTime: isVisit && !good.withTime,
     onlyIfUnable:
       !isVisit && has(heading, "appointment") && has(wide, "condition") && !has(close, "pay"),
     bygone: date.due.date <= written && phrase && !isLimit && !calledDue && !request,
-    vagueDay: phrase && !phrase.parts.calendar && !good.action,
+    vagueDay: phrase && !phrase.parts.calendar && !phrase.parts.periodEnd && !good.action,
     smallPrint: isSmallPrint(date.sentence.block),
     farOff: daysBetween(written, date.due.date) > FAR_DAYS,
   };

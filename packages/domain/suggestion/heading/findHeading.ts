@@ -61,7 +61,7 @@ export function isFieldLabel(block: Block): boolean {
     has(cues, "number") && !(/\d/.test(text) && namesKind(block)) && said.length <= 3;
   return (
     (cues[0]?.name === "furniture" && cues[0].first === words[0] && said.length <= 3) ||
-    rest.length * 2 < said.length ||
+    (rest.length * 2 < said.length && !(has(cues, "notice") && has(cues, "amountDue"))) ||
     (rest.length * 2 === said.length && !namesKind(block)) ||
     isNumberLabel ||
     /[:#]$/.test(text)

@@ -93,11 +93,20 @@ export function findSender(document: Document, salutation: Block | undefined): N
     const isInHead = block.zone === "letterhead";
     const isOrganisation = has(cues, "organisation");
     const isRepeated = own.length > 0 && own.every(({ text }) => (counts.get(text) ?? 0) > 1);
+    const beforeAddress =
+      (block.end > name.end + 12 && isAddress(block)) ||
+      walk(block, "below", 2 * LINE_GAP)
+        .slice(0, 2)
+        .some((below) => below.zone !== "recipient" && below.lines.length < 3 && isAddress(below));
     // "Elm Screening Hub" at the top is a name, although it holds a word for a kind of letter.
     const isSurelyName =
       isOrganisation ||
       name.hasLegalForm ||
-      (name === firstName && isRepeated && salutation && block !== heading && !has(cues, "bill"));
+      (name === firstName &&
+        (isRepeated || (own.length > 0 && beforeAddress)) &&
+        salutation &&
+        block !== heading &&
+        !has(cues, "bill"));
     const score = weigh(document, "sender", name, {
       sellerLabel: labels.some((label) => isLabel(label, "seller")),
       payeeLabel: labels.some((label) => isLabel(label, "payee")),
@@ -105,13 +114,7 @@ export function findSender(document: Document, salutation: Block | undefined): N
       organisation: isOrganisation,
       inWebAddress: own.some(({ text }) => web.includes(text)),
       repeated: isRepeated,
-      beforeAddress:
-        (block.end > name.end + 12 && isAddress(block)) ||
-        walk(block, "below", 2 * LINE_GAP)
-          .slice(0, 2)
-          .some(
-            (below) => below.zone !== "recipient" && below.lines.length < 3 && isAddress(below),
-          ),
+      beforeAddress,
       inLetterhead: isInHead,
       atTop: block.page === blocks[0]?.page && block.top < top + TOP_LINES,
       firstName: name === firstName,

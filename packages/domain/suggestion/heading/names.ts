@@ -67,9 +67,9 @@ function isSameLogo(line: Block, logo: Block): boolean {
   const standOut =
     [line, logo].every(({ size }) => size > 1.12) ||
     [line, logo].every(({ text, lines }) => lines[0]?.box && text === text.toUpperCase());
-  return (
-    standOut && logo.words.length <= LOGO_WORDS && Math.abs(line.size - logo.size) < 0.2 * logo.size
-  );
+  const { joiner, of } = (line.top < logo.top ? line : logo).words.at(-1)?.is ?? {};
+  const isAlike = Math.abs(line.size - logo.size) < 0.2 * logo.size;
+  return standOut && logo.words.length <= LOGO_WORDS && (isAlike || Boolean(joiner ?? of));
 }
 
 /** The same letters in fewer words, if the document has them: the wide print of a logo falls apart. */

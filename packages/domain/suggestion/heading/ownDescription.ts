@@ -1,5 +1,6 @@
 import { KIND_WORDS, has, named } from "../document/cues";
 import { type Block, type Cue, type Document, isProse } from "../document/document";
+import { isSmallPrint } from "../document/zones";
 
 /** What a document calls itself: in its headings or, failing that, in its labels and its opening. */
 export function ownDescription({ blocks }: Document, headings: Block[]): Cue[] {
@@ -13,8 +14,11 @@ export function ownDescription({ blocks }: Document, headings: Block[]): Cue[] {
     .filter((block) => block.page === 0 && !isProse(block))
     .flatMap((block) => block.cues);
   const opening = blocks.find((block) => block.zone === "body" && isProse(block))?.cues ?? [];
+  const body = blocks.flatMap((block) => (isSmallPrint(block) ? [] : block.cues));
   return [
     ...cues,
+    // A letter that explains how to transfer money wants some.
+    ...named(body, "paymentReference").map((cue): Cue => ({ ...cue, name: "pay" })),
     ...named(labels, "receipt").filter(({ start }) => named(labels, "bill")[0]?.start === start),
     ...named(labels, "amountDue", "bill", "invoiceNumber"),
     ...(has(cues, "notice", "objection") ? [] : named(opening, "ends")),

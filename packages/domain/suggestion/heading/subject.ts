@@ -78,7 +78,7 @@ function described(
     language.hasEnglishHabits &&
     gap === " " &&
     isNoun &&
-    !block.cues.some((cue) => cue.last === previous);
+    !block.cues.some((cue) => cue.last === previous && !KIND_WORDS.includes(cue.name));
   return { block, words: wordsFrom(describes ? previous : first, last) };
 }
 
@@ -93,7 +93,10 @@ function findKindWord(document: Document, { kindWords, request }: Findings): Exc
       )
       .map((cue) => ({ block, cue })),
   );
-  const counts = tally(uses.map(({ cue }) => cue.last.text));
+  // A table lists taxes and charges, and they are not what the document is.
+  const counts = tally(
+    uses.flatMap(({ block, cue }) => (block.zone === "table" ? [] : cue.last.text)),
+  );
   const rankOf = ({ block, cue }: (typeof uses)[number]) => {
     const distance = request ? request.end - cue.start : -1;
     const isNear = distance >= 0 && distance < NEAR_REQUEST;
@@ -150,6 +153,7 @@ function findSubheading(heading: Excerpt, { headings, cuts }: Findings): Excerpt
     ) &&
     !has(line.cues, "number", "legalForm") &&
     !["recipient", "table"].includes(line.zone) &&
+    !isWholly(line, "amount") &&
     !line.words.some(({ text }) => text === heading.words[0]?.text);
   const line = [below, headings.find((other) => other !== block && other.size >= 1)].find(
     (each) => each && isSubheading(each),
@@ -175,7 +179,11 @@ export function findSubject(document: Document, findings: Findings): [Excerpt?, 
     ];
   }
   const kindWord = findKindWord(document, findings);
-  if (kindWord) return [kindWord, findTopic(document, kindWord, cuts)];
+  if (kindWord) {
+    const topic = findTopic(document, kindWord, cuts);
+    const repeats = topic?.words.some(({ text }) => text === kindWord.words.at(-1)?.text);
+    return repeats ? [topic] : [kindWord, topic];
+  }
   const topic = findings.request && findTopic(document, undefined, cuts);
   if (topic) return [topic];
   const opening =

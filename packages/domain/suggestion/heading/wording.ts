@@ -6,7 +6,8 @@ export const withCapital = (text: string): string => text.charAt(0).toUpperCase(
 
 /** Words in capitals, and a logo in small letters, as running text would write them. */
 function inUsualCase(words: Word[], document: Document, style: "name" | "sentence"): string[] {
-  const written = words.map(({ raw }) => raw.replace("-\n", ""));
+  // A camera takes the I of "Ihre" and "Invoice" for an l.
+  const written = words.map(({ raw }) => raw.replace("-\n", "").replace(/^l(?=[hmn]\p{Ll})/u, "I"));
   const all = written.join("");
   if (!isShouted(all) && !(style === "name" && all === all.toLowerCase())) return written;
 
@@ -56,5 +57,6 @@ export function textOf(words: Word[], document: Document, style: "name" | "sente
   return (text + closing)
     .replace(/ ?\([^)]*$/, "")
     .replace(/^([^(]*)\)/, "$1")
+    .replace(/^([^"“„«]*)["”“»]$/, "$1")
     .replace(/\s+/g, " ");
 }

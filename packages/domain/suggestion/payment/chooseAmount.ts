@@ -2,7 +2,7 @@ import { daysBetween } from "../../time/wallTime";
 import { isDiscount } from "../deadlines/dateRole";
 import type { WeighedDate } from "../deadlines/weighDates";
 import { has, named } from "../document/cues";
-import type { Block, Document } from "../document/document";
+import { type Block, type Document, isProse } from "../document/document";
 import { isBareValue } from "../document/labels";
 import { rowOf, walk } from "../document/neighbours";
 import { clearWinner, tally, weigh } from "../document/weigh";
@@ -56,6 +56,9 @@ const isShareOf = (whole: Amount | undefined, { sentence, start, close }: Amount
   !has(close, "total", "amountDue", "pay") &&
   named(sentence.cues, "included").some((cue) => cue.end < start && /[,(]/.test(cue.first.gap));
 
+const couldBeTime = ({ currency, sentence, key }: Amount) =>
+  !currency && isProse(sentence) && /^1?\d\.[0-5][05]$/.test(key);
+
 /** How the last sum of a column follows from those above it. `cents` are the sums by their cells. */
 function resultOf(cell: Block, cents: Map<Block, number>): "sum" | "remainder" | undefined {
   const [below] = walk(cell, "below", ROW_GAP);
@@ -100,15 +103,21 @@ export function chooseAmount(
   date: WeighedDate | undefined,
 ): Amount | undefined {
   const sums = amounts.filter(
-    (sum, index) => Number(sum.key) > 0 && !isShareOf(amounts[index - 1], sum),
+    (sum, index) => Number(sum.key) > 0 && !isShareOf(amounts[index - 1], sum) && !couldBeTime(sum),
   );
   const counts = tally(sums.map(({ key }) => key));
   const hasSumDue = sumsDue(sums).length > 0;
+  const cells = new Map(amounts.map(({ sentence, key }) => [sentence.block, centsOf(key)]));
+  const results = new Map(
+    sums.map((sum) => [sum, sum.isField && resultOf(sum.sentence.block, cells)]),
+  );
   const prices = new Set(
     sums
       .filter(
-        ({ close }) =>
-          (has(close, "amount", "pay", "total", "amountDue") && !has(close, "previous", "fee")) ||
+        (sum) =>
+          (has(sum.close, "amount", "pay", "total", "amountDue") &&
+            !has(sum.close, "previous", "fee")) ||
+          results.get(sum) ||
           counts.size === 1,
       )
       .map(({ key }) => key),
@@ -125,7 +134,9 @@ export function chooseAmount(
   );
   const largestTotal = Math.max(
     ...sums
-      .filter((sum) => (isTotal(sum) || has(sum.close, "amountDue")) && !isPart(sum))
+      .filter(
+        (sum) => (isTotal(sum) || has(sum.close, "amountDue") || results.get(sum)) && !isPart(sum),
+      )
       .map(({ key }) => Number(key)),
   );
   const today = document.now.date;
@@ -140,13 +151,12 @@ export function chooseAmount(
   );
   const later = payments.filter((other) => date && dayOf(other) > dayOf(date));
   const withOtherDate = new Set(later.flatMap((other) => amountsWith(other, sums)));
-  const cells = new Map(amounts.map(({ sentence, key }) => [sentence.block, centsOf(key)]));
 
   const candidates = sums.map((amount, index) => {
     const { close, wide, key, isField } = amount;
     const { block } = amount.sentence;
     const { size, before, above } = block;
-    const result = isField ? resultOf(block, cells) : undefined;
+    const result = results.get(amount);
     const isDue =
       has(close, "amountDue") || (isField && has(close, "due") && !has(close, "threat"));
     const isWithDate = withDate.includes(amount);
@@ -158,7 +168,7 @@ export function chooseAmount(
       dueLabel: isDue,
       inRunningText: !isField && (isDue || isTotal(amount)),
       underNextBill: !isField && has(amount.nearby, "next"),
-      totalLabel: isTotal(amount) && !isDue,
+      totalLabel: (isTotal(amount) && !isDue) || (result === "sum" && !before),
       amountLabel: has(close, "amount") && !has(close, "total", "amountDue"),
       onSlip: above?.before && has(above.before.cues, "slip") && has(close, "amount"),
       toBePaid: has(close, "pay", "due") && !isDue,

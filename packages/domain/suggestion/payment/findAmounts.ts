@@ -1,6 +1,6 @@
 import { type Context, inContext } from "../document/context";
 import { has } from "../document/cues";
-import { type Document, type Value, coverageOf, findValues } from "../document/document";
+import { type Cue, type Document, type Value, coverageOf, findValues } from "../document/document";
 import type { CueName } from "../languages/post/postWords";
 import type { Span } from "../text/word";
 
@@ -44,7 +44,16 @@ export function findAmounts(document: Document, dates: Span[]): Amount[] {
       key: ((minus ?? innerMinus ?? credit) ? -sum : sum).toFixed(2),
     };
   });
-  return inContext(amounts, LABELS);
+  // "Per day" goes with the sum before it, even where another follows at once.
+  return inContext(amounts, LABELS).map((amount, index) => {
+    const follows = (sum: Span | undefined, { name, start }: Cue) =>
+      name === "rate" && start - 1 === sum?.end;
+    const close = [
+      ...amount.close.filter((cue) => !follows(amounts[index - 1], cue)),
+      ...amount.wide.filter((cue) => follows(amount, cue)),
+    ];
+    return { ...amount, close };
+  });
 }
 
 /** What the document's fields call due. */

@@ -48,7 +48,7 @@ export function isSettled(document: Document, heading: Cue[], amounts: Amount[])
       !has(cues, "contact", "ask", "fee", "discount", "otherNumber", "sortCode") &&
       words.some(({ digits, next }) => digits && (next.is.month || /^[.,/-]$/.test(next.gap))));
   const offers = named(
-    blocks.flatMap(({ cues }) => cues),
+    blocks.flatMap(({ cues, zone }) => (zone === "terms" ? [] : cues)),
     "offer",
   ).length;
 

@@ -146,7 +146,8 @@ export function readPayment(
 ): { payment: PaymentReading | null; instalments: Instalment[] } {
   const { document, amounts } = bill;
   const date = bill.instalments[0] ?? chosen;
-  const isBill = !date || date.action === "pay" || has(date.close, "pay");
+  const isBill =
+    !date || (date.action === "pay" && amounts.length > 0) || has(date.close, "pay", "due");
   const amount = chooseAmount(bill, date);
   const { iban, sortCode, routingNumber, accountNumber } = findAccount(document);
   const accounts = [sortCode, routingNumber, accountNumber].flatMap((number) => number ?? []);

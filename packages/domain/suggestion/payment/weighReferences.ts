@@ -63,7 +63,23 @@ const askedFor = ({ sentences }: Document): Cue[] =>
     const distanceOf = ({ start }: Cue) => Math.abs(start - request.end);
     const isRuledOut = ({ first }: Cue) =>
       named(cues, "negation").some(({ last }) => last.next.next === first);
-    return named(cues, ...NUMBER_LABELS, "ownAccount")
+    // Any word can name a number: "your plot number".
+    const others = named(cues, "number")
+      .map(
+        ({ first: { previous } }): Cue => ({
+          name: "number",
+          first: previous,
+          last: previous,
+          start: previous.start,
+          end: previous.end,
+        }),
+      )
+      .filter(
+        (other) =>
+          other.first.text.length > 3 &&
+          !named(cues, ...LABELS, "ownAccount").some((cue) => overlap(cue, other)),
+      );
+    return [...named(cues, ...NUMBER_LABELS, "ownAccount"), ...others]
       .filter((cue) => isNumber(cue) && !isRuledOut(cue))
       .sort((a, b) => distanceOf(a) - distanceOf(b))
       .slice(0, 1);
@@ -85,7 +101,10 @@ function signsOf(code: Code & Context, wanted: Cue[], accounts: Value[], { text 
   const sorts = names
     .filter(
       (cue) =>
-        cue.name !== "bill" || isNumbered || overlap(cue, sentence) || labelWords.length <= 1,
+        cue.name !== "bill" ||
+        isNumbered ||
+        overlap(cue, sentence) ||
+        labelWords.filter((word) => !overlap(word, cue)).length === 0,
     )
     .map(sortOf);
   const sort = NUMBER_LABELS.find((each) => sorts.some((own) => own === each));
@@ -101,6 +120,11 @@ function signsOf(code: Code & Context, wanted: Cue[], accounts: Value[], { text 
         other.zone !== "footer" &&
         Math.abs(other.top - block.top) < ACCOUNT_REACH,
     );
+  const isAskedByLabel =
+    isField &&
+    named(wanted, "number").some(({ first }) =>
+      labelWords.some((word) => word.text === first.text),
+    );
   return {
     paymentLabel: has(
       /["“„«‘]/.test(text.slice(start - 2, start)) ? wide : labels,
@@ -108,7 +132,7 @@ function signsOf(code: Code & Context, wanted: Cue[], accounts: Value[], { text 
     ),
     checkDigits: checkDigitsOf(code.key),
     noticeCode: NOTICE_CODE.test(code.text),
-    askedFor: wanted.some((cue) => sorts.includes(sortOf(cue))),
+    askedFor: isAskedByLabel || wanted.some((cue) => sorts.includes(sortOf(cue))),
     askedForByName: wanted.some(({ first }) =>
       names.some((name) => name.first.text.slice(0, 5) === first.text.slice(0, 5)),
     ),
@@ -122,7 +146,7 @@ function signsOf(code: Code & Context, wanted: Cue[], accounts: Value[], { text 
       labelWords.length <= 1 &&
       labelWords.every(({ text }) => text.startsWith("n")) &&
       block.zone !== "footer",
-    otherLabel: sort && sort !== "invoiceNumber",
+    otherLabel: isAskedByLabel || (sort && sort !== "invoiceNumber"),
     numbered: isNumbered,
     inHeading: block.zone === "heading",
     notAReference:

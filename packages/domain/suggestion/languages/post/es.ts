@@ -22,7 +22,7 @@ export const es: PostWords = {
   receipt: `factura simplificada, ticket, tique, justificante de pago, comprobante de pago, recibí,
     nota de crédito, nota de abono, factura rectificativa, presupuesto, albarán, extracto, nómina,
     acuse de recibo, confirmación de pago, certificado de donación, aviso de abono, resultados,
-    resumen anual`,
+    resumen anual, confirmación de baja, confirmación de su baja, confirmación de tu baja`,
   notice:
     "aviso, notificación, comunicación, comunicado, información, circular, resolución, certificado",
 
@@ -127,7 +127,8 @@ export const es: PostWords = {
     fuera de plazo`,
   we: `*aremos, *eremos, *iremos, *amos, *emos, *imos, recibirá*, le llegará, se publicará*,
     se le enviará, se le abonará, se le comunicará, se ingresará, se devolverá, se resolverá,
-    se le notificará, se notificará, se le remitirá, se le informará`,
+    se le notificará, se notificará, se le remitirá, se le informará, se enviará, se enviarán,
+    se comunicará, se remitirá, se entregará, se facturará*`,
   offer: `oferta*, promoci*, regalo, sorteo, gratis, aprovech*, ahorr*, exclusiv*, rebajas, descubr*,
     consigue, llévate, donativo`,
   aside: `puertas abiertas, le interesa saber, por cierto, otras fechas, fiesta, festival, p.d.,
@@ -177,7 +178,7 @@ export const es: PostWords = {
     a cuenta, bonificación, valor catastral, cuota íntegra, precio unitario, franquicia, capital,
     ya abonad*, ya pagad*, señal, principal, entregado a cuenta`,
   included: "incluido, incluidos, incl, con iva, de los cuales, de los que",
-  fee: "recargo*, intereses, gastos de, comisión, reconexión",
+  fee: "recargo*, intereses, gastos de, comisión, reconexión, adicional*, suplemento",
   rate: "al mes, mensual*, por mes, al día, por día, al año",
   discount: "descuento, reducción, reducid*, reduce, pronto pago, bonificad*",
   instalment: `primer plazo, segundo plazo, tercer plazo, plazos, fracción, fraccion*, cuotas,

@@ -22,7 +22,8 @@ export const nl: PostWords = {
   receipt: `kassabon, kwitantie, creditnota, creditfactuur, betaalbewijs, betalingsbevestiging,
     offerte, pakbon, rekeningafschrift, loonstrook, jaaropgave, ontvangstbevestiging,
     uitkeringsspecificatie, betaalspecificatie, jaaroverzicht, pensioenoverzicht, uitslag,
-    declaratieoverzicht`,
+    declaratieoverzicht, bevestiging opzegging, bevestiging van uw opzegging,
+    bevestiging van je opzegging`,
   notice:
     "bericht, mededeling, kennisgeving, informatie, *bevestiging, *overzicht, besluit, herinnering",
 
@@ -119,7 +120,7 @@ export const nl: PostWords = {
     stopzetten, blokk*, dwangsom, beslag, rechter, buiten behandeling, te laat, royeren, geroyeerd`,
   we: `wij, we, u ontvangt, ontvangt u, u krijgt, krijgt u, je krijgt, krijg je, je ontvangt,
     ontvang je, hoort u, u hoort, uitbetaald, uitgekeerd, op uw rekening, moeten wij, wij moeten,
-    moeten we`,
+    moeten we, sturen wij, sturen we, wij sturen, we sturen, laten wij u, laten we u`,
   offer: `aanbieding*, actie, actieprijs, cadeau*, profiteer*, bespaar*, win, maak kans, exclusieve,
     ontdek, voordeel, welkomst*, donatie`,
   aside: `open dag, goed om te weten, wist u, noteer alvast, agenda, overigens, *feest, p.s.,
@@ -163,7 +164,8 @@ export const nl: PostWords = {
     stukprijs, verzendkosten, waarde, grondslag, vergoed, hoofdsom, gedeclareerd, reeds ontvangen,
     aanbetaald`,
   included: "incl, inclusief, waarvan",
-  fee: "incassokosten, aanmaningskosten, administratiekosten, herinneringskosten, rente, verhoging, verhoogd",
+  fee: `incassokosten, aanmaningskosten, administratiekosten, herinneringskosten, rente, verhoging,
+    verhoogd, extra, toeslag, bovenop`,
   rate: "per maand, maandelijks*, per jaar, per dag, per week",
   discount: "korting, betalingskorting, verlaagd*",
   instalment: "termijn, termijnen, termijnbedrag, deelbetaling*",
