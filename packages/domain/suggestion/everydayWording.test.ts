@@ -114,6 +114,41 @@ describe("a letter's day", () => {
       "Our office will send you the outcome by 26 March, so you don't need to ask.",
       null,
     ],
+    [
+      "the only one that a bill has for paying",
+      "en",
+      "Invoice",
+      "That takes us to 24 March for payment.",
+      "03-24",
+    ],
+    [
+      "asked for with a verb that can open a condition",
+      "de",
+      "Ihr Schutz",
+      "Daher sollte der Beitrag zum 01.04.2027 bei uns sein.",
+      "04-01",
+    ],
+    [
+      "not what a bill mentions in passing",
+      "en",
+      "Your bill",
+      "Total due 02/04/2027  £40.00\n\nGrant applications are due 19 March.",
+      "04-02",
+    ],
+    [
+      "not what a visit asks only of some",
+      "en",
+      "Power cut",
+      "Your power will be off on Thursday 25 March from 09:00. If you rely on a lift, call us by 18 March.",
+      "03-25T09:00",
+    ],
+    [
+      "none where the balance is nil",
+      "en",
+      "Invoice",
+      "Due date: 26/03/2027\n\nTotal  £269.00\nVisa  -£269.00\nBalance  £0.00",
+      null,
+    ],
   ])("is %s", expectDay);
 });
 
@@ -211,6 +246,12 @@ describe("a letter's title", () => {
       "Alder & Finch: Notice of balance due",
     ],
     ["en", "", "Please return the consent form by 26 March.", "Alder & Finch: Consent form"],
+    [
+      "de",
+      "Ihr Antrag vom 22.02.2027",
+      "Bitte antworten Sie bis 26. März.",
+      "Erle & Fink: Ihr Antrag",
+    ],
   ])("reads well in %s, under %j", (language, heading, body, title) =>
     expect(readLetter(language, heading, body).title?.text).toBe(title),
   );

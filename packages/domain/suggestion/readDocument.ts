@@ -16,7 +16,7 @@ import type { CueName } from "./languages/post/postWords";
 import { findAmounts } from "./payment/findAmounts";
 import { isSettled as weighSettled } from "./payment/isSettled";
 import type { Instalment, PaymentReading } from "./payment/paymentReading";
-import { findInstalments, readPayment } from "./payment/readPayment";
+import { asksForMoney, findInstalments, readPayment } from "./payment/readPayment";
 
 /** A bill to pay, an appointment or event, something to send or renew, or nothing to do. */
 export type DocumentKind = "bill" | "appointment" | "form" | "nothing";
@@ -89,13 +89,7 @@ export function readDocument(document: Document): {
       has(headings[0]?.cues ?? heading, "bill", "reminder"));
   const kind = chosen ? KINDS[chosen.action] : isBill && !isSettled ? "bill" : "nothing";
   const name = sender ? textOf(sender.words, document, "name") : null;
-  const mustPay =
-    !isSettled &&
-    (kind === "bill" ||
-      (chosen && has(kind === "appointment" ? chosen.close : chosen.wide, "pay")) ||
-      (kind === "form" && isBill) ||
-      (chosen?.action === "renew" &&
-        amounts.some(({ close, isField }) => isField || has(close, "amount", "pay"))));
+  const mustPay = !isSettled && asksForMoney(chosen, isBill, amounts);
   const instalments = mustPay ? findInstalments(demands, chosen) : [];
   const bill = { document, amounts, demands, instalments };
 

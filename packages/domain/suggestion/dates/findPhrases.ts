@@ -19,6 +19,10 @@ const READERS = [
   readClockTime,
   readDayPart,
 ];
+/** A page is full of numbers, and none of them is the name of a day. */
+const NUMBER_READERS = READERS.filter(
+  (read) => read !== readNamedDay && read !== readWeekday && read !== readDayPart,
+);
 const LEADS = ["by", "on", "at", "from", "filler"] as const;
 const MAX_LEADS = 4;
 
@@ -28,7 +32,7 @@ function readPart(first: Word, said: Parts, { now, language, isMonthFirst }: Dat
   const context = { now, language, isMonthFirst, lead, said };
   let core = first;
   for (let count = 0; count <= MAX_LEADS && !core.is.notADate; count++) {
-    for (const read of READERS) {
+    for (const read of core.digits === undefined ? READERS : NUMBER_READERS) {
       const part = read(core, context);
       if (part && !Object.keys(part.parts).some((key) => key in said)) return { ...part, core };
     }

@@ -87,6 +87,24 @@ export function findDemands(
     .filter((date) => date.phrase || isDiscount(date) || !isExplained(date));
 }
 
+/** Without what a bill merely mentions, and what an invitation asks only of some. */
+function mainBusiness(dates: WeighedDate[], heading: Cue[]): WeighedDate[] {
+  const isBill =
+    has(heading, "bill", "reminder") &&
+    dates.some(({ action, score }) => action === "pay" && score >= SURE);
+  const isVisit =
+    !has(heading, "bill", "reminder", "form", "renew") &&
+    dates.some(({ action, due }) => action === "attend" && due.time);
+  return dates.filter(
+    ({ action, wide }) =>
+      action !== "send" ||
+      !(
+        (isBill && !has(wide, "ask")) ||
+        (isVisit && has(wide, "condition") && !has(wide, "ask", "negation"))
+      ),
+  );
+}
+
 /** The date to propose: the earliest ahead, or else a deadline that has passed, or else "at once". */
 export function chooseDate(
   demands: WeighedDate[],
@@ -102,7 +120,10 @@ export function chooseDate(
   // A reminder's later instalment is no new deadline for what is overdue.
   const isOtherDebt = ({ wide }: WeighedDate) =>
     missed && has(heading, "reminder") && has(wide, "instalment", "next") && !has(wide, "ask");
-  const ahead = dated.filter((date) => date.due.date >= today && !isOtherDebt(date));
+  const ahead = mainBusiness(
+    dated.filter((date) => date.due.date >= today && !isOtherDebt(date)),
+    heading,
+  );
   const surest = ahead[0];
   if (
     !surest ||

@@ -67,6 +67,7 @@ export function actionOf(
   if (said) return said === "send" && hasAmount && !has(wide, "form") ? "pay" : said;
   if (
     hasAmount ||
+    (isLimit && has(close, "amount") && has(close, "ask")) ||
     (has(heading, "bill", "reminder") &&
       (isDeadline || has(close, "amount")) &&
       !(isSettled && has(wide, "ask")))
@@ -90,6 +91,7 @@ export const isDiscount = ({
   action === "pay" &&
   has(wide, "discount") &&
   !has(wide, "noDebit", "offer", "threat", "next") &&
+  (!has(wide, "condition") || has(wide, "pay", "reach", "terms")) &&
   (isLimit || has(close, "terms", "discount", "due"));
 
 const INFORMATION: Partial<Record<CueName, DateRole>> = {

@@ -118,7 +118,9 @@ export function findTime(
         time.start < end + NEXT_SENTENCE &&
         isBeforeNextDay(time) &&
         (has(time.sentence.cues, "attend", "appointment", "starts") ||
-          (time.sentence.block === block && has(sentence.cues, "attend"))),
+          (time.sentence.block === block &&
+            (has(sentence.cues, "attend") ||
+              (phrase.parts.weekday && has(time.sentence.cues, "ask"))))),
     )
   );
 }

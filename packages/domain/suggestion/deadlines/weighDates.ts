@@ -34,6 +34,7 @@ function signsFor(date: ResolvedDate, { written, heading }: Background) {
   const verbs = isVisit ? VISIT_VERBS : DEADLINE_VERBS;
   const hasVerb =
     has(wide, ...verbs) ||
+    (isLimit && has(close, "amount") && has(close, "ask")) ||
     (action === "renew" && has(close, "ends")) ||
     (has(heading, "objection") && has(close, "objection"));
   // In "a deadline of 14 days" the word only leads up to the number.
@@ -137,9 +138,10 @@ function signsAgainst(
         !(isRange && good.limit) &&
         !(good.action && (request || isVisit))),
     start:
-      (isPlainDay || (isVisit && !good.action && !request)) &&
+      (isPlainDay ||
+        (isVisit && !good.action && !request && !(good.fitsHeading && good.withWeekday))) &&
       (has(close, "starts") || (phrase && isLedBy(phrase, "from"))),
-    noDeadline: phrase && isPlainDay && !isField && !isRenewal && !request,
+    noDeadline: phrase && isPlainDay && !isField && !isRenewal && !request && !has(close, "reach"),
     expiry: has(close, "ends") && !isRenewal && !calledDue && !request,
     delivery: !isVisit && has(close, "delivery") && !request && !has(close, "pay"),
     closure: has(close, "closure") && !isPlainRequest && !has(close, "form", "reach"),
@@ -201,9 +203,14 @@ export function weighDates(
     const bad = signsAgainst(date, good, background);
     const isPossible =
       date.due.date >= today &&
-      (good.fitsHeading || good.withAmount) &&
+      (good.fitsHeading || good.withAmount || (good.withTime && scoreOf("date", bad) === 0)) &&
       (date.phrase || good.action || good.actionNearby) &&
-      (good.limit || good.withTime || (date.action === "attend" && good.action && good.soon)) &&
+      (good.limit ||
+        good.withTime ||
+        (["attend", "pay"].includes(date.action) &&
+          good.action &&
+          good.soon &&
+          good.fitsHeading)) &&
       scoreOf("date", bad) >= SLIGHT_DOUBT;
     const signs = Object.assign(bad, good, { repeated });
     return {
@@ -214,8 +221,8 @@ export function weighDates(
     };
   });
   // A document that calls itself a bill, a request or an invitation nearly always says when.
-  const best = Math.max(...cases.map(({ score }) => score));
-  const needsDate = best < ENOUGH && !background.isSettled;
+  const best = Math.max(...cases.flatMap(({ score, isPossible }) => (isPossible ? score : [])));
+  const needsDate = cases.every(({ score }) => score < ENOUGH) && !background.isSettled;
   return cases.map(({ date, signs, score, isPossible }) => {
     const bestThereIs = needsDate && score === best && isPossible;
     return { ...date, score: weigh(document, "date", date, { ...signs, bestThereIs }) };

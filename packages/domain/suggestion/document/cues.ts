@@ -98,7 +98,10 @@ export function findCues(words: Word[], language: Language): Cue[] {
     const found = follow(root, first, true);
     if (!found || found.last.end <= (cues.at(-1)?.end ?? 0)) continue;
     const { last, names } = found;
-    for (const name of names) cues.push({ name, first, last, start: first.start, end: last.end });
+    const isEither = names.length > 1 && names.includes("ask") && names.includes("condition");
+    const unmeant = isEither && (first.sentence > first.previous.sentence ? "ask" : "condition");
+    for (const name of names)
+      if (name !== unmeant) cues.push({ name, first, last, start: first.start, end: last.end });
   }
   return cues;
 }
@@ -118,9 +121,8 @@ export function isDenied({ words, cues }: { words: Word[]; cues: Cue[] }, ...nam
     words.findLast(
       (word) => word.start <= start && (/[,:] /.test(word.gap) || conjunctions.includes(word)),
     );
-  return named(cues, "negation").some((not) =>
-    named(cues, ...names).some((cue) => clauseOf(cue) === clauseOf(not)),
-  );
+  const denied = named(cues, "negation").map(clauseOf);
+  return denied.length > 0 && named(cues, ...names).some((cue) => denied.includes(clauseOf(cue)));
 }
 
 /** Whether each of the words is part of a cue with one of these names. */

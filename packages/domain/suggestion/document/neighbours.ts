@@ -18,8 +18,9 @@ const areLevel = (upper: Edges, lower: Edges) =>
 export function linkNeighbours<Item extends Edges & Neighbours<Item>>(items: Item[]) {
   const sorted = [...items].sort((a, b) => a.top - b.top);
   sorted.forEach((upper, index) => {
-    for (const lower of sorted.slice(index + 1, index + REACH)) {
-      if (upper.below && lower.top > upper.bottom + FAR_BELOW) break;
+    for (let next = index + 1; next < index + REACH; next++) {
+      const lower = sorted[next];
+      if (!lower || (upper.below && lower.top > upper.bottom + FAR_BELOW)) break;
       if (lower.top < upper.bottom && areLevel(upper, lower)) {
         const first = upper.left < lower.left ? upper : lower;
         const second = first === upper ? lower : upper;

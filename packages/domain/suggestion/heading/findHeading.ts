@@ -121,6 +121,14 @@ export function findHeadings(
     )
       return [];
     const hasKind = namesKind(block);
+    // "Your rent account" is all a label's words, but stands where a heading does.
+    const isSetAsHeading =
+      salutation &&
+      (block.above === salutation || below === salutation) &&
+      size > BOLD_PRINT &&
+      !after &&
+      !/[:\d]/.test(text) &&
+      !has(cues, "furniture");
     const score = weigh(document, "heading", block, {
       subjectLabel: isLabelled,
       kindWord: hasKind,
@@ -143,7 +151,8 @@ export function findHeadings(
       largePrint: size > LARGE_PRINT,
       boldPrint: size > BOLD_PRINT,
       capitals: text === text.toUpperCase(),
-      aboveSalutation: block === nearest || block === firstLine,
+      aboveSalutation:
+        block === nearest || (isSetAsHeading && below === salutation) || block === firstLine,
       secondLine:
         firstLine &&
         block === nearest &&
@@ -157,7 +166,7 @@ export function findHeadings(
         !/[.:]$/.test(text),
       inHead: zone === "letterhead" || zone === "information",
 
-      fieldLabel: !isLabelled && isDetail(block),
+      fieldLabel: !isLabelled && !isSetAsHeading && isDetail(block),
       besideValue:
         after && isBareValue(after) && after.left - block.right < 25 && size <= LARGE_PRINT,
       sentence: /(?:\p{L}{3}|\d\p{L}*)[.,]$/u.test(text) || (isLowerCase(first) && !isLabelled),

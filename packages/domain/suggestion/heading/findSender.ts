@@ -1,6 +1,7 @@
 import { isAddress } from "../document/address";
 import { has } from "../document/cues";
 import { type Block, type Document, isProse } from "../document/document";
+import { isBareValue } from "../document/labels";
 import { walk } from "../document/neighbours";
 import { ranked, tally, weigh } from "../document/weigh";
 import { LARGE_PRINT, LINE_GAP, hasContact, isLabel } from "../document/zones";
@@ -43,9 +44,10 @@ export function findSender(document: Document, salutation: Block | undefined): N
   const names = blocks.flatMap((block) => {
     const isInBody = block.page !== blocks[0]?.page || (block.zone === "body" && isProse(block));
     if (isInBody && !has(block.cues, "legalForm")) return [];
+    // A cell with a figure in it or beside it is an item or a label.
     if (
       block.zone === "table" &&
-      /\d/.test(block.text) &&
+      (/\d/.test(block.text) || (block.after && isBareValue(block.after))) &&
       !has(block.cues, "legalForm", "organisation")
     )
       return [];
@@ -142,7 +144,7 @@ export function findSender(document: Document, salutation: Block | undefined): N
         !isOrganisation &&
         (words[0]?.digits !== undefined ||
           (words.at(-1)?.next.digits !== undefined && isAddress({ words, text: "0" })) ||
-          has(cues, "contact") ||
+          (has(cues, "contact") && block.size <= LARGE_PRINT) ||
           hasContact(part)),
       sentence:
         (isProse(block) && !name.hasLegalForm && !isAddress(block)) ||

@@ -54,6 +54,7 @@ function withoutDetails(block: Block, cuts: Span[], words = block.words): Excerp
       ({ name, last: { next } }) =>
         (name === "number" && next.digits) || details.some((detail) => overlap(detail, next)),
     )
+    .filter((label) => !named(block.cues, "form").some(({ start }) => start === label.start))
     .map(({ start, last }) => ({ start, end: last.next.end }));
   const gone = [...details, ...labels];
   const kept = words.filter(
@@ -78,7 +79,7 @@ function described(
     language.hasEnglishHabits &&
     gap === " " &&
     isNoun &&
-    !block.cues.some((cue) => cue.last === previous && !KIND_WORDS.includes(cue.name));
+    !block.cues.some((cue) => cue.last === previous && !has([cue], ...KIND_WORDS));
   return { block, words: wordsFrom(describes ? previous : first, last) };
 }
 

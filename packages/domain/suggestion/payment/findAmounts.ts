@@ -46,6 +46,7 @@ export function findAmounts(document: Document, dates: Span[]): Amount[] {
   });
   // "Per day" goes with the sum before it, even where another follows at once.
   return inContext(amounts, LABELS).map((amount, index) => {
+    if (!has(amount.wide, "rate")) return amount;
     const follows = (sum: Span | undefined, { name, start }: Cue) =>
       name === "rate" && start - 1 === sum?.end;
     const close = [

@@ -29,6 +29,10 @@ function isPlain(sentence: Sentence): boolean {
 /** Whether there is nothing to pay by hand: it is paid, collected, in credit or mere information. */
 export function isSettled(document: Document, heading: Cue[], amounts: Amount[]): boolean {
   const sums = sumsDue(amounts);
+  const lastTotal = amounts.findLast(
+    ({ close, isField }) =>
+      isField && has(close, "total") && !has(close, "previous", "part", "fee"),
+  );
   const withAmount = new Set(amounts.map(({ sentence }) => sentence));
   const { sentences, blocks } = document;
   const facts = sentences.filter((each) => each.block.zone !== "terms" && isPlain(each));
@@ -76,7 +80,7 @@ export function isSettled(document: Document, heading: Cue[], amounts: Amount[])
       ),
       inCredit: stating("credit").some(({ block }) => block.page === 0),
 
-      nothingDue: sums.length > 0 && sums.every((sum) => sum <= 0),
+      nothingDue: sums.length > 0 ? sums.every((sum) => sum <= 0) : lastTotal?.key === "0.00",
       noActionNeeded: sentences.some(
         (each) =>
           has(each.cues, "noAction") &&
@@ -107,7 +111,9 @@ export function isSettled(document: Document, heading: Cue[], amounts: Amount[])
           (offers > 1 && stating("advert").length > 0)),
       sumDue:
         sums.some((sum) => sum > 0) ||
-        (sums.length === 0 && blocks.some((block) => has(block.cues, "due") && !isProse(block))),
+        (sums.length === 0 &&
+          lastTotal?.key !== "0.00" &&
+          blocks.some((block) => has(block.cues, "due") && !isProse(block))),
       reminder: has(heading, "reminder"),
       noDebit: sentences.some(
         (each) =>

@@ -11,7 +11,7 @@ import { type Span, isLowerCase } from "../text/word";
 import { checkDigitsOf } from "./checkDigits";
 import { type Bill, amountsWith, chooseAmount } from "./chooseAmount";
 import { findAccount, findIbanShapes } from "./findAccount";
-import { currencyOf } from "./findAmounts";
+import { type Amount, currencyOf } from "./findAmounts";
 import type { Instalment, PaymentReading, Sourced } from "./paymentReading";
 import { type Reference, weighReferences } from "./weighReferences";
 
@@ -23,6 +23,28 @@ const sourced = (found: Value, value: string): Sourced => ({
 });
 const sourcedKey = (found: (Value & { key: string }) | undefined) =>
   found ? sourced(found, found.key) : null;
+
+/** Whether money goes with the proposed date. Many a letter names a sum and asks for none. */
+export function asksForMoney(
+  chosen: WeighedDate | undefined,
+  isBill: boolean,
+  amounts: Amount[],
+): boolean {
+  if (!chosen)
+    return (
+      isBill &&
+      amounts.some(
+        ({ isField, wide }) =>
+          isField || (has(wide, "ask", "pay", "amountDue", "total") && !has(wide, "cancelled")),
+      )
+    );
+  if (chosen.action === "attend") return has(chosen.close, "pay");
+  if (chosen.action === "pay" || isBill || has(chosen.wide, "pay")) return true;
+  return (
+    chosen.action === "renew" &&
+    amounts.some(({ isField, close }) => isField || has(close, "amount", "pay"))
+  );
+}
 
 /** The dates of a plan of payments, from the proposed one on: called so, or set one under another. */
 export function findInstalments(

@@ -79,7 +79,10 @@ const askedFor = ({ sentences }: Document): Cue[] =>
           other.first.text.length > 3 &&
           !named(cues, ...LABELS, "ownAccount").some((cue) => overlap(cue, other)),
       );
-    return [...named(cues, ...NUMBER_LABELS, "ownAccount"), ...others]
+    const unusual = named(cues, "otherNumber")
+      .filter(({ last }) => /(?:number|nummer)$/.test(last.text) && !last.next.digits)
+      .map((cue): Cue => ({ ...cue, name: "number" }));
+    return [...named(cues, ...NUMBER_LABELS, "ownAccount"), ...others, ...unusual]
       .filter((cue) => isNumber(cue) && !isRuledOut(cue))
       .sort((a, b) => distanceOf(a) - distanceOf(b))
       .slice(0, 1);
@@ -150,7 +153,7 @@ function signsOf(code: Code & Context, wanted: Cue[], accounts: Value[], { text 
     numbered: isNumbered,
     inHeading: block.zone === "heading",
     notAReference:
-      has(named(labels, ...LABELS).slice(-1), ...OTHER_LABELS) ||
+      (has(named(labels, ...LABELS).slice(-1), ...OTHER_LABELS) && !isAskedByLabel) ||
       (has(labels, "account") && has(wide, "sortCode", "routingNumber") && !isQuoted),
     anotherBill: has(close, "previous"),
   };

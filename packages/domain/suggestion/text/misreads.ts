@@ -33,7 +33,7 @@ const isPreposition = (text: string) =>
   );
 
 /** Where "byfriday" or "ammontag" should have a space. */
-const lostSpaceIn = (text: string, shape = shapeOf(text)): number | undefined =>
+const lostSpaceIn = (text: string, shape: string): number | undefined =>
   [2, 3, 4].find(
     (at) =>
       text.length >= at + 5 &&
@@ -76,10 +76,11 @@ export function readChunk(chunk: string): { text: string; length: number }[] {
   if (!/\D/.test(chunk)) return [part(chunk, chunk)];
   // Short words look like too many others: "mal" is not "Mai".
   if (text.length <= 3 && !/\d/.test(chunk)) return [part(chunk, text)];
-  const meant = calendarWordLike(text);
+  const shape = shapeOf(text);
+  const meant = namesByShape().get(shape);
   if (!/\d/.test(chunk)) {
     if (meant && !isKnown(text)) return [part(chunk, meant)];
-    const at = text.length > 6 && lostSpaceIn(text);
+    const at = text.length > 6 && lostSpaceIn(text, shape);
     return at ? [part(chunk.slice(0, at)), part(chunk.slice(at))] : [part(chunk, text)];
   }
   if (meant) return [part(chunk, meant)];

@@ -56,6 +56,7 @@ export type PostWords = {
   anew: string;
 
   may: string;
+  /** One that is in `ask` too is a condition only where it opens a sentence. */
   condition: string;
   negation: string;
   /** Both of these in one. */
