@@ -81,7 +81,7 @@ export function CameraPage({ onImages, limit = 1, takesPdf, hint, children }: Pr
           <IconButton
             icon={ImageIcon}
             label={t("capture.gallery")}
-            disabled={camera.obstacle === "storageLow"}
+            disabled={!camera.canPick}
             onPress={camera.pick}
             className="h-12 w-12 bg-card"
           />
@@ -89,7 +89,7 @@ export function CameraPage({ onImages, limit = 1, takesPdf, hint, children }: Pr
             <IconButton
               icon={FileUp}
               label={t("pdf.choose")}
-              disabled={camera.obstacle === "storageLow"}
+              disabled={!camera.canPick}
               onPress={camera.pickPdf}
               className="h-12 w-12 bg-card"
             />

@@ -56,6 +56,7 @@ export function useCamera(onImages: OnImages, limit: number) {
     isLive,
     isBusy,
     canShoot: isLive && lens === "ready",
+    canPick: !isBusy && obstacle !== "storageLow",
     openSettings,
     viewfinder: {
       ref: shutter,
