@@ -2,10 +2,11 @@ import { INBOX_ID, PRESET_COLORS, isPresetColor } from "@packages/domain/list/bu
 import { type ListDraft, listDraftSchema } from "@packages/domain/list/listSchema";
 import { v4 as newId } from "uuid";
 
-import { freeListName } from "../../queries/list/listNames";
+import { findListNamed, freeListName } from "../../queries/list/listNames";
 import { requirePro } from "../../queries/pro/proGate";
 import { readLists } from "../../rows/list/listRows";
 import { lists } from "../../rows/list/listTables";
+import { findShareOfList } from "../../rows/share/shareRows";
 import type { Tx } from "../../store/store";
 
 /** True when there was none, and so the database is new. */
@@ -35,4 +36,10 @@ export async function createList({ db, now }: Tx, input: ListDraft): Promise<str
   const sortIndex = (others.at(-1)?.sortIndex ?? 0) + 1;
   await db.insert(lists).values({ ...draft, id, name, sortIndex, createdAt: now.instant });
   return id;
+}
+
+/** For tasks that the app files by itself, whose titles must never be published unasked. */
+export async function ensurePrivateList(tx: Tx, draft: ListDraft): Promise<string> {
+  const named = findListNamed(await readLists(tx.db), draft.name);
+  return named && !(await findShareOfList(tx.db, named.id)) ? named.id : createList(tx, draft);
 }

@@ -4,9 +4,7 @@ import type { SyncKind } from "@packages/domain/sync/systemItem";
 import type { Region } from "@packages/domain/time/region";
 import { v7 as newId } from "uuid";
 
-import { findListNamed } from "../../queries/list/listNames";
 import { readTranslator } from "../../queries/settings/translator";
-import { readLists } from "../../rows/list/listRows";
 import { readDefaultReminders } from "../../rows/reminder/reminderSettings";
 import { findShareOfList } from "../../rows/share/shareRows";
 import { saveLinks } from "../../rows/sync/linkRows";
@@ -18,7 +16,7 @@ import {
 import { backdateTasks } from "../../rows/sync/syncTasks";
 import { updateTasks } from "../../rows/task/taskRows";
 import type { Tx } from "../../store/store";
-import { createList } from "../list/createList";
+import { ensurePrivateList } from "../list/createList";
 import { completeTask } from "../task/completeTask";
 import { createTasks } from "../task/createTasks";
 
@@ -30,11 +28,7 @@ async function ensureImportList(tx: Tx, kind: SyncKind, region: Region): Promise
   if (lastId && !(await findShareOfList(tx.db, lastId))) return lastId;
 
   const name = (await readTranslator(tx.db, region)).t(`sync.${kind}.name`);
-  const named = findListNamed(await readLists(tx.db), name);
-  const listId =
-    named && !(await findShareOfList(tx.db, named.id))
-      ? named.id
-      : await createList(tx, { name, colorHex: LIST_COLORS[kind] });
+  const listId = await ensurePrivateList(tx, { name, colorHex: LIST_COLORS[kind] });
   await updateSyncState(tx, kind, { listId });
   return listId;
 }

@@ -1,5 +1,6 @@
 import { readFileSync, rmSync, writeFileSync } from "node:fs";
 
+import { PRESET_COLORS } from "@packages/domain/list/builtIns";
 import { describe, expect, it } from "vitest";
 
 import {
@@ -15,7 +16,9 @@ import { pdfOf } from "../../../../test/fakePdfs";
 import { openMicrophone } from "../../../../test/memoSteps";
 import { tasksThatAre } from "../../../../test/reminder/remindingApp";
 import { kill, launchOn, launchTestApp, sweepTwice } from "../../../../test/testApp";
+import { createList } from "../../commands/list/createList";
 import { giveUpFoundFiles } from "../../commands/rescue/foundCommands";
+import { shareList } from "../../commands/share/shareCommands";
 import { createTask } from "../../commands/task/createTasks";
 import { readMediaPaths } from "../../queries/media/mediaPaths";
 import { readFoundMedia } from "../../queries/rescue/foundMedia";
@@ -97,6 +100,15 @@ describe("when the database is lost", () => {
     expect(await titles(app)).toEqual(["Pay rent", expect.stringMatching(/memo/i), "Renew permit"]);
     expect(await tasksThatAre(app, "open")).toMatchObject(Array(3).fill({ listId, due: null }));
     expect(new Set(await ports.files.list("media"))).toEqual(await app.read(readMediaPaths));
+  });
+
+  it("a rescue keeps out of a shared list that has its list's name", async () => {
+    const { app } = await launchWithoutDatabase();
+    const shared = await app.write((tx) =>
+      createList(tx, { name: "Rescued", colorHex: PRESET_COLORS.stone }),
+    );
+    await app.write((tx) => shareList(tx, shared));
+    expect(await rescueFoundMedia(app)).not.toBe(shared);
   });
 
   it("a damaged photo stays, and keeps no other from its rescue", async () => {

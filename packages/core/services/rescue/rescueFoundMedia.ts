@@ -4,28 +4,21 @@ import { suggestTask } from "@packages/domain/suggestion/suggestTask";
 import type { TaskDraft } from "@packages/domain/task/taskSchema";
 import type { Translator } from "@packages/i18n/translator";
 
-import { createList } from "../../commands/list/createList";
+import { ensurePrivateList } from "../../commands/list/createList";
 import { giveUpFoundFiles } from "../../commands/rescue/foundCommands";
 import { createTask } from "../../commands/task/createTasks";
 import { isRefusal } from "../../lib/refusal";
-import { findListNamed } from "../../queries/list/listNames";
 import { readFoundMedia } from "../../queries/rescue/foundMedia";
 import { readTranslator } from "../../queries/settings/translator";
-import { readLists } from "../../rows/list/listRows";
 import { recordings } from "../../rows/memo/memoTables";
 import { forgetFoundFiles, giveUpFiles } from "../../rows/sweep/sweepRows";
-import { type Tx, currentMoment } from "../../store/store";
+import { currentMoment } from "../../store/store";
 import { type OnProgress, trackProgress } from "../backup/progress";
 import type { Core } from "../core";
 import { readPhoto } from "../media/readPhoto";
 import { requirePhotoUri, storePhoto } from "../media/storePhoto";
 import type { PageImage } from "../page/pageImage";
 import { drawPdfPage } from "../pdf/readPdf";
-
-async function listNamed(tx: Tx, name: string): Promise<string> {
-  const existing = findListNamed(await readLists(tx.db), name);
-  return existing?.id ?? createList(tx, { name, colorHex: PRESET_COLORS.stone });
-}
 
 /** It gets no date: nothing says whether the task was done long ago. */
 async function draftFromPhoto(
@@ -53,7 +46,8 @@ export async function rescueFoundMedia(core: Core, onProgress?: OnProgress): Pro
   const translator = await store.read((db) => readTranslator(db, ports.region()));
   const { photos, pdfs, memos } = await store.read(readFoundMedia);
   const listId = await store.write(async (tx) => {
-    const id = await listNamed(tx, translator.t("rescue.list"));
+    const name = translator.t("rescue.list");
+    const id = await ensurePrivateList(tx, { name, colorHex: PRESET_COLORS.stone });
     // `recoverRecordings` makes their tasks.
     for (const filePath of memos) await tx.db.insert(recordings).values({ filePath, listId: id });
     await forgetFoundFiles(tx, memos);
