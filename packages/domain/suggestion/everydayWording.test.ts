@@ -152,6 +152,11 @@ describe("a letter's day", () => {
   ])("is %s", expectDay);
 });
 
+it("offers no chip for what a bill mentions in passing", () => {
+  const body = "Please pay £40.00 by 26 March.\n\nGrant applications are due 19 April.";
+  expect(readLetter("en", "Your bill", body).otherDues).toEqual([]);
+});
+
 describe("a letter's payment", () => {
   const paymentOf = (language, heading, body) =>
     readLetter(language, heading, body).document?.payment;
@@ -251,6 +256,12 @@ describe("a letter's title", () => {
       "Ihr Antrag vom 22.02.2027",
       "Bitte antworten Sie bis 26. März.",
       "Erle & Fink: Ihr Antrag",
+    ],
+    [
+      "en",
+      "Time to renew your membership",
+      "Please renew by 26 March.",
+      "Alder & Finch: Time to renew your membership",
     ],
   ])("reads well in %s, under %j", (language, heading, body, title) =>
     expect(readLetter(language, heading, body).title?.text).toBe(title),

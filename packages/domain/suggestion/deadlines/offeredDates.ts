@@ -78,6 +78,7 @@ export function offeredDates(
     if (daysBetween(today, date.due.date) > INFORMATION_DAYS) return;
     const role = informationOf(date);
     if (role || !isSettled) return role;
+    if (has(date.wide, "fee", "threat")) return;
     if (has(date.nearby, "collects")) return "debit";
     return date.action === "pay" && date.score >= ENOUGH ? "due" : undefined;
   }
@@ -93,6 +94,7 @@ export function offeredDates(
     (date.action !== "attend" ||
       has(date.wide, "attend", "appointment") ||
       date.phrase?.parts.weekday) &&
+    (date.action !== "send" || has(date.wide, "ask") || chosen?.action !== "pay") &&
     (date.phrase
       ? !has(date.wide, "may", "condition", "offer") || has(date.close, "pay")
       : date.action === "pay" && chosen && isDiscount(chosen));

@@ -57,12 +57,16 @@ export function isFieldLabel(block: Block): boolean {
     (word) => word.text.length > 2 && !word.is.month && !word.is.joiner,
   );
   const rest = said.filter((word) => !labels.some((label) => overlap(label, word)));
+  // "Notice of balance due" and "Time to renew your membership".
+  const isHeadline =
+    (has(cues, "notice") && has(cues, "amountDue")) ||
+    (has(cues, "renew") && words.length > 3 && !/[:\d]/.test(text));
   const isNumberLabel =
     has(cues, "number") && !(/\d/.test(text) && namesKind(block)) && said.length <= 3;
   return (
     (cues[0]?.name === "furniture" && cues[0].first === words[0] && said.length <= 3) ||
-    (rest.length * 2 < said.length && !(has(cues, "notice") && has(cues, "amountDue"))) ||
-    (rest.length * 2 === said.length && !namesKind(block)) ||
+    (rest.length * 2 < said.length && !isHeadline) ||
+    (rest.length * 2 === said.length && !namesKind(block) && !isHeadline) ||
     isNumberLabel ||
     /[:#]$/.test(text)
   );

@@ -19,7 +19,7 @@ export function nameFrom(
   const legalForms = named(block.cues, "legalForm").filter(
     (cue) =>
       cue.first !== first &&
-      (!isLowerCase(cue.first) || cue.first !== cue.last || cue.first.raw.length > 2),
+      (/\p{Lu}/u.test(cue.first.raw) || cue.first !== cue.last || cue.first.raw.length > 2),
   );
   const departments = block.lines
     .slice(1)

@@ -172,12 +172,9 @@ export function findSubject(document: Document, findings: Findings): [Excerpt?, 
     const { cues } = heading.block;
     const isVague =
       !has(cues, ...KIND_WORDS, "renew", "pay", "attend") && !hasTag(heading, "subject");
-    return [
-      heading,
-      isVague && findings.request
-        ? findKindWord(document, findings)
-        : findSubheading(heading, findings),
-    ];
+    if (!isVague || !findings.request) return [heading, findSubheading(heading, findings)];
+    const kindWord = findKindWord(document, findings);
+    return kindWord && !isSmallPrint(kindWord.block) ? [heading, kindWord] : [heading];
   }
   const kindWord = findKindWord(document, findings);
   if (kindWord) {
