@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { View } from "react-native";
-import Svg, { Circle, G, Path, Rect, Text } from "react-native-svg";
+import Svg, { Circle, G, Path, Rect, TSpan, Text } from "react-native-svg";
 
 import { LOGO_PATH } from "../../../theme/logoPath";
 import { type ColorToken, useColors } from "../../../theme/Theme";
@@ -57,20 +57,30 @@ type WordsProps = {
   size?: number;
   tone?: ColorToken;
   isCentred?: boolean;
+  /** Follows the text, however long that is. */
+  aside?: string;
 };
 
-export const Words = ({ at: [x, y], text, size = 11, tone = "ink", isCentred }: WordsProps) => (
-  <Text
-    x={x}
-    y={y}
-    fontFamily="Outfit_500Medium"
-    fontSize={size}
-    fill={useColors()[tone]}
-    textAnchor={isCentred ? "middle" : "start"}
-  >
-    {text}
-  </Text>
-);
+export function Words({ at: [x, y], text, size = 11, tone = "ink", isCentred, aside }: WordsProps) {
+  const colors = useColors();
+  return (
+    <Text
+      x={x}
+      y={y}
+      fontFamily="Outfit_500Medium"
+      fontSize={size}
+      fill={colors[tone]}
+      textAnchor={isCentred ? "middle" : "start"}
+    >
+      {text}
+      {aside && (
+        <TSpan dx={6} fontSize={11} fill={colors.accent}>
+          {aside}
+        </TSpan>
+      )}
+    </Text>
+  );
+}
 
 type GlyphProps = { at: Point; name: keyof typeof GLYPHS; size: number };
 

@@ -6,8 +6,12 @@ function TodayCard({ width, hasCamera = true }: { width: number; hasCamera?: boo
   return (
     <>
       <Box at={[0, 0]} size={[width, 86]} />
-      <Words at={[12, 25]} text={t("common.today")} size={14} />
-      <Words at={[58, 25]} text={t("today.toDo", { count: 2 })} tone="accent" />
+      <Words
+        at={[12, 25]}
+        text={t("common.today")}
+        size={14}
+        aside={t("today.toDo", { count: 2 })}
+      />
       <Badge at={[width - 34, 9]} name={hasCamera ? "camera" : "logo"} size={24} />
       {(["first", "second"] as const).map((example, index) => (
         <At key={example} at={[12, 46 + index * 22]}>
