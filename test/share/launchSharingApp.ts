@@ -11,7 +11,8 @@ import type { PublicView } from "@packages/domain/share/shareProtocol";
 import type { TaskDraft } from "@packages/domain/task/taskSchema";
 import { momentAt } from "@packages/domain/time/timeZone";
 
-import { type TestPhoneOptions, launchTestApp } from "../testApp";
+import { launchTestApp } from "../testApp";
+import type { TestPhoneOptions } from "../testPorts";
 import { createMemoryShareServer } from "./memoryShareServer";
 
 /** An app that has shared the list "Picnic" with these tasks, on a server of its own. */

@@ -6,7 +6,7 @@ import { everything, importBytes, lastShared, onDisk } from "../../../../test/ba
 import { addHousehold } from "../../../../test/backup/household";
 import { unzip, withSql, zip } from "../../../../test/backup/zips";
 import { kill, launchOn, launchTestApp } from "../../../../test/testApp";
-import { waitingImagePath } from "../../rows/draft/keptDrafts";
+import { waitingImagePath } from "../../rows/draft/waitingImage";
 import { SCHEMA_VERSION } from "../../store/migrate";
 import { rescueBackup } from "./exportBackup";
 
@@ -45,10 +45,7 @@ describe("when the app can't start, a backup", () => {
     const { app, before, databaseFile } = await closedHousehold();
     writeFileSync(databaseFile, Buffer.alloc(4096, "noise"));
     // An image from another app has its metadata until it is reviewed, so it stays behind.
-    await app.ports.files.adopt(
-      await app.ports.photos.shoot("Rent"),
-      waitingImagePath({ id: "a" }),
-    );
+    await app.ports.files.adopt(await app.ports.photos.shoot("Rent"), waitingImagePath("a"));
     expect(await rescueBackup(app.ports)).toMatchObject({ database: "missing" });
     const names = Object.keys(await unzip(await lastShared(app)));
     expect(names.sort()).toEqual(["manifest.json", ...Object.keys(before.media)].sort());

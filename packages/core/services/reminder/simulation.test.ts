@@ -97,7 +97,7 @@ it.each([
       reminders: { offsets, nagEveryMinutes },
       repeatRule: repeatDays && { mode, interval: repeatDays, unit: "day" },
     };
-    if (act === "undo") undo = undo && (await app.write(undo));
+    if (act === "undo") undo = undo && void (await app.write(undo));
     else if (act !== "pressDone")
       undo = await app.write((tx) => ACTS[task ? act : "add"](tx, task, draft));
     else if (shown) await answerNotification(app, notifier.respond(shown, "done"));
