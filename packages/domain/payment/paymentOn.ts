@@ -18,3 +18,10 @@ export function paymentOn(payment: Payment, date: WallDate): Payment {
     sources: { ...payment.sources, amount: own?.sources.amount, reference: own?.sources.reference },
   };
 }
+
+/** Paying the reduced amount too late would leave a debt, so it is then left out. */
+export function withoutEndedDiscount(payment: Payment, day: WallDate): Payment {
+  const ends = payment.sources.amount?.discountEnds;
+  if (!ends || day <= ends) return payment;
+  return { ...payment, amount: null, sources: { ...payment.sources, amount: undefined } };
+}

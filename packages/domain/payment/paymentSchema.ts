@@ -59,6 +59,8 @@ const sourceSchema = z.object({
   isFromCode: z.boolean().optional(),
   /** What the print says, where the payment code says something else. */
   printed: z.string().optional(),
+  /** The last day on which this reduced amount is enough. */
+  discountEnds: wallDateSchema.optional(),
 });
 /** Where a value was read. One that was typed has none. */
 export type ValueSource = z.infer<typeof sourceSchema>;

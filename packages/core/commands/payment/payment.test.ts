@@ -91,3 +91,15 @@ it("a reference that all instalments share is corrected for all", async () => {
   await write((tx) => setPayment(tx, id, payment));
   expect(await paymentOf(await pay(id))).toMatchObject({ amount: "99.00", reference: "CT 4071" });
 });
+
+it("a row shows a reduced amount only up to the discount's last day", async () => {
+  const sources = { amount: { filePath: "media/fine.jpg", boxes: [], discountEnds: "2027-01-15" } };
+  const { write, read, id } = await monthlyBill({ amount: "35.00", sources });
+  for (const [date, amount] of [
+    ["2027-01-16", null],
+    ["2027-01-15", "35.00"],
+  ]) {
+    await write((tx) => editTask(tx, id, { due: { date, time: "18:00" } }));
+    expect(await read(selectTaskSummaries)).toMatchObject([{ amount }]);
+  }
+});

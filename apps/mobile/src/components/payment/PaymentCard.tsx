@@ -1,6 +1,7 @@
 import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
 import { accountKindOf, transferFields } from "@packages/domain/payment/accountKind";
 import { differsFromPrint } from "@packages/domain/payment/differsFromPrint";
+import { withoutEndedDiscount } from "@packages/domain/payment/paymentOn";
 import type { Payment } from "@packages/domain/payment/paymentSchema";
 import { writeEpcCode } from "@packages/domain/paymentCode/writeEpcCode";
 import { pastedValue, shownValue } from "@packages/i18n/describePayment";
@@ -9,6 +10,7 @@ import QrCode from "lucide-react-native/icons/qr-code";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { View } from "react-native";
 
+import { useNow } from "../../hooks/useNow";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openSheet } from "../../state/sheets";
 import { Banner } from "../common/Banner";
@@ -22,11 +24,18 @@ import { useTaskPayment } from "./useTaskPayment";
 
 type Props = { task: TaskDetail; payment: Payment };
 
-export function PaymentCard({ task, payment }: Props) {
+export function PaymentCard({ task, payment: stored }: Props) {
   const translator = useTranslator();
   const { t, formats, money, region } = translator;
   const edit = useTaskPayment(task);
   const isOpen = task.status === "open";
+  const { date: today } = useNow();
+  const payday = task.due && task.due.date > today ? task.due.date : today;
+  const payment = isOpen ? withoutEndedDiscount(stored, payday) : stored;
+  const warning =
+    stored.amount && !payment.amount
+      ? t("payment.discountEnded")
+      : differsFromPrint(payment) && t("payment.differs");
   const code = isOpen && writeEpcCode(payment);
   const sources = Object.values(payment.sources).flatMap((source) => source ?? []);
   const numbers = task.pages.flatMap(({ filePath }, index) =>
@@ -44,10 +53,10 @@ export function PaymentCard({ task, payment }: Props) {
 
   return (
     <>
-      {isOpen && differsFromPrint(payment) && (
+      {isOpen && warning && (
         <Banner
           icon={TriangleAlert}
-          message={t("payment.differs")}
+          message={warning}
           action={{ label: t("payment.check"), onPress: edit }}
         />
       )}

@@ -5,7 +5,7 @@ import { currentMoment } from "@packages/core/store/store";
 import { dueKindOf } from "@packages/domain/draft/dueKind";
 import { INBOX_ID } from "@packages/domain/list/builtIns";
 import { withoutPayment } from "@packages/domain/payment/withoutPayment";
-import { checkedPaymentByDue, paymentByDue } from "@packages/domain/paymentCode/paymentByDue";
+import { paymentByDue, paymentForDate } from "@packages/domain/paymentCode/paymentByDue";
 import type { TaskDraft } from "@packages/domain/task/taskSchema";
 import { v4 as newId } from "uuid";
 
@@ -77,7 +77,7 @@ export function useDraft(source: DraftSource) {
       ...(before.payment &&
         change.due &&
         change.due.date !== due?.date && {
-          payment: checkedPaymentByDue(before.payment, found.payment, suggestion.due, change.due),
+          payment: paymentForDate(before.payment, change.due),
         }),
       ...change,
     }));
