@@ -42,7 +42,7 @@ export function DraftDue({ state, today }: { state: DraftState; today: WallDate 
           />
         ))}
         <Chip
-          label={t("common.none")}
+          label={t("due.noneChip")}
           caption={state.suggestion.document?.hasNothingToPay ? t("draft.nothingToPay") : undefined}
           isChosen={draft.due === null}
           onPress={() => choose({ due: null })}
