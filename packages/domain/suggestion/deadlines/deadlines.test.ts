@@ -555,3 +555,32 @@ We answer within 10 days. Work on our car park starts on 3 May. Our offer ends o
     expect(chipsOf("en", "Your bill", body)).toEqual(["04-01 pay"]);
   });
 });
+
+describe("what is not the reader's to do", () => {
+  it.each([
+    [
+      "en",
+      "Claim form",
+      "Your employer must reply by 15 March.\n\nPlease return it by 26 March.",
+      "03-26",
+    ],
+    [
+      "en",
+      "Claim form",
+      "Your employer will send a form which you must return by 26 March.",
+      "03-26",
+    ],
+    [
+      "en",
+      "Your policy renews automatically",
+      "Renewal date: 26 March 2027\n\nYou do not need to do anything.",
+      null,
+    ],
+    [
+      "en",
+      "Your change of name",
+      "Fees paid   £40.00\n\nThe registrar will see you at 2pm on Friday 26 March.",
+      "03-26T14:00",
+    ],
+  ])("does not set the day in %s %j: %j", expectDay);
+});

@@ -115,6 +115,7 @@ function signsAgainst(
         (end <= date.clause.start ? !first.previous.is.joiner : !has(close, "we")) ||
         first.previous.is.and),
   );
+  const leadIn = close.filter(({ start }) => start < date.start);
   const isWeClose = named(close, "we").some((cue) => cue === actor || cue.start > date.start);
   // "Please return the holiday form by 3 May" is a request, whatever else its words bring to mind.
   const isPlainRequest = request && phrase && isLimit && !has(wide, "condition");
@@ -153,7 +154,10 @@ function signsAgainst(
     threat: has(close, "threat") && !isLimit,
     senderActs: isWeClose && !isReadersTurn,
     senderActsEarlier: !isWeClose && actor?.name === "we" && !isReadersTurn && !calledDue,
-    collected: has(wide, "collects") && !isDenied(date.sentence, "collects"),
+    otherPartyActs: !isVisit && has(leadIn, "otherParty") && !has(leadIn, "ask"),
+    collected:
+      (has(wide, "collects") && !isDenied(date.sentence, "collects")) ||
+      (action === "renew" && isSettled && !request && has(heading, "collects")),
     optional:
       (has(isVisit && !has(close, "appointment") ? wide : close, "may") || isIfWished) &&
       !request &&

@@ -95,8 +95,10 @@ function contextOf(value: Value, others: Value[], telling: CueName[]): Context {
     !has(own, "we") &&
     lettered(sentence.words).filter((word) => !values.some((each) => overlap(each, word))).length <=
       FIELD_WORDS;
+  // A word inside the value, as in "Balance invoice 214", is not its label.
+  const around = own.filter(({ start, end }) => start <= value.start || end >= value.end);
   const label =
-    isField && !has(own, ...telling) && !/: \S/.test(block.text)
+    isField && !has(around, ...telling) && !/: \S/.test(block.text)
       ? labelOf(value, rivals, telling)
       : undefined;
   const labelCues = label?.cues ?? [];

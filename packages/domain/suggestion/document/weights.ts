@@ -127,6 +127,7 @@ export const WEIGHTS = {
     threat: -4,
     senderActs: -4.5,
     senderActsEarlier: -3,
+    otherPartyActs: -8,
     standingRule: -2,
     collected: -5,
     optional: -2,

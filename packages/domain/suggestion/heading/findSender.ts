@@ -18,10 +18,17 @@ const WEB_ADDRESS = /(?:@|\b)[a-z\d-]{3,}(?:\.[a-z\d-]+)*\.[a-z]{2,7}\b/g;
 const ownWords = ({ words, block }: Name) =>
   words.filter(
     (word) =>
-      word.text.length > 3 &&
+      (word.text.length > 3 || (words.length > 1 && /^[A-Z]{3}$/.test(word.raw))) &&
       !word.is.joiner &&
       !word.is.subject &&
       !block.cues.some((cue) => overlap(cue, word)),
+  );
+
+/** The address beside a logo can start a little higher than the logo does. */
+const isBesideLogo = ({ before, below, size }: Block) =>
+  size < 1 &&
+  [before, below?.before].some(
+    (logo) => logo && logo.size > LARGE_PRINT && logo.words.length > 1 && !namesKind(logo),
   );
 
 /** Who sent the document. */
@@ -73,6 +80,7 @@ export function findSender(document: Document, salutation: Block | undefined): N
       (block === blocks[0] ||
         !(/\d/.test(block.text) || namesKind(block) || isFieldLabel(block))) &&
       !/^\d/.test(block.text) &&
+      !isBesideLogo(block) &&
       !has(block.cues, "postBox"),
   );
 

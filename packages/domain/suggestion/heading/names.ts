@@ -69,7 +69,8 @@ function isSameLogo(line: Block, logo: Block): boolean {
     [line, logo].every(({ text, lines }) => lines[0]?.box && text === text.toUpperCase());
   const { joiner, of } = (line.top < logo.top ? line : logo).words.at(-1)?.is ?? {};
   const isAlike = Math.abs(line.size - logo.size) < 0.2 * logo.size;
-  return standOut && logo.words.length <= LOGO_WORDS && (isAlike || Boolean(joiner ?? of));
+  const isShort = logo.words.filter(({ is }) => !is.of).length <= LOGO_WORDS;
+  return standOut && isShort && (isAlike || Boolean(joiner ?? of));
 }
 
 /** The same letters in fewer words, if the document has them: the wide print of a logo falls apart. */
@@ -113,13 +114,14 @@ export function wholeName(name: Name, document: Document): Name {
     return line && isSameLogo(line, block) ? line.words : [];
   });
   const [mark, ...rest] = [...above, ...words, ...below];
-  // A logo's initials stand before the name that they come from.
+  // A logo's initials stand before the name that they come from: its words' or its capitals.
+  const initials = [
+    rest.map(({ text }) => text.charAt(0)),
+    rest.map(({ raw }) => raw.replace(/\P{Lu}/gu, "").toLowerCase()),
+  ];
   const isMonogram =
     rest.length > 1 &&
-    rest
-      .map(({ text }) => text.charAt(0))
-      .join("")
-      .startsWith(mark?.text ?? "") &&
+    initials.some((letters) => letters.join("").startsWith(mark?.text ?? "")) &&
     mark?.text.length !== 1;
   return {
     ...name,

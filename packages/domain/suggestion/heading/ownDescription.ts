@@ -4,11 +4,16 @@ import { isSmallPrint } from "../document/zones";
 
 /** What a document calls itself: in its headings or, failing that, in its labels and its opening. */
 export function ownDescription({ blocks }: Document, headings: Block[]): Cue[] {
+  // An invoice can cite its quotation, and a remittance advice the invoices that it pays.
+  const main = named(headings[0]?.cues ?? [], "bill", "receipt");
+  const isCited = ({ name }: Cue) =>
+    (name === "bill" || name === "receipt") && main.length > 0 && !has(main, name);
   const cues = headings
     .filter(
       (block, index) => index === 0 || block.zone === "letterhead" || block.zone === "information",
     )
-    .flatMap((block) => block.cues);
+    .flatMap((block) => block.cues)
+    .filter((cue) => !isCited(cue));
   if (has(cues, "bill", "reminder", "appointment", "form", "receipt", "renew", "ask")) return cues;
   const labels = blocks
     .filter((block) => block.page === 0 && !isProse(block))

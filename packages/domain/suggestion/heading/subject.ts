@@ -174,7 +174,9 @@ export function findSubject(document: Document, findings: Findings): [Excerpt?, 
       !has(cues, ...KIND_WORDS, "renew", "pay", "attend") && !hasTag(heading, "subject");
     if (!isVague || !findings.request) return [heading, findSubheading(heading, findings)];
     const kindWord = findKindWord(document, findings);
-    return kindWord && !isSmallPrint(kindWord.block) ? [heading, kindWord] : [heading];
+    return kindWord && kindWord.block.zone !== "table" && !isSmallPrint(kindWord.block)
+      ? [heading, kindWord]
+      : [heading];
   }
   const kindWord = findKindWord(document, findings);
   if (kindWord) {

@@ -17,6 +17,12 @@ describe("the subject", () => {
     ],
     ["en", "NOTICE OF YOUR NHS CHECK", "Thank you.", "Notice of your NHS check"],
     ["en", "Invoice no. 2291 dated 1 March 2027", "Thank you.", "Invoice"],
+    [
+      "en",
+      "Who lives here",
+      "Please reply by 26 March.\n\nOwners     Proof     2 copies\nLodgers    Letter    1 copy",
+      "Who lives here",
+    ],
     ["en", "Your bill for £84.20", "Thank you.", "Your bill"],
     ["en", "Hello Ada, here is your spring water bill", "Thank you.", "Spring water bill"],
     [
@@ -226,6 +232,13 @@ describe("the sender", () => {
   it.each([
     ["Ecolabel                    Tern Ltd", "Tern"],
     [`#TG Tern Gardens\n\n${READER}`, "Tern Gardens"],
+    [`#TG TGS Gardens\n\n${READER}`, "TGS Gardens"],
+    [
+      "                            ~Weir Court\n#Tern Moorings              ~York YO1 7HH",
+      "Tern Moorings",
+    ],
+    ["#Friends of Tern Water\n#Meadows", "Friends of Tern Water Meadows"],
+    ["Ecolabel                    TGS Gardens\n\n\n\n\nSee tgs.example", "TGS Gardens"],
     ["Ecolabel Ltd                #Tern\n\n\n\n\nAsk Tern", "Tern"],
     ["Ecolabel                    Tern School", "Tern School"],
     ["Ecolabel                    #Tern\n\n\n\n\n#Gold", "Tern"],

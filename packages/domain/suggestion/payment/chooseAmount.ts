@@ -37,11 +37,14 @@ export function amountsWith(date: WeighedDate, values: Amount[]): Amount[] {
   const stacked = [walk(block, "above", 1.5)[0], walk(block, "below", 1.5)[0]].filter(
     (cell) => cell && isBareValue(cell),
   );
-  // Where dates and sums take turns in a row, the sum before a date is another date's.
-  const next = date.isField && block.after && isBareValue(block.after) ? [block.after] : [];
-  const cell = [...next, ...row, ...stacked].find((each) =>
-    values.some(({ sentence }) => sentence.block === each),
+  const isSum = (cell: Block | undefined) => values.some(({ sentence }) => sentence.block === cell);
+  // Where dates and sums take turns in a row, its end shows which comes first in each pair.
+  const last = walk(block, "after").findLast(
+    (cell) => isSum(cell) || (isBareValue(cell) && cell.words.length === block.words.length),
   );
+  const partner = last && (isSum(last) ? block.after : block.before);
+  const paired = date.isField && partner && isBareValue(partner) ? [partner] : [];
+  const cell = [...paired, ...row, ...stacked].find(isSum);
   return values.filter(({ sentence }) => sentence.block === cell);
 }
 
@@ -192,7 +195,7 @@ export function chooseAmount(
       part:
         (isPart(amount) && !isInClause) ||
         (has(close, "discount") && Number(key) <= largestTotal / 3),
-      anotherBill: has(close, "previous", "next", "paid", "credit"),
+      anotherBill: has(close, "previous", "next", "paid", "credit", "otherParty"),
       fee: has(close, "fee") && !has(close, "included"),
       rate: has(close, "rate"),
       whenLate: has(isWithDate ? close : wide, "threat"),
@@ -212,5 +215,8 @@ export function chooseAmount(
     return { ...amount, score };
   });
   const best = clearWinner(candidates);
-  return best && !isMisread(best, candidates) ? best : undefined;
+  if (!best) return;
+  // A sum that follows from those before it was read rightly.
+  const earlier = amounts.filter(({ start }) => start < best.start).slice(-3);
+  return isWorkedOut(best, earlier) || !isMisread(best, candidates) ? best : undefined;
 }

@@ -231,6 +231,87 @@ Due on         Amount
 Payment reference: 7001 01              Payment reference: 7001 02`;
     expect(planOf(slips)).toEqual(["2027-04-01 60.00 7001 01", "2027-10-01 40.00 7001 02"]);
   });
+
+  it("take the sum before them where slips stand side by side", () => {
+    const slips = `First instalment                         Second instalment
+Amount                 Due on            Amount                 Due on
+£50.00                 01/04/2027        £30.00                 01/07/2027
+
+Third instalment                         Fourth instalment
+Amount                 Due on            Amount                 Due on
+£20.00                 01/10/2027        £10.00                 01/12/2027`;
+    expect(planOf(slips)).toEqual([
+      "2027-04-01 50.00",
+      "2027-07-01 30.00",
+      "2027-10-01 20.00",
+      "2027-12-01 10.00",
+    ]);
+  });
+
+  it("count a row once that also says when it is late", () => {
+    const table = `Instalment     Due date       Late after      Amount
+First          01/04/2027     15/04/2027      £60.00
+Second         01/10/2027     15/10/2027      £40.00`;
+    expect(planOf(table)).toEqual(["2027-04-01 60.00", "2027-10-01 40.00"]);
+  });
+
+  it.each(["RF18 5390 0754 7034", "Flat 7 Instalment 1"])("leave %s to the first", (reference) => {
+    const table = `Due on         Amount
+01/04/2027     £60.00
+01/10/2027     £40.00
+
+Payment reference: ${reference}`;
+    expect(planOf(table)).toEqual([`2027-04-01 60.00 ${reference}`, "2027-10-01 40.00"]);
+  });
+});
+
+describe("a value that looks doubtful", () => {
+  it("is a sum one digit from the total, if the deposit explains that", () => {
+    const table =
+      "Parts        £400.00\nWork         £52.00\nTotal        £452.00\nDeposit      -100.00\nTo pay       £352.00";
+    expect(onPage(table)?.payment?.amount?.value).toBe("352.00");
+  });
+
+  it.each([
+    ["en", "Bay number: 44-1820\n\nPlease pay £40.00 and quote the bay number.", "44-1820"],
+    [
+      "it",
+      "Ordinanza n. 441820\n\nVersi 40,00 € indicando nella causale il numero dell'ordinanza.",
+      "441820",
+    ],
+    ["it", "Totale     40,00 €\nCausale    Saldo fattura 88/2027", "Saldo fattura 88/2027"],
+    ["en", "Citation no. 441820\nViolation code: 12-3610\nTotal £40.00", "441820"],
+  ])("is the reference, by its label, in %s %j", (language, body, reference) => {
+    expect(paymentOf(language, body)?.reference?.value).toBe(reference);
+  });
+});
+
+describe("other people's money", () => {
+  const under = (heading, body) =>
+    read(
+      drawnPage(`#Tern Glass Ltd\n4 Weir Road, York YO1 7HH\n3 March 2027\n\n#${heading}\n${body}`),
+    ).document;
+
+  it("is not asked for by a remittance advice", () => {
+    const body = `*Your invoice      Due             Amount
+71                 24/03/2027      £350.00
+
+The above will be credited to your bank account in the next few days.`;
+    expect(under("Remittance advice", body)).toMatchObject({ kind: "nothing", payment: null });
+  });
+
+  it("settles no invoice that cites its quotation", () => {
+    const body = "Quotation Q-90\n\nGlazing      £80.00\nTotal        £80.00";
+    expect(under("Invoice", body)?.payment?.amount?.value).toBe("80.00");
+  });
+
+  it.each([
+    "Die Gegenseite hat bis zum 15.03.2027 an Sie 900,00 € zu zahlen.",
+    "Den Anteil von 900,00 € haben wir Ihrer Krankenkasse belastet.",
+  ])("leaves one's own to pay after %j", (aside) => {
+    const body = `${aside}\n\nGesamtbetrag   80,00 €\n\nZahlbar bis 26.03.2027`;
+    expect(paymentOf("de", body)?.amount?.value).toBe("80.00");
+  });
 });
 
 describe("nothing is to pay", () => {

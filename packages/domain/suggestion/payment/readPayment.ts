@@ -3,7 +3,8 @@ import { isDiscount } from "../deadlines/dateRole";
 import type { WeighedDate } from "../deadlines/weighDates";
 import { has, named } from "../document/cues";
 import { type Document, type Value, sourceOf } from "../document/document";
-import { walk } from "../document/neighbours";
+import { headOf } from "../document/labels";
+import { rowOf, walk } from "../document/neighbours";
 import { clearWinner, ranked } from "../document/weigh";
 import { isFieldLabel } from "../heading/findHeading";
 import { type Name, nameFrom } from "../heading/names";
@@ -23,6 +24,7 @@ const sourced = (found: Value, value: string): Sourced => ({
 });
 const sourcedKey = (found: (Value & { key: string }) | undefined) =>
   found ? sourced(found, found.key) : null;
+const sourcedText = (found: Reference | undefined) => (found ? sourced(found, found.text) : null);
 
 /** Whether money goes with the proposed date. Many a letter names a sum and asks for none. */
 export function asksForMoney(
@@ -92,7 +94,10 @@ const isDoubtful = ({ key, text, sentence }: Reference) =>
   checkDigitsOf(key) === "wrong" || (sentence.block.lines[0]?.box && /O\d|\d[OIl]/.test(text));
 
 /** Where each slip has a reference of its own, a date's is the nearest one beside or below it. */
-function referenceFor(date: WeighedDate | undefined, references: Reference[]): Sourced | null {
+function referenceFor(
+  date: WeighedDate | undefined,
+  references: Reference[],
+): Reference | undefined {
   const [best, ...others] = ranked(references);
   const equals = best
     ? [
@@ -114,7 +119,41 @@ function referenceFor(date: WeighedDate | undefined, references: Reference[]): S
         .filter((each) => Number.isFinite(distanceOf(each)))
         .sort((a, b) => distanceOf(a) - distanceOf(b))[0]
     : clearWinner(references);
-  return reference && !isDoubtful(reference) ? sourced(reference, reference.text) : null;
+  if (!reference || isDoubtful(reference)) return;
+  return isOnSlips ? { ...reference, isForOnePayment: true } : reference;
+}
+
+/** A row can give one sum two dates, each under its own head: "Due" and "Late after". */
+function isSamePayment(a: WeighedDate, b: WeighedDate, amounts: Amount[]): boolean {
+  const [first, second] = [a.sentence.block, b.sentence.block];
+  if (!rowOf(first).includes(second) || headOf(first)?.text === headOf(second)?.text) return false;
+  const [sum] = amountsWith(a, amounts);
+  return !has(b.close, "instalment") && sum !== undefined && sum === amountsWith(b, amounts)[0];
+}
+
+/** Each instalment with its own sum and reference, or none. `amount` is the first one's. */
+function readPlan(
+  { instalments, amounts }: Bill,
+  amount: Amount | undefined,
+  references: Reference[],
+): Instalment[] {
+  const dates = instalments.filter(
+    (date, index) =>
+      !instalments.slice(0, index).some((each) => isSamePayment(each, date, amounts)),
+  );
+  if (dates.length < 2) return [];
+  const quoted = dates.map((date) => referenceFor(date, references));
+  return dates.map((date, index) => {
+    const [own, ...more] = index === 0 ? [amount] : amountsWith(date, amounts);
+    const reference = quoted[index];
+    const isTaken =
+      reference?.isForOnePayment && quoted.findIndex((each) => each?.key === reference.key) < index;
+    return {
+      date: sourced(date, date.due.date),
+      amount: more.length === 0 ? sourcedKey(own) : null,
+      reference: isTaken ? null : sourcedText(reference),
+    };
+  });
 }
 
 /** Who is named as the account's holder, with the legal form that a bank checks. Otherwise the sender. */
@@ -187,19 +226,11 @@ export function readPayment(
     sortCode: sourcedKey(sortCode),
     routingNumber: sourcedKey(routingNumber),
     accountNumber: sourcedKey(accountNumber),
-    reference: referenceFor(date, references),
+    reference: sourcedText(referenceFor(date, references)),
   };
-  const instalments = bill.instalments.map((each) => {
-    const [own, ...more] = amountsWith(each, amounts);
-    return {
-      date: sourced(each, each.due.date),
-      amount: each === date ? payment.amount : sourcedKey(more.length === 0 ? own : undefined),
-      reference: referenceFor(each, references),
-    };
-  });
   return {
     // Any letter has a reference, and many an account at their foot.
     payment: amount || (isBill && (iban || accountNumber || payment.reference)) ? payment : null,
-    instalments,
+    instalments: readPlan(bill, amount, references),
   };
 }

@@ -8,7 +8,11 @@ import { type Span, overlap } from "../text/word";
 import { checkDigitsOf } from "./checkDigits";
 import { type Code, LABELS, NUMBER_LABELS, OTHER_LABELS, findCodes } from "./findCodes";
 
-export type Reference = Code & { score: number };
+export type Reference = Code & {
+  score: number;
+  /** It is a slip's own code or names its instalment, so it fits no other. */
+  isForOnePayment: boolean;
+};
 
 // In letters.
 const LABEL_REACH = 14;
@@ -63,22 +67,22 @@ const askedFor = ({ sentences }: Document): Cue[] =>
     const distanceOf = ({ start }: Cue) => Math.abs(start - request.end);
     const isRuledOut = ({ first }: Cue) =>
       named(cues, "negation").some(({ last }) => last.next.next === first);
-    // Any word can name a number: "your plot number".
+    // Any word can name a number: "your plot number", "il numero dell'avviso".
     const others = named(cues, "number")
+      .flatMap(({ first, last: { next } }) =>
+        next.is.of || /^['’]$/.test(next.next.gap) ? [first.previous, next.next] : [first.previous],
+      )
+      .filter(({ text, is }) => text.length > (is.common || is.joiner ? 3 : 2))
       .map(
-        ({ first: { previous } }): Cue => ({
+        (word): Cue => ({
           name: "number",
-          first: previous,
-          last: previous,
-          start: previous.start,
-          end: previous.end,
+          first: word,
+          last: word,
+          start: word.start,
+          end: word.end,
         }),
       )
-      .filter(
-        (other) =>
-          other.first.text.length > 3 &&
-          !named(cues, ...LABELS, "ownAccount").some((cue) => overlap(cue, other)),
-      );
+      .filter((other) => !named(cues, ...LABELS, "ownAccount").some((cue) => overlap(cue, other)));
     const unusual = named(cues, "otherNumber")
       .filter(({ last }) => /(?:number|nummer)$/.test(last.text) && !last.next.digits)
       .map((cue): Cue => ({ ...cue, name: "number" }));
@@ -203,6 +207,10 @@ export function weighReferences(document: Document, taken: Span[], accounts: Val
       inColumn:
         !isLabelled && [above, below].some((cell) => cell && cells.has(cell) && isBareValue(cell)),
     });
-    return { ...code, score };
+    const isForOnePayment =
+      Boolean(signs.checkDigits) ||
+      signs.noticeCode ||
+      named(cues, "instalment").some((cue) => overlap(cue, code));
+    return { ...code, score, isForOnePayment };
   });
 }

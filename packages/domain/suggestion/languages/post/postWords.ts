@@ -67,6 +67,8 @@ export type PostWords = {
   threat: string;
   /** The sender is the one who acts. */
   we: string;
+  /** Neither the sender nor the reader acts or pays. */
+  otherParty: string;
   you: string;
   that: string;
   offer: string;
