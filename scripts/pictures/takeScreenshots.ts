@@ -20,10 +20,10 @@ async function shoot(): Promise<void> {
 
 await app.launch();
 await app.pressControl("Add sample tasks");
-await app.pressControl("Water bill");
+await app.pressControl("Full-length bill");
 await app.button("Open camera").click();
 await app.button("Take photo").click();
-await expect(app.field("Title")).toHaveValue(/Your water bill/, { timeout: 60_000 });
+await expect(app.field("Title")).toHaveValue(/Your electricity bill/, { timeout: 60_000 });
 await shoot();
 await app.button("Save task").click();
 await shoot();
