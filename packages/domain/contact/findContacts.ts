@@ -33,7 +33,7 @@ function mentionsIn(block: Block, locale: string): Mention[] {
         .slice(all[index - 1]?.end, link.start)
         .split(SENTENCE_END)
         .at(-1) ?? "";
-    const lead = /\p{L}/u.test(opening) ? opening : (isBeside && asLabel(before)) || heading;
+    const lead = /\p{sc=Latin}/u.test(opening) ? opening : (isBeside && asLabel(before)) || heading;
     const [rest] = all[index + 1] ? [link.label] : text.slice(link.start).split(SENTENCE_END);
     return { link, block, lead: foldText(lead), context: foldText(`${heading} ${lead} ${rest}`) };
   });
@@ -65,7 +65,7 @@ function scoreLink({ link, block }: Mention, sender: string[], reader: string[])
 }
 
 const namesIn = (words: { text: string }[] = []) =>
-  words.map(({ text }) => foldText(text)).filter((name) => /^\p{L}{4}/u.test(name));
+  words.map(({ text }) => foldText(text)).filter((name) => /^\p{sc=Latin}{4}/u.test(name));
 
 /** How to reach whoever sent a letter or gave a card: at most one contact of each kind. */
 export function findContacts(pages: PageText[], context: ReadingContext): Contact[] {

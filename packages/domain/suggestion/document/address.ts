@@ -4,7 +4,7 @@ import type { Word } from "../text/word";
 type Text = { text: string; words: Word[] };
 
 const POSTCODE =
-  /(?:^|[ ,-])\d{5}(?: ?\p{Lu}\p{L}|-\d{4}$)|\b[A-Z]{2},? \d{5}$|\b\d{4} ?[A-Z]{2}(?: \p{Lu}|$)|\b[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z]{2}\b|(?:^|, |CH-)(?!20[1-3])\d{4} \p{Lu}\p{Ll}{2}/u;
+  /(?:^|[ ,-])\d{5}(?: ?\p{Lu}\p{sc=Latin}|-\d{4}$)|\b[A-Z]{2},? \d{5}$|\b\d{4} ?[A-Z]{2}(?: \p{Lu}|$)|\b[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z]{2}\b|(?:^|, |CH-)(?!20[1-3])\d{4} \p{Lu}\p{Ll}{2}/u;
 
 export const hasPostcode = ({ text }: Text): boolean => /\d/.test(text) && POSTCODE.test(text);
 

@@ -25,11 +25,13 @@ const means = (phrase: string, ...tags: Tag[]) =>
   );
 
 const startsInLowerCase = ({ text }: Line) =>
-  /^\(?\p{Ll}(?!\S*[@./]\p{L}{2}|\S* [\d ()+/-]{9,}$)/u.test(text);
+  /^\(?\p{Ll}(?!\S*[@./]\p{sc=Latin}{2}|\S* [\d ()+/-]{9,}$)/u.test(text);
 const isShouted = ({ text }: Line) => text === text.toUpperCase();
 const isField = ({ text }: Line) => /^\p{Lu}[^:.]{1,30}: \S/u.test(text);
 const hasValueBeside = ({ after }: Line) =>
-  after !== undefined && /\d/.test(after.text) && !/\p{L}{3}.*\s\p{L}{3}/u.test(after.text);
+  after !== undefined &&
+  /\d/.test(after.text) &&
+  !/\p{sc=Latin}{3}.*\s\p{sc=Latin}{3}/u.test(after.text);
 
 function isSalutation({ text }: Line): boolean {
   const [first = "", second] = text.split(/[ ,]/, 2);
@@ -58,7 +60,7 @@ function isSetUnder(line: Line, next: Line, pitch: number): boolean {
     Math.min(
       Math.abs(left),
       Math.abs(left + right) / 2,
-      /\p{L}{3}/u.test(next.text) ? Math.abs(right) : INDENT * 2,
+      /\p{sc=Latin}{3}/u.test(next.text) ? Math.abs(right) : INDENT * 2,
     ) <
       INDENT * line.size
   );
@@ -88,7 +90,11 @@ function runsOn(line: Line, next: Line, paragraph: Line[]): boolean {
       !/\d\d/.test(text + next.text)
     );
   if (words.length < 4 || isSalutation(next)) return false;
-  if (/(?:\p{L}[,-]| \d\d?\.?)$/u.test(text) && / \p{Ll}+ .*\p{Ll}/u.test(text) && !isField(line))
+  if (
+    /(?:\p{sc=Latin}[,-]| \d\d?\.?)$/u.test(text) &&
+    / \p{Ll}+ .*\p{Ll}/u.test(text) &&
+    !isField(line)
+  )
     return true;
 
   const margin = Math.max(next.right, ...paragraph.slice(-3).map(({ right }) => right));

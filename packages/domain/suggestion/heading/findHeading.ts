@@ -173,7 +173,9 @@ export function findHeadings(
       fieldLabel: !isLabelled && !isSetAsHeading && isDetail(block),
       besideValue:
         after && isBareValue(after) && after.left - block.right < 25 && size <= LARGE_PRINT,
-      sentence: /(?:\p{L}{3}|\d\p{L}*)[.,]$/u.test(text) || (isLowerCase(first) && !isLabelled),
+      sentence:
+        /(?:\p{sc=Latin}{3}|\d\p{sc=Latin}*)[.,]$/u.test(text) ||
+        (isLowerCase(first) && !isLabelled),
       greeting:
         (block === salutation && !hasKind) ||
         first.is.closing ||

@@ -27,10 +27,10 @@ export const LABELS: CueName[] = [...NUMBER_LABELS, ...OTHER_LABELS, "paymentRef
 
 /** Groups of capitals and digits, whole and no part of a decimal: "RE 2027-0388", "7204 5518 93". */
 const CODE =
-  /(?<![\p{L}\d_]|\d ?[.,])(?:[A-Z]{1,8}[ /.-]){0,3}[A-Z]{0,12}\d[A-Za-z\d]{0,30}(?:(?:[/._-]|-\n)[A-Za-z\d]{1,30}| [A-Z]{0,4}\d[A-Z\d]{0,30}| [A-Z](?=[.,]?\n)){0,9}(?![/._-]?[\p{L}\d])/gu;
+  /(?<![\p{sc=Latin}\d_]|\d ?[.,])(?:[A-Z]{1,8}[ /.-]){0,3}[A-Z]{0,12}\d[A-Za-z\d]{0,30}(?:(?:[/._-]|-\n)[A-Za-z\d]{1,30}| [A-Z]{0,4}\d[A-Z\d]{0,30}| [A-Z](?=[.,]?\n)){0,9}(?![/._-]?[\p{sc=Latin}\d])/gu;
 const QUOTED = /(?<=["“„«‘] ?)(?! )[^"“”„«»‘’\n]{3,50}?(?= ?["”“»’])/g;
 /** Words with capitals, and numbers: "Flat 11 Orchard". */
-const CAPITALISED_RUN = /^[\p{Lu}\d][\p{L}\d]*(?:[ /.-][\p{Lu}\d][\p{L}\d]*)*/u;
+const CAPITALISED_RUN = /^[\p{Lu}\d][\p{sc=Latin}\d]*(?:[ /.-][\p{Lu}\d][\p{sc=Latin}\d]*)*/u;
 const LINKING_VERB = /^(?:is|ist|lautet|est|es|è)$/;
 const MIN_CHARACTERS = 4;
 const MAX_CHARACTERS = 60;
@@ -69,7 +69,7 @@ function findTexts(document: Document): Span[] {
       return standsOut ||
         (name !== "reference" &&
           /\d/.test(text) &&
-          /\p{L}{2}/u.test(text) &&
+          /\p{sc=Latin}{2}/u.test(text) &&
           (isField || !hasOwnLabel))
         ? { start, end: start + text.length }
         : [];
@@ -108,6 +108,8 @@ export function findCodes(document: Document, taken: Span[]): Code[] {
     .flatMap((span, index, all) => {
       const value = span.start !== all[index - 1]?.start && valueAt(document, span);
       const text = document.text.slice(span.start, span.end).replace("\n", "");
-      return value ? { ...value, text, key: text.replace(/[^\p{L}\d]/gu, "").toUpperCase() } : [];
+      return value
+        ? { ...value, text, key: text.replace(/[^\p{sc=Latin}\d]/gu, "").toUpperCase() }
+        : [];
     });
 }
