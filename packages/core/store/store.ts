@@ -60,6 +60,9 @@ export function createStore(connection: SqlConnection, clock: Clock, reactions: 
       return result;
     },
 
+    /** Waits for the reads and writes that have been asked for so far. */
+    settled: () => lock.exclusive(async () => {}),
+
     /** Saves one committed state as a database file. */
     copyTo: (path: string) => lock.exclusive(() => connection.copyTo(path)),
 

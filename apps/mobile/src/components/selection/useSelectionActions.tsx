@@ -43,8 +43,13 @@ export function useSelectionActions() {
     if (tasks.length === 0) showToast({ message: t("selection.unchanged") });
     else showDueUndo(store, describe(tasks.length), tasks, undo);
   }
-  const apply = async (command: Command<BulkChange>, describe: (count: number) => string) =>
-    finish(await store.write(command), describe);
+
+  async function apply(command: Command<BulkChange>, describe: (count: number) => string) {
+    const change = await store.write(command);
+    // The list is read again first, so that its rows are drawn once and not twice.
+    await store.settled();
+    finish(change, describe);
+  }
 
   const completeThese = (tasks: TaskSummary[]) =>
     run(async () => {
