@@ -55,7 +55,8 @@ function readMinutesLast(word: Word): Read<number> {
   return { value: count.value * (sign?.value ?? 1), last: count.last };
 }
 
-const isMinutes = ({ gap, text }: Word) => /^(?: ?: ?|\.)$/.test(gap) && /^[0-5]\d$/.test(text);
+const isMinutes = ({ gap, text }: Word) =>
+  text.length === 2 && /^(?: ?: ?|\.)$/.test(gap) && /^[0-5]\d$/.test(text);
 
 export function readTime(word: Word, { language, lead }: PartContext): Time {
   const before = readMinutesFirst(word);
@@ -65,10 +66,14 @@ export function readTime(word: Word, { language, lead }: PartContext): Time {
   if (!hour || (first.digits === undefined && first.text.length <= 2)) return;
   // "930am", "1430 hrs" and "tomorrow at 1430".
   const isRunTogether =
+    first.text.length > 2 &&
     /^\d\d?[0-5]\d$/.test(first.text) &&
     (first.next.is.meridiem ||
       first.next.is.oClock ||
       (lead.at && /^\d{3}[05]$/.test(first.text) && endsClause(first)));
+  // A handwritten 1 is often read as a 7.
+  const canBeMisread = hour.value >= 70 && /^7[012]$/.test(first.text);
+  if (hour.value > 24 && !isRunTogether && !canBeMisread) return;
 
   const clock: Clock = isRunTogether
     ? { hour: Math.floor(hour.value / 100), minutes: hour.value % 100, afternoonUpTo: 0 }
@@ -88,7 +93,7 @@ export function readTime(word: Word, { language, lead }: PartContext): Time {
     form = last.gap.includes(":") && !isOdd ? "sure" : "likely";
     if (last.next.gap === ":" && isMinutes(last.next)) last = last.next;
   }
-  const oClock = /^ ?$/.test(last.next.gap) ? last.next.is.oClock : undefined;
+  const oClock = last.next.isTagged && /^ ?$/.test(last.next.gap) ? last.next.is.oClock : undefined;
   if (oClock) {
     last = oClock.last;
     // "2h" and "deux heures" can say how long, too.
@@ -103,11 +108,11 @@ export function readTime(word: Word, { language, lead }: PartContext): Time {
     [clock.minutes, last] = [after.value, after.last];
     if (form === "bare") form = "likely";
   }
-  const meridiem = /^\s?$/.test(last.next.gap) ? last.next.is.meridiem : undefined;
+  const meridiem =
+    last.next.isTagged && /^\s?$/.test(last.next.gap) ? last.next.is.meridiem : undefined;
   if (meridiem) [clock.meridiem, last, form] = [meridiem.value, meridiem.last, "sure"];
 
-  // A handwritten 1 is often read as a 7.
-  if (meridiem && /^7[012]$/.test(first.text)) clock.hour -= 60;
+  if (meridiem && canBeMisread) clock.hour -= 60;
   if (first.text.startsWith("0")) clock.afternoonUpTo = 0;
   else if (!language.hasEnglishHabits && first.digits && (hasMinutes || oClock))
     clock.afternoonUpTo = FORMAL_AFTERNOON;
@@ -128,9 +133,10 @@ export function withEnd(start: NonNullable<Time>, context: PartContext): NonNull
 }
 
 export function readClockTime(word: Word, context: PartContext): Part {
-  const start = readTime(word, context);
   const { lead, said } = context;
-  if (!start || (continuesSomething(word) && !(said.calendar && /^[.,-]?$/.test(word.gap)))) return;
+  if (continuesSomething(word) && !(said.calendar && /^[.,-]?$/.test(word.gap))) return;
+  const start = readTime(word, context);
+  if (!start) return;
   // "Morgen Mittag um eins" names the part of the day.
   if (word.is.dayPart && word.next.is.at) return;
   const { clock, last, form } = withEnd(start, context);

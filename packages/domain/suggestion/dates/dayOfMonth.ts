@@ -22,7 +22,9 @@ export function readDay(word: Word): (Read<number> & { isOrdinal: boolean }) | u
   const ordinal = numberOf(word, "ordinal");
   // A camera can put a space into a number: "by 2 5 March".
   const isSpaced =
-    /^[12] \d$|^3 [01]$/.test(word.text + word.next.gap + word.next.text) && word.previous.ends.by;
+    word.text.length === 1 &&
+    word.previous.ends.by &&
+    /^[12] \d$|^3 [01]$/.test(word.text + word.next.gap + word.next.text);
   const day = isSpaced
     ? { value: Number(word.text + word.next.text), last: word.next }
     : (ordinal ?? readNumber(word));

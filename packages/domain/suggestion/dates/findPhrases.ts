@@ -23,6 +23,8 @@ const READERS = [
 const NUMBER_READERS = READERS.filter(
   (read) => read !== readNamedDay && read !== readWeekday && read !== readDayPart,
 );
+const readersFor = ({ digits, isTagged }: Word) =>
+  digits !== undefined ? NUMBER_READERS : isTagged ? READERS : [];
 const LEADS = ["by", "on", "at", "from", "filler"] as const;
 const MAX_LEADS = 4;
 
@@ -32,15 +34,16 @@ function readPart(first: Word, said: Parts, { now, language, isMonthFirst }: Dat
   const context = { now, language, isMonthFirst, lead, said };
   let core = first;
   for (let count = 0; count <= MAX_LEADS && !core.is.notADate; count++) {
-    for (const read of core.digits === undefined ? READERS : NUMBER_READERS) {
+    for (const read of readersFor(core)) {
       const part = read(core, context);
       if (part && !Object.keys(part.parts).some((key) => key in said)) return { ...part, core };
     }
-    const lasts = LEADS.flatMap((kind) => core.is[kind]?.last ?? []);
+    if (!core.isTagged && core.text !== "t") return;
+    const lasts = LEADS.map((kind) => core.is[kind]?.last).filter((last) => last !== undefined);
     // The "T" of "2027-09-10T12:00", and the "próximo" of "el próximo 3 de mayo".
     if ((core.text === "t" && core.gap === "") || (count > 0 && core.is.which?.value === "coming"))
       lasts.push(core);
-    const [last] = lasts.sort((a, b) => b.end - a.end);
+    const last = lasts.sort((a, b) => b.end - a.end)[0];
     if (!last || /[,;!?]|\.\n/.test(last.next.gap)) return;
     lead.at = false;
     for (const kind of LEADS) lead[kind] ||= core.is[kind]?.last === last;
@@ -73,10 +76,10 @@ function belongsTo({ parts, core, last }: Phrase, part: { parts: Parts; core: Wo
 /** The phrase that starts at this word. Asked for a "day", it ends before any time. */
 export function readPhrase(first: Word, context: DateContext, only?: "day"): Phrase | undefined {
   const opening = readPart(first, {}, context);
+  if (!opening) return;
   // The "on" of "put the heating on tomorrow" and the "A" of "vitamina A" belong to the title.
   const isInitial = /^[A-Z]$/.test(first.raw) && first.gap === " " && isLowerCase(first.previous);
-  if (!opening || isInitial || (opening.parts.namedDay && first !== opening.core && first.is.on))
-    return;
+  if (isInitial || (opening.parts.namedDay && first !== opening.core && first.is.on)) return;
   if (only && !namesDay(opening.parts)) return;
   const phrase: Phrase = { parts: opening.parts, first, core: opening.core, last: opening.last };
   let { isDoubtful } = opening;
@@ -104,7 +107,7 @@ export function findPhrases(words: Word[], context: DateContext): Phrase[] {
   const phrases: Phrase[] = [];
   let readUpTo = 0;
   for (const word of words) {
-    const isUnknown = word.digits === undefined && Object.keys(word.is).length === 0;
+    const isUnknown = word.digits === undefined && !word.isTagged;
     if (word.start < readUpTo || isUnknown) continue;
     const phrase = readPhrase(word, context);
     if (phrase) phrases.push(phrase);

@@ -34,12 +34,14 @@ function inRegionOrder(first: Word, { isMonthFirst }: PartContext, canSwap: bool
 }
 
 function withYear(first: Word, context: PartContext): Part {
-  const [second, last] = [first.next, first.next.next];
+  const second = first.next;
+  const last = second.next;
+  if (last.digits === undefined) return;
   const isLed = context.lead.by || context.lead.on;
   const isSpaced = second.gap === " " && last.gap === " " && isLed;
   const marks = isSpaced ? "  " : `${separatorOf(second)}${separatorOf(last)}`;
   const isMisread = /^(?:[.,]{2}| {2})$/.test(marks) && last.text.length === 4;
-  if (!(isMisread || /^([./-])\1$/.test(marks)) || !isSmall(second)) return;
+  if (!(isMisread || /^([./-])\1$/.test(marks))) return;
   if (runsOn(last, marks.charAt(0))) return;
   if (
     last.text.length < 4 &&
@@ -68,7 +70,7 @@ function withoutYear(first: Word, context: PartContext): Part {
   const { lead, said, language } = context;
   const last = first.next;
   const separator = separatorOf(last);
-  if (!separator || separator === "," || !isSmall(first) || !isSmall(last)) return;
+  if (!separator || separator === "," || !isSmall(first)) return;
   if (
     isReference(first) ||
     isAmongDigits(first, last) ||
@@ -104,7 +106,7 @@ function withoutYear(first: Word, context: PartContext): Part {
 
 /** "14.1.", "03/09/2027" and "2027-10-05", in the order of the device's region. */
 export function readNumericDate(word: Word, context: PartContext): Part {
-  if (word.digits === undefined) return;
+  if (word.digits === undefined || !isSmall(word.next)) return;
   // "55201987/04.01.2027": a full date stands out from a number by its own separators.
   const standsOut =
     /^[/-]$/.test(word.gap) && word.next.gap !== word.gap && word.next.next.text.length === 4;

@@ -22,12 +22,13 @@ export function isVersion(first: Word, last: Word): boolean {
 
 /** "£4.10" or "KF-20-12": the number belongs to what stands before it. */
 export function continuesSomething({ gap, previous }: Word): boolean {
+  if (gap === " ") return false;
   if (/[£$€#§№+] ?$/.test(gap) && !gap.endsWith("\n+ ")) return true;
-  if (gap.includes("\n")) return false;
+  if (!GLUE.test(gap)) return false;
+  if (previous.digits !== undefined || /[/_]/.test(gap)) return true;
 
   // A lost space glues a number to the word before it, and a code has capitals.
-  const isCode = previous.text.length <= 3 && Object.keys(previous.ends).length === 0;
-  return GLUE.test(gap) && (previous.digits !== undefined || isCode || /[/_]/.test(gap));
+  return previous.text.length <= 3 && Object.keys(previous.ends).length === 0;
 }
 
 /** "3/4 inch", "4.10 €", "2-3 days": the number counts what stands after it. */

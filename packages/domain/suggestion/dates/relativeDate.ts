@@ -63,7 +63,8 @@ export function readLength(word: Word): Read<Offset> {
   if (minutes) return { value: { amount: minutes.value, unit: "minute" }, last: minutes.last };
   const isHalf =
     word.digits !== undefined &&
-    /^[.,]5$/.test(word.next.gap + word.next.text) &&
+    word.next.text === "5" &&
+    /^[.,]$/.test(word.next.gap) &&
     word.next.next.is.unit?.value === "hour";
   if (isHalf && word.text.length < 3)
     return { value: { amount: Number(word.text) * 60 + 30, unit: "minute" }, last: word.next.next };

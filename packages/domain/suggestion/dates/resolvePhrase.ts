@@ -90,6 +90,7 @@ export function addOffset({ date, time }: Due, { amount, unit }: Offset, now: Wa
   if (unit === "minute" || unit === "hour")
     return addMinutes({ date, time: time ?? now.time }, unit === "hour" ? amount * 60 : amount);
   if (unit === "workday") return { date: addWorkdays(date, amount), time };
+  if (unit === "day") return { date: addDays(date, amount), time };
   if (unit === "fortnight") return { date: addDays(date, amount * 14), time };
   return { date: addToDate(date, amount, unit), time };
 }

@@ -104,7 +104,8 @@ function monthThenDay(word: Word, context: PartContext): Part {
 
 /** "2027-Sep-23". */
 function yearFirst(word: Word, { now }: PartContext): Part {
-  const [month, last] = [numberOf(word.next, "month"), word.next.next];
+  const month = numberOf(word.next, "month");
+  const last = word.next.next;
   const year = word.text.length === 4 ? fullYear(word, now.date) : undefined;
   if (!year || !month || !last.digits || startsLine(last) || last.gap !== word.next.gap) return;
   return { parts: { calendar: { year, month: month.value, day: last.digits } }, last };

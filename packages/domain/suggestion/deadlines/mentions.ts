@@ -76,7 +76,7 @@ function findDays(document: Document, phrases: Phrase[]): When[] {
       isLedBy(time, "by") &&
       value.start - time.last.end < 16 &&
       time.last.end > value.sentence.start;
-    const isMoved = named(value.sentence.cues, "moved").length > 0;
+    const isMoved = has(value.sentence.cues, "moved");
     if (before?.phrase && !before.until && !isMoved && isRange(before.phrase, phrase))
       Object.assign(before, { until: phrase, end: value.end });
     else
@@ -97,7 +97,9 @@ function readDays(word: Word): Read<Offset> {
   const unit = word.previous.ends.within && word.is.unit?.value;
   if (unit === "week" || unit === "fortnight") return { value: { amount: 1, unit }, last: word };
   const isNet =
-    /^net/.test(word.previous.text) && /^ ?$/.test(word.gap) && !/^[.,]$|[%€]/.test(word.next.gap);
+    word.previous.text.startsWith("net") &&
+    /^ ?$/.test(word.gap) &&
+    !/^[.,]$|[%€]/.test(word.next.gap);
   if (!word.digits || word.digits > 180 || !(isNet || word.next.text === "j")) return;
   return { value: { amount: word.digits, unit: "day" }, last: isNet ? word : word.next };
 }
@@ -106,7 +108,7 @@ function findLengths(sentence: Sentence): When[] {
   const lengths: When[] = [];
   for (const word of sentence.words) {
     if (
-      (word.digits === undefined && !word.is.number && !word.is.unit) ||
+      (word.digits === undefined && !(word.isTagged && (word.is.number || word.is.unit))) ||
       word.start < (lengths.at(-1)?.end ?? 0)
     )
       continue;
@@ -132,9 +134,11 @@ function findLengths(sentence: Sentence): When[] {
 /** Few of a page's words can start a date, and trying the readers on the others would take long. */
 function possibleStarts(words: Word[]): Word[] {
   if (words.length <= SHORT_LETTER_WORDS) return words;
-  const starts = new Set<Word | undefined>();
-  for (const word of [...words].reverse()) {
-    const { is, digits, text } = word;
+  const starts = new Set<Word>();
+  for (const word of words
+    .filter(({ digits, isTagged }) => isTagged || digits !== undefined)
+    .reverse()) {
+    const { is, digits, text, isTagged } = word;
     const isCore =
       digits === undefined
         ? is.month ||
@@ -146,11 +150,18 @@ function possibleStarts(words: Word[]): Word[] {
           is.namedHour
         : text.length <= 4;
     const canLead =
-      is.by ?? is.on ?? is.at ?? is.from ?? is.filler ?? is.which ?? is.number ?? is.of;
+      isTagged &&
+      (is.by ?? is.on ?? is.at ?? is.from ?? is.filler ?? is.which ?? is.number ?? is.of);
     if (isCore || (canLead && Object.values(is).some(({ last }) => starts.has(last.next))))
       starts.add(word);
   }
-  return words.filter((word) => starts.has(word));
+  // With no word to lead up to it, a number needs another, a known word or an "@" to say when.
+  return [...starts]
+    .reverse()
+    .filter(
+      ({ isTagged, gap, next }) =>
+        isTagged || next.isTagged || next.digits !== undefined || gap.includes("@"),
+    );
 }
 
 /** "07.50" could be a price, but not in a field for the time. */

@@ -45,18 +45,28 @@ export function resolveDates(
     const next = mentions.slice(index + 1, index + 1 + NEIGHBOURS).find((each) => each.phrase);
     const time = first < now.date ? undefined : findTime(mention, times, next);
     const parts = { ...phrase?.parts, ...time?.phrase.parts };
-    const date = {
-      ...mention,
+    const facts = {
       isRange: Boolean(last),
       rangeDays: last ? daysBetween(first, last) : 0,
       hasAmount: row.some((each) => withAmount.has(each)),
+      hasTime: Boolean(parts.clock),
     };
-    const action = actionOf({ ...date, hasTime: Boolean(parts.clock) }, background);
+    const date = Object.assign(facts, mention);
+    const action = actionOf(date, background);
     const neighbours = mentions.slice(Math.max(0, index - NEIGHBOURS), index + 1 + NEIGHBOURS);
     const change = changeOf(mention, action, neighbours);
     // An event is due when it starts, and a time to pay or to reply in when it ends.
     return action === "attend"
-      ? { ...date, action, change, time, due: { date: first, time: resolveTime(parts) } }
-      : { ...date, action, change, due: { date: last ?? first, time: deadlineTime(mention) } };
+      ? Object.assign(date, {
+          action,
+          change,
+          time,
+          due: { date: first, time: resolveTime(parts) },
+        })
+      : Object.assign(date, {
+          action,
+          change,
+          due: { date: last ?? first, time: deadlineTime(mention) },
+        });
   });
 }

@@ -6,7 +6,8 @@ type Text = { text: string; words: Word[] };
 const POSTCODE =
   /(?:^|[ ,-])\d{5}(?: ?\p{Lu}\p{sc=Latin}|-\d{4}$)|\b[A-Z]{2},? \d{5}$|\b\d{4} ?[A-Z]{2}(?: \p{Lu}|$)|\b[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z]{2}\b|(?:^|, |CH-)(?!20[1-3])\d{4} \p{Lu}\p{Ll}{2}/u;
 
-export const hasPostcode = ({ text }: Text): boolean => /\d/.test(text) && POSTCODE.test(text);
+export const hasPostcode = ({ text }: Text): boolean =>
+  /\d(?:\d{3}|[A-Z]{2})/.test(text) && POSTCODE.test(text);
 
 export const isAddress = (line: Text): boolean =>
   /\d/.test(line.text) &&

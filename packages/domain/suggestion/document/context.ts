@@ -29,6 +29,7 @@ const LEAD_IN_GAP = 3.5;
 
 /** What is said of "1 May, 1 June and 1 July" is said of each. */
 function withItsList(value: Value, others: Span[]): Value {
+  if (others.length === 0) return value;
   const list = { start: value.start, end: value.end, sentence: value.sentence };
   const areListed = (a: Span, b: Span) =>
     value.sentence.words.every((word) => word.start < a.end || word.end > b.start || word.is.and);
@@ -42,6 +43,7 @@ function withItsList(value: Value, others: Span[]): Value {
 /** Up to the next comma, conjunction or other value on each side, but never just a word or two. */
 function clauseOf(value: Value, others: Span[]): Span {
   const { words, cues } = value.sentence;
+  if (words.every((word) => overlap(word, value))) return { start: value.start, end: value.end };
   const conjunctions = named(cues, "conjunction").map(({ first }) => first);
   const startsClause = (word: Word) =>
     /, |[()]| [-–—·] /.test(word.gap) || conjunctions.includes(word);
@@ -74,10 +76,12 @@ const leadInOf = (block: Block): Sentence | undefined =>
 function openingOf(block: Block): Sentence | undefined {
   const head = headOf(block);
   const opening = head?.sentences.at(-1);
-  const [first, last] = [block.words[0], opening?.words.at(-1)];
-  if (!head || !first || !last || /[.!?]$/.test(head.text) || /: \S/.test(block.text)) return;
+  const first = block.words[0];
+  const last = opening?.words.at(-1);
+  if (!head || !first || !last) return;
   const { on, by, joiner } = last.ends;
-  return isLowerCase(first) || on || by || joiner ? opening : undefined;
+  const runsOn = isLowerCase(first) || on || by || joiner;
+  return runsOn && !/[.!?]$/.test(head.text) && !/: \S/.test(block.text) ? opening : undefined;
 }
 
 /** `others` are the values of the same sort, and `telling` the cues that a label of one can have. */
@@ -105,7 +109,7 @@ function contextOf(value: Value, others: Value[], telling: CueName[]): Context {
 
   const index = block.sentences.indexOf(sentence);
   const opening = index === 0 ? openingOf(block) : undefined;
-  const [above] = walk(block, "above", LABEL_GAP);
+  const above = walk(block, "above", LABEL_GAP)[0];
   const nearby = [
     isField ? leadInOf(block) : block.sentences[index - 1],
     isField ? headOf(block) : above && !isProse(above) && above,
@@ -114,9 +118,9 @@ function contextOf(value: Value, others: Value[], telling: CueName[]): Context {
     (block.sentences[0]?.words.length ?? 0) <= 3 && block.sentences[0],
   ];
   return {
-    close: [...labelCues, ...own],
-    wide: [...(opening?.cues ?? []), ...labelCues, ...sentence.cues],
-    nearby: nearby.flatMap((part) => (part ? part.cues : [])),
+    close: labelCues.concat(own),
+    wide: (opening?.cues ?? []).concat(labelCues, sentence.cues),
+    nearby: nearby.reduce<Cue[]>((cues, part) => (part ? cues.concat(part.cues) : cues), []),
     clause,
     label: label?.words ?? [],
     isField,
@@ -130,7 +134,9 @@ export const inContext = <Found extends Value>(
 ): (Found & Context)[] =>
   values
     .slice(0, VALUES_PER_PAGE * ((values.at(-1)?.sentence.block.page ?? 0) + 1))
-    .map((value, index) => ({
-      ...value,
-      ...contextOf(value, values.slice(Math.max(0, index - 4), index + 5), telling),
-    }));
+    .map((value, index) =>
+      Object.assign(
+        contextOf(value, values.slice(Math.max(0, index - 4), index + 5), telling),
+        value,
+      ),
+    );

@@ -58,11 +58,15 @@ const phrasesOf = oncePerLanguage(({ post }) => {
 function patternsFitting(text: string, patterns: Map<string, Pattern[]>): Pattern[] {
   const fitting = [{ key: text, stem: text }];
   if (text.length < INDEXED_LETTERS) return fitting;
-  for (const each of patterns.get(`${text.slice(0, INDEXED_LETTERS)}*`) ?? [])
+  patterns.get(`${text.slice(0, INDEXED_LETTERS)}*`)?.forEach((each) => {
     if (text.startsWith(each.stem)) fitting.push(each);
-  for (const each of patterns.get(`*${text.slice(-INDEXED_LETTERS)}`) ?? [])
+  });
+  patterns.get(`*${text.slice(-INDEXED_LETTERS)}`)?.forEach((each) => {
     if (text.endsWith(each.stem)) fitting.push(each);
-  for (const each of patterns.get("**") ?? []) if (text.includes(each.stem)) fitting.push(each);
+  });
+  patterns.get("**")?.forEach((each) => {
+    if (text.includes(each.stem)) fitting.push(each);
+  });
   return fitting;
 }
 
@@ -76,16 +80,19 @@ export function findCues(words: Word[], language: Language): Cue[] {
     (text.length >= MISREAD_LETTERS && !root.next?.has(text) && byShape.get(shapeOf(text))) || text;
 
   function follow(branch: Branch, last: Word, wasExact: boolean) {
-    const keys = fitting.get(last.text) ?? patternsFitting(mended(last.text), patterns);
-    fitting.set(last.text, keys);
+    let keys = fitting.get(last.text);
+    if (!keys) {
+      keys = patternsFitting(mended(last.text), patterns);
+      fitting.set(last.text, keys);
+    }
     for (const { key, stem } of keys) {
       const next = branch.next?.get(key);
       if (!next) continue;
       const isExact = wasExact && stem === last.text;
       if (next.names.length > 0) {
         const lead = longest ? last.end - longest.last.end || +isExact - +longest.isExact : 1;
-        if (lead > 0) longest = { last, isExact, names: [...next.names] };
-        else if (lead === 0) longest?.names.push(...next.names);
+        if (lead > 0) longest = { last, isExact, names: next.names };
+        else if (lead === 0 && longest) longest.names = longest.names.concat(next.names);
       }
       if (next.next && !BREAKS_PHRASE.test(last.next.gap)) follow(next, last.next, isExact);
     }
@@ -94,6 +101,8 @@ export function findCues(words: Word[], language: Language): Cue[] {
 
   const cues: Cue[] = [];
   for (const first of words) {
+    // Too short for a pattern, as most numbers are.
+    if (first.text.length < INDEXED_LETTERS && !root.next?.has(first.text)) continue;
     longest = undefined;
     const found = follow(root, first, true);
     if (!found || found.last.end <= (cues.at(-1)?.end ?? 0)) continue;
@@ -106,13 +115,11 @@ export function findCues(words: Word[], language: Language): Cue[] {
   return cues;
 }
 
-export function has(cues: Cue[], ...names: CueName[]): boolean {
-  for (const { name } of cues) if (names.includes(name)) return true;
-  return false;
-}
+export const has = (cues: Cue[], ...names: CueName[]): boolean =>
+  cues.length > 0 && cues.some(({ name }) => names.includes(name));
 
 export const named = (cues: Cue[], ...names: CueName[]): Cue[] =>
-  cues.filter(({ name }) => names.includes(name));
+  cues.length > 0 ? cues.filter(({ name }) => names.includes(name)) : [];
 
 /** Whether a "not" stands in the same clause as one of these cues. */
 export function isDenied({ words, cues }: { words: Word[]; cues: Cue[] }, ...names: CueName[]) {

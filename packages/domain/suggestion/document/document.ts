@@ -67,7 +67,8 @@ export const sourceOf = ({ page, lines }: Block, span: Span): Source => ({
 });
 
 export function valueAt({ sentences }: Document, { start, end }: Span): Value | undefined {
-  let [low, high] = [0, sentences.length - 1];
+  let low = 0;
+  let high = sentences.length - 1;
   while (low < high) {
     const middle = (low + high) >> 1;
     if ((sentences[middle]?.end ?? 0) > start) high = middle;
@@ -81,7 +82,7 @@ export function valueAt({ sentences }: Document, { start, end }: Span): Value | 
 export const findValues = (document: Document, pattern: RegExp) =>
   Array.from(document.text.matchAll(pattern)).flatMap((match) => {
     const value = valueAt(document, { start: match.index, end: match.index + match[0].length });
-    return value ? { ...value, match } : [];
+    return value ? Object.assign(value, { match }) : [];
   });
 
 /** Tells whether a span touches any of these, in a time that doesn't grow with their number. */

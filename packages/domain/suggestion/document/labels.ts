@@ -20,6 +20,7 @@ const IS_COMPLETE = /: \S|\d[.,]\d\d\b|\d{4}(?: \d|$)|\p{Ll}{6}\.$/u;
 /** A number, a date or a time, with next to no words. */
 export const isBareValue = ({ words, text }: Block): boolean =>
   words.length <= 12 &&
+  /\d/.test(text) &&
   words.every(
     (word) =>
       word.digits !== undefined ||
@@ -27,8 +28,7 @@ export const isBareValue = ({ words, text }: Block): boolean =>
       word.is.month ||
       word.is.weekday ||
       word.is.measure,
-  ) &&
-  /\d/.test(text);
+  );
 
 const isOnlyWords = (block: Block) => !isProse(block) && !/\d/.test(block.text);
 

@@ -18,17 +18,18 @@ const areLevel = (upper: Edges, lower: Edges) =>
 export function linkNeighbours<Item extends Edges & Neighbours<Item>>(items: Item[]) {
   const sorted = [...items].sort((a, b) => a.top - b.top);
   sorted.forEach((upper, index) => {
+    const { left, right, bottom } = upper;
     for (let next = index + 1; next < index + REACH; next++) {
       const lower = sorted[next];
-      if (!lower || (upper.below && lower.top > upper.bottom + FAR_BELOW)) break;
-      if (lower.top < upper.bottom && areLevel(upper, lower)) {
-        const first = upper.left < lower.left ? upper : lower;
+      if (!lower || (lower.top > bottom + FAR_BELOW && upper.below)) break;
+      if (lower.top < bottom && areLevel(upper, lower)) {
+        const first = left < lower.left ? upper : lower;
         const second = first === upper ? lower : upper;
         if (!first.after || second.left < first.after.left) first.after = second;
         if (!second.before || first.right > second.before.right) second.before = first;
-      } else if (upper.left < lower.right && lower.left < upper.right) {
+      } else if (left < lower.right && lower.left < right) {
         upper.below ??= lower;
-        if (!lower.above || upper.bottom > lower.above.bottom) lower.above = upper;
+        if (!lower.above || bottom > lower.above.bottom) lower.above = upper;
       }
     }
   });
@@ -43,7 +44,7 @@ export function walk<Item extends Edges & Neighbours<Item>>(
   const items: Item[] = [];
   let last = from;
   for (let next = from[side]; next && items.length < LONGEST_WALK; next = next[side]) {
-    if (Math.max(gapBetween(next, last), gapBetween(last, next)) > widestGap) break;
+    if (next.top - last.bottom > widestGap || last.top - next.bottom > widestGap) break;
     items.push(next);
     last = next;
   }

@@ -17,12 +17,14 @@ const FULL_LINE = 55;
 
 const ENDS_IN_SUM = /\d[.,]\d\d(?: ?€)?$/;
 
-const means = (phrase: string, ...tags: Tag[]) =>
-  LANGUAGES.some((language) =>
+function means(phrase: string, ...tags: Tag[]): boolean {
+  const folded = foldWord(phrase);
+  return LANGUAGES.some((language) =>
     lexiconOf(language)
-      .get(foldWord(phrase))
+      .get(folded)
       ?.some(({ tag }) => tags.includes(tag)),
   );
+}
 
 const startsInLowerCase = ({ text }: Line) =>
   /^\(?\p{Ll}(?!\S*[@./]\p{sc=Latin}{2}|\S* [\d ()+/-]{9,}$)/u.test(text);
@@ -89,13 +91,13 @@ function runsOn(line: Line, next: Line, paragraph: Line[]): boolean {
       isShouted(line) === isShouted(next) &&
       !/\d\d/.test(text + next.text)
     );
-  if (words.length < 4 || isSalutation(next)) return false;
+  if (words.length < 4) return false;
   if (
     /(?:\p{sc=Latin}[,-]| \d\d?\.?)$/u.test(text) &&
     / \p{Ll}+ .*\p{Ll}/u.test(text) &&
     !isField(line)
   )
-    return true;
+    return !isSalutation(next);
 
   const margin = Math.max(next.right, ...paragraph.slice(-3).map(({ right }) => right));
   const isFull = line.right + (`${next.text} `.indexOf(" ") + INDENT) * line.size > margin;
@@ -103,14 +105,26 @@ function runsOn(line: Line, next: Line, paragraph: Line[]): boolean {
     text.length > (line.box && /\p{Ll}\.(?: |$)/u.test(next.text) ? FULL_LINE / 2 : FULL_LINE);
   return (
     isFull &&
-    (paragraph.length > 1 ? Boolean(line.box) || isLong : isLong && !ENDS_IN_SUM.test(text))
+    (paragraph.length > 1 ? Boolean(line.box) || isLong : isLong && !ENDS_IN_SUM.test(text)) &&
+    !isSalutation(next)
   );
 }
 
 /** Joins the lines of each paragraph, wherever they stand in the reading order. */
 export function findParagraphs(printed: PrintedLine[]): PrintedLine[][] {
   const lines: (Line & { printed: PrintedLine })[] = printed.map((line) => ({
-    ...line,
+    text: line.text,
+    size: line.size,
+    box: line.box,
+    left: line.left,
+    right: line.right,
+    top: line.top,
+    bottom: line.bottom,
+    // Objects that have all their keys from the start are quicker to read.
+    above: undefined,
+    below: undefined,
+    before: undefined,
+    after: undefined,
     printed: line,
   }));
   linkNeighbours<Line>(lines);

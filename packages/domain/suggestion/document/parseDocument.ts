@@ -6,7 +6,7 @@ import { splitWords } from "../text/splitWords";
 import { tagWords } from "../text/tagWords";
 import { blankLinks } from "../text/tidyText";
 import type { Span, Word } from "../text/word";
-import { findCues, named } from "./cues";
+import { findCues } from "./cues";
 import type { Block, Document, PageText, PrintedLine, Sentence } from "./document";
 import { linkNeighbours } from "./neighbours";
 import { findParagraphs } from "./paragraphs";
@@ -21,57 +21,68 @@ const SAMPLE_WORDS = 300;
 const SECOND_LANGUAGE_SHARE = 0.7;
 
 function blockOf(paragraph: PrintedLine[], page: number, start: number): Block {
-  let text = "";
-  const lines = paragraph.map((line) => {
-    // After a hyphen the line break stays, so that the two halves are read as one word.
-    if (text) text += /\S-$/.test(text) ? "\n" : " ";
-    text += line.text;
-    return { ...line, start: start + text.length - line.text.length, end: start + text.length };
-  });
-  return {
+  const block: Block = {
     page,
-    text,
+    text: "",
     start,
-    end: start + text.length,
-    lines,
-    size:
-      lines.reduce((sum, line) => sum + line.size * (line.text.length + 1), 0) / (text.length + 1),
-    left: Math.min(...lines.map((line) => line.left)),
-    right: Math.max(...lines.map((line) => line.right)),
-    top: Math.min(...lines.map((line) => line.top)),
-    bottom: Math.max(...lines.map((line) => line.bottom)),
+    end: start,
+    lines: [],
+    size: 0,
+    left: Number.POSITIVE_INFINITY,
+    right: Number.NEGATIVE_INFINITY,
+    top: Number.POSITIVE_INFINITY,
+    bottom: Number.NEGATIVE_INFINITY,
+    above: undefined,
+    below: undefined,
+    before: undefined,
+    after: undefined,
     zone: "body",
     words: [],
     cues: [],
     sentences: [],
   };
+  for (const { text, size, box, left, right, top, bottom } of paragraph) {
+    // After a hyphen the line break stays, so that the two halves are read as one word.
+    if (block.text) block.text += /\S-$/.test(block.text) ? "\n" : " ";
+    block.text += text;
+    const end = start + block.text.length;
+    block.lines.push({ text, size, box, left, right, top, bottom, start: end - text.length, end });
+    block.end = end;
+    block.size += size * (text.length + 1);
+    block.left = Math.min(block.left, left);
+    block.right = Math.max(block.right, right);
+    block.top = Math.min(block.top, top);
+    block.bottom = Math.max(block.bottom, bottom);
+  }
+  block.size /= block.text.length + 1;
+  return block;
 }
 
 /** Hands each item to the part that it starts in. Both are in the order of the text. */
-function handOut<Part extends Span, Item extends Span>(
+function handOut<Key extends string, Item extends Span>(
   items: Item[],
-  parts: Part[],
-  listOf: (part: Part) => Item[],
+  parts: (Span & Record<NoInfer<Key>, Item[]>)[],
+  key: Key,
 ) {
   let index = 0;
-  for (const item of items) {
-    while ((parts[index]?.end ?? Number.POSITIVE_INFINITY) <= item.start) index++;
-    const part = parts[index];
-    if (part) listOf(part).push(item);
+  for (const part of parts) {
+    const list: Item[] = part[key];
+    for (let item = items[index]; item && item.start < part.end; item = items[++index])
+      list.push(item);
   }
 }
 
+/** A short block is one label or value, whatever dots it has. After "p.m." can come a time zone. */
+const startsSentence = ({ sentence, previous, raw }: Word, block: Block) =>
+  sentence > previous.sentence &&
+  block.words.length > SHORT_BLOCK &&
+  !block.cues.some(({ name, last }) => name === "abbreviation" && last === previous) &&
+  !(previous.ends.meridiem && /^[A-Z]{2,4}$/.test(raw));
+
 function sentencesOf(block: Block): Sentence[] {
-  const abbreviations = new Set(named(block.cues, "abbreviation").map(({ last }) => last));
-  // A short block is one label or value, whatever dots it has. After "p.m." can come a time zone.
-  const startsSentence = ({ sentence, previous, raw }: Word) =>
-    sentence > previous.sentence &&
-    block.words.length > SHORT_BLOCK &&
-    !abbreviations.has(previous) &&
-    !(previous.ends.meridiem && /^[A-Z]{2,4}$/.test(raw));
+  let sentence: Sentence | undefined;
   for (const word of block.words) {
-    let sentence = block.sentences.at(-1);
-    if (!sentence || startsSentence(word) || sentence.words.length >= LONGEST_SENTENCE) {
+    if (!sentence || startsSentence(word, block) || sentence.words.length >= LONGEST_SENTENCE) {
       sentence = {
         block,
         start: word.start,
@@ -129,11 +140,11 @@ export function parseDocument(
   mendNearMisses(words, language);
   tagWords(words, language);
 
-  handOut(words, blocks, (block) => block.words);
+  handOut(words, blocks, "words");
   const cues = findCues(words, language);
-  handOut(cues, blocks, (block) => block.cues);
+  handOut(cues, blocks, "cues");
   const sentences = blocks.flatMap(sentencesOf);
-  handOut(cues, sentences, (sentence) => sentence.cues);
+  handOut(cues, sentences, "cues");
   const isMonthFirst = readsMonthFirst(text, language, locale);
   return { text, words, blocks, sentences, now, language, isMonthFirst, weighings: [] };
 }

@@ -112,7 +112,7 @@ export function findHeadings(
 
   const candidates = page.flatMap((block) => {
     const { words, text, size, zone, cues, after, below } = block;
-    const [first] = words;
+    const first = words[0];
     const isLabelled =
       (afterSubjectLabel(block) && words.length > 1) ||
       isSubjectLabel(block.before) ||

@@ -49,6 +49,7 @@ export function findSender(document: Document, salutation: Block | undefined): N
   );
 
   const names = blocks.flatMap((block) => {
+    if (block.words.every(({ digits }) => digits !== undefined)) return [];
     const isInBody = block.page !== blocks[0]?.page || (block.zone === "body" && isProse(block));
     if (isInBody && !has(block.cues, "legalForm")) return [];
     // A cell with a figure in it or beside it is an item or a label.
@@ -164,8 +165,8 @@ export function findSender(document: Document, salutation: Block | undefined): N
         words.filter((word) => isLowerCase(word) && word.text.length > 3).length > 1 &&
         !isOrganisation,
     });
-    return { ...name, score };
+    return { name, score };
   });
   const [best] = ranked(candidates);
-  return best && wholeName(best, document);
+  return best && wholeName(best.name, document);
 }

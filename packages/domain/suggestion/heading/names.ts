@@ -21,9 +21,9 @@ export function nameFrom(
       cue.first !== first &&
       (/\p{Lu}/u.test(cue.first.raw) || cue.first !== cue.last || cue.first.raw.length > 2),
   );
-  const departments = block.lines
-    .slice(1)
-    .filter((line) => named(block.cues, "department").some((cue) => overlap(cue, line)));
+  const departments = block.lines.filter(
+    (line, index) => index > 0 && named(block.cues, "department").some((cue) => overlap(cue, line)),
+  );
   const words: Word[] = [];
   for (let word = first; word?.text && word.start < block.end; word = word.next) {
     const { gap, digits } = word;

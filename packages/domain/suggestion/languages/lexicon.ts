@@ -57,7 +57,9 @@ function buildLexicon({ words }: Language): Lexicon {
 export function oncePerLanguage<Value>(build: (language: Language) => Value) {
   const built = new Map<Language, Value>();
   return (language: Language): Value => {
-    const value = built.get(language) ?? build(language);
+    const known = built.get(language);
+    if (known) return known;
+    const value = build(language);
     built.set(language, value);
     return value;
   };
@@ -67,7 +69,8 @@ export const lexiconOf = oncePerLanguage(buildLexicon);
 
 /** The keys under which a compound word may be listed: "*rechnung" for "stromrechnung". */
 export function endingsOf(text: string, lexicon: Lexicon): string[] {
-  if (!lexicon.has(`-${text.slice(-SHORTEST_ENDING)}`)) return [];
+  if (text.length < 2 * SHORTEST_ENDING || !lexicon.has(`-${text.slice(-SHORTEST_ENDING)}`))
+    return [];
   const length = Math.min(LONGEST_ENDING, text.length - SHORTEST_ENDING) - SHORTEST_ENDING + 1;
   return Array.from({ length }, (_, extra) => `*${text.slice(-SHORTEST_ENDING - extra)}`);
 }

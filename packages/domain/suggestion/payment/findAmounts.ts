@@ -10,8 +10,9 @@ export type Amount = Value &
 
 const CURRENCY = String.raw`[£$€]|\b(?:EUR|CHF|GBP|USD|CAD|AUD|[Ee]uros?|EUROS?|Franken)\b|\bS?Fr\.`;
 const WHOLE = String.raw`\d{1,3}(?:[.,'’ ]\d{3}){1,3}|\d{1,7}`;
+/** The opening lookahead only saves time: it passes over what no sum starts with. */
 const AMOUNT = new RegExp(
-  String.raw`(-|(?<=\n)- )?(?:(${CURRENCY}) ?(-)?|(?<![\w.,/'’]|\S-))(${WHOLE})(?:[.,](\d\d|[-–]{1,2}))?(?![.,/:-]?\d| ?%| ?(?:[ap]m|Uhr|uur)\b)(?: ?(${CURRENCY})(?! ?\d+[.,]\d))?( ?CR\b)?`,
+  String.raw`(?=[-£$€\dA-Ze])(-|(?<=\n)- )?(?:(${CURRENCY}) ?(-)?|(?<![\w.,/'’]|\S-))(${WHOLE})(?:[.,](\d\d|[-–]{1,2}))?(?![.,/:-]?\d| ?%| ?(?:[ap]m|Uhr|uur)\b)(?: ?(${CURRENCY})(?! ?\d+[.,]\d))?( ?CR\b)?`,
   "g",
 );
 const LABELS: CueName[] = [
@@ -32,13 +33,15 @@ const LABELS: CueName[] = [
 /** Sums of money: numbers with a currency or with two places that are not part of a date or a time. */
 export function findAmounts(document: Document, dates: Span[]): Amount[] {
   const isDate = coverageOf(document, dates);
-  const amounts = findValues(document, AMOUNT).flatMap(({ match, ...value }) => {
-    const [, minus, before, innerMinus, whole = "", cents, after, credit] = match;
+  const amounts = findValues(document, AMOUNT).flatMap((value) => {
+    const [, minus, before, innerMinus, whole = "", cents, after, credit] = value.match;
     const currency = before ?? after;
     if (!currency && (!cents || isDate(value))) return [];
     const sum = Number(`${whole.replace(/\D/g, "")}.${Number(cents) ? cents : 0}`);
     return {
-      ...value,
+      start: value.start,
+      end: value.end,
+      sentence: value.sentence,
       currency,
       hasCents: Boolean(cents),
       key: ((minus ?? innerMinus ?? credit) ? -sum : sum).toFixed(2),

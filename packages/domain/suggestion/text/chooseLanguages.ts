@@ -10,14 +10,12 @@ const FOREIGN_LETTER = /[ãõåøðþý\u0100-\u0131\u0134-\u0151\u0154-\u1fff\u
 
 function evidenceFor(language: Language, words: Word[]): number {
   const lexicon = lexiconOf(language);
-  let evidence = 0;
-  for (const word of words) {
+  return words.reduce((evidence, word) => {
     const meanings = lexicon.get(word.text);
-    if (!meanings || (hasMeaning(meanings, "name") && !isLowerCase(word))) continue;
-    const namesADay = hasMeaning(meanings, "namedDay") || hasMeaning(meanings, "weekday");
-    evidence += namesADay ? 2 : meanings.length > 0 && word.text.length > 2 ? 1 : 0.5;
-  }
-  return evidence;
+    if (!meanings || (hasMeaning(meanings, "name") && !isLowerCase(word))) return evidence;
+    const namesADay = meanings.some(({ tag }) => tag === "namedDay" || tag === "weekday");
+    return evidence + (namesADay ? 2 : meanings.length > 0 && word.text.length > 2 ? 1 : 0.5);
+  }, 0);
 }
 
 /** The languages to try, in order: the text's own, then the device's. None for any other text. */

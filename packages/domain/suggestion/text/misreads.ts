@@ -72,8 +72,8 @@ const part = (written: string, text = foldWord(written) || written) => ({
 
 /** The words and numbers in a run of letters and digits, and how many characters each takes up. */
 export function readChunk(chunk: string): { text: string; length: number }[] {
-  const { text } = part(chunk);
   if (!/\D/.test(chunk)) return [part(chunk, chunk)];
+  const { text } = part(chunk);
   // Short words look like too many others: "mal" is not "Mai".
   if (text.length <= 3 && !/\d/.test(chunk)) return [part(chunk, text)];
   const shape = shapeOf(text);
@@ -93,7 +93,7 @@ export function readChunk(chunk: string): { text: string; length: number }[] {
 }
 
 const LOST_NUMBERS =
-  /\b[lIO]{1,2}(?=[./:][\dOl][\dO./])|\d[./:][lIO]{1,2}(?=\b|[ap]m)|\b[lI]O(?=\b|[ap]m|h)|\|(?=\d[\s./:])|\bl(?=st\b|er\b)/g;
+  /(?=[lIO|\d])(?:\b[lIO]{1,2}(?=[./:][\dOl][\dO./])|\d[./:][lIO]{1,2}(?=\b|[ap]m)|\b[lI]O(?=\b|[ap]m|h)|\|(?=\d[\s./:])|\bl(?=st\b|er\b))/g;
 
 /** Numbers of which no digit is left, as in "lO March" and "9:OO". The length stays the same. */
 export const restoreNumbers = (text: string): string => text.replace(LOST_NUMBERS, asDigits);

@@ -23,8 +23,8 @@ function isWithin(errors: number, a: string, b: string): boolean {
 /** Mends "14 Octoher", "am Montaq" and "by S April", where the neighbours call for a date. */
 export function mendNearMisses(words: Word[], language: Language) {
   const lexicon = lexiconOf(language);
-  const means = (text: string, ...tags: Tag[]) =>
-    lexicon.get(text)?.some(({ tag }) => tags.includes(tag));
+  const means = (text: string, one: Tag, other = one) =>
+    lexicon.get(text)?.some(({ tag }) => tag === one || tag === other);
   const isDay = ({ digits = 0 }: Word) => digits >= 1 && digits <= 31;
   const isLed = ({ previous }: Word) => means(previous.text, "by", "on");
   const names = calendarWordsOf(language).filter(
@@ -33,7 +33,7 @@ export function mendNearMisses(words: Word[], language: Language) {
 
   for (const word of words) {
     const { text, previous, next } = word;
-    const digits = LONE_DIGITS.get(word.raw);
+    const digits = word.raw.length <= 2 && LONE_DIGITS.get(word.raw);
     if (
       digits &&
       /\s$/.test(word.gap) &&
@@ -58,6 +58,8 @@ export function mendNearMisses(words: Word[], language: Language) {
     if (!canBeMonth && !canBeDay) continue;
     word.text =
       names.find((name) => {
+        // One error can't change both ends of a word.
+        if (name[0] !== text[0] && name.at(-1) !== text.at(-1)) return false;
         if (means(name, "month")) {
           const isSure = isLed(day) || isLed(word);
           const errors = isSure && name.length >= 7 && name[0] === text[0] ? 2 : 1;

@@ -16,7 +16,7 @@ export type Page = {
 };
 
 export const hasTag = ({ words }: { words: Word[] }, tag: Tag): boolean =>
-  words.some((word) => word.is[tag]);
+  words.some((word) => word.isTagged && word.is[tag]);
 
 export const isWholly = (line: Line, tag: Tag): boolean => line.first.is[tag]?.last === line.last;
 

@@ -8,28 +8,21 @@ type ChunkParts = ReturnType<typeof readChunk>;
 const LONGEST_WORD = 40;
 const JOINED_LENGTHS = { min: 5, max: 12 };
 
-function piecesOf(parts: ChunkParts, start: number): Piece[] {
-  let end = start;
-  return parts.map(({ text, length }) => {
-    end += length;
-    return { text, start: end - length, end };
-  });
-}
-
 /** "feb-" and "braio" on two lines, or "Sep tember". */
 function isOneWord(head: Piece, rest: Piece, text: string): boolean {
-  if (head.text.length > LONGEST_WORD) return false;
+  if (head.text.length > LONGEST_WORD || rest.start - head.end > 2) return false;
   const gap = text.slice(head.end, rest.start);
   const joined = head.text + rest.text;
-  if (gap !== "-\n" && !isCalendarWord(joined)) return false;
+  const canBeName = joined.length >= JOINED_LENGTHS.min && joined.length <= JOINED_LENGTHS.max;
+  const isName = canBeName && isCalendarWord(joined);
+  if (gap !== "-\n" && !isName) return false;
   if (/\d/.test(head.text.slice(-1) + rest.text)) return false;
   if (gap === "-\n" && /\p{Ll}/u.test(text.charAt(rest.start))) return true;
-  const isLongEnough = joined.length >= JOINED_LENGTHS.min && joined.length <= JOINED_LENGTHS.max;
-  return isLongEnough && /^-?\s?$/.test(gap) && isCalendarWord(joined);
+  return isName && /^-?\s?$/.test(gap);
 }
 
 function newWord({ text, start, end }: Piece, raw: string, gap: string, line: number, edge?: Word) {
-  const digits = /^\d+$/.test(text) ? Number(text) : undefined;
+  const digits = text < "a" && /^\d+$/.test(text) ? Number(text) : undefined;
 
   return {
     text,
@@ -44,6 +37,7 @@ function newWord({ text, start, end }: Piece, raw: string, gap: string, line: nu
     next: edge,
     is: {},
     ends: {},
+    isTagged: false,
   } as Word;
 }
 
@@ -52,25 +46,36 @@ export function splitWords(text: string): Word[] {
   // Most of a page's words come more than once.
   const known = new Map<string, ChunkParts>();
   for (const { 0: chunk, index } of restoreNumbers(text).matchAll(/[\p{L}\d][\p{L}\p{M}\d]*/gu)) {
-    const parts = known.get(chunk) ?? readChunk(chunk);
-    known.set(chunk, parts);
-    for (const piece of piecesOf(parts, index)) {
+    let parts = known.get(chunk);
+    if (!parts) {
+      parts = readChunk(chunk);
+      known.set(chunk, parts);
+    }
+    let start = index;
+    for (const part of parts) {
+      const piece = { text: part.text, start, end: start + part.length };
       const head = pieces.at(-1);
       if (head && isOneWord(head, piece, text))
         Object.assign(head, { text: head.text + piece.text, end: piece.end });
       else pieces.push(piece);
+      start = piece.end;
     }
   }
 
   const rest = text.slice(pieces.at(-1)?.end);
   const edge = newWord({ text: "", start: text.length, end: text.length }, "", `${rest}\n`, -1);
   edge.previous = edge.next = edge;
+  const ended = `${text}\n`;
   let previous = edge;
+  let line = -1;
+  let lineEnd = -1;
   return pieces.map((piece) => {
     const gap =
       previous === edge ? `\n${text.slice(0, piece.start)}` : text.slice(previous.end, piece.start);
-    const between = previous.raw + gap;
-    const line = previous.line + (between.includes("\n") ? between.split("\n").length - 1 : 0);
+    while (lineEnd < piece.start) {
+      line++;
+      lineEnd = ended.indexOf("\n", lineEnd + 1);
+    }
     const word = newWord(piece, text.slice(piece.start, piece.end), gap, line, edge);
     word.previous = previous;
     if (previous !== edge) previous.next = word;

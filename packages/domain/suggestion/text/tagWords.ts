@@ -6,6 +6,7 @@ const GAP_IN_PHRASE = /^[.'’`´/-]?\s?$|^ & $/;
 
 function startsSentence(word: Word): boolean {
   const { previous, gap } = word;
+  if (previous.text && gap === " ") return false;
   if (!previous.text || /[!?;]\s|\n[^(£$€]/.test(gap)) return true;
   if (isLowerCase(word)) return false;
   const isAbbreviation =
@@ -32,6 +33,7 @@ export function tagWords(words: Word[], language: Language | undefined) {
     if (!meanings) return false;
     for (const { tag: name, value } of meanings) {
       first.is[name] = { value, last };
+      first.isTagged = true;
       last.ends[name] ??= first;
     }
     return true;
@@ -39,7 +41,8 @@ export function tagWords(words: Word[], language: Language | undefined) {
 
   let sentence = -1;
   for (const word of words) {
-    if (lexicon) for (const ending of endingsOf(word.text, lexicon)) tag(word, word, ending);
+    const endings = lexicon && endingsOf(word.text, lexicon);
+    if (endings?.length) for (const ending of endings) tag(word, word, ending);
 
     let last = word;
     let phrase = word.text;

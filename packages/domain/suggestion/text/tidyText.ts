@@ -9,14 +9,19 @@ const MESSAGE_STAMP =
 const LINK =
   /^[(<]?(?:https?:\/\/|www\.)|^[^@]+@[^@.\d][^@.]*\.[a-z]|^[a-z][a-z\d.-]{0,60}\.[a-z]{2,6}\//i;
 
+/** Most lines have only Latin letters, common signs and single spaces. */
+const UNTIDY = /[^ -~£À-ÿ€]| {2}/;
+
 export const tidyLine = (line: string): string =>
-  line
-    .replace(INVISIBLE, "")
-    .normalize("NFC")
-    .replace(LIGATURE_OR_WIDE, (character) => character.normalize("NFKC"))
-    .replace(/[\u2010-\u2012\u2212]/g, "-")
-    .replace(/[\s\p{Cc}]+/gu, " ")
-    .trim();
+  !UNTIDY.test(line)
+    ? line.trim()
+    : line
+        .replace(INVISIBLE, "")
+        .normalize("NFC")
+        .replace(LIGATURE_OR_WIDE, (character) => character.normalize("NFKC"))
+        .replace(/[\u2010-\u2012\u2212]/g, "-")
+        .replace(/[\s\p{Cc}]+/gu, " ")
+        .trim();
 
 export const tidyMessage = (line: string): string => tidyLine(line).replace(MESSAGE_STAMP, "");
 
@@ -29,6 +34,11 @@ export const blank = (text: string): string => " ".repeat(text.length);
 
 /** Links and mail addresses are full of numbers and words that mean nothing. */
 export const blankLinks = (text: string): string =>
-  text.replace(/\S{6,}/g, (chunk) =>
-    (chunk.includes(".") || chunk.includes("/")) && LINK.test(chunk) ? blank(chunk) : chunk,
-  );
+  text
+    .split("\n")
+    .map((line) =>
+      /[@/]|www\./i.test(line)
+        ? line.replace(/\S{6,}/g, (chunk) => (LINK.test(chunk) ? blank(chunk) : chunk))
+        : line,
+    )
+    .join("\n");

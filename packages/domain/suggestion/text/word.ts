@@ -21,13 +21,17 @@ export type Word = Span & {
   is: Partial<Record<Tag, { value: string; last: Word }>>;
   /** and the first words of those that end here. */
   ends: Partial<Record<Tag, Word>>;
+  /** Whether any phrase starts here. Most words have none, and need no closer look. */
+  isTagged: boolean;
 };
 
 /** Something read from a run of words, and the last of them. */
 export type Read<Value> = { value: Value; last: Word } | undefined;
 
-export const isLowerCase = ({ raw }: Word): boolean =>
-  raw.charAt(0) !== raw.charAt(0).toUpperCase();
+export function isLowerCase({ raw }: Word): boolean {
+  const first = raw[0] ?? "";
+  return first <= "z" ? first >= "a" : first !== first.toUpperCase();
+}
 
 /** "Friday", but neither "friday" nor "FRIDAY". */
 export const isCapitalised = (word: Word): boolean =>
@@ -59,7 +63,7 @@ export function wordsFrom(first: Word, last: Word): Word[] {
 }
 
 export function numberOf(word: Word, tag: Tag): Read<number> {
-  const meaning = word.is[tag];
+  const meaning = word.isTagged ? word.is[tag] : undefined;
   return meaning && { value: Number(meaning.value), last: meaning.last };
 }
 
