@@ -112,8 +112,8 @@ it("a zip full of manifests is refused without being read to its end", async () 
 
 it("a setting that only a later version knows falls back to its default", async () => {
   const { app, bytes } = await twoPhones();
-  const french = `replace into settings values ('language', '"fr"')`;
-  await importBytes(app, await zip(withSql(await unzip(bytes), french)));
+  const polish = `replace into settings values ('language', '"pl"')`;
+  await importBytes(app, await zip(withSql(await unzip(bytes), polish)));
   expect((await app.read((db) => readTranslator(db, app.ports.region()))).language).toBe("en");
 });
 
