@@ -76,6 +76,7 @@ test("task detail: a done task offers no planning, and a deleted one only Restor
   const controls = app.screen.getByRole("button");
   await app.button("Add photo").click();
   await app.chooseFromGallery(samplePhoto("plant"));
+  await expect(app.button("View photo")).toBeVisible();
   await app.button("Done").click();
   await app.openTab("Review");
   await app.openTab("Archive");
