@@ -1,5 +1,7 @@
 import { byLanguage } from "@packages/domain/text/languages";
 
+import manifest from "../package.json" with { type: "json" };
+
 /** Where the page finds the worker, its WebAssembly and its models. */
 export const ENGINE_PATH = "/recognition";
 
@@ -9,4 +11,7 @@ export const PADDLE_FILES = {
   alphabet: "ppocr_keys_v1.txt",
 };
 
-export const TESSERACT_LANGUAGES = byLanguage(({ threeLetters }) => threeLetters);
+/** A language whose data isn't installed is read with the English data. */
+export const TESSERACT_LANGUAGES = byLanguage(({ threeLetters }) =>
+  `@tesseract.js-data/${threeLetters}` in manifest.dependencies ? threeLetters : "eng",
+);

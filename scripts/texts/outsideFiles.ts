@@ -3,6 +3,8 @@ import { readFileSync } from "node:fs";
 import { LANGUAGES, type Language, TRANSLATED, byLanguage } from "@packages/domain/text/languages";
 import type english from "@packages/i18n/locales/en/outside.json";
 
+import { file } from "./file";
+
 const NOTICE = "Written by `npm run texts` from packages/i18n.";
 
 const texts = byLanguage(({ code }): typeof english =>
@@ -40,8 +42,6 @@ function stringCatalog() {
   });
   return { sourceLanguage: "en", strings: Object.fromEntries(strings), version: "1.0" };
 }
-
-const file = (path: string, lines: string[]) => ({ path, content: `${lines.join("\n")}\n` });
 
 /** Each language's outside.json, in the files that Android, iOS and the share server read. */
 export const OUTSIDE_FILES = [

@@ -12,7 +12,7 @@ import { findHeadings } from "./heading/findHeading";
 import { findSender } from "./heading/findSender";
 import { ownDescription } from "./heading/ownDescription";
 import { textOf } from "./heading/wording";
-import type { CueName } from "./languages/post/postWords";
+import type { CueName } from "./languages/postWords";
 import { findAmounts } from "./payment/findAmounts";
 import { isSettled as weighSettled } from "./payment/isSettled";
 import type { Instalment, PaymentReading } from "./payment/paymentReading";

@@ -1,4 +1,4 @@
-import type { Language } from "@packages/domain/text/languages";
+// Written by `npm run texts`.
 
 import { de } from "./de";
 import { en } from "./en";
@@ -8,11 +8,11 @@ import { it } from "./it";
 import { nl } from "./nl";
 
 /** Functions, because Metro runs a module when it is first used: a launch runs one language. */
-export const TEXTS: Record<Language, () => object> = {
-  en: () => en,
-  de: () => de,
-  fr: () => fr,
-  es: () => es,
-  it: () => it,
-  nl: () => nl,
+export const TEXTS = {
+  en: (): object => en,
+  de: (): object => de,
+  fr: (): object => fr,
+  es: (): object => es,
+  it: (): object => it,
+  nl: (): object => nl,
 };

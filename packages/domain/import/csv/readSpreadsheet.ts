@@ -10,15 +10,11 @@ import {
 } from "../entry/entry";
 import { remembering } from "../entry/remembering";
 import { dueAt } from "../entry/zones";
-import { COLUMNS } from "./columns";
+import { COLUMNS, saysDone, saysNothing } from "./columns";
 import { readDateInWords } from "./dateInWords";
 import { createFullDateReader } from "./fullDate";
 import { readRepeatCell, readStepsCell, withoutApostrophe } from "./ownCells";
 import { type Row, type Table, cellAt, indexOfColumn } from "./parseTable";
-
-const DONE =
-  /^(?:[x✓✔☑✅1yjo]\ufe0f?|true|yes|done|completed?|finished|closed|cancell?ed|ja|wahr|erledigt|fertig|abgeschlossen|oui|vrai|fait|terminée?|s[iíì]|hecho|completad[oa]|fatto|completato|klaar|voltooid)$/iu;
-const NOTHING = /^(?:[-–—0n]|n\/?a|none|null|no|never|once|false|falsch|nie|nein|keine?)?$/i;
 
 /** Any table with a column of titles, such as our own export. */
 export function readSpreadsheet(table: Table, context: ImportContext): Source {
@@ -72,7 +68,7 @@ export function readSpreadsheet(table: Table, context: ImportContext): Source {
     row.flatMap((cell, index): Extra | [] => {
       if (taken.has(index) || !cell.trim()) return [];
       // A status such as "waiting" is worth keeping, and "no" isn't.
-      if (index === statusIndex && NOTHING.test(done(row))) return [];
+      if (index === statusIndex && saysNothing(done(row))) return [];
       const name = table.header[index]?.trim();
       return { kind: "column", text: name ? `${name}: ${cell.trim()}` : cell.trim() };
     });
@@ -86,9 +82,9 @@ export function readSpreadsheet(table: Table, context: ImportContext): Source {
       : null;
     const repeating = repeatCell ? readRepeat(repeatCell, due) : undefined;
     const unread = extrasOf({
-      date: !schedule && !NOTHING.test(dateCell) && dateCell,
-      time: !clock && !NOTHING.test(timeCell) && timeCell,
-      repeat: !repeating && !NOTHING.test(repeatCell) && repeatCell,
+      date: !schedule && !saysNothing(dateCell) && dateCell,
+      time: !clock && !saysNothing(timeCell) && timeCell,
+      repeat: !repeating && !saysNothing(repeatCell) && repeatCell,
     });
     return importedTask({
       title: title(row),
@@ -105,7 +101,7 @@ export function readSpreadsheet(table: Table, context: ImportContext): Source {
 
   function* entries(): Generator<Entry> {
     for (const row of table.rows)
-      yield DONE.test(done(row)) || readFull(done(row))
+      yield saysDone(done(row)) || readFull(done(row))
         ? { state: "done", task: importedTask({}) }
         : { state: "open", task: taskOf(row) };
   }

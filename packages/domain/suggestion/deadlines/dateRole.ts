@@ -1,6 +1,6 @@
 import { has, named } from "../document/cues";
 import type { Cue } from "../document/document";
-import type { CueName } from "../languages/post/postWords";
+import type { CueName } from "../languages/postWords";
 import type { Mention } from "./mentions";
 
 /** What the reader is asked to do. */

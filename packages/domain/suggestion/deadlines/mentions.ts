@@ -6,7 +6,7 @@ import { runsTo } from "../dates/surroundings";
 import { type Context, inContext } from "../document/context";
 import { has, isWholly, named } from "../document/cues";
 import { type Document, type Sentence, type Value, isProse, valueAt } from "../document/document";
-import type { CueName } from "../languages/post/postWords";
+import type { CueName } from "../languages/postWords";
 import { type Read, type Word, wordsFrom } from "../text/word";
 
 /** A day (`until` ends its range), a number of days, or neither: "at once". */

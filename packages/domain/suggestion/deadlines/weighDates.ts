@@ -4,7 +4,7 @@ import { has, isDenied, named } from "../document/cues";
 import type { Cue, Document } from "../document/document";
 import { ENOUGH, scoreOf, tally, weigh } from "../document/weigh";
 import { LARGE_PRINT, isSmallPrint } from "../document/zones";
-import type { CueName } from "../languages/post/postWords";
+import type { CueName } from "../languages/postWords";
 import { type Action, isDiscount } from "./dateRole";
 import type { Background, ResolvedDate } from "./resolveDates";
 

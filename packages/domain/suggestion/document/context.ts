@@ -1,4 +1,4 @@
-import type { CueName } from "../languages/post/postWords";
+import type { CueName } from "../languages/postWords";
 import { type Span, type Word, isLowerCase, overlap } from "../text/word";
 import { has, named } from "./cues";
 import { type Block, type Cue, type Sentence, type Value, isProse, lettered } from "./document";

@@ -1,6 +1,6 @@
 import type { Language } from "../languages/language";
 import { entriesOf, oncePerLanguage } from "../languages/lexicon";
-import type { CueName } from "../languages/post/postWords";
+import type { CueName } from "../languages/postWords";
 import { type Word, overlap } from "../text/word";
 import type { Cue } from "./document";
 

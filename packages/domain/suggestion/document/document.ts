@@ -1,6 +1,6 @@
 import type { Box, RecognizedLine } from "../../attachment/recognizedLine";
 import type { DateContext } from "../dates/phrase";
-import type { CueName } from "../languages/post/postWords";
+import type { CueName } from "../languages/postWords";
 import { boxOfSpan } from "../text/photoBoxes";
 import { type Span, type Word, overlap } from "../text/word";
 

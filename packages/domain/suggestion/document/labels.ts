@@ -1,4 +1,4 @@
-import type { CueName } from "../languages/post/postWords";
+import type { CueName } from "../languages/postWords";
 import { hasTag } from "../text/page";
 import type { Span } from "../text/word";
 import { has, named } from "./cues";

@@ -4,7 +4,7 @@ import { type Block, type Cue, type Document, type Sentence, isProse } from "../
 import { walk } from "../document/neighbours";
 import { tally } from "../document/weigh";
 import { isSmallPrint } from "../document/zones";
-import type { CueName } from "../languages/post/postWords";
+import type { CueName } from "../languages/postWords";
 import { hasTag } from "../text/page";
 import { type Span, type Word, overlap, wordsFrom } from "../text/word";
 import { afterSubjectLabel, isFieldLabel, namesKind } from "./findHeading";

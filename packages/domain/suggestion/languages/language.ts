@@ -1,5 +1,7 @@
-import type { PostWords } from "./post/postWords";
-import type { RepeatWords } from "./repeat/repeatWords";
+import type { ContactWords } from "./contactWords";
+import type { PostWords } from "./postWords";
+import type { RepeatWords } from "./repeatWords";
+import type { SpreadsheetWords } from "./spreadsheetWords";
 
 /**
  * Words and phrases, separated by commas. Letter case, accents and punctuation don't matter.
@@ -135,4 +137,13 @@ export type Language = {
   capitalisesNouns?: boolean;
   words: Vocabulary;
   post: PostWords;
+  contact: ContactWords;
+  spreadsheet: SpreadsheetWords;
+  bring: {
+    /** Each finds the things in a request such as "Please bring your card and this letter". */
+    requests: RegExp[];
+    /** What joins the last two of them. "|" separates the words. */
+    and: string;
+    startOfThing: RegExp;
+  };
 };

@@ -1,3 +1,5 @@
+// Written by `npm run texts`.
+
 import { de } from "./de";
 import { en } from "./en";
 import { es } from "./es";

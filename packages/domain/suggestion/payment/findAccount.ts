@@ -5,7 +5,7 @@ import { inContext } from "../document/context";
 import { has, named } from "../document/cues";
 import { type Document, type Value, findValues } from "../document/document";
 import { ranked, tally, weigh } from "../document/weigh";
-import type { CueName } from "../languages/post/postWords";
+import type { CueName } from "../languages/postWords";
 
 /** `key` is the number as a bank's form takes it. */
 export type AccountNumber = Value & { key: string };

@@ -1,7 +1,7 @@
 import { type Context, inContext } from "../document/context";
 import { has } from "../document/cues";
 import { type Cue, type Document, type Value, coverageOf, findValues } from "../document/document";
-import type { CueName } from "../languages/post/postWords";
+import type { CueName } from "../languages/postWords";
 import type { Span } from "../text/word";
 
 /** `key` is the sum with a dot and two places, and with its sign. */

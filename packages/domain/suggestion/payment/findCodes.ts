@@ -8,7 +8,7 @@ import {
   valueAt,
 } from "../document/document";
 import { walk } from "../document/neighbours";
-import type { CueName } from "../languages/post/postWords";
+import type { CueName } from "../languages/postWords";
 import { type Span, isLowerCase } from "../text/word";
 
 /** `key` is its text in capitals, without spaces and signs. */

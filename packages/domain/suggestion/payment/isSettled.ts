@@ -2,7 +2,7 @@ import { has, isDenied, isWholly, named } from "../document/cues";
 import { type Cue, type Document, type Sentence, isProse } from "../document/document";
 import { headOf } from "../document/labels";
 import { ENOUGH, weigh } from "../document/weigh";
-import type { CueName } from "../languages/post/postWords";
+import type { CueName } from "../languages/postWords";
 import { type Amount, sumsDue } from "./findAmounts";
 
 const OFFERS_IN_ADVERT = 4;

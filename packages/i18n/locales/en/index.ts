@@ -1,3 +1,5 @@
+// Written by `npm run texts`.
+
 import backup from "./backup.json";
 import calendar from "./calendar.json";
 import capture from "./capture.json";
@@ -49,7 +51,6 @@ export const en = {
   due,
   focus,
   followUp,
-  widgets,
   history,
   imports,
   incoming,
@@ -80,4 +81,5 @@ export const en = {
   task,
   template,
   today,
+  widgets,
 };

@@ -1,6 +1,6 @@
-import type { PostWords } from "./postWords";
+import type { PostWords } from "../postWords";
 
-export const de: PostWords = {
+export const post: PostWords = {
   bill: `*rechnung, liquidation, honorarnote, faktura, gebührenbescheid, *steuerbescheid,
     beitragsbescheid, *abgabenbescheid, kostenbescheid, bußgeldbescheid, festsetzungsbescheid,
     vorauszahlungsbescheid, verwarnung, verwarnungsgeld, ordnungsbusse, übertretungsanzeige,

@@ -1,6 +1,6 @@
-import type { PostWords } from "./postWords";
+import type { PostWords } from "../postWords";
 
-export const en: PostWords = {
+export const post: PostWords = {
   bill: `invoice, tax invoice, bill, statement, billing statement, demand, fee note, fine,
     penalty charge, parking charge, penalty notice, citation, violation, premium notice,
     payment request, request for payment, payment notice, tax notice, assessment, dues, council tax,

@@ -1,6 +1,6 @@
-import type { RepeatWords } from "./repeatWords";
+import type { RepeatWords } from "../repeatWords";
 
-export const en: RepeatWords = {
+export const repeat: RepeatWords = {
   every: {
     1: "every, each, each and every, every single",
     2: "every other, every alternate, alternate, alternating",

@@ -1,11 +1,22 @@
-import type { Language } from "./language";
-import { fr as post } from "./post/fr";
-import { fr as repeat } from "./repeat/fr";
-import { ZONES } from "./zones";
+import type { Language } from "../language";
+import { ZONES } from "../zones";
+import { contact } from "./contact";
+import { post } from "./post";
+import { repeat } from "./repeat";
+import { spreadsheet } from "./spreadsheet";
 
 export const fr: Language = {
   code: "fr",
   post,
+  contact,
+  spreadsheet,
+  bring: {
+    requests: [
+      /(?:^apportez(?: également)?|(?:d['’]|veuillez )apporter|\bmuni(?:e|r|ssez-vous)?) (.+)/i,
+    ],
+    and: "et",
+    startOfThing: /^(?:une?|les?|la|de|votre|vos|cette?)\b|^[ld]['’]/,
+  },
   words: {
     ...repeat,
     month: `janvier|janv|jan, février|févr|fév, mars, avril|avr, mai, juin, juillet|juil|juill,

@@ -1,6 +1,6 @@
-import type { RepeatWords } from "./repeatWords";
+import type { RepeatWords } from "../repeatWords";
 
-export const es: RepeatWords = {
+export const repeat: RepeatWords = {
   every: { 1: "cada, todos los, todas las" },
   alternate: "alternos",
   rhythm: {

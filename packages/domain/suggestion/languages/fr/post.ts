@@ -1,6 +1,6 @@
-import type { PostWords } from "./postWords";
+import type { PostWords } from "../postWords";
 
-export const fr: PostWords = {
+export const post: PostWords = {
   bill: `facture, note d'honoraires, avis de paiement, avis d'échéance, avis d'impôt,
     avis d'imposition, avis des sommes à payer, avis de sommes à payer, avis de contravention,
     amende, appel de fonds, appel de charges, appel de cotisation*, appel de provisions,

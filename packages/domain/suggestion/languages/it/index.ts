@@ -1,11 +1,20 @@
-import type { Language } from "./language";
-import { it as post } from "./post/it";
-import { it as repeat } from "./repeat/it";
-import { ZONES } from "./zones";
+import type { Language } from "../language";
+import { ZONES } from "../zones";
+import { contact } from "./contact";
+import { post } from "./post";
+import { repeat } from "./repeat";
+import { spreadsheet } from "./spreadsheet";
 
 export const it: Language = {
   code: "it",
   post,
+  contact,
+  spreadsheet,
+  bring: {
+    requests: [/(?:^porti|prega di portare|ricordi di portare|^portare) (?:con sé )?(.+)/i],
+    and: "e|ed",
+    startOfThing: /^(?:un[ao]?|il|gli|i|l[aeo]|quest[ao])\b|^l['’]/,
+  },
   words: {
     ...repeat,
     month: `gennaio|gen, febbraio|feb, marzo|mar, aprile|apr, maggio|mag, giugno|giu, luglio|lug,

@@ -1,6 +1,6 @@
-import type { PostWords } from "./postWords";
+import type { PostWords } from "../postWords";
 
-export const it: PostWords = {
+export const post: PostWords = {
   bill: `fattura, bolletta, avviso di pagamento, richiesta di pagamento, parcella, verbale, multa,
     sanzione, cartella, avviso di scadenza, avviso di accertamento, nota di debito, tari, imu,
     bollo auto, tassa, bollettino, contravvenzione, nota pro forma, avviso di parcella,

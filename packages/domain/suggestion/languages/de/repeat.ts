@@ -1,6 +1,6 @@
-import type { RepeatWords } from "./repeatWords";
+import type { RepeatWords } from "../repeatWords";
 
-export const de: RepeatWords = {
+export const repeat: RepeatWords = {
   every: { 0: "alle, aller", 1: "jeden, jede, jedes, jedem, jeder, eines jeden, immer, jeweils" },
   rhythm: {
     "1 hour": "stündlich",

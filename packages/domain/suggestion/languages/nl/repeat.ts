@@ -1,6 +1,6 @@
-import type { RepeatWords } from "./repeatWords";
+import type { RepeatWords } from "../repeatWords";
 
-export const nl: RepeatWords = {
+export const repeat: RepeatWords = {
   every: { 1: "elke, elk, iedere, ieder, alle, telkens, altijd", 2: "om de, om het, om de andere" },
   rhythm: {
     "1 day": "dagelijks, daags, dd",

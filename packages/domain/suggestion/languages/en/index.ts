@@ -1,12 +1,23 @@
-import type { Language } from "./language";
-import { en as post } from "./post/en";
-import { en as repeat } from "./repeat/en";
-import { ZONES } from "./zones";
+import type { Language } from "../language";
+import { ZONES } from "../zones";
+import { contact } from "./contact";
+import { post } from "./post";
+import { repeat } from "./repeat";
+import { spreadsheet } from "./spreadsheet";
 
 export const en: Language = {
   code: "en",
   hasEnglishHabits: true,
   post,
+  contact,
+  spreadsheet,
+  bring: {
+    requests: [
+      /^(?:please |remember to |also )*bring (?:with you |along )?(.+?)(?: with you.*| to (?:your|the) .*)?$/i,
+    ],
+    and: "and",
+    startOfThing: /^(?:an?|the|your|this|any|all)\b/,
+  },
   words: {
     ...repeat,
     month: `january|jan, february|feb|febuary, march|mar, april|apr, may, june|jun, july|jul,

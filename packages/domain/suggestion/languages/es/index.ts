@@ -1,11 +1,20 @@
-import type { Language } from "./language";
-import { es as post } from "./post/es";
-import { es as repeat } from "./repeat/es";
-import { ZONES } from "./zones";
+import type { Language } from "../language";
+import { ZONES } from "../zones";
+import { contact } from "./contact";
+import { post } from "./post";
+import { repeat } from "./repeat";
+import { spreadsheet } from "./spreadsheet";
 
 export const es: Language = {
   code: "es",
   post,
+  contact,
+  spreadsheet,
+  bring: {
+    requests: [/(?:^traiga|debe(?:rá)? traer|no olvide traer) (?:consigo )?(.+)/i],
+    and: "y",
+    startOfThing: /^(?:una?|el|las?|los|sus?|est[ae])\b/,
+  },
   words: {
     ...repeat,
     month: `enero|ene, febrero|feb, marzo|mar, abril|abr, mayo|may, junio|jun, julio|jul,

@@ -1,6 +1,6 @@
-import type { RepeatWords } from "./repeatWords";
+import type { RepeatWords } from "../repeatWords";
 
-export const fr: RepeatWords = {
+export const repeat: RepeatWords = {
   every: { 1: "chaque, tous les, toutes les, tout les" },
   alternate: "sur deux, sur 2",
   rhythm: {

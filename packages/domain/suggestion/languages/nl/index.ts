@@ -1,11 +1,20 @@
-import type { Language } from "./language";
-import { nl as post } from "./post/nl";
-import { nl as repeat } from "./repeat/nl";
-import { ZONES } from "./zones";
+import type { Language } from "../language";
+import { ZONES } from "../zones";
+import { contact } from "./contact";
+import { post } from "./post";
+import { repeat } from "./repeat";
+import { spreadsheet } from "./spreadsheet";
 
 export const nl: Language = {
   code: "nl",
   post,
+  contact,
+  spreadsheet,
+  bring: {
+    requests: [/^neemt? (?:u )?(.+?) mee(?: naar .*)?$/i],
+    and: "en",
+    startOfThing: /^(?:uw|de|het|een|deze|alle)\b/,
+  },
   words: {
     ...repeat,
     month: `januari|jan, februari|feb|febr, maart|mrt, april|apr, mei, juni|jun, juli|jul,

@@ -1,6 +1,6 @@
-import type { PostWords } from "./postWords";
+import type { PostWords } from "../postWords";
 
-export const nl: PostWords = {
+export const post: PostWords = {
   bill: `*factuur, *nota, *afrekening, *aanslag, aanslagbiljet, *boete, betaalverzoek, acceptgiro,
     declaratie, contributie, *belastingen, beschikking, rekening voor, betalingsverzoek,
     ouderbijdrage, eigen bijdrage, lesgeld, collegegeld, leges, naheffing, terugvordering,

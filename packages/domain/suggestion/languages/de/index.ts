@@ -1,13 +1,25 @@
-import type { Language } from "./language";
-import { de as post } from "./post/de";
-import { de as repeat } from "./repeat/de";
-import { ZONES } from "./zones";
+import type { Language } from "../language";
+import { ZONES } from "../zones";
+import { contact } from "./contact";
+import { post } from "./post";
+import { repeat } from "./repeat";
+import { spreadsheet } from "./spreadsheet";
 
 export const de: Language = {
   code: "de",
   hasOrdinalDot: true,
   capitalisesNouns: true,
   post,
+  contact,
+  spreadsheet,
+  bring: {
+    requests: [
+      /^(?:bitte )?bringen sie (?:bitte |dazu |auch |zum termin |zur untersuchung )*(.+?) mit(?:,.*)?$/i,
+      /^(?:mitzubringen sind|(?:bitte )?mit(?:zu)?bringen:) (.+)/i,
+    ],
+    and: "und|sowie",
+    startOfThing: /^(?:der|die|das|den|eine?n?|ihre?n?|diese[sn]?|alle)\b|^[a-zäöüß]+e [A-ZÄÖÜ]/,
+  },
   words: {
     ...repeat,
     month: `januar|jan|jänner, februar|feb|febr|feber, märz|mär|mrz|maerz, april|apr, mai,

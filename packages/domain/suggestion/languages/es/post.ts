@@ -1,6 +1,6 @@
-import type { PostWords } from "./postWords";
+import type { PostWords } from "../postWords";
 
-export const es: PostWords = {
+export const post: PostWords = {
   bill: `factura, recibo, aviso de pago, carta de pago, documento de pago, liquidación, multa,
     denuncia, sanción, impuesto, tasa, minuta, derrama, aviso de cobro, abonaré, ibi, ivtm,
     nota de cargo, nota de honorarios, cuota anual, aviso de vencimiento, documento de ingreso,

@@ -1,6 +1,6 @@
-import type { RepeatWords } from "./repeatWords";
+import type { RepeatWords } from "../repeatWords";
 
-export const it: RepeatWords = {
+export const repeat: RepeatWords = {
   every: { 1: "ogni, tutti i, tutti gli, tutte le" },
   alternate: "alterni, alterne, sì e uno no, sì e una no",
   rhythm: {

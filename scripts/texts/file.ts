@@ -1,0 +1,1 @@
+export const file = (path: string, lines: string[]) => ({ path, content: `${lines.join("\n")}\n` });
