@@ -2,7 +2,7 @@
 // What is not named here stands above all that is.
 const FLOORS = {
   "packages/domain": [
-    "text|time|due",
+    "lib|text|time|due",
     "attachment|list|markup|memo|payment|place|reminder|repeat|search|step",
     "task",
   ],

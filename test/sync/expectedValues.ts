@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 
+import { groupBy } from "@packages/domain/lib/groupBy";
 import { stepsBetween } from "@packages/domain/repeat/instanceIds";
-import { groupBy } from "@packages/domain/sync/groupBy";
 import { expect } from "vitest";
 
 const FIELDS = ["title", "notes", "due"];

@@ -1,3 +1,4 @@
+import { memoize } from "../lib/memoize";
 import { joinSplitCharacters } from "./calendar/parseCalendar";
 import { isCalendar, readCalendar } from "./calendar/readCalendar";
 import { parseTable } from "./csv/parseTable";
@@ -7,7 +8,6 @@ import { isTodoist, readTodoist } from "./csv/readTodoist";
 import type { Entry, ImportContext, ImportFault, ImportedTask, Source } from "./entry/entry";
 import { fitListName, fitTask } from "./entry/fitTask";
 import { nestEntries } from "./entry/nestEntries";
-import { remembering } from "./entry/remembering";
 import { IMPORT_MAX_LISTS, IMPORT_MAX_TASKS, isTooLarge } from "./importFile";
 
 export type Reading = Omit<Source, "entries"> & {
@@ -53,7 +53,7 @@ export function readImport(bytes: Uint8Array, context: ImportContext): Reading |
 
   const topLevel = nestEntries(entries);
   const inState = (wanted: Entry["state"]) => topLevel.filter(({ state }) => state === wanted);
-  const listName = remembering(fitListName);
+  const listName = memoize(fitListName);
   const tasks = inState("open")
     .map(({ task }) => Object.assign(fitTask(task), { list: listName(task.list) }))
     .filter(({ title, due, steps }) => title || due || steps.length > 0);

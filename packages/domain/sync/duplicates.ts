@@ -1,5 +1,5 @@
+import { groupBy } from "../lib/groupBy";
 import { instanceOf } from "../repeat/instanceIds";
-import { groupBy } from "./groupBy";
 import { knowsItem, linkKey, newLink } from "./link";
 import { syncedWith } from "./mergeValues";
 import type { Operation } from "./operation";

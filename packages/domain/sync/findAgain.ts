@@ -1,6 +1,6 @@
 import { dueToText } from "../due/due";
+import { groupBy } from "../lib/groupBy";
 import { instanceOf } from "../repeat/instanceIds";
-import { groupBy } from "./groupBy";
 import type { Link } from "./link";
 import { readValues } from "./syncValues";
 import type { SyncValues, SystemItem } from "./systemItem";

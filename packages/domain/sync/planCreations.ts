@@ -1,6 +1,6 @@
 import { dueToText } from "../due/due";
+import { groupBy } from "../lib/groupBy";
 import { foldText } from "../search/foldText";
-import { groupBy } from "./groupBy";
 import { type Link, newLink, valuesOf } from "./link";
 import { syncedAs } from "./mergeValues";
 import type { Operation } from "./operation";

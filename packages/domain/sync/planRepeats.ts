@@ -1,6 +1,6 @@
+import { groupBy } from "../lib/groupBy";
 import { seriesOf, stepsBetween } from "../repeat/instanceIds";
 import { successorSlot } from "../repeat/occurrences";
-import { groupBy } from "./groupBy";
 import { type Link, type SyncTask, hasTask, newLink } from "./link";
 import { syncedAs } from "./mergeValues";
 import type { Operation, Schedule } from "./operation";

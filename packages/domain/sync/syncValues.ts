@@ -1,7 +1,7 @@
 import { type Due, isSameDue } from "../due/due";
 import { NOTES_MAX, TITLE_MAX } from "../task/taskSchema";
-import { asLine, asParagraphs } from "../text/typedText";
-import { momentAt } from "../time/timeZone";
+import { asLine, asParagraphs, truncate } from "../text/typedText";
+import { wallClockAt } from "../time/timeZone";
 import type { ItemValues, SyncValues } from "./systemItem";
 
 export const FIELDS = ["title", "notes", "due", "isDone"] as const;
@@ -10,16 +10,10 @@ export type Field = (typeof FIELDS)[number];
 // It reads the same in every language, so changing the language edits nothing.
 const NO_TITLE = "—";
 
-export function dueIn(due: ItemValues["due"], zone: string): Due | null {
-  if (typeof due !== "number") return due;
-  const { date, time } = momentAt(due, zone);
-  return { date, time };
-}
+export const dueIn = (due: ItemValues["due"], zone: string): Due | null =>
+  typeof due === "number" ? wallClockAt(due, zone) : due;
 
-function fitTitle(text: string): string {
-  const line = asLine(text) || NO_TITLE;
-  return line.length > TITLE_MAX ? [...line].slice(0, TITLE_MAX).join("").trimEnd() : line;
-}
+const fitTitle = (text: string): string => truncate(asLine(text), TITLE_MAX) || NO_TITLE;
 
 /** An item's values as a task in `zone` would hold them. */
 export const readValues = (values: ItemValues, zone: string): SyncValues => ({

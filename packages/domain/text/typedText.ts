@@ -3,6 +3,10 @@ import { z } from "zod";
 /** Counts as people and PostgreSQL do: an emoji outside the basic plane is one character. */
 export const characterCount = (text: string): number => [...text].length;
 
+/** The first `max` characters, counted in the same way. */
+export const truncate = (text: string, max: number): string =>
+  text.length > max ? [...text].slice(0, max).join("").trimEnd() : text;
+
 /** Line breaks, control characters and runs of spaces become one space. */
 export const asLine = (text: string): string => text.replace(/[\s\p{Cc}\p{Cs}]+/gu, " ").trim();
 

@@ -49,8 +49,11 @@ function offsetAt(instant: Instant, zone: string): number {
   return read(instant);
 }
 
+export const wallClockAt = (instant: Instant, zone: string): WallClock =>
+  wallFromMillis(instant + offsetAt(instant, zone));
+
 export const momentAt = (instant: Instant, zone: string): Moment => ({
-  ...wallFromMillis(instant + offsetAt(instant, zone)),
+  ...wallClockAt(instant, zone),
   instant,
   zone,
 });

@@ -13,15 +13,12 @@ import {
 import { attachments } from "../../rows/attachment/attachmentTables";
 import { oweReading } from "../../rows/reading/readingRows";
 import { recordChanges } from "../../rows/task/taskHistory";
-import { requireTask, updateTask } from "../../rows/task/taskRows";
+import { touchTask } from "../../rows/task/taskRows";
 import type { Tx } from "../../store/store";
 
 type AttachmentEdit = Partial<Omit<AttachmentDraft, "kind">>;
 
 const editSchema = attachmentDraftSchema.omit({ kind: true }).partial();
-
-export const touchTask = async (tx: Tx, taskId: string) =>
-  updateTask(tx, await requireTask(tx.db, taskId), {});
 
 /** Adds a memo, or replaces the proof photo. Pages are added by `changePages`. */
 export async function addAttachment(

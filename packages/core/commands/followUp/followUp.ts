@@ -1,5 +1,6 @@
 import { allDay } from "@packages/domain/due/due";
 import { type FullDraft, TITLE_MAX } from "@packages/domain/task/taskSchema";
+import { truncate } from "@packages/domain/text/typedText";
 import type { WallDate } from "@packages/domain/time/wallTime";
 
 import { readAttachments } from "../../rows/attachment/attachmentRows";
@@ -13,7 +14,7 @@ export async function followUp(tx: Tx, taskId: string, date: WallDate, prefix: s
   const attachments = await readAttachments(tx.db, taskId);
   const title = task.title.startsWith(prefix) ? task.title : `${prefix} ${task.title}`;
   return createTask(tx, {
-    title: [...title].slice(0, TITLE_MAX).join(""),
+    title: truncate(title, TITLE_MAX),
     notes: task.notes,
     listId: task.listId,
     due: allDay(date),

@@ -5,7 +5,7 @@ import { refusal } from "../../lib/refusal";
 import { openIn } from "../../queries/list/listQueries";
 import { lists } from "../../rows/list/listTables";
 import { noteDeletedInBulk } from "../../rows/sync/linkRows";
-import { recordChanges } from "../../rows/task/taskHistory";
+import { recordForEach } from "../../rows/task/taskHistory";
 import { UNEDITED, updateTasks } from "../../rows/task/taskRows";
 import { tasks } from "../../rows/task/taskTables";
 import type { Tx } from "../../store/store";
@@ -30,12 +30,7 @@ export async function deleteList(tx: Tx, listId: string, fate: TasksFate): Promi
   if (fate === "delete") {
     await deleteTasks(tx, living);
     await noteDeletedInBulk(tx, living);
-  } else
-    await recordChanges(
-      tx,
-      living.map(({ id }) => ({ taskId: id, change: { kind: "moved" } })),
-      "app",
-    );
+  } else await recordForEach(tx, living, { kind: "moved" });
 
   // They keep their order, below what the Inbox already holds.
   const [inbox] = await tx.db

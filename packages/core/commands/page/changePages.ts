@@ -10,8 +10,8 @@ import { draftPages } from "../../rows/draft/draftTables";
 import { isWaitingImage } from "../../rows/draft/waitingImage";
 import { oweReading, reconsiderDateOffer } from "../../rows/reading/readingRows";
 import { recordChanges } from "../../rows/task/taskHistory";
+import { touchTask } from "../../rows/task/taskRows";
 import type { Tx } from "../../store/store";
-import { touchTask } from "../attachment/attachmentCommands";
 
 type Change = { pages: Page[]; added: Page[]; removed: Page[] };
 

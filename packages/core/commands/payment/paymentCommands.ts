@@ -5,13 +5,13 @@ import { eq } from "drizzle-orm";
 
 import { findPayment, insertPayments } from "../../rows/payment/paymentRows";
 import { payments } from "../../rows/payment/paymentTables";
-import { requireTask, updateTask } from "../../rows/task/taskRows";
+import { touchTask } from "../../rows/task/taskRows";
 import type { Tx } from "../../store/store";
 
 /** Null removes it. */
 export async function setPayment(tx: Tx, taskId: string, input: Payment | null) {
   const payment = input && paymentSchema.parse(input);
-  await updateTask(tx, await requireTask(tx.db, taskId), {});
+  await touchTask(tx, taskId);
   await tx.db.delete(payments).where(eq(payments.taskId, taskId));
   await insertPayments(tx, [{ id: taskId, payment }]);
 }

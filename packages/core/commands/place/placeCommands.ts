@@ -3,13 +3,13 @@ import { eq } from "drizzle-orm";
 
 import { requirePro } from "../../queries/pro/proGate";
 import { places } from "../../rows/place/placeTables";
-import { requireTask, updateTask } from "../../rows/task/taskRows";
+import { touchTask } from "../../rows/task/taskRows";
 import type { Tx } from "../../store/store";
 
 export async function setPlace(tx: Tx, taskId: string, input: Place): Promise<void> {
   await requirePro(tx.db, "places");
   const place = { ...placeSchema.parse(input), savedAt: tx.now.instant };
-  await updateTask(tx, await requireTask(tx.db, taskId), {});
+  await touchTask(tx, taskId);
   await tx.db
     .insert(places)
     .values({ ...place, taskId })
@@ -17,6 +17,6 @@ export async function setPlace(tx: Tx, taskId: string, input: Place): Promise<vo
 }
 
 export async function removePlace(tx: Tx, taskId: string): Promise<void> {
-  await updateTask(tx, await requireTask(tx.db, taskId), {});
+  await touchTask(tx, taskId);
   await tx.db.delete(places).where(eq(places.taskId, taskId));
 }

@@ -3,13 +3,14 @@ import type { WallDate } from "@packages/domain/time/wallTime";
 
 import { requireList } from "../../rows/list/listRows";
 import { findTasks, updateEachTask } from "../../rows/task/manyTasks";
-import { recordChanges, recordForEach } from "../../rows/task/taskHistory";
+import { recordForEach } from "../../rows/task/taskHistory";
 import { updateTasks } from "../../rows/task/taskRows";
 import type { Task } from "../../rows/task/taskTables";
 import type { Command, Tx } from "../../store/store";
 import { giveDefaultReminders } from "../reminder/giveDefaultReminders";
 import { completeOpenTasks, reopenTasks } from "../task/completeTask";
 import { deleteTasks, restoreTasks } from "../task/deleteTasks";
+import { postponedTo, sameTimeOn, saveDates } from "../task/postponeTasks";
 
 /** The tasks that were changed, as they were. Those to which a change does not apply are left out. */
 export type BulkChange = { tasks: Task[]; undo: Command<unknown> };
@@ -20,20 +21,6 @@ export async function completeSelected(tx: Tx, ids: string[]): Promise<BulkChang
   const tasks = await findTasks(tx.db, ids, ["open"]);
   await completeOpenTasks(tx, tasks);
   return { tasks, undo: (later) => reopenTasks(later, idsOf(tasks)) };
-}
-
-type NewDate = Task & { isPostponed?: boolean };
-
-async function saveDates(tx: Tx, tasks: NewDate[]): Promise<void> {
-  await updateEachTask(tx, tasks, ["due", "postponedCount", "eventMinutes"]);
-  await recordChanges(
-    tx,
-    tasks.map(({ id, due, isPostponed }) => ({
-      taskId: id,
-      change: { kind: isPostponed ? "postponed" : "rescheduled", due },
-    })),
-    "app",
-  );
 }
 
 /**
@@ -49,11 +36,10 @@ export async function dateSelected(
   const tasks = open.filter(({ due, repeatRule }) =>
     date ? due?.date !== date : due && !repeatRule,
   );
-  const withNewDate = (task: Task): NewDate => {
+  const withNewDate = (task: Task) => {
     if (!date) return { ...task, due: null, eventMinutes: null };
-    const due = { date, time: task.repeatRule?.times?.[0] ?? task.due?.time ?? null };
-    const isPostponed = task.due !== null && isLater(due, task.due, tx.now);
-    return { ...task, due, isPostponed, postponedCount: task.postponedCount + Number(isPostponed) };
+    const due = sameTimeOn(date, task);
+    return task.due && isLater(due, task.due, tx.now) ? postponedTo(task, due) : { ...task, due };
   };
   await saveDates(tx, tasks.map(withNewDate));
   await giveDefaultReminders(

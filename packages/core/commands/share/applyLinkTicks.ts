@@ -4,7 +4,7 @@ import { desc, inArray } from "drizzle-orm";
 import { forgetTicks, readOutbox, readTicksByTask } from "../../rows/share/shareRows";
 import { type Share, shareTicks } from "../../rows/share/shareTables";
 import { tasks } from "../../rows/task/taskTables";
-import { batches } from "../../store/batches";
+import { insertRows } from "../../store/insertRows";
 import type { Tx } from "../../store/store";
 import { reopenTask } from "../task/completeTask";
 import { completeByLink } from "./completeByLink";
@@ -50,8 +50,11 @@ export async function applyLinkTicks(
         : [...known].filter((id) => !shown.has(id) && !outbox.ticks.has(id));
 
     await forgetTicks(tx, share.id, takenBack);
-    for (const ids of batches(fresh))
-      await tx.db.insert(shareTicks).values(ids.map((id) => ({ shareId: share.id, taskId, id })));
+    await insertRows(
+      tx.db,
+      shareTicks,
+      fresh.map((id) => ({ shareId: share.id, taskId, id })),
+    );
     if (fresh.length > 0) await completeByLink(tx, taskId, timeOf(fresh));
     else if (known.size > 0 && takenBack.length === known.size) unticked.add(taskId);
   }

@@ -4,7 +4,7 @@ import { momentAt } from "@packages/domain/time/timeZone";
 import type { Instant } from "@packages/domain/time/wallTime";
 import { inArray } from "drizzle-orm";
 
-import { readSeries } from "../../queries/repeat/seriesIds";
+import { readSeries } from "../../queries/repeat/readSeries";
 import { UNEDITED, requireTask, updateTasks } from "../../rows/task/taskRows";
 import { tasks } from "../../rows/task/taskTables";
 import type { Tx } from "../../store/store";

@@ -9,12 +9,12 @@ import { eq, inArray } from "drizzle-orm";
 import { refusal } from "../../lib/refusal";
 import { insertSteps, readSteps } from "../../rows/step/stepRows";
 import { type Step, steps } from "../../rows/step/stepTables";
-import { requireTask, updateTask } from "../../rows/task/taskRows";
+import { touchTask } from "../../rows/task/taskRows";
 import type { Tx } from "../../store/store";
 
 /** A task has few steps, so a change of their number or order writes them all anew. */
 async function rewriteSteps(tx: Tx, taskId: string, change: (before: Step[]) => StepContent[]) {
-  await updateTask(tx, await requireTask(tx.db, taskId), {});
+  await touchTask(tx, taskId);
   const after = change(await readSteps(tx.db, taskId));
   if (after.length > STEPS_MAX) throw refusal("steps.tooMany");
   await tx.db.delete(steps).where(eq(steps.taskId, taskId));
@@ -22,7 +22,7 @@ async function rewriteSteps(tx: Tx, taskId: string, change: (before: Step[]) => 
 }
 
 async function updateStep(tx: Tx, { id, taskId }: Step, patch: Partial<StepContent>) {
-  await updateTask(tx, await requireTask(tx.db, taskId), {});
+  await touchTask(tx, taskId);
   await tx.db.update(steps).set(patch).where(eq(steps.id, id));
   if (patch.title) tx.changed.taskTexts.add(taskId);
 }

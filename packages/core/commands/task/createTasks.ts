@@ -15,7 +15,7 @@ import { requirePro } from "../../queries/pro/proGate";
 import { insertWholeTasks } from "../../rows/content/taskParts";
 import { lists } from "../../rows/list/listTables";
 import { readDefaultReminders } from "../../rows/reminder/reminderSettings";
-import { recordChanges } from "../../rows/task/taskHistory";
+import { recordForEach } from "../../rows/task/taskHistory";
 import { tasks } from "../../rows/task/taskTables";
 import { readInBatches } from "../../store/batches";
 import { neighbouringIds } from "../../store/neighbouringIds";
@@ -87,11 +87,7 @@ export async function createTasks(
       updatedAt: tx.now.instant,
     })),
   );
-  await recordChanges(
-    tx,
-    fresh.map(({ id }) => ({ taskId: id, change: { kind: "created" } })),
-    source,
-  );
+  await recordForEach(tx, fresh, { kind: "created" }, source);
   return drafts.map((draft) => draft.id);
 }
 

@@ -1,68 +1,69 @@
-import { type Due, dueToText } from "@packages/domain/due/due";
+import type { Due } from "@packages/domain/due/due";
 import { dueSchema } from "@packages/domain/due/dueSchema";
 import { isLater } from "@packages/domain/due/postponeOptions";
-import { sql } from "drizzle-orm";
+import type { WallDate } from "@packages/domain/time/wallTime";
 
 import { refusal } from "../../lib/refusal";
 import { toDoBefore } from "../../queries/task/toDoBefore";
+import { updateEachTask } from "../../rows/task/manyTasks";
 import { recordChanges } from "../../rows/task/taskHistory";
-import { requireTask, updateTasks } from "../../rows/task/taskRows";
-import { tasks } from "../../rows/task/taskTables";
+import { requireTask } from "../../rows/task/taskRows";
+import { type Task, tasks } from "../../rows/task/taskTables";
 import type { Tx } from "../../store/store";
 import { giveDefaultReminders } from "../reminder/giveDefaultReminders";
 
-/** A task and a due date: where it goes, or for Undo, where it came from. */
-export type DueMove = { id: string; listId: string; due: Due | null };
+const DATE_KEYS = ["due", "postponedCount", "eventMinutes"] as const;
 
-// A repeat's slot is left alone, so neither a postponement nor its Undo shifts the series.
-async function applyMoves(
-  tx: Tx,
-  moves: DueMove[],
-  kind: "postponed" | "rescheduled",
-): Promise<void> {
-  const byDue = new Map<string, DueMove[]>();
-  for (const move of moves) {
-    const key = move.due ? dueToText(move.due) : "";
-    const group = byDue.get(key) ?? [];
-    group.push(move);
-    byDue.set(key, group);
-  }
-  const postponedCount = sql`max(0, ${tasks.postponedCount} + ${kind === "postponed" ? 1 : -1})`;
-  for (const group of byDue.values())
-    await updateTasks(tx, group, { due: group[0]?.due, postponedCount });
+type DatedTask = Pick<Task, "id" | "listId" | (typeof DATE_KEYS)[number]> & { isPostponed?: true };
+
+/** A repeat's slot is left alone, so neither a postponement nor its Undo shifts the series. */
+export async function saveDates(tx: Tx, dated: DatedTask[]): Promise<void> {
+  await updateEachTask(tx, dated, [...DATE_KEYS]);
   await recordChanges(
     tx,
-    moves.map(({ id, due }) => ({ taskId: id, change: { kind, due } })),
+    dated.map(({ id, due, isPostponed }) => ({
+      taskId: id,
+      change: { kind: isPostponed ? "postponed" : "rescheduled", due },
+    })),
     "app",
   );
 }
 
-export async function postponeTask(tx: Tx, taskId: string, to: Due): Promise<DueMove[]> {
-  const { id, listId, due, status } = await requireTask(tx.db, taskId);
-  if (status !== "open") throw refusal("due.notOpen");
-  if (!isLater(to, due, tx.now)) throw refusal("due.notLater");
-  await applyMoves(tx, [{ id, listId, due: dueSchema.parse(to) }], "postponed");
-  if (!due) await giveDefaultReminders(tx, [id]);
-  return [{ id, listId, due }];
+export const postponedTo = (task: DatedTask, due: Due): DatedTask => ({
+  ...task,
+  due,
+  postponedCount: task.postponedCount + 1,
+  isPostponed: true,
+});
+
+/** A task keeps its time of day. One with several goes to the first, so that the day loses none. */
+export const sameTimeOn = (date: WallDate, task: Pick<Task, "due" | "repeatRule">): Due => ({
+  date,
+  time: task.repeatRule?.times?.[0] ?? task.due?.time ?? null,
+});
+
+/** Gives the task as it was, for `undoPostpone`. */
+export async function postponeTask(tx: Tx, taskId: string, to: Due): Promise<DatedTask[]> {
+  const task = await requireTask(tx.db, taskId);
+  if (task.status !== "open") throw refusal("due.notOpen");
+  if (!isLater(to, task.due, tx.now)) throw refusal("due.notLater");
+  await saveDates(tx, [postponedTo(task, dueSchema.parse(to))]);
+  if (!task.due) await giveDefaultReminders(tx, [taskId]);
+  return [task];
 }
 
-/** Each task keeps its time of day. One with several goes to the first, so that today loses none. */
-export async function moveOverdueToToday(tx: Tx): Promise<DueMove[]> {
+export async function moveOverdueToToday(tx: Tx): Promise<DatedTask[]> {
   const { date } = tx.now;
+  const { id, listId, due, repeatRule, postponedCount, eventMinutes } = tasks;
   const overdue = await tx.db
-    .select({ id: tasks.id, listId: tasks.listId, due: tasks.due, repeatRule: tasks.repeatRule })
+    .select({ id, listId, due, repeatRule, postponedCount, eventMinutes })
     .from(tasks)
     .where(toDoBefore(date, date));
-  await applyMoves(
+  await saveDates(
     tx,
-    overdue.map((task) => ({
-      ...task,
-      due: { date, time: task.repeatRule?.times?.[0] ?? task.due?.time ?? null },
-    })),
-    "postponed",
+    overdue.map((task) => postponedTo(task, sameTimeOn(date, task))),
   );
   return overdue;
 }
 
-export const undoPostpone = (tx: Tx, before: DueMove[]): Promise<void> =>
-  applyMoves(tx, before, "rescheduled");
+export const undoPostpone = (tx: Tx, before: DatedTask[]): Promise<void> => saveDates(tx, before);

@@ -1,5 +1,5 @@
 import { repeatCell, stepsCell } from "@packages/domain/import/csv/ownCells";
-import { groupBy } from "@packages/domain/sync/groupBy";
+import { groupBy } from "@packages/domain/lib/groupBy";
 import { momentAt } from "@packages/domain/time/timeZone";
 import { describeRepeat } from "@packages/i18n/describeRepeat";
 import { listLabel } from "@packages/i18n/listLabel";

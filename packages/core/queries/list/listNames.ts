@@ -1,5 +1,6 @@
 import { LIST_NAME_MAX, asSeen } from "@packages/domain/list/listSchema";
 import { LANGUAGES } from "@packages/domain/text/languages";
+import { truncate } from "@packages/domain/text/typedText";
 import { listLabel } from "@packages/i18n/listLabel";
 import { i18n } from "@packages/i18n/translate";
 
@@ -18,7 +19,7 @@ export function freeListName(lists: List[], wanted: string): string {
   let name = wanted;
   for (let number = 2; findListNamed(lists, name); number++) {
     const suffix = ` ${number}`;
-    name = [...wanted].slice(0, LIST_NAME_MAX - suffix.length).join("") + suffix;
+    name = truncate(wanted, LIST_NAME_MAX - suffix.length) + suffix;
   }
   return name;
 }

@@ -1,7 +1,8 @@
 import type { AttachmentDraft, AttachmentKind } from "@packages/domain/attachment/attachmentSchema";
 import { type SQL, and, eq, getTableColumns, inArray, sql } from "drizzle-orm";
 
-import { batches, readInBatches } from "../../store/batches";
+import { readInBatches } from "../../store/batches";
+import { insertRows } from "../../store/insertRows";
 import { neighbouringIds } from "../../store/neighbouringIds";
 import type { Db, Tx } from "../../store/store";
 import { type Attachment, attachmentTexts, attachments } from "./attachmentTables";
@@ -44,7 +45,7 @@ export async function insertAttachments(
       position: draft.kind === "photo" ? index : 0,
     })),
   );
-  for (const batch of batches(rows)) await tx.db.insert(attachments).values(batch);
+  await insertRows(tx.db, attachments, rows);
   for (const { taskId } of rows) tx.changed.taskTexts.add(taskId);
   return rows.map((row) => row.id);
 }
@@ -68,7 +69,7 @@ export async function copyAttachments(
     id: newId(),
     taskId: heirs.get(row.taskId) as string,
   }));
-  for (const batch of batches(rows)) await tx.db.insert(attachments).values(batch);
+  await insertRows(tx.db, attachments, rows);
   for (const { taskId } of rows) tx.changed.taskTexts.add(taskId);
 }
 

@@ -1,7 +1,7 @@
 import type { Payment } from "@packages/domain/payment/paymentSchema";
 import { eq, getTableColumns } from "drizzle-orm";
 
-import { batches } from "../../store/batches";
+import { insertRows } from "../../store/insertRows";
 import type { Db, Tx } from "../../store/store";
 import { payments } from "./paymentTables";
 
@@ -17,5 +17,5 @@ export async function insertPayments(
   owners: { id: string; payment: Payment | null }[],
 ): Promise<void> {
   const rows = owners.flatMap(({ id, payment }) => (payment ? { ...payment, taskId: id } : []));
-  for (const batch of batches(rows)) await db.insert(payments).values(batch);
+  await insertRows(db, payments, rows);
 }

@@ -2,6 +2,7 @@ import type { PendingErasure } from "@packages/domain/sweep/planErasures";
 import { inArray } from "drizzle-orm";
 
 import { batches } from "../../store/batches";
+import { insertRows } from "../../store/insertRows";
 import type { Db, Tx } from "../../store/store";
 import { foundFiles, pendingErasures } from "./sweepTables";
 
@@ -29,8 +30,11 @@ export const readFoundPaths = async (db: Db): Promise<string[]> =>
   (await db.select().from(foundFiles)).map(({ path }) => path);
 
 export async function insertFoundFiles({ db }: Tx, paths: string[]): Promise<void> {
-  for (const batch of batches(paths))
-    await db.insert(foundFiles).values(batch.map((path) => ({ path })));
+  await insertRows(
+    db,
+    foundFiles,
+    paths.map((path) => ({ path })),
+  );
 }
 
 export async function forgetFoundFiles({ db }: Tx, paths: string[]): Promise<void> {

@@ -1,5 +1,5 @@
 import { allDay } from "@packages/domain/due/due";
-import { groupBy } from "@packages/domain/sync/groupBy";
+import { groupBy } from "@packages/domain/lib/groupBy";
 import type { SyncTask } from "@packages/domain/sync/link";
 import type { SyncKind } from "@packages/domain/sync/systemItem";
 import type { WallDate } from "@packages/domain/time/wallTime";

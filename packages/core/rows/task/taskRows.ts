@@ -115,6 +115,10 @@ export async function updateTask(tx: Tx, task: Task, patch: Partial<Task>): Prom
   if (title !== task.title || notes !== task.notes) tx.changed.taskTexts.add(task.id);
 }
 
+/** For a change to one of the task's parts, which counts as an edit of the task. */
+export const touchTask = async (tx: Tx, taskId: string): Promise<void> =>
+  updateTasks(tx, [await requireTask(tx.db, taskId)], {});
+
 /** The owner ticked a task that was done already. Its row stays as it is. */
 export async function noteDoneAgain({ db, changed }: Tx, taskId: string): Promise<void> {
   const task = await findTask(db, taskId);

@@ -5,7 +5,7 @@ import { v4 as newId } from "uuid";
 import { forgetTicks, readShares, updateShare } from "../../rows/share/shareRows";
 import { type Share, shareChanges, shareTicks } from "../../rows/share/shareTables";
 import { tasks } from "../../rows/task/taskTables";
-import { batches } from "../../store/batches";
+import { insertRows } from "../../store/insertRows";
 import type { Tx } from "../../store/store";
 
 const DONE_SHOWN_MS = 7 * DAY_MS;
@@ -40,7 +40,7 @@ async function tickCompleted(tx: Tx, share: Share): Promise<string[]> {
       ),
     );
   const ticks = unticked.map(({ taskId }) => ({ shareId: share.id, taskId, id: newId() }));
-  for (const batch of batches(ticks)) await tx.db.insert(shareTicks).values(batch);
+  await insertRows(tx.db, shareTicks, ticks);
   return ticks.map((tick) => tick.id);
 }
 

@@ -1,4 +1,4 @@
-import { groupBy } from "@packages/domain/sync/groupBy";
+import { groupBy } from "@packages/domain/lib/groupBy";
 import type { Link } from "@packages/domain/sync/link";
 import { type Operation, type OperationType, countOf } from "@packages/domain/sync/operation";
 import { linkAfterWrite } from "@packages/domain/sync/planEdits";

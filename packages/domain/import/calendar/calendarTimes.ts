@@ -1,10 +1,11 @@
 import ICAL from "ical.js";
 
 import type { Due } from "../../due/due";
+import { memoize } from "../../lib/memoize";
+import { wallClockAt } from "../../time/timeZone";
 import { wallToMillis } from "../../time/wallTime";
 import { existingDue } from "../entry/existingDue";
-import { remembering } from "../entry/remembering";
-import { type ToLocal, betweenZones, dueAt, findZone } from "../entry/zones";
+import { type ToLocal, betweenZones, findZone } from "../entry/zones";
 import { type Component, type Property, textOf } from "./parseCalendar";
 
 export type CalendarTime = { written: Due; local: Due; toLocal: ToLocal; unknownZone?: string };
@@ -17,7 +18,7 @@ function byDefinition(definition: Component, zone: string): ToLocal {
   return ({ date, time }) => {
     if (!time) return { date, time };
     const seconds = timezone.utcOffset(ICAL.Time.fromDateTimeString(`${date}T${time}:00`));
-    return dueAt(wallToMillis({ date, time }) - seconds * 1000, zone);
+    return wallClockAt(wallToMillis({ date, time }) - seconds * 1000, zone);
   };
 }
 
@@ -25,7 +26,7 @@ function byDefinition(definition: Component, zone: string): ToLocal {
 export function createTimeReader(components: Component[], zone: string): TimeReader {
   const floating = betweenZones(zone, zone);
   const definitions = components.filter(([name, , rules]) => name === "vtimezone" && rules[0]);
-  const clockOf = remembering((name) => {
+  const clockOf = memoize((name) => {
     const known = findZone(name);
     if (known) return betweenZones(known, zone);
     const definition = definitions.find((each) => textOf(each, "tzid") === name);

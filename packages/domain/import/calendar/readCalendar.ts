@@ -1,5 +1,5 @@
 import { dueToText } from "../../due/due";
-import { groupBy } from "../../sync/groupBy";
+import { groupBy } from "../../lib/groupBy";
 import type { Moment } from "../../time/timeZone";
 import {
   type Entry,

@@ -1,6 +1,6 @@
 import { type Due, allDay, dueToText, isOverdue } from "../../due/due";
+import { groupBy } from "../../lib/groupBy";
 import { DATES_MAX, onDates } from "../../repeat/repeatRule";
-import { groupBy } from "../../sync/groupBy";
 import type { Moment } from "../../time/timeZone";
 import { addDays, daysBetween } from "../../time/wallTime";
 import {

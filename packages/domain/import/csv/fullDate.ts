@@ -1,11 +1,11 @@
 import type { Due } from "../../due/due";
+import { memoize } from "../../lib/memoize";
 import { isMonthFirstIn } from "../../suggestion/dates/readingContext";
 import { LANGUAGES } from "../../suggestion/languages/languages";
 import { entriesOf, foldWord } from "../../suggestion/languages/lexicon";
 import { DAY_MS, type Instant, MINUTE_MS, wallFromMillis, wallToMillis } from "../../time/wallTime";
 import type { ImportContext } from "../entry/entry";
 import { existingDue } from "../entry/existingDue";
-import { remembering } from "../entry/remembering";
 
 /** A date with its year. Where it names its offset from UTC, it is an instant too. */
 export type FullDate = { written: Due; instant?: Instant };
@@ -82,7 +82,7 @@ export function createFullDateReader(cells: string[], context: ImportContext) {
     : (context.isMonthFirst ?? isMonthFirstIn(context.locale));
 
   return {
-    readFull: remembering(
+    readFull: memoize(
       (cell) => readFullDate(tidy(cell), isMonthFirst) ?? readFullDate(tidy(cell), !isMonthFirst),
     ),
     ambiguousDate: telling

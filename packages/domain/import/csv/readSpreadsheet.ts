@@ -1,4 +1,6 @@
 import { type Due, allDay, dueToText } from "../../due/due";
+import { memoize } from "../../lib/memoize";
+import { wallClockAt } from "../../time/timeZone";
 import {
   type Entry,
   type Extra,
@@ -8,8 +10,6 @@ import {
   extrasOf,
   importedTask,
 } from "../entry/entry";
-import { remembering } from "../entry/remembering";
-import { dueAt } from "../entry/zones";
 import { COLUMNS, saysDone, saysNothing } from "./columns";
 import { readDateInWords } from "./dateInWords";
 import { createFullDateReader } from "./fullDate";
@@ -39,14 +39,14 @@ export function readSpreadsheet(table: Table, context: ImportContext): Source {
   const done = cellAt(statusIndex);
 
   const { readFull, ambiguousDate } = createFullDateReader(table.rows.map(date), context);
-  const readWords = remembering((text) => readDateInWords(text, context));
+  const readWords = memoize((text) => readDateInWords(text, context));
 
   function readDate(cell: string): Schedule | undefined {
     const { written, instant } = readFull(cell) ?? {};
     if (!written) return readWords(cell);
     // Spreadsheets and databases write a plain day as its midnight.
     if (written.time === "00:00") return { due: allDay(written.date), repeatRule: null };
-    return { due: instant ? dueAt(instant, now.zone) : written, repeatRule: null };
+    return { due: instant ? wallClockAt(instant, now.zone) : written, repeatRule: null };
   }
 
   /** A bare number may as well be a length. */

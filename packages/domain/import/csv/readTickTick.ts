@@ -1,6 +1,7 @@
 import { type Due, allDay, dueToText } from "../../due/due";
 import { onDates, repeatRuleSchema } from "../../repeat/repeatRule";
 import type { Moment } from "../../time/timeZone";
+import { wallClockAt } from "../../time/timeZone";
 import { wallToMillis } from "../../time/wallTime";
 import { scheduleSeries } from "../calendar/scheduleSeries";
 import {
@@ -10,7 +11,7 @@ import {
   extrasOf,
   importedTask,
 } from "../entry/entry";
-import { type ToLocal, betweenZones, dueAt, findZone } from "../entry/zones";
+import { type ToLocal, betweenZones, findZone } from "../entry/zones";
 import { createFullDateReader } from "./fullDate";
 import { type Row, type Table, columnOf } from "./parseTable";
 
@@ -82,7 +83,7 @@ export function readTickTick(table: Table, context: ImportContext): Source {
   function dateOf(row: Row, cell: string, zone: string): Due | undefined {
     const { written, instant } = readFull(cell) ?? {};
     if (!written?.time) return written;
-    const due = dueAt(instant ?? wallToMillis({ ...written, time: written.time }), zone);
+    const due = wallClockAt(instant ?? wallToMillis({ ...written, time: written.time }), zone);
     const isAllDay = wholeDay(row) ? isTrue(wholeDay(row)) : due.time === "00:00";
     return isAllDay ? allDay(due.date) : due;
   }

@@ -1,8 +1,9 @@
 import { z } from "zod";
 
 import { dueToText } from "../../due/due";
+import { memoize } from "../../lib/memoize";
 import { parseJson } from "../../text/parseJson";
-import { momentAt } from "../../time/timeZone";
+import { momentAt, wallClockAt } from "../../time/timeZone";
 import { localRule } from "../calendar/ruleOfRecur";
 import {
   type Entry,
@@ -13,8 +14,7 @@ import {
   importedTask,
   paragraphs,
 } from "../entry/entry";
-import { remembering } from "../entry/remembering";
-import { betweenZones, dueAt, findZone } from "../entry/zones";
+import { betweenZones, findZone } from "../entry/zones";
 import { TODOIST_COLUMNS, columnKey } from "./columns";
 import { readDateInWords } from "./dateInWords";
 import { type FullDate, createFullDateReader } from "./fullDate";
@@ -76,7 +76,7 @@ function readSchedule(
   context: ImportContext,
 ) {
   const { now } = context;
-  if (full?.instant) return { due: dueAt(full.instant, now.zone), repeatRule: null };
+  if (full?.instant) return { due: wallClockAt(full.instant, now.zone), repeatRule: null };
   const toLocal = betweenZones(zone, now.zone);
   if (full) return { due: toLocal(full.written), repeatRule: null };
 
@@ -112,13 +112,13 @@ export function readTodoist(table: Table, context: ImportContext): Source {
 
   const when = (row: Row) => date(row) || deadline(row);
   const { readFull, ambiguousDate } = createFullDateReader(table.rows.map(when), context);
-  const scheduleIn = remembering((language) => {
+  const scheduleIn = memoize((language) => {
     const locale = context.locale.replace(
       /^[a-z]+/,
       (own) => language.slice(0, 2).toLowerCase() || own,
     );
-    return remembering((zone) =>
-      remembering((text) =>
+    return memoize((zone) =>
+      memoize((text) =>
         readSchedule(text, readFull(text), findZone(zone) ?? context.now.zone, {
           ...context,
           locale,
@@ -151,7 +151,7 @@ export function readTodoist(table: Table, context: ImportContext): Source {
   }
 
   function* entries(): Generator<Entry> {
-    const kindOf = remembering(columnKey);
+    const kindOf = memoize(columnKey);
     let section = "";
     let above: { level: number; entry: Entry }[] = [];
     let count = 0;

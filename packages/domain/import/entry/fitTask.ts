@@ -2,11 +2,11 @@ import { LIST_NAME_MAX, asSeen } from "../../list/listSchema";
 import { STEPS_MAX, STEP_TITLE_MAX } from "../../step/stepSchema";
 import { TITLE_MAX } from "../../task/taskSchema";
 import { shorten } from "../../text/shorten";
-import { asLine } from "../../text/typedText";
+import { asLine, truncate } from "../../text/typedText";
 import { type ExtraKind, type ImportedTask, paragraphs } from "./entry";
 
 export function fitListName(name: string): string {
-  const short = [...asLine(name)].slice(0, LIST_NAME_MAX).join("").trim();
+  const short = truncate(asLine(name), LIST_NAME_MAX);
   return asSeen(short) && short;
 }
 

@@ -1,6 +1,6 @@
 import { dueToText } from "../../due/due";
+import { groupBy } from "../../lib/groupBy";
 import { DATES_MAX, onDates } from "../../repeat/repeatRule";
-import { groupBy } from "../../sync/groupBy";
 import { type Extra, type ImportedTask, paragraphs } from "./entry";
 
 /** What all the events say is kept once, and the rest with the dates that it is for. */

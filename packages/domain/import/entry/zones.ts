@@ -1,7 +1,6 @@
 import type { Due } from "../../due/due";
-import { instantOf, momentAt } from "../../time/timeZone";
-import type { Instant } from "../../time/wallTime";
-import { remembering } from "./remembering";
+import { memoize } from "../../lib/memoize";
+import { instantOf, momentAt, wallClockAt } from "../../time/timeZone";
 
 /** Turns a date of the file into one on the phone's clock. A whole day stays that day. */
 export type ToLocal = (due: Due) => Due;
@@ -42,7 +41,7 @@ const WINDOWS_ZONES = new Map([
 const AREAS = ["Europe", "America", "Asia", "Australia", "Africa"];
 
 /** The IANA zone for "/mozilla.org/1/Europe/Rome", "W. Europe Standard Time" or "Berlin, Rome, Vienna". */
-export const findZone = remembering((name): string | undefined => {
+export const findZone = memoize((name): string | undefined => {
   const path = name.split("/");
   const windowsName = /^(?:\(.*?\) )?(.+?) (?:Standard |Daylight )?Time\b/.exec(name)?.[1] ?? "";
   const city = /, (\w+)$/.exec(name)?.[1];
@@ -54,12 +53,7 @@ export const findZone = remembering((name): string | undefined => {
   return candidates.filter(Boolean).find(isZone);
 });
 
-export function dueAt(instant: Instant, zone: string): Due {
-  const { date, time } = momentAt(instant, zone);
-  return { date, time };
-}
-
 export const betweenZones =
   (from: string, to: string): ToLocal =>
   ({ date, time }) =>
-    time && from !== to ? dueAt(instantOf({ date, time }, from), to) : { date, time };
+    time && from !== to ? wallClockAt(instantOf({ date, time }, from), to) : { date, time };
