@@ -3,14 +3,18 @@ import { i18n } from "@packages/i18n/translate";
 
 import { hideToast, showToast, useToast } from "./toast";
 
-export function showFailure(error: unknown): void {
+export function logUnexpected(error: unknown): void {
   if (!isExpected(error)) console.error(error);
+}
+
+export function showFailure(error: unknown): void {
+  logUnexpected(error);
   showToast({ message: describeFailure(error, i18n.t), isFailure: true });
 }
 
 /** For work that no tap asked for: it says which, and waits its turn so as not to push an Undo away. */
 export function showBackgroundFailure(error: unknown, whatFailed: string): void {
-  if (!isExpected(error)) console.error(error);
+  logUnexpected(error);
   const message = isExpected(error)
     ? `${whatFailed} ${describeFailure(error, i18n.t)}`
     : whatFailed;

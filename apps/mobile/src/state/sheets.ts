@@ -34,6 +34,12 @@ const closeWhere = (isMeant: (sheet: OpenSheet, all: OpenSheet[]) => boolean) =>
 /** Closes the sheet on top. */
 export const closeSheet = () => closeWhere((sheet, all) => sheet === topSheet(all));
 
+/** A handler for a choice that ends its sheet. */
+export const closeAnd = (action: () => unknown) => () => {
+  closeSheet();
+  action();
+};
+
 export const closeSheetWithId = (id: number) => closeWhere((sheet) => sheet.id === id);
 
 export const closeAllSheets = () => closeWhere(() => true);

@@ -1,8 +1,10 @@
 import { useEffect, useRef, useState } from "react";
 
-import { isExpected, isRefusal, refusal } from "@packages/core/lib/refusal";
+import { isRefusal, refusal } from "@packages/core/lib/refusal";
 import type { MadeBackup } from "@packages/core/services/backup/exportBackup";
 import type { OnProgress } from "@packages/core/services/backup/progress";
+
+import { logUnexpected } from "../../state/failures";
 
 const DRAW_EVERY_MS = 50;
 
@@ -55,7 +57,7 @@ export function useBackupJob() {
     try {
       setOutcome(await work({ signal: running.current.signal, begin }));
     } catch (error) {
-      if (!isExpected(error)) console.error(error);
+      logUnexpected(error);
       if (!isRefusal(error, "backup.cancelled")) setOutcome({ kind: failure, error });
     }
     running.current = null;

@@ -4,10 +4,11 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
-import { BackHandler, Platform, Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { takeOverBackButton } from "../../device/backButton";
 import { useTranslator } from "../../hooks/useTranslator";
 import { type OpenSheet, closeSheet, forgetSheet } from "../../state/sheets";
 import { oncePerDoubleTap } from "./doubleTap";
@@ -43,14 +44,7 @@ export function SlidingSheet({
     return () => clearTimeout(timer);
   }, [id, isClosing]);
 
-  useEffect(() => {
-    if (!isOnTop || Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      closeSheet();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isOnTop]);
+  useEffect(() => (isOnTop ? takeOverBackButton(closeSheet) : undefined), [isOnTop]);
 
   return (
     <View

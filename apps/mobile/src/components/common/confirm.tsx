@@ -1,6 +1,6 @@
 import { i18n } from "@packages/i18n/translate";
 
-import { closeSheet, openSheet } from "../../state/sheets";
+import { closeAnd, openSheet } from "../../state/sheets";
 import { Sheet } from "./Sheet";
 import { SheetButtons } from "./SheetButtons";
 import { Text } from "./Text";
@@ -22,10 +22,7 @@ export const confirm = ({
   isDestructive = true,
 }: Question) =>
   new Promise<boolean>((resolve) => {
-    const answer = (isConfirmed: boolean) => () => {
-      closeSheet();
-      resolve(isConfirmed);
-    };
+    const answer = (isConfirmed: boolean) => closeAnd(() => resolve(isConfirmed));
     openSheet(
       <Sheet title={title}>
         <Text tone="muted">{body}</Text>

@@ -8,7 +8,7 @@ import { Linking, Platform } from "react-native";
 
 import { useCopy } from "../../hooks/useCopy";
 import { useTranslator } from "../../hooks/useTranslator";
-import { closeSheet } from "../../state/sheets";
+import { closeAnd, closeSheet } from "../../state/sheets";
 import { showToast } from "../../state/toast";
 import { Sheet } from "../common/Sheet";
 import { SheetButtons } from "../common/SheetButtons";
@@ -27,10 +27,7 @@ export function ContactSheet({ contact }: { contact: Contact }) {
       closeSheet,
       () => showToast({ message: t("contact.noApp"), isFailure: true }),
     );
-  function copyAndClose() {
-    closeSheet();
-    copy(text);
-  }
+  const copyAndClose = closeAnd(() => copy(text));
 
   return (
     <Sheet title={t(`contact.kind.${kind}`)}>

@@ -8,7 +8,7 @@ import { View } from "react-native";
 
 import { useNow } from "../../hooks/useNow";
 import { useTranslator } from "../../hooks/useTranslator";
-import { closeSheet } from "../../state/sheets";
+import { closeAnd } from "../../state/sheets";
 import { FieldError } from "../common/FieldError";
 import { IconButton } from "../common/IconButton";
 import { Sheet } from "../common/Sheet";
@@ -37,10 +37,6 @@ export function DueSheet({ value, earliest, isDayOnly, errorOf, noteOn, onPick, 
   const clear = value ? onClear : undefined;
   const error = errorOf?.(due);
   const note = !error && noteOn?.(due);
-  const closeAnd = (then?: () => void) => () => {
-    closeSheet();
-    then?.();
-  };
 
   return (
     <Sheet title={t("due.pick")} subtitle={formats.due(due, today, "long")}>

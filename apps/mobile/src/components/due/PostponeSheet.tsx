@@ -16,7 +16,7 @@ import Sunset from "lucide-react-native/icons/sunset";
 
 import { useNow } from "../../hooks/useNow";
 import { useTranslator } from "../../hooks/useTranslator";
-import { closeSheet, openSheet } from "../../state/sheets";
+import { closeAnd, openSheet } from "../../state/sheets";
 import { Icon } from "../common/Icon";
 import { Row, Rows } from "../common/Row";
 import { Sheet } from "../common/Sheet";
@@ -38,10 +38,6 @@ export function PostponeSheet({
   const { due } = current ?? task;
   const afterSkip = current && slotAfterSkip(current, now.date);
 
-  const closeAnd = (then: () => unknown) => () => {
-    closeSheet();
-    then();
-  };
   const pickDate = () =>
     openSheet(
       <DueSheet

@@ -3,7 +3,7 @@ import { useState } from "react";
 import type { WallTime } from "@packages/domain/time/wallTime";
 
 import { useTranslator } from "../../hooks/useTranslator";
-import { closeSheet } from "../../state/sheets";
+import { closeAnd } from "../../state/sheets";
 import { Sheet } from "../common/Sheet";
 import { SheetButtons } from "../common/SheetButtons";
 import { TimeGrid } from "./TimeGrid";
@@ -13,10 +13,7 @@ type Props = { title?: string; value: WallTime; onPick(time: WallTime): void };
 export function TimeSheet({ title, value, onPick }: Props) {
   const { t } = useTranslator();
   const [time, setTime] = useState(value);
-  const pick = () => {
-    closeSheet();
-    onPick(time);
-  };
+  const pick = closeAnd(() => onPick(time));
   return (
     <Sheet title={title ?? t("due.time")}>
       <TimeGrid value={time} onChange={setTime} />

@@ -3,7 +3,7 @@ import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
-import { closeSheet } from "../../state/sheets";
+import { closeAnd } from "../../state/sheets";
 import { Row } from "../common/Row";
 import { Spinner } from "../common/Spinner";
 import { useTaskFiles } from "./useTaskFiles";
@@ -40,9 +40,6 @@ export function ExportAllRow() {
 export function ExportListRow({ listId }: { listId: string }) {
   const { t } = useTranslator();
   const { exportTasks } = useTaskFiles();
-  const send = () => {
-    closeSheet();
-    return exportTasks(listId);
-  };
+  const send = closeAnd(() => exportTasks(listId));
   return <Row icon={FileSpreadsheet} label={t("imports.exportList")} onPress={send} />;
 }

@@ -8,7 +8,7 @@ import { ScrollView } from "react-native-gesture-handler";
 import { useIsShared } from "../../hooks/useIsShared";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useTranslator } from "../../hooks/useTranslator";
-import { closeSheet, openSheet } from "../../state/sheets";
+import { closeAnd, openSheet } from "../../state/sheets";
 import { ChoiceRow } from "../common/ChoiceRow";
 import { LongList } from "../common/LongList";
 import { Row, Rows } from "../common/Row";
@@ -26,14 +26,8 @@ export function ListPickerSheet({ listId, onChange }: ListChoice) {
   const isShared = useIsShared();
   const lists = useLiveQuery(readLists) ?? [];
   const height = useSheetRoom(2 * ROW_HEIGHT);
-  const choose = (id: string) => {
-    closeSheet();
-    onChange(id);
-  };
-  const create = () => {
-    closeSheet();
-    openSheet(<ListEditorSheet onCreated={onChange} />);
-  };
+
+  const create = closeAnd(() => openSheet(<ListEditorSheet onCreated={onChange} />));
   const row = (list: List) => (
     <ChoiceRow
       key={list.id}
@@ -41,7 +35,7 @@ export function ListPickerSheet({ listId, onChange }: ListChoice) {
       label={listLabel(list, t)}
       detail={isShared(list.id) ? t("share.sharedList") : undefined}
       isChosen={list.id === listId}
-      onPress={() => choose(list.id)}
+      onPress={closeAnd(() => onChange(list.id))}
     />
   );
   return (

@@ -4,7 +4,7 @@ import Link from "lucide-react-native/icons/link";
 import ListIcon from "lucide-react-native/icons/list";
 
 import { useTranslator } from "../../hooks/useTranslator";
-import { closeSheet, openSheet } from "../../state/sheets";
+import { closeAnd, closeSheet, openSheet } from "../../state/sheets";
 import { Button } from "../common/Button";
 import { Row, Rows } from "../common/Row";
 import { Sheet } from "../common/Sheet";
@@ -21,14 +21,10 @@ export function RestoreToSharedSheet({ tasks, onRestore }: Props) {
   const { t } = useTranslator();
   const only = tasks.length === 1 ? tasks[0] : undefined;
   const name = [...new Set(tasks.map((task) => listLabel(task.list, t)))].join(", ");
-  const restoreHere = () => {
-    closeSheet();
-    onRestore();
-  };
-  const chooseAnother = () => {
-    closeSheet();
-    openSheet(<ListPickerSheet listId={only?.list.id} onChange={onRestore} />);
-  };
+  const restoreHere = closeAnd(() => onRestore());
+  const chooseAnother = closeAnd(() =>
+    openSheet(<ListPickerSheet listId={only?.list.id} onChange={onRestore} />),
+  );
   return (
     <Sheet title={t("share.restoreTitle")}>
       <Text tone="muted">

@@ -9,8 +9,8 @@ import { View } from "react-native";
 import { useTranslator } from "../../hooks/useTranslator";
 import { Card } from "../common/Card";
 import { IconButton } from "../common/IconButton";
+import { KeepAwake } from "../common/KeepAwake";
 import { Text } from "../common/Text";
-import { KeepAwake } from "./KeepAwake";
 import { SeekBar } from "./SeekBar";
 import { usePlayback } from "./usePlayback";
 

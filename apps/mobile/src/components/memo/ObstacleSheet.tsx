@@ -3,7 +3,7 @@ import type { RecordingObstacle } from "@packages/core/services/memo/startRecord
 import { useCore } from "../../hooks/useCore";
 import { useTranslator } from "../../hooks/useTranslator";
 import { attempt } from "../../state/failures";
-import { closeSheet } from "../../state/sheets";
+import { closeAnd, closeSheet } from "../../state/sheets";
 import { Button } from "../common/Button";
 import { ButtonRow } from "../common/ButtonRow";
 import { Sheet } from "../common/Sheet";
@@ -13,10 +13,7 @@ import { Text } from "../common/Text";
 export function ObstacleSheet({ obstacle }: { obstacle: RecordingObstacle }) {
   const { permissions } = useCore().ports;
   const { t } = useTranslator();
-  const openSettings = () => {
-    closeSheet();
-    attempt(permissions.openSettings);
-  };
+  const openSettings = closeAnd(() => attempt(permissions.openSettings));
   return (
     <Sheet title={t(`memo.obstacle.${obstacle}.title`)}>
       <Text tone="muted">{t(`memo.obstacle.${obstacle}.body`)}</Text>

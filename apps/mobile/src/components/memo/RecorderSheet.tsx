@@ -2,9 +2,9 @@ import type { Recording } from "@packages/core/services/memo/startRecording";
 import Square from "lucide-react-native/icons/square";
 
 import { useTranslator } from "../../hooks/useTranslator";
+import { KeepAwake } from "../common/KeepAwake";
 import { Sheet } from "../common/Sheet";
 import { SheetButtons } from "../common/SheetButtons";
-import { KeepAwake } from "./KeepAwake";
 import { RecordingMeter } from "./RecordingMeter";
 
 type Props = { recording: Recording; isDictation: boolean };

@@ -2,6 +2,7 @@ import type { Box } from "@packages/domain/attachment/recognizedLine";
 import { View } from "react-native";
 
 import { MediaImage } from "../common/MediaImage";
+import { boxStyle, enclosingBox } from "../photo/photoLayout";
 
 export type SourcePage = { filePath: string; width?: number | null; height?: number | null };
 
@@ -9,25 +10,22 @@ export type SourcePage = { filePath: string; width?: number | null; height?: num
 const MIN_WIDTH = 0.45;
 const MARGIN = 0.018;
 
-const percent = (share: number) => `${100 * share}%` as const;
-
 /** Places a part of the page in a view that shows `shown`. */
-const placed = (part: Box, shown: Box) => ({
-  left: percent((part.x - shown.x) / shown.width),
-  top: percent((part.y - shown.y) / shown.height),
-  width: percent(part.width / shown.width),
-  height: percent(part.height / shown.height),
-});
+const placed = (part: Box, shown: Box) =>
+  boxStyle({
+    x: (part.x - shown.x) / shown.width,
+    y: (part.y - shown.y) / shown.height,
+    width: part.width / shown.width,
+    height: part.height / shown.height,
+  });
 
 function around(boxes: Box[], pageShape: number): Box {
-  const left = Math.min(...boxes.map(({ x }) => x));
-  const right = Math.max(...boxes.map(({ x, width }) => x + width));
-  const top = Math.min(...boxes.map(({ y }) => y)) - MARGIN * pageShape;
-  const bottom = Math.max(...boxes.map(({ y, height }) => y + height)) + MARGIN * pageShape;
+  const words = enclosingBox(boxes);
+  const margin = MARGIN * pageShape;
   // A place within a line is estimated, so there is more room at the sides.
-  const width = Math.min(1, Math.max(MIN_WIDTH, right - left + 6 * MARGIN));
-  const x = Math.max(0, Math.min(1 - width, (left + right - width) / 2));
-  return { x, y: top, width, height: bottom - top };
+  const width = Math.min(1, Math.max(MIN_WIDTH, words.width + 6 * MARGIN));
+  const x = Math.max(0, Math.min(1 - width, words.x + (words.width - width) / 2));
+  return { x, y: words.y - margin, width, height: words.height + 2 * margin };
 }
 
 /** The piece of a page around some words, which are underlined. */
@@ -50,15 +48,11 @@ export function PageExcerpt({
       className="w-full overflow-hidden rounded-sm bg-line"
       style={{ aspectRatio: (pageShape * shown.width) / shown.height }}
     >
-      <View
-        aria-hidden
-        className="absolute"
-        style={placed({ x: 0, y: 0, width: 1, height: 1 }, shown)}
-      >
+      <View aria-hidden style={placed({ x: 0, y: 0, width: 1, height: 1 }, shown)}>
         <MediaImage path={page.filePath} label="" className="flex-1" />
       </View>
       {boxes.map((box) => (
-        <View key={box.y} className="absolute border-amber border-b-2" style={placed(box, shown)} />
+        <View key={box.y} className="border-amber border-b-2" style={placed(box, shown)} />
       ))}
     </View>
   );

@@ -1,4 +1,4 @@
-import { describeFailure, isExpected } from "@packages/core/lib/refusal";
+import { describeFailure } from "@packages/core/lib/refusal";
 import type { Core } from "@packages/core/services/core";
 import type { PageImage } from "@packages/core/services/page/pageImage";
 import { readPdf } from "@packages/core/services/pdf/readPdf";
@@ -7,6 +7,7 @@ import { i18n } from "@packages/i18n/translate";
 import type { ReceivedFile } from "@packages/platform/files";
 import { createStore } from "zustand";
 
+import { logUnexpected } from "../../state/failures";
 import { closeSheet, openSheet } from "../../state/sheets";
 import { Button } from "../common/Button";
 import { Sheet } from "../common/Sheet";
@@ -49,7 +50,7 @@ export async function openPdfs(core: Core, files: ReceivedFile[], limit?: number
         await tell(t("pdf.cutTitle"), file, t("pdf.cut", { count, total, max: PAGES_MAX }));
       return images;
     } catch (error) {
-      if (!isExpected(error)) console.error(error);
+      logUnexpected(error);
       if (!signal.aborted) await tell(t("pdf.failed"), file, describeFailure(error, t));
       return [];
     }

@@ -5,6 +5,7 @@ import type { ViewStyle } from "react-native";
 import type { Size } from "../../hooks/useSize";
 
 const MARGIN = 0.08;
+const MIDDLE = { centre: 0.5, length: 0 };
 
 /** Places a view over a box, inside a parent that has the photo's size. */
 export const boxStyle = ({ x, y, width, height }: Box): ViewStyle => ({
@@ -15,11 +16,19 @@ export const boxStyle = ({ x, y, width, height }: Box): ViewStyle => ({
   height: `${height * 100}%`,
 });
 
-function spanOf(starts: number[], ends: number[]) {
-  if (starts.length === 0) return { centre: 0.5, length: 0 };
-  const [start, end] = [Math.min(...starts), Math.max(...ends)];
-  return { centre: (start + end) / 2, length: Math.min(1, end - start + MARGIN) };
+/** The smallest box that holds them all. There must be at least one. */
+export function enclosingBox(boxes: Box[]): Box {
+  const x = Math.min(...boxes.map((box) => box.x));
+  const y = Math.min(...boxes.map((box) => box.y));
+  const right = Math.max(...boxes.map((box) => box.x + box.width));
+  const bottom = Math.max(...boxes.map((box) => box.y + box.height));
+  return { x, y, width: right - x, height: bottom - y };
 }
+
+const spanOf = (start: number, length: number) => ({
+  centre: start + length / 2,
+  length: Math.min(1, length + MARGIN),
+});
 
 function offsetFor(centre: number, length: number, frameLength: number): number {
   if (length <= frameLength) return (frameLength - length) / 2;
@@ -30,14 +39,9 @@ function offsetFor(centre: number, length: number, frameLength: number): number 
 export function frameAround(all: Box[], photo: Size, frame: Size) {
   // More than a screenful of a long screenshot would be a sliver.
   const boxes = all.filter(({ y }) => Math.abs(y - (all[0]?.y ?? 0)) <= 1 / screensIn(photo));
-  const across = spanOf(
-    boxes.map((box) => box.x),
-    boxes.map((box) => box.x + box.width),
-  );
-  const down = spanOf(
-    boxes.map((box) => box.y),
-    boxes.map((box) => box.y + box.height),
-  );
+  const wanted = boxes.length > 0 ? enclosingBox(boxes) : undefined;
+  const across = wanted ? spanOf(wanted.x, wanted.width) : MIDDLE;
+  const down = wanted ? spanOf(wanted.y, wanted.height) : MIDDLE;
   const [byWidth, byHeight] = [frame.width / photo.width, frame.height / photo.height];
   const scale = Math.min(
     Math.max(byWidth, byHeight),

@@ -3,7 +3,7 @@ import Camera from "lucide-react-native/icons/camera";
 import ImageMinus from "lucide-react-native/icons/image-minus";
 
 import { useTranslator } from "../../hooks/useTranslator";
-import { closeSheet } from "../../state/sheets";
+import { closeAnd } from "../../state/sheets";
 import { Row, Rows } from "../common/Row";
 import { Sheet } from "../common/Sheet";
 import { useRemoveAttachment } from "../task/useRemoveAttachment";
@@ -12,10 +12,7 @@ export function ProofMenuSheet({ proof, onReplace }: { proof: Attachment; onRepl
   const removeWithUndo = useRemoveAttachment();
   const { t } = useTranslator();
 
-  function remove() {
-    closeSheet();
-    removeWithUndo(proof, t("proof.removed"));
-  }
+  const remove = closeAnd(() => removeWithUndo(proof, t("proof.removed")));
 
   return (
     <Sheet title={t("proof.photo")}>

@@ -16,8 +16,8 @@ import type { Moment } from "@packages/domain/time/timeZone";
 import type { WallDate } from "@packages/domain/time/wallTime";
 import { dequal } from "dequal";
 
+import { useAddField } from "../../hooks/useAddField";
 import { useCore } from "../../hooks/useCore";
-import { useKeptWork } from "../../hooks/useKeptWork";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
@@ -38,15 +38,12 @@ export type QuickAddTarget = {
 export function useQuickAdd({ now, listId, date, isScreenLoading }: QuickAddTarget) {
   const { store } = useCore();
   const { t, region } = useTranslator();
-  const [text, setText] = useState("");
   const [dismissed, setDismissed] = useState<TypedEntry | null>(null);
   const [pickedListId, setPickedListId] = useState<string>();
-  const [error, setError] = useState<string>();
 
   const kind = listId ? "listField" : date ? "calendarField" : "todayField";
   const slot = { kind, subject: listId ?? INBOX_ID } as const;
-  const putBack = (earlier: string) => setText((typedSince) => earlier + typedSince);
-  useKeptWork({ ...slot, work: text || undefined, resume: putBack, isOnHold: isScreenLoading });
+  const { text, setText, error, setError, putBack } = useAddField(slot, isScreenLoading);
 
   const stored = useLiveQuery(readTypingContext, text !== "");
   const { items, leftOut } = useMemo(() => pastedLines(text), [text]);

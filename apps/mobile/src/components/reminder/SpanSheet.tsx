@@ -9,7 +9,7 @@ import {
 } from "@packages/domain/reminder/reminderSet";
 
 import { useTranslator } from "../../hooks/useTranslator";
-import { closeSheet } from "../../state/sheets";
+import { closeAnd } from "../../state/sheets";
 import { CountField, readCount } from "../common/CountField";
 import { Segments } from "../common/Segments";
 import { Sheet } from "../common/Sheet";
@@ -23,10 +23,7 @@ export function SpanSheet({ kind, onPick }: Props) {
   const [unit, setUnit] = useState<SpanUnit>("hour");
   const minutes = readCount(text) * UNIT_MINUTES[unit];
   const { error } = spanSchema.safeParse(minutes);
-  const pick = () => {
-    closeSheet();
-    onPick(minutes);
-  };
+  const pick = closeAnd(() => onPick(minutes));
 
   return (
     <Sheet title={t(`reminder.${kind}`)} subtitle={t(`reminder.${kind}Hint`)}>

@@ -9,7 +9,7 @@ import Sunrise from "lucide-react-native/icons/sunrise";
 
 import { useNow } from "../../hooks/useNow";
 import { useTranslator } from "../../hooks/useTranslator";
-import { closeSheet, openSheet } from "../../state/sheets";
+import { closeAnd, openSheet } from "../../state/sheets";
 import { Icon } from "../common/Icon";
 import { Row, Rows } from "../common/Row";
 import { Sheet } from "../common/Sheet";
@@ -25,14 +25,10 @@ export function DaySheet({ hasRepeats, onPick }: Props) {
     { icon: Sunrise, label: t("due.tomorrow"), date: addDays(today, 1) },
     { icon: CalendarArrowUp, label: t("due.nextWeek"), date: nextMonday(today) },
   ];
-  const choose = (date: WallDate | null) => () => {
-    closeSheet();
-    onPick(date);
-  };
-  const pickDate = () => {
-    closeSheet();
-    openSheet(<DueSheet value={null} isDayOnly onPick={({ date }) => onPick(date)} />);
-  };
+  const choose = (date: WallDate | null) => closeAnd(() => onPick(date));
+  const pickDate = closeAnd(() =>
+    openSheet(<DueSheet value={null} isDayOnly onPick={({ date }) => onPick(date)} />),
+  );
 
   return (
     <Sheet

@@ -2,17 +2,12 @@ import Camera from "lucide-react-native/icons/camera";
 import Check from "lucide-react-native/icons/check";
 
 import { useTranslator } from "../../hooks/useTranslator";
-import { closeSheet } from "../../state/sheets";
+import { closeAnd, closeSheet } from "../../state/sheets";
 import { Button } from "../common/Button";
 import { Row, Rows } from "../common/Row";
 import { Sheet } from "../common/Sheet";
 
 type Props = { count: number; onSkipPhotos(): void; onLeaveOpen?(): void };
-
-const closeAnd = (then: () => void) => () => {
-  closeSheet();
-  then();
-};
 
 export function ProofQuestionSheet({ count, onSkipPhotos, onLeaveOpen }: Props) {
   const { t } = useTranslator();

@@ -1,7 +1,8 @@
 import { type ReactNode, useCallback, useId } from "react";
 
-import { BackHandler, Platform, View } from "react-native";
+import { View } from "react-native";
 
+import { takeOverBackButton } from "../../device/backButton";
 import { SelectableScreenId } from "../../hooks/useRowSelection";
 import { useWhileVisible } from "../../hooks/useWhileVisible";
 import { endSelection, useSelection } from "../../state/selection";
@@ -24,16 +25,9 @@ export function Selectable({ header, readAll, areDeleted, children }: Props) {
   useWhileVisible(
     useCallback(() => {
       if (!isSelecting) return () => {};
-      const onBack = () => {
-        endSelection();
-        return true;
-      };
-      const back =
-        Platform.OS === "android"
-          ? BackHandler.addEventListener("hardwareBackPress", onBack)
-          : null;
+      const releaseBackButton = takeOverBackButton(endSelection);
       return () => {
-        back?.remove();
+        releaseBackButton();
         endSelection();
       };
     }, [isSelecting]),

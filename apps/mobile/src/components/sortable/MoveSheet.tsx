@@ -4,7 +4,7 @@ import ArrowUp from "lucide-react-native/icons/arrow-up";
 import ArrowUpToLine from "lucide-react-native/icons/arrow-up-to-line";
 
 import { useTranslator } from "../../hooks/useTranslator";
-import { closeSheet } from "../../state/sheets";
+import { closeAnd } from "../../state/sheets";
 import { Row, Rows } from "../common/Row";
 import { Sheet } from "../common/Sheet";
 
@@ -27,10 +27,7 @@ export function MoveSheet({ name, position, count, onMove }: Props) {
             icon={icon}
             label={t(`lists.moves.${key}`)}
             disabled={to === position}
-            onPress={() => {
-              closeSheet();
-              onMove(to);
-            }}
+            onPress={closeAnd(() => onMove(to))}
           />
         ))}
       </Rows>

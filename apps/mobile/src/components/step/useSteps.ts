@@ -11,8 +11,8 @@ import { describeFailure } from "@packages/core/lib/refusal";
 import type { Step } from "@packages/core/rows/step/stepTables";
 import { pastedLines } from "@packages/domain/text/pastedLines";
 
+import { useAddField } from "../../hooks/useAddField";
 import { useCore } from "../../hooks/useCore";
-import { useKeptWork } from "../../hooks/useKeptWork";
 import { useTranslator } from "../../hooks/useTranslator";
 import { attempt } from "../../state/failures";
 import { showUndo } from "../../state/toast";
@@ -51,9 +51,7 @@ export function useStep(step: Step) {
 export function useNewSteps(taskId: string, onAdded: () => void) {
   const { store } = useCore();
   const { t } = useTranslator();
-  const [text, setText] = useState("");
-  const [error, setError] = useState<string>();
-  useKeptWork({ kind: "stepField", subject: taskId, work: text || undefined, resume: setText });
+  const { text, setText, error, setError } = useAddField({ kind: "stepField", subject: taskId });
 
   async function add(titles: string[]) {
     await store.write((tx) => addSteps(tx, taskId, titles));

@@ -4,6 +4,8 @@ import { Gesture } from "react-native-gesture-handler";
 import { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
+import { useLatestCallback } from "../../hooks/useLatestCallback";
+
 export type Side = "left" | "right";
 
 const START_DISTANCE = 12;
@@ -14,13 +16,11 @@ const FLICK_SECONDS = 0.05;
 export function useSwipe(isEnabled: boolean, onSwipe: (toward: Side) => void) {
   const offset = useSharedValue(0);
   const [toward, setToward] = useState<Side | null>(null);
-  const latest = useRef(onSwipe);
-  latest.current = onSwipe;
+  const commit = useLatestCallback(onSwipe);
   // With a mouse, the end of a drag is also a click on the row.
   const hasMoved = useRef(false);
 
   const gesture = useMemo(() => {
-    const commit = (side: Side) => latest.current(side);
     const turn = (side: Side) => {
       hasMoved.current = true;
       setToward(side);
@@ -44,7 +44,7 @@ export function useSwipe(isEnabled: boolean, onSwipe: (toward: Side) => void) {
         if (wasReleased && isFarEnough) scheduleOnRN(commit, translationX > 0 ? "right" : "left");
         offset.set(withTiming(0, { duration: 160 }, (hasEnded) => hasEnded && scheduleOnRN(rest)));
       });
-  }, [isEnabled, offset]);
+  }, [isEnabled, offset, commit]);
 
   return {
     gesture,

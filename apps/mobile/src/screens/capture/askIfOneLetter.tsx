@@ -4,15 +4,12 @@ import Mails from "lucide-react-native/icons/mails";
 
 import { Row, Rows } from "../../components/common/Row";
 import { Sheet } from "../../components/common/Sheet";
-import { closeSheet, openSheet } from "../../state/sheets";
+import { closeAnd, openSheet } from "../../state/sheets";
 
 /** Undefined when the sheet is dismissed. */
 export const askIfOneLetter = (total: number) =>
   new Promise<boolean | undefined>((resolve) => {
-    const answer = (isOne: boolean) => () => {
-      closeSheet();
-      resolve(isOne);
-    };
+    const answer = (isOne: boolean) => closeAnd(() => resolve(isOne));
     openSheet(
       <Sheet title={i18n.t("capture.oneOrSeveral")}>
         <Rows>

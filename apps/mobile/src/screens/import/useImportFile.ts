@@ -1,12 +1,12 @@
 import { useEffect, useRef, useState } from "react";
 
-import { isExpected } from "@packages/core/lib/refusal";
 import type { ImportPreview } from "@packages/core/queries/import/importPreview";
 import { previewImport, takeImportFile } from "@packages/core/services/import/previewImport";
 import { isMonthFirstIn } from "@packages/domain/suggestion/dates/readingContext";
 import type { ReceivedFile } from "@packages/platform/files";
 
 import { useCore } from "../../hooks/useCore";
+import { logUnexpected } from "../../state/failures";
 
 export type DateOrder = { isMonthFirst: boolean; swap(): void };
 
@@ -24,7 +24,7 @@ export function useImportFile(file: ReceivedFile) {
       .then(
         (preview) => setOutcome({ preview }),
         (error) => {
-          if (!isExpected(error)) console.error(error);
+          logUnexpected(error);
           setOutcome({ error });
         },
       );

@@ -11,13 +11,10 @@ import { ExportListRow } from "../../components/import/TaskFileRows";
 import { ListEditorSheet } from "../../components/list/ListEditorSheet";
 import { SaveAsTemplateRow } from "../../components/template/SaveAsTemplateRow";
 import { useTranslator } from "../../hooks/useTranslator";
-import { closeSheet, openSheet } from "../../state/sheets";
+import { closeAnd, openSheet } from "../../state/sheets";
 import { DeleteListSheet } from "./DeleteListSheet";
 
-const goOnTo = (sheet: ReactNode) => () => {
-  closeSheet();
-  openSheet(sheet);
-};
+const goOnTo = (sheet: ReactNode) => closeAnd(() => openSheet(sheet));
 
 export function ListMenuSheet({ list, onLeave }: { list: ListDetail; onLeave(): void }) {
   const { t } = useTranslator();

@@ -6,13 +6,8 @@ import ImageMinus from "lucide-react-native/icons/image-minus";
 import { Row, Rows } from "../../components/common/Row";
 import { Sheet } from "../../components/common/Sheet";
 import { useTranslator } from "../../hooks/useTranslator";
-import { closeSheet } from "../../state/sheets";
+import { closeAnd } from "../../state/sheets";
 import type { PageViewer } from "./usePageViewer";
-
-const closing = (action: () => unknown) => () => {
-  closeSheet();
-  action();
-};
 
 export function PageMenuSheet({ viewer }: { viewer: PageViewer }) {
   const { t } = useTranslator();
@@ -24,14 +19,14 @@ export function PageMenuSheet({ viewer }: { viewer: PageViewer }) {
           <Row
             icon={ArrowLeft}
             label={t("page.moveEarlier")}
-            onPress={closing(() => moveTo(index - 1))}
+            onPress={closeAnd(() => moveTo(index - 1))}
           />
         )}
         {index < paths.length - 1 && (
           <Row
             icon={ArrowRight}
             label={t("page.moveLater")}
-            onPress={closing(() => moveTo(index + 1))}
+            onPress={closeAnd(() => moveTo(index + 1))}
           />
         )}
         <Row icon={Camera} label={t("page.replace")} onPress={viewer.replace} />
@@ -39,7 +34,7 @@ export function PageMenuSheet({ viewer }: { viewer: PageViewer }) {
           icon={ImageMinus}
           label={t("page.remove")}
           isDestructive
-          onPress={closing(viewer.remove)}
+          onPress={closeAnd(viewer.remove)}
         />
       </Rows>
     </Sheet>

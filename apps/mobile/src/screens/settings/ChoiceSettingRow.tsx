@@ -5,7 +5,7 @@ import { ChoiceRow } from "../../components/common/ChoiceRow";
 import { Row, Rows } from "../../components/common/Row";
 import { Sheet } from "../../components/common/Sheet";
 import { useSetting } from "../../hooks/useSetting";
-import { closeSheet, openSheet } from "../../state/sheets";
+import { closeAnd, openSheet } from "../../state/sheets";
 
 type Props<Value extends string> = {
   icon: LucideIcon;
@@ -31,10 +31,7 @@ export function ChoiceSettingRow<Value extends string>({
               key={choice}
               label={choices[choice]}
               isChosen={choice === value}
-              onPress={() => {
-                closeSheet();
-                change(choice);
-              }}
+              onPress={closeAnd(() => change(choice))}
             />
           ))}
         </Rows>

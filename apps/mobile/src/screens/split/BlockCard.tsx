@@ -6,18 +6,17 @@ import type { WallDate } from "@packages/domain/time/wallTime";
 import { describeRepeat } from "@packages/i18n/describeRepeat";
 import ArrowUpToLine from "lucide-react-native/icons/arrow-up-to-line";
 import Calendar from "lucide-react-native/icons/calendar";
-import Check from "lucide-react-native/icons/check";
 import Repeat from "lucide-react-native/icons/repeat";
 import UnfoldVertical from "lucide-react-native/icons/unfold-vertical";
 import { View } from "react-native";
 
 import { Chip, Chips } from "../../components/common/Chip";
 import { FieldError } from "../../components/common/FieldError";
-import { Icon } from "../../components/common/Icon";
 import { Tap } from "../../components/common/Tap";
 import { Text } from "../../components/common/Text";
 import { DueSheet } from "../../components/due/DueSheet";
 import { RepeatSheet } from "../../components/repeat/RepeatSheet";
+import { SelectBox } from "../../components/task/SelectBox";
 import { TitleInput } from "../../components/task/TitleInput";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openSheet } from "../../state/sheets";
@@ -111,11 +110,7 @@ export const BlockCard = memo(function BlockCard(props: Props) {
         onPress={() => props.actions.toggle(id)}
         className={`flex-row gap-3 px-3 py-2.5 ${isSelected ? "" : "flex-1"}`}
       >
-        <View
-          className={`h-6 w-6 items-center justify-center rounded-sm border-2 ${isSelected ? "border-amber bg-amber" : "border-faint"}`}
-        >
-          {isSelected && <Icon as={Check} tone="on-amber" size={16} strokeWidth={3} />}
-        </View>
+        <SelectBox isSelected={isSelected} />
         {!isSelected && (
           <View className="flex-1">
             <Text tone="muted" numberOfLines={2}>

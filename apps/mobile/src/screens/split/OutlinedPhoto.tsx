@@ -1,28 +1,19 @@
 import { useState } from "react";
 
 import type { Page } from "@packages/domain/attachment/page";
-import type { Box } from "@packages/domain/attachment/recognizedLine";
 import type { Block } from "@packages/domain/split/splitBlocks";
 import { Pressable, View } from "react-native";
 
 import { oncePerDoubleTap } from "../../components/common/doubleTap";
 import { MediaImage } from "../../components/common/MediaImage";
 import { PageTurner } from "../../components/page/PageTurner";
-import { boxStyle, frameAround } from "../../components/photo/photoLayout";
+import { boxStyle, enclosingBox, frameAround } from "../../components/photo/photoLayout";
 import { useSize } from "../../hooks/useSize";
 import { useTranslator } from "../../hooks/useTranslator";
 import { sizeOf } from "./useBlocks";
 
 const boxesOf = ({ lines }: Block) => lines.flatMap(({ box }) => box ?? []);
-
-function outlineOf(block: Block): Box {
-  const boxes = boxesOf(block);
-  const x = Math.min(...boxes.map((box) => box.x));
-  const y = Math.min(...boxes.map((box) => box.y));
-  const right = Math.max(...boxes.map((box) => box.x + box.width));
-  const bottom = Math.max(...boxes.map((box) => box.y + box.height));
-  return { x, y, width: right - x, height: bottom - y };
-}
+const outlineOf = (block: Block) => enclosingBox(boxesOf(block));
 
 type Props = { pages: Page[]; blocks: Block[]; onToggle(id: number): void };
 

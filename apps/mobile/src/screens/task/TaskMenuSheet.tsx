@@ -15,14 +15,9 @@ import { SplitTaskRow } from "../../components/split/SplitTaskRow";
 import { useCore } from "../../hooks/useCore";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
-import { closeSheet } from "../../state/sheets";
+import { closeAnd } from "../../state/sheets";
 
 type Props = { task: TaskDetail; onAddSteps(): void; onDelete(): void };
-
-const closing = (act: () => unknown) => () => {
-  closeSheet();
-  act();
-};
 
 export function TaskMenuSheet({ task, onAddSteps, onDelete }: Props) {
   const core = useCore();
@@ -35,10 +30,10 @@ export function TaskMenuSheet({ task, onAddSteps, onDelete }: Props) {
     <Sheet title={t("task.more")} subject={task.title}>
       <Rows>
         {task.steps.length === 0 && (
-          <Row icon={ListChecks} label={t("steps.addSome")} onPress={closing(onAddSteps)} />
+          <Row icon={ListChecks} label={t("steps.addSome")} onPress={closeAnd(onAddSteps)} />
         )}
         {!task.payment && (
-          <Row icon={Banknote} label={t("payment.add")} onPress={closing(addPayment)} />
+          <Row icon={Banknote} label={t("payment.add")} onPress={closeAnd(addPayment)} />
         )}
         {(photo || task.proofPhoto) && (
           <Row
@@ -64,14 +59,14 @@ export function TaskMenuSheet({ task, onAddSteps, onDelete }: Props) {
             <Row
               icon={ImageMinus}
               label={t("task.removePhoto")}
-              onPress={closing(() => removePage(core, owner, photo.id))}
+              onPress={closeAnd(() => removePage(core, owner, photo.id))}
             />
           </>
         )}
         {photo && (
           <>
             <SplitTaskRow task={task} />
-            <Row icon={Trash} label={t("task.delete")} isDestructive onPress={closing(onDelete)} />
+            <Row icon={Trash} label={t("task.delete")} isDestructive onPress={closeAnd(onDelete)} />
           </>
         )}
       </Rows>

@@ -7,6 +7,7 @@ import Calendar from "lucide-react-native/icons/calendar";
 import Camera from "lucide-react-native/icons/camera";
 import Repeat from "lucide-react-native/icons/repeat";
 
+import { readCount } from "../../components/common/CountField";
 import { Field } from "../../components/common/Field";
 import { Rows } from "../../components/common/Row";
 import { Sheet } from "../../components/common/Sheet";
@@ -35,7 +36,7 @@ export function ItemSheet({ item, onSave, onRemove }: Props) {
   useUnsavedSheet(edited !== item);
 
   const change = (patch: Partial<TemplateItem>) => setEdited((before) => ({ ...before, ...patch }));
-  const offsetDays = /^\d+$/.test(days.trim()) ? Number(days) : Number.NaN;
+  const offsetDays = readCount(days);
   const result = { ...edited, ...(hasDate ? { offsetDays } : { offsetDays: null, time: null }) };
 
   function errorOf(field: "title" | "notes" | "offsetDays") {

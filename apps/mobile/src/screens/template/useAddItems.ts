@@ -1,5 +1,3 @@
-import { useState } from "react";
-
 import { saveTemplateItems } from "@packages/core/commands/template/templateCommands";
 import { describeFailure } from "@packages/core/lib/refusal";
 import type { Template } from "@packages/core/rows/template/templateTables";
@@ -9,20 +7,17 @@ import { readTypedItem } from "@packages/domain/template/readTypedItem";
 import { pastedLines } from "@packages/domain/text/pastedLines";
 import { v4 as newId } from "uuid";
 
+import { useAddField } from "../../hooks/useAddField";
 import { useCore } from "../../hooks/useCore";
-import { useKeptWork } from "../../hooks/useKeptWork";
 import { useTranslator } from "../../hooks/useTranslator";
 
 /** Each line becomes an item, which goes where the last one goes, on its day. */
 export function useAddItems(template: Template) {
   const { store, ports } = useCore();
   const { t, region } = useTranslator();
-  const [text, setText] = useState("");
-  const [error, setError] = useState<string>();
 
   const slot = { kind: "templateField", subject: template.id } as const;
-  const putBack = (earlier: string) => setText((typedSince) => earlier + typedSince);
-  useKeptWork({ ...slot, work: text || undefined, resume: putBack });
+  const { text, setText, error, setError, putBack } = useAddField(slot);
 
   async function add() {
     setText("");
