@@ -15,8 +15,6 @@ const STYLES = {
   medium: { weekday: "short", day: "numeric", month: "short" },
   /** Thursday 21 January */
   long: { weekday: "long", day: "numeric", month: "long" },
-  /** 21 January */
-  dayAndMonth: { day: "numeric", month: "long" },
   /** 21 Jan 2027 */
   withYear: { day: "numeric", month: "short", year: "numeric" },
   /** January 2027 */
@@ -41,8 +39,15 @@ export function createDateFormats(tag: string, uses24Hours: boolean, t: Translat
     return formatter.format(millis);
   };
 
+  // Intl has no ordinals, and French writes "1er janvier". Lists show many dates, so these are kept.
+  const writtenDays: Record<string, string> = {};
+  function writeDay(day: string) {
+    writtenDays[day] ??= t("common.dayInDate", { day, count: Number(day), ordinal: true });
+    return writtenDays[day];
+  }
+
   const date = (value: WallDate, style: DateStyle) =>
-    format(style, STYLES[style], Date.parse(value));
+    format(style, STYLES[style], Date.parse(value)).replace(/\b\d\d?\b/, writeDay);
 
   // Where the phone's clock isn't its country's usual one, Intl writes "24:30" or "0:30 pm".
   const hourOf = (value: WallTime) =>

@@ -28,7 +28,7 @@ function describeOffsets(offsets: number[], allDayTime: WallTime | null, transla
   const { t } = translator;
   const [first] = offsets;
   const warnings = offsets.filter(Boolean).reverse().map(spanOf);
-  if (first === undefined) return t("common.none");
+  if (first === undefined) return t("reminder.none");
   if (offsets.length === 1) return describeOffset(first, allDayTime, translator);
   if (warnings.length > 2) return t("reminder.several", { count: offsets.length });
   const span = warnings.map(({ count, unit }) => t(`reminder.span.${unit}`, { count })).join(", ");

@@ -10,6 +10,7 @@ import { type WallDate, addDays } from "@packages/domain/time/wallTime";
 import type { Translator } from "./translator";
 
 const A_SUNDAY = "2023-01-01";
+const WEEKDAY_KEYS = ["sunday", "monday", "tuesday", "wednesday", "thursday", "friday", "saturday"];
 
 /** The seven weekdays, in the order of the phone's region. */
 export const namedWeekdays = ({ region, formats }: Translator) =>
@@ -28,11 +29,13 @@ const listed = (names: string[], { t }: Translator) =>
     ? t("repeat.and", { first: names.slice(0, -1).join(", "), last: names.at(-1) })
     : names.join();
 
-/** "day 15 and the last day". */
+/** "the 15th and the last day". */
 export const describeMonthDays = (days: number[], translator: Translator) =>
   listed(
     days.map((day) =>
-      day === LAST_DAY ? translator.t("repeat.lastDay") : translator.t("repeat.day", { day }),
+      day === LAST_DAY
+        ? translator.t("repeat.lastDay")
+        : translator.t("repeat.day", { day, count: day, ordinal: true }),
     ),
     translator,
   );
@@ -44,15 +47,18 @@ function describeDays(rule: RepeatRule, translator: Translator): string {
   const every = t(`repeat.every.${unit}`, { count: interval });
   if (mode === "afterCompletion") return t("repeat.afterCompletion", { every });
   if (monthDays)
-    return t("repeat.onDays", { every, days: describeMonthDays(monthDays, translator) });
+    return t("repeat.onMonthDays", { every, days: describeMonthDays(monthDays, translator) });
   if (weekdays.length === 0) return every;
 
-  const names = namedWeekdays(translator)
-    .filter(({ weekday }) => weekdays.includes(weekday))
-    .map(({ name, shortName }) => (weekdays.length === 1 ? name : shortName));
+  const chosen = namedWeekdays(translator).filter(({ weekday }) => weekdays.includes(weekday));
+  const names = chosen.map(({ name, shortName }) => (chosen.length === 1 ? name : shortName));
   const days = listed(names, translator);
   if (nth) {
-    const weeks = NTH_WEEKS.filter((n) => nth.includes(n)).map((n) => t(`repeat.nth.${n}`));
+    // The ordinal takes the gender of the day after it: "il primo sabato", "la prima domenica".
+    const [context] = chosen.map(({ weekday }) => WEEKDAY_KEYS[weekday]);
+    const weeks = NTH_WEEKS.filter((n) => nth.includes(n)).map((n) =>
+      t(`repeat.nth.${n}`, { context }),
+    );
     return t("repeat.onNth", { every, nth: listed(weeks, translator), days });
   }
   if (interval > 1) return t("repeat.onDays", { every, days });

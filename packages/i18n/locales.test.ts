@@ -11,7 +11,8 @@ import { formatBytes } from "./formatBytes";
 import { TEXTS } from "./locales";
 import { createTranslator } from "./translator";
 
-const PLURAL = /_(one|two|few|many|other)$/;
+const PLURAL = /(?<!_ordinal)_(one|two|few|many|other)$/;
+const ORDINAL = /_ordinal_/;
 
 const readFile = (language, name) =>
   JSON.parse(readFileSync(new URL(`locales/${language}/${name}.json`, import.meta.url), "utf8"));
@@ -25,7 +26,12 @@ const textsOf = (language) =>
   Object.fromEntries(flatten({ ...TEXTS[language](), outside: readFile(language, "outside") }));
 
 const english = textsOf("en");
-const stemsOf = (keys) => [...new Set(keys.map((key) => key.replace(PLURAL, "")))].sort();
+/** A key without the ending that picks a form, such as "_one", "_ordinal_one" or "_sunday". */
+const stemOf = (key) => key.replace(/(_ordinal)?_(one|two|few|many|other|[a-z]{3,}day)$/, "");
+const stemsOf = (keys) => [...new Set(keys.map(stemOf))].sort();
+const englishByStem = Object.fromEntries(
+  Object.entries(english).map(([key, text]) => [stemOf(key), text]),
+);
 const placeholdersIn = (text) => [...new Set(text.match(/{+[^{}]+}+/g))].sort();
 const quotedIn = (text) => text.match(/[“„«‘]\s*(.+?)\s*[”“»’][^’”]*$/)[1];
 const translatorFor = (tag, choice) =>
@@ -42,8 +48,7 @@ describe.each(LANGUAGES)("%s", (language) => {
   it("has the placeholders and the number of lines that English has", () => {
     const shapeOf = (text) => [placeholdersIn(text), text.split("\n").length];
     for (const key of keys) {
-      const stem = key.replace(PLURAL, "");
-      const original = english[key] ?? english[`${stem}_other`] ?? english[stem];
+      const original = english[key] ?? englishByStem[stemOf(key)];
       expect.soft(shapeOf(texts[key]), key).toEqual(shapeOf(original));
     }
   });
@@ -56,6 +61,17 @@ describe.each(LANGUAGES)("%s", (language) => {
     const counted = stemsOf([...Object.keys(english), ...keys].filter(isPlural));
     expect(keys.filter(isPlural).sort()).toEqual(
       counted.flatMap((stem) => forms.map((form) => `${stem}_${form}`)).sort(),
+    );
+  });
+
+  it("has all of its ordinal forms wherever it has one", () => {
+    const forms = new Intl.PluralRules(language, { type: "ordinal" }).resolvedOptions()
+      .pluralCategories;
+    const ordinals = keys.filter((key) => ORDINAL.test(key));
+    expect(ordinals.toSorted()).toEqual(
+      stemsOf(ordinals)
+        .flatMap((stem) => forms.map((form) => `${stem}_ordinal_${form}`))
+        .sort(),
     );
   });
 

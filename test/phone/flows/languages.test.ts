@@ -6,7 +6,7 @@ import { onBothPhones } from "../driver/phone";
 import { codeRunBy } from "../host/bundles";
 
 onBothPhones(
-  "a French phone loads only French, and counts 0 and 1 in the singular",
+  "a French phone loads only French, writes 1er, and counts 0 and 1 in the singular",
   async (phone) => {
     const code = await codeRunBy(phone.platform, async () => {
       await phone.open();
@@ -21,6 +21,9 @@ onBothPhones(
       await phone.type("Ajouter une tâche", `${title} aujourd’hui`);
       await phone.pressReturn("Ajouter une tâche");
     }
+    await phone.type("Ajouter une tâche", "Loyer le 1er février");
+    await phone.see("lun. 1er févr.");
+    await phone.type("Ajouter une tâche", "");
     await phone.tap("Sélectionner");
     await phone.see("0 tâche");
     await phone.tap("Pain");

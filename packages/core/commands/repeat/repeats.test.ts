@@ -274,7 +274,7 @@ it.each([
   ],
   [
     rule("month", { monthDays: [15, 31] }),
-    "Every month on day 15 and the last day",
+    "Every month on the 15th and the last day",
     "Jeden Monat am 15. und letzten Tag",
   ],
   [

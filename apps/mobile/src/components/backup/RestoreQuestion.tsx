@@ -18,7 +18,7 @@ import type { RestoreOffer } from "./useImport";
 const COLUMN = "w-1/4 text-right";
 
 function Comparison({ onPhone, inBackup }: { onPhone: Counts | null; inBackup: Counts }) {
-  const { t, language } = useTranslator();
+  const { t, tag } = useTranslator();
   return (
     <Card className="px-4">
       <View aria-hidden className="flex-row justify-end py-2.5">
@@ -45,10 +45,10 @@ function Comparison({ onPhone, inBackup }: { onPhone: Counts | null; inBackup: C
               {what}
             </Text>
             <Text tone="muted" className={COLUMN}>
-              {onPhone?.[kind].toLocaleString(language) ?? "?"}
+              {onPhone?.[kind].toLocaleString(tag) ?? "?"}
             </Text>
             <Text weight="semibold" className={COLUMN}>
-              {inBackup[kind].toLocaleString(language)}
+              {inBackup[kind].toLocaleString(tag)}
             </Text>
           </View>
         );

@@ -73,7 +73,7 @@ export function TimeGrid({ value, onChange }: { value: WallTime; onChange(time: 
         label={t("due.hour")}
         values={HOURS}
         chosen={hour}
-        describe={(each) => formats.time(`${each}:00`).replace(/[:.]00/, "")}
+        describe={(each) => formats.time(`${each}:00`).replace(/\D+00/, "")}
         onChoose={(each) => onChange(`${each}:${minute}`)}
       />
       <Cells

@@ -24,7 +24,7 @@ export function PlaceRow({ task }: { task: TaskDetail }) {
       <Row
         icon={MapPin}
         label={t("place.title")}
-        value={isPro && place === null ? t("common.none") : undefined}
+        value={isPro && place === null ? t("place.none") : undefined}
         onPress={() => withPro("places", open)}
       >
         <ProBadge />

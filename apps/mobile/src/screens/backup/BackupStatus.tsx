@@ -13,7 +13,7 @@ import { useTranslator } from "../../hooks/useTranslator";
 type Props = { lastBackupAt: Instant | null; counts: Counts };
 
 export function BackupStatus({ lastBackupAt, counts }: Props) {
-  const { t, formats, language } = useTranslator();
+  const { t, formats, tag } = useTranslator();
   const now = useNow();
   const last =
     lastBackupAt === null ? null : formats.due(momentAt(lastBackupAt, now.zone), now.date);
@@ -39,7 +39,7 @@ export function BackupStatus({ lastBackupAt, counts }: Props) {
         {COUNTED.map((kind) => (
           <View key={kind} accessible className="grow items-center">
             <Text size="heading" weight="semibold">
-              {counts[kind].toLocaleString(language)}
+              {counts[kind].toLocaleString(tag)}
             </Text>
             <Text size="detail" tone="muted">
               {t(`backup.counts.${kind}`)}

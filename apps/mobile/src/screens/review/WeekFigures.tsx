@@ -17,7 +17,8 @@ export function WeekFigures({ week: { count, proofCount, days } }: { week: Week 
           {count}
         </Text>
         <Text size="detail" tone="muted" maxFontSizeMultiplier={1.3}>
-          {proofCount > 0 ? t("review.doneWithProof", { count: proofCount }) : t("review.done")}
+          {t("review.done", { count })}
+          {proofCount > 0 && ` · ${t("review.withProof", { count: proofCount })}`}
         </Text>
       </View>
       <View aria-hidden className="min-h-18 flex-row items-end gap-1">

@@ -13,7 +13,7 @@ import { SelectButton } from "../../components/selection/SelectButton";
 import { useTranslator } from "../../hooks/useTranslator";
 
 const statusOf = ({ status }: FoundTask, { t }: Translator) =>
-  t(status === "open" ? "search.toDo" : "task.done");
+  t(status === "open" ? "search.toDo" : "search.done");
 
 function NothingTyped() {
   const { t } = useTranslator();

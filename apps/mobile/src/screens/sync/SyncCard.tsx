@@ -26,7 +26,7 @@ function ChosenRows({ kind, choice: { readIds, writeId }, onPress }: ChosenProps
   const namesOf = (ids: (string | null)[]) =>
     collections &&
     (collections.flatMap(({ id, name }) => (ids.includes(id) ? name : [])).join(", ") ||
-      t("common.none"));
+      t(`sync.${kind}.noneChosen`));
   const row = (label: string, ids: (string | null)[]) => (
     <Row key={label} label={label} value={namesOf(ids)} onPress={onPress}>
       <Icon as={ChevronRight} tone="muted" />
