@@ -44,7 +44,7 @@ async function shareBackup(
 ): Promise<MadeBackup> {
   const { files, clock } = ports;
   const { date, instant: createdAt } = currentMoment(clock);
-  const name = `shuttertick-backup-${date}.zip`;
+  const name = `shuttertick-backup-${date}`;
   const folder = createWorkFolder(files);
   try {
     // Everything else is read from the copy, so edits made from here on can't tear the backup.
@@ -59,7 +59,7 @@ async function shareBackup(
     const contents = { createdAt, counts: found?.counts ?? null, parts };
     const written = await shareArchive(ports, name, contents, onProgress);
     const database = found ? "sound" : isCopied ? "unreadable" : "missing";
-    return { ...written, name, createdAt, database };
+    return { ...written, name: `${name}.zip`, createdAt, database };
   } finally {
     await folder.remove();
   }

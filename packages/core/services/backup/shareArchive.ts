@@ -1,24 +1,71 @@
+import {
+  BACKUP_FORMAT,
+  type Counts,
+  MANIFEST_PATH,
+  type Manifest,
+} from "@packages/domain/backup/manifest";
+import type { Instant } from "@packages/domain/time/wallTime";
+import type { FileWriter, Files } from "@packages/platform/files";
 import type { Ports } from "@packages/platform/ports";
 
-import type { OnProgress } from "./progress";
-import { createWorkFolder } from "./workFolder";
-import { type Contents, writeArchive } from "./writeArchive";
+import { sendNewFile } from "../send/sendFile";
+import { type OnProgress, trackProgress } from "./progress";
+import { requireSpace } from "./workFolder";
+import { createZip, sourceOf } from "./zipFile";
 
-/** Writes a zip and offers it in the share sheet. */
-export async function shareArchive(
-  { files, sharing }: Ports,
+/** `from` is a path in the app's folder, and `path` its name in the zip. */
+type Contents = {
+  createdAt: Instant;
+  counts: Counts | null;
+  parts: { from: string; path: string }[];
+};
+
+/** Writes the zip, one piece of one file at a time. A part whose file is gone is left out and counted. */
+async function writeArchive(
+  files: Files,
+  writer: FileWriter,
+  { createdAt, counts, parts }: Contents,
+  onProgress?: OnProgress,
+): Promise<{ size: number; missingFiles: number }> {
+  let expectedSize = 0;
+  for (const { from } of parts) {
+    expectedSize += (await files.sizeOf(from)) ?? 0;
+    await onProgress?.(0);
+  }
+  await requireSpace(files, expectedSize);
+
+  const manifest: Manifest = {
+    app: "Shuttertick",
+    format: BACKUP_FORMAT,
+    createdAt: new Date(createdAt).toISOString(),
+    counts,
+    entries: [],
+  };
+  const advance = trackProgress(expectedSize, onProgress);
+  let size = 0;
+  const zip = createZip(async (bytes) => {
+    await writer.write(bytes);
+    size += bytes.length;
+    await advance(bytes.length);
+  }, new Date(createdAt));
+
+  for (const { from, path } of parts) {
+    const reader = await files.openReader(from);
+    if (reader) manifest.entries.push(await zip.add(path, reader).finally(reader.close));
+  }
+  const text = JSON.stringify(manifest, null, 2);
+  await zip.add(MANIFEST_PATH, sourceOf(new TextEncoder().encode(text)));
+  await zip.finish();
+  return { size, missingFiles: parts.length - manifest.entries.length };
+}
+
+/** Writes a zip and offers it in the share sheet. `name` is without its extension. */
+export const shareArchive = (
+  ports: Ports,
   name: string,
   contents: Contents,
   onProgress?: OnProgress,
-) {
-  const folder = createWorkFolder(files);
-  try {
-    const written = await writeArchive(files, folder.pathOf(name), contents, onProgress);
-    const uri = await files.uriOf(folder.pathOf(name));
-    if (!uri) throw new Error("The zip was removed before it could be shared");
-    await sharing.shareFile({ uri, name, mimeType: "application/zip" });
-    return written;
-  } finally {
-    await folder.remove();
-  }
-}
+) =>
+  sendNewFile(ports, name, "zip", (writer) =>
+    writeArchive(ports.files, writer, contents, onProgress),
+  );

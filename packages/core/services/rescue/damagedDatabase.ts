@@ -44,7 +44,7 @@ export const hasDamagedDatabases = async ({ files }: Ports): Promise<boolean> =>
 export async function shareDamagedDatabases(ports: Ports): Promise<void> {
   const parts = (await ports.files.list(DAMAGED_FOLDER)).map((path) => ({ from: path, path }));
   const contents = { createdAt: ports.clock.now(), counts: null, parts };
-  await shareArchive(ports, "shuttertick-damaged.zip", contents);
+  await shareArchive(ports, "shuttertick-damaged", contents);
 }
 
 export const eraseDamagedDatabases = ({ files }: Ports) => files.remove(DAMAGED_FOLDER);

@@ -19,7 +19,7 @@ const pathOf = (page: Attachment, withMarks: boolean) =>
 export function sendPhoto(core: Core, task: TaskDetail, photo: Attachment, withMarks: boolean) {
   const number = task.pages.length > 1 && task.pages.indexOf(photo) + 1;
   const name = [asFileName(task.title), number].filter(Boolean).join(" ");
-  return sendNewFile(core, name, "jpg", copyOf(core, pathOf(photo, withMarks)));
+  return sendNewFile(core.ports, name, "jpg", copyOf(core, pathOf(photo, withMarks)));
 }
 
 export function sendPagesAsPdf(core: Core, task: TaskDetail, withMarks: boolean) {
@@ -28,13 +28,13 @@ export function sendPagesAsPdf(core: Core, task: TaskDetail, withMarks: boolean)
     height: page.height ?? 1,
     readJpeg: () => readFile(core, pathOf(page, withMarks)),
   }));
-  return sendNewFile(core, asFileName(task.title), "pdf", (writer) =>
+  return sendNewFile(core.ports, asFileName(task.title), "pdf", (writer) =>
     writePagesPdf(pages, (bytes) => writer.write(bytes)),
   );
 }
 
 export const sendOriginal = (core: Core, path: string, name: string) =>
-  sendNewFile(core, asFileName(name.replace(/\.pdf$/i, "")), "pdf", copyOf(core, path));
+  sendNewFile(core.ports, asFileName(name.replace(/\.pdf$/i, "")), "pdf", copyOf(core, path));
 
 export async function sendAsText({ store, ports }: Core, task: TaskDetail): Promise<void> {
   const translator = await store.read((db) => readTranslator(db, ports.region()));
