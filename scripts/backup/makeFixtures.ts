@@ -1,4 +1,4 @@
-import { cpSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { cpSync, existsSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
@@ -6,12 +6,18 @@ import { openCore } from "@packages/core/openCore";
 import { exportBackup } from "@packages/core/services/backup/exportBackup";
 
 import appConfig from "../../apps/mobile/app.json";
+import type { App } from "../../test/backup/fixtureSteps";
 import { addHousehold } from "../../test/backup/household";
 import { addWorkInProgress, carryOn, tickOnWidget } from "../../test/backup/phoneInUse";
-import { createTestPorts } from "../../test/testPorts";
+import { addPost } from "../../test/backup/phoneWithPost";
+import { type TestPorts, createTestPorts } from "../../test/testPorts";
+import { saveServerDump } from "./saveServerDump";
 
 // Saves what this version writes, for later versions' tests to open.
-const release = `test/backup/fixtures/${appConfig.expo.version}`;
+const { version } = appConfig.expo;
+const release = `test/backup/fixtures/${version}`;
+if (existsSync(release))
+  throw new Error(`Version ${version} has its fixtures, and they must not change.`);
 const phones = mkdtempSync(join(tmpdir(), "shuttertick-"));
 
 async function install(target: string) {
@@ -37,15 +43,18 @@ async function saveHousehold(target: string): Promise<void> {
   await closeAndSave();
 }
 
-async function savePhoneInUse(target: string): Promise<void> {
+/** With its media, and what the system holds for it. */
+async function savePhone(
+  target: string,
+  use: (app: App) => Promise<unknown>,
+  whileClosed?: (ports: TestPorts) => unknown,
+): Promise<void> {
   const { app, save, closeAndSave } = await install(target);
   const { clock, notifier, widgets, systemCalendar } = app.ports;
   app.runner.start();
-  await addWorkInProgress(app);
-  await exportBackup(app);
-  await carryOn(app);
+  await use(app);
   await closeAndSave();
-  await tickOnWidget(app.ports);
+  await whileClosed?.(app.ports);
 
   save("documents/media", "media");
   const system = {
@@ -59,7 +68,15 @@ async function savePhoneInUse(target: string): Promise<void> {
   writeFileSync(join(target, "system.json"), `${JSON.stringify(system, null, 2)}\n`);
 }
 
+async function leaveWorkHalfDone(app: App): Promise<void> {
+  await addWorkInProgress(app);
+  await exportBackup(app);
+  await carryOn(app);
+}
+
+await saveServerDump(`test/share/fixtures/${version}.sql`);
 await saveHousehold(release);
-await savePhoneInUse(`${release}/in-use`);
+await savePhone(`${release}/in-use`, leaveWorkHalfDone, tickOnWidget);
+await savePhone(`${release}/post`, (app) => addPost(app).then(() => exportBackup(app)));
 rmSync(phones, { recursive: true });
 console.log(`Wrote ${release}`);

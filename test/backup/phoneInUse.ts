@@ -4,16 +4,13 @@ import { changePages } from "@packages/core/commands/page/changePages";
 import { setPlace } from "@packages/core/commands/place/placeCommands";
 import { shareList } from "@packages/core/commands/share/shareCommands";
 import { splitPhoto } from "@packages/core/commands/split/splitPhoto";
-import { chooseSync } from "@packages/core/commands/sync/chooseSync";
 import { completeTask, reopenTask } from "@packages/core/commands/task/completeTask";
 import { createTask } from "@packages/core/commands/task/createTasks";
 import { deleteTasks } from "@packages/core/commands/task/deleteTasks";
 import { postponeTask } from "@packages/core/commands/task/postponeTasks";
 import { createTemplate } from "@packages/core/commands/template/templateCommands";
-import type { OpenCore } from "@packages/core/openCore";
 import { readTaskDetail } from "@packages/core/queries/task/taskDetailQuery";
 import { keepDraft } from "@packages/core/rows/draft/keptDrafts";
-import { requireTask } from "@packages/core/rows/task/taskRows";
 import { keepWork } from "@packages/core/rows/unsaved/unsavedRows";
 import { startDrafts } from "@packages/core/services/draft/startDrafts";
 import { saveMarkup } from "@packages/core/services/markup/saveMarkup";
@@ -25,20 +22,11 @@ import { textOfLines } from "@packages/domain/attachment/recognizedLine";
 import { dueFromText } from "@packages/domain/due/due";
 import { INBOX_ID, PRESET_COLORS } from "@packages/domain/list/builtIns";
 import { addBlock, partsOf, startBlocks } from "@packages/domain/split/splitBlocks";
-import type { TaskDraft } from "@packages/domain/task/taskSchema";
 import { MINUTE_MS } from "@packages/domain/time/wallTime";
 
 import type { TestPorts } from "../testPorts";
+import { type App, DAILY, add, present, switchSyncOn, tick } from "./fixtureSteps";
 import { FENCE_MARKS, addMedia } from "./household";
-
-type App = OpenCore & { ports: TestPorts };
-
-const DAILY = { mode: "fixed", interval: 1, unit: "day" } as const;
-
-function present<Value>(value: Value | null | undefined): Value {
-  if (!value) throw new Error("A step before this one had no effect");
-  return value;
-}
 
 async function photograph(app: App, words: string) {
   const file = await storePhoto(app, await app.ports.photos.shoot(words));
@@ -54,16 +42,6 @@ const record = async (app: App, transcript: string) => ({
   durationSec: 3,
   transcript,
 });
-
-const add = (app: App, title: string, due: string, more: Partial<TaskDraft>) =>
-  app.store.write((tx) => createTask(tx, { title, due: dueFromText(due), ...more }));
-
-/** Gives the next instance. */
-const tick = (app: App, id: string) =>
-  app.store.write(async (tx) => {
-    await completeTask(tx, id);
-    return present((await requireTask(tx.db, id)).successorId);
-  });
 
 /** Its second instance was deleted and made anew, and its third has a corrected transcript. */
 async function addRunningSeries(app: App): Promise<void> {
@@ -148,14 +126,7 @@ const addTemplateAndLink = (app: App) =>
 async function addSyncedRepeat(app: App): Promise<void> {
   const repeatRule = { ...DAILY, unit: "week" as const, weekdays: [1, 5] };
   const first = await add(app, "Bins", "2027-01-08T07:00", { repeatRule });
-  for (const [kind, id] of [
-    ["calendar", "Personal"],
-    ["reminders", "To do"],
-  ] as const) {
-    app.ports.permissions.set(kind, "granted");
-    await app.store.write((tx) => chooseSync(tx, kind, { isOn: true, readIds: [id], writeId: id }));
-  }
-  await app.runner.settle();
+  await switchSyncOn(app);
   const second = await tick(app, first);
   await app.store.write((tx) => postponeTask(tx, second, dueFromText("2027-01-12T07:00")));
   await app.runner.settle();

@@ -12,6 +12,7 @@ export async function createScratchDatabase() {
   await sql`create schema ${sql(schema)}`;
   return {
     url: url.href,
+    schema,
     sql,
     async drop() {
       await sql`drop schema ${sql(schema)} cascade`;

@@ -2,6 +2,9 @@ import { createHash, randomBytes, randomUUID } from "node:crypto";
 
 type Headers = Record<string, string>;
 
+/** Of the two lists in each release's dump. */
+export const RELEASED_SECRETS = { list: "A".repeat(43), revoked: "E".repeat(43) };
+
 export const newItem = (title: string) => ({ id: randomUUID(), title, ticks: [] as string[] });
 
 /** A list as any client of the protocol sees it. It shares no code with the app or the server. */

@@ -5,12 +5,11 @@ import { expect, onTestFinished, test } from "vitest";
 import { describeOnPostgres } from "../../../test/share/describeOnPostgres";
 import { createScratchDatabase } from "../../../test/share/scratchDatabase";
 import { serveShares } from "../../../test/share/serveShares";
-import { wireList } from "../../../test/share/wireList";
+import { RELEASED_SECRETS, wireList } from "../../../test/share/wireList";
 import { openPostgresRepository } from "../feature/share/postgresShareRepository";
 
-// Dumps of what each release stored for the same two lists, of which the second was revoked.
+// `scripts/backup/saveServerDump.ts` tells what is in these.
 const FIXTURES = "test/share/fixtures";
-const SECRETS = ["A", "E"].map((letter) => letter.repeat(43));
 
 describeOnPostgres("the server's database of each release", () => {
   test.each(readdirSync(FIXTURES))("%s keeps its lists, ticks and revokes", async (dump) => {
@@ -22,7 +21,8 @@ describeOnPostgres("the server's database of each release", () => {
     const server = await serveShares(await openPostgresRepository(database.url), { now });
     onTestFinished(server.close);
     await server.shares.expire();
-    const [list, revoked] = SECRETS.map((secret) => wireList(server.url, [], secret));
+    const list = wireList(server.url, [], RELEASED_SECRETS.list);
+    const revoked = wireList(server.url, [], RELEASED_SECRETS.revoked);
 
     const { json: view } = await list.getAsOwner();
     expect(view).toMatchObject({

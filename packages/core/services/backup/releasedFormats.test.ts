@@ -1,12 +1,17 @@
 import { cpSync, readFileSync, readdirSync } from "node:fs";
 
+import { sql } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
 
 import { everything, importBytes, onDisk } from "../../../../test/backup/backupDriver";
 import { HOUSEHOLD_COUNTS } from "../../../../test/backup/household";
+import { releasedPhones } from "../../../../test/backup/releasedPhone";
 import { kill, launchOn, launchTestApp } from "../../../../test/testApp";
 import { readShape } from "../../queries/backup/databaseFaults";
+import { PARSED_COLUMNS } from "../../rows/schema/parsedColumns";
 import { tasks } from "../../rows/task/taskTables";
+import { findWork } from "../../rows/unsaved/unsavedRows";
+import { unsavedWork } from "../../rows/unsaved/unsavedTables";
 import { inspectDatabase } from "./databaseFile";
 
 const FIXTURES = "test/backup/fixtures";
@@ -39,3 +44,33 @@ describe.each(readdirSync(FIXTURES))("from version %s", (version) => {
     expect(Object.values((await everything(app)).media).filter(Boolean)).toHaveLength(11);
   });
 });
+
+describe.each([...releasedPhones("in-use"), ...releasedPhones("post")])(
+  "$folder",
+  ({ folder, update }) => {
+    it("no schema refuses or drops anything that is stored", async () => {
+      const app = await update();
+      for (const column of PARSED_COLUMNS) {
+        const rows = await app.read((db) =>
+          db
+            .select({ parsed: column, stored: sql`${column}` })
+            .from(column.table)
+            .where(sql`json_valid(${column})`),
+        );
+        for (const { parsed, stored } of rows)
+          expect(parsed, column.name).toMatchObject(JSON.parse(stored));
+      }
+      for (const row of await app.read((db) => db.select().from(unsavedWork)))
+        expect([await app.read((db) => findWork(db, row))]).toMatchObject([
+          JSON.parse(row.content),
+        ]);
+    });
+
+    it("the sweep leaves every file", async () => {
+      const app = await update();
+      expect((await app.ports.files.list("media")).sort()).toEqual(
+        readdirSync(`${folder}/media`).map((name) => `media/${name}`),
+      );
+    });
+  },
+);

@@ -1,18 +1,17 @@
-import { cpSync, readFileSync, readdirSync } from "node:fs";
-import { dirname, join } from "node:path";
+import { readFileSync } from "node:fs";
 
 import { dueToText } from "@packages/domain/due/due";
 import { readAppLink } from "@packages/domain/incoming/appLink";
 import { INBOX_ID } from "@packages/domain/list/builtIns";
 import { marksFromJson } from "@packages/domain/markup/markupSchema";
-import { sql } from "drizzle-orm";
 import Sqlite from "libsql";
 import { describe, expect, it } from "vitest";
 
-import { importBytes, onDisk } from "../../../../test/backup/backupDriver";
+import { importBytes } from "../../../../test/backup/backupDriver";
 import { FENCE_MARKS } from "../../../../test/backup/household";
+import { releasedPhones } from "../../../../test/backup/releasedPhone";
 import { driveSync } from "../../../../test/sync/syncingApp";
-import { kill, launchOn, launchTestApp } from "../../../../test/testApp";
+import { launchOn } from "../../../../test/testApp";
 import { completeTask } from "../../commands/task/completeTask";
 import { restoreTask } from "../../commands/task/deleteTasks";
 import { readDraftPages } from "../../queries/page/pageQueries";
@@ -22,15 +21,10 @@ import { readTaskDetail } from "../../queries/task/taskDetailQuery";
 import { findAttachment } from "../../rows/attachment/attachmentRows";
 import { attachmentTexts } from "../../rows/attachment/attachmentTables";
 import { findNewestDraft, forgetDraft } from "../../rows/draft/keptDrafts";
-import { PARSED_COLUMNS } from "../../rows/schema/parsedColumns";
 import { findWork } from "../../rows/unsaved/unsavedRows";
-import { unsavedWork } from "../../rows/unsaved/unsavedTables";
 import { storeWaitingImage } from "../draft/storeWaitingImage";
 import { addPages } from "../page/addPages";
 import { answerNotification } from "../reminder/answerNotification";
-
-// `test/backup/phoneInUse.ts` tells what is on this phone.
-const FIXTURES = "test/backup/fixtures";
 
 const openDues = async (app, title) =>
   (await app.openTasks()).filter((task) => task.title === title).map(({ due }) => dueToText(due));
@@ -45,57 +39,12 @@ const found = async (app, query) =>
     .map((task) => task.title)
     .sort();
 
-describe.each(readdirSync(FIXTURES))("after an update from version %s", (version) => {
-  const folder = `${FIXTURES}/${version}/in-use`;
-  const system = JSON.parse(readFileSync(`${folder}/system.json`, "utf8"));
+// `test/backup/phoneInUse.ts` tells what is on this phone.
+describe.each(releasedPhones("in-use"))("after an update from version $version", (phone) => {
+  const { folder, system, phoneAsLeft, update } = phone;
 
-  /** All but the app's own files. */
-  async function phoneAsLeft() {
-    const empty = await launchTestApp();
-    await kill(empty);
-    const { clock, permissions, billing, notifier, systemCalendar } = empty.ports;
-    clock.set(system.now);
-    billing.grant();
-    for (const kind of ["notifications", "calendar", "reminders"]) permissions.set(kind, "granted");
-    systemCalendar.set({ entries: system.calendarAndReminders, lastId: 1000 });
-    await notifier.setLabels({});
-    for (const { id, at, body } of [...system.delivered, ...system.pending])
-      await notifier.schedule(id, at, body);
-    return empty;
-  }
-
-  async function update(widgetInbox = {}) {
-    const closed = await phoneAsLeft();
-    const database = await onDisk(closed, "../shuttertick.db");
-    cpSync(`${folder}/shuttertick.db`, database);
-    cpSync(`${folder}/media`, join(dirname(database), "documents/media"), { recursive: true });
-    closed.ports.widgets.deliver(widgetInbox);
-    const app = driveSync(await launchOn(closed.ports));
-    await app.runner.settle();
-    return app;
-  }
-
-  it("no schema refuses or drops anything that is stored", async () => {
+  it("the draft opens as it was, with its photo as page 1", async () => {
     const app = await update();
-    for (const column of PARSED_COLUMNS) {
-      const rows = await app.read((db) =>
-        db
-          .select({ parsed: column, stored: sql`${column}` })
-          .from(column.table)
-          .where(sql`json_valid(${column})`),
-      );
-      for (const { parsed, stored } of rows)
-        expect(parsed, column.name).toMatchObject(JSON.parse(stored));
-    }
-    for (const row of await app.read((db) => db.select().from(unsavedWork)))
-      expect([await app.read((db) => findWork(db, row))]).toMatchObject([JSON.parse(row.content)]);
-  });
-
-  it("the sweep leaves every file, and the draft opens as it was, with its photo as page 1", async () => {
-    const app = await update();
-    expect((await app.ports.files.list("media")).sort()).toEqual(
-      readdirSync(`${folder}/media`).map((name) => `media/${name}`),
-    );
     const { id, content } = await app.read(findNewestDraft);
     const pages = await app.read((db) => readDraftPages(db, id));
     expect(pages).toMatchObject([
@@ -255,25 +204,23 @@ describe.each(readdirSync(FIXTURES))("after an update from version %s", (version
     expect(await openDues(app, "Bins")).toEqual(["2027-01-15T07:00"]);
     expect(app.system.items()).toHaveLength(system.calendarAndReminders.length);
   });
+});
 
-  it.runIf(version === "1.0.0")(
-    "each attachment has the texts that it had, without copies",
-    async () => {
-      const app = await update();
-      const released = new Sqlite(`${folder}/shuttertick.db`, { readonly: true });
-      const rows = released.prepare("select * from attachments").all();
-      released.close();
-      for (const row of rows)
-        expect(await app.read((db) => findAttachment(db, row.id))).toMatchObject({
-          taskId: row.task_id,
-          filePath: row.file_path,
-          markedPath: row.marked_path,
-          transcript: row.transcript,
-          ocrText: row.ocr_text,
-          ocrLines: JSON.parse(row.ocr_lines),
-          markupJson: row.markup_json,
-        });
-      expect([rows.length, await app.read((db) => db.$count(attachmentTexts))]).toEqual([11, 6]);
-    },
-  );
+it("each attachment of version 1.0.0 has the texts that it had, without copies", async () => {
+  const { folder, update } = releasedPhones("in-use").find(({ version }) => version === "1.0.0");
+  const app = await update();
+  const released = new Sqlite(`${folder}/shuttertick.db`, { readonly: true });
+  const rows = released.prepare("select * from attachments").all();
+  released.close();
+  for (const row of rows)
+    expect(await app.read((db) => findAttachment(db, row.id))).toMatchObject({
+      taskId: row.task_id,
+      filePath: row.file_path,
+      markedPath: row.marked_path,
+      transcript: row.transcript,
+      ocrText: row.ocr_text,
+      ocrLines: JSON.parse(row.ocr_lines),
+      markupJson: row.markup_json,
+    });
+  expect([rows.length, await app.read((db) => db.$count(attachmentTexts))]).toEqual([11, 6]);
 });
