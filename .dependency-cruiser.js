@@ -1,6 +1,6 @@
-// The floors of each package, from the bottom up. docs/architecture.md says what each is for.
+// The layers of each package, from the bottom up: see docs/maintainers/architecture.md.
 // What is not named here stands above all that is.
-const FLOORS = {
+const LAYERS = {
   "packages/domain": [
     "lib|text|time|due",
     "attachment|list|markup|memo|payment|place|reminder|repeat|search|step",
@@ -19,20 +19,20 @@ const FLOORS = {
   ],
 };
 
-const floorRules = Object.entries(FLOORS).flatMap(([root, floors]) =>
-  floors.map((floor, index) => ({
+const layerRules = Object.entries(LAYERS).flatMap(([root, layers]) =>
+  layers.map((layer, index) => ({
     name: "no-import-from-above",
     comment: "Move what is needed down, or the file that needs it up.",
-    from: { path: `^${root}/(${floor})/` },
-    to: { path: `^${root}/`, pathNot: `^${root}/(${floors.slice(0, index + 1).join("|")})/` },
+    from: { path: `^${root}/(${layer})/` },
+    to: { path: `^${root}/`, pathNot: `^${root}/(${layers.slice(0, index + 1).join("|")})/` },
   })),
 );
 
 const rules = [
-  ...floorRules,
+  ...layerRules,
   {
     name: "no-folder-cycle",
-    comment: "Move what both folders need into one of them, or to a lower floor.",
+    comment: "Move what both folders need into one of them, or to a lower layer.",
     scope: "folder",
     from: {},
     to: { circular: true },

@@ -23,7 +23,7 @@ export const notesSchema = paragraphsSchema(NOTES_MAX, "task.notesTooLong");
 
 /**
  * All that a task holds, as opposed to what has happened to it. A new key fails the type check
- * wherever something must be decided for it: see docs/storage.md.
+ * wherever something must be decided for it: see docs/maintainers/storage.md.
  */
 export const taskContentSchema = z.object({
   title: titleSchema,
