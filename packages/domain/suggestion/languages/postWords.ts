@@ -85,7 +85,12 @@ export type PostWords = {
   noDebit: string;
   method: string;
   agreed: string;
+  /** Says by itself that the whole bill is paid. */
   paid: string;
+  /** Says so only beside the whole sum, or with one of `checkout`. */
+  received: string;
+  /** The ways to pay on the spot. */
+  checkout: string;
   credit: string;
   noAction: string;
   advert: string;
@@ -144,3 +149,6 @@ export type PostWords = {
 };
 
 export type CueName = keyof PostWords;
+
+export const CHECKOUT_BRANDS =
+  "paypal, visa, mastercard, maestro, amex, american express, apple pay, google pay, amazon pay, wero";

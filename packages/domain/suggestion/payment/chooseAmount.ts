@@ -7,7 +7,7 @@ import { isBareValue } from "../document/labels";
 import { rowOf, walk } from "../document/neighbours";
 import { clearWinner, tally, weigh } from "../document/weigh";
 import { LARGE_PRINT, isSmallPrint } from "../document/zones";
-import { overlap } from "../text/word";
+import { isLowerCase, overlap } from "../text/word";
 import { type Amount, sumsDue } from "./findAmounts";
 
 /** What has been found in a document that asks for money. */
@@ -34,7 +34,9 @@ export function amountsWith(date: WeighedDate, values: Amount[]): Amount[] {
     (value) => row.includes(value.sentence.block) && has(value.close, "total", "amountDue"),
   );
   if (totals.length === 1) return totals;
-  const stacked = [walk(block, "above", 1.5)[0], walk(block, "below", 1.5)[0]].filter(
+  // A sum in large print can be the first word of the sentence under it.
+  const reach = block.words[0] && isLowerCase(block.words[0]) ? ROW_GAP : 1.5;
+  const stacked = [walk(block, "above", reach)[0], walk(block, "below", 1.5)[0]].filter(
     (cell) => cell && isBareValue(cell),
   );
   const isSum = (cell: Block | undefined) => values.some(({ sentence }) => sentence.block === cell);
@@ -198,6 +200,7 @@ export function chooseAmount(
       anotherBill: has(close, "previous", "next", "paid", "credit", "otherParty"),
       fee: has(close, "fee") && !has(close, "included"),
       rate: has(close, "rate"),
+      inOffer: has(close, "offer") && !(isWithDate || isDue || isTotal(amount)),
       whenLate: has(isWithDate ? close : wide, "threat"),
       withOtherDate: !isWithDate && withOtherDate.has(amount),
       inColumn:
@@ -208,7 +211,10 @@ export function chooseAmount(
         [walk(block, "above", ROW_GAP)[0], walk(block, "below", ROW_GAP)[0]].some(
           (cell) => cell && cells.has(cell) && isBareValue(cell),
         ),
-      workedOut: !isField && isWorkedOut(amount, sums.slice(Math.max(0, index - 3), index)),
+      workedOut:
+        !isField &&
+        !isSmallPrint(block) &&
+        isWorkedOut(amount, sums.slice(Math.max(0, index - 3), index)),
       addsUp: result === "sum",
       remainder: result === "remainder" && !isDue && !hasSumDue,
     });

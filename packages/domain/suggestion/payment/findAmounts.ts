@@ -27,6 +27,8 @@ const LABELS: CueName[] = [
   "instalment",
   "credit",
   "paid",
+  "received",
+  "checkout",
   "pay",
 ];
 

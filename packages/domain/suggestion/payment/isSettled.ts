@@ -4,10 +4,11 @@ import { headOf } from "../document/labels";
 import { ENOUGH, weigh } from "../document/weigh";
 import type { CueName } from "../languages/postWords";
 import { type Amount, sumsDue } from "./findAmounts";
+import { givesTimeToPay, isAboutPart, listsItsPayment, namesOneWay } from "./paidAlready";
 
 const OFFERS_IN_ADVERT = 4;
 const PAID_STAMP =
-  /^\W*(?:paid|bezahlt|pay[ée]e?|acquitt[ée]e?|pagad[oa]|cobrad[oa]|pagat[oa]|betaald|voldaan)\W*$/i;
+  /^(?:.*(?:statu[st]|estado|stato).*:)?\W*(?:paid|bezahlt|pay[ée]e?|acquitt[ée]e?|pagad[oa]|cobrad[oa]|pagat[oa]|betaald|voldaan)\W*$/i;
 
 /** "Already paid? Then do nothing", but not "What must I do? Nothing". */
 function answersQuestion({ block, words: [first] }: Sentence): boolean {
@@ -25,6 +26,13 @@ function isPlain(sentence: Sentence): boolean {
     !has(cues, "condition", "may", "offer", "previous", "noDebit", "objection")
   );
 }
+
+/** "Paid with PayPal" and "Paid on 3 May", but not the head of a column. */
+const saysHowOrWhen = ({ words, cues }: Sentence) =>
+  has(cues, "checkout") ||
+  named(cues, "received").some(
+    ({ first, last }) => first === words[0] && last !== words.at(-1) && last.next.digits,
+  );
 
 /** Whether there is nothing to pay by hand: it is paid, collected, in credit or mere information. */
 export function isSettled(document: Document, heading: Cue[], amounts: Amount[]): boolean {
@@ -75,6 +83,15 @@ export function isSettled(document: Document, heading: Cue[], amounts: Amount[])
       paid: stating("paid").some(
         ({ cues }) => !has(cues, "part", "instalment") || has(cues, "total"),
       ),
+      paidAtCheckout:
+        [
+          ...stating("checkout").filter((each) => isMethod(each) && namesOneWay(each)),
+          ...stating("received").filter(saysHowOrWhen),
+        ].some(
+          (each) =>
+            !has(each.cues, "ask", "part", "fee", "instalment") && !isAboutPart(each, amounts),
+        ) && !givesTimeToPay(document),
+      paymentListed: listsItsPayment(amounts),
       paidStamp: blocks.some(
         ({ text, size, zone }) => PAID_STAMP.test(text) && (size > 1.3 || zone !== "table"),
       ),

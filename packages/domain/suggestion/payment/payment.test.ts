@@ -104,6 +104,18 @@ describe("the amount", () => {
     ).toBe("48.00");
   });
 
+  it("is not a prize, nor a sum in the small print that happens to follow from others", () => {
+    expect(paymentOf("en", "Please pay by 2 April.\n\nYou could win a £100 voucher.")).toBeNull();
+    const page = `#£60.00
+
+will be accepted if we receive it by 2 April.
+
+A permit is £100.00 and a gate key is £70.00, and both are sold at our office.
+
+~The manager can ask us to cancel a notice for those who spent more than £30.00 that day.`;
+    expect(onPage(page)?.payment?.amount?.value).toBe("60.00");
+  });
+
   it("is that of the slip", () => {
     expect(
       onPage("Total          CHF 260.00\n\nCurrency    Amount\nCHF         130.00")?.payment?.amount
@@ -188,6 +200,8 @@ describe("the reference", () => {
     ],
     ["de", "Rechnung Nr. 2291\n\nReferenz\n21 00000 00003 13947 14300 09011", undefined],
     ["fr", "N° client 88120\n\nMerci d'indiquer « PLUME 17 » sur votre virement.", "PLUME 17"],
+    ["en", "We hold your details under the Data Protection Act (ZA522237).", undefined],
+    ["de", `Kto-Nr. 532013000\nIBAN ${IBAN}`, undefined],
     ["es", "Número: F-2291", "F-2291"],
     ["it", "Fattura n. 12\n\n3020 0000 1234 5678 90", "3020 0000 1234 5678 90"],
     [
@@ -323,5 +337,43 @@ describe("nothing is to pay", () => {
     "Amount due     £80.00\n\nIt will be taken from your account. Please make sure that you can pay.",
   ])("with %j", (body) => {
     expect(onPage(body)).toMatchObject({ kind: "nothing", hasNothingToPay: true, payment: null });
+  });
+});
+
+describe("a shop's invoice", () => {
+  const sumAfter = (language, line) => {
+    const total = { de: "Gesamtbetrag", it: "Totale", nl: "Totaal" }[language] ?? "Total";
+    return paymentOf(language, `${total}   84,50 €\n${line}`)?.amount?.value;
+  };
+
+  it.each([
+    ["en", "Payment method: Visa ending 4242"],
+    ["en", "Amount paid   84,50 €"],
+    ["en", "Paid on 3 March 2027"],
+    ["en", "Your card has been charged."],
+    ["en", "Payment status: Paid"],
+    ["de", "Zahlungsart: PayPal"],
+    ["de", "Zahlung (PayPal) vom 03.03.2027   84,50 €"],
+    ["fr", "Mode de paiement : Carte bancaire"],
+    ["es", "Importe pagado   84,50 €"],
+    ["it", "Bancomat   84,50 €"],
+    ["nl", "iDEAL op 3 maart 2027   84,50 €\n\nDat betaal ik zelf wel."],
+  ])("is paid, in %s, with %j", (language, line) => {
+    expect(sumAfter(language, line)).toBeUndefined();
+  });
+
+  it.each([
+    ["en", "Payment methods: Visa, Mastercard, PayPal"],
+    ["en", "Payment method: card\nDue date: 2 April 2027"],
+    ["en", "Pay with PayPal   84,50 €"],
+    ["en", "Deposit paid by card on 1 March."],
+    ["en", "Previous balance   84,50 €\nPayment received   84,50 €"],
+    ["de", "Zahlung per PayPal oder Überweisung"],
+    ["de", "Zahlung per PayPal an kasse@erle.example"],
+    ["de", "Zahlungsart: PayPal\nZahlbar innerhalb von 14 Tagen"],
+    ["es", "No pagado   84,50 €"],
+    ["nl", "Betaal eenvoudig met iDEAL."],
+  ])("is still to pay, in %s, with %j", (language, line) => {
+    expect(sumAfter(language, line)).toBe("84.50");
   });
 });

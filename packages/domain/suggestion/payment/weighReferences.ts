@@ -1,11 +1,12 @@
 import { type Context, inContext } from "../document/context";
 import { has, named } from "../document/cues";
-import { type Cue, type Document, type Value, lettered } from "../document/document";
+import { type Cue, type Document, lettered } from "../document/document";
 import { isBareValue } from "../document/labels";
 import { rowOf } from "../document/neighbours";
 import { tally, weigh } from "../document/weigh";
 import { type Span, overlap } from "../text/word";
 import { checkDigitsOf } from "./checkDigits";
+import type { AccountNumber } from "./findAccount";
 import { type Code, LABELS, NUMBER_LABELS, OTHER_LABELS, findCodes } from "./findCodes";
 
 export type Reference = Code & {
@@ -92,7 +93,12 @@ const askedFor = ({ sentences }: Document): Cue[] =>
       .slice(0, 1);
   });
 
-function signsOf(code: Code & Context, wanted: Cue[], accounts: Value[], { text }: Document) {
+function signsOf(
+  code: Code & Context,
+  wanted: Cue[],
+  accounts: AccountNumber[],
+  { text }: Document,
+) {
   const { close, wide, nearby, sentence, isField, start } = code;
   const { block } = sentence;
   const labels = labelsOf(code);
@@ -144,6 +150,8 @@ function signsOf(code: Code & Context, wanted: Cue[], accounts: Value[], { text 
       names.some((name) => name.first.text.slice(0, 5) === first.text.slice(0, 5)),
     ),
     quoted: isQuoted,
+    // "Under", "add" and "state" come before many a number.
+    onlyQuoted: isQuoted && !isAboutPaying && labels.length === 0 && !has(close, "ask"),
     withPayment: (isQuoted || sorts.includes("reference")) && isAboutPaying,
     invoiceNumber: sort === "invoiceNumber",
     bareNumberLabel:
@@ -160,11 +168,16 @@ function signsOf(code: Code & Context, wanted: Cue[], accounts: Value[], { text 
       (has(named(labels, ...LABELS).slice(-1), ...OTHER_LABELS) && !isAskedByLabel) ||
       (has(labels, "account") && has(wide, "sortCode", "routingNumber") && !isQuoted),
     anotherBill: has(close, "previous"),
+    endsIban: has(labels, "account") && accounts.some(({ key }) => key.endsWith(code.key)),
   };
 }
 
 /** Scores every code by how surely a transfer must quote it. `taken` are dates and amounts. */
-export function weighReferences(document: Document, taken: Span[], accounts: Value[]): Reference[] {
+export function weighReferences(
+  document: Document,
+  taken: Span[],
+  accounts: AccountNumber[],
+): Reference[] {
   const codes = findCodes(document, [...taken, ...accounts]).filter(
     ({ text }) => !OTHER_SHAPE.test(text),
   );

@@ -1,4 +1,4 @@
-import type { PostWords } from "../postWords";
+import { CHECKOUT_BRANDS, type PostWords } from "../postWords";
 
 export const post: PostWords = {
   bill: `*rechnung, liquidation, honorarnote, faktura, gebührenbescheid, *steuerbescheid,
@@ -224,6 +224,9 @@ export const post: PostWords = {
     bezahlt per, bezahlt mit, karte bezahlt, paypal bezahlt, ist ausgeglichen, bar erhalten,
     rückgeld, vorab bezahlt, im voraus bezahlt, per vorkasse bezahlt, zahlung erhalten,
     ist erledigt, bereits ausgeglichen, ec-karte bezahlt, bezahlt durch, quittiert`,
+  received: `bezahlt, gezahlt, beglichen, bezahlter betrag, bezahlt am`,
+  checkout: `${CHECKOUT_BRANDS}, karte, kreditkarte, debitkarte, ec-karte, girocard, kartenzahlung, bar,
+    barzahlung, sofortüberweisung, giropay`,
   credit: `guthaben, *guthaben, zu ihren gunsten, erstattungsbetrag, erstatten wir, wir erstatten,
     überweisen wir, wir überweisen, rückerstattung, auszahlungsbetrag, gutschriftsbetrag,
     zu viel entrichtet, zuviel entrichtet, zu viel gezahlt, zuviel gezahlt, wird erstattet,

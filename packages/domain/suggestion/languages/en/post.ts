@@ -1,4 +1,4 @@
-import type { PostWords } from "../postWords";
+import { CHECKOUT_BRANDS, type PostWords } from "../postWords";
 
 export const post: PostWords = {
   bill: `invoice, tax invoice, bill, statement, billing statement, demand, fee note, fine,
@@ -277,6 +277,9 @@ export const post: PostWords = {
     which clears, now settled, is settled, is now clear, prepaid, paid in advance,
     thanks for paying, has been settled, is paid up, paid up to date, account is clear,
     balance is nil, nil balance, zero balance, received in full, receipted`,
+  received: `paid, amount paid, total paid, payment received, payments received, already paid, paid to date,
+    paid on, you paid, was paid, has been charged, was charged`,
+  checkout: `${CHECKOUT_BRANDS}, card, credit card, debit card, card payment, contactless, cash`,
   credit: `in credit, credit balance, surplus, we owe you, your refund, refund due, refund of,
     will refund, we'll refund, in your favour, in your favor, due a refund, you have overpaid,
     paid too much, will repay, will be refunded, will be credited to your bank,

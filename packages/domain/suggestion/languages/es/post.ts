@@ -1,4 +1,4 @@
-import type { PostWords } from "../postWords";
+import { CHECKOUT_BRANDS, type PostWords } from "../postWords";
 
 export const post: PostWords = {
   bill: `factura, recibo, aviso de pago, carta de pago, documento de pago, liquidación, multa,
@@ -155,6 +155,9 @@ export const post: PostWords = {
   paid: `factura pagada, ha sido pagad*, ha sido abonad*, ya está pagad*, pagad* el, pagad* con,
     pagad* en, cobrad* el, totalmente pagad*, estado pagad*, por su visita, hemos recibido su pago,
     hemos recibido tu pago, pago recibido, queda saldad*, está al corriente, importe cobrado`,
+  received: `pagado, pagada, importe pagado, importe abonado, total pagado, ya pagad*`,
+  checkout: `${CHECKOUT_BRANDS}, tarjeta, tarjeta de crédito, tarjeta de débito, tarjeta bancaria, bizum,
+    efectivo`,
   credit: `a su favor, a tu favor, a devolver, devolveremos, le abonaremos, le ingresaremos,
     reembolsaremos, saldo a favor, le devolveremos, te devolveremos, se le devolverá,
     se le reintegrará, le transferiremos, resultado a devolver, a compensar`,

@@ -1,4 +1,4 @@
-import type { PostWords } from "../postWords";
+import { CHECKOUT_BRANDS, type PostWords } from "../postWords";
 
 export const post: PostWords = {
   bill: `facture, note d'honoraires, avis de paiement, avis d'échéance, avis d'impôt,
@@ -175,6 +175,8 @@ export const post: PostWords = {
     payée par, réglée par, intégralement réglé*, intégralement payé*, soldée, de votre visite,
     payée d'avance, prépayé*, bien reçu votre règlement, bien reçu votre paiement,
     réglé en totalité, réglée en totalité, paiement reçu, règlement reçu, déjà réglée, déjà payée`,
+  received: `payé, réglé, déjà payé*, déjà réglé, montant payé, montant réglé, total payé`,
+  checkout: `${CHECKOUT_BRANDS}, carte, carte bancaire, carte bleue, carte de crédit, cb, espèces`,
   credit: `en votre faveur, trop-perçu, trop-versé, créditeur, rembourserons, vous sera remboursé*,
     à votre crédit, nous vous devons, à vous rembourser, sera viré* sur votre,
     versé* sur votre compte, sera crédité*, remboursement de, vous reverserons`,

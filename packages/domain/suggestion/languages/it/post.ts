@@ -1,4 +1,4 @@
-import type { PostWords } from "../postWords";
+import { CHECKOUT_BRANDS, type PostWords } from "../postWords";
 
 export const post: PostWords = {
   bill: `fattura, bolletta, avviso di pagamento, richiesta di pagamento, parcella, verbale, multa,
@@ -154,6 +154,8 @@ export const post: PostWords = {
     pagat* con, saldat* il, saldata, quietanzat*, per quietanza, pagamento ricevuto, prepagat*,
     abbiamo ricevuto il pagamento, abbiamo ricevuto il suo pagamento, interamente pagat*,
     interamente saldat*, pagamento effettuato, pagamento eseguito, importo incassato`,
+  received: `pagato, pagata, importo pagato, totale pagato, già versat*`,
+  checkout: `${CHECKOUT_BRANDS}, carta, carta di credito, carta di debito, bancomat, satispay, contanti`,
   credit: `a suo credito, a tuo credito, a credito, a suo favore, a tuo favore, rimborseremo,
     accrediteremo, sarà rimborsat*, verrà rimborsat*, le restituiremo, le sarà restituit*,
     le verrà restituit*, rimborso di, a vostro credito, a vostro favore`,

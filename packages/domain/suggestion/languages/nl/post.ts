@@ -1,4 +1,4 @@
-import type { PostWords } from "../postWords";
+import { CHECKOUT_BRANDS, type PostWords } from "../postWords";
 
 export const post: PostWords = {
   bill: `*factuur, *nota, *afrekening, *aanslag, aanslagbiljet, *boete, betaalverzoek, acceptgiro,
@@ -143,6 +143,8 @@ export const post: PostWords = {
     betaald op, betaald via, betaald met, betaald per, voldaan op, voldaan per, voldaan via,
     is al betaald, vooruitbetaald, betaling ontvangen, hebben uw betaling ontvangen,
     in dank ontvangen, contant voldaan, gepind, geheel voldaan`,
+  received: `betaald, voldaan, al betaald, totaal betaald, betaald bedrag, reeds ontvangen`,
+  checkout: `${CHECKOUT_BRANDS}, ideal, bancontact, creditcard, pin, pinpas, pinbetaling, contant`,
   credit: `krijgt terug, krijgt u terug, krijg je terug, terug te ontvangen, te ontvangen, tegoed,
     teruggave, teruggaaf, terugbetalen, storten wij, wij storten, geld terug, te veel betaald,
     maken wij over naar uw, wij maken het bedrag, we maken het bedrag, betalen wij terug,
@@ -225,6 +227,6 @@ export const post: PostWords = {
   until: "tot uiterlijk",
   that: "dat",
   page: "pagina, blad, blz, pag, bladzijde",
-  idiom:
-    "op afspraak, meer dan, minder dan, langer dan, hoger dan, lager dan, in rekening, zowel als",
+  idiom: `op afspraak, meer dan, minder dan, langer dan, hoger dan, lager dan, in rekening,
+    zowel als, betaal ik`,
 };
