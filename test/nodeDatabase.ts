@@ -8,9 +8,20 @@ type NodeConnection = SqlConnection & { columnsOf(sql: string): string[] };
 
 const CONNECTION_PRAGMAS = ["foreign_keys", "secure_delete"];
 
+function open(file: string) {
+  const sqlite = new Sqlite(file);
+  try {
+    // No test cuts the power, so none waits for the disk. The benchmark does, as a phone would.
+    if (process.env.VITEST) sqlite.exec("pragma synchronous = off");
+  } catch {
+    // The file is no database. As on a phone, the first query says so.
+  }
+  return sqlite;
+}
+
 // libsql lacks SQLite's backup API. Between transactions, copying the file gives the same pages.
 export function connectTo(file: string, appFolder: string): NodeConnection {
-  let sqlite = new Sqlite(file);
+  let sqlite = open(file);
   function run(sql: string, params: SqlValue[] = []): unknown[][] {
     const statement = sqlite.prepare(sql);
     if (statement.columns().length > 0) return statement.raw(true).all(params) as unknown[][];
@@ -35,7 +46,7 @@ export function connectTo(file: string, appFolder: string): NodeConnection {
       cpSync(join(appFolder, path), `${file}.next`);
       sqlite.close();
       renameSync(`${file}.next`, file);
-      sqlite = new Sqlite(file);
+      sqlite = open(file);
       for (const pragma of pragmas) run(pragma);
     },
     close: async () => void sqlite.close(),
