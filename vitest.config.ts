@@ -4,6 +4,7 @@ export const COMMON = {
   setupFiles: ["test/seedProperties.ts"],
   // Each test makes a phone of its own, so a worker can keep its modules from one file to the next.
   isolate: false,
+  restoreMocks: true,
   testTimeout: 120_000,
   hookTimeout: 60_000,
 };
