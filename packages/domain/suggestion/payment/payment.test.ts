@@ -105,7 +105,8 @@ describe("the amount", () => {
   });
 
   it("is not a prize, nor a sum in the small print that happens to follow from others", () => {
-    expect(paymentOf("en", "Please pay by 2 April.\n\nYou could win a £100 voucher.")).toBeNull();
+    const prize = "Go paperless this year and you could win one of ten £100 vouchers.";
+    expect(paymentOf("en", `Please pay by 2 April.\n\n${prize}`)).toBeNull();
     const page = `#£60.00
 
 will be accepted if we receive it by 2 April.
