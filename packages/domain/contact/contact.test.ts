@@ -1,13 +1,14 @@
 import { expect, it } from "vitest";
 
 import { HOSPITAL_LETTER, painterBill } from "../../../test/letters";
+import { atOnce } from "../time/pausable";
 import { urlOf } from "./contact";
 import { findContacts } from "./findContacts";
 import { linksInNotes } from "./linksInNotes";
 
 const now = { date: "2027-01-07", time: "09:30" };
 const urls = (contacts) => contacts.map((contact) => urlOf(contact, "android"));
-const contactsOf = (text, locale = "en-GB") => findContacts([{ text }], { now, locale });
+const contactsOf = (text, locale = "en-GB") => atOnce(findContacts([{ text }], { now, locale }));
 
 it("a letter gives its sender's number, address, site and mail, and not the fax or the reader's", () => {
   expect(urls(contactsOf(HOSPITAL_LETTER))).toEqual([

@@ -6,6 +6,7 @@ import { parseDocument } from "../suggestion/document/parseDocument";
 import { findSalutation, markZones } from "../suggestion/document/zones";
 import { findSender } from "../suggestion/heading/findSender";
 import { isDocument } from "../suggestion/isDocument";
+import { type Pausable, pausableFlatMap } from "../time/pausable";
 import type { Contact } from "./contact";
 import { CALLING, OTHER_NUMBER, OTHER_PURPOSE } from "./contactWords";
 import { findAddress } from "./findAddress";
@@ -68,8 +69,8 @@ const namesIn = (words: { text: string }[] = []) =>
   words.map(({ text }) => foldText(text)).filter((name) => /^\p{sc=Latin}{4}/u.test(name));
 
 /** How to reach whoever sent a letter or gave a card: at most one contact of each kind. */
-export function findContacts(pages: PageText[], context: ReadingContext): Contact[] {
-  const document = parseDocument(pages.slice(0, CONTACT_PAGES), context);
+export function* findContacts(pages: PageText[], context: ReadingContext): Pausable<Contact[]> {
+  const document = yield* parseDocument(pages.slice(0, CONTACT_PAGES), context);
   if (!document) return [];
   const { blocks } = document;
   const salutation = findSalutation(document);
@@ -80,10 +81,10 @@ export function findContacts(pages: PageText[], context: ReadingContext): Contac
 
   const sender = namesIn(findSender(document, salutation)?.words);
   const reader = namesIn(blocks.find(({ zone, words }) => zone === "recipient" && words[1])?.words);
-  const mentions = blocks
-    .filter(({ zone }) => zone !== "recipient")
-    .flatMap((block) => mentionsIn(block, context.locale))
-    .filter((mention) => !OTHER_PURPOSE.test(mention.context));
+  const found = yield* pausableFlatMap(blocks, (block) =>
+    block.zone === "recipient" ? [] : mentionsIn(block, context.locale),
+  );
+  const mentions = found.filter((mention) => !OTHER_PURPOSE.test(mention.context));
 
   const best = (kind: Contact["kind"]) =>
     mentions

@@ -4,6 +4,7 @@ import { has } from "../suggestion/document/cues";
 import type { Block, Document } from "../suggestion/document/document";
 import { isSmallPrint } from "../suggestion/document/zones";
 import type { Span } from "../suggestion/text/word";
+import type { Pausable } from "../time/pausable";
 import { type WallDate, addToDate, daysBetween } from "../time/wallTime";
 
 /** A paragraph or a cell, or as much of it as is about one of its dates. */
@@ -20,12 +21,12 @@ function asOneDay(date: ResolvedDate): ResolvedDate {
   return { ...date, due: { date: addToDate(due.date, -back, "day"), time: null } };
 }
 
-function datesAhead(document: Document, ownDate: WallDate | null): ResolvedDate[] {
+function* datesAhead(document: Document, ownDate: WallDate | null): Pausable<ResolvedDate[]> {
   const today = document.now.date;
-  const { mentions, times } = findMentions(document);
+  const { mentions, times } = yield* findMentions(document);
   const days = mentions.filter(({ phrase }) => phrase?.parts.calendar);
   const background = { written: ownDate ?? today, heading: [], amounts: [], isSettled: false };
-  return resolveDates(document, days, times, background)
+  return (yield* resolveDates(document, days, times, background))
     .map(asOneDay)
     .filter(({ due }) => due.date >= today && daysBetween(today, due.date) <= YEAR_DAYS)
     .filter(({ due, change }) => due.date !== ownDate && change !== "old")
@@ -45,9 +46,12 @@ function startAfter(earlier: ResolvedDate, { sentence, start }: ResolvedDate): n
 }
 
 /** Every day ahead that a letter names, whether or not it asks for anything. */
-export function findDatedPassages(document: Document, ownDate: WallDate | null): Passage[] {
+export function* findDatedPassages(
+  document: Document,
+  ownDate: WallDate | null,
+): Pausable<Passage[]> {
   const passages: Passage[] = [];
-  for (const date of datesAhead(document, ownDate)) {
+  for (const date of yield* datesAhead(document, ownDate)) {
     const { block } = date.sentence;
     const earlier = passages.at(-1);
     const isFirst = earlier?.block !== block;

@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 
 import { dueToText } from "../due/due";
+import { atOnce } from "../time/pausable";
 import { countDates, partsOf, resumeBlocks, startBlocks, withPageNumbers } from "./splitBlocks";
 
 const contextIn = (locale) => ({ now: { date: "2027-01-07", time: "09:30" }, locale });
@@ -53,7 +54,7 @@ it("marks a newsletter's dates ahead under their headings, and folds the rest aw
     0, 1, 1,
   ]);
   expect(partsOf(blocks)[0].ocrText).toMatch(/Liebe Eltern,.*Fundsachen/s);
-  expect(countDates(NEWSLETTER, context)).toBe(3);
+  expect(atOnce(countDates(NEWSLETTER, context))).toBe(3);
 });
 
 it("keeps a letter's titles and edits when the work is resumed", () => {

@@ -7,6 +7,7 @@ import { parseDocument } from "../suggestion/document/parseDocument";
 import { readDocument } from "../suggestion/readDocument";
 import { boxOfSpan } from "../suggestion/text/photoBoxes";
 import { type Span, overlap } from "../suggestion/text/word";
+import { type Pausable, pausableFlatMap } from "../time/pausable";
 import { type Passage, findDatedPassages } from "./datedPassages";
 import { headingOf, titleOf } from "./passageTitles";
 
@@ -48,11 +49,14 @@ function repeats(later: Headed, earlier: Headed): boolean {
 }
 
 /** A letter's paragraphs and cells. Each date ahead has a block of its own, with its heading. */
-export function findLetterBlocks(lines: TextLine[], context: ReadingContext): LetterBlock[] {
-  const document = parseDocument(pagesOf(lines), context);
+export function* findLetterBlocks(
+  lines: TextLine[],
+  context: ReadingContext,
+): Pausable<LetterBlock[]> {
+  const document = yield* parseDocument(pagesOf(lines), context);
   if (!document) return [];
-  const { titles, dates, isDue, facts } = readDocument(document);
-  const all = findDatedPassages(document, facts.ownDate);
+  const { titles, dates, isDue, facts } = yield* readDocument(document);
+  const all = yield* findDatedPassages(document, facts.ownDate);
   const withDate = new Set(all.map(({ block }) => block));
   const passages: Headed[] = [];
   for (const passage of all) {
@@ -78,7 +82,7 @@ export function findLetterBlocks(lines: TextLine[], context: ReadingContext): Le
   }
 
   const headings = new Set(passages.map(({ heading }) => heading));
-  return document.blocks.flatMap((block) => {
+  return yield* pausableFlatMap(document.blocks, (block) => {
     const own = withDate.has(block) ? passages.filter((passage) => passage.block === block) : [];
     if (own.length > 0) return own.map(blockOf);
     return headings.has(block) ? [] : { lines: linesOf(block) };

@@ -6,6 +6,7 @@ import { type Due, isSameDue } from "../due/due";
 import { suggestTask } from "../suggestion/suggestTask";
 import { titleSchema } from "../task/taskSchema";
 import { MAX_TITLE, shorten } from "../text/shorten";
+import { type Pausable, atOnce } from "../time/pausable";
 import type { WallClock } from "../time/wallTime";
 import type { blockSchema } from "./blockSchema";
 import { type FoundBlock, findBlocks } from "./findBlocks";
@@ -40,22 +41,24 @@ const dateIn = (text: string, context: Context) => suggestTask({ text }, context
 const TABLE_ROWS = 3;
 
 /** A list is split into its items. A letter, or a table of dates, is split by its dates. */
-function cutUp(
+function* cutUp(
   lines: TextLine[],
   context: Context,
-): { items: FoundBlock[]; letter?: LetterBlock[] } {
+): Pausable<{ items: FoundBlock[]; letter?: LetterBlock[] }> {
   const items = findBlocks(lines, (text) =>
     text.replace(dateIn(text, context)?.phrase ?? "", "").trim(),
   );
   const isList = items.filter((item) => item.isSelected).length >= items.length / 2;
   const isTable = items.filter((item) => item.isDateCell).length >= TABLE_ROWS;
-  const letter = isList && !isTable ? [] : findLetterBlocks(lines, context);
+  const letter = isList && !isTable ? [] : yield* findLetterBlocks(lines, context);
   return letter.some(({ task }) => task) ? { items, letter } : { items };
 }
 
 /** How many dated tasks Split offers for a letter. */
-export const countDates = (lines: TextLine[], context: Context): number =>
-  cutUp(lines, context).letter?.filter(({ task }) => task).length ?? 0;
+export function* countDates(lines: TextLine[], context: Context): Pausable<number> {
+  const { letter = [] } = yield* cutUp(lines, context);
+  return letter.filter(({ task }) => task).length;
+}
 
 const blockOfLetter = ({ lines, task }: LetterBlock, id: number): Block => ({
   id,
@@ -72,7 +75,7 @@ const blockOfLetter = ({ lines, task }: LetterBlock, id: number): Block => ({
  * `wholeDue` is no choice where it is merely the first date in the text.
  */
 export function startBlocks(lines: TextLine[], context: Context, wholeDue?: Due | null): Block[] {
-  const { items, letter } = cutUp(lines, context);
+  const { items, letter } = atOnce(cutUp(lines, context));
   if (letter) return letter.map(blockOfLetter);
   const isChosen =
     wholeDue && !isSameDue(wholeDue, dateIn(textOfLines(lines), context)?.due ?? null);

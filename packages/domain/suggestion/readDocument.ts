@@ -1,3 +1,4 @@
+import type { Pausable } from "../time/pausable";
 import { chooseDate, findDemands } from "./deadlines/chooseDate";
 import { findMentions } from "./deadlines/mentions";
 import { type DueCandidate, offeredDates } from "./deadlines/offeredDates";
@@ -58,28 +59,31 @@ function findStatedPages({ blocks }: Document): number | null {
 }
 
 /** What a letter, bill or notice asks of its reader. The first of `dates` is proposed if `isDue`. */
-export function readDocument(document: Document): {
+export function* readDocument(document: Document): Pausable<{
   titles: Title[];
   dates: DueCandidate[];
   isDue: boolean;
   facts: DocumentFacts;
-} {
+}> {
   const today = document.now.date;
   const salutation = findSalutation(document);
   markZones(document, salutation);
+  yield;
   const sender = findSender(document, salutation);
+  yield;
   const headings = findHeadings(document, salutation, sender?.block);
   const heading = ownDescription(document, headings);
   if (headings[0]) headings[0].zone = "heading";
 
-  const { mentions, times } = findMentions(document);
-  const own = findOwnDate(document, mentions);
+  const { mentions, times } = yield* findMentions(document);
+  const own = yield* findOwnDate(document, mentions);
   const days = mentions.filter(({ phrase }) => phrase);
-  const amounts = findAmounts(document, [...days, ...times]);
+  const amounts = yield* findAmounts(document, [...days, ...times]);
   const isSettled = weighSettled(document, heading, amounts);
   const others = mentions.filter((mention) => mention !== own?.mention);
   const background = { written: own?.date ?? today, heading, amounts, isSettled };
-  const dates = weighDates(document, resolveDates(document, others, times, background), background);
+  const resolved = yield* resolveDates(document, others, times, background);
+  const dates = yield* weighDates(document, resolved, background);
   const demands = findDemands(dates, isSettled, today);
   const chosen = chooseDate(demands, heading, today);
 
@@ -113,7 +117,9 @@ export function readDocument(document: Document): {
         (isBill ||
           has(heading, "receipt") ||
           amounts.some(({ wide }) => has(wide, "collects", "credit", "total"))),
-      ...(mustPay ? readPayment(bill, chosen, sender, days) : { payment: null, instalments: [] }),
+      ...(mustPay
+        ? yield* readPayment(bill, chosen, sender, days)
+        : { payment: null, instalments: [] }),
       statedPages: findStatedPages(document),
       blocks: document.blocks.map(({ zone, text, page, lines }) => ({
         zone,

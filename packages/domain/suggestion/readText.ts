@@ -1,3 +1,4 @@
+import { atOnce } from "../time/pausable";
 import type { WallDate } from "../time/wallTime";
 import { type FoundDate, findDates } from "./dates/findDates";
 import { namesDay } from "./dates/phrase";
@@ -55,13 +56,13 @@ export function readText(
     return repeat ? { page, dates: [{ ...repeat, isProposed: true }], repeat } : { page, dates };
   }
 
-  const words = splitWords(text);
+  const words = atOnce(splitWords(text));
   const [likeliest, device] = chooseLanguages(words, locale);
   const reading = readIn(likeliest, words);
   // A few words can be taken for the wrong language, but not a whole letter.
   const isRead = reading.dates.length > 0 || reading.hasUnclearRepeat;
   if (isRead || !device || reading.page.lines.length > 1) return reading;
-  const second = readIn(device, splitWords(text));
+  const second = readIn(device, atOnce(splitWords(text)));
   const isBeyondDoubt = second.dates.some(({ phrases }) =>
     phrases.some(({ core, last }) => last.end - core.start > SHORT_WORD),
   );

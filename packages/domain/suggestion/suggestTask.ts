@@ -1,8 +1,9 @@
 import { dueToText } from "../due/due";
 import type { RepeatRule } from "../repeat/repeatRule";
+import { type Pausable, atOnce } from "../time/pausable";
 import type { ReadingContext } from "./dates/readingContext";
 import type { DueCandidate } from "./deadlines/offeredDates";
-import type { PageText, Weighing } from "./document/document";
+import type { Document, PageText, Weighing } from "./document/document";
 import { parseDocument } from "./document/parseDocument";
 import type { Title } from "./heading/documentTitle";
 import { isDocument, isExcerpt, isInformal } from "./isDocument";
@@ -45,8 +46,12 @@ function firstDistinct<Item>(items: Item[], count: number, keyOf: (item: Item) =
 }
 
 /** Notes are read one by one. The first gives the title, and the first with a date gives that. */
-function readNotes(pages: PageText[], context: ReadingContext): Reading {
-  const notes = pages.map((page, index) => readNote(page, index, context));
+function* readNotes(pages: PageText[], context: ReadingContext): Pausable<Reading> {
+  const notes = [];
+  for (const [index, page] of pages.entries()) {
+    yield;
+    notes.push(readNote(page, index, context));
+  }
   const dated = notes.find(({ isDue }) => isDue);
   return {
     titles: notes.flatMap(({ titles }) => titles),
@@ -56,42 +61,61 @@ function readNotes(pages: PageText[], context: ReadingContext): Reading {
   };
 }
 
-/** A task for a text or a photo, or for the pages of one letter in their order. */
-export function suggestTask(input: PageText | PageText[], context: ReadingContext): Suggestion {
-  const pages = [input].flat();
-  const isChat = blankChatClocks(pages[0]?.text ?? "") !== undefined;
-  const document = parseDocument(pages, context);
-
-  function read(): Reading {
-    if (document && isDocument(document, isChat)) {
-      const reading = readDocument(document);
-      if (!reading.isDue && isInformal(document)) {
-        const notes = readNotes(pages, context);
-        if (notes.isDue && notes.dates[0]?.due.time) return notes;
-      }
-      return reading.titles.length > 0
-        ? reading
-        : { ...reading, titles: readNotes(pages.slice(0, 1), context).titles };
-    }
-    const notes = readNotes(pages, context);
-    if (notes.dates[0]?.repeatRule) return notes;
-    const excerpt = document && !isChat && isExcerpt(document) ? readDocument(document) : undefined;
-    const date = excerpt?.isDue && excerpt.dates[0];
-    if (!document || !date) return notes;
-    // A title from the sentence that calls a day off would mislead.
-    const isMoved = date.role === "attend" && date.due.date !== notes.dates[0]?.due.date;
-    const text =
-      isMoved &&
-      document.sentences
-        .map(({ start, end }) => document.text.slice(start, end))
-        .find((each) => each.includes(date.phrase));
-    return {
-      ...excerpt,
-      titles: [...(text ? readNote({ text }, 0, context).titles : []), ...notes.titles],
-    };
+/** A document, with what reading it as a note adds where it has no title or asks for nothing. */
+function* readAsDocument(
+  document: Document,
+  pages: PageText[],
+  context: ReadingContext,
+): Pausable<Reading> {
+  const reading = yield* readDocument(document);
+  if (!reading.isDue && isInformal(document)) {
+    const notes = yield* readNotes(pages, context);
+    if (notes.isDue && notes.dates[0]?.due.time) return notes;
   }
+  if (reading.titles.length > 0) return reading;
+  return { ...reading, titles: (yield* readNotes(pages.slice(0, 1), context)).titles };
+}
 
-  const { isDue, facts, ...found } = read();
+/** A few lines in a document's words get its date, and keep the titles of a note. */
+function* readAsExcerpt(
+  document: Document,
+  notes: Reading,
+  context: ReadingContext,
+): Pausable<Reading> {
+  const excerpt = yield* readDocument(document);
+  const date = excerpt.isDue && excerpt.dates[0];
+  if (!date) return notes;
+  // A title from the sentence that calls a day off would mislead.
+  const isMoved = date.role === "attend" && date.due.date !== notes.dates[0]?.due.date;
+  const text =
+    isMoved &&
+    document.sentences
+      .map(({ start, end }) => document.text.slice(start, end))
+      .find((each) => each.includes(date.phrase));
+  return {
+    ...excerpt,
+    titles: [...(text ? readNote({ text }, 0, context).titles : []), ...notes.titles],
+  };
+}
+
+function* read(
+  document: Document | undefined,
+  pages: PageText[],
+  context: ReadingContext,
+): Pausable<Reading> {
+  const isChat = blankChatClocks(pages[0]?.text ?? "") !== undefined;
+  if (document && isDocument(document, isChat))
+    return yield* readAsDocument(document, pages, context);
+  const notes = yield* readNotes(pages, context);
+  return document && !isChat && !notes.dates[0]?.repeatRule && isExcerpt(document)
+    ? yield* readAsExcerpt(document, notes, context)
+    : notes;
+}
+
+/** A task for a text or a photo, or for the pages of one letter in their order. */
+export function* findSuggestion(pages: PageText[], context: ReadingContext): Pausable<Suggestion> {
+  const document = yield* parseDocument(pages, context);
+  const { isDue, facts, ...found } = yield* read(document, pages, context);
   const titles = firstDistinct(found.titles, MAX_TITLES, ({ text }) => text.toLowerCase());
   const dues = firstDistinct(found.dates, MAX_DUES, ({ due }) => dueToText(due));
   return {
@@ -104,3 +128,7 @@ export function suggestTask(input: PageText | PageText[], context: ReadingContex
     weighings: document?.weighings ?? [],
   };
 }
+
+/** The same without pauses, for a note or a single page. */
+export const suggestTask = (input: PageText | PageText[], context: ReadingContext): Suggestion =>
+  atOnce(findSuggestion([input].flat(), context));

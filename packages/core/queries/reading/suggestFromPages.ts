@@ -1,5 +1,6 @@
 import { textOfPage } from "@packages/domain/attachment/page";
-import { suggestTask } from "@packages/domain/suggestion/suggestTask";
+import { findSuggestion } from "@packages/domain/suggestion/suggestTask";
+import { withPauses } from "@packages/domain/time/pausable";
 import { momentAt } from "@packages/domain/time/timeZone";
 
 import type { dateOffers } from "../../rows/reading/readingTables";
@@ -15,6 +16,6 @@ export async function suggestFromPages(
 ) {
   const pages = await readPages(db, { taskId });
   const context = { now: momentAt(since, zone), locale };
-  const { due, document } = suggestTask(pages.map(textOfPage), context);
+  const { due, document } = await withPauses(findSuggestion(pages.map(textOfPage), context));
   return { found: due && (pages[due.page]?.createdAt ?? 0) >= since ? due : null, document };
 }

@@ -4,7 +4,8 @@ import { completedPayment } from "@packages/domain/payment/completedPayment";
 import { paymentByDue } from "@packages/domain/paymentCode/paymentByDue";
 import { suggestPayment } from "@packages/domain/paymentCode/suggestPayment";
 import type { PageText } from "@packages/domain/suggestion/document/document";
-import { suggestTask } from "@packages/domain/suggestion/suggestTask";
+import { findSuggestion } from "@packages/domain/suggestion/suggestTask";
+import { withPauses } from "@packages/domain/time/pausable";
 import type { WallDate } from "@packages/domain/time/wallTime";
 
 import { setPayment } from "../../commands/payment/paymentCommands";
@@ -37,7 +38,7 @@ async function suggestFor(
   for (const { filePath } of pages)
     coded.push({ filePath, codes: await readCodes(core, filePath) });
   const context = { now: { date: day, time: "00:00" }, locale: core.ports.region().tag };
-  const suggestion = suggestTask(texts, context);
+  const suggestion = await withPauses(findSuggestion(texts, context));
   const payment = suggestPayment(suggestion.document, coded);
   return payment && paymentByDue(payment, suggestion.due, due);
 }

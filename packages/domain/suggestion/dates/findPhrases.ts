@@ -1,52 +1,82 @@
-import { type Word, endsClause, isLowerCase, isSurname, startsLine, wordsFrom } from "../text/word";
+import { memoize } from "../../lib/memoize";
+import type { Tag } from "../languages/language";
+import {
+  type Word,
+  endsClause,
+  isLowerCase,
+  isSurname,
+  longestOf,
+  startsLine,
+  wordsFrom,
+} from "../text/word";
 import { readClockTime } from "./clockTime";
 import { readDayOfMonth } from "./dayOfMonth";
 import { readHoliday, readNthWeekday } from "./holidays";
 import { readNumericDate } from "./numericDate";
-import { type DateContext, type PartContext, type Parts, type Phrase, namesDay } from "./phrase";
+import {
+  type DateContext,
+  type Part,
+  type PartContext,
+  type Parts,
+  type Phrase,
+  namesDay,
+} from "./phrase";
 import { readDayPart, readNamedDay, readOffset, readWeekday } from "./relativeDate";
 import { readWrittenDate } from "./writtenDate";
 
-const READERS = [
-  readOffset,
-  readNamedDay,
-  readHoliday,
-  readNthWeekday,
-  readWrittenDate,
-  readDayOfMonth,
-  readNumericDate,
-  readWeekday,
-  readClockTime,
-  readDayPart,
+type Reader = (word: Word, context: PartContext) => Part;
+
+/** In the order in which they are tried, each with the kinds of words that it can start on. */
+const READERS: [Reader, ...(Tag | "digits")[]][] = [
+  [readOffset, "digits", "number", "duration", "in", "within"],
+  [readNamedDay, "namedDay", "week", "periodEnd"],
+  [readHoliday, "holiday", "which"],
+  [readNthWeekday, "ordinal"],
+  [readWrittenDate, "digits", "number", "ordinal", "month", "partOfMonth"],
+  [readDayOfMonth, "digits", "number", "ordinal"],
+  [readNumericDate, "digits"],
+  [readWeekday, "weekday", "shortWeekday", "which"],
+  [readClockTime, "digits", "number", "beforeHour", "namedHour"],
+  [readDayPart, "dayPart"],
 ];
-/** A page is full of numbers, and none of them is the name of a day. */
-const NUMBER_READERS = READERS.filter(
-  (read) => read !== readNamedDay && read !== readWeekday && read !== readDayPart,
-);
-const readersFor = ({ digits, isTagged }: Word) =>
-  digits !== undefined ? NUMBER_READERS : isTagged ? READERS : [];
 const LEADS = ["by", "on", "at", "from", "filler"] as const;
 const MAX_LEADS = 4;
 
+/** What can start on a word of these kinds, which are joined by commas. */
+const usesOf = memoize((joined) => {
+  const kinds = joined.split(",");
+  const fits = (kind: string) => kinds.includes(kind);
+  return {
+    readers: READERS.flatMap(([read, ...starts]) => (starts.some(fits) ? read : [])),
+    leads: LEADS.filter(fits),
+  };
+});
+
+function kindsOf({ digits, is, isTagged }: Word): string {
+  if (!isTagged) return digits === undefined ? "" : "digits";
+  return Object.keys(is).join() + (digits === undefined ? "" : ",digits");
+}
+
+/** The "T" of "2027-09-10T12:00", and the "próximo" of "el próximo 3 de mayo". */
+const isPassedOver = (word: Word, first: Word) =>
+  (word.text === "t" && word.gap === "") || (word !== first && word.is.which?.value === "coming");
+
 /** One part that the phrase lacks so far, after any words that lead up to it. */
 function readPart(first: Word, said: Parts, { now, language, isMonthFirst }: DateContext) {
-  const lead: PartContext["lead"] = { at: first.gap.includes("@") };
+  const lead = { by: false, on: false, at: first.gap.includes("@"), from: false, filler: false };
   const context = { now, language, isMonthFirst, lead, said };
   let core = first;
   for (let count = 0; count <= MAX_LEADS && !core.is.notADate; count++) {
-    for (const read of readersFor(core)) {
+    const { readers, leads } = usesOf(kindsOf(core));
+    for (const read of readers) {
       const part = read(core, context);
-      if (part && !Object.keys(part.parts).some((key) => key in said)) return { ...part, core };
+      if (part && !Object.keys(part.parts).some((key) => key in said))
+        return { parts: part.parts, core, last: part.last, isDoubtful: part.isDoubtful };
     }
-    if (!core.isTagged && core.text !== "t") return;
-    const lasts = LEADS.map((kind) => core.is[kind]?.last).filter((last) => last !== undefined);
-    // The "T" of "2027-09-10T12:00", and the "próximo" of "el próximo 3 de mayo".
-    if ((core.text === "t" && core.gap === "") || (count > 0 && core.is.which?.value === "coming"))
-      lasts.push(core);
-    const last = lasts.sort((a, b) => b.end - a.end)[0];
-    if (!last || /[,;!?]|\.\n/.test(last.next.gap)) return;
+    const last = longestOf(core, leads) ?? (isPassedOver(core, first) ? core : undefined);
+    if (!last || (last.next.gap !== " " && /[,;!?]|\.\n/.test(last.next.gap))) return;
     lead.at = false;
-    for (const kind of LEADS) lead[kind] ||= core.is[kind]?.last === last;
+    for (const kind of leads) lead[kind] ||= core.is[kind]?.last === last;
     core = last.next;
   }
 }

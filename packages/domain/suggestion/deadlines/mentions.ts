@@ -1,3 +1,4 @@
+import { type Pausable, pausableFlatMap } from "../../time/pausable";
 import { findPhrases, isLedBy } from "../dates/findPhrases";
 import { isPartOfName } from "../dates/names";
 import { type Offset, type Phrase, namesDay } from "../dates/phrase";
@@ -36,13 +37,12 @@ const LABELS: CueName[] = [
   "pay",
   "send",
 ];
-const URGENT: CueName[] = ["atOnce"];
-/** A reminder that names no day wants its money now. */
-const URGENT_HEADING: CueName[] = ["atOnce", "reminder"];
 const PAYING: CueName[] = ["pay", "due", "terms", "amountDue"];
 /** In anything longer, "Friday" without a date is an opening day. */
 const SHORT_LETTER_WORDS = 120;
 const LABEL_WORDS = 5;
+
+const isShort = ({ words }: Document) => words.length <= SHORT_LETTER_WORDS;
 
 const isRange = (start: Phrase, end: Phrase) =>
   runsTo(start.last, end) ||
@@ -52,21 +52,21 @@ const isRange = (start: Phrase, end: Phrase) =>
 const isInThisMonth = ({ core, last }: Phrase) =>
   last.ends.ofMonth && !wordsFrom(core, last).some(({ is }) => is.every);
 
-function findDays(document: Document, phrases: Phrase[]): When[] {
-  const isShort = document.words.length <= SHORT_LETTER_WORDS;
+function* findDays(document: Document, phrases: Phrase[]): Pausable<When[]> {
   const days: When[] = [];
   for (const [index, phrase] of phrases.entries()) {
     const { calendar, offset, namedDay, periodEnd } = phrase.parts;
     const isDay =
       calendar?.month ||
       ((periodEnd || isInThisMonth(phrase)) && isLedBy(phrase, "by")) ||
-      (isShort &&
+      (isShort(document) &&
         namesDay(phrase.parts) &&
         !offset &&
         namedDay !== "today" &&
         !phrase.first.previous.ends.unit);
     const value = isDay && valueAt(document, { start: phrase.first.start, end: phrase.last.end });
     if (!value || isPartOfName(phrase, document.language)) continue;
+    yield;
     const before = days.at(-1);
     // "By 5 pm local time on 3 May".
     const time = phrases[index - 1];
@@ -131,30 +131,27 @@ function findLengths(sentence: Sentence): When[] {
   return lengths;
 }
 
-/** Few of a page's words can start a date, and trying the readers on the others would take long. */
+const canBeCore = ({ digits, text, is }: Word) =>
+  digits === undefined
+    ? is.month ||
+      is.weekday ||
+      is.shortWeekday ||
+      is.ordinal ||
+      is.partOfMonth ||
+      is.periodEnd ||
+      is.namedHour
+    : text.length <= 4;
+
+/** The words of a long letter on which a date can start: a number or a name, or what leads up to it. */
 function possibleStarts(words: Word[]): Word[] {
-  if (words.length <= SHORT_LETTER_WORDS) return words;
   const starts = new Set<Word>();
+  const leadsToStart = ({ is }: Word) =>
+    (is.by ?? is.on ?? is.at ?? is.from ?? is.filler ?? is.which ?? is.number ?? is.of) &&
+    Object.values(is).some(({ last }) => starts.has(last.next));
   for (const word of words
     .filter(({ digits, isTagged }) => isTagged || digits !== undefined)
-    .reverse()) {
-    const { is, digits, text, isTagged } = word;
-    const isCore =
-      digits === undefined
-        ? is.month ||
-          is.weekday ||
-          is.shortWeekday ||
-          is.ordinal ||
-          is.partOfMonth ||
-          is.periodEnd ||
-          is.namedHour
-        : text.length <= 4;
-    const canLead =
-      isTagged &&
-      (is.by ?? is.on ?? is.at ?? is.from ?? is.filler ?? is.which ?? is.number ?? is.of);
-    if (isCore || (canLead && Object.values(is).some(({ last }) => starts.has(last.next))))
-      starts.add(word);
-  }
+    .reverse())
+    if (canBeCore(word) || (starts.size > 0 && leadsToStart(word))) starts.add(word);
   // With no word to lead up to it, a number needs another, a known word or an "@" to say when.
   return [...starts]
     .reverse()
@@ -166,39 +163,46 @@ function possibleStarts(words: Word[]): Word[] {
 
 /** "07.50" could be a price, but not in a field for the time. */
 function findTimeCells({ blocks }: Document): Phrase[] {
-  return blocks.flatMap(({ text, words: [first, last], above, before }) => {
-    if (!first || !last || !/^(?:[01]?\d|2[0-3])\.[0-5]\d$/.test(text)) return [];
-    if (![above, before].some((label) => label && isWholly(label, "time"))) return [];
+  const cells = blocks.filter(({ text }) => /^(?:[01]?\d|2[0-3])\.[0-5]\d$/.test(text));
+  return cells.flatMap(({ words: [first, last], above, before }) => {
+    const isLabelled = [above, before].some((label) => label && isWholly(label, "time"));
+    if (!first || !last || !isLabelled) return [];
     const clock = { hour: Number(first.text), minutes: Number(last.text), afternoonUpTo: 0 };
     return { parts: { clock }, first, core: first, last };
   });
 }
 
+/** "Within 14 days" and "at once". */
+function findUndated(sentence: Sentence): When[] {
+  const { cues, block } = sentence;
+  const found = findLengths(sentence).filter(
+    ({ isLimit }) => isLimit || !isProse(sentence) || has(cues, ...PAYING, "fromDocument"),
+  );
+  // A reminder that names no day wants its money now.
+  cues.forEach(({ name, start, end }) => {
+    if (name === "atOnce" || (name === "reminder" && block.zone === "heading"))
+      found.push({ start, end, sentence, isLimit: false });
+  });
+  return found;
+}
+
 /** Everything that says when, in the order of the text, and apart from it the times without a day. */
-export function findMentions(document: Document): { mentions: Mention[]; times: TimeMention[] } {
-  const phrases = findPhrases(possibleStarts(document.words), document);
-  const others = document.sentences.flatMap((sentence) => [
-    ...findLengths(sentence).filter(
-      ({ isLimit }) =>
-        isLimit || !isProse(sentence) || has(sentence.cues, ...PAYING, "fromDocument"),
-    ),
-    ...named(sentence.cues, ...(sentence.block.zone === "heading" ? URGENT_HEADING : URGENT)).map(
-      ({ start, end }) => ({
-        start,
-        end,
-        sentence,
-        isLimit: false,
-      }),
-    ),
-  ]);
-  const all = [...findDays(document, phrases), ...others].sort((a, b) => a.start - b.start);
+export function* findMentions(
+  document: Document,
+): Pausable<{ mentions: Mention[]; times: TimeMention[] }> {
+  const phrases = yield* pausableFlatMap(document.blocks, ({ words }) =>
+    findPhrases(isShort(document) ? words : possibleStarts(words), document),
+  );
+  const undated = yield* pausableFlatMap(document.sentences, findUndated);
+  const days = yield* findDays(document, phrases);
+  const all = [...days, ...undated].sort((a, b) => a.start - b.start);
   const times = [...phrases, ...findTimeCells(document)].flatMap((phrase) => {
     const value =
       !namesDay(phrase.parts) &&
       valueAt(document, { start: phrase.first.start, end: phrase.last.end });
     return value ? { ...value, phrase } : [];
   });
-  const mentions = inContext<When>(all, LABELS).filter(
+  const mentions = (yield* inContext<When>(all, LABELS)).filter(
     ({ phrase, length, close, sentence }) =>
       phrase ||
       length ||
@@ -208,5 +212,5 @@ export function findMentions(document: Document): { mentions: Mention[]; times: 
   for (const mention of mentions)
     mention.isLimit ||=
       mention.label.length <= LABEL_WORDS && mention.label.some(({ is }) => is.by);
-  return { mentions, times: inContext(times, ["time", "closure"]) };
+  return { mentions, times: yield* inContext(times, ["time", "closure"]) };
 }

@@ -1,3 +1,4 @@
+import { type Pausable, pausableFlatMap, pausableMap } from "../../time/pausable";
 import { type WallDate, daysBetween } from "../../time/wallTime";
 import { resolvePhrase } from "../dates/resolvePhrase";
 import { has } from "../document/cues";
@@ -12,12 +13,12 @@ const RECENT_DAYS = 21;
 const STALE_DAYS = 365;
 
 /** The day on which the document was written. */
-export function findOwnDate(
+export function* findOwnDate(
   document: Document,
   mentions: Mention[],
-): { mention: Mention; date: WallDate } | undefined {
+): Pausable<{ mention: Mention; date: WallDate } | undefined> {
   const cells = new Set(mentions.map(({ sentence }) => sentence.block));
-  const cases = mentions.flatMap((mention) => {
+  const cases = yield* pausableFlatMap(mentions, (mention) => {
     const { phrase, close, isField, sentence } = mention;
     const date = phrase?.parts.calendar?.year && resolvePhrase(phrase.parts, document.now)?.date;
     const age = date ? daysBetween(date, document.now.date) : 0;
@@ -57,9 +58,9 @@ export function findOwnDate(
   });
   // A reminder labels the date of the old bill, and has a later one of its own at its head.
   const hasFreshHead = cases.some(({ signs }) => signs.inHead && signs.recent && !signs.otherLabel);
-  const candidates = cases.map(({ mention, date, signs }) => {
+  const candidates = yield* pausableMap(cases, ({ mention, date, signs }) => {
     const superseded = hasFreshHead && !signs.recent;
     return { mention, date, score: weigh(document, "ownDate", mention, { ...signs, superseded }) };
   });
-  return ranked(candidates.sort((a, b) => daysBetween(a.date, b.date)))[0];
+  return ranked(candidates).sort((a, b) => b.score - a.score || daysBetween(a.date, b.date))[0];
 }

@@ -1,4 +1,6 @@
 import type { Due } from "../../due/due";
+import { groupBy } from "../../lib/groupBy";
+import { type Pausable, pausableFlatMap } from "../../time/pausable";
 import { type WallDate, daysBetween } from "../../time/wallTime";
 import { resolveTime } from "../dates/resolvePhrase";
 import type { Cue, Document, Value } from "../document/document";
@@ -35,15 +37,18 @@ export function resolveDates(
   mentions: Mention[],
   times: TimeMention[],
   background: Background,
-): ResolvedDate[] {
+): Pausable<ResolvedDate[]> {
+  const timesByPage = groupBy(times, ({ sentence }) => sentence.block.page);
   const withAmount = new Set(background.amounts.map(({ sentence }) => sentence));
-  return mentions.flatMap((mention, index) => {
+  return pausableFlatMap<Mention, ResolvedDate>(mentions, (mention, index) => {
     const { phrase, sentence, isField } = mention;
     const { first, last } = resolveMention(mention, now, background.written);
     if (!first) return [];
     const row = isField ? rowOf(sentence.block).flatMap((cell) => cell.sentences) : [sentence];
     const next = mentions.slice(index + 1, index + 1 + NEIGHBOURS).find((each) => each.phrase);
-    const time = first < now.date ? undefined : findTime(mention, times, next);
+    const timesOnPage = timesByPage.get(sentence.block.page);
+    const time =
+      timesOnPage && first >= now.date ? findTime(mention, timesOnPage, next) : undefined;
     const parts = { ...phrase?.parts, ...time?.phrase.parts };
     const facts = {
       isRange: Boolean(last),

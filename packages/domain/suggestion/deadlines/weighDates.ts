@@ -1,3 +1,4 @@
+import { type Pausable, pausableMap } from "../../time/pausable";
 import { daysBetween } from "../../time/wallTime";
 import { isLedBy } from "../dates/findPhrases";
 import { has, isDenied, named } from "../document/cues";
@@ -192,22 +193,23 @@ function signsAgainst(
 }
 
 /** Scores each date by how surely the reader is asked to act by it, or to appear on it. */
-export function weighDates(
+export function* weighDates(
   document: Document,
   dates: ResolvedDate[],
   background: Background,
-): WeighedDate[] {
+): Pausable<WeighedDate[]> {
   const today = document.now.date;
   const counts = tally(
     dates.flatMap(({ due, phrase }) => (phrase && due.date >= today ? due.date : [])),
   );
-  const cases = dates.map((date) => {
-    const good = signsFor(date, background);
+  const cases = yield* pausableMap(dates, (date) => {
     const repeated = date.phrase && (counts.get(date.due.date) ?? 0) > 1;
+    const good = Object.assign(signsFor(date, background), { repeated });
     const bad = signsAgainst(date, good, background);
+    const doubt = scoreOf("date", bad);
     const isPossible =
       date.due.date >= today &&
-      (good.fitsHeading || good.withAmount || (good.withTime && scoreOf("date", bad) === 0)) &&
+      (good.fitsHeading || good.withAmount || (good.withTime && doubt === 0)) &&
       (date.phrase || good.action || good.actionNearby) &&
       (good.limit ||
         good.withTime ||
@@ -215,20 +217,17 @@ export function weighDates(
           good.action &&
           good.soon &&
           good.fitsHeading)) &&
-      scoreOf("date", bad) >= SLIGHT_DOUBT;
-    const signs = Object.assign(bad, good, { repeated });
-    return {
-      date,
-      signs,
-      isPossible,
-      score: date.due.date < today && date.action !== "pay" ? 0 : scoreOf("date", signs),
-    };
+      doubt >= SLIGHT_DOUBT;
+    const isOver = date.due.date < today && date.action !== "pay";
+    const score = isOver ? 0 : doubt + scoreOf("date", good);
+    return { date, good, bad, isPossible, score };
   });
   // A document that calls itself a bill, a request or an invitation nearly always says when.
   const best = Math.max(...cases.flatMap(({ score, isPossible }) => (isPossible ? score : [])));
   const needsDate = cases.every(({ score }) => score < ENOUGH) && !background.isSettled;
-  return cases.map(({ date, signs, score, isPossible }) => {
+  return yield* pausableMap(cases, ({ date, good, bad, score, isPossible }) => {
     const bestThereIs = needsDate && score === best && isPossible;
-    return { ...date, score: weigh(document, "date", date, { ...signs, bestThereIs }) };
+    const signs = Object.assign(bad, good, { bestThereIs });
+    return Object.assign(date, { score: weigh(document, "date", date, signs) });
   });
 }

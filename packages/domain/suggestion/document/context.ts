@@ -1,3 +1,4 @@
+import { type Pausable, pausableMap } from "../../time/pausable";
 import type { CueName } from "../languages/postWords";
 import { type Span, type Word, isLowerCase, overlap } from "../text/word";
 import { has, named } from "./cues";
@@ -131,12 +132,12 @@ function contextOf(value: Value, others: Value[], telling: CueName[]): Context {
 export const inContext = <Found extends Value>(
   values: Found[],
   telling: CueName[],
-): (Found & Context)[] =>
-  values
-    .slice(0, VALUES_PER_PAGE * ((values.at(-1)?.sentence.block.page ?? 0) + 1))
-    .map((value, index) =>
+): Pausable<(Found & Context)[]> =>
+  pausableMap(
+    values.slice(0, VALUES_PER_PAGE * ((values.at(-1)?.sentence.block.page ?? 0) + 1)),
+    (value, index) =>
       Object.assign(
         contextOf(value, values.slice(Math.max(0, index - 4), index + 5), telling),
         value,
       ),
-    );
+  );

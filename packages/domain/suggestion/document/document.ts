@@ -1,4 +1,5 @@
 import type { Box, RecognizedLine } from "../../attachment/recognizedLine";
+import { pausableFlatMap } from "../../time/pausable";
 import type { DateContext } from "../dates/phrase";
 import type { CueName } from "../languages/postWords";
 import { boxOfSpan } from "../text/photoBoxes";
@@ -80,7 +81,7 @@ export function valueAt({ sentences }: Document, { start, end }: Span): Value | 
 
 /** Every match of a global pattern. */
 export const findValues = (document: Document, pattern: RegExp) =>
-  Array.from(document.text.matchAll(pattern)).flatMap((match) => {
+  pausableFlatMap(document.text.matchAll(pattern), (match) => {
     const value = valueAt(document, { start: match.index, end: match.index + match[0].length });
     return value ? Object.assign(value, { match }) : [];
   });

@@ -1,6 +1,5 @@
 import type { Tag } from "../languages/language";
-import { LANGUAGES } from "../languages/languages";
-import { foldWord, lexiconOf } from "../languages/lexicon";
+import { foldWord, meansInAnyLanguage } from "../languages/lexicon";
 import type { Neighbours, PrintedLine } from "./document";
 import { linkNeighbours } from "./neighbours";
 
@@ -17,14 +16,7 @@ const FULL_LINE = 55;
 
 const ENDS_IN_SUM = /\d[.,]\d\d(?: ?€)?$/;
 
-function means(phrase: string, ...tags: Tag[]): boolean {
-  const folded = foldWord(phrase);
-  return LANGUAGES.some((language) =>
-    lexiconOf(language)
-      .get(folded)
-      ?.some(({ tag }) => tags.includes(tag)),
-  );
-}
+const means = (phrase: string, ...tags: Tag[]) => meansInAnyLanguage(foldWord(phrase), ...tags);
 
 const startsInLowerCase = ({ text }: Line) =>
   /^\(?\p{Ll}(?!\S*[@./]\p{sc=Latin}{2}|\S* [\d ()+/-]{9,}$)/u.test(text);

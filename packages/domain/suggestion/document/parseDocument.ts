@@ -1,13 +1,16 @@
+import { type Pausable, pausableMap } from "../../time/pausable";
 import { type ReadingContext, isMonthFirstIn } from "../dates/readingContext";
 import type { Language } from "../languages/language";
+import { LANGUAGES } from "../languages/languages";
+import { lexiconOf } from "../languages/lexicon";
 import { chooseLanguages } from "../text/chooseLanguages";
 import { mendNearMisses } from "../text/nearMisses";
 import { splitWords } from "../text/splitWords";
 import { tagWords } from "../text/tagWords";
 import { blankLinks } from "../text/tidyText";
 import type { Span, Word } from "../text/word";
-import { findCues } from "./cues";
 import type { Block, Document, PageText, PrintedLine, Sentence } from "./document";
+import { cueFinder, phrasesOf } from "./findCues";
 import { linkNeighbours } from "./neighbours";
 import { findParagraphs } from "./paragraphs";
 import { printedLines } from "./printedLines";
@@ -101,12 +104,14 @@ function sentencesOf(block: Block): Sentence[] {
 }
 
 /** Of a document in two languages, the phone's own is read. */
-function languageOf(words: Word[], locale: string): Language | undefined {
-  const [likeliest, device] = chooseLanguages(words, locale);
+function* languageOf(words: Word[], locale: string): Pausable<Language | undefined> {
+  const languages = chooseLanguages(words, locale);
+  for (const language of languages) yield void phrasesOf(language);
+  const [likeliest, device] = languages;
   if (!likeliest || !device) return likeliest;
+  const sample = words.slice(0, SAMPLE_WORDS);
   const knownIn = (language: Language) =>
-    findCues(words.slice(0, SAMPLE_WORDS), language).filter(({ start, end }) => end - start > 3)
-      .length;
+    cueFinder(language)(sample).filter(({ start, end }) => end - start > 3).length;
   return knownIn(device) > SECOND_LANGUAGE_SHARE * knownIn(likeliest) ? device : likeliest;
 }
 
@@ -118,33 +123,43 @@ function readsMonthFirst(text: string, language: Language, locale: string): bool
 }
 
 /** Pages as blocks, sentences and words. Nothing for a language that we don't read. */
-export function parseDocument(
+export function* parseDocument(
   pages: PageText[],
   { now, locale }: ReadingContext,
-): Document | undefined {
+): Pausable<Document | undefined> {
+  // The word lists are built on first use. Here that can pause after each.
+  for (const language of LANGUAGES) yield void lexiconOf(language);
+
   let start = 0;
-  const blocks = pages.flatMap((page, index) => {
-    const onPage = findParagraphs(printedLines(page)).map((paragraph) => {
+  const blocks: Block[] = [];
+  for (const [index, page] of pages.entries()) {
+    const lines = printedLines(page);
+    yield;
+    const onPage = findParagraphs(lines).map((paragraph) => {
       const block = blockOf(paragraph, index, start);
       start = block.end + BLOCK_END.length;
       return block;
     });
     linkNeighbours(onPage);
-    return onPage;
-  });
+    blocks.push(...onPage);
+    yield;
+  }
 
-  const text = blankLinks(blocks.map((block) => block.text).join(BLOCK_END));
-  const words = splitWords(text);
-  const language = languageOf(words, locale);
+  const text = blocks.map((block) => blankLinks(block.text)).join(BLOCK_END);
+  const words = yield* splitWords(text);
+  const language = yield* languageOf(words, locale);
   if (!language) return;
-  mendNearMisses(words, language);
-  tagWords(words, language);
 
   handOut(words, blocks, "words");
-  const cues = findCues(words, language);
-  handOut(cues, blocks, "cues");
-  const sentences = blocks.flatMap(sentencesOf);
-  handOut(cues, sentences, "cues");
+  const findCues = cueFinder(language);
+  const sentences: Sentence[] = [];
+  yield* pausableMap(blocks, (block) => {
+    mendNearMisses(block.words, language);
+    tagWords(block.words, language);
+    block.cues = findCues(block.words);
+    sentences.push(...sentencesOf(block));
+    handOut(block.cues, block.sentences, "cues");
+  });
   const isMonthFirst = readsMonthFirst(text, language, locale);
   return { text, words, blocks, sentences, now, language, isMonthFirst, weighings: [] };
 }

@@ -1,41 +1,57 @@
+import { memoize } from "../../lib/memoize";
 import { foldText } from "../../search/foldText";
 import type { Language, Tag } from "./language";
+import { LANGUAGES } from "./languages";
 
-/** What a phrase can mean: its key in the language's file, or else its place in the list. */
-type Meanings = { tag: Tag; value: string }[];
-/** The first words of each longer phrase are keys too, so a lookup knows when to read on. */
-type Lexicon = Map<string, Meanings>;
+/** What a word or a phrase can mean. */
+export type Entry = {
+  tags: Tag[];
+  /** For each tag, the phrase's key in the language's file, or else its place in the list. */
+  values: string[];
+  /** The first words of each longer phrase have an entry too, so a lookup knows when to read on. */
+  startsLonger: boolean;
+};
+type Lexicon = Map<string, Entry>;
 
 const SHORTEST_ENDING = 3;
 const LONGEST_ENDING = 16;
 
-export const hasMeaning = (meanings: Meanings | undefined, tag: Tag): boolean =>
-  meanings?.some((each) => each.tag === tag) ?? false;
+const BEYOND_ASCII = /[^\n -~]/;
+const EACH_BEYOND_ASCII = /[^\n -~]/gu;
+const foldLetter = memoize(foldText);
 
+/** As `foldText`, but quick for the few accented letters that come again and again on a page. */
 export const foldWord = (text: string): string =>
-  /^[\s!-~]*$/.test(text) ? text.toLowerCase() : foldText(text).replaceAll("ß", "ss");
+  (BEYOND_ASCII.test(text) ? text.replace(EACH_BEYOND_ASCII, foldLetter) : text).toLowerCase();
 
+/** Each entry of a word list, with its spellings. */
 export const entriesOf = (list: string): string[][] =>
   foldWord(list)
-    .replace(/[\s'./-]+/g, " ")
+    .replace(/[\s'./-]{2,}|[\n'./-]/g, " ")
     .split(",")
-    .map((entry) => entry.split("|").map((spelling) => spelling.trim()));
+    .map((entry) => (entry.includes("|") ? entry.trim().split(/ ?\| ?/) : [entry.trim()]));
 
 function buildLexicon({ words }: Language): Lexicon {
   const lexicon: Lexicon = new Map();
-  function add(phrase: string, ...meanings: Meanings) {
+  function entryOf(phrase: string): Entry {
     const known = lexicon.get(phrase);
-    if (known) known.push(...meanings);
-    else lexicon.set(phrase, meanings);
-    if (phrase.startsWith("*")) {
-      add(phrase.slice(1), ...meanings);
-      add(`-${phrase.slice(-SHORTEST_ENDING)}`);
-    }
-    if (!known && phrase.includes(" ")) add(phrase.slice(0, phrase.lastIndexOf(" ")));
+    if (known) return known;
+    const entry = { tags: [], values: [], startsLonger: false };
+    lexicon.set(phrase, entry);
+    if (phrase.includes(" ")) entryOf(phrase.slice(0, phrase.lastIndexOf(" "))).startsLonger = true;
+    return entry;
+  }
+  function add(phrase: string, tag: Tag, value: string) {
+    const { tags, values } = entryOf(phrase);
+    tags.push(tag);
+    values.push(value);
+    if (phrase[0] !== "*") return;
+    add(phrase.slice(1), tag, value);
+    entryOf(`-${phrase.slice(-SHORTEST_ENDING)}`);
   }
   function addList(tag: Tag, list: string, key?: string) {
     entriesOf(list).forEach((spellings, index) => {
-      for (const phrase of spellings) add(phrase, { tag, value: key ?? String(index + 1) });
+      for (const phrase of spellings) add(phrase, tag, key ?? String(index + 1));
     });
   }
 
@@ -43,39 +59,46 @@ function buildLexicon({ words }: Language): Lexicon {
     if (typeof lists === "string") addList(tag as Tag, lists);
     else for (const [key, list] of Object.entries(lists)) addList(tag as Tag, list, key);
   }
-  for (const day of entriesOf(
+
+  // "Samstagabend" and "Friday night" mean all that their day does, and a part of it.
+  const days = entriesOf(
     [words.weekday, words.shortWeekday, words.namedDay.tomorrow].join(),
-  ).flat())
-    for (const [part, endings] of Object.entries(words.joinedDayPart ?? {}))
-      for (const ending of entriesOf(endings).flat())
-        for (const phrase of [day + ending, `${day} ${ending}`])
-          add(phrase, ...(lexicon.get(day) ?? []), { tag: "dayPart", value: part });
+  ).flat();
+  for (const [part, endings] of Object.entries(words.joinedDayPart ?? {}))
+    for (const ending of entriesOf(endings).flat())
+      for (const day of days)
+        for (const phrase of [day + ending, `${day} ${ending}`]) {
+          entryOf(phrase).tags.push(...entryOf(day).tags, "dayPart");
+          entryOf(phrase).values.push(...entryOf(day).values, part);
+        }
   return lexicon;
 }
 
-/** Worked out on first use, so that the word lists cost nothing at launch. */
-export function oncePerLanguage<Value>(build: (language: Language) => Value) {
-  const built = new Map<Language, Value>();
-  return (language: Language): Value => {
-    const known = built.get(language);
-    if (known) return known;
-    const value = build(language);
-    built.set(language, value);
-    return value;
-  };
+/** Built on first use, so that the word lists cost nothing at launch. */
+export const lexiconOf = memoize(buildLexicon);
+
+export function means(language: Language, phrase: string, ...tags: Tag[]): boolean {
+  const entry = lexiconOf(language).get(phrase);
+  return entry !== undefined && tags.some((tag) => entry.tags.includes(tag));
 }
 
-export const lexiconOf = oncePerLanguage(buildLexicon);
+/** For what has to be decided before a text's language is known. */
+export const meansInAnyLanguage = (phrase: string, ...tags: Tag[]): boolean =>
+  LANGUAGES.some((language) => means(language, phrase, ...tags));
 
-/** The keys under which a compound word may be listed: "*rechnung" for "stromrechnung". */
-export function endingsOf(text: string, lexicon: Lexicon): string[] {
-  if (text.length < 2 * SHORTEST_ENDING || !lexicon.has(`-${text.slice(-SHORTEST_ENDING)}`))
-    return [];
-  const length = Math.min(LONGEST_ENDING, text.length - SHORTEST_ENDING) - SHORTEST_ENDING + 1;
-  return Array.from({ length }, (_, extra) => `*${text.slice(-SHORTEST_ENDING - extra)}`);
+/** The entries for the end of a compound word: that of "*rechnung" for "stromrechnung". */
+export function endingsOf(text: string, lexicon: Lexicon): Entry[] | undefined {
+  if (text.length < 2 * SHORTEST_ENDING || !lexicon.has(`-${text.slice(-SHORTEST_ENDING)}`)) return;
+  const entries: Entry[] = [];
+  const longest = Math.min(LONGEST_ENDING, text.length - SHORTEST_ENDING);
+  for (let length = SHORTEST_ENDING; length <= longest; length++) {
+    const entry = lexicon.get(`*${text.slice(-length)}`);
+    if (entry) entries.push(entry);
+  }
+  return entries;
 }
 
 /** The names of months and days. */
-export const calendarWordsOf = oncePerLanguage(({ words }) =>
+export const calendarWordsOf = memoize(({ words }: Language) =>
   entriesOf([words.month, words.weekday, ...Object.values(words.namedDay)].join()).flat(),
 );

@@ -1,3 +1,4 @@
+import { type Pausable, pausableMap } from "../../time/pausable";
 import { daysBetween } from "../../time/wallTime";
 import { isDiscount } from "../deadlines/dateRole";
 import type { WeighedDate } from "../deadlines/weighDates";
@@ -103,10 +104,10 @@ function isMisread(best: Amount & { score: number }, all: (Amount & { score: num
 }
 
 /** The sum to pay by a date, or the whole bill's where it has no date. */
-export function chooseAmount(
+export function* chooseAmount(
   { document, amounts, demands, instalments }: Bill,
   date: WeighedDate | undefined,
-): Amount | undefined {
+): Pausable<Amount | undefined> {
   const sums = amounts.filter(
     (sum, index) => Number(sum.key) > 0 && !isShareOf(amounts[index - 1], sum) && !couldBeTime(sum),
   );
@@ -114,7 +115,10 @@ export function chooseAmount(
   const hasSumDue = sumsDue(sums).length > 0;
   const cells = new Map(amounts.map(({ sentence, key }) => [sentence.block, centsOf(key)]));
   const results = new Map(
-    sums.map((sum) => [sum, sum.isField && resultOf(sum.sentence.block, cells)]),
+    yield* pausableMap(
+      sums,
+      (sum) => [sum, sum.isField && resultOf(sum.sentence.block, cells)] as const,
+    ),
   );
   const prices = new Set(
     sums
@@ -157,7 +161,7 @@ export function chooseAmount(
   const later = payments.filter((other) => date && dayOf(other) > dayOf(date));
   const withOtherDate = new Set(later.flatMap((other) => amountsWith(other, sums)));
 
-  const candidates = sums.map((amount, index) => {
+  const candidates = yield* pausableMap(sums, (amount, index) => {
     const { close, wide, key, isField } = amount;
     const { block } = amount.sentence;
     const { size, before, above } = block;

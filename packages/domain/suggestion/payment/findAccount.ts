@@ -1,6 +1,7 @@
 import { countrySpecs } from "ibantools";
 
 import { asSortCode, isIban, isRoutingNumber } from "../../payment/accountNumbers";
+import type { Pausable } from "../../time/pausable";
 import { inContext } from "../document/context";
 import { has, named } from "../document/cues";
 import { type Document, type Value, findValues } from "../document/document";
@@ -28,8 +29,8 @@ function inFormat(written: string, format: string): string {
 }
 
 /** Whatever is laid out like an IBAN, whether or not its checksum holds. */
-export const findIbanShapes = (document: Document): AccountNumber[] =>
-  findValues(document, IBAN_START).flatMap(({ match, start, sentence }) => {
+export function* findIbanShapes(document: Document): Pausable<AccountNumber[]> {
+  return (yield* findValues(document, IBAN_START)).flatMap(({ match, start, sentence }) => {
     const { chars, bban_regexp: format } =
       countrySpecs[match[0].slice(0, 2).replace(/[1l]/, "I")] ?? {};
     const written =
@@ -45,10 +46,14 @@ export const findIbanShapes = (document: Document): AccountNumber[] =>
       key: inFormat(written.replaceAll(" ", ""), format),
     };
   });
+}
 
-function choose(document: Document, accounts: AccountNumber[]): AccountNumber | undefined {
+function* choose(
+  document: Document,
+  accounts: AccountNumber[],
+): Pausable<AccountNumber | undefined> {
   const counts = tally(accounts.map(({ key }) => key));
-  const found = inContext(accounts, LABELS);
+  const found = yield* inContext(accounts, LABELS);
   const own = new Set(
     found.filter(({ close }) => has(close, "ownAccount", "collects")).map(({ key }) => key),
   );
@@ -79,8 +84,14 @@ function choose(document: Document, accounts: AccountNumber[]): AccountNumber | 
   return ranked(candidates)[0];
 }
 
-const labelled = (document: Document, pattern: RegExp, ...names: CueName[]): AccountNumber[] =>
-  inContext(findValues(document, pattern), LABELS)
+function* labelled(
+  document: Document,
+  pattern: RegExp,
+  ...names: CueName[]
+): Pausable<AccountNumber[]> {
+  if (!document.blocks.some(({ cues }) => has(cues, ...names))) return [];
+  const numbers = yield* findValues(document, pattern);
+  return (yield* inContext(numbers, LABELS))
     .filter(({ close, start, sentence }) =>
       has(
         named(close, ...LABELS, ...names)
@@ -95,30 +106,28 @@ const labelled = (document: Document, pattern: RegExp, ...names: CueName[]): Acc
       sentence,
       key: match[0].replace(/\D/g, ""),
     }));
+}
 
 /** The account to pay into: an IBAN, and a British or American bank's code with an account number. */
-export function findAccount(document: Document) {
-  const iban = choose(
-    document,
-    findIbanShapes(document).filter(({ key }) => isIban(key)),
+export function* findAccount(document: Document, ibanShapes: AccountNumber[]) {
+  const ibans = ibanShapes.filter(({ key }) => isIban(key));
+  const sortCodes = yield* labelled(document, /\b\d\d-?\s?\d\d-?\s?\d\d\b/g, "sortCode");
+  const routingNumbers = (yield* labelled(document, /\b\d{9}\b/g, "routingNumber")).filter(
+    ({ key }) => isRoutingNumber(key),
   );
-  const sortCode = choose(document, labelled(document, /\b\d\d-?\s?\d\d-?\s?\d\d\b/g, "sortCode"));
-  const routingNumber = choose(
-    document,
-    labelled(document, /\b\d{9}\b/g, "routingNumber").filter(({ key }) => isRoutingNumber(key)),
-  );
-  const bank = sortCode ?? routingNumber;
+  const iban = yield* choose(document, ibans);
+  const sortCode = yield* choose(document, sortCodes);
+  const routingNumber = yield* choose(document, routingNumbers);
+  const bank = (sortCode ?? routingNumber)?.sentence.block;
+  if (!bank) return { iban };
+
+  const numbers = sortCode
+    ? yield* labelled(document, /\b\d{4} ?\d{4}\b(?! \d)/g, "account", "number")
+    : yield* labelled(document, /\b\d{6,17}\b/g, "account");
   // The reader's customer account has a number too, but not next to the bank's code.
-  const accountNumber =
-    bank &&
-    (sortCode
-      ? labelled(document, /\b\d{4} ?\d{4}\b(?! \d)/g, "account", "number")
-      : labelled(document, /\b\d{6,17}\b/g, "account")
-    ).find(
-      ({ sentence: { block } }) =>
-        block.page === bank.sentence.block.page &&
-        Math.abs(block.top - bank.sentence.block.top) < 4,
-    );
+  const accountNumber = numbers.find(
+    ({ sentence: { block } }) => block.page === bank.page && Math.abs(block.top - bank.top) < 4,
+  );
   if (!accountNumber) return { iban };
   return {
     iban,

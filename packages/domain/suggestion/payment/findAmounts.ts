@@ -1,3 +1,4 @@
+import { type Pausable, pausableFlatMap } from "../../time/pausable";
 import { type Context, inContext } from "../document/context";
 import { has } from "../document/cues";
 import { type Cue, type Document, type Value, coverageOf, findValues } from "../document/document";
@@ -33,9 +34,9 @@ const LABELS: CueName[] = [
 ];
 
 /** Sums of money: numbers with a currency or with two places that are not part of a date or a time. */
-export function findAmounts(document: Document, dates: Span[]): Amount[] {
+export function* findAmounts(document: Document, dates: Span[]): Pausable<Amount[]> {
   const isDate = coverageOf(document, dates);
-  const amounts = findValues(document, AMOUNT).flatMap((value) => {
+  const amounts = yield* pausableFlatMap(yield* findValues(document, AMOUNT), (value) => {
     const [, minus, before, innerMinus, whole = "", cents, after, credit] = value.match;
     const currency = before ?? after;
     if (!currency && (!cents || isDate(value))) return [];
@@ -50,7 +51,7 @@ export function findAmounts(document: Document, dates: Span[]): Amount[] {
     };
   });
   // "Per day" goes with the sum before it, even where another follows at once.
-  return inContext(amounts, LABELS).map((amount, index) => {
+  return (yield* inContext(amounts, LABELS)).map((amount, index) => {
     if (!has(amount.wide, "rate")) return amount;
     const follows = (sum: Span | undefined, { name, start }: Cue) =>
       name === "rate" && start - 1 === sum?.end;

@@ -1,3 +1,4 @@
+import { type Pausable, pausableFlatMap } from "../../time/pausable";
 import { has, named } from "../document/cues";
 import {
   type Document,
@@ -77,8 +78,8 @@ function findTexts(document: Document): Span[] {
   );
 }
 
-function findPlainCodes(document: Document): Span[] {
-  return findValues(document, CODE).flatMap(({ start, end, sentence }) => {
+function* findPlainCodes(document: Document): Pausable<Span[]> {
+  return yield* pausableFlatMap(yield* findValues(document, CODE), ({ start, end, sentence }) => {
     const labels = named(sentence.cues, ...LABELS, "number");
     // A label in capitals is no part of the code: "INVOICE NO. 12".
     const label = labels.findLast(
@@ -95,15 +96,16 @@ function findPlainCodes(document: Document): Span[] {
 }
 
 /** Every text that a transfer might have to quote. `taken` are dates, amounts and accounts. */
-export function findCodes(document: Document, taken: Span[]): Code[] {
-  const quoted = findValues(document, QUOTED).filter(
+export function* findCodes(document: Document, taken: Span[]): Pausable<Code[]> {
+  const quoted = (yield* findValues(document, QUOTED)).filter(
     ({ sentence, match }) =>
       /\d/.test(match[0]) && has(sentence.cues, "paymentReference", "quote", "reference"),
   );
   const isQuoted = coverageOf(document, quoted);
   const texts = [...quoted, ...findTexts(document).filter((span) => !isQuoted(span))];
   const isTaken = coverageOf(document, [...taken, ...texts]);
-  return [...texts, ...findPlainCodes(document).filter((span) => !isTaken(span))]
+  const plain = yield* findPlainCodes(document);
+  return [...texts, ...plain.filter((span) => !isTaken(span))]
     .sort((a, b) => a.start - b.start)
     .flatMap((span, index, all) => {
       const value = span.start !== all[index - 1]?.start && valueAt(document, span);

@@ -1,3 +1,4 @@
+import type { Pausable } from "../../time/pausable";
 import { daysBetween } from "../../time/wallTime";
 import { isDiscount } from "../deadlines/dateRole";
 import type { WeighedDate } from "../deadlines/weighDates";
@@ -199,23 +200,24 @@ function findPayee(document: Document, sender: Name | undefined): Sourced | null
 }
 
 /** How to pay by the proposed date, and the instalments. `dates` are all that the document has. */
-export function readPayment(
+export function* readPayment(
   bill: Bill,
   chosen: WeighedDate | undefined,
   sender: Name | undefined,
   dates: Span[],
-): { payment: PaymentReading | null; instalments: Instalment[] } {
+): Pausable<{ payment: PaymentReading | null; instalments: Instalment[] }> {
   const { document, amounts } = bill;
   const date = bill.instalments[0] ?? chosen;
   const isBill =
     !date || (date.action === "pay" && amounts.length > 0) || has(date.close, "pay", "due");
-  const amount = chooseAmount(bill, date);
-  const { iban, sortCode, routingNumber, accountNumber } = findAccount(document);
+  const amount = yield* chooseAmount(bill, date);
+  const ibanShapes = yield* findIbanShapes(document);
+  const { iban, sortCode, routingNumber, accountNumber } = yield* findAccount(document, ibanShapes);
   const accounts = [sortCode, routingNumber, accountNumber].flatMap((number) => number ?? []);
-  const references = weighReferences(
+  const references = yield* weighReferences(
     document,
     [...dates, ...amounts],
-    [...accounts, ...findIbanShapes(document)],
+    [...accounts, ...ibanShapes],
   );
 
   const payment = {

@@ -1,3 +1,4 @@
+import { type Pausable, pausableMap } from "../../time/pausable";
 import { type Context, inContext } from "../document/context";
 import { has, named } from "../document/cues";
 import { type Cue, type Document, lettered } from "../document/document";
@@ -173,12 +174,12 @@ function signsOf(
 }
 
 /** Scores every code by how surely a transfer must quote it. `taken` are dates and amounts. */
-export function weighReferences(
+export function* weighReferences(
   document: Document,
   taken: Span[],
   accounts: AccountNumber[],
-): Reference[] {
-  const codes = findCodes(document, [...taken, ...accounts]).filter(
+): Pausable<Reference[]> {
+  const codes = (yield* findCodes(document, [...taken, ...accounts])).filter(
     ({ text }) => !OTHER_SHAPE.test(text),
   );
   const counts = tally(codes.map(({ key }) => key));
@@ -190,7 +191,7 @@ export function weighReferences(
     document.sentences.some(
       ({ cues }) => has(cues, "paymentReference") && has(cues, "quote", "ask"),
     );
-  const cases = inContext(codes, LABELS).map((code) => ({
+  const cases = yield* pausableMap(yield* inContext(codes, LABELS), (code) => ({
     code,
     signs: signsOf(code, wanted, accounts, document),
   }));
@@ -199,7 +200,7 @@ export function weighReferences(
       .filter(({ signs }) => (signs.otherLabel || signs.invoiceNumber) && !signs.notAReference)
       .map(({ code }) => code.key),
   );
-  return cases.map(({ code, signs }) => {
+  return yield* pausableMap(cases, ({ code, signs }) => {
     const { above, below, before, cues } = code.sentence.block;
     const isLabelled = has([...cues, ...(before?.cues ?? [])], ...LABELS);
     const score = weigh(document, "reference", code, {

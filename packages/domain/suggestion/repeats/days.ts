@@ -1,8 +1,8 @@
 import { LAST_DAY, LAST_WEEK } from "../../repeat/repeatRule";
 import { startsTime } from "../dates/dayOfMonth";
 import { continuesSomething, countsSomething } from "../dates/otherNumbers";
-import { type Read, type Word, endsClause, numberOf, skip } from "../text/word";
-import { type PartReader, isClosed, longestOf, readList, readPast } from "./repeatPart";
+import { type Read, type Word, endsClause, longestOf, numberOf, skip } from "../text/word";
+import { type PartReader, isClosed, readList, readPast } from "./repeatPart";
 
 const NAMES = ["pluralWeekday", "weekday", "shortWeekday"] as const;
 

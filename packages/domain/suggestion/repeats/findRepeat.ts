@@ -1,10 +1,10 @@
 import type { WallDate } from "../../time/wallTime";
 import { leanToEvening } from "../dates/findDates";
 import type { DateContext, PartContext, Phrase } from "../dates/phrase";
-import { type Word, isLowerCase, skip, wordsFrom } from "../text/word";
+import { type Word, isLowerCase, longestOf, skip, wordsFrom } from "../text/word";
 import { readDaysOfMonth, readExcept, readWeekdays } from "./days";
 import { readCount, readDates, readDuration, readStart, readUntil } from "./ends";
-import { type PartReader, type RepeatPart, type Said, longestOf } from "./repeatPart";
+import type { PartReader, RepeatPart, Said } from "./repeatPart";
 import { type Repeat, resolveRepeat } from "./resolveRepeat";
 import { readAdverb, readEvery, readFrequency } from "./rhythm";
 import { readTimes } from "./times";

@@ -1,6 +1,6 @@
 import type { Clock, Offset, PartContext, Parts } from "../dates/phrase";
 import type { Tag } from "../languages/language";
-import { type Read, type Word, endsClause } from "../text/word";
+import { type Read, type Word, endsClause, longestOf } from "../text/word";
 
 /** "At 8", "in the evening" or both. `end` is the "6" of "from 8 to 6". */
 export type TimeOfDay = { clock?: Clock; dayPart?: string; end?: Clock };
@@ -36,16 +36,6 @@ export type Said = {
  */
 export type RepeatPart = { said: Said; last: Word; kind: "repeat" | "sure" | "doubtful" };
 export type PartReader = (word: Word, context: PartContext) => RepeatPart | undefined;
-
-/** The last word of the longest phrase of these kinds that starts here. */
-export function longestOf(word: Word, tags: readonly Tag[]): Word | undefined {
-  let longest: Word | undefined;
-  for (const tag of tags) {
-    const last = word.is[tag]?.last;
-    if (last && last.end > (longest?.end ?? 0)) longest = last;
-  }
-  return longest;
-}
 
 const PART_STARTS = [
   "and",

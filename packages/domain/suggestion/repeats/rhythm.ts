@@ -1,9 +1,9 @@
 import type { Offset } from "../dates/phrase";
 import type { Unit } from "../languages/language";
-import { type Read, type Word, readNumber, skip } from "../text/word";
+import { type Read, type Word, longestOf, readNumber, skip } from "../text/word";
 import { readDaysOfMonth, readRank, readWeekdays } from "./days";
 import { readDates, readOften } from "./ends";
-import { type PartReader, isClosed, longestOf, readPast } from "./repeatPart";
+import { type PartReader, isClosed, readPast } from "./repeatPart";
 import { readTimes } from "./times";
 
 function readUnit({ is: { unit, dayGroup } }: Word, amount: number): Read<Offset> {

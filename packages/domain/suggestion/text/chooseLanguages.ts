@@ -1,6 +1,6 @@
 import type { Language } from "../languages/language";
 import { LANGUAGES } from "../languages/languages";
-import { hasMeaning, lexiconOf } from "../languages/lexicon";
+import { lexiconOf } from "../languages/lexicon";
 import { type Word, isLowerCase } from "./word";
 
 const SAMPLE_WORDS = 200;
@@ -11,10 +11,10 @@ const FOREIGN_LETTER = /[ãõåøðþý\u0100-\u0131\u0134-\u0151\u0154-\u1fff\u
 function evidenceFor(language: Language, words: Word[]): number {
   const lexicon = lexiconOf(language);
   return words.reduce((evidence, word) => {
-    const meanings = lexicon.get(word.text);
-    if (!meanings || (hasMeaning(meanings, "name") && !isLowerCase(word))) return evidence;
-    const namesADay = meanings.some(({ tag }) => tag === "namedDay" || tag === "weekday");
-    return evidence + (namesADay ? 2 : meanings.length > 0 && word.text.length > 2 ? 1 : 0.5);
+    const tags = lexicon.get(word.text)?.tags;
+    if (!tags || (tags.includes("name") && !isLowerCase(word))) return evidence;
+    const namesADay = tags.includes("namedDay") || tags.includes("weekday");
+    return evidence + (namesADay ? 2 : tags.length > 0 && word.text.length > 2 ? 1 : 0.5);
   }, 0);
 }
 
@@ -23,7 +23,8 @@ export function chooseLanguages(words: Word[], locale: string): Language[] {
   const sample = words
     .slice(0, SAMPLE_WORDS)
     .filter((word) => word.digits === undefined && word.text.length > 1);
-  const device = LANGUAGES.find(({ code }) => code === locale.toLowerCase().split(/[-_]/)[0]);
+  const [deviceCode] = locale.toLowerCase().split(/[-_]/);
+  const device = LANGUAGES.find(({ code }) => code === deviceCode);
 
   // A word with a capital may be a name, and names come from everywhere.
   let most =

@@ -1,54 +1,46 @@
 import { LANGUAGES } from "../languages/languages";
-import { calendarWordsOf, foldWord, lexiconOf } from "../languages/lexicon";
+import { calendarWordsOf, foldWord, lexiconOf, meansInAnyLanguage } from "../languages/lexicon";
+
+const DIGIT = /\d/;
+const NO_DIGIT = /\D/;
+const PREPOSITION_LETTERS = { min: 2, max: 4 };
+const SHORTEST_GLUED_NAME = 5;
 
 /** The same for all spellings that a camera confuses. */
+const shapeOfLetters = (text: string) => text.replaceAll("i", "l").replaceAll("rn", "m");
 const shapeOf = (text: string) =>
-  text.replace(/[1i]/g, "l").replace(/0/g, "o").replace(/5/g, "s").replace(/rn/g, "m");
+  shapeOfLetters(text).replaceAll("1", "l").replaceAll("0", "o").replaceAll("5", "s");
 
-let byShape: Map<string, string> | undefined;
+let namesByShape: Map<string, string> | undefined;
 
-function namesByShape() {
-  byShape ??= new Map(LANGUAGES.flatMap(calendarWordsOf).map((word) => [shapeOf(word), word]));
-  return byShape;
-}
-
-let calendarWords: Set<string> | undefined;
-
-export function isCalendarWord(text: string): boolean {
-  calendarWords ??= new Set(namesByShape().values());
-  return calendarWords.has(text);
-}
-
-/** The month or day that this looks like: "april" for "apri1". */
-const calendarWordLike = (text: string): string | undefined => namesByShape().get(shapeOf(text));
-
-const isKnown = (letters: string) =>
-  LANGUAGES.some((language) => lexiconOf(language).has(foldWord(letters)));
-
-const isPreposition = (text: string) =>
-  LANGUAGES.some((language) =>
-    lexiconOf(language)
-      .get(text)
-      ?.some(({ tag }) => tag === "by" || tag === "on"),
+/** The month or day that looks like this: "april" for the shape of "apri1". */
+function nameOfShape(shape: string): string | undefined {
+  namesByShape ??= new Map(
+    LANGUAGES.flatMap(calendarWordsOf).map((name) => [shapeOfLetters(name), name]),
   );
+  return namesByShape.get(shape);
+}
+
+function isKnown(letters: string): boolean {
+  const text = foldWord(letters);
+  return LANGUAGES.some((language) => lexiconOf(language).has(text));
+}
 
 /** Where "byfriday" or "ammontag" should have a space. */
-const lostSpaceIn = (text: string, shape: string): number | undefined =>
-  [2, 3, 4].find(
-    (at) =>
-      text.length >= at + 5 &&
-      namesByShape().has(shape.slice(at)) &&
-      isPreposition(text.slice(0, at)) &&
-      !isKnown(text),
-  );
+function lostSpaceIn(text: string, shape: string): number | undefined {
+  const last = Math.min(PREPOSITION_LETTERS.max, text.length - SHORTEST_GLUED_NAME);
+  for (let at = PREPOSITION_LETTERS.min; at <= last; at++)
+    if (nameOfShape(shape.slice(at)) && meansInAnyLanguage(text.slice(0, at), "by", "on"))
+      return isKnown(text) ? undefined : at;
+}
 
 const asDigits = (letters: string) =>
   letters
     .replace(/o/gi, "0")
     .replace(/[lI|]/g, "1")
-    .replace(/S/g, "5")
-    .replace(/B/g, "8")
-    .replace(/Z/g, "2");
+    .replaceAll("S", "5")
+    .replaceAll("B", "8")
+    .replaceAll("Z", "2");
 
 /** In letters and digits run together, makes digits of the letters that stand for them: "1Oh3O". */
 const restoreDigits = (chunk: string): string =>
@@ -70,23 +62,27 @@ const part = (written: string, text = foldWord(written) || written) => ({
   length: written.length,
 });
 
+function readLetters(chunk: string) {
+  const whole = part(chunk);
+  const { text } = whole;
+  // Short words look like too many others: "mal" is not "Mai".
+  if (text.length <= 3) return [whole];
+  const shape = shapeOfLetters(text);
+  const meant = nameOfShape(shape);
+  if (meant && !isKnown(text)) return [part(chunk, meant)];
+  const at = lostSpaceIn(text, shape);
+  return at ? [part(chunk.slice(0, at)), part(chunk.slice(at))] : [whole];
+}
+
 /** The words and numbers in a run of letters and digits, and how many characters each takes up. */
 export function readChunk(chunk: string): { text: string; length: number }[] {
-  if (!/\D/.test(chunk)) return [part(chunk, chunk)];
-  const { text } = part(chunk);
-  // Short words look like too many others: "mal" is not "Mai".
-  if (text.length <= 3 && !/\d/.test(chunk)) return [part(chunk, text)];
-  const shape = shapeOf(text);
-  const meant = namesByShape().get(shape);
-  if (!/\d/.test(chunk)) {
-    if (meant && !isKnown(text)) return [part(chunk, meant)];
-    const at = text.length > 6 && lostSpaceIn(text, shape);
-    return at ? [part(chunk.slice(0, at)), part(chunk.slice(at))] : [part(chunk, text)];
-  }
+  if (!DIGIT.test(chunk)) return readLetters(chunk);
+  if (!NO_DIGIT.test(chunk)) return [part(chunk, chunk)];
+  const meant = nameOfShape(shapeOf(foldWord(chunk)));
   if (meant) return [part(chunk, meant)];
 
   const [, day = "", middle = "", year] = /^(\d\d?)(\D.{2,8}?)(20\d\d)?$/.exec(chunk) ?? [];
-  const month = calendarWordLike(foldWord(middle));
+  const month = nameOfShape(shapeOf(foldWord(middle)));
   if (month) return [part(day), part(middle, month), ...(year ? [part(year)] : [])];
   const runs = restoreDigits(chunk).match(/\d+|\D+/g) ?? [];
   return runs.map((run) => (/^[ap]rn$/.test(run) ? part(run, shapeOf(run)) : part(run)));

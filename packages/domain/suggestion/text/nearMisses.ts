@@ -1,5 +1,6 @@
-import type { Language, Tag } from "../languages/language";
-import { calendarWordsOf, lexiconOf } from "../languages/lexicon";
+import { memoize } from "../../lib/memoize";
+import type { Language } from "../languages/language";
+import { calendarWordsOf, lexiconOf, means } from "../languages/lexicon";
 import type { Word } from "./word";
 
 const MIN_LETTERS = 5;
@@ -20,59 +21,59 @@ function isWithin(errors: number, a: string, b: string): boolean {
   );
 }
 
-/** Mends "14 Octoher", "am Montaq" and "by S April", where the neighbours call for a date. */
+const longNamesOf = memoize((language: Language) =>
+  calendarWordsOf(language).filter((name) => name.length >= MIN_LETTERS && !name.includes(" ")),
+);
+
+const isDay = ({ digits = 0 }: Word) => digits >= 1 && digits <= 31;
+const followsPreposition = ({ previous }: Word, language: Language) =>
+  means(language, previous.text, "by", "on");
+
+/** The month or day that an unknown word is nearly, where its neighbours call for one. */
+function nearName(word: Word, language: Language): string | undefined {
+  const { text, previous, next } = word;
+  const isLed = followsPreposition(word, language);
+  const isAfterLink =
+    isDay(previous.previous) && means(language, previous.text, "of", "ordinalEnding");
+  const day = isAfterLink ? previous.previous : previous;
+  const canBeMonth = isDay(day) || (isLed && isDay(next));
+  const canBeDay = isLed || isDay(next) || !next.text || means(language, next.text, "at");
+  if (!canBeMonth && !canBeDay) return;
+  const [first, last] = [text[0], text.slice(-1)];
+  return longNamesOf(language).find((name) => {
+    // One error can't change both ends of a word.
+    if (name[0] !== first && !name.endsWith(last)) return false;
+    if (means(language, name, "month")) {
+      if (!canBeMonth) return false;
+      const isSure = isLed || followsPreposition(day, language);
+      const errors = isSure && name.length >= 7 && name[0] === first ? 2 : 1;
+      return (isSure || name.length >= 7) && isWithin(errors, text, name);
+    }
+    return (
+      canBeDay &&
+      isWithin(1, text, name) &&
+      name.length >= (isLed && means(language, name, "weekday") ? 6 : 8) &&
+      !means(language, name, "name") &&
+      !text.startsWith(name)
+    );
+  });
+}
+
+/** Mends "14 Octoher", "am Montaq" and "by S April". */
 export function mendNearMisses(words: Word[], language: Language) {
   const lexicon = lexiconOf(language);
-  const means = (text: string, one: Tag, other = one) =>
-    lexicon.get(text)?.some(({ tag }) => tag === one || tag === other);
-  const isDay = ({ digits = 0 }: Word) => digits >= 1 && digits <= 31;
-  const isLed = ({ previous }: Word) => means(previous.text, "by", "on");
-  const names = calendarWordsOf(language).filter(
-    (name) => name.length >= MIN_LETTERS && !name.includes(" "),
-  );
-
-  for (const word of words) {
-    const { text, previous, next } = word;
-    const digits = word.raw.length <= 2 && LONE_DIGITS.get(word.raw);
+  words.forEach((word) => {
+    const { text, raw } = word;
+    if (word.digits !== undefined) return;
+    if (text.length >= MIN_LETTERS && !lexicon.has(text))
+      word.text = nearName(word, language) ?? text;
+    const digits = raw.length <= 2 && LONE_DIGITS.get(raw);
     if (
       digits &&
       /\s$/.test(word.gap) &&
-      means(next.text, "month") &&
-      (isLed(word) || text.startsWith("l"))
+      means(language, word.next.text, "month") &&
+      (followsPreposition(word, language) || text.startsWith("l"))
     )
       Object.assign(word, { digits, text: String(digits) });
-    if (text.length < MIN_LETTERS || word.digits !== undefined || lexicon.has(text)) continue;
-
-    // Most words of a page are nowhere near a number or a word that leads up to a date.
-    if (
-      previous.digits === undefined &&
-      next.digits === undefined &&
-      next.text &&
-      !lexicon.has(previous.text) &&
-      !lexicon.has(next.text)
-    )
-      continue;
-    const day = means(previous.text, "of", "ordinalEnding") ? previous.previous : previous;
-    const canBeMonth = isDay(day) || (isDay(next) && isLed(word));
-    const canBeDay = isLed(word) || means(next.text, "at") || isDay(next) || !next.text;
-    if (!canBeMonth && !canBeDay) continue;
-    word.text =
-      names.find((name) => {
-        // One error can't change both ends of a word.
-        if (name[0] !== text[0] && name.at(-1) !== text.at(-1)) return false;
-        if (means(name, "month")) {
-          const isSure = isLed(day) || isLed(word);
-          const errors = isSure && name.length >= 7 && name[0] === text[0] ? 2 : 1;
-          return canBeMonth && (isSure || name.length >= 7) && isWithin(errors, text, name);
-        }
-        const isLongEnough = name.length >= (isLed(word) && means(name, "weekday") ? 6 : 8);
-        return (
-          canBeDay &&
-          isLongEnough &&
-          !means(name, "name") &&
-          !text.startsWith(name) &&
-          isWithin(1, text, name)
-        );
-      }) ?? text;
-  }
+  });
 }

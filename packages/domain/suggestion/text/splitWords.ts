@@ -1,85 +1,91 @@
-import { isCalendarWord, readChunk, restoreNumbers } from "./misreads";
-import type { Span, Word } from "./word";
+import { memoize } from "../../lib/memoize";
+import type { Pausable } from "../../time/pausable";
+import { LANGUAGES } from "../languages/languages";
+import { calendarWordsOf } from "../languages/lexicon";
+import { readChunk, restoreNumbers } from "./misreads";
+import type { Word } from "./word";
 
-type Piece = Span & { text: string };
-
-type ChunkParts = ReturnType<typeof readChunk>;
-
+const CHUNK = /[\p{L}\d][\p{L}\p{M}\d]*/gu;
+const NUMBER = /^\d+$/;
 const LONGEST_WORD = 40;
 const JOINED_LENGTHS = { min: 5, max: 12 };
+const WORDS_BETWEEN_PAUSES = 500;
 
-/** "feb-" and "braio" on two lines, or "Sep tember". */
-function isOneWord(head: Piece, rest: Piece, text: string): boolean {
-  if (head.text.length > LONGEST_WORD || rest.start - head.end > 2) return false;
-  const gap = text.slice(head.end, rest.start);
-  const joined = head.text + rest.text;
-  const canBeName = joined.length >= JOINED_LENGTHS.min && joined.length <= JOINED_LENGTHS.max;
-  const isName = canBeName && isCalendarWord(joined);
-  if (gap !== "-\n" && !isName) return false;
-  if (/\d/.test(head.text.slice(-1) + rest.text)) return false;
-  if (gap === "-\n" && /\p{Ll}/u.test(text.charAt(rest.start))) return true;
-  return isName && /^-?\s?$/.test(gap);
+let calendarWords: Set<string> | undefined;
+
+function makeCalendarWord(head: string, rest: string): boolean {
+  const length = head.length + rest.length;
+  if (length < JOINED_LENGTHS.min || length > JOINED_LENGTHS.max) return false;
+  calendarWords ??= new Set(LANGUAGES.flatMap(calendarWordsOf));
+  return calendarWords.has(head + rest);
 }
 
-function newWord({ text, start, end }: Piece, raw: string, gap: string, line: number, edge?: Word) {
-  const digits = text < "a" && /^\d+$/.test(text) ? Number(text) : undefined;
+/** "feb-" and "braio" on two lines, or "Sep tember". */
+function isRestOf(head: string, { text, raw, gap }: Word): boolean {
+  if (makeCalendarWord(head, text)) return /^-?\s?$/.test(gap);
+  return (
+    gap === "-\n" &&
+    head.length <= LONGEST_WORD &&
+    /^\p{Ll}/u.test(raw) &&
+    !/\d/.test(head.slice(-1) + text)
+  );
+}
 
-  return {
+const newWord = (text: string, raw: string, start: number, gap: string, edge?: Word) =>
+  ({
     text,
     start,
-    end,
+    end: start + raw.length,
     raw,
-    digits,
+    digits: text < "a" && NUMBER.test(text) ? Number(text) : undefined,
     gap,
-    line,
+    line: -1,
     sentence: -1,
     previous: edge,
     next: edge,
     is: {},
     ends: {},
     isTagged: false,
-  } as Word;
-}
+  }) as Word;
 
-export function splitWords(text: string): Word[] {
-  const pieces: Piece[] = [];
+export function* splitWords(text: string): Pausable<Word[]> {
+  const restored = restoreNumbers(text);
   // Most of a page's words come more than once.
-  const known = new Map<string, ChunkParts>();
-  for (const { 0: chunk, index } of restoreNumbers(text).matchAll(/[\p{L}\d][\p{L}\p{M}\d]*/gu)) {
-    let parts = known.get(chunk);
-    if (!parts) {
-      parts = readChunk(chunk);
-      known.set(chunk, parts);
+  const partsOf = memoize(readChunk);
+  const edge = newWord("", "", text.length, "");
+  edge.previous = edge.next = edge;
+  const words: Word[] = [];
+  let previous = edge;
+  let start = 0;
+  let line = 0;
+  let lineEnd = text.indexOf("\n");
+
+  function add(part: { text: string; length: number }) {
+    const isFirst = previous === edge;
+    const gap = isFirst ? `\n${text.slice(0, start)}` : text.slice(previous.end, start);
+    const word = newWord(part.text, text.slice(start, start + part.length), start, gap, edge);
+    for (; lineEnd >= 0 && lineEnd < start; line++) lineEnd = text.indexOf("\n", lineEnd + 1);
+    start = word.end;
+    if (!isFirst && isRestOf(previous.text, word)) {
+      previous.text += word.text;
+      previous.raw += gap + word.raw;
+      previous.end = word.end;
+      return;
     }
-    let start = index;
-    for (const part of parts) {
-      const piece = { text: part.text, start, end: start + part.length };
-      const head = pieces.at(-1);
-      if (head && isOneWord(head, piece, text))
-        Object.assign(head, { text: head.text + piece.text, end: piece.end });
-      else pieces.push(piece);
-      start = piece.end;
-    }
+    word.line = line;
+    word.previous = previous;
+    if (!isFirst) previous.next = word;
+    previous = word;
+    words.push(word);
   }
 
-  const rest = text.slice(pieces.at(-1)?.end);
-  const edge = newWord({ text: "", start: text.length, end: text.length }, "", `${rest}\n`, -1);
-  edge.previous = edge.next = edge;
-  const ended = `${text}\n`;
-  let previous = edge;
-  let line = -1;
-  let lineEnd = -1;
-  return pieces.map((piece) => {
-    const gap =
-      previous === edge ? `\n${text.slice(0, piece.start)}` : text.slice(previous.end, piece.start);
-    while (lineEnd < piece.start) {
-      line++;
-      lineEnd = ended.indexOf("\n", lineEnd + 1);
-    }
-    const word = newWord(piece, text.slice(piece.start, piece.end), gap, line, edge);
-    word.previous = previous;
-    if (previous !== edge) previous.next = word;
-    previous = word;
-    return word;
-  });
+  yield;
+  let count = 0;
+  for (const chunk of restored.match(CHUNK) ?? []) {
+    start = restored.indexOf(chunk, start);
+    partsOf(chunk).forEach(add);
+    if (++count % WORDS_BETWEEN_PAUSES === 0) yield;
+  }
+  edge.gap = `${text.slice(start)}\n`;
+  return words;
 }

@@ -1,5 +1,5 @@
 import type { Language } from "../languages/language";
-import { endingsOf, lexiconOf } from "../languages/lexicon";
+import { type Entry, endingsOf, lexiconOf } from "../languages/lexicon";
 import { type Word, isLowerCase, startsLine } from "./word";
 
 const GAP_IN_PHRASE = /^[.'’`´/-]?\s?$|^ & $/;
@@ -25,32 +25,34 @@ function startsSentence(word: Word): boolean {
   return gap.includes(".") || !(joiner || by || on || at);
 }
 
+function tag(first: Word, last: Word, { tags, values }: Entry) {
+  tags.forEach((name, index) => {
+    first.is[name] = { value: values[index] ?? "", last };
+    first.isTagged = true;
+    last.ends[name] ??= first;
+  });
+}
+
+/** Tags each phrase that starts with this word, from the shortest. */
+function lookUp(word: Word, lexicon: Map<string, Entry>) {
+  const endings = endingsOf(word.text, lexicon);
+  if (endings) for (const ending of endings) tag(word, word, ending);
+
+  let last = word;
+  let phrase = word.text;
+  for (let entry = lexicon.get(phrase); entry; entry = lexicon.get(phrase)) {
+    tag(word, last, entry);
+    last = last.next;
+    if (!entry.startsLonger || (last.gap !== " " && !GAP_IN_PHRASE.test(last.gap))) return;
+    phrase += ` ${last.text}`;
+  }
+}
+
 /** Looks every word up in the language's file, and numbers the sentences. */
 export function tagWords(words: Word[], language: Language | undefined) {
   const lexicon = language && lexiconOf(language);
-  function tag(first: Word, last: Word, phrase: string): boolean {
-    const meanings = lexicon?.get(phrase);
-    if (!meanings) return false;
-    for (const { tag: name, value } of meanings) {
-      first.is[name] = { value, last };
-      first.isTagged = true;
-      last.ends[name] ??= first;
-    }
-    return true;
-  }
-
-  let sentence = -1;
-  for (const word of words) {
-    const endings = lexicon && endingsOf(word.text, lexicon);
-    if (endings?.length) for (const ending of endings) tag(word, word, ending);
-
-    let last = word;
-    let phrase = word.text;
-    while (tag(word, last, phrase) && GAP_IN_PHRASE.test(last.next.gap)) {
-      last = last.next;
-      phrase += ` ${last.text}`;
-    }
-    if (startsSentence(word)) sentence++;
-    word.sentence = sentence;
-  }
+  words.forEach((word) => {
+    if (lexicon) lookUp(word, lexicon);
+    word.sentence = word.previous.sentence + (startsSentence(word) ? 1 : 0);
+  });
 }

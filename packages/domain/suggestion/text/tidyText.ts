@@ -34,11 +34,6 @@ export const blank = (text: string): string => " ".repeat(text.length);
 
 /** Links and mail addresses are full of numbers and words that mean nothing. */
 export const blankLinks = (text: string): string =>
-  text
-    .split("\n")
-    .map((line) =>
-      /[@/]|www\./i.test(line)
-        ? line.replace(/\S{6,}/g, (chunk) => (LINK.test(chunk) ? blank(chunk) : chunk))
-        : line,
-    )
-    .join("\n");
+  /[@/]|www\./i.test(text)
+    ? text.replace(/\S{6,}/g, (chunk) => (LINK.test(chunk) ? blank(chunk) : chunk))
+    : text;

@@ -56,6 +56,16 @@ export const isSurname = (word: Word): boolean => {
 /** The word after the phrase of this kind, or the word itself where none starts. */
 export const skip = (word: Word, tag: Tag): Word => word.is[tag]?.last.next ?? word;
 
+/** The last word of the longest phrase of these kinds that starts here. */
+export function longestOf(word: Word, tags: readonly Tag[]): Word | undefined {
+  let longest: Word | undefined;
+  for (const tag of tags) {
+    const last = word.is[tag]?.last;
+    if (last && last.end > (longest?.end ?? 0)) longest = last;
+  }
+  return longest;
+}
+
 export function wordsFrom(first: Word, last: Word): Word[] {
   const words: Word[] = [];
   for (let word = first; word.text && word.start <= last.start; word = word.next) words.push(word);

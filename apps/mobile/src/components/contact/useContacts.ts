@@ -6,6 +6,7 @@ import { textOfPage } from "@packages/domain/attachment/page";
 import type { Contact } from "@packages/domain/contact/contact";
 import { findContacts } from "@packages/domain/contact/findContacts";
 import { linksInNotes } from "@packages/domain/contact/linksInNotes";
+import { withPauses } from "@packages/domain/time/pausable";
 
 import { useCore } from "../../hooks/useCore";
 import { useTranslator } from "../../hooks/useTranslator";
@@ -14,13 +15,20 @@ import { useTranslator } from "../../hooks/useTranslator";
 const DELAY_MS = 150;
 
 /** Runs `find` a moment after `text` has changed. */
-function useFound(text: string, find: () => Contact[]): Contact[] {
+function useFound(text: string, find: () => Promise<Contact[]>): Contact[] {
   const [found, setFound] = useState<Contact[]>([]);
-  const update = useEffectEvent(() => setFound(find()));
+  const findLatest = useEffectEvent(find);
   useEffect(() => {
     if (!text) return;
-    const timer = setTimeout(update, DELAY_MS);
-    return () => clearTimeout(timer);
+    let isWanted = true;
+    const timer = setTimeout(async () => {
+      const contacts = await findLatest();
+      if (isWanted) setFound(contacts);
+    }, DELAY_MS);
+    return () => {
+      isWanted = false;
+      clearTimeout(timer);
+    };
   }, [text]);
   return text ? found : [];
 }
@@ -32,9 +40,9 @@ export function useContacts({ pages, notes }: TaskDetail): Contact[] {
   const texts = pages.map(textOfPage);
   const all = [
     ...useFound(texts.map(({ text }) => text).join(""), () =>
-      findContacts(texts, { now: currentMoment(clock), locale }),
+      withPauses(findContacts(texts, { now: currentMoment(clock), locale })),
     ),
-    ...useFound(notes, () => linksInNotes(notes, locale)),
+    ...useFound(notes, async () => linksInNotes(notes, locale)),
   ];
   return all.filter(
     ({ target }, index) => all.findIndex((each) => each.target === target) === index,

@@ -11,6 +11,7 @@ import {
   readTypedEntry,
   withoutListTag,
 } from "@packages/domain/quickAdd/readTypedEntry";
+import { warmUpReader } from "@packages/domain/quickAdd/warmUpReader";
 import { pastedLines } from "@packages/domain/text/pastedLines";
 import type { Moment } from "@packages/domain/time/timeZone";
 import type { WallDate } from "@packages/domain/time/wallTime";
@@ -22,7 +23,6 @@ import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { showToast } from "../../state/toast";
-import { warmUpReader } from "./warmUpReader";
 
 const MAX_LINES = 500;
 

@@ -34,14 +34,15 @@ export function useDraft(source: DraftSource) {
   const { memo, listId, day } = source;
   const text = editedText ?? source.text ?? "";
 
+  const context = { now, locale, day };
   const paging = useDraftPages(id, source.editedPages);
   const { pages, editedPages, isReading } = paging;
-  const proposal = useProposal({ text, pages, isReading }, { now, locale, day });
+  const proposal = useProposal({ text, pages, isReading }, context);
   const { suggestion } = proposal;
   const senderListId = useLiveQuery(findListOfSender, suggestion.document?.sender);
   const found = useFoundPayment(suggestion.document, pages);
   const isTyped = paging.isLoaded && pages.length === 0 && !text && !memo;
-  const typed = useTypedTitle(isTyped, chosen, { now, locale, day });
+  const typed = useTypedTitle(isTyped, chosen, context);
   const {
     due = typed?.due ?? proposal.due,
     repeatRule = typed?.repeatRule ?? proposal.repeatRule,
@@ -86,6 +87,7 @@ export function useDraft(source: DraftSource) {
     ...paging,
     draft,
     suggestion,
+    context,
     /** The title without the words that became its date, its repeat or its list. */
     savedTitle: typed?.title ?? draft.title,
     hint: typed?.hint ?? (suggestion.hasUnclearRepeat ? ("unclearRepeat" as const) : undefined),

@@ -7,10 +7,10 @@ import {
   readTypedEntry,
   withoutListTag,
 } from "@packages/domain/quickAdd/readTypedEntry";
+import { warmUpReader } from "@packages/domain/quickAdd/warmUpReader";
 import type { ReadingContext } from "@packages/domain/suggestion/dates/readingContext";
 import type { TaskDraft } from "@packages/domain/task/taskSchema";
 
-import { warmUpReader } from "../../components/quickAdd/warmUpReader";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useStable } from "../../hooks/useStable";
 

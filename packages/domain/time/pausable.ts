@@ -1,0 +1,39 @@
+import { giveWay } from "./giveWay";
+
+/** Work that may be short or long. It yields wherever it can be paused, and its caller decides. */
+export type Pausable<Result> = Generator<void, Result>;
+
+const ITEMS_BETWEEN_PAUSES = 8;
+
+export function atOnce<Result>(work: Pausable<Result>): Result {
+  for (;;) {
+    const { done, value } = work.next();
+    if (done) return value;
+  }
+}
+
+export async function withPauses<Result>(work: Pausable<Result>): Promise<Result> {
+  for (;;) {
+    await giveWay();
+    const { done, value } = work.next();
+    if (done) return value;
+  }
+}
+
+export function* pausableMap<Item, Result>(
+  items: Iterable<Item>,
+  resultOf: (item: Item, index: number) => Result,
+): Pausable<Result[]> {
+  const results: Result[] = [];
+  for (const item of items)
+    if (results.push(resultOf(item, results.length)) % ITEMS_BETWEEN_PAUSES === 0) yield;
+  yield;
+  return results;
+}
+
+export function* pausableFlatMap<Item, Result>(
+  items: Iterable<Item>,
+  resultsOf: (item: Item, index: number) => Result | Result[],
+): Pausable<Result[]> {
+  return (yield* pausableMap(items, resultsOf)).flat() as Result[];
+}
