@@ -36,6 +36,12 @@ export const coversMissed = ({ unit, interval, dates }: RepeatRule): boolean =>
 
 export const dueOfSlot = ({ date, time }: RepeatSlot): Due => ({ date, time });
 
+/** When a repeat that has moved on is to do again: on its day, or for a day's later dose at its time. */
+export const comesUpAt = (rule: RepeatRule | null, { date, time }: Due): WallClock => ({
+  date,
+  time: time && time > (rule?.times?.[0] ?? time) ? time : "00:00",
+});
+
 const endOf = ({ date, time }: Due) => date + (time ?? "24");
 
 /** A fixed repeat's slots past `after` that its own instance doesn't stand for. */
@@ -110,6 +116,12 @@ export function catchUpSlot(task: Repeating, now: WallClock): RepeatSlot | null 
     if (!isOverdue(slot, now)) return slot;
   return null;
 }
+
+/** Where Catch up takes the task. A series that has ended meanwhile goes to its last date. */
+export const slotAfterCatchUp = (task: Repeating, now: WallClock): RepeatSlot | null =>
+  task.due && isOverdue(task.due, now)
+    ? (catchUpSlot(task, now) ?? [...comingSlots(task)].at(-1) ?? null)
+    : null;
 
 /** Where the task goes when this occurrence is left out. Null when it is the last. */
 export const slotAfterSkip = (task: Repeating, today: WallDate): RepeatSlot | null =>

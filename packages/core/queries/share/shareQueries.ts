@@ -22,16 +22,18 @@ export type ListLink = {
   leftOut: number;
 };
 
+const isLaterDose = sql`coalesce(substr(${tasks.due}, 12) > json_extract(${tasks.repeatRule}, '$.times[0]'), 0)`;
+
 /**
  * The open tasks that a link shows. A repeat's successor waits for its day, or the item that was just
- * ticked would seem to be open again. One that follows another on the same day waits for its time,
- * and so does a task whose date was last changed by a skip.
+ * ticked would seem to be open again. A day's later dose waits for its time. So do one that follows
+ * another on the same day, and a task whose date was last changed by a skip.
  */
 export const toDoOnLink = (listId: string, now: WallClock) =>
   and(
     openIn(listId),
     sql`(${tasks.seriesPosition} = 1 or ${tasks.due} is null or ${tasks.due} <= ${dueToText(now)}
-      or (${tasks.due} < ${addDays(now.date, 1)} and not exists (
+      or (${tasks.due} < ${addDays(now.date, 1)} and not ${isLaterDose} and not exists (
         select 1 from ${tasks} earlier
         where earlier.series_id = ${tasks}.series_id
           and earlier.series_position = ${tasks}.series_position - 1

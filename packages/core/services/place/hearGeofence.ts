@@ -14,7 +14,7 @@ async function findAwaited({ db, now }: Tx, taskId: string, isInside: boolean) {
   const task = await findTask(db, taskId);
   const place = await findPlace(db, taskId);
   const isAwaited = task?.status === "open" && place?.on === (isInside ? "arrive" : "leave");
-  if (!isAwaited || isPlaceResting(await hasMovedOn(db, taskId), task.due, now.date)) return;
+  if (!isAwaited || isPlaceResting(await hasMovedOn(db, taskId), task, now)) return;
   return { task, place };
 }
 

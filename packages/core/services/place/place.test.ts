@@ -204,6 +204,21 @@ it.each([
   },
 );
 
+it("the place of an evening's dose rests until its time once the morning's is ticked", async () => {
+  const app = await launchAt(HOME);
+  const id = await addTask(app, "Tablets", ARRIVING_HOME, {
+    due: { date: "2027-01-07", time: "08:00" },
+    repeatRule: { mode: "fixed", interval: 1, unit: "day", times: ["08:00", "20:00"] },
+  });
+  await app.write((tx) => completeTask(tx, id));
+  await app.runner.settle();
+  for (const position of [OFFICE, HOME, OFFICE]) await app.ports.geofences.moveTo(position);
+  expect(fired(app)).toEqual([]);
+  app.ports.clock.set(Date.parse("2027-01-07T20:30+01:00"));
+  await app.ports.geofences.moveTo(HOME);
+  expect(app.ports.notifier.fired.at(-1).body.text).toContain("Home");
+});
+
 it("still fires after a refund, and can be removed", async () => {
   const app = await launchAt(OFFICE);
   const id = await addTask(app, "Unpack bag", ARRIVING_HOME);

@@ -9,9 +9,9 @@ import { usePermission } from "../../hooks/usePermission";
 export type Hindrance = "permission" | "waiting" | "switchedOff" | "notifications";
 
 /** A task's place, and what keeps it from reminding, if anything does. */
-export function usePlace(task: Pick<Task, "id" | "status" | "due">) {
+export function usePlace(task: Pick<Task, "id" | "status" | "due" | "repeatRule">) {
   const place = useLiveQuery(readPlace, task.id);
-  const today = useNow().date;
+  const now = useNow();
   const location = usePermission("location");
   const notifications = usePermission("notifications");
 
@@ -26,7 +26,6 @@ export function usePlace(task: Pick<Task, "id" | "status" | "due">) {
   return {
     place,
     hindrance: findHindrance(),
-    isResting:
-      task.status === "open" && isPlaceResting(Boolean(place?.hasMovedOn), task.due, today),
+    isResting: task.status === "open" && isPlaceResting(Boolean(place?.hasMovedOn), task, now),
   };
 }
