@@ -70,10 +70,16 @@ export function createFakeWidgets(
       if (!snapshot || !entry) return null;
       const waiting = Object.values(state.inbox).map(readAction);
       const isTicked = (row: WidgetRow) =>
-        waiting.some((action) => action?.kind === "tick" && action.taskId === row.taskId);
+        waiting.some(
+          (action) =>
+            action?.kind === "tick" &&
+            action.taskId === row.taskId &&
+            action.occurrence === row.occurrence,
+        );
       const count = entry.counts[entry.rows.filter((row) => row.isCounted && isTicked(row)).length];
       if (!count) throw new Error("The entry has no count for this many ticks");
-      const rows = entry.rows.filter((row) => !isTicked(row));
+      const open = entry.rows.filter((row) => !isTicked(row));
+      const rows = open.filter((row) => row === open.find(({ taskId }) => taskId === row.taskId));
       return { labels: snapshot.labels, count, rows, emptyText: entry.emptyText };
     },
     async tick(row: WidgetRow, source: TickAction["source"] = "widget") {

@@ -12,7 +12,7 @@ export const widgetRowSchema = z.strictObject({
   title: z.string(),
   detail: z.string(),
   isLate: z.boolean(),
-  /** Tomorrow's tasks are listed, but are not part of the count. */
+  /** Whether its tick lowers the count. It doesn't for tomorrow's, or if another row takes its place. */
   isCounted: z.boolean(),
   link: z.string(),
   /** Opened in place of a tick, for a task that asks for proof. */
@@ -58,6 +58,6 @@ export type WidgetCount = z.infer<typeof widgetCountSchema>;
 export type WidgetEntry = z.infer<typeof widgetEntrySchema>;
 export type WidgetSnapshot = z.infer<typeof widgetSnapshotSchema>;
 
-/** What a surface draws: one entry, without the rows whose tick is in the inbox. */
+/** What a surface draws: one entry, with each task's first row whose tick is not in the inbox. */
 export type WidgetFace = Pick<WidgetSnapshot, "labels"> &
   Pick<WidgetEntry, "rows" | "emptyText"> & { count: WidgetCount };

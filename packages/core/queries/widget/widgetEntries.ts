@@ -1,5 +1,6 @@
-import { type Due, isLate } from "@packages/domain/due/due";
+import { type Due, isLate, isOverdue } from "@packages/domain/due/due";
 import { taskLink } from "@packages/domain/incoming/appLink";
+import { memoize } from "@packages/domain/lib/memoize";
 import { notificationIdPrefix } from "@packages/domain/reminder/notificationId";
 import { occurrenceOf } from "@packages/domain/repeat/occurrences";
 import { shorten } from "@packages/domain/text/shorten";
@@ -11,10 +12,12 @@ import {
   wallFromMillis,
   wallToMillis,
 } from "@packages/domain/time/wallTime";
+import { type FollowingDue, followingDues } from "@packages/domain/widget/followingDue";
 import type { WidgetCount, WidgetEntry, WidgetRow } from "@packages/domain/widget/snapshot";
 import type { Translator } from "@packages/i18n/translator";
 import { eq } from "drizzle-orm";
 
+import { findTask } from "../../rows/task/taskRows";
 import { tasks } from "../../rows/task/taskTables";
 import type { Db, Store } from "../../store/store";
 import type { TaskSummary } from "../task/taskSummary";
@@ -49,6 +52,20 @@ function rowOf(
   };
 }
 
+type Worded = { task: TaskSummary; row: ReturnType<typeof rowOf>; following: FollowingDue[] };
+
+/** A task's row, and the one that a surface shows once that is ticked. Together they count once. */
+function rowsAt(at: number, { task, row, following }: Worded, translator: Translator): WidgetRow[] {
+  const now = wallFromMillis(at);
+  const own = { ...row, isLate: isLate(task, now) };
+  const due = row.isCounted && following.findLast(({ startsAt }) => startsAt <= at)?.due;
+  if (!due) return [own];
+  return [
+    { ...own, isCounted: false },
+    { ...rowOf(task, due, now.date, translator), isLate: isOverdue(due, now) },
+  ];
+}
+
 const hasDoneTasks = async (db: Db) =>
   (await db.select({ id: tasks.id }).from(tasks).where(eq(tasks.status, "done")).limit(1)).length >
   0;
@@ -78,8 +95,15 @@ export const noticeEntry = (startsAt: number, emptyText: string): WidgetEntry =>
   emptyText,
 });
 
+type ReadFollowing = (taskId: string) => Promise<FollowingDue[]>;
+
 /** The entries for as long as Today holds the same tasks: until midnight, or an event's end. */
-async function readStretch(store: Store, from: number, translator: Translator) {
+async function readStretch(
+  store: Store,
+  from: number,
+  translator: Translator,
+  readFollowing: ReadFollowing,
+) {
   const { date, time } = wallFromMillis(from);
   // Each stretch has its own read, so that a tap's write need not wait for the whole week to be
   // read. If a write does come between two reads, it wakes the reconciler again.
@@ -89,19 +113,28 @@ async function readStretch(store: Store, from: number, translator: Translator) {
   const hasDoneAny = toDoCount === 0 && (await store.read(hasDoneTasks));
   const dayEndsAt = midnightAfter(date);
   const until = Math.min(dayEndsAt, ...dated.flatMap(leavesAt).filter((at) => at > from));
-  const lateTimes = dated.flatMap(turnsLateAt).filter((at) => at > from && at < until);
 
-  const worded = dated.flatMap((task) =>
-    task.due ? { task, row: rowOf(task, task.due, date, translator) } : [],
-  );
+  const worded: Worded[] = [];
+  for (const task of dated) {
+    const following = task.repeats ? await readFollowing(task.id) : [];
+    if (task.due) worded.push({ task, following, row: rowOf(task, task.due, date, translator) });
+  }
+  const changes = worded
+    .flatMap(({ task, following }) => [
+      ...turnsLateAt(task),
+      ...following.map((each) => each.startsAt),
+    ])
+    .filter((at) => at > from && at < until)
+    .sort((a, b) => a - b);
   const length = worded.filter(({ row }) => row.isCounted).length + 1;
   const counts = Array.from({ length }, (_, ticks) =>
     countOf(toDoCount - ticks, ticks > 0 || hasDoneAny, translator),
   );
   const emptyText = translator.t(hasMoreDated ? "widgets.outdated" : "today.emptyTitle");
-  const entries = [...new Set([from, ...lateTimes])].map((startsAt): WidgetEntry => {
-    const now = wallFromMillis(startsAt);
-    const rows = worded.map(({ task, row }) => ({ ...row, isLate: isLate(task, now) }));
+  const entries = [...new Set([from, ...changes])].map((startsAt): WidgetEntry => {
+    const rows = worded
+      .flatMap((each) => rowsAt(startsAt, each, translator))
+      .sort((a, b) => (a.occurrence < b.occurrence ? -1 : Number(a.occurrence > b.occurrence)));
     return { startsAt, dayEndsAt, rows, counts, emptyText };
   });
   return { entries, until };
@@ -110,14 +143,19 @@ async function readStretch(store: Store, from: number, translator: Translator) {
 /** Today as it is now, and as it will be at each later change if nothing is edited. */
 export async function readEntries(store: Store, now: WallClock, translator: Translator) {
   const entries: WidgetEntry[] = [];
-  const end = midnightAfter(addDays(now.date, DAYS_AHEAD));
+  const lastDay = addDays(now.date, DAYS_AHEAD);
+  const readFollowing = memoize(async (taskId: string) => {
+    const task = await store.read((db) => findTask(db, taskId));
+    return task ? followingDues(task, now.date, lastDay) : [];
+  });
   let from = wallToMillis(now);
-  while (from < end && entries.length < MAX_ENTRIES - ROWS) {
-    const stretch = await readStretch(store, from, translator);
+  while (from < midnightAfter(lastDay) && entries.length < MAX_ENTRIES - 1) {
+    const stretch = await readStretch(store, from, translator, readFollowing);
     entries.push(...stretch.entries);
     from = stretch.until;
   }
-  entries.push(noticeEntry(from, translator.t("widgets.outdated")));
+  const [firstLeftOut] = entries.splice(MAX_ENTRIES - 1);
+  entries.push(noticeEntry(firstLeftOut?.startsAt ?? from, translator.t("widgets.outdated")));
   // The first entry starts at 0, not now: it then still applies when a flight sets the clock back,
   // and the snapshot doesn't change from minute to minute.
   return entries.map((entry, index) => (index === 0 ? { ...entry, startsAt: 0 } : entry));

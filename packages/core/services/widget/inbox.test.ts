@@ -38,6 +38,44 @@ it("shows a tick at once, silences only its occurrence, and later applies it at 
   expect(await widgets.inbox()).toEqual({});
 });
 
+it("brings each later dose at its time while ticks wait for the app, and then applies them all", async () => {
+  const repeatRule = { ...DAILY.repeatRule, times: ["10:00", "20:00"], count: 3 };
+  const { app, widgets, row } = await withTask({ repeatRule });
+  const shown = () => [
+    widgets.face().count.summary,
+    ...widgets.face().rows.map((each) => each.detail),
+  ];
+  await kill(app);
+  await widgets.tick(row);
+  await waitUntil(app, "2027-01-07T19:59");
+  expect(shown()).toEqual(["All done"]);
+  for (const [now, detail] of [
+    ["2027-01-07T20:00", "Today, 20:00"],
+    ["2027-01-08T00:00", "Today, 10:00"],
+  ]) {
+    await waitUntil(app, now);
+    expect(shown()).toEqual(["1 to do", detail]);
+    await widgets.tick(widgets.face().rows[0]);
+  }
+  expect([shown(), await pendingTimes(app)]).toEqual([["All done"], []]);
+
+  const reopened = await launchOn(app.ports);
+  await reopened.runner.settle();
+  expect(await tasksThatAre(reopened, "done")).toHaveLength(3);
+});
+
+it("shows a repeat that is behind once, and keeps an hourly one within 48 entries", async () => {
+  const times = Array.from({ length: 14 }, (_, index) => `${10 + index}:00`);
+  const { app, widgets } = await withTask({ repeatRule: { ...DAILY.repeatRule, times } });
+  await kill(app);
+  await waitUntil(app, "2027-01-07T12:30");
+  expect(widgets.face()).toMatchObject({
+    rows: [{ detail: "Today, 10:00" }],
+    count: { figure: "1" },
+  });
+  expect(widgets.state().phone.entries).toHaveLength(48);
+});
+
 it("counts a double tap, and the same tick from the watch, once", async () => {
   const { app, widgets, row } = await withTask(DAILY);
   await widgets.tick(row);
