@@ -11,6 +11,7 @@ const shareRepeat = (repeatRule, date = "2027-01-04") =>
     now: "2027-01-04T09:00",
   });
 const every = (unit) => ({ mode: "fixed", interval: 1, unit });
+const TWICE_A_DAY = { ...every("day"), times: ["08:00", "20:00"] };
 
 async function comeBackAfter(app, milliseconds) {
   app.ports.clock.advance(milliseconds);
@@ -75,11 +76,34 @@ test("a successor that is due later on the same day waits for its time", async (
 });
 
 test("a dose that is skipped leaves the link until the next is due", async () => {
-  const app = await shareRepeat({ ...every("day"), times: ["08:00", "20:00"] });
+  const app = await shareRepeat(TWICE_A_DAY);
   const [{ id }] = await tasksThatAre(app, "open");
   await app.write((tx) => skipOccurrence(tx, id));
   await comeBackAfter(app, (11 * 60 - 1) * MINUTE_MS);
   expect(await app.tickAllOpen()).toBe(0);
   await comeBackAfter(app, MINUTE_MS);
   expect(await app.tickAllOpen()).toBe(1);
+});
+
+test("the evening's dose waits for its time also after a tick that covered yesterday's", async () => {
+  const app = await shareRepeat(TWICE_A_DAY, "2027-01-03");
+  await app.tickAllOpen();
+  await comeBackAfter(app, (11 * 60 - 1) * MINUTE_MS);
+  expect(await app.tickAllOpen()).toBe(0);
+  await comeBackAfter(app, MINUTE_MS);
+  expect(await app.tickAllOpen()).toBe(1);
+});
+
+test("the evening's notification stays when the morning's tick arrives after it", async () => {
+  const app = await shareRepeat(TWICE_A_DAY);
+  const { permissions, network, notifier } = app.ports;
+  permissions.set("notifications", "granted");
+  await app.comeBack();
+  network.setOnline(false);
+  await app.tickAllOpen();
+  await comeBackAfter(app, 12 * 60 * MINUTE_MS);
+  network.setOnline(true);
+  await app.runner.settle();
+  expect(await tasksThatAre(app, "done")).toHaveLength(1);
+  expect(await notifier.delivered()).toMatchObject([{ body: { text: "Due: Today, 20:00" } }]);
 });
