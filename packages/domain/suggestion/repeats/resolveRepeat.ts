@@ -1,6 +1,6 @@
 import type { Due } from "../../due/due";
-import { catchUpSlot, dueOfSlot } from "../../repeat/occurrences";
-import { type RepeatRule, onDates, repeatRuleSchema } from "../../repeat/repeatRule";
+import { catchUpSlot, dueOfSlot, nextOccurrences } from "../../repeat/occurrences";
+import { DATES_MAX, type RepeatRule, onDates, repeatRuleSchema } from "../../repeat/repeatRule";
 import { firstDue } from "../../repeat/seriesDates";
 import {
   type WallClock,
@@ -72,6 +72,16 @@ function timesOf(said: Said): WallTime[] | undefined {
   return resolveTimes(times ?? (dayPart ? [{}] : []), dayPart);
 }
 
+/** Twice a day for 7 days is 14 doses, also when the first is an evening's. */
+function withWholeCourse(repeatRule: RepeatRule, { date, time }: Due): RepeatRule {
+  const { until: _, ...rule } = repeatRule;
+  const due = { date, time: rule.times?.[0] ?? time };
+  if (due.time === time || rule.count) return repeatRule;
+  const series = { due, repeatRule, repeatSlot: null, successorId: null };
+  const count = 1 + nextOccurrences(series, DATES_MAX).length;
+  return count > DATES_MAX ? repeatRule : { ...rule, count };
+}
+
 /** The rule and its first due date. Nothing unless they hold all that was said. */
 export function resolveRepeat(said: Said, now: WallClock, day = now.date): Repeat | undefined {
   const dateOf = (parts: Parts, from: WallDate = now.date) =>
@@ -124,7 +134,8 @@ export function resolveRepeat(said: Said, now: WallClock, day = now.date): Repea
     : said.length && addDays(addOffset(due, said.length, now).date, -1);
   if ((until !== undefined && until < due.date) || (said.until && said.length)) return;
   const isDated = named.length > 0 || Boolean(until);
-  const repeatRule = { ...rule, ...(until && { until }) };
+  const ending = { ...rule, ...(until && { until }) };
+  const repeatRule = said.length ? withWholeCourse(ending, due) : ending;
   if (due.date >= now.date || named.length === 0) return { repeatRule, due, isDated };
   // One that has begun already goes on in its rhythm, with the times that are left.
   const slot = catchUpSlot({ due, repeatRule, repeatSlot: null, successorId: null }, now);
