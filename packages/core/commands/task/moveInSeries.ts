@@ -1,4 +1,4 @@
-import { catchUpSlot, dueOfSlot, slotAfterSkip } from "@packages/domain/repeat/occurrences";
+import { dueOfSlot, slotAfterCatchUp, slotAfterSkip } from "@packages/domain/repeat/occurrences";
 import type { RepeatSlot } from "@packages/domain/repeat/seriesDates";
 import type { TaskChange } from "@packages/domain/task/taskHistory";
 
@@ -37,7 +37,7 @@ async function requireOpen(tx: Tx, taskId: string): Promise<BeforeMove> {
 /** Skips the occurrences that are past. */
 export async function catchUp(tx: Tx, taskId: string): Promise<BeforeMove> {
   const task = await requireOpen(tx, taskId);
-  const repeatSlot = catchUpSlot(task, tx.now);
+  const repeatSlot = slotAfterCatchUp(task, tx.now);
   if (repeatSlot)
     await moveOn(tx, task, repeatSlot, { kind: "rescheduled", due: dueOfSlot(repeatSlot) });
   return task;

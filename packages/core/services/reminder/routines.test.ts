@@ -174,6 +174,12 @@ describe("several times a day", () => {
     expect((await pendingTimes(app)).slice(0, 2)).toEqual(in2027("01-07 01-07T20:00"));
   });
 
+  it("catch up to the last one when the course has ended meanwhile", async () => {
+    const app = await start("2026-12-20T10:00", { ...TWICE_A_DAY, until: "2026-12-29" });
+    await onOpenTask(app, catchUp);
+    expect(await duesOf(app, "open")).toEqual(["2026-12-29T20:00"]);
+  });
+
   it("count the ones that Catch up passes", async () => {
     const app = await start("2027-01-06T10:00", { ...TWICE_A_DAY, count: 4 });
     await onOpenTask(app, catchUp);

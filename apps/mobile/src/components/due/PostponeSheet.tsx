@@ -69,7 +69,7 @@ export function PostponeSheet({
         <Row icon={Calendar} label={t("due.pick")} onPress={closeAnd(pickDate)}>
           <Icon as={ChevronRight} tone="muted" />
         </Row>
-        {task.repeats && (
+        {task.repeats && !current?.successorId && (
           <Row
             icon={SkipForward}
             label={t("repeat.skip")}

@@ -1,5 +1,6 @@
 import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
-import { catchUpSlot } from "@packages/domain/repeat/occurrences";
+import { isOverdue } from "@packages/domain/due/due";
+import { slotAfterCatchUp } from "@packages/domain/repeat/occurrences";
 import type { Moment } from "@packages/domain/time/timeZone";
 import FastForward from "lucide-react-native/icons/fast-forward";
 
@@ -10,13 +11,15 @@ import { useMoveInSeries } from "../due/useMoveInSeries";
 export function CatchUpBanner({ task, now }: { task: TaskDetail; now: Moment }) {
   const { t, formats } = useTranslator();
   const { catchUp } = useMoveInSeries();
-  const next = task.status === "open" && catchUpSlot(task, now);
+  const next = task.status === "open" && slotAfterCatchUp(task, now);
   if (!next) return null;
 
   return (
     <Banner
       icon={FastForward}
-      message={t("repeat.behind", { when: formats.due(next, now.date) })}
+      message={t(isOverdue(next, now) ? "repeat.ended" : "repeat.behind", {
+        when: formats.due(next, now.date),
+      })}
       action={{ label: t("repeat.catchUp"), onPress: () => catchUp(task.id) }}
     />
   );

@@ -131,6 +131,14 @@ export function RepeatSheet({ task, onPick }: Props) {
   return (
     <Sheet title={t("repeat.title")}>
       <Rhythm editor={editor} />
+      {!draft.dates && (
+        <CountField
+          label={t(`repeat.interval.${draft.unit}`)}
+          text={editor.intervalText}
+          error={editor.isInvalid("interval") ? t("repeat.invalidInterval") : undefined}
+          onChange={editor.setIntervalText}
+        />
+      )}
       {namedUnit === "week" && (
         <WeekdayPicker chosen={editor.weekdays} onToggle={editor.toggleWeekday} />
       )}
@@ -147,12 +155,6 @@ export function RepeatSheet({ task, onPick }: Props) {
       {!draft.dates && (
         <>
           <End editor={editor} today={now.date} />
-          <CountField
-            label={t(`repeat.interval.${draft.unit}`)}
-            text={editor.intervalText}
-            error={editor.isInvalid("interval") ? t("repeat.invalidInterval") : undefined}
-            onChange={editor.setIntervalText}
-          />
           {draft.times.length < 2 && (
             <Segments
               label={t("repeat.mode.label")}

@@ -1,9 +1,8 @@
 import { useState } from "react";
 
-import { type Due, allDay } from "@packages/domain/due/due";
+import { dueForRule, seriesStart, timesOfDay } from "@packages/domain/repeat/dueForRule";
 import { type Repeating, slotAfterEdit } from "@packages/domain/repeat/occurrences";
 import { type RepeatRule, repeatRuleSchema } from "@packages/domain/repeat/repeatRule";
-import { firstDue } from "@packages/domain/repeat/seriesDates";
 import { type WallClock, type WallTime, weekdayOf } from "@packages/domain/time/wallTime";
 import { dequal } from "dequal";
 
@@ -15,9 +14,8 @@ const WEEKLY: RepeatRule = { mode: "fixed", interval: 1, unit: "week" };
 export type RepeatEditor = ReturnType<typeof useRepeatEditor>;
 
 export function useRepeatEditor(task: Repeating, now: WallClock) {
-  const start = task.repeatSlot ?? task.due ?? allDay(now.date);
-  const timesBefore = task.repeatRule?.times ?? (start.time ? [start.time] : []);
-  const initial = { ...(task.repeatRule ?? WEEKLY), times: timesBefore };
+  const start = seriesStart(task, now);
+  const initial = { ...(task.repeatRule ?? WEEKLY), times: timesOfDay(task) };
   const [draft, setDraft] = useState(initial);
   const [intervalText, setIntervalText] = useState(String(draft.interval));
   const [countText, setCountText] = useState(draft.count ? String(draft.count) : null);
@@ -37,19 +35,7 @@ export function useRepeatEditor(task: Repeating, now: WallClock) {
         },
   );
 
-  /** A due date stays where it is, unless its time or its date has been taken out of the rule. */
-  function dueFor(edited: RepeatRule): Due {
-    const first = { date: start.date, time: times[0] ?? null };
-    if (!task.due) return firstDue(edited, first, now);
-    if (dates && !dates.includes(start.date)) return firstDue(edited, first);
-    if (dequal(times, timesBefore) || (start.time && times.includes(start.time))) return task.due;
-    const { date } = task.due;
-    return {
-      date,
-      time: times.find((time) => date !== now.date || time >= now.time) ?? first.time,
-    };
-  }
-  const due = rule && dueFor(rule);
+  const due = rule && dueForRule(task, rule, times, now);
   const weekdays = draft.weekdays ?? [weekdayOf(start.date)];
 
   return {

@@ -6,7 +6,7 @@ import type { TaskSummary } from "@packages/core/queries/task/taskSummary";
 import type { Task } from "@packages/core/rows/task/taskTables";
 import { currentMoment } from "@packages/core/store/store";
 import { allDay } from "@packages/domain/due/due";
-import { type Occurrence, catchUpSlot } from "@packages/domain/repeat/occurrences";
+import { type Occurrence, slotAfterCatchUp } from "@packages/domain/repeat/occurrences";
 
 import { buzzSuccess } from "../../device/haptics";
 import { useCore } from "../../hooks/useCore";
@@ -32,7 +32,7 @@ export function useCompletion() {
     const message = nextDue
       ? t("task.completedUntil", { title, when: formats.due(nextDue, now.date) })
       : t("task.completed", { title });
-    const isBehind = next && catchUpSlot(next, now);
+    const isBehind = next && slotAfterCatchUp(next, now);
     const toCatchUp = isBehind
       ? { label: t("repeat.catchUp"), run: () => catchUp(next.id) }
       : undefined;
