@@ -7,19 +7,26 @@ import { loadOnce } from "./loadOnce";
 
 // A letter has dozens of lines, which can be read side by side.
 const WORKERS = 3;
+// The Italian data names a file of words that it doesn't come with, which is logged as an error.
+const NO_USER_WORDS = "user_words_suffix ";
 
 async function startWorker(language: Language) {
   const worker = await new Promise<Tesseract.Worker>((resolve, reject) => {
-    createWorker(TESSERACT_LANGUAGES[language], OEM.LSTM_ONLY, {
-      // Without these three paths it calls a CDN.
-      workerPath: `${ENGINE_PATH}/worker.min.js`,
-      corePath: ENGINE_PATH,
-      langPath: ENGINE_PATH,
-      workerBlobURL: false,
-      cacheMethod: "none",
-      // A language that fails to load is reported only here.
-      errorHandler: reject,
-    }).then(resolve, reject);
+    createWorker(
+      TESSERACT_LANGUAGES[language],
+      OEM.LSTM_ONLY,
+      {
+        // Without these three paths it calls a CDN.
+        workerPath: `${ENGINE_PATH}/worker.min.js`,
+        corePath: ENGINE_PATH,
+        langPath: ENGINE_PATH,
+        workerBlobURL: false,
+        cacheMethod: "none",
+        // A language that fails to load is reported only here.
+        errorHandler: reject,
+      },
+      NO_USER_WORDS,
+    ).then(resolve, reject);
   });
   await worker.setParameters({
     tessedit_pageseg_mode: PSM.SINGLE_LINE,

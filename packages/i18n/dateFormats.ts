@@ -1,4 +1,5 @@
 import type { Due } from "@packages/domain/due/due";
+import { memoize } from "@packages/domain/lib/memoize";
 import {
   type WallDate,
   type WallTime,
@@ -40,11 +41,9 @@ export function createDateFormats(tag: string, uses24Hours: boolean, t: Translat
   };
 
   // Intl has no ordinals, and French writes "1er janvier". Lists show many dates, so these are kept.
-  const writtenDays: Record<string, string> = {};
-  function writeDay(day: string) {
-    writtenDays[day] ??= t("common.dayInDate", { day, count: Number(day), ordinal: true });
-    return writtenDays[day];
-  }
+  const writeDay = memoize((day) =>
+    t("common.dayInDate", { day, count: Number(day), ordinal: true }),
+  );
 
   const date = (value: WallDate, style: DateStyle) =>
     format(style, STYLES[style], Date.parse(value)).replace(/\b\d\d?\b/, writeDay);

@@ -53,7 +53,7 @@ export function ToastHost() {
           <Icon as={isFailure ? CircleAlert : Check} tone="inverse" size={18} />
           <Text
             tone="inverse"
-            numberOfLines={isFailure ? undefined : 2}
+            numberOfLines={isFailure ? undefined : 4}
             maxFontSizeMultiplier={MAX_SCALE}
             className="my-3 flex-1"
           >
