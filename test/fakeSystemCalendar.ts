@@ -2,6 +2,7 @@ import { createEmitter } from "@packages/core/lib/emitter";
 import { patchedNotes, withSyncMark } from "@packages/domain/sync/syncMark";
 import type { Span } from "@packages/domain/sync/syncWindow";
 import type { SyncKind } from "@packages/domain/sync/systemItem";
+import { mapInTurns } from "@packages/domain/time/giveWay";
 import type { Collection, ItemStore } from "@packages/platform/systemCalendar";
 
 import type { FakePhone } from "./fakePhone";
@@ -96,13 +97,15 @@ export function createFakeSystemCalendar(
 
     const list = (ids: string[], spans: Span[]) =>
       reading(() =>
-        state.entries
-          .filter((entry) => !state.readsAreEmpty && ids.includes(entry.collectionId))
-          .filter(
-            ({ times }) =>
-              !times || spans.some(({ from, to }) => times.end >= from && times.start <= to),
-          )
-          .map(read),
+        mapInTurns(
+          state.entries
+            .filter((entry) => !state.readsAreEmpty && ids.includes(entry.collectionId))
+            .filter(
+              ({ times }) =>
+                !times || spans.some(({ from, to }) => times.end >= from && times.start <= to),
+            ),
+          read,
+        ),
       );
 
     async function writing<Result>(verb: string, to: string | undefined, write: () => Result) {

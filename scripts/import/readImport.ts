@@ -43,7 +43,7 @@ const bytes = await readFile(resolve(process.env.INIT_CWD ?? "", name)).catch((e
   stop(`Can't read ${name}: ${error.message}`),
 );
 
-const reading = readImport(bytes, context);
+const reading = await readImport(bytes, context);
 if ("fault" in reading)
   stop(`${name}: ${i18n.t(`imports.fault.${reading.fault}`, { line: reading.line })}`);
 

@@ -15,8 +15,8 @@ export const readingOf = (file: string | Uint8Array, context?: Partial<ImportCon
   });
 
 /** Its tasks as the preview lists them, with each due date as text. */
-export function tasksOf(...input: Parameters<typeof readingOf>) {
-  const reading = readingOf(...input);
+export async function tasksOf(...input: Parameters<typeof readingOf>) {
+  const reading = await readingOf(...input);
   if ("fault" in reading) throw new Error(reading.fault);
   return groupEvents(reading.tasks).map((task) => ({
     ...task,

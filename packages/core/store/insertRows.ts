@@ -1,5 +1,6 @@
+import { mapInTurns } from "@packages/domain/time/giveWay";
 import { getTableColumns, sql } from "drizzle-orm";
-import type { SQLiteTable } from "drizzle-orm/sqlite-core";
+import type { SQLiteColumn, SQLiteTable, SQLiteUpdateSetSource } from "drizzle-orm/sqlite-core";
 
 import { batches } from "./batches";
 import type { Db } from "./store";
@@ -17,16 +18,20 @@ export async function insertRows<Table extends SQLiteTable>(
   db: Db,
   table: Table,
   rows: Table["$inferInsert"][],
+  onConflict?: { target: SQLiteColumn[]; set: SQLiteUpdateSetSource<Table> },
 ): Promise<void> {
-  const columns = Object.entries(getTableColumns(table));
+  const columns = Object.entries(getTableColumns(table)).map(([key, column]) => ({ key, column }));
   const fields = sql.raw(columns.map((_, index) => `json_extract(value, '$[${index}]')`).join());
   for (const batch of batches<Record<string, unknown>>(rows)) {
-    const values = batch.map((row) =>
-      columns.map(([key, column]) => {
+    const values = await mapInTurns(batch, (row) =>
+      columns.map(({ key, column }) => {
         const value = row[key] === undefined ? (column.default ?? null) : row[key];
         return value === null ? null : wellFormed(column.mapToDriverValue(value));
       }),
     );
-    await db.insert(table).select(sql`select ${fields} from json_each(${JSON.stringify(values)})`);
+    // Without a `where`, SQLite would take `on conflict` for part of a join.
+    const source = sql`select ${fields} from json_each(${JSON.stringify(values)}) where true`;
+    const insert = db.insert(table).select(source);
+    await (onConflict ? insert.onConflictDoUpdate(onConflict) : insert);
   }
 }

@@ -15,8 +15,8 @@ it.each([
     (text) => text.replace(/^[A-Z;=]+:(?:V[A-Z]+)?/gm, (name) => name.toLowerCase()),
   ],
   ["with a stray line", (text) => text.replace("VERSION:2.0", "$&\r\nMade by the council")],
-])("makes a task of each bin, from a calendar %s", (_, save) => {
-  const tasks = tasksOf(save(BIN_CALENDAR));
+])("makes a task of each bin, from a calendar %s", async (_, save) => {
+  const tasks = await tasksOf(save(BIN_CALENDAR));
   expect(tasks.map(({ title, due, repeatRule }) => [title, due, repeatRule?.dates.length])).toEqual(
     [
       ["Recycling", "2027-01-12", 26],
@@ -25,17 +25,17 @@ it.each([
       ["Christmas trees", "2027-01-16", undefined],
     ],
   );
-  expect(readingOf(save(BIN_CALENDAR)).pastCount).toBe(2);
+  expect((await readingOf(save(BIN_CALENDAR))).pastCount).toBe(2);
 });
 
-it("keeps events at other times apart, and says which date a note is for", () => {
+it("keeps events at other times apart, and says which date a note is for", async () => {
   const file = events(
     "SUMMARY:Match | DTSTART:20270201T100000 | DESCRIPTION:Bring\\, please:\r\nboots",
     "SUMMARY:Match | DTSTART:20270208T100000",
     "SUMMARY:Match | DTSTART:20270215T140000",
     "SUMMARY:Match | DTSTART:20270222T140000 | STATUS:CANCELLED",
   );
-  expect(tasksOf(file)).toMatchObject([
+  expect(await tasksOf(file)).toMatchObject([
     {
       notes: "Bring, please:\nboots (2027-02-01)",
       repeatRule: { dates: ["2027-02-01", "2027-02-08"] },
@@ -53,13 +53,13 @@ it.each([
   [';TZID="(UTC) Dublin, Lisbon, London":20270701T120000', "2027-07-01T13:00"],
   [";TZID=Office:20270701T120000", "2027-07-01T09:00"],
   [":20270701T000000 | DTEND:20270702T000000", "2027-07-01"],
-])("reads the start %s", (start, due) => {
+])("reads the start %s", async (start, due) => {
   const zone = [
     "BEGIN:VTIMEZONE\nTZID:Office\nBEGIN:STANDARD\nDTSTART:19700101T000000",
     "TZOFFSETFROM:+0500\nTZOFFSETTO:+0500\nEND:STANDARD\nEND:VTIMEZONE",
   ].join("\n");
   const file = events(`SUMMARY:Call | DTSTART${start}`).replace("VERSION:2.0", zone);
-  expect(tasksOf(file)).toMatchObject([{ due, extras: [] }]);
+  expect(await tasksOf(file)).toMatchObject([{ due, extras: [] }]);
 });
 
 it.each([
@@ -103,8 +103,8 @@ it.each([
     "2027-03-01",
     { dates: ["2027-03-01", "2027-04-01"] },
   ],
-])("follows the series %s", (series, due, repeatRule) => {
-  expect(tasksOf(events(`SUMMARY:Choir | DTSTART:${series}`))).toMatchObject([
+])("follows the series %s", async (series, due, repeatRule) => {
+  expect(await tasksOf(events(`SUMMARY:Choir | DTSTART:${series}`))).toMatchObject([
     { due, repeatRule, extras: [] },
   ]);
 });
@@ -114,25 +114,25 @@ it.each([
   [":20270201T100000 | RRULE:FREQ=YEARLY;BYWEEKNO=5;BYDAY=MO", "repeat"],
   [":20270201T100000 | RRULE:FREQ=MINUTELY", "repeat"],
   [";TZID=Somewhere:20270201T100000", "zone"],
-])("says what it can't follow in %s", (start, kind) => {
-  expect(tasksOf(events(`SUMMARY:Odd | DTSTART${start}`))).toMatchObject([
+])("says what it can't follow in %s", async (start, kind) => {
+  expect(await tasksOf(events(`SUMMARY:Odd | DTSTART${start}`))).toMatchObject([
     { due: "2027-02-01T10:00", repeatRule: null, extras: [{ kind }] },
   ]);
 });
 
-it("moves single occurrences", () => {
+it("moves single occurrences", async () => {
   const file = events(
     "UID:a | SUMMARY:Choir | DTSTART:20270111T190000 | RRULE:FREQ=WEEKLY;COUNT=3",
     "UID:a | SUMMARY:Choir | RECURRENCE-ID:20270111T190000 | DTSTART:20270112T180000",
     "UID:a | SUMMARY:Choir | RECURRENCE-ID:20270125T190000 | DTSTART:20270126T190000",
   );
-  expect(tasksOf(file)).toMatchObject([
+  expect(await tasksOf(file)).toMatchObject([
     { due: "2027-01-12T18:00", repeatRule: null },
     { due: "2027-01-18T19:00", repeatRule: { dates: ["2027-01-18", "2027-01-26"] } },
   ]);
 });
 
-it("keeps overdue to-dos, skips what is completed, and makes steps of sub-tasks", () => {
+it("keeps overdue to-dos, skips what is completed, and makes steps of sub-tasks", async () => {
   const file = calendarFile(
     "VTODO",
     "UID:a | SUMMARY:Meter | DUE;VALUE=DATE:20261101 | RRULE:FREQ=MONTHLY",
@@ -141,17 +141,17 @@ it("keeps overdue to-dos, skips what is completed, and makes steps of sub-tasks"
     "SUMMARY:Old | COMPLETED:20260101T100000Z",
     "UID:b | SUMMARY:Its own parent | RELATED-TO:b",
   );
-  expect(tasksOf(file)).toMatchObject([
+  expect(await tasksOf(file)).toMatchObject([
     { due: "2026-12-01", repeatRule: { unit: "month" }, steps: [{ title: "Find the key" }] },
     { title: "Its own parent" },
   ]);
 });
 
-it("joins a line that is folded inside a character", () => {
+it("joins a line that is folded inside a character", async () => {
   const file = events("DTSTART:20270201 | SUMMARY:Restm\xc3\r\n \xbcll");
-  expect(tasksOf(Buffer.from(file, "latin1"))[0].title).toBe("Restmüll");
+  expect((await tasksOf(Buffer.from(file, "latin1")))[0].title).toBe("Restmüll");
 });
 
-it("refuses a file that is cut off", () => {
-  expect(readingOf(BIN_CALENDAR.slice(0, -40))).toEqual({ fault: "cutOff" });
+it("refuses a file that is cut off", async () => {
+  expect(await readingOf(BIN_CALENDAR.slice(0, -40))).toEqual({ fault: "cutOff" });
 });

@@ -7,8 +7,8 @@ describe("Todoist", () => {
   const file = (...rows) =>
     ["\ufeffTYPE,CONTENT,INDENT,DATE,DATE_LANG,TIMEZONE,PRIORITY,DEADLINE", ...rows].join("\r\n");
 
-  it("gives notes and sub-tasks to the task above, and keeps what has no field", () => {
-    const tasks = tasksOf(
+  it("gives notes and sub-tasks to the task above, and keeps what has no field", async () => {
+    const tasks = await tasksOf(
       file(
         "meta,view_style=list",
         "section,Garden",
@@ -45,12 +45,12 @@ describe("Todoist", () => {
     ["every! 3 days,en", "2027-01-07", { mode: "afterCompletion", interval: 3 }],
     ["every 4 weeks starting Jan 4,en", "2027-02-01", { interval: 4 }],
     ["every friday at 6pm,en,America/Denver", "2027-01-09T02:00", { weekdays: [6] }],
-  ])("reads the date %s", (cells, due, repeatRule) => {
-    expect(tasksOf(file(`task,Water,1,${cells}`))).toMatchObject([{ due, repeatRule }]);
+  ])("reads the date %s", async (cells, due, repeatRule) => {
+    expect(await tasksOf(file(`task,Water,1,${cells}`))).toMatchObject([{ due, repeatRule }]);
   });
 
-  it("keeps a date that it doesn't understand", () => {
-    expect(tasksOf(file("task,Water,1,каждый день,ru"))).toMatchObject([
+  it("keeps a date that it doesn't understand", async () => {
+    expect(await tasksOf(file("task,Water,1,каждый день,ru"))).toMatchObject([
       { due: null, extras: [{ kind: "date", text: "каждый день" }] },
     ]);
   });
@@ -78,12 +78,12 @@ describe("TickTick", () => {
       "2027-03-15",
       { dates: ["2027-03-15", "2027-04-02"] },
     ],
-  ])("reads the date %s", (cells, due, repeatRule) => {
-    expect(tasksOf(file(`,Home,Water,0,${cells}`))).toMatchObject([{ due, repeatRule }]);
+  ])("reads the date %s", async (cells, due, repeatRule) => {
+    expect(await tasksOf(file(`,Home,Water,0,${cells}`))).toMatchObject([{ due, repeatRule }]);
   });
 
-  it("makes steps of checklists and sub-tasks, and loses no open sub-task of a done task", () => {
-    const reading = readingOf(
+  it("makes steps of checklists and sub-tasks, and loses no open sub-task of a done task", async () => {
+    const reading = await readingOf(
       file(
         ",Trip,Book taxi,2,,,,,,2,1",
         ',Trip,Pack,0,,,,,"Small case\n▫Passport\r▪Charger",1,',
@@ -115,39 +115,39 @@ describe("a spreadsheet", () => {
     'Task,When,List,Notes\nPay rent,"Wednesday, March 25th, 2026",Home,"Flat 2, back"',
     "Task|Date|List|Notes\nPay rent|25. März 2026|Home|Flat 2, back",
     "Task;Date;List;Notes\nPay rent;46106;Home;Flat 2, back",
-  ])("reads the same from %j", (file) => {
-    expect(tasksOf(file)).toMatchObject([
+  ])("reads the same from %j", async (file) => {
+    expect(await tasksOf(file)).toMatchObject([
       { title: "Pay rent", due: "2026-03-25", list: "Home", notes: "Flat 2, back", extras: [] },
     ]);
   });
 
-  it("takes the order of day and month from the column, and else from the region or the user", () => {
+  it("takes the order of day and month from the column, and else from the region or the user", async () => {
     const file = "Task,Date\nA,03/04/2027";
-    expect(tasksOf(`${file}\nB,03/25/2027`)[0].due).toBe("2027-03-04");
-    expect(tasksOf(file)[0].due).toBe("2027-04-03");
-    expect(tasksOf(file, { locale: "en-US" })[0].due).toBe("2027-03-04");
-    expect(tasksOf(file, { isMonthFirst: true })[0].due).toBe("2027-03-04");
-    expect(readingOf(file).ambiguousDate).toBe("03/04/2027");
+    expect((await tasksOf(`${file}\nB,03/25/2027`))[0].due).toBe("2027-03-04");
+    expect((await tasksOf(file))[0].due).toBe("2027-04-03");
+    expect((await tasksOf(file, { locale: "en-US" }))[0].due).toBe("2027-03-04");
+    expect((await tasksOf(file, { isMonthFirst: true }))[0].due).toBe("2027-03-04");
+    expect((await readingOf(file)).ambiguousDate).toBe("03/04/2027");
   });
 
-  it("reads times and repeats, and keeps other columns and impossible dates", () => {
+  it("reads times and repeats, and keeps other columns and impossible dates", async () => {
     const file = "Task,Date,Time,Repeat,Who\nA,2027-02-01,2:30 PM,every 2 weeks,Jo\nB,31.04.2027";
-    expect(tasksOf(file)).toMatchObject([
+    expect(await tasksOf(file)).toMatchObject([
       { due: "2027-02-01T14:30", repeatRule: { interval: 2 }, extras: [{ text: "Who: Jo" }] },
       { due: null, extras: [{ kind: "date", text: "31.04.2027" }] },
     ]);
   });
 
-  it("leaves out what is done, and keeps any other status", () => {
-    expect(tasksOf("Task,Status\nA,Waiting\n---,---\nB,No\nC,DONE")).toMatchObject([
+  it("leaves out what is done, and keeps any other status", async () => {
+    expect(await tasksOf("Task,Status\nA,Waiting\n---,---\nB,No\nC,DONE")).toMatchObject([
       { title: "A", extras: [{ text: "Status: Waiting" }] },
       { title: "B", extras: [] },
     ]);
   });
 
-  it("keeps the whole of a long title, and steps past the hundredth", () => {
+  it("keeps the whole of a long title, and steps past the hundredth", async () => {
     const title = "word ".repeat(60).trim();
-    const [task] = tasksOf(`Title,Steps\n${title},"${"Step\n".repeat(100)}Last"`);
+    const [task] = await tasksOf(`Title,Steps\n${title},"${"Step\n".repeat(100)}Last"`);
     expect([task.title.length, task.steps.length]).toEqual([79, 100]);
     expect(task.extras.map(({ text }) => text)).toEqual([title, "Last"]);
   });
@@ -162,8 +162,8 @@ it.each([
   [{ fault: "quote", line: 3 }, 'Title,Date\nA,\n"B,\nC,'],
   [{ fault: "tooMany" }, `Title${"\nA".repeat(20_001)}`],
   [{ fault: "tooLarge" }, new Uint8Array(20_000_001)],
-])("refuses with %j", (fault, file) => {
-  expect(readingOf(file)).toEqual(fault);
+])("refuses with %j", async (fault, file) => {
+  expect(await readingOf(file)).toEqual(fault);
 });
 
 it("names a list after its file", () => {

@@ -1,4 +1,5 @@
 import { memoize } from "../lib/memoize";
+import { giveWay, mapInTurns } from "../time/giveWay";
 import { joinSplitCharacters } from "./calendar/parseCalendar";
 import { isCalendar, readCalendar } from "./calendar/readCalendar";
 import { parseTable } from "./csv/parseTable";
@@ -25,14 +26,15 @@ function decode(bytes: Uint8Array): string | undefined {
   }
 }
 
-function sourceOf(bytes: Uint8Array, context: ImportContext): Source | ImportFault {
+async function sourceOf(bytes: Uint8Array, context: ImportContext): Promise<Source | ImportFault> {
   if (isTooLarge(bytes.length)) return { fault: "tooLarge" };
   const text = decode(joinSplitCharacters(bytes))?.replace(/\r\r\n|\r\n?/g, "\n");
   if (text === undefined || text.includes("\0")) return { fault: "notUtf8" };
   if (!text.trim()) return { fault: "empty" };
+  await giveWay();
   if (isCalendar(text)) return readCalendar(text, context.now);
 
-  const table = parseTable(text);
+  const table = await parseTable(text);
   if ("fault" in table) return table;
   if (isTickTick(table)) return readTickTick(table, context);
   if (isTodoist(table)) return readTodoist(table, context);
@@ -40,8 +42,11 @@ function sourceOf(bytes: Uint8Array, context: ImportContext): Source | ImportFau
 }
 
 /** Reads a file from Todoist, TickTick, a calendar or a spreadsheet. Its content says which. */
-export function readImport(bytes: Uint8Array, context: ImportContext): Reading | ImportFault {
-  const source = sourceOf(bytes, context);
+export async function readImport(
+  bytes: Uint8Array,
+  context: ImportContext,
+): Promise<Reading | ImportFault> {
+  const source = await sourceOf(bytes, context);
   if ("fault" in source) return source;
 
   const entries: Entry[] = [];
@@ -49,14 +54,16 @@ export function readImport(bytes: Uint8Array, context: ImportContext): Reading |
   for (const entry of source.entries) {
     if (entry.state === "open" && ++openCount > IMPORT_MAX_TASKS) return { fault: "tooMany" };
     entries.push(entry);
+    await giveWay();
   }
 
   const topLevel = nestEntries(entries);
   const inState = (wanted: Entry["state"]) => topLevel.filter(({ state }) => state === wanted);
   const listName = memoize(fitListName);
-  const tasks = inState("open")
-    .map(({ task }) => Object.assign(fitTask(task), { list: listName(task.list) }))
-    .filter(({ title, due, steps }) => title || due || steps.length > 0);
+  const fitted = await mapInTurns(inState("open"), ({ task }) =>
+    Object.assign(fitTask(task), { list: listName(task.list) }),
+  );
+  const tasks = fitted.filter(({ title, due, steps }) => title || due || steps.length > 0);
   if (new Set(tasks.map(({ list }) => list)).size > IMPORT_MAX_LISTS)
     return { fault: "tooManyLists" };
 

@@ -1,4 +1,5 @@
 import { instanceOf } from "../repeat/instanceIds";
+import { giveWay } from "../time/giveWay";
 import { findDuplicates } from "./duplicates";
 import { findAgain } from "./findAgain";
 import { type Linked, type Pair, hasTask, knowsItem, linkKey } from "./link";
@@ -64,9 +65,11 @@ function comesIn(sides: Sides, item: SystemItem, isTheApps: boolean): boolean {
 }
 
 /** Works out which task and item belong together: by id, and then by other clues. */
-export function pairUp(sides: Sides) {
+export async function pairUp(sides: Sides) {
+  await giveWay();
   const { links, replaced } = handOverLinks(sides);
   const { duplicated, copies } = findDuplicates(sides, new Set(ownTaskIds(links)));
+  await giveWay();
   const free = new Map(sides.items);
   for (const { kept } of duplicated) free.set(itemKey(kept), kept);
   for (const item of [...duplicated.flatMap((each) => each.duplicates), ...copies])
@@ -108,4 +111,4 @@ export function pairUp(sides: Sides) {
   };
 }
 
-export type Pairing = ReturnType<typeof pairUp>;
+export type Pairing = Awaited<ReturnType<typeof pairUp>>;

@@ -1,6 +1,7 @@
 import { dueToText } from "../due/due";
 import { groupBy } from "../lib/groupBy";
 import { foldText } from "../search/foldText";
+import { mapInTurns } from "../time/giveWay";
 import { type Link, newLink, valuesOf } from "./link";
 import { syncedAs } from "./mergeValues";
 import type { Operation } from "./operation";
@@ -38,11 +39,14 @@ export function planImport(
   };
 }
 
-export function planImports(sides: Sides, { newItems, appItems }: Pairing): Operation[] {
+export async function planImports(
+  sides: Sides,
+  { newItems, appItems }: Pairing,
+): Promise<Operation[]> {
   if (newItems.length === 0) return [];
   const ownIds = new Map<SystemItem, string>(appItems.map((item) => [item, item.mark.taskId]));
   const takenIds = new Set(sides.links.map(({ task }) => task?.id));
-  return newItems.map((item) => {
+  return mapInTurns(newItems, (item) => {
     const ownId = ownIds.get(item);
     const isFree = !takenIds.has(ownId);
     takenIds.add(ownId);
@@ -50,11 +54,11 @@ export function planImports(sides: Sides, { newItems, appItems }: Pairing): Oper
   });
 }
 
-export function planExports(sides: Sides, { newTasks }: Pairing): Operation[] {
+export async function planExports(sides: Sides, { newTasks }: Pairing): Promise<Operation[]> {
   const { kind, now } = sides;
   const collectionId = sides.choice.writeId;
   if (!collectionId || !isWritable(sides, collectionId)) return [];
-  return newTasks.map((task) => {
+  return mapInTurns(newTasks, (task): Operation => {
     const values = valuesOf(task, kind);
     const written = { stamp: stampOf(values, now.instant), repeat: repeatOf(task) };
     const link = newLink(kind, task.id, "app", syncedAs(values, values, now.zone));
@@ -76,11 +80,14 @@ const titleAndTime = ({ title, due }: Pick<SyncValues, "title" | "due">) =>
  * What the user entered on both sides becomes one pair. The item stays as it is, and the task gets
  * the item's notes below its own.
  */
-export function planSameEntries(sides: Sides, { newTasks, newItems }: Pairing): Operation[] {
+export async function planSameEntries(
+  sides: Sides,
+  { newTasks, newItems }: Pairing,
+): Promise<Operation[]> {
   if (newTasks.length === 0 || newItems.length === 0) return [];
   const { kind, now } = sides;
   const waiting = groupBy(newTasks, titleAndTime);
-  return newItems.flatMap((item): Operation | [] => {
+  const plans = await mapInTurns(newItems, (item): Operation | [] => {
     const theirs = readValues(item.values, now.zone);
     const task = !item.mark && waiting.get(titleAndTime(theirs))?.shift();
     if (!task) return [];
@@ -95,4 +102,5 @@ export function planSameEntries(sides: Sides, { newTasks, newItems }: Pairing): 
     );
     return { type: "editTask", link, task, item, toApp, isZoneShift: false, eventMinutes: null };
   });
+  return plans.flat();
 }

@@ -1,3 +1,4 @@
+import { mapInTurns } from "../time/giveWay";
 import { planDuplicates } from "./duplicates";
 import { type Pair, hasTask, knowsItem } from "./link";
 import { type Operation, saveIfChanged } from "./operation";
@@ -33,14 +34,15 @@ const isUpdate = ({ type }: Operation) => type === "updateItem";
  * All that sync decides. The tasks are brought up to date first, and since a tick can make or erase
  * another task, such a plan ends in `planAgain`. Only a plan without it writes to the system.
  */
-export function planSync(sides: Sides): Operation[] {
-  const pairing = pairUp(sides);
+export async function planSync(sides: Sides): Promise<Operation[]> {
+  const pairing = await pairUp(sides);
   const inUse = pairing.pairs.filter((pair) => !isLeftAlone(sides, pair));
   const withTask = inUse.filter(hasTask);
   // Open ones first: reopening a repeat erases its next instance, unless that has taken an edit.
-  const edits = ["open", "done"]
-    .flatMap((status) => withTask.filter(({ task }) => task.status === status))
-    .flatMap((pair) => planEdits(sides, pair));
+  const ordered = ["open", "done"].flatMap((status) =>
+    withTask.filter(({ task }) => task.status === status),
+  );
+  const edits = (await mapInTurns(ordered, (pair) => planEdits(sides, pair))).flat();
   const incoming = [
     ...pairing.replaced.map((link): Operation => ({ type: "endLink", link })),
     ...pairing.pairs.flatMap((pair) => (isLeftAlone(sides, pair) ? keepTrack(sides, pair) : [])),
@@ -54,14 +56,14 @@ export function planSync(sides: Sides): Operation[] {
 
   const missing = planMissingItems(sides, pairing);
   if (missing.length > 0 || edits.some(changesTask)) return andAgain(missing);
-  const joined = [...planRepeats(sides, pairing), ...planSameEntries(sides, pairing)];
+  const joined = [...planRepeats(sides, pairing), ...(await planSameEntries(sides, pairing))];
   if (joined.length > 0) return andAgain(joined);
 
   return [
     ...incoming,
     ...planDuplicates(sides, pairing.duplicated),
-    ...planImports(sides, pairing),
-    ...planExports(sides, pairing),
+    ...(await planImports(sides, pairing)),
+    ...(await planExports(sides, pairing)),
     // After the exports, so that a repeat's rule leaves one item only when it is on another.
     ...edits.filter(isUpdate),
     ...planRemovals(sides, inUse),

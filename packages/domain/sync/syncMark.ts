@@ -17,7 +17,9 @@ export type SyncMark = {
 const PREFIX = "shuttertick://task/";
 // It ends in a fixed length, so that a cut shows and a word typed right after it stays out.
 const VERSION_1 = String.raw`=v1(?:-(\d[0-9a-z]+))?(-done)?\.([0-9a-z]{21})[0-9a-z]{3}`;
-const MARKS = new RegExp(String.raw`${PREFIX}([0-9a-f-]{36})\?sync(?:${VERSION_1}|[\w=.-]*)`, "gi");
+const MARK = new RegExp(String.raw`${PREFIX}([0-9a-f-]{36})\?sync(?:${VERSION_1}|[\w=.-]*)`, "i");
+const MARKS = new RegExp(MARK, "gi");
+const UUID = z.regexes.uuid();
 
 /** The largest prime with three digits in base 36. */
 const CHECK_PRIME = 46_649;
@@ -38,9 +40,11 @@ export const syncMarkText = ({ taskId, stamp, repeat, isDone }: SyncMark): strin
 export const writeOf = ({ taskId, stamp }: SyncMark): string => stamp + taskId;
 
 function firstMark(text: string): { link: string; mark: SyncMark } | null {
-  const [[link = "", ...parts] = []] = text.matchAll(MARKS);
+  const found = MARK.exec(text);
+  if (!found) return null;
+  const [link, ...parts] = found;
   const [taskId = "", repeat = "", done, stamp = ""] = parts.map((part) => part?.toLowerCase());
-  if (!z.regexes.uuid().test(taskId)) return null;
+  if (!UUID.test(taskId)) return null;
   const mark = { taskId, stamp, repeat, isDone: Boolean(done) };
   const isWhole = syncMarkText(mark) === link.toLowerCase();
   return { link, mark: isWhole ? mark : { taskId, stamp: "", repeat: "", isDone: false } };

@@ -2,16 +2,34 @@ import { unstable_LowPriority, unstable_scheduleCallback } from "scheduler";
 
 const TURN_MS = 8;
 
-let resumedAt = Number.NEGATIVE_INFINITY;
+let turnEndsAt = 0;
+
+const isTurnOver = () => performance.now() >= turnEndsAt;
 
 /**
  * Long work awaits this between its steps. Once the work has had its turn, taps and drawing go first.
  * It uses React's scheduler, since a timer on a phone waits for a frame, and stands still in the background.
  */
 export async function giveWay(): Promise<void> {
-  if (performance.now() - resumedAt < TURN_MS) return;
+  if (!isTurnOver()) return;
   await new Promise<void>((resume) =>
-    unstable_scheduleCallback(unstable_LowPriority, () => resume()),
+    unstable_scheduleCallback(unstable_LowPriority, () => {
+      turnEndsAt = performance.now() + TURN_MS;
+      resume();
+    }),
   );
-  resumedAt = performance.now();
+}
+
+/** `map` for what can come by the thousand: it gives way between the items. */
+export async function mapInTurns<Item, Result>(
+  items: Iterable<Item>,
+  convert: (item: Item) => Result,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (const item of items) {
+    // An `await` for each item would take longer than most conversions.
+    if (results.length > 0 && isTurnOver()) await giveWay();
+    results.push(convert(item));
+  }
+  return results;
 }

@@ -1,15 +1,17 @@
 import { repeatCell, stepsCell } from "@packages/domain/import/csv/ownCells";
 import { groupBy } from "@packages/domain/lib/groupBy";
+import { mapInTurns } from "@packages/domain/time/giveWay";
 import { momentAt } from "@packages/domain/time/timeZone";
 import { describeRepeat } from "@packages/i18n/describeRepeat";
 import { listLabel } from "@packages/i18n/listLabel";
 import type { Translator } from "@packages/i18n/translator";
-import { and, desc, eq, ne } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, ne } from "drizzle-orm";
 
 import { readLists } from "../../rows/list/listRows";
 import { lists } from "../../rows/list/listTables";
-import { steps } from "../../rows/step/stepTables";
-import { tasks } from "../../rows/task/taskTables";
+import { type Step, steps } from "../../rows/step/stepTables";
+import { type Task, tasks } from "../../rows/task/taskTables";
+import { asOneColumn } from "../../store/asOneColumn";
 import type { Db } from "../../store/store";
 
 const COLUMNS = ["title", "date", "time", "list", "notes", "repeat", "steps", "done"] as const;
@@ -23,11 +25,25 @@ export async function readExportRows(
 ) {
   const { t } = translator;
   const names = new Map((await readLists(db)).map((list) => [list.id, listLabel(list, t)]));
-  const allSteps = await db.select().from(steps).orderBy(steps.sortIndex);
+  const packedStep = asOneColumn<Step>(getTableColumns(steps));
+  const allSteps = await packedStep.read(
+    db.select({ step: packedStep.column }).from(steps).orderBy(steps.sortIndex),
+  );
   const stepsOf = groupBy(allSteps, ({ taskId }) => taskId);
   const { id, title, due, notes, repeatRule, repeatSlot, completedAt } = tasks;
-  const found = await db
-    .select({ id, listId: tasks.listId, title, due, notes, repeatRule, repeatSlot, completedAt })
+  const fields = {
+    id,
+    listId: tasks.listId,
+    title,
+    due,
+    notes,
+    repeatRule,
+    repeatSlot,
+    completedAt,
+  };
+  const packed = asOneColumn<Pick<Task, keyof typeof fields>>(fields);
+  const query = db
+    .select({ task: packed.column })
     .from(tasks)
     .innerJoin(lists, eq(lists.id, tasks.listId))
     .where(and(ne(tasks.status, "deleted"), listId ? eq(tasks.listId, listId) : undefined))
@@ -36,7 +52,7 @@ export async function readExportRows(
   return {
     listName: listId && names.get(listId),
     header: COLUMNS.map((column) => t(`imports.columns.${column}`)),
-    rows: found.map((task) => [
+    rows: await mapInTurns(await packed.read(query), (task) => [
       task.title,
       task.due?.date ?? "",
       task.due?.time ?? "",

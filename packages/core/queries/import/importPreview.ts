@@ -8,6 +8,7 @@ import { groupEvents } from "@packages/domain/import/entry/groupEvents";
 import { type Reading, listNameOfFile } from "@packages/domain/import/readImport";
 import { DAY_MINUTES, NO_REMINDERS } from "@packages/domain/reminder/reminderSet";
 import type { TaskDraft } from "@packages/domain/task/taskSchema";
+import { mapInTurns } from "@packages/domain/time/giveWay";
 import type { Translate } from "@packages/i18n/translate";
 
 import { readLists } from "../../rows/list/listRows";
@@ -48,7 +49,7 @@ export async function readImportPreview(db: Db, reading: Reading, fileName: stri
     EXTRA_KINDS.map((kind) => [kind, t(`imports.extra.${kind}`)]),
   ) as Record<ExtraKind, string>;
 
-  const tasks = grouped.map((task) => ({
+  const tasks = await mapInTurns(grouped, (task) => ({
     ...task,
     title: task.title || t("imports.untitled"),
     notes: notesWithExtras(task, labels),

@@ -1,5 +1,6 @@
 import { type Due, dueToText } from "@packages/domain/due/due";
 import type { ImportedTask } from "@packages/domain/import/entry/entry";
+import { mapInTurns } from "@packages/domain/time/giveWay";
 import { eq, ne } from "drizzle-orm";
 
 import { importOrigins } from "../../rows/import/importTables";
@@ -47,7 +48,7 @@ export async function findKnownTasks(
     .where(eq(tasks.status, "open"));
   const wasImported = counting(earlier.map(({ origin, list }) => `${list}\n${origin}`));
   const isOpen = counting(open.map((task) => contentOf(task.listId, task)));
-  return imported.map((task) =>
+  return mapInTurns(imported, (task) =>
     [
       wasImported(`${task.list}\n${originOf(task)}`),
       isOpen(contentOf(listIdOf(task.list), task)),

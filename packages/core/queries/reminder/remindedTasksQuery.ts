@@ -1,14 +1,16 @@
 import { allDay } from "@packages/domain/due/due";
 import { PENDING_MAX } from "@packages/domain/reminder/planAlerts";
 import type { RemindedTask } from "@packages/domain/reminder/taskAlerts";
-import { type WallDate, addDays } from "@packages/domain/time/wallTime";
+import type { Occurrence } from "@packages/domain/repeat/occurrences";
+import { type Instant, type WallDate, addDays } from "@packages/domain/time/wallTime";
 import { type SQL, and, eq, gt, gte, isNotNull, lt, notInArray, or } from "drizzle-orm";
 
 import { reminders, snoozes } from "../../rows/reminder/reminderTables";
 import { snoozeColumns, snoozeOfTask } from "../../rows/reminder/snoozeRows";
 import { selectTasksWithSystemAlerts } from "../../rows/sync/systemAlerts";
-import { liveSuccessorId } from "../../rows/task/taskRows";
+import { repeatingColumns } from "../../rows/task/taskRows";
 import { type Task, tasks } from "../../rows/task/taskTables";
+import { asOneColumn } from "../../store/asOneColumn";
 import type { Db } from "../../store/store";
 
 export type TaskToRemind = RemindedTask & Pick<Task, "id" | "title" | "requireProof">;
@@ -39,21 +41,39 @@ async function findFullDay(db: Db, today: WallDate): Promise<WallDate | undefine
   return row?.due?.date;
 }
 
+type ReminderRow = Omit<TaskToRemind, "reminders" | "snooze"> & {
+  offset: number | null;
+  nagEveryMinutes: number | null;
+  until: Instant | null;
+  occurrence: Occurrence | null;
+};
+
+const PACKED = asOneColumn<ReminderRow>({
+  ...repeatingColumns,
+  ...snoozeColumns,
+  id: tasks.id,
+  title: tasks.title,
+  requireProof: tasks.requireProof,
+  offset: reminders.offsetMinutes,
+  nagEveryMinutes: reminders.nagEveryMinutes,
+});
+
+const taskOf = (row: ReminderRow): TaskToRemind => ({
+  ...row,
+  snooze: row.until === null ? null : { until: row.until, occurrence: row.occurrence },
+  reminders: { offsets: [], nagEveryMinutes: row.nagEveryMinutes },
+});
+
 /** The open tasks that can have a part in the plan. Thousands of others are never read. */
 export async function readTasksToRemind(db: Db, today: WallDate): Promise<TaskToRemind[]> {
   const fullDay = await findFullDay(db, today);
-  const { id, title, requireProof, due, repeatRule, repeatSlot } = tasks;
+  const { due, repeatRule } = tasks;
   const isNotPast = or(gte(due, allDay(addDays(today, -1))), isNotNull(repeatRule));
   const mayFit = fullDay
     ? or(lt(due, allDay(addDays(fullDay, 1))), gt(reminders.offsetMinutes, 0))
     : undefined;
-  const rows = await db
-    .select({
-      task: { id, title, requireProof, due, repeatRule, repeatSlot, successorId: liveSuccessorId },
-      offset: reminders.offsetMinutes,
-      nagEveryMinutes: reminders.nagEveryMinutes,
-      snooze: snoozeColumns,
-    })
+  const query = db
+    .select({ row: PACKED.column })
     .from(tasks)
     .leftJoin(reminders, reminderOfTask)
     .leftJoin(snoozes, snoozeOfTask)
@@ -67,17 +87,13 @@ export async function readTasksToRemind(db: Db, today: WallDate): Promise<TaskTo
         ),
       ),
     )
-    .orderBy(due, id, reminders.offsetMinutes);
+    .orderBy(due, tasks.id, reminders.offsetMinutes);
 
   const found = new Map<string, TaskToRemind>();
-  for (const { task, offset, nagEveryMinutes, snooze } of rows) {
-    const entry: TaskToRemind = found.get(task.id) ?? {
-      ...task,
-      snooze,
-      reminders: { offsets: [], nagEveryMinutes },
-    };
-    if (offset !== null) entry.reminders.offsets.push(offset);
-    found.set(task.id, entry);
+  for (const row of await PACKED.read(query)) {
+    const task = found.get(row.id) ?? taskOf(row);
+    if (row.offset !== null) task.reminders.offsets.push(row.offset);
+    found.set(row.id, task);
   }
   return [...found.values()];
 }

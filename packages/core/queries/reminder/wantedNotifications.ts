@@ -1,6 +1,7 @@
 import { notificationId } from "@packages/domain/reminder/notificationId";
 import { planAlerts } from "@packages/domain/reminder/planAlerts";
 import { occurrenceOf } from "@packages/domain/repeat/occurrences";
+import { giveWay, mapInTurns } from "@packages/domain/time/giveWay";
 import { type Moment, momentAt } from "@packages/domain/time/timeZone";
 import type { Translator } from "@packages/i18n/translator";
 import type { LocalNotification } from "@packages/platform/notifier";
@@ -21,9 +22,10 @@ export async function readWantedNotifications(
     readAlertTimes(db),
     readSystemAlerts(db),
   ]);
+  await giveWay();
   const plan = planAlerts(tasks, { now, ...times }, isGivenBySystem);
 
-  const alerts = plan.alerts.map(({ task, at, due, kind }) => {
+  const alerts = await mapInTurns(plan.alerts, ({ task, at, due, kind }) => {
     const target = { taskId: task.id, occurrence: due && occurrenceOf(due) };
     const when = due && formats.due(due, momentAt(at, now.zone).date);
     const text = when

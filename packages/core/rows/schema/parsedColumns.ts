@@ -1,3 +1,4 @@
+import { mapInTurns } from "@packages/domain/time/giveWay";
 import { and, getTableColumns, gt, isNotNull, sql } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 
@@ -21,7 +22,9 @@ export async function parseEveryValue(db: Db, column: SQLiteColumn): Promise<voi
       .from(column.table)
       .where(and(isNotNull(column), last === undefined ? undefined : gt(rowid, last)))
       .orderBy(rowid)
-      .limit(PAGE_SIZE);
-    last = page[PAGE_SIZE - 1]?.rowid;
+      .limit(PAGE_SIZE)
+      .values();
+    await mapInTurns(page, ([, value]) => column.mapFromDriverValue(value));
+    last = page[PAGE_SIZE - 1]?.[0];
   } while (Number.isSafeInteger(last));
 }

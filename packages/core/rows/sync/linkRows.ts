@@ -1,38 +1,36 @@
-import {
-  type Link,
-  type Linked,
-  type SyncTask,
-  asUnlinked,
-  newLink,
-} from "@packages/domain/sync/link";
+import { type Link, type Linked, asUnlinked, newLink } from "@packages/domain/sync/link";
 import type { SyncKind } from "@packages/domain/sync/systemItem";
+import { mapInTurns } from "@packages/domain/time/giveWay";
 import type { WallDate } from "@packages/domain/time/wallTime";
 import { type SQL, and, eq, getTableColumns, gt, inArray, isNull, ne, or, sql } from "drizzle-orm";
 
+import { asOneColumn } from "../../store/asOneColumn";
 import { batches, readInBatches } from "../../store/batches";
+import { insertRows } from "../../store/insertRows";
 import type { Db, Tx } from "../../store/store";
 import { readSetting } from "../settings/setting";
 import { clearEventMinutes } from "../task/taskRows";
 import { tasks } from "../task/taskTables";
-import { asOneColumn } from "./asOneColumn";
 import { syncSettings } from "./syncSettings";
 import { syncLinks } from "./syncTables";
-import { syncTaskColumns } from "./syncTasks";
+import { PACKED_TASK } from "./syncTasks";
 
 export const taskIdsOf = (links: Link[]): string[] => links.map((link) => link.taskId);
 
-const LINKED = {
-  link: asOneColumn<Link>(getTableColumns(syncLinks)),
-  task: asOneColumn<SyncTask>(syncTaskColumns),
-};
+export const PACKED_LINK = asOneColumn<Link>(getTableColumns(syncLinks));
 
-export const readLinks = (db: Db, kind: SyncKind, condition?: SQL): Promise<Linked[]> =>
-  db
-    .select(LINKED)
+export async function readLinks(db: Db, kind: SyncKind, condition?: SQL): Promise<Linked[]> {
+  const rows = await db
+    .select({ link: PACKED_LINK.column, task: PACKED_TASK.column })
     .from(syncLinks)
     .leftJoin(tasks, eq(tasks.id, syncLinks.taskId))
     .where(and(eq(syncLinks.kind, kind), condition))
-    .then((rows) => rows.map(({ link, task }) => ({ link, task: task.id ? task : null })));
+    .values();
+  return mapInTurns(rows, (cells) => {
+    const task = PACKED_TASK.unpack(cells[1]);
+    return { link: PACKED_LINK.unpack(cells[0]), task: task.id ? task : null };
+  });
+}
 
 export function readWatchedLinks(db: Db, kind: SyncKind, today: WallDate): Promise<Linked[]> {
   const { restsFrom, taskUpdatedAt } = syncLinks;
@@ -54,13 +52,11 @@ const EVERY_COLUMN = Object.fromEntries(
   ]),
 );
 
-export async function saveLinks({ db }: Tx, links: Link[]): Promise<void> {
-  for (const batch of batches(links))
-    await db
-      .insert(syncLinks)
-      .values(batch)
-      .onConflictDoUpdate({ target: [syncLinks.taskId, syncLinks.kind], set: EVERY_COLUMN });
-}
+export const saveLinks = ({ db }: Tx, links: Link[]): Promise<void> =>
+  insertRows(db, syncLinks, links, {
+    target: [syncLinks.taskId, syncLinks.kind],
+    set: EVERY_COLUMN,
+  });
 
 /** The next sync looks at these links, also if they were resting. */
 export const setLinkStates = (tx: Tx, links: Link[], state: Link["state"]): Promise<void> =>

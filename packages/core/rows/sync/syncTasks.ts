@@ -3,8 +3,9 @@ import { groupBy } from "@packages/domain/lib/groupBy";
 import type { SyncTask } from "@packages/domain/sync/link";
 import type { SyncKind } from "@packages/domain/sync/systemItem";
 import type { WallDate } from "@packages/domain/time/wallTime";
-import { and, eq, gte, inArray, ne, notExists, or, sql } from "drizzle-orm";
+import { type SQL, and, eq, gte, inArray, ne, notExists, or, sql } from "drizzle-orm";
 
+import { asOneColumn } from "../../store/asOneColumn";
 import { readInBatches } from "../../store/batches";
 import type { Db, Tx } from "../../store/store";
 import { UNEDITED, repeatingColumns, updateTasks } from "../task/taskRows";
@@ -24,10 +25,13 @@ export const syncTaskColumns = {
   isUntouchedSuccessor: tasks.isUntouchedSuccessor,
 };
 
+export const PACKED_TASK = asOneColumn<SyncTask>(syncTaskColumns);
+
+const readTasks = (db: Db, condition?: SQL): Promise<SyncTask[]> =>
+  PACKED_TASK.read(db.select({ task: PACKED_TASK.column }).from(tasks).where(condition));
+
 export async function readSyncTasks(db: Db, ids: string[]): Promise<Map<string, SyncTask>> {
-  const rows = await readInBatches(ids, (batch) =>
-    db.select(syncTaskColumns).from(tasks).where(inArray(tasks.id, batch)),
-  );
+  const rows = await readInBatches(ids, (batch) => readTasks(db, inArray(tasks.id, batch)));
   return new Map(rows.map((task) => [task.id, task]));
 }
 
@@ -54,10 +58,7 @@ export function readUnsentTasks(db: Db, kind: SyncKind, today: WallDate): Promis
     .select({ kind: syncLinks.kind })
     .from(syncLinks)
     .where(and(eq(syncLinks.taskId, tasks.id), or(eq(syncLinks.origin, "system"), isSettled)));
-  return db
-    .select(syncTaskColumns)
-    .from(tasks)
-    .where(and(isToSend(kind, today), notExists(links)));
+  return readTasks(db, and(isToSend(kind, today), notExists(links)));
 }
 
 /** What a task takes from one store is as old as the edit there, or it would beat the other's newer one. */

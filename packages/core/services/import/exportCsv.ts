@@ -16,7 +16,8 @@ export async function exportCsv(core: Core, listId?: string): Promise<void> {
     readExportRows(db, await readTranslator(db, region), zone, listId),
   );
   if (rows.length === 0) throw refusal("imports.nothingToExport");
+  const bytes = await writeCsv([header, ...rows], region.tag);
   await sendNewFile(core.ports, `${asFileName(listName ?? "")} ${date}`, "csv", (writer) =>
-    writer.write(writeCsv([header, ...rows], region.tag)),
+    writer.write(bytes),
   );
 }

@@ -33,7 +33,7 @@ export async function previewImport(
 ) {
   const region = ports.region();
   const now = currentMoment(ports.clock);
-  const reading = readImport(bytes, { now, locale: region.tag, isMonthFirst });
+  const reading = await readImport(bytes, { now, locale: region.tag, isMonthFirst });
   if ("fault" in reading) throw refusal(`imports.fault.${reading.fault}`, reading);
   return store.read(async (db) =>
     readImportPreview(db, reading, name, (await readTranslator(db, region)).t),

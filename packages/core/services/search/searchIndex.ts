@@ -1,4 +1,5 @@
 import { searchText } from "@packages/domain/search/searchText";
+import { mapInTurns } from "@packages/domain/time/giveWay";
 import { eq, inArray, notInArray, sql } from "drizzle-orm";
 
 import { attachmentTexts, attachments } from "../../rows/attachment/attachmentTables";
@@ -6,6 +7,7 @@ import { searchEntries, searchTexts } from "../../rows/search/searchTables";
 import { stepLines } from "../../rows/step/stepRows";
 import { tasks } from "../../rows/task/taskTables";
 import { batches } from "../../store/batches";
+import { insertRows } from "../../store/insertRows";
 import type { Db, Reaction } from "../../store/store";
 
 async function indexTasks(db: Db, taskIds: string[]): Promise<void> {
@@ -18,15 +20,14 @@ async function indexTasks(db: Db, taskIds: string[]): Promise<void> {
       .where(inArray(tasks.id, ids))
       .groupBy(tasks.id);
     // No search word holds a line break, so none is found across two texts.
-    const entries = rows.map(({ taskId, ...texts }) => ({
+    const entries = await mapInTurns(rows, ({ taskId, ...texts }) => ({
       taskId,
       own: Object.values(texts).map(searchText).join("\n"),
     }));
-    if (entries.length > 0)
-      await db
-        .insert(searchEntries)
-        .values(entries)
-        .onConflictDoUpdate({ target: searchEntries.taskId, set: { own: sql`excluded.own` } });
+    await insertRows(db, searchEntries, entries, {
+      target: [searchEntries.taskId],
+      set: { own: sql`excluded.own` },
+    });
   }
 }
 
@@ -37,11 +38,11 @@ async function indexTexts(db: Db, textsIds: string[]): Promise<void> {
       .select({ id, ocrText, transcript })
       .from(attachmentTexts)
       .where(inArray(id, ids));
-    const entries = rows.map((row) => ({
+    const entries = await mapInTurns(rows, (row) => ({
       textsId: row.id,
       folded: searchText(row.ocrText ?? row.transcript ?? ""),
     }));
-    if (entries.length > 0) await db.insert(searchTexts).values(entries);
+    await insertRows(db, searchTexts, entries);
   }
 }
 

@@ -1,4 +1,5 @@
 import { planErasures } from "@packages/domain/sweep/planErasures";
+import { giveWay } from "@packages/domain/time/giveWay";
 import { v4 as newId } from "uuid";
 
 import { eraseDeletedTasks } from "../../commands/review/eraseDeleted";
@@ -39,7 +40,10 @@ export function createMediaSweep({ ports, store, media }: Core): Reconciler {
     const plan = planErasures([...unused, ...expired], pending, { now, launchId });
 
     // Files go first, since nothing can be written to a full disk.
-    for (const path of plan.erase) if (unused.has(path) && !isUsed(path)) await files.remove(path);
+    for (const path of plan.erase) {
+      if (unused.has(path) && !isUsed(path)) await files.remove(path);
+      await giveWay();
+    }
     await removeLeftovers(files);
     const taskIds = plan.erase.filter((subject) => !unused.has(subject));
     await store.write(async (tx) => {

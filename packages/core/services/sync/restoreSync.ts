@@ -5,20 +5,21 @@ import { eq, notInArray, or, sql } from "drizzle-orm";
 
 import { chooseSync } from "../../commands/sync/chooseSync";
 import { readSetting } from "../../rows/settings/setting";
-import { saveLinks, taskIdsOf } from "../../rows/sync/linkRows";
+import { PACKED_LINK, saveLinks, taskIdsOf } from "../../rows/sync/linkRows";
 import { NO_SYNC, syncSettings } from "../../rows/sync/syncSettings";
 import { syncLinks, syncStates } from "../../rows/sync/syncTables";
 import { readSyncTasks } from "../../rows/sync/syncTasks";
 import { tasks } from "../../rows/task/taskTables";
-import { batches } from "../../store/batches";
+import { insertRows } from "../../store/insertRows";
 import type { Db, Tx } from "../../store/store";
+
+const selectLinks = (db: Db) => db.select({ link: PACKED_LINK.column }).from(syncLinks);
 
 /** The phone knows which of its items belong to the backup's tasks, also those written since. */
 async function keepCurrentLinks({ db }: Tx, phone: Db): Promise<void> {
-  const own = await phone
-    .select()
-    .from(syncLinks)
-    .where(notInArray(syncLinks.state, STATES_WITHOUT_ITEM));
+  const own = await PACKED_LINK.read(
+    selectLinks(phone).where(notInArray(syncLinks.state, STATES_WITHOUT_ITEM)),
+  );
   const restored = await readSyncTasks(db, taskIdsOf(own));
   const links = own.flatMap((link): Link | [] => {
     if (restored.has(link.taskId))
@@ -26,19 +27,15 @@ async function keepCurrentLinks({ db }: Tx, phone: Db): Promise<void> {
     // An item that outlasts its task, kept or still in question, doesn't bring that task back.
     return link.origin === "app" && ["taskDeleted", "ignored"].includes(link.state) ? link : [];
   });
-  for (const batch of batches(links))
-    await db
-      .insert(syncLinks)
-      .values(batch)
-      .onConflictDoUpdate({
-        target: [syncLinks.taskId, syncLinks.kind],
-        set: {
-          state: sql`case ${syncLinks.state} when 'unlinked' then 'ignored' else 'linked' end`,
-          itemId: sql`excluded.item_id`,
-          occurrence: sql`excluded.occurrence`,
-          collectionId: sql`excluded.collection_id`,
-        },
-      });
+  await insertRows(db, syncLinks, links, {
+    target: [syncLinks.taskId, syncLinks.kind],
+    set: {
+      state: sql`case ${syncLinks.state} when 'unlinked' then 'ignored' else 'linked' end`,
+      itemId: sql`excluded.item_id`,
+      occurrence: sql`excluded.occurrence`,
+      collectionId: sql`excluded.collection_id`,
+    },
+  });
 }
 
 /**
@@ -46,12 +43,12 @@ async function keepCurrentLinks({ db }: Tx, phone: Db): Promise<void> {
  * backup had yet to send, may be older than a tick that was made since.
  */
 async function forgetReopenings(tx: Tx): Promise<void> {
-  const rows = await tx.db
-    .select({ link: syncLinks })
-    .from(syncLinks)
-    .innerJoin(tasks, eq(tasks.id, syncLinks.taskId))
-    .where(or(eq(tasks.status, "open"), eq(syncLinks.kind, "calendar")));
-  const links = rows.flatMap(({ link }) =>
+  const rows = await PACKED_LINK.read(
+    selectLinks(tx.db)
+      .innerJoin(tasks, eq(tasks.id, syncLinks.taskId))
+      .where(or(eq(tasks.status, "open"), eq(syncLinks.kind, "calendar"))),
+  );
+  const links = rows.flatMap((link) =>
     link.synced?.system.isDone || link.synced?.app.isDone
       ? { ...link, synced: withoutTick(link.synced) }
       : [],

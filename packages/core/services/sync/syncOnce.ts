@@ -20,7 +20,7 @@ export async function catchTasksUp(run: SyncRun, read: Sides) {
   let sides = read;
   const applied: Operation[] = [];
   for (let count = 0; count < PLANS_MAX; count++) {
-    const plan = planSync(sides);
+    const plan = await planSync(sides);
     if (plan.at(-1)?.type !== "planAgain") return { sides, applied, plan };
     await applyOperations(run, sides, plan);
     applied.push(...plan);
@@ -35,7 +35,7 @@ async function withoutInvitations(run: SyncRun, sides: Sides, plan: Operation[])
   const answers = await Promise.all(ids.map((id) => run.tolerate(run.system.hasInvitees(id))));
   const invitations = new Set(ids.filter((_, index) => answers[index]));
   const unanswered = new Set(ids.filter((_, index) => answers[index] === undefined));
-  return (invitations.size > 0 ? planSync({ ...sides, invitations }) : plan).filter(
+  return (invitations.size > 0 ? await planSync({ ...sides, invitations }) : plan).filter(
     (operation) => !itemsTouchedBy(operation).some(({ id }) => unanswered.has(id)),
   );
 }

@@ -1,5 +1,7 @@
 import ICAL from "ical.js";
 
+import { mapInTurns } from "../../time/giveWay";
+
 /** As in jCal (RFC 7265), which is what ical.js parses to. */
 export type Property = [
   name: string,
@@ -50,7 +52,7 @@ function parseProperty(line: string, [owner]: Component): Property {
  * All of a file's components, at any depth, or nothing if it ends inside one. Lines are parsed one
  * by one, since ical.js gives up a whole file for one bad line, and real files have many.
  */
-export function parseCalendar(text: string): Component[] | undefined {
+export async function parseCalendar(text: string): Promise<Component[] | undefined> {
   const all: Component[] = [];
   const open: Component[] = [];
   const unfolded = text
@@ -58,11 +60,11 @@ export function parseCalendar(text: string): Component[] | undefined {
     .replace(/\n[ \t]/g, "")
     .replace(UNESCAPED_BREAK, "\\n");
 
-  for (const line of unfolded.trim().split("\n")) {
+  await mapInTurns(unfolded.trim().split("\n"), (line) => {
     const owner = open.at(-1);
     if (owner && USED.test(line)) {
       owner[1].push(parseProperty(line.trimEnd(), owner));
-      continue;
+      return;
     }
     const [, boundary, name] = BOUNDARY.exec(line.split("\\n", 1).join().toLowerCase()) ?? [];
     if (boundary === "end") open.pop();
@@ -70,7 +72,7 @@ export function parseCalendar(text: string): Component[] | undefined {
       const component: Component = [name, [], []];
       for (const list of [all, open, owner?.[2]]) list?.push(component);
     }
-  }
+  });
   return open.length > 1 ? undefined : all;
 }
 

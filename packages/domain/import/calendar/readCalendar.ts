@@ -68,8 +68,8 @@ function* entriesOf(items: Component[], context: CalendarContext): Generator<Ent
 }
 
 /** iCalendar's events and to-dos. */
-export function readCalendar(text: string, now: Moment): Source | ImportFault {
-  const components = parseCalendar(text);
+export async function readCalendar(text: string, now: Moment): Promise<Source | ImportFault> {
+  const components = await parseCalendar(text);
   const [calendar] = components ?? [];
   if (!components || !calendar) return { fault: "cutOff" };
 

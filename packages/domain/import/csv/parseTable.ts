@@ -1,5 +1,6 @@
 import Papa from "papaparse";
 
+import { giveWay } from "../../time/giveWay";
 import type { ImportFault } from "../entry/entry";
 import { COLUMNS, TODOIST_COLUMNS, columnKey } from "./columns";
 
@@ -37,7 +38,7 @@ function findHeader(text: string) {
   return best.score > 0 ? best : undefined;
 }
 
-export function parseTable(text: string): Table | ImportFault {
+export async function parseTable(text: string): Promise<Table | ImportFault> {
   const found = findHeader(text);
   if (!found) return { fault: "unknown" };
   const { delimiter, index, header } = found;
@@ -55,6 +56,7 @@ export function parseTable(text: string): Table | ImportFault {
   );
   if (error) return { fault: "quote", line: csv.slice(0, error.index).split("\n").length };
 
+  await giveWay();
   // Empty rows, ruled lines and a repeated header are no tasks.
   const rows = data
     .slice(index + 1)

@@ -9,6 +9,7 @@ import {
 import { patchedNotes, splitSyncMark, withSyncMark } from "@packages/domain/sync/syncMark";
 import type { Span } from "@packages/domain/sync/syncWindow";
 import type { SystemItem } from "@packages/domain/sync/systemItem";
+import { mapInTurns } from "@packages/domain/time/giveWay";
 import { instantOf, momentAt } from "@packages/domain/time/timeZone";
 import { MINUTE_MS } from "@packages/domain/time/wallTime";
 import type { ItemStore } from "@packages/platform/systemCalendar";
@@ -105,13 +106,15 @@ export const createEventStore = (): ItemStore => ({
     // A series that is a list of dates has no rule, and shows only by its id coming again.
     const counts = new Map<string, number>();
     for (const { id } of events) counts.set(id, (counts.get(id) ?? 0) + 1);
-    return events.map((event) => itemOf(event, clock, counts.get(event.id) !== 1));
+    return mapInTurns(events, (event) => itemOf(event, clock, counts.get(event.id) !== 1));
   },
   async search(ids, spans) {
     const events = (await Promise.all(spans.map((span) => eventsIn(ids, span)))).flat();
-    return events
-      .filter((event) => splitSyncMark(event.notes ?? "").mark)
-      .map((event) => itemOf(event));
+    const clock = eventClock();
+    const marked = await mapInTurns(events, (event) =>
+      splitSyncMark(event.notes ?? "").mark ? itemOf(event, clock) : [],
+    );
+    return marked.flat();
   },
   async find(id) {
     const event = await ExpoCalendarEvent.get(id).catch(nullWhen("ERR_EVENT_NOT_FOUND"));

@@ -1,6 +1,7 @@
 import type { Due } from "@packages/domain/due/due";
 import { patchedNotes, splitSyncMark, syncMarkText } from "@packages/domain/sync/syncMark";
 import type { ItemValues, SystemItem } from "@packages/domain/sync/systemItem";
+import { mapInTurns } from "@packages/domain/time/giveWay";
 import { instantOf, momentAt } from "@packages/domain/time/timeZone";
 import type { Instant } from "@packages/domain/time/wallTime";
 import type { ItemStore } from "@packages/platform/systemCalendar";
@@ -71,9 +72,9 @@ async function remindersIn(ids: string[], status: ReminderStatus | null) {
   return (await Promise.all(lists.map((list) => list.listReminders(null, null, status)))).flat();
 }
 
-function itemsOf(reminders: ExpoCalendarReminder[]): SystemItem[] {
+function itemsOf(reminders: ExpoCalendarReminder[]): Promise<SystemItem[]> {
   const zone = currentZone();
-  return reminders.map((reminder) => itemOf(reminder, zone));
+  return mapInTurns(reminders, (reminder) => itemOf(reminder, zone));
 }
 
 /** iOS only. The mark goes in the URL field, which the Reminders app doesn't show. */
