@@ -1,10 +1,23 @@
 import fs from "node:fs";
 import { dirname, join } from "node:path";
 import { fileURLToPath, pathToFileURL } from "node:url";
+import { crc32 } from "node:zlib";
 
 import type { Files } from "@packages/platform/files";
 
 type NodeFiles = Files & { freeBytesNow(): number; setFreeBytes(bytes: number): void };
+
+const piece = Buffer.alloc(256 * 1024);
+
+/** Piece by piece, as on a phone, so that a backup's memory can be measured. */
+function checksumOf(path: string): number {
+  const file = fs.openSync(path, "r");
+  let sum = 0;
+  for (let size = fs.readSync(file, piece); size > 0; size = fs.readSync(file, piece))
+    sum = crc32(piece.subarray(0, size), sum);
+  fs.closeSync(file);
+  return sum;
+}
 
 /** Real files under `root`, with a free space that tests set. Like a phone's, its calls block. */
 export function createNodeFiles(root: string): NodeFiles {
@@ -20,6 +33,7 @@ export function createNodeFiles(root: string): NodeFiles {
     adopt: async (uri, path) => fs.renameSync(fileURLToPath(uri), prepared(path)),
     uriOf: async (path) => (fs.existsSync(at(path)) ? pathToFileURL(at(path)).href : null),
     sizeOf: async (path) => sizeOf(path),
+    checksumOf: async (path) => checksumOf(at(path)),
     async openReader(path) {
       const size = sizeOf(path);
       if (size === null) return null;

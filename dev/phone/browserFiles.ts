@@ -1,4 +1,5 @@
 import type { FileReader, Files } from "@packages/platform/files";
+import crc32 from "crc-32";
 
 const LOW_BYTES = 1024 * 1024;
 // Chromium's own copy of a file that is open for writing.
@@ -73,6 +74,10 @@ export function createBrowserFiles(isStorageLow: () => boolean): Files {
       return addresses.get(path) ?? null;
     },
     sizeOf: async (path) => (await fileAt(path))?.size ?? null,
+    async checksumOf(path) {
+      const file = await (await handleAt(path)).getFile();
+      return crc32.buf(new Uint8Array(await file.arrayBuffer())) >>> 0;
+    },
     async openReader(path) {
       const file = await fileAt(path);
       return file && readerOf(file);

@@ -26,6 +26,8 @@ export type Files = {
   uriOf(path: string): Promise<string | null>;
   /** Null when the file is missing. */
   sizeOf(path: string): Promise<number | null>;
+  /** The CRC-32 of a file that is there, from 0 to 2³² - 1. */
+  checksumOf(path: string): Promise<number>;
   /** Null when the file is missing. */
   openReader(path: string): Promise<FileReader | null>;
   /** Starts the file afresh. */

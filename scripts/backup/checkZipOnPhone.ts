@@ -47,7 +47,7 @@ export async function checkZipOnPhone(): Promise<void> {
     bundle?.text,
     "repack(deflated)",
   ].join("\n;");
-  const globals = { TextEncoder, setTimeout, clearTimeout, queueMicrotask };
+  const globals = { TextEncoder, setTimeout, clearTimeout, queueMicrotask, performance };
   const repacked = await runInNewContext(script, { ...globals, deflated: await deflating.close() });
 
   const reader = new ZipReader(new Uint8ArrayReader(Uint8Array.from(repacked)), {

@@ -36,6 +36,14 @@ contract("a reader reads any stretch, and stops at the end", async ({ files }) =
   await reader.close();
 });
 
+contract("a checksum is the CRC-32 of zip files, without a sign", async ({ files }) => {
+  await save(files, "Grüße 100%", "123456789");
+  await save(files, "empty", "");
+  expect(await files.checksumOf("Grüße 100%")).toBe(0xcbf43926);
+  expect(await files.checksumOf("empty")).toBe(0);
+  await expect(files.checksumOf("missing")).rejects.toThrow();
+});
+
 contract("what is missing is no error", async ({ files }) => {
   for (const ask of [files.uriOf, files.sizeOf, files.openReader])
     expect(await ask("no/such")).toBeNull();

@@ -4,6 +4,7 @@ import { expect, it, vi } from "vitest";
 
 import { createFiles } from "./files";
 
+vi.mock("expo", () => ({}));
 vi.mock("expo-file-system", () => ({
   Paths: {},
   FileMode: {},

@@ -1,6 +1,8 @@
 import type { FileReader, Files } from "@packages/platform/files";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 
+import { fileFacts } from "../../modules/file-facts";
+
 const fileAt = (path: string) => new File(Paths.document, path);
 
 function prepared(path: string): File {
@@ -13,6 +15,11 @@ const existing = (path: string) => {
   const file = fileAt(path);
   return file.exists ? file : null;
 };
+
+async function sizesIn(folder: string): Promise<Record<string, number>> {
+  const directory = new Directory(Paths.document, folder);
+  return directory.exists ? fileFacts().sizesIn(directory.uri) : {};
+}
 
 const NEARLY_FULL_BYTES = 20_000_000;
 
@@ -45,6 +52,7 @@ export const createFiles = (): Files => ({
   },
   uriOf: async (path) => existing(path)?.uri ?? null,
   sizeOf: async (path) => existing(path)?.size ?? null,
+  checksumOf: (path) => fileFacts().crc32Of(fileAt(path).uri),
   async openReader(path) {
     const file = existing(path);
     return file && readerOf(file);
@@ -64,18 +72,12 @@ export const createFiles = (): Files => ({
     };
   },
   move: async (from, to) => fileAt(from).move(prepared(to), { overwrite: true }),
-  async list(folder) {
-    const directory = new Directory(Paths.document, folder);
-    const entries = directory.exists ? directory.list() : [];
-    return entries.filter((entry) => entry instanceof File).map((file) => `${folder}/${file.name}`);
-  },
+  list: async (folder) => Object.keys(await sizesIn(folder)).map((name) => `${folder}/${name}`),
   async remove(path) {
     const { exists, isDirectory } = Paths.info(Paths.join(Paths.document, path));
     if (exists) (isDirectory ? new Directory(Paths.document, path) : fileAt(path)).delete();
   },
-  async folderBytes(folder) {
-    const directory = new Directory(Paths.document, folder);
-    return directory.exists ? (directory.size ?? 0) : 0;
-  },
+  folderBytes: async (folder) =>
+    Object.values(await sizesIn(folder)).reduce((sum, size) => sum + size, 0),
   freeBytes: async () => Paths.availableDiskSpace,
 });

@@ -1,4 +1,4 @@
-import { readFileSync, readdirSync, writeFileSync } from "node:fs";
+import { appendFileSync, readFileSync, readdirSync, writeFileSync } from "node:fs";
 
 import { INBOX_ID } from "@packages/domain/list/builtIns";
 import { marksFromJson } from "@packages/domain/markup/markupSchema";
@@ -108,6 +108,17 @@ describe("a backup", () => {
     expect(staged.missingFiles).toBe(1);
     await restoreBackup(app, staged);
     expect(await everything(app)).toEqual(await everything(old));
+  });
+
+  it("is not made with a file that grows between its checksum and its copy", async () => {
+    const app = await launchHousehold();
+    const { checksumOf } = app.ports.files;
+    vi.spyOn(app.ports.files, "checksumOf").mockImplementation(async (path) => {
+      appendFileSync(await onDisk(app, path), "more");
+      return checksumOf(path);
+    });
+    await expect(exportBackup(app)).rejects.toThrow("still being written");
+    expect(app.ports.sharing.shared).toEqual([]);
   });
 
   it("holds no trace of an erased task", async () => {

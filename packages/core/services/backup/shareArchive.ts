@@ -4,6 +4,7 @@ import {
   MANIFEST_PATH,
   type Manifest,
 } from "@packages/domain/backup/manifest";
+import { giveWay } from "@packages/domain/time/giveWay";
 import type { Instant } from "@packages/domain/time/wallTime";
 import type { FileWriter, Files } from "@packages/platform/files";
 import type { Ports } from "@packages/platform/ports";
@@ -30,6 +31,7 @@ async function writeArchive(
   let expectedSize = 0;
   for (const { from } of parts) {
     expectedSize += (await files.sizeOf(from)) ?? 0;
+    await giveWay();
     await onProgress?.(0);
   }
   await requireSpace(files, expectedSize);
@@ -51,8 +53,17 @@ async function writeArchive(
 
   for (const { from, path } of parts) {
     const reader = await files.openReader(from);
-    if (reader) manifest.entries.push(await zip.add(path, reader).finally(reader.close));
+    if (!reader) continue;
+    try {
+      manifest.entries.push(await zip.add(path, reader, await files.checksumOf(from)));
+    } finally {
+      await reader.close();
+    }
+    // Its checksum would be wrong, and the whole backup refused when it is needed.
+    if ((await files.sizeOf(from)) !== reader.size)
+      throw new Error(`${from} is still being written`);
   }
+  await giveWay();
   const text = JSON.stringify(manifest, null, 2);
   await zip.add(MANIFEST_PATH, sourceOf(new TextEncoder().encode(text)));
   await zip.finish();

@@ -1,4 +1,5 @@
 import { type Counts, DATABASE_PATH, type ManifestEntry } from "@packages/domain/backup/manifest";
+import { giveWay } from "@packages/domain/time/giveWay";
 import type { Instant } from "@packages/domain/time/wallTime";
 import type { FileReader } from "@packages/platform/files";
 
@@ -11,7 +12,7 @@ import { inspectDatabase, withDatabaseFile } from "./databaseFile";
 import { type OnProgress, totalSize, trackProgress } from "./progress";
 import { readArchive } from "./readArchive";
 import { type WorkFolder, createWorkFolder, requireSpace } from "./workFolder";
-import { type ZipEntry, checksumOf } from "./zipFile";
+import { type ZipEntry, checksumText } from "./zipFile";
 
 /** A backup that is unpacked and verified. Hand it to `restoreBackup`, or remove its folder. */
 export type StagedBackup = {
@@ -55,29 +56,35 @@ async function unpack(
   const ofSameSize: ManifestEntry[] = [];
   for (const entry of media) {
     if ((await files.sizeOf(entry.path)) === entry.size) ofSameSize.push(entry);
+    await giveWay();
     await onProgress?.(0);
   }
   const advance = trackProgress(totalSize([...ofSameSize, ...media, database]), onProgress);
-  const count = (bytes: Uint8Array) => advance(bytes.length);
+  const isIntact = async (path: string, { crc32 }: ManifestEntry) =>
+    checksumText(await files.checksumOf(path)) === crc32;
 
   // A file that the phone still has, undamaged, needs no room for a second copy.
   const onPhone = new Set<string>();
-  for (const { path, crc32 } of ofSameSize) {
-    const reader = await files.openReader(path);
-    if (reader && (await checksumOf(reader, count).finally(reader.close)) === crc32)
-      onPhone.add(path);
+  for (const entry of ofSameSize) {
+    if (await isIntact(entry.path, entry)) onPhone.add(entry.path);
+    await advance(entry.size);
   }
   const fresh = media.filter(({ path }) => !onPhone.has(path));
-  await requireSpace(files, totalSize(fresh) + 2 * database.size);
+  const largestOnPhone = ofSameSize.reduce((most, { size }) => Math.max(most, size), 0);
+  await requireSpace(files, totalSize(fresh) + largestOnPhone + 2 * database.size);
 
   async function extract(entry: ZipEntry): Promise<void> {
-    const writer = await files.openWriter(folder.pathOf(entry.path));
-    await entry.read((bytes) => writer.write(bytes).then(() => count(bytes))).finally(writer.close);
+    const path = folder.pathOf(entry.path);
+    const writer = await files.openWriter(path);
+    const save = (bytes: Uint8Array) => writer.write(bytes).then(() => advance(bytes.length));
+    await entry.read(save, { checkCrc32: false }).finally(writer.close);
+    if (!(await isIntact(path, entry))) throw refusal("backup.damaged");
+    if (onPhone.has(entry.path)) await files.remove(path);
   }
 
   await extract(database);
   const { counts, mediaPaths, shareIds } = await checkDatabase(core, folder.pathOf(DATABASE_PATH));
-  await walkMedia((entry) => (onPhone.has(entry.path) ? entry.read(count) : extract(entry)));
+  await walkMedia(extract);
 
   const missingFiles = mediaPaths.filter((path) => !inBackup.has(path)).length;
   return {

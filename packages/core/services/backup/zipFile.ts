@@ -1,4 +1,5 @@
 import type { ManifestEntry } from "@packages/domain/backup/manifest";
+import { giveWay } from "@packages/domain/time/giveWay";
 import type { FileReader } from "@packages/platform/files";
 // This build inflates in plain JavaScript: Hermes has neither WebAssembly nor DecompressionStream.
 import {
@@ -15,15 +16,17 @@ import { refusal } from "../../lib/refusal";
 type Source = Pick<FileReader, "size" | "read">;
 type Sink = (bytes: Uint8Array) => void | Promise<void>;
 
-/** `read` rejects unless the bytes have the stated size and checksum. */
-export type ZipEntry = ManifestEntry & { read(sink: Sink): Promise<void> };
+export type ZipEntry = ManifestEntry & {
+  /** Rejects unless the bytes have the stated size and, unless that is left to the caller, checksum. */
+  read(sink: Sink, options?: { checkCrc32: false }): Promise<void>;
+};
 
 configure({
   // Tests and the browser then run the same code as a phone.
   useWebWorkers: false,
   useCompressionStream: false,
-  // A stored photo fits in one piece, which saves copying it again.
-  chunkSize: 2 * 1024 * 1024,
+  // A piece is inflated in one go, during which a tap has to wait.
+  chunkSize: 128 * 1024,
 });
 
 // bzip2, LZMA, Zstandard, XZ and PPMd, which zip tools use only when told to.
@@ -42,11 +45,14 @@ const zipReaderOf = ({ size, read }: Source) =>
       read(offset, Math.max(0, Math.min(length, size - offset))),
   });
 
+/** As the manifest has it. */
+export const checksumText = (crc32: number): string => crc32.toString(16).padStart(8, "0");
+
 const describe = (entry: EntryMetaData): ManifestEntry => ({
   // Windows PowerShell zips with backslashes.
   path: entry.filename.replaceAll("\\", "/"),
   size: entry.uncompressedSize,
-  crc32: (entry.crc32 ?? 0).toString(16).padStart(8, "0"),
+  crc32: checksumText(entry.crc32 ?? 0),
 });
 
 /** Streams a zip to `sink`. Entries are stored as they are, since photos don't get any smaller. */
@@ -54,13 +60,19 @@ export function createZip(sink: Sink, lastModDate: Date) {
   const options = { level: 0, lastModDate };
   const zip = new ZipWriter(new WritableStream({ write: (bytes) => sink(bytes) }), options);
   return {
-    add: async (path: string, source: Source) => describe(await zip.add(path, zipReaderOf(source))),
-    finish: async () => void (await zip.close()),
+    /** Without `crc32`, it is worked out in JavaScript, which is slow on a phone. */
+    async add(path: string, source: Source, crc32?: number) {
+      const known = {
+        passThrough: true,
+        compressionMethod: 0,
+        uncompressedSize: source.size,
+        crc32,
+      };
+      return describe(await zip.add(path, zipReaderOf(source), crc32 === undefined ? {} : known));
+    },
+    finish: async () => void (await zip.close(undefined, { onprogress: giveWay })),
   };
 }
-
-export const checksumOf = async (source: Source, sink: Sink): Promise<string> =>
-  (await createZip(sink, new Date(0)).add("file", source)).crc32;
 
 /**
  * Visits a zip's files in turn: a list of them would take kilobytes for each. What is wrong with
@@ -97,12 +109,13 @@ export async function walkZip(
   const zip = new ZipReader(reader, { checkCrc32: true, checkOverlappingEntry: false });
   try {
     for await (const entry of zip.getEntriesGenerator()) {
+      await giveWay();
       if (entry.directory) continue;
-      const read = async (sink: Sink) => {
+      const read: ZipEntry["read"] = async (sink, options) => {
         if (UNREAD_COMPRESSIONS.includes(entry.compressionMethod))
           throw refusal("backup.compression");
         const stream = new WritableStream({ write: (bytes) => outside(() => sink(bytes)) });
-        await entry.getData(stream).catch(explain);
+        await entry.getData(stream, options).catch(explain);
       };
       await outside(() => visit({ ...describe(entry), read }));
     }

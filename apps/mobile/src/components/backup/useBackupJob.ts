@@ -37,13 +37,10 @@ export function useBackupJob() {
   function begin(step: Progress["step"]): OnProgress {
     setProgress({ step, percent: 0 });
     let drawnAt = performance.now();
-    return async (fraction) => {
+    return (fraction) => {
       if (fraction === 1 || performance.now() - drawnAt > DRAW_EVERY_MS) {
         const percent = Math.floor(fraction * 100);
         setProgress((shown) => (shown?.percent === percent ? shown : { step, percent }));
-        // A phone's file calls block the JavaScript thread, so pause here to let the screen draw
-        // and take taps.
-        await new Promise((resolve) => setTimeout(resolve, 0));
         drawnAt = performance.now();
       }
       if (running.current?.signal.aborted) throw refusal("backup.cancelled");

@@ -1,0 +1,16 @@
+import { readFileSync, readdirSync, statSync } from "node:fs";
+import { join } from "node:path";
+import { crc32 } from "node:zlib";
+
+import { expoModule } from "../host/define";
+import { pathOf } from "./fileUris";
+
+export default expoModule("FileFacts", () => ({
+  crc32Of: async (uri: string) => crc32(readFileSync(pathOf(uri))),
+  sizesIn: async (uri: string) =>
+    Object.fromEntries(
+      readdirSync(pathOf(uri), { withFileTypes: true })
+        .filter((entry) => entry.isFile())
+        .map(({ name }) => [name, statSync(join(pathOf(uri), name)).size]),
+    ),
+}));
