@@ -41,10 +41,10 @@ test("the share menu takes text, takes images in turn, and explains what it can'
   await app.button("Close").click();
 
   await shareFiles(app, [samplePhoto("rent-note"), samplePhoto("water-bill")]);
-  await expect(app.text("Photo 1 of 2")).toBeVisible();
+  await expect(app.text("Task 1 of 2")).toBeVisible();
   await expect(app.field("Title")).toHaveValue("Pay rent", { timeout: 60_000 });
   await app.button("Save task").click();
-  await expect(app.text("Photo 2 of 2")).toBeVisible();
+  await expect(app.text("Task 2 of 2")).toBeVisible();
   await app.field("Title").fill("Water bill");
   await app.button("Save task").click();
   await expect(app.button("Done")).toBeVisible();
@@ -57,7 +57,7 @@ test("shared images that still wait when the app is ended are offered again, in 
 }) => {
   await app.launch();
   await shareFiles(app, ["plant", "rent-note", "parcel"].map(samplePhoto));
-  await expect(app.text("Photo 1 of 3")).toBeVisible();
+  await expect(app.text("Task 1 of 3")).toBeVisible();
   await app.reload();
 
   for (const title of ["", "Pay rent", ""]) {

@@ -46,3 +46,16 @@ If your sight gets worse before then, ring the emergency line on 01632 960999.
 For large print, write to bookings@northbrook.example.org.
 Yours sincerely,
 Outpatient bookings`;
+
+export const TAX_BILL = `Northbrook Council
+1 Market Square, Northbrook NB1 1AA
+
+Council tax bill
+Date of issue: 4 January 2027
+
+Dear Mr Example,
+Please pay these instalments by bank transfer:
+First instalment due 15 January 2027: £101.00
+Second instalment due 15 February 2027: £99.00
+Third instalment due 15 March 2027: £98.00
+Yours sincerely`;

@@ -14,8 +14,11 @@ export type DrawnPage = {
 
 /** Reads PDFs on the device. */
 export type Pdfs = {
-  /** A file that only forbids copying or printing is not "locked". */
-  countPages(uri: string): Promise<number | "locked" | "damaged">;
+  /**
+   * A file that only forbids copying or printing is not "locked". With "needsRestart" the fault is
+   * the system's, and nothing is known about the file.
+   */
+  countPages(uri: string): Promise<number | "locked" | "damaged" | "needsRestart">;
   /** `index` counts from 0. Rejects when the page can't be drawn. */
   drawPage(uri: string, index: number, longestSide: number): Promise<DrawnPage>;
 };

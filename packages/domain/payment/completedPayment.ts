@@ -14,7 +14,7 @@ export function completedPayment(
   const isNew = (field: PaymentField) => newPaths.includes(found.sources[field]?.filePath ?? "");
   const ofLostPages = PAYMENT_FIELDS.filter((field) => {
     const source = payment.sources[field];
-    return source && !paths.includes(source.filePath);
+    return source?.filePath && !paths.includes(source.filePath);
   });
   // A name can be written in many ways.
   const differs = (field: PaymentField) => field !== "payee" && found[field] !== payment[field];

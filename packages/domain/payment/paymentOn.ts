@@ -1,3 +1,4 @@
+import type { Due } from "../due/due";
 import type { WallDate } from "../time/wallTime";
 import type { Payment } from "./paymentSchema";
 
@@ -19,9 +20,11 @@ export function paymentOn(payment: Payment, date: WallDate): Payment {
   };
 }
 
-/** Paying the reduced amount too late would leave a debt, so it is then left out. */
-export function withoutEndedDiscount(payment: Payment, day: WallDate): Payment {
-  const ends = payment.sources.amount?.discountEnds;
-  if (!ends || day <= ends) return payment;
-  return { ...payment, amount: null, sources: { ...payment.sources, amount: undefined } };
+/** The dates of a plan from the instalment that the payment is for, which may have been postponed. */
+export function instalmentsLeft(payment: Payment, due: Due | null): WallDate[] {
+  const own = payment.instalments.findLastIndex(
+    ({ date, amount }) =>
+      due && (date === due.date || (date < due.date && amount === payment.amount)),
+  );
+  return payment.instalments.slice(Math.max(own, 0)).map(({ date }) => date);
 }

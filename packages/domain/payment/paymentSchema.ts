@@ -53,8 +53,8 @@ export type PaymentField = keyof PaymentValues;
 export const PAYMENT_FIELDS = valuesSchema.keyof().options;
 
 const sourceSchema = z.object({
-  /** The page's file, which stays the same when pages are moved or go to another task. */
-  filePath: z.string(),
+  /** The page's file, which stays the same wherever the page goes. A shared text has none. */
+  filePath: z.string().optional(),
   boxes: z.array(recognizedLineSchema.shape.box),
   isFromCode: z.boolean().optional(),
   /** What the print says, where the payment code says something else. */

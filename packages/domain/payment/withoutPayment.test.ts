@@ -24,3 +24,11 @@ it.each([
   const account = { sortCode: "20-00-15", accountNumber: "55779911" };
   expect(withoutPayment(text, { ...EMPTY_PAYMENT, ...values, ...account })).toBe(left);
 });
+
+it("leaves out the sums and references of later instalments too", () => {
+  const instalments = [{ date: "2027-05-01", amount: "99.00", reference: "CT-02", sources: {} }];
+  const plan = { ...EMPTY_PAYMENT, amount: "101.00", instalments };
+  expect(withoutPayment("1 April £101.00; 1 May £99.00, CT-02", plan)).toBe(
+    "1 April £…; 1 May £…, …",
+  );
+});

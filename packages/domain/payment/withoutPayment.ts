@@ -15,13 +15,15 @@ function amountPatterns(amount: string, currency: string | null): string[] {
   return [`${number}[.,]${cents}${end}`, ...(cents === "00" ? whole : [])];
 }
 
-/** A shared text for the notes. Sync writes those to a calendar, so what the payment holds is left out. */
+/** A text for the notes. Sync writes those to a calendar, so what the payment holds is left out. */
 export function withoutPayment(text: string, payment: Payment): string {
-  const { amount, currency, iban, sortCode, routingNumber, accountNumber, reference } = payment;
+  const { currency, iban, sortCode, routingNumber, accountNumber, instalments } = payment;
+  const sums = [payment, ...instalments];
+  const references = sums.map(({ reference }) => reference);
   return [
-    ...[iban, reference, accountNumber, routingNumber, sortCode].flatMap((value) =>
+    ...[iban, ...references, accountNumber, routingNumber, sortCode].flatMap((value) =>
       value ? alone(grouped(value)) : [],
     ),
-    ...(amount ? amountPatterns(amount, currency) : []),
+    ...sums.flatMap(({ amount }) => (amount ? amountPatterns(amount, currency) : [])),
   ].reduce((rest, pattern) => rest.replace(new RegExp(pattern, "gi"), "…"), text);
 }

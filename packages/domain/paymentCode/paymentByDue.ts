@@ -1,5 +1,6 @@
 import type { Due } from "../due/due";
-import { hasInstalmentOn, paymentOn, withoutEndedDiscount } from "../payment/paymentOn";
+import { withoutAmount } from "../payment/discount";
+import { hasInstalmentOn, paymentOn } from "../payment/paymentOn";
 import type { Payment } from "../payment/paymentSchema";
 import type { DueCandidate } from "../suggestion/deadlines/offeredDates";
 
@@ -9,10 +10,10 @@ export function paymentByDue(
   proposed: DueCandidate | null,
   due: Due | null,
 ): Payment {
-  const source = read.sources.amount;
+  const source = read.sources.amount ?? { boxes: [] };
   // A payment code that differs from the print holds the full sum.
   const payment =
-    proposed?.role === "discount" && source && !source.printed
+    proposed?.role === "discount" && read.amount && !source.printed
       ? {
           ...read,
           sources: { ...read.sources, amount: { ...source, discountEnds: proposed.due.date } },
@@ -22,5 +23,7 @@ export function paymentByDue(
 }
 
 /** Also for a payment that was checked by hand. A sum that was typed has no source, and so no discount. */
-export const paymentForDate = (payment: Payment, { date }: Due): Payment =>
-  hasInstalmentOn(payment, date) ? paymentOn(payment, date) : withoutEndedDiscount(payment, date);
+export function paymentForDate(payment: Payment, { date }: Due): Payment {
+  if (hasInstalmentOn(payment, date)) return paymentOn(payment, date);
+  return date > (payment.sources.amount?.discountEnds ?? date) ? withoutAmount(payment) : payment;
+}

@@ -94,10 +94,10 @@ onBothPhones(
     await phone.leave();
     await shareToApp(phone, ...(await Promise.all(STACK.map((words) => picture(phone, words)))));
     await phone.tap("Save task");
-    await phone.see("Photo 2 of 3");
+    await phone.see("Task 2 of 3");
     await phone.tap("Close");
     await phone.tap("Discard");
-    await phone.see("Photo 3 of 3");
+    await phone.see("Task 3 of 3");
     await phone.tap("Save task");
     await phone.tap("Back");
     await phone.see("Add a task");
@@ -160,9 +160,9 @@ onBothPhones(
   "shared pictures are joined into one letter, whose text can be corrected",
   async (phone) => {
     await shareToApp(phone, ...(await Promise.all(STACK.map((words) => picture(phone, words)))));
-    await phone.tap("Use the next photo as a page");
-    await phone.see("Photo 1 of 2");
-    await phone.tap("Use the next photo as a page");
+    await phone.tap("Add the next one to this task");
+    await phone.see("Task 1 of 2");
+    await phone.tap("Add the next one to this task");
     await phone.tap("3 pages");
     await phone.type("Page 3", "Return the form by 3 March");
     await phone.tap("Save task");

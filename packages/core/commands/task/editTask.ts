@@ -57,7 +57,8 @@ export async function editTask(
 
   await updateTask(tx, task, patch);
   const date = (patch.repeatSlot ?? (isRescheduled ? due : null))?.date;
-  if (date && date !== (task.repeatSlot ?? task.due)?.date) {
+  const hasMoved = task.repeatSlot ? date !== task.repeatSlot.date : due?.date !== task.due?.date;
+  if (date && hasMoved) {
     const payment = await findPayment(tx.db, taskId);
     if (payment && (repeatRule?.dates || hasInstalmentOn(payment, date)))
       await followInstalment(tx, taskId, date);

@@ -149,19 +149,25 @@ it("keeps all of a task but its files, and says when it had some", async () => {
   });
 });
 
-it("keeps the rent's sum, but not that of one instalment", async () => {
+it("keeps the rent's sum, but neither that of one instalment nor a reduced one", async () => {
   const { app, listId } = await launch();
   const sum = { amount: "99.00", reference: "Flat 4", sources: {} };
   const rent = { ...EMPTY_PAYMENT, ...sum, payee: "Quill" };
   const plan = { ...rent, instalments: [{ ...sum, date: "2027-01-15" }] };
+  const source = { filePath: "media/fine.jpg", boxes: [], discountEnds: "2027-01-15" };
+  const fine = { ...rent, sources: { amount: source } };
   const ids = await app.write(async (tx) => {
     await createTasks(
       tx,
-      [rent, plan].map((payment) => ({ title: "Pay", listId, payment })),
+      [rent, plan, fine].map((payment) => ({ title: "Pay", listId, payment })),
     );
     return applyTemplate(tx, (await saveListAsTemplate(tx, listId, "Bills")).templateId);
   });
   expect(
     await app.read((db) => Promise.all(ids.map((id) => readTaskDetail(db, id)))),
-  ).toMatchObject([{ payment: rent }, { payment: { ...EMPTY_PAYMENT, payee: "Quill" } }]);
+  ).toMatchObject([
+    { payment: rent },
+    { payment: { ...EMPTY_PAYMENT, payee: "Quill" } },
+    { payment: { ...rent, amount: null } },
+  ]);
 });

@@ -31,9 +31,9 @@ export const summaryColumns = {
         select coalesce(${attachments.markedThumbnailPath}, ${attachments.thumbnailPath})
         ${ofThisTask} and ${attachments.kind} <> 'voiceMemo' and ${notEarlierProof}
         order by ${attachments.kind} desc, ${attachments.position} limit 1)`,
-  // A reduced amount isn't shown beside a date after its discount.
-  amount: sql<string | null>`(select ${payments.amount} ${ofItsPayment} and coalesce(
-        date(${tasks.due}) <= json_extract(${payments.sources}, '$.amount.discountEnds'), 1))`,
+  amount: sql<string | null>`(select ${payments.amount} ${ofItsPayment})`,
+  discountEnds: sql<string | null>`(
+        select json_extract(${payments.sources}, '$.amount.discountEnds') ${ofItsPayment})`,
   currency: sql<string | null>`(select ${payments.currency} ${ofItsPayment})`,
   stepCount: sql<number>`(select count(*) ${ofItsSteps})`,
   doneStepCount: sql<number>`(select count(*) ${ofItsSteps} and ${steps.isDone})`,

@@ -31,7 +31,7 @@ it("takes a page's text layer, has a scanned page read, and keeps the original",
   await app.runner.settle();
 
   const pages = await app.read((db) => readPages(db, owner));
-  const original = { originalPath: pages[0].originalPath, originalName: "..-Bill 1-27.pdf" };
+  const original = { originalPath: pages[0].originalPath, originalName: "Bill 1 27.pdf" };
   expect(pages).toMatchObject([FRONT, BACK].map((ocrText) => ({ ocrText, ...original })));
   expect(recognize).toHaveBeenCalledOnce();
   await sweepTwice(app);

@@ -2,7 +2,7 @@ import { PAGES_MAX } from "@packages/domain/attachment/page";
 import { PHOTO_SIDE } from "@packages/domain/attachment/photoSize";
 import { PDF_MAX_MB } from "@packages/domain/pdf/pdfFile";
 import { readTextLayer } from "@packages/domain/pdf/readTextLayer";
-import { shorten } from "@packages/domain/text/shorten";
+import { asFileName } from "@packages/domain/send/fileName";
 import type { ReceivedFile } from "@packages/platform/files";
 
 import { isDiskFull, refusal } from "../../lib/refusal";
@@ -35,10 +35,6 @@ async function countPages(core: Core, { uri, size }: ReceivedFile): Promise<numb
   return count;
 }
 
-/** Another app chose the name, and it becomes a file's name again when the original is shared. */
-const safeName = (name: string) =>
-  `${shorten(name.replace(/\.pdf$/i, "").replace(/[\p{Cc}/\\:]/gu, "-")) || "PDF"}.pdf`;
-
 /**
  * Takes the file over, and makes pages of it that keep it as their original. `pageCount` is the
  * file's own. It gives no pages when it is cancelled.
@@ -62,7 +58,9 @@ export async function readPdf(
       await discardAll();
       return { images: [], pageCount };
     }
-    const original = { originalPath: core.media.newPath("pdf"), originalName: safeName(file.name) };
+    // Another app chose the name, and it becomes a file's name again when the original is shared.
+    const originalName = `${asFileName(file.name.replace(/\.pdf$/i, ""))}.pdf`;
+    const original = { originalPath: core.media.newPath("pdf"), originalName };
     await files.adopt(file.uri, original.originalPath);
     return { images: drawn.map((image) => ({ ...image, ...original })), pageCount };
   } catch (error) {

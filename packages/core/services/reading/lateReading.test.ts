@@ -1,26 +1,13 @@
 import { allDay } from "@packages/domain/due/due";
 import { expect, it } from "vitest";
 
-import { HOSPITAL_LETTER, painterBill } from "../../../../test/letters";
+import { HOSPITAL_LETTER, TAX_BILL, painterBill } from "../../../../test/letters";
 import { launchTestApp } from "../../../../test/testApp";
 import { acceptDateOffer } from "../../commands/reading/acceptDateOffer";
 import { createTask } from "../../commands/task/createTasks";
 import { findDateOffer } from "../../queries/reading/readingQueries";
 import { readTaskDetail } from "../../queries/task/taskDetailQuery";
 import { addPages } from "../page/addPages";
-
-const TAX_BILL = `Northbrook Council
-1 Market Square, Northbrook NB1 1AA
-
-Council tax bill
-Date of issue: 4 January 2027
-
-Dear Mr Example,
-Please pay these instalments by bank transfer:
-First instalment due 15 January 2027: £101.00
-Second instalment due 15 February 2027: £99.00
-Third instalment due 15 March 2027: £98.00
-Yours sincerely`;
 
 async function acceptDateOf(words, content = {}, locale = "en-GB") {
   const app = await launchTestApp({ locale });

@@ -1,3 +1,4 @@
+import { paymentToMake } from "@packages/domain/payment/discount";
 import { asFileName } from "@packages/domain/send/fileName";
 import { writePagesPdf } from "@packages/domain/send/pagesPdf";
 import { describeTask } from "@packages/i18n/describeTask";
@@ -6,6 +7,7 @@ import type { FileWriter } from "@packages/platform/files";
 import { readTranslator } from "../../queries/settings/translator";
 import type { TaskDetail } from "../../queries/task/taskDetailQuery";
 import type { Attachment } from "../../rows/attachment/attachmentTables";
+import { currentMoment } from "../../store/store";
 import type { Core } from "../core";
 import { readFile, sendNewFile } from "./sendFile";
 
@@ -38,5 +40,7 @@ export const sendOriginal = (core: Core, path: string, name: string) =>
 
 export async function sendAsText({ store, ports }: Core, task: TaskDetail): Promise<void> {
   const translator = await store.read((db) => readTranslator(db, ports.region()));
-  await ports.sharing.shareText(describeTask(task, translator));
+  const payment =
+    task.payment && paymentToMake(task.payment, task, currentMoment(ports.clock).date);
+  await ports.sharing.shareText(describeTask({ ...task, payment }, translator));
 }

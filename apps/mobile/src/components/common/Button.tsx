@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import type { LucideIcon } from "lucide-react-native";
-import type { PressableProps } from "react-native";
+import { type PressableProps, View } from "react-native";
 
 import { Icon } from "./Icon";
 import { Spinner } from "./Spinner";
@@ -36,6 +36,8 @@ export function Button({
   ...props
 }: ButtonProps) {
   const { box, tone } = VARIANTS[variant];
+  // A button that grew by its spinner could wrap its row, and move from under the thumb.
+  const coversLabel = isBusy && !icon;
   return (
     <Tap
       aria-label={label}
@@ -43,16 +45,21 @@ export function Button({
       className={`flex-row items-center justify-center gap-2 rounded-md px-5 py-3.5 max-w-full ${box} ${className}`}
       {...props}
     >
-      {isBusy ? <Spinner tone={tone} /> : icon && <Icon as={icon} tone={tone} />}
+      {icon && (isBusy ? <Spinner tone={tone} /> : <Icon as={icon} tone={tone} />)}
       <Text
         weight="semibold"
         tone={tone}
         maxFontSizeMultiplier={1.7}
-        className="shrink text-center"
+        className={`shrink text-center ${coversLabel ? "opacity-0" : ""}`}
       >
         {label}
       </Text>
       {children}
+      {coversLabel && (
+        <View className="absolute inset-0 items-center justify-center">
+          <Spinner tone={tone} />
+        </View>
+      )}
     </Tap>
   );
 }

@@ -1,7 +1,8 @@
 import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
 import { accountKindOf, transferFields } from "@packages/domain/payment/accountKind";
 import { differsFromPrint } from "@packages/domain/payment/differsFromPrint";
-import { withoutEndedDiscount } from "@packages/domain/payment/paymentOn";
+import { paymentToMake } from "@packages/domain/payment/discount";
+import { instalmentsLeft } from "@packages/domain/payment/paymentOn";
 import type { Payment } from "@packages/domain/payment/paymentSchema";
 import { writeEpcCode } from "@packages/domain/paymentCode/writeEpcCode";
 import { pastedValue, shownValue } from "@packages/i18n/describePayment";
@@ -18,7 +19,9 @@ import { Icon } from "../common/Icon";
 import { Row, RowCard } from "../common/Row";
 import { Text } from "../common/Text";
 import { TextButton } from "../common/TextButton";
+import { useTaskEdit } from "../task/useTaskEdit";
 import { EpcCodeSheet } from "./EpcCodeSheet";
+import { InstalmentsRow } from "./InstalmentsRow";
 import { PaymentValue } from "./PaymentValue";
 import { useTaskPayment } from "./useTaskPayment";
 
@@ -28,10 +31,14 @@ export function PaymentCard({ task, payment: stored }: Props) {
   const translator = useTranslator();
   const { t, formats, money, region } = translator;
   const edit = useTaskPayment(task);
+  const editTask = useTaskEdit(task.id);
   const isOpen = task.status === "open";
   const { date: today } = useNow();
-  const payday = task.due && task.due.date > today ? task.due.date : today;
-  const payment = isOpen ? withoutEndedDiscount(stored, payday) : stored;
+  const payment = paymentToMake(stored, task, today);
+  const dates = instalmentsLeft(stored, task.due);
+  // A repeat of another kind is the person's own choice.
+  const offersInstalments =
+    isOpen && dates.length > 1 && (!task.repeatRule || task.repeatRule.dates);
   const warning =
     stored.amount && !payment.amount
       ? t("payment.discountEnded")
@@ -81,6 +88,9 @@ export function PaymentCard({ task, payment: stored }: Props) {
             />
           ) : null;
         })}
+        {offersInstalments && (
+          <InstalmentsRow dates={dates} rule={task.repeatRule} onChange={editTask} />
+        )}
         {code && (
           <Row
             icon={QrCode}

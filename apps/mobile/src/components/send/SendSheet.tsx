@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
+import { type TaskDetail, readTaskDetail } from "@packages/core/queries/task/taskDetailQuery";
 import {
   sendAsText,
   sendOriginal,
@@ -15,6 +15,7 @@ import PenLine from "lucide-react-native/icons/pen-line";
 import Type from "lucide-react-native/icons/type";
 
 import { useCore } from "../../hooks/useCore";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useSingleRun } from "../../hooks/useSingleRun";
 import { useTranslator } from "../../hooks/useTranslator";
 import { closeSheet } from "../../state/sheets";
@@ -24,7 +25,8 @@ import { Sheet } from "../common/Sheet";
 import { Spinner } from "../common/Spinner";
 import { SwitchRow } from "../common/SwitchRow";
 
-export function SendSheet({ task }: { task: TaskDetail }) {
+export function SendSheet({ task: atFirst }: { task: TaskDetail }) {
+  const task = useLiveQuery(readTaskDetail, atFirst.id) ?? atFirst;
   const core = useCore();
   const { t } = useTranslator();
   const { run, isBusy } = useSingleRun();

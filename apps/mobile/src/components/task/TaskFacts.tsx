@@ -1,5 +1,6 @@
 import type { TaskSummary } from "@packages/core/queries/task/taskSummary";
 import { isLate } from "@packages/domain/due/due";
+import { missesDiscount } from "@packages/domain/payment/discount";
 import { type Moment, momentAt } from "@packages/domain/time/timeZone";
 import { listLabel } from "@packages/i18n/listLabel";
 import type { Translator } from "@packages/i18n/translator";
@@ -45,6 +46,7 @@ export function TaskFacts(props: Props) {
   const { task, now, isInItsList } = props;
   const when = describeWhen(props, translator);
   const isOpen = task.status === "open";
+  const amount = missesDiscount(task, now.date, task.discountEnds) ? null : task.amount;
   const isAmountFirst = isInItsList && !when;
 
   return (
@@ -67,15 +69,15 @@ export function TaskFacts(props: Props) {
           {when}
         </Text>
       ) : null}
-      {task.amount && (
+      {amount && (
         <Text size="detail" weight="semibold" className="max-w-full">
           {isAmountFirst || <Dot />}
-          {money.shown(task.amount, task.currency)}
+          {money.shown(amount, task.currency)}
         </Text>
       )}
       {task.stepCount > 0 && (
         <Text size="detail" tone="muted" className="max-w-full">
-          {(isAmountFirst && !task.amount) || <Dot />}
+          {(isAmountFirst && !amount) || <Dot />}
           {t("steps.progress", { done: task.doneStepCount, total: task.stepCount })}
         </Text>
       )}

@@ -7,6 +7,7 @@ import type { Task } from "@packages/core/rows/task/taskTables";
 import { currentMoment } from "@packages/core/store/store";
 import { allDay } from "@packages/domain/due/due";
 import { type Occurrence, slotAfterCatchUp } from "@packages/domain/repeat/occurrences";
+import { withEllipsis } from "@packages/domain/text/shorten";
 
 import { buzzSuccess } from "../../device/haptics";
 import { useCore } from "../../hooks/useCore";
@@ -16,6 +17,9 @@ import { attempt } from "../../state/failures";
 import { showUndo } from "../../state/toast";
 import { useMoveInSeries } from "../due/useMoveInSeries";
 import { offerFollowUp } from "../followUp/FollowUpSheet";
+
+// A toast has two lines, and a letter's title would fill both before the next date is named.
+const TITLE_ROOM = 18;
 
 /** Ticking and unticking, the same on every screen. */
 export function useCompletion() {
@@ -30,7 +34,10 @@ export function useCompletion() {
     const now = currentMoment(ports.clock);
     const nextDue = next?.due && (next.repeatRule?.times ? next.due : allDay(next.due.date));
     const message = nextDue
-      ? t("task.completedUntil", { title, when: formats.due(nextDue, now.date) })
+      ? t("task.completedUntil", {
+          title: withEllipsis(title, TITLE_ROOM),
+          when: formats.due(nextDue, now.date),
+        })
       : t("task.completed", { title });
     const isBehind = next && slotAfterCatchUp(next, now);
     const toCatchUp = isBehind

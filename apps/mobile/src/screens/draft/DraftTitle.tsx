@@ -1,7 +1,6 @@
 import { Card } from "../../components/common/Card";
 import { Chip, Chips } from "../../components/common/Chip";
 import { FieldError } from "../../components/common/FieldError";
-import { Input } from "../../components/common/Input";
 import { Text } from "../../components/common/Text";
 import { TitleInput } from "../../components/task/TitleInput";
 import { useTranslator } from "../../hooks/useTranslator";
@@ -39,17 +38,6 @@ export function DraftTitle({
           <Chip key={title} label={title} onPress={() => choose({ title })} />
         ))}
       </Chips>
-      {draft.notes !== undefined && (
-        <Input
-          label={t("task.notes")}
-          placeholder={t("task.addNotes")}
-          size="detail"
-          tone="muted"
-          multiline
-          value={draft.notes}
-          onChangeText={(notes) => choose({ notes })}
-        />
-      )}
     </Card>
   );
 }

@@ -15,6 +15,7 @@ import { useTranslator } from "../../hooks/useTranslator";
 import type { ScreenProps } from "../../navigation/routes";
 import { DatesFoundRow } from "./DatesFoundRow";
 import { DraftDue } from "./DraftDue";
+import { DraftNotes } from "./DraftNotes";
 import { DraftPages } from "./DraftPages";
 import { DraftPaymentRow } from "./DraftPaymentRow";
 import { DraftRepeatRow } from "./DraftRepeatRow";
@@ -69,6 +70,7 @@ export function ReviewCaptureScreen(screen: ScreenProps<"ReviewCapture">) {
           <DraftReminderRow draft={draft} now={now} onChange={choose} />
           <DraftText label={t(memo ? "memo.transcript" : "draft.text")} state={state} />
         </RowCard>
+        <DraftNotes state={state} />
       </ScreenBody>
       <ScreenFoot>
         <ButtonRow>

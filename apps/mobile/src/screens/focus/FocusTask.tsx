@@ -1,6 +1,7 @@
 import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
 import { readLists } from "@packages/core/rows/list/listRows";
 import { isLate } from "@packages/domain/due/due";
+import { paymentToMake } from "@packages/domain/payment/discount";
 import type { Moment } from "@packages/domain/time/timeZone";
 import { describeRepeat } from "@packages/i18n/describeRepeat";
 import { listLabel } from "@packages/i18n/listLabel";
@@ -18,7 +19,8 @@ export function FocusTask({ task, now }: { task: TaskDetail; now: Moment }) {
   const translator = useTranslator();
   const { t, formats, money } = translator;
   const list = useLiveQuery(readLists)?.find(({ id }) => id === task.listId);
-  const { steps, payment } = task;
+  const { steps } = task;
+  const payment = task.payment && paymentToMake(task.payment, task, now.date);
   const progress = { done: steps.filter((step) => step.isDone).length, total: steps.length };
   const nextStep = steps.find((step) => !step.isDone);
 

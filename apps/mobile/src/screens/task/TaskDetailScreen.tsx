@@ -59,7 +59,7 @@ export function TaskDetailScreen({ route, navigation }: ScreenProps<"TaskDetail"
   const isDeleted = task.status === "deleted";
   const remove = () => deleteTask(task);
   const openMenu = () =>
-    openSheet(<TaskMenuSheet task={task} onAddSteps={() => offerFor(task)} onDelete={remove} />);
+    openSheet(<TaskMenuSheet task={task} onAddSteps={offerFor} onDelete={remove} />);
 
   return (
     <Screen>
@@ -88,9 +88,10 @@ export function TaskDetailScreen({ route, navigation }: ScreenProps<"TaskDetail"
             </Text>
           </View>
         )}
-        <TaskTexts task={task} />
         {photo && <DateOfferBanner taskId={task.id} />}
-        {task.payment && <PaymentCard task={task} payment={task.payment} />}
+        <TaskTexts task={task}>
+          {task.payment && <PaymentCard task={task} payment={task.payment} />}
+        </TaskTexts>
         <StepsCard task={task} offered={offered} />
         <TaskChips task={task} />
         <TaskPages task={task} />

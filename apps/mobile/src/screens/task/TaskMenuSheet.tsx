@@ -1,4 +1,4 @@
-import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
+import { type TaskDetail, readTaskDetail } from "@packages/core/queries/task/taskDetailQuery";
 import Banknote from "lucide-react-native/icons/banknote";
 import Camera from "lucide-react-native/icons/camera";
 import FileText from "lucide-react-native/icons/file-text";
@@ -13,13 +13,16 @@ import { removePage } from "../../components/page/pageActions";
 import { useTaskPayment } from "../../components/payment/useTaskPayment";
 import { SplitTaskRow } from "../../components/split/SplitTaskRow";
 import { useCore } from "../../hooks/useCore";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { closeAnd } from "../../state/sheets";
 
-type Props = { task: TaskDetail; onAddSteps(): void; onDelete(): void };
+type Props = { task: TaskDetail; onAddSteps(task: TaskDetail): void; onDelete(): void };
 
-export function TaskMenuSheet({ task, onAddSteps, onDelete }: Props) {
+export function TaskMenuSheet({ task: atFirst, onAddSteps, onDelete }: Props) {
+  // A page that is still being stored arrives while the sheet is open.
+  const task = useLiveQuery(readTaskDetail, atFirst.id) ?? atFirst;
   const core = useCore();
   const owner = { taskId: task.id };
   const { t } = useTranslator();
@@ -30,7 +33,11 @@ export function TaskMenuSheet({ task, onAddSteps, onDelete }: Props) {
     <Sheet title={t("task.more")} subject={task.title}>
       <Rows>
         {task.steps.length === 0 && (
-          <Row icon={ListChecks} label={t("steps.addSome")} onPress={closeAnd(onAddSteps)} />
+          <Row
+            icon={ListChecks}
+            label={t("steps.addSome")}
+            onPress={closeAnd(() => onAddSteps(task))}
+          />
         )}
         {!task.payment && (
           <Row icon={Banknote} label={t("payment.add")} onPress={closeAnd(addPayment)} />
@@ -63,12 +70,8 @@ export function TaskMenuSheet({ task, onAddSteps, onDelete }: Props) {
             />
           </>
         )}
-        {photo && (
-          <>
-            <SplitTaskRow task={task} />
-            <Row icon={Trash} label={t("task.delete")} isDestructive onPress={closeAnd(onDelete)} />
-          </>
-        )}
+        {photo && <SplitTaskRow task={task} />}
+        <Row icon={Trash} label={t("task.delete")} isDestructive onPress={closeAnd(onDelete)} />
       </Rows>
     </Sheet>
   );

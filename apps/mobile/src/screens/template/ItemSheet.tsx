@@ -2,10 +2,8 @@ import { useState } from "react";
 
 import { describeFailure } from "@packages/core/lib/refusal";
 import { type TemplateItem, templateItemSchema } from "@packages/domain/template/templateSchema";
-import { describeRepeat } from "@packages/i18n/describeRepeat";
 import Calendar from "lucide-react-native/icons/calendar";
 import Camera from "lucide-react-native/icons/camera";
-import Repeat from "lucide-react-native/icons/repeat";
 
 import { readCount } from "../../components/common/CountField";
 import { Field } from "../../components/common/Field";
@@ -18,6 +16,7 @@ import { ListRow } from "../../components/list/ListRow";
 import { useSingleRun } from "../../hooks/useSingleRun";
 import { useTranslator } from "../../hooks/useTranslator";
 import { closeSheet, useUnsavedSheet } from "../../state/sheets";
+import { InheritedRows } from "./InheritedRows";
 
 type Props = {
   item: TemplateItem;
@@ -26,8 +25,7 @@ type Props = {
 };
 
 export function ItemSheet({ item, onSave, onRemove }: Props) {
-  const translator = useTranslator();
-  const { t } = translator;
+  const { t } = useTranslator();
   const { run } = useSingleRun();
   const [edited, setEdited] = useState(item);
   const [hasDate, setHasDate] = useState(item.offsetDays !== null);
@@ -65,14 +63,7 @@ export function ItemSheet({ item, onSave, onRemove }: Props) {
       />
       <Rows>
         <ListRow listId={edited.listId} onChange={(listId) => change({ listId })} />
-        {item.repeatRule && (
-          <SwitchRow
-            icon={Repeat}
-            label={describeRepeat(item.repeatRule, translator)}
-            isOn={Boolean(edited.repeatRule)}
-            onChange={(repeats) => change({ repeatRule: repeats ? item.repeatRule : null })}
-          />
-        )}
+        <InheritedRows item={item} edited={edited} onChange={change} />
         <SwitchRow
           icon={Camera}
           label={t("proof.ask")}
