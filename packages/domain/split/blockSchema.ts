@@ -16,7 +16,9 @@ export const blockSchema = z.object({
   isSelected: z.boolean(),
   /** A part of a letter that has no date. It is out of sight until it is asked for. */
   isFolded: z.boolean().optional(),
-  /** The date of its list, for when its own text has none. */
+  /** The part of a letter with the date that the letter is about. */
+  isMain: z.boolean().optional(),
+  /** The date of its list, for when its own text has none. In a letter, the date that was read. */
   listDue: dueSchema.optional(),
   suggested: valuesSchema,
   /** The person's, which lie over what the block's text suggests. */

@@ -60,11 +60,16 @@ export function findBlocks(
   const lines = withoutListMarks(recognized).filter((line) => /[\p{L}\p{N}]/u.test(line.text));
   const widest = Math.max(...lines.map(widthOf));
   const continuations = new Set(findContinuations(lines));
+  const long = lines.filter((line) => !line.hasBullet && wordCount(line) > ITEM_WORDS_MAX);
+  const hasSentences =
+    continuations.size > 0 || lines.some(({ text }) => /[a-z][.,]$|: /.test(text));
   const blocks: [Line, ...Line[]][] = [];
   for (const line of lines) {
     const last = blocks.at(-1);
     const goesOn = continuations.has(line) || PRICE_OR_PHONE.test(line.text);
-    if (last && (goesOn || runsOn(line, last, widest))) last.push(line);
+    // Among bare items, the longest looks like a full line of a paragraph.
+    const isNewItem = !hasSentences && !last?.[0].hasBullet && /^[A-ZÀ-Þ]/.test(line.text);
+    if (last && (goesOn || (!isNewItem && runsOn(line, last, widest)))) last.push(line);
     else blocks.push([line]);
   }
 
@@ -72,7 +77,7 @@ export function findBlocks(
   const isListPage =
     lines.length > 1 &&
     continuations.size <= lines.length / 3 &&
-    lines.every((line) => line.hasBullet || wordCount(line) <= ITEM_WORDS_MAX) &&
+    (long.length === 0 || (long.length <= lines.length / 3 && !hasSentences)) &&
     !blocks.some((block) => RECEIPT_TOTAL.test(block.map(({ text }) => text).join(" "))) &&
     lines.filter((line) => !line.hasBullet && NOT_A_LIST.test(line.text)).length < 2;
   const firstBulleted = blocks.findIndex(([line]) => line.hasBullet);

@@ -94,3 +94,43 @@ I allow my child to visit the castle on 9 February.`);
     ["The school is closed for half term", "2027-02-15"],
   ]);
 });
+
+it("keeps sums and accounts out of titles and notes", () => {
+  const letter = linesOf(`Dear parents,
+
+The coach of £8.50 leaves on 9 February.
+
+The photographs come on 1 March, and their price of 12 euros goes
+to DE89 3704 0044 0532 0130 00 once you have seen them all.`);
+  expect(partsOf(startBlocks(letter, contextIn("en-GB")))).toMatchObject([
+    { title: "The coach of … leaves", partText: expect.stringContaining("£8.50") },
+    { notes: expect.stringContaining("price of … goes to … once") },
+  ]);
+});
+
+it("marks only what a bill asks for, also where it names no day for that", () => {
+  const bill = linesOf(`Tern Water Ltd
+4 January 2027
+
+Your water bill
+
+Dear Mr Pike,
+
+Please pay £48.00 within 14 days of the date of this bill.
+
+Our prices change on 1 April, and we will write to you before then.`);
+  const blocks = startBlocks(bill, contextIn("en-GB"));
+  expect(tasksOf(blocks)).toEqual([["Tern Water: Your water bill", "2027-01-18"]]);
+  expect(blocks.filter(({ isFolded }) => !isFolded)).toHaveLength(2);
+});
+
+it("takes a list with one long item for a list", () => {
+  const list = linesOf(`Water the plants every 3 days
+Ask the landlord about the dripping tap in the bathroom
+Pay rent by 1 February`);
+  expect(partsOf(startBlocks(list, contextIn("en-GB")))).toMatchObject([
+    { title: "Water the plants", repeatRule: { interval: 3 } },
+    { due: null },
+    { title: "Pay rent" },
+  ]);
+});

@@ -2,6 +2,7 @@ import type { TextLine } from "../attachment/correctedLines";
 import { textOfLines } from "../attachment/recognizedLine";
 import type { Due } from "../due/due";
 import type { ReadingContext } from "../suggestion/dates/readingContext";
+import { has } from "../suggestion/document/cues";
 import { type Block, lettered } from "../suggestion/document/document";
 import { parseDocument } from "../suggestion/document/parseDocument";
 import { readDocument } from "../suggestion/readDocument";
@@ -11,7 +12,13 @@ import { type Pausable, pausableFlatMap } from "../time/pausable";
 import { type Passage, findDatedPassages } from "./datedPassages";
 import { headingOf, titleOf } from "./passageTitles";
 
-export type LetterBlock = { lines: TextLine[]; task?: { title: string; due: Due } };
+export type LetterBlock = {
+  lines: TextLine[];
+  task?: { title: string; due: Due };
+  isSelected?: boolean;
+  /** It has the date that the letter is about. */
+  isMain?: boolean;
+};
 
 const NAMING_LETTERS = 4;
 
@@ -65,11 +72,20 @@ export function* findLetterBlocks(
     if (!passages.some((earlier) => repeats(headed, earlier))) passages.push(headed);
   }
 
+  const subject = document.blocks.find(({ zone }) => zone === "heading");
+  const isBill = facts.kind === "bill" && has(subject?.cues ?? [], "bill", "reminder");
+  const mainDue = isDue ? dates[0]?.due : undefined;
+  const mainDate = mainDue?.date;
+  const paydays = [isBill && mainDate, ...facts.instalments.map(({ date }) => date.value)];
+  const payments = paydays.map((day) => passages.find(({ date }) => date.due.date === day));
+
   function blockOf(passage: Headed): LetterBlock {
     const { block, heading, date } = passage;
     const section = passages.filter((other) => other.heading === heading);
-    const isMain = isDue && date.due.date === dates[0]?.due.date;
-    const letterTitle = isMain ? titles[0]?.text : undefined;
+    const [isMain, isPayment] = [date.due.date === mainDate, payments.includes(passage)];
+    const letterTitle = isMain || isPayment ? titles[0]?.text : undefined;
+    const title =
+      (isPayment && letterTitle) || titleOf(passage, { heading, section, letterTitle }, context);
     // Whatever was said about a repeated date stays with its neighbour.
     const siblings = passages.filter((other) => other.block === block);
     const start = passage === siblings[0] ? block.start : passage.start;
@@ -77,7 +93,10 @@ export function* findLetterBlocks(
     const headingLines = heading && passage === section[0] ? linesOf(heading) : [];
     return {
       lines: [...headingLines, ...linesOf(block, { start, end })],
-      task: { title: titleOf(passage, { heading, section, letterTitle }, context), due: date.due },
+      task: { title, due: date.due },
+      // A bill's other dates are readings and price changes, which few want tasks for.
+      isSelected: isPayment || !isBill,
+      isMain,
     };
   }
 
@@ -85,6 +104,11 @@ export function* findLetterBlocks(
   return yield* pausableFlatMap(document.blocks, (block) => {
     const own = withDate.has(block) ? passages.filter((passage) => passage.block === block) : [];
     if (own.length > 0) return own.map(blockOf);
+    // No passage names the day of "within 14 days" or "at once".
+    if (block === subject && mainDue && !passages.some(({ date }) => date.due.date === mainDate)) {
+      const task = { title: titles[0]?.text ?? block.text, due: mainDue };
+      return { lines: linesOf(block), task, isSelected: true, isMain: true };
+    }
     return headings.has(block) ? [] : { lines: linesOf(block) };
   });
 }

@@ -9,6 +9,7 @@ import { readNote } from "../suggestion/readNote";
 import { type Span, overlap } from "../suggestion/text/word";
 import { MAX_TITLE, withEllipsis } from "../text/shorten";
 import type { Passage } from "./datedPassages";
+import { withoutMoney } from "./withoutMoney";
 
 const HEADING_WORDS = 8;
 const CLAUSE_WORDS = 5;
@@ -42,6 +43,8 @@ function isHeading(block: Block): boolean {
 /** "Due date" or "When?" names no task. */
 const onlyLabelsDate = ({ words, cues, text }: Block) =>
   has(cues, "date", "due", "deadline", "time") || words[0]?.is.by || /^\S+\?$/.test(text);
+
+const fitted = (text: string) => withEllipsis(withoutMoney(text));
 
 /** A date that stands alone is named in its row, or else by the closer of the texts above and below. */
 function labelOf(date: Block): Block | undefined {
@@ -108,9 +111,9 @@ export function titleOf(passage: Passage, naming: Naming, context: ReadingContex
     ? !own.text && onlyLabelsDate(heading)
     : !own.isWhole || passage.date.action === "pay";
   if (letterTitle && saysLittle) return letterTitle;
-  if (!heading) return withEllipsis(own.text || passage.block.text);
+  if (!heading) return fitted(own.text || passage.block.text);
   // A trip gets its heading alone, and the deadline for its form says which it is.
   const name = heading.text.replace(/\n|:$/g, "");
   const event = section.find(({ date }) => !date.isLimit);
-  return withEllipsis(passage === event || !own.text ? name : `${name}: ${own.text}`);
+  return fitted(passage === event || !own.text ? name : `${name}: ${own.text}`);
 }

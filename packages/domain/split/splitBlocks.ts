@@ -3,7 +3,7 @@ import type { z } from "zod";
 import type { TextLine } from "../attachment/correctedLines";
 import { textOfLines } from "../attachment/recognizedLine";
 import { type Due, isSameDue } from "../due/due";
-import { suggestTask } from "../suggestion/suggestTask";
+import { findSuggestion, suggestTask } from "../suggestion/suggestTask";
 import { titleSchema } from "../task/taskSchema";
 import { MAX_TITLE, shorten } from "../text/shorten";
 import { type Pausable, atOnce } from "../time/pausable";
@@ -11,13 +11,15 @@ import type { WallClock } from "../time/wallTime";
 import type { blockSchema } from "./blockSchema";
 import { type FoundBlock, findBlocks } from "./findBlocks";
 import { type LetterBlock, findLetterBlocks } from "./letterBlocks";
+import { withoutMoney } from "./withoutMoney";
 
 type Context = { now: WallClock; locale: string };
 export type Block = z.infer<typeof blockSchema>;
 export type BlockValues = Block["suggested"];
 
 /** One task of a split. Search finds it by its `partText`, and by the `ocrText` that all parts share. */
-export type SplitPart = BlockValues & { notes: string; ocrText: string; partText: string };
+export type SplitPart = BlockValues &
+  Pick<Block, "isMain" | "listDue"> & { notes: string; ocrText: string; partText: string };
 
 const textOfBlock = ({ lines }: { lines: TextLine[] }) => lines.map((line) => line.text).join(" ");
 
@@ -50,7 +52,10 @@ function* cutUp(
   );
   const isList = items.filter((item) => item.isSelected).length >= items.length / 2;
   const isTable = items.filter((item) => item.isDateCell).length >= TABLE_ROWS;
-  const letter = isList && !isTable ? [] : yield* findLetterBlocks(lines, context);
+  // A bill can be all short lines too.
+  const isBill =
+    isList && (yield* findSuggestion([{ text: textOfLines(lines) }], context)).document?.payment;
+  const letter = isList && !isTable && !isBill ? [] : yield* findLetterBlocks(lines, context);
   return letter.some(({ task }) => task) ? { items, letter } : { items };
 }
 
@@ -60,10 +65,14 @@ export function* countDates(lines: TextLine[], context: Context): Pausable<numbe
   return letter.filter(({ task }) => task).length;
 }
 
-const blockOfLetter = ({ lines, task }: LetterBlock, id: number): Block => ({
+const blockOfLetter = (
+  { lines, task, isSelected = false, isMain }: LetterBlock,
+  id: number,
+): Block => ({
   id,
   lines,
-  isSelected: Boolean(task),
+  isSelected,
+  isMain,
   isFolded: !task,
   listDue: task?.due,
   suggested: task ?? { title: shorten(textOfBlock({ lines })), due: null },
@@ -143,7 +152,10 @@ export function joinWithAbove(blocks: Block[], id: number, context: Context): Bl
   if (edits.title !== undefined)
     edits.title = `${valuesOf(above).title} ${valuesOf(below).title}`.trim();
   const lines = [...above.lines, ...below.lines];
-  const joined = withSuggestion({ ...above, lines, isSelected: true, edits }, context);
+  const joined = withSuggestion(
+    { ...above, lines, isSelected: true, isMain: above.isMain || below.isMain, edits },
+    context,
+  );
   return blocks.filter((block) => block !== below).map((each) => (each === above ? joined : each));
 }
 
@@ -165,7 +177,9 @@ export function partsOf(blocks: Block[]): SplitPart[] {
     .filter((block) => block.isSelected)
     .map((block) => ({
       ...valuesOf(block),
-      notes: textOfBlock(block).length > MAX_TITLE ? textOfBlock(block) : "",
+      isMain: block.isMain,
+      listDue: block.listDue,
+      notes: textOfBlock(block).length > MAX_TITLE ? withoutMoney(textOfBlock(block)) : "",
       ocrText,
       partText: textOfLines(block.lines),
     }));

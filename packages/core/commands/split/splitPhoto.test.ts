@@ -2,10 +2,13 @@ import { readFile } from "node:fs/promises";
 
 import { allDay } from "@packages/domain/due/due";
 import { EMPTY_PAYMENT } from "@packages/domain/payment/paymentSchema";
+import { suggestPayment } from "@packages/domain/paymentCode/suggestPayment";
 import { partsOf, startBlocks } from "@packages/domain/split/splitBlocks";
+import { suggestTask } from "@packages/domain/suggestion/suggestTask";
 import { DAY_MS } from "@packages/domain/time/wallTime";
 import { expect, it } from "vitest";
 
+import { TAX_BILL, painterBill } from "../../../../test/letters";
 import { launchTestApp, sweepTwice } from "../../../../test/testApp";
 import { unlockPro } from "../../../../test/unlockPro";
 import { readTaskDetail } from "../../queries/task/taskDetailQuery";
@@ -13,6 +16,7 @@ import { tasks } from "../../rows/task/taskTables";
 import { readPhoto } from "../../services/media/readPhoto";
 import { storePhoto } from "../../services/media/storePhoto";
 import { currentMoment } from "../../store/store";
+import { followUp } from "../followUp/followUp";
 import { deleteTasks } from "../task/deleteTasks";
 import { splitPhoto } from "./splitPhoto";
 
@@ -74,4 +78,47 @@ it("gives a letter's tasks earlier reminders, and the one on its date the paymen
     { payment: null, steps: [], reminders: { offsets: [0, 60, 1440] } },
     { ...own, reminders: { offsets: [0, 4320] } },
   ]);
+});
+
+async function splitLetter(text, locale, edit = (blocks) => blocks) {
+  const app = await launchTestApp({ locale });
+  await unlockPro(app);
+  const photo = await storePhoto(app, await app.ports.photos.shoot(text));
+  const context = { now: currentMoment(app.ports.clock), locale };
+  const { due, document } = suggestTask({ text }, context);
+  const base = { due: due.due, payment: suggestPayment(document, []) };
+  const parts = partsOf(edit(startBlocks(await readPhoto(app, photo), context)));
+  const ids = await app.write((tx) => splitPhoto(tx, [photo], parts, base));
+  return {
+    app,
+    tasks: await app.read((db) => Promise.all(ids.map((id) => readTaskDetail(db, id)))),
+  };
+}
+
+it("gives each instalment its own sum", async () => {
+  expect((await splitLetter(TAX_BILL, "en-GB")).tasks).toMatchObject(
+    ["101.00", "99.00", "98.00"].map((amount) => ({ payment: { amount, instalments: [] } })),
+  );
+});
+
+it("leaves the payment with its task when that is given an earlier day", async () => {
+  const due = allDay("2027-01-20");
+  const earlier = (blocks) => blocks.map((block) => ({ ...block, edits: { due } }));
+  expect((await splitLetter(painterBill(), "de-DE", earlier)).tasks).toMatchObject([
+    { due, payment: { amount: "1124.60" } },
+  ]);
+});
+
+it("is followed up with its own part of the text", async () => {
+  const {
+    app,
+    tasks: [first],
+  } = await splitLetter(TAX_BILL, "en-GB");
+  const id = await app.write((tx) => followUp(tx, first.id, "2027-01-22", "Follow up:"));
+  await app.runner.settle();
+  const { filePath, partText, ocrText } = first.photo;
+  expect(await app.read((db) => readTaskDetail(db, id))).toMatchObject({
+    pages: [{ filePath, partText, ocrText }],
+    payment: null,
+  });
 });

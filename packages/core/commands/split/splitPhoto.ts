@@ -1,4 +1,6 @@
 import type { AttachmentDraft } from "@packages/domain/attachment/attachmentSchema";
+import { hasInstalmentOn, paymentOn } from "@packages/domain/payment/paymentOn";
+import { withoutPayment } from "@packages/domain/payment/withoutPayment";
 import type { SplitPart } from "@packages/domain/split/splitBlocks";
 import type { FullDraft, TaskDraft } from "@packages/domain/task/taskSchema";
 
@@ -18,31 +20,41 @@ export async function splitPhoto(
 ): Promise<string[]> {
   await requirePro(tx.db, "split");
   // A letter's payment and its things to bring belong to its date. A list's steps are now the tasks.
-  const main = parts.findIndex(({ due }) => due && due.date === base.due?.date);
+  const main =
+    parts.find(({ isMain }) => isMain) ??
+    parts.find(({ due }) => due && due.date === base.due?.date);
   const steps = base.dueKind && base.steps;
-  const draftOf = (
-    { title, due, repeatRule, notes, ocrText, partText }: SplitPart,
-    position: number,
-  ): FullDraft & Pick<TaskDraft, "dueKind"> => ({
-    title,
-    notes: [notes, base.notes].filter(Boolean).join("\n\n"),
+  const { payment } = base;
+  function paymentOf(part: SplitPart) {
+    const date = part.listDue?.date;
+    if (payment && date && hasInstalmentOn(payment, date))
+      // The rest of the plan are tasks of their own now.
+      return { ...paymentOn(payment, date), instalments: [] };
+    return part === main ? payment : null;
+  }
+  const draftOf = (part: SplitPart): FullDraft & Pick<TaskDraft, "dueKind"> => ({
+    title: part.title,
+    notes: [payment ? withoutPayment(part.notes, payment) : part.notes, base.notes]
+      .filter(Boolean)
+      .join("\n\n"),
     listId: base.listId,
-    due,
+    due: part.due,
     requireProof: false,
-    repeatRule: due && repeatRule,
+    repeatRule: part.due && part.repeatRule,
     eventMinutes: null,
     reminders: base.reminders,
     dueKind:
-      position === main ? base.dueKind : base.dueKind && (due?.time ? "appointment" : "deadline"),
+      part === main ? base.dueKind : base.dueKind && (part.due?.time ? "appointment" : "deadline"),
     attachments: pages.map((page, index) => ({
       ...page,
       kind: "photo",
       ocrLines: null,
-      ...(index === 0 ? { ocrText, partText } : { ocrText: "", partText: "" }),
+      ocrText: index === 0 ? part.ocrText : "",
+      partText: index === 0 ? part.partText : "",
     })),
     place: null,
-    steps: position === main ? steps : [],
-    payment: position === main ? base.payment : null,
+    steps: part === main ? steps : [],
+    payment: paymentOf(part),
   });
   return createTasks(tx, parts.map(draftOf));
 }
