@@ -293,3 +293,12 @@ describe("a page", () => {
       "Elmhurst Screening",
     ));
 });
+
+it.each([
+  ["Return kettle\nBought 2 May", null],
+  ["Return kettle, bought on 2 May", null],
+  ["Return kettle by 9 June\nBought 2 May", "06-09"],
+  ["New sofa. It will be delivered on 2 May", "05-02"],
+])("a note's remark on what has happened gives no date: %j", (text, day) => {
+  expect(dayOf(read(text))).toBe(day);
+});

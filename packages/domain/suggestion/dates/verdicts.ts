@@ -28,8 +28,15 @@ const saysWhich = (phrase: Phrase) =>
   !isFirstPossibleDay(phrase) &&
   !isLedBy(phrase, "by");
 
+/** "Return kettle, bought 2 March", but not "It will be delivered on 2 March". */
+function isRecord(phrase: Phrase): boolean {
+  const { is, gap, sentence, previous } = phrase.first.previous;
+  const opensRemark = sentence > previous.sentence || /[,(]/.test(gap);
+  return Boolean((is.past || is.issued) && previous.text && opensRemark) && !isLedBy(phrase, "by");
+}
+
 function judgeCalendarDate(
-  { phrase, due: { date }, cue, startsRange }: Case,
+  { phrase, due: { date, time }, cue, startsRange }: Case,
   page: Page,
   today: WallDate,
 ): Verdict {
@@ -37,6 +44,7 @@ function judgeCalendarDate(
 
   const mayBeOver = isOver(cue) || (saysWhich(phrase) && !startsRange);
   if (isOver(cue) && date === today) return "aside";
+  if (!time && !parts.calendar?.year && isRecord(phrase)) return "aside";
   if (mayBeOver && !parts.calendar?.year && daysBetween(today, date) > FAR_DAYS) return "aside";
   const isStamp = date === today && first === core && cue !== "deadline" && page.lines.length > 2;
   return isStamp || isFirstPossibleDay(phrase) ? "weak" : "due";
