@@ -48,7 +48,7 @@ const draftOf = (task: ImportedTask, choice: ImportChoice): FullDraft & Remindin
   eventMinutes: undefined,
   attachments: undefined,
   place: undefined,
-  payment: undefined,
+  payment: task.payment,
 });
 
 /** `onAdded` hears how many more are in. When it throws, none stays. */

@@ -13,6 +13,7 @@ export async function setPayment(tx: Tx, taskId: string, input: Payment | null) 
   const payment = input && paymentSchema.parse(input);
   await touchTask(tx, taskId);
   await tx.db.delete(payments).where(eq(payments.taskId, taskId));
+  tx.changed.taskTexts.add(taskId);
   await insertPayments(tx, [{ id: taskId, payment }]);
 }
 

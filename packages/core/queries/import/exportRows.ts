@@ -1,7 +1,8 @@
-import { repeatCell, stepsCell } from "@packages/domain/import/csv/ownCells";
+import { paymentCell, repeatCell, stepsCell } from "@packages/domain/import/csv/ownCells";
 import { groupBy } from "@packages/domain/lib/groupBy";
+import { paymentToMake } from "@packages/domain/payment/discount";
 import { mapInTurns } from "@packages/domain/time/giveWay";
-import { momentAt } from "@packages/domain/time/timeZone";
+import { type Moment, momentAt } from "@packages/domain/time/timeZone";
 import { describeRepeat } from "@packages/i18n/describeRepeat";
 import { listLabel } from "@packages/i18n/listLabel";
 import type { Translator } from "@packages/i18n/translator";
@@ -9,18 +10,29 @@ import { and, desc, eq, getTableColumns, ne } from "drizzle-orm";
 
 import { readLists } from "../../rows/list/listRows";
 import { lists } from "../../rows/list/listTables";
+import { payments } from "../../rows/payment/paymentTables";
 import { type Step, steps } from "../../rows/step/stepTables";
 import { type Task, tasks } from "../../rows/task/taskTables";
 import { asOneColumn } from "../../store/asOneColumn";
 import type { Db } from "../../store/store";
 
-const COLUMNS = ["title", "date", "time", "list", "notes", "repeat", "steps", "done"] as const;
+const COLUMNS = [
+  "title",
+  "date",
+  "time",
+  "list",
+  "notes",
+  "repeat",
+  "steps",
+  "payment",
+  "done",
+] as const;
 
 /** A header, the open tasks and then the done ones: of one list, or of all. */
 export async function readExportRows(
   db: Db,
   translator: Translator,
-  zone: string,
+  { date: today, zone }: Moment,
   listId?: string,
 ) {
   const { t } = translator;
@@ -30,9 +42,15 @@ export async function readExportRows(
     db.select({ step: packedStep.column }).from(steps).orderBy(steps.sortIndex),
   );
   const stepsOf = groupBy(allSteps, ({ taskId }) => taskId);
-  const { id, title, due, notes, repeatRule, repeatSlot, completedAt } = tasks;
+  const packedPayment = asOneColumn<typeof payments.$inferSelect>(getTableColumns(payments));
+  const allPayments = await packedPayment.read(
+    db.select({ payment: packedPayment.column }).from(payments),
+  );
+  const paymentsOf = groupBy(allPayments, ({ taskId }) => taskId);
+  const { id, status, title, due, notes, repeatRule, repeatSlot, completedAt } = tasks;
   const fields = {
     id,
+    status,
     listId: tasks.listId,
     title,
     due,
@@ -60,6 +78,9 @@ export async function readExportRows(
       task.notes,
       task.repeatRule ? repeatCell(describeRepeat(task.repeatRule, translator), task) : "",
       stepsCell(stepsOf.get(task.id) ?? []),
+      (paymentsOf.get(task.id) ?? [])
+        .map((own) => paymentCell(paymentToMake(own, task, today)))
+        .join(),
       task.completedAt === null ? "" : momentAt(task.completedAt, zone).date,
     ]),
   };

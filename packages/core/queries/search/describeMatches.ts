@@ -9,6 +9,7 @@ import { sql } from "drizzle-orm";
 
 import { textsOfAttachment } from "../../rows/attachment/attachmentRows";
 import { attachmentTexts, attachments } from "../../rows/attachment/attachmentTables";
+import { paymentLine } from "../../rows/payment/paymentRows";
 import { searchEntries, searchTexts } from "../../rows/search/searchTables";
 import { stepLines } from "../../rows/step/stepRows";
 import { tasks } from "../../rows/task/taskTables";
@@ -19,7 +20,11 @@ import type { TaskSummary } from "../task/taskSummary";
 const MAX_EXCERPTS = 2;
 
 /** `word` is the one that the excerpt was chosen for. */
-export type Excerpt = { word: string; source: AttachmentKind | "notes" | "steps"; pieces: Piece[] };
+export type Excerpt = {
+  word: string;
+  source: AttachmentKind | "notes" | "steps" | "payment";
+  pieces: Piece[];
+};
 export type Match = { title: Piece[]; excerpts: Excerpt[] };
 export type FoundTask = TaskSummary & { match: Match };
 
@@ -43,6 +48,8 @@ const readTexts = (db: Db, taskIds: string[]) =>
       from ${attachments} join ${attachmentTexts} on ${textsOfAttachment}
       join ${searchTexts} on ${searchTexts.textsId} = ${attachments.textsId}
       where ${attachments.taskId} in shown
+      union all
+      select ${tasks.id}, 'payment', ${paymentLine}, null from ${tasks} where ${tasks.id} in shown
     ) where text <> ''`);
 
 function missingFrom(text: string, words: SearchWord[]): SearchWord[] {

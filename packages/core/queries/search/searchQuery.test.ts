@@ -1,3 +1,4 @@
+import { EMPTY_PAYMENT } from "@packages/domain/payment/paymentSchema";
 import { expect, it } from "vitest";
 
 import { launchTestApp } from "../../../../test/testApp";
@@ -6,6 +7,7 @@ import {
   editAttachment,
   removeAttachment,
 } from "../../commands/attachment/attachmentCommands";
+import { setPayment } from "../../commands/payment/paymentCommands";
 import { completeTask } from "../../commands/task/completeTask";
 import { createTasks } from "../../commands/task/createTasks";
 import { deleteTasks } from "../../commands/task/deleteTasks";
@@ -130,4 +132,13 @@ it("finds the one task that joins two common words, and pages a common word", as
   ]);
   expect(await titles("apple green")).toEqual(["Green apple"]);
   expect(await titles("apple", ["open", "done"], 3)).toEqual(["Green apple", "Apple 0", "Apple 2"]);
+});
+
+it("finds a task by its payment, for as long as it has that", async () => {
+  const payment = { ...EMPTY_PAYMENT, payee: "Birch Ltd", reference: "BP-20417" };
+  const { app, ids, find } = await appWith([{ title: "Plumber", payment }]);
+  const [excerpt] = (await find("20417"))[0].match.excerpts;
+  expect([excerpt.source, shown(excerpt.pieces)]).toEqual(["payment", "Birch Ltd BP-[20417]"]);
+  await app.write((tx) => setPayment(tx, ids[0], null));
+  expect(await find("20417")).toEqual([]);
 });

@@ -11,13 +11,13 @@ import { sendNewFile } from "../send/sendFile";
 /** Offers one list, or all of them, in the share sheet. */
 export async function exportCsv(core: Core, listId?: string): Promise<void> {
   const region = core.ports.region();
-  const { date, zone } = currentMoment(core.ports.clock);
+  const now = currentMoment(core.ports.clock);
   const { listName, header, rows } = await core.store.read(async (db) =>
-    readExportRows(db, await readTranslator(db, region), zone, listId),
+    readExportRows(db, await readTranslator(db, region), now, listId),
   );
   if (rows.length === 0) throw refusal("imports.nothingToExport");
   const bytes = await writeCsv([header, ...rows], region.tag);
-  await sendNewFile(core.ports, `${asFileName(listName ?? "")} ${date}`, "csv", (writer) =>
+  await sendNewFile(core.ports, `${asFileName(listName ?? "")} ${now.date}`, "csv", (writer) =>
     writer.write(bytes),
   );
 }

@@ -1,6 +1,8 @@
+import { EMPTY_PAYMENT } from "@packages/domain/payment/paymentSchema";
 import { describe, expect, it } from "vitest";
 
 import { BIN_CALENDAR, largeFiles } from "../../../../test/import/importFiles";
+import { PAINTER_IBAN } from "../../../../test/letters";
 import { launchTestApp } from "../../../../test/testApp";
 import { addImported, takeBackImport } from "../../commands/import/addImported";
 import { createList } from "../../commands/list/createList";
@@ -159,6 +161,30 @@ describe("an export", () => {
     expect(await openTasks(other)).toMatchObject([
       { title: "'=Pack", steps },
       { ...draft, due: { ...due, date: "2027-02-28" }, repeatSlot: { anchorDay: 31, passed: 1 } },
+    ]);
+  });
+
+  it("brings payments back as payments, and another sheet's column of that name as notes", async () => {
+    const [app, other] = [await launchTestApp(), await launchTestApp()];
+    const payments = [
+      {
+        amount: "1124.60",
+        currency: "EUR",
+        payee: "Grünwald",
+        iban: PAINTER_IBAN,
+        reference: "0388 | 2",
+      },
+      { sortCode: "00-59-23", accountNumber: "07339222" },
+      { routingNumber: "021000021", accountNumber: "123456789" },
+      { amount: "5.00" },
+    ].map((values) => ({ ...EMPTY_PAYMENT, ...values }));
+    for (const [index, payment] of payments.entries())
+      await app.write((tx) => createTask(tx, { title: `Bill ${index}`, payment }));
+
+    await importFile(other, "all.csv", `${await exported(app)}Window cleaner,,,,,,,cash,`);
+    expect(await openTasks(other)).toMatchObject([
+      ...payments.reverse().map((payment) => ({ payment, notes: "" })),
+      { payment: null, notes: "Payment: cash" },
     ]);
   });
 });

@@ -3,6 +3,7 @@ import { mapInTurns } from "@packages/domain/time/giveWay";
 import { eq, inArray, notInArray, sql } from "drizzle-orm";
 
 import { attachmentTexts, attachments } from "../../rows/attachment/attachmentTables";
+import { paymentLine } from "../../rows/payment/paymentRows";
 import { searchEntries, searchTexts } from "../../rows/search/searchTables";
 import { stepLines } from "../../rows/step/stepRows";
 import { tasks } from "../../rows/task/taskTables";
@@ -14,7 +15,14 @@ async function indexTasks(db: Db, taskIds: string[]): Promise<void> {
   const partText = sql<string>`coalesce(group_concat(${attachments.partText}, char(10)), '')`;
   for (const ids of batches(taskIds)) {
     const rows = await db
-      .select({ taskId: tasks.id, notes: tasks.notes, title: tasks.title, stepLines, partText })
+      .select({
+        taskId: tasks.id,
+        notes: tasks.notes,
+        title: tasks.title,
+        stepLines,
+        paymentLine,
+        partText,
+      })
       .from(tasks)
       .leftJoin(attachments, eq(attachments.taskId, tasks.id))
       .where(inArray(tasks.id, ids))

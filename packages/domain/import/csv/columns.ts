@@ -20,6 +20,7 @@ export const COLUMNS = {
   notes: names("notes"),
   repeat: names("repeat"),
   steps: names("steps"),
+  payment: names("payment"),
   done: names("done"),
 };
 

@@ -1,4 +1,6 @@
 import type { Due } from "../../due/due";
+import { editedPayment } from "../../payment/editedPayment";
+import type { Payment, PaymentValues } from "../../payment/paymentSchema";
 import type { Repeating } from "../../repeat/occurrences";
 import type { StepContent } from "../../step/stepSchema";
 import { readRepeatCode, repeatCode } from "../../sync/repeatCode";
@@ -27,4 +29,43 @@ export const repeatCell = (words: string, task: Omit<Repeating, "successorId">):
 export function readRepeatCell(cell: string, due: Due | null) {
   const code = /\[(\w+)\]$/.exec(cell)?.[1];
   return code ? readRepeatCode(code.toLowerCase(), due) : null;
+}
+
+/**
+ * "84.50 EUR | payee | account | reference". In cells of their own, a spreadsheet would take an
+ * account and a reference for numbers, and drop leading zeros and late digits.
+ */
+export function paymentCell(payment: PaymentValues): string {
+  const { amount, currency, payee, iban, sortCode, routingNumber, accountNumber } = payment;
+  return [
+    [amount, currency],
+    [payee?.replaceAll("|", "/")],
+    [iban, sortCode, accountNumber && routingNumber, accountNumber],
+    [payment.reference],
+  ]
+    .map((values) => values.filter(Boolean).join(" "))
+    .join(" | ")
+    .trim();
+}
+
+const PAYMENT_CELL =
+  /^([\d.]*) ?([A-Z]*) ?\|([^|]*)\| ?([A-Z]\w+)? ?(\d\d-\d\d-\d\d)? ?(\d{9}(?= \d))? ?(\d*) ?\|(.*)$/;
+
+export function readPaymentCell(cell: string): Payment | undefined {
+  const match = PAYMENT_CELL.exec(cell);
+  if (!match) return;
+  const [, amount, currency, payee, iban, sortCode, routingNumber, accountNumber, reference] =
+    match;
+  const typed = {
+    amount,
+    currency,
+    payee,
+    iban,
+    sortCode,
+    routingNumber,
+    accountNumber,
+    reference,
+  };
+  const { payment, errors, isEmpty } = editedPayment(null, typed);
+  return isEmpty || Object.keys(errors).length > 0 ? undefined : payment;
 }

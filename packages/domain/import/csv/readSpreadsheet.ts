@@ -13,7 +13,7 @@ import {
 import { COLUMNS, saysDone, saysNothing } from "./columns";
 import { readDateInWords } from "./dateInWords";
 import { createFullDateReader } from "./fullDate";
-import { readRepeatCell, readStepsCell, withoutApostrophe } from "./ownCells";
+import { readPaymentCell, readRepeatCell, readStepsCell, withoutApostrophe } from "./ownCells";
 import { type Row, type Table, cellAt, indexOfColumn } from "./parseTable";
 
 /** Any table with a column of titles, such as our own export. */
@@ -35,6 +35,8 @@ export function readSpreadsheet(table: Table, context: ImportContext): Source {
   const notes = take(COLUMNS.notes);
   const repeat = take(COLUMNS.repeat);
   const steps = take(COLUMNS.steps);
+  const paymentName = table.header[indexOfColumn(table, COLUMNS.payment)]?.trim();
+  const paymentCell = take(COLUMNS.payment);
   const statusIndex = indexOfColumn({ keys: unused }, COLUMNS.done);
   const done = cellAt(statusIndex);
 
@@ -81,16 +83,19 @@ export function readSpreadsheet(table: Table, context: ImportContext): Source {
       ? { date: schedule.due.date, time: clock || schedule.due.time }
       : null;
     const repeating = repeatCell ? readRepeat(repeatCell, due) : undefined;
+    const payment = readPaymentCell(paymentCell(row));
     const unread = extrasOf({
       date: !schedule && !saysNothing(dateCell) && dateCell,
       time: !clock && !saysNothing(timeCell) && timeCell,
       repeat: !repeating && !saysNothing(repeatCell) && repeatCell,
+      column: !payment && paymentCell(row) && `${paymentName}: ${paymentCell(row)}`,
     });
     return importedTask({
       title: title(row),
       list: list(row),
       notes: notes(row),
       steps: readStepsCell(steps(row)),
+      payment,
       due,
       repeatRule: schedule?.repeatRule ?? null,
       ...repeating,

@@ -1,4 +1,5 @@
 import type { Due } from "../../due/due";
+import type { Payment } from "../../payment/paymentSchema";
 import type { RepeatRule } from "../../repeat/repeatRule";
 import type { RepeatSlot } from "../../repeat/seriesDates";
 import type { StepContent } from "../../step/stepSchema";
@@ -41,6 +42,7 @@ export type ImportedTask = Schedule & {
   /** Empty where the file names none. */
   list: string;
   steps: StepContent[];
+  payment?: Payment;
   extras: Extra[];
   /** Its date, in a form that is the same on whichever day the file is read. */
   writtenDate: string;

@@ -10,6 +10,7 @@ export type SpreadsheetWords = {
   notes: string;
   repeat: string;
   steps: string;
+  payment: string;
   done: string;
 
   /** In the "done" column, these say that the task is. */

@@ -10,6 +10,7 @@ import { HighlightedText } from "./HighlightedText";
 const GLYPHS = {
   notes: "notes",
   steps: "list",
+  payment: "banknote",
   photo: "scan",
   proofPhoto: "scan",
   voiceMemo: "sound",

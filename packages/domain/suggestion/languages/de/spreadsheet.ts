@@ -10,6 +10,7 @@ export const spreadsheet: SpreadsheetWords = {
   notes: "notizen, notiz, beschreibung, bemerkung, bemerkungen, kommentar",
   repeat: "wiederholung",
   steps: "schritte, unteraufgaben",
+  payment: "zahlung",
   done: "erledigt, erledigt am",
   yes: "j, ja, wahr, erledigt, fertig, abgeschlossen",
   no: "nein, nie, kein, keine, falsch",

@@ -11,6 +11,7 @@ export const spreadsheet: SpreadsheetWords = {
   notes: "notes, note, description, task description, details, comments, comment, remarks, content",
   repeat: "repeat, repeats, recurrence, frequency",
   steps: "steps, sub-tasks, checklist",
+  payment: "payment",
   done: `done, completed, complete, is done, is completed, is complete, finished, status, state,
     completed at, completed on, date completed`,
   yes: "y, yes, true, done, complete, completed, finished, closed, canceled, cancelled",

@@ -9,6 +9,7 @@ export const spreadsheet: SpreadsheetWords = {
   notes: "notas, descripción",
   repeat: "repetición",
   steps: "pasos",
+  payment: "pago",
   done: "hecho, estado",
   yes: "sí, verdadero, hecho, hecha, completado, completada",
   no: "no, nunca, ninguno, ninguna, falso",

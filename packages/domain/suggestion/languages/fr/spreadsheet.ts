@@ -9,6 +9,7 @@ export const spreadsheet: SpreadsheetWords = {
   notes: "remarques",
   repeat: "répétition",
   steps: "étapes",
+  payment: "paiement",
   done: "terminé, statut, fait",
   yes: "o, oui, vrai, fait, terminé, terminée",
   no: "non, jamais, aucun, aucune, faux",

@@ -9,6 +9,7 @@ export const spreadsheet: SpreadsheetWords = {
   notes: "descrizione",
   repeat: "ripetizione",
   steps: "passaggi",
+  payment: "pagamento",
   done: "fatto, stato",
   yes: "sì, vero, fatto, fatta, completato, completata",
   no: "no, mai, nessuno, nessuna, falso",

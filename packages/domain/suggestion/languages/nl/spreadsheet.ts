@@ -9,6 +9,7 @@ export const spreadsheet: SpreadsheetWords = {
   notes: "notities, omschrijving",
   repeat: "herhaling",
   steps: "stappen",
+  payment: "betaling",
   done: "klaar",
   yes: "ja, waar, klaar, voltooid",
   no: "nee, nooit, geen, onwaar",
