@@ -1,3 +1,4 @@
+import { memoize } from "@packages/domain/lib/memoize";
 import { mapInTurns } from "@packages/domain/time/giveWay";
 import { Column, type SQL, is, sql } from "drizzle-orm";
 
@@ -13,21 +14,15 @@ export function asOneColumn<Row>(fields: Record<keyof Row, Column | SQL>) {
     name,
     column: is(field, Column) ? field : null,
   }));
-  const remembered = new Map<string, Readonly<Row>>();
-
-  function unpack(text: string): Readonly<Row> {
-    const known = remembered.get(text);
-    if (known) return known;
+  const unpack = memoize((text): Readonly<Row> => {
     const cells: unknown[] = JSON.parse(text);
     const row: Record<string, unknown> = {};
     decoders.forEach(({ name, column }, index) => {
       const cell = cells[index];
       row[name] = column && cell !== null ? column.mapFromDriverValue(cell) : cell;
     });
-    if (remembered.size === REMEMBERED_MAX) remembered.clear();
-    remembered.set(text, row as Row);
     return row as Row;
-  }
+  }, REMEMBERED_MAX);
 
   return {
     column: sql<string>`json_array(${sql.join(Object.values<Column | SQL>(fields), sql`, `)})`,

@@ -3,6 +3,8 @@ import { type SearchWord, holdsWord, searchText } from "./searchText";
 /** A run of the original text. `start` is its offset there. */
 export type Piece = { start: number; text: string; isMatch: boolean };
 
+type Span = { start: number; end: number };
+
 const LEAD_IN = 24;
 const EXCERPT_LENGTH = 110;
 const MARKS_MAX = 8;
@@ -33,7 +35,7 @@ function guessOffset(text: string, spelling: string, searched: string): number {
  * Where a word stands in the original text, in whole characters with their accents. Folding changes
  * lengths, so this folds ever smaller stretches, and never the whole of a long text.
  */
-function locate(text: string, word: SearchWord, searched: string) {
+function locate(text: string, word: SearchWord, searched: string): Span | null {
   if (!holdsWord(searched, word)) return null;
   const holds = (start: number, end: number) => holdsWord(searchText(text.slice(start, end)), word);
   const span = (start: number, end: number) => ({
@@ -49,8 +51,18 @@ function locate(text: string, word: SearchWord, searched: string) {
 
   const guess = guessOffset(text, spelling, searched);
   let [from, to] = [guess, guess];
-  for (let reach = length + LEAD_IN; to - from < text.length && !holds(from, to); reach *= 2)
+  let around = "";
+  for (
+    let reach = length + LEAD_IN;
+    to - from < text.length && !holdsWord(around, word);
+    reach *= 2
+  ) {
     [from, to] = [Math.max(0, guess - reach), Math.min(text.length, guess + reach)];
+    around = searchText(text.slice(from, to));
+  }
+  // The shorter the text, the better the guess.
+  const inner = to - from < text.length / 2 && locate(text.slice(from, to), word, around);
+  if (inner) return span(from + inner.start, from + inner.end);
   for (let third = Math.floor((to - from) / 3); third > length; third = Math.floor((to - from) / 3))
     if (holds(from, to - third)) to -= third;
     else if (holds(from + third, to)) from += third;

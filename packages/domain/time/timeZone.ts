@@ -1,3 +1,4 @@
+import { memoize } from "../lib/memoize";
 import {
   DAY_MS,
   type Instant,
@@ -10,8 +11,6 @@ import {
 
 /** One moment, as an instant and as the clock on the wall shows it in an IANA zone. */
 export type Moment = WallClock & { instant: Instant; zone: string };
-
-const offsetReaders = new Map<string, (instant: Instant) => number>();
 
 function createOffsetReader(timeZone: string) {
   const format = new Intl.DateTimeFormat("en-US", {
@@ -43,27 +42,34 @@ function createOffsetReader(timeZone: string) {
   };
 }
 
-function offsetAt(instant: Instant, zone: string): number {
-  const read = offsetReaders.get(zone) ?? createOffsetReader(zone);
-  offsetReaders.set(zone, read);
-  return read(instant);
-}
+const offsetReaderOf = memoize(createOffsetReader);
+const offsetAt = (instant: Instant, zone: string): number => offsetReaderOf(zone)(instant);
 
 export const wallClockAt = (instant: Instant, zone: string): WallClock =>
   wallFromMillis(instant + offsetAt(instant, zone));
 
-export const momentAt = (instant: Instant, zone: string): Moment => ({
-  ...wallClockAt(instant, zone),
-  instant,
-  zone,
-});
+export function momentAt(instant: Instant, zone: string): Moment {
+  const { date, time } = wallClockAt(instant, zone);
+  return { date, time, instant, zone };
+}
+
+/** When a day begins, or null near a clock change. Planning reminders asks thousands of times. */
+const plainMidnightIn = memoize((zone) =>
+  memoize((date) => {
+    const millis = Date.parse(date);
+    const offset = offsetAt(millis - DAY_MS, zone);
+    return offset === offsetAt(millis + 2 * DAY_MS, zone) ? millis - offset : null;
+  }),
+);
+const sinceMidnight = memoize((time) => wallToMillis({ date: "1970-01-01", time }));
 
 /** A time that a clock change skips moves forward by the gap; one that occurs twice is the first. */
 export function instantOf(wall: WallClock, zone: string): Instant {
+  const midnight = plainMidnightIn(zone)(wall.date);
+  if (midnight !== null) return midnight + sinceMidnight(wall.time);
   const millis = wallToMillis(wall);
   const before = offsetAt(millis - DAY_MS, zone);
   const after = offsetAt(millis + DAY_MS, zone);
-  if (before === after) return millis - before;
   const fits = (offset: number) => offsetAt(millis - offset, zone) === offset;
   return millis - (fits(before) || !fits(after) ? before : after);
 }

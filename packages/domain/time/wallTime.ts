@@ -1,6 +1,8 @@
 import dayjs from "dayjs";
 import utc from "dayjs/plugin/utc.js";
 
+import { memoize } from "../lib/memoize";
+
 dayjs.extend(utc);
 
 /** A day on the calendar, "2027-03-03". It has no time zone, and sorts as text. */
@@ -21,25 +23,27 @@ export const wallToMillis = ({ date, time }: WallClock): number =>
 
 const twoDigits = (value: number) => (value < 10 ? `0${value}` : `${value}`);
 
-// Faster than `toISOString`, and planning reminders calls it thousands of times.
-function dateOf(at: Date): WallDate {
+// Planning reminders asks for the same few days and times thousands of times.
+const dateOfDay = memoize((daysSince1970: number): WallDate => {
+  const at = new Date(daysSince1970 * DAY_MS);
   const year = String(at.getUTCFullYear()).padStart(4, "0");
   return `${year}-${twoDigits(at.getUTCMonth() + 1)}-${twoDigits(at.getUTCDate())}`;
-}
+});
+const timeOfMinute = memoize(
+  (minute: number): WallTime => `${twoDigits(Math.floor(minute / 60))}:${twoDigits(minute % 60)}`,
+);
 
 export function wallFromMillis(millis: number): WallClock {
-  const at = new Date(millis);
-  return {
-    date: dateOf(at),
-    time: `${twoDigits(at.getUTCHours())}:${twoDigits(at.getUTCMinutes())}`,
-  };
+  const day = Math.floor(millis / DAY_MS);
+  const minute = Math.floor((millis - day * DAY_MS) / MINUTE_MS);
+  return { date: dateOfDay(day), time: timeOfMinute(minute) };
 }
 
 export const addMinutes = (wall: WallClock, minutes: number): WallClock =>
   wallFromMillis(wallToMillis(wall) + minutes * MINUTE_MS);
 
 export const addDays = (date: WallDate, days: number): WallDate =>
-  dateOf(new Date(Date.parse(date) + days * DAY_MS));
+  dateOfDay(Math.floor(Date.parse(date) / DAY_MS + days));
 
 /** A day that the target month lacks becomes its last: 31 January plus a month is 28 February. */
 export const addToDate = (date: WallDate, amount: number, unit: CalendarUnit): WallDate =>

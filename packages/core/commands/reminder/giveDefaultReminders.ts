@@ -1,5 +1,5 @@
 import type { DueKind } from "@packages/domain/reminder/reminderSet";
-import { eq, inArray } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import { insertReminders, readReminders } from "../../rows/reminder/reminderRows";
 import {
@@ -8,12 +8,13 @@ import {
 } from "../../rows/reminder/reminderSettings";
 import { reminders } from "../../rows/reminder/reminderTables";
 import { readInBatches } from "../../store/batches";
+import { isAmong } from "../../store/isAmong";
 import type { Tx } from "../../store/store";
 
 /** For tasks that get a due date. Reminders left from an earlier date come back instead. */
 export async function giveDefaultReminders(tx: Tx, taskIds: string[]): Promise<void> {
   const left = await readInBatches(taskIds, (ids) =>
-    tx.db.select({ id: reminders.taskId }).from(reminders).where(inArray(reminders.taskId, ids)),
+    tx.db.select({ id: reminders.taskId }).from(reminders).where(isAmong(reminders.taskId, ids)),
   );
   const reminded = new Set(left.map(({ id }) => id));
   const defaults = await readDefaultReminders(tx.db);

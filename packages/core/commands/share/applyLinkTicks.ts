@@ -1,10 +1,11 @@
 import type { OwnerView } from "@packages/domain/share/shareProtocol";
-import { desc, inArray } from "drizzle-orm";
+import { desc } from "drizzle-orm";
 
 import { forgetTicks, readOutbox, readTicksByTask } from "../../rows/share/shareRows";
 import { type Share, shareTicks } from "../../rows/share/shareTables";
 import { tasks } from "../../rows/task/taskTables";
 import { insertRows } from "../../store/insertRows";
+import { isAmong } from "../../store/isAmong";
 import type { Tx } from "../../store/store";
 import { reopenTask } from "../task/completeTask";
 import { completeByLink } from "./completeByLink";
@@ -33,7 +34,7 @@ export async function applyLinkTicks(
   const newestFirst = await tx.db
     .select({ id: tasks.id, listId: tasks.listId, status: tasks.status })
     .from(tasks)
-    .where(inArray(tasks.id, itemIds))
+    .where(isAmong(tasks.id, itemIds))
     .orderBy(desc(tasks.seriesPosition));
   const statuses = new Map(newestFirst.map((task) => [task.id, task.status]));
   const unticked = new Set<string>();

@@ -2,11 +2,11 @@ import { seriesOf, stepsBetween } from "@packages/domain/repeat/instanceIds";
 import { successorSlot } from "@packages/domain/repeat/occurrences";
 import { momentAt } from "@packages/domain/time/timeZone";
 import type { Instant } from "@packages/domain/time/wallTime";
-import { inArray } from "drizzle-orm";
 
 import { readSeries } from "../../queries/repeat/readSeries";
 import { UNEDITED, requireTask, updateTasks } from "../../rows/task/taskRows";
 import { tasks } from "../../rows/task/taskTables";
+import { isAmong } from "../../store/isAmong";
 import type { Tx } from "../../store/store";
 import { createSuccessor } from "../repeat/successor";
 import { completeByLink } from "./completeByLink";
@@ -54,7 +54,7 @@ export async function matchTicksToTasks(
   isTakeover: boolean,
 ): Promise<Map<string, string[]>> {
   const itemIds = items.map(({ id }) => id);
-  const rows = await tx.db.select({ id: tasks.id }).from(tasks).where(inArray(tasks.id, itemIds));
+  const rows = await tx.db.select({ id: tasks.id }).from(tasks).where(isAmong(tasks.id, itemIds));
   const taskIds = new Set(rows.map(({ id }) => id));
   const byTask = new Map(
     items.filter(({ id }) => taskIds.has(id)).map(({ id, ticks }) => [id, ticks]),

@@ -18,6 +18,7 @@ import { readDefaultReminders } from "../../rows/reminder/reminderSettings";
 import { recordForEach } from "../../rows/task/taskHistory";
 import { tasks } from "../../rows/task/taskTables";
 import { readInBatches } from "../../store/batches";
+import { isAmong } from "../../store/isAmong";
 import { neighbouringIds } from "../../store/neighbouringIds";
 import type { Db, Tx } from "../../store/store";
 import { requireProForCustom } from "../reminder/replaceReminders";
@@ -25,7 +26,7 @@ import { requireProForCustom } from "../reminder/replaceReminders";
 async function alreadySaved(db: Db, drafts: TaskDraft[]): Promise<Set<string>> {
   const saved = await readInBatches(
     drafts.flatMap((draft) => draft.id ?? []),
-    (ids) => db.select({ id: tasks.id }).from(tasks).where(inArray(tasks.id, ids)),
+    (ids) => db.select({ id: tasks.id }).from(tasks).where(isAmong(tasks.id, ids)),
   );
   return new Set(saved.map((task) => task.id));
 }

@@ -1,8 +1,8 @@
 import { type RoundEntry, standingOf } from "@packages/domain/focus/focusRound";
 import type { WallDate, WallTime } from "@packages/domain/time/wallTime";
-import { inArray } from "drizzle-orm";
 
 import { tasks } from "../../rows/task/taskTables";
+import { isAmong } from "../../store/isAmong";
 import type { Db } from "../../store/store";
 import { requirePro } from "../pro/proGate";
 import { readTaskDetail } from "../task/taskDetailQuery";
@@ -37,7 +37,7 @@ export async function readFocus(db: Db, round: RoundEntry[] | undefined, skipped
   const states = await db
     .select({ id: tasks.id, due: tasks.due, status: tasks.status })
     .from(tasks)
-    .where(inArray(tasks.id, ids));
+    .where(isAmong(tasks.id, ids));
   const { currentId, ...standing } = standingOf(round, states, skippedIds);
   return { ...standing, task: currentId ? await readTaskDetail(db, currentId) : null };
 }

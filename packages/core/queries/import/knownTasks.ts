@@ -1,10 +1,11 @@
 import { type Due, dueToText } from "@packages/domain/due/due";
 import type { ImportedTask } from "@packages/domain/import/entry/entry";
 import { mapInTurns } from "@packages/domain/time/giveWay";
-import { eq, ne } from "drizzle-orm";
+import { and, eq, ne } from "drizzle-orm";
 
 import { importOrigins } from "../../rows/import/importTables";
 import { tasks } from "../../rows/task/taskTables";
+import { isAmong } from "../../store/isAmong";
 import type { Db } from "../../store/store";
 
 export const originOf = ({ title, writtenDate }: ImportedTask): string =>
@@ -37,15 +38,16 @@ export async function findKnownTasks(
     .select({ origin: importOrigins.origin, list: importOrigins.list })
     .from(importOrigins)
     .innerJoin(tasks, eq(tasks.id, importOrigins.taskId))
-    .where(ne(tasks.status, "deleted"));
+    .where(and(ne(tasks.status, "deleted"), isAmong(importOrigins.origin, imported.map(originOf))));
   // Two projects may share a "Passport". Where all is the same, only the file's name has changed.
   const hasOrigin = counting(earlier.map(({ origin }) => origin));
   if (imported.every((task) => hasOrigin(originOf(task)))) return imported.map(() => true);
 
+  const titles = imported.map(({ title }) => title);
   const open = await db
     .select({ listId: tasks.listId, title: tasks.title, due: tasks.due })
     .from(tasks)
-    .where(eq(tasks.status, "open"));
+    .where(and(eq(tasks.status, "open"), isAmong(tasks.title, titles)));
   const wasImported = counting(earlier.map(({ origin, list }) => `${list}\n${origin}`));
   const isOpen = counting(open.map((task) => contentOf(task.listId, task)));
   return mapInTurns(imported, (task) =>

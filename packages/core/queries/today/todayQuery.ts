@@ -1,6 +1,7 @@
 import { allDay } from "@packages/domain/due/due";
 import { type WallDate, type WallTime, addDays } from "@packages/domain/time/wallTime";
 import { and, count, eq, gte, isNull, not, or, sql } from "drizzle-orm";
+import type { SQLiteSelect } from "drizzle-orm/sqlite-core";
 
 import { lists } from "../../rows/list/listTables";
 import { tasks } from "../../rows/task/taskTables";
@@ -85,6 +86,16 @@ async function readPreviews(db: Db, today: WallDate, limit: number) {
   return { previews: [...byList.values()], hasMore: cutListId !== undefined };
 }
 
+/** Narrows a query over `tasks` to those that are overdue, or due today or tomorrow. */
+export const selectDated = <Select extends SQLiteSelect>(
+  select: Select,
+  today: WallDate,
+  time?: WallTime,
+) => select.where(toDoBefore(addDays(today, 2), today, time)).orderBy(tasks.due, tasks.sortIndex);
+
+export const countToDo = (db: Db, today: WallDate, time?: WallTime) =>
+  db.$count(tasks, toDoBefore(addDays(today, 1), today, time));
+
 /** With the `time` of day, it also leaves out the events that ended earlier today. */
 export async function readDated(
   db: Db,
@@ -93,11 +104,8 @@ export async function readDated(
   time?: WallTime,
 ): Promise<Omit<Today, "previews" | "hasMore">> {
   const [dated, toDoCount] = await Promise.all([
-    selectTaskSummaries(db)
-      .where(toDoBefore(addDays(today, 2), today, time))
-      .orderBy(tasks.due, tasks.sortIndex)
-      .limit(limit + 1),
-    db.$count(tasks, toDoBefore(addDays(today, 1), today, time)),
+    selectDated(selectTaskSummaries(db).$dynamic(), today, time).limit(limit + 1),
+    countToDo(db, today, time),
   ]);
   return { dated: dated.slice(0, limit), hasMoreDated: dated.length > limit, toDoCount };
 }

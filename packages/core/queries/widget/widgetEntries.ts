@@ -20,8 +20,8 @@ import { eq } from "drizzle-orm";
 import { findTask } from "../../rows/task/taskRows";
 import { tasks } from "../../rows/task/taskTables";
 import type { Db, Store } from "../../store/store";
-import type { TaskSummary } from "../task/taskSummary";
-import { readDated } from "../today/todayQuery";
+import { type TaskSummary, summaryColumns } from "../task/taskSummary";
+import { countToDo, selectDated } from "../today/todayQuery";
 
 // A surface shows five at most. The others move up when those are ticked.
 const ROWS = 10;
@@ -29,10 +29,21 @@ const DAYS_AHEAD = 7;
 // iOS draws a widget's whole timeline in advance, within 30 MB.
 const MAX_ENTRIES = 48;
 
+const COLUMNS = {
+  id: tasks.id,
+  title: tasks.title,
+  due: tasks.due,
+  status: tasks.status,
+  requireProof: tasks.requireProof,
+  eventMinutes: summaryColumns.eventMinutes,
+  repeats: summaryColumns.repeats,
+};
+type ShownTask = Pick<TaskSummary, keyof typeof COLUMNS>;
+
 const midnightAfter = (date: WallDate) => wallToMillis({ date: addDays(date, 1), time: "00:00" });
 
 function rowOf(
-  task: TaskSummary,
+  task: ShownTask,
   due: Due,
   today: WallDate,
   { t, formats }: Translator,
@@ -52,7 +63,7 @@ function rowOf(
   };
 }
 
-type Worded = { task: TaskSummary; row: ReturnType<typeof rowOf>; following: FollowingDue[] };
+type Worded = { task: ShownTask; row: ReturnType<typeof rowOf>; following: FollowingDue[] };
 
 /** A task's row, and the one that a surface shows once that is ticked. Together they count once. */
 function rowsAt(at: number, { task, row, following }: Worded, translator: Translator): WidgetRow[] {
@@ -81,9 +92,9 @@ const countOf = (count: number, hasDoneAny: boolean, { t }: Translator): WidgetC
 const minutesAfter = (due: Due | null, minutes: number): number[] =>
   due?.time ? [wallToMillis({ date: due.date, time: due.time }) + minutes * MINUTE_MS] : [];
 
-const turnsLateAt = ({ due, eventMinutes }: TaskSummary) =>
+const turnsLateAt = ({ due, eventMinutes }: ShownTask) =>
   eventMinutes === null ? minutesAfter(due, 1) : [];
-const leavesAt = ({ due, eventMinutes }: TaskSummary) =>
+const leavesAt = ({ due, eventMinutes }: ShownTask) =>
   eventMinutes === null ? [] : minutesAfter(due, eventMinutes);
 
 /** An entry with a message in place of tasks. */
@@ -107,9 +118,13 @@ async function readStretch(
   const { date, time } = wallFromMillis(from);
   // Each stretch has its own read, so that a tap's write need not wait for the whole week to be
   // read. If a write does come between two reads, it wakes the reconciler again.
-  const { dated, hasMoreDated, toDoCount } = await store.read((db) =>
-    readDated(db, date, ROWS, time),
+  const [found, toDoCount] = await store.read((db) =>
+    Promise.all([
+      selectDated(db.select(COLUMNS).from(tasks).$dynamic(), date, time).limit(ROWS + 1),
+      countToDo(db, date, time),
+    ]),
   );
+  const dated = found.slice(0, ROWS);
   const hasDoneAny = toDoCount === 0 && (await store.read(hasDoneTasks));
   const dayEndsAt = midnightAfter(date);
   const until = Math.min(dayEndsAt, ...dated.flatMap(leavesAt).filter((at) => at > from));
@@ -130,7 +145,7 @@ async function readStretch(
   const counts = Array.from({ length }, (_, ticks) =>
     countOf(toDoCount - ticks, ticks > 0 || hasDoneAny, translator),
   );
-  const emptyText = translator.t(hasMoreDated ? "widgets.outdated" : "today.emptyTitle");
+  const emptyText = translator.t(found.length > ROWS ? "widgets.outdated" : "today.emptyTitle");
   const entries = [...new Set([from, ...changes])].map((startsAt): WidgetEntry => {
     const rows = worded
       .flatMap((each) => rowsAt(startsAt, each, translator))

@@ -1,8 +1,10 @@
 import type { AttachmentDraft, AttachmentKind } from "@packages/domain/attachment/attachmentSchema";
+import { groupBy } from "@packages/domain/lib/groupBy";
 import { type SQL, and, eq, getTableColumns, inArray, sql } from "drizzle-orm";
 
 import { readInBatches } from "../../store/batches";
 import { insertRows } from "../../store/insertRows";
+import { isAmong } from "../../store/isAmong";
 import { neighbouringIds } from "../../store/neighbouringIds";
 import type { Db, Tx } from "../../store/store";
 import { type Attachment, attachmentTexts, attachments } from "./attachmentTables";
@@ -17,10 +19,18 @@ export const selectAttachments = (db: Db) =>
     .from(attachments)
     .leftJoin(attachmentTexts, textsOfAttachment);
 
-export const readAttachments = (db: Db, taskId: string): Promise<Attachment[]> =>
-  selectAttachments(db)
-    .where(eq(attachments.taskId, taskId))
+export async function readAttachmentsByTask(
+  db: Db,
+  taskIds: string[],
+): Promise<Map<string, Attachment[]>> {
+  const rows = await selectAttachments(db)
+    .where(isAmong(attachments.taskId, taskIds))
     .orderBy(attachments.position, attachments.createdAt);
+  return groupBy(rows, (attachment) => attachment.taskId);
+}
+
+export const readAttachments = async (db: Db, taskId: string): Promise<Attachment[]> =>
+  (await readAttachmentsByTask(db, [taskId])).get(taskId) ?? [];
 
 export async function findAttachment(db: Db, id: string): Promise<Attachment | null> {
   const [attachment] = await selectAttachments(db).where(eq(attachments.id, id));
@@ -61,7 +71,7 @@ export async function copyAttachments(
     tx.db
       .select()
       .from(attachments)
-      .where(and(inArray(attachments.taskId, ids), inArray(attachments.kind, kinds)))
+      .where(and(isAmong(attachments.taskId, ids), inArray(attachments.kind, kinds)))
       .orderBy(sql`rowid`),
   );
   const rows = originals.map((row) => ({

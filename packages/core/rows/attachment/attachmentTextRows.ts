@@ -1,6 +1,7 @@
 import { eq, getTableColumns, inArray, notExists } from "drizzle-orm";
 
-import { batches, readInBatches } from "../../store/batches";
+import { readInBatches } from "../../store/batches";
+import { insertRows } from "../../store/insertRows";
 import { neighbouringIds } from "../../store/neighbouringIds";
 import type { Reaction, Tx } from "../../store/store";
 import { type AttachmentTexts, attachmentTexts, attachments } from "./attachmentTables";
@@ -38,7 +39,7 @@ export async function withTextsIds<Owner extends TextsOfFile>(
   }
 
   const linked = owners.map((owner) => ({ ...owner, textsId: idFor(owner) }));
-  for (const batch of batches(added)) await db.insert(attachmentTexts).values(batch);
+  await insertRows(db, attachmentTexts, added);
   for (const row of added) changed.addedTexts.add(row.id);
   return linked;
 }

@@ -2,18 +2,18 @@ import { NO_REMINDERS } from "@packages/domain/reminder/reminderSet";
 import type { TaskContent } from "@packages/domain/task/taskSchema";
 import { type Table, sql } from "drizzle-orm";
 
-import { readInBatches } from "../../store/batches";
+import { isAmong } from "../../store/isAmong";
 import type { TaskTableName } from "../../store/migrations/tableNames";
 import type { Db, Tx } from "../../store/store";
-import { insertAttachments, readAttachments } from "../attachment/attachmentRows";
+import { insertAttachments, readAttachmentsByTask } from "../attachment/attachmentRows";
 import { attachments } from "../attachment/attachmentTables";
-import { findPayment, insertPayments } from "../payment/paymentRows";
+import { insertPayments, readPaymentsByTask } from "../payment/paymentRows";
 import { payments } from "../payment/paymentTables";
-import { findPlace, insertPlaces } from "../place/placeRows";
+import { insertPlaces, readPlacesByTask } from "../place/placeRows";
 import { places } from "../place/placeTables";
-import { insertReminders, readReminders } from "../reminder/reminderRows";
+import { insertReminders, readRemindersByTask } from "../reminder/reminderRows";
 import { reminders } from "../reminder/reminderTables";
-import { insertSteps, readSteps } from "../step/stepRows";
+import { insertSteps, readStepsByTask } from "../step/stepRows";
 import { steps } from "../step/stepTables";
 import { type NewTask, insertTasks } from "../task/taskRows";
 import type { Task } from "../task/taskTables";
@@ -24,19 +24,24 @@ type PartName = Exclude<keyof TaskContent, keyof Task>;
 type Part<Value> = {
   table: Table;
   none: Value;
-  read(db: Db, taskId: string): Promise<Value>;
+  read(db: Db, taskIds: string[]): Promise<Map<string, Value>>;
   insert(tx: Tx, owners: (TaskContent & { id: string })[]): Promise<unknown>;
 };
 
 const PARTS = {
-  reminders: { table: reminders, none: NO_REMINDERS, read: readReminders, insert: insertReminders },
-  place: { table: places, none: null, read: findPlace, insert: insertPlaces },
-  steps: { table: steps, none: [], read: readSteps, insert: insertSteps },
-  payment: { table: payments, none: null, read: findPayment, insert: insertPayments },
+  reminders: {
+    table: reminders,
+    none: NO_REMINDERS,
+    read: readRemindersByTask,
+    insert: insertReminders,
+  },
+  place: { table: places, none: null, read: readPlacesByTask, insert: insertPlaces },
+  steps: { table: steps, none: [], read: readStepsByTask, insert: insertSteps },
+  payment: { table: payments, none: null, read: readPaymentsByTask, insert: insertPayments },
   attachments: {
     table: attachments,
     none: [],
-    read: readAttachments,
+    read: readAttachmentsByTask,
     insert: (tx, owners) =>
       insertAttachments(
         tx,
@@ -61,7 +66,13 @@ const PARTS = {
   task_events: null,
 }) satisfies Record<TaskTableName, PartName | null>;
 
-export type TaskParts = { [Name in PartName]: Awaited<ReturnType<(typeof PARTS)[Name]["read"]>> };
+type ValueRead<Reader> = Reader extends (...input: never) => Promise<Map<string, infer Value>>
+  ? Value
+  : never;
+
+export type TaskParts = {
+  [Name in PartName]: ValueRead<(typeof PARTS)[Name]["read"]> | Extract<TaskContent[Name], null>;
+};
 
 /** Most tasks have few parts, so one statement first asks which. A `skipped` part is given as empty. */
 export async function withParts<Owner extends { id: string }>(
@@ -70,27 +81,21 @@ export async function withParts<Owner extends { id: string }>(
   skipped?: PartName,
 ): Promise<(Owner & TaskParts)[]> {
   const parts = Object.entries(PARTS);
-  const held = await readInBatches(
-    owners.map(({ id }) => id),
-    (ids) => {
-      const selects = parts.map(
-        ([name, { table }]) => sql`select ${name} || task_id from ${table} where task_id in wanted`,
-      );
-      return db.values<[string]>(
-        sql`with wanted as (select value from json_each(${JSON.stringify(ids)})) ${sql.join(selects, sql` union `)}`,
-      );
-    },
+  const ids = owners.map(({ id }) => id);
+  const selects = parts.map(
+    ([name, { table }]) => sql`select ${name} from ${table} where ${isAmong(sql`task_id`, ids)}`,
   );
-  const isHeld = new Set(held.flat());
-  return Promise.all(
-    owners.map(async (owner) => {
-      const reads = parts.map(async ([name, { read, none }]) => [
-        name,
-        name !== skipped && isHeld.has(name + owner.id) ? await read(db, owner.id) : none,
-      ]);
-      return { ...owner, ...Object.fromEntries(await Promise.all(reads)) };
-    }),
+  const held =
+    ids.length > 0 ? (await db.values<[string]>(sql.join(selects, sql` union `))).flat() : [];
+  const found = await Promise.all(
+    parts.map(([name, { read }]) =>
+      name !== skipped && held.includes(name) ? read(db, ids) : null,
+    ),
   );
+  return owners.map((owner) => {
+    const own = parts.map(([name, { none }], index) => [name, found[index]?.get(owner.id) ?? none]);
+    return { ...owner, ...Object.fromEntries(own) };
+  });
 }
 
 export async function insertWholeTasks(tx: Tx, wholes: (NewTask & TaskContent)[]): Promise<void> {

@@ -1,22 +1,24 @@
 import type { Payment } from "@packages/domain/payment/paymentSchema";
-import { eq, getTableColumns, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 
 import { insertRows } from "../../store/insertRows";
+import { isAmong } from "../../store/isAmong";
 import type { Db, Tx } from "../../store/store";
 import { tasks } from "../task/taskTables";
 import { payments } from "./paymentTables";
-
-const { taskId: ownerId, ...paymentColumns } = getTableColumns(payments);
 
 /** For a query over `tasks`: what a person may search the task's payment by. */
 export const paymentLine = sql<string>`coalesce((select
     trim(printf('%s %s %s %s', payee, amount, coalesce(iban, account_number), reference))
   from ${payments} payment where payment.task_id = ${tasks}.id), '')`;
 
-export async function findPayment(db: Db, taskId: string): Promise<Payment | null> {
-  const [payment] = await db.select(paymentColumns).from(payments).where(eq(ownerId, taskId));
-  return payment ?? null;
+export async function readPaymentsByTask(db: Db, taskIds: string[]): Promise<Map<string, Payment>> {
+  const rows = await db.select().from(payments).where(isAmong(payments.taskId, taskIds));
+  return new Map(rows.map(({ taskId, ...payment }) => [taskId, payment]));
 }
+
+export const findPayment = async (db: Db, taskId: string): Promise<Payment | null> =>
+  (await readPaymentsByTask(db, [taskId])).get(taskId) ?? null;
 
 export async function insertPayments(
   { db, changed }: Tx,

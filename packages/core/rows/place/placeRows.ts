@@ -1,14 +1,17 @@
 import type { Place } from "@packages/domain/place/placeSchema";
-import { eq } from "drizzle-orm";
 
 import { batches } from "../../store/batches";
+import { isAmong } from "../../store/isAmong";
 import type { Db, Tx } from "../../store/store";
 import { places } from "./placeTables";
 
-export async function findPlace(db: Db, taskId: string) {
-  const [place] = await db.select().from(places).where(eq(places.taskId, taskId));
-  return place ?? null;
+export async function readPlacesByTask(db: Db, taskIds: string[]) {
+  const rows = await db.select().from(places).where(isAmong(places.taskId, taskIds));
+  return new Map(rows.map((place) => [place.taskId, place]));
 }
+
+export const findPlace = async (db: Db, taskId: string) =>
+  (await readPlacesByTask(db, [taskId])).get(taskId) ?? null;
 
 /** A place that was read from another task keeps the time at which it was saved. */
 export async function insertPlaces(

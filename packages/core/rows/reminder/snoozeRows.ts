@@ -1,7 +1,8 @@
 import type { Due } from "@packages/domain/due/due";
-import { and, eq, inArray, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 
 import { readInBatches } from "../../store/batches";
+import { isAmong } from "../../store/isAmong";
 import type { Db, Tx } from "../../store/store";
 import { tasks } from "../task/taskTables";
 import { snoozes } from "./reminderTables";
@@ -22,7 +23,7 @@ export async function readSnoozes(db: Db, taskIds: string[]): Promise<Map<string
       .select({ id: snoozes.taskId, ...snoozeColumns })
       .from(snoozes)
       .innerJoin(tasks, snoozeOfTask)
-      .where(inArray(snoozes.taskId, ids)),
+      .where(isAmong(snoozes.taskId, ids)),
   );
   return new Map(rows.map(({ id, ...snooze }) => [id, snooze]));
 }

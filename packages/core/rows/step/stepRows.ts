@@ -1,7 +1,9 @@
+import { groupBy } from "@packages/domain/lib/groupBy";
 import type { StepContent } from "@packages/domain/step/stepSchema";
-import { eq, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 
 import { insertRows } from "../../store/insertRows";
+import { isAmong } from "../../store/isAmong";
 import { neighbouringIds } from "../../store/neighbouringIds";
 import type { Db, Tx } from "../../store/store";
 import { tasks } from "../task/taskTables";
@@ -11,8 +13,17 @@ import { type Step, steps } from "./stepTables";
 export const stepLines = sql<string>`coalesce((select group_concat(step.title, char(10))
   from ${steps} step where step.task_id = ${tasks}.id), '')`;
 
-export const readSteps = (db: Db, taskId: string): Promise<Step[]> =>
-  db.select().from(steps).where(eq(steps.taskId, taskId)).orderBy(steps.sortIndex);
+export async function readStepsByTask(db: Db, taskIds: string[]): Promise<Map<string, Step[]>> {
+  const rows = await db
+    .select()
+    .from(steps)
+    .where(isAmong(steps.taskId, taskIds))
+    .orderBy(steps.sortIndex);
+  return groupBy(rows, (step) => step.taskId);
+}
+
+export const readSteps = async (db: Db, taskId: string): Promise<Step[]> =>
+  (await readStepsByTask(db, [taskId])).get(taskId) ?? [];
 
 /** A step that brings an id keeps it. */
 export async function insertSteps(

@@ -1,8 +1,8 @@
 import type { PendingErasure } from "@packages/domain/sweep/planErasures";
-import { inArray } from "drizzle-orm";
 
 import { batches } from "../../store/batches";
 import { insertRows } from "../../store/insertRows";
+import { isAmong } from "../../store/isAmong";
 import type { Db, Tx } from "../../store/store";
 import { foundFiles, pendingErasures } from "./sweepTables";
 
@@ -13,7 +13,7 @@ export async function insertErasures({ db }: Tx, rows: PendingErasure[]): Promis
 
 export async function forgetErasures({ db }: Tx, subjects: string[]): Promise<void> {
   for (const batch of batches(subjects))
-    await db.delete(pendingErasures).where(inArray(pendingErasures.subject, batch));
+    await db.delete(pendingErasures).where(isAmong(pendingErasures.subject, batch));
 }
 
 /** For files that are given up on purpose. The next sweep erases those that nothing else uses. */
@@ -39,5 +39,5 @@ export async function insertFoundFiles({ db }: Tx, paths: string[]): Promise<voi
 
 export async function forgetFoundFiles({ db }: Tx, paths: string[]): Promise<void> {
   for (const batch of batches(paths))
-    await db.delete(foundFiles).where(inArray(foundFiles.path, batch));
+    await db.delete(foundFiles).where(isAmong(foundFiles.path, batch));
 }

@@ -7,6 +7,7 @@ import { type SQL, and, eq, getTableColumns, gt, inArray, isNull, ne, or, sql } 
 import { asOneColumn } from "../../store/asOneColumn";
 import { batches, readInBatches } from "../../store/batches";
 import { insertRows } from "../../store/insertRows";
+import { isAmong } from "../../store/isAmong";
 import type { Db, Tx } from "../../store/store";
 import { readSetting } from "../settings/setting";
 import { clearEventMinutes } from "../task/taskRows";
@@ -109,5 +110,5 @@ export async function noteDeletedInBulk({ db }: Tx, deleted: { id: string }[]): 
     await db
       .update(syncLinks)
       .set({ state: "deletedInBulk" })
-      .where(and(inArray(syncLinks.taskId, ids), eq(syncLinks.state, "linked")));
+      .where(and(isAmong(syncLinks.taskId, ids), eq(syncLinks.state, "linked")));
 }

@@ -3,10 +3,11 @@ import { groupBy } from "@packages/domain/lib/groupBy";
 import type { SyncTask } from "@packages/domain/sync/link";
 import type { SyncKind } from "@packages/domain/sync/systemItem";
 import type { WallDate } from "@packages/domain/time/wallTime";
-import { type SQL, and, eq, gte, inArray, ne, notExists, or, sql } from "drizzle-orm";
+import { type SQL, and, eq, gte, ne, notExists, or, sql } from "drizzle-orm";
 
 import { asOneColumn } from "../../store/asOneColumn";
 import { readInBatches } from "../../store/batches";
+import { isAmong } from "../../store/isAmong";
 import type { Db, Tx } from "../../store/store";
 import { UNEDITED, repeatingColumns, updateTasks } from "../task/taskRows";
 import { type Task, tasks } from "../task/taskTables";
@@ -31,7 +32,7 @@ const readTasks = (db: Db, condition?: SQL): Promise<SyncTask[]> =>
   PACKED_TASK.read(db.select({ task: PACKED_TASK.column }).from(tasks).where(condition));
 
 export async function readSyncTasks(db: Db, ids: string[]): Promise<Map<string, SyncTask>> {
-  const rows = await readInBatches(ids, (batch) => readTasks(db, inArray(tasks.id, batch)));
+  const rows = await readInBatches(ids, (batch) => readTasks(db, isAmong(tasks.id, batch)));
   return new Map(rows.map((task) => [task.id, task]));
 }
 
@@ -41,7 +42,7 @@ export async function readInstances(db: Db, seriesIds: string[]): Promise<Map<st
     db
       .select({ ...syncTaskColumns, ...repeatingColumns, seriesId: tasks.seriesId })
       .from(tasks)
-      .where(inArray(tasks.seriesId, batch))
+      .where(isAmong(tasks.seriesId, batch))
       .orderBy(tasks.seriesPosition),
   );
   return groupBy(instances, (task) => task.seriesId);

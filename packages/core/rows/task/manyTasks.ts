@@ -1,7 +1,8 @@
 import type { TaskStatus } from "@packages/domain/task/taskSchema";
-import { inArray, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 
 import { batches, readInBatches } from "../../store/batches";
+import { isAmong } from "../../store/isAmong";
 import type { Db, Tx } from "../../store/store";
 import { selectTasks, updateTasks } from "./taskRows";
 import { type Task, tasks } from "./taskTables";
@@ -13,7 +14,7 @@ export async function findTasks(
   statuses: TaskStatus[],
 ): Promise<Task[]> {
   const found = await readInBatches(taskIds, (ids) =>
-    selectTasks(db).where(inArray(tasks.id, ids)),
+    selectTasks(db).where(isAmong(tasks.id, ids)),
   );
   return found.filter((task) => statuses.includes(task.status));
 }

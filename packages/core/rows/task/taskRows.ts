@@ -1,9 +1,10 @@
-import { type SQL, and, eq, getTableColumns, inArray, max, sql } from "drizzle-orm";
+import { type SQL, and, eq, getTableColumns, max, sql } from "drizzle-orm";
 import type { SQLiteUpdateSetSource } from "drizzle-orm/sqlite-core";
 
 import { refusal } from "../../lib/refusal";
 import { batches, readInBatches } from "../../store/batches";
 import { insertRows } from "../../store/insertRows";
+import { isAmong } from "../../store/isAmong";
 import type { Db, Tx } from "../../store/store";
 import { type Task, tasks } from "./taskTables";
 
@@ -57,7 +58,7 @@ export const readDueStates = (db: Db, targets: Pick<Task, "id">[]) =>
       db
         .select({ due: tasks.due, status: tasks.status, listId: tasks.listId })
         .from(tasks)
-        .where(inArray(tasks.id, ids))
+        .where(isAmong(tasks.id, ids))
         .orderBy(tasks.id),
   );
 
@@ -66,7 +67,7 @@ async function readLastPositions(db: Db, seriesIds: string[]) {
     db
       .select({ seriesId: tasks.seriesId, last: max(tasks.seriesPosition) })
       .from(tasks)
-      .where(inArray(tasks.seriesId, ids))
+      .where(isAmong(tasks.seriesId, ids))
       .groupBy(tasks.seriesId),
   );
   return new Map(rows.map(({ seriesId, last }) => [seriesId, last]));
@@ -93,7 +94,7 @@ export async function insertTasks(tx: Tx, added: NewTask[]): Promise<void> {
 /** Erases tasks at once, bypassing Recently deleted. */
 export async function eraseTasks(tx: Tx, targets: Pick<Task, "id" | "listId">[]): Promise<void> {
   for (const ids of batches(targets.map((task) => task.id)))
-    await tx.db.delete(tasks).where(inArray(tasks.id, ids));
+    await tx.db.delete(tasks).where(isAmong(tasks.id, ids));
   for (const { listId } of targets) {
     tx.changed.lists.add(listId);
     tx.changed.mayHaveUnusedTexts = true;
@@ -143,7 +144,7 @@ export async function updateTasks(
     await tx.db
       .update(tasks)
       .set({ updatedAt: tx.now.instant, isUntouchedSuccessor: false, ...patch })
-      .where(inArray(tasks.id, ids));
+      .where(isAmong(tasks.id, ids));
   }
   for (const { listId } of targets) tx.changed.lists.add(listId);
   if (typeof patch.listId === "string") tx.changed.lists.add(patch.listId);
@@ -152,5 +153,5 @@ export async function updateTasks(
 /** Neither search nor a link shows how long an event lasts, so no change is noted. */
 export async function clearEventMinutes(db: Db, taskIds: string[]): Promise<void> {
   for (const ids of batches(taskIds))
-    await db.update(tasks).set({ eventMinutes: null }).where(inArray(tasks.id, ids));
+    await db.update(tasks).set({ eventMinutes: null }).where(isAmong(tasks.id, ids));
 }

@@ -7,7 +7,7 @@ import { createEmitter } from "../../lib/emitter";
 import { readCurrentIds } from "../../queries/reminder/currentNotifications";
 import { readWantedNotifications } from "../../queries/reminder/wantedNotifications";
 import { readTranslator } from "../../queries/settings/translator";
-import { readDated } from "../../queries/today/todayQuery";
+import { countToDo } from "../../queries/today/todayQuery";
 import { badgeSetting } from "../../rows/reminder/reminderSettings";
 import { readSetting } from "../../rows/settings/setting";
 import { currentMoment } from "../../store/store";
@@ -63,7 +63,7 @@ export function createAlertReconciler({ ports, store }: Core): Reconciler {
           wanted: await readWantedNotifications(db, now, translator),
           currentIds: await readCurrentIds(db, [...shown, ...late], now.zone),
           badge: (await readSetting(db, badgeSetting))
-            ? (await readDated(db, now.date, 0, now.time)).toDoCount
+            ? await countToDo(db, now.date, now.time)
             : 0,
         };
       });

@@ -1,6 +1,6 @@
 import { searchText } from "@packages/domain/search/searchText";
 import { mapInTurns } from "@packages/domain/time/giveWay";
-import { eq, inArray, notInArray, sql } from "drizzle-orm";
+import { eq, notInArray, sql } from "drizzle-orm";
 
 import { attachmentTexts, attachments } from "../../rows/attachment/attachmentTables";
 import { paymentLine } from "../../rows/payment/paymentRows";
@@ -9,6 +9,7 @@ import { stepLines } from "../../rows/step/stepRows";
 import { tasks } from "../../rows/task/taskTables";
 import { batches } from "../../store/batches";
 import { insertRows } from "../../store/insertRows";
+import { isAmong } from "../../store/isAmong";
 import type { Db, Reaction } from "../../store/store";
 
 async function indexTasks(db: Db, taskIds: string[]): Promise<void> {
@@ -25,7 +26,7 @@ async function indexTasks(db: Db, taskIds: string[]): Promise<void> {
       })
       .from(tasks)
       .leftJoin(attachments, eq(attachments.taskId, tasks.id))
-      .where(inArray(tasks.id, ids))
+      .where(isAmong(tasks.id, ids))
       .groupBy(tasks.id);
     // No search word holds a line break, so none is found across two texts.
     const entries = await mapInTurns(rows, ({ taskId, ...texts }) => ({
@@ -45,7 +46,7 @@ async function indexTexts(db: Db, textsIds: string[]): Promise<void> {
     const rows = await db
       .select({ id, ocrText, transcript })
       .from(attachmentTexts)
-      .where(inArray(id, ids));
+      .where(isAmong(id, ids));
     const entries = await mapInTurns(rows, (row) => ({
       textsId: row.id,
       folded: searchText(row.ocrText ?? row.transcript ?? ""),
