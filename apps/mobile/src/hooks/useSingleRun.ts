@@ -3,17 +3,20 @@ import { useRef, useState } from "react";
 import { attempt } from "../state/failures";
 
 /** Like `attempt`, but a second tap while the first is at work does nothing. */
-export function useSingleRun() {
+export function useSingleRun(onBusy?: (isBusy: boolean) => void) {
   const isRunning = useRef(false);
-  const [isBusy, setIsBusy] = useState(false);
-
-  async function run(work: () => Promise<unknown>): Promise<void> {
+  return async (work: () => Promise<unknown>): Promise<void> => {
     if (isRunning.current) return;
     isRunning.current = true;
-    setIsBusy(true);
+    onBusy?.(true);
     await attempt(work);
     isRunning.current = false;
-    setIsBusy(false);
-  }
-  return { run, isBusy };
+    onBusy?.(false);
+  };
+}
+
+/** The same for a component that shows the wait, at the cost of two more renders. */
+export function useBusyRun() {
+  const [isBusy, setIsBusy] = useState(false);
+  return { run: useSingleRun(setIsBusy), isBusy };
 }

@@ -4,7 +4,7 @@ import type { Unsubscribe } from "@packages/platform/subscription";
 import { NavigationContext } from "@react-navigation/native";
 
 /** Like `useFocusEffect`, but it also works in a sheet, which is on no screen. Memoise `start`. */
-export function useWhileVisible(start: () => Unsubscribe): void {
+export function useWhileVisible(start: () => Unsubscribe | undefined): void {
   const navigation = use(NavigationContext);
 
   useEffect(() => {

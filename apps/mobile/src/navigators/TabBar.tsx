@@ -15,7 +15,7 @@ import { useIsTyping } from "../hooks/useIsTyping";
 import { useTranslator } from "../hooks/useTranslator";
 import { type TabRoutes, openScreen } from "../navigation/routes";
 import { useCalendarDay } from "../state/calendarDay";
-import { useIsSelecting } from "../state/selection";
+import { useSelection } from "../state/selection";
 
 const ICONS = { Today: Sun, Lists: ListChecks, Calendar: CalendarDays, Review: Images };
 
@@ -56,7 +56,7 @@ const TabButton = memo(function TabButton({ name, isCurrent, navigation }: TabPr
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslator();
   const isTyping = useIsTyping();
-  const isSelecting = useIsSelecting();
+  const isSelecting = useSelection(({ screenId }) => screenId !== null && navigation.isFocused());
   const current = state.routes[state.index]?.name;
   const openCamera = () =>
     openScreen("Capture", current === "Calendar" ? useCalendarDay.getState() : undefined);

@@ -9,7 +9,7 @@ import { useIsFocused } from "@react-navigation/native";
 import type { Shutter } from "../../device/Viewfinder";
 import { useCore } from "../../hooks/useCore";
 import { usePermission } from "../../hooks/usePermission";
-import { useSingleRun } from "../../hooks/useSingleRun";
+import { useBusyRun } from "../../hooks/useSingleRun";
 import { useWhileVisible } from "../../hooks/useWhileVisible";
 import { attempt } from "../../state/failures";
 import { openPdfs } from "../pdf/openPdfs";
@@ -21,7 +21,7 @@ export type OnImages = (images: [PageImage, ...PageImage[]]) => unknown;
 export function useCamera(onImages: OnImages, limit: number) {
   const core = useCore();
   const { state, request, openSettings } = usePermission("camera");
-  const { run, isBusy } = useSingleRun();
+  const { run, isBusy } = useBusyRun();
   const shutter = useRef<Shutter>(null);
   const [lens, setLens] = useState<"starting" | "ready" | "missing">("starting");
   const [isFull, setIsFull] = useState(false);

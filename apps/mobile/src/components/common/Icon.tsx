@@ -1,9 +1,11 @@
 import { memo } from "react";
 
 import type { LucideIcon } from "lucide-react-native";
-import { View } from "react-native";
 
 import { type ColorToken, useColors } from "../../theme/Theme";
+
+// A browser would squeeze it beside a long text.
+const RIGID = { flexShrink: 0 };
 
 type Props = { as: LucideIcon; tone?: ColorToken; size?: number; strokeWidth?: number };
 
@@ -14,8 +16,12 @@ export const Icon = memo(function Icon({
   strokeWidth = 2,
 }: Props) {
   return (
-    <View aria-hidden>
-      <Glyph color={useColors()[tone]} size={size} strokeWidth={strokeWidth} />
-    </View>
+    <Glyph
+      aria-hidden
+      color={useColors()[tone]}
+      size={size}
+      strokeWidth={strokeWidth}
+      style={RIGID}
+    />
   );
 });

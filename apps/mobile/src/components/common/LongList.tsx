@@ -1,8 +1,14 @@
 import { type RefObject, useCallback, useEffect, useRef, useState } from "react";
 
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from "@shopify/flash-list";
 import { Platform } from "react-native";
 
+import { IsRowInSight } from "../../hooks/useDeferredOutOfSight";
 import { useWhileVisible } from "../../hooks/useWhileVisible";
 
 const GUTTERS = { paddingHorizontal: 16, paddingBottom: 32 };
@@ -28,11 +34,12 @@ type Props<Item> = FlashListProps<Item> & {
 };
 
 /** A list that can grow: only the rows on screen are mounted. */
-export function LongList<Item>({ ref, subject, ...props }: Props<Item>) {
+export function LongList<Item>({ ref, subject, renderItem, ...props }: Props<Item>) {
   const ownRef = useRef<FlashListRef<Item>>(null);
   const list = ref ?? ownRef;
   const [settledOn, settleOn] = useState<string | undefined | null>(null);
   const isSettled = settledOn === subject;
+  const scrolledAt = useRef(-SETTLING_MS);
   useEffect(() => {
     if (subject !== undefined && list.current?.getAbsoluteLastScrollOffset())
       list.current.scrollToTop();
@@ -43,6 +50,24 @@ export function LongList<Item>({ ref, subject, ...props }: Props<Item>) {
       return () => clearTimeout(timer);
     }, [subject]),
   );
+  function onScroll() {
+    scrolledAt.current = performance.now();
+    settleOn(subject);
+  }
+
+  const renderRow = useCallback(
+    (row: ListRenderItemInfo<Item>) => {
+      function isInSight(): boolean {
+        // While the list moves, any row can be in sight by the next frame.
+        if (!list.current || performance.now() - scrolledAt.current < SETTLING_MS) return true;
+        const { startIndex, endIndex } = list.current.computeVisibleIndices();
+        return row.index >= startIndex && row.index <= endIndex;
+      }
+      return <IsRowInSight value={isInSight}>{renderItem?.(row)}</IsRowInSight>;
+    },
+    [list, renderItem],
+  );
+
   const isFooterWaiting = !isSettled && Number(props.data?.length) > SCREENFUL;
 
   return (
@@ -51,7 +76,8 @@ export function LongList<Item>({ ref, subject, ...props }: Props<Item>) {
       contentContainerStyle={GUTTERS}
       maintainVisibleContentPosition={NO_ANCHOR}
       drawDistance={isSettled ? DRAW_DISTANCE : NEXT_ROW}
-      onScroll={() => settleOn(subject)}
+      onScroll={onScroll}
+      renderItem={renderRow}
       overrideProps={FIRST_PASS}
       keyboardDismissMode={DISMISS_MODE}
       keyboardShouldPersistTaps="handled"

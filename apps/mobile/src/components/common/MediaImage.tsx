@@ -1,3 +1,5 @@
+import { memo } from "react";
+
 import { Image, type ImageContentFit } from "expo-image";
 import ImageOff from "lucide-react-native/icons/image-off";
 import { StyleSheet, View } from "react-native";
@@ -21,7 +23,7 @@ type Props = {
 };
 
 /** A stored photo. Its classes give it a size. */
-export function MediaImage({
+export const MediaImage = memo(function MediaImage({
   path,
   label,
   fit = "cover",
@@ -62,4 +64,4 @@ export function MediaImage({
       )}
     </View>
   );
-}
+});

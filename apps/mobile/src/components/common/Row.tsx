@@ -39,21 +39,19 @@ export function Row({
     <>
       {icon && <Icon as={icon} tone={isDestructive ? "danger" : "muted"} />}
       {leading}
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text tone={isDestructive ? "danger" : "ink"} className="max-w-full">
-            {label}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text tone={isDestructive ? "danger" : "ink"} className="max-w-full">
+          {label}
+        </Text>
+        {value && typeof value === "string" ? (
+          <Text tone={valueTone} className="max-w-full">
+            {value}
           </Text>
-          {value && typeof value === "string" ? (
-            <Text tone={valueTone} className="max-w-full">
-              {value}
-            </Text>
-          ) : (
-            value || null
-          )}
-        </View>
+        ) : (
+          value || null
+        )}
         {detail ? (
-          <Text size="detail" tone="muted">
+          <Text size="detail" tone="muted" className="w-full">
             {detail}
           </Text>
         ) : null}

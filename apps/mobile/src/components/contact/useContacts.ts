@@ -11,11 +11,11 @@ import { withPauses } from "@packages/domain/time/pausable";
 import { useCore } from "../../hooks/useCore";
 import { useTranslator } from "../../hooks/useTranslator";
 
-/** Lets the screen be drawn first, and typing go on. */
-const DELAY_MS = 150;
+const DRAWING_MS = 50;
+const TYPING_PAUSE_MS = 150;
 
-/** Runs `find` a moment after `text` has changed. */
-function useFound(text: string, find: () => Promise<Contact[]>): Contact[] {
+/** Runs `find` `delayMs` after `text` has changed. */
+function useFound(text: string, delayMs: number, find: () => Promise<Contact[]>): Contact[] {
   const [found, setFound] = useState<Contact[]>([]);
   const findLatest = useEffectEvent(find);
   useEffect(() => {
@@ -24,12 +24,12 @@ function useFound(text: string, find: () => Promise<Contact[]>): Contact[] {
     const timer = setTimeout(async () => {
       const contacts = await findLatest();
       if (isWanted) setFound(contacts);
-    }, DELAY_MS);
+    }, delayMs);
     return () => {
       isWanted = false;
       clearTimeout(timer);
     };
-  }, [text]);
+  }, [text, delayMs]);
   return text ? found : [];
 }
 
@@ -39,10 +39,10 @@ export function useContacts({ pages, notes }: TaskDetail): Contact[] {
   const locale = useTranslator().region.tag;
   const texts = pages.map(textOfPage);
   const all = [
-    ...useFound(texts.map(({ text }) => text).join(""), () =>
+    ...useFound(texts.map(({ text }) => text).join(""), DRAWING_MS, () =>
       withPauses(findContacts(texts, { now: currentMoment(clock), locale })),
     ),
-    ...useFound(notes, async () => linksInNotes(notes, locale)),
+    ...useFound(notes, TYPING_PAUSE_MS, async () => linksInNotes(notes, locale)),
   ];
   return all.filter(
     ({ target }, index) => all.findIndex((each) => each.target === target) === index,

@@ -14,7 +14,7 @@ const WEEKS = [1, 2, 4];
 export function useFollowUp(taskId: string) {
   const { store } = useCore();
   const { t, formats } = useTranslator();
-  const { run } = useSingleRun();
+  const run = useSingleRun();
   const today = useNow().date;
 
   return WEEKS.map((weeks) => {

@@ -2,11 +2,11 @@ import { exportCsv } from "@packages/core/services/import/exportCsv";
 import type { ReceivedFile } from "@packages/platform/files";
 
 import { useCore } from "../../hooks/useCore";
-import { useSingleRun } from "../../hooks/useSingleRun";
+import { useBusyRun } from "../../hooks/useSingleRun";
 
 export function useTaskFiles() {
   const core = useCore();
-  const { run, isBusy } = useSingleRun();
+  const { run, isBusy } = useBusyRun();
   return {
     isBusy,
     exportTasks: (listId?: string) => run(() => exportCsv(core, listId)),

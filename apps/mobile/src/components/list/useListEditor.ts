@@ -26,7 +26,7 @@ const unusedColor = (lists: List[] = []): string =>
 export function useListEditor({ list, onCreated }: ListEditing) {
   const { store } = useCore();
   const { t } = useTranslator();
-  const { run } = useSingleRun();
+  const run = useSingleRun();
   const [name, setName] = useState(list?.name ?? "");
   const [chosenColor, setColor] = useState(list?.colorHex);
   const [error, setError] = useState<string>();

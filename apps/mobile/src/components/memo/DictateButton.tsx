@@ -10,7 +10,7 @@ import { recordMemo } from "./recordMemo";
 export function DictateButton(target: { listId?: string; day?: WallDate }) {
   const core = useCore();
   const { t } = useTranslator();
-  const { run } = useSingleRun();
+  const run = useSingleRun();
   return (
     <IconButton
       icon={Mic}

@@ -11,7 +11,7 @@ import { recordMemo } from "./recordMemo";
 export function TaskMemos({ task }: { task: TaskDetail }) {
   const core = useCore();
   const { t } = useTranslator();
-  const { run } = useSingleRun();
+  const run = useSingleRun();
   const readOnly = task.status === "deleted";
   return (
     <>

@@ -4,7 +4,7 @@ import { requestTranscript } from "@packages/core/services/memo/requestTranscrip
 
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useSingleRun } from "../../hooks/useSingleRun";
+import { useBusyRun } from "../../hooks/useSingleRun";
 import { attempt } from "../../state/failures";
 
 export type TranscriptionState = ReturnType<typeof useTranscription>;
@@ -13,7 +13,7 @@ export function useTranscription(filePath: string) {
   const core = useCore();
   const { permissions, region, transcriber } = core.ports;
   const row = useLiveQuery(findTranscription, filePath);
-  const installing = useSingleRun();
+  const installing = useBusyRun();
 
   return {
     /** Null when none is under way, and undefined until that is known. */

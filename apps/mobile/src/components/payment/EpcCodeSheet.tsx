@@ -5,7 +5,7 @@ import Share from "lucide-react-native/icons/share";
 import { View } from "react-native";
 
 import { useCore } from "../../hooks/useCore";
-import { useSingleRun } from "../../hooks/useSingleRun";
+import { useBusyRun } from "../../hooks/useSingleRun";
 import { useTranslator } from "../../hooks/useTranslator";
 import { Sheet } from "../common/Sheet";
 import { SheetButtons } from "../common/SheetButtons";
@@ -16,7 +16,7 @@ import { QrCode } from "../share/QrCode";
 export function EpcCodeSheet({ code, payment }: { code: string; payment: Payment }) {
   const { t, money } = useTranslator();
   const { sharing } = useCore().ports;
-  const { run, isBusy } = useSingleRun();
+  const { run, isBusy } = useBusyRun();
   const picture = useRef<View>(null);
   const sum = payment.amount && money.shown(payment.amount, payment.currency);
 

@@ -33,7 +33,7 @@ export type PaymentFormProps = PaymentEditing & {
 export function usePaymentForm({ payment, reading, kept, onSave, onUnsaved }: PaymentFormProps) {
   const translator = useTranslator();
   const { t, region } = translator;
-  const { run } = useSingleRun();
+  const run = useSingleRun();
   const [start, setStart] = useState(payment);
   const [isReading, setIsReading] = useState(Boolean(reading));
   const [typed, setTyped] = useState(kept ?? {});

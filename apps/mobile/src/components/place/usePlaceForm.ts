@@ -9,7 +9,7 @@ import { readCoordinates, writeCoordinates } from "@packages/domain/place/coordi
 import { type Place, placeSchema } from "@packages/domain/place/placeSchema";
 
 import { useCore } from "../../hooks/useCore";
-import { useSingleRun } from "../../hooks/useSingleRun";
+import { useBusyRun, useSingleRun } from "../../hooks/useSingleRun";
 import { useTranslator } from "../../hooks/useTranslator";
 import { closeSheet, useUnsavedSheet } from "../../state/sheets";
 import { showUndo } from "../../state/toast";
@@ -34,7 +34,8 @@ export function usePlaceForm(taskId: string, saved?: Place) {
   const { t, region } = useTranslator();
   const { isPro } = usePro();
   const activate = useActivation();
-  const [locating, writing] = [useSingleRun(), useSingleRun()];
+  const locating = useBusyRun();
+  const run = useSingleRun();
   const [initial] = useState(saved ? formOf(saved) : EMPTY);
   const [form, setForm] = useState(initial);
   useUnsavedSheet(form !== initial);
@@ -104,7 +105,7 @@ export function usePlaceForm(taskId: string, saved?: Place) {
     change,
     takeRecent: (place: Place) => change({ ...formOf(place), on: form.on }),
     locate: () => locating.run(locate),
-    save: () => writing.run(save),
-    remove: saved && (() => writing.run(() => remove(saved))),
+    save: () => run(save),
+    remove: saved && (() => run(() => remove(saved))),
   };
 }

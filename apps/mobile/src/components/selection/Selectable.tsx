@@ -24,7 +24,7 @@ export function Selectable({ header, readAll, areDeleted, children }: Props) {
 
   useWhileVisible(
     useCallback(() => {
-      if (!isSelecting) return () => {};
+      if (!isSelecting) return;
       const releaseBackButton = takeOverBackButton(endSelection);
       return () => {
         releaseBackButton();

@@ -32,7 +32,7 @@ export function useSelectionActions() {
   const { store } = useCore();
   const { t, formats } = useTranslator();
   const today = useNow().date;
-  const { run } = useSingleRun();
+  const run = useSingleRun();
   const completion = useCompletion();
   const restoreTasks = useRestoreTasks();
   const selected = [...useSelection((selection) => selection.tasks).values()];

@@ -16,7 +16,7 @@ import Type from "lucide-react-native/icons/type";
 
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useSingleRun } from "../../hooks/useSingleRun";
+import { useBusyRun } from "../../hooks/useSingleRun";
 import { useTranslator } from "../../hooks/useTranslator";
 import { closeSheet } from "../../state/sheets";
 import { Chip, Chips } from "../common/Chip";
@@ -29,7 +29,7 @@ export function SendSheet({ task: atFirst }: { task: TaskDetail }) {
   const task = useLiveQuery(readTaskDetail, atFirst.id) ?? atFirst;
   const core = useCore();
   const { t } = useTranslator();
-  const { run, isBusy } = useSingleRun();
+  const { run, isBusy } = useBusyRun();
   const [withMarks, setWithMarks] = useState(true);
   const { pages, proofPhoto, photo } = task;
   const originals = new Map(pages.map((page) => [page.originalPath, page.originalName]));

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 
 import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
@@ -20,7 +20,9 @@ import { StepRow } from "./StepRow";
 import { useNewSteps } from "./useSteps";
 
 /** More would slow the opening of a task, and push its pages and dates far down. */
-const SHOWN_AT_FIRST = 10;
+export const FOLDED_STEPS = 10;
+/** Below a payment no more are in sight, so the others are drawn once the screen shows. */
+const STEPS_BELOW_PAYMENT = 5;
 
 type Props = {
   task: TaskDetail;
@@ -28,14 +30,15 @@ type Props = {
   offered?: string[];
 };
 
-export function StepsCard({ task: { id, steps, status }, offered }: Props) {
+export function StepsCard({ task: { id, steps, status, payment }, offered }: Props) {
   const { t } = useTranslator();
   const { accent } = useColors();
   const [showsAll, setShowsAll] = useState(false);
   const [isArranging, setIsArranging] = useState(false);
   const { text, setText, error, submit, accept } = useNewSteps(id, () => setShowsAll(true));
   const readOnly = status === "deleted";
-  const shown = showsAll ? steps : steps.slice(0, SHOWN_AT_FIRST);
+  const limit = useDeferredValue(FOLDED_STEPS, payment ? STEPS_BELOW_PAYMENT : FOLDED_STEPS);
+  const shown = showsAll ? steps : steps.slice(0, limit);
   if (steps.length === 0 && !offered && !text) return null;
 
   return (

@@ -1,9 +1,12 @@
+import { memo } from "react";
+
 import type { TaskSummary } from "@packages/core/queries/task/taskSummary";
 import { isLate } from "@packages/domain/due/due";
 import { missesDiscount } from "@packages/domain/payment/discount";
 import { type Moment, momentAt } from "@packages/domain/time/timeZone";
 import { listLabel } from "@packages/i18n/listLabel";
 import type { Translator } from "@packages/i18n/translator";
+import { dequal } from "dequal";
 import type { LucideIcon } from "lucide-react-native";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import Camera from "lucide-react-native/icons/camera";
@@ -40,7 +43,7 @@ const Dot = () => (
 );
 
 /** The line under a task's title: its list, when it is due or was done, what it takes, and how it behaves. */
-export function TaskFacts(props: Props) {
+export const TaskFacts = memo(function TaskFacts(props: Props) {
   const translator = useTranslator();
   const { t, money } = translator;
   const { task, now, isInItsList } = props;
@@ -86,4 +89,4 @@ export function TaskFacts(props: Props) {
       {isOpen && task.requireProof && <Sign icon={Camera} label={t("task.needsProof")} />}
     </View>
   );
-}
+}, dequal);

@@ -10,7 +10,8 @@ import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 
-import { useRowSelection } from "../../hooks/useRowSelection";
+import { useDeferredOutOfSight } from "../../hooks/useDeferredOutOfSight";
+import { type RowSelection, selectionHandlers, useRowSelection } from "../../hooks/useRowSelection";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { openSheet } from "../../state/sheets";
@@ -57,11 +58,17 @@ type Props = {
   isMovable?: boolean;
 };
 
-function SwipeableTaskRow({ task, isMovable, ...placing }: Props) {
+function SwipeableTaskRow({
+  task: { match, ...task },
+  selection,
+  isMovable,
+  ...placing
+}: Props & { selection: RowSelection }) {
   const { t } = useTranslator();
   const { card } = useColors();
   const { complete, reopen } = useCompletion();
-  const { isSelecting, isSelected, onLongPress, toggle } = useRowSelection(task);
+  const { isSelecting, isSelected } = selection;
+  const { onLongPress, toggle } = selectionHandlers(task, selection);
   const hasHandle = isMovable && !isSelecting;
   const isOpen = task.status === "open";
   const tickLabel = isOpen ? "task.complete" : "task.reopenNamed";
@@ -99,10 +106,10 @@ function SwipeableTaskRow({ task, isMovable, ...placing }: Props) {
           >
             <View className="flex-1">
               <Text weight="medium" numberOfLines={2}>
-                {task.match ? <HighlightedText pieces={task.match.title} /> : task.title}
+                {match ? <HighlightedText pieces={match.title} /> : task.title}
               </Text>
               <TaskFacts task={task} {...placing} />
-              {task.match?.excerpts.map((excerpt) => (
+              {match?.excerpts.map((excerpt) => (
                 <ExcerptLine key={excerpt.word} excerpt={excerpt} />
               ))}
             </View>
@@ -120,4 +127,9 @@ const styles = StyleSheet.create({
 });
 
 // Each answer of a query is made of new objects, and a tick changes only one of them.
-export const TaskRow = memo(SwipeableTaskRow, dequal);
+const MemoisedTaskRow = memo(SwipeableTaskRow, dequal);
+
+export function TaskRow(props: Props) {
+  const selection = useRowSelection(props.task);
+  return <MemoisedTaskRow {...useDeferredOutOfSight({ ...props, selection })} />;
+}

@@ -1,9 +1,11 @@
+import { memo } from "react";
+
 import { View } from "react-native";
 
 import { useColors } from "../../theme/Theme";
 import { RowGlyph } from "../common/RowGlyph";
 
-export function TickCircle({ isTicked }: { isTicked: boolean }) {
+export const TickCircle = memo(function TickCircle({ isTicked }: { isTicked: boolean }) {
   const { inverse } = useColors();
   return (
     <View
@@ -12,4 +14,4 @@ export function TickCircle({ isTicked }: { isTicked: boolean }) {
       {isTicked && <RowGlyph name="tick" color={inverse} size={16} />}
     </View>
   );
-}
+});

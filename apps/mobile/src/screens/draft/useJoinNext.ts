@@ -10,7 +10,7 @@ type Screen = ScreenProps<"ReviewCapture">;
 /** Makes the queue's next picture a page of this draft. Undefined when none is waiting. */
 export function useJoinNext() {
   const { store } = useCore();
-  const { run } = useSingleRun();
+  const run = useSingleRun();
   const navigation = useNavigation<Screen["navigation"]>();
   const { id, queue } = useRoute<Screen["route"]>().params;
   const nextId = queue?.waiting[0]?.id;

@@ -9,7 +9,7 @@ import { useLeaveGuard } from "../../components/common/useLeaveGuard";
 import { nextInQueue } from "../../components/draft/draftQueue";
 import { useCore } from "../../hooks/useCore";
 import { useOnLeave } from "../../hooks/useOnLeave";
-import { useSingleRun } from "../../hooks/useSingleRun";
+import { useBusyRun } from "../../hooks/useSingleRun";
 import { useTranslator } from "../../hooks/useTranslator";
 import { type ScreenProps, openScreen } from "../../navigation/routes";
 import { showToast } from "../../state/toast";
@@ -25,7 +25,7 @@ export function useSaveDraft(
 ) {
   const { store } = useCore();
   const { t } = useTranslator();
-  const { run, isBusy } = useSingleRun();
+  const { run, isBusy } = useBusyRun();
   const [hasTried, setHasTried] = useState(false);
   const { memo, listId, day, queue } = route.params;
   const { text, editedPages, isReading } = state;

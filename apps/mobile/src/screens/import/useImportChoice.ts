@@ -11,7 +11,7 @@ import { trackProgress } from "@packages/core/services/backup/progress";
 import { useNavigation } from "@react-navigation/native";
 
 import { useCore } from "../../hooks/useCore";
-import { useSingleRun } from "../../hooks/useSingleRun";
+import { useBusyRun } from "../../hooks/useSingleRun";
 import { useTranslator } from "../../hooks/useTranslator";
 import { type StackRoutes, navigationRef } from "../../navigation/routes";
 import { showUndo } from "../../state/toast";
@@ -21,7 +21,7 @@ export function useImportChoice(preview: ImportPreview, onAdded: (onlyListId?: s
   const { store } = useCore();
   const { t } = useTranslator();
   const navigation = useNavigation();
-  const { run, isBusy } = useSingleRun();
+  const { run, isBusy } = useBusyRun();
   const isCancelled = useRef(false);
   const [percent, setPercent] = useState(0);
   const [choice, setChoice] = useState<ImportChoice>(preview.reminding);

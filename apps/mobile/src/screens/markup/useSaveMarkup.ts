@@ -6,7 +6,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { useLeaveGuard } from "../../components/common/useLeaveGuard";
 import { useCore } from "../../hooks/useCore";
-import { useSingleRun } from "../../hooks/useSingleRun";
+import { useBusyRun } from "../../hooks/useSingleRun";
 import { useTranslator } from "../../hooks/useTranslator";
 import type { Flattening } from "./FlatCopy";
 
@@ -18,7 +18,7 @@ export function useSaveMarkup(attachmentId: string, marks: Mark[], isChanged: bo
   const core = useCore();
   const { t } = useTranslator();
   const navigation = useNavigation();
-  const { run, isBusy } = useSingleRun();
+  const { run, isBusy } = useBusyRun();
   const [flattening, setFlattening] = useState<Flattening>();
   const allowLeaving = useLeaveGuard(isChanged, {
     title: t("markup.discardTitle"),

@@ -10,7 +10,7 @@ import { Tap } from "../../components/common/Tap";
 import { Text } from "../../components/common/Text";
 import { SelectBox } from "../../components/task/SelectBox";
 import { TaskTiles } from "../../components/task/TaskTiles";
-import { useRowSelection } from "../../hooks/useRowSelection";
+import { selectionHandlers, useRowSelection } from "../../hooks/useRowSelection";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 
@@ -18,7 +18,9 @@ type Props = { task: TaskSummary; now: Instant; onRestore(): void };
 
 export function DeletedTaskRow({ task, now, onRestore }: Props) {
   const { t } = useTranslator();
-  const { isSelecting, isSelected, onLongPress, toggle } = useRowSelection(task);
+  const selection = useRowSelection(task);
+  const { isSelecting, isSelected } = selection;
+  const { onLongPress, toggle } = selectionHandlers(task, selection);
   return (
     <Card className="mb-2 min-h-16 flex-row pr-1">
       {isSelecting && (

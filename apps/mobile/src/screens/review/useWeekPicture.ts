@@ -6,13 +6,13 @@ import type { View } from "react-native";
 import { pictureOf } from "../../components/photo/pictureOf";
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useSingleRun } from "../../hooks/useSingleRun";
+import { useBusyRun } from "../../hooks/useSingleRun";
 
 const TILES = 9;
 
 export function useWeekPicture({ first, zone }: WeekSpan) {
   const { sharing } = useCore().ports;
-  const { run, isBusy } = useSingleRun();
+  const { run, isBusy } = useBusyRun();
   const poster = useRef<View>(null);
   const highlights = useLiveQuery(readWeekHighlights, { first, zone }, TILES);
   const [settled, setSettled] = useState<string[]>([]);

@@ -10,6 +10,7 @@ import SunMoon from "lucide-react-native/icons/sun-moon";
 import { View } from "react-native";
 
 import { BackupSettingsRow } from "../../components/backup/BackupSettingsRow";
+import { Deferred } from "../../components/common/Deferred";
 import { Icon } from "../../components/common/Icon";
 import { Row, RowCard } from "../../components/common/Row";
 import { Screen } from "../../components/common/Screen";
@@ -69,22 +70,24 @@ function Sections() {
         <SyncSettingsRow />
         <WidgetSettingsRows />
       </Section>
-      <Section label={t("settings.data")}>
-        <BackupSettingsRow />
-        <ImportTasksRow />
-        <ExportAllRow />
-        <StorageRow />
-        <Row
-          icon={ShieldCheck}
-          label={t("settings.about.title")}
-          onPress={() => openScreen("About")}
-        >
-          <Icon as={ChevronRight} tone="muted" />
-        </Row>
-      </Section>
-      <Section label={t("settings.permissions")}>
-        <PermissionRows />
-      </Section>
+      <Deferred>
+        <Section label={t("settings.data")}>
+          <BackupSettingsRow />
+          <ImportTasksRow />
+          <ExportAllRow />
+          <StorageRow />
+          <Row
+            icon={ShieldCheck}
+            label={t("settings.about.title")}
+            onPress={() => openScreen("About")}
+          >
+            <Icon as={ChevronRight} tone="muted" />
+          </Row>
+        </Section>
+        <Section label={t("settings.permissions")}>
+          <PermissionRows />
+        </Section>
+      </Deferred>
     </ScreenBody>
   );
 }

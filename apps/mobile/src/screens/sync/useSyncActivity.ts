@@ -7,7 +7,7 @@ import type { SyncKind } from "@packages/domain/sync/systemItem";
 
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useSingleRun } from "../../hooks/useSingleRun";
+import { useBusyRun } from "../../hooks/useSingleRun";
 import { attempt } from "../../state/failures";
 
 // A sync of fewer items ends too soon for a progress bar to be read.
@@ -16,7 +16,7 @@ const SHOWN_FROM = 20;
 export function useSyncActivity() {
   const { store, runner, reconcilers } = useCore();
   const summary = useLiveQuery(readSyncSummary);
-  const { run, isBusy } = useSingleRun();
+  const { run, isBusy } = useBusyRun();
   const [progress, setProgress] = useState<SyncProgress | null>(null);
   useEffect(() => reconcilers.sync.onProgress(setProgress), [reconcilers]);
 

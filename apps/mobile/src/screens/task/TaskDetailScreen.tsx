@@ -7,6 +7,7 @@ import Trash from "lucide-react-native/icons/trash";
 import { View } from "react-native";
 
 import { Banner } from "../../components/common/Banner";
+import { Deferred } from "../../components/common/Deferred";
 import { EmptyState } from "../../components/common/EmptyState";
 import { IconButton } from "../../components/common/IconButton";
 import { Screen } from "../../components/common/Screen";
@@ -18,7 +19,7 @@ import { DateOfferBanner } from "../../components/page/DateOfferBanner";
 import { PaymentCard } from "../../components/payment/PaymentCard";
 import { CatchUpBanner } from "../../components/repeat/CatchUpBanner";
 import { SendSheet } from "../../components/send/SendSheet";
-import { StepsCard } from "../../components/step/StepsCard";
+import { FOLDED_STEPS, StepsCard } from "../../components/step/StepsCard";
 import { TickCircle } from "../../components/task/TickCircle";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useNow } from "../../hooks/useNow";
@@ -96,9 +97,13 @@ export function TaskDetailScreen({ route, navigation }: ScreenProps<"TaskDetail"
         <TaskChips task={task} />
         <TaskPages task={task} />
         <CatchUpBanner task={task} now={now} />
-        <TaskOptions task={task} now={now} />
-        <TaskMemos task={task} />
-        <TaskHistory taskId={task.id} now={now} />
+        <Deferred isInSight={!task.payment && task.steps.length < FOLDED_STEPS}>
+          <TaskOptions task={task} now={now} />
+        </Deferred>
+        <Deferred>
+          <TaskMemos task={task} />
+          <TaskHistory taskId={task.id} now={now} />
+        </Deferred>
       </ScreenBody>
       <TaskActions task={task} occurrence={route.params.occurrence} onFinished={leave} />
     </Screen>

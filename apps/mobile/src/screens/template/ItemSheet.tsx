@@ -26,7 +26,7 @@ type Props = {
 
 export function ItemSheet({ item, onSave, onRemove }: Props) {
   const { t } = useTranslator();
-  const { run } = useSingleRun();
+  const run = useSingleRun();
   const [edited, setEdited] = useState(item);
   const [hasDate, setHasDate] = useState(item.offsetDays !== null);
   const [days, setDays] = useState(String(item.offsetDays ?? 0));

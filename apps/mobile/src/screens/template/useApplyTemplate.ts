@@ -7,7 +7,7 @@ import { closeSheet } from "../../state/sheets";
 
 export function useApplyTemplate(templateId: string, onUsed: () => void) {
   const core = useCore();
-  const { run } = useSingleRun();
+  const run = useSingleRun();
 
   async function create() {
     const taskIds = await core.store.write((tx) => applyTemplate(tx, templateId));

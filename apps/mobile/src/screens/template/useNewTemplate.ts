@@ -13,7 +13,7 @@ import { closeSheet, useUnsavedSheet } from "../../state/sheets";
 export function useNewTemplate() {
   const { store } = useCore();
   const { t } = useTranslator();
-  const { run } = useSingleRun();
+  const run = useSingleRun();
   const [name, setName] = useState("");
   const [hasTried, setHasTried] = useState(false);
   const { error } = templateNameSchema.safeParse(name);

@@ -19,8 +19,8 @@ import { SelectButton } from "../../components/selection/SelectButton";
 import { SyncBanners } from "../../components/sync/SyncBanners";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
+import { TabPreloader } from "./TabPreloader";
 import { TodayEntry } from "./TodayEntry";
-import { usePreloadedTabs } from "./usePreloadedTabs";
 import { useToday } from "./useToday";
 
 const Notices = () => (
@@ -38,7 +38,7 @@ const Notices = () => (
 export function TodayScreen() {
   const { t } = useTranslator();
   const { now, items, hasTasks, subtitle, showMore, readAll } = useToday();
-  usePreloadedTabs(Boolean(items));
+
   const header = (
     <>
       <TabHeader title={t("tabs.Today")} subtitle={subtitle}>
@@ -70,6 +70,7 @@ export function TodayScreen() {
           />
         )}
       </Selectable>
+      {items && <TabPreloader />}
     </Screen>
   );
 }

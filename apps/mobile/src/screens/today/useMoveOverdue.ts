@@ -8,7 +8,7 @@ import { useTranslator } from "../../hooks/useTranslator";
 export function useMoveOverdue() {
   const { store } = useCore();
   const { t } = useTranslator();
-  const { run } = useSingleRun();
+  const run = useSingleRun();
 
   return () =>
     run(async () => {
