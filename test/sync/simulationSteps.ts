@@ -2,6 +2,16 @@ import fc from "fast-check";
 
 export const kindsOn = (system) => (system === "ios" ? ["calendar", "reminders"] : ["calendar"]);
 
+const choice = (writeId, ...readIds) => ({ isOn: true, readIds, writeId });
+export const CHOICES = {
+  calendar: choice("Personal", "Personal", "Work"),
+  reminders: choice("To do", "To do", "Groceries"),
+};
+export const NARROW_CHOICES = {
+  calendar: [choice("Work", "Work"), choice(null, "Personal")],
+  reminders: [choice("Groceries", "Groceries")],
+};
+
 const WEIGHTS = {
   create: 7,
   edit: 9,

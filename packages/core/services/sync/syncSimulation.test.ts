@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
 
-import { createWorld } from "../../../../test/sync/simulatedWorld";
+import { startSimulation } from "../../../../test/sync/simulation";
 import { stepsFor } from "../../../../test/sync/simulationSteps";
 
 it.each(["ios", "android"])(
@@ -16,13 +16,13 @@ it.each(["ios", "android"])(
     };
     await fc.assert(
       fc.asyncProperty(stepsFor(system), async (steps) => {
-        const world = await createWorld(system, tally);
+        const simulation = await startSimulation(system, tally);
         try {
-          for (const step of steps) await world.take(step);
-          await world.calmDown();
-          await world.check();
+          for (const step of steps) await simulation.take(step);
+          await simulation.calmDown();
+          await simulation.check();
         } finally {
-          await world.close();
+          await simulation.close();
         }
       }),
       // Shrinking a failure takes minutes, so it is left to those who explore.
