@@ -1,3 +1,5 @@
+import type { CodeReader } from "@packages/platform/codeReader";
+import { expose } from "comlink";
 import { prepareZXingModule } from "zxing-wasm/reader";
 
 import { ENGINE_PATH } from "../recognition/engineFiles";
@@ -5,7 +7,4 @@ import { ZXING_FILE, decodeCodes } from "./decodeCodes";
 
 prepareZXingModule({ overrides: { locateFile: () => `${ENGINE_PATH}/${ZXING_FILE}` } });
 
-const read = async (uri: string) => decodeCodes(await (await fetch(uri)).blob());
-
-self.onmessage = async ({ data, ports: [port] }: MessageEvent<string>) =>
-  port?.postMessage(await read(data).catch((error) => new Error(String(error))));
+expose({ read: async (uri) => decodeCodes(await (await fetch(uri)).blob()) } satisfies CodeReader);

@@ -1,16 +1,10 @@
 import type { Pdfs } from "@packages/platform/pdfs";
-import { type Remote, wrap } from "comlink";
 
-import { ENGINE_PATH } from "../recognition/engineFiles";
+import { workerOnDemand } from "../recognition/workerOnDemand";
 
-let started: Remote<Pdfs> | undefined;
-
-function worker() {
-  started ??= wrap<Pdfs>(new Worker(`${ENGINE_PATH}/pdfWorker.js`, { type: "module" }));
-  return started;
-}
+const inWorker = workerOnDemand<Pdfs>("pdfWorker.js");
 
 export const devPdfs: Pdfs = {
-  countPages: async (uri) => worker().countPages(uri),
-  drawPage: (uri, index, longestSide) => worker().drawPage(uri, index, longestSide),
+  countPages: (uri) => inWorker(async (pdfs) => pdfs.countPages(uri)),
+  drawPage: (...page) => inWorker((pdfs) => pdfs.drawPage(...page)),
 };

@@ -1,6 +1,7 @@
 import type { Piece } from "@packages/domain/attachment/readInPieces";
 import type { FoundText } from "@packages/domain/attachment/readingOrder";
 import { likelyLanguage } from "@packages/domain/text/languages";
+import { expose } from "comlink";
 
 import { loadPaddle } from "./paddle";
 import { openPhoto } from "./pixels";
@@ -9,7 +10,7 @@ import { loadTesseract } from "./tesseract";
 
 /** Without a photo, it only warms the engine up. */
 export type EngineRequest = { locale: string; uri?: string; piece?: Piece };
-export type EngineReply = { progress: number } | { found: FoundText[] } | { error: string };
+export type Engine = typeof recognize;
 
 async function recognize(
   { locale, uri, piece }: EngineRequest,
@@ -27,14 +28,6 @@ async function recognize(
 }
 
 // A model runs one picture at a time.
-let queue = Promise.resolve();
-
-self.onmessage = ({ data, ports: [port] }: MessageEvent<EngineRequest>) => {
-  const reply = (message: EngineReply) => port?.postMessage(message);
-  queue = queue
-    .then(() => recognize(data, (progress) => reply({ progress })))
-    .then(
-      (found) => reply({ found }),
-      (error) => reply({ error: String(error) }),
-    );
-};
+expose((...job: Parameters<Engine>) =>
+  navigator.locks.request("recognition", () => recognize(...job)),
+);
