@@ -1,7 +1,6 @@
 import { isUtf8 } from "node:buffer";
 import { readFile } from "node:fs/promises";
 import { dirname, resolve } from "node:path";
-import { parseArgs } from "node:util";
 
 import { textOfLines } from "@packages/domain/attachment/recognizedLine";
 import type { CodedPage } from "@packages/domain/paymentCode/suggestPayment";
@@ -10,36 +9,18 @@ import type { PageText } from "@packages/domain/suggestion/document/document";
 import { suggestTask } from "@packages/domain/suggestion/suggestTask";
 
 import { readCodes } from "../../dev/paymentCode/readCodesInNode";
+import { fromCaller, readCommand, stop } from "../commandLine";
 import { answerOf, answerOfTyped, explanationOf } from "./answer";
 import { createPhotoReader } from "./photoReader";
 import { type SuggestionCase, parseCase } from "./suggestionCase";
 
-function stop(message: string): never {
-  console.error(message);
-  process.exit(1);
-}
-
 const USAGE = "Usage: npm run -s suggest -- FILE.jsonl [--cache FOLDER] [--explain]";
 
-function readArguments() {
-  try {
-    return parseArgs({
-      allowPositionals: true,
-      options: { cache: { type: "string" }, explain: { type: "boolean" } },
-    });
-  } catch {
-    return stop(USAGE);
-  }
-}
-
-// npm runs a script in the project's root, wherever it was called from.
-const fromCaller = (path: string) => resolve(process.env.INIT_CWD ?? "", path);
-
-const { values: options, positionals } = readArguments();
-const [name, ...extra] = positionals;
-if (!name || extra.length > 0) stop(USAGE);
+const { name, bytes, options } = await readCommand(USAGE, {
+  cache: { type: "string" },
+  explain: { type: "boolean" },
+});
 const file = fromCaller(name);
-const bytes = await readFile(file).catch((error) => stop(`Can't read ${name}: ${error.message}`));
 if (!isUtf8(bytes)) stop(`${name} is not UTF-8. Save it again as UTF-8.`);
 const content = bytes.toString();
 if (!content.trim()) stop(`${name} is empty.`);
@@ -72,10 +53,7 @@ async function pagesOf({ text, photo, pages, pdf, locale }: SuggestionCase): Pro
   return read;
 }
 
-for (const [index, line] of bytes
-  .toString()
-  .split(/\r\n?|\n/)
-  .entries()) {
+for (const [index, line] of content.split(/\r\n?|\n/).entries()) {
   // Trimming also drops a byte order mark.
   const json = line.trim();
   if (!json) continue;
