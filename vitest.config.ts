@@ -5,6 +5,7 @@ export const COMMON = {
   // Each test makes a phone of its own, so a worker can keep its modules from one file to the next.
   isolate: false,
   restoreMocks: true,
+  expect: { poll: { timeout: 60_000, interval: 10 } },
   testTimeout: 120_000,
   hookTimeout: 60_000,
 };

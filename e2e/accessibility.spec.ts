@@ -1,17 +1,11 @@
-import AxeBuilder from "@axe-core/playwright";
-
+import { accessViolations } from "./support/accessViolations";
 import { samplePhoto } from "./support/appDriver";
-import { expect, test } from "./support/test";
+import { expect, holdRecognition, test } from "./support/test";
 
 /** Checks the whole page, once `landmark` shows that the right screen is there. */
 async function audit(landmark) {
-  await expect(landmark.first()).toBeVisible({ timeout: 60_000 });
-  const { violations } = await new AxeBuilder({ page: landmark.page() })
-    // There are no frames, so axe needs no second tab to gather its results.
-    .setLegacyMode()
-    .options({ resultTypes: ["violations"] })
-    .analyze();
-  const serious = violations
+  await expect(landmark.first()).toBeVisible();
+  const serious = (await accessViolations(landmark.page()))
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
   expect.soft(serious, `at ${landmark}`).toEqual([]);
@@ -24,12 +18,11 @@ async function auditScreen(app, opener, landmark) {
 
 async function auditSheet(app, opener) {
   await auditScreen(app, opener, app.sheet);
-  await app.button("Dismiss").click({ position: { x: 20, y: 10 } });
+  await app.dismissSheet();
   await expect(app.sheet).toHaveCount(0);
 }
 
 test.beforeEach(async ({ app }) => {
-  test.slow();
   await app.launch();
 });
 
@@ -62,7 +55,11 @@ test("accessibility: from the first launch, through the camera, to a task", asyn
   await auditScreen(app, "Markup", app.button("Redo"));
 });
 
-test("accessibility: a week of tasks on Today, in Focus, Calendar and Review", async ({ app }) => {
+test("accessibility: a week of tasks on Today, in Focus, Calendar and Review", async ({
+  app,
+  context,
+}) => {
+  await holdRecognition(context);
   await app.pressControl("Add sample tasks");
   await app.pressControl("Unlock Pro");
   await audit(app.row("Return the parcel"));
@@ -103,7 +100,7 @@ test("accessibility: lists, the shared page and templates, in the dark", async (
   await app.button("Share list").click();
   await auditScreen(app, "Create link", app.sheet.getByText(/Up to date/));
   const link = await app.sheet.getByText(/^http/).textContent();
-  await app.button("Dismiss").click({ position: { x: 20, y: 200 } });
+  await app.dismissSheet();
 
   await app.button("Back").click();
   await auditScreen(app, /^Templates/, app.button("Use Inbox"));

@@ -54,10 +54,9 @@ function clippedTexts(screen) {
 
 for (const language of LANGUAGES)
   test.describe(() => {
-    test.use({ locale: language, viewport: { width: 320, height: 568 }, reducedMotion: "reduce" });
+    test.use({ locale: language, viewport: { width: 320, height: 568 }, readsPhotos: false });
 
     test(`the main screens clip no text at 320 wide: ${language}`, async ({ app, page }) => {
-      test.slow();
       const t = textsIn(language);
       const button = (key) => app.button(new RegExp(`^${t(key)}`)).last();
       async function check(name, landmark) {

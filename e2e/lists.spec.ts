@@ -10,8 +10,10 @@ async function fromMenu(app, action) {
   await app.button(action).click();
 }
 
+test.use({ readsPhotos: false, reducedMotion: "no-preference" });
+
 test("lists: create, drag, rename, and delete with or without the tasks", async ({ app }) => {
-  await app.launch();
+  await app.launch({ isTicking: false });
   await app.pressControl("Add sample tasks");
   await app.openTab("Lists");
   await expect(app.row("School")).toHaveText("School1 overdue1");
@@ -125,7 +127,7 @@ test("lists: a drag scrolls a long list past its first page without mounting it"
   await app.button("Move Box0").hover();
   await page.mouse.down();
   await page.mouse.move(350, 830, { steps: 10 });
-  await expect.poll(async () => (await numbers())[0], { timeout: 30_000 }).toBeGreaterThan(45);
+  await expect.poll(async () => (await numbers())[0]).toBeGreaterThan(45);
   await page.mouse.move(350, 500, { steps: 5 });
   await page.mouse.up();
 

@@ -64,6 +64,8 @@ async function saveAndExpect(app, ...spots) {
 const blank = new PNG({ ...PHOTO });
 blank.data.fill(255);
 
+test.use({ readsPhotos: false });
+
 test.beforeEach(async ({ app }) => {
   await app.launch();
   await app.addTask("Paint fence");

@@ -41,9 +41,9 @@ test("memo: one that a full disk cuts short reaches its task once there is room"
 }) => {
   await openTask(app);
   await speak(app, "Record a voice memo");
-  await app.controls((panel) => panel.getByLabel("Disk is full").check());
+  await app.switchControl("Disk is full");
   await expect(app.screen.getByRole("alert")).toHaveText(/^This phone is out of space/);
-  await app.controls((panel) => panel.getByLabel("Disk is full").uncheck());
+  await app.switchControl("Disk is full", false);
   await expect(memosOf(app)).toHaveCount(1);
 });
 
@@ -60,7 +60,7 @@ test("memo: records the microphone, plays one at a time, pauses, seeks and stops
   await expect(first.getByRole("textbox")).toHaveValue("Two brackets");
   await first.getByRole("textbox").fill("Three brackets");
   await speak(app, "Record a voice memo");
-  await app.button("Dismiss").click({ position: { x: 20, y: 200 } });
+  await app.dismissSheet();
 
   // Slow motion, so that a busy machine doesn't outlast the memo.
   await page.evaluate(() =>
@@ -93,6 +93,7 @@ test("memo: records the microphone, plays one at a time, pauses, seeks and stops
   await app.reload();
   await app.row("Fix shelf").getByRole("img", { name: "has a voice memo" }).click();
   await expect(first.getByRole("textbox")).toHaveValue("Three brackets");
+  await app.switchControl("Stop the clock");
   await first.getByRole("button", { name: "Delete memo" }).click();
   await expect(memosOf(app)).toHaveCount(1);
   await app.button("Undo").click();
@@ -103,6 +104,7 @@ test("memo: without speech recognition it is kept, and transcribed later", async
   await app.setPermission("speech", "denied");
   await openTask(app);
   await speak(app, "Record a voice memo");
+  await app.switchControl("Stop the clock");
   await app.button("Discard").click();
   await app.button("Undo").click();
   await expect(memosOf(app)).toContainText("Speech recognition is off");

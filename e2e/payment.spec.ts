@@ -3,17 +3,11 @@ import { readFile } from "node:fs/promises";
 import { readCodes } from "../dev/paymentCode/readCodesInNode";
 import { PAINTER_IBAN } from "../test/letters";
 import { samplePhoto } from "./support/appDriver";
-import { expect as baseExpect, test } from "./support/test";
+import { expect, test } from "./support/test";
 
-// A test's first reading also loads the engine, which takes long on a busy machine.
-const expect = baseExpect.configure({ timeout: 60_000 });
 const clipboard = (app) => app.page.evaluate(() => navigator.clipboard.readText());
 
-async function sharedBy(app, label) {
-  const download = app.page.waitForEvent("download");
-  await app.button(label).click();
-  return readFile(await (await download).path());
-}
+const sharedBy = async (app, label) => readFile(await (await app.download(label)).path());
 
 test.use({ permissions: ["clipboard-read", "clipboard-write"] });
 
@@ -21,7 +15,7 @@ test("payment: a photographed bill can be paid, checked and sent on without the 
   app,
 }) => {
   await app.launch();
-  await app.button("Open camera").first().click();
+  await app.openCamera();
   await app.chooseFromGallery(samplePhoto("energy-bill"));
   await expect(app.button("To pay £242.08")).toBeVisible();
   await app.button("Save task").click();
@@ -39,7 +33,7 @@ test("payment: a photographed bill can be paid, checked and sent on without the 
   await app.button("Save").click();
   await expect(app.sheet.getByText(/^This can be read two ways/)).toBeVisible();
   await app.field("Amount").fill("200");
-  await app.button("Dismiss").click({ position: { x: 5, y: 5 } });
+  await app.dismissSheet();
   await app.button("Keep editing").click();
   await app.button("Save").click();
   await expect(app.button("Copy Amount: £200.00")).toBeVisible();
@@ -84,7 +78,7 @@ test("payment: a typed euro transfer gives an EPC code that ZXing, and the app, 
   ]);
 
   await app.reload();
-  await app.button("Open camera").first().click();
+  await app.openCamera();
   await app.chooseFromGallery({ name: "code.png", mimeType: "image/png", buffer: picture });
   await app.button("To pay €1,124.60").click();
   await expect(app.field("Payee")).toHaveValue(payee);

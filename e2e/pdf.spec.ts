@@ -1,10 +1,11 @@
 import { linesFromTop, printPdf } from "../test/printPdf";
 import { TWO_PAGE_BILL } from "../test/twoPageBill";
-import { expect as baseExpect, test } from "./support/test";
+import { expect, test } from "./support/test";
 
-const expect = baseExpect.configure({ timeout: 60_000 });
 const PAGES = TWO_PAGE_BILL.map(linesFromTop);
 const asFile = (buffer) => ({ name: "Invoice 20417.pdf", mimeType: "application/pdf", buffer });
+
+test.use({ readsPhotos: false });
 
 test("a shared PDF becomes one task, with its deadline from page 2", async ({ app }) => {
   await app.launch();
@@ -26,7 +27,7 @@ test("a PDF that is locked, damaged or too long says so, and reading can be canc
   app,
 }) => {
   await app.launch();
-  await app.button("Open camera").first().click();
+  await app.openCamera();
   for (const [file, cause] of [
     [printPdf(PAGES, { isLocked: true }), /protected by a password/],
     [Buffer.from("<html>"), /damaged, or is not a PDF/],
@@ -67,7 +68,7 @@ test("a newsletter says how many dates it has, and Split marks them under their 
   app,
 }) => {
   await app.launch();
-  await app.button("Open camera").first().click();
+  await app.openCamera();
   await app.choosePdf(printPdf([linesFromTop(NEWSLETTER)]));
   await app.button(/^2 dates found/).click();
   await app.button("Unlock for €9.99").click();

@@ -5,48 +5,6 @@ import { PNG } from "pngjs";
 import { expect, test } from "./support/test";
 import { topToBottom } from "./support/topToBottom";
 
-const archived = (app) => topToBottom(app.screen.getByRole("checkbox"));
-
-test("archive: newest first, searched without accents, reopened, deleted and erased", async ({
-  app,
-}) => {
-  await app.launch({ instant: "2027-03-05T09:30+01:00", isTicking: false });
-  for (const title of ["Order piñata", "Update résumé"]) {
-    await app.addTask(title);
-    await app.tick(title);
-    await app.pressControl("+5 min");
-  }
-  await app.setClock("2027-03-10T12:00");
-  await app.openTab("Review");
-  await app.openTab("Archive");
-  await expect.poll(() => archived(app)).toEqual(["Reopen Update résumé", "Reopen Order piñata"]);
-  await expect(app.row("Update résumé")).toContainText("5 Mar, 09:35");
-
-  await app.field("Search the Archive").fill("pinata");
-  await expect.poll(() => archived(app)).toEqual(["Reopen Order piñata"]);
-  await app.field("Search the Archive").fill("resume");
-  await expect.poll(() => archived(app)).toEqual(["Reopen Update résumé"]);
-  await app.screen.getByRole("checkbox").click();
-  await expect(app.text("Nothing found")).toBeVisible();
-  await app.button("Undo").click();
-  await expect(app.row("Update résumé")).toContainText("5 Mar, 09:35");
-  await app.screen.getByRole("checkbox").click();
-  await expect(app.text("Nothing found")).toBeVisible();
-  await app.button("Clear the search").click();
-
-  await app.row("Order piñata").click();
-  await app.button("Delete task").click();
-  await app.button("Delete").click();
-  await app.button("Recently deleted").click();
-  await expect(app.row("Order piñata")).toContainText("30 days left");
-  await app.button("Erase all").click();
-  await app.button("Erase").click();
-  await expect(app.text("Nothing deleted")).toBeVisible();
-  await app.button("Back").click();
-  await app.openTab("Today");
-  await expect(app.row("Update résumé")).toBeVisible();
-});
-
 test("archive: scrolling pages back to the oldest task", async ({ app, page }) => {
   await app.launch();
   await app.pressControl("Add 100 tasks");
@@ -68,7 +26,6 @@ function colorAt({ width, height, data }, x, y) {
 
 test("weekly: photos and tiles by day, earlier weeks, and a picture that matches its preview", async ({
   app,
-  page,
 }) => {
   await app.launch();
   await app.pressControl("Add sample tasks");
@@ -86,9 +43,7 @@ test("weekly: photos and tiles by day, earlier weeks, and a picture that matches
   await expect(app.button("Run 5 km")).toHaveText("Run 5 km");
 
   await app.button("Share this week").click();
-  const downloading = page.waitForEvent("download");
-  await app.button("Share picture").click();
-  const download = await downloading;
+  const download = await app.download("Share picture");
   expect(download.suggestedFilename()).toBe("shuttertick-week-2027-01-04.png");
 
   const picture = PNG.sync.read(readFileSync(await download.path()));

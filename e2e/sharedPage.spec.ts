@@ -1,7 +1,6 @@
-import AxeBuilder from "@axe-core/playwright";
-
 import { sharePortFor } from "../dev/share/sharePort";
 import { newItem, wireList } from "../test/share/wireList";
+import { accessViolations } from "./support/accessViolations";
 import { E2E_PORT } from "./support/port";
 import { expect, test } from "./support/test";
 
@@ -117,7 +116,7 @@ test("shared page: ticks wait for a signal, outlast the tab, and only one's own 
   await list.put(2, { name: "Beach", items: [newItem("<b>Ice</b>"), ...list.items] });
   await expect(later.getByRole("checkbox")).toHaveText(["<b>Ice</b>", "Lemonade", "Blanket"]);
   await expect(later).toHaveTitle("Beach");
-  expect((await new AxeBuilder({ page: later }).analyze()).violations).toEqual([]);
+  expect(await accessViolations(later)).toEqual([]);
   await list.put(3, { items: [] });
   await expect(later.getByText("Nothing on this list yet")).toBeVisible();
 });
@@ -139,7 +138,7 @@ test("shared page: a tick after a revoke, and the reload, get 410 and an explana
 });
 
 test("shared page: the script fetches the rest of a long list", async ({ page }) => {
-  const list = await publishPicnic(Array.from({ length: 500 }, (_, n) => `Box ${n}`));
+  const list = await publishPicnic(numbered(500));
   expect(await (await page.goto(list.url)).text()).toContain("More of this list");
   await expect(page.locator("#open li")).toHaveCount(500);
   await expect(page.getByText("More of this list")).toHaveCount(0);

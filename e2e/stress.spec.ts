@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { cameraRollPhoto, storedImages } from "./capturePhotos";
+import { cameraRollPhoto, storedImages } from "./support/photos";
 import {
   atRest,
   doubleTap,
@@ -13,8 +13,7 @@ import { expect, test } from "./support/test";
 const TITLES = ["Chore one", "Chore two", "Chore three"];
 const NO_SPACE = /^This phone is out of space/;
 
-const setDiskFull = (app, isFull) =>
-  app.controls((panel) => panel.getByLabel("Disk is full").setChecked(isFull));
+test.use({ reducedMotion: "no-preference" });
 
 test.beforeEach(async ({ app, page }) => {
   await watchDatabase(page);
@@ -26,6 +25,7 @@ test.beforeEach(async ({ app, page }) => {
 
 test("stress: a double tap counts once, whatever comes under the finger", async ({ app }) => {
   const tickBox = app.screen.getByRole("checkbox", { name: "Complete Chore one" });
+  await app.switchControl("Stop the clock");
   await doubleTap(tickBox, () => expect(tickBox).toBeHidden());
   await app.button("Undo").click();
   await expect(app.screen.getByRole("checkbox")).toHaveCount(3);
@@ -34,7 +34,7 @@ test("stress: a double tap counts once, whatever comes under the finger", async 
   await app.field("Search all tasks").fill("Chore");
   await app.row("Chore two").click();
   await doubleTap(app.button("Delete task"), () => expect(app.sheet).toBeVisible());
-  await app.button("Dismiss").click({ position: { x: 20, y: 20 } });
+  await app.dismissSheet();
   await doubleTap(app.button("Back"), () => expect(app.button("Done")).toBeHidden());
   await app.field("Search all tasks").fill("three");
   await expect(app.row("Chore two")).toBeHidden();
@@ -44,10 +44,10 @@ test("stress: a 50-megapixel draft outlasts a restart, and its task outlasts the
   app,
   page,
 }) => {
-  await app.button("Open camera").first().click();
+  await app.openCamera();
   await app.chooseFromGallery(await cameraRollPhoto(page, 8192));
   await app.field("Title").fill("Rent for Anna");
-  await expect(app.text(/from “.*3 March”/)).toBeVisible({ timeout: 60_000 });
+  await expect(app.text(/from “.*3 March”/)).toBeVisible();
 
   await app.reload();
   await expect(app.text("“Rent for Anna” has not been saved yet.")).toBeVisible();
@@ -70,7 +70,7 @@ test("stress: a 50-megapixel draft outlasts a restart, and its task outlasts the
 test("stress: on a full disk the app opens, says what fails, and keeps what was typed", async ({
   app,
 }) => {
-  await setDiskFull(app, true);
+  await app.switchControl("Disk is full");
   await app.reload();
   await app.tick("Chore one");
   await expect(app.screen.getByRole("alert")).toHaveText(NO_SPACE);
@@ -83,7 +83,7 @@ test("stress: on a full disk the app opens, says what fails, and keeps what was 
   await expect(app.sheet).toContainText("Leave without saving?");
   await app.button("Keep editing").click();
 
-  await setDiskFull(app, false);
+  await app.switchControl("Disk is full", false);
   await expect(byTheField).toBeHidden();
   await app.reload();
   await app.row("Chore one").click();
@@ -91,18 +91,18 @@ test("stress: on a full disk the app opens, says what fails, and keeps what was 
 });
 
 test.describe(() => {
-  test.use({ expectedErrors: /disk I\/O error|Failed query/ });
+  test.use({ expectedErrors: /disk I\/O error|Failed query/, readsPhotos: false });
 
   test("stress: after a crash under a sheet, Try again shows Today with the draft", async ({
     app,
     page,
   }) => {
-    await app.button("Open camera").first().click();
+    await app.openCamera();
     await app.button("Type instead").click();
     await app.field("Title").fill("Half a thought");
     await app.button(/^List/).click();
     await expect(app.sheet).toContainText("Inbox");
-    await app.button("Dismiss").click({ position: { x: 20, y: 20 } });
+    await app.dismissSheet();
     await expect(app.sheet).toBeHidden();
 
     // SQLite runs in a worker.
@@ -131,11 +131,10 @@ test("stress: random taps, restarts and a clock that goes back lose no task", as
   app,
   page,
 }) => {
-  test.slow();
   const leaveSettings = page.getByRole("button", { name: "Hide controls" });
   const rolls = fc.sample(fc.noBias(fc.nat()), { seed: 3, numRuns: 40 });
   // Time passes by steps and each tap waits for the last, so a seed takes one path on any machine.
-  await app.controls((panel) => panel.getByLabel("Stop the clock").check());
+  await app.switchControl("Stop the clock");
   await app.setClock("2027-01-07T10:00");
   // A recording would last as long as the machine takes.
   await app.setPermission("microphone", "denied");

@@ -8,9 +8,9 @@ const dateMark = (app) => app.screen.getByRole("img", { name: "Where the date wa
 
 async function review(app, photo, title) {
   await app.launch({ isTicking: false });
-  await app.button("Open camera").first().click();
+  await app.openCamera();
   await app.chooseFromGallery(samplePhoto(photo));
-  await expect(app.field("Title")).toHaveValue(title, { timeout: 60_000 });
+  await expect(app.field("Title")).toHaveValue(title);
 }
 
 test("suggestions: a full-length bill gives its title and deadline, and each chip says what it is", async ({

@@ -1,4 +1,6 @@
 import { createEmitter } from "@packages/core/lib/emitter";
+import { dueFromText } from "@packages/domain/due/due";
+import { instantOf } from "@packages/domain/time/timeZone";
 import type { Instant } from "@packages/domain/time/wallTime";
 import type { Clock } from "@packages/platform/clock";
 
@@ -9,6 +11,12 @@ export type FakeClock = Clock & {
   set(instant: Instant): void;
   setZone(zone: string): void;
 };
+
+/** Takes a wall time such as "2027-01-07T16:00", or a date for its midnight. */
+export function instantOfText(wallTime: string, zone: string): Instant {
+  const { date, time } = dueFromText(wallTime);
+  return instantOf({ date, time: time ?? "00:00" }, zone);
+}
 
 export function createFakeClock(start: Instant, startZone: string): FakeClock {
   const jumps = createEmitter();

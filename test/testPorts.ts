@@ -1,11 +1,9 @@
 import { join } from "node:path";
 
-import { dueFromText } from "@packages/domain/due/due";
-import { instantOf } from "@packages/domain/time/timeZone";
 import type { Ports } from "@packages/platform/ports";
 
 import { createFakeBilling } from "../dev/pro/fakeBilling";
-import { createFakeClock } from "./fakeClock";
+import { createFakeClock, instantOfText } from "./fakeClock";
 import { createFakeCodeReader } from "./fakeCodeReader";
 import { createFakeGeofences } from "./fakeGeofences";
 import { createFakeIncoming } from "./fakeIncoming";
@@ -34,9 +32,8 @@ export function createTestPorts(
   folder: string,
   { now = "2027-01-07T09:30", zone = "Europe/Berlin", locale = "en-GB" }: TestPhoneOptions = {},
 ) {
-  const { date, time } = dueFromText(now);
   const phone = {
-    clock: createFakeClock(instantOf({ date, time: time ?? "00:00" }, zone), zone),
+    clock: createFakeClock(instantOfText(now, zone), zone),
     lifecycle: createFakeLifecycle(),
     permissions: createFakePermissions(),
     files: createNodeFiles(join(folder, "documents")),
@@ -53,7 +50,7 @@ export function createTestPorts(
     codeReader: createFakeCodeReader(),
     notifier,
     recorder: createFakeRecorder(phone),
-    player: createFakePlayer(phone),
+    player: createFakePlayer(),
     transcriber: createFakeTranscriber(phone),
     network: createFakeNetwork(),
     sharing: createFakeSharing(phone),

@@ -2,6 +2,7 @@ import "./notifications.css";
 
 import { useEffect, useState } from "react";
 
+import { devClock } from "../phone/devClock";
 import { devNotifier, useNotifierState } from "./devNotifier";
 import { Notification } from "./Notification";
 
@@ -13,10 +14,7 @@ export function NotificationBanners() {
   const newest = devNotifier.fired.at(-1);
   const [hidden, setHidden] = useState(newest);
 
-  useEffect(() => {
-    const timer = setTimeout(() => setHidden(newest), SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [newest]);
+  useEffect(() => devClock.after(SHOWN_MS, () => setHidden(newest)), [newest]);
 
   if (!newest || newest === hidden || !delivered.includes(newest)) return null;
   return (

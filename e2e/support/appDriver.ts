@@ -77,6 +77,11 @@ export function driveApp(page: Page) {
       drag(row(title), { x: toward === "right" ? 140 : -140, y: 0 }),
     tick: (title: string) =>
       screen.getByRole("checkbox", { name: `Complete ${title}`, exact: true }).click(),
+    openCamera: () => button("Open camera").first().click(),
+    /** Taps above the sheet. */
+    dismissSheet: () => button("Dismiss").click({ position: { x: 20, y: 5 } }),
+    switchControl: (label: string, isOn = true) =>
+      controls((panel) => panel.getByLabel(label).setChecked(isOn)),
     setPermission: (kind: string, state: string) =>
       controls((panel) => panel.getByLabel(`${kind} permission`).selectOption(state)),
 
@@ -103,6 +108,11 @@ export function driveApp(page: Page) {
       await field("Add a task").fill(text);
       await field("Add a task").press("Enter");
       await expect(screen.getByRole("status")).toContainText(`Added: ${text.split(" ")[0]}`);
+    },
+    /** Gives the file that a button hands to the share sheet. */
+    async download(label: string) {
+      const [file] = await Promise.all([page.waitForEvent("download"), button(label).click()]);
+      return file;
     },
     chooseFile: choose,
     /** On a camera screen. */

@@ -2,10 +2,11 @@ import { createTask } from "@packages/core/commands/task/createTasks";
 import { tasks } from "@packages/core/rows/task/taskTables";
 import { dueFromText, dueToText } from "@packages/domain/due/due";
 import type { TaskDraft, TaskStatus } from "@packages/domain/task/taskSchema";
-import { instantOf, momentAt } from "@packages/domain/time/timeZone";
+import { momentAt } from "@packages/domain/time/timeZone";
 import type { LocalNotification } from "@packages/platform/notifier";
 import { eq } from "drizzle-orm";
 
+import { instantOfText } from "../fakeClock";
 import { type TestApp, launchTestApp } from "../testApp";
 import type { TestPhoneOptions } from "../testPorts";
 
@@ -40,6 +41,5 @@ export async function pendingTimes(app: TestApp): Promise<string[]> {
 
 export async function waitUntil({ runner, ports: { clock } }: TestApp, wallTime: string) {
   await runner.settle();
-  const wall = { date: wallTime.slice(0, 10), time: wallTime.slice(11) };
-  clock.advance(instantOf(wall, clock.timeZone()) - clock.now());
+  clock.advance(instantOfText(wallTime, clock.timeZone()) - clock.now());
 }

@@ -154,7 +154,7 @@ test("a request that stalls is dropped and frees its room, while one that waits 
   expect(await Promise.all(texts.map((text) => sendAndStall(server, text)))).toEqual(
     Array(6).fill(408),
   );
-  await expect.poll(async () => (await list.tick(0)).status, { timeout: 10_000 }).toBe(200);
+  await expect.poll(async () => (await list.tick(0)).status).toBe(200);
   expect((await waiting).status).toBe(200);
 });
 

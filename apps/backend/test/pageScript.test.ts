@@ -15,7 +15,6 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-const soon = (read) => expect.poll(read, { timeout: 20_000, interval: 10 });
 const online = (path, init) => fetch(server.url + path, init);
 const noSignal = () => Promise.reject(new TypeError("Failed to fetch"));
 const doneOnServer = async (shared) => (await shared.get()).json.items.map(({ done }) => done);
@@ -72,11 +71,11 @@ test.each([
   const shared = await publish();
   const page = openPage(shared, { internet });
   page.tap(1);
-  await soon(page.status).toBe("waiting");
+  await expect.poll(page.status).toBe("waiting");
   expect(page.items()).toMatchObject([{ isUnsent: false }, { done: true, isUnsent: true }]);
 
   page.connectTo(online);
-  await soon(page.status).toBe("upToDate");
+  await expect.poll(page.status).toBe("upToDate");
   expect(page.items()[1]).toMatchObject({ done: true, isUnsent: false });
   expect(await doneOnServer(shared)).toEqual([false, true]);
 });
@@ -91,7 +90,7 @@ test("a tick that is taken back while it is on its way ends up taken back", asyn
     },
   });
   page.tap(0);
-  await soon(page.status).toBe("upToDate");
+  await expect.poll(page.status).toBe("upToDate");
   expect([page.items()[0].done, await doneOnServer(shared)]).toEqual([false, [false, false]]);
 });
 
@@ -99,14 +98,14 @@ test("others' ticks arrive and can't be taken back, and a removed item says so",
   const shared = await publish();
   const page = openPage(shared);
   await shared.tick(0);
-  await soon(() => page.items()[0].done).toBe(true);
+  await expect.poll(() => page.items()[0].done).toBe(true);
   page.tap(0);
 
   page.connectTo(noSignal);
   page.tap(1);
   await shared.put(2, { items: [shared.items[0]] });
   page.connectTo(online);
-  await soon(() => page.notices).toEqual(["notYours", "removed"]);
+  await expect.poll(() => page.notices).toEqual(["notYours", "removed"]);
   expect([page.unsent(), await doneOnServer(shared)]).toEqual([[], [true]]);
 
   await shared.revoke();
@@ -118,7 +117,7 @@ test("a tick that version 1.0.0's page left unsent is sent at the next visit", a
   const shared = await publish();
   const left = { [randomUUID()]: { itemId: shared.items[1].id, done: true } };
   openPage(shared, { storage: storageWith(JSON.stringify(left)) });
-  await soon(() => doneOnServer(shared)).toEqual([false, true]);
+  await expect.poll(() => doneOnServer(shared)).toEqual([false, true]);
 });
 
 function refuse() {
@@ -133,7 +132,7 @@ test.each([
   const shared = await publish();
   const page = openPage(shared, { storage });
   page.tap(0);
-  await soon(() => doneOnServer(shared)).toEqual([true, false]);
+  await expect.poll(() => doneOnServer(shared)).toEqual([true, false]);
   page.tap(0);
-  await soon(() => doneOnServer(shared)).toEqual([false, false]);
+  await expect.poll(() => doneOnServer(shared)).toEqual([false, false]);
 });

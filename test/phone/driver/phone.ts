@@ -1,21 +1,35 @@
 import assert from "node:assert/strict";
 
-import { dueFromText } from "@packages/domain/due/due";
-import { instantOf } from "@packages/domain/time/timeZone";
 import { test } from "vitest";
 
 import { PLATFORMS, type Platform } from "../../../scripts/native/phoneBundles";
+import { instantOfText } from "../../fakeClock";
 import type { TestPhoneOptions } from "../../testPorts";
 import { createDevice } from "../host/device";
 import { pan } from "../native/gestureHandler";
 import { scrollBy } from "../native/reactNative/scrollView";
 import { pressReturn, replaceText } from "../native/reactNative/textInput";
-import { type Element, type Name, elementsIn, matching, outline, visibleViews } from "./screen";
+import {
+  type Element,
+  type Name,
+  colorsOf,
+  elementsIn,
+  matching,
+  outline,
+  stateOf,
+  topToBottom,
+  visibleViews,
+} from "./screen";
 import { isTappable, touch } from "./touch";
 
 // After each action: longer than a sheet takes to slide, and than the gap in a double tap.
 const PAUSE_MS = 500;
 const LONG_PRESS_MS = 700;
+const KEY_REPEAT_MS = 60;
+
+const SPINNERS = ["RCTActivityIndicatorView", "AndroidProgressBar"];
+
+const has = (role?: string) => (element: Element) => !role || element.role === role;
 
 export type Phone = ReturnType<typeof newPhone>;
 
@@ -36,7 +50,8 @@ export function newPhone(platform: Platform, options?: TestPhoneOptions) {
       if (!found) throw new Error(`Found no ${kind} "${name}". The screen shows:\n${screen()}`);
       return found.view;
     });
-  const field = (label: Name) => find(label, "field", ({ role }) => role === "field");
+  const field = (label: Name) => find(label, "field", has("field"));
+  const instantAt = (wallTime: string) => instantOfText(wallTime, phone.clock.timeZone());
   const pause = () => phone.wait(PAUSE_MS);
 
   async function drag(name: Name, by: { x: number; y: number }) {
@@ -48,9 +63,17 @@ export function newPhone(platform: Platform, options?: TestPhoneOptions) {
     /** All that is on screen, a line for each thing. */
     screen,
     /** Waits for a text or label. */
-    see: async (name: Name) => void (await find(name, "text")),
+    see: async (name: Name, role?: string) => void (await find(name, role ?? "text", has(role))),
     shows: (name: Name) => matching(elementsIn(root()), name).length > 0,
+    /** The names of all that has this role, from top to bottom. */
+    all: (role: string) =>
+      topToBottom(elementsIn(root()).filter(has(role))).map(({ name }) => name),
+    isChecked: async (name: Name) => stateOf(await find(name, "control", isTappable)).checked,
+    isEditable: async (label: Name) => (await field(label)).props.editable !== false,
     textIn: async (label: Name) => (await field(label)).text,
+    isSpinning: () => visibleViews(root()).some(({ name }) => SPINNERS.includes(name)),
+    colorsIn: async (name: Name, role?: string) =>
+      colorsOf(await find(name, role ?? "text", has(role))),
     /** The addresses of the pictures inside something that can be tapped. */
     async picturesIn(name: Name) {
       const views = visibleViews(await find(name, "control", isTappable));
@@ -58,7 +81,7 @@ export function newPhone(platform: Platform, options?: TestPhoneOptions) {
     },
 
     async tap(name: Name, role?: string) {
-      const isMeant = (each: Element) => isTappable(each) && (!role || each.role === role);
+      const isMeant = (each: Element) => isTappable(each) && has(role)(each);
       await touch(phone, await find(name, role ?? "control", isMeant));
       await pause();
     },
@@ -69,6 +92,12 @@ export function newPhone(platform: Platform, options?: TestPhoneOptions) {
     /** Replaces what is in a field. */
     async type(label: Name, text: string) {
       replaceText(await field(label), text);
+      await pause();
+    },
+    /** Empties a field letter by letter. */
+    async holdBackspace(label: Name) {
+      for (const view = await field(label); view.text; await phone.wait(KEY_REPEAT_MS))
+        replaceText(view, view.text.slice(0, -1));
       await pause();
     },
     async pressReturn(label: Name) {
@@ -92,20 +121,29 @@ export function newPhone(platform: Platform, options?: TestPhoneOptions) {
       await pause();
     },
     /** Takes a wall time such as "2027-01-07T16:00". */
-    waitUntil(wallTime: string) {
-      const { date, time } = dueFromText(wallTime);
-      const end = instantOf({ date, time: time ?? "00:00" }, phone.clock.timeZone());
-      return phone.wait(end - phone.clock.now());
+    waitUntil: (wallTime: string) => phone.wait(instantAt(wallTime) - phone.clock.now()),
+    /** Leaves the app, and comes back to it at this wall time. It is suspended in between. */
+    async comeBackAt(wallTime: string) {
+      await phone.leave();
+      phone.clock.set(instantAt(wallTime));
+      await phone.open();
+    },
+    restart() {
+      phone.kill();
+      return phone.open();
     },
   });
 }
 
+const flowOn =
+  (...platforms: Platform[]) =>
+  (title: string, flow: (phone: Phone) => Promise<void>, options?: TestPhoneOptions): void => {
+    for (const platform of platforms)
+      test(`${title} [${platform}]`, () => flow(newPhone(platform, options)));
+  };
+
 /** Declares a test for the iOS bundle and one for the Android bundle. */
-export function onBothPhones(
-  title: string,
-  flow: (phone: Phone) => Promise<void>,
-  options?: TestPhoneOptions,
-): void {
-  for (const platform of PLATFORMS)
-    test(`${title} [${platform}]`, () => flow(newPhone(platform, options)));
-}
+export const onBothPhones = flowOn(...PLATFORMS);
+/** One phone is enough where a flow only tries the screens, which both have in common. */
+export const onIphone = flowOn("ios");
+export const onAndroid = flowOn("android");

@@ -31,8 +31,8 @@ export const visibleViews = (view: View): View[] =>
 
 function roleOf({ name, props }: View): string | null {
   if (name.includes("TextInput")) return "field";
-  if (name === "RCTText") return "text";
-  const role = props.role ?? props.accessibilityRole ?? (props.accessibilityLabel && "group");
+  const plainly = name === "RCTText" ? "text" : props.accessibilityLabel && "group";
+  const role = props.role ?? props.accessibilityRole ?? plainly;
   return typeof role === "string" ? role : null;
 }
 
@@ -41,7 +41,7 @@ export const elementsIn = (root: View): Element[] =>
   visibleViews(root).flatMap((view) => {
     const role = roleOf(view);
     if (!role) return [];
-    const parts = visibleViews(view).filter((each) => /^(text|field)$/.test(roleOf(each) ?? ""));
+    const parts = visibleViews(view).filter((each) => each.isText);
     const texts = parts.map((part) => tidy(part.text)).filter(Boolean);
     const name = tidy(String(view.props.accessibilityLabel ?? texts.join(" ")));
     return name ? { view, role, name, texts } : [];
@@ -53,6 +53,23 @@ export function matching(elements: Element[], name: Name): Element[] {
   const named = elements.filter((element) => fits(element.name));
   return named.length > 0 ? named : elements.filter((element) => element.texts.some(fits));
 }
+
+/** A list that recycles its rows keeps them in another order than it shows them. */
+export function topToBottom(elements: Element[]): Element[] {
+  const top = ({ view }: Element) => view.frameWithin(view.tree.root).y;
+  return elements.toSorted((a, b) => top(a) - top(b));
+}
+
+export const stateOf = ({ props }: View): { checked?: boolean; disabled?: boolean } =>
+  props.accessibilityState ?? {};
+
+const asHex = (argb: number) => `#${(argb & 0xffffff).toString(16).padStart(6, "0")}`;
+
+/** The colours of all texts and grounds within a view, such as "#0f766e". */
+export const colorsOf = ({ props, children }: View): string[] => [
+  ...[props.color, props.backgroundColor].filter((argb) => typeof argb === "number").map(asHex),
+  ...children.flatMap(colorsOf),
+];
 
 export const outline = (elements: Element[]): string =>
   elements

@@ -1,13 +1,13 @@
 import type { Device } from "../host/device";
 import type { View } from "../host/views";
-import type { Element } from "./screen";
+import { type Element, stateOf } from "./screen";
 
 const CONTROLS = ["button", "checkbox", "link", "menuitem", "radio", "switch", "tab"];
 const PRESS_MS = 60;
 
 export const isTappable = ({ role, view }: Element): boolean =>
   CONTROLS.includes(role) &&
-  !(view.props.accessibilityState as { disabled?: boolean } | undefined)?.disabled &&
+  !stateOf(view).disabled &&
   !view.path.some(({ props }) => props.pointerEvents === "none");
 
 /** Puts a finger on the middle of a view, and lifts it. */

@@ -2,7 +2,7 @@ import { expect } from "vitest";
 
 import { OFFICE } from "../../fakeGeofences";
 import { onBothPhones } from "../driver/phone";
-import { addTask, notificationsShown } from "../driver/steps";
+import { addTask, notificationsShown, openNewTask, remindAtOffice } from "../driver/steps";
 import { flyTo, tickOnWidget } from "../native/appWidgets";
 import { runPeriodicTask } from "../native/backgroundTask";
 import { tapNotification } from "../native/notifications/responses";
@@ -67,12 +67,8 @@ onBothPhones("arriving at a place notifies with no screen, and only once", async
   phone.billing.grant();
   phone.permissions.set("location", "granted");
   await phone.open();
-  await addTask(phone, "Hand in keys");
-  await phone.tap("Hand in keys");
-  await phone.tap("Place");
-  await phone.type("Name of the place", "Office");
-  await phone.type("Coordinates or a map link", `${OFFICE.lat}, ${OFFICE.lon}`);
-  await phone.tap("Save place");
+  await openNewTask(phone, "Hand in keys");
+  await remindAtOffice(phone);
   await phone.wait(1000);
   phone.kill();
   expect(phone.notifier.fired).toEqual([]);
@@ -112,8 +108,7 @@ onBothPhones(
   "Done on a task that asks for proof opens the camera, and notifies no further",
   async (phone) => {
     await phone.open();
-    await addTask(phone, "Lock up today 11am");
-    await phone.tap("Lock up");
+    await openNewTask(phone, "Lock up", "today 11am");
     await phone.tap("Ask for proof");
     phone.kill();
     await phone.waitUntil("2027-01-07T11:05");

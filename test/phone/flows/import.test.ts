@@ -1,8 +1,14 @@
+import { writeFileSync } from "node:fs";
+import { join } from "node:path";
+
 import { expect } from "vitest";
 
 import { BIN_CALENDAR } from "../../import/importFiles";
-import { onBothPhones } from "../driver/phone";
+import { onAndroid, onBothPhones } from "../driver/phone";
+import { lastShared, pickFile } from "../driver/steps";
+import { uriOf } from "../native/fileUris";
 import { linkToFile, openLink } from "../native/linking";
+import { shareToApp } from "../native/sharing";
 
 onBothPhones(
   "a bin calendar opens a closed app, is exported and read again, and reminds",
@@ -30,3 +36,36 @@ onBothPhones(
     expect(JSON.stringify(phone.notifier.fired)).toContain("Recycling");
   },
 );
+
+onAndroid("files are previewed, added once, undone and exported", async (phone) => {
+  const uri = uriOf(join(phone.folders.outside, "bins-2027.ics"));
+  writeFileSync(new URL(uri), BIN_CALENDAR);
+  await shareToApp(phone, { uri, mimeType: "text/csv" });
+  await phone.see("105 dates with 4 titles. 2 past dates are left out.");
+  await phone.see(/^Into.*New list “Bins”/);
+  await phone.see(/^Reminders.*1 day before/);
+  await phone.tap("Christmas trees");
+  await phone.tap("Add 3 tasks");
+  await phone.see("Complete Recycling");
+
+  await shareToApp(phone, { uri, mimeType: "text/csv" });
+  await phone.tap("Add 1 task");
+  await phone.see("Complete Christmas trees");
+  await phone.tap("Undo");
+  expect(phone.shows("Christmas trees")).toBe(false);
+
+  await phone.restart();
+  await phone.tap("Settings");
+  await pickFile(phone, /^Import tasks/, "Old.csv", Buffer.from("Title\nMüll", "latin1"));
+  await phone.see(/Save it again: as “CSV UTF-8”/);
+  await pickFile(phone, "Choose another file", "Sums.csv", "Task;Due\n=1+1;03/04/2027");
+  await phone.tap("Dates like 03/04/2027");
+  await phone.see(/Thu,? 4 Mar/);
+  await phone.tap("Add 1 task");
+  await phone.tap("Back");
+
+  await phone.tap("Export all tasks");
+  const csv = String(lastShared(phone));
+  expect(csv).toContain(`"'=1+1","2027-03-04","","Inbox"`);
+  expect(csv).toContain(`"Recycling","2027-01-12","","Bins"`);
+});

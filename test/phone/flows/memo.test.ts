@@ -1,12 +1,11 @@
 import { expect } from "vitest";
 
 import { onBothPhones } from "../driver/phone";
-import { addTask, recordMemo } from "../driver/steps";
+import { openNewTask, recordMemo } from "../driver/steps";
 
 async function openTask(phone) {
   await phone.open();
-  await addTask(phone, "Plan the trip");
-  await phone.tap("Plan the trip");
+  await openNewTask(phone, "Plan the trip");
 }
 
 onBothPhones(

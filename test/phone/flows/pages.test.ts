@@ -1,49 +1,58 @@
-import { readFileSync } from "node:fs";
-
 import { expect } from "vitest";
 
 import { TWO_PAGE_BILL } from "../../twoPageBill";
-import { onBothPhones } from "../driver/phone";
-import { photograph } from "../driver/steps";
-import { camera, photoOf } from "../native/camera";
-import { gallery } from "../native/imagePicker";
+import { onBothPhones, onIphone } from "../driver/phone";
+import {
+  chooseFromGallery,
+  createList,
+  photograph,
+  sharePhotos,
+  sharedPhoto,
+  wordsOnPicture,
+} from "../driver/steps";
+import { camera } from "../native/camera";
 import { shareToApp } from "../native/sharing";
 import { speech } from "../native/speechRecognition";
 
 const [FRONT, BACK] = TWO_PAGE_BILL;
 const STACK = ["Pay rent", "Call the dentist", "Return the form"];
 
-const picture = async (phone, words) => ({
-  uri: await photoOf(phone, words, phone.folders.outside),
-  mimeType: "image/jpeg",
-});
-
-async function wordsOnPage(phone, number) {
-  const [uri] = await phone.picturesIn(`View page ${number}`);
-  return readFileSync(new URL(uri), "utf8");
-}
-
 onBothPhones(
   "a two-page bill gets its deadline from page 2, though the app is ended between the pages",
   async (phone) => {
     await phone.open();
     await photograph(phone, FRONT);
+    await phone.see("This letter has 2 pages.");
     await phone.tap("Add the next page");
     await phone.see("Page 2");
-    phone.kill();
-
-    await phone.open();
+    await phone.restart();
     await phone.tap("Continue");
-    await phone.tap("Add the next page");
+    await phone.tap(phone.platform === "ios" ? "Add the next page" : "Add page");
     camera(phone).sees = BACK;
     await phone.tap("Take photo");
-    await phone.see(/Fri 5 Feb/);
+    expect(await phone.isChecked(/Fri 5 Feb/)).toBe(true);
+    expect(phone.screen()).toMatch(/View page 2\ngroup: Photo\nimg: Where the date was found/);
     await phone.tap("Save task");
     await phone.see("Done");
     await phone.see(/Fri 5 Feb/);
     expect(await phone.textIn("Title")).toMatch(/^Birch Plumbing/);
-    expect(await wordsOnPage(phone, 1)).toContain(FRONT);
-    expect(await wordsOnPage(phone, 2)).toContain(BACK);
+    expect(await wordsOnPicture(phone, "View page 1")).toContain(FRONT);
+    expect(await wordsOnPicture(phone, "View page 2")).toContain(BACK);
+
+    await phone.tap("View page 1");
+    await phone.see("Page 1 of 2");
+    await phone.swipe("Photo", "left");
+    await phone.see("Page 2 of 2");
+    await phone.tap("Edit page");
+    await phone.tap("Remove page");
+    expect(phone.shows("Page 2 of 2")).toBe(false);
+    await phone.tap("Undo");
+    await phone.see("Page 2 of 2");
+
+    await phone.restart();
+    await phone.tap("Search");
+    await phone.type("Search all tasks", "kitchen sincerely");
+    expect(phone.all("checkbox")).toEqual([expect.stringContaining("Birch Plumbing")]);
   },
 );
 
@@ -52,8 +61,7 @@ onBothPhones(
   async (phone) => {
     await phone.open();
     await phone.tap("Open camera");
-    gallery(phone).picks = STACK;
-    await phone.tap("Choose from gallery");
+    await chooseFromGallery(phone, ...STACK);
     await phone.tap("One letter");
     await phone.tap("Save task");
     await phone.see("Done");
@@ -70,7 +78,7 @@ onBothPhones(
     await phone.tap("Undo");
     await phone.tap("Close");
     await phone.see("View page 3");
-    expect(await wordsOnPage(phone, 1)).toContain("Call the dentist");
+    expect(await wordsOnPicture(phone, "View page 1")).toContain("Call the dentist");
   },
 );
 
@@ -86,13 +94,42 @@ onBothPhones("a stack of three takes two taps a letter", async (phone) => {
   for (const title of STACK) expect(await phone.picturesIn(title)).toHaveLength(1);
 });
 
+onIphone("in a stack, a known sender goes to its list, and a note to the Inbox", async (phone) => {
+  await phone.open();
+  await phone.tap("Lists");
+  await createList(phone, "Bills");
+  await phone.tap("Today");
+
+  await photograph(phone, FRONT);
+  expect(await phone.textIn("Title")).toMatch(/^Birch Plumbing/);
+  await phone.tap("List Inbox");
+  await phone.tap("Bills");
+  await phone.tap("Save, next");
+
+  await chooseFromGallery(phone, "Call the dentist");
+  expect(await phone.textIn("Title")).toBe("Call the dentist");
+  await phone.see("List Inbox");
+  await phone.tap("Save, next");
+
+  await chooseFromGallery(phone, FRONT);
+  await phone.see("Bills, as last time");
+  await phone.tap("Save, next");
+  await phone.see("Take photo");
+  await phone.tap("Close");
+  expect(phone.all("checkbox").sort()).toEqual(
+    ["Birch Plumbing", "Birch Plumbing", "Call the dentist"].map((title) =>
+      expect.stringContaining(title),
+    ),
+  );
+});
+
 onBothPhones(
   "shared pictures take their turns over an open camera, and end with one Back",
   async (phone) => {
     await phone.open();
     await phone.tap("Open camera");
     await phone.leave();
-    await shareToApp(phone, ...(await Promise.all(STACK.map((words) => picture(phone, words)))));
+    await sharePhotos(phone, ...STACK);
     await phone.tap("Save task");
     await phone.see("Task 2 of 3");
     await phone.tap("Close");
@@ -108,7 +145,7 @@ onBothPhones(
 onBothPhones(
   "a caption's date wins, and a Retake that is given up loses nothing",
   async (phone) => {
-    await shareToApp(phone, await picture(phone, "Pay rent by 3 March"), {
+    await shareToApp(phone, await sharedPhoto(phone, "Pay rent by 3 March"), {
       text: "Pay this by Friday",
     });
     await phone.tap("Retake photo");
@@ -159,7 +196,7 @@ onBothPhones(
 onBothPhones(
   "shared pictures are joined into one letter, whose text can be corrected",
   async (phone) => {
-    await shareToApp(phone, ...(await Promise.all(STACK.map((words) => picture(phone, words)))));
+    await sharePhotos(phone, ...STACK);
     await phone.tap("Add the next one to this task");
     await phone.see("Task 1 of 2");
     await phone.tap("Add the next one to this task");
@@ -178,8 +215,7 @@ onBothPhones(
   async (phone) => {
     await phone.open();
     await phone.tap("Open camera");
-    gallery(phone).picks = ["To do by 15 January\n- Buy paint", "- Call the plumber"];
-    await phone.tap("Choose from gallery");
+    await chooseFromGallery(phone, "To do by 15 January\n- Buy paint", "- Call the plumber");
     await phone.tap("One letter");
     await phone.tap("Split");
     await phone.tap("Unlock for €9.99");

@@ -1,7 +1,7 @@
-import { expect, test } from "vitest";
+import { expect } from "vitest";
 
-import { newPhone, onBothPhones } from "../driver/phone";
-import { addTask, backToTabs, photograph } from "../driver/steps";
+import { onAndroid, onBothPhones } from "../driver/phone";
+import { addTask, backToTabs, openNewTask, photograph } from "../driver/steps";
 
 onBothPhones("a mark is drawn on a photo, and saved with a flattened copy", async (phone) => {
   await phone.open();
@@ -42,11 +42,9 @@ onBothPhones("a long list draws its last rows when they are scrolled to", async 
   await phone.see("Box no40");
 });
 
-test("Android's Back closes a sheet, then its screen, then the app", async () => {
-  const phone = newPhone("android");
+onAndroid("Back closes a sheet, then its screen, then the app", async (phone) => {
   await phone.open();
-  await addTask(phone, "Water the plants today");
-  await phone.tap("Water the plants");
+  await openNewTask(phone, "Water the plants", "today");
   await phone.tap("Repeat");
 
   await phone.pressBack();

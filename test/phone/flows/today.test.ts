@@ -1,7 +1,7 @@
 import { expect } from "vitest";
 
-import { onBothPhones } from "../driver/phone";
-import { addTask } from "../driver/steps";
+import { onAndroid, onBothPhones } from "../driver/phone";
+import { addTask, openNewTask } from "../driver/steps";
 
 onBothPhones(
   "check 1: a fresh install has an empty Today and an Inbox, and no sign-in",
@@ -37,8 +37,7 @@ onBothPhones(
   "check 5: every 3 days after completion, due Monday and done Wednesday, is next due Saturday",
   async (phone) => {
     await phone.open();
-    await addTask(phone, "Water the plants today 6pm");
-    await phone.tap("Water the plants");
+    await openNewTask(phone, "Water the plants", "today 6pm");
     await phone.tap("Repeat");
     await phone.tap("After completion");
     await phone.tap("Daily");
@@ -71,4 +70,44 @@ onBothPhones(
     await phone.see("Donnerstag, 7. Januar");
   },
   { locale: "de-DE" },
+);
+
+onAndroid("each way to postpone shows its date, and one is undone", async (phone) => {
+  await phone.open();
+  await addTask(phone, "Call the insurer today 4pm");
+  await phone.wait(5000);
+  await phone.swipe("Call the insurer", "left");
+  expect(phone.all("button")).toEqual([
+    "Dismiss",
+    "Later today 19:00",
+    "Tomorrow Fri 8 Jan, 16:00",
+    "Next week Mon 11 Jan, 16:00",
+    "Pick a date",
+  ]);
+  await phone.tap(/^Tomorrow/);
+  expect(phone.all("heading")).toEqual(["Today", "Tomorrow"]);
+  await phone.tap("Undo");
+  expect(phone.all("heading")).toEqual(["Today", "Today"]);
+
+  await phone.swipe("Call the insurer", "left");
+  await phone.tap("Pick a date");
+  await phone.tap("Thursday 21 January");
+  await phone.tap("Set date");
+  await phone.see(/^Call the insurer.*21 Jan, 16:00/);
+});
+
+onBothPhones(
+  "Today rolls over at midnight, and overdue tasks move to today in one tap",
+  async (phone) => {
+    await phone.open();
+    await addTask(phone, "Bins out today");
+    await addTask(phone, "Feed the cat today");
+    await phone.waitUntil("2027-01-08T00:02");
+    await phone.see("Friday 8 January · 2 to do");
+    expect(phone.all("heading")).toEqual(["Today", "Overdue"]);
+    await phone.tap("Move to today");
+    await phone.see("Moved 2 tasks to today");
+    expect(phone.all("heading")).toEqual(["Today", "Today"]);
+  },
+  { now: "2027-01-07T23:57" },
 );

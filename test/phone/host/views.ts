@@ -42,6 +42,11 @@ export class View {
     return [this, ...(this.parent?.path ?? [])];
   }
 
+  /** A text or a text field. */
+  get isText(): boolean {
+    return /^RCTText$|TextInput/.test(this.name);
+  }
+
   get text(): string {
     return String(this.props.text ?? this.children.map((child) => child.text).join(""));
   }
@@ -116,7 +121,7 @@ export class ViewTree {
     view.children = node.children.map((child) => Object.assign(child.view, { parent: view }));
     for (const child of oldChildren) if (!view.children.includes(child)) this.destroy(child);
     const layouts = node.children.map((child) => this.#update(child));
-    if (/^RCTText$|TextInput/.test(view.name)) measureAsText(layout, view.text, view.props);
+    if (view.isText) measureAsText(layout, view.text, view.props);
     else if (view.children.some((child, index) => child !== oldChildren[index])) {
       for (const child of layouts) layout.removeChild(child);
       for (const [index, child] of layouts.entries()) layout.insertChild(child, index);

@@ -75,7 +75,10 @@ export default expoModule("CalendarNext", (phone) => {
 
   async function calendars(kind: SyncKind): Promise<ExpoCalendar[]> {
     await demandPermission(phone, kind);
-    return (await store[kind].collections()).map((collection, index) =>
+    const collections = await store[kind].collections().catch((error) => {
+      throw new NativeError("ERR_UNEXPECTED", String(error));
+    });
+    return collections.map((collection, index) =>
       Object.assign(new ExpoCalendar(), calendarRecord(phone, collection, index)),
     );
   }
