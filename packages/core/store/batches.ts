@@ -1,5 +1,5 @@
-// SQLite takes 32,766 parameters in a statement, and the widest table has under 30 columns.
-const BATCH_SIZE = 500;
+// Converting a batch of the widest rows holds the thread for about 15 ms without a JIT.
+const BATCH_SIZE = 250;
 
 /** Splits rows or ids into statement-sized groups. An empty list gives none. */
 export const batches = <Item>(items: readonly Item[], size = BATCH_SIZE): Item[][] =>

@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { mapInTurns } from "../time/giveWay";
+
 /** Goes up when the zip's layout changes. The database carries its own version. */
 export const BACKUP_FORMAT = 1;
 export const MANIFEST_PATH = "manifest.json";
@@ -18,20 +20,31 @@ export const manifestHeadSchema = z.object({
   format: z.unknown().optional(),
 });
 
-export const manifestSchema = manifestHeadSchema.extend({
+const manifestSchema = manifestHeadSchema.extend({
   format: z.literal(BACKUP_FORMAT),
   createdAt: z.iso.datetime(),
   /** Null when the app that made the backup could not read its own database. */
   counts: countsSchema.nullable(),
-  entries: z
-    .array(
-      z.object({
-        path: z.string().refine((path) => path === DATABASE_PATH || isMediaPath(path)),
-        size: z.int().nonnegative(),
-        crc32: z.hex().length(8),
-      }),
-    )
-    .refine((entries) => new Set(entries.map(({ path }) => path)).size === entries.length),
+  entries: z.array(z.unknown()),
 });
-export type Manifest = z.infer<typeof manifestSchema>;
-export type ManifestEntry = Manifest["entries"][number];
+
+const entrySchema = z.object({
+  path: z.string().refine((path) => path === DATABASE_PATH || isMediaPath(path)),
+  size: z.int().nonnegative(),
+  crc32: z.hex().length(8),
+});
+
+export type ManifestEntry = z.infer<typeof entrySchema>;
+export type Manifest = Omit<z.infer<typeof manifestSchema>, "entries"> & {
+  entries: ManifestEntry[];
+};
+
+/** Null unless all of it is sound. It can have thousands of entries, so they are checked in turns. */
+export async function parseManifest(json: unknown): Promise<Manifest | null> {
+  const manifest = manifestSchema.safeParse(json).data;
+  if (!manifest) return null;
+  const parsed = await mapInTurns(manifest.entries, (entry) => entrySchema.safeParse(entry).data);
+  const entries = parsed.filter((entry) => entry !== undefined);
+  const paths = new Set(entries.map(({ path }) => path));
+  return paths.size === parsed.length ? { ...manifest, entries } : null;
+}

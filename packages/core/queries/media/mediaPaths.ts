@@ -8,10 +8,9 @@ export async function readMediaPaths(db: Db): Promise<Set<string>> {
   const { filePath, thumbnailPath, markedPath, markedThumbnailPath, originalPath } = attachments;
   const rows = await db
     .select({ filePath, thumbnailPath, markedPath, markedThumbnailPath, originalPath })
-    .from(attachments);
-  const unsaved = await db.select({ filePath: recordings.filePath }).from(recordings);
-  const paths = [...rows, ...unsaved].flatMap((row) =>
-    Object.values(row).filter((path) => path !== null),
-  );
+    .from(attachments)
+    .values();
+  const unsaved = await db.select({ filePath: recordings.filePath }).from(recordings).values();
+  const paths: string[] = [...rows, ...unsaved].flat().filter((path) => path !== null);
   return new Set(paths.concat(await readDraftPaths(db)));
 }

@@ -4,10 +4,9 @@ import {
   MANIFEST_PATH,
   type ManifestEntry,
   manifestHeadSchema,
-  manifestSchema,
+  parseManifest,
 } from "@packages/domain/backup/manifest";
 import { parseJson } from "@packages/domain/text/parseJson";
-import { giveWay } from "@packages/domain/time/giveWay";
 import type { FileReader } from "@packages/platform/files";
 
 import { refusal } from "../../lib/refusal";
@@ -33,7 +32,6 @@ async function readJson(entry: ZipEntry): Promise<unknown> {
   let text = "";
   await entry.read((bytes) => {
     text += decoder.decode(bytes, { stream: true });
-    return giveWay();
   });
   return parseJson(text);
 }
@@ -44,8 +42,7 @@ async function readManifest(entry: ZipEntry) {
   const head = manifestHeadSchema.safeParse(json).data;
   if (!head) return null;
   if (head.format !== BACKUP_FORMAT) throw refusal("backup.newer");
-  await giveWay();
-  const manifest = manifestSchema.safeParse(json).data;
+  const manifest = await parseManifest(json);
   if (!manifest) throw refusal("backup.damaged");
   return manifest;
 }

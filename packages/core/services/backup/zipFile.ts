@@ -40,9 +40,11 @@ export const sourceOf = (bytes: Uint8Array): Source => ({
 const zipReaderOf = ({ size, read }: Source) =>
   Object.assign(new Reader(null), {
     size,
-    // A damaged header can ask for gigabytes.
-    readUint8Array: (offset: number, length: number) =>
-      read(offset, Math.max(0, Math.min(length, size - offset))),
+    async readUint8Array(offset: number, length: number) {
+      await giveWay();
+      // A damaged header can ask for gigabytes.
+      return read(offset, Math.max(0, Math.min(length, size - offset)));
+    },
   });
 
 /** As the manifest has it. */

@@ -65,19 +65,13 @@ export async function fillSearchIndex(db: Db): Promise<void> {
   const newTasks = await db
     .select({ id: tasks.id })
     .from(tasks)
-    .where(notInArray(tasks.id, db.select({ id: searchEntries.taskId }).from(searchEntries)));
+    .where(notInArray(tasks.id, db.select({ id: searchEntries.taskId }).from(searchEntries)))
+    .values();
   const newTexts = await db
     .select({ id: attachmentTexts.id })
     .from(attachmentTexts)
-    .where(
-      notInArray(attachmentTexts.id, db.select({ id: searchTexts.textsId }).from(searchTexts)),
-    );
-  await indexTasks(
-    db,
-    newTasks.map((row) => row.id),
-  );
-  await indexTexts(
-    db,
-    newTexts.map((row) => row.id),
-  );
+    .where(notInArray(attachmentTexts.id, db.select({ id: searchTexts.textsId }).from(searchTexts)))
+    .values();
+  await indexTasks(db, newTasks.flat());
+  await indexTexts(db, newTexts.flat());
 }
