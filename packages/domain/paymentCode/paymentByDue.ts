@@ -16,7 +16,10 @@ export function paymentByDue(
     proposed?.role === "discount" && read.amount && !source.printed
       ? {
           ...read,
-          sources: { ...read.sources, amount: { ...source, discountEnds: proposed.due.date } },
+          sources: {
+            ...read.sources,
+            amount: { ...source, discountEnds: proposed.wasDue ?? proposed.due.date },
+          },
         }
       : read;
   return due ? paymentForDate(payment, due) : payment;

@@ -67,10 +67,13 @@ export function offeredDates(
     if (date.action === "attend" && date !== chosen) return "event";
     if (date !== chosen && has(date.close, "ends", "reading"))
       return informationOf(date) ?? date.action;
-    const hasFullPrice = demands.some(
-      ({ action, due }) => action === "pay" && due.date > date.due.date,
+    // Of the terms in "2% off in 14 days, net in 30", the last is for the full price.
+    const others = dates.filter(
+      (other) =>
+        other.sentence === date.sentence && other.due.date !== date.due.date && isDiscount(other),
     );
-    return isDiscount(date) && hasFullPrice ? "discount" : date.action;
+    const isFullPrice = others.length > 0 && others.every(({ due }) => due.date < date.due.date);
+    return isDiscount(date) && !isFullPrice ? "discount" : date.action;
   }
   function roleOfOther(date: WeighedDate): DateRole | undefined {
     if (!date.phrase || date.isRange || date.change === "old" || isSmallPrint(date.sentence.block))
