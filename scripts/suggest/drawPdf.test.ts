@@ -1,4 +1,5 @@
 import { readTextLayer } from "@packages/domain/pdf/readTextLayer";
+import { atOnce } from "@packages/domain/time/pausable";
 import { expect, it } from "vitest";
 
 import { linesFromTop, printPdf, textAt } from "../../test/printPdf";
@@ -10,7 +11,7 @@ const LINES = LETTER.split("\n");
 
 function read(commands, options?) {
   const [{ words, pixels }] = drawPdf(printPdf([commands], options));
-  return readTextLayer(words, pixels);
+  return atOnce(readTextLayer(words, pixels));
 }
 const textsOf = (lines) => lines.map(({ text }) => text);
 const row = (cells) => cells.map(([x, text]) => textAt(x, 400, text)).join("");
@@ -69,7 +70,7 @@ it("spells out ligatures, and joins accents to their letters", () => {
   const [{ words, pixels }] = drawPdf(printPdf([linesFromTop(LETTER)]));
   words[0].text = "O\uFB03ce";
   words[1].text = "Mu\u0308ller\u2212Sohn";
-  expect(readTextLayer(words, pixels)[0].text).toBe("Office Müller-Sohn Ltd");
+  expect(atOnce(readTextLayer(words, pixels))[0].text).toBe("Office Müller-Sohn Ltd");
 });
 
 const shifted = (by) =>

@@ -1,3 +1,5 @@
+import type { Edges } from "./edges";
+
 export type Point = { x: number; y: number };
 
 /** A line's corners in pixels, clockwise from the top left of its text, however that is turned. */
@@ -12,9 +14,12 @@ export const thicknessOf = ([topLeft, , , bottomLeft]: Outline): number =>
 
 /** Which way the text runs, in radians clockwise from the right. Long lines count for more. */
 export function directionOf(outlines: Outline[]): number {
-  const run = (axis: keyof Point) =>
-    outlines.reduce((sum, [start, end]) => sum + end[axis] - start[axis], 0);
-  return Math.atan2(run("y"), run("x"));
+  const run = { x: 0, y: 0 };
+  for (const { 0: start, 1: end } of outlines) {
+    run.x += end.x - start.x;
+    run.y += end.y - start.y;
+  }
+  return Math.atan2(run.y, run.x);
 }
 
 const turned = ({ x, y }: Point, by: number): Point => ({
@@ -23,16 +28,20 @@ const turned = ({ x, y }: Point, by: number): Point => ({
 });
 
 /** The edges of the outlines, on a page whose text runs in `direction`, as if it lay straight. */
-export function edgesOf(outlines: Outline[], direction: number) {
-  const points = outlines.flat().map((point) => turned(point, -direction));
-  const xs = points.map(({ x }) => x);
-  const ys = points.map(({ y }) => y);
-  return {
-    left: Math.min(...xs),
-    right: Math.max(...xs),
-    top: Math.min(...ys),
-    bottom: Math.max(...ys),
-  };
+export function edgesOf(outlines: Outline[], direction: number): Edges {
+  const cos = Math.cos(direction);
+  const sin = Math.sin(direction);
+  const edges = { left: Infinity, right: -Infinity, top: Infinity, bottom: -Infinity };
+  function include(point: Point) {
+    const x = point.x * cos + point.y * sin;
+    const y = point.y * cos - point.x * sin;
+    if (x < edges.left) edges.left = x;
+    if (x > edges.right) edges.right = x;
+    if (y < edges.top) edges.top = y;
+    if (y > edges.bottom) edges.bottom = y;
+  }
+  for (const outline of outlines) outline.forEach(include);
+  return edges;
 }
 
 export function outlineAround(outlines: Outline[]): Outline {

@@ -37,10 +37,11 @@ export async function readInPieces(
     const piece = await read({ top, height: Math.min(step + OVERLAP, height - top) });
     // Each side of a seam goes a little past it, since two readings of a line differ by some pixels.
     const above = found.filter((line) => middleOf(line).y < top + OVERLAP * 0.6);
+    const atSeam = above.filter((line) => middleOf(line).y > top);
     const below = piece
       .filter((line) => top === 0 || middleOf(line).y > OVERLAP * 0.4)
       .map((line) => movedDown(line, top))
-      .filter((line) => !above.some((other) => covers(other, line)));
+      .filter((line) => !atSeam.some((other) => covers(other, line)));
     found = [...above, ...below];
   }
   return found;

@@ -1,7 +1,8 @@
 import type { Outline, Point } from "../attachment/lineOutline";
 import type { Size } from "../attachment/photoSize";
-import { type FoundText, inReadingOrder } from "../attachment/readingOrder";
+import { type FoundText, findReadingOrder } from "../attachment/readingOrder";
 import type { RecognizedLine } from "../attachment/recognizedLine";
+import { type Pausable, pausableMap } from "../time/pausable";
 import { isLegible } from "./isLegible";
 import type { PdfWord } from "./pdfWord";
 import { findRuns, joinRun, standsOnEnd } from "./runs";
@@ -10,28 +11,39 @@ import { tidyWords } from "./tidyWords";
 const turnPoint = ({ x, y }: Point, quarters: number): Point =>
   quarters % 4 === 0 ? { x, y } : turnPoint({ x: -y, y: x }, quarters - 1);
 
-function turnWord(word: PdfWord, quarters: number) {
-  const a = turnPoint({ x: word.left, y: word.top }, quarters);
-  const b = turnPoint({ x: word.right, y: word.bottom }, quarters);
-  return {
-    word,
-    text: word.text,
-    left: Math.min(a.x, b.x),
-    top: Math.min(a.y, b.y),
-    right: Math.max(a.x, b.x),
-    bottom: Math.max(a.y, b.y),
-  };
+/** A word where it stands after the page has been turned. */
+type TurnedWord = PdfWord & { word: PdfWord };
+type Turn = { quarters: number; runs: TurnedWord[][] };
+
+const turnByQuarter = ({ word, text, left, top, right, bottom }: TurnedWord): TurnedWord => ({
+  word,
+  text,
+  left: -bottom,
+  top: left,
+  right: -top,
+  bottom: right,
+});
+
+/** The runs of words on the page as it is, and after each quarter turn. */
+function* turnsOf(words: PdfWord[]): Pausable<Turn[]> {
+  const turns: Turn[] = [];
+  let turned = words.map((word) => ({ word, ...word }));
+  for (let quarters = 0; quarters < 4; quarters++) {
+    if (quarters > 0) turned = turned.map(turnByQuarter);
+    yield;
+    turns.push({ quarters, runs: findRuns(turned) });
+    yield;
+  }
+  return turns;
 }
 
 /** No system says which way text runs. It is the way in which most words follow each other. */
-const turnToRead = (words: PdfWord[], choices: number[]) =>
-  choices
-    .map((quarters) => ({ quarters, runs: findRuns(words.map((w) => turnWord(w, quarters))) }))
-    .reduce((best, other) => (other.runs.length < best.runs.length ? other : best));
+const likeliest = (turns: Turn[]) =>
+  turns.reduce((best, other) => (other.runs.length < best.runs.length ? other : best));
 
 function onThePage(run: PdfWord[], quarters: number): FoundText {
   const { text, left, top, right, bottom } = joinRun(run);
-  const at = (x: number, y: number) => turnPoint({ x, y }, 4 - (quarters % 4));
+  const at = (x: number, y: number) => turnPoint({ x, y }, 4 - quarters);
   const corners: Outline = [at(left, top), at(right, top), at(right, bottom), at(left, bottom)];
   return { text, corners };
 }
@@ -48,23 +60,28 @@ function placedUnder(lines: RecognizedLine[], others: RecognizedLine[]): Recogni
 }
 
 /** A page's lines, as recognition would give them. Null if its picture has to be read instead. */
-export function readTextLayer(layer: PdfWord[], page: Size): RecognizedLine[] | null {
+export function* readTextLayer(layer: PdfWord[], page: Size): Pausable<RecognizedLine[] | null> {
   if (!isLegible(layer)) return null;
-  const words = tidyWords(layer, page);
-  const linesOf = (runs: PdfWord[][], quarters: number) =>
-    inReadingOrder(
-      runs.map((run) => onThePage(run, quarters)),
-      page,
-    );
+  function* linesOf(runs: PdfWord[][], quarters: number) {
+    const found = yield* pausableMap(runs, (run) => onThePage(run, quarters));
+    return yield* findReadingOrder(found, page);
+  }
 
-  const body = turnToRead(words, [0, 1, 2, 3]);
+  const turns = yield* turnsOf(yield* tidyWords(layer, page));
+  const body = likeliest(turns);
   // Print up the margin, or a slip on its side, would cut into the lines beside it.
-  const side = turnToRead(words, [body.quarters + 3, body.quarters + 1]);
-  const onEnd = new Set(body.runs.flat().flatMap((each) => (standsOnEnd(each) ? each.word : [])));
+  const side = likeliest([3, 1].flatMap((more) => turns[(body.quarters + more) % 4] ?? []));
+  const onEnd = new Set(
+    body.runs
+      .flat()
+      .filter(standsOnEnd)
+      .map(({ word }) => word),
+  );
   const sideRuns = side.runs.filter((run) => run.some(({ word }) => onEnd.has(word)));
   const aside = new Set(sideRuns.flat().map(({ word }) => word));
   const bodyRuns = body.runs.filter((run) => run.some(({ word }) => !aside.has(word)));
 
-  const lines = linesOf(bodyRuns, body.quarters);
-  return lines[0] ? [...lines, ...placedUnder(linesOf(sideRuns, side.quarters), lines)] : null;
+  const lines = yield* linesOf(bodyRuns, body.quarters);
+  if (lines.length === 0) return null;
+  return [...lines, ...placedUnder(yield* linesOf(sideRuns, side.quarters), lines)];
 }

@@ -1,6 +1,10 @@
+import { heightOf, widthOf } from "../attachment/edges";
 import type { Size } from "../attachment/photoSize";
-import { type PdfWord, heightOf, widthOf } from "./pdfWord";
+import { memoize } from "../lib/memoize";
+import { type Pausable, pausableFlatMap } from "../time/pausable";
+import type { PdfWord } from "./pdfWord";
 
+const BEYOND_ASCII = /[^ -~]/;
 const LIGATURE = /[\uFB00-\uFB06]/g;
 const PRINTED_AS_HYPHEN = /[\u00AD\u2010\u2011\u2212]/g;
 const INVISIBLE = /[\p{Cf}\p{Cc}]/gu;
@@ -12,6 +16,7 @@ const ROW_PIXELS = 8;
 
 function tidyText(text: string): string {
   const single = EACH_LETTER_TWICE.test(text) ? text.replace(/(.)\1/gu, "$1") : text;
+  if (!BEYOND_ASCII.test(single)) return single;
   return single
     .replace(LIGATURE, (ligature) => ligature.normalize("NFKC"))
     .replace(SYMBOL, "•")
@@ -27,21 +32,26 @@ const covers = (a: PdfWord, b: PdfWord) =>
   Math.abs(a.left - b.left) < widthOf(a) / 3 && Math.abs(a.top - b.top) < heightOf(a) / 3;
 
 /** Bold and shadows are often faked by printing a word again, a little to the side. */
-function withoutOverprints(words: PdfWord[]): PdfWord[] {
-  const seen = new Map<string, PdfWord[]>();
-  return words.filter((word) => {
+function overprintTest(): (word: PdfWord) => boolean {
+  const rowAt = memoize((_row: number) => new Map<string, PdfWord[]>());
+  return (word) => {
     const row = Math.round(word.top / ROW_PIXELS);
-    const sameIn = (near: number) => seen.get(`${near} ${word.text}`) ?? [];
-    if ([row - 1, row, row + 1].flatMap(sameIn).some((other) => covers(other, word))) return false;
-    seen.set(`${row} ${word.text}`, [...sameIn(row), word]);
-    return true;
-  });
+    const isCoveredIn = (near: number) =>
+      rowAt(near)
+        .get(word.text)
+        ?.some((other) => covers(other, word));
+    if ([row - 1, row, row + 1].some(isCoveredIn)) return true;
+    const seen = rowAt(row);
+    seen.set(word.text, [word].concat(seen.get(word.text) ?? []));
+    return false;
+  };
 }
 
 /** The words that a reader sees, each once and in plain letters. */
-export const tidyWords = (words: PdfWord[], page: Size): PdfWord[] =>
-  withoutOverprints(
-    words
-      .map((word) => ({ ...word, text: tidyText(word.text) }))
-      .filter((word) => word.text && isOnPage(word, page)),
-  );
+export function tidyWords(words: PdfWord[], page: Size): Pausable<PdfWord[]> {
+  const isOverprint = overprintTest();
+  return pausableFlatMap(words, (printed) => {
+    const word = { ...printed, text: tidyText(printed.text) };
+    return word.text && isOnPage(word, page) && !isOverprint(word) ? word : [];
+  });
+}

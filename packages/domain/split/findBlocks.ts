@@ -1,6 +1,6 @@
 import type { TextLine } from "../attachment/correctedLines";
 import { isProse, mayWrap } from "../attachment/layout/prose";
-import { groupNeighbours } from "../attachment/readingOrder";
+import { groupNeighbours } from "../lib/groupNeighbours";
 import { withoutListMarks } from "../text/listMarks";
 
 /** Lines that belong together, without their bullets. */

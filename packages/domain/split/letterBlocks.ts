@@ -1,6 +1,8 @@
 import type { TextLine } from "../attachment/correctedLines";
 import { textOfLines } from "../attachment/recognizedLine";
 import type { Due } from "../due/due";
+import { groupBy } from "../lib/groupBy";
+import { memoize } from "../lib/memoize";
 import type { ReadingContext } from "../suggestion/dates/readingContext";
 import { has } from "../suggestion/document/cues";
 import { type Block, lettered } from "../suggestion/document/document";
@@ -9,6 +11,7 @@ import { readDocument } from "../suggestion/readDocument";
 import { boxOfSpan } from "../suggestion/text/photoBoxes";
 import { type Span, overlap } from "../suggestion/text/word";
 import { type Pausable, pausableFlatMap } from "../time/pausable";
+import type { WallDate } from "../time/wallTime";
 import { type Passage, findDatedPassages } from "./datedPassages";
 import { headingOf, titleOf } from "./passageTitles";
 
@@ -49,7 +52,6 @@ const namingWordsOf = ({ date, heading }: Headed) =>
 
 /** A reply slip names the trip's day again, but a newsletter can have two events on one day. */
 function repeats(later: Headed, earlier: Headed): boolean {
-  if (later.date.due.date !== earlier.date.due.date) return false;
   const words = namingWordsOf(earlier);
   const isNamed = (later.heading && later.heading !== earlier.heading) || later.date.isField;
   return !isNamed || namingWordsOf(later).some((word) => words.includes(word));
@@ -66,11 +68,18 @@ export function* findLetterBlocks(
   const all = yield* findDatedPassages(document, facts.ownDate);
   const withDate = new Set(all.map(({ block }) => block));
   const passages: Headed[] = [];
+  const keptOn = memoize((_day: WallDate): Headed[] => []);
   for (const passage of all) {
     const heading = headingOf(passage.block);
     const headed = heading && !withDate.has(heading) ? { ...passage, heading } : passage;
-    if (!passages.some((earlier) => repeats(headed, earlier))) passages.push(headed);
+    const sameDay = keptOn(passage.date.due.date);
+    if (sameDay.some((earlier) => repeats(headed, earlier))) continue;
+    sameDay.push(headed);
+    passages.push(headed);
+    yield;
   }
+  const byHeading = groupBy(passages, ({ heading }) => heading);
+  const byBlock = groupBy(passages, ({ block }) => block);
 
   const subject = document.blocks.find(({ zone }) => zone === "heading");
   const isBill = facts.kind === "bill" && has(subject?.cues ?? [], "bill", "reminder");
@@ -79,17 +88,16 @@ export function* findLetterBlocks(
   const paydays = [isBill && mainDate, ...facts.instalments.map(({ date }) => date.value)];
   const payments = paydays.map((day) => passages.find(({ date }) => date.due.date === day));
 
-  function blockOf(passage: Headed): LetterBlock {
+  function blockOf(passage: Headed, index: number, siblings: Headed[]): LetterBlock {
     const { block, heading, date } = passage;
-    const section = passages.filter((other) => other.heading === heading);
+    const section = byHeading.get(heading) ?? [];
     const [isMain, isPayment] = [date.due.date === mainDate, payments.includes(passage)];
     const letterTitle = isMain || isPayment ? titles[0]?.text : undefined;
     const title =
       (isPayment && letterTitle) || titleOf(passage, { heading, section, letterTitle }, context);
     // Whatever was said about a repeated date stays with its neighbour.
-    const siblings = passages.filter((other) => other.block === block);
-    const start = passage === siblings[0] ? block.start : passage.start;
-    const end = siblings[siblings.indexOf(passage) + 1]?.start ?? block.end;
+    const start = index === 0 ? block.start : passage.start;
+    const end = siblings[index + 1]?.start ?? block.end;
     const headingLines = heading && passage === section[0] ? linesOf(heading) : [];
     return {
       lines: [...headingLines, ...linesOf(block, { start, end })],
@@ -100,15 +108,14 @@ export function* findLetterBlocks(
     };
   }
 
-  const headings = new Set(passages.map(({ heading }) => heading));
   return yield* pausableFlatMap(document.blocks, (block) => {
-    const own = withDate.has(block) ? passages.filter((passage) => passage.block === block) : [];
-    if (own.length > 0) return own.map(blockOf);
+    const own = byBlock.get(block);
+    if (own) return own.map(blockOf);
     // No passage names the day of "within 14 days" or "at once".
     if (block === subject && mainDue && !passages.some(({ date }) => date.due.date === mainDate)) {
       const task = { title: titles[0]?.text ?? block.text, due: mainDue };
       return { lines: linesOf(block), task, isSelected: true, isMain: true };
     }
-    return headings.has(block) ? [] : { lines: linesOf(block) };
+    return byHeading.has(block) ? [] : { lines: linesOf(block) };
   });
 }

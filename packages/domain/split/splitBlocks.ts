@@ -3,17 +3,17 @@ import type { z } from "zod";
 import type { TextLine } from "../attachment/correctedLines";
 import { textOfLines } from "../attachment/recognizedLine";
 import { type Due, isSameDue } from "../due/due";
+import { groupBy } from "../lib/groupBy";
+import type { ReadingContext } from "../suggestion/dates/readingContext";
 import { findSuggestion, suggestTask } from "../suggestion/suggestTask";
 import { titleSchema } from "../task/taskSchema";
 import { MAX_TITLE, shorten } from "../text/shorten";
 import { type Pausable, atOnce } from "../time/pausable";
-import type { WallClock } from "../time/wallTime";
 import type { blockSchema } from "./blockSchema";
 import { type FoundBlock, findBlocks } from "./findBlocks";
 import { type LetterBlock, findLetterBlocks } from "./letterBlocks";
 import { withoutMoney } from "./withoutMoney";
 
-type Context = { now: WallClock; locale: string };
 export type Block = z.infer<typeof blockSchema>;
 export type BlockValues = Block["suggested"];
 
@@ -23,7 +23,7 @@ export type SplitPart = BlockValues &
 
 const textOfBlock = ({ lines }: { lines: TextLine[] }) => lines.map((line) => line.text).join(" ");
 
-function withSuggestion(block: Omit<Block, "suggested">, context: Context): Block {
+function withSuggestion(block: Omit<Block, "suggested">, context: ReadingContext): Block {
   const text = textOfBlock(block);
   const { title, due } = suggestTask({ text }, { ...context, day: block.listDue?.date });
   const isWhole = !title || (!due && text.length <= MAX_TITLE);
@@ -38,14 +38,14 @@ function withSuggestion(block: Omit<Block, "suggested">, context: Context): Bloc
 export const withPageNumbers = (linesByPage: TextLine[][]): TextLine[] =>
   linesByPage.flatMap((lines, page) => lines.map((line) => ({ ...line, page })));
 
-const dateIn = (text: string, context: Context) => suggestTask({ text }, context).due;
+const dateIn = (text: string, context: ReadingContext) => suggestTask({ text }, context).due;
 
 const TABLE_ROWS = 3;
 
 /** A list is split into its items. A letter, or a table of dates, is split by its dates. */
 function* cutUp(
   lines: TextLine[],
-  context: Context,
+  context: ReadingContext,
 ): Pausable<{ items: FoundBlock[]; letter?: LetterBlock[] }> {
   const items = findBlocks(lines, (text) =>
     text.replace(dateIn(text, context)?.phrase ?? "", "").trim(),
@@ -60,7 +60,7 @@ function* cutUp(
 }
 
 /** How many dated tasks Split offers for a letter. */
-export function* countDates(lines: TextLine[], context: Context): Pausable<number> {
+export function* countDates(lines: TextLine[], context: ReadingContext): Pausable<number> {
   const { letter = [] } = yield* cutUp(lines, context);
   return letter.filter(({ task }) => task).length;
 }
@@ -83,7 +83,11 @@ const blockOfLetter = (
  * An item without a date gets the one that was chosen for the whole, or else its heading's.
  * `wholeDue` is no choice where it is merely the first date in the text.
  */
-export function startBlocks(lines: TextLine[], context: Context, wholeDue?: Due | null): Block[] {
+export function startBlocks(
+  lines: TextLine[],
+  context: ReadingContext,
+  wholeDue?: Due | null,
+): Block[] {
   const { items, letter } = atOnce(cutUp(lines, context));
   if (letter) return letter.map(blockOfLetter);
   const isChosen =
@@ -97,18 +101,22 @@ export function startBlocks(lines: TextLine[], context: Context, wholeDue?: Due 
 }
 
 /** Lays earlier work over a fresh start. A block whose text has been corrected since begins anew. */
-export function resumeBlocks(fresh: Block[], earlier: Block[], context: Context): Block[] {
+export function resumeBlocks(fresh: Block[], earlier: Block[], context: ReadingContext): Block[] {
   const all = fresh.flatMap((block) => block.lines);
   const free = new Set(all);
+  const positions = new Map(all.map((line, index) => [line, index]));
+  const positionsByText = groupBy(all.keys(), (index) => all[index]?.text);
   const blocks: Block[] = [];
 
   for (const block of earlier) {
-    const linesFrom = (at: number) =>
-      all.slice(at, at + block.lines.length).filter((line) => free.has(line));
-    const text = textOfLines(block.lines);
-    const at = all.findIndex((_, index) => textOfLines(linesFrom(index)) === text);
-    if (at < 0 && text) continue;
-    const lines = linesFrom(at);
+    const standsAt = (start: number) =>
+      block.lines.every(({ text }, index) => {
+        const line = all[start + index];
+        return line?.text === text && free.has(line);
+      });
+    const at = block.lines[0] ? positionsByText.get(block.lines[0].text)?.find(standsAt) : 0;
+    if (at === undefined) continue;
+    const lines = all.slice(at, at + block.lines.length);
     for (const line of lines) free.delete(line);
     blocks.push({ ...block, lines });
   }
@@ -118,7 +126,7 @@ export function resumeBlocks(fresh: Block[], earlier: Block[], context: Context)
     else if (lines.length > 0) blocks.push(withSuggestion({ ...block, lines }, context));
   }
 
-  const positionOf = ({ lines: [first] }: Block) => (first ? all.indexOf(first) : all.length);
+  const positionOf = ({ lines }: Block) => (lines[0] && positions.get(lines[0])) ?? all.length;
   return blocks
     .sort((a, b) => positionOf(a) - positionOf(b))
     .map((block, id) => ({ ...block, id }));
@@ -144,7 +152,7 @@ export const addBlock = (blocks: Block[]): Block[] => [
 ];
 
 /** What was typed or picked for either block is kept. */
-export function joinWithAbove(blocks: Block[], id: number, context: Context): Block[] {
+export function joinWithAbove(blocks: Block[], id: number, context: ReadingContext): Block[] {
   const index = blocks.findIndex((block) => block.id === id);
   const [above, below] = [blocks[index - 1], blocks[index]];
   if (!above || !below) return blocks;
@@ -160,7 +168,7 @@ export function joinWithAbove(blocks: Block[], id: number, context: Context): Bl
 }
 
 /** Makes a block of each line. The first keeps the edits. */
-export const separateLines = (blocks: Block[], id: number, context: Context): Block[] =>
+export const separateLines = (blocks: Block[], id: number, context: ReadingContext): Block[] =>
   blocks.flatMap((block) =>
     block.id === id && block.lines.length > 1
       ? block.lines.map((line, index) => {

@@ -3,6 +3,7 @@ import { PHOTO_SIDE } from "@packages/domain/attachment/photoSize";
 import { PDF_MAX_MB } from "@packages/domain/pdf/pdfFile";
 import { readTextLayer } from "@packages/domain/pdf/readTextLayer";
 import { asFileName } from "@packages/domain/send/fileName";
+import { withPauses } from "@packages/domain/time/pausable";
 import type { ReceivedFile } from "@packages/platform/files";
 
 import { isDiskFull, refusal } from "../../lib/refusal";
@@ -24,7 +25,7 @@ export async function drawPdfPage({ ports }: Core, uri: string, index: number): 
   const { image, words } = await ports.pdfs.drawPage(uri, index, PHOTO_SIDE).catch((error) => {
     throw isDiskFull(error) ? error : refusal("pdf.damaged");
   });
-  return { uri: image.uri, ocrLines: readTextLayer(words, image) };
+  return { uri: image.uri, ocrLines: await withPauses(readTextLayer(words, image)) };
 }
 
 async function countPages(core: Core, { uri, size }: ReceivedFile): Promise<number> {

@@ -1,25 +1,36 @@
+import { type Pausable, pausableMap } from "../../time/pausable";
+import { type Edges, levelOf } from "../edges";
 import { type Outline, directionOf, edgesOf, lengthOf, thicknessOf } from "../lineOutline";
-import { levelOf } from "./straightLine";
 
 // In line heights. The slope of a shorter line says little.
 const LONG_LINE = 8;
 const MIN_LONG_LINES = 8;
 
-const mean = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length;
+export const mean = (values: number[]) =>
+  values.reduce((sum, value) => sum + value, 0) / values.length;
+
+type Straight = Edges & { thickness: number };
+
+const fromTheTop = (a: Straight, b: Straight) => levelOf(a) - levelOf(b);
 
 /** From the top down, with the edges that they would have if the page were not turned. */
-export function laidStraight<Piece extends { corners: Outline }>(pieces: Piece[]) {
+export function* laidStraight<Piece extends { corners: Outline }>(
+  pieces: Piece[],
+): Pausable<(Piece & Straight)[]> {
   const direction = directionOf(pieces.map(({ corners }) => corners));
-  return pieces
-    .map((piece) => ({ ...piece, ...edgesOf([piece.corners], direction) }))
-    .sort((a, b) => levelOf(a) - levelOf(b));
+  const straight = yield* pausableMap(pieces, (piece) =>
+    Object.assign(edgesOf([piece.corners], direction), piece, {
+      thickness: thicknessOf(piece.corners),
+    }),
+  );
+  return straight.sort(fromTheTop);
 }
 
 /** The same for a page photographed from the side, whose lines fan out from top to bottom. */
-export function laidFlat<Piece extends { corners: Outline }>(pieces: Piece[]) {
-  const straight = laidStraight(pieces);
+export function* laidFlat<Piece extends { corners: Outline }>(pieces: Piece[]) {
+  const straight = yield* laidStraight(pieces);
   const long = straight.filter(
-    ({ corners }) => lengthOf(corners) > LONG_LINE * thicknessOf(corners),
+    ({ corners, thickness }) => lengthOf(corners) > LONG_LINE * thickness,
   );
   if (long.length < MIN_LONG_LINES) return straight;
 
@@ -34,11 +45,11 @@ export function laidFlat<Piece extends { corners: Outline }>(pieces: Piece[]) {
       ),
     ) / (mean(long.map((line) => (levelOf(line) - middle) ** 2)) || 1);
 
-  return straight
-    .map((line) => {
-      const drop = fan * (levelOf(line) - middle) * ((line.left + line.right) / 2 - centre);
-      const [level, half] = [levelOf(line) - drop, thicknessOf(line.corners) / 2];
-      return { ...line, top: level - half, bottom: level + half };
-    })
-    .sort((a, b) => levelOf(a) - levelOf(b));
+  for (const line of straight) {
+    const drop = fan * (levelOf(line) - middle) * ((line.left + line.right) / 2 - centre);
+    const level = levelOf(line) - drop;
+    line.top = level - line.thickness / 2;
+    line.bottom = level + line.thickness / 2;
+  }
+  return straight.sort(fromTheTop);
 }

@@ -1,4 +1,12 @@
-import { type Line, areBeside, areLevel, lineUnder, shareWidth } from "./straightLine";
+import { memoize } from "../../lib/memoize";
+import {
+  type Line,
+  type LinesAround,
+  areBeside,
+  areLevel,
+  lineUnder,
+  shareWidth,
+} from "./straightLine";
 
 // In line heights.
 const HEADING_GAP = 1.5;
@@ -10,27 +18,24 @@ const isValue = (line: Line) =>
 
 export const isWordy = (line: Line) => wordCount(line) > 1 && !isValue(line);
 
-/** Rows that are read across. The headings of two columns are level too, but aren't such a row. */
-export function findTableLines(lines: Line[], prose: Set<Line | undefined>): Line[] {
-  const isHeading = (line: Line) => prose.has(lineUnder(line, lines, HEADING_GAP));
-  return lines.filter((line) => {
+/** Tells whether a line's row is read across. The headings of two columns are level too, but aren't such a row. */
+export function tableTest(around: LinesAround, prose: Set<Line | undefined>) {
+  const isHeading = memoize((cell: Line) => prose.has(lineUnder(cell, around, HEADING_GAP)));
+  return memoize((line: Line) => {
     if (prose.has(line)) return false;
-    const row = lines.filter((other) => areLevel(line, other));
+    const near = around(line);
+    const row = near.filter((other) => areLevel(line, other));
     if (row.length < 2 || row.some((cell) => prose.has(cell))) return false;
-    if (lines.some((other) => prose.has(other) && areBeside(line, other))) return false;
+    if (near.some((other) => prose.has(other) && areBeside(line, other))) return false;
     return !row.some(isHeading) || (row.length === 2 && row.some(isValue));
   });
 }
 
 /** In a table whose cells wrap, the short cell that each row has, such as its date. */
-export function findRowLabels(lines: Line[], paragraphs: Line[][]): Line[] {
-  const labels = lines.filter(
-    (line) =>
-      wordCount(line) <= 2 &&
-      !paragraphs.some((paragraph) => paragraph.includes(line)) &&
-      paragraphs.some(([first]) => first && areLevel(first, line)) &&
-      !lineUnder(line, lines),
-  );
+export function findRowLabels(paragraphs: Line[][], around: LinesAround, prose: Set<Line>): Line[] {
+  const labels = paragraphs
+    .flatMap(([first]) => (first ? around(first).filter((line) => areLevel(first, line)) : []))
+    .filter((line) => !prose.has(line) && wordCount(line) <= 2 && !lineUnder(line, around));
   return labels.filter((label) =>
     labels.some((other) => other !== label && shareWidth(label, other)),
   );

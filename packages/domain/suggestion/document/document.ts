@@ -1,4 +1,6 @@
+import type { Edges } from "../../attachment/edges";
 import type { Box, RecognizedLine } from "../../attachment/recognizedLine";
+import { firstIndexWhere } from "../../lib/firstIndexWhere";
 import { pausableFlatMap } from "../../time/pausable";
 import type { DateContext } from "../dates/phrase";
 import type { CueName } from "../languages/postWords";
@@ -11,12 +13,9 @@ export type PageText = { text: string; lines?: RecognizedLine[] };
 /** Where something was read. Pages count from 0, and a text without a photo has no boxes. */
 export type Source = { page: number; boxes: Box[] };
 
-/** Across in letters, and down in line heights, of the page's usual print. */
-export type Edges = { left: number; right: number; top: number; bottom: number };
-
 export type Neighbours<Item> = { above?: Item; below?: Item; before?: Item; after?: Item };
 
-/** `size` is 1 for the page's usual print. */
+/** Measured by the page's usual print: across in letters, down in line heights, and its `size` is 1. */
 export type PrintedLine = Edges & { text: string; size: number; box?: Box };
 
 /** A phrase of the language's `PostWords`. */
@@ -68,14 +67,8 @@ export const sourceOf = ({ page, lines }: Block, span: Span): Source => ({
 });
 
 export function valueAt({ sentences }: Document, { start, end }: Span): Value | undefined {
-  let low = 0;
-  let high = sentences.length - 1;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if ((sentences[middle]?.end ?? 0) > start) high = middle;
-    else low = middle + 1;
-  }
-  const sentence = sentences[low];
+  const sentence =
+    sentences[firstIndexWhere(sentences, (each) => each.end > start)] ?? sentences.at(-1);
   return sentence && { start, end, sentence };
 }
 

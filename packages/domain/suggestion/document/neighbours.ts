@@ -1,4 +1,5 @@
-import type { Edges, Neighbours } from "./document";
+import { type Edges, heightOf } from "../../attachment/edges";
+import type { Neighbours } from "./document";
 
 /** No row of a page has more cells, so the time grows in step with the page. */
 const REACH = 24;
@@ -7,8 +8,6 @@ const LONGEST_WALK = 14;
 const FAR_BELOW = 7;
 
 export const gapBetween = (upper: Edges, lower: Edges): number => lower.top - upper.bottom;
-
-const heightOf = ({ top, bottom }: Edges) => bottom - top;
 
 const areLevel = (upper: Edges, lower: Edges) =>
   Math.min(upper.bottom, lower.bottom) - lower.top >
