@@ -2,13 +2,14 @@ import { foldText } from "../search/foldText";
 import { hasPostcode } from "../suggestion/document/address";
 import type { Block } from "../suggestion/document/document";
 import { walk } from "../suggestion/document/neighbours";
+import { unicode } from "../text/unicodePattern";
 import type { Contact } from "./contact";
 import { NOT_TO_VISIT, STREET } from "./contactWords";
 
 // What stands between the parts of an address. In Spain and Italy a comma comes before the house number.
-const SEPARATOR = / [^\p{sc=Latin}\d\s&]{1,2} |, (?!\d{1,3}[a-z]?(?:$|,| \W))|: |(?<=\.\p{Lu}\.) /u;
+const SEPARATOR = unicode` [^\p{sc=Latin}\d\s&]{1,2} |, (?!\d{1,3}[a-z]?(?:$|,| \W))|: |(?<=\.\p{Lu}\.) `;
 const WITH_HOUSE_NUMBER =
-  /^\p{Lu}[\p{sc=Latin} .'’/-]{3,40},? \d{1,3} ?[a-z]?(?:[-–/]\d{1,3})?$|^\d{1,5}[a-z]?,? \p{sc=Latin}[\p{sc=Latin}\d .'’-]{3,40}$/iu;
+  /^\p{sc=Latin}[\p{sc=Latin} .'’/-]{3,40},? \d{1,3} ?[a-z]?(?:[-–/]\d{1,3})?$|^\d{1,5}[a-z]?,? \p{sc=Latin}[\p{sc=Latin}\d .'’-]{3,40}$/iu;
 
 const ROOM = /^(?:room|suite|floor|level|zimmer|raum|haus|bureau|planta|piano) /i;
 

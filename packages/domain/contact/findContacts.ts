@@ -6,6 +6,7 @@ import { parseDocument } from "../suggestion/document/parseDocument";
 import { findSalutation, markZones } from "../suggestion/document/zones";
 import { findSender } from "../suggestion/heading/findSender";
 import { isDocument } from "../suggestion/isDocument";
+import { unicode } from "../text/unicodePattern";
 import { type Pausable, pausableFlatMap } from "../time/pausable";
 import type { Contact } from "./contact";
 import { CALLING, OTHER_NUMBER, OTHER_PURPOSE } from "./contactWords";
@@ -19,7 +20,7 @@ const CONTACT_PAGES = 2;
 type Mention = { link: Link; block: Block; lead: string; context: string };
 
 // A question belongs with its answer: "Smell gas? Call…".
-const SENTENCE_END = /(?<=\p{Ll}{3}|\d)[.!] (?=\p{Lu})/u;
+const SENTENCE_END = unicode`(?<=\p{Ll}{3}|\d)[.!] (?=\p{Lu})`;
 
 const asLabel = (cell?: Block) =>
   cell && !isProse(cell) && !/\d{4}/.test(cell.text) ? cell.text : "";

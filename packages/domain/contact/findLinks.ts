@@ -1,13 +1,14 @@
 import { findPhoneNumbersInText, isSupportedCountry } from "libphonenumber-js/min/es6";
 import { find } from "linkifyjs";
 
+import { unicode } from "../text/unicodePattern";
 import type { Contact } from "./contact";
 
 export type Link = Contact & { start: number; end: number };
 
 // The libraries are slow to load and to run, so only a text that may hold something goes to them.
 const MAY_HOLD_NUMBER = /\d(?:[ ()./-]{0,3}\d){6}/;
-const MAY_HOLD_ADDRESS = /[\p{L}\d]\.\p{L}{2}|:\/\//u;
+const MAY_HOLD_ADDRESS = unicode`[\p{L}\d]\.\p{L}{2}|://`;
 // A date or a range of dates, unless it is five pairs of digits, as French numbers are.
 const DATE =
   /^(?!(?:\d\d\W){4}\d\d$)\(?(?:\d\d?[./-]){1,2}(?:(?:19|20)\d\d\b|-)|^\d{4}-\d\d-\d\d$|;/;
@@ -52,7 +53,7 @@ const findAddresses = (text: string): Link[] =>
       return [{ kind: "mail", label: address, text: address, target: address, start, end }];
     }
     // "Co.KG" and "done.It" lack a space, and are no addresses.
-    const isTwoWords = !/^(?:www\.|http)/i.test(value) && /^[^/]*\.\p{Lu}/u.test(value);
+    const isTwoWords = !/^(?:www\.|http)/i.test(value) && unicode`^[^/]*\.\p{Lu}`.test(value);
     if (isTwoWords || !/^https?:/i.test(href)) return [];
     const label = value.replace(/^(?:https?:\/\/)?(?:www\.)?|\/$/gi, "");
     return [{ kind: "web", label, text: href, target: href, start, end }];

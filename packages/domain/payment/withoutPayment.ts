@@ -1,9 +1,10 @@
+import { unicodeGlobal } from "../text/unicodePattern";
 import type { Payment } from "./paymentSchema";
 
 const GAP = "[ \\u00a0\\u202f.,'’/–-]{0,3}";
 
 /** Finds a value however it is grouped, but not as a part of a longer word or number. */
-const grouped = (value: string) => (value.match(/[\p{L}\d]/gu) ?? ["(?!)"]).join(GAP);
+const grouped = (value: string) => (value.match(unicodeGlobal`[\p{L}\d]`) ?? ["(?!)"]).join(GAP);
 const alone = (pattern: string) => `(?<![a-z\\d]|\\d[.,/])${pattern}(?![a-z\\d]|[.,/]\\d)`;
 
 /** A bare "15" may be a day, so an amount without its cents needs a currency beside it. */

@@ -1,3 +1,4 @@
+import { unicode, unicodeGlobal } from "../text/unicodePattern";
 import type { PdfWord } from "./pdfWord";
 
 // A scan's layer may hold no more than a fax header or the scanner app's stamp.
@@ -14,13 +15,13 @@ const MAX_CONSONANTS = 0.76;
 /** Whether a text layer can stand for its page. */
 export function isLegible(words: PdfWord[]): boolean {
   // Bullets, and rules made of one sign, say nothing either way.
-  const texts = words.map(({ text }) => text).filter((text) => !/^(\P{L})\1*$/u.test(text));
+  const texts = words.map(({ text }) => text).filter((text) => !unicode`^(\P{L})\1*$`.test(text));
   const all = texts.join("");
   const count = (pattern: RegExp) => all.match(pattern)?.length ?? 0;
   return (
     texts.length >= MIN_WORDS &&
     count(UNASSIGNED) < MAX_UNASSIGNED * all.length &&
     count(RARE_SIGNS) < MAX_RARE_SIGNS * all.length &&
-    count(CONSONANTS) < MAX_CONSONANTS * count(/\p{L}/gu)
+    count(CONSONANTS) < MAX_CONSONANTS * count(unicodeGlobal`\p{L}`)
   );
 }

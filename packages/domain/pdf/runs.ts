@@ -1,5 +1,6 @@
 import { heightOf, widthOf } from "../attachment/edges";
 import { groupNeighbours } from "../lib/groupNeighbours";
+import { unicode } from "../text/unicodePattern";
 import { type PdfWord, joined } from "./pdfWord";
 
 // A wider gap parts two cells. Android's boxes hug the ink, so a word's height alone says too little.
@@ -42,7 +43,7 @@ function isJustified(words: PdfWord[]): boolean {
   const gaps = gapsIn(words);
   return (
     Math.max(...gaps) - Math.min(...gaps) < letterWidthOf(words) &&
-    words.some(({ text }) => /^\p{Ll}{2}/u.test(text))
+    words.some(({ text }) => unicode`^\p{Ll}{2}`.test(text))
   );
 }
 
@@ -55,7 +56,7 @@ export const findRuns = <Word extends PdfWord>(words: Word[]): Word[][] =>
 /** "T A X  B I L L" has a wider gap between its words than between their letters. */
 function closeUp(letters: PdfWord[]): PdfWord[] {
   if (letters.length < MIN_SPACED_LETTERS) return letters;
-  const singles = letters.filter(({ text }) => /^[\p{L}\d]$/u.test(text)).length;
+  const singles = letters.filter(({ text }) => unicode`^[\p{L}\d]$`.test(text)).length;
   if (singles < Math.max(MIN_SPACED_LETTERS, letters.length * 0.6)) return letters;
   const usual = gapsIn(letters).sort((a, b) => a - b)[(letters.length - 1) >> 1] ?? 0;
   const widest = usual + letterWidthOf(letters) / 3;

@@ -1,6 +1,7 @@
 import { heightOf, widthOf } from "../attachment/edges";
 import type { Size } from "../attachment/photoSize";
 import { memoize } from "../lib/memoize";
+import { unicode } from "../text/unicodePattern";
 import { type Pausable, pausableFlatMap } from "../time/pausable";
 import type { PdfWord } from "./pdfWord";
 
@@ -10,7 +11,7 @@ const PRINTED_AS_HYPHEN = /[\u00AD\u2010\u2011\u2212]/g;
 const INVISIBLE = /[\p{Cf}\p{Cc}]/gu;
 // Symbol fonts keep their bullets and tick boxes in the private range.
 const SYMBOL = /^\p{Co}$/u;
-const EACH_LETTER_TWICE = /^(?:(\p{L})\1){4,}(?:([.,:!?])\2)?$/u;
+const EACH_LETTER_TWICE = unicode`^(?:(\p{L})\1){4,}(?:([.,:!?])\2)?$`;
 // No overprint lies further off.
 const ROW_PIXELS = 8;
 

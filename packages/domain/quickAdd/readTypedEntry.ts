@@ -10,6 +10,7 @@ import type { RepeatRule } from "../repeat/repeatRule";
 import { foldText } from "../search/foldText";
 import type { ReadingContext } from "../suggestion/dates/readingContext";
 import { readTypedTask } from "../suggestion/readTypedTask";
+import { unicodeGlobal } from "../text/unicodePattern";
 
 export type TypedEntry = {
   title: string;
@@ -34,7 +35,7 @@ type TypingContext = ReadingContext & {
 const TAG = /(?:^|\s)#(?=\S)/g;
 const NAME_LENGTH_MAX = 80;
 
-const lettersOf = (text: string) => foldText(text).replace(/[^\p{L}\p{N}]/gu, "");
+const lettersOf = (text: string) => foldText(text).replace(unicodeGlobal`[^\p{L}\p{N}]`, "");
 
 /** Takes out "#Shopping", or "#Mum's house" however it is spaced. The longest name counts. */
 export function withoutListTag(text: string, lists: NamedList[] = []) {
@@ -42,7 +43,9 @@ export function withoutListTag(text: string, lists: NamedList[] = []) {
     const start = index + sign.length;
     const rest = text.slice(start, start + NAME_LENGTH_MAX);
     const names = new Map(lists.map(({ id, name }) => [lettersOf(name), id]));
-    for (const word of [...rest.matchAll(/[\p{L}\p{N}](?=[,.:;]?(?:\s|$))/gu)].reverse()) {
+    for (const word of [
+      ...rest.matchAll(unicodeGlobal`[\p{L}\p{N}](?=[,.:;]?(?:\s|$))`),
+    ].reverse()) {
       const end = word.index + word[0].length;
       const listId = names.get(lettersOf(rest.slice(0, end)));
       const title =

@@ -1,6 +1,7 @@
 import type { TextLine } from "../attachment/correctedLines";
 import { isProse, mayWrap } from "../attachment/layout/prose";
 import { groupNeighbours } from "../lib/groupNeighbours";
+import { hasLetterOrDigit, startsInLowerCase } from "../text/letters";
 import { withoutListMarks } from "../text/listMarks";
 
 /** Lines that belong together, without their bullets. */
@@ -47,7 +48,8 @@ const findContinuations = (lines: Line[]) =>
 function runsOn(line: Line, block: Line[], widest: number): boolean {
   const [first, above] = [block[0], block.at(-1)];
   if (!first || !above || line.hasBullet || !standsUnder(line, above)) return false;
-  if (first.hasBullet && /^\p{Ll}/u.test(line.text) && !/^\p{Ll}/u.test(first.text)) return true;
+  if (first.hasBullet && startsInLowerCase(line.text) && !startsInLowerCase(first.text))
+    return true;
   const isFull = widthOf(above) > widest * 0.8 && wordCount(above) > ITEM_WORDS_MAX;
   return isFull && !/[.!?:]$/.test(above.text);
 }
@@ -57,7 +59,7 @@ export function findBlocks(
   recognized: TextLine[],
   withoutDate: (text: string) => string,
 ): FoundBlock[] {
-  const lines = withoutListMarks(recognized).filter((line) => /[\p{L}\p{N}]/u.test(line.text));
+  const lines = withoutListMarks(recognized).filter((line) => hasLetterOrDigit(line.text));
   const widest = Math.max(...lines.map(widthOf));
   const continuations = new Set(findContinuations(lines));
   const long = lines.filter((line) => !line.hasBullet && wordCount(line) > ITEM_WORDS_MAX);

@@ -4,10 +4,11 @@ import { type Block, isProse, lettered } from "../suggestion/document/document";
 import { isBareValue } from "../suggestion/document/labels";
 import { gapBetween, walk } from "../suggestion/document/neighbours";
 import { LARGE_PRINT } from "../suggestion/document/zones";
-import { withCapital } from "../suggestion/heading/wording";
 import { readNote } from "../suggestion/readNote";
 import { type Span, overlap } from "../suggestion/text/word";
+import { startsInLowerCase, withCapital } from "../text/letters";
 import { MAX_TITLE, withEllipsis } from "../text/shorten";
+import { unicodeGlobal } from "../text/unicodePattern";
 import type { Passage } from "./datedPassages";
 import { withoutMoney } from "./withoutMoney";
 
@@ -33,7 +34,8 @@ function isHeading(block: Block): boolean {
   const is = words[0]?.is;
   return (
     words.length <= HEADING_WORDS &&
-    /^\P{Ll}.*[^.,;]$/su.test(text) &&
+    !startsInLowerCase(text) &&
+    /.[^.,;]$/.test(text) &&
     zone !== "recipient" &&
     isSetOff(block) &&
     !(is?.salutation || is?.greeting || is?.closing || /\d{5}/.test(text) || isBareValue(block))
@@ -77,7 +79,7 @@ function ownWordsOf({ block, date, ...passage }: Passage, context: ReadingContex
   const textOf = ({ start, end }: Span) =>
     block.text
       .slice(start - block.start, end - block.start)
-      .replace(/-\n(?=\p{Ll})|\n|[\s,;]+$/gu, "");
+      .replace(unicodeGlobal`-\n(?=\p{Ll})|\n|[\s,;]+$`, "");
   const part = {
     start: Math.max(passage.start, sentence.start),
     end:

@@ -1,13 +1,15 @@
 import { type Box, textOfLines } from "../attachment/recognizedLine";
 import type { PageText } from "../suggestion/document/document";
 import { tidyText } from "../suggestion/text/tidyText";
+import { startsInLowerCase } from "../text/letters";
+import { unicode } from "../text/unicodePattern";
 
 type Line = { text: string; box?: Box };
 
 const LEADS_LIST =
   /\bbring|will need|we need|send us|provide|mit(?:zu)?bring|unterlagen|benötig|munir|muni\b|apport|fournir|pièces|traer|traig|aport|document|portare|\bporti\b|meenemen|\bmee\b|nodig/i;
 // A recogniser reads a printed bullet as one of many small signs, or drops it. So do most PDFs.
-const BULLET = /^(?:[^\p{L}\d\s(£$€"“'‘¿¡]|[eo] (?=\p{Lu})|\d\d?[.)] )\s*/u;
+const BULLET = unicode`^(?:[^\p{L}\d\s(£$€"“'‘¿¡]|[eo] (?=\p{Lu})|\d\d?[.)] )\s*`;
 // In fractions of the page's width.
 const INDENT = { min: 0.01, max: 0.06 };
 const LINES_MAX = 30;
@@ -37,15 +39,15 @@ function itemsUnder(lead: Line, column: Line[]): string[] {
     const edge = Math.max(...column.slice(0, at + 5).map(rightOf));
     const isFull = above?.box
       ? edge - rightOf(above) < 0.2 * above.box.width && above.text.length > 30
-      : /^\p{Ll}/u.test(line.text);
+      : startsInLowerCase(line.text);
     const isSetClose = pitchOf(line, above) <= 1.15 * prosePitch || BULLET.test(above?.text ?? "");
     const hasBullet = BULLET.test(line.text);
     const isIndented = indentOf(line, lead) > INDENT.min;
     const isAmongBullets = [above, column[at + 1]].every((each) => each && BULLET.test(each.text));
-    const mayRunOn = !hasBullet && (isIndented || /^\p{Ll}|\.$/u.test(line.text));
+    const mayRunOn = !hasBullet && (isIndented || unicode`^\p{Ll}|\.$`.test(line.text));
 
     if (above && mayRunOn && isFull && isSetClose && !/[.;]$/.test(above.text))
-      items.push(`${items.pop()} ${line.text}`.replace(/(\p{Ll})- (?=\p{Ll}{4})/u, "$1"));
+      items.push(`${items.pop()} ${line.text}`.replace(unicode`(\p{Ll})- (?=\p{Ll}{4})`, "$1"));
     else if (hasBullet || isIndented || isAmongBullets) items.push(line.text.replace(BULLET, ""));
     else break;
   }

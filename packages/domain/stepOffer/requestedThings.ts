@@ -1,5 +1,6 @@
 import type { Language } from "../suggestion/languages/language";
 import { LANGUAGES } from "../suggestion/languages/languages";
+import { unicodeGlobal } from "../text/unicodePattern";
 
 const REQUESTS = LANGUAGES.flatMap(({ bring }) =>
   bring.requests.map((request) => ({ request, bring })),
@@ -25,7 +26,7 @@ function splitThings(list: string, { and, startOfThing }: Language["bring"]): st
 /** The things that sentences in these paragraphs ask the reader to bring. */
 export const requestedThings = (texts: string[]): string[] =>
   texts
-    .flatMap((text) => text.replace(/-\n(?=\p{Ll})|\n/gu, "").split(/[.!?](?: |$)/))
+    .flatMap((text) => text.replace(unicodeGlobal`-\n(?=\p{Ll})|\n`, "").split(/[.!?](?: |$)/))
     .flatMap((sentence) =>
       REQUESTS.flatMap(({ request, bring }) => {
         const list = request.exec(sentence)?.[1];

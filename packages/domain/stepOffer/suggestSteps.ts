@@ -4,6 +4,8 @@ import { STEPS_MAX, stepTitleSchema } from "../step/stepSchema";
 import type { PageText } from "../suggestion/document/document";
 import type { DocumentFacts } from "../suggestion/readDocument";
 import { tidyText } from "../suggestion/text/tidyText";
+import { withCapital } from "../text/letters";
+import { unicode } from "../text/unicodePattern";
 import { listedThings } from "./listedThings";
 import { requestedThings } from "./requestedThings";
 
@@ -24,9 +26,9 @@ function listItems({ text, lines = [] }: PageText): string[] {
 
 /** Its first sentence, without the "de" that a French list repeats. */
 function asStep(words: string): string {
-  const [firstSentence = ""] = words.split(/(?<=\p{Ll}{4}|[€)])\. (?=\p{Lu})/u);
+  const [firstSentence = ""] = words.split(unicode`(?<=\p{Ll}{4}|[€)])\. (?=\p{Lu})`);
   const thing = firstSentence.replace(/^(?:de (?=vo|l|ce)|d['’])|[\s;,.]+$/g, "");
-  return thing.charAt(0).toUpperCase() + thing.slice(1);
+  return withCapital(thing);
 }
 
 /** What a letter asks its reader to bring or send: a list under such words, or else a sentence. */

@@ -1,3 +1,4 @@
+import { unicode } from "../text/unicodePattern";
 import { hasPostcode } from "./document/address";
 import { KIND_WORDS, has } from "./document/cues";
 import { type Block, type Document, isProse } from "./document/document";
@@ -14,7 +15,8 @@ export function isDocument(document: Document, hasChatClocks: boolean): boolean 
   const salutation = findSalutation(document);
   const isLong = lines.length >= LETTER_LINES;
   const isFriendly = salutation === blocks[0] && !isLong;
-  const isList = lines.filter(({ text }) => !/^[\p{L}\d£$€]/u.test(text)).length > lines.length / 2;
+  const isList =
+    lines.filter(({ text }) => !unicode`^[\p{L}\d£$€]`.test(text)).length > lines.length / 2;
   const isChat = hasChatClocks && !blocks.some(hasPostcode);
   const signs = [
     salutation,

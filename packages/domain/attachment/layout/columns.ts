@@ -1,3 +1,4 @@
+import { unicode } from "../../text/unicodePattern";
 import type { Pausable } from "../../time/pausable";
 import { heightOf, levelOf, widthOf } from "../edges";
 import { isProse, mayWrap } from "./prose";
@@ -46,7 +47,7 @@ function findParagraphs(lines: Line[], around: LinesAround): Line[][] {
 /** Where another column begins or ends beside a paragraph: more prose, or a sidebar. */
 function guttersOf(paragraph: Line[], { around, prose }: Layout): number[] {
   // Otherwise the lines to its left could be labels, and it their values.
-  const isSurelyProse = paragraph.some(({ text }) => /\p{L}{4}[.!?] \p{Lu}/u.test(text));
+  const isSurelyProse = paragraph.some(({ text }) => unicode`\p{L}{4}[.!?] \p{Lu}`.test(text));
   return [-1, 1].flatMap((side) => {
     const rows = paragraph.map((line) =>
       around(line).filter((other) => areBeside(line, other) && (other.left - line.left) * side > 0),

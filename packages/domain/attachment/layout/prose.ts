@@ -1,3 +1,6 @@
+import { startsInLowerCase } from "../../text/letters";
+import { unicode } from "../../text/unicodePattern";
+
 const FULL_LINE = { words: 3, letters: 18, shareOfNext: 0.7 };
 // A list or a table can have the odd line that starts in lower case.
 const MID_SENTENCE_SHARE = 1 / 3;
@@ -13,10 +16,10 @@ export function isProse(lines: { text: string }[]): boolean {
   const following = lines.slice(1);
   const midSentence = following.filter(
     ({ text }, above) =>
-      /^\p{Ll}/u.test(text) || /[,-]$| \p{Ll}{1,3}$/u.test(lines[above]?.text ?? ""),
+      startsInLowerCase(text) || unicode`[,-]$| \p{Ll}{1,3}$`.test(lines[above]?.text ?? ""),
   );
   return (
-    following.some(({ text }) => /\p{L}{2}[.!?] |[.!?:]$/u.test(text)) &&
+    following.some(({ text }) => unicode`\p{L}{2}[.!?] |[.!?:]$`.test(text)) &&
     midSentence.length >= following.length * MID_SENTENCE_SHARE
   );
 }

@@ -1,4 +1,5 @@
 import { memoize } from "../../lib/memoize";
+import { unicode, unicodeGlobal } from "../../text/unicodePattern";
 import {
   type Line,
   type LinesAround,
@@ -11,10 +12,10 @@ import {
 // In line heights.
 const HEADING_GAP = 1.5;
 
-const wordCount = ({ text }: Line) => text.match(/\p{L}{3,}/gu)?.length ?? 0;
+const wordCount = ({ text }: Line) => text.match(unicodeGlobal`\p{L}{3,}`)?.length ?? 0;
 /** An amount, a date or a number, as opposed to "Year 4 trip". */
 const isValue = (line: Line) =>
-  wordCount(line) <= 2 && /^\W*\d|\d\W*$|\d\S* \p{Lu}/u.test(line.text);
+  wordCount(line) <= 2 && unicode`^\W*\d|\d\W*$|\d\S* \p{Lu}`.test(line.text);
 
 export const isWordy = (line: Line) => wordCount(line) > 1 && !isValue(line);
 

@@ -1,3 +1,4 @@
+import { unicode } from "../../text/unicodePattern";
 import type { CueName } from "../languages/postWords";
 import { hasTag } from "../text/page";
 import type { Span } from "../text/word";
@@ -15,7 +16,7 @@ export const LABEL_GAP = 3.4;
 const FAR_LEFT = 12;
 const CURRENCY_OR_RATE = /^(?:EUR|CHF|GBP|USD|[\d., ]+%)$/;
 /** A line with a value of its own, or a finished sentence. */
-const IS_COMPLETE = /: \S|\d[.,]\d\d\b|\d{4}(?: \d|$)|\p{Ll}{6}\.$/u;
+const IS_COMPLETE = unicode`: \S|\d[.,]\d\d\b|\d{4}(?: \d|$)|\p{Ll}{6}\.$`;
 
 /** A number, a date or a time, with next to no words. */
 export const isBareValue = ({ words, text }: Block): boolean =>

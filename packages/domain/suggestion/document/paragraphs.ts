@@ -1,3 +1,5 @@
+import { isAllCapitals } from "../../text/letters";
+import { unicode } from "../../text/unicodePattern";
 import type { Tag } from "../languages/language";
 import { foldWord, meansInAnyLanguage } from "../languages/lexicon";
 import type { Neighbours, PrintedLine } from "./document";
@@ -18,10 +20,10 @@ const ENDS_IN_SUM = /\d[.,]\d\d(?: ?€)?$/;
 
 const means = (phrase: string, ...tags: Tag[]) => meansInAnyLanguage(foldWord(phrase), ...tags);
 
-const startsInLowerCase = ({ text }: Line) =>
-  /^\(?\p{Ll}(?!\S*[@./]\p{sc=Latin}{2}|\S* [\d ()+/-]{9,}$)/u.test(text);
-const isShouted = ({ text }: Line) => text === text.toUpperCase();
-const isField = ({ text }: Line) => /^\p{Lu}[^:.]{1,30}: \S/u.test(text);
+/** In lower case, and neither a web address nor the label of a phone number. */
+const startsMidSentence = ({ text }: Line) =>
+  unicode`^\(?\p{Ll}(?!\S*[@./]\p{sc=Latin}{2}|\S* [\d ()+/-]{9,}$)`.test(text);
+const isField = ({ text }: Line) => unicode`^\p{Lu}[^:.]{1,30}: \S`.test(text);
 const hasValueBeside = ({ after }: Line) =>
   after !== undefined &&
   /\d/.test(after.text) &&
@@ -39,7 +41,7 @@ const pitchOf = (line: Line, next: Line) =>
 function usualPitch(lines: Line[]): number {
   const pitches = lines
     .flatMap((line) =>
-      line.below && startsInLowerCase(line.below) ? pitchOf(line, line.below) : [],
+      line.below && startsMidSentence(line.below) ? pitchOf(line, line.below) : [],
     )
     .filter((pitch) => pitch < 2 * DEFAULT_PITCH)
     .sort((a, b) => a - b);
@@ -72,7 +74,7 @@ function runsOn(line: Line, next: Line, paragraph: Line[]): boolean {
   )
     return false;
   if (ENDS_IN_SUM.test(text) && ENDS_IN_SUM.test(next.text)) return false;
-  if (startsInLowerCase(next)) return !text.endsWith(":") || text.length > FULL_LINE / 2;
+  if (startsMidSentence(next)) return !text.endsWith(":") || text.length > FULL_LINE / 2;
 
   const words = text.split(" ");
   if (words.length > 2 && means(words.at(-1) ?? "", "joiner", "by", "on", "at", "from", "within"))
@@ -80,13 +82,13 @@ function runsOn(line: Line, next: Line, paragraph: Line[]): boolean {
   if (Math.min(line.size, next.size) > LARGE_PRINT && text.length < 1.5 * FULL_LINE)
     return (
       Math.abs(line.size - next.size) < 0.12 * line.size &&
-      isShouted(line) === isShouted(next) &&
+      isAllCapitals(line.text) === isAllCapitals(next.text) &&
       !/\d\d/.test(text + next.text)
     );
   if (words.length < 4) return false;
   if (
     /(?:\p{sc=Latin}[,-]| \d\d?\.?)$/u.test(text) &&
-    / \p{Ll}+ .*\p{Ll}/u.test(text) &&
+    unicode` \p{Ll}+ .*\p{Ll}`.test(text) &&
     !isField(line)
   )
     return !isSalutation(next);
@@ -94,7 +96,8 @@ function runsOn(line: Line, next: Line, paragraph: Line[]): boolean {
   const margin = Math.max(next.right, ...paragraph.slice(-3).map(({ right }) => right));
   const isFull = line.right + (`${next.text} `.indexOf(" ") + INDENT) * line.size > margin;
   const isLong =
-    text.length > (line.box && /\p{Ll}\.(?: |$)/u.test(next.text) ? FULL_LINE / 2 : FULL_LINE);
+    text.length >
+    (line.box && unicode`\p{Ll}\.(?: |$)`.test(next.text) ? FULL_LINE / 2 : FULL_LINE);
   return (
     isFull &&
     (paragraph.length > 1 ? Boolean(line.box) || isLong : isLong && !ENDS_IN_SUM.test(text)) &&

@@ -1,5 +1,7 @@
 import { correctedLines } from "../../attachment/correctedLines";
 import { type Box, type RecognizedLine, textOfLines } from "../../attachment/recognizedLine";
+import { hasLetterOrDigit } from "../../text/letters";
+import { unicodeGlobal } from "../../text/unicodePattern";
 import { widthOf } from "../text/photoBoxes";
 import { LINE_END, SEARCHED_CHARACTERS, tidyLine } from "../text/tidyText";
 import type { PageText, PrintedLine } from "./document";
@@ -20,7 +22,9 @@ const MEASURABLE_LETTERS = 5;
 
 /** "R E C H N U N G". */
 const withoutLetterSpacing = (text: string) =>
-  text.replace(/(?<!\S)(?:\p{Lu} ){4,}\p{Lu}(?!\S)/gu, (word) => word.replaceAll(" ", ""));
+  text.replace(unicodeGlobal`(?<!\S)(?:\p{Lu} ){4,}\p{Lu}(?!\S)`, (word) =>
+    word.replaceAll(" ", ""),
+  );
 
 /** Recognition reads the rules of a table as signs, and parts a colon from its label. */
 const tidy = (text: string) => withoutLetterSpacing(tidyLine(text).replace(/^[|:] ?| ?[|[]$/g, ""));
@@ -117,5 +121,5 @@ export function printedLines({ text, lines }: PageText): PrintedLine[] {
   const all = lines?.length
     ? measuredLines(placedLines(searched, lines), lines[0]?.flatBox !== undefined)
     : typedLines(searched);
-  return all.filter((line) => /[\p{L}\d]/u.test(line.text)).slice(0, MAX_LINES);
+  return all.filter((line) => hasLetterOrDigit(line.text)).slice(0, MAX_LINES);
 }

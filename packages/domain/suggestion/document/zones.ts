@@ -1,3 +1,4 @@
+import { isAllCapitals } from "../../text/letters";
 import { hasTag } from "../text/page";
 import { isLowerCase } from "../text/word";
 import { hasPostcode, isAddress } from "./address";
@@ -103,7 +104,7 @@ function findRecipient(document: Document, head: Block[]): Block[] {
       postBox: lines.some(({ cues }) => has(cues, "postBox")),
       buyerLabel: isLabelled,
       sellerLabel: label && !isLabelled,
-      capitals: lines.length > 2 && lines.every(({ text }) => text === text.toUpperCase()),
+      capitals: lines.length > 2 && lines.every(({ text }) => isAllCapitals(text)),
       organisation: has(first.cues, "organisation", "legalForm", "department"),
       contactBelow: below && hasContact(below),
       underLogo: walk(first, "above", LINE_GAP)

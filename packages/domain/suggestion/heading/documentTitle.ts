@@ -1,9 +1,10 @@
+import { withCapital } from "../../text/letters";
 import { MAX_TITLE, shorten } from "../../text/shorten";
 import { type Document, type Source, sourceOf } from "../document/document";
 import { foldWord } from "../languages/lexicon";
 import type { Word } from "../text/word";
 import { type Excerpt, type Findings, findSubject } from "./subject";
-import { textOf, withCapital, withoutLooseEnd } from "./wording";
+import { textOf, withoutLooseEnd } from "./wording";
 
 export type Title = Source & { text: string };
 

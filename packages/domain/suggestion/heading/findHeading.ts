@@ -1,3 +1,5 @@
+import { isAllCapitals } from "../../text/letters";
+import { unicode } from "../../text/unicodePattern";
 import { isAddress } from "../document/address";
 import { KIND_WORDS, has, named } from "../document/cues";
 import { type Block, type Document, lettered } from "../document/document";
@@ -80,7 +82,7 @@ const isDetail = (block: Block) =>
     isBareValue(block.after) &&
     block.words.slice(-1).some(({ is }) => is.joiner || is.on)) ||
   (!namesKind(block) &&
-    /^[^,]{2,30}, (?:\p{Ll}+ )?\d.{0,20}\d{4}$/u.test(block.text) &&
+    unicode`^[^,]{2,30}, (?:\p{Ll}+ )?\d.{0,20}\d{4}$`.test(block.text) &&
     !hasTag(block, "subject"));
 
 /** What stands above the salutation, apart from dates and numbers. */
@@ -154,7 +156,7 @@ export function findHeadings(
       topicWord: !hasKind && (hasTag(block, "subject") || has(cues, "renew", "ends")),
       largePrint: size > LARGE_PRINT,
       boldPrint: size > BOLD_PRINT,
-      capitals: text === text.toUpperCase(),
+      capitals: isAllCapitals(text),
       aboveSalutation:
         block === nearest || (isSetAsHeading && below === salutation) || block === firstLine,
       secondLine:

@@ -1,3 +1,5 @@
+import { isAllCapitals } from "../../text/letters";
+import { unicode, unicodeGlobal } from "../../text/unicodePattern";
 import { KIND_WORDS, has, isWholly, named } from "../document/cues";
 import type { Block, Document } from "../document/document";
 import { walk } from "../document/neighbours";
@@ -19,7 +21,7 @@ export function nameFrom(
   const legalForms = named(block.cues, "legalForm").filter(
     (cue) =>
       cue.first !== first &&
-      (/\p{Lu}/u.test(cue.first.raw) || cue.first !== cue.last || cue.first.raw.length > 2),
+      (unicode`\p{Lu}`.test(cue.first.raw) || cue.first !== cue.last || cue.first.raw.length > 2),
   );
   const departments = block.lines.filter(
     (line, index) => index > 0 && named(block.cues, "department").some((cue) => overlap(cue, line)),
@@ -66,7 +68,7 @@ function isSameLogo(line: Block, logo: Block): boolean {
     return !has(logo.cues, "organisation");
   const standOut =
     [line, logo].every(({ size }) => size > 1.12) ||
-    [line, logo].every(({ text, lines }) => lines[0]?.box && text === text.toUpperCase());
+    [line, logo].every(({ text, lines }) => lines[0]?.box && isAllCapitals(text));
   const { joiner, of } = (line.top < logo.top ? line : logo).words.at(-1)?.is ?? {};
   const isAlike = Math.abs(line.size - logo.size) < 0.2 * logo.size;
   const isShort = logo.words.filter(({ is }) => !is.of).length <= LOGO_WORDS;
@@ -90,7 +92,7 @@ function unbroken(words: Word[], document: Document): Word[] {
     if (
       read === letters &&
       run.length < words.length &&
-      !/\p{Ll}\p{Lu}/u.test(run.map(({ raw }) => raw).join(" "))
+      !unicode`\p{Ll}\p{Lu}`.test(run.map(({ raw }) => raw).join(" "))
     )
       return run;
   }
@@ -117,7 +119,7 @@ export function wholeName(name: Name, document: Document): Name {
   // A logo's initials stand before the name that they come from: its words' or its capitals.
   const initials = [
     rest.map(({ text }) => text.charAt(0)),
-    rest.map(({ raw }) => raw.replace(/\P{Lu}/gu, "").toLowerCase()),
+    rest.map(({ raw }) => raw.replace(unicodeGlobal`\P{Lu}`, "").toLowerCase()),
   ];
   const isMonogram =
     rest.length > 1 &&

@@ -1,15 +1,16 @@
+import { isAllCapitals, withCapital } from "../../text/letters";
+import { unicode } from "../../text/unicodePattern";
 import type { Document } from "../document/document";
 import { type Word, isLowerCase } from "../text/word";
-
-const isShouted = (text: string) => text === text.toUpperCase();
-export const withCapital = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** Words in capitals, and a logo in small letters, as running text would write them. */
 function inUsualCase(words: Word[], document: Document, style: "name" | "sentence"): string[] {
   // A camera takes the I of "Ihre" and "Invoice" for an l.
-  const written = words.map(({ raw }) => raw.replace("-\n", "").replace(/^l(?=[hmn]\p{Ll})/u, "I"));
+  const written = words.map(({ raw }) =>
+    raw.replace("-\n", "").replace(unicode`^l(?=[hmn]\p{Ll})`, "I"),
+  );
   const all = written.join("");
-  if (!isShouted(all) && !(style === "name" && all === all.toLowerCase())) return written;
+  if (!isAllCapitals(all) && !(style === "name" && all === all.toLowerCase())) return written;
 
   return words.map((word, index) => {
     const { raw, text, is } = word;
@@ -19,12 +20,12 @@ function inUsualCase(words: Word[], document: Document, style: "name" | "sentenc
     const elsewhere = document.words.find(
       (other) =>
         other.text === text &&
-        !isShouted(other.raw) &&
+        !isAllCapitals(other.raw) &&
         (style === "sentence" || !isLowerCase(other)),
     );
     const isAcronym =
       !elsewhere && !isSmallWord && !is.subject && (text.length <= 3 || !/[aeiouy]/.test(text));
-    if (isAcronym && isShouted(raw)) return raw;
+    if (isAcronym && isAllCapitals(raw)) return raw;
     if (style === "name")
       return (
         elsewhere?.raw ?? (/['’]$/.test(word.gap) && text.length === 1 ? lower : withCapital(lower))

@@ -1,3 +1,4 @@
+import { unicode } from "../../text/unicodePattern";
 import { type Pausable, pausableFlatMap } from "../../time/pausable";
 import { has, named } from "../document/cues";
 import {
@@ -31,7 +32,7 @@ const CODE =
   /(?=[A-Z\d])(?<![\p{sc=Latin}\d_]|\d ?[.,])(?:[A-Z]{1,8}[ /.-]){0,3}[A-Z]{0,12}\d[A-Za-z\d]{0,30}(?:(?:[/._-]|-\n)[A-Za-z\d]{1,30}| [A-Z]{0,4}\d[A-Z\d]{0,30}| [A-Z](?=[.,]?\n)){0,9}(?![/._-]?[\p{sc=Latin}\d])/gu;
 const QUOTED = /(?<=["“„«‘] ?)(?! )[^"“”„«»‘’\n]{3,50}?(?= ?["”“»’])/g;
 /** Words with capitals, and numbers: "Flat 11 Orchard". */
-const CAPITALISED_RUN = /^[\p{Lu}\d][\p{sc=Latin}\d]*(?:[ /.-][\p{Lu}\d][\p{sc=Latin}\d]*)*/u;
+const CAPITALISED_RUN = unicode`^[\p{Lu}\d][\p{sc=Latin}\d]*(?:[ /.-][\p{Lu}\d][\p{sc=Latin}\d]*)*`;
 const LINKING_VERB = /^(?:is|ist|lautet|est|es|è)$/;
 const MIN_CHARACTERS = 4;
 const MAX_CHARACTERS = 60;
@@ -52,7 +53,7 @@ function findTexts(document: Document): Span[] {
       const endsBlock =
         name === "paymentReference" &&
         /^[^,;)]{4,30}$/.test(rest) &&
-        !/\p{Ll}{4}\.|\d\. /u.test(rest);
+        !unicode`\p{Ll}{4}\.|\d\. `.test(rest);
       const isField =
         (isLabel || endsBlock) &&
         (cell || next.gap.includes(":")) &&
@@ -65,7 +66,7 @@ function findTexts(document: Document): Span[] {
       const standsOut =
         name !== "quote" &&
         isLowerCase(last) &&
-        /^\p{Lu}{4}[^\p{Ll}]*$/u.test(text) &&
+        unicode`^\p{Lu}{4}[^\p{Ll}]*$`.test(text) &&
         !text.startsWith("IBAN");
       return standsOut ||
         (name !== "reference" &&

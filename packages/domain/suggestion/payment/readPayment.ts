@@ -1,3 +1,4 @@
+import { isAllCapitals } from "../../text/letters";
 import type { Pausable } from "../../time/pausable";
 import { daysBetween } from "../../time/wallTime";
 import { isDiscount } from "../deadlines/dateRole";
@@ -165,7 +166,7 @@ function findPayee(document: Document, sender: Name | undefined): Sourced | null
         return (
           (!isLowerCase(next) &&
             !/[·/-]/.test(next.gap) &&
-            (next.gap.includes(":") || block.text !== block.text.toUpperCase()) &&
+            (next.gap.includes(":") || !isAllCapitals(block.text)) &&
             nameFrom(next, block, true)) ||
           []
         );

@@ -1,11 +1,13 @@
 import { memoize } from "../../lib/memoize";
+import { startsInLowerCase } from "../../text/letters";
+import { unicodeGlobal } from "../../text/unicodePattern";
 import type { Pausable } from "../../time/pausable";
 import { LANGUAGES } from "../languages/languages";
 import { calendarWordsOf } from "../languages/lexicon";
 import { readChunk, restoreNumbers } from "./misreads";
 import type { Word } from "./word";
 
-const CHUNK = /[\p{L}\d][\p{L}\p{M}\d]*/gu;
+const CHUNK = unicodeGlobal`[\p{L}\d][\p{L}\p{M}\d]*`;
 const NUMBER = /^\d+$/;
 const LONGEST_WORD = 40;
 const JOINED_LENGTHS = { min: 5, max: 12 };
@@ -26,7 +28,7 @@ function isRestOf(head: string, { text, raw, gap }: Word): boolean {
   return (
     gap === "-\n" &&
     head.length <= LONGEST_WORD &&
-    /^\p{Ll}/u.test(raw) &&
+    startsInLowerCase(raw) &&
     !/\d/.test(head.slice(-1) + text)
   );
 }

@@ -1,3 +1,4 @@
+import { isAllCapitals } from "../../text/letters";
 import type { Tag } from "../languages/language";
 
 /** Offsets into the tidied text. */
@@ -35,7 +36,7 @@ export function isLowerCase({ raw }: Word): boolean {
 
 /** "Friday", but neither "friday" nor "FRIDAY". */
 export const isCapitalised = (word: Word): boolean =>
-  !isLowerCase(word) && word.raw !== word.raw.toUpperCase();
+  !isLowerCase(word) && !isAllCapitals(word.raw);
 
 export const startsLine = (word: Word): boolean => word.text === "" || word.gap.includes("\n");
 

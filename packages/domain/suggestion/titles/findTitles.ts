@@ -1,4 +1,6 @@
+import { hasLetterOrDigit } from "../../text/letters";
 import { shorten } from "../../text/shorten";
+import { unicode } from "../../text/unicodePattern";
 import type { Phrase } from "../dates/phrase";
 import { type Line, type Page, hasSubjectLabel } from "../text/page";
 import type { Locate } from "../text/photoBoxes";
@@ -55,8 +57,8 @@ function titleLines(page: Page, dateLine: Line | undefined, locate: Locate): (Li
 }
 
 /** What is left of "Tomorrow call Ann" starts a sentence now. "iPhone" and "eBay" stay as they are. */
-const withCapital = (title: string) =>
-  title.replace(/^[a-zà-ÿ](?=[\p{Ll} '’])/u, (letter) => letter.toUpperCase());
+const asSentence = (title: string) =>
+  title.replace(unicode`^[a-zà-ÿ](?=[\p{Ll} '’])`, (letter) => letter.toUpperCase());
 
 /** Titles without the due date's phrases, best first, and the parts of the text that make them. */
 export function findTitles(
@@ -79,8 +81,8 @@ export function findTitles(
   const toTitles = (spansTried: Span[]) =>
     spansTried
       .map((passage) => spansWithout(page.text, passage, phrases))
-      .map((spans) => ({ text: shorten(withCapital(textOfSpans(page.text, spans))), spans }))
-      .filter(({ text }) => /[\p{L}\d]/u.test(text));
+      .map((spans) => ({ text: shorten(asSentence(textOfSpans(page.text, spans))), spans }))
+      .filter(({ text }) => hasLetterOrDigit(text));
   const titles = toTitles(passages);
   return titles.length > 0 ? titles : toTitles(page.lines.slice(0, LINES_TRIED));
 }

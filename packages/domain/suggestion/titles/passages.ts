@@ -1,3 +1,4 @@
+import { unicode } from "../../text/unicodePattern";
 import type { Phrase } from "../dates/phrase";
 import { type Line, type Page, hasSubjectLabel, hasTag } from "../text/page";
 import { type Span, type Word, skip, startsLine, wordsFrom } from "../text/word";
@@ -20,7 +21,7 @@ function skipOpening(line: Line): Word {
     !first.next.is.month &&
     (first.line > 0 || line.last.next.digits === Number(first.text) + 1);
   // A camera reads an empty tick box as "O", "0" or "[J".
-  const isTickBox = /^(?:\[[xX]\]|\[?[O0oJ]{1,2}\]? (?=\p{Lu}\p{Ll}))/u.test(line.text);
+  const isTickBox = unicode`^(?:\[[xX]\]|\[?[O0oJ]{1,2}\]? (?=\p{Lu}\p{Ll}))`.test(line.text);
   if (isListNumber || isTickBox) return first.next;
   const pause = words.slice(0, 5).findIndex((word, index) => index > 0 && /[,!.]/.test(word.gap));
   return (pause > 0 && isGreeting(words.slice(0, pause)) && words[pause]) || first;

@@ -1,9 +1,10 @@
+import { unicodeGlobal } from "../../text/unicodePattern";
 import type { Phrase } from "../dates/phrase";
 import { type Span, startsLine } from "../text/word";
 
 const LOOSE_AT_START = /^(?:[\s,;:.!?|·•>→=–—-]|@ )/;
 const LOOSE_AT_END = /(?:[\s,;:|·•@→=–—-]|[\s=-]>)$/;
-const EMOJI = /\p{So}[^\s\p{L}\p{N}]*/gu;
+const EMOJI = unicodeGlobal`\p{So}[^\s\p{L}\p{N}]*`;
 
 /** A phrase with the label that would be left dangling: "– deadline 31 January". */
 function spanOf({ first, last }: Phrase): Span {
@@ -47,8 +48,8 @@ export const textOfSpans = (text: string, spans: Span[]): string =>
   spans
     .map(({ start, end }) => text.slice(start, end))
     .join(" ")
-    .replace(/(\p{L})-\n(?=\p{Ll})/gu, "$1")
-    .replace(/(\p{L})-\n/gu, "$1-")
+    .replace(unicodeGlobal`(\p{L})-\n(?=\p{Ll})`, "$1")
+    .replace(unicodeGlobal`(\p{L})-\n`, "$1-")
     .replace(/\s+/g, " ")
     .replace(/\( /g, "(")
     .replace(/ \)/g, ")");

@@ -1,3 +1,5 @@
+import { isAllCapitals } from "../../text/letters";
+import { unicode } from "../../text/unicodePattern";
 import { type Line, type Page, hasTag } from "../text/page";
 import { type Word, isLowerCase } from "../text/word";
 
@@ -6,17 +8,16 @@ const MAX_LINES = 4;
 const FULL_LINE = 50;
 
 const isVerb = ({ is }: Word) => Boolean(is.verb);
-const isShouted = ({ text }: Line) => text === text.toUpperCase();
 
 /** Whether a line's sentence goes on in the next, which could also be a remark or an item. */
 function wraps(line: Line, below: Line, further: Line | undefined, dateWords: Set<Word>): boolean {
-  if (line.last.ends.joiner || /[&+]$|\p{L}-$/u.test(line.text)) return true;
+  if (line.last.ends.joiner || unicode`[&+]$|\p{L}-$`.test(line.text)) return true;
   const rest = below.words.filter((word) => !dateWords.has(word));
   const [next] = rest;
   if (!next || hasTag(below, "past") || hasTag(below, "issued") || next.is.boilerplate)
     return false;
   const endsInDate = dateWords.has(below.last);
-  if (isShouted(line) && isShouted(below))
+  if (isAllCapitals(line.text) && isAllCapitals(below.text))
     return endsInDate && rest.length === 1 && !further && !next.is.dateLabel && !next.is.deadline;
   // German and Dutch end on the verb, so a line without one is waiting for it.
   const [hasVerb, bringsVerb] = [hasTag(line, "verb"), isVerb(rest.at(-1) ?? next)];
