@@ -19,14 +19,14 @@ const isStreet = (part: string) =>
 
 function addressEndingIn(block: Block): Contact | undefined {
   const own = block.text.split(SEPARATOR);
-  const last = own.findIndex((text) => hasPostcode({ text, words: [] }));
+  const last = own.findIndex((text) => hasPostcode(text));
   const town = own[last]?.replace(
     /(?:\. | (?:T[eé]l|Fon|Phone|\(\d)).*|(?<=[A-Z]{2} \d{5}) .*|[.,-]$/u,
     "",
   );
   if (!town || town.split(" ").length > 6) return;
 
-  const above = own.slice(0, last).some(isStreet) ? [] : walk(block, "above", 1).slice(0, 3);
+  const above = own.slice(0, last).some(isStreet) ? [] : walk(block, "above", 1, 3);
   const lines = [
     ...above.reverse().flatMap(({ text }) => text.split(SEPARATOR)),
     ...own.slice(0, last),
@@ -41,9 +41,7 @@ function addressEndingIn(block: Block): Contact | undefined {
 
 /** The town doesn't count, since it can be the reader's too, and be part of the sender's name. */
 function isUnder(names: string[], block: Block): boolean {
-  const above = walk(block, "above", 2)
-    .slice(0, 5)
-    .map(({ text }) => text);
+  const above = walk(block, "above", 2, 5).map(({ text }) => text);
   const leading = foldText([...above, ...block.text.split(SEPARATOR).slice(0, -1)].join(" "));
   return names.length === 0 || names.some((name) => leading.includes(name));
 }
@@ -54,7 +52,7 @@ export function findAddress(blocks: Block[], names: string[]): Contact | undefin
   const readers = foldText(recipient.map(({ text }) => text).join(" "));
   return blocks
     .filter(({ page, zone }) => page === 0 && (zone === "letterhead" || zone === "footer"))
-    .filter((block) => hasPostcode(block) && isUnder(names, block))
+    .filter((block) => block.hasPostcode && isUnder(names, block))
     .flatMap((block) => addressEndingIn(block) ?? [])
     .find(({ label }) => !readers.includes(foldText(label)));
 }

@@ -1,7 +1,7 @@
 import { foldText } from "../search/foldText";
 import type { ReadingContext } from "../suggestion/dates/readingContext";
-import { type Block, type PageText, isProse } from "../suggestion/document/document";
-import { walk } from "../suggestion/document/neighbours";
+import type { Block, PageText } from "../suggestion/document/document";
+import { neighbourOf } from "../suggestion/document/neighbours";
 import { parseDocument } from "../suggestion/document/parseDocument";
 import { findSalutation, markZones } from "../suggestion/document/zones";
 import { findSender } from "../suggestion/heading/findSender";
@@ -23,12 +23,12 @@ type Mention = { link: Link; block: Block; lead: string; context: string };
 const SENTENCE_END = unicode`(?<=\p{Ll}{3}|\d)[.!] (?=\p{Lu})`;
 
 const asLabel = (cell?: Block) =>
-  cell && !isProse(cell) && !/\d{4}/.test(cell.text) ? cell.text : "";
+  cell && !cell.isProse && !/\d{4}/.test(cell.text) ? cell.text : "";
 
 function mentionsIn(block: Block, locale: string): Mention[] {
   const { text, before } = block;
   return findLinks(text, locale).map((link, index, all) => {
-    const heading = asLabel(walk(block, "above", 1.5)[0]);
+    const heading = asLabel(neighbourOf(block, "above", 1.5));
     const isBeside = before && before.zone !== "recipient" && block.left - before.right < 20;
     const opening =
       text

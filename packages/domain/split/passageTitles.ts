@@ -1,7 +1,6 @@
 import type { ReadingContext } from "../suggestion/dates/readingContext";
 import { has } from "../suggestion/document/cues";
-import { type Block, isProse, lettered } from "../suggestion/document/document";
-import { isBareValue } from "../suggestion/document/labels";
+import { type Block, lettered } from "../suggestion/document/document";
 import { gapBetween, walk } from "../suggestion/document/neighbours";
 import { LARGE_PRINT } from "../suggestion/document/zones";
 import { readNote } from "../suggestion/readNote";
@@ -19,7 +18,7 @@ const SECTION_PARAGRAPHS = 3;
 const PARAGRAPH_GAP = 2.6;
 const SLACK = 0.2;
 
-const isParagraph = (block: Block) => isProse(block) || /\D[.!?]$|\d{4}[.!]$/.test(block.text);
+const isParagraph = (block: Block) => block.isProse || /\D[.!?]$|\d{4}[.!]$/.test(block.text);
 
 /** The last line of a list or a table is no closer to the paragraph below than to its own kind. */
 const isSetOff = ({ above, below, ...block }: Block) =>
@@ -38,7 +37,7 @@ function isHeading(block: Block): boolean {
     /.[^.,;]$/.test(text) &&
     zone !== "recipient" &&
     isSetOff(block) &&
-    !(is?.salutation || is?.greeting || is?.closing || /\d{5}/.test(text) || isBareValue(block))
+    !(is?.salutation || is?.greeting || is?.closing || /\d{5}/.test(text) || block.isBareValue)
   );
 }
 
@@ -50,7 +49,7 @@ const fitted = (text: string) => withEllipsis(withoutMoney(text));
 
 /** A date that stands alone is named in its row, or else by the closer of the texts above and below. */
 function labelOf(date: Block): Block | undefined {
-  const nearestIn = (cells: Block[]) => cells.find((cell) => !isBareValue(cell)) ?? [];
+  const nearestIn = (cells: Block[]) => cells.find((cell) => !cell.isBareValue) ?? [];
   const gapTo = (cell: Block) => Math.max(gapBetween(cell, date), gapBetween(date, cell) + SLACK);
   const inRow = [walk(date, "before"), walk(date, "after")].flatMap(nearestIn);
   const inColumn = [walk(date, "above", PARAGRAPH_GAP), walk(date, "below", PARAGRAPH_GAP)]
@@ -60,11 +59,11 @@ function labelOf(date: Block): Block | undefined {
 }
 
 export function headingOf(block: Block): Block | undefined {
-  if (isBareValue(block)) return labelOf(block);
+  if (block.isBareValue) return labelOf(block);
   if (!isParagraph(block)) return;
-  const nearest = walk(block, "above", PARAGRAPH_GAP)
-    .slice(0, SECTION_PARAGRAPHS)
-    .find((above) => isHeading(above) || !isParagraph(above));
+  const nearest = walk(block, "above", PARAGRAPH_GAP, SECTION_PARAGRAPHS).find(
+    (above) => isHeading(above) || !isParagraph(above),
+  );
   // A letter's subject says little about the asides further down.
   const isOwn = nearest && (nearest.zone !== "heading" || nearest === block.above);
   return isOwn && isHeading(nearest) ? nearest : undefined;

@@ -1,7 +1,6 @@
 import { unicode } from "../text/unicodePattern";
-import { hasPostcode } from "./document/address";
 import { KIND_WORDS, has } from "./document/cues";
-import { type Block, type Document, isProse } from "./document/document";
+import type { Block, Document } from "./document/document";
 import { findSalutation } from "./document/zones";
 import { afterSubjectLabel, namesKind } from "./heading/findHeading";
 
@@ -17,18 +16,21 @@ export function isDocument(document: Document, hasChatClocks: boolean): boolean 
   const isFriendly = salutation === blocks[0] && !isLong;
   const isList =
     lines.filter(({ text }) => !unicode`^[\p{L}\d£$€]`.test(text)).length > lines.length / 2;
-  const isChat = hasChatClocks && !blocks.some(hasPostcode);
+  const isChat = hasChatClocks && !blocks.some((each) => each.hasPostcode);
   const signs = [
     salutation,
     salutation && salutation !== blocks[0],
     isLong,
-    isLong && blocks.some(hasPostcode),
-    ...(lines.length >= LETTER_LINES - 2 && blocks.some(isProse)
-      ? [blocks.some(hasPostcode), blocks.some((block) => !isProse(block) && namesKind(block))]
+    isLong && blocks.some((each) => each.hasPostcode),
+    ...(lines.length >= LETTER_LINES - 2 && blocks.some((each) => each.isProse)
+      ? [
+          blocks.some((each) => each.hasPostcode),
+          blocks.some((block) => !block.isProse && namesKind(block)),
+        ]
       : []),
     isLong && blocks.some(({ cues }) => has(cues, "total", "amountDue", "issued")),
     words.length > FULL_PAGE_WORDS && blocks.some(({ cues }) => has(cues, ...KIND_WORDS)),
-    lines.length > 3 && blocks.some(({ words: [first] }) => first?.is.closing),
+    lines.length > 3 && blocks.some(({ words }) => words[0]?.is.closing),
     blocks.some(afterSubjectLabel),
   ];
   return signs.filter(Boolean).length >= 2 && !isFriendly && !isList && !isChat;

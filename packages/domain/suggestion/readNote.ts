@@ -3,7 +3,7 @@ import { shorten } from "../text/shorten";
 import { addToDate, daysBetween } from "../time/wallTime";
 import type { ReadingContext } from "./dates/readingContext";
 import type { PageText } from "./document/document";
-import { readText } from "./readText";
+import { type ParsedText, readText } from "./readText";
 import { locator } from "./text/photoBoxes";
 import { tidyText } from "./text/tidyText";
 import { findTitles } from "./titles/findTitles";
@@ -16,10 +16,11 @@ export function readNote(
   { text, lines = [] }: PageText,
   pageIndex: number,
   context: ReadingContext,
+  parsed?: ParsedText,
 ) {
   const tidied = tidyText(text);
   const locate = locator(tidied, lines);
-  const { page, dates, repeat, hasUnclearRepeat } = readText(tidied, context);
+  const { page, dates, repeat, hasUnclearRepeat } = readText(tidied, context, { parsed });
   const proposed = dates.find((date) => date.isProposed);
   const titles = findTitles(page, proposed?.phrases ?? [], locate);
   // A bare link, or emoji alone, is still better than no title.

@@ -11,8 +11,9 @@ import { repeatOfNote } from "./repeats/repeatOfNote";
 import type { Repeat } from "./repeats/resolveRepeat";
 import { blankChatClocks } from "./text/chatClocks";
 import { chooseLanguages } from "./text/chooseLanguages";
-import { type Page, readPage } from "./text/page";
+import { type Page, pageOf } from "./text/page";
 import { splitWords } from "./text/splitWords";
+import { tagWords } from "./text/tagWords";
 import { blankLinks } from "./text/tidyText";
 import type { Word } from "./text/word";
 
@@ -20,6 +21,9 @@ const SHORT_WORD = 4;
 
 /** With a repeat that no rule can hold, no date is proposed, so that the words stay together. */
 type Reading = { page: Page; dates: FoundDate[]; repeat?: Repeat; hasUnclearRepeat?: boolean };
+
+/** The words of a text that was first tried as a document. They serve again if the text is the same. */
+export type ParsedText = { text: string; words: Word[]; language: Language };
 
 function onDay(day: WallDate, date: FoundDate): FoundDate {
   const parts = date.phrases[0]?.parts;
@@ -32,7 +36,7 @@ function onDay(day: WallDate, date: FoundDate): FoundDate {
 export function readText(
   tidied: string,
   { now, locale, day }: ReadingContext,
-  isTyped = false,
+  { isTyped = false, parsed }: { isTyped?: boolean; parsed?: ParsedText } = {},
 ): Reading {
   const withoutLinks = blankLinks(tidied);
   const chat = blankChatClocks(withoutLinks);
@@ -40,7 +44,8 @@ export function readText(
   const isMonthFirst = isMonthFirstIn(locale);
 
   function readIn(language: Language | undefined, words: Word[]): Reading {
-    const page = readPage(text, words, language, chat !== undefined);
+    if (words !== parsed?.words) tagWords(words, language);
+    const page = pageOf(text, words, chat !== undefined);
     if (!language) return { page, dates: [] };
     const context = { now, language, isMonthFirst, day, isTyped };
     const dates = findDates(page, context)
@@ -56,13 +61,15 @@ export function readText(
     return repeat ? { page, dates: [{ ...repeat, isProposed: true }], repeat } : { page, dates };
   }
 
-  const words = atOnce(splitWords(text));
+  const split = () => atOnce(splitWords(text));
+  const known = parsed?.text === text ? parsed : undefined;
+  const words = known?.words ?? split();
   const [likeliest, device] = chooseLanguages(words, locale);
-  const reading = readIn(likeliest, words);
+  const reading = readIn(likeliest, known && known.language !== likeliest ? split() : words);
   // A few words can be taken for the wrong language, but not a whole letter.
   const isRead = reading.dates.length > 0 || reading.hasUnclearRepeat;
   if (isRead || !device || reading.page.lines.length > 1) return reading;
-  const second = readIn(device, atOnce(splitWords(text)));
+  const second = readIn(device, split());
   const isBeyondDoubt = second.dates.some(({ phrases }) =>
     phrases.some(({ core, last }) => last.end - core.start > SHORT_WORD),
   );

@@ -81,7 +81,7 @@ function readLine(line: string, context: ReadingContext) {
   const { page, dates, repeat, hasUnclearRepeat } = readText(
     line.slice(0, SEARCHED_CHARACTERS),
     context,
-    true,
+    { isTyped: true },
   );
   const date = dates.find(({ isProposed }) => isProposed);
   const title = date && without(line, date.phrases);

@@ -46,11 +46,15 @@ function firstDistinct<Item>(items: Item[], count: number, keyOf: (item: Item) =
 }
 
 /** Notes are read one by one. The first gives the title, and the first with a date gives that. */
-function* readNotes(pages: PageText[], context: ReadingContext): Pausable<Reading> {
+function* readNotes(
+  pages: PageText[],
+  context: ReadingContext,
+  parsed?: Document,
+): Pausable<Reading> {
   const notes = [];
   for (const [index, page] of pages.entries()) {
     yield;
-    notes.push(readNote(page, index, context));
+    notes.push(readNote(page, index, context, parsed));
   }
   const dated = notes.find(({ isDue }) => isDue);
   return {
@@ -106,7 +110,7 @@ function* read(
   const isChat = blankChatClocks(pages[0]?.text ?? "") !== undefined;
   if (document && isDocument(document, isChat))
     return yield* readAsDocument(document, pages, context);
-  const notes = yield* readNotes(pages, context);
+  const notes = yield* readNotes(pages, context, document);
   return document && !isChat && !notes.dates[0]?.repeatRule && isExcerpt(document)
     ? yield* readAsExcerpt(document, notes, context)
     : notes;

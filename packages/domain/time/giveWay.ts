@@ -4,7 +4,7 @@ const TURN_MS = 8;
 
 let turnEndsAt = 0;
 
-const isTurnOver = () => performance.now() >= turnEndsAt;
+export const isTurnOver = (): boolean => performance.now() >= turnEndsAt;
 
 /**
  * Long work awaits this between its steps. Once the work has had its turn, taps and drawing go first.

@@ -1,4 +1,4 @@
-import { giveWay } from "./giveWay";
+import { giveWay, isTurnOver } from "./giveWay";
 
 /** Work that may be short or long. It yields wherever it can be paused, and its caller decides. */
 export type Pausable<Result> = Generator<void, Result>;
@@ -14,25 +14,28 @@ export function atOnce<Result>(work: Pausable<Result>): Result {
 
 export async function withPauses<Result>(work: Pausable<Result>): Promise<Result> {
   for (;;) {
-    await giveWay();
+    if (isTurnOver()) await giveWay();
     const { done, value } = work.next();
     if (done) return value;
   }
 }
 
+/** Pauses after every few items. */
 export function* pausableMap<Item, Result>(
-  items: Iterable<Item>,
+  items: Item[],
   resultOf: (item: Item, index: number) => Result,
 ): Pausable<Result[]> {
   const results: Result[] = [];
-  for (const item of items)
-    if (results.push(resultOf(item, results.length)) % ITEMS_BETWEEN_PAUSES === 0) yield;
-  yield;
+  for (let index = 0; index < items.length; index++) {
+    if (index % ITEMS_BETWEEN_PAUSES === 0) yield;
+    results.push(resultOf(items[index] as Item, index));
+  }
+  if (items.length > ITEMS_BETWEEN_PAUSES) yield;
   return results;
 }
 
 export function* pausableFlatMap<Item, Result>(
-  items: Iterable<Item>,
+  items: Item[],
   resultsOf: (item: Item, index: number) => Result | Result[],
 ): Pausable<Result[]> {
   return (yield* pausableMap(items, resultsOf)).flat() as Result[];

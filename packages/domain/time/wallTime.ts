@@ -47,7 +47,7 @@ export const addDays = (date: WallDate, days: number): WallDate =>
 
 /** A day that the target month lacks becomes its last: 31 January plus a month is 28 February. */
 export const addToDate = (date: WallDate, amount: number, unit: CalendarUnit): WallDate =>
-  dayjs.utc(date).add(amount, unit).format("YYYY-MM-DD");
+  wallFromMillis(dayjs.utc(Date.parse(date)).add(amount, unit).valueOf()).date;
 
 export const daysBetween = (from: WallDate, to: WallDate): number =>
   (Date.parse(to) - Date.parse(from)) / DAY_MS;

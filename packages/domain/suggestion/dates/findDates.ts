@@ -92,7 +92,10 @@ export function findDates(page: Page, context: DateContext): FoundDate[] {
   });
 
   // Of two mentions of a day, the one with a time says more.
-  const rank = ({ isProposed, due }: FoundDate) =>
-    `${isProposed ? 0 : 1} ${due.date} ${due.time ?? "24"}`;
-  return [...dates.values()].sort((a, b) => Number(rank(a) > rank(b)) - Number(rank(a) < rank(b)));
+  return Array.from(dates.values(), (date) => ({
+    date,
+    rank: `${date.isProposed ? 0 : 1} ${date.due.date} ${date.due.time ?? "24"}`,
+  }))
+    .sort((a, b) => Number(a.rank > b.rank) - Number(a.rank < b.rank))
+    .map(({ date }) => date);
 }

@@ -13,6 +13,7 @@ import { readClockTime } from "./clockTime";
 import { readDayOfMonth } from "./dayOfMonth";
 import { readHoliday, readNthWeekday } from "./holidays";
 import { readNumericDate } from "./numericDate";
+import { continuesSomething } from "./otherNumbers";
 import {
   type DateContext,
   type Part,
@@ -26,17 +27,20 @@ import { readWrittenDate } from "./writtenDate";
 
 type Reader = (word: Word, context: PartContext) => Part;
 
+/** Digits are attached to what stands before them in "£4.10" and "KF-20". */
+type Kind = Tag | "digits" | "attachedDigits";
+
 /** In the order in which they are tried, each with the kinds of words that it can start on. */
-const READERS: [Reader, ...(Tag | "digits")[]][] = [
-  [readOffset, "digits", "number", "duration", "in", "within"],
+const READERS: [Reader, ...Kind[]][] = [
+  [readOffset, "digits", "attachedDigits", "number", "duration", "in", "within"],
   [readNamedDay, "namedDay", "week", "periodEnd"],
   [readHoliday, "holiday", "which"],
   [readNthWeekday, "ordinal"],
   [readWrittenDate, "digits", "number", "ordinal", "month", "partOfMonth"],
   [readDayOfMonth, "digits", "number", "ordinal"],
-  [readNumericDate, "digits"],
+  [readNumericDate, "digits", "attachedDigits"],
   [readWeekday, "weekday", "shortWeekday", "which"],
-  [readClockTime, "digits", "number", "beforeHour", "namedHour"],
+  [readClockTime, "digits", "attachedDigits", "number", "beforeHour", "namedHour"],
   [readDayPart, "dayPart"],
 ];
 const LEADS = ["by", "on", "at", "from", "filler"] as const;
@@ -52,9 +56,11 @@ const usesOf = memoize((joined) => {
   };
 });
 
-function kindsOf({ digits, is, isTagged }: Word): string {
-  if (!isTagged) return digits === undefined ? "" : "digits";
-  return Object.keys(is).join() + (digits === undefined ? "" : ",digits");
+function kindsOf(word: Word): string {
+  const tags = word.isTagged ? Object.keys(word.is).join() : "";
+  if (word.digits === undefined) return tags;
+  const kind = continuesSomething(word) ? "attachedDigits" : "digits";
+  return tags ? `${tags},${kind}` : kind;
 }
 
 /** The "T" of "2027-09-10T12:00", and the "próximo" of "el próximo 3 de mayo". */

@@ -10,7 +10,9 @@ const isWeekday = ({ is }: Word) => Boolean(is.weekday || is.shortWeekday);
 /** The lines with "Opening hours", "Mon–Fri" or "Mo Di Mi", and the rows of hours below them. */
 function linesOfOpeningHours(words: Word[]): Set<number> {
   const lines = new Set<number>();
-  for (const word of words) {
+  for (const word of words.filter(
+    (each) => each.isTagged && (isWeekday(each) || each.is.openingHours),
+  )) {
     const other = skip(skip(word.next, "to"), "and");
     const isRange =
       isWeekday(word) &&

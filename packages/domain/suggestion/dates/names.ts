@@ -27,17 +27,20 @@ function isStreet(phrase: Phrase, { capitalisesNouns }: Language): boolean {
     : next.gap === " " && (endsClause(next) || !isLed(phrase));
 }
 
+/** Among the nearest few words of the line. */
+function findGap(start: Word, toward: "previous" | "next", pattern: RegExp): string | undefined {
+  for (let word = start, count = 0; count < QUOTED_WORDS; word = word[toward], count++) {
+    if (word.gap === " ") continue;
+    if (pattern.test(word.gap)) return word.gap;
+    if (startsLine(word)) return;
+  }
+}
+
 /** The title of a book or a film, in quotes. */
 function isQuoted({ core, last }: Phrase): boolean {
-  const gapsFrom = (start: Word, toward: "previous" | "next") => {
-    const gaps = [start.gap];
-    for (let word = start; gaps.length < QUOTED_WORDS && !startsLine(word); word = word[toward])
-      gaps.push(word[toward].gap);
-    return gaps;
-  };
-  const opening = gapsFrom(core, "previous").find((gap) => /\s["“„«»'‘] ?$/.test(gap));
-  const closing = gapsFrom(last.next, "next").find((gap) => /^ ?["”“»«'’][\s.,]/.test(gap));
-  return Boolean(opening && closing && !(opening.includes("\n") && closing.includes("\n")));
+  const opening = findGap(core, "previous", /\s["“„«»'‘] ?$/);
+  const closing = opening && findGap(last.next, "next", /^ ?["”“»«'’][\s.,]/);
+  return Boolean(closing && !(opening.includes("\n") && closing.includes("\n")));
 }
 
 /** "The 9/11 memorial" and "a 16:10 monitor". */

@@ -25,13 +25,17 @@ export function wordsBefore({ first, core }: Phrase): Word[] {
   return words;
 }
 
-/** What the nearest telling words say about a date. Of two that end together, the longer counts. */
+function longestCueEndingOn({ ends }: Word): Cue | undefined {
+  const cues = CUES.filter((cue) => ends[cue]);
+  if (cues.length > 1) cues.sort((a, b) => (ends[a]?.start ?? 0) - (ends[b]?.start ?? 0));
+  return cues[0];
+}
+
+/** What the nearest words that have a meaning say about a date. */
 export function cueOf(phrase: Phrase): Cue | undefined {
   const isDeadline = isLedBy(phrase, "by");
   for (const word of wordsBefore(phrase)) {
-    const [cue] = CUES.filter((each) => word.ends[each]).sort(
-      (a, b) => (word.ends[a]?.start ?? 0) - (word.ends[b]?.start ?? 0),
-    );
+    const cue = longestCueEndingOn(word);
     if (cue === "replaced" && word.end < phrase.first.previous.end) break;
     if (cue) return isDeadline && cue !== "aside" ? "deadline" : cue;
   }
@@ -41,9 +45,9 @@ export function cueOf(phrase: Phrase): Cue | undefined {
   const isVerbLast = !startsLine(next) && isLowerCase(next) && endsClause(next);
   if (isVerbLast && (next.is.past || next.is.issued)) return "past";
   for (
-    let [word, count] = [next, 0];
+    let word = next, count = 0;
     word.sentence === phrase.last.sentence && count < REACH;
-    [word, count] = [word.next, count + 1]
+    word = word.next, count++
   )
     if (word.is.deadline) return "deadline";
 }

@@ -104,9 +104,10 @@ function monthThenDay(word: Word, context: PartContext): Part {
 
 /** "2027-Sep-23". */
 function yearFirst(word: Word, { now }: PartContext): Part {
+  if (word.text.length !== 4) return;
   const month = numberOf(word.next, "month");
   const last = word.next.next;
-  const year = word.text.length === 4 ? fullYear(word, now.date) : undefined;
+  const year = fullYear(word, now.date);
   if (!year || !month || !last.digits || startsLine(last) || last.gap !== word.next.gap) return;
   return { parts: { calendar: { year, month: month.value, day: last.digits } }, last };
 }

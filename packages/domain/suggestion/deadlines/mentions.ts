@@ -106,12 +106,11 @@ function readDays(word: Word): Read<Offset> {
 
 function findLengths(sentence: Sentence): When[] {
   const lengths: When[] = [];
-  for (const word of sentence.words) {
-    if (
-      (word.digits === undefined && !(word.isTagged && (word.is.number || word.is.unit))) ||
-      word.start < (lengths.at(-1)?.end ?? 0)
-    )
-      continue;
+  const counts = sentence.words.filter(
+    ({ digits, isTagged, is }) => digits !== undefined || (isTagged && (is.number || is.unit)),
+  );
+  for (const word of counts) {
+    if (word.start < (lengths.at(-1)?.end ?? 0)) continue;
     const length = readLength(word) ?? readDays(word);
     if (
       !length ||
@@ -176,7 +175,7 @@ function findTimeCells({ blocks }: Document): Phrase[] {
 function findUndated(sentence: Sentence): When[] {
   const { cues, block } = sentence;
   const found = findLengths(sentence).filter(
-    ({ isLimit }) => isLimit || !isProse(sentence) || has(cues, ...PAYING, "fromDocument"),
+    ({ isLimit }) => isLimit || !isProse(sentence.words) || has(cues, ...PAYING, "fromDocument"),
   );
   // A reminder that names no day wants its money now.
   cues.forEach(({ name, start, end }) => {

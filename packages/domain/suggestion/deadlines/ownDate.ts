@@ -3,7 +3,6 @@ import { type WallDate, daysBetween } from "../../time/wallTime";
 import { resolvePhrase } from "../dates/resolvePhrase";
 import { has } from "../document/cues";
 import type { Document } from "../document/document";
-import { isBareValue } from "../document/labels";
 import { ranked, weigh } from "../document/weigh";
 import type { Mention } from "./mentions";
 
@@ -48,7 +47,7 @@ export function* findOwnDate(
       inColumn:
         zone === "table" &&
         !has(close, "issued") &&
-        [above, below].some((cell) => cell && isBareValue(cell) && cells.has(cell)) &&
+        [above, below].some((cell) => cell?.isBareValue && cells.has(cell)) &&
         !has(sentence.block.before?.cues ?? [], "date"),
 
       recent: age <= RECENT_DAYS,

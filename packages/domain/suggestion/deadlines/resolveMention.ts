@@ -77,9 +77,9 @@ export function findTime(
   if (!phrase || (phrase.parts.clock && !isWindow(phrase))) return;
   const { block } = sentence;
   const column = [
-    ...walk(block, "above", 1).slice(0, 1),
+    ...walk(block, "above", 1, 1),
     block,
-    ...walk(block, "below", TIME_GAP).slice(0, ROWS_APART),
+    ...walk(block, "below", TIME_GAP, ROWS_APART),
   ];
   const [top = 0, bottom = 0] = [column[0]?.top, column.at(-1)?.bottom];
   const isLevel = (cell: Block) =>

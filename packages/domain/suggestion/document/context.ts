@@ -1,10 +1,11 @@
+import { firstIndexWhere } from "../../lib/firstIndexWhere";
 import { type Pausable, pausableMap } from "../../time/pausable";
 import type { CueName } from "../languages/postWords";
 import { type Span, type Word, isLowerCase, overlap } from "../text/word";
 import { has, named } from "./cues";
-import { type Block, type Cue, type Sentence, type Value, isProse, lettered } from "./document";
+import { type Block, type Cue, type Sentence, type Value, lettered } from "./document";
 import { LABEL_GAP, headOf, labelOf } from "./labels";
-import { walk } from "./neighbours";
+import { neighbourOf, walk } from "./neighbours";
 
 /** What is said about a value, from the closest words outwards. */
 export type Context = {
@@ -47,20 +48,19 @@ function clauseOf(value: Value, others: Span[]): Span {
   if (words.every((word) => overlap(word, value))) return { start: value.start, end: value.end };
   const conjunctions = named(cues, "conjunction").map(({ first }) => first);
   const startsClause = (word: Word) =>
-    /, |[()]| [-–—·] /.test(word.gap) || conjunctions.includes(word);
-  const isOther = (word: Word) => others.some((other) => overlap(other, word));
+    (word.gap !== " " && /, |[()]| [-–—·] /.test(word.gap)) || conjunctions.includes(word);
+  const isOther = (word: Word) => others.length > 0 && others.some((other) => overlap(other, word));
 
-  const before = words.filter(({ end }) => end <= value.start).reverse();
-  const taken: Word[] = [];
-  for (const word of before) {
-    if (isOther(word) || (startsClause(word.next) && taken.length >= CLAUSE_WORDS)) break;
-    taken.push(word);
+  const clause = { start: value.start, end: value.end };
+  const lastBefore = firstIndexWhere(words, ({ end }) => end > value.start) - 1;
+  for (let at = lastBefore, word = words[at]; word && !isOther(word); word = words[--at]) {
+    if (lastBefore - at >= CLAUSE_WORDS && startsClause(word.next)) break;
+    clause.start = word.start;
   }
-  const clause = { start: taken.at(-1)?.start ?? value.start, end: value.end };
-  for (const word of words.filter(({ start }) => start >= value.end)) {
+  const firstAfter = firstIndexWhere(words, ({ start }) => start >= value.end);
+  for (let at = firstAfter, word = words[at]; word && !startsClause(word); word = words[++at]) {
     // What stands between two values leads up to the second.
-    if (isOther(word)) return startsClause(word) ? clause : { ...clause, end: value.end };
-    if (startsClause(word)) break;
+    if (isOther(word)) return { start: clause.start, end: value.end };
     clause.end = word.end;
   }
   return clause;
@@ -68,14 +68,12 @@ function clauseOf(value: Value, others: Span[]): Span {
 
 /** The sentence that introduces a table or a box. */
 const leadInOf = (block: Block): Sentence | undefined =>
-  walk(walk(block, "before").at(-1) ?? block, "above", LEAD_IN_GAP)
-    .slice(0, 6)
-    .find((above) => isProse(above) || (above.words.length > 3 && above.text.endsWith(":")))
+  walk(walk(block, "before").at(-1) ?? block, "above", LEAD_IN_GAP, 6)
+    .find((above) => above.isProse || (above.words.length > 3 && above.text.endsWith(":")))
     ?.sentences.at(-1);
 
 /** A sentence can run on over lines in other print: "Please pay", "£468.11", "by 5 February". */
-function openingOf(block: Block): Sentence | undefined {
-  const head = headOf(block);
+function openingOf(block: Block, head: Block | undefined): Sentence | undefined {
   const opening = head?.sentences.at(-1);
   const first = block.words[0];
   const last = opening?.words.at(-1);
@@ -96,7 +94,7 @@ function contextOf(value: Value, others: Value[], telling: CueName[]): Context {
   const own = sentence.cues.filter((cue) => overlap(cue, clause));
   const values = [value, ...rivals];
   const isField =
-    !isProse(block) &&
+    !block.isProse &&
     !has(own, "we") &&
     lettered(sentence.words).filter((word) => !values.some((each) => overlap(each, word))).length <=
       FIELD_WORDS;
@@ -109,13 +107,14 @@ function contextOf(value: Value, others: Value[], telling: CueName[]): Context {
   const labelCues = label?.cues ?? [];
 
   const index = block.sentences.indexOf(sentence);
-  const opening = index === 0 ? openingOf(block) : undefined;
-  const above = walk(block, "above", LABEL_GAP)[0];
+  const head = headOf(block);
+  const opening = index === 0 ? openingOf(block, head) : undefined;
+  const above = neighbourOf(block, "above", LABEL_GAP);
   const nearby = [
     isField ? leadInOf(block) : block.sentences[index - 1],
-    isField ? headOf(block) : above && !isProse(above) && above,
-    isField && above && !isProse(above) && headOf(above),
-    block.before && !isProse(block.before) && block.before,
+    isField ? head : above && !above.isProse && above,
+    isField && above && !above.isProse && headOf(above),
+    block.before && !block.before.isProse && block.before,
     (block.sentences[0]?.words.length ?? 0) <= 3 && block.sentences[0],
   ];
   return {

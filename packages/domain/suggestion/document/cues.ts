@@ -2,11 +2,18 @@ import type { CueName } from "../languages/postWords";
 import { type Word, overlap } from "../text/word";
 import type { Cue } from "./document";
 
-export const has = (cues: Cue[], ...names: CueName[]): boolean =>
-  cues.length > 0 && cues.some(({ name }) => names.includes(name));
+// These two run thousands of times for a page, where a callback or an iterator would double their cost.
+export function has(cues: Cue[], ...names: CueName[]): boolean {
+  for (let at = 0, cue = cues[0]; cue; cue = cues[++at]) if (names.includes(cue.name)) return true;
+  return false;
+}
 
-export const named = (cues: Cue[], ...names: CueName[]): Cue[] =>
-  cues.length > 0 ? cues.filter(({ name }) => names.includes(name)) : [];
+export function named(cues: Cue[], ...names: CueName[]): Cue[] {
+  const found: Cue[] = [];
+  for (let at = 0, cue = cues[0]; cue; cue = cues[++at])
+    if (names.includes(cue.name)) found.push(cue);
+  return found;
+}
 
 /** Whether a "not" stands in the same clause as one of these cues. */
 export function isDenied({ words, cues }: { words: Word[]; cues: Cue[] }, ...names: CueName[]) {

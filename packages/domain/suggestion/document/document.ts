@@ -1,7 +1,6 @@
 import type { Edges } from "../../attachment/edges";
 import type { Box, RecognizedLine } from "../../attachment/recognizedLine";
 import { firstIndexWhere } from "../../lib/firstIndexWhere";
-import { pausableFlatMap } from "../../time/pausable";
 import type { DateContext } from "../dates/phrase";
 import type { CueName } from "../languages/postWords";
 import { boxOfSpan } from "../text/photoBoxes";
@@ -36,6 +35,12 @@ export interface Block extends Edges, Span, Neighbours<Block> {
   words: Word[];
   cues: Cue[];
   sentences: Sentence[];
+  /** Running text, as opposed to a label, a value or a heading. */
+  isProse: boolean;
+  /** A number, a date or a time, with next to no words. */
+  isBareValue: boolean;
+  hasPostcode: boolean;
+  isAddress: boolean;
 }
 
 /** A candidate for something, and the evidence that gave it its score. */
@@ -61,23 +66,30 @@ export type Value = Span & { sentence: Sentence };
 
 export const sourceOf = ({ page, lines }: Block, span: Span): Source => ({
   page,
-  boxes: lines.flatMap(({ box, ...line }) =>
-    box && overlap(span, line) ? boxOfSpan(span, { ...line, box }) : [],
-  ),
+  boxes: lines
+    .filter((line) => overlap(span, line))
+    .flatMap(({ text, start, box }) => (box ? boxOfSpan(span, { text, start, box }) : [])),
 });
 
-export function valueAt({ sentences }: Document, { start, end }: Span): Value | undefined {
-  const sentence =
-    sentences[firstIndexWhere(sentences, (each) => each.end > start)] ?? sentences.at(-1);
+const sentenceAt = ({ sentences }: Document, position: number): Sentence | undefined =>
+  sentences[firstIndexWhere(sentences, ({ end }) => end > position)] ?? sentences.at(-1);
+
+export function valueAt(document: Document, { start, end }: Span): Value | undefined {
+  const sentence = sentenceAt(document, start);
   return sentence && { start, end, sentence };
 }
 
 /** Every match of a global pattern. */
-export const findValues = (document: Document, pattern: RegExp) =>
-  pausableFlatMap(document.text.matchAll(pattern), (match) => {
-    const value = valueAt(document, { start: match.index, end: match.index + match[0].length });
-    return value ? Object.assign(value, { match }) : [];
-  });
+export function* findValues(document: Document, pattern: RegExp) {
+  const values: (Value & { match: RegExpExecArray })[] = [];
+  for (const match of document.text.matchAll(pattern)) {
+    const start = match.index;
+    const sentence = sentenceAt(document, start);
+    if (sentence) values.push({ start, end: start + match[0].length, sentence, match });
+    if (sentence?.block.page !== values.at(-2)?.sentence.block.page) yield;
+  }
+  return values;
+}
 
 /** Tells whether a span touches any of these, in a time that doesn't grow with their number. */
 export function coverageOf({ text }: Document, spans: Span[]): (span: Span) => boolean {
@@ -91,11 +103,5 @@ const PROSE_WORDS = 9;
 export const lettered = (words: Word[]): Word[] =>
   words.filter(({ digits }) => digits === undefined);
 
-/** Running text, as opposed to a label, a value or a heading. */
-export function isProse({ words }: { words: Word[] }): boolean {
-  let count = 0;
-  return (
-    words.length >= PROSE_WORDS &&
-    words.some(({ digits }) => digits === undefined && ++count >= PROSE_WORDS)
-  );
-}
+export const isProse = (words: Word[]): boolean =>
+  words.length >= PROSE_WORDS && lettered(words).length >= PROSE_WORDS;

@@ -1,7 +1,7 @@
 import { groupBy } from "../../lib/groupBy";
 import { memoize } from "../../lib/memoize";
 import type { Language } from "../languages/language";
-import { entriesOf } from "../languages/lexicon";
+import { listOf } from "../languages/lexicon";
 import type { CueName } from "../languages/postWords";
 import type { Word } from "../text/word";
 import type { Cue } from "./document";
@@ -33,7 +33,7 @@ export const phrasesOf = memoize(({ post }: Language) => {
   }
 
   for (const [name, list] of Object.entries(post) as [CueName, string][])
-    for (const phrase of entriesOf(list).flat()) {
+    for (const phrase of listOf(list)) {
       const keys = phrase.split(" ");
       keys.reduce(branchTo, root).names.push(name);
       // Recognition loses spaces too: "duedate".

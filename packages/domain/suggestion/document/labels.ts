@@ -3,8 +3,8 @@ import type { CueName } from "../languages/postWords";
 import { hasTag } from "../text/page";
 import type { Span } from "../text/word";
 import { has, named } from "./cues";
-import { type Block, type Cue, type Value, isProse } from "./document";
-import { gapBetween, walk } from "./neighbours";
+import type { Block, Cue, Value } from "./document";
+import { gapBetween, neighbourOf, walkTo } from "./neighbours";
 
 type Label = Pick<Block, "cues" | "words">;
 
@@ -18,20 +18,7 @@ const CURRENCY_OR_RATE = /^(?:EUR|CHF|GBP|USD|[\d., ]+%)$/;
 /** A line with a value of its own, or a finished sentence. */
 const IS_COMPLETE = unicode`: \S|\d[.,]\d\d\b|\d{4}(?: \d|$)|\p{Ll}{6}\.$`;
 
-/** A number, a date or a time, with next to no words. */
-export const isBareValue = ({ words, text }: Block): boolean =>
-  words.length <= 12 &&
-  /\d/.test(text) &&
-  words.every(
-    (word) =>
-      word.digits !== undefined ||
-      word.text.length <= 3 ||
-      word.is.month ||
-      word.is.weekday ||
-      word.is.measure,
-  );
-
-const isOnlyWords = (block: Block) => !isProse(block) && !/\d/.test(block.text);
+const isOnlyWords = (block: Block) => !block.isProse && !/\d/.test(block.text);
 
 /** Recognition can run a row of column heads together: "Invoice date Due date". */
 function cuesOfColumn(head: Block, value: Value, others: Span[], telling: CueName[]): Cue[] {
@@ -59,24 +46,24 @@ function cuesOfColumn(head: Block, value: Value, others: Span[], telling: CueNam
 
 /** The head of the column that a cell is in, above any other values. */
 export const headOf = (block: Block): Block | undefined =>
-  walk(block, "above", LABEL_GAP).find((above) => !isBareValue(above));
+  walkTo(block, "above", (above) => !above.isBareValue, LABEL_GAP);
 
 /** The cell to the left, unless that is running text or has its own value. */
 function cellBeside(block: Block, isDate: boolean): Block | undefined {
-  const cell = walk(block, "before").find(({ text }) => !CURRENCY_OR_RATE.test(text));
+  const cell = walkTo(block, "before", ({ text }) => !CURRENCY_OR_RATE.test(text));
   const hasValue = cell && (/: \S/.test(cell.text) || (isDate && /\d\d[./-]\d+$/.test(cell.text)));
-  return cell && !isProse(cell) && !hasValue ? cell : undefined;
+  return cell && !cell.isProse && !hasValue ? cell : undefined;
 }
 
 /** The first line of a label that has two, as in two languages. */
 function lineOver(label: Block | undefined): Block | undefined {
-  const [line] = label && isOnlyWords(label) ? walk(label, "above", TIGHT_GAP) : [];
+  const line = label && isOnlyWords(label) ? neighbourOf(label, "above", TIGHT_GAP) : undefined;
   return line?.lines[0]?.box && isOnlyWords(line) ? line : undefined;
 }
 
 /** The word at the start of a whole row of values. */
 function headOfRow(block: Block): Block | undefined {
-  const head = walk(block, "before").find((cell) => !isBareValue(cell));
+  const head = walkTo(block, "before", (cell) => !cell.isBareValue);
   return head && head !== block.before && head.words.length <= 2 ? head : undefined;
 }
 
@@ -87,7 +74,7 @@ export function labelOf(value: Value, others: Span[], telling: CueName[]): Label
   if (beside?.text.endsWith(":")) return beside;
   const top = headOf(block);
   const head =
-    top && (isProse(top) ? top.text.endsWith(":") : !IS_COMPLETE.test(top.text)) ? top : undefined;
+    top && (top.isProse ? top.text.endsWith(":") : !IS_COMPLETE.test(top.text)) ? top : undefined;
   const above = head && { words: head.words, cues: cuesOfColumn(head, value, others, telling) };
 
   // A label right on top beats whatever stands far to the left.

@@ -34,24 +34,44 @@ export function linkNeighbours<Item extends Edges & Neighbours<Item>>(items: Ite
   });
 }
 
+/** The neighbour on one side, unless a wider gap parts them. */
+export function neighbourOf<Item extends Edges & Neighbours<Item>>(
+  from: Item,
+  side: keyof Neighbours<Item>,
+  widestGap: number,
+): Item | undefined {
+  const next = from[side];
+  const isClose =
+    next && next.top - from.bottom <= widestGap && from.top - next.bottom <= widestGap;
+  return isClose ? next : undefined;
+}
+
 /** The neighbour on one side, its neighbour and so on, as far as no wider gap parts them. */
 export function walk<Item extends Edges & Neighbours<Item>>(
   from: Item,
   side: keyof Neighbours<Item>,
-  widestGap = Number.POSITIVE_INFINITY,
+  widestGap = Infinity,
+  steps = LONGEST_WALK,
 ): Item[] {
   const items: Item[] = [];
-  let last = from;
-  for (let next = from[side]; next && items.length < LONGEST_WALK; next = next[side]) {
-    if (next.top - last.bottom > widestGap || last.top - next.bottom > widestGap) break;
-    items.push(next);
-    last = next;
-  }
+  let next = neighbourOf(from, side, widestGap);
+  while (next && items.push(next) < steps) next = neighbourOf(next, side, widestGap);
   return items;
 }
 
-export const rowOf = <Item extends Edges & Neighbours<Item>>(item: Item): Item[] => [
-  ...walk(item, "before"),
-  item,
-  ...walk(item, "after"),
-];
+/** The first on such a walk that is wanted. */
+export function walkTo<Item extends Edges & Neighbours<Item>>(
+  from: Item,
+  side: keyof Neighbours<Item>,
+  isWanted: (item: Item) => unknown,
+  widestGap = Infinity,
+): Item | undefined {
+  let next = neighbourOf(from, side, widestGap);
+  for (let steps = 0; next && steps < LONGEST_WALK; steps++) {
+    if (isWanted(next)) return next;
+    next = neighbourOf(next, side, widestGap);
+  }
+}
+
+export const rowOf = <Item extends Edges & Neighbours<Item>>(item: Item): Item[] =>
+  walk(item, "before").concat(item, walk(item, "after"));

@@ -16,9 +16,9 @@ const LARGE_PRINT = 1.2;
 const INDENT = 4;
 const FULL_LINE = 55;
 
+/** No sentence ends on one of these. */
+const LOOSE_ENDS: Tag[] = ["joiner", "by", "on", "at", "from", "within"];
 const ENDS_IN_SUM = /\d[.,]\d\d(?: ?€)?$/;
-
-const means = (phrase: string, ...tags: Tag[]) => meansInAnyLanguage(foldWord(phrase), ...tags);
 
 /** In lower case, and neither a web address nor the label of a phone number. */
 const startsMidSentence = ({ text }: Line) =>
@@ -30,8 +30,8 @@ const hasValueBeside = ({ after }: Line) =>
   !/\p{sc=Latin}{3}.*\s\p{sc=Latin}{3}/u.test(after.text);
 
 function isSalutation({ text }: Line): boolean {
-  const [first = "", second] = text.split(/[ ,]/, 2);
-  return means(first, "salutation") || means(`${first} ${second}`, "salutation");
+  const words = text.split(/[ ,]/, 2).map(foldWord);
+  return [words[0] ?? "", words.join(" ")].some((each) => meansInAnyLanguage(each, "salutation"));
 }
 
 const pitchOf = (line: Line, next: Line) =>
@@ -77,7 +77,7 @@ function runsOn(line: Line, next: Line, paragraph: Line[]): boolean {
   if (startsMidSentence(next)) return !text.endsWith(":") || text.length > FULL_LINE / 2;
 
   const words = text.split(" ");
-  if (words.length > 2 && means(words.at(-1) ?? "", "joiner", "by", "on", "at", "from", "within"))
+  if (words.length > 2 && meansInAnyLanguage(foldWord(words.at(-1) ?? ""), ...LOOSE_ENDS))
     return true;
   if (Math.min(line.size, next.size) > LARGE_PRINT && text.length < 1.5 * FULL_LINE)
     return (

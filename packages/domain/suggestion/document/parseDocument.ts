@@ -1,15 +1,18 @@
+import { firstIndexWhere } from "../../lib/firstIndexWhere";
 import { type Pausable, pausableMap } from "../../time/pausable";
 import { type ReadingContext, isMonthFirstIn } from "../dates/readingContext";
 import type { Language } from "../languages/language";
 import { LANGUAGES } from "../languages/languages";
 import { lexiconOf } from "../languages/lexicon";
 import { chooseLanguages } from "../text/chooseLanguages";
-import { mendNearMisses } from "../text/nearMisses";
 import { splitWords } from "../text/splitWords";
 import { tagWords } from "../text/tagWords";
 import { blankLinks } from "../text/tidyText";
 import type { Span, Word } from "../text/word";
+import { hasPostcode, namesStreet } from "./address";
+import { has } from "./cues";
 import type { Block, Document, PageText, PrintedLine, Sentence } from "./document";
+import { type Cue, isProse } from "./document";
 import { cueFinder, phrasesOf } from "./findCues";
 import { linkNeighbours } from "./neighbours";
 import { findParagraphs } from "./paragraphs";
@@ -18,6 +21,8 @@ import { printedLines } from "./printedLines";
 /** No phrase, date or sentence is read across this. */
 const BLOCK_END = "\n;\n";
 
+// In words.
+const LONGEST_VALUE = 12;
 const LONGEST_SENTENCE = 70;
 const SHORT_BLOCK = 6;
 const SAMPLE_WORDS = 300;
@@ -43,10 +48,14 @@ function blockOf(paragraph: PrintedLine[], page: number, start: number): Block {
     words: [],
     cues: [],
     sentences: [],
+    isProse: false,
+    isBareValue: false,
+    hasPostcode: false,
+    isAddress: false,
   };
   for (const { text, size, box, left, right, top, bottom } of paragraph) {
     // After a hyphen the line break stays, so that the two halves are read as one word.
-    if (block.text) block.text += /\S-$/.test(block.text) ? "\n" : " ";
+    if (block.text) block.text += /\S-/.test(block.text.slice(-2)) ? "\n" : " ";
     block.text += text;
     const end = start + block.text.length;
     block.lines.push({ text, size, box, left, right, top, bottom, start: end - text.length, end });
@@ -75,38 +84,53 @@ function handOut<Key extends string, Item extends Span>(
   }
 }
 
+function endsAbbreviation(word: Word, cues: Cue[]): boolean {
+  const from = firstIndexWhere(cues, ({ end }) => end >= word.end);
+  const to = firstIndexWhere(cues, ({ end }) => end > word.end);
+  return has(cues.slice(from, to), "abbreviation");
+}
+
 /** A short block is one label or value, whatever dots it has. After "p.m." can come a time zone. */
 const startsSentence = ({ sentence, previous, raw }: Word, block: Block) =>
   sentence > previous.sentence &&
   block.words.length > SHORT_BLOCK &&
-  !block.cues.some(({ name, last }) => name === "abbreviation" && last === previous) &&
+  !endsAbbreviation(previous, block.cues) &&
   !(previous.ends.meridiem && /^[A-Z]{2,4}$/.test(raw));
 
 function sentencesOf(block: Block): Sentence[] {
-  let sentence: Sentence | undefined;
-  for (const word of block.words) {
-    if (!sentence || startsSentence(word, block) || sentence.words.length >= LONGEST_SENTENCE) {
-      sentence = {
-        block,
-        start: word.start,
-        end: word.end,
-        words: [],
-        cues: [],
-        isQuestion: false,
-      };
-      block.sentences.push(sentence);
-    }
-    sentence.words.push(word);
-    sentence.end = word.end;
-    sentence.isQuestion = word.next.gap.includes("?");
-  }
-  return block.sentences;
+  const sentences: Sentence[] = [];
+  let from = 0;
+  block.words.forEach(({ end, next }, index, all) => {
+    const to = index + 1;
+    if (to < all.length && to - from < LONGEST_SENTENCE && !startsSentence(next, block)) return;
+    const words = all.slice(from, to);
+    const isQuestion = next.gap.includes("?");
+    sentences.push({ block, start: words[0]?.start ?? end, end, words, cues: [], isQuestion });
+    from = to;
+  });
+  return sentences;
+}
+
+const isPartOfValue = ({ digits, text, is }: Word) =>
+  digits !== undefined || text.length <= 3 || is.month || is.weekday || is.measure;
+
+/** Nearly every rule asks this of a block or of its neighbours, so it is worked out once. */
+function classify(block: Block) {
+  const { text, words } = block;
+  block.isProse = isProse(words);
+  if (!/\d/.test(text)) return;
+  block.isBareValue = words.length <= LONGEST_VALUE && words.every(isPartOfValue);
+  block.hasPostcode = hasPostcode(text);
+  block.isAddress = block.hasPostcode || namesStreet(block);
 }
 
 /** Of a document in two languages, the phone's own is read. */
 function* languageOf(words: Word[], locale: string): Pausable<Language | undefined> {
   const languages = chooseLanguages(words, locale);
-  for (const language of languages) yield void phrasesOf(language);
+  for (const language of languages) {
+    yield;
+    phrasesOf(language);
+  }
   const [likeliest, device] = languages;
   if (!likeliest || !device) return likeliest;
   const sample = words.slice(0, SAMPLE_WORDS);
@@ -117,8 +141,9 @@ function* languageOf(words: Word[], locale: string): Pausable<Language | undefin
 
 /** The region's order, unless the document's language or its own dates show the other. */
 function readsMonthFirst(text: string, language: Language, locale: string): boolean {
-  const dayFirst = /\b(?:1[3-9]|2\d|3[01])([./-])(?:0?\d|1[0-2])\1(?:20)\d\d\b/.test(text);
-  const monthFirst = /\b(?:0?\d|1[0-2])([./-])(?:1[3-9]|2\d|3[01])\1(?:20)\d\d\b/.test(text);
+  const dates = text.match(/\b\d\d?([./-])\d\d?\1(?:20)\d\d\b/g) ?? [];
+  const dayFirst = dates.some((date) => /^(?:1[3-9]|2\d|3[01])\D(?:0?\d|1[0-2])\D/.test(date));
+  const monthFirst = dates.some((date) => /^(?:0?\d|1[0-2])\D(?:1[3-9]|2\d|3[01])\D/.test(date));
   return dayFirst === monthFirst ? isMonthFirstIn(locale) && !language.hasOrdinalDot : monthFirst;
 }
 
@@ -127,8 +152,11 @@ export function* parseDocument(
   pages: PageText[],
   { now, locale }: ReadingContext,
 ): Pausable<Document | undefined> {
-  // The word lists are built on first use. Here that can pause after each.
-  for (const language of LANGUAGES) yield void lexiconOf(language);
+  // The word lists are built on first use, so this pauses after each.
+  for (const language of LANGUAGES) {
+    lexiconOf(language);
+    yield;
+  }
 
   let start = 0;
   const blocks: Block[] = [];
@@ -154,10 +182,11 @@ export function* parseDocument(
   const findCues = cueFinder(language);
   const sentences: Sentence[] = [];
   yield* pausableMap(blocks, (block) => {
-    mendNearMisses(block.words, language);
     tagWords(block.words, language);
+    classify(block);
     block.cues = findCues(block.words);
-    sentences.push(...sentencesOf(block));
+    block.sentences = sentencesOf(block);
+    sentences.push(...block.sentences);
     handOut(block.cues, block.sentences, "cues");
   });
   const isMonthFirst = readsMonthFirst(text, language, locale);

@@ -30,17 +30,29 @@ const withoutLetterSpacing = (text: string) =>
 const tidy = (text: string) => withoutLetterSpacing(tidyLine(text).replace(/^[|:] ?| ?[|[]$/g, ""));
 
 /** A text without boxes is laid out as on a typewriter. Tabs, bars and wide gaps part its cells. */
-const typedLines = (text: string): PrintedLine[] =>
-  text.split(LINE_END).flatMap((row, index) =>
-    Array.from(row.matchAll(/[^\s|]+(?:[^\S\t][^\s|]+)*/g), ({ 0: cell, index: left }) => ({
-      text: tidy(cell),
-      size: 1,
-      left,
-      right: left + cell.length,
-      top: index * PLAIN_LINE_PITCH,
-      bottom: index * PLAIN_LINE_PITCH + 1,
-    })),
-  );
+function typedLines(text: string): PrintedLine[] {
+  const lines: PrintedLine[] = [];
+  text.split(LINE_END).forEach((row, index) => {
+    if (lines.length >= MAX_LINES) return;
+    const top = index * PLAIN_LINE_PITCH;
+    let right = 0;
+    for (const cell of row.match(/[^\s|]+(?:[^\S\t][^\s|]+)*/g) ?? []) {
+      const left = row.indexOf(cell, right);
+      right = left + cell.length;
+      if (hasLetterOrDigit(cell))
+        lines.push({
+          text: tidy(cell),
+          box: undefined,
+          size: 1,
+          left,
+          right,
+          top,
+          bottom: top + 1,
+        });
+    }
+  });
+  return lines;
+}
 
 type Placed = { text: string; box?: Box; place: Box };
 
@@ -119,7 +131,9 @@ function measuredLines(placed: Placed[], isFlat: boolean): PrintedLine[] {
 export function printedLines({ text, lines }: PageText): PrintedLine[] {
   const searched = text.slice(0, SEARCHED_CHARACTERS);
   const all = lines?.length
-    ? measuredLines(placedLines(searched, lines), lines[0]?.flatBox !== undefined)
+    ? measuredLines(placedLines(searched, lines), lines[0]?.flatBox !== undefined).filter((line) =>
+        hasLetterOrDigit(line.text),
+      )
     : typedLines(searched);
-  return all.filter((line) => hasLetterOrDigit(line.text)).slice(0, MAX_LINES);
+  return all.slice(0, MAX_LINES);
 }

@@ -29,6 +29,19 @@ export function weigh<Name extends Topic>(
   return score;
 }
 
+/** The same where most candidates have no chance. What speaks against those is not looked at. */
+export function weighIfPromising<Name extends Topic, For extends keyof Signs<Name>>(
+  document: Document,
+  topic: Name,
+  span: Span,
+  signsFor: Record<For, unknown>,
+  signsAgainst: () => Omit<Signs<Name>, For>,
+): number {
+  const signs = signsFor as Signs<Name>;
+  if (scoreOf(topic, signs) >= ENOUGH) Object.assign(signs, signsAgainst());
+  return weigh(document, topic, span, signs);
+}
+
 /** The candidates that are believed, best first. Of two that are equal, the earlier. */
 export const ranked = <Candidate extends { score: number }>(candidates: Candidate[]): Candidate[] =>
   candidates.filter(({ score }) => score >= ENOUGH).sort((a, b) => b.score - a.score);

@@ -1,14 +1,14 @@
+import { groupBy } from "../../lib/groupBy";
 import { isAllCapitals } from "../../text/letters";
 import { hasTag } from "../text/page";
 import { isLowerCase } from "../text/word";
-import { hasPostcode, isAddress } from "./address";
 import { has } from "./cues";
-import { type Block, type Document, isProse, lettered } from "./document";
-import { gapBetween, walk } from "./neighbours";
-import { ranked, weigh } from "./weigh";
+import { type Block, type Document, lettered } from "./document";
+import { gapBetween, neighbourOf, walk } from "./neighbours";
+import { ranked, weighIfPromising } from "./weigh";
 
 export const LARGE_PRINT = 1.18;
-const SMALL_PRINT = 0.88;
+export const SMALL_PRINT = 0.88;
 const SALUTATION_WORDS = 10;
 const PARTIES = ["buyer", "seller", "payee"] as const;
 const ADDRESS_LINES = 5;
@@ -19,7 +19,7 @@ const FULL_PAGE = 35;
 
 export const isSmallPrint = ({ zone }: Block): boolean => zone === "terms" || zone === "footer";
 
-export const hasContact = ({ text, cues }: Block): boolean =>
+export const hasContact = ({ text, cues }: Pick<Block, "text" | "cues">): boolean =>
   /@|www\.|\w\.[a-z]{2,3}$|^\W*\+?[\d ()/-]{10,}$|: [+(0][\d ()]{10,}$/.test(text) ||
   (has(cues, "contact") && /\d{3}/.test(text));
 
@@ -33,9 +33,7 @@ export function findSalutation({ blocks }: Document): Block | undefined {
     if (is.honorific) return pauses && !/\d/.test(text.slice(0, 40));
     if (
       !pauses &&
-      walk(block, "below", LINE_GAP)
-        .slice(0, 3)
-        .some((line) => !isProse(line) && hasPostcode(line))
+      walk(block, "below", LINE_GAP, 3).some((line) => !line.isProse && line.hasPostcode)
     )
       return false;
     return is.salutation || (words.length <= 4 && text.endsWith(","));
@@ -45,11 +43,10 @@ export function findSalutation({ blocks }: Document): Block | undefined {
 /** The lines of the address that ends on this one, from the top. */
 function addressEndingOn(last: Block): Block[] {
   const lines = [last];
-  for (const block of walk(last, "above", 2.2 * LINE_GAP).slice(0, ADDRESS_LINES)) {
+  for (const block of walk(last, "above", 2.2 * LINE_GAP, ADDRESS_LINES)) {
     const isAligned =
       Math.abs(block.left - last.left) < 3 || Math.abs(block.right - last.right) < 3;
-    if (!isAligned || hasPostcode(block) || hasContact(block) || block.size > 1.3 * last.size)
-      break;
+    if (!isAligned || block.hasPostcode || hasContact(block) || block.size > 1.3 * last.size) break;
     lines.unshift(block);
     if (
       isLabel(block, "buyer") ||
@@ -63,7 +60,8 @@ function addressEndingOn(last: Block): Block[] {
 
 /** Whether a block only says who is named beside it or below it. */
 export function isLabel(block: Block | undefined, party: (typeof PARTIES)[number]): boolean {
-  const cue = block?.cues.find(({ name, first }) => name === party && first === block.words[0]);
+  if (!block?.cues.length) return false;
+  const cue = block.cues.find(({ name, first }) => name === party && first === block.words[0]);
   return cue !== undefined && /^ ?[:/·\n-]/.test(cue.last.next.gap);
 }
 
@@ -78,12 +76,10 @@ function findRecipient(document: Document, head: Block[]): Block[] {
     .filter((word) => !isLowerCase(word) && word.text.length > 2);
   const ends = head.filter(
     (block) =>
-      !isProse(block) &&
-      (hasPostcode(block) ||
-        (isAddress(block) &&
-          !walk(block, "below", 2 * LINE_GAP)
-            .slice(0, 3)
-            .some(hasPostcode))),
+      !block.isProse &&
+      (block.hasPostcode ||
+        (block.isAddress &&
+          !walk(block, "below", 2 * LINE_GAP, 3).some((each) => each.hasPostcode))),
   );
   const addresses = ends.map((last) => {
     const lines = addressEndingOn(last);
@@ -91,27 +87,32 @@ function findRecipient(document: Document, head: Block[]): Block[] {
     const label = [first, first.above, first.before, first.before?.above].find((block) =>
       PARTIES.some((party) => isLabel(block, party)),
     );
-    const [below] = walk(last, "below", LINE_GAP);
+    const below = neighbourOf(last, "below", LINE_GAP);
     const isLabelled = isLabel(label, "buyer");
-    const score = weigh(document, "recipient", first, {
-      nameAboveAddress: lines.length > 1 && !isAddress(first),
-      person: lines.some(({ words: [word] }) => word?.is.honorific || word?.is.addressee),
-      greeted: lines
-        .slice(0, 2)
-        .some(({ words }) =>
-          words.some((word) => greeted.some((name) => name !== word && name.text === word.text)),
-        ),
-      postBox: lines.some(({ cues }) => has(cues, "postBox")),
-      buyerLabel: isLabelled,
-      sellerLabel: label && !isLabelled,
-      capitals: lines.length > 2 && lines.every(({ text }) => isAllCapitals(text)),
-      organisation: has(first.cues, "organisation", "legalForm", "department"),
-      contactBelow: below && hasContact(below),
-      underLogo: walk(first, "above", LINE_GAP)
-        .slice(0, 2)
-        .some(({ size }) => size > 1.3 * first.size),
-      firstOnPage: first.text === head[0]?.text,
-    });
+    const score = weighIfPromising(
+      document,
+      "recipient",
+      first,
+      {
+        nameAboveAddress: lines.length > 1 && !first.isAddress,
+        person: lines.some(({ words: [word] }) => word?.is.honorific || word?.is.addressee),
+        greeted: lines
+          .slice(0, 2)
+          .some(({ words }) =>
+            words.some((word) => greeted.some((name) => name !== word && name.text === word.text)),
+          ),
+        buyerLabel: isLabelled,
+        capitals: lines.length > 2 && lines.every(({ text }) => isAllCapitals(text)),
+      },
+      () => ({
+        postBox: lines.some(({ cues }) => has(cues, "postBox")),
+        sellerLabel: label && !isLabelled,
+        organisation: has(first.cues, "organisation", "legalForm", "department"),
+        contactBelow: below && hasContact(below),
+        underLogo: walk(first, "above", LINE_GAP, 2).some(({ size }) => size > 1.3 * first.size),
+        firstOnPage: first.text === head[0]?.text,
+      }),
+    );
     // The town or the country can follow.
     const isTown =
       below?.lines[0]?.box &&
@@ -127,7 +128,7 @@ function findRecipient(document: Document, head: Block[]): Block[] {
 
 /** Labels and their values, as opposed to a letterhead's name and address. */
 const isInformation = (block: Block) =>
-  !isAddress(block) &&
+  !block.isAddress &&
   !hasContact(block) &&
   (/\d|:$/.test(block.text) || hasTag(block, "reference"));
 
@@ -137,30 +138,26 @@ function markPage(blocks: Block[], bodyTop: number) {
   for (const block of blocks) {
     const isSmall = block.size < SMALL_PRINT;
     const isCell =
-      !isProse(block) && [block.before, block.after].some((cell) => cell && !isProse(cell));
+      !block.isProse && [block.before, block.after].some((cell) => cell && !cell.isProse);
     if (block.bottom <= bodyTop) block.zone = isInformation(block) ? "information" : "letterhead";
     else if (isSmall && bottom - top > FULL_PAGE && block.top > bottom - FOOTER_HEIGHT)
       block.zone = "footer";
-    else if (isSmall && isProse(block)) block.zone = "terms";
+    else if (isSmall && block.isProse) block.zone = "terms";
     else if (isCell) block.zone = "table";
   }
 }
 
 /** Gives every block its zone, apart from the heading, which is chosen among them afterwards. */
 export function markZones(document: Document, salutation: Block | undefined) {
-  const pages: Block[][] = [];
-  for (const block of document.blocks) {
-    if (pages.at(-1)?.[0]?.page !== block.page) pages.push([]);
-    pages.at(-1)?.push(block);
-  }
+  const pages = [...groupBy(document.blocks, ({ page }) => page).values()];
   const [first = []] = pages;
   const opening = first.find(
     (block) =>
       block === salutation ||
-      (isProse(block) &&
+      (block.isProse &&
         block.size >= SMALL_PRINT &&
         /[.:]$/.test(block.text) &&
-        !isAddress(block)) ||
+        !block.isAddress) ||
       (/\d[.,]\d\d(?: ?€)?$/.test(block.text) &&
         lettered(block.words).length <= 1 &&
         block.words.length < 5 &&

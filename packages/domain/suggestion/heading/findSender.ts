@@ -1,9 +1,8 @@
-import { isAddress } from "../document/address";
+import { namesStreet } from "../document/address";
 import { has } from "../document/cues";
-import { type Block, type Document, isProse } from "../document/document";
-import { isBareValue } from "../document/labels";
-import { walk } from "../document/neighbours";
-import { ranked, tally, weigh } from "../document/weigh";
+import type { Block, Document } from "../document/document";
+import { walk, walkTo } from "../document/neighbours";
+import { ranked, tally, weighIfPromising } from "../document/weigh";
 import { LARGE_PRINT, LINE_GAP, hasContact, isLabel } from "../document/zones";
 import { foldWord } from "../languages/lexicon";
 import { hasTag } from "../text/page";
@@ -38,7 +37,8 @@ export function findSender(document: Document, salutation: Block | undefined): N
   const head = blocks.filter(({ page, zone }) => page === blocks[0]?.page && zone !== "recipient");
   const top = Math.min(...head.map((block) => block.top));
   const web = blocks
-    .flatMap(({ text }) => (/\w\.[a-z]{2}/.test(text) && text.match(WEB_ADDRESS)) || [])
+    .filter(({ text }) => /\.[a-z]{2}/.test(text))
+    .map(({ text }) => text.match(WEB_ADDRESS))
     .join()
     .replaceAll("-", "");
   const counts = tally(document.words.map(({ text }) => text));
@@ -50,12 +50,12 @@ export function findSender(document: Document, salutation: Block | undefined): N
 
   const names = blocks.flatMap((block) => {
     if (block.words.every(({ digits }) => digits !== undefined)) return [];
-    const isInBody = block.page !== blocks[0]?.page || (block.zone === "body" && isProse(block));
+    const isInBody = block.page !== blocks[0]?.page || (block.zone === "body" && block.isProse);
     if (isInBody && !has(block.cues, "legalForm")) return [];
     // A cell with a figure in it or beside it is an item or a label.
     if (
       block.zone === "table" &&
-      (/\d/.test(block.text) || (block.after && isBareValue(block.after))) &&
+      (/\d/.test(block.text) || block.after?.isBareValue) &&
       !has(block.cues, "legalForm", "organisation")
     )
       return [];
@@ -89,7 +89,6 @@ export function findSender(document: Document, salutation: Block | undefined): N
     const { block, words } = name;
     const cues = block.cues.filter((cue) => overlap(cue, name));
     const part = {
-      ...block,
       words,
       cues,
       text: document.text.slice(name.start, name.end + 1).trim(),
@@ -98,17 +97,15 @@ export function findSender(document: Document, salutation: Block | undefined): N
     const labels = [block, block.above, block.before];
     // In a form, the party is named a few rows further up.
     if (block.before?.text.endsWith(":"))
-      labels.push(
-        walk(block.before, "above", 2 * LINE_GAP).find(({ text }) => !text.endsWith(":")),
-      );
+      labels.push(walkTo(block.before, "above", ({ text }) => !text.endsWith(":"), 2 * LINE_GAP));
     const isInHead = block.zone === "letterhead";
     const isOrganisation = has(cues, "organisation");
     const isRepeated = own.length > 0 && own.every(({ text }) => (counts.get(text) ?? 0) > 1);
     const beforeAddress =
-      (block.end > name.end + 12 && isAddress(block)) ||
-      walk(block, "below", 2 * LINE_GAP)
-        .slice(0, 2)
-        .some((below) => below.zone !== "recipient" && below.lines.length < 3 && isAddress(below));
+      (block.end > name.end + 12 && block.isAddress) ||
+      walk(block, "below", 2 * LINE_GAP, 2).some(
+        (below) => below.zone !== "recipient" && below.lines.length < 3 && below.isAddress,
+      );
     // "Elm Screening Hub" at the top is a name, although it holds a word for a kind of letter.
     const isSurelyName =
       isOrganisation ||
@@ -118,53 +115,59 @@ export function findSender(document: Document, salutation: Block | undefined): N
         salutation &&
         block !== heading &&
         !has(cues, "bill"));
-    const score = weigh(document, "sender", name, {
-      sellerLabel: labels.some((label) => isLabel(label, "seller")),
-      payeeLabel: labels.some((label) => isLabel(label, "payee")),
-      legalForm: name.hasLegalForm,
-      organisation: isOrganisation,
-      inWebAddress: own.some(({ text }) => web.includes(text)),
-      repeated: isRepeated,
-      beforeAddress,
-      inLetterhead: isInHead,
-      atTop: block.page === blocks[0]?.page && block.top < top + TOP_LINES,
-      firstName: name === firstName,
-      largePrint: isInHead && block.size > LARGE_PRINT,
-      largestPrint: isInHead && block.size > LARGE_PRINT && block.size === largest,
-
-      recipient:
-        block.zone === "recipient" ||
-        recipient.has(foldWord(block.text)) ||
-        labels.some((label) => isLabel(label, "buyer")),
-      heading:
-        (block === heading && block !== blocks[0] && !name.hasLegalForm) ||
-        afterSubjectLabel(block),
-      tinyPrint: block.size < 0.5,
-      topicWord: hasTag(name, "subject") && !isSurelyName,
-      commonWords:
-        own.length === 0 &&
-        words.every((word) => cues.some((cue) => overlap(cue, word))) &&
-        !name.hasLegalForm,
-      kindWord: namesKind(part) && !isSurelyName,
-      department: has(cues, "department"),
-      fieldLabel: isFieldLabel(part) && !name.hasLegalForm,
-      address:
-        !name.hasLegalForm &&
-        !isOrganisation &&
-        (words[0]?.digits !== undefined ||
-          (words.at(-1)?.next.digits !== undefined && isAddress({ words, text: "0" })) ||
-          (has(cues, "contact") && block.size <= LARGE_PRINT) ||
-          hasContact(part)),
-      sentence:
-        (isProse(block) && !name.hasLegalForm && !isAddress(block)) ||
-        (words[0]?.is.joiner && isLowerCase(words[0])) ||
-        words[0]?.is.salutation ||
-        words[0]?.is.closing ||
-        words[0]?.is.month,
-      slogan:
-        words.filter((word) => isLowerCase(word) && word.text.length > 3).length > 1 &&
-        !isOrganisation,
-    });
+    const score = weighIfPromising(
+      document,
+      "sender",
+      name,
+      {
+        sellerLabel: labels.some((label) => isLabel(label, "seller")),
+        payeeLabel: labels.some((label) => isLabel(label, "payee")),
+        legalForm: name.hasLegalForm,
+        organisation: isOrganisation,
+        inWebAddress: own.some(({ text }) => web.includes(text)),
+        repeated: isRepeated,
+        beforeAddress,
+        inLetterhead: isInHead,
+        atTop: block.page === blocks[0]?.page && block.top < top + TOP_LINES,
+        firstName: name === firstName,
+        largePrint: isInHead && block.size > LARGE_PRINT,
+        largestPrint: isInHead && block.size > LARGE_PRINT && block.size === largest,
+      },
+      () => ({
+        recipient:
+          block.zone === "recipient" ||
+          recipient.has(foldWord(block.text)) ||
+          labels.some((label) => isLabel(label, "buyer")),
+        heading:
+          (block === heading && block !== blocks[0] && !name.hasLegalForm) ||
+          afterSubjectLabel(block),
+        tinyPrint: block.size < 0.5,
+        topicWord: hasTag(name, "subject") && !isSurelyName,
+        commonWords:
+          own.length === 0 &&
+          words.every((word) => cues.some((cue) => overlap(cue, word))) &&
+          !name.hasLegalForm,
+        kindWord: namesKind(part) && !isSurelyName,
+        department: has(cues, "department"),
+        fieldLabel: isFieldLabel(part) && !name.hasLegalForm,
+        address:
+          !name.hasLegalForm &&
+          !isOrganisation &&
+          (words[0]?.digits !== undefined ||
+            (words.at(-1)?.next.digits !== undefined && namesStreet(name)) ||
+            (has(cues, "contact") && block.size <= LARGE_PRINT) ||
+            hasContact(part)),
+        sentence:
+          (block.isProse && !name.hasLegalForm && !block.isAddress) ||
+          (words[0]?.is.joiner && isLowerCase(words[0])) ||
+          words[0]?.is.salutation ||
+          words[0]?.is.closing ||
+          words[0]?.is.month,
+        slogan:
+          words.filter((word) => isLowerCase(word) && word.text.length > 3).length > 1 &&
+          !isOrganisation,
+      }),
+    );
     return { name, score };
   });
   const [best] = ranked(candidates);

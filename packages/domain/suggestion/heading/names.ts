@@ -2,7 +2,7 @@ import { isAllCapitals } from "../../text/letters";
 import { unicode, unicodeGlobal } from "../../text/unicodePattern";
 import { KIND_WORDS, has, isWholly, named } from "../document/cues";
 import type { Block, Document } from "../document/document";
-import { walk } from "../document/neighbours";
+import { neighbourOf } from "../document/neighbours";
 import { LINE_GAP } from "../document/zones";
 import { type Span, type Word, isLowerCase, overlap } from "../text/word";
 import { withoutLooseEnd } from "./wording";
@@ -78,7 +78,7 @@ function isSameLogo(line: Block, logo: Block): boolean {
 /** The same letters in fewer words, if the document has them: the wide print of a logo falls apart. */
 function unbroken(words: Word[], document: Document): Word[] {
   const letters = words.map(({ text }) => text).join("");
-  for (const first of document.words) {
+  for (const first of document.words.filter(({ text }) => letters.startsWith(text))) {
     const run: Word[] = [];
     let read = "";
     for (
@@ -112,7 +112,7 @@ export function wholeName(name: Name, document: Document): Name {
     return { ...name, words: [first, first.next] };
   const [above = [], below = []] = (["above", "below"] as const).map((side) => {
     const endsLine = words.at(-1) === block.words.at(-1) || (name.hasLegalForm && side === "above");
-    const [line] = endsLine ? walk(block, side, LINE_GAP) : [];
+    const line = endsLine ? neighbourOf(block, side, LINE_GAP) : undefined;
     return line && isSameLogo(line, block) ? line.words : [];
   });
   const [mark, ...rest] = [...above, ...words, ...below];

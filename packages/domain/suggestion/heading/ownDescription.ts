@@ -1,5 +1,5 @@
 import { KIND_WORDS, has, named } from "../document/cues";
-import { type Block, type Cue, type Document, isProse } from "../document/document";
+import type { Block, Cue, Document } from "../document/document";
 import { isSmallPrint } from "../document/zones";
 
 /** What a document calls itself: in its headings or, failing that, in its labels and its opening. */
@@ -16,9 +16,9 @@ export function ownDescription({ blocks }: Document, headings: Block[]): Cue[] {
     .filter((cue) => !isCited(cue));
   if (has(cues, "bill", "reminder", "appointment", "form", "receipt", "renew", "ask")) return cues;
   const labels = blocks
-    .filter((block) => block.page === 0 && !isProse(block))
+    .filter((block) => block.page === 0 && !block.isProse)
     .flatMap((block) => block.cues);
-  const opening = blocks.find((block) => block.zone === "body" && isProse(block))?.cues ?? [];
+  const opening = blocks.find((block) => block.zone === "body" && block.isProse)?.cues ?? [];
   const body = blocks.flatMap((block) => (isSmallPrint(block) ? [] : block.cues));
   return [
     ...cues,

@@ -1,7 +1,6 @@
-import { isAddress } from "../document/address";
 import { KIND_WORDS, has, isWholly, named } from "../document/cues";
-import { type Block, type Cue, type Document, type Sentence, isProse } from "../document/document";
-import { walk } from "../document/neighbours";
+import type { Block, Cue, Document, Sentence } from "../document/document";
+import { neighbourOf } from "../document/neighbours";
 import { tally } from "../document/weigh";
 import { isSmallPrint } from "../document/zones";
 import type { CueName } from "../languages/postWords";
@@ -85,15 +84,14 @@ function described(
 
 /** The document's own word for its kind: the one that it uses most, or close to what it asks for. */
 function findKindWord(document: Document, { kindWords, request }: Findings): Excerpt | undefined {
-  const uses = document.blocks.flatMap((block) =>
-    named(block.cues, ...kindWords)
-      .filter(
-        (cue) =>
-          !isWholly(block, "topic") &&
-          !named(block.cues, "ends").some((other) => overlap(cue, other)),
-      )
-      .map((cue) => ({ block, cue })),
-  );
+  const uses = document.blocks
+    .filter((block) => has(block.cues, ...kindWords) && !isWholly(block, "topic"))
+    .flatMap((block) => {
+      const endings = named(block.cues, "ends");
+      return named(block.cues, ...kindWords)
+        .filter((cue) => !endings.some((ending) => overlap(cue, ending)))
+        .map((cue) => ({ block, cue }));
+    });
   // A table lists taxes and charges, and they are not what the document is.
   const counts = tally(
     uses.flatMap(({ block, cue }) => (block.zone === "table" ? [] : cue.last.text)),
@@ -121,10 +119,10 @@ function findTopic(
   const label = blocks.find((block) => block.zone === "table" && isWholly(block, "topic"));
   const value =
     label && (label.text.endsWith(":") || !label.after?.cues.length ? label.after : label.below);
-  if (value && !isProse(value)) return withoutDetails(value, cuts);
+  if (value && !value.isProse) return withoutDetails(value, cuts);
 
   const uses = blocks
-    .filter(isProse)
+    .filter((each) => each.isProse)
     .flatMap((block) =>
       block.words
         .filter((word) => word.is.subject && !block.cues.some((cue) => overlap(cue, word)))
@@ -143,15 +141,10 @@ function findTopic(
 function findSubheading(heading: Excerpt, { headings, cuts }: Findings): Excerpt | undefined {
   const { block } = heading;
   if (!isWholly({ ...heading, cues: block.cues }, ...KIND_WORDS)) return;
-  const [below] = walk(block, "below", SUBHEADING_GAP);
+  const below = neighbourOf(block, "below", SUBHEADING_GAP);
   const isSubheading = (line: Block) =>
     (namesKind(line) || hasTag(line, "subject") || line.size > block.size) &&
-    !(
-      isProse(line) ||
-      isFieldLabel(line) ||
-      isAddress(line) ||
-      /[:,.]$|: |\d{5}/.test(line.text)
-    ) &&
+    !(line.isProse || isFieldLabel(line) || line.isAddress || /[:,.]$|: |\d{5}/.test(line.text)) &&
     !has(line.cues, "number", "legalForm") &&
     !["recipient", "table"].includes(line.zone) &&
     !isWholly(line, "amount") &&

@@ -24,12 +24,18 @@ const foldLetter = memoize(foldText);
 export const foldWord = (text: string): string =>
   (BEYOND_ASCII.test(text) ? text.replace(EACH_BEYOND_ASCII, foldLetter) : text).toLowerCase();
 
-/** Each entry of a word list, with its spellings. */
-export const entriesOf = (list: string): string[][] =>
+/** The entries of a word list, spelt as words are compared. */
+export const listOf = (list: string): string[] =>
   foldWord(list)
-    .replace(/[\s'./-]{2,}|[\n'./-]/g, " ")
+    .replace(/[\n'./-][\s'./-]*/g, " ")
+    .replaceAll("  ", " ")
     .split(",")
-    .map((entry) => (entry.includes("|") ? entry.trim().split(/ ?\| ?/) : [entry.trim()]));
+    .map((entry) => entry.trim());
+
+const spellingsOf = (entry: string) => entry.split("|").map((spelling) => spelling.trim());
+
+/** Each entry of a word list, with its spellings. */
+export const entriesOf = (list: string): string[][] => listOf(list).map(spellingsOf);
 
 function buildLexicon({ words }: Language): Lexicon {
   const lexicon: Lexicon = new Map();
@@ -50,8 +56,10 @@ function buildLexicon({ words }: Language): Lexicon {
     entryOf(`-${phrase.slice(-SHORTEST_ENDING)}`);
   }
   function addList(tag: Tag, list: string, key?: string) {
-    entriesOf(list).forEach((spellings, index) => {
-      for (const phrase of spellings) add(phrase, tag, key ?? String(index + 1));
+    listOf(list).forEach((entry, index) => {
+      const value = key ?? `${index + 1}`;
+      if (!entry.includes("|")) add(entry, tag, value);
+      else for (const phrase of spellingsOf(entry)) add(phrase, tag, value);
     });
   }
 
@@ -77,14 +85,15 @@ function buildLexicon({ words }: Language): Lexicon {
 /** Built on first use, so that the word lists cost nothing at launch. */
 export const lexiconOf = memoize(buildLexicon);
 
-export function means(language: Language, phrase: string, ...tags: Tag[]): boolean {
-  const entry = lexiconOf(language).get(phrase);
-  return entry !== undefined && tags.some((tag) => entry.tags.includes(tag));
-}
+const hasAny = (entry: Entry | undefined, tags: Tag[]) =>
+  entry !== undefined && tags.some((tag) => entry.tags.includes(tag));
+
+export const means = (language: Language, phrase: string, ...tags: Tag[]): boolean =>
+  hasAny(lexiconOf(language).get(phrase), tags);
 
 /** For what has to be decided before a text's language is known. */
 export const meansInAnyLanguage = (phrase: string, ...tags: Tag[]): boolean =>
-  LANGUAGES.some((language) => means(language, phrase, ...tags));
+  LANGUAGES.some((language) => hasAny(lexiconOf(language).get(phrase), tags));
 
 /** The entries for the end of a compound word: that of "*rechnung" for "stromrechnung". */
 export function endingsOf(text: string, lexicon: Lexicon): Entry[] | undefined {

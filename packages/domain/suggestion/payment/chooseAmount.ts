@@ -4,8 +4,7 @@ import { isDiscount } from "../deadlines/dateRole";
 import type { WeighedDate } from "../deadlines/weighDates";
 import { has, named } from "../document/cues";
 import { type Block, type Document, isProse } from "../document/document";
-import { isBareValue } from "../document/labels";
-import { rowOf, walk } from "../document/neighbours";
+import { neighbourOf, rowOf, walk } from "../document/neighbours";
 import { clearWinner, tally, weigh } from "../document/weigh";
 import { LARGE_PRINT, isSmallPrint } from "../document/zones";
 import { isLowerCase, overlap } from "../text/word";
@@ -37,16 +36,16 @@ export function amountsWith(date: WeighedDate, values: Amount[]): Amount[] {
   if (totals.length === 1) return totals;
   // A sum in large print can be the first word of the sentence under it.
   const reach = block.words[0] && isLowerCase(block.words[0]) ? ROW_GAP : 1.5;
-  const stacked = [walk(block, "above", reach)[0], walk(block, "below", 1.5)[0]].filter(
-    (cell) => cell && isBareValue(cell),
+  const stacked = [neighbourOf(block, "above", reach), neighbourOf(block, "below", 1.5)].filter(
+    (cell) => cell?.isBareValue,
   );
   const isSum = (cell: Block | undefined) => values.some(({ sentence }) => sentence.block === cell);
   // Where dates and sums take turns in a row, its end shows which comes first in each pair.
   const last = walk(block, "after").findLast(
-    (cell) => isSum(cell) || (isBareValue(cell) && cell.words.length === block.words.length),
+    (cell) => isSum(cell) || (cell.isBareValue && cell.words.length === block.words.length),
   );
   const partner = last && (isSum(last) ? block.after : block.before);
-  const paired = date.isField && partner && isBareValue(partner) ? [partner] : [];
+  const paired = date.isField && partner?.isBareValue ? [partner] : [];
   const cell = [...paired, ...row, ...stacked].find(isSum);
   return values.filter(({ sentence }) => sentence.block === cell);
 }
@@ -63,11 +62,11 @@ const isShareOf = (whole: Amount | undefined, { sentence, start, close }: Amount
   named(sentence.cues, "included").some((cue) => cue.end < start && /[,(]/.test(cue.first.gap));
 
 const couldBeTime = ({ currency, sentence, key }: Amount) =>
-  !currency && isProse(sentence) && /^1?\d\.[0-5][05]$/.test(key);
+  !currency && isProse(sentence.words) && /^1?\d\.[0-5][05]$/.test(key);
 
 /** How the last sum of a column follows from those above it. `cents` are the sums by their cells. */
 function resultOf(cell: Block, cents: Map<Block, number>): "sum" | "remainder" | undefined {
-  const [below] = walk(cell, "below", ROW_GAP);
+  const below = neighbourOf(cell, "below", ROW_GAP);
   if (below && cents.has(below)) return;
   const column = walk(cell, "above", ROW_GAP).flatMap((above) => cents.get(above) ?? []);
   const [less = 0, whole = 0] = column;
@@ -212,8 +211,8 @@ export function* chooseAmount(
         !isWithDate &&
         !hasLabelBeside &&
         !result &&
-        [walk(block, "above", ROW_GAP)[0], walk(block, "below", ROW_GAP)[0]].some(
-          (cell) => cell && cells.has(cell) && isBareValue(cell),
+        [neighbourOf(block, "above", ROW_GAP), neighbourOf(block, "below", ROW_GAP)].some(
+          (cell) => cell && cells.has(cell) && cell.isBareValue,
         ),
       workedOut:
         !isField &&

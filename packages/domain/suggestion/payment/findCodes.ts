@@ -1,15 +1,8 @@
 import { unicode } from "../../text/unicodePattern";
 import { type Pausable, pausableFlatMap } from "../../time/pausable";
 import { has, named } from "../document/cues";
-import {
-  type Document,
-  type Value,
-  coverageOf,
-  findValues,
-  isProse,
-  valueAt,
-} from "../document/document";
-import { walk } from "../document/neighbours";
+import { type Document, type Value, coverageOf, findValues, valueAt } from "../document/document";
+import { neighbourOf } from "../document/neighbours";
 import type { CueName } from "../languages/postWords";
 import { type Span, isLowerCase } from "../text/word";
 
@@ -42,9 +35,11 @@ function findTexts(document: Document): Span[] {
   return document.blocks.flatMap((block) =>
     named(block.cues, "paymentReference", "quote", "reference").flatMap(({ name, first, last }) => {
       const next = LINKING_VERB.test(last.next.raw) ? last.next.next : last.next;
-      const isLabel = name === "paymentReference" && first === block.words[0] && !isProse(block);
+      const isLabel = name === "paymentReference" && first === block.words[0] && !block.isProse;
       const cell =
-        isLabel && next.start > block.end ? (block.after ?? walk(block, "below", 1)[0]) : undefined;
+        isLabel && next.start > block.end
+          ? (block.after ?? neighbourOf(block, "below", 1))
+          : undefined;
       const { start } = cell ?? next;
       const rest = document.text.slice(
         start,

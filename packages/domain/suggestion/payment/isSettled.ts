@@ -1,5 +1,5 @@
 import { has, isDenied, isWholly, named } from "../document/cues";
-import { type Cue, type Document, type Sentence, isProse } from "../document/document";
+import type { Cue, Document, Sentence } from "../document/document";
 import { headOf } from "../document/labels";
 import { ENOUGH, weigh } from "../document/weigh";
 import type { CueName } from "../languages/postWords";
@@ -43,13 +43,15 @@ export function isSettled(document: Document, heading: Cue[], amounts: Amount[])
   );
   const withAmount = new Set(amounts.map(({ sentence }) => sentence));
   const { sentences, blocks } = document;
-  const facts = sentences.filter((each) => each.block.zone !== "terms" && isPlain(each));
+  const facts = sentences.filter(
+    (each) => each.cues.length > 0 && each.block.zone !== "terms" && isPlain(each),
+  );
   const stating = (name: CueName) =>
     facts.filter((each) => has(each.cues, name) && !isDenied(each, name));
   const isMethod = ({ block, cues }: Sentence) =>
     has(cues, "method") ||
     named(cues, "pay").some(({ last }) => last.next.gap.includes(":")) ||
-    (!isProse(block) &&
+    (!block.isProse &&
       [block.before, headOf(block)].some(
         (label) => label && (has(label.cues, "method") || isWholly(label, "pay")),
       ));
@@ -130,7 +132,7 @@ export function isSettled(document: Document, heading: Cue[], amounts: Amount[])
         sums.some((sum) => sum > 0) ||
         (sums.length === 0 &&
           lastTotal?.key !== "0.00" &&
-          blocks.some((block) => has(block.cues, "due") && !isProse(block))),
+          blocks.some((block) => has(block.cues, "due") && !block.isProse)),
       reminder: has(heading, "reminder"),
       noDebit: sentences.some(
         (each) =>

@@ -170,7 +170,7 @@ function findPayee(document: Document, sender: Name | undefined): Sourced | null
             nameFrom(next, block, true)) ||
           []
         );
-      const cell = [block.after, ...walk(block, "below", 1).slice(0, 2)].find(
+      const cell = [block.after, ...walk(block, "below", 1, 2)].find(
         (each) =>
           each &&
           !/\d{3}/.test(each.text) &&

@@ -2,7 +2,6 @@ import { type Pausable, pausableMap } from "../../time/pausable";
 import { type Context, inContext } from "../document/context";
 import { has, named } from "../document/cues";
 import { type Cue, type Document, lettered } from "../document/document";
-import { isBareValue } from "../document/labels";
 import { rowOf } from "../document/neighbours";
 import { tally, weigh } from "../document/weigh";
 import { type Span, overlap } from "../text/word";
@@ -219,7 +218,7 @@ export function* weighReferences(
         labelled.size === 1 && signs.otherLabel && code.sentence.block.zone !== "footer",
       repeated: (counts.get(code.key) ?? 0) > 1,
       inColumn:
-        !isLabelled && [above, below].some((cell) => cell && cells.has(cell) && isBareValue(cell)),
+        !isLabelled && [above, below].some((cell) => cell && cells.has(cell) && cell.isBareValue),
     });
     const isForOnePayment =
       Boolean(signs.checkDigits) ||

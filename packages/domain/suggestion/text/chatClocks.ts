@@ -26,6 +26,7 @@ function isChat(lines: string[], hasStatusBar: boolean): boolean {
 
 /** A chat's screenshot without the clocks of its status bar and bubbles; nothing for other texts. */
 export function blankChatClocks(text: string): string | undefined {
+  if (!text.includes(":")) return;
   const lines = text.split("\n");
   const [top = ""] = lines;
   const shownAt = CLOCK_LINE.test(top) && lines.length > 2 ? minutesOf(top) : undefined;

@@ -1,6 +1,5 @@
-import type { Language, Tag } from "../languages/language";
-import { mendNearMisses } from "./nearMisses";
-import { tagWords } from "./tagWords";
+import { groupNeighbours } from "../../lib/groupNeighbours";
+import type { Tag } from "../languages/language";
 import { type Span, type Word, isLowerCase, startsLine } from "./word";
 
 /** A line that has words. */
@@ -31,26 +30,15 @@ export function hasSubjectLabel({ first }: Line): boolean {
 }
 
 function linesOf(text: string, words: Word[]): Line[] {
-  return words.filter(startsLine).map((first) => {
-    const inLine = [first];
-    let last = first;
-    while (!startsLine(last.next)) {
-      last = last.next;
-      inLine.push(last);
-    }
+  return groupNeighbours(words, (_, word) => !startsLine(word)).map((inLine) => {
+    const first = inLine[0];
+    const last = inLine.at(-1) ?? first;
     const start = first.start - (first.gap.length - first.gap.lastIndexOf("\n") - 1);
     const end = last.end + last.next.gap.indexOf("\n");
     return { start, end, text: text.slice(start, end), words: inLine, first, last };
   });
 }
 
-export function readPage(
-  text: string,
-  words: Word[],
-  language: Language | undefined,
-  isChat: boolean,
-): Page {
-  if (language) mendNearMisses(words, language);
-  tagWords(words, language);
+export function pageOf(text: string, words: Word[], isChat: boolean): Page {
   return { text, words, lines: linesOf(text, words), kind: isChat ? "chat" : "note" };
 }

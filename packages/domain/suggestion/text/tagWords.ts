@@ -1,13 +1,15 @@
 import type { Language } from "../languages/language";
 import { type Entry, endingsOf, lexiconOf } from "../languages/lexicon";
+import { mendNearMisses } from "./nearMisses";
 import { type Word, isLowerCase, startsLine } from "./word";
 
 const GAP_IN_PHRASE = /^[.'’`´/-]?\s?$|^ & $/;
 
 function startsSentence(word: Word): boolean {
   const { previous, gap } = word;
-  if (previous.text && gap === " ") return false;
-  if (!previous.text || /[!?;]\s|\n[^(£$€]/.test(gap)) return true;
+  if (!previous.text) return true;
+  if (gap.length <= 1 && gap !== "\n") return false;
+  if (/[!?;]\s|\n[^(£$€]/.test(gap)) return true;
   if (isLowerCase(word)) return false;
   const isAbbreviation =
     (previous.text.length <= (isLowerCase(previous) ? 1 : 2) && !previous.ends.meridiem) ||
@@ -48,8 +50,9 @@ function lookUp(word: Word, lexicon: Map<string, Entry>) {
   }
 }
 
-/** Looks every word up in the language's file, and numbers the sentences. */
+/** Mends misread names, looks every word up in the language's file, and numbers the sentences. */
 export function tagWords(words: Word[], language: Language | undefined) {
+  if (language) mendNearMisses(words, language);
   const lexicon = language && lexiconOf(language);
   words.forEach((word) => {
     if (lexicon) lookUp(word, lexicon);
