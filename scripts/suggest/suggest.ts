@@ -7,6 +7,7 @@ import type { CodedPage } from "@packages/domain/paymentCode/suggestPayment";
 import { readTextLayer } from "@packages/domain/pdf/readTextLayer";
 import type { PageText } from "@packages/domain/suggestion/document/document";
 import { suggestTask } from "@packages/domain/suggestion/suggestTask";
+import { atOnce } from "@packages/domain/time/pausable";
 
 import { readCodes } from "../../dev/paymentCode/readCodesInNode";
 import { fromCaller, readCommand, stop } from "../commandLine";
@@ -33,7 +34,8 @@ async function pagesOfPdf(path: string, locale: string): Promise<ReadPage[]> {
   const { drawPdf } = await import("./drawPdf");
   const read = [];
   for (const { pixels, words } of drawPdf(await readFile(resolve(dirname(file), path)))) {
-    const lines = readTextLayer(words, pixels) ?? (await photoReader.readPixels(pixels, locale));
+    const lines =
+      atOnce(readTextLayer(words, pixels)) ?? (await photoReader.readPixels(pixels, locale));
     read.push({ text: textOfLines(lines), lines, filePath: path, codes: await readCodes(pixels) });
   }
   return read;
