@@ -3,10 +3,11 @@ import { join } from "node:path";
 import { crc32 } from "node:zlib";
 
 import { expoModule } from "../host/define";
+import { onDisk } from "./fileSystem";
 import { pathOf } from "./fileUris";
 
 export default expoModule("FileFacts", () => ({
-  crc32Of: async (uri: string) => crc32(readFileSync(pathOf(uri))),
+  crc32Of: async (uri: string) => onDisk(() => crc32(readFileSync(pathOf(uri)))),
   sizesIn: async (uri: string) =>
     Object.fromEntries(
       readdirSync(pathOf(uri), { withFileTypes: true })

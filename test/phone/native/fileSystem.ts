@@ -12,7 +12,7 @@ type Options = { overwrite?: boolean; intermediates?: boolean; idempotent?: bool
 const statOf = (uri: string) =>
   fs.statSync(pathOf(uri.replace(/\/$/, "")), { throwIfNoEntry: false });
 
-function onDisk<Result>(work: () => Result): Result {
+export function onDisk<Result>(work: () => Result): Result {
   try {
     return work();
   } catch (error) {
