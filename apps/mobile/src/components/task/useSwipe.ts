@@ -1,7 +1,12 @@
 import { useMemo, useRef, useState } from "react";
 
 import { Gesture } from "react-native-gesture-handler";
-import { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import {
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { useLatestCallback } from "../../hooks/useLatestCallback";
@@ -12,6 +17,8 @@ const START_DISTANCE = 12;
 const COMMIT_DISTANCE = 88;
 // A quick flick counts as if it went on for this long.
 const FLICK_SECONDS = 0.05;
+// It has to outlast the click that ends a mouse drag, even where motion is reduced.
+const WAY_BACK = { duration: 160, reduceMotion: ReduceMotion.Never };
 
 export function useSwipe(isEnabled: boolean, onSwipe: (toward: Side) => void) {
   const offset = useSharedValue(0);
@@ -42,7 +49,7 @@ export function useSwipe(isEnabled: boolean, onSwipe: (toward: Side) => void) {
         const reach = (translationX + velocityX * FLICK_SECONDS) * Math.sign(translationX);
         const isFarEnough = reach > COMMIT_DISTANCE && Math.abs(translationX) > COMMIT_DISTANCE / 2;
         if (wasReleased && isFarEnough) scheduleOnRN(commit, translationX > 0 ? "right" : "left");
-        offset.set(withTiming(0, { duration: 160 }, (hasEnded) => hasEnded && scheduleOnRN(rest)));
+        offset.set(withTiming(0, WAY_BACK, (hasEnded) => hasEnded && scheduleOnRN(rest)));
       });
   }, [isEnabled, offset, commit]);
 
