@@ -107,6 +107,7 @@ test("memo: without speech recognition it is kept, and transcribed later", async
   await app.switchControl("Stop the clock");
   await app.button("Discard").click();
   await app.button("Undo").click();
+  await app.switchControl("Stop the clock", false);
   await expect(memosOf(app)).toContainText("Speech recognition is off");
 
   await app.setPermission("speech", "granted");

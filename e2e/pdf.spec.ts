@@ -1,13 +1,15 @@
 import { linesFromTop, printPdf } from "../test/printPdf";
 import { TWO_PAGE_BILL } from "../test/twoPageBill";
-import { expect, test } from "./support/test";
+import { ENGINE, expect, test } from "./support/test";
 
 const PAGES = TWO_PAGE_BILL.map(linesFromTop);
 const asFile = (buffer) => ({ name: "Invoice 20417.pdf", mimeType: "application/pdf", buffer });
 
 test.use({ readsPhotos: false });
 
-test("a shared PDF becomes one task, with its deadline from page 2", async ({ app }) => {
+test("a shared PDF becomes one task, with its deadline from page 2", async ({ app, context }) => {
+  // Page 2 has so little text that it is read as a scan.
+  await context.unroute(ENGINE);
   await app.launch();
   await app.controls((panel) =>
     panel.getByLabel("Share files").setInputFiles(asFile(printPdf(PAGES))),
