@@ -4,10 +4,9 @@ import { dirname, resolve } from "node:path";
 
 import { textOfLines } from "@packages/domain/attachment/recognizedLine";
 import type { CodedPage } from "@packages/domain/paymentCode/suggestPayment";
-import { readTextLayer } from "@packages/domain/pdf/readTextLayer";
+import { readPdfPage } from "@packages/domain/pdf/readPdfPage";
 import type { PageText } from "@packages/domain/suggestion/document/document";
 import { suggestTask } from "@packages/domain/suggestion/suggestTask";
-import { atOnce } from "@packages/domain/time/pausable";
 
 import { readCodes } from "../../dev/paymentCode/readCodesInNode";
 import { fromCaller, readCommand, stop } from "../commandLine";
@@ -30,19 +29,21 @@ const photoReader = createPhotoReader(options.cache && fromCaller(options.cache)
 
 type ReadPage = PageText & CodedPage;
 
-async function pagesOfPdf(path: string, locale: string): Promise<ReadPage[]> {
+async function pagesOfPdf(path: string, context: SuggestionCase): Promise<ReadPage[]> {
   const { drawPdf } = await import("./drawPdf");
-  const read = [];
+  const read: ReadPage[] = [];
   for (const { pixels, words } of drawPdf(await readFile(resolve(dirname(file), path)))) {
-    const lines =
-      atOnce(readTextLayer(words, pixels)) ?? (await photoReader.readPixels(pixels, locale));
+    const recognize = () => photoReader.readPixels(pixels, context.locale);
+    const page = { index: read.length, words, size: pixels, recognize };
+    const lines = (await readPdfPage(page, context)) ?? (await recognize());
     read.push({ text: textOfLines(lines), lines, filePath: path, codes: await readCodes(pixels) });
   }
   return read;
 }
 
-async function pagesOf({ text, photo, pages, pdf, locale }: SuggestionCase): Promise<ReadPage[]> {
-  if (pdf) return pagesOfPdf(pdf, locale);
+async function pagesOf(input: SuggestionCase): Promise<ReadPage[]> {
+  const { text, photo, pages, pdf, locale } = input;
+  if (pdf) return pagesOfPdf(pdf, input);
   const paths = photo ? [photo] : pages;
   if (!paths) return [{ text: text ?? "", filePath: file, codes: [] }];
   const read = [];

@@ -1,12 +1,12 @@
 import { PAGES_MAX } from "@packages/domain/attachment/page";
 import { PHOTO_SIDE } from "@packages/domain/attachment/photoSize";
 import { PDF_MAX_MB } from "@packages/domain/pdf/pdfFile";
-import { readTextLayer } from "@packages/domain/pdf/readTextLayer";
+import { readPdfPage } from "@packages/domain/pdf/readPdfPage";
 import { asFileName } from "@packages/domain/send/fileName";
-import { withPauses } from "@packages/domain/time/pausable";
 import type { ReceivedFile } from "@packages/platform/files";
 
 import { isDiskFull, refusal } from "../../lib/refusal";
+import { currentMoment } from "../../store/store";
 import type { Core } from "../core";
 import { isStorageLow } from "../media/storePhoto";
 import type { PageImage } from "../page/pageImage";
@@ -25,7 +25,10 @@ export async function drawPdfPage({ ports }: Core, uri: string, index: number): 
   const { image, words } = await ports.pdfs.drawPage(uri, index, PHOTO_SIDE).catch((error) => {
     throw isDiskFull(error) ? error : refusal("pdf.damaged");
   });
-  return { uri: image.uri, ocrLines: await withPauses(readTextLayer(words, image)) };
+  const context = { now: currentMoment(ports.clock), locale: ports.region().tag };
+  const recognize = () => ports.recognizer.recognize(image, context.locale);
+  const ocrLines = await readPdfPage({ index, words, size: image, recognize }, context);
+  return { uri: image.uri, ocrLines };
 }
 
 async function countPages(core: Core, { uri, size }: ReceivedFile): Promise<number> {
