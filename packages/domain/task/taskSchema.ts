@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { attachmentDraftSchema } from "../attachment/attachmentSchema";
+import type { RecognizedLine } from "../attachment/recognizedLine";
 import { dueSchema } from "../due/dueSchema";
 import { INBOX_ID } from "../list/builtIns";
 import { paymentSchema } from "../payment/paymentSchema";
@@ -57,7 +58,10 @@ export const taskDraftSchema = taskContentSchema.extend({
   reminders: shape.reminders.optional(),
   /** For a document: which default that is. */
   dueKind: z.enum(DUE_KINDS).optional(),
-  attachments: shape.attachments.default([]),
+  /** A long letter has thousands of lines, and their column checks them as they are stored. */
+  attachments: z
+    .array(attachmentDraftSchema.extend({ ocrLines: z.custom<RecognizedLine[]>().nullish() }))
+    .default([]),
   place: shape.place.default(null),
   steps: shape.steps.default([]),
   payment: shape.payment.default(null),

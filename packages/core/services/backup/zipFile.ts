@@ -25,9 +25,11 @@ configure({
   // Tests and the browser then run the same code as a phone.
   useWebWorkers: false,
   useCompressionStream: false,
-  // A piece is inflated in one go, during which a tap has to wait.
-  chunkSize: 128 * 1024,
 });
+
+/** Large pieces are copied fastest. But while JavaScript inflates or sums one, a tap has to wait. */
+const choosePieces = (isOnlyCopied: boolean) =>
+  configure({ chunkSize: (isOnlyCopied ? 2048 : 8) * 1024 });
 
 // bzip2, LZMA, Zstandard, XZ and PPMd, which zip tools use only when told to.
 const UNREAD_COMPRESSIONS = [12, 14, 93, 95, 98];
@@ -64,6 +66,7 @@ export function createZip(sink: Sink, lastModDate: Date) {
   return {
     /** Without `crc32`, it is worked out in JavaScript, which is slow on a phone. */
     async add(path: string, source: Source, crc32?: number) {
+      choosePieces(crc32 !== undefined);
       const known = {
         passThrough: true,
         compressionMethod: 0,
@@ -116,6 +119,7 @@ export async function walkZip(
       const read: ZipEntry["read"] = async (sink, options) => {
         if (UNREAD_COMPRESSIONS.includes(entry.compressionMethod))
           throw refusal("backup.compression");
+        choosePieces(entry.compressionMethod === 0 && options?.checkCrc32 === false);
         const stream = new WritableStream({ write: (bytes) => outside(() => sink(bytes)) });
         await entry.getData(stream, options).catch(explain);
       };
