@@ -21,9 +21,11 @@ async function move(tx: Tx, task: Task, to: Partial<Task>, change: TaskChange): 
   await recordChanges(tx, [{ taskId: task.id, change }], "app");
 }
 
+const skipOf = ({ due }: Task): TaskChange => ({ kind: "skipped", due });
+
 /** The task becomes what its successor would have been. */
-async function moveOn(tx: Tx, task: Task, repeatSlot: RepeatSlot, change: TaskChange) {
-  await move(tx, task, { due: dueOfSlot(repeatSlot), repeatSlot }, change);
+async function moveOn(tx: Tx, task: Task, repeatSlot: RepeatSlot) {
+  await move(tx, task, { due: dueOfSlot(repeatSlot), repeatSlot }, skipOf(task));
   await followInstalment(tx, task.id, repeatSlot.date);
   await tickOnly(tx, task.id, []);
 }
@@ -38,8 +40,7 @@ async function requireOpen(tx: Tx, taskId: string): Promise<BeforeMove> {
 export async function catchUp(tx: Tx, taskId: string): Promise<BeforeMove> {
   const task = await requireOpen(tx, taskId);
   const repeatSlot = slotAfterCatchUp(task, tx.now);
-  if (repeatSlot)
-    await moveOn(tx, task, repeatSlot, { kind: "rescheduled", due: dueOfSlot(repeatSlot) });
+  if (repeatSlot) await moveOn(tx, task, repeatSlot);
   return task;
 }
 
@@ -47,10 +48,9 @@ export async function catchUp(tx: Tx, taskId: string): Promise<BeforeMove> {
 export async function skipOccurrence(tx: Tx, taskId: string): Promise<BeforeMove> {
   const task = await requireOpen(tx, taskId);
   const repeatSlot = slotAfterSkip(task, tx.now.date);
-  const change = { kind: "skipped", due: task.due } as const;
-  if (repeatSlot) await moveOn(tx, task, repeatSlot, change);
+  if (repeatSlot) await moveOn(tx, task, repeatSlot);
   else {
-    await recordChanges(tx, [{ taskId, change }], "app");
+    await recordChanges(tx, [{ taskId, change: skipOf(task) }], "app");
     await deleteTasks(tx, [task]);
   }
   return task;

@@ -4,7 +4,7 @@ import { expect, test } from "vitest";
 import { tasksThatAre } from "../../../../test/reminder/remindingApp";
 import { launchSharingApp } from "../../../../test/share/launchSharingApp";
 import { editTask } from "../../commands/task/editTask";
-import { skipOccurrence } from "../../commands/task/moveInSeries";
+import { catchUp, skipOccurrence } from "../../commands/task/moveInSeries";
 
 const shareRepeat = (repeatRule, date = "2027-01-04") =>
   launchSharingApp([{ title: "Chore", due: { date, time: "08:00" }, repeatRule }], {
@@ -107,3 +107,16 @@ test("the evening's notification stays when the morning's tick arrives after it"
   expect(await tasksThatAre(app, "done")).toHaveLength(1);
   expect(await notifier.delivered()).toMatchObject([{ body: { text: "Due: Today, 20:00" } }]);
 });
+
+test.each([skipOccurrence, catchUp])(
+  "the morning's tick doesn't complete the evening's dose when it arrives after %o",
+  async (moveOn) => {
+    const app = await shareRepeat(TWICE_A_DAY);
+    app.ports.network.setOnline(false);
+    await app.tickAllOpen();
+    await app.write((tx) => moveOn(tx, app.ids[0]));
+    app.ports.network.setOnline(true);
+    await app.runner.settle();
+    expect(await tasksThatAre(app, "open")).toMatchObject([{ due: { time: "20:00" } }]);
+  },
+);
