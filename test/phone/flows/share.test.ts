@@ -75,3 +75,25 @@ onIphone(
     await phone.see(/The link to “Inbox” is not in this backup/);
   },
 );
+
+onIphone("a task comes back to a shared list only after a yes", async (phone) => {
+  const server = createMemoryShareServer();
+  phone.network.routeTo(server.answer);
+  await phone.open();
+  await addTask(phone, "Tent pegs");
+  await phone.longPress("Tent pegs");
+  await phone.tap("Delete");
+  const shareId = await shareInbox(phone);
+  await phone.tap("Back");
+  await phone.tap("Recently deleted");
+
+  for (const [answer, items] of [
+    ["Cancel", []],
+    ["Restore to “Inbox”", [{ title: "Tent pegs" }]],
+  ]) {
+    await phone.tap("Restore Tent pegs");
+    await phone.tap(answer);
+    await phone.wait(5000);
+    expect((await server.view(shareId)).items).toMatchObject(items);
+  }
+});
