@@ -20,12 +20,19 @@ export const slotAt = ({ date, time }: Due): RepeatSlot => ({
   anchorDay: dayOfMonth(date),
 });
 
-/** A dose that is moved from 08:00 to 07:30 is still that dose, and not one more. */
-function nearestTime({ times }: RepeatRule, { date, time }: Due) {
+/**
+ * A dose that is moved from 08:00 to 07:30 is still that dose, and not one more. Within its day, it
+ * becomes another only by reaching that one's time.
+ */
+function nearestTime({ times }: RepeatRule, { date, time }: Due, before?: RepeatSlot | null) {
   if (!times) return time;
-  const wanted = wallToMillis({ date, time: time ?? "00:00" });
-  const gap = (each: string) => Math.abs(wallToMillis({ date, time: each }) - wanted);
-  return times.reduce((best, each) => (gap(each) < gap(best) ? each : best));
+  const gapTo = (each: string) =>
+    wallToMillis({ date, time: each }) - wallToMillis({ date, time: time ?? "00:00" });
+  const own = before?.date === date && times.find((each) => each === before.time);
+  if (own && !time) return own;
+  return times
+    .filter((each) => !own || gapTo(each) * gapTo(own) >= 0)
+    .reduce((best, each) => (Math.abs(gapTo(each)) < Math.abs(gapTo(best)) ? each : best));
 }
 
 /** Likewise, an instalment that is paid a few days early is not due again on its own date. */
@@ -37,7 +44,7 @@ function listedDate({ dates }: RepeatRule, { date }: Due, before?: RepeatSlot | 
 /** The slot for a new rule or due date. On the day where it was `before`, the anchor day holds. */
 export const slotFor = (rule: RepeatRule, due: Due, before?: RepeatSlot | null): RepeatSlot => ({
   date: listedDate(rule, due, before),
-  time: nearestTime(rule, due),
+  time: nearestTime(rule, due, before),
   anchorDay: before?.date === due.date ? before.anchorDay : dayOfMonth(due.date),
   ...(rule.count && before?.passed && { passed: before.passed }),
 });

@@ -168,6 +168,17 @@ describe("several times a day", () => {
     expect(await duesOf(app, "open")).toEqual([next]);
   });
 
+  it.each([
+    ["10:00", "16:00", "2027-01-07T20:00"],
+    ["20:00", "14:00", "2027-01-08T10:00"],
+    ["20:00", "10:00", "2027-01-07T20:00"],
+  ])("go on after the dose of %s was changed to %s at %s", async (from, to, next) => {
+    const app = await start(`2027-01-07T${from}`, TWICE_A_DAY);
+    await onOpenTask(app, editTask, { due: dueFromText(`2027-01-07T${to}`) });
+    await onOpenTask(app, completeTask);
+    expect(await duesOf(app, "open")).toEqual([next]);
+  });
+
   it("lose none of today's when yesterday's is moved to today", async () => {
     const app = await start("2027-01-06T20:00", TWICE_A_DAY);
     await app.write(moveOverdueToToday);
