@@ -10,7 +10,7 @@ import { readShares, seqServedHere } from "../../rows/share/shareRows";
 import { shareChanges, shares } from "../../rows/share/shareTables";
 import { tasks } from "../../rows/task/taskTables";
 import type { Db } from "../../store/store";
-import { openIn } from "../list/listQueries";
+import { toDoIn } from "../list/listQueries";
 import { wasSkipped } from "../repeat/wasSkipped";
 
 export type LinkStatus = "upToDate" | "unchecked" | "waiting" | "paused" | "revoking" | "revoked";
@@ -31,7 +31,7 @@ const isLaterDose = sql`coalesce(substr(${tasks.due}, 12) > json_extract(${tasks
  */
 export const toDoOnLink = (listId: string, now: WallClock) =>
   and(
-    openIn(listId),
+    toDoIn(listId, now.date),
     sql`(${tasks.seriesPosition} = 1 or ${tasks.due} is null or ${tasks.due} <= ${dueToText(now)}
       or (${tasks.due} < ${addDays(now.date, 1)} and not ${isLaterDose} and not exists (
         select 1 from ${tasks} earlier

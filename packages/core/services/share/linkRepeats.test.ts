@@ -1,3 +1,4 @@
+import { NO_REMINDERS } from "@packages/domain/reminder/reminderSet";
 import { DAY_MS, MINUTE_MS } from "@packages/domain/time/wallTime";
 import { expect, test } from "vitest";
 
@@ -120,3 +121,13 @@ test.each([skipOccurrence, catchUp])(
     expect(await tasksThatAre(app, "open")).toMatchObject([{ due: { time: "20:00" } }]);
   },
 );
+
+test("a calendar's event leaves the link when it leaves the list", async () => {
+  const event = { title: "Concert", due: { date: "2027-01-04", time: "10:00" }, eventMinutes: 60 };
+  const app = await launchSharingApp([{ ...event, reminders: NO_REMINDERS }], {
+    now: "2027-01-04T09:00",
+  });
+  expect((await app.server.view(app.shareId)).items).toHaveLength(1);
+  await comeBackAfter(app, DAY_MS);
+  expect((await app.server.view(app.shareId)).items).toEqual([]);
+});
