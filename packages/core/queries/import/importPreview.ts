@@ -15,6 +15,7 @@ import { readLists } from "../../rows/list/listRows";
 import { readShares } from "../../rows/share/shareRows";
 import type { Db } from "../../store/store";
 import { findListNamed } from "../list/listNames";
+import { readHasNewDates } from "./knownDates";
 import { findKnownTasks } from "./knownTasks";
 
 /** As it would be added: its notes hold its extras, and it names a list. */
@@ -59,11 +60,13 @@ export async function readImportPreview(db: Db, reading: Reading, fileName: stri
   const lists = await readTargetLists(db, tasks);
   const namedIds = new Map(lists.map(({ name, namedId }) => [name, namedId]));
   const known = await findKnownTasks(db, tasks, (name) => namedIds.get(name));
+  const hasNewDates = await readHasNewDates(db);
 
   return {
     ...reading,
     tasks: tasks.map(
-      (task, index): PreviewTask => Object.assign(task, { isKnown: known[index] === true }),
+      (task, index): PreviewTask =>
+        Object.assign(task, { isKnown: known[index] === true && !hasNewDates(task) }),
     ),
     dateCount: reading.tasks.length,
     lists,

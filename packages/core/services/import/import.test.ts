@@ -49,6 +49,14 @@ describe("an import", () => {
     expect((await importFile(app, "bins-2027.ics", BIN_CALENDAR)).taskIds).toHaveLength(4);
   });
 
+  it("offers a bin whose day was moved in a corrected calendar", async () => {
+    const app = await launchTestApp();
+    await importFile(app, "bins.ics", BIN_CALENDAR);
+    const corrected = BIN_CALENDAR.replace(/20270406(?=\s+SUMMARY:Recycling)/, "20270407");
+    const preview = await previewImport(app, "bins.ics", Buffer.from(corrected));
+    expect(preview.tasks.filter(({ isKnown }) => !isKnown)).toMatchObject([{ title: "Recycling" }]);
+  });
+
   it("keeps the list of a task that was ticked before Undo, and moves nothing to the Inbox", async () => {
     const app = await launchTestApp();
     const added = await importFile(app, "bins-2027.ics", BIN_CALENDAR);
