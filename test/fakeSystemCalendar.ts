@@ -131,9 +131,11 @@ export function createFakeSystemCalendar(
           return entry ? read(entry) : null;
         }),
       hasInvitees: (id) => reading(() => find(id)?.hasInvitees === true),
-      create: (collectionId, values, mark) =>
+      create: (collectionId, values, mark, originalId = "") =>
         writing("create", collectionId, () => {
-          const id = add(collectionId, { ...values, notes: withSyncMark(values.notes, mark) });
+          const notes = withSyncMark(values.notes, mark);
+          const { hasAlarm, location, times } = find(originalId) ?? BLANK;
+          const id = add(collectionId, { ...values, notes, hasAlarm, location, times });
           return read(find(id) as Entry);
         }),
       update: (id, patch) =>

@@ -24,8 +24,13 @@ export type ItemStore = {
   /** Null when there is no such item. For a recurring event it gives the first occurrence. */
   find(id: string): Promise<SystemItem | null>;
   hasInvitees(id: string): Promise<boolean>;
-  /** The new item has no alarm. */
-  create(collectionId: string, values: SyncValues, mark: SyncMark): Promise<SystemItem>;
+  /** The new item has no alarm, unless it takes the alarms, location and length of an original. */
+  create(
+    collectionId: string,
+    values: SyncValues,
+    mark: SyncMark,
+    originalId?: string,
+  ): Promise<SystemItem>;
   /** Leaves all else as it is. Like `remove`, it would act on the whole of a recurring event. */
   update(id: string, patch: ItemPatch): Promise<SystemItem>;
   remove(id: string): Promise<void>;

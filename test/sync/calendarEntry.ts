@@ -27,6 +27,7 @@ export const BLANK = {
   createdAt: 0,
   editedAt: 0,
   hasAlarm: false,
+  location: "",
   hasInvitees: false,
 };
 
@@ -40,7 +41,7 @@ export function edited(entry: Entry, edit: EntryEdit, clock: EventClock, now: In
   if (due === undefined) return next;
   if (!entry.isEvent) return { ...next, due };
   if (!due || isDone) throw new Error("An event has a date, and is never done");
-  return { ...next, times: eventTimes(due, clock, entry.times ?? undefined) };
+  return { ...next, times: eventTimes(due, clock, next.times ?? undefined) };
 }
 
 export function itemOf(entry: Entry, clock: EventClock): SystemItem {

@@ -1,6 +1,6 @@
 import { groupBy } from "../lib/groupBy";
 import { instanceOf } from "../repeat/instanceIds";
-import { knowsItem, linkKey, newLink } from "./link";
+import { isMoving, knowsItem, linkKey, newLink } from "./link";
 import { syncedWith } from "./mergeValues";
 import type { Operation } from "./operation";
 import { type Sides, isLocked, linkOf } from "./sides";
@@ -77,8 +77,11 @@ export function findDuplicates(sides: Sides, taskIds: Set<string>) {
 /** A duplicate that can't be removed, or whose edits can't be saved, stays without a task. */
 export function planDuplicates(sides: Sides, all: Duplicated[]): Operation[] {
   const { kind, choice, now } = sides;
+  // A move that was cut short has written the new item, and has yet to delete the old one.
+  const moving = new Set(sides.links.filter(isMoving).map(({ link }) => linkKey(link)));
+  const wasMoved = (item: MarkedItem) => moving.has(itemKey(item));
   const isFixed = (item: MarkedItem) =>
-    isLocked(sides, item) || !mayChange(choice, { ...item, origin: "app" });
+    isLocked(sides, item) || !(wasMoved(item) || mayChange(choice, { ...item, origin: "app" }));
   function ignore(item: MarkedItem): Operation {
     const link = newLink(kind, writeOf(item.mark), "system", syncedWith(item.values, now.zone));
     return { type: "saveLink", link: linkOf(sides, { link, item, task: null }, "ignored") };
@@ -89,7 +92,7 @@ export function planDuplicates(sides: Sides, all: Duplicated[]): Operation[] {
       return duplicates.map(ignore);
     // Anywhere else it may be all that another phone sees, which would take this for a deletion.
     const goes = (item: MarkedItem) =>
-      [kept.collectionId, choice.writeId].includes(item.collectionId);
+      wasMoved(item) || [kept.collectionId, choice.writeId].includes(item.collectionId);
     return [
       { type: "removeDuplicates", item: kept, values: edits, duplicates: duplicates.filter(goes) },
       ...duplicates.filter((item) => !goes(item)).map(ignore),

@@ -8,6 +8,14 @@ import type { ItemPatch, SyncValues, SystemItem } from "./systemItem";
 export type Schedule = Pick<SyncTask, "due" | "updatedAt"> &
   Partial<Pick<SyncTask, "repeatRule" | "repeatSlot">>;
 
+export type NewItem = {
+  link: Link;
+  task: SyncTask;
+  collectionId: string;
+  values: SyncValues;
+  mark: SyncMark;
+};
+
 type Details = {
   saveLink: { link: Link };
   /** Task and item have nothing more to do with each other. */
@@ -42,13 +50,9 @@ type Details = {
     completes: boolean;
   };
 
-  createItem: {
-    link: Link;
-    task: SyncTask;
-    collectionId: string;
-    values: SyncValues;
-    mark: SyncMark;
-  };
+  createItem: NewItem;
+  /** The new item takes what was added to `item`, such as an alarm, and then replaces it. */
+  moveItem: NewItem & { item: SystemItem };
   updateItem: { link: Link; task: SyncTask; item: SystemItem; values: ItemPatch };
   removeItem: { link: Link; item: SystemItem };
   askToRemove: { link: Link; item: SystemItem };
@@ -76,6 +80,7 @@ export const countOf = (operations: Operation[], type: OperationType): number =>
 export function itemsTouchedBy(operation: Operation): SystemItem[] {
   switch (operation.type) {
     case "updateItem":
+    case "moveItem":
     case "removeItem":
     case "askToRemove":
       return [operation.item];

@@ -2,9 +2,9 @@ import { dueToText } from "../due/due";
 import { groupBy } from "../lib/groupBy";
 import { foldText } from "../search/foldText";
 import { mapInTurns } from "../time/giveWay";
-import { type Link, newLink, valuesOf } from "./link";
+import { type Link, type SyncTask, newLink, valuesOf } from "./link";
 import { syncedAs } from "./mergeValues";
-import type { Operation } from "./operation";
+import type { NewItem, Operation } from "./operation";
 import type { Pairing } from "./pairUp";
 import { repeatOf } from "./planEdits";
 import { type Sides, isWritable, linkOf } from "./sides";
@@ -54,23 +54,26 @@ export async function planImports(
   });
 }
 
+export function newItemFor({ kind, now }: Sides, task: SyncTask, collectionId: string): NewItem {
+  const values = valuesOf(task, kind);
+  const written = { stamp: stampOf(values, now.instant), repeat: repeatOf(task) };
+  const link = newLink(kind, task.id, "app", syncedAs(values, values, now.zone));
+  return {
+    link: { ...link, ...written, isProvisional: task.isUntouchedSuccessor },
+    task,
+    collectionId,
+    values,
+    mark: { ...written, taskId: task.id, isDone: false },
+  };
+}
+
 export async function planExports(sides: Sides, { newTasks }: Pairing): Promise<Operation[]> {
-  const { kind, now } = sides;
-  const collectionId = sides.choice.writeId;
-  if (!collectionId || !isWritable(sides, collectionId)) return [];
-  return mapInTurns(newTasks, (task): Operation => {
-    const values = valuesOf(task, kind);
-    const written = { stamp: stampOf(values, now.instant), repeat: repeatOf(task) };
-    const link = newLink(kind, task.id, "app", syncedAs(values, values, now.zone));
-    return {
-      type: "createItem",
-      link: { ...link, ...written, isProvisional: task.isUntouchedSuccessor },
-      task,
-      collectionId,
-      values,
-      mark: { ...written, taskId: task.id, isDone: false },
-    };
-  });
+  const { writeId } = sides.choice;
+  if (!writeId || !isWritable(sides, writeId)) return [];
+  return mapInTurns(
+    newTasks,
+    (task): Operation => ({ type: "createItem", ...newItemFor(sides, task, writeId) }),
+  );
 }
 
 const titleAndTime = ({ title, due }: Pick<SyncValues, "title" | "due">) =>

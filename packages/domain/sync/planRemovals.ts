@@ -2,7 +2,8 @@ import { mayGoUnasked } from "./deletionRule";
 import { type Link, type LinkState, type Pair, hasTask, isMoving, ownerOf } from "./link";
 import { syncedWith } from "./mergeValues";
 import { type Operation, saveIfChanged, waitForUndo } from "./operation";
-import { type Sides, isPastEvent, linkOf } from "./sides";
+import { newItemFor } from "./planCreations";
+import { type Sides, isPastEvent, isWritable, linkOf } from "./sides";
 import { isAsStamped } from "./stamp";
 import { mayChange } from "./syncChoice";
 import { FIELDS, agree, readValues } from "./syncValues";
@@ -27,8 +28,13 @@ function planWithoutTask(sides: Sides, pair: Pair): Operation[] | null {
   const isTheApps = ownerOf(linked) === "app";
 
   if (linked.isLocked) return saveIfChanged(link, linked);
-  if (isMoving(pair))
-    return isTheApps ? [...removal, { type: "syncLater" }] : saveIfChanged(link, linked);
+  if (isMoving(pair)) {
+    if (!isTheApps) return saveIfChanged(link, linked);
+    const { writeId } = sides.choice;
+    if (!writeId || !hasTask(pair)) return removal;
+    if (!isWritable(sides, writeId)) return [];
+    return [{ type: "moveItem", ...newItemFor(sides, pair.task, writeId), item }];
+  }
   if (!mayChange(sides.choice, linked)) return [];
   if (link.state === "removing") return removal;
   // No list shows them, so whoever deletes one doesn't mean their calendar's history.

@@ -119,3 +119,13 @@ contract("a change in the calendar is told", async (ports, phone) => {
   await phone.wait(0);
   expect(changes).toHaveLength(1);
 });
+
+contract("an event takes the alarm, location and length of an original", async (ports, phone) => {
+  const start = Date.parse("2027-01-08T09:00+01:00");
+  const times = { start, end: start + 7_200_000, isAllDay: false };
+  const added = { hasAlarm: true, location: "12 High Street", times };
+  const originalId = phone.systemCalendar.add("Work", added);
+  const calendar = opened(ports, phone, "calendar");
+  await calendar.create("Personal", { ...values, due: due("09:00") }, mark, originalId);
+  expect(phone.systemCalendar.entries()[1]).toMatchObject({ ...added, collectionId: "Personal" });
+});

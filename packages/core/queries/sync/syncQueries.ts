@@ -41,8 +41,9 @@ export async function readTaskLinks(db: Db, taskId: string) {
     const isLeftAlone = choice.isOn && state === "linked" && !mayChange(choice, link);
     const stoppedAs = (isKept && ("kept" as const)) || (isLeftAlone && ("leftAlone" as const));
     const canMove = isLeftAlone && ownerOf(link) === "app" && !isLocked;
-    const canResume = state === "ignored" || (choice.writeId !== null && (isKept || canMove));
-    return { kind, origin, itemId, collectionName, isLocked, stoppedAs, canResume };
+    const { writeId } = choice;
+    const canResume = state === "ignored" || (writeId !== null && (isKept || canMove));
+    return { kind, origin, itemId, collectionName, isLocked, stoppedAs, canResume, writeId };
   });
   return (await Promise.all(shown)).flat();
 }

@@ -40,6 +40,8 @@ export async function applyOperations(
       return run.write((tx) => command(tx, links));
     };
   const save = onLinks(saveLinks);
+  const remove = ({ id }: { id: string }) =>
+    run.send((system) => system.remove(id).then(() => true));
   async function onTasks(operations: TaskOperation[]): Promise<void> {
     for (const batch of batches(operations, EDITS_AT_ONCE))
       await run.write((tx) => followItems(tx, batch));
@@ -76,6 +78,16 @@ export async function applyOperations(
         await save(created);
       }
     },
+    async moveItem(operations) {
+      for (const each of operations) {
+        const { collectionId, values, mark, item } = each;
+        const copy = await run.send((system) => system.create(collectionId, values, mark, item.id));
+        if (!copy) continue;
+        if (await remove(item)) await save([{ link: linkAfterWrite(sides, each, copy) }]);
+        // The link is still to move, so the next run starts again.
+        else await remove(copy);
+      }
+    },
     async updateItem(operations) {
       for (const each of operations) {
         const item = await run.send((system) => system.update(each.item.id, each.values));
@@ -84,13 +96,12 @@ export async function applyOperations(
     },
     async removeItem(operations) {
       for (const { link, item } of operations)
-        if (await run.send((system) => system.remove(item.id).then(() => true)))
-          await run.write((tx) => endLinks(tx, [link]));
+        if (await remove(item)) await run.write((tx) => endLinks(tx, [link]));
     },
     async removeDuplicates(operations) {
       for (const { item, values, duplicates } of operations)
         if (isEmpty(values) || (await run.send((system) => system.update(item.id, values))))
-          for (const { id } of duplicates) await run.send((system) => system.remove(id));
+          for (const each of duplicates) await remove(each);
     },
   };
   const take = <Type extends OperationType>(type: Type, operations: Operation<Type>[]) =>

@@ -56,7 +56,7 @@ export async function syncOnce(
   // A run that searches or creates, and doesn't finish, leaves the next one to search.
   if (knowsItems && read.searched) await noteKnowsItems(false);
   const { sides, plan } = await catchTasksUp(run, read);
-  const creates = countOf(plan, "createItem") > 0;
+  const creates = countOf(plan, "createItem") + countOf(plan, "moveItem") > 0;
   const isUnsure = read.searched !== null || creates || countOf(plan, "removeDuplicates") > 0;
   if (isUnsure && !read.searched) await noteKnowsItems(false);
   await applyOperations(run, sides, await withoutInvitations(run, sides, plan), onProgress);

@@ -1,9 +1,10 @@
 import { dueFromText } from "@packages/domain/due/due";
 import { UNDO_MS } from "@packages/domain/sync/operation";
 import { DAY_MS } from "@packages/domain/time/wallTime";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 
-import { CHOICES, launchSyncing, reinstall } from "../../../../test/sync/syncingApp";
+import { CHOICES, driveSync, launchSyncing, reinstall } from "../../../../test/sync/syncingApp";
+import { kill, launchOn } from "../../../../test/testApp";
 import { createList } from "../../commands/list/createList";
 import { deleteList } from "../../commands/list/deleteList";
 import { answerDeletion } from "../../commands/sync/answerDeletion";
@@ -135,7 +136,7 @@ describe.each([
     await app.write((tx) => moveItems(tx, kind));
     await app.sync();
     await syncAfterUndo(app);
-    expect(app.system.writes.log).toEqual(after.writeId ? ["remove", "create"] : ["remove"]);
+    expect(app.system.writes.log).toEqual(after.writeId ? ["create", "remove"] : ["remove"]);
     expect(app.item("Doctor")?.collectionId ?? null).toBe(after.writeId);
     expect(await stopped(app, kind)).toMatchObject({ leftCount: 0 });
     expect(await app.inApp()).toEqual(["Doctor 2027-01-09"]);
@@ -147,6 +148,46 @@ describe.each([
     await app.sync();
     expect([await app.inApp(), await app.question()]).toEqual([["Doctor 2027-01-09"], null]);
     expect(app.item("Doctor")?.collectionId ?? null).toBe(after.writeId);
+  });
+});
+
+describe.each([
+  ["calendar", "Work", "Personal"],
+  ["reminders", "To do", "Groceries"],
+])("a move within the %s keeps an alarm and a location that were added there", (kind, from, to) => {
+  const failOnce = (verb) => (app) =>
+    vi.spyOn(app.system[kind], verb).mockRejectedValueOnce(new Error("Busy"));
+  const endAfter = (verb) => (app) => {
+    app.system.writes.after = async () => {
+      if (app.system.writes.log.at(-1) !== verb) return;
+      app.system.writes.after = async () => {};
+      await kill(app);
+    };
+  };
+
+  it.each([
+    ["all goes well", () => {}],
+    ["writing fails at first", failOnce("create")],
+    ["deleting fails at first", failOnce("remove")],
+    ["the app ends after writing", endAfter("create")],
+    ["the app ends after deleting", endAfter("remove")],
+  ])("when %s", async (_, disturb) => {
+    const first = await launchSyncing({ kinds: [] });
+    await first.switchOn(kind, choice(from, from));
+    await first.addTask("Doctor", "2027-01-09T10:00");
+    await first.sync();
+    const added = { hasAlarm: true, location: "12 High Street" };
+    first.system.edit(first.item("Doctor").id, added);
+    await first.switchOn(kind, choice(to, to));
+    await first.write((tx) => moveItems(tx, kind));
+    disturb(first);
+    await syncAfterUndo(first).catch(() => {});
+
+    await kill(first);
+    const app = driveSync(await launchOn(first.ports));
+    for (let run = 0; run < 2; run++) await syncAfterUndo(app);
+    expect(app.system.entries()).toMatchObject([{ ...added, collectionId: to }]);
+    expect([await app.inApp(), await app.question()]).toEqual([["Doctor 2027-01-09T10:00"], null]);
   });
 });
 

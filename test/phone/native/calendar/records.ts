@@ -7,7 +7,7 @@ import type { Device } from "../../host/device";
 
 /** What the app writes. A field that is left out stays as it is. */
 export type Written = Partial<
-  Record<"title" | "notes" | "url" | "startDate" | "endDate", string> &
+  Record<"title" | "notes" | "location" | "url" | "startDate" | "endDate", string> &
     Record<"allDay" | "completed", boolean> & { dueDate: string | null; alarms: object[] }
 >;
 
@@ -39,6 +39,8 @@ export const eventRecord = (phone: Device, entry: Entry) => ({
   id: entry.id,
   calendarId: entry.collectionId,
   title: entry.title,
+  location: entry.location || null,
+  availability: "free",
   notes: entry.notes || null,
   startDate: iso(entry.times?.start),
   endDate: iso(entry.times?.end),
@@ -49,6 +51,7 @@ export const eventRecord = (phone: Device, entry: Entry) => ({
   ...only("android", phone, { originalId: entry.seriesId }),
   ...only("ios", phone, {
     isDetached: false,
+    url: null,
     originalStartDate: iso(entry.times?.start),
     lastModifiedDate: iso(entry.editedAt),
   }),
@@ -63,6 +66,7 @@ export function reminderRecord({ clock }: Device, entry: Entry) {
     id: entry.id,
     calendarId: entry.collectionId,
     title: entry.title,
+    location: entry.location || null,
     notes: notes || null,
     url: mark && syncMarkText(mark),
     dueDate,
@@ -77,8 +81,9 @@ export function reminderRecord({ clock }: Device, entry: Entry) {
   };
 }
 
-const commonEdit = ({ title, alarms }: Written): EntryEdit => ({
+const commonEdit = ({ title, location, alarms }: Written): EntryEdit => ({
   ...(title !== undefined && { title }),
+  ...(location !== undefined && { location }),
   ...(alarms && { hasAlarm: alarms.length > 0 }),
 });
 

@@ -1,7 +1,13 @@
 import { PRESET_COLORS } from "@packages/domain/list/builtIns";
 import { type Instant, MINUTE_MS } from "@packages/domain/time/wallTime";
 import type { Collection } from "@packages/platform/systemCalendar";
-import type { Alarm, ExpoCalendar } from "expo-calendar";
+import type {
+  Alarm,
+  AlarmLocation,
+  ExpoCalendar,
+  ExpoCalendarEvent,
+  ExpoCalendarReminder,
+} from "expo-calendar";
 
 import { createClock } from "../clock";
 
@@ -23,6 +29,20 @@ export const alarmTimes = (alarms: Alarm[] | undefined, due: Instant | null): In
     if (absoluteDate) return instantFrom(absoluteDate);
     return due === null || structuredLocation ? [] : due + (relativeOffset ?? 0) * MINUTE_MS;
   });
+
+type ReadLocation = AlarmLocation & { coord?: AlarmLocation["coords"] };
+
+/** The alarms and location that a person gave an item, in the form in which they are written. */
+export const additionsOf = ({ alarms, location }: ExpoCalendarEvent | ExpoCalendarReminder) => ({
+  ...(location && { location }),
+  alarms: (alarms ?? []).flatMap((alarm): Alarm | [] => {
+    if (!alarm.structuredLocation) return alarm;
+    // The library reads `coord`, and writes `coords`. It can't write a place without them.
+    const { coord, title, ...place }: ReadLocation = alarm.structuredLocation;
+    if (typeof coord?.latitude !== "number") return [];
+    return { ...alarm, structuredLocation: { ...place, title: title ?? "", coords: coord } };
+  }),
+});
 
 /** Only the system's own "there is none" counts as gone. Any other failure stays a failure. */
 export const nullWhen = (code: string) => (error: Error & { code?: string }) => {

@@ -24,7 +24,14 @@ import {
 } from "expo-calendar";
 import { Platform } from "react-native";
 
-import { alarmTimes, collectionOf, currentZone, instantFrom, nullWhen } from "./calendarParts";
+import {
+  additionsOf,
+  alarmTimes,
+  collectionOf,
+  currentZone,
+  instantFrom,
+  nullWhen,
+} from "./calendarParts";
 
 const eventClock = (): EventClock => ({
   system: Platform.OS === "ios" ? "ios" : "android",
@@ -68,17 +75,15 @@ function itemOf(event: ExpoCalendarEvent, clock = eventClock(), isOneOfMany = fa
 const localMidnight = (start: number, clock: EventClock) =>
   instantOf({ ...momentAt(start, allDayZone(clock)), time: "00:00" }, clock.zone);
 
-function timeFields(due: Due, before?: EventTimes) {
+function timeFields(due: Due, before?: ExpoCalendarEvent) {
+  const { start, end, isAllDay } = eventTimes(due, eventClock(), before && timesOf(before));
+  return { startDate: new Date(start), endDate: new Date(end), allDay: isAllDay };
+}
+
+/** Android wants UTC for an all-day event; EventKit sets the zone itself. */
+function zoneField({ time }: Due) {
   const clock = eventClock();
-  const { start, end, isAllDay } = eventTimes(due, clock, before);
-  // Android wants UTC for an all-day event; EventKit sets the zone itself.
-  const needsZone = clock.system === "android" && isAllDay !== before?.isAllDay;
-  return {
-    startDate: new Date(start),
-    endDate: new Date(end),
-    allDay: isAllDay,
-    ...(needsZone && { timeZone: isAllDay ? allDayZone(clock) : clock.zone }),
-  };
+  return clock.system === "android" && { timeZone: time ? clock.zone : allDayZone(clock) };
 }
 
 // The library spells it "canceled" on Android and "cancelled" on iOS.
@@ -128,11 +133,19 @@ export const createEventStore = (): ItemStore => ({
       (guest) => !(guest.isCurrentUser || (ownerAccount && guest.email === ownerAccount)),
     );
   },
-  async create(collectionId, { title, notes, due }, mark) {
+  async create(collectionId, { title, notes, due }, mark, originalId) {
     const calendar = await ExpoCalendar.get(collectionId);
-    const details = { title, notes: withSyncMark(notes, mark), ...(due && timeFields(due)) };
+    const original = originalId ? await ExpoCalendarEvent.get(originalId) : undefined;
     return itemOf(
-      await calendar.createEvent({ ...details, alarms: [], availability: Availability.FREE }),
+      await calendar.createEvent({
+        title,
+        notes: withSyncMark(notes, mark),
+        alarms: [],
+        availability: original?.availability ?? Availability.FREE,
+        ...(original && additionsOf(original)),
+        ...(original?.url && { url: original.url }),
+        ...(due && { ...zoneField(due), ...timeFields(due, original) }),
+      }),
     );
   },
   async update(id, { title, due, ...inNotes }) {
@@ -140,7 +153,8 @@ export const createEventStore = (): ItemStore => ({
     await event.update({
       ...(title !== undefined && { title }),
       ...(Object.keys(inNotes).length > 0 && { notes: patchedNotes(event.notes ?? "", inNotes) }),
-      ...(due && timeFields(due, timesOf(event))),
+      ...(due && timeFields(due, event)),
+      ...(due && event.allDay !== (due.time === null) && zoneField(due)),
     });
     return itemOf(event);
   },

@@ -7,7 +7,14 @@ import type { Instant } from "@packages/domain/time/wallTime";
 import type { ItemStore } from "@packages/platform/systemCalendar";
 import { EntityTypes, ExpoCalendarReminder, ReminderStatus, getCalendars } from "expo-calendar";
 
-import { alarmTimes, collectionOf, currentZone, instantFrom, nullWhen } from "./calendarParts";
+import {
+  additionsOf,
+  alarmTimes,
+  collectionOf,
+  currentZone,
+  instantFrom,
+  nullWhen,
+} from "./calendarParts";
 
 const optionalInstant = (date?: string | Date) => (date ? instantFrom(date) : null);
 
@@ -51,7 +58,7 @@ function dueFields(due: Due | null, before?: ExpoCalendarReminder): object {
   // iOS refuses a due date without a start date.
   const fields = { dueDate: date, startDate: date, allDay: due?.time === null };
   const alarms = before?.alarms ?? [];
-  // The library reads a place's alarm in a form that it can't write back.
+  // Not every place's alarm can be written back: see `additionsOf`.
   if (alarms.some((alarm) => alarm.structuredLocation)) return fields;
 
   // The Reminders app rings through an alarm at the due time, which must move with it.
@@ -87,15 +94,17 @@ export const createReminderStore = (): ItemStore => ({
     return reminder && itemOf(reminder);
   },
   hasInvitees: async () => false,
-  async create(collectionId, { title, notes, due }, mark) {
+  async create(collectionId, { title, notes, due }, mark, originalId) {
     const [list] = await listsWith([collectionId]);
     if (!list) throw new Error(`There is no list of reminders with the id ${collectionId}`);
+    const original = originalId ? await ExpoCalendarReminder.get(originalId) : undefined;
     return itemOf(
       await list.createReminder({
         title,
         notes,
         url: syncMarkText(mark),
-        ...(due && dueFields(due)),
+        ...(original && additionsOf(original)),
+        ...(due && dueFields(due, original)),
       }),
     );
   },

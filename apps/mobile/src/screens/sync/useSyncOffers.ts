@@ -2,7 +2,7 @@ import { moveItems, startAfresh } from "@packages/core/commands/sync/syncAgain";
 import { readStopped } from "@packages/core/queries/sync/stoppedLinks";
 import type { SyncKind } from "@packages/domain/sync/systemItem";
 
-import { confirm } from "../../components/common/confirm";
+import { type SyncOffer, askAboutSync } from "../../components/sync/askAboutSync";
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useNow } from "../../hooks/useNow";
@@ -16,18 +16,12 @@ export function useSyncOffers(kind: SyncKind, target: string | undefined) {
   const stopped = useLiveQuery(readStopped, kind, useNow().date);
   if (!stopped) return [];
 
-  function offer(name: "move" | "remove" | "afresh", message: string, command: typeof moveItems) {
+  function offer(name: SyncOffer, message: string, command: typeof moveItems) {
     const names = { from: stopped?.leftIn.join(", "), to: target };
     const label = t(`sync.${name}.action`, names);
-    const question = {
-      title: t(`sync.${name}.title`, names),
-      body: t(`sync.${name}.body`, names),
-      confirmLabel: t(`sync.${name}.confirm`),
-      isDestructive: name === "remove",
-    };
     const onPress = () =>
       attempt(async () => {
-        if (!(await confirm(question))) return;
+        if (!(await askAboutSync(t, name, names))) return;
         await store.write((tx) => command(tx, kind));
         await runner.reconcile(["sync"]);
       });
