@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 
 import { readMediaPaths } from "@packages/core/queries/media/mediaPaths";
+import { runDaysSetting } from "@packages/core/rows/sweep/runDaysSetting";
 import { exportBackup } from "@packages/core/services/backup/exportBackup";
 import { restoreBackup } from "@packages/core/services/backup/restoreBackup";
 import { stageBackup } from "@packages/core/services/backup/stageBackup";
@@ -35,6 +36,7 @@ export const everything = (app) =>
     for (const [table] of await db.values(sql`select name from sqlite_master where type = 'table'`))
       rows[table] = (await db.values(sql`select * from ${sql.identifier(table)}`)).sort();
     delete rows.pending_erasures;
+    rows.settings = rows.settings.filter(([key]) => key !== runDaysSetting.key);
     const media = {};
     for (const path of await readMediaPaths(db)) {
       const uri = await app.ports.files.uriOf(path);

@@ -171,7 +171,9 @@ onAndroid(
 
     await phone.tap("Doctor");
     await phone.type("Notes", "Private");
-    await phone.see(/^Calendar Move.*leaves alone/);
+    await phone.tap(/^Calendar Move.*leaves alone/);
+    await phone.see("Move to “Personal”?", "dialog");
+    await phone.tap("Cancel");
     await phone.tap("Back");
     await openSetting(phone, /^Sync/);
     await phone.tap("Sync now");

@@ -1,11 +1,15 @@
+import { groupBy } from "@packages/domain/lib/groupBy";
+import {
+  DAYS_IN_RECENTLY_DELETED,
+  type RunDays,
+  daysLeft,
+} from "@packages/domain/sweep/deletedDays";
 import { DAY_MS, type Instant } from "@packages/domain/time/wallTime";
 import { and, desc, eq, lt } from "drizzle-orm";
 
 import { tasks } from "../../rows/task/taskTables";
 import type { Db } from "../../store/store";
 import { selectTaskSummaries } from "../task/taskSummary";
-
-export const DAYS_IN_RECENTLY_DELETED = 30;
 
 const isDeleted = eq(tasks.status, "deleted");
 
@@ -17,11 +21,12 @@ export async function readRecentlyDeleted(db: Db, limit: number) {
   return { tasks: newest, count };
 }
 
-/** Rounded up, and never less than 1. */
-export const daysUntilErased = (deletedAt: Instant, now: Instant): number =>
-  Math.max(1, DAYS_IN_RECENTLY_DELETED - Math.trunc(Math.max(0, now - deletedAt) / DAY_MS));
-
-export async function readExpiredIds(db: Db, now: Instant): Promise<string[]> {
-  const isExpired = and(isDeleted, lt(tasks.deletedAt, now - DAYS_IN_RECENTLY_DELETED * DAY_MS));
-  return (await db.select({ id: tasks.id }).from(tasks).where(isExpired)).map(({ id }) => id);
+export async function readExpiredIds(db: Db, now: Instant, runDays: RunDays): Promise<string[]> {
+  const old = await db
+    .select({ id: tasks.id, deletedAt: tasks.deletedAt })
+    .from(tasks)
+    .where(and(isDeleted, lt(tasks.deletedAt, now - DAYS_IN_RECENTLY_DELETED * DAY_MS)));
+  return [...groupBy(old, (task) => task.deletedAt ?? now)]
+    .filter(([deletedAt]) => daysLeft(deletedAt, now, runDays) <= 0)
+    .flatMap(([, together]) => together.map(({ id }) => id));
 }

@@ -36,7 +36,10 @@ async function filesAfterSweep(app) {
 it("keeps a deleted task for 30 days, and then erases it with its photo", async () => {
   const first = await launchTestApp();
   const { id } = await addDeletedTask(first);
-  first.ports.clock.advance(29 * DAY_MS);
+  for (let day = 0; day < 29; day++) {
+    first.ports.clock.advance(DAY_MS);
+    await first.runner.reconcile(["sweep"]);
+  }
   const onLastDay = await sweepTwice(first);
   expect(await filesAfterSweep(onLastDay)).toHaveLength(2);
 
@@ -56,6 +59,15 @@ it("keeps it however often the clock is set 31 days on and corrected", async () 
     expect(await filesAfterSweep(app)).toHaveLength(2);
   }
   expect(await app.read((db) => findTask(db, id))).toMatchObject({ status: "deleted" });
+});
+
+it("keeps it for its 30 days when the clock stays a year ahead", async () => {
+  let app = await launchTestApp();
+  await addDeletedTask(app);
+  app.ports.clock.advance(365 * DAY_MS);
+  for (let day = 0; day < 29; day++) app = await sweepTwice(app);
+  expect(await filesAfterSweep(app)).toHaveLength(2);
+  expect(await filesAfterSweep(await sweepTwice(app))).toEqual([]);
 });
 
 it("erases at once what the user empties, but not a photo that another task has", async () => {

@@ -1,5 +1,5 @@
 import type { ListDetail } from "@packages/core/queries/list/listQueries";
-import { DAYS_IN_RECENTLY_DELETED } from "@packages/core/queries/review/recentlyDeleted";
+import { DAYS_IN_RECENTLY_DELETED } from "@packages/domain/sweep/deletedDays";
 import Inbox from "lucide-react-native/icons/inbox";
 import Trash from "lucide-react-native/icons/trash";
 

@@ -1,6 +1,4 @@
-import { daysUntilErased } from "@packages/core/queries/review/recentlyDeleted";
 import type { TaskSummary } from "@packages/core/queries/task/taskSummary";
-import type { Instant } from "@packages/domain/time/wallTime";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { View } from "react-native";
 
@@ -14,9 +12,9 @@ import { selectionHandlers, useRowSelection } from "../../hooks/useRowSelection"
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 
-type Props = { task: TaskSummary; now: Instant; onRestore(): void };
+type Props = { task: TaskSummary; daysLeft: number; onRestore(): void };
 
-export function DeletedTaskRow({ task, now, onRestore }: Props) {
+export function DeletedTaskRow({ task, daysLeft, onRestore }: Props) {
   const { t } = useTranslator();
   const selection = useRowSelection(task);
   const { isSelecting, isSelected } = selection;
@@ -44,7 +42,7 @@ export function DeletedTaskRow({ task, now, onRestore }: Props) {
             {task.title}
           </Text>
           <Text size="detail" tone="muted">
-            {t("review.daysLeft", { count: daysUntilErased(task.deletedAt ?? now, now) })}
+            {t("review.daysLeft", { count: daysLeft })}
           </Text>
         </View>
         <TaskTiles task={task} />

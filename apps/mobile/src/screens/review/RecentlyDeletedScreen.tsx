@@ -1,7 +1,5 @@
-import {
-  DAYS_IN_RECENTLY_DELETED,
-  readRecentlyDeleted,
-} from "@packages/core/queries/review/recentlyDeleted";
+import { readRecentlyDeleted } from "@packages/core/queries/review/recentlyDeleted";
+import { DAYS_IN_RECENTLY_DELETED } from "@packages/domain/sweep/deletedDays";
 import Trash from "lucide-react-native/icons/trash";
 
 import { EmptyState } from "../../components/common/EmptyState";
@@ -11,7 +9,6 @@ import { SectionLabel } from "../../components/common/SectionLabel";
 import { StackHeader } from "../../components/common/StackHeader";
 import { Selectable } from "../../components/selection/Selectable";
 import { SelectButton } from "../../components/selection/SelectButton";
-import { useNow } from "../../hooks/useNow";
 import { useTranslator } from "../../hooks/useTranslator";
 import { useIsSelecting } from "../../state/selection";
 import { DeletedTaskRow } from "./DeletedTaskRow";
@@ -19,9 +16,8 @@ import { useRecentlyDeleted } from "./useRecentlyDeleted";
 
 export function RecentlyDeletedScreen() {
   const { t } = useTranslator();
-  const now = useNow();
   const isSelecting = useIsSelecting();
-  const { deleted, restore, eraseAll, showMore } = useRecentlyDeleted();
+  const { deleted, daysLeftOf, restore, eraseAll, showMore } = useRecentlyDeleted();
   return (
     <Screen>
       <Selectable
@@ -38,7 +34,11 @@ export function RecentlyDeletedScreen() {
             data={deleted.tasks}
             keyExtractor={(task) => task.id}
             renderItem={({ item }) => (
-              <DeletedTaskRow task={item} now={now.instant} onRestore={() => restore(item)} />
+              <DeletedTaskRow
+                task={item}
+                daysLeft={daysLeftOf(item)}
+                onRestore={() => restore(item)}
+              />
             )}
             onEndReached={showMore}
             ListHeaderComponent={

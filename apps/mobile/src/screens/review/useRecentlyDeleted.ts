@@ -2,7 +2,9 @@ import { eraseDeletedTasks } from "@packages/core/commands/review/eraseDeleted";
 import { readRecentlyDeleted } from "@packages/core/queries/review/recentlyDeleted";
 import type { TaskSummary } from "@packages/core/queries/task/taskSummary";
 import { requireList } from "@packages/core/rows/list/listRows";
+import { runDaysSetting } from "@packages/core/rows/sweep/runDaysSetting";
 import { requireTask } from "@packages/core/rows/task/taskRows";
+import { daysLeft } from "@packages/domain/sweep/deletedDays";
 import { listLabel } from "@packages/i18n/listLabel";
 
 import { confirm } from "../../components/common/confirm";
@@ -10,7 +12,9 @@ import { showDueUndo } from "../../components/due/showDueUndo";
 import { useRestoreTasks } from "../../components/list/useRestoreTasks";
 import { useCore } from "../../hooks/useCore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useNow } from "../../hooks/useNow";
 import { usePaging } from "../../hooks/usePaging";
+import { useSetting } from "../../hooks/useSetting";
 import { useTranslator } from "../../hooks/useTranslator";
 import { attempt } from "../../state/failures";
 
@@ -19,7 +23,13 @@ export function useRecentlyDeleted() {
   const { t } = useTranslator();
   const { limit, showMore } = usePaging();
   const deleted = useLiveQuery(readRecentlyDeleted, limit);
+  const [runDays] = useSetting(runDaysSetting);
+  const now = useNow().instant;
   const restoreTasks = useRestoreTasks();
+
+  /** One whose days are up still waits for the sweep. */
+  const daysLeftOf = ({ deletedAt }: TaskSummary) =>
+    Math.max(1, daysLeft(deletedAt ?? now, now, runDays ?? []));
 
   const restore = ({ id, title, completedAt }: TaskSummary) =>
     restoreTasks([id], async ({ tasks, undo }) => {
@@ -42,5 +52,11 @@ export function useRecentlyDeleted() {
       await runner.reconcile(["sweep"]);
     });
 
-  return { deleted, restore, eraseAll, showMore: () => showMore(deleted?.tasks.length ?? 0) };
+  return {
+    deleted: runDays && deleted,
+    daysLeftOf,
+    restore,
+    eraseAll,
+    showMore: () => showMore(deleted?.tasks.length ?? 0),
+  };
 }

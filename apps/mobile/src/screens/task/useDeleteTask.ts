@@ -1,6 +1,6 @@
 import { deleteTasks, restoreTask } from "@packages/core/commands/task/deleteTasks";
-import { DAYS_IN_RECENTLY_DELETED } from "@packages/core/queries/review/recentlyDeleted";
 import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
+import { DAYS_IN_RECENTLY_DELETED } from "@packages/domain/sweep/deletedDays";
 
 import { confirm } from "../../components/common/confirm";
 import { useCore } from "../../hooks/useCore";
