@@ -73,6 +73,15 @@ it("spells out ligatures, and joins accents to their letters", () => {
   expect(atOnce(readTextLayer(words, pixels))[0].text).toBe("Office Müller-Sohn Ltd");
 });
 
+it("keeps lines whole and apart where the font claims six times its height", () => {
+  const [{ words, pixels }] = drawPdf(printPdf([linesFromTop(LETTER)]));
+  const tall = words.map((word) => {
+    const more = 2.5 * (word.bottom - word.top);
+    return { ...word, top: word.top - more, bottom: word.bottom + more };
+  });
+  expect(textsOf(atOnce(readTextLayer(tall, pixels)))).toEqual(LINES);
+});
+
 const shifted = (by) =>
   LETTER.replace(/[a-z]/gi, (letter) => String.fromCharCode(letter.charCodeAt(0) + by));
 

@@ -14,6 +14,9 @@ const SYMBOL = /^\p{Co}$/u;
 const EACH_LETTER_TWICE = unicode`^(?:(\p{L})\1){4,}(?:([.,:!?])\2)?$`;
 // No overprint lies further off.
 const ROW_PIXELS = 8;
+// A word's height in letter widths.
+const USUAL_HEIGHT = 2.3;
+const TOO_TALL = 5;
 
 function tidyText(text: string): string {
   const single = EACH_LETTER_TWICE.test(text) ? text.replace(/(.)\1/gu, "$1") : text;
@@ -48,10 +51,29 @@ function overprintTest(): (word: PdfWord) => boolean {
   };
 }
 
+const tallnessOf = (word: PdfWord) => (heightOf(word) * word.text.length) / (widthOf(word) || 1);
+
+/** Some fonts claim several times the height of their letters, so that each line covers the next. */
+function withTrueHeights(words: PdfWord[]): PdfWord[] {
+  const isTall = (word: PdfWord) => tallnessOf(word) > TOO_TALL;
+  // The words of a page on its side are tall too, but they don't follow each other across it.
+  const inRows = words.filter((word, index) => {
+    const next = words[index + 1];
+    return isTall(word) && next?.top === word.top && next.bottom === word.bottom;
+  });
+  if (inRows.length <= words.length / 3) return words;
+  const usual = inRows.map(tallnessOf).sort((a, b) => a - b)[inRows.length >> 1] ?? USUAL_HEIGHT;
+  return words.map((word) => {
+    const excess =
+      tallnessOf(word) > usual / 3 ? (heightOf(word) * (1 - USUAL_HEIGHT / usual)) / 2 : 0;
+    return { ...word, top: word.top + excess, bottom: word.bottom - excess };
+  });
+}
+
 /** The words that a reader sees, each once and in plain letters. */
 export function tidyWords(words: PdfWord[], page: Size): Pausable<PdfWord[]> {
   const isOverprint = overprintTest();
-  return pausableFlatMap(words, (printed) => {
+  return pausableFlatMap(withTrueHeights(words), (printed) => {
     const word = { ...printed, text: tidyText(printed.text) };
     return word.text && isOnPage(word, page) && !isOverprint(word) ? word : [];
   });
