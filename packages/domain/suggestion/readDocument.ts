@@ -95,7 +95,7 @@ export function* readDocument(document: Document): Pausable<{
   const name = sender ? textOf(sender.words, document, "name") : null;
   const mustPay = !isSettled && asksForMoney(chosen, isBill, amounts);
   const instalments = mustPay ? findInstalments(demands, chosen) : [];
-  const bill = { document, amounts, demands, instalments };
+  const bill = { document, amounts, dates, demands, instalments };
 
   return {
     titles: documentTitles(document, sender, {

@@ -119,7 +119,10 @@ export function chooseDate(
     demands.find((date) => !dated.includes(date));
   // A reminder's later instalment is no new deadline for what is overdue.
   const isOtherDebt = ({ wide }: WeighedDate) =>
-    missed && has(heading, "reminder") && has(wide, "instalment", "next") && !has(wide, "ask");
+    missed &&
+    has(heading, "reminder") &&
+    has(wide, "instalment", "next") &&
+    !has(wide, "ask", "negation", "unless");
   const ahead = mainBusiness(
     dated.filter((date) => date.due.date >= today && !isOtherDebt(date)),
     heading,

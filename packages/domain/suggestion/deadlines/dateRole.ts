@@ -40,10 +40,11 @@ function nearestAction(cues: Cue[], { start }: Mention): Action | undefined {
 
 /** The action that a date would be for, if it is for any. `heading` holds what the document calls itself. */
 export function actionOf(
-  mention: Mention & { hasTime: boolean; hasAmount: boolean; isRange: boolean },
+  mention: Mention & { hasTime: boolean; hasAmount: boolean; isRange: boolean; isOpen: boolean },
   { heading, isSettled }: { heading: Cue[]; isSettled: boolean },
 ): Action {
   const { phrase, close, wide, nearby, hasTime, hasAmount } = mention;
+  if (mention.isOpen) return "pay";
   const isLimit = mention.isLimit || (mention.isRange && has(wide, "send", "pay"));
   const isDeadline = !phrase || isLimit || has(close, "due", "deadline", "ends");
   const meets = has(wide, "attend", "appointment");

@@ -584,3 +584,39 @@ describe("what is not the reader's to do", () => {
     ],
   ])("does not set the day in %s %j: %j", expectDay);
 });
+
+describe("a time limit that holds only for some", () => {
+  it.each([
+    ["en", "Renewal", "Return the form by 2 April.\n\nYou must report changes within 10 days."],
+    [
+      "de",
+      "Antrag",
+      "Senden Sie den Antrag bis zum 02.04.2027 zurück.\n\nÄnderungen müssen Sie uns innerhalb von 14 Tagen mitteilen.",
+    ],
+    [
+      "de",
+      "Verwarnung",
+      "Die Sache ist abgeschlossen, wenn das Geld bis zum 02.04.2027 eingeht.\n\nWer damit nicht einverstanden ist, kann sich binnen zwei Wochen äußern.",
+    ],
+    [
+      "nl",
+      "Aanvraag",
+      "Stuur het formulier voor 2 april terug.\n\nWijzigingen moet u binnen 14 dagen doorgeven.",
+    ],
+  ])("is not proposed, in %s, under %j: %j", (language, heading, body) => {
+    expect(dayOf(readLetter(language, heading, body))).toBe("04-02");
+  });
+});
+
+it("proposes no renewal date for what renews itself", () => {
+  const body = "You don't need to do anything.\n\nRenewal date   2 April 2027\nPremium   £300.00";
+  expect(
+    dayOf(
+      readLetter(
+        "en",
+        "Your home cover renews automatically",
+        `We will renew your policy for another year on the same terms as before.\n\n${body}`,
+      ),
+    ),
+  ).toBeNull();
+});

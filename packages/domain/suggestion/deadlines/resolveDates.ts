@@ -9,6 +9,7 @@ import { type Action, actionOf } from "./dateRole";
 import type { Mention, TimeMention } from "./mentions";
 import { changeOf } from "./replacedDates";
 import { deadlineTime, findTime, resolveMention } from "./resolveMention";
+import { findSchedule } from "./schedule";
 
 export type ResolvedDate = Mention & {
   due: Due;
@@ -19,6 +20,10 @@ export type ResolvedDate = Mention & {
   isRange: boolean;
   rangeDays: number;
   hasAmount: boolean;
+  /** It is in a table of payments, which may show it as paid or as open. */
+  isScheduled: boolean;
+  isPaid: boolean;
+  isOpen: boolean;
 };
 
 /** What is known of the document as a whole. `heading` is what it calls itself. */
@@ -40,7 +45,10 @@ export function resolveDates(
 ): Pausable<ResolvedDate[]> {
   const timesByPage = groupBy(times, ({ sentence }) => sentence.block.page);
   const withAmount = new Set(background.amounts.map(({ sentence }) => sentence));
-  return pausableFlatMap<Mention, ResolvedDate>(mentions, (mention, index) => {
+  const schedule = findSchedule(mentions, background.amounts);
+  return pausableFlatMap<Mention, ResolvedDate>(mentions, (found, index) => {
+    const { mention = found, isPaid = false, isOpen = false } = schedule.get(found) ?? {};
+    const isScheduled = schedule.has(found);
     const { phrase, sentence, isField } = mention;
     const { first, last } = resolveMention(mention, now, background.written);
     if (!first) return [];
@@ -53,13 +61,16 @@ export function resolveDates(
     const facts = {
       isRange: Boolean(last),
       rangeDays: last ? daysBetween(first, last) : 0,
-      hasAmount: row.some((each) => withAmount.has(each)),
+      hasAmount: isScheduled || row.some((each) => withAmount.has(each)),
+      isScheduled,
+      isPaid,
+      isOpen,
       hasTime: Boolean(parts.clock),
     };
     const date = Object.assign(facts, mention);
     const action = actionOf(date, background);
     const neighbours = mentions.slice(Math.max(0, index - NEIGHBOURS), index + 1 + NEIGHBOURS);
-    const change = changeOf(mention, action, neighbours);
+    const change = changeOf(found, action, neighbours);
     // An event is due when it starts, and a time to pay or to reply in when it ends.
     return action === "attend"
       ? Object.assign(date, {

@@ -74,6 +74,11 @@ function signsFor(date: ResolvedDate, { written, heading }: Background) {
     request: named(wide, "ask").some((ask) => !isWaived(ask, wide)),
     withAmount: action === "pay" && date.hasAmount,
     withDiscount: isDiscount(date),
+    openInSchedule:
+      action === "pay" &&
+      daysOff > 0 &&
+      !isCalledDue &&
+      (date.isOpen || (date.isScheduled && has(heading, "instalment"))),
     withTime: isVisit && due.time !== null,
     withWeekday: phrase?.parts.calendar && phrase.parts.weekday,
     countedFromDocument: length && has(close, "fromDocument", "issued"),
@@ -105,9 +110,10 @@ function signsAgainst(
   // That nothing is to pay says little about a visit, or about papers that are asked for.
   const asksForPapers =
     (request && phrase && (isLimit || calledDue)) || (good.action && good.fitsHeading);
+  const renewsItself = action === "renew" && isSettled && !request && has(heading, "collects");
   const isStillAsked = isVisit
     ? good.action || good.fitsHeading || (good.setOff && good.actionNearby)
-    : action !== "pay" && asksForPapers && !has(heading, "offer");
+    : action !== "pay" && asksForPapers && !renewsItself && !has(heading, "offer");
   // "We" acts until "you" do, or until it only reports: "we remind you that".
   const actor = named(wide, "we", "you", "that").findLast(
     ({ name, first, end }) =>
@@ -127,6 +133,7 @@ function signsAgainst(
     named(wide, "may").some(({ end }) => end < date.clause.start);
   return {
     calledOff: date.change === "old",
+    markedPaid: date.isPaid,
     recorded: has(close, "issued", "record") && !calledDue && !countedFromDocument && !request,
     anotherBill:
       (has(close, "next") && !good.withTime) ||
@@ -156,9 +163,7 @@ function signsAgainst(
     senderActs: isWeClose && !isReadersTurn,
     senderActsEarlier: !isWeClose && actor?.name === "we" && !isReadersTurn && !calledDue,
     otherPartyActs: !isVisit && has(leadIn, "otherParty") && !has(leadIn, "ask"),
-    collected:
-      (has(wide, "collects") && !isDenied(date.sentence, "collects")) ||
-      (action === "renew" && isSettled && !request && has(heading, "collects")),
+    collected: (has(wide, "collects") && !isDenied(date.sentence, "collects")) || renewsItself,
     optional:
       (has(isVisit && !has(close, "appointment") ? wide : close, "may") || isIfWished) &&
       !request &&
@@ -175,7 +180,8 @@ function signsAgainst(
     countedFromEvent:
       length &&
       !countedFromDocument &&
-      named(close, "fromEvent").some(({ start }) => start === date.end + 1),
+      (named(close, "fromEvent").some(({ start }) => start === date.end + 1) ||
+        (has(wide, "changes") && !has(wide, "pay"))),
     standingRule:
       length &&
       (!good.fitsHeading || (has(wide, "condition") && !good.unlessDone && !has(close, "pay"))) &&

@@ -161,6 +161,8 @@ export function findHeadings(
           gapBetween(sender, block) < LINE_GAP &&
           !has(cues, "bill") &&
           block !== nearest,
+        // The long numbers on a slip are for the bank's machines.
+        scanLine: /^\d{8,} \d{8}/.test(text),
         withNumber: !has(cues, "bill", "reminder") && !isLabelled && /\d{5}|\d-\d{3}|#/.test(text),
         secondLine:
           firstLine &&

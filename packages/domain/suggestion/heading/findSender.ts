@@ -30,6 +30,13 @@ const isBesideLogo = ({ before, below, size }: Block) =>
     (logo) => logo && logo.size > LARGE_PRINT && logo.words.length > 1 && !namesKind(logo),
   );
 
+/** "12 College Green" is no college: it has a house number, and only the town follows. */
+const isStreetLine = ({ text, below }: Block) =>
+  /^\d+ /.test(text) &&
+  below?.hasPostcode &&
+  !/^\d/.test(below.text) &&
+  !has(below.cues, "postBox");
+
 /** Who sent the document. */
 export function findSender(document: Document, salutation: Block | undefined): Name | undefined {
   const heading = lineAbove(salutation);
@@ -152,7 +159,7 @@ export function findSender(document: Document, salutation: Block | undefined): N
         fieldLabel: isFieldLabel(part) && !name.hasLegalForm,
         address:
           !name.hasLegalForm &&
-          !isOrganisation &&
+          (!isOrganisation || isStreetLine(block)) &&
           (words[0]?.digits !== undefined ||
             (words.at(-1)?.next.digits !== undefined && namesStreet(name)) ||
             (has(cues, "contact") && block.size <= LARGE_PRINT) ||

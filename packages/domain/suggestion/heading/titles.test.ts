@@ -285,3 +285,21 @@ describe("the heading", () => {
     );
   });
 });
+
+it("takes no street for the sender, whatever it is named after", () => {
+  const page = drawnPage(`                                        12 Hospital Way
+Tern Valley                             Tacoma, WA 98402
+
+March 3, 2027
+
+Ms Ada Quill
+9 Elm Street
+Olympia, WA 98501
+
+Dear Ms Quill,
+
+${BODY}
+
+Thank you for choosing Tern Valley.`);
+  expect(read(page, "en-US").document?.sender).toBe("Tern Valley");
+});

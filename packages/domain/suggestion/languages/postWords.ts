@@ -33,6 +33,8 @@ export type PostWords = {
   /** What a number of days is counted from: the document, or something else. */
   fromDocument: string;
   fromEvent: string;
+  /** What the reader has to report whenever it happens. */
+  changes: string;
   monthEnd: string;
   issued: string;
   date: string;
@@ -76,6 +78,7 @@ export type PostWords = {
   aside: string;
   /** These start a new clause, even with no comma. */
   conjunction: string;
+  or: string;
 
   /** Direct debit by its name, */
   debit: string;
@@ -83,6 +86,8 @@ export type PostWords = {
   collects: string;
   /** and as something that failed or that is only suggested. */
   noDebit: string;
+  /** Leaves this bill out of what was just said. */
+  notThis: string;
   method: string;
   agreed: string;
   /** Says by itself that the whole bill is paid. */
@@ -101,8 +106,14 @@ export type PostWords = {
   /** Net sums, taxes and deposits, unless they are `included`. */
   part: string;
   included: string;
+  /** What follows comes on top. */
+  plus: string;
+  /** Less than the whole bill. */
+  share: string;
   fee: string;
   rate: string;
+  /** Straight before the most or the least that something can cost. */
+  bound: string;
   discount: string;
   instalment: string;
   minimum: string;

@@ -8,18 +8,23 @@ import { neighbourOf, rowOf, walk } from "../document/neighbours";
 import { clearWinner, tally, weigh } from "../document/weigh";
 import { LARGE_PRINT, isSmallPrint } from "../document/zones";
 import { isLowerCase, overlap } from "../text/word";
-import { type Amount, sumsDue } from "./findAmounts";
+import { isDoubtful, isMisread } from "./doubtfulAmount";
+import { type Amount, isBound, isHypothetical, sumsDue } from "./findAmounts";
 
 /** What has been found in a document that asks for money. */
 export type Bill = {
   document: Document;
   amounts: Amount[];
+  /** All that it has, and those by which something is asked. */
+  dates: WeighedDate[];
   demands: WeighedDate[];
   instalments: WeighedDate[];
 };
 
 // In line heights.
 const ROW_GAP = 2.5;
+/** Few bills are paid longer in advance. */
+const FAR_DAYS = 120;
 
 /** The sums that go with a date: in its sentence, or else nearest in its row, or right above it. */
 export function amountsWith(date: WeighedDate, values: Amount[]): Amount[] {
@@ -86,29 +91,17 @@ function isWorkedOut({ key }: Amount, earlier: Amount[]): boolean {
   );
 }
 
-/** Read only once, and either one digit from a sum that is about as likely, or without the comma that the others have. */
-function isMisread(best: Amount & { score: number }, all: (Amount & { score: number })[]): boolean {
-  const others = all.filter(({ key }) => key !== best.key);
-  const isOneDigitOff = ({ key }: Amount) =>
-    key.length === best.key.length &&
-    Array.from(key).filter((digit, place) => digit !== best.key[place]).length === 1;
-  const lostComma =
-    !best.hasCents &&
-    /^\d{4}/.test(best.sentence.block.text.replace(/^\D+/, "")) &&
-    others.some(({ hasCents }) => hasCents);
-  return (
-    others.length === all.length - 1 &&
-    (lostComma || others.some((other) => other.score > best.score - 1.5 && isOneDigitOff(other)))
-  );
-}
-
 /** The sum to pay by a date, or the whole bill's where it has no date. */
 export function* chooseAmount(
-  { document, amounts, demands, instalments }: Bill,
+  { document, amounts, dates, demands, instalments }: Bill,
   date: WeighedDate | undefined,
 ): Pausable<Amount | undefined> {
   const sums = amounts.filter(
-    (sum, index) => Number(sum.key) > 0 && !isShareOf(amounts[index - 1], sum) && !couldBeTime(sum),
+    (sum, index) =>
+      Number(sum.key) > 0 &&
+      !isShareOf(amounts[index - 1], sum) &&
+      !couldBeTime(sum) &&
+      !isBound(sum),
   );
   const counts = tally(sums.map(({ key }) => key));
   const hasSumDue = sumsDue(sums).length > 0;
@@ -119,8 +112,20 @@ export function* chooseAmount(
       (sum) => [sum, sum.isField && resultOf(sum.sentence.block, cells)] as const,
     ),
   );
+  // "From September the fee is £52."
+  const farAhead = new Set(
+    dates.flatMap(({ due, isRange, sentence }) =>
+      date &&
+      !isRange &&
+      daysBetween(date.due.date, due.date) > FAR_DAYS &&
+      sentence !== date.sentence
+        ? sentence
+        : [],
+    ),
+  );
+  const certain = sums.filter((sum) => !isHypothetical(sum) && !farAhead.has(sum.sentence));
   const prices = new Set(
-    sums
+    certain
       .filter(
         (sum) =>
           (has(sum.close, "amount", "pay", "total", "amountDue") &&
@@ -131,7 +136,7 @@ export function* chooseAmount(
       .map(({ key }) => key),
   );
   const plausible = new Set(
-    sums
+    certain
       .filter(
         ({ close, wide, sentence }) =>
           !isSmallPrint(sentence.block) &&
@@ -157,8 +162,16 @@ export function* chooseAmount(
       ? amountsWith(other, sums)
       : [],
   );
-  const later = payments.filter((other) => date && dayOf(other) > dayOf(date));
+  // Where the date has a sum of its own, any later day's is another price: "from 26 May, £70".
+  const later = (withDate.length > 0 ? dates : payments).filter(
+    (other) =>
+      date &&
+      dayOf(other) > dayOf(date) &&
+      (other.isScheduled || !other.isField || payments.includes(other)),
+  );
   const withOtherDate = new Set(later.flatMap((other) => amountsWith(other, sums)));
+  const laterCells = new Set([...withOtherDate].map(({ sentence }) => sentence.block));
+  const paid = new Set(dates.flatMap((other) => (other.isPaid ? amountsWith(other, sums) : [])));
 
   const candidates = yield* pausableMap(sums, (amount, index) => {
     const { close, wide, key, isField } = amount;
@@ -168,10 +181,22 @@ export function* chooseAmount(
     const isDue =
       has(close, "amountDue") || (isField && has(close, "due") && !has(close, "threat"));
     const isWithDate = withDate.includes(amount);
-    const isInClause = isWithDate && date && overlap(date.clause, amount);
+    const isInClause =
+      isWithDate &&
+      date &&
+      (overlap(date.clause, amount) ||
+        (date.isScheduled && block.isBareValue && before === date.sentence.block));
     const hasLabelBeside = close.some(
       (cue) => overlap(cue, amount.sentence) || (before && overlap(cue, before)),
     );
+    const isItem =
+      isField &&
+      !isWithDate &&
+      !hasLabelBeside &&
+      !result &&
+      [neighbourOf(block, "above", ROW_GAP), neighbourOf(block, "below", ROW_GAP)].some(
+        (cell) => cell && cells.has(cell) && cell.isBareValue,
+      );
     const score = weigh(document, "amount", amount, {
       dueLabel: isDue,
       inRunningText: !isField && (isDue || isTotal(amount)),
@@ -200,20 +225,16 @@ export function* chooseAmount(
       part:
         (isPart(amount) && !isInClause) ||
         (has(close, "discount") && Number(key) <= largestTotal / 3),
-      anotherBill: has(close, "previous", "next", "paid", "credit", "otherParty"),
+      anotherBill:
+        has(close, "previous", "next", "paid", "credit", "otherParty") || paid.has(amount),
       fee: has(close, "fee") && !has(close, "included"),
       rate: has(close, "rate"),
       inOffer: has(close, "offer") && !(isWithDate || isDue || isTotal(amount)),
       whenLate: has(isWithDate ? close : wide, "threat"),
-      withOtherDate: !isWithDate && withOtherDate.has(amount),
-      inColumn:
-        isField &&
-        !isWithDate &&
-        !hasLabelBeside &&
-        !result &&
-        [neighbourOf(block, "above", ROW_GAP), neighbourOf(block, "below", ROW_GAP)].some(
-          (cell) => cell && cells.has(cell) && cell.isBareValue,
-        ),
+      hypothetical: !isInClause && isHypothetical(amount),
+      withOtherDate:
+        !isWithDate && (withOtherDate.has(amount) || (result && above && laterCells.has(above))),
+      inColumn: isItem,
       workedOut:
         !isField &&
         !isSmallPrint(block) &&
@@ -221,10 +242,15 @@ export function* chooseAmount(
       addsUp: result === "sum",
       remainder: result === "remainder" && !isDue && !hasSumDue,
     });
-    return { ...amount, score };
+    return {
+      ...amount,
+      score,
+      isItem,
+      isAskedFor: isDue || isWithDate || has(close, "pay", "due"),
+    };
   });
   const best = clearWinner(candidates);
-  if (!best) return;
+  if (!best || isDoubtful(best, candidates, { document, dates, date })) return;
   // A sum that follows from those before it was read rightly.
   const earlier = amounts.filter(({ start }) => start < best.start).slice(-3);
   return isWorkedOut(best, earlier) || !isMisread(best, candidates) ? best : undefined;

@@ -1,9 +1,10 @@
 import { type Pausable, pausableFlatMap } from "../../time/pausable";
 import { type Context, inContext } from "../document/context";
-import { has } from "../document/cues";
+import { has, named } from "../document/cues";
 import { type Cue, type Document, type Value, coverageOf, findValues } from "../document/document";
 import type { CueName } from "../languages/postWords";
 import type { Span } from "../text/word";
+import { withLooseLabels } from "./looseLabels";
 
 /** `key` is the sum with a dot and two places, and with its sign. */
 export type Amount = Value &
@@ -51,7 +52,7 @@ export function* findAmounts(document: Document, dates: Span[]): Pausable<Amount
     };
   });
   // "Per day" goes with the sum before it, even where another follows at once.
-  return (yield* inContext(amounts, LABELS)).map((amount, index) => {
+  return withLooseLabels(document, yield* inContext(amounts, LABELS)).map((amount, index) => {
     if (!has(amount.wide, "rate")) return amount;
     const follows = (sum: Span | undefined, { name, start }: Cue) =>
       name === "rate" && start - 1 === sum?.end;
@@ -61,6 +62,20 @@ export function* findAmounts(document: Document, dates: Span[]): Pausable<Amount
     ];
     return { ...amount, close };
   });
+}
+
+/** "Up to £1,000" and "from £60" are not prices. */
+export const isBound = ({ close, start }: Amount): boolean =>
+  named(close, "bound").some(({ end }) => end === start - 1) && !has(close, "total", "amountDue");
+
+/** What could be charged, or will be if the reader does nothing: "you may be fined £80". */
+export function isHypothetical({ isField, close, wide }: Amount): boolean {
+  if (isField || has(close, "amountDue", "total", "discount")) return false;
+  const ifNotDone = has(wide, "unless") || (has(wide, "condition") && has(wide, "negation"));
+  // "If we don't have your £45" and "if you haven't yet, please pay £45" do ask for it.
+  if (ifNotDone) return !has(close, "negation", "unless", "ask");
+  const isOpen = has(wide, "condition") || (has(close, "may") && !has(wide, "ask"));
+  return isOpen && !has(wide, "pay", "due", "reach", "send");
 }
 
 /** What the document's fields call due. */
@@ -78,9 +93,21 @@ const CODES: Record<string, string> = {
   EU: "EUR",
 };
 
+/** What else shows whose dollar is meant, such as a postcode or a tax number. */
+const DOLLARS = {
+  USD: /\bUS[D$]/,
+  CAD: /\b[A-Z]\d[A-Z] \d[A-Z]\d\b/,
+  AUD: /\b(?:NSW|VIC|QLD|SA|WA|TAS|NT|ACT) \d{4}\b|\bABN:? \d\d/,
+};
+
 /** The amount's own currency, or else the first that the document names. */
 export function currencyOf(amount: Amount, { text }: Document): string | null {
   const sign = (amount.currency ?? new RegExp(CURRENCY).exec(text)?.[0])?.toUpperCase();
-  if (sign === "$") return /\b(?:CAD|AUD)\b/.exec(text)?.[0] ?? "USD";
+  if (sign === "$")
+    return (
+      /\b(?:CAD|AUD)\b/.exec(text)?.[0] ??
+      Object.entries(DOLLARS).find(([, mark]) => mark.test(text))?.[0] ??
+      "USD"
+    );
   return sign ? (CODES[sign.slice(0, 2)] ?? sign) : null;
 }

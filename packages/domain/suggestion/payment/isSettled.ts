@@ -4,7 +4,13 @@ import { headOf } from "../document/labels";
 import { ENOUGH, weigh } from "../document/weigh";
 import type { CueName } from "../languages/postWords";
 import { type Amount, sumsDue } from "./findAmounts";
-import { givesTimeToPay, isAboutPart, listsItsPayment, namesOneWay } from "./paidAlready";
+import {
+  givesTimeToPay,
+  isAboutPart,
+  isOneRowOfMore,
+  listsItsPayment,
+  namesOneWay,
+} from "./paidAlready";
 
 const OFFERS_IN_ADVERT = 4;
 const PAID_STAMP =
@@ -83,7 +89,9 @@ export function isSettled(document: Document, heading: Cue[], amounts: Amount[])
         stating("debit").some((each) => isMethod(each) || isArranged(each)) ||
         has(heading, "debit"),
       paid: stating("paid").some(
-        ({ cues }) => !has(cues, "part", "instalment") || has(cues, "total"),
+        (each) =>
+          has(each.cues, "total") ||
+          !(has(each.cues, "part", "instalment") || isOneRowOfMore(each, amounts)),
       ),
       paidAtCheckout:
         [
@@ -139,6 +147,11 @@ export function isSettled(document: Document, heading: Cue[], amounts: Amount[])
           has(each.cues, "debit", "collects") &&
           isDenied(each, "debit", "collects") &&
           !has(each.cues, "condition", "may", "noAction"),
+      ),
+      leftOutOfDebit: sentences.some(
+        ({ cues }, index) =>
+          has(cues, "notThis") &&
+          has([...cues, ...(sentences[index - 1]?.cues ?? [])], "debit", "collects"),
       ),
       explainsTransfer: stating("paymentReference").some(
         ({ cues }) => has(cues, "ask") && has(cues, "pay") && !has(cues, "collects", "debit"),

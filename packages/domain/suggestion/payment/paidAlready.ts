@@ -1,6 +1,6 @@
 import { has, named } from "../document/cues";
 import { type Document, type Sentence, lettered } from "../document/document";
-import { rowOf } from "../document/neighbours";
+import { neighbourOf, rowOf } from "../document/neighbours";
 import { hasContact } from "../document/zones";
 import { overlap } from "../text/word";
 import type { Amount } from "./findAmounts";
@@ -8,6 +8,8 @@ import type { Amount } from "./findAmounts";
 // A shop's invoice seldom says "paid". It names how, or lists the payment under its total.
 
 const SMALL_WORD = 3;
+// In line heights.
+const ROW_GAP = 1.5;
 
 const sizeOf = ({ key }: Amount) => Math.abs(Number(key));
 
@@ -35,6 +37,18 @@ export function isAboutPart(sentence: Sentence, amounts: Amount[]): boolean {
   const whole = Math.max(...amounts.map(sizeOf));
   return amounts.some(
     (sum) => (sum.sentence === sentence || row.includes(sum.sentence.block)) && sizeOf(sum) < whole,
+  );
+}
+
+/** Whether it follows a sum in a table's row, and a further sum stands under that one. */
+export function isOneRowOfMore({ block }: Sentence, amounts: Amount[]): boolean {
+  const cells = new Set(amounts.filter(sizeOf).map(({ sentence }) => sentence.block));
+  return (
+    !block.isProse &&
+    rowOf(block).some((cell) => {
+      const below = cell.right < block.left && neighbourOf(cell, "below", ROW_GAP);
+      return below && cells.has(cell) && cells.has(below);
+    })
   );
 }
 

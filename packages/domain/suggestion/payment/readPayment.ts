@@ -43,7 +43,15 @@ export function asksForMoney(
       )
     );
   if (chosen.action === "attend") return has(chosen.close, "pay");
-  if (chosen.action === "pay" || isBill || has(chosen.wide, "pay")) return true;
+  if (chosen.action === "pay" || has(chosen.wide, "pay")) return true;
+  // A reminder can be for papers, and name only the fine for not sending them.
+  if (isBill)
+    return amounts.some(
+      ({ isField, wide }) =>
+        isField ||
+        (has(wide, "pay", "due", "amountDue", "total") &&
+          !has(wide, "condition", "unless", "may", "threat")),
+    );
   return (
     chosen.action === "renew" &&
     amounts.some(({ isField, close }) => isField || has(close, "amount", "pay"))

@@ -1,0 +1,79 @@
+import type { WeighedDate } from "../deadlines/weighDates";
+import { has, named } from "../document/cues";
+import type { Document, Value } from "../document/document";
+import { ENOUGH } from "../document/weigh";
+import type { Amount } from "./findAmounts";
+import { looseLabels } from "./looseLabels";
+
+export type WeighedAmount = Amount & {
+  score: number;
+  /** The document says to pay it, or gives it the proposed date. A mere total is not asked for. */
+  isAskedFor: boolean;
+  /** One of a column, with no label of its own. */
+  isItem: boolean;
+};
+
+/** A sum with less may have won only because the right one was missed. */
+const SURE = 6.5;
+/** Sums whose scores are closer than this are about as likely. */
+const NEAR = 1.5;
+
+/** Read only once, and either one digit from a sum that is about as likely, or without the comma that the others have. */
+export function isMisread(best: WeighedAmount, all: WeighedAmount[]): boolean {
+  const others = all.filter(({ key }) => key !== best.key);
+  const isOneDigitOff = ({ key }: Amount) =>
+    key.length === best.key.length &&
+    Array.from(key).filter((digit, place) => digit !== best.key[place]).length === 1;
+  const lostComma =
+    !best.hasCents &&
+    /^\d{4}/.test(best.sentence.block.text.replace(/^\D+/, "")) &&
+    others.some(({ hasCents }) => hasCents);
+  return (
+    others.length === all.length - 1 &&
+    (lostComma || others.some((other) => other.score > best.score - NEAR && isOneDigitOff(other)))
+  );
+}
+
+/** "£45 for one child or £80 for two". With a date each, or as instalments, both hold. */
+function isOneOfTwo(best: WeighedAmount, rival: WeighedAmount, dates: Value[]): boolean {
+  const { sentence } = best;
+  const [first, second] = best.start < rival.start ? [best, rival] : [rival, best];
+  return (
+    rival.sentence === sentence &&
+    named(sentence.cues, "or").some(({ start }) => start > first.end && start < second.start) &&
+    !has(sentence.cues, "instalment", "rate", "discount", "minimum") &&
+    dates.filter((date) => date.sentence === sentence).length < 2
+  );
+}
+
+/** "£100 plus VAT". */
+const hasMoreOnTop = ({ sentence, end }: Amount, { text }: Document) =>
+  named(sentence.cues, "plus").some(({ start }) => start === end + 1) ||
+  text.startsWith(" + ", end);
+
+/** "A deposit is due by 2 April" and "pay it plus the late fee by 2 April". */
+function isForOtherThanTotal({ close, wide, sentence }: WeighedDate, total: Amount): boolean {
+  if (has(wide, "or", "discount", "threat", "condition")) return false;
+  if (has(close, "plus")) return has(close, "fee");
+  const namesShare =
+    has(close, "share") ||
+    (!has(wide, "fee", "part") && sentence.words.some(({ gap, is }) => is.of && gap.includes("%")));
+  return namesShare && !has([...total.wide, ...total.nearby], "share", "instalment");
+}
+
+/** Whether the document gives reason to think that another sum than the best one is meant. */
+export function isDoubtful(
+  best: WeighedAmount,
+  all: WeighedAmount[],
+  { document, dates, date }: { document: Document; dates: Value[]; date: WeighedDate | undefined },
+): boolean {
+  const rivals = all.filter(({ key, score }) => key !== best.key && score >= ENOUGH);
+  if (rivals.some((rival) => isOneOfTwo(best, rival, dates))) return true;
+  if (hasMoreOnTop(best, document) || (date && !best.isAskedFor && isForOtherThanTotal(date, best)))
+    return true;
+  if (best.score >= SURE) return false;
+  const hasRival = rivals.some(({ score, isAskedFor }) => isAskedFor && score > best.score - NEAR);
+  if (hasRival || best.isItem) return true;
+  // The figure beside "Amount due" was not read, and a total need not be the same.
+  return !best.isAskedFor && looseLabels(document, all).some(({ cues }) => has(cues, "amountDue"));
+}

@@ -1,0 +1,476 @@
+import { describe, expect, it } from "vitest";
+
+import { dayOf, drawnPage, read, readLetter } from "../../../../test/suggestion/letters";
+
+/** `expected` is the date, the amount and perhaps the reference, with "-" for none. */
+function check(language, heading, body, expected) {
+  const suggestion = readLetter(language, heading, body);
+  const { amount, reference } = suggestion.document?.payment ?? {};
+  const found = [dayOf(suggestion), amount?.value, reference?.value].map((value) => value ?? "-");
+  expect(found.slice(0, expected.split(" ").length).join(" ")).toBe(expected);
+}
+
+describe("a table of payments gives the next open one", () => {
+  it.each([
+    [
+      "en",
+      "Your payment plan",
+      "Balance   £300.00\n\nDate          Amount    Status\n15 Feb 2027   £50.00    Paid\n15 Mar 2027   £60.00    To pay\n15 Apr 2027   £240.00   To pay",
+      "03-15 60.00",
+    ],
+    [
+      "en",
+      "Your payment plan",
+      "Balance   £300.00\n\nDate          Amount\n15 Mar 2027   £60.00\n15 Apr 2027   £240.00",
+      "03-15 60.00",
+    ],
+    [
+      "en",
+      "Statement",
+      "Total   £350.00\n\nDue date      Amount    Status\n15 Feb 2027   £50.00    Paid\n15 Mar 2027   £60.00    Upcoming\n15 Apr 2027   £240.00   Upcoming",
+      "03-15 60.00",
+    ],
+    [
+      "en",
+      "Your arrangement",
+      "Balance   £300.00\n\n15 Feb 2027   £50.00    Received\n15 Mar 2027   £60.00    Due\n15 Apr 2027   £240.00   Due",
+      "03-15 60.00",
+    ],
+    [
+      "de",
+      "Zahlungsplan",
+      "Gesamt   350,00 €\n\nFällig am    Betrag\n15.02.2027   50,00 €    bezahlt am 12.02.2027\n15.03.2027   60,00 €\n15.04.2027   240,00 €",
+      "03-15 60.00",
+    ],
+    [
+      "de",
+      "Ratenvereinbarung",
+      "Gesamt   300,00 €\n\nDatum        Betrag\n15.03.2027   60,00 €\n15.04.2027   240,00 €",
+      "03-15 60.00",
+    ],
+    [
+      "de",
+      "Gebührenbescheid",
+      "Jahresbetrag   230,00 €\n\nFälligkeiten\n15.02.2027 (bezahlt)   15.05.2027   15.08.2027\n50,00 €                60,00 €      120,00 €",
+      "05-15 60.00",
+    ],
+    [
+      "de",
+      "Gebührenbescheid",
+      "Jahresbetrag   230,00 €\n\nFälligkeiten\n15.02.2027     15.05.2027   15.08.2027\n50,00 €        60,00 €      120,00 €",
+      "05-15 60.00",
+    ],
+    [
+      "fr",
+      "Votre échéancier",
+      "Total   350,00 €\n\nDate         Montant    État\n15/02/2027   50,00 €    Réglée\n15/03/2027   60,00 €    À venir\n15/04/2027   240,00 €   À venir",
+      "03-15 60.00",
+    ],
+    [
+      "es",
+      "Plan de pagos",
+      "Total   350,00 €\n\nFecha        Importe    Estado\n15/02/2027   50,00 €    Pagado\n15/03/2027   60,00 €    Pendiente\n15/04/2027   240,00 €   Pendiente",
+      "03-15 60.00",
+    ],
+    [
+      "it",
+      "Piano di rientro",
+      "Totale   350,00 €\n\nData         Importo    Stato\n15/02/2027   50,00 €    Pagata\n15/03/2027   60,00 €    Da pagare\n15/04/2027   240,00 €   Da pagare",
+      "03-15 60.00",
+    ],
+    [
+      "nl",
+      "Uw betalingsregeling",
+      "Totaal   € 350,00\n\nDatum        Bedrag     Status\n15-02-2027   € 50,00    Betaald\n15-03-2027   € 60,00    Open\n15-04-2027   € 240,00   Open",
+      "03-15 60.00",
+    ],
+  ])("in %s, under %j: %j", check);
+});
+
+describe("a price that rises by the day is the earliest", () => {
+  it.each([
+    [
+      "en",
+      "Penalty charge notice",
+      "Paid by 17/03/2027              £40.00\nPaid 18/03/2027 to 31/03/2027   £80.00\nLater than that                 £120.00",
+      "03-17 40.00",
+    ],
+    [
+      "en",
+      "Parking charge notice",
+      "If you pay                      Amount\non or before 17/03/2027         £40.00\nfrom 18/03/2027                 £80.00\nonce it is with our agents      £120.00",
+      "03-17 40.00",
+    ],
+    [
+      "en",
+      "Parking charge notice",
+      "If paid within 14 days      £40.00\nIf paid within 28 days      £80.00\nAfter 28 days               £120.00",
+      "03-17 40.00",
+    ],
+    [
+      "fr",
+      "Avis de contravention",
+      "Montant à payer\njusqu'au 17/03/2027     45,00 €\nà partir du 18/03/2027  90,00 €\nensuite                 135,00 €",
+      "03-17 45.00",
+    ],
+    [
+      "nl",
+      "Boete",
+      "Bij betaling          Bedrag\nvoor 17-03-2027       € 30,00\nvanaf 18-03-2027      € 60,00\nna een aanmaning      € 90,00",
+      "03-17 30.00",
+    ],
+    [
+      "de",
+      "Rechnung",
+      "Bei Zahlung          Betrag\nbis 17.03.2027       30,00 €\nab 18.03.2027        60,00 €\nam Veranstaltungstag  90,00 €",
+      "03-17 30.00",
+    ],
+  ])("in %s, under %j: %j", check);
+});
+
+describe("a fine for papers that don't come is not to pay", () => {
+  it.each([
+    [
+      "en",
+      "Final reminder",
+      "Please send us your tax return by 2 April 2027.\n\nThe law allows for a fine of up to £1,000 in such cases.",
+      "04-02 -",
+    ],
+    [
+      "en",
+      "Overdue: your annual return",
+      "Please send us the form by 2 April 2027.\n\nIf you do not, you will have to pay a penalty of £100.",
+      "04-02 -",
+    ],
+    [
+      "en",
+      "Overdue: your annual return",
+      "Please send us the form by 2 April 2027.\n\nYou may have to pay a penalty of £100 for a late return.",
+      "04-02 -",
+    ],
+    [
+      "de",
+      "Mahnung",
+      "Bitte reichen Sie die Unterlagen bis zum 02.04.2027 ein.\n\nDas Gesetz sieht dafür eine Geldbuße von 500,00 € vor.",
+      "04-02 -",
+    ],
+    [
+      "fr",
+      "Mise en demeure",
+      "Merci de nous retourner votre déclaration avant le 2 avril 2027.\n\nUne amende d'un montant de 150 € pourra vous être appliquée par nos services.",
+      "04-02 -",
+    ],
+    [
+      "es",
+      "Requerimiento",
+      "Debe presentar la declaración antes del 2 de abril de 2027.\n\nSi no la presenta, deberá pagar una sanción por importe de 200 €.",
+      "04-02 -",
+    ],
+    [
+      "it",
+      "Sollecito",
+      "La preghiamo di inviare il modulo entro il 2 aprile 2027.\n\nLa legge prevede in questi casi una sanzione fino a euro 500,00.",
+      "04-02 -",
+    ],
+    [
+      "nl",
+      "Aanmaning",
+      "Stuur uw aangifte uiterlijk 2 april 2027 naar ons op.\n\nAls u dat niet doet, moet u een boete van € 385 betalen.",
+      "04-02 -",
+    ],
+    [
+      "nl",
+      "Aanmaning",
+      "Stuur uw aangifte uiterlijk 2 april 2027 naar ons op.\n\nDoet u dat niet? Dan moet u een boete van € 385 betalen.",
+      "04-02 -",
+    ],
+  ])("in %s, under %j: %j", check);
+});
+
+describe("a sum with a condition or a far date counts only if it is asked for", () => {
+  it.each([
+    [
+      "en",
+      "Reminder",
+      "If you have not yet done so, please pay £45.00 into our account.\n\nDue date: 2 April 2027",
+      "04-02 45.00",
+    ],
+    [
+      "en",
+      "Reminder",
+      "If we do not receive £45.00 by 2 April 2027, the cost will be £70.00.",
+      "04-02 45.00",
+    ],
+    [
+      "en",
+      "Invoice",
+      "You can pay the fee of £45.00 online or at our office.\n\nDue date: 2 April 2027",
+      "04-02 45.00",
+    ],
+    [
+      "en",
+      "Invoice",
+      "The two visits add up to £45.00. Please pay by 2 April 2027.",
+      "04-02 45.00",
+    ],
+    [
+      "en",
+      "Invoice",
+      "Please pay by 2 April 2027.\n\nIf you need a paper copy of this invoice, the charge is £5.00.",
+      "04-02 -",
+    ],
+    [
+      "de",
+      "Rechnung",
+      "Zahlbar bis 02.04.2027.\n\nFalls Sie eine Zweitschrift benötigen, kostet diese bei uns 5,00 €.",
+      "04-02 -",
+    ],
+    [
+      "en",
+      "Invoice",
+      "Please pay by 2 April 2027.\n\nFrom 1 September 2027 the fee will be £52.00.",
+      "04-02 -",
+    ],
+    [
+      "de",
+      "Rechnung",
+      "Zahlbar bis 02.04.2027.\n\nAb dem 01.09.2027 beträgt der Beitrag für alle Mitglieder 52,00 €.",
+      "04-02 -",
+    ],
+    [
+      "en",
+      "Invoice",
+      "The fee is £48.00 for this season. Please pay by 2 April 2027.\n\nFrom 1 September 2027 the fee will be £52.00.",
+      "04-02 48.00",
+    ],
+  ])("in %s, under %j: %j", check);
+});
+
+describe("a bill that the direct debit leaves out is to pay", () => {
+  it.each([
+    [
+      "en",
+      "Invoice",
+      "Total   £45.00\nDue date: 2 April 2027\n\nWe collect your rent by Direct Debit, but not this invoice.",
+      "04-02 45.00",
+    ],
+    [
+      "en",
+      "Invoice",
+      "Total   £45.00\nDue date: 2 April 2027\n\nYour rent is collected by Direct Debit. That does not cover this invoice.",
+      "04-02 45.00",
+    ],
+    [
+      "de",
+      "Rechnung",
+      "Gesamt   45,00 €\nZahlbar bis 02.04.2027\n\nIhre Beiträge buchen wir ab, diese Rechnung jedoch nicht.",
+      "04-02 45.00",
+    ],
+    [
+      "de",
+      "Rechnung",
+      "Gesamt   45,00 €\n\nDer Betrag muss bis 02.04.2027 eingehen. Ihre Beiträge werden abgebucht. Das gilt nicht für diese Rechnung.",
+      "04-02 45.00",
+    ],
+    [
+      "fr",
+      "Facture",
+      "Total   45,00 €\nÉchéance : 02/04/2027\n\nVos cotisations sont prélevées, mais pas cette facture.",
+      "04-02 45.00",
+    ],
+    [
+      "es",
+      "Factura",
+      "Total   45,00 €\nVencimiento: 02/04/2027\n\nSus cuotas se cargan en cuenta, pero esta factura no.",
+      "04-02 45.00",
+    ],
+    [
+      "it",
+      "Fattura",
+      "Totale   45,00 €\nScadenza: 02/04/2027\n\nIl canone viene addebitato in conto, ma non questa fattura.",
+      "04-02 45.00",
+    ],
+    [
+      "nl",
+      "Factuur",
+      "Totaal   € 45,00\nVervaldatum: 02-04-2027\n\nDe huur wordt afgeschreven, maar deze factuur niet.",
+      "04-02 45.00",
+    ],
+  ])("in %s, under %j: %j", check);
+});
+
+describe("no sum stands in for one that is missing or a matter of choice", () => {
+  it.each([
+    [
+      "en",
+      "Invoice",
+      "Total   £300.00\nDeposit   £100.00\nBalance due\n\nPlease pay by 2 April 2027.",
+      "04-02 -",
+    ],
+    [
+      "de",
+      "Rechnung",
+      "Gesamt   300,00 €\nAnzahlung   100,00 €\nZahlbetrag   2OO,OO\n\nZahlbar bis 02.04.2027.",
+      "04-02 -",
+    ],
+    [
+      "en",
+      "Statement",
+      "Visit      You owe\nCheck-up   £27.00\nX-ray      £10.00\n\nPlease pay by 2 April 2027.",
+      "04-02 -",
+    ],
+    [
+      "en",
+      "Invoice",
+      "Members pay £45.00 for the season at our club. Guests pay £60.00 for the same.\n\nPlease pay by 2 April 2027.",
+      "04-02 -",
+    ],
+    [
+      "en",
+      "Invoice",
+      "Please pay £45.00 for one child or £80.00 for two by 2 April 2027.",
+      "04-02 -",
+    ],
+    [
+      "de",
+      "Rechnung",
+      "Bitte überweisen Sie bis zum 02.04.2027 den Beitrag von 45,00 € (Einzelperson) oder 80,00 € (Familie).",
+      "04-02 -",
+    ],
+  ])("in %s, under %j: %j", check);
+});
+
+describe("a sum is left out where more or less than it is asked for", () => {
+  it.each([
+    [
+      "en",
+      "Invoice",
+      "Total   £240.00\n\nPlease pay half by 2 April 2027 and the rest on arrival.",
+      "04-02 -",
+    ],
+    [
+      "de",
+      "Rechnung",
+      "Gesamt   240,00 €\n\nBitte überweisen Sie 30 % des Betrags bis zum 02.04.2027.",
+      "04-02 -",
+    ],
+    [
+      "fr",
+      "Facture",
+      "Total TTC   240,00 €\n\nUn acompte de 30 % est à verser avant le 2 avril 2027.",
+      "04-02 -",
+    ],
+    ["en", "Invoice", "Total   £240.00\n\nA deposit of 25% is due by 2 April 2027.", "04-02 -"],
+    ["en", "Invoice", "Total   £240.00\n\nThe first instalment is due by 2 April 2027.", "04-02 -"],
+    [
+      "it",
+      "Fattura",
+      "Totale   240,00 €\n\nLa prima rata scade il 2 aprile 2027, la seconda rata il 2 giugno 2027.",
+      "04-02 -",
+    ],
+    [
+      "nl",
+      "Aanslag",
+      "Totaal   € 240,00\n\nU betaalt in twee termijnen. De eerste termijn vervalt op 2 april 2027 en de tweede op 2 juni 2027.",
+      "04-02 -",
+    ],
+    [
+      "en",
+      "Invoice",
+      "Total   £240.00\n\nPlease pay by 2 April 2027 or call us about a payment plan.",
+      "04-02 240.00",
+    ],
+    [
+      "en",
+      "Invoice",
+      "Total   £240.00\n\nPlease pay by 2 April 2027, or 4% interest will be added.",
+      "04-02 240.00",
+    ],
+    [
+      "en",
+      "Reminder",
+      "Our invoice for £120.00 is unpaid. You have paid £50.00 so far. Please pay the rest by 2 April 2027.",
+      "04-02 -",
+    ],
+    [
+      "de",
+      "Mahnung",
+      "Rechnungsbetrag   120,00 €\nMahngebühr   5,00 €\n\nBitte überweisen Sie den Betrag zuzüglich Mahngebühr bis zum 02.04.2027.",
+      "04-02 -",
+    ],
+    ["en", "Reminder", "Please pay £120.00 plus a late fee of £10.00 by 2 April 2027.", "04-02 -"],
+    [
+      "fr",
+      "Relance",
+      "Merci de régler 120,00 € plus 10,00 € de frais de relance avant le 2 avril 2027.",
+      "04-02 -",
+    ],
+    ["en", "Invoice", "Please pay £100.00 plus VAT by 2 April 2027.", "04-02 -"],
+    ["de", "Rechnung", "Bitte überweisen Sie 100,00 € zzgl. MwSt. bis zum 02.04.2027.", "04-02 -"],
+    [
+      "en",
+      "Reminder",
+      "Please pay £120.00 plus a late fee of £10.00, a total of £130.00, by 2 April 2027.",
+      "04-02 130.00",
+    ],
+  ])("in %s, under %j: %j", check);
+});
+
+describe("the reference is the one that is asked for", () => {
+  it.each([
+    [
+      "de",
+      "Rechnung",
+      "Rechnung Nr. 2291\nGesamt 20,00 €\n\nAls Zahlungsreferenz führen Sie bitte 77/0644 an.",
+      "- 20.00 77/0644",
+    ],
+    [
+      "de",
+      "Rechnung",
+      "Rechnung Nr. 2291\nGesamt 20,00 €\n\nAls Verwendungszweck geben Sie bitte unbedingt 77/0644 an.",
+      "- 20.00 77/0644",
+    ],
+    [
+      "en",
+      "Invoice",
+      "Invoice no. 2291\nTotal £20.00\n\nAs the payment reference, please always use 77/0644.",
+      "- 20.00 77/0644",
+    ],
+    [
+      "en",
+      "Invoice",
+      "Invoice no. 2291\nTotal £20.00\n\nUse your surname as the reference and send it to 31926819.",
+      "- 20.00 -",
+    ],
+  ])("in %s, under %j: %j", check);
+});
+
+it("pairs a total with its label across a curled page", () => {
+  const page = drawnPage(`#Tern Clinic Ltd
+4 Weir Road, York YO1 7HH
+3 March 2027
+
+#Invoice
+
+Visit                                                  You owe
+Check-up                                               £21.00
+Plaster                                                £14.00
+
+
+Balance due                                                    £35.00
+
+Please pay by 2 April 2027.`);
+  const { flatBox } = page.lines.find(({ text }) => text === "£35.00");
+  flatBox.y += 0.8 * flatBox.height;
+  expect(read(page).document?.payment?.amount?.value).toBe("35.00");
+});
+
+it.each([
+  ["Halifax, NS B3H 1A1", "CAD"],
+  ["Hobart TAS 7000", "AUD"],
+  ["Tacoma, WA 98402", "USD"],
+  ["Halifax, NS B3H 1A1\nAll prices in USD", "USD"],
+])("takes the dollar of %j for %s", (town, currency) => {
+  const text = `Tern Glass Inc\n4 Weir Road\n${town}\n\nInvoice no. 2291\n\nGlazing   $80.00\nTotal due   $80.00\nDue date: April 2, 2027`;
+  expect(read(text, "en-US").document?.payment?.currency).toBe(currency);
+});
