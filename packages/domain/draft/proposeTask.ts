@@ -1,4 +1,5 @@
-import { allDay, isSameDue } from "../due/due";
+import { allDay, dueToText } from "../due/due";
+import { distinctBy } from "../lib/distinctBy";
 import type { ReadingContext } from "../suggestion/dates/readingContext";
 import { type Suggestion, suggestTask } from "../suggestion/suggestTask";
 
@@ -12,13 +13,17 @@ const saysItAll = (text: string, { title, due }: Suggestion): boolean =>
 
 /** The page names the task best, but the person who wrote the caption knows when it is due. */
 function withCaption(ofPages: Suggestion, ofCaption: Suggestion): Suggestion {
-  const titles = [ofPages.title, ofCaption.title, ...ofPages.otherTitles]
-    .filter((title) => title !== null)
-    .filter((title, at, all) => all.findIndex(({ text }) => text === title.text) === at);
+  const titles = distinctBy(
+    [ofPages.title, ofCaption.title, ...ofPages.otherTitles].filter((title) => title !== null),
+    ({ text }) => text,
+  );
   const due = ofCaption.due ?? ofPages.due;
-  const dues = [due, ofPages.due, ...ofCaption.otherDues, ...ofPages.otherDues]
-    .filter((each) => each !== null)
-    .filter((each, at, all) => all.findIndex((other) => isSameDue(other.due, each.due)) === at);
+  const dues = distinctBy(
+    [due, ofPages.due, ...ofCaption.otherDues, ...ofPages.otherDues].filter(
+      (each) => each !== null,
+    ),
+    (each) => dueToText(each.due),
+  );
   return {
     ...ofPages,
     title: titles[0] ?? null,

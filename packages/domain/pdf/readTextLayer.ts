@@ -13,7 +13,6 @@ const turnPoint = ({ x, y }: Point, quarters: number): Point =>
 
 /** A word where it stands after the page has been turned. */
 type TurnedWord = PdfWord & { word: PdfWord };
-type Turn = { quarters: number; runs: TurnedWord[][] };
 
 const turnByQuarter = ({ word, text, left, top, right, bottom }: TurnedWord): TurnedWord => ({
   word,
@@ -24,22 +23,22 @@ const turnByQuarter = ({ word, text, left, top, right, bottom }: TurnedWord): Tu
   bottom: right,
 });
 
-/** The runs of words on the page as it is, and after each quarter turn. */
-function* turnsOf(words: PdfWord[]): Pausable<Turn[]> {
-  const turns: Turn[] = [];
-  let turned = words.map((word) => ({ word, ...word }));
-  for (let quarters = 0; quarters < 4; quarters++) {
-    if (quarters > 0) turned = turned.map(turnByQuarter);
-    yield;
-    turns.push({ quarters, runs: findRuns(turned) });
-    yield;
-  }
-  return turns;
+function* runsAfterTurn(words: TurnedWord[], quarters: number) {
+  let turned = words;
+  for (let turns = 0; turns < quarters; turns++) turned = turned.map(turnByQuarter);
+  yield;
+  return { quarters, runs: findRuns(turned) };
 }
 
 /** No system says which way text runs. It is the way in which most words follow each other. */
-const likeliest = (turns: Turn[]) =>
-  turns.reduce((best, other) => (other.runs.length < best.runs.length ? other : best));
+function* turnToRead(words: TurnedWord[], first: number, ...others: number[]) {
+  let best = yield* runsAfterTurn(words, first % 4);
+  for (const quarters of others) {
+    const other = yield* runsAfterTurn(words, quarters % 4);
+    if (other.runs.length < best.runs.length) best = other;
+  }
+  return best;
+}
 
 function onThePage(run: PdfWord[], quarters: number): FoundText {
   const { text, left, top, right, bottom } = joinRun(run);
@@ -67,16 +66,18 @@ export function* readTextLayer(layer: PdfWord[], page: Size): Pausable<Recognize
     return yield* findReadingOrder(found, page);
   }
 
-  const turns = yield* turnsOf(yield* tidyWords(layer, page));
-  const body = likeliest(turns);
-  // Print up the margin, or a slip on its side, would cut into the lines beside it.
-  const side = likeliest([3, 1].flatMap((more) => turns[(body.quarters + more) % 4] ?? []));
+  const words = (yield* tidyWords(layer, page)).map((word) => ({ word, ...word }));
+  const body = yield* turnToRead(words, 0, 1, 2, 3);
   const onEnd = new Set(
     body.runs
       .flat()
       .filter(standsOnEnd)
       .map(({ word }) => word),
   );
+  if (onEnd.size === 0) return words.length > 0 ? yield* linesOf(body.runs, body.quarters) : null;
+
+  // Print up the margin, or a slip on its side, would cut into the lines beside it.
+  const side = yield* turnToRead(words, body.quarters + 3, body.quarters + 1);
   const sideRuns = side.runs.filter((run) => run.some(({ word }) => onEnd.has(word)));
   const aside = new Set(sideRuns.flat().map(({ word }) => word));
   const bodyRuns = body.runs.filter((run) => run.some(({ word }) => !aside.has(word)));

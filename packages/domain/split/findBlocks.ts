@@ -3,6 +3,7 @@ import { isProse, mayWrap } from "../attachment/layout/prose";
 import { groupNeighbours } from "../lib/groupNeighbours";
 import { hasLetterOrDigit, startsInLowerCase } from "../text/letters";
 import { withoutListMarks } from "../text/listMarks";
+import { type Pausable, pausableMap } from "../time/pausable";
 
 /** Lines that belong together, without their bullets. */
 export type FoundBlock = {
@@ -55,10 +56,10 @@ function runsOn(line: Line, block: Line[], widest: number): boolean {
 }
 
 /** Groups a photo's lines into paragraphs and list items, and selects the items that are still open. */
-export function findBlocks(
+export function* findBlocks(
   recognized: TextLine[],
   withoutDate: (text: string) => string,
-): FoundBlock[] {
+): Pausable<FoundBlock[]> {
   const lines = withoutListMarks(recognized).filter((line) => hasLetterOrDigit(line.text));
   const widest = Math.max(...lines.map(widthOf));
   const continuations = new Set(findContinuations(lines));
@@ -91,7 +92,7 @@ export function findBlocks(
     return name === "" || (index === 0 && LIST_NAME.test(name));
   }
 
-  return blocks.map((block, index) => {
+  return yield* pausableMap(blocks, (block, index) => {
     const [first] = block;
     const isHeading = headsList(first, index);
     const isCell = [blocks[index - 1], blocks[index + 1]].some((other) =>

@@ -47,7 +47,7 @@ function* cutUp(
   lines: TextLine[],
   context: ReadingContext,
 ): Pausable<{ items: FoundBlock[]; letter?: LetterBlock[] }> {
-  const items = findBlocks(lines, (text) =>
+  const items = yield* findBlocks(lines, (text) =>
     text.replace(dateIn(text, context)?.phrase ?? "", "").trim(),
   );
   const isList = items.filter((item) => item.isSelected).length >= items.length / 2;

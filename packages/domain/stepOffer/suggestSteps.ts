@@ -6,6 +6,7 @@ import type { DocumentFacts } from "../suggestion/readDocument";
 import { tidyText } from "../suggestion/text/tidyText";
 import { withCapital } from "../text/letters";
 import { unicode } from "../text/unicodePattern";
+import { atOnce } from "../time/pausable";
 import { listedThings } from "./listedThings";
 import { requestedThings } from "./requestedThings";
 
@@ -15,7 +16,7 @@ const CARD_LINE = /\d[.:/h]\d|\d{4}|\d ?[ap]m\b|[:,.?!]$/i;
 
 function listItems({ text, lines = [] }: PageText): string[] {
   const written = correctedLines(lines, tidyText(text));
-  const blocks = findBlocks(written, (line) => line);
+  const blocks = atOnce(findBlocks(written, (line) => line));
   const items = blocks.filter(({ isSelected }) => isSelected).map(({ lines }) => lines);
   const titles = items.map((item) => item.map((line) => line.text).join(" "));
   const whole = new Set(written.map((line) => line.text));

@@ -1,4 +1,5 @@
 import { dueToText } from "../due/due";
+import { distinctBy } from "../lib/distinctBy";
 import type { RepeatRule } from "../repeat/repeatRule";
 import { type Pausable, atOnce } from "../time/pausable";
 import type { ReadingContext } from "./dates/readingContext";
@@ -37,13 +38,6 @@ type Reading = {
 
 const MAX_TITLES = 4;
 const MAX_DUES = 4;
-
-function firstDistinct<Item>(items: Item[], count: number, keyOf: (item: Item) => string): Item[] {
-  const seen = new Set<string>();
-  return items.filter(
-    (item) => seen.size < count && !seen.has(keyOf(item)) && seen.add(keyOf(item)),
-  );
-}
 
 /** Notes are read one by one. The first gives the title, and the first with a date gives that. */
 function* readNotes(
@@ -120,13 +114,13 @@ function* read(
 export function* findSuggestion(pages: PageText[], context: ReadingContext): Pausable<Suggestion> {
   const document = yield* parseDocument(pages, context);
   const { isDue, facts, ...found } = yield* read(document, pages, context);
-  const titles = firstDistinct(found.titles, MAX_TITLES, ({ text }) => text.toLowerCase());
-  const dues = firstDistinct(found.dates, MAX_DUES, ({ due }) => dueToText(due));
+  const titles = distinctBy(found.titles, ({ text }) => text.toLowerCase());
+  const dues = distinctBy(found.dates, ({ due }) => dueToText(due));
   return {
     title: titles[0] ?? null,
     due: (isDue && dues[0]) || null,
-    otherTitles: titles.slice(1),
-    otherDues: dues.slice(isDue ? 1 : 0),
+    otherTitles: titles.slice(1, MAX_TITLES),
+    otherDues: dues.slice(isDue ? 1 : 0, MAX_DUES),
     hasUnclearRepeat: found.hasUnclearRepeat,
     document: facts ?? null,
     weighings: document?.weighings ?? [],

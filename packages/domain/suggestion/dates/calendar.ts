@@ -1,5 +1,8 @@
 import { type WallDate, addDays, wallFromMillis, weekdayOf } from "../../time/wallTime";
 
+/** A date without a year that would be further off than this may well lie behind. */
+export const FAR_DAYS = 250;
+
 /** Days and months past their end run over, so day 0 is the last of the month before. */
 export const dateOf = (year: number, month: number, day: number): WallDate =>
   wallFromMillis(Date.UTC(year, month - 1, day)).date;

@@ -27,8 +27,11 @@ import { readWrittenDate } from "./writtenDate";
 
 type Reader = (word: Word, context: PartContext) => Part;
 
-/** Digits are attached to what stands before them in "£4.10" and "KF-20". */
-type Kind = Tag | "digits" | "attachedDigits";
+/**
+ * Digits are attached to what stands before them in "£4.10" and "KF-20". The articles "a" and "un"
+ * are numbers too, but not spelt-out ones.
+ */
+type Kind = Tag | "digits" | "attachedDigits" | "speltOut";
 
 /** In the order in which they are tried, each with the kinds of words that it can start on. */
 const READERS: [Reader, ...Kind[]][] = [
@@ -36,11 +39,11 @@ const READERS: [Reader, ...Kind[]][] = [
   [readNamedDay, "namedDay", "week", "periodEnd"],
   [readHoliday, "holiday", "which"],
   [readNthWeekday, "ordinal"],
-  [readWrittenDate, "digits", "number", "ordinal", "month", "partOfMonth"],
-  [readDayOfMonth, "digits", "number", "ordinal"],
+  [readWrittenDate, "digits", "speltOut", "ordinal", "month", "partOfMonth"],
+  [readDayOfMonth, "digits", "speltOut", "ordinal"],
   [readNumericDate, "digits", "attachedDigits"],
   [readWeekday, "weekday", "shortWeekday", "which"],
-  [readClockTime, "digits", "attachedDigits", "number", "beforeHour", "namedHour"],
+  [readClockTime, "digits", "attachedDigits", "speltOut", "beforeHour", "namedHour"],
   [readDayPart, "dayPart"],
 ];
 const LEADS = ["by", "on", "at", "from", "filler"] as const;
@@ -58,7 +61,8 @@ const usesOf = memoize((joined) => {
 
 function kindsOf(word: Word): string {
   const tags = word.isTagged ? Object.keys(word.is).join() : "";
-  if (word.digits === undefined) return tags;
+  if (word.digits === undefined)
+    return word.is.number && word.text.length > 2 ? `${tags},speltOut` : tags;
   const kind = continuesSomething(word) ? "attachedDigits" : "digits";
   return tags ? `${tags},${kind}` : kind;
 }
@@ -138,13 +142,17 @@ export function readPhrase(first: Word, context: DateContext, only?: "day"): Phr
   return tail && !startsLine(next) ? { ...phrase, last: tail.last } : phrase;
 }
 
+/** With no word to lead up to it, a number needs another, a known word or an "@" to say when. */
+const canStart = ({ isTagged, digits, gap, next }: Word) =>
+  isTagged ||
+  (digits !== undefined && (next.isTagged || next.digits !== undefined || gap.includes("@")));
+
 /** Every run of words that could say when, in reading order. */
 export function findPhrases(words: Word[], context: DateContext): Phrase[] {
   const phrases: Phrase[] = [];
   let readUpTo = 0;
-  for (const word of words) {
-    const isUnknown = word.digits === undefined && !word.isTagged;
-    if (word.start < readUpTo || isUnknown) continue;
+  for (const word of words.filter(canStart)) {
+    if (word.start < readUpTo) continue;
     const phrase = readPhrase(word, context);
     if (phrase) phrases.push(phrase);
     // Stepping over whole idioms keeps "tomorrow" out of "guten Morgen" and "por la mañana".

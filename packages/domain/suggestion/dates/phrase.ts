@@ -46,6 +46,10 @@ export type PartContext = DateContext & {
   said: Parts;
 };
 
+/** The "6 October" of "4 to 6 October". */
+export const endOfRange = ({ calendar }: Parts): Parts | undefined =>
+  calendar?.lastDay ? { calendar: { ...calendar, day: calendar.lastDay } } : undefined;
+
 export const namesDay = ({
   calendar,
   namedDay,

@@ -1,6 +1,7 @@
 import type { Due } from "../../due/due";
 import { type WallDate, daysBetween } from "../../time/wallTime";
 import type { Page } from "../text/page";
+import { FAR_DAYS } from "./calendar";
 import { isLedBy } from "./findPhrases";
 import { type Phrase, namesDay } from "./phrase";
 import { type Cue, wordsBefore } from "./surroundings";
@@ -12,9 +13,6 @@ import { type Cue, wordsBefore } from "./surroundings";
 export type Verdict = "due" | "weak" | "aside" | "none";
 
 type Case = { phrase: Phrase; due: Due; cue: Cue | undefined; startsRange: boolean };
-
-/** A date without a year that would be further off than this may well lie just behind. */
-const FAR_DAYS = 250;
 
 const isOver = (cue: Cue | undefined) => cue === "past" || cue === "issued";
 

@@ -151,13 +151,7 @@ function possibleStarts(words: Word[]): Word[] {
     .filter(({ digits, isTagged }) => isTagged || digits !== undefined)
     .reverse())
     if (canBeCore(word) || (starts.size > 0 && leadsToStart(word))) starts.add(word);
-  // With no word to lead up to it, a number needs another, a known word or an "@" to say when.
-  return [...starts]
-    .reverse()
-    .filter(
-      ({ isTagged, gap, next }) =>
-        isTagged || next.isTagged || next.digits !== undefined || gap.includes("@"),
-    );
+  return [...starts].reverse();
 }
 
 /** "07.50" could be a price, but not in a field for the time. */

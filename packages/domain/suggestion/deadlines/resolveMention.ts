@@ -5,8 +5,9 @@ import {
   addToDate,
   daysBetween,
 } from "../../time/wallTime";
-import { calendarOf, dateOf } from "../dates/calendar";
+import { FAR_DAYS, calendarOf, dateOf } from "../dates/calendar";
 import type { Parts, Phrase } from "../dates/phrase";
+import { endOfRange } from "../dates/phrase";
 import { resolvePhrase, resolveTime } from "../dates/resolvePhrase";
 import { has } from "../document/cues";
 import type { Block } from "../document/document";
@@ -14,8 +15,6 @@ import { rowOf, walk } from "../document/neighbours";
 import { wordsFrom } from "../text/word";
 import type { Mention, TimeMention } from "./mentions";
 
-/** A date without a year that would be further off than this lies behind. */
-const FAR_DAYS = 250;
 // In line heights.
 const TIME_GAP = 4;
 const ROWS_APART = 4;
@@ -45,14 +44,9 @@ export function resolveMention(
     return { first: has(close, "monthEnd") ? dateOf(year, month + 1, 0) : date };
   }
   if (!phrase) return { first: now.date };
-  const { calendar } = phrase.parts;
-  const end =
-    until?.parts ??
-    (calendar?.lastDay ? { calendar: { ...calendar, day: calendar.lastDay } } : undefined);
-  const [first, last] = [
-    resolveDay(phrase.parts, now, written),
-    end && resolveDay(end, now, written),
-  ];
+  const end = until?.parts ?? endOfRange(phrase.parts);
+  const first = resolveDay(phrase.parts, now, written);
+  const last = end && resolveDay(end, now, written);
   // The year of "1 October to 31 December 2026" is that of its start too.
   return { first: first && last && first > last ? addToDate(first, -1, "year") : first, last };
 }
@@ -71,7 +65,7 @@ export const deadlineTime = ({ phrase }: Mention): WallTime | null =>
 /** An appointment's time where it stands apart: in a field close by, or in the same or the next sentence. */
 export function findTime(
   { sentence, phrase, end, isField }: Mention,
-  times: TimeMention[],
+  timesOnPage: TimeMention[],
   next: Mention | undefined,
 ) {
   if (!phrase || (phrase.parts.clock && !isWindow(phrase))) return;
@@ -82,9 +76,8 @@ export function findTime(
     ...walk(block, "below", TIME_GAP, ROWS_APART),
   ];
   const [top = 0, bottom = 0] = [column[0]?.top, column.at(-1)?.bottom];
-  const isLevel = (cell: Block) =>
-    cell.page === block.page && cell.bottom > top && cell.top < bottom;
-  const open = times.filter(
+  const isLevel = (cell: Block) => cell.bottom > top && cell.top < bottom;
+  const open = timesOnPage.filter(
     (time) =>
       isLevel(time.sentence.block) &&
       !has(time.sentence === sentence ? time.close : time.wide, "closure", "contact"),

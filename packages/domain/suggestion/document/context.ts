@@ -83,8 +83,8 @@ function openingOf(block: Block, head: Block | undefined): Sentence | undefined 
   return runsOn && !/[.!?]$/.test(head.text) && !/: \S/.test(block.text) ? opening : undefined;
 }
 
-/** `others` are the values of the same sort, and `telling` the cues that a label of one can have. */
-function contextOf(value: Value, others: Value[], telling: CueName[]): Context {
+/** `others` are the values of the same sort, and `labelNames` the cues that a label of one can have. */
+function contextOf(value: Value, others: Value[], labelNames: CueName[]): Context {
   const { sentence } = value;
   const { block } = sentence;
   const rivals = others.filter(
@@ -101,8 +101,8 @@ function contextOf(value: Value, others: Value[], telling: CueName[]): Context {
   // A word inside the value, as in "Balance invoice 214", is not its label.
   const around = own.filter(({ start, end }) => start <= value.start || end >= value.end);
   const label =
-    isField && !has(around, ...telling) && !/: \S/.test(block.text)
-      ? labelOf(value, rivals, telling)
+    isField && !has(around, ...labelNames) && !/: \S/.test(block.text)
+      ? labelOf(value, rivals, labelNames)
       : undefined;
   const labelCues = label?.cues ?? [];
 
@@ -130,13 +130,13 @@ function contextOf(value: Value, others: Value[], telling: CueName[]): Context {
 /** The values with their contexts. They are in the order of the text, so rivals stand close by. */
 export const inContext = <Found extends Value>(
   values: Found[],
-  telling: CueName[],
+  labelNames: CueName[],
 ): Pausable<(Found & Context)[]> =>
   pausableMap(
     values.slice(0, VALUES_PER_PAGE * ((values.at(-1)?.sentence.block.page ?? 0) + 1)),
     (value, index) =>
       Object.assign(
-        contextOf(value, values.slice(Math.max(0, index - 4), index + 5), telling),
+        contextOf(value, values.slice(Math.max(0, index - 4), index + 5), labelNames),
         value,
       ),
   );

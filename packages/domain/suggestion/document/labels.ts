@@ -21,10 +21,10 @@ const IS_COMPLETE = unicode`: \S|\d[.,]\d\d\b|\d{4}(?: \d|$)|\p{Ll}{6}\.$`;
 const isOnlyWords = (block: Block) => !block.isProse && !/\d/.test(block.text);
 
 /** Recognition can run a row of column heads together: "Invoice date Due date". */
-function cuesOfColumn(head: Block, value: Value, others: Span[], telling: CueName[]): Cue[] {
+function cuesOfColumn(head: Block, value: Value, others: Span[], labelNames: CueName[]): Cue[] {
   const { block } = value.sentence;
   const cues = head.sentences.at(-1)?.cues ?? [];
-  const starts = [...new Set(named(cues, ...telling).map(({ start }) => start))];
+  const starts = [...new Set(named(cues, ...labelNames).map(({ start }) => start))];
   if (others.length > 0 && starts.length === others.length + 1) {
     const own = starts[others.filter(({ start }) => start < value.start).length];
     return cues.filter(({ start }) => start === own);
@@ -67,15 +67,15 @@ function headOfRow(block: Block): Block | undefined {
   return head && head !== block.before && head.words.length <= 2 ? head : undefined;
 }
 
-/** The label of a value that stands alone. `telling` are the cues that such a label can have. */
-export function labelOf(value: Value, others: Span[], telling: CueName[]): Label | undefined {
+/** The label of a value that stands alone. `labelNames` are the cues that such a label can have. */
+export function labelOf(value: Value, others: Span[], labelNames: CueName[]): Label | undefined {
   const { block } = value.sentence;
-  const beside = cellBeside(block, telling.includes("date"));
+  const beside = cellBeside(block, labelNames.includes("date"));
   if (beside?.text.endsWith(":")) return beside;
   const top = headOf(block);
   const head =
     top && (top.isProse ? top.text.endsWith(":") : !IS_COMPLETE.test(top.text)) ? top : undefined;
-  const above = head && { words: head.words, cues: cuesOfColumn(head, value, others, telling) };
+  const above = head && { words: head.words, cues: cuesOfColumn(head, value, others, labelNames) };
 
   // A label right on top beats whatever stands far to the left.
   const isOnTop =
@@ -93,7 +93,7 @@ export function labelOf(value: Value, others: Span[], telling: CueName[]): Label
     headOfRow(block),
   ];
   return (
-    labels.find((label) => label && (has(label.cues, ...telling) || hasTag(label, "by"))) ??
+    labels.find((label) => label && (has(label.cues, ...labelNames) || hasTag(label, "by"))) ??
     (beside && has(beside.cues, "number") ? beside : above)
   );
 }

@@ -18,12 +18,13 @@ const FULL_LINE = 55;
 
 /** No sentence ends on one of these. */
 const LOOSE_ENDS: Tag[] = ["joiner", "by", "on", "at", "from", "within"];
-const ENDS_IN_SUM = /\d[.,]\d\d(?: ?€)?$/;
+export const ENDS_IN_SUM = /\d[.,]\d\d(?: ?€)?$/;
 
 /** In lower case, and neither a web address nor the label of a phone number. */
 const startsMidSentence = ({ text }: Line) =>
   unicode`^\(?\p{Ll}(?!\S*[@./]\p{sc=Latin}{2}|\S* [\d ()+/-]{9,}$)`.test(text);
-const isField = ({ text }: Line) => unicode`^\p{Lu}[^:.]{1,30}: \S`.test(text);
+const isField = ({ text }: Line) =>
+  text.includes(": ") && unicode`^\p{Lu}[^:.]{1,30}: \S`.test(text);
 const hasValueBeside = ({ after }: Line) =>
   after !== undefined &&
   /\d/.test(after.text) &&

@@ -22,9 +22,11 @@ const MEASURABLE_LETTERS = 5;
 
 /** "R E C H N U N G". */
 const withoutLetterSpacing = (text: string) =>
-  text.replace(unicodeGlobal`(?<!\S)(?:\p{Lu} ){4,}\p{Lu}(?!\S)`, (word) =>
-    word.replaceAll(" ", ""),
-  );
+  !/ . . /.test(text)
+    ? text
+    : text.replace(unicodeGlobal`(?<!\S)(?:\p{Lu} ){4,}\p{Lu}(?!\S)`, (word) =>
+        word.replaceAll(" ", ""),
+      );
 
 /** Recognition reads the rules of a table as signs, and parts a colon from its label. */
 const tidy = (text: string) => withoutLetterSpacing(tidyLine(text).replace(/^[|:] ?| ?[|[]$/g, ""));

@@ -5,6 +5,7 @@ import { isLowerCase } from "../text/word";
 import { has } from "./cues";
 import { type Block, type Document, lettered } from "./document";
 import { gapBetween, neighbourOf, walk } from "./neighbours";
+import { ENDS_IN_SUM } from "./paragraphs";
 import { ranked, weighIfPromising } from "./weigh";
 
 export const LARGE_PRINT = 1.18;
@@ -158,7 +159,7 @@ export function markZones(document: Document, salutation: Block | undefined) {
         block.size >= SMALL_PRINT &&
         /[.:]$/.test(block.text) &&
         !block.isAddress) ||
-      (/\d[.,]\d\d(?: ?€)?$/.test(block.text) &&
+      (ENDS_IN_SUM.test(block.text) &&
         lettered(block.words).length <= 1 &&
         block.words.length < 5 &&
         !/\d\.\d+\.\d/.test(block.text)),

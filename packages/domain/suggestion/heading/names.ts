@@ -29,6 +29,7 @@ export function nameFrom(
   const words: Word[] = [];
   for (let word = first; word?.text && word.start < block.end; word = word.next) {
     const { gap, digits } = word;
+    // "c/" starts a Spanish street.
     if (departments.some(({ start }) => start === word.start) || word.raw + word.next.gap === "c/")
       break;
     if (legalForms.some((cue) => cue.first === word)) break;

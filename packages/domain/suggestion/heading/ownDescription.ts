@@ -20,11 +20,12 @@ export function ownDescription({ blocks }: Document, headings: Block[]): Cue[] {
     .flatMap((block) => block.cues);
   const opening = blocks.find((block) => block.zone === "body" && block.isProse)?.cues ?? [];
   const body = blocks.flatMap((block) => (isSmallPrint(block) ? [] : block.cues));
+  const [firstBill] = named(labels, "bill");
   return [
     ...cues,
     // A letter that explains how to transfer money wants some.
     ...named(body, "paymentReference").map((cue): Cue => ({ ...cue, name: "pay" })),
-    ...named(labels, "receipt").filter(({ start }) => named(labels, "bill")[0]?.start === start),
+    ...named(labels, "receipt").filter(({ start }) => start === firstBill?.start),
     ...named(labels, "amountDue", "bill", "invoiceNumber"),
     ...(has(cues, "notice", "objection") ? [] : named(opening, "ends")),
     ...named(opening, ...KIND_WORDS, "renew").filter(({ name }) => name !== "receipt"),

@@ -12,6 +12,7 @@ import type { CueName } from "../languages/postWords";
 export type AccountNumber = Value & { key: string };
 
 const IBAN_START = /(?<![A-Z\d]{2}(?<!IBAN))[A-Z1l]{2} ?[\dOIl]{2}(?=[A-Za-z\d ]{11})/g;
+const PLACES: Record<string, string> = { "0-9": "0", "A-Z": "A" };
 const LABELS: CueName[] = ["ownAccount", "otherAccount", "sortCode", "routingNumber", "account"];
 
 /**
@@ -19,7 +20,11 @@ const LABELS: CueName[] = ["ownAccount", "otherAccount", "sortCode", "routingNum
  * so nothing is guessed, and the checksum still guards every digit.
  */
 function inFormat(written: string, format: string): string {
-  const places = `AA00${format.replace(/[\^$]/g, "").replace(/\[(.+?)\]\{(\d+)\}/g, (_, kind: string, count) => (kind === "0-9" ? "0" : kind === "A-Z" ? "A" : "?").repeat(count))}`;
+  // "[A-Z]{4}[0-9]{10}" becomes "AAAA0000000000", after the country and the check digits.
+  const groups = Array.from(format.matchAll(/\[(.+?)\]\{(\d+)\}/g), ([, kind = "", count]) =>
+    (PLACES[kind] ?? "?").repeat(Number(count)),
+  );
+  const places = `AA00${groups.join("")}`;
   return Array.from(written, (character, index) => {
     if (places[index] === "0") return character.replace(/o/i, "0").replace(/[Il]/, "1");
     return places[index] === "A" ? character.replace("0", "O").replace(/[1l]/, "I") : character;

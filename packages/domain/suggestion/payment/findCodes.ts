@@ -93,7 +93,8 @@ function* findPlainCodes(document: Document): Pausable<Span[]> {
 
 /** Every text that a transfer might have to quote. `taken` are dates, amounts and accounts. */
 export function* findCodes(document: Document, taken: Span[]): Pausable<Code[]> {
-  const quoted = (yield* findValues(document, QUOTED)).filter(
+  const hasQuotes = /["“„«‘]/.test(document.text);
+  const quoted = (hasQuotes ? yield* findValues(document, QUOTED) : []).filter(
     ({ sentence, match }) =>
       /\d/.test(match[0]) && has(sentence.cues, "paymentReference", "quote", "reference"),
   );

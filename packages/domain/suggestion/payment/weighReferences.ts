@@ -1,3 +1,4 @@
+import { groupBy } from "../../lib/groupBy";
 import { type Pausable, pausableMap } from "../../time/pausable";
 import { type Context, inContext } from "../document/context";
 import { has, named } from "../document/cues";
@@ -129,9 +130,7 @@ function signsOf(
     rowOf(block.above ?? block).some(({ cues }) => has(cues, "slip")) ||
     accounts.some(
       ({ sentence: { block: other } }) =>
-        other.page === block.page &&
-        other.zone !== "footer" &&
-        Math.abs(other.top - block.top) < ACCOUNT_REACH,
+        other.zone !== "footer" && Math.abs(other.top - block.top) < ACCOUNT_REACH,
     );
   const isAskedByLabel =
     isField &&
@@ -183,6 +182,7 @@ export function* weighReferences(
   );
   const counts = tally(codes.map(({ key }) => key));
   const cells = new Set(codes.map(({ sentence }) => sentence.block));
+  const accountsByPage = groupBy(accounts, ({ sentence }) => sentence.block.page);
   const wanted = askedFor(document);
 
   const asksForText =
@@ -192,7 +192,7 @@ export function* weighReferences(
     );
   const cases = yield* pausableMap(yield* inContext(codes, LABELS), (code) => ({
     code,
-    signs: signsOf(code, wanted, accounts, document),
+    signs: signsOf(code, wanted, accountsByPage.get(code.sentence.block.page) ?? [], document),
   }));
   const labelled = new Set(
     cases

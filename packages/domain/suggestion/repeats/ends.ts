@@ -1,6 +1,7 @@
 import { readDay } from "../dates/dayOfMonth";
 import { readPhrase } from "../dates/findPhrases";
 import type { PartContext, Parts } from "../dates/phrase";
+import { endOfRange } from "../dates/phrase";
 import { readLength } from "../dates/relativeDate";
 import {
   type Read,
@@ -24,10 +25,7 @@ export const readStart: PartReader = (word, context) => {
   const { calendar } = start;
   // "From Monday to Friday" names the days, and "from 4 to 6 October" the end as well.
   if (!calendar && start.weekday && last.next.is.to && skip(last.next, "to").is.weekday) return;
-  const until = calendar?.lastDay
-    ? { calendar: { ...calendar, day: calendar.lastDay } }
-    : undefined;
-  return { said: { start, until }, last, kind: "sure" };
+  return { said: { start, until: endOfRange(start) }, last, kind: "sure" };
 };
 
 export const readUntil: PartReader = (word, context) => {

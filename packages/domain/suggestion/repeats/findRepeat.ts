@@ -70,8 +70,7 @@ function findParts(words: Word[], context: DateContext): FoundPart[] {
   const parts: FoundPart[] = [];
   let readUpTo = 0;
   for (const word of words) {
-    if (word.start < readUpTo || (word.digits === undefined && Object.keys(word.is).length === 0))
-      continue;
+    if (word.start < readUpTo || (word.digits === undefined && !word.isTagged)) continue;
     const part = word.is.notADate ? undefined : readPart(word, context);
     if (part) parts.push(part);
     readUpTo = (part ?? word.is.notADate)?.last.end ?? 0;

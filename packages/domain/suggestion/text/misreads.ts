@@ -47,6 +47,7 @@ const restoreDigits = (chunk: string): string =>
   chunk.replace(/\D+/g, (letters, at: number) => {
     const [followsDigit, leadsDigit] = [at > 0, at + letters.length < chunk.length];
     const lookalikes = followsDigit ? /^[OolISBZ]+$/ : /^(?!Il)[OolIZ]+$/;
+    // "1o" is the Spanish and Italian "1º".
     if (lookalikes.test(letters)) return chunk === "1o" ? letters : asDigits(letters);
     if (isKnown(letters)) return letters;
     if (followsDigit && /^[OlI]/.test(letters) && isKnown(letters.slice(1)))

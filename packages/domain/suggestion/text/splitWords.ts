@@ -15,7 +15,7 @@ const WORDS_BETWEEN_PAUSES = 500;
 
 let calendarWords: Set<string> | undefined;
 
-function makeCalendarWord(head: string, rest: string): boolean {
+function joinToCalendarWord(head: string, rest: string): boolean {
   const length = head.length + rest.length;
   if (length < JOINED_LENGTHS.min || length > JOINED_LENGTHS.max) return false;
   calendarWords ??= new Set(LANGUAGES.flatMap(calendarWordsOf));
@@ -24,7 +24,7 @@ function makeCalendarWord(head: string, rest: string): boolean {
 
 /** "feb-" and "braio" on two lines, or "Sep tember". */
 function isRestOf(head: string, { text, raw, gap }: Word): boolean {
-  if (makeCalendarWord(head, text)) return /^-?\s?$/.test(gap);
+  if (joinToCalendarWord(head, text)) return /^-?\s?$/.test(gap);
   return (
     gap === "-\n" &&
     head.length <= LONGEST_WORD &&

@@ -1,16 +1,14 @@
 import { type Line, isWholly } from "../text/page";
 import type { Word } from "../text/word";
 
-const GREETING_WORDS = 3;
+const GREETING_WORDS = 4;
 
 /** "Hi Sam!" or "Good morning", with nothing more to it. */
 export function isGreeting(words: Word[]): boolean {
   const opening = words[0]?.is.greeting ?? words[0]?.is.salutation ?? words[0]?.is.closing;
-  const rest = words.filter((word) => opening && word.start > opening.last.start);
+  if (!opening || words.length > GREETING_WORDS) return false;
   return (
-    Boolean(opening) &&
-    words.length <= GREETING_WORDS + 1 &&
-    rest.length <= 1 &&
+    words.filter((word) => word.start > opening.last.start).length <= 1 &&
     words[0]?.is.dayPart?.last.next.gap !== " "
   );
 }
@@ -25,9 +23,9 @@ const saysNothing = ({ is, ends, digits, text, raw }: Word) =>
 
 /** Whether a line could name a task: not a bare heading, greeting, number or speck of dirt. */
 export const isMeaningful = (line: Line): boolean =>
+  !line.words.every(saysNothing) &&
   !isWholly(line, "boilerplate") &&
   !isGreeting(line.words) &&
-  !line.words.every(saysNothing) &&
   !(
     line.first.is.reference &&
     line.first.next.digits !== undefined &&

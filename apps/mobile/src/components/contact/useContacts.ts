@@ -6,6 +6,7 @@ import { textOfPage } from "@packages/domain/attachment/page";
 import type { Contact } from "@packages/domain/contact/contact";
 import { findContacts } from "@packages/domain/contact/findContacts";
 import { linksInNotes } from "@packages/domain/contact/linksInNotes";
+import { distinctBy } from "@packages/domain/lib/distinctBy";
 import { withPauses } from "@packages/domain/time/pausable";
 
 import { useCore } from "../../hooks/useCore";
@@ -44,7 +45,5 @@ export function useContacts({ pages, notes }: TaskDetail): Contact[] {
     ),
     ...useFound(notes, TYPING_PAUSE_MS, async () => linksInNotes(notes, locale)),
   ];
-  return all.filter(
-    ({ target }, index) => all.findIndex((each) => each.target === target) === index,
-  );
+  return distinctBy(all, ({ target }) => target);
 }
