@@ -70,6 +70,19 @@ test.each([
     "Oakfield 8 Our Year Please consent January Library Thanks boxes shelves Cost £12 Amount 12",
   ],
   [
+    "two sections of columns, each under its own headline",
+    `Please return the signed    Thanks to you we got 14
+     consent form to us by 22    boxes of books, and all
+     January at the latest.      shelves are full again.
+
+     What else is going on at our school this spring
+
+     Swimming starts again in    Mrs Lind is looking for
+     the first week of March,    two parents who can help
+     for all of Year 4.          in the garden.`,
+    "Please consent January Thanks boxes shelves What Swimming the for Mrs two in",
+  ],
+  [
     "three columns, two of them under one headline",
     `Die dritten Klassen gehen    Neues aus unserer Bücherei im Altbau
      ins Museum. Bitte bis 21.    Wir danken allen für    Frau Lind sucht noch

@@ -1,4 +1,5 @@
-import { allDay } from "../due/due";
+import { allDay, dueToText } from "../due/due";
+import { distinctBy } from "../lib/distinctBy";
 import { shorten } from "../text/shorten";
 import { addToDate, daysBetween } from "../time/wallTime";
 import type { ReadingContext } from "./dates/readingContext";
@@ -41,7 +42,7 @@ export function readNote(
       page: pageIndex,
       boxes: spans.flatMap(locate),
     })),
-    dates: dates.map(({ due, phrases }) => ({
+    dates: distinctBy(dates, ({ due }) => dueToText(due)).map(({ due, phrases }) => ({
       due,
       ...(repeat && { repeatRule: repeat.repeatRule }),
       phrase: textOfSpans(

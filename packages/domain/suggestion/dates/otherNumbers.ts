@@ -1,6 +1,6 @@
 import { type Word, startsLine } from "../text/word";
 
-const GLUE = /^[.,/:_-]?$/;
+const GLUE = ["", ".", ",", "/", ":", "_", "-"];
 
 /** "Room 2.10" or "Ref: 12/03", but not "paint the room 14/04". */
 export function isReference({ gap, previous, text, next }: Word): boolean {
@@ -23,8 +23,7 @@ export function isVersion(first: Word, last: Word): boolean {
 /** "£4.10" or "KF-20-12": the number belongs to what stands before it. */
 export function continuesSomething({ gap, previous }: Word): boolean {
   if (gap === " ") return false;
-  if (/[£$€#§№+] ?$/.test(gap) && !gap.endsWith("\n+ ")) return true;
-  if (!GLUE.test(gap)) return false;
+  if (!GLUE.includes(gap)) return /[£$€#§№+] ?$/.test(gap) && !gap.endsWith("\n+ ");
   if (previous.digits !== undefined || /[/_]/.test(gap)) return true;
 
   // A lost space glues a number to the word before it, and a code has capitals.

@@ -13,7 +13,7 @@ export function wordsBefore({ first, core }: Phrase): Word[] {
     startsLine(first) &&
     (first.gap.includes(":") ||
       first.previous.ends.dateLabel ||
-      CUES.some((cue) => first.previous.ends[cue]));
+      longestCueEndingOn(first.previous));
   const { sentence } = hasLabelAbove ? first.previous : first;
   const words: Word[] = [];
   for (
@@ -26,9 +26,9 @@ export function wordsBefore({ first, core }: Phrase): Word[] {
 }
 
 function longestCueEndingOn({ ends }: Word): Cue | undefined {
-  const cues = CUES.filter((cue) => ends[cue]);
-  if (cues.length > 1) cues.sort((a, b) => (ends[a]?.start ?? 0) - (ends[b]?.start ?? 0));
-  return cues[0];
+  if (!(ends.deadline || ends.issued || ends.past || ends.replaced || ends.aside)) return;
+  const startOf = (cue: Cue) => ends[cue]?.start ?? Infinity;
+  return CUES.reduce((longest, cue) => (startOf(cue) < startOf(longest) ? cue : longest));
 }
 
 /** What the nearest words that have a meaning say about a date. */
@@ -42,8 +42,8 @@ export function cueOf(phrase: Phrase): Cue | undefined {
   if (isDeadline) return "deadline";
   // German and Dutch put the verb last: "am 3. Mai bezahlt", "am 3. Mai fällig".
   const { next } = phrase.last;
-  const isVerbLast = !startsLine(next) && isLowerCase(next) && endsClause(next);
-  if (isVerbLast && (next.is.past || next.is.issued)) return "past";
+  const isPast = next.is.past || next.is.issued;
+  if (isPast && !startsLine(next) && isLowerCase(next) && endsClause(next)) return "past";
   for (
     let word = next, count = 0;
     word.sentence === phrase.last.sentence && count < REACH;

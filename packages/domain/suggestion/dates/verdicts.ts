@@ -52,12 +52,12 @@ function judgeRelativeDate({ phrase, due: { time }, cue }: Case): Verdict {
   const { weekday, namedDay } = phrase.parts;
   if (!namesDay(phrase.parts)) return isOver(cue) && !isLedBy(phrase, "at") ? "none" : "due";
   // "Get the car serviced Friday" is a task, and a remark beside one tells what has happened.
-  const isRemark =
+  const isRemark = () =>
     phrase.core.sentence > 0 ||
     [phrase.last.next, ...wordsBefore(phrase)].some(({ gap }) => /[,(]| [-–]/.test(gap));
-  if (weekday && !weekday.which && !time && ((isOver(cue) && isRemark) || saysWhich(phrase)))
+  if (weekday && !weekday.which && !time && ((isOver(cue) && isRemark()) || saysWhich(phrase)))
     return "aside";
-  return namedDay === "today" && isRemark && !cue && !time ? "weak" : "due";
+  return namedDay === "today" && !cue && !time && isRemark() ? "weak" : "due";
 }
 
 export const verdictOn = (found: Case, page: Page, today: WallDate): Verdict =>

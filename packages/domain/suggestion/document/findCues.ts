@@ -27,7 +27,9 @@ export const phrasesOf = memoize(({ post }: Language) => {
   function branchTo(branch: Branch, key: string): Branch {
     allKeys.push(key);
     branch.next ??= new Map();
-    const next = branch.next.get(key) ?? { names: [], next: undefined };
+    const known = branch.next.get(key);
+    if (known) return known;
+    const next = { names: [], next: undefined };
     branch.next.set(key, next);
     return next;
   }
@@ -91,7 +93,8 @@ export function cueFinder(language: Language): (words: Word[]) => Cue[] {
         if (lead > 0) longest = { last, isExact, names: next.names };
         else if (lead === 0 && longest) longest.names = longest.names.concat(next.names);
       }
-      if (next.next && !BREAKS_PHRASE.test(last.next.gap)) follow(next, last.next, isExact);
+      if (next.next && (last.next.gap === " " || !BREAKS_PHRASE.test(last.next.gap)))
+        follow(next, last.next, isExact);
     });
     return longest;
   }

@@ -48,9 +48,10 @@ function buildLexicon({ words }: Language): Lexicon {
     return entry;
   }
   function add(phrase: string, tag: Tag, value: string) {
-    const { tags, values } = entryOf(phrase);
-    tags.push(tag);
-    values.push(value);
+    const entry = entryOf(phrase);
+    // Unlike `push`, this leaves no spare room in each of thousands of lists.
+    entry.tags = entry.tags.length > 0 ? entry.tags.concat(tag) : [tag];
+    entry.values = entry.values.length > 0 ? entry.values.concat(value) : [value];
     if (phrase[0] !== "*") return;
     add(phrase.slice(1), tag, value);
     entryOf(`-${phrase.slice(-SHORTEST_ENDING)}`);

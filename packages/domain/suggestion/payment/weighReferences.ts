@@ -224,6 +224,6 @@ export function* weighReferences(
       Boolean(signs.checkDigits) ||
       signs.noticeCode ||
       named(cues, "instalment").some((cue) => overlap(cue, code));
-    return { ...code, score, isForOnePayment };
+    return Object.assign(code, { score, isForOnePayment });
   });
 }
