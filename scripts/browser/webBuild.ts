@@ -1,14 +1,8 @@
-import { Hono } from "hono";
-
-import { once } from "node:events";
-
-import { serve } from "@hono/node-server";
-import { serveStatic } from "@hono/node-server/serve-static";
-
 import { prepareRecognition } from "../../dev/recognition/prepareRecognition";
 import { startShareServer } from "../../dev/share/startShareServer";
 import { buildOnce } from "../buildOnce";
 import { runExpo } from "../runExpo";
+import { serveFolder } from "./serveFolder";
 
 const BUILD = "dev/dist";
 
@@ -19,14 +13,9 @@ export async function serveWebBuild(port: number) {
     await runExpo("dev", ["export", "--platform", "web"]);
   });
   const shareServer = await startShareServer(port);
-  const server = serve({
-    fetch: new Hono().use(serveStatic({ root: BUILD })).fetch,
-    port,
-    hostname: "127.0.0.1",
-  });
-  await once(server, "listening");
+  const server = await serveFolder(BUILD, port);
   return {
-    url: `http://localhost:${port}`,
+    url: server.url,
     async close() {
       server.close();
       await shareServer.close();
