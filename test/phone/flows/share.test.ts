@@ -19,7 +19,7 @@ async function shareInbox(phone) {
 onBothPhones(
   "check 8: a tick on the shared link shows in the app within a minute of being online",
   async (phone) => {
-    const server = createMemoryShareServer();
+    const server = createMemoryShareServer(undefined, phone.clock.now);
     phone.network.routeTo(server.answer);
     await phone.open();
     for (const title of ["Tent pegs", "Pack stove"]) await addTask(phone, title);
@@ -40,7 +40,7 @@ onBothPhones(
 onIphone(
   "restoring into a shared Inbox asks, its status ages, and an import names its link",
   async (phone) => {
-    const server = createMemoryShareServer();
+    const server = createMemoryShareServer(undefined, phone.clock.now);
     phone.network.routeTo(server.answer);
     await phone.open();
     phone.sharing.choose(await exportBackup(phone));
@@ -77,7 +77,7 @@ onIphone(
 );
 
 onIphone("a task comes back to a shared list only after a yes", async (phone) => {
-  const server = createMemoryShareServer();
+  const server = createMemoryShareServer(undefined, phone.clock.now);
   phone.network.routeTo(server.answer);
   await phone.open();
   await addTask(phone, "Tent pegs");
