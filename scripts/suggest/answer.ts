@@ -49,8 +49,7 @@ export const explanationOf = ({ weighings }: Suggestion): string[] =>
     weighings
       .filter((weighing) => weighing.topic === topic)
       .sort((a, b) => b.score - a.score)
-      .map(({ text, score, signs }) => {
-        const evidence = Object.keys(signs).filter((name) => signs[name]);
+      .map(({ text, score, evidence }) => {
         const reasons = evidence.map((name) => `${name} ${weights[name]}`).join(", ");
         return `  ${topic.padEnd(9)} ${String(score).padStart(5)}  ${JSON.stringify(text)}: ${reasons}`;
       }),

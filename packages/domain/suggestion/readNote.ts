@@ -1,7 +1,8 @@
 import { allDay, dueToText } from "../due/due";
 import { distinctBy } from "../lib/distinctBy";
 import { shorten } from "../text/shorten";
-import { addToDate, daysBetween } from "../time/wallTime";
+import { daysBetween } from "../time/wallTime";
+import { yearBefore } from "./dates/calendar";
 import type { ReadingContext } from "./dates/readingContext";
 import type { PageText } from "./document/document";
 import { type ParsedText, readText } from "./readText";
@@ -32,7 +33,7 @@ export function readNote(
   const { calendar } = proposed?.phrases[0]?.parts ?? {};
   const today = context.now.date;
   if (proposed && calendar?.month && !calendar.year && !repeat) {
-    const daysLate = daysBetween(addToDate(proposed.due.date, -1, "year"), today);
+    const daysLate = daysBetween(yearBefore(proposed.due.date), today);
     if (daysLate <= JUST_PASSED_DAYS) dates.splice(1, 0, { ...proposed, due: allDay(today) });
   }
 

@@ -13,5 +13,10 @@ export const calendarOf = (date: WallDate) => ({
   day: Number(date.slice(8)),
 });
 
+export function yearBefore(date: WallDate): WallDate {
+  const { year, month, day } = calendarOf(date);
+  return dateOf(year - 1, month, month === 2 ? Math.min(day, 28) : day);
+}
+
 export const weekdayFrom = (date: WallDate, weekday: number): WallDate =>
   addDays(date, (weekday - weekdayOf(date) + 7) % 7);

@@ -11,7 +11,7 @@ import {
   wallFromMillis,
   weekdayOf,
 } from "../../time/wallTime";
-import { calendarOf, dateOf, weekdayFrom } from "./calendar";
+import { calendarOf, dateOf, weekdayFrom, yearBefore } from "./calendar";
 import type { CalendarDate, Offset, Parts } from "./phrase";
 import { resolveWeekday } from "./resolveWeekday";
 
@@ -90,9 +90,8 @@ export function addOffset({ date, time }: Due, { amount, unit }: Offset, now: Wa
   if (unit === "minute" || unit === "hour")
     return addMinutes({ date, time: time ?? now.time }, unit === "hour" ? amount * 60 : amount);
   if (unit === "workday") return { date: addWorkdays(date, amount), time };
-  if (unit === "day") return { date: addDays(date, amount), time };
-  if (unit === "fortnight") return { date: addDays(date, amount * 14), time };
-  return { date: addToDate(date, amount, unit), time };
+  if (unit === "month" || unit === "year") return { date: addToDate(date, amount, unit), time };
+  return { date: addDays(date, amount * { day: 1, week: 7, fortnight: 14 }[unit]), time };
 }
 
 /** The date and time that a phrase means, on a paper written on `written`. It may be past. */
@@ -105,13 +104,13 @@ export function resolvePhrase(parts: Parts, now: WallClock, written = now.date):
   // "Friday the 13th" is no date when the next 13th is not a Friday.
   if (calendar && !calendar.month && weekday && weekdayOf(date) !== weekday.day % 7) return;
   // The weekday can show that a date without a year has just gone by.
-  const yearBefore = calendar?.month && !calendar.year && weekday && addToDate(date, -1, "year");
+  const lastYear = calendar?.month && !calendar.year && weekday && yearBefore(date);
   if (
-    yearBefore &&
-    weekdayOf(yearBefore) === weekday.day % 7 &&
-    daysBetween(yearBefore, written) < RECENT_DAYS
+    lastYear &&
+    weekdayOf(lastYear) === weekday.day % 7 &&
+    daysBetween(lastYear, written) < RECENT_DAYS
   )
-    return { date: yearBefore, time: null };
+    return { date: lastYear, time: null };
 
   const due = { date, time: resolveTime(parts) };
   if (offset) return offset.steps.reduce((sum, step) => addOffset(sum, step, now), due);

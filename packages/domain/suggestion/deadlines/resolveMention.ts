@@ -1,11 +1,5 @@
-import {
-  type WallClock,
-  type WallDate,
-  type WallTime,
-  addToDate,
-  daysBetween,
-} from "../../time/wallTime";
-import { FAR_DAYS, calendarOf, dateOf } from "../dates/calendar";
+import { type WallClock, type WallDate, type WallTime, daysBetween } from "../../time/wallTime";
+import { FAR_DAYS, calendarOf, dateOf, yearBefore } from "../dates/calendar";
 import type { Parts, Phrase } from "../dates/phrase";
 import { endOfRange } from "../dates/phrase";
 import { resolvePhrase, resolveTime } from "../dates/resolvePhrase";
@@ -28,7 +22,7 @@ function resolveDay({ calendar, ...parts }: Parts, now: WallClock, written: Wall
     written,
   )?.date;
   const liesBehind = date && calendar && !calendar.year && daysBetween(written, date) > FAR_DAYS;
-  return liesBehind ? addToDate(date, -1, "year") : date;
+  return liesBehind ? yearBefore(date) : date;
 }
 
 /** The first and last day that a mention means, in a document written on `written`. */
@@ -48,7 +42,7 @@ export function resolveMention(
   const first = resolveDay(phrase.parts, now, written);
   const last = end && resolveDay(end, now, written);
   // The year of "1 October to 31 December 2026" is that of its start too.
-  return { first: first && last && first > last ? addToDate(first, -1, "year") : first, last };
+  return { first: first && last && first > last ? yearBefore(first) : first, last };
 }
 
 const isWindow = ({ core, last }: Phrase) =>

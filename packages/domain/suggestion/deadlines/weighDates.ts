@@ -3,7 +3,7 @@ import { daysBetween } from "../../time/wallTime";
 import { isLedBy } from "../dates/findPhrases";
 import { has, isDenied, named } from "../document/cues";
 import type { Cue, Document } from "../document/document";
-import { ENOUGH, scoreOf, tally, weigh } from "../document/weigh";
+import { ENOUGH, evidenceOf, scoreOf, tally, weighEvidence } from "../document/weigh";
 import { LARGE_PRINT, isSmallPrint } from "../document/zones";
 import type { CueName } from "../languages/postWords";
 import { type Action, isDiscount } from "./dateRole";
@@ -211,7 +211,7 @@ export function* weighDates(
   const cases = yield* pausableMap(dates, (date) => {
     const repeated = date.phrase && (counts.get(date.due.date) ?? 0) > 1;
     const good = Object.assign(signsFor(date, background), { repeated });
-    const bad = signsAgainst(date, good, background);
+    const bad = evidenceOf(signsAgainst(date, good, background));
     const doubt = scoreOf("date", bad);
     const isPossible =
       date.due.date >= today &&
@@ -225,15 +225,15 @@ export function* weighDates(
           good.fitsHeading)) &&
       doubt >= SLIGHT_DOUBT;
     const isOver = date.due.date < today && date.action !== "pay";
-    const score = isOver ? 0 : doubt + scoreOf("date", good);
-    return { date, good, bad, isPossible, score };
+    const evidence = [...evidenceOf(good), ...bad];
+    return { date, evidence, isPossible, score: isOver ? 0 : scoreOf("date", evidence) };
   });
   // A document that calls itself a bill, a request or an invitation nearly always says when.
   const best = Math.max(...cases.flatMap(({ score, isPossible }) => (isPossible ? score : [])));
   const needsDate = cases.every(({ score }) => score < ENOUGH) && !background.isSettled;
-  return yield* pausableMap(cases, ({ date, good, bad, score, isPossible }) => {
+  return yield* pausableMap(cases, ({ date, evidence, score, isPossible }) => {
     const bestThereIs = needsDate && score === best && isPossible;
-    const signs = Object.assign(bad, good, { bestThereIs });
-    return Object.assign(date, { score: weigh(document, "date", date, signs) });
+    const all = [...evidence, ...evidenceOf({ bestThereIs })];
+    return Object.assign(date, { score: weighEvidence(document, "date", date, all) });
   });
 }

@@ -48,7 +48,7 @@ export type Weighing = {
   topic: string;
   text: string;
   score: number;
-  signs: Record<string, unknown>;
+  evidence: string[];
 };
 
 export type Document = DateContext & {

@@ -7,39 +7,51 @@ type Topic = keyof typeof WEIGHTS;
 /** A candidate below this score is not believed. */
 export const ENOUGH = 4;
 
-type Signs<Name extends Topic> = Record<keyof (typeof WEIGHTS)[Name], unknown>;
+type Sign<Name extends Topic> = keyof (typeof WEIGHTS)[Name] & string;
 
-/** The sum of the weights of the evidence that holds. */
-export function scoreOf<Name extends Topic>(topic: Name, signs: Partial<Signs<Name>>): number {
+/** The names of the signs that hold. */
+export function evidenceOf<Name extends string>(signs: Record<Name, unknown>): Name[] {
+  const evidence: Name[] = [];
+  for (const name in signs) if (signs[name]) evidence.push(name);
+  return evidence;
+}
+
+export function scoreOf<Name extends Topic>(topic: Name, evidence: Sign<Name>[]): number {
   const weights: Record<string, number> = WEIGHTS[topic];
-  let score = 0;
-  for (const name in signs) if (signs[name]) score += weights[name] ?? 0;
-  return score;
+  return evidence.reduce((score, name) => score + (weights[name] ?? 0), 0);
 }
 
 /** Scores a candidate, and keeps a record for `--explain`. */
-export function weigh<Name extends Topic>(
+export function weighEvidence<Name extends Topic>(
   document: Document,
   topic: Name,
   { start, end }: Span,
-  signs: Signs<Name>,
+  evidence: Sign<Name>[],
 ): number {
-  const score = scoreOf(topic, signs);
-  document.weighings.push({ topic, text: document.text.slice(start, end), score, signs });
+  const score = scoreOf(topic, evidence);
+  document.weighings.push({ topic, text: document.text.slice(start, end), score, evidence });
   return score;
 }
 
+/** The same from all of a topic's signs. */
+export const weigh = <Name extends Topic>(
+  document: Document,
+  topic: Name,
+  span: Span,
+  signs: Record<Sign<Name>, unknown>,
+): number => weighEvidence(document, topic, span, evidenceOf(signs));
+
 /** The same where most candidates have no chance. What speaks against those is not looked at. */
-export function weighIfPromising<Name extends Topic, For extends keyof Signs<Name>>(
+export function weighIfPromising<Name extends Topic, For extends Sign<Name>>(
   document: Document,
   topic: Name,
   span: Span,
   signsFor: Record<For, unknown>,
-  signsAgainst: () => Omit<Signs<Name>, For>,
+  signsAgainst: () => Record<Exclude<Sign<Name>, For>, unknown>,
 ): number {
-  const signs = signsFor as Signs<Name>;
-  if (scoreOf(topic, signs) >= ENOUGH) Object.assign(signs, signsAgainst());
-  return weigh(document, topic, span, signs);
+  const evidence: Sign<Name>[] = evidenceOf<For>(signsFor);
+  if (scoreOf(topic, evidence) >= ENOUGH) evidence.push(...evidenceOf(signsAgainst()));
+  return weighEvidence(document, topic, span, evidence);
 }
 
 /** The candidates that are believed, best first. Of two that are equal, the earlier. */

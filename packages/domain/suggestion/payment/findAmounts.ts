@@ -14,7 +14,7 @@ const CURRENCY = String.raw`[£$€]|\b(?:EUR|CHF|GBP|USD|CAD|AUD|[Ee]uros?|EURO
 const WHOLE = String.raw`\d{1,3}(?:[.,'’ ]\d{3}){1,3}|\d{1,7}`;
 /** The opening lookahead only saves time: it passes over what no sum starts with. */
 export const AMOUNT = new RegExp(
-  String.raw`(?=[-£$€\dA-Ze])(-|(?<=\n)- )?(?:(${CURRENCY}) ?(-)?|(?<![\w.,/'’]|\S-))(${WHOLE})(?:[.,](\d\d|[-–]{1,2}))?(?![.,/:-]?\d| ?%| ?(?:[ap]m|Uhr|uur)\b)(?: ?(${CURRENCY})(?! ?\d+[.,]\d))?( ?CR\b)?`,
+  String.raw`(?=[-£$€\d]|[A-Ze][A-Zur])(-|(?<=\n)- )?(?:(${CURRENCY}) ?(-)?|(?<![\w.,/'’]|\S-))(${WHOLE})(?:[.,](\d\d|[-–]{1,2}))?(?![.,/:-]?\d| ?%| ?(?:[ap]m|Uhr|uur)\b)(?: ?(${CURRENCY})(?! ?\d+[.,]\d))?( ?CR\b)?`,
   "g",
 );
 const LABELS: CueName[] = [

@@ -22,7 +22,7 @@ export const LABELS: CueName[] = [...NUMBER_LABELS, ...OTHER_LABELS, "paymentRef
 
 /** Groups of capitals and digits, whole and no part of a decimal: "RE 2027-0388", "7204 5518 93". */
 const CODE =
-  /(?=[A-Z\d])(?<![\p{sc=Latin}\d_]|\d ?[.,])(?:[A-Z]{1,8}[ /.-]){0,3}[A-Z]{0,12}\d[A-Za-z\d]{0,30}(?:(?:[/._-]|-\n)[A-Za-z\d]{1,30}| [A-Z]{0,4}\d[A-Z\d]{0,30}| [A-Z](?=[.,]?\n)){0,9}(?![/._-]?[\p{sc=Latin}\d])/gu;
+  /(?=\d|[A-Z][^a-z])(?<![\p{sc=Latin}\d_]|\d ?[.,])(?:[A-Z]{1,8}[ /.-]){0,3}[A-Z]{0,12}\d[A-Za-z\d]{0,30}(?:(?:[/._-]|-\n)[A-Za-z\d]{1,30}| [A-Z]{0,4}\d[A-Z\d]{0,30}| [A-Z](?=[.,]?\n)){0,9}(?![/._-]?[\p{sc=Latin}\d])/gu;
 const QUOTED = /(?<=["“„«‘] ?)(?! )[^"“”„«»‘’\n]{3,50}?(?= ?["”“»’])/g;
 /** Words with capitals, and numbers: "Flat 11 Orchard". */
 const CAPITALISED_RUN = unicode`^[\p{Lu}\d][\p{sc=Latin}\d]*(?:[ /.-][\p{Lu}\d][\p{sc=Latin}\d]*)*`;

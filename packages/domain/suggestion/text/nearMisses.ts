@@ -4,6 +4,7 @@ import { calendarWordsOf, lexiconOf, means } from "../languages/lexicon";
 import type { Word } from "./word";
 
 const MIN_LETTERS = 5;
+const MAX_ERRORS = 2;
 const LONE_DIGITS = new Map(
   Object.entries({ l: 1, I: 1, Z: 2, S: 5, B: 8, ll: 11, II: 11, lS: 15 }),
 );
@@ -43,10 +44,11 @@ function nearName(word: Word, language: Language): string | undefined {
   return longNamesOf(language).find((name) => {
     // One error can't change both ends of a word.
     if (name[0] !== first && !name.endsWith(last)) return false;
+    if (Math.abs(name.length - text.length) > MAX_ERRORS) return false;
     if (means(language, name, "month")) {
       if (!canBeMonth) return false;
       const isSure = isLed || followsPreposition(day, language);
-      const errors = isSure && name.length >= 7 && name[0] === first ? 2 : 1;
+      const errors = isSure && name.length >= 7 && name[0] === first ? MAX_ERRORS : 1;
       return (isSure || name.length >= 7) && isWithin(errors, text, name);
     }
     return (
