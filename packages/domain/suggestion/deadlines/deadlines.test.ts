@@ -610,6 +610,7 @@ describe("a time limit that holds only for some", () => {
 
 it("proposes no renewal date for what renews itself", () => {
   const body = "You don't need to do anything.\n\nRenewal date   2 April 2027\nPremium   £300.00";
+  expect(dayOf(readLetter("en", "Your renewal", `It renews automatically. ${body}`))).toBeNull();
   expect(
     dayOf(
       readLetter(

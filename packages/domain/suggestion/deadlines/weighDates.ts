@@ -93,6 +93,7 @@ function signsAgainst(
   date: ResolvedDate,
   good: ReturnType<typeof signsFor>,
   { written, heading, isSettled }: Background,
+  isAllArranged: boolean,
 ) {
   const { action, close, wide, nearby, phrase, length, isField, isLimit, isRange } = date;
   const { calledDue, request, countedFromDocument } = good;
@@ -110,7 +111,8 @@ function signsAgainst(
   // That nothing is to pay says little about a visit, or about papers that are asked for.
   const asksForPapers =
     (request && phrase && (isLimit || calledDue)) || (good.action && good.fitsHeading);
-  const renewsItself = action === "renew" && isSettled && !request && has(heading, "collects");
+  const renewsItself =
+    action === "renew" && isSettled && !request && (has(heading, "collects") || isAllArranged);
   const isStillAsked = isVisit
     ? good.action || good.fitsHeading || (good.setOff && good.actionNearby)
     : action !== "pay" && asksForPapers && !renewsItself && !has(heading, "offer");
@@ -208,10 +210,15 @@ export function* weighDates(
   const counts = tally(
     dates.flatMap(({ due, phrase }) => (phrase && due.date >= today ? due.date : [])),
   );
+  const isAllArranged =
+    background.isSettled &&
+    (["collects", "noAction"] as const).every((name) =>
+      document.blocks.some(({ cues }) => has(cues, name)),
+    );
   const cases = yield* pausableMap(dates, (date) => {
     const repeated = date.phrase && (counts.get(date.due.date) ?? 0) > 1;
     const good = Object.assign(signsFor(date, background), { repeated });
-    const bad = evidenceOf(signsAgainst(date, good, background));
+    const bad = evidenceOf(signsAgainst(date, good, background, isAllArranged));
     const doubt = scoreOf("date", bad);
     const isPossible =
       date.due.date >= today &&

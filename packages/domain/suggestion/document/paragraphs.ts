@@ -15,6 +15,7 @@ const LARGE_PRINT = 1.2;
 // In letters.
 const INDENT = 4;
 const FULL_LINE = 55;
+const LONGEST_CELL = 35;
 
 /** No sentence ends on one of these. */
 const LOOSE_ENDS: Tag[] = ["joiner", "by", "on", "at", "from", "within"];
@@ -63,6 +64,22 @@ function isSetUnder(line: Line, next: Line, pitch: number): boolean {
   );
 }
 
+/** Each has a label of its own before it or a sum beside it, so lower case doesn't join them. */
+function areRowsOfTable(line: Line, next: Line): boolean {
+  const isCell = (cell: Line | undefined): cell is Line =>
+    cell !== undefined && cell.text.length < LONGEST_CELL;
+  if (!isCell(line)) return false;
+  return (["before", "after"] as const).some((side) => {
+    const [upper, lower] = [line[side], next[side]];
+    if (!isCell(upper) || !isCell(lower) || upper === lower) return false;
+    return (
+      ENDS_IN_SUM.test(upper.text) ||
+      ENDS_IN_SUM.test(lower.text) ||
+      (side === "before" && unicode`^\p{Lu}\D*$`.test(lower.text))
+    );
+  });
+}
+
 /** Whether a line was broken by the margin, and not because it was finished. */
 function runsOn(line: Line, next: Line, paragraph: Line[]): boolean {
   const { text } = line;
@@ -75,7 +92,8 @@ function runsOn(line: Line, next: Line, paragraph: Line[]): boolean {
   )
     return false;
   if (ENDS_IN_SUM.test(text) && ENDS_IN_SUM.test(next.text)) return false;
-  if (startsMidSentence(next)) return !text.endsWith(":") || text.length > FULL_LINE / 2;
+  if (startsMidSentence(next))
+    return (!text.endsWith(":") || text.length > FULL_LINE / 2) && !areRowsOfTable(line, next);
 
   const words = text.split(" ");
   if (words.length > 2 && meansInAnyLanguage(foldWord(words.at(-1) ?? ""), ...LOOSE_ENDS))

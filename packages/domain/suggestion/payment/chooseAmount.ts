@@ -114,8 +114,9 @@ export function* chooseAmount(
   );
   // "From September the fee is £52."
   const farAhead = new Set(
-    dates.flatMap(({ due, isRange, sentence }) =>
+    dates.flatMap(({ due, phrase, isRange, sentence }) =>
       date &&
+      phrase &&
       !isRange &&
       daysBetween(date.due.date, due.date) > FAR_DAYS &&
       sentence !== date.sentence

@@ -5,6 +5,7 @@ import { type Document, type Value, coverageOf, findValues, valueAt } from "../d
 import { neighbourOf } from "../document/neighbours";
 import type { CueName } from "../languages/postWords";
 import { type Span, isLowerCase } from "../text/word";
+import { withTrueDigits } from "./checkDigits";
 
 /** `key` is its text in capitals, without spaces and signs. */
 export type Code = Value & { text: string; key: string };
@@ -106,7 +107,7 @@ export function* findCodes(document: Document, taken: Span[]): Pausable<Code[]> 
     .sort((a, b) => a.start - b.start)
     .flatMap((span, index, all) => {
       const value = span.start !== all[index - 1]?.start && valueAt(document, span);
-      const text = document.text.slice(span.start, span.end).replace("\n", "");
+      const text = withTrueDigits(document.text.slice(span.start, span.end).replace("\n", ""));
       return value
         ? { ...value, text, key: text.replace(/[^\p{sc=Latin}\d]/gu, "").toUpperCase() }
         : [];

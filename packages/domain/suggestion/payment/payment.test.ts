@@ -214,6 +214,15 @@ describe("the reference", () => {
     expect(paymentOf(language, `${body}\n\nTotal 20,00 €`)?.reference?.value).toBe(reference);
   });
 
+  it.each([
+    ["RF18 539O 0754 7O34", "RF18 5390 0754 7034"],
+    ["RF18 539O 0754 7O35", undefined],
+  ])("is mended from %s only if the check digits then hold", (printed, reference) => {
+    expect(onPage(`Total £20.00\nPayment reference: ${printed}`)?.payment?.reference?.value).toBe(
+      reference,
+    );
+  });
+
   it("is left out where a camera may have taken a 0 for an O", () => {
     expect(
       onPage("Total £20.00\nInvoice no. 2291\nPayment reference: PIKEO7")?.payment?.reference,

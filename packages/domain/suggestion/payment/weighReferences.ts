@@ -1,7 +1,7 @@
 import { groupBy } from "../../lib/groupBy";
 import { type Pausable, pausableMap } from "../../time/pausable";
 import { type Context, inContext } from "../document/context";
-import { has, named } from "../document/cues";
+import { has, isWholly, named } from "../document/cues";
 import { type Cue, type Document, lettered } from "../document/document";
 import { rowOf } from "../document/neighbours";
 import { tally, weigh } from "../document/weigh";
@@ -21,6 +21,8 @@ const LABEL_REACH = 14;
 const QUOTE_REACH = 45;
 // In line heights.
 const ACCOUNT_REACH = 5;
+/** "En el concepto" still opens its sentence. */
+const OPENING_WORDS = 2;
 /** An Italian pagoPA notice, and a Belgian structured message. */
 const NOTICE_CODE = /^(?:\d{4} ){4}\d\d$|^\d{3}\/\d{4}\/\d{5}$/;
 
@@ -44,6 +46,20 @@ function labelsOf({ close, start, end, sentence }: Code & Context): Cue[] {
       (cue.start < start && cue.end >= from) ||
       // "… as the reference".
       (cue.name === "paymentReference" && cue.start === end + 1 && cue.first !== cue.last),
+  );
+}
+
+/** "As the reference of your transfer, please give 77/0644": the first number after such an opening. */
+function followsOpeningLabel({ sentence: { cues, words }, start }: Code): boolean {
+  const [label] = named(cues, "paymentReference");
+  if (!label || words.indexOf(label.first) > OPENING_WORDS) return false;
+  const isBetween = (span: Span) => span.start >= label.end && span.end <= start;
+  return (
+    label.end < start &&
+    start - label.end < QUOTE_REACH &&
+    has(cues, "ask", "quote", "pay") &&
+    !named(cues, ...LABELS, "number", "conjunction").some(isBetween) &&
+    !words.some((word) => isBetween(word) && (word.digits !== undefined || word.is.and))
   );
 }
 
@@ -122,9 +138,11 @@ function signsOf(
     )
     .map(sortOf);
   const sort = NUMBER_LABELS.find((each) => sorts.some((own) => own === each));
-  const isQuoted = named(isField ? close : sentence.cues, "quote").some(
-    ({ end }) => isField || (end <= start && end > start - QUOTE_REACH),
-  );
+  const isQuoted =
+    followsOpeningLabel(code) ||
+    named(isField ? close : sentence.cues, "quote").some(
+      ({ end }) => isField || (end <= start && end > start - QUOTE_REACH),
+    );
   const isAboutPaying =
     has(isQuoted ? [...wide, ...nearby] : wide, "pay", "payee") ||
     rowOf(block.above ?? block).some(({ cues }) => has(cues, "slip")) ||
@@ -132,16 +150,21 @@ function signsOf(
       ({ sentence: { block: other } }) =>
         other.zone !== "footer" && Math.abs(other.top - block.top) < ACCOUNT_REACH,
     );
+  // A text such as "Invoice 88" would pass for its own label.
+  const fillsItsField =
+    start === block.start &&
+    code.end === block.end &&
+    block.before &&
+    isWholly(block.before, "paymentReference");
   const isAskedByLabel =
     isField &&
     named(wanted, "number").some(({ first }) =>
       labelWords.some((word) => word.text === first.text),
     );
   return {
-    paymentLabel: has(
-      /["“„«‘]/.test(text.slice(start - 2, start)) ? wide : labels,
-      "paymentReference",
-    ),
+    paymentLabel:
+      fillsItsField ||
+      has(/["“„«‘]/.test(text.slice(start - 2, start)) ? wide : labels, "paymentReference"),
     checkDigits: checkDigitsOf(code.key),
     noticeCode: NOTICE_CODE.test(code.text),
     askedFor: isAskedByLabel || wanted.some((cue) => sorts.includes(sortOf(cue))),
@@ -164,6 +187,7 @@ function signsOf(
     numbered: isNumbered,
     inHeading: block.zone === "heading",
     notAReference:
+      accounts.some((account) => account.start === start) ||
       (has(named(labels, ...LABELS).slice(-1), ...OTHER_LABELS) && !isAskedByLabel) ||
       (has(labels, "account") && has(wide, "sortCode", "routingNumber") && !isQuoted),
     anotherBill: has(close, "previous"),

@@ -38,6 +38,12 @@ describe("a table of payments gives the next open one", () => {
     ],
     [
       "de",
+      "Ratenplan",
+      "Restschuld   300,00 €\n\nTermin       Betrag     Stand\n15.02.2027   50,00 €    bezahlt\n15.03.2027   60,00 €    offen\n15.04.2027   240,00 €   offen",
+      "03-15 60.00",
+    ],
+    [
+      "de",
       "Zahlungsplan",
       "Gesamt   350,00 €\n\nFällig am    Betrag\n15.02.2027   50,00 €    bezahlt am 12.02.2027\n15.03.2027   60,00 €\n15.04.2027   240,00 €",
       "03-15 60.00",
@@ -58,6 +64,12 @@ describe("a table of payments gives the next open one", () => {
       "de",
       "Gebührenbescheid",
       "Jahresbetrag   230,00 €\n\nFälligkeiten\n15.02.2027     15.05.2027   15.08.2027\n50,00 €        60,00 €      120,00 €",
+      "05-15 60.00",
+    ],
+    [
+      "de",
+      "Gebührenbescheid",
+      "Jahresbetrag   230,00 €\n\nFällig am   15.02.2027   15.05.2027   15.08.2027\nBetrag      50,00 €      60,00 €      120,00 €\nStand       bezahlt      offen        offen",
       "05-15 60.00",
     ],
     [
@@ -112,6 +124,18 @@ describe("a price that rises by the day is the earliest", () => {
       "Avis de contravention",
       "Montant à payer\njusqu'au 17/03/2027     45,00 €\nà partir du 18/03/2027  90,00 €\nensuite                 135,00 €",
       "03-17 45.00",
+    ],
+    [
+      "es",
+      "Multa de tráfico",
+      "Si paga                  Importe\nhasta el 17/03/2027      50,00 €\ndesde el 18/03/2027      100,00 €\nmás tarde                150,00 €",
+      "03-17 50.00",
+    ],
+    [
+      "it",
+      "Verbale di contravvenzione",
+      "Pagamento             Importo\nentro il 17/03/2027   30,00 €\ndal 18/03/2027        60,00 €\nin seguito            90,00 €",
+      "03-17 30.00",
     ],
     [
       "nl",
@@ -236,6 +260,12 @@ describe("a sum with a condition or a far date counts only if it is asked for", 
       "Rechnung",
       "Zahlbar bis 02.04.2027.\n\nAb dem 01.09.2027 beträgt der Beitrag für alle Mitglieder 52,00 €.",
       "04-02 -",
+    ],
+    [
+      "en",
+      "Invoice",
+      "Your six-month premium is £90.00.\n\nPlease pay by 2 April 2027.",
+      "04-02 90.00",
     ],
     [
       "en",
@@ -437,9 +467,57 @@ describe("the reference is the one that is asked for", () => {
       "- 20.00 77/0644",
     ],
     [
+      "fr",
+      "Facture",
+      "Facture n° 2291\nTotal 20,00 €\n\nEn libellé de votre virement, merci de mettre 77/0644.",
+      "- 20.00 77/0644",
+    ],
+    [
+      "es",
+      "Factura",
+      "Factura n.º 2291\nTotal 20,00 €\n\nEn el concepto de la transferencia debe figurar 77/0644.",
+      "- 20.00 77/0644",
+    ],
+    [
+      "it",
+      "Fattura",
+      "Fattura n. 2291\nTotale 20,00 €\n\nNella causale del bonifico va riportato 77/0644.",
+      "- 20.00 77/0644",
+    ],
+    [
+      "nl",
+      "Factuur",
+      "Factuurnummer 2291\nTotaal € 20,00\n\nAls omschrijving vult u bij uw betaling 77/0644 in.",
+      "- 20.00 77/0644",
+    ],
+    [
       "en",
       "Invoice",
       "Invoice no. 2291\nTotal £20.00\n\nUse your surname as the reference and send it to 31926819.",
+      "- 20.00 -",
+    ],
+    [
+      "it",
+      "Fattura",
+      "Totale    20,00 €\n\nIBAN      IT60X0542811101000000123456\nCausale   fattura 88/2027",
+      "- 20.00 fattura 88/2027",
+    ],
+    [
+      "it",
+      "Fattura",
+      "Totale    20,00 €\n\nCausale   fattura 88/2027\nModalità  bonifico 30 gg",
+      "- 20.00 fattura 88/2027",
+    ],
+    [
+      "nl",
+      "Factuur",
+      "Totaal    € 20,00\n\nIBAN               NL91 ABNA 0417 1643 00\nBetalingskenmerk   factuur 88-2027",
+      "- 20.00 factuur 88-2027",
+    ],
+    [
+      "de",
+      "Rechnung",
+      "Gesamt 20,00 €\n\nVerwendungszweck: DE89370400440532013000 RE 88",
       "- 20.00 -",
     ],
   ])("in %s, under %j: %j", check);
