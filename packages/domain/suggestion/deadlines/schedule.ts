@@ -27,12 +27,12 @@ export function findSchedule(mentions: Mention[], amounts: Value[]): Map<Mention
     const below = cell && byCell.has(cell) ? neighbourOf(cell, "below", TIGHT_GAP) : undefined;
     return Boolean(below?.isBareValue && sums.has(below) && !byCell.has(below));
   };
-  const besideSums = new Set(
-    [...byCell.keys()].filter(
-      // After a colon it is a field of a form, and the sums are those of the box next to it.
-      (cell) => !cell.before?.text.endsWith(":") && rowOf(cell).some((each) => sums.has(each)),
-    ),
-  );
+  // After a colon it is a field of a form, and the sums are those of the box next to it.
+  const isBesideSum = (cell: Block | undefined) =>
+    cell &&
+    byCell.has(cell) &&
+    !cell.before?.text.endsWith(":") &&
+    rowOf(cell).some((each) => sums.has(each));
 
   const schedule = new Map<Mention, Scheduled>();
   const entryAt = (cell: Block | undefined) => {
@@ -43,7 +43,7 @@ export function findSchedule(mentions: Mention[], amounts: Value[]): Map<Mention
     const { block } = day.sentence;
     const column = [neighbourOf(block, "above", ROW_GAP), neighbourOf(block, "below", ROW_GAP)];
     const runsAcross = isOverSum(block) && [block.before, block.after].some(isOverSum);
-    const runsDown = besideSums.has(block) && column.some((cell) => cell && besideSums.has(cell));
+    const runsDown = column.some(isBesideSum) && isBesideSum(block);
     if (!runsAcross && !runsDown) continue;
 
     const cells = runsAcross ? [block, ...walk(block, "below", TIGHT_GAP, 2)] : rowOf(block);

@@ -202,6 +202,7 @@ export const WEIGHTS = {
     inOffer: -6,
     whenLate: -8,
     hypothetical: -5,
+    besidePlan: -5,
     underNextBill: -2,
     withOtherDate: -5,
     inColumn: -3,

@@ -57,7 +57,7 @@ export function amountsWith(date: WeighedDate, values: Amount[]): Amount[] {
 
 const centsOf = (key: string) => Math.round(Number(key) * 100);
 const isTotal = ({ close, isField }: Amount) =>
-  has(close, "total") || (isField && has(close, "included"));
+  has(close, "total") || (isField && has(close, "included") && has(close, "part", "amount", "fee"));
 const isPart = ({ close }: Amount) => has(close, "part") && !has(close, "included", "amountDue");
 
 /** The second sum of "£145, of which £30 is for the rack". */
@@ -232,6 +232,11 @@ export function* chooseAmount(
       rate: has(close, "rate"),
       inOffer: has(close, "offer") && !(isWithDate || isDue || isTotal(amount)),
       whenLate: has(isWithDate ? close : wide, "threat"),
+      besidePlan:
+        !isWithDate &&
+        date?.isScheduled &&
+        instalments.includes(date) &&
+        !has(close, "instalment", "rate"),
       hypothetical: !isInClause && isHypothetical(amount),
       withOtherDate:
         !isWithDate && (withOtherDate.has(amount) || (result && above && laterCells.has(above))),

@@ -1,7 +1,9 @@
 import type { WeighedDate } from "../deadlines/weighDates";
 import { has, named } from "../document/cues";
 import type { Document, Value } from "../document/document";
+import { walk } from "../document/neighbours";
 import { ENOUGH } from "../document/weigh";
+import { isSmallPrint } from "../document/zones";
 import type { Amount } from "./findAmounts";
 import { looseLabels } from "./looseLabels";
 
@@ -17,6 +19,8 @@ export type WeighedAmount = Amount & {
 const SURE = 6.5;
 /** Sums whose scores are closer than this are about as likely. */
 const NEAR = 1.5;
+// In line heights.
+const ROW_GAP = 2.5;
 
 /** Read only once, and either one digit from a sum that is about as likely, or without the comma that the others have. */
 export function isMisread(best: WeighedAmount, all: WeighedAmount[]): boolean {
@@ -61,6 +65,19 @@ function isForOtherThanTotal({ close, wide, sentence }: WeighedDate, total: Amou
   return namesShare && !has([...total.wide, ...total.nearby], "share", "instalment");
 }
 
+/** A deposit or a late fee stands under it, and what that comes to was not read. */
+function isSubtotal({ sentence, isField, key }: Amount, all: Amount[]): boolean {
+  if (!isField) return false;
+  const under = walk(sentence.block, "below", ROW_GAP);
+  const last = all.findLast((sum) => under.includes(sum.sentence.block));
+  return (
+    last?.isField === true &&
+    has(last.close, "share", "received", "fee") &&
+    !has(last.close, "included", "threat", "condition") &&
+    !all.some((sum) => sum.key === key && sum.start >= last.start)
+  );
+}
+
 /** Whether the document gives reason to think that another sum than the best one is meant. */
 export function isDoubtful(
   best: WeighedAmount,
@@ -71,9 +88,10 @@ export function isDoubtful(
   if (rivals.some((rival) => isOneOfTwo(best, rival, dates))) return true;
   if (hasMoreOnTop(best, document) || (date && !best.isAskedFor && isForOtherThanTotal(date, best)))
     return true;
+  if (!best.isAskedFor && isSubtotal(best, all)) return true;
   if (best.score >= SURE) return false;
   const hasRival = rivals.some(({ score, isAskedFor }) => isAskedFor && score > best.score - NEAR);
-  if (hasRival || best.isItem) return true;
+  if (hasRival || best.isItem || (!best.isField && isSmallPrint(best.sentence.block))) return true;
   // The figure beside "Amount due" was not read, and a total need not be the same.
   return !best.isAskedFor && looseLabels(document, all).some(({ cues }) => has(cues, "amountDue"));
 }

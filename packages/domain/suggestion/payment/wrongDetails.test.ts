@@ -344,6 +344,18 @@ describe("no sum stands in for one that is missing or a matter of choice", () =>
       "04-02 -",
     ],
     [
+      "fr",
+      "Facture",
+      "Total TTC       300,00 €\nAcompte versé   100,00 €\n\nÉchéance : 02/04/2027",
+      "04-02 -",
+    ],
+    [
+      "en",
+      "Invoice",
+      "Survey                       £400.00\nTravel, including parking    £30.00\n\nPlease pay by 2 April 2027.",
+      "04-02 -",
+    ],
+    [
       "en",
       "Statement",
       "Visit      You owe\nCheck-up   £27.00\nX-ray      £10.00\n\nPlease pay by 2 April 2027.",
