@@ -6,6 +6,7 @@ import { afterSubjectLabel, namesKind } from "./heading/findHeading";
 
 const LETTER_LINES = 8;
 const FULL_PAGE_WORDS = 150;
+const IBAN = /\b[A-Z]{2}\d\d(?: ?[A-Z\d]{4}){3}/;
 
 /** Letters, bills, notices and long receipts, as opposed to notes, lists, cards and labels. */
 export function isDocument(document: Document, hasChatClocks: boolean): boolean {
@@ -41,10 +42,13 @@ const isOnlyTerms = (blocks: Block[]) =>
   blocks.some(({ words, cues }) => words.length <= 4 && has(cues, "terms"));
 
 /** A few lines in a document's words, such as a text message from a clinic or the foot of a bill. */
-export function isExcerpt({ blocks, sentences }: Document): boolean {
+export function isExcerpt({ blocks, sentences, text }: Document): boolean {
   const cues = blocks.flatMap((block) => block.cues);
   const isAboutPaying = has(cues, "due", "pay", "bill", "issued");
   if (has(cues, "terms", "fromDocument") && (isAboutPaying || isOnlyTerms(blocks))) return true;
+  // "Please send 45 € to" and an account.
+  if (has(cues, "pay", "send", "amountDue") && (has(cues, "sortCode") || IBAN.test(text)))
+    return true;
   if (sentences.length < 2) return false;
   return has(cues, "appointment")
     ? has(cues, "cancelled", "moved", "anew")

@@ -20,6 +20,7 @@ const LONGEST_CELL = 35;
 /** No sentence ends on one of these. */
 const LOOSE_ENDS: Tag[] = ["joiner", "by", "on", "at", "from", "within"];
 export const ENDS_IN_SUM = /\d[.,]\d\d(?: ?€)?$/;
+const ENDS_IN_IBAN = /\b[A-Z]{2}\d\d(?: [A-Z\d]{4})*$/;
 
 /** In lower case, and neither a web address nor the label of a phone number. */
 const startsMidSentence = ({ text }: Line) =>
@@ -92,6 +93,8 @@ function runsOn(line: Line, next: Line, paragraph: Line[]): boolean {
   )
     return false;
   if (ENDS_IN_SUM.test(text) && ENDS_IN_SUM.test(next.text)) return false;
+  if (/^\d{2,4}\b/.test(next.text) && ENDS_IN_IBAN.test(text) && text.length > FULL_LINE)
+    return true;
   if (startsMidSentence(next))
     return (!text.endsWith(":") || text.length > FULL_LINE / 2) && !areRowsOfTable(line, next);
 

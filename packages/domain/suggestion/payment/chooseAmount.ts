@@ -190,6 +190,8 @@ export function* chooseAmount(
     const hasLabelBeside = close.some(
       (cue) => overlap(cue, amount.sentence) || (before && overlap(cue, before)),
     );
+    // In a text without layout, each cell has a line of its own, and sums add up by chance.
+    const hasLabelAbove = !block.lines[0]?.box && above && !above.isBareValue && !above.after;
     const isItem =
       isField &&
       !isWithDate &&
@@ -202,7 +204,7 @@ export function* chooseAmount(
       dueLabel: isDue,
       inRunningText: !isField && (isDue || isTotal(amount)),
       underNextBill: !isField && has(amount.nearby, "next"),
-      totalLabel: (isTotal(amount) && !isDue) || (result === "sum" && !before),
+      totalLabel: (isTotal(amount) && !isDue) || (result === "sum" && !before && !hasLabelAbove),
       amountLabel: has(close, "amount") && !has(close, "total", "amountDue"),
       onSlip: above?.before && has(above.before.cues, "slip") && has(close, "amount"),
       toBePaid: has(close, "pay", "due") && !isDue,
@@ -245,7 +247,7 @@ export function* chooseAmount(
         !isField &&
         !isSmallPrint(block) &&
         isWorkedOut(amount, sums.slice(Math.max(0, index - 3), index)),
-      addsUp: result === "sum",
+      addsUp: result === "sum" && (isTotal(amount) || isDue || !hasLabelAbove),
       remainder: result === "remainder" && !isDue && !hasSumDue,
     });
     return {

@@ -19,6 +19,8 @@ export type WeighedAmount = Amount & {
 const SURE = 6.5;
 /** Sums whose scores are closer than this are about as likely. */
 const NEAR = 1.5;
+/** Closer than this, chance decides between them. */
+const LEVEL = 0.5;
 // In line heights.
 const ROW_GAP = 2.5;
 
@@ -89,6 +91,7 @@ export function isDoubtful(
   if (hasMoreOnTop(best, document) || (date && !best.isAskedFor && isForOtherThanTotal(date, best)))
     return true;
   if (!best.isAskedFor && isSubtotal(best, all)) return true;
+  if (rivals.some(({ score, isAskedFor }) => isAskedFor && score > best.score - LEVEL)) return true;
   if (best.score >= SURE) return false;
   const hasRival = rivals.some(({ score, isAskedFor }) => isAskedFor && score > best.score - NEAR);
   if (hasRival || best.isItem || (!best.isField && isSmallPrint(best.sentence.block))) return true;

@@ -40,6 +40,12 @@ const saysHowOrWhen = ({ words, cues }: Sentence) =>
     ({ first, last }) => first === words[0] && last !== words.at(-1) && last.next.digits,
   );
 
+/** "Deposit" does. "You have paid" is a part only beside a sum, which `isAboutPart` looks at. */
+const namesPart = ({ cues }: Sentence) =>
+  named(cues, "part").some(
+    ({ start }) => !named(cues, "received").some((cue) => cue.start === start),
+  );
+
 /** Whether there is nothing to pay by hand: it is paid, collected, in credit or mere information. */
 export function isSettled(document: Document, heading: Cue[], amounts: Amount[]): boolean {
   const sums = sumsDue(amounts);
@@ -99,7 +105,9 @@ export function isSettled(document: Document, heading: Cue[], amounts: Amount[])
           ...stating("received").filter(saysHowOrWhen),
         ].some(
           (each) =>
-            !has(each.cues, "ask", "part", "fee", "instalment") && !isAboutPart(each, amounts),
+            !has(each.cues, "ask", "fee", "instalment") &&
+            !namesPart(each) &&
+            !isAboutPart(each, amounts),
         ) && !givesTimeToPay(document),
       paymentListed: listsItsPayment(amounts),
       paidStamp: blocks.some(

@@ -188,6 +188,10 @@ function signsOf(
     inHeading: block.zone === "heading",
     notAReference:
       accounts.some((account) => account.start === start) ||
+      /[£$€]/.test(text.charAt(start - 1)) ||
+      (block.hasPostcode &&
+        start > block.start &&
+        !has(block.cues, ...LABELS, "number", "quote")) ||
       (has(named(labels, ...LABELS).slice(-1), ...OTHER_LABELS) && !isAskedByLabel) ||
       (has(labels, "account") && has(wide, "sortCode", "routingNumber") && !isQuoted),
     anotherBill: has(close, "previous"),

@@ -385,6 +385,12 @@ describe("no sum stands in for one that is missing or a matter of choice", () =>
 describe("a sum is left out where more or less than it is asked for", () => {
   it.each([
     [
+      "de",
+      "Rechnung",
+      "Gesamt   84,50 €\nSie haben 20,00 € mit Kreditkarte gezahlt.\n\nFällig am 02.04.2027",
+      "04-02 -",
+    ],
+    [
       "en",
       "Invoice",
       "Total   £240.00\n\nPlease pay half by 2 April 2027 and the rest on arrival.",
@@ -563,4 +569,22 @@ it.each([
 ])("takes the dollar of %j for %s", (town, currency) => {
   const text = `Tern Glass Inc\n4 Weir Road\n${town}\n\nInvoice no. 2291\n\nGlazing   $80.00\nTotal due   $80.00\nDue date: April 2, 2027`;
   expect(read(text, "en-US").document?.payment?.currency).toBe(currency);
+});
+
+describe("a letter that has lost its layout", () => {
+  it.each([
+    ["en", "Invoice", "Total\n£90.00\n\nChild\n£40.00\nAdult\n£80.00\nFamily\n£120.00", "- 90.00"],
+    ["en", "Invoice", "Total $20.00\n\nADD $1.00 TO YOUR PAYMENT FOR THE PARK", "- 20.00 -"],
+  ])("in %s, under %j: %j", check);
+});
+
+it.each([
+  ["en-GB", "Please pay 45 EUR to DE89 3704 0044 0532 0130 00 by Friday", "45.00"],
+  ["en-GB", "Can you send me £18.50 by Friday? Sort code 20-45-77, account 31926819", "18.50"],
+  ["de", "Bitte überweise 45 € bis Freitag auf DE89 3704 0044 0532 0130 00", "45.00"],
+  ["it", "Versa 45 € entro venerdì su IT60X0542811101000000123456", "45.00"],
+  ["en-GB", "Send Ada my IBAN DE89 3704 0044 0532 0130 00 by Friday", undefined],
+])("reads the payment of a short message, in %s: %j", (locale, text, sum) => {
+  const suggestion = read(text, locale);
+  expect([dayOf(suggestion), suggestion.document?.payment?.amount?.value]).toEqual(["03-12", sum]);
 });
