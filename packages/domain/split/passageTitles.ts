@@ -3,13 +3,13 @@ import { has } from "../suggestion/document/cues";
 import { type Block, lettered } from "../suggestion/document/document";
 import { gapBetween, walk } from "../suggestion/document/neighbours";
 import { LARGE_PRINT } from "../suggestion/document/zones";
+import { withoutMoney } from "../suggestion/payment/withoutMoney";
 import { readNote } from "../suggestion/readNote";
 import { type Span, overlap } from "../suggestion/text/word";
 import { startsInLowerCase, withCapital } from "../text/letters";
 import { MAX_TITLE, withEllipsis } from "../text/shorten";
 import { unicodeGlobal } from "../text/unicodePattern";
 import type { Passage } from "./datedPassages";
-import { withoutMoney } from "./withoutMoney";
 
 const HEADING_WORDS = 8;
 const CLAUSE_WORDS = 5;

@@ -5,6 +5,7 @@ import { textOfLines } from "../attachment/recognizedLine";
 import { type Due, isSameDue } from "../due/due";
 import { groupBy } from "../lib/groupBy";
 import type { ReadingContext } from "../suggestion/dates/readingContext";
+import { withoutMoney } from "../suggestion/payment/withoutMoney";
 import { findSuggestion, suggestTask } from "../suggestion/suggestTask";
 import { titleSchema } from "../task/taskSchema";
 import { MAX_TITLE, shorten } from "../text/shorten";
@@ -12,7 +13,6 @@ import { type Pausable, atOnce } from "../time/pausable";
 import type { blockSchema } from "./blockSchema";
 import { type FoundBlock, findBlocks } from "./findBlocks";
 import { type LetterBlock, findLetterBlocks } from "./letterBlocks";
-import { withoutMoney } from "./withoutMoney";
 
 export type Block = z.infer<typeof blockSchema>;
 export type BlockValues = Block["suggested"];

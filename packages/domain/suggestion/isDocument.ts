@@ -3,10 +3,10 @@ import { KIND_WORDS, has } from "./document/cues";
 import type { Block, Document } from "./document/document";
 import { findSalutation } from "./document/zones";
 import { afterSubjectLabel, namesKind } from "./heading/findHeading";
+import { hasIban } from "./payment/withoutMoney";
 
 const LETTER_LINES = 8;
 const FULL_PAGE_WORDS = 150;
-const IBAN = /\b[A-Z]{2}\d\d(?: ?[A-Z\d]{4}){3}/;
 
 /** Letters, bills, notices and long receipts, as opposed to notes, lists, cards and labels. */
 export function isDocument(document: Document, hasChatClocks: boolean): boolean {
@@ -47,7 +47,7 @@ export function isExcerpt({ blocks, sentences, text }: Document): boolean {
   const isAboutPaying = has(cues, "due", "pay", "bill", "issued");
   if (has(cues, "terms", "fromDocument") && (isAboutPaying || isOnlyTerms(blocks))) return true;
   // "Please send 45 € to" and an account.
-  if (has(cues, "pay", "send", "amountDue") && (has(cues, "sortCode") || IBAN.test(text)))
+  if (has(cues, "pay", "send", "amountDue") && (has(cues, "sortCode") || hasIban(text)))
     return true;
   if (sentences.length < 2) return false;
   return has(cues, "appointment")

@@ -170,3 +170,20 @@ describe("recognised lines", () => {
     );
   });
 });
+
+it.each([
+  ["Pay Tom 45 EUR tomorrow, IBAN DE89 3704 0044 0532 0130 00", "Pay Tom"],
+  ["Please pay 45 EUR to IBAN DE89 3704 0044 0532 0130 00 by Friday", "Please pay"],
+  [
+    "Please send £30 for the kit by 20 Jan to sort code 20-00-00 account 55779911",
+    "Please send … for the kit",
+  ],
+  [
+    "Bitte überweist 12,50 € für das Geschenk bis 15.1. auf DE89370400440532013000",
+    "Bitte überweist … für das Geschenk",
+  ],
+])("keeps the payment of a short message out of its title: %s", (text, expected) => {
+  const now = { date: "2027-01-07", time: "09:30" };
+  const { title, document } = suggestTask({ text }, { now, locale: "en-GB" });
+  expect([title.text, document.payment.amount]).toEqual([expected, expect.anything()]);
+});

@@ -8,6 +8,7 @@ import type { Document, PageText, Weighing } from "./document/document";
 import { parseDocument } from "./document/parseDocument";
 import type { Title } from "./heading/documentTitle";
 import { isDocument, isExcerpt, isInformal } from "./isDocument";
+import { titleWithoutMoney } from "./payment/withoutMoney";
 import { type DocumentFacts, readDocument } from "./readDocument";
 import { readNote } from "./readNote";
 import { blankChatClocks } from "./text/chatClocks";
@@ -90,9 +91,11 @@ function* readAsExcerpt(
     document.sentences
       .map(({ start, end }) => document.text.slice(start, end))
       .find((each) => each.includes(date.phrase));
+  const titles = [...(text ? readNote({ text }, 0, context).titles : []), ...notes.titles];
+  if (!excerpt.facts.payment) return { ...excerpt, titles };
   return {
     ...excerpt,
-    titles: [...(text ? readNote({ text }, 0, context).titles : []), ...notes.titles],
+    titles: titles.map((each) => ({ ...each, text: titleWithoutMoney(each.text) })),
   };
 }
 
