@@ -1,6 +1,8 @@
 /** The same on every phone, so a backup's Inbox is the Inbox. */
 export const INBOX_ID = "00000000-0000-4000-8000-000000000001";
 
+export const TASK_ORDERS = ["manual", "due"] as const;
+
 export const PRESET_COLORS = {
   amber: "#f59e0b",
   green: "#16a34a",

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { asLine, lineSchema } from "../text/typedText";
+import type { TASK_ORDERS } from "./builtIns";
 
 export const LIST_NAME_MAX = 40;
 
@@ -25,5 +26,4 @@ export const listDraftSchema = z.object({
 });
 export type ListDraft = z.input<typeof listDraftSchema>;
 
-export const TASK_ORDERS = ["manual", "due"] as const;
 export type TaskOrder = (typeof TASK_ORDERS)[number];

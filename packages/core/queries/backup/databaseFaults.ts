@@ -1,6 +1,5 @@
 import { attachmentDraftSchema } from "@packages/domain/attachment/attachmentSchema";
-import { INBOX_ID } from "@packages/domain/list/builtIns";
-import { TASK_ORDERS } from "@packages/domain/list/listSchema";
+import { INBOX_ID, TASK_ORDERS } from "@packages/domain/list/builtIns";
 import { SPAN_MAX_MINUTES } from "@packages/domain/reminder/reminderSet";
 import { type Column, type SQL, getTableColumns, notInArray, or, sql } from "drizzle-orm";
 

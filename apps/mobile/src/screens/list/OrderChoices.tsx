@@ -1,5 +1,6 @@
 import type { ListDetail } from "@packages/core/queries/list/listQueries";
-import { TASK_ORDERS, type TaskOrder } from "@packages/domain/list/listSchema";
+import { TASK_ORDERS } from "@packages/domain/list/builtIns";
+import type { TaskOrder } from "@packages/domain/list/listSchema";
 import { View } from "react-native";
 
 import { Chip, Chips } from "../../components/common/Chip";
