@@ -67,7 +67,10 @@ test("ticks on a repeat and on its successor, taken back together, leave one tas
     app.ports.clock.advance(DAY);
     await app.comeBack();
   }
+  // An app that is online could hear of the first before the second.
+  app.ports.network.setOnline(false);
   for (const tick of ticks) await app.server.tick(app.shareId, ...tick, false);
+  app.ports.network.setOnline(true);
   await app.comeBack();
   expect(await onPage(app)).toEqual([["Bins", false]]);
 });
