@@ -63,7 +63,7 @@ function withYear(first: Word, context: PartContext): Part {
     (last.text.length === 2 && last.next.is.oClock && !last.next.is.at)
   )
     return;
-  return { parts: { calendar: { ...inRegionOrder(first, context, true), year } }, last };
+  return { parts: { calendar: { year, ...inRegionOrder(first, context, true) } }, last };
 }
 
 function withoutYear(first: Word, context: PartContext): Part {

@@ -19,7 +19,7 @@ function withYear(date: CalendarDate, last: Word, { now }: PartContext): NonNull
         ? true
         : isNear && /^[.,]? $/.test(word.gap) && (endsClause(word) || word.next.digits);
   return year && isYear && !startsTime(word) && !countsSomething(word)
-    ? { parts: { calendar: { ...date, year } }, last: word }
+    ? { parts: { calendar: { year, ...date } }, last: word }
     : { parts: { calendar: date }, last };
 }
 
@@ -62,8 +62,8 @@ function dayThenMonth(word: Word, context: PartContext): Part {
     !endsClause(month.last) &&
     isLowerCase(month.last.next);
   return {
-    ...date,
     isDoubtful: isOtherWord && !(by || on || from || day.isOrdinal || startsLine(word)),
+    ...date,
   };
 }
 
@@ -99,7 +99,7 @@ function monthThenDay(word: Word, context: PartContext): Part {
     context.language.hasEnglishHabits &&
     word.next.digits &&
     (!word.is.name || startsLine(word) || !isLowerCase(date.last.next) || date.last.next.is.joiner);
-  return { ...date, isDoubtful: !isSure && !isUsual };
+  return { isDoubtful: !isSure && !isUsual, ...date };
 }
 
 /** "2027-Sep-23". */

@@ -81,12 +81,12 @@ function* findDays(document: Document, phrases: Phrase[]): Pausable<When[]> {
       Object.assign(before, { until: phrase, end: value.end });
     else
       days.push({
-        ...value,
         phrase,
         isLimit:
           isLedBy(phrase, "by") ||
           followsLimit ||
           named(value.sentence.cues, "until").some(({ end }) => end === phrase.core.previous.end),
+        ...value,
       });
   }
   return days;
@@ -193,7 +193,7 @@ export function* findMentions(
     const value =
       !namesDay(phrase.parts) &&
       valueAt(document, { start: phrase.first.start, end: phrase.last.end });
-    return value ? { ...value, phrase } : [];
+    return value ? { phrase, ...value } : [];
   });
   const mentions = (yield* inContext<When>(all, LABELS)).filter(
     ({ phrase, length, close, sentence }) =>

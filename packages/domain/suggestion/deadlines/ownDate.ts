@@ -59,7 +59,7 @@ export function* findOwnDate(
   const hasFreshHead = cases.some(({ signs }) => signs.inHead && signs.recent && !signs.otherLabel);
   const candidates = yield* pausableMap(cases, ({ mention, date, signs }) => {
     const superseded = hasFreshHead && !signs.recent;
-    return { mention, date, score: weigh(document, "ownDate", mention, { ...signs, superseded }) };
+    return { mention, date, score: weigh(document, "ownDate", mention, { superseded, ...signs }) };
   });
   return ranked(candidates).sort((a, b) => b.score - a.score || daysBetween(a.date, b.date))[0];
 }

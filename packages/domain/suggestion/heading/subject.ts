@@ -140,7 +140,7 @@ function findTopic(
 /** "Payment notice" says little without the line that says what for. */
 function findSubheading(heading: Excerpt, { headings, cuts }: Findings): Excerpt | undefined {
   const { block } = heading;
-  if (!isWholly({ ...heading, cues: block.cues }, ...KIND_WORDS)) return;
+  if (!isWholly({ words: heading.words, cues: block.cues }, ...KIND_WORDS)) return;
   const below = neighbourOf(block, "below", SUBHEADING_GAP);
   const isSubheading = (line: Block) =>
     (namesKind(line) || hasTag(line, "subject") || line.size > block.size) &&

@@ -250,12 +250,8 @@ export function* chooseAmount(
       addsUp: result === "sum" && (isTotal(amount) || isDue || !hasLabelAbove),
       remainder: result === "remainder" && !isDue && !hasSumDue,
     });
-    return {
-      ...amount,
-      score,
-      isItem,
-      isAskedFor: isDue || isWithDate || has(close, "pay", "due"),
-    };
+    const isAskedFor = isDue || isWithDate || has(close, "pay", "due");
+    return { score, isItem, isAskedFor, ...amount };
   });
   const best = clearWinner(candidates);
   if (!best || isDoubtful(best, candidates, { document, dates, date })) return;

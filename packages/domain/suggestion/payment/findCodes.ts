@@ -109,7 +109,7 @@ export function* findCodes(document: Document, taken: Span[]): Pausable<Code[]> 
       const value = span.start !== all[index - 1]?.start && valueAt(document, span);
       const text = withTrueDigits(document.text.slice(span.start, span.end).replace("\n", ""));
       return value
-        ? { ...value, text, key: text.replace(/[^\p{sc=Latin}\d]/gu, "").toUpperCase() }
+        ? { text, key: text.replace(/[^\p{sc=Latin}\d]/gu, "").toUpperCase(), ...value }
         : [];
     });
 }

@@ -231,7 +231,6 @@ export function* weighReferences(
     const { above, below, before, cues } = code.sentence.block;
     const isLabelled = has([...cues, ...(before?.cues ?? [])], ...LABELS);
     const score = weigh(document, "reference", code, {
-      ...signs,
       notWhatIsAsked:
         asksForText &&
         !(
@@ -247,6 +246,7 @@ export function* weighReferences(
       repeated: (counts.get(code.key) ?? 0) > 1,
       inColumn:
         !isLabelled && [above, below].some((cell) => cell && cells.has(cell) && cell.isBareValue),
+      ...signs,
     });
     const isForOnePayment =
       Boolean(signs.checkDigits) ||
