@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 
-import { test } from "vitest";
+import { test, vi } from "vitest";
 
 import { PLATFORMS, type Platform } from "../../../scripts/native/phoneBundles";
 import { instantOfText } from "../../fakeClock";
@@ -62,9 +62,19 @@ export function newPhone(platform: Platform, options?: TestPhoneOptions) {
   return Object.assign(phone, {
     /** All that is on screen, a line for each thing. */
     screen,
+    /** Calls `look` whenever the app has drawn, for what shows too briefly to be waited for. */
+    onEachDraw(look: () => unknown) {
+      const { views } = phone.wake();
+      const commit = views.commit.bind(views);
+      vi.spyOn(views, "commit").mockImplementation((children) => {
+        commit(children);
+        if (phone.lifecycle.isForeground()) look();
+      });
+    },
     /** Waits for a text or label. */
     see: async (name: Name, role?: string) => void (await find(name, role ?? "text", has(role))),
     shows: (name: Name) => matching(elementsIn(root()), name).length > 0,
+    canTap: (name: Name) => matching(elementsIn(root()).filter(isTappable), name).length > 0,
     /** The names of all that has this role, from top to bottom. */
     all: (role: string) =>
       topToBottom(elementsIn(root()).filter(has(role))).map(({ name }) => name),

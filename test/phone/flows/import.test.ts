@@ -4,7 +4,7 @@ import { join } from "node:path";
 import { expect } from "vitest";
 
 import { BIN_CALENDAR } from "../../import/importFiles";
-import { onAndroid, onBothPhones } from "../driver/phone";
+import { onAndroid, onBothPhones, onIphone } from "../driver/phone";
 import { lastShared, pickFile } from "../driver/steps";
 import { uriOf } from "../native/fileUris";
 import { linkToFile, openLink } from "../native/linking";
@@ -68,4 +68,34 @@ onAndroid("files are previewed, added once, undone and exported", async (phone) 
   const csv = String(lastShared(phone));
   expect(csv).toContain(`"'=1+1","2027-03-04","","Inbox"`);
   expect(csv).toContain(`"Recycling","2027-01-12","","Bins"`);
+});
+
+async function previewTable(phone, rows) {
+  await phone.open();
+  await phone.tap("Settings");
+  await pickFile(phone, /^Import tasks/, "Chores.csv", `Task;Due\n${rows.join("\n")}`);
+}
+
+onIphone("tasks can't be added until their dates follow the chosen order", async (phone) => {
+  await previewTable(phone, ["Descale;03/04/2027"]);
+  const couldAdd = new Set();
+  phone.onEachDraw(() => {
+    if (phone.shows(/Month first/) && phone.shows(/3 Apr/))
+      couldAdd.add(phone.canTap("Add 1 task"));
+  });
+  await phone.tap("Dates like 03/04/2027");
+  expect([...couldAdd]).toEqual([false]);
+  expect(phone.canTap("Add 1 task")).toBe(true);
+});
+
+onAndroid("an import is finished though the app is left in the middle of it", async (phone) => {
+  await previewTable(
+    phone,
+    Array.from({ length: 300 }, (_, number) => `Box ${number};`),
+  );
+  phone.onEachDraw(() => phone.shows("Adding tasks…") && phone.leave());
+  await phone.tap("Add 300 tasks");
+  expect(phone.lifecycle.isForeground()).toBe(false);
+  await phone.restart();
+  await phone.see("Box 0");
 });

@@ -75,7 +75,7 @@ export function Preview({ name, preview, dateOrder, onAdded }: Props) {
         {percent === null ? (
           <Button
             label={count > 0 ? t("imports.add", { count }) : t(`imports.${whyNone}`)}
-            disabled={count === 0}
+            disabled={count === 0 || !dateOrder.isApplied}
             onPress={add}
           />
         ) : (

@@ -34,10 +34,8 @@ export function useImportChoice(preview: ImportPreview, onAdded: (onlyListId?: s
     [],
   );
 
-  async function showProgress(fraction: number) {
+  function showProgress(fraction: number) {
     setPercent(Math.floor(fraction * 100));
-    // Lets the screen draw, and take a tap on Cancel.
-    await new Promise((resolve) => setTimeout(resolve, 0));
     if (isCancelled.current || !navigation.isFocused()) throw refusal("imports.cancelled");
   }
 

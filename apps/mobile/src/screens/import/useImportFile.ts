@@ -8,28 +8,39 @@ import type { ReceivedFile } from "@packages/platform/files";
 import { useCore } from "../../hooks/useCore";
 import { logUnexpected } from "../../state/failures";
 
-export type DateOrder = { isMonthFirst: boolean; swap(): void };
+/** Until it `isApplied`, the preview still has the dates in the other order. */
+export type DateOrder = { isMonthFirst: boolean; isApplied: boolean; swap(): void };
+
+type Outcome = { preview?: ImportPreview; error?: unknown; isMonthFirst?: boolean };
 
 /** Reads the file, and again when the person swaps day and month. */
 export function useImportFile(file: ReceivedFile) {
   const core = useCore();
   const bytes = useRef<Promise<Uint8Array>>(null);
   const [isMonthFirst, setIsMonthFirst] = useState(() => isMonthFirstIn(core.ports.region().tag));
-  const [outcome, setOutcome] = useState<{ preview?: ImportPreview; error?: unknown }>({});
+  const [outcome, setOutcome] = useState<Outcome>({});
 
   useEffect(() => {
+    let isWanted = true;
     bytes.current ??= takeImportFile(core, file);
     bytes.current
       .then((content) => previewImport(core, file.name, content, isMonthFirst))
       .then(
-        (preview) => setOutcome({ preview }),
+        (preview) => isWanted && setOutcome({ preview, isMonthFirst }),
         (error) => {
           logUnexpected(error);
-          setOutcome({ error });
+          if (isWanted) setOutcome({ error });
         },
       );
+    return () => {
+      isWanted = false;
+    };
   }, [core, file, isMonthFirst]);
 
-  const dateOrder: DateOrder = { isMonthFirst, swap: () => setIsMonthFirst(!isMonthFirst) };
-  return { ...outcome, dateOrder };
+  const dateOrder: DateOrder = {
+    isMonthFirst,
+    isApplied: outcome.isMonthFirst === isMonthFirst,
+    swap: () => setIsMonthFirst(!isMonthFirst),
+  };
+  return { preview: outcome.preview, error: outcome.error, dateOrder };
 }
