@@ -1,3 +1,4 @@
+import { NEWSLETTER } from "../test/letters";
 import { linesFromTop, printPdf } from "../test/printPdf";
 import { TWO_PAGE_BILL } from "../test/twoPageBill";
 import { ENGINE, expect, test } from "./support/test";
@@ -51,20 +52,6 @@ test("a PDF that is locked, damaged or too long says so, and reading can be canc
   await app.button("OK").click();
   await expect(app.field("Title")).toHaveValue(/^Birch Plumbing/);
 });
-
-const NEWSLETTER = `Oakfield Primary School
-6 January 2027
-
-Dear parents,
-
-Farm trip
-Year 2 will go to Hollow Farm by coach on Tuesday 9 February.
-
-Lost property
-There are many hats in the hall that nobody has asked for.
-
-Book fair
-The fair opens on 1 March, and every sale helps our library.`;
 
 test("a newsletter says how many dates it has, and Split marks them under their headings", async ({
   app,

@@ -59,3 +59,17 @@ First instalment due 15 January 2027: £101.00
 Second instalment due 15 February 2027: £99.00
 Third instalment due 15 March 2027: £98.00
 Yours sincerely`;
+
+export const NEWSLETTER = `Oakfield Primary School
+6 January 2027
+
+Dear parents,
+
+Farm trip
+Year 2 will go to Hollow Farm by coach on Tuesday 9 February.
+
+Lost property
+There are many hats in the hall that nobody has asked for.
+
+Book fair
+The fair opens on 1 March, and every sale helps our library.`;

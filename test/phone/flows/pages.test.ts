@@ -1,5 +1,6 @@
 import { expect } from "vitest";
 
+import { NEWSLETTER } from "../../letters";
 import { TWO_PAGE_BILL } from "../../twoPageBill";
 import { onBothPhones, onIphone } from "../driver/phone";
 import {
@@ -225,3 +226,29 @@ onBothPhones(
     await phone.see("View page 2");
   },
 );
+
+onIphone("a letter's title, its dates and Save all come at once", async (phone) => {
+  await phone.open();
+  const seen = new Set();
+  phone.onEachDraw(() => {
+    const hasTitle = phone.screen().includes("Title = Oakfield");
+    seen.add(String([hasTitle, phone.shows(/^2 dates found/), phone.canTap("Save task")]));
+  });
+  await photograph(phone, NEWSLETTER);
+  await phone.see(/^2 dates found/);
+  expect([...seen]).toEqual(["false,false,false", "true,true,true"]);
+});
+
+onIphone("a bill whose next page has the deadline is not said to lack one again", async (phone) => {
+  const [front, back] = TWO_PAGE_BILL.map((page) => page.replace(/\nPage.*/, ""));
+  await phone.open();
+  await photograph(phone, front);
+  await phone.see(/shows no deadline/);
+  await phone.tap("Add the next page");
+  const seen = new Set();
+  phone.onEachDraw(() => phone.shows("View page 2") && seen.add(phone.shows(/shows no deadline/)));
+  camera(phone).sees = back;
+  await phone.tap("Take photo");
+  await phone.see(/Fri 5 Feb/);
+  expect([...seen]).toEqual([false]);
+});

@@ -1,6 +1,5 @@
 import { useMemo } from "react";
 
-import { textOfPage } from "@packages/domain/attachment/page";
 import { suggestSteps } from "@packages/domain/stepOffer/suggestSteps";
 import ListChecks from "lucide-react-native/icons/list-checks";
 
@@ -11,11 +10,11 @@ import type { DraftState } from "./useDraft";
 
 export function DraftStepsRow({ state }: { state: DraftState }) {
   const { t } = useTranslator();
-  const { draft, pages, text, choose } = state;
+  const { draft, pages, text, offers, choose } = state;
   const { document } = state.suggestion;
   const offered = useMemo(
-    () => suggestSteps(document, pages.length > 0 ? pages.map(textOfPage) : [{ text }]),
-    [document, pages, text],
+    () => (pages.length > 0 ? (offers?.steps ?? []) : suggestSteps(document, [{ text }])),
+    [document, pages, text, offers],
   );
   const taken = draft.steps?.map(({ title }) => title) ?? [];
   const titles = taken.length > 0 ? taken : offered;

@@ -25,7 +25,7 @@ export function ReadingNotice({ state }: { state: DraftState }) {
     const message = isSingle ? cause : t("page.failure", { number: numberOf(page), cause });
     return <Banner icon={ImageOff} message={message} action={action} />;
   }
-  if (state.isReading || pages.length === 0) return null;
+  if (state.isSuggesting || pages.length === 0) return null;
 
   const unread = pages.find((page) => !page.ocrLines);
   if (unread)

@@ -35,7 +35,7 @@ export function ReviewCaptureScreen(screen: ScreenProps<"ReviewCapture">) {
   const state = useDraft(source);
   const { draft, choose } = state;
   const { save, isSaving, titleError } = useSaveDraft(screen, state);
-  const isAwaitingTitle = state.isReading && draft.title === "";
+  const isAwaitingTitle = state.isSuggesting && draft.title === "";
   const position = queue && { number: queue.total - queue.waiting.length, total: queue.total };
 
   if (source.id && !state.isLoaded) return <Screen>{null}</Screen>;

@@ -87,7 +87,9 @@ export function useDraft(source: DraftSource) {
     ...paging,
     draft,
     suggestion,
-    context,
+    offers: proposal.offers,
+    /** The suggestion for the pages is still to come. One for a correction doesn't count. */
+    isSuggesting: proposal.isSuggesting,
     /** The title without the words that became its date, its repeat or its list. */
     savedTitle: typed?.title ?? draft.title,
     hint: typed?.hint ?? (suggestion.hasUnclearRepeat ? ("unclearRepeat" as const) : undefined),
