@@ -105,6 +105,9 @@ onBothPhones(
     await phone.waitUntil("2027-01-08T00:02");
     await phone.see("Friday 8 January · 2 to do");
     expect(phone.all("heading")).toEqual(["Today", "Overdue"]);
+    await phone.longPress("Bins out");
+    expect(phone.shows("Move to today")).toBe(false);
+    await phone.tap("Cancel");
     await phone.tap("Move to today");
     await phone.see("Moved 2 tasks to today");
     expect(phone.all("heading")).toEqual(["Today", "Today"]);

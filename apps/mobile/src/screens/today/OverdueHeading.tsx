@@ -1,15 +1,22 @@
+import { View } from "react-native";
+
 import { SectionLabel } from "../../components/common/SectionLabel";
 import { useTranslator } from "../../hooks/useTranslator";
+import { useIsSelecting } from "../../state/selection";
 import { useMoveOverdue } from "./useMoveOverdue";
 
 export function OverdueHeading() {
   const { t } = useTranslator();
   const moveAll = useMoveOverdue();
+  const isSelecting = useIsSelecting();
+  // It stays as high as its button, so that the rows don't move when a selection hides that.
   return (
-    <SectionLabel
-      label={t("today.overdue")}
-      tone="danger"
-      action={{ label: t("today.moveToToday"), onPress: moveAll }}
-    />
+    <View className="min-h-11 justify-end">
+      <SectionLabel
+        label={t("today.overdue")}
+        tone="danger"
+        action={isSelecting ? undefined : { label: t("today.moveToToday"), onPress: moveAll }}
+      />
+    </View>
   );
 }
