@@ -18,7 +18,7 @@ import { showUndo } from "../../state/toast";
 import { useMoveInSeries } from "../due/useMoveInSeries";
 import { offerFollowUp } from "../followUp/FollowUpSheet";
 
-// A toast has two lines, and a letter's title would fill both before the next date is named.
+// A letter's whole title would fill the toast before the next date is named.
 const TITLE_ROOM = 18;
 
 /** Ticking and unticking, the same on every screen. */
