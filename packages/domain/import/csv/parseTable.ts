@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 
-import { giveWay } from "../../time/giveWay";
+import { giveWay, isTurnOver, mapInTurns } from "../../time/giveWay";
 import type { ImportFault } from "../entry/entry";
 import { COLUMNS, TODOIST_COLUMNS, columnKey } from "./columns";
 
@@ -38,6 +38,33 @@ function findHeader(text: string) {
   return best.score > 0 ? best : undefined;
 }
 
+/** Row by row, so that it can give way in a long file. */
+const parseRows = (csv: string, delimiter: string) =>
+  new Promise<Row[] | ImportFault>((resolve, reject) => {
+    const rows: Row[] = [];
+    Papa.parse<Row>(csv, {
+      delimiter,
+      newline: "\n",
+      // The fast mode would split all the rest anew after each pause.
+      fastMode: false,
+      step({ data: row, errors }, parser) {
+        function refuse(fault: ImportFault) {
+          resolve(fault);
+          parser.abort();
+        }
+        // A stray quote does harm only where it swallows the rows after it.
+        if (errors.some(({ code }) => code === "MissingQuotes" || row.join().includes("\n")))
+          refuse({ fault: "quote", line: [...rows, ""].join("\n").split("\n").length });
+        else if (rows.push(row) === ROWS_MAX) refuse({ fault: "tooMany" });
+        else if (isTurnOver()) {
+          parser.pause();
+          giveWay().then(parser.resume).catch(reject);
+        }
+      },
+      complete: () => resolve(rows),
+    });
+  });
+
 export async function parseTable(text: string): Promise<Table | ImportFault> {
   const found = findHeader(text);
   if (!found) return { fault: "unknown" };
@@ -46,23 +73,15 @@ export async function parseTable(text: string): Promise<Table | ImportFault> {
   // After a space, a quote would not open a cell.
   const isSpaced = header.length > 1 && header.slice(1).every((name) => name.startsWith(" "));
   const csv = isSpaced ? text.replaceAll(`${delimiter} "`, `${delimiter}"`) : text;
-  const { data, errors } = Papa.parse<Row>(csv, { delimiter, newline: "\n", preview: ROWS_MAX });
-  if (data.length === ROWS_MAX) return { fault: "tooMany" };
+  const data = await parseRows(csv, delimiter);
+  if ("fault" in data) return data;
 
-  // A stray quote does harm only where it swallows the rows after it.
-  const error = errors.find(
-    ({ code, row = 0 }) =>
-      code === "MissingQuotes" || data[row]?.some((cell) => cell.includes("\n")),
-  );
-  if (error) return { fault: "quote", line: csv.slice(0, error.index).split("\n").length };
-
-  await giveWay();
   // Empty rows, ruled lines and a repeated header are no tasks.
-  const rows = data
-    .slice(index + 1)
-    .filter((row) =>
-      row.some((cell, column) => /[^\s`*=_-]/.test(cell) && cell !== header[column]),
-    );
+  const isTask = (row: Row) =>
+    row.some((cell, column) => /[^\s`*=_-]/.test(cell) && cell !== header[column]);
+  const rows = (
+    await mapInTurns(data.slice(index + 1), (row) => (isTask(row) ? [row] : []))
+  ).flat();
   return {
     header,
     keys: header.map(columnKey),
