@@ -182,6 +182,13 @@ it.each([
     "Bitte überweist 12,50 € für das Geschenk bis 15.1. auf DE89370400440532013000",
     "Bitte überweist … für das Geschenk",
   ],
+  [
+    "Please send 45 € to DE89 3704 0044 0532 0130 00 by Friday for the class trip",
+    "Please send … for the class trip",
+  ],
+  ["45 € to NL91 ABNA 0417 1643 00, please pay by Friday", "Please pay"],
+  ["IBAN DE89 3704 0044 0532 0130 00, please pay 45 € by Friday", "Please pay"],
+  ["Pay Tom 45 € by Friday to DE89370400440532013000, reference KIT2027", "Pay Tom"],
 ])("keeps the payment of a short message out of its title: %s", (text, expected) => {
   const now = { date: "2027-01-07", time: "09:30" };
   const { title, document } = suggestTask({ text }, { now, locale: "en-GB" });

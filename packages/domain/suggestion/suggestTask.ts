@@ -92,10 +92,14 @@ function* readAsExcerpt(
       .map(({ start, end }) => document.text.slice(start, end))
       .find((each) => each.includes(date.phrase));
   const titles = [...(text ? readNote({ text }, 0, context).titles : []), ...notes.titles];
-  if (!excerpt.facts.payment) return { ...excerpt, titles };
+  const { payment } = excerpt.facts;
+  if (!payment) return { ...excerpt, titles };
   return {
     ...excerpt,
-    titles: titles.map((each) => ({ ...each, text: titleWithoutMoney(each.text) })),
+    titles: titles.map((each) => ({
+      ...each,
+      text: titleWithoutMoney(each.text, payment.reference?.value),
+    })),
   };
 }
 
