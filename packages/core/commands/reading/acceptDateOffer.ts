@@ -1,7 +1,9 @@
 import { dueKindOf } from "@packages/domain/draft/dueKind";
+import { suggestFromPages } from "@packages/domain/draft/suggestFromPages";
+import { momentAt } from "@packages/domain/time/timeZone";
 import { eq } from "drizzle-orm";
 
-import { suggestFromPages } from "../../queries/reading/suggestFromPages";
+import { readPages } from "../../queries/page/pageQueries";
 import { dropDateOffer } from "../../rows/reading/readingRows";
 import { dateOffers } from "../../rows/reading/readingTables";
 import { requireTask } from "../../rows/task/taskRows";
@@ -14,7 +16,9 @@ export async function acceptDateOffer(tx: Tx, taskId: string, locale: string): P
   const [offer] = await tx.db.select().from(dateOffers).where(eq(dateOffers.taskId, taskId));
   if (!offer?.due) return;
   const task = await requireTask(tx.db, taskId);
-  const { found, document } = await suggestFromPages(tx.db, offer, tx.now.zone, locale);
+  const pages = await readPages(tx.db, { taskId });
+  const addedAt = momentAt(offer.since, tx.now.zone);
+  const { found, document } = await suggestFromPages(pages, addedAt, locale);
   const repeatRule = !task.repeatRule && found?.repeatRule;
   await dropDateOffer(tx, taskId);
   await editTask(tx, taskId, { due: offer.due, ...(repeatRule && { repeatRule }) });
