@@ -56,15 +56,14 @@ export function nameFrom(
   };
 }
 
+const isShortName = ({ words, text, zone, cues }: Block) =>
+  words.length <= LOGO_WORDS &&
+  !/\d/.test(text) &&
+  zone === "letterhead" &&
+  !has(cues, ...KIND_WORDS, "department");
+
 /** Whether a line above or below a name is more of the same logo. */
 function isSameLogo(line: Block, logo: Block): boolean {
-  if (
-    line.words.length > LOGO_WORDS ||
-    /\d/.test(line.text) ||
-    line.zone !== "letterhead" ||
-    has(line.cues, ...KIND_WORDS, "department")
-  )
-    return false;
   if (isWholly(line, "organisation") && !line.words.some(isLowerCase))
     return !has(logo.cues, "organisation");
   const standOut =
@@ -74,6 +73,19 @@ function isSameLogo(line: Block, logo: Block): boolean {
   const isAlike = Math.abs(line.size - logo.size) < 0.2 * logo.size;
   const isShort = logo.words.filter(({ is }) => !is.of).length <= LOGO_WORDS;
   return standOut && isShort && (isAlike || Boolean(joiner ?? of));
+}
+
+/** Whether the two lines are also printed as one, as in a footer. */
+function areOneElsewhere(upper: Block, lower: Block, { blocks }: Document): boolean {
+  const both = `${upper.text} ${lower.text}`;
+  return !/\d/.test(both) && blocks.some(({ text, isProse }) => !isProse && text.includes(both));
+}
+
+/** A logo's first letter can be a drawing. Then only the rest of the document has the whole word. */
+function withInitial(word: Word, { words }: Document): Word {
+  const others = words.filter((other) => other !== word && other.text.endsWith(word.text));
+  const isLonger = (other: Word) => other.text.length === word.text.length + 1;
+  return (others.every(isLonger) && others.find((other) => !isLowerCase(other))) || word;
 }
 
 /** The same letters in fewer words, if the document has them: the wide print of a logo falls apart. */
@@ -114,9 +126,16 @@ export function wholeName(name: Name, document: Document): Name {
   const [above = [], below = []] = (["above", "below"] as const).map((side) => {
     const endsLine = words.at(-1) === block.words.at(-1) || (name.hasLegalForm && side === "above");
     const line = endsLine ? neighbourOf(block, side, LINE_GAP) : undefined;
-    return line && isSameLogo(line, block) ? line.words : [];
+    if (!line || !isShortName(line)) return [];
+    const [upper, lower] = side === "above" ? [line, block] : [block, line];
+    return isSameLogo(line, block) ||
+      (!has(line.cues, "legalForm") && areOneElsewhere(upper, lower, document))
+      ? line.words
+      : [];
   });
   const [mark, ...rest] = [...above, ...words, ...below];
+  if (mark && rest.length === 0 && isLowerCase(mark))
+    return { ...name, words: [withInitial(mark, document)] };
   // A logo's initials stand before the name that they come from: its words' or its capitals.
   const initials = [
     rest.map(({ text }) => text.charAt(0)),

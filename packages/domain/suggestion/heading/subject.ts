@@ -1,11 +1,11 @@
 import { KIND_WORDS, has, isWholly, named } from "../document/cues";
 import type { Block, Cue, Document, Sentence } from "../document/document";
-import { neighbourOf } from "../document/neighbours";
+import { neighbourOf, rowOf } from "../document/neighbours";
 import { tally } from "../document/weigh";
-import { isSmallPrint } from "../document/zones";
+import { LINE_GAP, isSmallPrint } from "../document/zones";
 import type { CueName } from "../languages/postWords";
 import { hasTag } from "../text/page";
-import { type Span, type Word, overlap, wordsFrom } from "../text/word";
+import { type Span, type Word, isLowerCase, overlap, wordsFrom } from "../text/word";
 import { afterSubjectLabel, isFieldLabel, namesKind } from "./findHeading";
 import { withoutLooseEnd } from "./wording";
 
@@ -27,6 +27,7 @@ export type Findings = {
 const SUBHEADING_GAP = 2;
 // In letters.
 const NEAR_REQUEST = 200;
+const STEM_LETTERS = 5;
 const YEAR = /^\(?20\d\d(?:[/-](?:20)?\d\d)?\W*$/;
 const LABELS: CueName[] = [
   "number",
@@ -36,7 +37,19 @@ const LABELS: CueName[] = [
   "issued",
   "period",
   "record",
+  "terms",
 ];
+/** What a camera makes of "№". */
+const NUMBER_SIGN = /^N[eo°º2]?$/;
+
+/** Any word can name a number: "Overdue: client number 12". */
+function startOfLabel({ name, start, first: { previous } }: Cue, { cues }: Block): number {
+  const isItsName =
+    name === "number" &&
+    /[,:(–—]/.test(previous.gap) &&
+    !named(cues, ...KIND_WORDS).some(({ last }) => last === previous);
+  return isItsName ? previous.start : start;
+}
 
 /** A heading without its label, greeting, dates, amounts and reference numbers. */
 function withoutDetails(block: Block, cuts: Span[], words = block.words): Excerpt {
@@ -51,13 +64,20 @@ function withoutDetails(block: Block, cuts: Span[], words = block.words): Excerp
   const labels = named(block.cues, ...LABELS)
     .filter(
       ({ name, last: { next } }) =>
-        (name === "number" && next.digits) || details.some((detail) => overlap(detail, next)),
+        ((name === "number" || name === "terms") && next.digits) ||
+        details.some((detail) => overlap(detail, next)),
     )
     .filter((label) => !named(block.cues, "form").some(({ start }) => start === label.start))
-    .map(({ start, last }) => ({ start, end: last.next.end }));
+    .map((label) => ({ start: startOfLabel(label, block), end: label.last.next.end }));
   const gone = [...details, ...labels];
+  // A second line can have a label of its own, as the German "hier:" is.
+  const isLabel = (word: Word) =>
+    (NUMBER_SIGN.test(word.raw) && word.next.digits !== undefined) ||
+    (isLowerCase(word) &&
+      word.next.gap === ": " &&
+      block.lines.some((line) => line.start === word.start));
   const kept = words.filter(
-    (word) => word.start >= start && !gone.some((span) => overlap(span, word)),
+    (word) => word.start >= start && !isLabel(word) && !gone.some((span) => overlap(span, word)),
   );
   return { block, words: kept.at(-1) === words.at(-1) ? kept : withoutLooseEnd(kept) };
 }
@@ -147,7 +167,7 @@ function findSubheading(heading: Excerpt, { headings, cuts }: Findings): Excerpt
     !(line.isProse || isFieldLabel(line) || line.isAddress || /[:,.]$|: |\d{5}/.test(line.text)) &&
     !has(line.cues, "number", "legalForm") &&
     !["recipient", "table"].includes(line.zone) &&
-    !isWholly(line, "amount") &&
+    !rowOf(line).some((cell) => isWholly(cell, "amount")) &&
     !line.words.some(({ text }) => text === heading.words[0]?.text);
   const line = [below, headings.find((other) => other !== block && other.size >= 1)].find(
     (each) => each && isSubheading(each),
@@ -155,11 +175,20 @@ function findSubheading(heading: Excerpt, { headings, cuts }: Findings): Excerpt
   return line && withoutDetails(line, cuts);
 }
 
+/** A heading that ends on "of" goes on in the next line, even if that seems to be in other print. */
+function withItsRest(block: Block): Word[] {
+  const { joiner, of } = block.words.at(-1)?.is ?? {};
+  const below = (joiner ?? of) && neighbourOf(block, "below", LINE_GAP);
+  return below && !below.isProse && !/\d/.test(below.text)
+    ? [...block.words, ...below.words]
+    : block.words;
+}
+
 /** What the document is about, and what adds to that if there is room. */
 export function findSubject(document: Document, findings: Findings): [Excerpt?, Excerpt?] {
   const { headings, salutation, cuts } = findings;
   const heading = headings
-    .map((block) => withoutDetails(block, cuts))
+    .map((block) => withoutDetails(block, cuts, withItsRest(block)))
     .find(({ words }) => words.length > 0);
   if (heading) {
     const { cues } = heading.block;
@@ -167,7 +196,12 @@ export function findSubject(document: Document, findings: Findings): [Excerpt?, 
       !has(cues, ...KIND_WORDS, "renew", "pay", "attend") && !hasTag(heading, "subject");
     if (!isVague || !findings.request) return [heading, findSubheading(heading, findings)];
     const kindWord = findKindWord(document, findings);
-    return kindWord && kindWord.block.zone !== "table" && !isSmallPrint(kindWord.block)
+    const stem = kindWord?.words[0]?.text.slice(0, STEM_LETTERS);
+    const addsNothing = heading.words.some(({ text }) => text.slice(0, STEM_LETTERS) === stem);
+    return kindWord &&
+      !addsNothing &&
+      kindWord.block.zone !== "table" &&
+      !isSmallPrint(kindWord.block)
       ? [heading, kindWord]
       : [heading];
   }

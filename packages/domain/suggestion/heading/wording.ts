@@ -5,9 +5,11 @@ import { type Word, isLowerCase } from "../text/word";
 
 /** Words in capitals, and a logo in small letters, as running text would write them. */
 function inUsualCase(words: Word[], document: Document, style: "name" | "sentence"): string[] {
-  // A camera takes the I of "Ihre" and "Invoice" for an l.
-  const written = words.map(({ raw }) =>
-    raw.replace("-\n", "").replace(unicode`^l(?=[hmn]\p{Ll})`, "I"),
+  // A camera takes the I of "Ihre", "Il" and "Invoice" for an l.
+  const written = words.map(({ raw, gap }) =>
+    raw === "ll" && /\s/.test(gap)
+      ? "Il"
+      : raw.replace("-\n", "").replace(unicode`^l(?=[hmn]\p{Ll})`, "I"),
   );
   const all = written.join("");
   if (!isAllCapitals(all) && !(style === "name" && all === all.toLowerCase())) return written;
@@ -16,7 +18,8 @@ function inUsualCase(words: Word[], document: Document, style: "name" | "sentenc
     const { raw, text, is } = word;
     const lower = raw.toLowerCase();
     const isSmallWord = is.joiner || is.of || is.on || is.by || is.common || text.length === 1;
-    if (isSmallWord && text.length <= 4 && index > 0) return lower;
+    const isInitial = text.length === 1 && word.next.gap.startsWith(".");
+    if (isSmallWord && !isInitial && text.length <= 4 && index > 0) return lower;
     const elsewhere = document.words.find(
       (other) =>
         other.text === text &&
@@ -34,10 +37,19 @@ function inUsualCase(words: Word[], document: Document, style: "name" | "sentenc
   });
 }
 
-/** Without the "for" or "and" that a cut leaves dangling. */
+/** Without the "for", "and" or "Kantons-" that a cut leaves dangling. */
 export function withoutLooseEnd(words: Word[]): Word[] {
   const last = words.findLastIndex(
-    ({ is }) => !(is.joiner || is.by || is.on || is.from || is.of || is.in),
+    ({ is, next }) =>
+      !(
+        is.joiner ||
+        is.by ||
+        is.on ||
+        is.from ||
+        is.of ||
+        is.in ||
+        (next.gap === "- " && next.is.and)
+      ),
   );
   return words.slice(0, Math.max(0, last) + 1);
 }
@@ -47,7 +59,8 @@ export function textOf(words: Word[], document: Document, style: "name" | "sente
   const gapBefore = ({ gap, previous }: Word, index: number) => {
     if (index === 0) return "";
     if (previous !== words[index - 1] || gap.includes(";\n"))
-      return /[,:–—]| - /.test(gap) ? " – " : " ";
+      return /[,:(–—]| - /.test(gap) ? " – " : " ";
+    if (gap === "." && previous.is.honorific) return ". ";
     return gap.replace("-\n", "-").replace(/(?: ?[:·|•]| [-—]) /, " – ");
   };
   const text = inUsualCase(words, document, style)
