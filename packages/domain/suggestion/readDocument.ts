@@ -79,7 +79,7 @@ export function* readDocument(document: Document): Pausable<{
   const own = yield* findOwnDate(document, mentions);
   const days = mentions.filter(({ phrase }) => phrase);
   const amounts = yield* findAmounts(document, [...days, ...times]);
-  const isSettled = weighSettled(document, heading, amounts);
+  const isSettled = weighSettled(document, heading, amounts, own?.date);
   const others = mentions.filter((mention) => mention !== own?.mention);
   const background = { written: own?.date ?? today, heading, amounts, isSettled };
   const resolved = yield* resolveDates(document, others, times, background);

@@ -175,6 +175,17 @@ function signsAgainst(
     offer:
       (has(wide, "offer") && !(isRenewal && good.fitsHeading)) ||
       (has(wide, "noDebit") && !request && !good.reminderHeading),
+    advert:
+      has(heading, "bill") &&
+      named(wide, "buy").some(({ first }) => first === date.sentence.words[0]) &&
+      !calledDue &&
+      !has(leadIn, "ask", "pay", "amountDue"),
+    notBefore:
+      !isVisit &&
+      named(close, "notBefore", ...DEADLINE_VERBS)[0]?.name === "notBefore" &&
+      !calledDue &&
+      !has(wide, "negation") &&
+      !has(leadIn, ...DEADLINE_VERBS),
     aside: has(wide, "aside") || has(nearby, "aside"),
     otherBusiness: isVisit && !good.fitsHeading && has(heading, "bill", "reminder", "amountDue"),
     nothingToDo: isSettled && !isStillAsked,

@@ -98,8 +98,12 @@ function contextOf(value: Value, others: Value[], labelNames: CueName[]): Contex
     !has(own, "we") &&
     lettered(sentence.words).filter((word) => !values.some((each) => overlap(each, word))).length <=
       FIELD_WORDS;
-  // A word inside the value, as in "Balance invoice 214", is not its label.
-  const around = own.filter(({ start, end }) => start <= value.start || end >= value.end);
+  // A word inside the value, as in "Balance invoice 214" and "INV-214", is not its label.
+  const around = own.filter(({ start, end, last }) =>
+    start === value.start && end < value.end
+      ? !/^[-/_]?$/.test(last.next.gap)
+      : start < value.start || end >= value.end,
+  );
   const label =
     isField && !has(around, ...labelNames) && !/: \S/.test(block.text)
       ? labelOf(value, rivals, labelNames)

@@ -90,9 +90,12 @@ function endsAbbreviation(word: Word, cues: Cue[]): boolean {
   return has(cues.slice(from, to), "abbreviation");
 }
 
+/** A camera reads the word "I" as a stroke, and the next one starts in lower case. */
+const LOST_OPENING = /^[.!?] [|!] $/;
+
 /** A short block is one label or value, whatever dots it has. After "p.m." can come a time zone. */
-const startsSentence = ({ sentence, previous, raw }: Word, block: Block) =>
-  sentence > previous.sentence &&
+const startsSentence = ({ sentence, previous, raw, gap }: Word, block: Block) =>
+  (sentence > previous.sentence || (gap !== " " && LOST_OPENING.test(gap))) &&
   block.words.length > SHORT_BLOCK &&
   !endsAbbreviation(previous, block.cues) &&
   !(previous.ends.meridiem && /^[A-Z]{2,4}$/.test(raw));

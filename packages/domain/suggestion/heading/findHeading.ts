@@ -3,6 +3,7 @@ import { unicode } from "../../text/unicodePattern";
 import { KIND_WORDS, has, named } from "../document/cues";
 import { type Block, type Document, lettered } from "../document/document";
 import { gapBetween, neighbourOf, walkTo } from "../document/neighbours";
+import { ENDS_IN_SUM } from "../document/paragraphs";
 import { ranked, weighIfPromising } from "../document/weigh";
 import { LARGE_PRINT, LINE_GAP, SMALL_PRINT, hasContact } from "../document/zones";
 import { hasTag } from "../text/page";
@@ -151,6 +152,12 @@ export function findHeadings(
           block.above === salutation &&
           salutation.words.length < 10 &&
           !/[.:]$/.test(text),
+        aboveBody:
+          !salutation &&
+          !hasKind &&
+          size > LARGE_PRINT &&
+          words.length <= 2 &&
+          firstProse?.above === block,
         inHead: zone === "letterhead" || zone === "information",
       },
       () => ({
@@ -171,7 +178,10 @@ export function findHeadings(
             hasTag(firstLine, "subject") ||
             firstLine.size > size * BOLD_PRINT),
         fieldLabel: !isLabelled && !isSetAsHeading && isDetail(block),
-        besideValue: after?.isBareValue && after.left - block.right < 25 && size <= LARGE_PRINT,
+        besideValue:
+          size <= LARGE_PRINT &&
+          ((after?.isBareValue && after.left - block.right < 25) ||
+            (text.includes(": ") && ENDS_IN_SUM.test(text))),
         sentence:
           /(?:\p{sc=Latin}{3}|\d\p{sc=Latin}*)[.,]$/u.test(text) ||
           (isLowerCase(first) && !isLabelled),

@@ -15,6 +15,14 @@ describe("the subject", () => {
       "A new home for the library\n\nWe are moving across the square in May.",
       "A new home for the library",
     ],
+    ["en", "Invoice 2291 – Net 14", "Thank you.", "Invoice"],
+    [
+      "en",
+      "Overdue account: plot number 4410 (Orchard)",
+      "Thank you.",
+      "Overdue account – Orchard",
+    ],
+    ["de", "Rechnung Ne 2027/0112", "Vielen Dank.", "Rechnung"],
     ["en", "NOTICE OF YOUR NHS CHECK", "Thank you.", "Notice of your NHS check"],
     ["en", "Invoice no. 2291 dated 1 March 2027", "Thank you.", "Invoice"],
     [
@@ -302,4 +310,57 @@ ${BODY}
 
 Thank you for choosing Tern Valley.`);
   expect(read(page, "en-US").document?.sender).toBe("Tern Valley");
+});
+
+describe("a title reads whole", () => {
+  const GERMAN = `Wir haben Ihnen im letzten Monat geschrieben, und seitdem hat sich daran nichts geändert.
+Sobald es etwas Neues gibt, melden wir uns wieder bei Ihnen und bei den Nachbarn.`;
+  const letter = (head, heading, foot = "") =>
+    `${head}\n\n\nMs Ada Quill\n9 Elm Close\nHull HU5 2PT\n\n${heading}\n\nDear Ms Quill,\n\n${BODY}\n\nYours sincerely\n\n\n${foot}`;
+  const brief = (head, heading, salutation = "Sehr geehrte Frau Kiel,\n\n") =>
+    `${head}\nWehrweg 4, 34117 Kassel\n\n\nFrau Ada Kiel\nUlmenweg 9\n37073 Göttingen\n\n${heading}\n\n${salutation}${GERMAN}\n\nMit freundlichen Grüßen`;
+
+  it.each([
+    ["en-GB", letter("#T. J. ALDER ROOFING", "*Invoice"), "T. J. Alder Roofing: Invoice"],
+    ["en-GB", letter("#rightwell", "*Invoice", "~Brightwell Energy Ltd"), "Brightwell: Invoice"],
+    [
+      "en-GB",
+      letter("#Department of Rural\n*Services", "*Invoice", "~Department of Rural Services"),
+      "Department of Rural Services: Invoice",
+    ],
+    [
+      "en-GB",
+      letter("#Alder Homes", "#Notice of work on the\n*roof"),
+      "Alder Homes: Notice of work on the roof",
+    ],
+    ["de", brief("#Dr.Erle", "*Rechnung"), "Dr. Erle: Rechnung"],
+    [
+      "de",
+      brief("#Landratsamt Erlenau", "#Strafverfügung", ""),
+      "Landratsamt Erlenau: Strafverfügung",
+    ],
+    [
+      "de",
+      brief("#Landratsamt Erlenau", "#Heckenschnitt", ""),
+      "Landratsamt Erlenau: Heckenschnitt",
+    ],
+    [
+      "de",
+      brief(
+        "#Grundstücksverwaltung Erle & Fink",
+        "*Einladung zur außerordentlichen Eigentümerversammlung",
+      ),
+      "Erle & Fink: Einladung zur außerordentlichen Eigentümerversammlung",
+    ],
+    [
+      "de",
+      brief(
+        "#Zweckverband Oberes Erlental Nord",
+        "*Vorauszahlungsbescheid Frischwasser- und Abwasserentgelte",
+      ),
+      "Zweckverband Oberes Erlental Nord: Vorauszahlungsbescheid",
+    ],
+  ])("%s, case %#", (locale, drawing, title) => {
+    expect(read(drawnPage(drawing), locale).title?.text).toBe(title);
+  });
 });

@@ -28,6 +28,8 @@ export type PostWords = {
   deadline: string;
   /** These make the date after them a limit, as "by" does. */
   until: string;
+  /** These make it the first day for something, and not the last. */
+  notBefore: string;
   /** With these, a bare "30 days" is the time to pay in. */
   terms: string;
   /** What a number of days is counted from: the document, or something else. */
@@ -74,6 +76,8 @@ export type PostWords = {
   you: string;
   that: string;
   offer: string;
+  /** How an advert on a bill opens. */
+  buy: string;
   /** News that has nothing to do with the letter's business. */
   aside: string;
   /** These start a new clause, even with no comma. */
@@ -114,6 +118,8 @@ export type PostWords = {
   rate: string;
   /** Straight before the most or the least that something can cost. */
   bound: string;
+  /** The head of a column that has the old prices beside it. */
+  newPrice: string;
   discount: string;
   instalment: string;
   minimum: string;

@@ -2,12 +2,13 @@ import { type Pausable, pausableMap } from "../../time/pausable";
 import { daysBetween } from "../../time/wallTime";
 import { isDiscount } from "../deadlines/dateRole";
 import type { WeighedDate } from "../deadlines/weighDates";
-import { has, named } from "../document/cues";
+import { has, isWholly, named } from "../document/cues";
 import { type Block, type Document, isProse } from "../document/document";
 import { neighbourOf, rowOf, walk } from "../document/neighbours";
 import { clearWinner, tally, weigh } from "../document/weigh";
 import { LARGE_PRINT, isSmallPrint } from "../document/zones";
 import { isLowerCase, overlap } from "../text/word";
+import { ROW_GAP, isInOldColumn, resultOf } from "./columns";
 import { isDoubtful, isMisread } from "./doubtfulAmount";
 import { type Amount, isBound, isHypothetical, sumsDue } from "./findAmounts";
 
@@ -21,8 +22,6 @@ export type Bill = {
   instalments: WeighedDate[];
 };
 
-// In line heights.
-const ROW_GAP = 2.5;
 /** Few bills are paid longer in advance. */
 const FAR_DAYS = 120;
 
@@ -40,11 +39,20 @@ export function amountsWith(date: WeighedDate, values: Amount[]): Amount[] {
   );
   if (totals.length === 1) return totals;
   // A sum in large print can be the first word of the sentence under it.
-  const reach = block.words[0] && isLowerCase(block.words[0]) ? ROW_GAP : 1.5;
-  const stacked = [neighbourOf(block, "above", reach), neighbourOf(block, "below", 1.5)].filter(
-    (cell) => cell?.isBareValue,
-  );
+  const runsOn = block.words[0] && isLowerCase(block.words[0]);
+  const next = neighbourOf(block, "below", 1.5);
+  // On a slip, the sum's own label comes between the two.
+  const under =
+    next && has(date.wide, "instalment") && isWholly(next, "amount")
+      ? neighbourOf(next, "below", 1.5)
+      : next;
   const isSum = (cell: Block | undefined) => values.some(({ sentence }) => sentence.block === cell);
+  // A new paragraph lies under all the sums of a table's last row alike.
+  const endsTable = ({ before, after }: Block) =>
+    !runsOn && [before, after].some((cell) => cell?.below === block && isSum(cell));
+  const stacked = [neighbourOf(block, "above", runsOn ? ROW_GAP : 1.5), under].filter(
+    (cell) => cell?.isBareValue && !endsTable(cell),
+  );
   // Where dates and sums take turns in a row, its end shows which comes first in each pair.
   const last = walk(block, "after").findLast(
     (cell) => isSum(cell) || (cell.isBareValue && cell.words.length === block.words.length),
@@ -69,19 +77,12 @@ const isShareOf = (whole: Amount | undefined, { sentence, start, close }: Amount
 const couldBeTime = ({ currency, sentence, key }: Amount) =>
   !currency && isProse(sentence.words) && /^1?\d\.[0-5][05]$/.test(key);
 
-/** How the last sum of a column follows from those above it. `cents` are the sums by their cells. */
-function resultOf(cell: Block, cents: Map<Block, number>): "sum" | "remainder" | undefined {
-  const below = neighbourOf(cell, "below", ROW_GAP);
-  if (below && cents.has(below)) return;
-  const column = walk(cell, "above", ROW_GAP).flatMap((above) => cents.get(above) ?? []);
-  const [less = 0, whole = 0] = column;
-  if (less !== 0 && whole - Math.abs(less) === cents.get(cell)) return "remainder";
-  let sum = less;
-  for (const each of column.slice(1)) {
-    sum += each;
-    if (sum === cents.get(cell)) return "sum";
-  }
-}
+/** "Pay the deposit by 2 April", but not "the rent and deposit" or "the total less the deposit". */
+const isForShareAlone = ({ close }: WeighedDate) =>
+  !has(close, "total", "amountDue", "plus") &&
+  named(close, "share").some(({ first: { previous }, last }) =>
+    [previous.previous, previous, last.next].every(({ is }) => !is.and),
+  );
 
 /** In running text, a sum that follows from two just before it is what they come to. */
 function isWorkedOut({ key }: Amount, earlier: Amount[]): boolean {
@@ -172,6 +173,17 @@ export function* chooseAmount(
   );
   const withOtherDate = new Set(later.flatMap((other) => amountsWith(other, sums)));
   const laterCells = new Set([...withOtherDate].map(({ sentence }) => sentence.block));
+  const sentences = date?.sentence.block.sentences ?? [];
+  const afterDate =
+    date && withDate.length === 0 && sentences[sentences.indexOf(date.sentence) + 1];
+  const asksForShare = date && isForShareAlone(date);
+  const firstPrice = sums.find(({ close }) => has(close, "amount"));
+  const oldPrices = new Set(
+    sums
+      .filter((sum) => sum.isField && !withDate.includes(sum))
+      .map(({ sentence }) => sentence.block)
+      .filter((cell) => isInOldColumn(cell, cells)),
+  );
   const paid = new Set(dates.flatMap((other) => (other.isPaid ? amountsWith(other, sums) : [])));
 
   const candidates = yield* pausableMap(sums, (amount, index) => {
@@ -187,6 +199,11 @@ export function* chooseAmount(
       date &&
       (overlap(date.clause, amount) ||
         (date.isScheduled && block.isBareValue && before === date.sentence.block));
+    const isShareDue =
+      asksForShare &&
+      (isField || isWithDate) &&
+      !isTotal(amount) &&
+      (has(close, "share") || (isField && before && has(before.cues, "share")));
     const hasLabelBeside = close.some(
       (cue) => overlap(cue, amount.sentence) || (before && overlap(cue, before)),
     );
@@ -211,6 +228,11 @@ export function* chooseAmount(
       request: !isField && has(wide, "ask"),
       withDate: isWithDate,
       inClauseOfDate: isInClause,
+      priceAfterDate:
+        amount === firstPrice &&
+        amount.sentence === afterDate &&
+        sums[index + 1]?.sentence !== afterDate,
+      shareOfDate: isShareDue,
       instalmentOfDate: isWithDate && date && instalments.includes(date),
       discountOfDate:
         date &&
@@ -219,6 +241,7 @@ export function* chooseAmount(
         Number(key) > largestTotal / 3,
       minimum: isField && has(close, "minimum"),
       largePrint: size > LARGE_PRINT,
+      smallPrint: !isField && !isWithDate && isSmallPrint(block),
       repeated: (counts.get(key) ?? 0) > 1,
       largestTotal: Number(key) === largestTotal,
       onlyPrice: prices.size === 1 && prices.has(key) && !(isField && (isDue || isTotal(amount))),
@@ -226,10 +249,12 @@ export function* chooseAmount(
         date?.action === "pay" && plausible.size === 1 && plausible.has(key) && amount.currency,
       besideSumDue: hasSumDue && isTotal(amount) && !isDue,
       part:
-        (isPart(amount) && !isInClause) ||
+        (isPart(amount) && !isInClause && !isShareDue) ||
         (has(close, "discount") && Number(key) <= largestTotal / 3),
       anotherBill:
         has(close, "previous", "next", "paid", "credit", "otherParty") || paid.has(amount),
+      oldPrice: oldPrices.has(block),
+      newTotal: result === "sum" && !isTotal(amount) && before && oldPrices.has(before),
       fee: has(close, "fee") && !has(close, "included"),
       rate: has(close, "rate"),
       inOffer: has(close, "offer") && !(isWithDate || isDue || isTotal(amount)),
@@ -251,7 +276,7 @@ export function* chooseAmount(
       remainder: result === "remainder" && !isDue && !hasSumDue,
     });
     const isAskedFor = isDue || isWithDate || has(close, "pay", "due");
-    return { score, isItem, isAskedFor, ...amount };
+    return { score, isItem, isAskedFor, isDue: isDue || isWithDate, ...amount };
   });
   const best = clearWinner(candidates);
   if (!best || isDoubtful(best, candidates, { document, dates, date })) return;

@@ -4,6 +4,7 @@ import type { Document, Value } from "../document/document";
 import { walk } from "../document/neighbours";
 import { ENOUGH } from "../document/weigh";
 import { isSmallPrint } from "../document/zones";
+import { ROW_GAP } from "./columns";
 import type { Amount } from "./findAmounts";
 import { looseLabels } from "./looseLabels";
 
@@ -11,6 +12,8 @@ export type WeighedAmount = Amount & {
   score: number;
   /** The document says to pay it, or gives it the proposed date. A mere total is not asked for. */
   isAskedFor: boolean;
+  /** It is called due, or has the proposed date. */
+  isDue: boolean;
   /** One of a column, with no label of its own. */
   isItem: boolean;
 };
@@ -21,8 +24,6 @@ const SURE = 6.5;
 const NEAR = 1.5;
 /** Closer than this, chance decides between them. */
 const LEVEL = 0.5;
-// In line heights.
-const ROW_GAP = 2.5;
 
 /** Read only once, and either one digit from a sum that is about as likely, or without the comma that the others have. */
 export function isMisread(best: WeighedAmount, all: WeighedAmount[]): boolean {
@@ -64,7 +65,8 @@ function isForOtherThanTotal({ close, wide, sentence }: WeighedDate, total: Amou
   const namesShare =
     has(close, "share") ||
     (!has(wide, "fee", "part") && sentence.words.some(({ gap, is }) => is.of && gap.includes("%")));
-  return namesShare && !has([...total.wide, ...total.nearby], "share", "instalment");
+  const nearby = has(total.sentence.cues, "total") ? [] : total.nearby;
+  return namesShare && !has([...total.wide, ...nearby], "share", "instalment");
 }
 
 /** A deposit or a late fee stands under it, and what that comes to was not read. */
@@ -88,7 +90,7 @@ export function isDoubtful(
 ): boolean {
   const rivals = all.filter(({ key, score }) => key !== best.key && score >= ENOUGH);
   if (rivals.some((rival) => isOneOfTwo(best, rival, dates))) return true;
-  if (hasMoreOnTop(best, document) || (date && !best.isAskedFor && isForOtherThanTotal(date, best)))
+  if (hasMoreOnTop(best, document) || (date && !best.isDue && isForOtherThanTotal(date, best)))
     return true;
   if (!best.isAskedFor && isSubtotal(best, all)) return true;
   if (rivals.some(({ score, isAskedFor }) => isAskedFor && score > best.score - LEVEL)) return true;

@@ -1,11 +1,15 @@
+import type { WallDate } from "../../time/wallTime";
 import { has, isDenied, isWholly, named } from "../document/cues";
 import type { Cue, Document, Sentence } from "../document/document";
 import { headOf } from "../document/labels";
+import { neighbourOf } from "../document/neighbours";
 import { ENOUGH, weigh } from "../document/weigh";
+import { LINE_GAP } from "../document/zones";
 import type { CueName } from "../languages/postWords";
 import { type Amount, sumsDue } from "./findAmounts";
 import {
   givesTimeToPay,
+  isAboutEarlierYear,
   isAboutPart,
   isOneRowOfMore,
   listsItsPayment,
@@ -13,6 +17,9 @@ import {
 } from "./paidAlready";
 
 const OFFERS_IN_ADVERT = 4;
+/** "How can I pay?" asks for facts, and suggests nothing. */
+const QUESTION_WORD =
+  /^(?:how|what|when|wie|was|wann|comment|quando?|quel?|com[eo]|cuando|cosa|hoe|wat|wanneer)$/;
 const PAID_STAMP =
   /^(?:.*(?:statu[st]|estado|stato).*:)?\W*(?:paid|bezahlt|pay[ée]e?|acquitt[ée]e?|pagad[oa]|cobrad[oa]|pagat[oa]|betaald|voldaan)\W*$/i;
 
@@ -23,12 +30,24 @@ function answersQuestion({ block, words: [first] }: Sentence): boolean {
   return Boolean(question && !has(question.cues, "ask"));
 }
 
+/** Its subheading makes it a suggestion: "Prefer to pay monthly?" */
+function isSuggested({ block }: Sentence): boolean {
+  const question = neighbourOf(block, "above", LINE_GAP)?.sentences.at(-1);
+  return Boolean(
+    question?.isQuestion &&
+      (has(question.cues, "condition", "offer", "noDebit") ||
+        (has(question.cues, "may", "rate", "instalment") &&
+          !QUESTION_WORD.test(question.words[0]?.text ?? ""))),
+  );
+}
+
 /** Said of this document as a fact, and not as a possibility or of an earlier bill. */
 function isPlain(sentence: Sentence): boolean {
   const { cues, isQuestion } = sentence;
   return (
     !isQuestion &&
     !answersQuestion(sentence) &&
+    !isSuggested(sentence) &&
     !has(cues, "condition", "may", "offer", "previous", "noDebit", "objection")
   );
 }
@@ -47,7 +66,12 @@ const namesPart = ({ cues }: Sentence) =>
   );
 
 /** Whether there is nothing to pay by hand: it is paid, collected, in credit or mere information. */
-export function isSettled(document: Document, heading: Cue[], amounts: Amount[]): boolean {
+export function isSettled(
+  document: Document,
+  heading: Cue[],
+  amounts: Amount[],
+  written: WallDate | undefined,
+): boolean {
   const sums = sumsDue(amounts);
   const lastTotal = amounts.findLast(
     ({ close, isField }) =>
@@ -96,8 +120,9 @@ export function isSettled(document: Document, heading: Cue[], amounts: Amount[])
         has(heading, "debit"),
       paid: stating("paid").some(
         (each) =>
-          has(each.cues, "total") ||
-          !(has(each.cues, "part", "instalment") || isOneRowOfMore(each, amounts)),
+          (has(each.cues, "total") ||
+            !(has(each.cues, "part", "instalment") || isOneRowOfMore(each, amounts))) &&
+          !(written && isAboutEarlierYear(each, written) && givesTimeToPay(document)),
       ),
       paidAtCheckout:
         [

@@ -1,3 +1,4 @@
+import type { WallDate } from "../../time/wallTime";
 import { has, named } from "../document/cues";
 import { type Document, type Sentence, lettered } from "../document/document";
 import { neighbourOf, rowOf } from "../document/neighbours";
@@ -51,6 +52,16 @@ export function isOneRowOfMore({ block }: Sentence, amounts: Amount[]): boolean 
     })
   );
 }
+
+/** "The fee for 2026 is paid", on a bill of 2027. The year of a full date may only say when it was paid. */
+export const isAboutEarlierYear = ({ words }: Sentence, written: WallDate): boolean =>
+  words.some(
+    ({ digits, gap, previous, next }) =>
+      digits === Number(written.slice(0, 4)) - 1 &&
+      gap === " " &&
+      !(previous.is.month || previous.previous.is.month) &&
+      !(next.digits !== undefined && /^[/-]$/.test(next.gap)),
+  );
 
 export const givesTimeToPay = ({ sentences }: Document): boolean =>
   sentences.some(

@@ -88,8 +88,14 @@ export function findInstalments(
       (isField && [block.above, block.below].some((cell) => cell && cells.has(cell)))
     );
   });
+  // Of two mentions of a day, the one in a table or on a slip has the sum and the reference.
   const plan = planned
-    .sort((a, b) => daysBetween(b.due.date, a.due.date) || a.start - b.start)
+    .sort(
+      (a, b) =>
+        daysBetween(b.due.date, a.due.date) ||
+        Number(b.isField) - Number(a.isField) ||
+        a.start - b.start,
+    )
     .filter(
       ({ due }, index, all) =>
         chosen && due.date >= chosen.due.date && due.date !== all[index - 1]?.due.date,
@@ -219,6 +225,10 @@ export function* readPayment(
   const date = bill.instalments[0] ?? chosen;
   const isBill =
     !date || (date.action === "pay" && amounts.length > 0) || has(date.close, "pay", "due");
+  // A form can be "due" as well.
+  const namesMoney =
+    amounts.length > 0 ||
+    document.blocks.some(({ cues }) => has(cues, "pay", "amountDue", "total"));
   const amount = yield* chooseAmount(bill, date);
   const ibanShapes = yield* findIbanShapes(document);
   const { iban, sortCode, routingNumber, accountNumber } = yield* findAccount(document, ibanShapes);
@@ -241,7 +251,10 @@ export function* readPayment(
   };
   return {
     // Any letter has a reference, and many an account at their foot.
-    payment: amount || (isBill && (iban || accountNumber || payment.reference)) ? payment : null,
+    payment:
+      amount || (isBill && (iban || accountNumber || (payment.reference && namesMoney)))
+        ? payment
+        : null,
     instalments: readPlan(bill, amount, references),
   };
 }

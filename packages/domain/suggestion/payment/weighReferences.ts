@@ -30,6 +30,10 @@ const NOTICE_CODE = /^(?:\d{4} ){4}\d\d$|^\d{3}\/\d{4}\/\d{5}$/;
 const OTHER_SHAPE =
   /^(?:(?:20)?\d\d[/-]\d\d|20[1-3]\d|[A-Z]{1,2}\d\d? ?\d[A-Z]{2}|(?:1-)?[2-9]\d\d-\d{3}-\d{4})$/;
 
+const isSeason = (text: string) =>
+  /^20\d\d[/-]20\d\d$/.test(text) && Number(text.slice(5)) === Number(text.slice(0, 4)) + 1;
+/** These stand before "number" and name none. */
+const POSSESSIVE = /^(?:your|(?:ihr|dein|unser)er?|[nv]otre|[nv](?:ue|o)str[oa]|[st]uo|jouw|onze)$/;
 const ACCOUNTS = ["account", "ownAccount"];
 const sortOf = ({ name }: Cue) =>
   name === "bill" ? "invoiceNumber" : ACCOUNTS.includes(name) ? "customerNumber" : name;
@@ -90,7 +94,9 @@ const askedFor = ({ sentences }: Document): Cue[] =>
       .flatMap(({ first, last: { next } }) =>
         next.is.of || /^['’]$/.test(next.next.gap) ? [first.previous, next.next] : [first.previous],
       )
-      .filter(({ text, is }) => text.length > (is.common || is.joiner ? 3 : 2))
+      .filter(
+        ({ text, is }) => text.length > (is.common || is.joiner ? 3 : 2) && !POSSESSIVE.test(text),
+      )
       .map(
         (word): Cue => ({
           name: "number",
@@ -109,6 +115,12 @@ const askedFor = ({ sentences }: Document): Cue[] =>
       .sort((a, b) => distanceOf(a) - distanceOf(b))
       .slice(0, 1);
   });
+
+/** The postcode in "Salem Oregon 97301", which has a street above it. */
+function isInAddress({ sentence: { block }, start }: Code): boolean {
+  const isTown = block.hasPostcode || (block.above?.isAddress && /^\D+ \d{4,5}$/.test(block.text));
+  return Boolean(isTown) && start > block.start && !has(block.cues, ...LABELS, "number", "quote");
+}
 
 function signsOf(
   code: Code & Context,
@@ -189,9 +201,7 @@ function signsOf(
     notAReference:
       accounts.some((account) => account.start === start) ||
       /[£$€]/.test(text.charAt(start - 1)) ||
-      (block.hasPostcode &&
-        start > block.start &&
-        !has(block.cues, ...LABELS, "number", "quote")) ||
+      isInAddress(code) ||
       (has(named(labels, ...LABELS).slice(-1), ...OTHER_LABELS) && !isAskedByLabel) ||
       (has(labels, "account") && has(wide, "sortCode", "routingNumber") && !isQuoted),
     anotherBill: has(close, "previous"),
@@ -206,7 +216,7 @@ export function* weighReferences(
   accounts: AccountNumber[],
 ): Pausable<Reference[]> {
   const codes = (yield* findCodes(document, [...taken, ...accounts])).filter(
-    ({ text }) => !OTHER_SHAPE.test(text),
+    ({ text }) => !OTHER_SHAPE.test(text) && !isSeason(text),
   );
   const counts = tally(codes.map(({ key }) => key));
   const cells = new Set(codes.map(({ sentence }) => sentence.block));

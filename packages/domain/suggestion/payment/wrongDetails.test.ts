@@ -588,3 +588,446 @@ it.each([
   const suggestion = read(text, locale);
   expect([dayOf(suggestion), suggestion.document?.payment?.amount?.value]).toEqual(["03-12", sum]);
 });
+
+const BILLS = {
+  en: ["Invoice", "Amount due   £240.00\nDue date   31 March 2027"],
+  de: ["Rechnung", "Rechnungsbetrag   240,00 €\nFällig am   31.03.2027"],
+  fr: ["Facture", "Net à payer   240,00 €\nÉchéance   31/03/2027"],
+  es: ["Factura", "Total a pagar   240,00 €\nVencimiento   31/03/2027"],
+  it: ["Fattura", "Totale da pagare   240,00 €\nScadenza   31/03/2027"],
+  nl: ["Factuur", "Te betalen   € 240,00\nVervaldatum   31-03-2027"],
+};
+const checkBillStands = (language, remark) => {
+  const [heading, sums] = BILLS[language];
+  check(language, heading, `${sums}\n\n${remark}`, "03-31 240.00");
+};
+
+describe("an advert's date is not the bill's", () => {
+  it.each([
+    ["en", "Book a gutter clean by 20 March and pay £49 instead of £69."],
+    ["en", "Order your winter logs before 20 March and pay only £80 a load."],
+    ["en", "Schedule your spring service by March 20 and pay nothing for parts."],
+    ["en", "Sign up for our care plan by 20 March and pay just £9 for the first visit."],
+    ["de", "Buchen Sie bis zum 20.03.2027 eine Wartung und zahlen Sie 49 € statt 69 €."],
+    ["fr", "Réservez votre ramonage avant le 20 mars et payez 49 € au lieu de 69 €."],
+    ["es", "Reserve su revisión antes del 20 de marzo y pague 49 € en lugar de 69 €."],
+    ["it", "Prenota la manutenzione entro il 20 marzo e paghi 49 € invece di 69 €."],
+    ["nl", "Boek vóór 20 maart een onderhoudsbeurt en betaal € 49 in plaats van € 69."],
+  ])("%s: %s", checkBillStands);
+});
+
+describe("a direct debit that is only suggested settles nothing", () => {
+  it.each([
+    ["en", "Prefer to pay monthly?\nTwelve Direct Debits of £20.00, on the 1st or the 15th."],
+    ["en", "Why not spread the cost?\nWe collect twelve payments of £20.00."],
+    ["de", "Lieber monatlich zahlen?\nZwölf Lastschriften zu je 20,00 €, ohne Aufpreis."],
+    ["de", "Sie möchten es einfacher?\nWir buchen jeden Monat 20,00 € ab."],
+    [
+      "fr",
+      "Et si vous étaliez la dépense ?\nDix prélèvements de 24,00 €, à la date de votre choix.",
+    ],
+    [
+      "fr",
+      "Envie de payer en plusieurs fois ?\nDix prélèvements de 24,00 €, à la date de votre choix.",
+    ],
+    ["es", "¿Prefiere pagar mes a mes?\nLe cargaremos doce recibos de 20,00 €."],
+    ["it", "Preferisce pagare a rate?\nAddebitiamo 20,00 € il primo di ogni mese."],
+    ["nl", "Liever per maand betalen?\nWij schrijven twaalf keer € 20,00 af."],
+  ])("%s: %s", checkBillStands);
+});
+
+describe("last year's payment settles nothing", () => {
+  it.each([
+    ["en", "Your 2026 subscription has been paid in full."],
+    ["en", "The fee for 2026 was paid on 12 March 2026, thank you."],
+    ["de", "Der Beitrag 2026 ist bereits bezahlt."],
+    ["fr", "La cotisation 2026 a été réglée le 12/03/2026."],
+    ["es", "La cuota de 2026 ya está pagada."],
+    ["it", "La quota 2026 risulta pagata il 12/03/2026."],
+    ["nl", "De contributie over 2026 is reeds voldaan."],
+  ])("%s: %s", checkBillStands);
+});
+
+describe("a day to wait for is no deadline", () => {
+  it.each([
+    [
+      "en",
+      "Your new card",
+      "Your card is on its way. Please wait until 25 March before you call us.",
+      "- -",
+    ],
+    ["en", "Your refund", "Please allow until 25 March for the money to arrive.", "- -"],
+    ["de", "Ihre neue Karte", "Bitte warten Sie bis zum 25. März, bevor Sie nachfragen.", "- -"],
+    ["de", "Ihre neue Karte", "Bitte fragen Sie nicht vor dem 25. März nach.", "- -"],
+    [
+      "fr",
+      "Votre nouvelle carte",
+      "Merci de patienter jusqu'au 25 mars avant de nous appeler.",
+      "- -",
+    ],
+    [
+      "es",
+      "Su nueva tarjeta",
+      "Por favor, espere hasta el 25 de marzo para pedir un duplicado.",
+      "- -",
+    ],
+    [
+      "it",
+      "La sua nuova tessera",
+      "La preghiamo di attendere fino al 25 marzo prima di chiedere un duplicato.",
+      "- -",
+    ],
+    ["nl", "Uw nieuwe pas", "Wij vragen u tot 25 maart te wachten met bellen.", "- -"],
+    ["en", "Renew your permit", "Don't wait, please renew by 25 March.", "03-25 -"],
+    ["en", "Renew your permit", "Please renew by 25 March to avoid a wait.", "03-25 -"],
+    [
+      "fr",
+      "Votre dossier",
+      "Merci de renvoyer le formulaire sans attendre et avant le 25 mars.",
+      "03-25 -",
+    ],
+  ])("%s, %s: %s", check);
+});
+
+describe("of an old and a new price, the new one counts", () => {
+  it.each([
+    [
+      "en",
+      "Your subscription",
+      "Item       2026      2027\nAdult      £95.00    £80.00\nLocker     £10.00    £10.00\nTotal      £105.00   £90.00\nSubscriptions fall due on 1 April 2027, and a bank transfer is the easiest for us.",
+      "04-01 90.00",
+    ],
+    [
+      "en",
+      "Your renewal",
+      "Item       Last year   This year\nAdult      £95.00      £80.00\nLocker     £10.00      £10.00\nTotal      £105.00     £90.00\n\nPlease pay by 1 April 2027.",
+      "04-01 90.00",
+    ],
+    [
+      "de",
+      "Beitragsrechnung",
+      "Posten     bisher     neu\nTennis     95,00 €    80,00 €\nSpind      10,00 €    10,00 €\nSumme      105,00 €   90,00 €\n\nBitte überweisen Sie bis zum 01.04.2027.",
+      "04-01 90.00",
+    ],
+    [
+      "fr",
+      "Avis d'échéance",
+      "Garantie   2027       2026\nBase       80,00 €    95,00 €\nTaxes      10,00 €    10,00 €\nTotal      90,00 €    105,00 €\n\nMerci de régler avant le 1er avril 2027.",
+      "04-01 90.00",
+    ],
+    [
+      "es",
+      "Factura",
+      "Concepto   2026/27    2027/28\nSocio      95,00 €    80,00 €\nTaquilla   10,00 €    10,00 €\nTotal      105,00 €   90,00 €\n\nPague antes del 1 de abril de 2027.",
+      "04-01 90.00",
+    ],
+    [
+      "it",
+      "Avviso di pagamento",
+      "Voce       Anno 2026   Anno 2027\nSocio      95,00 €     80,00 €\nArmadio    10,00 €     10,00 €\nTotale     105,00 €    90,00 €\n\nLa preghiamo di pagare con bonifico entro il 1 aprile 2027.",
+      "04-01 90.00",
+    ],
+    [
+      "nl",
+      "Factuur",
+      "Post       Oud        Nieuw\nLid        € 95,00    € 80,00\nKluis      € 10,00    € 10,00\nTotaal     € 105,00   € 90,00\n\nWij vragen u te betalen vóór 1 april 2027.",
+      "04-01 90.00",
+    ],
+  ])("%s, %s: %s", check);
+});
+
+describe("a deposit that is asked for has its sum in the table", () => {
+  it.each([
+    [
+      "en",
+      "School trip",
+      "The trip costs £200. Please pay the deposit by 24 March.\n\nPayment   Amount    By\nDeposit   £40.00    24 March\nRest      £160.00   5 May\n\nFamilies who get a grant pay £90 in total.",
+      "03-24 40.00",
+    ],
+    [
+      "en",
+      "School trip",
+      "Please pay the deposit by 24 March.\n\nWith a grant you pay £90 in total.",
+      "03-24 -",
+    ],
+    [
+      "de",
+      "Klassenfahrt",
+      "Die Fahrt kostet 200 €. Bitte überweisen Sie die Anzahlung bis zum 24. März.\n\nZahlung     Betrag     Bis\nAnzahlung   40,00 €    24. März\nRest        160,00 €   5. Mai\n\nGeschwister zahlen insgesamt 90 €.",
+      "03-24 40.00",
+    ],
+    [
+      "fr",
+      "Voyage scolaire",
+      "Le séjour coûte 200 €. Merci de verser l'acompte avant le 24 mars.\n\nVersement   Montant    Avant le\nAcompte     40,00 €    24 mars\nSolde       160,00 €   5 mai",
+      "03-24 40.00",
+    ],
+    [
+      "es",
+      "Viaje de estudios",
+      "El viaje cuesta 200 €. Deben abonar la señal antes del 24 de marzo.\n\nPago    Importe    Hasta\nSeñal   40,00 €    24 de marzo\nResto   160,00 €   5 de mayo",
+      "03-24 40.00",
+    ],
+    [
+      "it",
+      "Gita scolastica",
+      "La gita costa 200 €. Si prega di versare l'acconto entro il 24 marzo.\n\nVersamento   Importo    Entro\nAcconto      40,00 €    24 marzo\nSaldo        160,00 €   5 maggio",
+      "03-24 40.00",
+    ],
+    [
+      "nl",
+      "Schoolreis",
+      "De reis kost € 200. Wilt u de aanbetaling vóór 24 maart overmaken?\n\nBetaling      Bedrag     Uiterlijk\nAanbetaling   € 40,00    24 maart\nRest          € 160,00   5 mei",
+      "03-24 40.00",
+    ],
+  ])("%s, %s: %s", check);
+});
+
+describe("a price can follow the sentence with the date", () => {
+  it.each([
+    [
+      "en",
+      "Renew your permit",
+      "Please renew by 31 March. A permit costs £96.00.\n\nOr pay £25.00 a quarter. A visitor's permit costs £30.00.",
+      "03-31 96.00",
+    ],
+    [
+      "de",
+      "Verlängerung Ihres Parkausweises",
+      "Bitte verlängern Sie bis zum 31. März. Der Ausweis kostet 96,00 €.\n\nEin Gästeausweis kostet 30,00 €.",
+      "03-31 96.00",
+    ],
+    [
+      "fr",
+      "Renouvellement de votre carte",
+      "Merci de renouveler avant le 31 mars. La carte coûte 96,00 €.\n\nUne carte visiteur coûte 30,00 €.",
+      "03-31 96.00",
+    ],
+    [
+      "es",
+      "Renovación de su tarjeta",
+      "Debe renovar antes del 31 de marzo. La tarjeta cuesta 96,00 €.\n\nLa de visitante cuesta 30,00 €.",
+      "03-31 96.00",
+    ],
+    [
+      "it",
+      "Rinnovo del permesso",
+      "Deve rinnovare entro il 31 marzo. Il permesso costa 96,00 €.\n\nQuello per gli ospiti costa 30,00 €.",
+      "03-31 96.00",
+    ],
+    [
+      "nl",
+      "Verleng uw vergunning",
+      "Verleng vóór 31 maart. De vergunning kost € 96,00.\n\nEen bezoekerspas kost € 30,00.",
+      "03-31 96.00",
+    ],
+    [
+      "en",
+      "Renew your permit",
+      "A permit costs £96.00.\n\nPlease renew by 31 March. A replacement for a lost permit costs £10.00.",
+      "03-31 -",
+    ],
+    [
+      "en",
+      "Renew your permit",
+      "Please renew by 31 March. A car costs £96.00 and a van costs £140.00.",
+      "03-31 -",
+    ],
+  ])("%s, %s: %s", check);
+});
+
+describe("the reference is no season, postcode or prefix", () => {
+  it.each([
+    [
+      "en",
+      "Subscriptions",
+      "Please pay £90.00 by 31 March. Our account is 11223344, sort code 20-11-22, and your reference is AF0417.",
+      "03-31 90.00 AF0417",
+    ],
+    [
+      "en",
+      "Subscriptions",
+      "Please pay £90.00 by 31 March, quoting your reference AF0417.",
+      "03-31 90.00 AF0417",
+    ],
+    [
+      "de",
+      "Beitrag",
+      "Bitte überweisen Sie 90,00 € bis zum 31. März. Ihre Referenz lautet AF0417.",
+      "03-31 90.00 AF0417",
+    ],
+    [
+      "fr",
+      "Cotisation",
+      "Merci de régler 90,00 € avant le 31 mars en rappelant votre référence AF0417.",
+      "03-31 90.00 AF0417",
+    ],
+    [
+      "es",
+      "Cuota",
+      "Pague 90,00 € antes del 31 de marzo. Su referencia es AF0417.",
+      "03-31 90.00 AF0417",
+    ],
+    [
+      "it",
+      "Quota",
+      "Versi 90,00 € entro il 31 marzo. Il suo riferimento è AF0417.",
+      "03-31 90.00 AF0417",
+    ],
+    [
+      "nl",
+      "Contributie",
+      "Maak € 90,00 vóór 31 maart over. Uw kenmerk is AF0417.",
+      "03-31 90.00 AF0417",
+    ],
+    [
+      "nl",
+      "Herinnering contributie 2026-2027",
+      "Factuur 2627-0112 staat nog open. Wilt u € 90,00 vóór 31 maart overmaken onder vermelding van het factuurnummer?",
+      "03-31 90.00 2627-0112",
+    ],
+    [
+      "en",
+      "Invoice",
+      "Invoice number   INV-0417\nAmount due       £90.00\nDue date         31 March 2027",
+      "03-31 90.00 INV-0417",
+    ],
+    [
+      "en",
+      "Invoice",
+      "           12 Cedar Lane\nCustomer   Salem Oregon 97301\n\nAmount due   £90.00\nDue date     31 March 2027",
+      "03-31 90.00 -",
+    ],
+    [
+      "en",
+      "Time to recertify",
+      "Case number   AF-204417\nDue: 31 March 2027\n\nSend us the form with a recent electric bill.",
+      "03-31 - -",
+    ],
+  ])("%s, %s: %s", check);
+});
+
+describe("a direct debit stands whatever is said of earlier bills", () => {
+  it.each([
+    [
+      "it",
+      "Fattura",
+      "Totale da pagare   240,00 €\nScadenza   31/03/2027\n\nLa somma sarà addebitata sul suo conto alla scadenza. | versamenti precedenti sono in regola.",
+      "- -",
+    ],
+    [
+      "en",
+      "Invoice",
+      "Amount due   £240.00\nDue date   31 March 2027\n\nAs with your previous bills, this will be collected by Direct Debit.",
+      "- -",
+    ],
+    [
+      "de",
+      "Rechnung",
+      "Rechnungsbetrag   240,00 €\nFällig am   31.03.2027\n\nWie bisher buchen wir den Betrag von Ihrem Konto ab.",
+      "- -",
+    ],
+    [
+      "fr",
+      "Facture",
+      "Net à payer   240,00 €\nÉchéance   31/03/2027\n\nComme l'an dernier, ce montant sera prélevé sur votre compte.",
+      "- -",
+    ],
+    [
+      "es",
+      "Factura",
+      "Total a pagar   240,00 €\nVencimiento   31/03/2027\n\nComo el año pasado, el importe se cargará en su cuenta.",
+      "- -",
+    ],
+    [
+      "it",
+      "Fattura",
+      "Totale da pagare   240,00 €\nScadenza   31/03/2027\n\nCome per le bollette precedenti, la somma sarà addebitata sul suo conto.",
+      "- -",
+    ],
+    [
+      "nl",
+      "Factuur",
+      "Te betalen   € 240,00\nVervaldatum   31-03-2027\n\nNet als vorig jaar wordt het bedrag van uw rekening afgeschreven.",
+      "- -",
+    ],
+    [
+      "en",
+      "Invoice",
+      "Amount due   £240.00\nDue date   31 March 2027\n\nYour previous bill was collected by Direct Debit.",
+      "03-31 240.00",
+    ],
+  ])("%s, %s: %s", check);
+});
+
+describe("what only looks like an offer, an old payment or an old price", () => {
+  it.each([
+    [
+      "en",
+      "Invoice",
+      "Amount due   £240.00\nDue date   31 March 2027\n\nHow can I pay?\nThere is no need: we will collect it by Direct Debit.",
+      "- -",
+    ],
+    [
+      "en",
+      "Invoice",
+      "Amount due   £240.00\nDue date   31 March 2027\n\nWhat happens to my monthly payment?\nWe will collect £240.00 on 31 March.",
+      "- -",
+    ],
+    [
+      "en",
+      "Invoice",
+      "Amount due   £240.00\nDue date   31 March 2027\n\nInvoice 2026/118 has been paid in full.",
+      "- -",
+    ],
+    [
+      "en",
+      "Invoice",
+      "Amount due   £240.00\nDue date   31 March 2027\n\nPaid in full on December 28, 2026.",
+      "- -",
+    ],
+    [
+      "en",
+      "Invoice",
+      "Total £240.00\n\nTo book your place we must receive £240.00 by 31 March.",
+      "03-31 240.00",
+    ],
+    ["nl", "Factuur", "Totaal € 24,00\n\nWilt u het boek vóór 31 maart betalen?", "03-31 24.00"],
+    [
+      "de",
+      "Rechnung",
+      "Gesamtbetrag 240,00 €\n\nBitte buchen Sie den Betrag bis zum 31.03.2027 auf unser Konto.",
+      "03-31 240.00",
+    ],
+    [
+      "en",
+      "Invoice",
+      "Previous balance   New charges   Total due\n£150.00            £90.00        £240.00\n\nPlease pay by 31 March.",
+      "03-31 240.00",
+    ],
+    [
+      "en",
+      "Invoice",
+      "Item      2026      2027     Total\nRates     £50.00    £60.00   £110.00\nWater     £10.00    £20.00   £30.00\nTotal     £60.00    £80.00   £140.00\n\nPlease pay by 31 March.",
+      "03-31 140.00",
+    ],
+    [
+      "en",
+      "Invoice",
+      "Invoice no. 4471\n\nYour reference is PO-8812. Please pay £240.00 by 31 March.",
+      "03-31 240.00 4471",
+    ],
+    [
+      "en",
+      "Invoice no. 4471",
+      "We have sent the order with your reference PO-8812. Please pay £240.00 by 31 March.",
+      "03-31 240.00 4471",
+    ],
+    [
+      "en",
+      "Booking confirmation",
+      "Total   £600.00\n\nDeposit   £100.00\n\nPlease pay the rent and deposit by 31 March.",
+      "03-31 -",
+    ],
+  ])("%s, %s: %s", check);
+});
