@@ -1,9 +1,9 @@
 import { unicode } from "../text/unicodePattern";
-import { KIND_WORDS, has } from "./document/cues";
+import { KIND_WORDS, has, named } from "./document/cues";
 import type { Block, Document } from "./document/document";
 import { findSalutation } from "./document/zones";
 import { afterSubjectLabel, namesKind } from "./heading/findHeading";
-import { hasIban } from "./payment/withoutMoney";
+import { hasIban, hasSum } from "./payment/withoutMoney";
 
 const LETTER_LINES = 8;
 const FULL_PAGE_WORDS = 150;
@@ -41,15 +41,24 @@ export function isDocument(document: Document, hasChatClocks: boolean): boolean 
 const isOnlyTerms = (blocks: Block[]) =>
   blocks.some(({ words, cues }) => words.length <= 4 && has(cues, "terms"));
 
+/** "Please send 45 € to" and an account. */
+export function asksForTransfer({ blocks, text }: Document): boolean {
+  const cues = blocks.flatMap((block) => block.cues);
+  return has(cues, "pay", "send", "amountDue") && (has(cues, "sortCode") || hasIban(text));
+}
+
 /** A few lines in a document's words, such as a text message from a clinic or the foot of a bill. */
-export function isExcerpt({ blocks, sentences, text }: Document): boolean {
+export function isExcerpt(document: Document): boolean {
+  const { blocks, sentences, text } = document;
   const cues = blocks.flatMap((block) => block.cues);
   const isAboutPaying = has(cues, "due", "pay", "bill", "issued");
   if (has(cues, "terms", "fromDocument") && (isAboutPaying || isOnlyTerms(blocks))) return true;
-  // "Please send 45 € to" and an account.
-  if (has(cues, "pay", "send", "amountDue") && (has(cues, "sortCode") || hasIban(text)))
-    return true;
+  if (asksForTransfer(document)) return true;
   if (sentences.length < 2) return false;
+  // A sender writes sentences, and names the bill first. A note of one's own starts with "Pay".
+  const [first] = named(cues, "bill", "total", "pay");
+  const isFromSender = first && first.name !== "pay" && /[.!?]\s/.test(text);
+  if (isFromSender && has(cues, "pay", "due", "ends") && hasSum(text)) return true;
   return has(cues, "appointment")
     ? has(cues, "cancelled", "moved", "anew")
     : has(cues, "due", "pay") &&

@@ -58,8 +58,14 @@ function findStatedPages({ blocks }: Document): number | null {
   return counts.length > 0 ? Math.max(...counts.map(Number)) : null;
 }
 
-/** What a letter, bill or notice asks of its reader. The first of `dates` is proposed if `isDue`. */
-export function* readDocument(document: Document): Pausable<{
+/**
+ * What a letter, bill or notice asks of its reader. The first of `dates` is proposed if `isDue`.
+ * A message that `asksForTransfer` is a bill without calling itself one.
+ */
+export function* readDocument(
+  document: Document,
+  asksForTransfer = false,
+): Pausable<{
   titles: Title[];
   dates: DueCandidate[];
   isDue: boolean;
@@ -89,13 +95,14 @@ export function* readDocument(document: Document): Pausable<{
 
   const isBill =
     amounts.length > 0 &&
-    (has(heading, "amountDue", "invoiceNumber") ||
+    (asksForTransfer ||
+      has(heading, "amountDue", "invoiceNumber") ||
       has(headings[0]?.cues ?? heading, "bill", "reminder"));
   const kind = chosen ? KINDS[chosen.action] : isBill && !isSettled ? "bill" : "nothing";
   const name = sender ? textOf(sender.words, document, "name") : null;
   const mustPay = !isSettled && asksForMoney(chosen, isBill, amounts);
   const instalments = mustPay ? findInstalments(demands, chosen) : [];
-  const bill = { document, amounts, dates, demands, instalments };
+  const bill = { document, amounts, dates, demands, instalments, asksForTransfer };
 
   return {
     titles: documentTitles(document, sender, {

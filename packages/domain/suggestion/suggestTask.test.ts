@@ -194,3 +194,58 @@ it.each([
   const { title, document } = suggestTask({ text }, { now, locale: "en-GB" });
   expect([title.text, document.payment.amount]).toEqual([expected, expect.anything()]);
 });
+
+it.each([
+  ["en-GB", "Please pay 45 EUR to IBAN DE89 3704 0044 0532 0130 00", "Please pay", "45.00"],
+  [
+    "en-GB",
+    "Can you send me £18.50 for the tickets? Sort code 20-45-77, account 31926819",
+    "Can you send me … for the tickets?",
+    "18.50",
+  ],
+  [
+    "en-GB",
+    "Can you send me £18.50 by Friday? Sort code 20-45-77, account 31926819",
+    "Can you send me …",
+    "18.50",
+  ],
+  ["en-GB", "Your bill of £45.00 is due on 20 January. We accept cards.", "Your bill", "45.00"],
+  [
+    "en-GB",
+    "Invoice total £120.00. Please pay within 14 days.",
+    "Invoice total. Please pay",
+    "120.00",
+  ],
+  [
+    "de",
+    "Bitte überweise 45 € für das Geschenk auf DE89 3704 0044 0532 0130 00",
+    "Bitte überweise … für das Geschenk",
+    "45.00",
+  ],
+  [
+    "de",
+    "Ihre Rechnung über 45,00 € ist am 20. Januar fällig. Vielen Dank.",
+    "Ihre Rechnung ist fällig",
+    "45.00",
+  ],
+  [
+    "fr",
+    "Votre facture de 45,00 € est à régler avant le 20 janvier. Merci.",
+    "Votre facture est à régler",
+    "45.00",
+  ],
+  ["es", "Su factura de 45,00 € vence el 20 de enero. Gracias.", "Su factura", "45.00"],
+  ["it", "La sua fattura di 45,00 € scade il 20 gennaio. Grazie.", "La sua fattura", "45.00"],
+  ["nl", "Wil je € 45 overmaken naar DE89 3704 0044 0532 0130 00", "Wil je … overmaken", "45.00"],
+  [
+    "en-GB",
+    "Please pay 45 EUR or 80 EUR to DE89 3704 0044 0532 0130 00",
+    "Please pay 45 EUR or 80 EUR",
+    undefined,
+  ],
+  ["en-GB", "Pay gas bill £45 by Friday. Call mum.", "Pay gas bill £45", undefined],
+])("a message's sum is in its payment or its title, in %s: %s", (locale, text, expected, sum) => {
+  const now = { date: "2027-01-07", time: "09:30" };
+  const { title, document } = suggestTask({ text }, { now, locale });
+  expect([title.text, document?.payment?.amount?.value]).toEqual([expected, sum]);
+});

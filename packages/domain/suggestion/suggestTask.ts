@@ -7,7 +7,7 @@ import type { DueCandidate } from "./deadlines/offeredDates";
 import type { Document, PageText, Weighing } from "./document/document";
 import { parseDocument } from "./document/parseDocument";
 import type { Title } from "./heading/documentTitle";
-import { isDocument, isExcerpt, isInformal } from "./isDocument";
+import { asksForTransfer, isDocument, isExcerpt, isInformal } from "./isDocument";
 import { titleWithoutMoney } from "./payment/withoutMoney";
 import { type DocumentFacts, readDocument } from "./readDocument";
 import { readNote } from "./readNote";
@@ -75,15 +75,30 @@ function* readAsDocument(
   return { ...reading, titles: (yield* readNotes(pages.slice(0, 1), context)).titles };
 }
 
+/** A note's titles are its own words, so what its payment holds has to be taken out of them. */
+function withPrivateTitles(reading: Reading): Reading {
+  const payment = reading.facts?.payment;
+  if (!payment) return reading;
+  const titles = reading.titles.map((each) => ({
+    ...each,
+    text: titleWithoutMoney(each.text, payment),
+  }));
+  return { ...reading, titles };
+}
+
 /** A few lines in a document's words get its date, and keep the titles of a note. */
 function* readAsExcerpt(
   document: Document,
   notes: Reading,
   context: ReadingContext,
 ): Pausable<Reading> {
-  const excerpt = yield* readDocument(document);
+  const excerpt = yield* readDocument(document, asksForTransfer(document));
   const date = excerpt.isDue && excerpt.dates[0];
-  if (!date) return notes;
+  const { facts } = excerpt;
+  if (!date)
+    return facts.payment?.iban || facts.payment?.accountNumber
+      ? withPrivateTitles({ ...notes, facts })
+      : notes;
   // A title from the sentence that calls a day off would mislead.
   const isMoved = date.role === "attend" && date.due.date !== notes.dates[0]?.due.date;
   const text =
@@ -92,15 +107,7 @@ function* readAsExcerpt(
       .map(({ start, end }) => document.text.slice(start, end))
       .find((each) => each.includes(date.phrase));
   const titles = [...(text ? readNote({ text }, 0, context).titles : []), ...notes.titles];
-  const { payment } = excerpt.facts;
-  if (!payment) return { ...excerpt, titles };
-  return {
-    ...excerpt,
-    titles: titles.map((each) => ({
-      ...each,
-      text: titleWithoutMoney(each.text, payment.reference?.value),
-    })),
-  };
+  return withPrivateTitles({ ...excerpt, titles });
 }
 
 function* read(

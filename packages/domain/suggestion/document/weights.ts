@@ -200,6 +200,7 @@ export const WEIGHTS = {
     remainder: 6,
     onlyPrice: 2.5,
     onlySumOfBill: 4,
+    onlySumOfMessage: 4,
     besideSumDue: -2,
     part: -6,
     anotherBill: -7,

@@ -20,6 +20,8 @@ export type Bill = {
   dates: WeighedDate[];
   demands: WeighedDate[];
   instalments: WeighedDate[];
+  /** It is a short message that gives an account. */
+  asksForTransfer: boolean;
 };
 
 /** Few bills are paid longer in advance. */
@@ -94,7 +96,7 @@ function isWorkedOut({ key }: Amount, earlier: Amount[]): boolean {
 
 /** The sum to pay by a date, or the whole bill's where it has no date. */
 export function* chooseAmount(
-  { document, amounts, dates, demands, instalments }: Bill,
+  { document, amounts, dates, demands, instalments, asksForTransfer }: Bill,
   date: WeighedDate | undefined,
 ): Pausable<Amount | undefined> {
   const sums = amounts.filter(
@@ -247,6 +249,7 @@ export function* chooseAmount(
       onlyPrice: prices.size === 1 && prices.has(key) && !(isField && (isDue || isTotal(amount))),
       onlySumOfBill:
         date?.action === "pay" && plausible.size === 1 && plausible.has(key) && amount.currency,
+      onlySumOfMessage: asksForTransfer && counts.size === 1 && amount.currency,
       besideSumDue: hasSumDue && isTotal(amount) && !isDue,
       part:
         (isPart(amount) && !isInClause && !isShareDue) ||

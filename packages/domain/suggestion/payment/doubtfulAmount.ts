@@ -89,7 +89,7 @@ export function isDoubtful(
   { document, dates, date }: { document: Document; dates: Value[]; date: WeighedDate | undefined },
 ): boolean {
   const rivals = all.filter(({ key, score }) => key !== best.key && score >= ENOUGH);
-  if (rivals.some((rival) => isOneOfTwo(best, rival, dates))) return true;
+  if (all.some((other) => other.key !== best.key && isOneOfTwo(best, other, dates))) return true;
   if (hasMoreOnTop(best, document) || (date && !best.isDue && isForOtherThanTotal(date, best)))
     return true;
   if (!best.isAskedFor && isSubtotal(best, all)) return true;
