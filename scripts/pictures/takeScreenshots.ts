@@ -92,6 +92,8 @@ await app.openTab("Lists");
 await shoot();
 await app.button(/^Groceries/).click();
 await app.button("Share list").click();
+// To reach a button that is still sliding in, Playwright would scroll the whole sheet up.
+await page.waitForTimeout(SETTLE_MS);
 await app.button("Create link").click();
 await expect(app.sheet).toContainText("Up to date");
 await shoot();
