@@ -5,7 +5,7 @@ import { type DueCandidate, offeredDates } from "./deadlines/offeredDates";
 import { findOwnDate } from "./deadlines/ownDate";
 import { resolveDates } from "./deadlines/resolveDates";
 import { weighDates } from "./deadlines/weighDates";
-import { has, named } from "./document/cues";
+import { blocksWith, has, named } from "./document/cues";
 import type { Document, Source, Zone } from "./document/document";
 import { findSalutation, markZones } from "./document/zones";
 import { type Title, documentTitles } from "./heading/documentTitle";
@@ -48,8 +48,8 @@ const WORDS_FOR_KIND: Record<DocumentKind, CueName[]> = {
   nothing: [],
 };
 
-function findStatedPages({ blocks }: Document): number | null {
-  const counts = blocks.flatMap(({ cues, after, text, start }) =>
+function findStatedPages(document: Document): number | null {
+  const counts = blocksWith(document, "page").flatMap(({ cues, after, text, start }) =>
     named(cues, "page").flatMap(({ end }) => {
       const rest = text.slice(end - start).replace(/^\W+/, "") || (after?.text ?? "");
       return /^\d\d? ?(?:\/|of|von|sur|de|di|van) ?(\d\d?)\b/i.exec(rest)?.[1] ?? [];
@@ -105,7 +105,7 @@ export function* readDocument(
   const bill = { document, amounts, dates, demands, instalments, asksForTransfer };
 
   return {
-    titles: documentTitles(document, sender, {
+    titles: documentTitles(document, sender, name, {
       headings,
       salutation,
       request: chosen?.sentence,
@@ -132,7 +132,7 @@ export function* readDocument(
         zone,
         text,
         page,
-        boxes: lines.flatMap(({ box }) => box ?? []),
+        boxes: lines.map(({ box }) => box).filter((box) => box !== undefined),
       })),
     },
   };

@@ -21,22 +21,28 @@ export async function withPauses<Result>(work: Pausable<Result>): Promise<Result
 }
 
 /** Pauses after every few items. */
-export function* pausableMap<Item, Result>(
+function* collect<Item, Result>(
   items: Item[],
-  resultOf: (item: Item, index: number) => Result,
+  resultOf: (item: Item, index: number) => Result | Result[],
+  flattens: boolean,
 ): Pausable<Result[]> {
   const results: Result[] = [];
   for (let index = 0; index < items.length; index++) {
     if (index % ITEMS_BETWEEN_PAUSES === 0) yield;
-    results.push(resultOf(items[index] as Item, index));
+    const result = resultOf(items[index] as Item, index);
+    if (!flattens || !Array.isArray(result)) results.push(result as Result);
+    else if (result.length > 0) results.push(...result);
   }
   if (items.length > ITEMS_BETWEEN_PAUSES) yield;
   return results;
 }
 
-export function* pausableFlatMap<Item, Result>(
+export const pausableMap = <Item, Result>(
+  items: Item[],
+  resultOf: (item: Item, index: number) => Result,
+) => collect<Item, Result>(items, resultOf, false);
+
+export const pausableFlatMap = <Item, Result>(
   items: Item[],
   resultsOf: (item: Item, index: number) => Result | Result[],
-): Pausable<Result[]> {
-  return (yield* pausableMap(items, resultsOf)).flat() as Result[];
-}
+) => collect(items, resultsOf, true);

@@ -49,22 +49,29 @@ const READERS: [Reader, ...Kind[]][] = [
 const LEADS = ["by", "on", "at", "from", "filler"] as const;
 const MAX_LEADS = 4;
 
-/** What can start on a word of these kinds, which are joined by commas. */
-const usesOf = memoize((joined) => {
-  const kinds = joined.split(",");
-  const fits = (kind: string) => kinds.includes(kind);
+/** A bit for each kind, so that the kinds of a word make one number. */
+const BITS = Object.fromEntries(
+  [...new Set([...READERS.flatMap(([, ...kinds]) => kinds), ...LEADS])].map((kind, index) => [
+    kind,
+    1 << index,
+  ]),
+) as Record<Kind, number>;
+
+/** What can start on a word of these kinds. */
+const usesOf = memoize((kinds: number) => {
+  const fits = (kind: Kind) => kinds & BITS[kind];
   return {
     readers: READERS.flatMap(([read, ...starts]) => (starts.some(fits) ? read : [])),
     leads: LEADS.filter(fits),
   };
 });
 
-function kindsOf(word: Word): string {
-  const tags = word.isTagged ? Object.keys(word.is).join() : "";
-  if (word.digits === undefined)
-    return word.is.number && word.text.length > 2 ? `${tags},speltOut` : tags;
-  const kind = continuesSomething(word) ? "attachedDigits" : "digits";
-  return tags ? `${tags},${kind}` : kind;
+function kindsOf(word: Word): number {
+  let kinds = 0;
+  if (word.isTagged) for (const tag in word.is) kinds |= BITS[tag as Tag] ?? 0;
+  if (word.digits !== undefined)
+    return kinds | (continuesSomething(word) ? BITS.attachedDigits : BITS.digits);
+  return kinds & BITS.number && word.text.length > 2 ? kinds | BITS.speltOut : kinds;
 }
 
 /** The "T" of "2027-09-10T12:00", and the "próximo" of "el próximo 3 de mayo". */
@@ -73,21 +80,24 @@ const isPassedOver = (word: Word, first: Word) =>
 
 /** One part that the phrase lacks so far, after any words that lead up to it. */
 function readPart(first: Word, said: Parts, { now, language, isMonthFirst }: DateContext) {
+  let kinds = kindsOf(first);
+  if (!kinds && !isPassedOver(first, first)) return;
   const lead = { by: false, on: false, at: first.gap.includes("@"), from: false, filler: false };
   const context = { now, language, isMonthFirst, lead, said };
   let core = first;
   for (let count = 0; count <= MAX_LEADS && !core.is.notADate; count++) {
-    const { readers, leads } = usesOf(kindsOf(core));
-    for (const read of readers) {
-      const part = read(core, context);
+    const { readers, leads } = usesOf(kinds);
+    for (let at = 0; at < readers.length; at++) {
+      const part = readers[at]?.(core, context);
       if (part && !Object.keys(part.parts).some((key) => key in said))
         return { parts: part.parts, core, last: part.last, isDoubtful: part.isDoubtful };
     }
-    const last = longestOf(core, leads) ?? (isPassedOver(core, first) ? core : undefined);
+    const last = leads.length > 0 ? longestOf(core, leads) : isPassedOver(core, first) && core;
     if (!last || (last.next.gap !== " " && /[,;!?]|\.\n/.test(last.next.gap))) return;
     lead.at = false;
     for (const kind of leads) lead[kind] ||= core.is[kind]?.last === last;
     core = last.next;
+    kinds = kindsOf(core);
   }
 }
 
@@ -151,13 +161,13 @@ const canStart = ({ isTagged, digits, gap, next }: Word) =>
 export function findPhrases(words: Word[], context: DateContext): Phrase[] {
   const phrases: Phrase[] = [];
   let readUpTo = 0;
-  for (const word of words.filter(canStart)) {
-    if (word.start < readUpTo) continue;
+  words.filter(canStart).forEach((word) => {
+    if (word.start < readUpTo) return;
     const phrase = readPhrase(word, context);
     if (phrase) phrases.push(phrase);
     // Stepping over whole idioms keeps "tomorrow" out of "guten Morgen" and "por la mañana".
     readUpTo = (phrase ?? word.is.notADate ?? word.is.holiday ?? word.is.dayPart)?.last.end ?? 0;
-  }
+  });
   return phrases;
 }
 

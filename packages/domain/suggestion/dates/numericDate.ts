@@ -28,8 +28,8 @@ const runsOn = ({ next }: Word, separator: string) =>
     : next.gap === ":" || (next.gap === separator && next.next.gap !== ":");
 
 function inRegionOrder(first: Word, { isMonthFirst }: PartContext, canSwap: boolean): CalendarDate {
-  const [a = 0, b = 0] = [first.digits, first.next.digits];
-  const [day, month] = isMonthFirst ? [b, a] : [a, b];
+  const day = (isMonthFirst ? first.next : first).digits ?? 0;
+  const month = (isMonthFirst ? first : first.next).digits ?? 0;
   return month > 12 && canSwap ? { day: month, month: day } : { day, month };
 }
 

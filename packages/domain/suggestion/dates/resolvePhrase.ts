@@ -26,7 +26,8 @@ function resolveCalendar({ day, month, year }: CalendarDate, from: WallDate): Wa
   if (month !== undefined && (month < 1 || month > 12)) return;
   const { year: thisYear, month: thisMonth } = calendarOf(from);
   for (let step = 0; step < TRIES; step++) {
-    const [y, m] = month ? [year ?? thisYear + step, month] : [thisYear, thisMonth + step];
+    const y = month ? (year ?? thisYear + step) : thisYear;
+    const m = month ?? thisMonth + step;
     const date = day === "last" ? dateOf(y, m + 1, 0) : dateOf(y, m, day);
     const exists = day === "last" || calendarOf(date).day === day;
     if (exists && (year || date >= from)) return date;

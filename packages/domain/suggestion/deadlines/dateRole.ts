@@ -32,9 +32,11 @@ const ACTIONS: Partial<Record<CueName, Action>> = {
 };
 
 function nearestAction(cues: Cue[], { start }: Mention): Action | undefined {
-  const [nearest] = cues
-    .filter(({ name }) => ACTIONS[name])
-    .sort((a, b) => Math.abs(a.start - start) - Math.abs(b.start - start));
+  let nearest: Cue | undefined;
+  cues.forEach((cue) => {
+    if (!ACTIONS[cue.name]) return;
+    if (!nearest || Math.abs(cue.start - start) < Math.abs(nearest.start - start)) nearest = cue;
+  });
   return nearest && ACTIONS[nearest.name];
 }
 
@@ -56,7 +58,7 @@ export function actionOf(
   const threat = has(close, "negation", "unless")
     ? mention.clause.end
     : named(wide, "threat").find(({ start }) => start > mention.end)?.start;
-  const asked = wide.filter(({ start }) => !threat || start < threat);
+  const asked = threat ? wide.filter(({ start }) => start < threat) : wide;
   const said = nearestAction(close, mention) ?? nearestAction(asked, mention);
   if (
     threat &&
@@ -74,7 +76,7 @@ export function actionOf(
       !(isSettled && has(wide, "ask")))
   )
     return "pay";
-  if (!isDeadline && has([...nearby, ...heading], "attend", "appointment")) return "attend";
+  if (!isDeadline && has(nearby.concat(heading), "attend", "appointment")) return "attend";
   return (
     nearestAction(nearby, mention) ??
     nearestAction(heading, mention) ??

@@ -1,4 +1,4 @@
-import { type Pausable, pausableFlatMap } from "../../time/pausable";
+import { type Pausable, pausableFlatMap, pausableMap } from "../../time/pausable";
 import { findPhrases, isLedBy } from "../dates/findPhrases";
 import { isPartOfName } from "../dates/names";
 import { type Offset, type Phrase, namesDay } from "../dates/phrase";
@@ -54,7 +54,7 @@ const isInThisMonth = ({ core, last }: Phrase) =>
 
 function* findDays(document: Document, phrases: Phrase[]): Pausable<When[]> {
   const days: When[] = [];
-  for (const [index, phrase] of phrases.entries()) {
+  yield* pausableMap(phrases, (phrase, index) => {
     const { calendar, offset, namedDay, periodEnd } = phrase.parts;
     const isDay =
       calendar?.month ||
@@ -65,11 +65,10 @@ function* findDays(document: Document, phrases: Phrase[]): Pausable<When[]> {
         namedDay !== "today" &&
         !phrase.first.previous.ends.unit);
     const value = isDay && valueAt(document, { start: phrase.first.start, end: phrase.last.end });
-    if (!value || isPartOfName(phrase, document.language)) continue;
-    yield;
+    if (!value || isPartOfName(phrase, document.language)) return;
     const before = days.at(-1);
     // "By 5 pm local time on 3 May".
-    const time = phrases[index - 1];
+    const time = index > 0 ? phrases[index - 1] : undefined;
     const followsLimit =
       time !== undefined &&
       !namesDay(time.parts) &&
@@ -86,9 +85,11 @@ function* findDays(document: Document, phrases: Phrase[]): Pausable<When[]> {
           isLedBy(phrase, "by") ||
           followsLimit ||
           named(value.sentence.cues, "until").some(({ end }) => end === phrase.core.previous.end),
-        ...value,
+        start: value.start,
+        end: value.end,
+        sentence: value.sentence,
       });
-  }
+  });
   return days;
 }
 
@@ -106,18 +107,17 @@ function readDays(word: Word): Read<Offset> {
 
 function findLengths(sentence: Sentence): When[] {
   const lengths: When[] = [];
-  const counts = sentence.words.filter(
-    ({ digits, isTagged, is }) => digits !== undefined || (isTagged && (is.number || is.unit)),
-  );
-  for (const word of counts) {
-    if (word.start < (lengths.at(-1)?.end ?? 0)) continue;
+  sentence.words.forEach((word) => {
+    const isCount =
+      word.digits !== undefined || (word.isTagged && (word.is.number || word.is.unit));
+    if (!isCount || word.start < (lengths.at(-1)?.end ?? 0)) return;
     const length = readLength(word) ?? readDays(word);
     if (
       !length ||
       length.last.end > sentence.end ||
       ["minute", "hour", "year"].includes(length.value.unit)
     )
-      continue;
+      return;
     const within = word.previous.ends.within;
     lengths.push({
       start: (within ?? word).start,
@@ -126,7 +126,7 @@ function findLengths(sentence: Sentence): When[] {
       length: length.value,
       isLimit: Boolean(within),
     });
-  }
+  });
   return lengths;
 }
 
@@ -147,16 +147,19 @@ function possibleStarts(words: Word[]): Word[] {
   const leadsToStart = ({ is }: Word) =>
     (is.by ?? is.on ?? is.at ?? is.from ?? is.filler ?? is.which ?? is.number ?? is.of) &&
     Object.values(is).some(({ last }) => starts.has(last.next));
-  for (const word of words
-    .filter(({ digits, isTagged }) => isTagged || digits !== undefined)
-    .reverse())
+  for (let at = words.length - 1; at >= 0; at--) {
+    const word = words[at] as Word;
+    if (!word.isTagged && word.digits === undefined) continue;
     if (canBeCore(word) || (starts.size > 0 && leadsToStart(word))) starts.add(word);
+  }
   return [...starts].reverse();
 }
 
 /** "07.50" could be a price, but not in a field for the time. */
 function findTimeCells({ blocks }: Document): Phrase[] {
-  const cells = blocks.filter(({ text }) => /^(?:[01]?\d|2[0-3])\.[0-5]\d$/.test(text));
+  const cells = blocks.filter(
+    ({ text }) => text.length <= 5 && /^(?:[01]?\d|2[0-3])\.[0-5]\d$/.test(text),
+  );
   return cells.flatMap(({ words: [first, last], above, before }) => {
     const isLabelled = [above, before].some((label) => label && isWholly(label, "time"));
     if (!first || !last || !isLabelled) return [];
@@ -188,8 +191,8 @@ export function* findMentions(
   );
   const undated = yield* pausableFlatMap(document.sentences, findUndated);
   const days = yield* findDays(document, phrases);
-  const all = [...days, ...undated].sort((a, b) => a.start - b.start);
-  const times = [...phrases, ...findTimeCells(document)].flatMap((phrase) => {
+  const all = days.concat(undated).sort((a, b) => a.start - b.start);
+  const times = phrases.concat(findTimeCells(document)).flatMap((phrase) => {
     const value =
       !namesDay(phrase.parts) &&
       valueAt(document, { start: phrase.first.start, end: phrase.last.end });

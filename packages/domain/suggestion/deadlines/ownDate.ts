@@ -19,9 +19,10 @@ export function* findOwnDate(
   const cells = new Set(mentions.map(({ sentence }) => sentence.block));
   const cases = yield* pausableFlatMap(mentions, (mention) => {
     const { phrase, close, isField, sentence } = mention;
+    if (mention.until || mention.isLimit) return [];
     const date = phrase?.parts.calendar?.year && resolvePhrase(phrase.parts, document.now)?.date;
     const age = date ? daysBetween(date, document.now.date) : 0;
-    if (!date || age < -POSTDATED_DAYS || mention.until || mention.isLimit) return [];
+    if (!date || age < -POSTDATED_DAYS) return [];
     const { zone, above, below } = sentence.block;
     const signs = {
       issuedLabel: has(close, "issued"),
@@ -59,7 +60,11 @@ export function* findOwnDate(
   const hasFreshHead = cases.some(({ signs }) => signs.inHead && signs.recent && !signs.otherLabel);
   const candidates = yield* pausableMap(cases, ({ mention, date, signs }) => {
     const superseded = hasFreshHead && !signs.recent;
-    return { mention, date, score: weigh(document, "ownDate", mention, { superseded, ...signs }) };
+    return {
+      mention,
+      date,
+      score: weigh(document, "ownDate", mention, Object.assign(signs, { superseded })),
+    };
   });
   return ranked(candidates).sort((a, b) => b.score - a.score || daysBetween(a.date, b.date))[0];
 }

@@ -15,9 +15,10 @@ const ROWS_APART = 4;
 // In letters.
 const NEXT_SENTENCE = 120;
 
-function resolveDay({ calendar, ...parts }: Parts, now: WallClock, written: WallDate) {
+function resolveDay(parts: Parts, now: WallClock, written: WallDate) {
+  const { calendar } = parts;
   const date = resolvePhrase(
-    calendar?.month ? { calendar } : { calendar, ...parts },
+    calendar?.month ? { calendar } : parts,
     parts.periodEnd ? { ...now, date: written } : now,
     written,
   )?.date;

@@ -229,29 +229,35 @@ export function* weighDates(
   const cases = yield* pausableMap(dates, (date) => {
     const repeated = date.phrase && (counts.get(date.due.date) ?? 0) > 1;
     const good = Object.assign(signsFor(date, background), { repeated });
-    const bad = evidenceOf(signsAgainst(date, good, background, isAllArranged));
-    const doubt = scoreOf("date", bad);
-    const isPossible =
+    const fits = good.fitsHeading || good.withAmount;
+    const couldServe =
       date.due.date >= today &&
-      (good.fitsHeading || good.withAmount || (good.withTime && doubt === 0)) &&
+      (fits || good.withTime) &&
       (date.phrase || good.action || good.actionNearby) &&
       (good.limit ||
         good.withTime ||
-        (["attend", "pay"].includes(date.action) &&
-          good.action &&
-          good.soon &&
-          good.fitsHeading)) &&
-      doubt >= SLIGHT_DOUBT;
+        (["attend", "pay"].includes(date.action) && good.action && good.soon && good.fitsHeading));
+    const support = evidenceOf(good);
+    const promise = scoreOf("date", support);
+    // Any other date loses whatever speaks against it.
+    const matters = promise >= ENOUGH || couldServe || repeated;
+    const bad = matters ? evidenceOf(signsAgainst(date, good, background, isAllArranged)) : [];
+    const doubt = scoreOf("date", bad);
+    const isPossible = couldServe && doubt >= (fits ? SLIGHT_DOUBT : 0);
     const isOver = date.due.date < today && date.action !== "pay";
-    const evidence = [...evidenceOf(good), ...bad];
-    return { date, evidence, isPossible, score: isOver ? 0 : scoreOf("date", evidence) };
+    return {
+      date,
+      evidence: [...support, ...bad],
+      isPossible,
+      score: isOver ? 0 : promise + doubt,
+    };
   });
   // A document that calls itself a bill, a request or an invitation nearly always says when.
-  const best = Math.max(...cases.flatMap(({ score, isPossible }) => (isPossible ? score : [])));
+  const best = Math.max(...cases.filter(({ isPossible }) => isPossible).map(({ score }) => score));
   const needsDate = cases.every(({ score }) => score < ENOUGH) && !background.isSettled;
   return yield* pausableMap(cases, ({ date, evidence, score, isPossible }) => {
     const bestThereIs = needsDate && score === best && isPossible;
-    const all = [...evidence, ...evidenceOf({ bestThereIs })];
+    const all = bestThereIs ? [...evidence, "bestThereIs" as const] : evidence;
     return Object.assign(date, { score: weighEvidence(document, "date", date, all) });
   });
 }

@@ -4,7 +4,7 @@ import type { CueName } from "../languages/postWords";
 import { type Span, type Word, isLowerCase, overlap } from "../text/word";
 import { has, named } from "./cues";
 import { type Block, type Cue, type Sentence, type Value, lettered } from "./document";
-import { LABEL_GAP, headOf, labelOf } from "./labels";
+import { LABEL_GAP, hasOwnValue, headOf, labelOf } from "./labels";
 import { neighbourOf, walk } from "./neighbours";
 
 /** What is said about a value, from the closest words outwards. */
@@ -53,8 +53,9 @@ function clauseOf(value: Value, others: Span[]): Span {
 
   const clause = { start: value.start, end: value.end };
   const lastBefore = firstIndexWhere(words, ({ end }) => end > value.start) - 1;
-  for (let at = lastBefore, word = words[at]; word && !isOther(word); word = words[--at]) {
-    if (lastBefore - at >= CLAUSE_WORDS && startsClause(word.next)) break;
+  for (let at = lastBefore; at >= 0; at--) {
+    const word = words[at] as Word;
+    if (isOther(word) || (lastBefore - at >= CLAUSE_WORDS && startsClause(word.next))) break;
     clause.start = word.start;
   }
   const firstAfter = firstIndexWhere(words, ({ start }) => start >= value.end);
@@ -80,58 +81,66 @@ function openingOf(block: Block, head: Block | undefined): Sentence | undefined 
   if (!head || !first || !last) return;
   const { on, by, joiner } = last.ends;
   const runsOn = isLowerCase(first) || on || by || joiner;
-  return runsOn && !/[.!?]$/.test(head.text) && !/: \S/.test(block.text) ? opening : undefined;
+  return runsOn && !/[.!?]$/.test(head.text) && !hasOwnValue(block) ? opening : undefined;
 }
 
-/** `others` are the values of the same sort, and `labelNames` the cues that a label of one can have. */
-function contextOf(value: Value, others: Value[], labelNames: CueName[]): Context {
+const NO_CUES: Cue[] = [];
+const cuesOf = (part: { cues: Cue[] } | false | undefined) => (part ? part.cues : NO_CUES);
+
+/** A word inside the value, as in "Balance invoice 214" and "INV-214", is not its label. */
+const isOutside = ({ start, end, last }: Cue, value: Span) =>
+  start === value.start && end < value.end
+    ? !/^[-/_]?$/.test(last.next.gap)
+    : start < value.start || end >= value.end;
+
+const hasFewWords = ({ words }: Sentence, values: Span[]) =>
+  words.length <= FIELD_WORDS ||
+  lettered(words).filter((word) => !values.some((each) => overlap(each, word))).length <=
+    FIELD_WORDS;
+
+/** `rivals` are its sentence's other values, and `labelNames` the cues that a label of one can have. */
+function contextOf(value: Value, rivals: Value[], labelNames: CueName[]): Context {
   const { sentence } = value;
   const { block } = sentence;
-  const rivals = others.filter(
-    (other) => other.sentence === sentence && other.start !== value.start,
-  );
   const clause = clauseOf(withItsList(value, rivals), rivals);
   const own = sentence.cues.filter((cue) => overlap(cue, clause));
-  const values = [value, ...rivals];
-  const isField =
-    !block.isProse &&
-    !has(own, "we") &&
-    lettered(sentence.words).filter((word) => !values.some((each) => overlap(each, word))).length <=
-      FIELD_WORDS;
-  // A word inside the value, as in "Balance invoice 214" and "INV-214", is not its label.
-  const around = own.filter(({ start, end, last }) =>
-    start === value.start && end < value.end
-      ? !/^[-/_]?$/.test(last.next.gap)
-      : start < value.start || end >= value.end,
-  );
-  const label =
-    isField && !has(around, ...labelNames) && !/: \S/.test(block.text)
-      ? labelOf(value, rivals, labelNames)
-      : undefined;
-  const labelCues = label?.cues ?? [];
+  const isField = !block.isProse && !has(own, "we") && hasFewWords(sentence, rivals.concat(value));
+  const head = headOf(block);
+  const needsLabel =
+    isField &&
+    !own.some((cue) => labelNames.includes(cue.name) && isOutside(cue, value)) &&
+    !hasOwnValue(block);
+  const label = needsLabel ? labelOf(value, head, rivals, labelNames) : undefined;
 
   const index = block.sentences.indexOf(sentence);
-  const head = headOf(block);
   const opening = index === 0 ? openingOf(block, head) : undefined;
   const above = neighbourOf(block, "above", LABEL_GAP);
-  const nearby = [
-    isField ? leadInOf(block) : block.sentences[index - 1],
-    isField ? head : above && !above.isProse && above,
-    isField && above && !above.isProse && headOf(above),
-    block.before && !block.before.isProse && block.before,
-    (block.sentences[0]?.words.length ?? 0) <= 3 && block.sentences[0],
-  ];
+  const subheading = above && !above.isProse && above;
   return {
-    close: labelCues.concat(own),
-    wide: (opening?.cues ?? []).concat(labelCues, sentence.cues),
-    nearby: nearby.reduce<Cue[]>((cues, part) => (part ? cues.concat(part.cues) : cues), []),
+    close: label ? label.cues.concat(own) : own,
+    wide: opening || label ? cuesOf(opening).concat(cuesOf(label), sentence.cues) : sentence.cues,
+    nearby: cuesOf(isField ? leadInOf(block) : index > 0 && block.sentences[index - 1]).concat(
+      cuesOf(isField ? head : subheading),
+      cuesOf(isField && subheading && headOf(subheading)),
+      cuesOf(!block.before?.isProse && block.before),
+      cuesOf((block.sentences[0]?.words.length ?? 0) <= 3 && block.sentences[0]),
+    ),
     clause,
     label: label?.words ?? [],
     isField,
   };
 }
 
-/** The values with their contexts. They are in the order of the text, so rivals stand close by. */
+/** The values are in the order of the text, so those of one sentence stand close by. */
+const rivalsOf = ({ sentence, start }: Value, index: number, values: Value[]) =>
+  (index > 0 && values[index - 1]?.sentence === sentence) ||
+  values[index + 1]?.sentence === sentence
+    ? values
+        .slice(Math.max(0, index - 4), index + 5)
+        .filter((other) => other.sentence === sentence && other.start !== start)
+    : [];
+
+/** The values with their contexts. */
 export const inContext = <Found extends Value>(
   values: Found[],
   labelNames: CueName[],
@@ -139,8 +148,5 @@ export const inContext = <Found extends Value>(
   pausableMap(
     values.slice(0, VALUES_PER_PAGE * ((values.at(-1)?.sentence.block.page ?? 0) + 1)),
     (value, index) =>
-      Object.assign(
-        contextOf(value, values.slice(Math.max(0, index - 4), index + 5), labelNames),
-        value,
-      ),
+      Object.assign(contextOf(value, rivalsOf(value, index, values), labelNames), value),
   );

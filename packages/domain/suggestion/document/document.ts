@@ -1,6 +1,7 @@
 import type { Edges } from "../../attachment/edges";
 import type { Box, RecognizedLine } from "../../attachment/recognizedLine";
 import { firstIndexWhere } from "../../lib/firstIndexWhere";
+import { pausableFlatMap } from "../../time/pausable";
 import type { DateContext } from "../dates/phrase";
 import type { CueName } from "../languages/postWords";
 import { boxOfSpan } from "../text/photoBoxes";
@@ -58,6 +59,8 @@ export type Document = DateContext & {
   /** In reading order. */
   blocks: Block[];
   sentences: Sentence[];
+  /** Gathered on first use, by `occurs`. */
+  cueNames?: Set<CueName>;
   weighings: Weighing[];
 };
 
@@ -71,31 +74,41 @@ export const sourceOf = ({ page, lines }: Block, span: Span): Source => ({
     .flatMap(({ text, start, box }) => (box ? boxOfSpan(span, { text, start, box }) : [])),
 });
 
-const sentenceAt = ({ sentences }: Document, position: number): Sentence | undefined =>
-  sentences[firstIndexWhere(sentences, ({ end }) => end > position)] ?? sentences.at(-1);
+const sentenceAt = ({ sentences }: Document | Block, position: number): Sentence | undefined =>
+  sentences.length === 1
+    ? sentences[0]
+    : (sentences[firstIndexWhere(sentences, ({ end }) => end > position)] ?? sentences.at(-1));
 
 export function valueAt(document: Document, { start, end }: Span): Value | undefined {
   const sentence = sentenceAt(document, start);
   return sentence && { start, end, sentence };
 }
 
-/** Every match of a global pattern. */
-export function* findValues(document: Document, pattern: RegExp) {
-  const values: (Value & { match: RegExpExecArray })[] = [];
-  for (const match of document.text.matchAll(pattern)) {
-    const start = match.index;
-    const sentence = sentenceAt(document, start);
-    if (sentence) values.push({ start, end: start + match[0].length, sentence, match });
-    if (sentence?.block.page !== values.at(-2)?.sentence.block.page) yield;
-  }
-  return values;
-}
+/** Every match of a global pattern in these blocks. It sees the line breaks around each. */
+export const findValues = (document: Document, blocks: Block[], pattern: RegExp) =>
+  pausableFlatMap(blocks, (block) => {
+    const from = block.start && block.start - 1;
+    const text = document.text.slice(from, block.end + 1);
+    const values: (Value & { match: RegExpExecArray })[] = [];
+    for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+      const start = from + match.index;
+      const sentence = sentenceAt(block, start);
+      if (sentence) values.push({ start, end: start + match[0].length, sentence, match });
+    }
+    return values;
+  });
 
 /** Tells whether a span touches any of these, in a time that doesn't grow with their number. */
 export function coverageOf({ text }: Document, spans: Span[]): (span: Span) => boolean {
+  if (spans.length === 0) return () => false;
   const covered = new Uint8Array(text.length);
-  for (const { start, end } of spans) covered.fill(1, start, end);
-  return ({ start, end }) => covered.subarray(start, end).includes(1);
+  spans.forEach(({ start, end }) => {
+    covered.fill(1, start, end);
+  });
+  return ({ start, end }) => {
+    for (let at = start; at < end; at++) if (covered[at]) return true;
+    return false;
+  };
 }
 
 const PROSE_WORDS = 9;

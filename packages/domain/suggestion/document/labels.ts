@@ -18,18 +18,23 @@ const CURRENCY_OR_RATE = /^(?:EUR|CHF|GBP|USD|[\d., ]+%)$/;
 /** A line with a value of its own, or a finished sentence. */
 const IS_COMPLETE = unicode`: \S|\d[.,]\d\d\b|\d{4}(?: \d|$)|\p{Ll}{6}\.$`;
 
+/** "Due: 3 May". */
+export const hasOwnValue = ({ text }: Block): boolean => text.includes(": ") && /: \S/.test(text);
+
 const isOnlyWords = (block: Block) => !block.isProse && !/\d/.test(block.text);
 
 /** Recognition can run a row of column heads together: "Invoice date Due date". */
 function cuesOfColumn(head: Block, value: Value, others: Span[], labelNames: CueName[]): Cue[] {
   const { block } = value.sentence;
   const cues = head.sentences.at(-1)?.cues ?? [];
-  const starts = [...new Set(named(cues, ...labelNames).map(({ start }) => start))];
-  if (others.length > 0 && starts.length === others.length + 1) {
+  const starts = others.length > 0 && [
+    ...new Set(named(cues, ...labelNames).map(({ start }) => start)),
+  ];
+  if (starts && starts.length === others.length + 1) {
     const own = starts[others.filter(({ start }) => start < value.start).length];
     return cues.filter(({ start }) => start === own);
   }
-  const isShared = [block.before, block.after].some((cell) => cell?.above === head);
+  const isShared = block.before?.above === head || block.after?.above === head;
   if (!isShared || head.lines.length > 1 || head.text.endsWith(":")) return cues;
   const distanceOf = ({ start, end }: Cue) =>
     Math.abs(
@@ -51,7 +56,7 @@ export const headOf = (block: Block): Block | undefined =>
 /** The cell to the left, unless that is running text or has its own value. */
 function cellBeside(block: Block, isDate: boolean): Block | undefined {
   const cell = walkTo(block, "before", ({ text }) => !CURRENCY_OR_RATE.test(text));
-  const hasValue = cell && (/: \S/.test(cell.text) || (isDate && /\d\d[./-]\d+$/.test(cell.text)));
+  const hasValue = cell && (hasOwnValue(cell) || (isDate && /\d\d[./-]\d+$/.test(cell.text)));
   return cell && !cell.isProse && !hasValue ? cell : undefined;
 }
 
@@ -67,12 +72,16 @@ function headOfRow(block: Block): Block | undefined {
   return head && head !== block.before && head.words.length <= 2 ? head : undefined;
 }
 
-/** The label of a value that stands alone. `labelNames` are the cues that such a label can have. */
-export function labelOf(value: Value, others: Span[], labelNames: CueName[]): Label | undefined {
+/** The label of a value that stands alone, below `top`. `labelNames` are the cues that it can have. */
+export function labelOf(
+  value: Value,
+  top: Block | undefined,
+  others: Span[],
+  labelNames: CueName[],
+): Label | undefined {
   const { block } = value.sentence;
   const beside = cellBeside(block, labelNames.includes("date"));
   if (beside?.text.endsWith(":")) return beside;
-  const top = headOf(block);
   const head =
     top && (top.isProse ? top.text.endsWith(":") : !IS_COMPLETE.test(top.text)) ? top : undefined;
   const above = head && { words: head.words, cues: cuesOfColumn(head, value, others, labelNames) };

@@ -11,8 +11,11 @@ type Sign<Name extends Topic> = keyof (typeof WEIGHTS)[Name] & string;
 
 /** The names of the signs that hold. */
 export function evidenceOf<Name extends string>(signs: Record<Name, unknown>): Name[] {
+  const names = Object.keys(signs) as Name[];
+  const values = Object.values(signs);
   const evidence: Name[] = [];
-  for (const name in signs) if (signs[name]) evidence.push(name);
+  for (let at = 0, { length } = names; at < length; at++)
+    if (values[at]) evidence.push(names[at] as Name);
   return evidence;
 }
 
@@ -27,8 +30,8 @@ export function weighEvidence<Name extends Topic>(
   topic: Name,
   { start, end }: Span,
   evidence: Sign<Name>[],
+  score = scoreOf(topic, evidence),
 ): number {
-  const score = scoreOf(topic, evidence);
   document.weighings.push({ topic, text: document.text.slice(start, end), score, evidence });
   return score;
 }
@@ -50,8 +53,10 @@ export function weighIfPromising<Name extends Topic, For extends Sign<Name>>(
   signsAgainst: () => Record<Exclude<Sign<Name>, For>, unknown>,
 ): number {
   const evidence: Sign<Name>[] = evidenceOf<For>(signsFor);
-  if (scoreOf(topic, evidence) >= ENOUGH) evidence.push(...evidenceOf(signsAgainst()));
-  return weighEvidence(document, topic, span, evidence);
+  const score = scoreOf(topic, evidence);
+  return score < ENOUGH
+    ? weighEvidence(document, topic, span, evidence, score)
+    : weighEvidence(document, topic, span, evidence.concat(evidenceOf(signsAgainst())));
 }
 
 /** The candidates that are believed, best first. Of two that are equal, the earlier. */

@@ -61,7 +61,7 @@ function addressEndingOn(last: Block): Block[] {
 
 /** Whether a block only says who is named beside it or below it. */
 export function isLabel(block: Block | undefined, party: (typeof PARTIES)[number]): boolean {
-  if (!block?.cues.length) return false;
+  if (!block?.cues.length || block.cues[0]?.first !== block.words[0]) return false;
   const cue = block.cues.find(({ name, first }) => name === party && first === block.words[0]);
   return cue !== undefined && /^ ?[:/·\n-]/.test(cue.last.next.gap);
 }
@@ -69,11 +69,11 @@ export function isLabel(block: Block | undefined, party: (typeof PARTIES)[number
 /** Every address that is labelled as the reader's, and the likeliest of the others. */
 function findRecipient(document: Document, head: Block[]): Block[] {
   const greeted = head
-    .flatMap(({ words }) =>
-      (words[0]?.is.salutation || words[0]?.is.greeting) && !words[0].is.honorific
-        ? words.slice(1, 5)
-        : [],
-    )
+    .filter(({ words }) => {
+      const is = words[0]?.is;
+      return (is?.salutation || is?.greeting) && !is.honorific;
+    })
+    .flatMap(({ words }) => words.slice(1, 5))
     .filter((word) => !isLowerCase(word) && word.text.length > 2);
   const ends = head.filter(
     (block) =>
@@ -84,9 +84,9 @@ function findRecipient(document: Document, head: Block[]): Block[] {
   );
   const addresses = ends.map((last) => {
     const lines = addressEndingOn(last);
-    const [first = last] = lines;
-    const label = [first, first.above, first.before, first.before?.above].find((block) =>
-      PARTIES.some((party) => isLabel(block, party)),
+    const first = lines[0] ?? last;
+    const label = [first, first.above, first.before, first.before?.above].find(
+      (block) => block?.cues.length && PARTIES.some((party) => isLabel(block, party)),
     );
     const below = neighbourOf(last, "below", LINE_GAP);
     const isLabelled = isLabel(label, "buyer");
@@ -96,7 +96,7 @@ function findRecipient(document: Document, head: Block[]): Block[] {
       first,
       {
         nameAboveAddress: lines.length > 1 && !first.isAddress,
-        person: lines.some(({ words: [word] }) => word?.is.honorific || word?.is.addressee),
+        person: lines.some(({ words }) => words[0]?.is.honorific || words[0]?.is.addressee),
         greeted: lines
           .slice(0, 2)
           .some(({ words }) =>
@@ -130,22 +130,22 @@ function findRecipient(document: Document, head: Block[]): Block[] {
 /** Labels and their values, as opposed to a letterhead's name and address. */
 const isInformation = (block: Block) =>
   !block.isAddress &&
-  !hasContact(block) &&
-  (/\d|:$/.test(block.text) || hasTag(block, "reference"));
+  (/\d|:$/.test(block.text) || hasTag(block, "reference")) &&
+  !hasContact(block);
 
 function markPage(blocks: Block[], bodyTop: number) {
   const top = Math.min(...blocks.map((block) => block.top));
   const bottom = Math.max(...blocks.map((block) => block.bottom));
-  for (const block of blocks) {
+  blocks.forEach((block) => {
+    const { isProse, before, after } = block;
     const isSmall = block.size < SMALL_PRINT;
-    const isCell =
-      !block.isProse && [block.before, block.after].some((cell) => cell && !cell.isProse);
     if (block.bottom <= bodyTop) block.zone = isInformation(block) ? "information" : "letterhead";
     else if (isSmall && bottom - top > FULL_PAGE && block.top > bottom - FOOTER_HEIGHT)
       block.zone = "footer";
-    else if (isSmall && block.isProse) block.zone = "terms";
-    else if (isCell) block.zone = "table";
-  }
+    else if (isSmall && isProse) block.zone = "terms";
+    else if (!isProse && ((before && !before.isProse) || (after && !after.isProse)))
+      block.zone = "table";
+  });
 }
 
 /** Gives every block its zone, apart from the heading, which is chosen among them afterwards. */

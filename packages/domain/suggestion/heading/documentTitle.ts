@@ -23,8 +23,12 @@ function withoutTrade({ block, words }: Excerpt): Word[] {
 }
 
 /** The sender's name, made shorter where that saves the word that says what the subject is. */
-function nameBefore(subject: Excerpt | undefined, sender: Excerpt, document: Document): string {
-  const whole = textOf(sender.words, document, "name");
+function nameBefore(
+  subject: Excerpt | undefined,
+  sender: Excerpt,
+  whole: string,
+  document: Document,
+): string {
   if (
     !subject ||
     !named(subject.block.cues, ...KIND_WORDS).some(({ last }) => last === subject.words.at(-1))
@@ -52,11 +56,12 @@ function fitted(words: Word[], room: number, document: Document): string {
 export function documentTitles(
   document: Document,
   sender: Excerpt | undefined,
+  senderName: string | null,
   findings: Findings,
 ): Title[] {
   const [subject, addition] = findSubject(document, findings);
   const name = sender && {
-    text: shorten(nameBefore(subject, sender, document)),
+    text: shorten(nameBefore(subject, sender, senderName ?? "", document)),
     ...sourceOfExcerpt(sender),
   };
   if (!subject?.words.length) return name ? [name] : [];
@@ -68,7 +73,8 @@ export function documentTitles(
       : main;
     return whole.length <= room ? whole : main;
   };
-  const alone = { text: shorten(lineIn(MAX_TITLE)), ...sourceOfExcerpt(subject) };
+  const line = lineIn(MAX_TITLE);
+  const alone = { text: shorten(line), ...sourceOfExcerpt(subject) };
   if (
     !name ||
     name.text.length > 0.7 * MAX_TITLE ||
@@ -76,9 +82,14 @@ export function documentTitles(
   )
     return [alone];
   const opening = `${name.text}: `;
+  const room = MAX_TITLE - opening.length;
   const boxes = name.page === alone.page ? [...name.boxes, ...alone.boxes] : alone.boxes;
   return [
-    { text: shorten(opening + lineIn(MAX_TITLE - opening.length)), page: alone.page, boxes },
+    {
+      text: shorten(opening + (line.length <= room ? line : lineIn(room))),
+      page: alone.page,
+      boxes,
+    },
     alone,
   ];
 }

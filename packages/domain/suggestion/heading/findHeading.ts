@@ -118,6 +118,10 @@ export function findHeadings(
       (afterSubjectLabel(block) && words.length > 1) ||
       isSubjectLabel(block.before) ||
       (isSubjectLabel(block.above) && !block.above?.after);
+    const isBySalutation =
+      salutation && (block.above === salutation || block === nearest || block === firstLine);
+    // Nothing else makes a line in ordinary print a heading.
+    if (size <= BOLD_PRINT && cues.length === 0 && !isLabelled && !isBySalutation) return [];
     const hasKind = namesKind(block);
     // "Your rent account" is all a label's words, but stands where a heading does.
     const isSetAsHeading =

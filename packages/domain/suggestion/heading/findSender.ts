@@ -44,7 +44,7 @@ export function findSender(document: Document, salutation: Block | undefined): N
   const head = blocks.filter(({ page, zone }) => page === blocks[0]?.page && zone !== "recipient");
   const top = Math.min(...head.map((block) => block.top));
   const web = blocks
-    .filter(({ text }) => /\.[a-z]{2}/.test(text))
+    .filter(({ text }) => text.includes(".") && /\.[a-z]{2}/.test(text))
     .map(({ text }) => text.match(WEB_ADDRESS))
     .join()
     .replaceAll("-", "");
@@ -57,6 +57,7 @@ export function findSender(document: Document, salutation: Block | undefined): N
 
   const names = blocks.flatMap((block) => {
     if (block.words.every(({ digits }) => digits !== undefined)) return [];
+    if (block.zone === "recipient" && block.cues.length === 0) return [];
     const isInBody = block.page !== blocks[0]?.page || (block.zone === "body" && block.isProse);
     if (isInBody && !has(block.cues, "legalForm")) return [];
     // A cell with a figure in it or beside it is an item or a label.

@@ -30,14 +30,17 @@ export function nameFrom(
   for (let word = first; word?.text && word.start < block.end; word = word.next) {
     const { gap, digits } = word;
     // "c/" starts a Spanish street.
-    if (departments.some(({ start }) => start === word.start) || word.raw + word.next.gap === "c/")
+    if (
+      departments.some(({ start }) => start === word.start) ||
+      (word.raw === "c" && word.next.gap === "/")
+    )
       break;
     if (legalForms.some((cue) => cue.first === word)) break;
     if (isInSentence && isLowerCase(word) && (word.text.length > 3 || isLowerCase(word.next)))
       break;
     if (
       words.length > 0 &&
-      (/[,·•|:(]| [-–—.*+»] /.test(gap) ||
+      ((gap !== " " && /[,·•|:(]| [-–—.*+»] /.test(gap)) ||
         (gap === ". " && word.previous.raw.length > (isInSentence ? 3 : 4)) ||
         (digits !== undefined && gap))
     )
@@ -90,6 +93,7 @@ function withInitial(word: Word, { words }: Document): Word {
 
 /** The same letters in fewer words, if the document has them: the wide print of a logo falls apart. */
 function unbroken(words: Word[], document: Document): Word[] {
+  if (words.length < 2) return words;
   const letters = words.map(({ text }) => text).join("");
   for (const first of document.words.filter(({ text }) => letters.startsWith(text))) {
     const run: Word[] = [];
@@ -110,6 +114,16 @@ function unbroken(words: Word[], document: Document): Word[] {
       return run;
   }
   return words;
+}
+
+/** A logo's initials stand before the name that they come from: its words' or its capitals. */
+function isMonogram({ text }: Word, name: Word[]): boolean {
+  if (name.length < 2 || text.length === 1) return false;
+  const initials = [
+    name.map((word) => word.text.charAt(0)),
+    name.map(({ raw }) => raw.match(unicodeGlobal`\p{Lu}`)?.join("").toLowerCase()),
+  ];
+  return initials.some((letters) => letters.join("").startsWith(text));
 }
 
 /** A name with the rest of its logo. "Supplier Ltd" keeps its legal form, being no name without. */
@@ -136,17 +150,10 @@ export function wholeName(name: Name, document: Document): Name {
   const [mark, ...rest] = [...above, ...words, ...below];
   if (mark && rest.length === 0 && isLowerCase(mark))
     return { ...name, words: [withInitial(mark, document)] };
-  // A logo's initials stand before the name that they come from: its words' or its capitals.
-  const initials = [
-    rest.map(({ text }) => text.charAt(0)),
-    rest.map(({ raw }) => raw.replace(unicodeGlobal`\P{Lu}`, "").toLowerCase()),
-  ];
-  const isMonogram =
-    rest.length > 1 &&
-    initials.some((letters) => letters.join("").startsWith(mark?.text ?? "")) &&
-    mark?.text.length !== 1;
   return {
     ...name,
-    words: withoutLooseEnd(unbroken(mark && !isMonogram ? [mark, ...rest] : rest, document)),
+    words: withoutLooseEnd(
+      unbroken(mark && !isMonogram(mark, rest) ? [mark, ...rest] : rest, document),
+    ),
   };
 }

@@ -1,9 +1,10 @@
-import { KIND_WORDS, has, named } from "../document/cues";
+import { KIND_WORDS, blocksWith, has, named } from "../document/cues";
 import type { Block, Cue, Document } from "../document/document";
 import { isSmallPrint } from "../document/zones";
 
 /** What a document calls itself: in its headings or, failing that, in its labels and its opening. */
-export function ownDescription({ blocks }: Document, headings: Block[]): Cue[] {
+export function ownDescription(document: Document, headings: Block[]): Cue[] {
+  const { blocks } = document;
   // An invoice can cite its quotation, and a remittance advice the invoices that it pays.
   const main = named(headings[0]?.cues ?? [], "bill", "receipt");
   const isCited = ({ name }: Cue) =>
@@ -18,8 +19,13 @@ export function ownDescription({ blocks }: Document, headings: Block[]): Cue[] {
   const labels = blocks
     .filter((block) => block.page === 0 && !block.isProse)
     .flatMap((block) => block.cues);
-  const opening = blocks.find((block) => block.zone === "body" && block.isProse)?.cues ?? [];
-  const body = blocks.flatMap((block) => (isSmallPrint(block) ? [] : block.cues));
+  const firstProse = blocks.find((block) => block.zone === "body" && block.isProse);
+  const opening = firstProse?.cues ?? [];
+  // Every date is compared with these cues, so the later pages give only their first.
+  const body = blocksWith(document, "paymentReference")
+    .filter((block) => !isSmallPrint(block))
+    .filter((_, index, all) => (all[index - 1]?.page ?? 0) <= (firstProse?.page ?? 0))
+    .flatMap((block) => block.cues);
   const [firstBill] = named(labels, "bill");
   return [
     ...cues,

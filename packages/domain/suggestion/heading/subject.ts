@@ -54,7 +54,7 @@ function startOfLabel({ name, start, first: { previous } }: Cue, { cues }: Block
 /** A heading without its label, greeting, dates, amounts and reference numbers. */
 function withoutDetails(block: Block, cuts: Span[], words = block.words): Excerpt {
   const start = (named(block.cues, "hereIs")[0]?.last.next ?? afterSubjectLabel(block))?.start ?? 0;
-  const numbers = Array.from(block.text.matchAll(/\S+/g))
+  const numbers = (/\d/.test(block.text) ? Array.from(block.text.matchAll(/\S+/g)) : [])
     .filter(([code]) => code.replace(/\D/g, "").length > 2 && !YEAR.test(code))
     .map(({ 0: code, index }) => ({
       start: block.start + index,

@@ -3,13 +3,14 @@ import { unicode } from "../../text/unicodePattern";
 import type { Document } from "../document/document";
 import { type Word, isLowerCase } from "../text/word";
 
+const withCapitalI = (word: string) =>
+  word[0] === "l" ? word.replace(unicode`^l(?=[hmn]\p{Ll})`, "I") : word;
+
 /** Words in capitals, and a logo in small letters, as running text would write them. */
 function inUsualCase(words: Word[], document: Document, style: "name" | "sentence"): string[] {
   // A camera takes the I of "Ihre", "Il" and "Invoice" for an l.
   const written = words.map(({ raw, gap }) =>
-    raw === "ll" && /\s/.test(gap)
-      ? "Il"
-      : raw.replace("-\n", "").replace(unicode`^l(?=[hmn]\p{Ll})`, "I"),
+    raw === "ll" && /\s/.test(gap) ? "Il" : withCapitalI(raw.replace("-\n", "")),
   );
   const all = written.join("");
   if (!isAllCapitals(all) && !(style === "name" && all === all.toLowerCase())) return written;
@@ -54,6 +55,15 @@ export function withoutLooseEnd(words: Word[]): Word[] {
   return words.slice(0, Math.max(0, last) + 1);
 }
 
+/** A bracket or a quote whose other half was cut goes too. */
+function withoutHalfBrackets(text: string): string {
+  if (!/[()"”“»]/.test(text)) return text;
+  return text
+    .replace(/ ?\([^)]*$/, "")
+    .replace(/^([^(]*)\)/, "$1")
+    .replace(/^([^"“„«]*)["”“»]$/, "$1");
+}
+
 /** The words as one line. Where some were left out, a dash keeps the pause that was there. */
 export function textOf(words: Word[], document: Document, style: "name" | "sentence"): string {
   const gapBefore = ({ gap, previous }: Word, index: number) => {
@@ -67,10 +77,5 @@ export function textOf(words: Word[], document: Document, style: "name" | "sente
     .map((word, index) => (words[index] ? gapBefore(words[index], index) : "") + word)
     .join("");
   const closing = /^[)?"”“»]/.exec(words.at(-1)?.next.gap ?? "")?.[0] ?? "";
-  // A bracket whose other half was cut goes too.
-  return (text + closing)
-    .replace(/ ?\([^)]*$/, "")
-    .replace(/^([^(]*)\)/, "$1")
-    .replace(/^([^"“„«]*)["”“»]$/, "$1")
-    .replace(/\s+/g, " ");
+  return withoutHalfBrackets(text + closing).replace(/\s+/g, " ");
 }

@@ -3,7 +3,7 @@ import { countrySpecs } from "ibantools";
 import { asSortCode, isIban, isRoutingNumber } from "../../payment/accountNumbers";
 import type { Pausable } from "../../time/pausable";
 import { inContext } from "../document/context";
-import { has, named } from "../document/cues";
+import { has, named, occurs } from "../document/cues";
 import { type Document, type Value, findValues } from "../document/document";
 import { ranked, tally, weigh } from "../document/weigh";
 import type { CueName } from "../languages/postWords";
@@ -11,7 +11,8 @@ import type { CueName } from "../languages/postWords";
 /** `key` is the number as a bank's form takes it. */
 export type AccountNumber = Value & { key: string };
 
-const IBAN_START = /(?<![A-Z\d]{2}(?<!IBAN))[A-Z1l]{2} ?[\dOIl]{2}(?=[A-Za-z\d ]{11})/g;
+const IBAN_START = /[A-Z1l]{2}(?<![A-Z\d]{2}(?<!IBAN)..) ?[\dOIl]{2}(?=[A-Za-z\d ]{11})/g;
+const SHORTEST_IBAN = 15;
 const PLACES: Record<string, string> = { "0-9": "0", "A-Z": "A" };
 const LABELS: CueName[] = ["ownAccount", "otherAccount", "sortCode", "routingNumber", "account"];
 
@@ -35,7 +36,10 @@ function inFormat(written: string, format: string): string {
 
 /** Whatever is laid out like an IBAN, whether or not its checksum holds. */
 export function* findIbanShapes(document: Document): Pausable<AccountNumber[]> {
-  return (yield* findValues(document, IBAN_START)).flatMap(({ match, start, sentence }) => {
+  const blocks = document.blocks.filter(
+    ({ text }) => text.length >= SHORTEST_IBAN && /\d\d\d\d/.test(text),
+  );
+  return (yield* findValues(document, blocks, IBAN_START)).flatMap(({ match, start, sentence }) => {
     const { chars, bban_regexp: format } =
       countrySpecs[match[0].slice(0, 2).replace(/[1l]/, "I")] ?? {};
     const written =
@@ -57,6 +61,7 @@ function* choose(
   document: Document,
   accounts: AccountNumber[],
 ): Pausable<AccountNumber | undefined> {
+  if (accounts.length === 0) return;
   const counts = tally(accounts.map(({ key }) => key));
   const found = yield* inContext(accounts, LABELS);
   const own = new Set(
@@ -94,8 +99,8 @@ function* labelled(
   pattern: RegExp,
   ...names: CueName[]
 ): Pausable<AccountNumber[]> {
-  if (!document.blocks.some(({ cues }) => has(cues, ...names))) return [];
-  const numbers = yield* findValues(document, pattern);
+  if (!occurs(document, ...names)) return [];
+  const numbers = yield* findValues(document, document.blocks, pattern);
   return (yield* inContext(numbers, LABELS))
     .filter(({ close, start, sentence }) =>
       has(

@@ -17,6 +17,8 @@ export const AMOUNT = new RegExp(
   String.raw`(?=[-£$€\d]|[A-Ze][A-Zur])(-|(?<=\n)- )?(?:(${CURRENCY}) ?(-)?|(?<![\w.,/'’]|\S-))(${WHOLE})(?:[.,](\d\d|[-–]{1,2}))?(?![.,/:-]?\d| ?%| ?(?:[ap]m|Uhr|uur)\b)(?: ?(${CURRENCY})(?! ?\d+[.,]\d))?( ?CR\b)?`,
   "g",
 );
+/** Part of a currency, or cents. */
+const MAY_HAVE_SUM = /[£$€]|[.,](?:\d\d|[-–])|[ACEFGUe][ABHSUru]/;
 const LABELS: CueName[] = [
   "amountDue",
   "total",
@@ -37,8 +39,17 @@ const LABELS: CueName[] = [
 /** Sums of money: numbers with a currency or with two places that are not part of a date or a time. */
 export function* findAmounts(document: Document, dates: Span[]): Pausable<Amount[]> {
   const isDate = coverageOf(document, dates);
-  const amounts = yield* pausableFlatMap(yield* findValues(document, AMOUNT), (value) => {
-    const [, minus, before, innerMinus, whole = "", cents, after, credit] = value.match;
+  const blocks = document.blocks.filter(({ text }) => MAY_HAVE_SUM.test(text));
+  const amounts = yield* pausableFlatMap(yield* findValues(document, blocks, AMOUNT), (value) => {
+    const {
+      1: minus,
+      2: before,
+      3: innerMinus,
+      4: whole = "",
+      5: cents,
+      6: after,
+      7: credit,
+    } = value.match;
     const currency = before ?? after;
     if (!currency && (!cents || isDate(value))) return [];
     const sum = Number(`${whole.replace(/\D/g, "")}.${Number(cents) ? cents : 0}`);

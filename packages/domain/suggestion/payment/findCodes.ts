@@ -1,10 +1,10 @@
 import { unicode } from "../../text/unicodePattern";
 import { type Pausable, pausableFlatMap } from "../../time/pausable";
-import { has, named } from "../document/cues";
+import { blocksWith, has, named } from "../document/cues";
 import { type Document, type Value, coverageOf, findValues, valueAt } from "../document/document";
 import { neighbourOf } from "../document/neighbours";
 import type { CueName } from "../languages/postWords";
-import { type Span, isLowerCase } from "../text/word";
+import { type Span, type Word, isLowerCase } from "../text/word";
 import { withTrueDigits } from "./checkDigits";
 
 /** `key` is its text in capitals, without spaces and signs. */
@@ -20,6 +20,7 @@ export const NUMBER_LABELS: CueName[] = [
 ];
 export const OTHER_LABELS: CueName[] = ["otherNumber", "contact", "sortCode", "routingNumber"];
 export const LABELS: CueName[] = [...NUMBER_LABELS, ...OTHER_LABELS, "paymentReference"];
+const TEXT_LABELS: CueName[] = ["paymentReference", "quote", "reference"];
 
 /** Groups of capitals and digits, whole and no part of a decimal: "RE 2027-0388", "7204 5518 93". */
 const CODE =
@@ -33,8 +34,8 @@ const MAX_CHARACTERS = 60;
 
 /** The text for a transfer can hold words too, in a field of its own or after "quoting". */
 function findTexts(document: Document): Span[] {
-  return document.blocks.flatMap((block) =>
-    named(block.cues, "paymentReference", "quote", "reference").flatMap(({ name, first, last }) => {
+  return blocksWith(document, ...TEXT_LABELS).flatMap((block) =>
+    named(block.cues, ...TEXT_LABELS).flatMap(({ name, first, last }) => {
       const next = LINKING_VERB.test(last.next.raw) ? last.next.next : last.next;
       const isLabel = name === "paymentReference" && first === block.words[0] && !block.isProse;
       const cell =
@@ -75,35 +76,38 @@ function findTexts(document: Document): Span[] {
   );
 }
 
-function* findPlainCodes(document: Document): Pausable<Span[]> {
-  return yield* pausableFlatMap(yield* findValues(document, CODE), ({ start, end, sentence }) => {
-    const labels = named(sentence.cues, ...LABELS, "number");
-    // A label in capitals is no part of the code: "INVOICE NO. 12".
-    const label = labels.findLast(
-      (cue) => cue.end > start && cue.end < end && /\s/.test(cue.last.next.gap),
-    );
-    const code = { start: label?.last.next.start ?? start, end };
-    const isNumbered = named(labels, "number", "invoiceNumber").some(
-      ({ last }) => last.next.start === code.start,
-    );
-    return (isNumbered || end - code.start >= MIN_CHARACTERS) && sentence.block.zone !== "recipient"
-      ? code
-      : [];
-  });
+function* findPlainCodes(document: Document, isTaken: (span: Span) => boolean): Pausable<Span[]> {
+  const isFreeNumber = (word: Word) => word.digits !== undefined && !isTaken(word);
+  const blocks = document.blocks.filter(
+    ({ zone, words }) => zone !== "recipient" && words.some(isFreeNumber),
+  );
+  return yield* pausableFlatMap(
+    yield* findValues(document, blocks, CODE),
+    ({ start, end, sentence }) => {
+      const labels = sentence.cues.filter(({ name }) => name === "number" || LABELS.includes(name));
+      // A label in capitals is no part of the code: "INVOICE NO. 12".
+      const label = labels.findLast(
+        (cue) => cue.end > start && cue.end < end && /\s/.test(cue.last.next.gap),
+      );
+      const code = { start: label?.last.next.start ?? start, end };
+      const isNumbered = named(labels, "number", "invoiceNumber").some(
+        ({ last }) => last.next.start === code.start,
+      );
+      return (isNumbered || end - code.start >= MIN_CHARACTERS) && !isTaken(code) ? code : [];
+    },
+  );
 }
 
 /** Every text that a transfer might have to quote. `taken` are dates, amounts and accounts. */
 export function* findCodes(document: Document, taken: Span[]): Pausable<Code[]> {
-  const hasQuotes = /["“„«‘]/.test(document.text);
-  const quoted = (hasQuotes ? yield* findValues(document, QUOTED) : []).filter(
-    ({ sentence, match }) =>
-      /\d/.test(match[0]) && has(sentence.cues, "paymentReference", "quote", "reference"),
+  const quoted = (yield* findValues(document, blocksWith(document, ...TEXT_LABELS), QUOTED)).filter(
+    ({ sentence, match }) => /\d/.test(match[0]) && has(sentence.cues, ...TEXT_LABELS),
   );
   const isQuoted = coverageOf(document, quoted);
   const texts = [...quoted, ...findTexts(document).filter((span) => !isQuoted(span))];
-  const isTaken = coverageOf(document, [...taken, ...texts]);
-  const plain = yield* findPlainCodes(document);
-  return [...texts, ...plain.filter((span) => !isTaken(span))]
+  const plain = yield* findPlainCodes(document, coverageOf(document, taken.concat(texts)));
+  return texts
+    .concat(plain)
     .sort((a, b) => a.start - b.start)
     .flatMap((span, index, all) => {
       const value = span.start !== all[index - 1]?.start && valueAt(document, span);

@@ -1,6 +1,14 @@
 import type { WallDate } from "../../time/wallTime";
-import { has, isDenied, isWholly, named } from "../document/cues";
-import type { Cue, Document, Sentence } from "../document/document";
+import {
+  blocksWith,
+  has,
+  isDenied,
+  isWholly,
+  named,
+  occurs,
+  sentencesWith,
+} from "../document/cues";
+import type { Block, Cue, Document, Sentence } from "../document/document";
 import { headOf } from "../document/labels";
 import { neighbourOf } from "../document/neighbours";
 import { ENOUGH, weigh } from "../document/weigh";
@@ -22,6 +30,11 @@ const QUESTION_WORD =
   /^(?:how|what|when|wie|was|wann|comment|quando?|quel?|com[eo]|cuando|cosa|hoe|wat|wanneer)$/;
 const PAID_STAMP =
   /^(?:.*(?:statu[st]|estado|stato).*:)?\W*(?:paid|bezahlt|pay[ée]e?|acquitt[ée]e?|pagad[oa]|cobrad[oa]|pagat[oa]|betaald|voldaan)\W*$/i;
+
+const isPaidStamp = ({ words, text, size, zone }: Block) =>
+  (size > 1.3 || zone !== "table") &&
+  (words.length <= 2 || text.includes(":")) &&
+  PAID_STAMP.test(text);
 
 /** "Already paid? Then do nothing", but not "What must I do? Nothing". */
 function answersQuestion({ block, words: [first] }: Sentence): boolean {
@@ -79,11 +92,10 @@ export function isSettled(
   );
   const withAmount = new Set(amounts.map(({ sentence }) => sentence));
   const { sentences, blocks } = document;
-  const facts = sentences.filter(
-    (each) => each.cues.length > 0 && each.block.zone !== "terms" && isPlain(each),
-  );
   const stating = (name: CueName) =>
-    facts.filter((each) => has(each.cues, name) && !isDenied(each, name));
+    sentencesWith(document, name).filter(
+      (each) => each.block.zone !== "terms" && isPlain(each) && !isDenied(each, name),
+    );
   const isMethod = ({ block, cues }: Sentence) =>
     has(cues, "method") ||
     named(cues, "pay").some(({ last }) => last.next.gap.includes(":")) ||
@@ -98,7 +110,7 @@ export function isSettled(
       !has(cues, "contact", "ask", "fee", "discount", "otherNumber", "sortCode") &&
       words.some(({ digits, next }) => digits && (next.is.month || /^[.,/-]$/.test(next.gap))));
   const offers = named(
-    blocks.flatMap(({ cues, zone }) => (zone === "terms" ? [] : cues)),
+    blocksWith(document, "offer").flatMap(({ cues, zone }) => (zone === "terms" ? [] : cues)),
     "offer",
   ).length;
 
@@ -135,15 +147,12 @@ export function isSettled(
             !isAboutPart(each, amounts),
         ) && !givesTimeToPay(document),
       paymentListed: listsItsPayment(amounts),
-      paidStamp: blocks.some(
-        ({ text, size, zone }) => PAID_STAMP.test(text) && (size > 1.3 || zone !== "table"),
-      ),
+      paidStamp: blocks.some(isPaidStamp),
       inCredit: stating("credit").some(({ block }) => block.page === 0),
 
       nothingDue: sums.length > 0 ? sums.every((sum) => sum <= 0) : lastTotal?.key === "0.00",
-      noActionNeeded: sentences.some(
+      noActionNeeded: sentencesWith(document, "noAction").some(
         (each) =>
-          has(each.cues, "noAction") &&
           each.block.zone !== "terms" &&
           !has(each.cues, "condition", "paid") &&
           !answersQuestion(each),
@@ -173,19 +182,19 @@ export function isSettled(
         sums.some((sum) => sum > 0) ||
         (sums.length === 0 &&
           lastTotal?.key !== "0.00" &&
-          blocks.some((block) => has(block.cues, "due") && !block.isProse)),
+          blocksWith(document, "due").some((block) => !block.isProse)),
       reminder: has(heading, "reminder"),
-      noDebit: sentences.some(
+      noDebit: sentencesWith(document, "debit", "collects").some(
         (each) =>
-          has(each.cues, "debit", "collects") &&
-          isDenied(each, "debit", "collects") &&
-          !has(each.cues, "condition", "may", "noAction"),
+          isDenied(each, "debit", "collects") && !has(each.cues, "condition", "may", "noAction"),
       ),
-      leftOutOfDebit: sentences.some(
-        ({ cues }, index) =>
-          has(cues, "notThis") &&
-          has([...cues, ...(sentences[index - 1]?.cues ?? [])], "debit", "collects"),
-      ),
+      leftOutOfDebit:
+        occurs(document, "notThis") &&
+        sentences.some(
+          ({ cues }, index) =>
+            has(cues, "notThis") &&
+            has([...cues, ...(sentences[index - 1]?.cues ?? [])], "debit", "collects"),
+        ),
       explainsTransfer: stating("paymentReference").some(
         ({ cues }) => has(cues, "ask") && has(cues, "pay") && !has(cues, "collects", "debit"),
       ),

@@ -3,7 +3,7 @@ import type { Pausable } from "../../time/pausable";
 import { daysBetween } from "../../time/wallTime";
 import { isDiscount } from "../deadlines/dateRole";
 import type { WeighedDate } from "../deadlines/weighDates";
-import { has, named } from "../document/cues";
+import { blocksWith, has, named, occurs } from "../document/cues";
 import { type Document, type Value, sourceOf } from "../document/document";
 import { headOf } from "../document/labels";
 import { rowOf, walk } from "../document/neighbours";
@@ -174,7 +174,7 @@ function readPlan(
 
 /** Who is named as the account's holder, with the legal form that a bank checks. Otherwise the sender. */
 function findPayee(document: Document, sender: Name | undefined): Sourced | null {
-  const names = document.blocks.flatMap((block) =>
+  const names = blocksWith(document, "payee").flatMap((block) =>
     named(block.cues, "payee").flatMap(({ last: { next } }) => {
       if (next.start < block.end)
         return (
@@ -226,9 +226,7 @@ export function* readPayment(
   const isBill =
     !date || (date.action === "pay" && amounts.length > 0) || has(date.close, "pay", "due");
   // A form can be "due" as well.
-  const namesMoney =
-    amounts.length > 0 ||
-    document.blocks.some(({ cues }) => has(cues, "pay", "amountDue", "total"));
+  const namesMoney = amounts.length > 0 || occurs(document, "pay", "amountDue", "total");
   const amount = yield* chooseAmount(bill, date);
   const ibanShapes = yield* findIbanShapes(document);
   const { iban, sortCode, routingNumber, accountNumber } = yield* findAccount(document, ibanShapes);

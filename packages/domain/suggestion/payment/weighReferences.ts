@@ -1,8 +1,8 @@
 import { groupBy } from "../../lib/groupBy";
 import { type Pausable, pausableMap } from "../../time/pausable";
 import { type Context, inContext } from "../document/context";
-import { has, isWholly, named } from "../document/cues";
-import { type Cue, type Document, lettered } from "../document/document";
+import { has, isWholly, named, sentencesWith } from "../document/cues";
+import type { Cue, Document } from "../document/document";
 import { rowOf } from "../document/neighbours";
 import { tally, weigh } from "../document/weigh";
 import { type Span, overlap } from "../text/word";
@@ -40,11 +40,13 @@ const sortOf = ({ name }: Cue) =>
 
 /** The cues that say what a code is: right before it, or in the cell that labels it. */
 function labelsOf({ close, start, end, sentence }: Code & Context): Cue[] {
+  const labels = named(close, "number", ...LABELS);
+  if (labels.length === 0) return labels;
   const numberBefore = sentence.words.findLast(
     (word) => word.digits !== undefined && word.end <= start,
   );
   const from = Math.max(start - LABEL_REACH, numberBefore?.end ?? 0);
-  return named(close, ...LABELS, "number").filter(
+  return labels.filter(
     (cue) =>
       !overlap(cue, sentence) ||
       (cue.start < start && cue.end >= from) ||
@@ -55,7 +57,7 @@ function labelsOf({ close, start, end, sentence }: Code & Context): Cue[] {
 
 /** "As the reference of your transfer, please give 77/0644": the first number after such an opening. */
 function followsOpeningLabel({ sentence: { cues, words }, start }: Code): boolean {
-  const [label] = named(cues, "paymentReference");
+  const label = named(cues, "paymentReference")[0];
   if (!label || words.indexOf(label.first) > OPENING_WORDS) return false;
   const isBetween = (span: Span) => span.start >= label.end && span.end <= start;
   return (
@@ -68,8 +70,8 @@ function followsOpeningLabel({ sentence: { cues, words }, start }: Code): boolea
 }
 
 /** The numbers that the document asks the payer to quote: "please quote the invoice number". */
-const askedFor = ({ sentences }: Document): Cue[] =>
-  sentences.flatMap(({ cues, block }) => {
+const askedFor = (document: Document): Cue[] =>
+  sentencesWith(document, "quote", "paymentReference").flatMap(({ cues, block }) => {
     const [request] = named(cues, "quote", "paymentReference");
     const isAboutPaying =
       request &&
@@ -136,9 +138,9 @@ function signsOf(
     isNumbered && block.zone === "heading" ? block.cues : labels,
     ...NUMBER_LABELS,
   );
-  const labelWords = lettered([...code.label, ...sentence.words]).filter(
-    (word) => word.start < start && word.text.length > 1,
-  );
+  const labelWords = code.label
+    .concat(sentence.words)
+    .filter((word) => word.start < start && word.digits === undefined && word.text.length > 1);
   // "Questions about your bill" is no label of the bill's number.
   const sorts = names
     .filter(
@@ -215,7 +217,7 @@ export function* weighReferences(
   taken: Span[],
   accounts: AccountNumber[],
 ): Pausable<Reference[]> {
-  const codes = (yield* findCodes(document, [...taken, ...accounts])).filter(
+  const codes = (yield* findCodes(document, taken.concat(accounts))).filter(
     ({ text }) => !OTHER_SHAPE.test(text) && !isSeason(text),
   );
   const counts = tally(codes.map(({ key }) => key));
@@ -225,9 +227,7 @@ export function* weighReferences(
 
   const asksForText =
     wanted.length === 0 &&
-    document.sentences.some(
-      ({ cues }) => has(cues, "paymentReference") && has(cues, "quote", "ask"),
-    );
+    sentencesWith(document, "paymentReference").some(({ cues }) => has(cues, "quote", "ask"));
   const cases = yield* pausableMap(yield* inContext(codes, LABELS), (code) => ({
     code,
     signs: signsOf(code, wanted, accountsByPage.get(code.sentence.block.page) ?? [], document),
@@ -239,25 +239,29 @@ export function* weighReferences(
   );
   return yield* pausableMap(cases, ({ code, signs }) => {
     const { above, below, before, cues } = code.sentence.block;
-    const isLabelled = has([...cues, ...(before?.cues ?? [])], ...LABELS);
-    const score = weigh(document, "reference", code, {
-      notWhatIsAsked:
-        asksForText &&
-        !(
-          signs.askedFor ||
-          signs.quoted ||
-          signs.paymentLabel ||
-          signs.withPayment ||
-          signs.checkDigits ||
-          signs.noticeCode
-        ),
-      onlyLabelled:
-        labelled.size === 1 && signs.otherLabel && code.sentence.block.zone !== "footer",
-      repeated: (counts.get(code.key) ?? 0) > 1,
-      inColumn:
-        !isLabelled && [above, below].some((cell) => cell && cells.has(cell) && cell.isBareValue),
-      ...signs,
-    });
+    const isLabelled = has(cues.concat(before?.cues ?? []), ...LABELS);
+    const score = weigh(
+      document,
+      "reference",
+      code,
+      Object.assign(signs, {
+        notWhatIsAsked:
+          asksForText &&
+          !(
+            signs.askedFor ||
+            signs.quoted ||
+            signs.paymentLabel ||
+            signs.withPayment ||
+            signs.checkDigits ||
+            signs.noticeCode
+          ),
+        onlyLabelled:
+          labelled.size === 1 && signs.otherLabel && code.sentence.block.zone !== "footer",
+        repeated: (counts.get(code.key) ?? 0) > 1,
+        inColumn:
+          !isLabelled && [above, below].some((cell) => cell && cells.has(cell) && cell.isBareValue),
+      }),
+    );
     const isForOnePayment =
       Boolean(signs.checkDigits) ||
       signs.noticeCode ||
