@@ -1,6 +1,5 @@
 import type { ReadingContext } from "../suggestion/dates/readingContext";
-import { LANGUAGES } from "../suggestion/languages/languages";
-import { lexiconOf } from "../suggestion/languages/lexicon";
+import { buildLexicon } from "../suggestion/languages/lexicon";
 import { giveWay } from "../time/giveWay";
 import { readTypedEntry } from "./readTypedEntry";
 
@@ -17,10 +16,7 @@ export async function warmUpReader(context: ReadingContext): Promise<void> {
   if (isWarm) return;
   isWarm = true;
   await giveWay();
-  for (const language of LANGUAGES) {
-    lexiconOf(language);
-    await giveWay();
-  }
+  for (const _ of buildLexicon()) await giveWay();
   for (const line of SAMPLES) {
     readTypedEntry(line, context);
     await giveWay();

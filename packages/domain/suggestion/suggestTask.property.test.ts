@@ -2,9 +2,10 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
 import { dueSchema } from "../due/dueSchema";
+import { memoize } from "../lib/memoize";
 import { wallFromMillis } from "../time/wallTime";
 import { LANGUAGES } from "./languages/languages";
-import { calendarWordsOf, lexiconOf } from "./languages/lexicon";
+import { calendarWordsOf, entriesOf } from "./languages/lexicon";
 import { readTypedTask } from "./readTypedTask";
 import { suggestTask } from "./suggestTask";
 
@@ -15,11 +16,18 @@ const CLUSTERS = ["👩‍👩‍👧", "🇩🇪", "👍🏽", "q\u0323\u0307",
 
 const now = fc.integer({ min: Date.UTC(2020, 0), max: Date.UTC(2040, 0) }).map(wallFromMillis);
 
+const phrasesOf = memoize(({ words }) => {
+  const lists = Object.values(words).flatMap((each) =>
+    typeof each === "string" ? each : Object.values(each),
+  );
+  return entriesOf(lists.join()).flat();
+});
+
 /** Random characters hardly ever make a date, so most pieces come from a language's own words. */
 const input = fc.constantFrom(...LANGUAGES).chain((language) => {
   const oneOf = (words) => fc.nat(words.length - 1).map((index) => words[index]);
   const piece = fc.oneof(
-    oneOf([...lexiconOf(language).keys()]),
+    oneOf(phrasesOf(language)),
     oneOf(calendarWordsOf(language)),
     fc.nat(32).map(String),
     fc.nat(2100).map(String),

@@ -13,7 +13,7 @@ const areLevel = (upper: Edges, lower: Edges) =>
   Math.min(upper.bottom, lower.bottom) - lower.top >
   0.4 * Math.min(heightOf(upper), heightOf(lower));
 
-/** Gives each item of a page the nearest one on each of its four sides. */
+/** Gives each item of a page the nearest one on each of its four sides. Returns them from the top. */
 export function linkNeighbours<Item extends Edges & Neighbours<Item>>(items: Item[]) {
   const sorted = [...items].sort((a, b) => a.top - b.top);
   sorted.forEach((upper, index) => {
@@ -32,6 +32,7 @@ export function linkNeighbours<Item extends Edges & Neighbours<Item>>(items: Ite
       }
     }
   });
+  return sorted;
 }
 
 /** The neighbour on one side, unless a wider gap parts them. */

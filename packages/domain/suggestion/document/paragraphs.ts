@@ -5,7 +5,10 @@ import { foldWord, meansInAnyLanguage } from "../languages/lexicon";
 import type { Neighbours, PrintedLine } from "./document";
 import { linkNeighbours } from "./neighbours";
 
-interface Line extends PrintedLine, Neighbours<Line> {}
+interface Line extends PrintedLine, Neighbours<Line> {
+  startsMidSentence: boolean;
+  paragraph: Line[];
+}
 
 // From one line to the next in a paragraph, in line heights.
 const DEFAULT_PITCH = 1.35;
@@ -17,14 +20,17 @@ const INDENT = 4;
 const FULL_LINE = 55;
 const LONGEST_CELL = 35;
 
+const NO_LINES: Line[] = [];
+
 /** No sentence ends on one of these. */
 const LOOSE_ENDS: Tag[] = ["joiner", "by", "on", "at", "from", "within"];
 export const ENDS_IN_SUM = /\d[.,]\d\d(?: ?€)?$/;
 const ENDS_IN_IBAN = /\b[A-Z]{2}\d\d(?: [A-Z\d]{4})*$/;
 
 /** In lower case, and neither a web address nor the label of a phone number. */
-const startsMidSentence = ({ text }: Line) =>
-  unicode`^\(?\p{Ll}(?!\S*[@./]\p{sc=Latin}{2}|\S* [\d ()+/-]{9,}$)`.test(text);
+const MID_SENTENCE = unicode`^\(?\p{Ll}(?!\S*[@./]\p{sc=Latin}{2}|\S* [\d ()+/-]{9,}$)`;
+// Without a JIT, a pattern for the end of a line is tried at each of its letters.
+const endsInSum = ({ text }: Line) => ENDS_IN_SUM.test(text.slice(-6));
 const isField = ({ text }: Line) =>
   text.includes(": ") && unicode`^\p{Lu}[^:.]{1,30}: \S`.test(text);
 const hasValueBeside = ({ after }: Line) =>
@@ -34,7 +40,7 @@ const hasValueBeside = ({ after }: Line) =>
 
 function isSalutation({ text }: Line): boolean {
   const words = text.split(/[ ,]/, 2).map(foldWord);
-  return [words[0] ?? "", words.join(" ")].some((each) => meansInAnyLanguage(each, "salutation"));
+  return [words[0] ?? "", words.join(" ")].some((each) => meansInAnyLanguage(each, ["salutation"]));
 }
 
 const pitchOf = (line: Line, next: Line) =>
@@ -42,26 +48,25 @@ const pitchOf = (line: Line, next: Line) =>
 
 /** The lines that go on in lower case show how closely this page's paragraphs are set. */
 function usualPitch(lines: Line[]): number {
-  const pitches = lines
-    .flatMap((line) =>
-      line.below && startsMidSentence(line.below) ? pitchOf(line, line.below) : [],
-    )
-    .filter((pitch) => pitch < 2 * DEFAULT_PITCH)
-    .sort((a, b) => a - b);
+  const pitches: number[] = [];
+  lines.forEach((line) => {
+    const pitch = line.below?.startsMidSentence ? pitchOf(line, line.below) : Infinity;
+    if (pitch < 2 * DEFAULT_PITCH) pitches.push(pitch);
+  });
+  pitches.sort((a, b) => a - b);
   return (pitches.length > 2 && pitches[pitches.length >> 1]) || DEFAULT_PITCH;
 }
 
 function isSetUnder(line: Line, next: Line, pitch: number): boolean {
-  const [left, right] = [next.left - line.left, next.right - line.right];
+  const left = next.left - line.left;
+  const right = next.right - line.right;
+  const indent = INDENT * line.size;
   return (
     pitchOf(line, next) < pitch * PITCH_TOLERANCE &&
     Math.max(line.size / next.size, next.size / line.size) < SIZE_TOLERANCE &&
-    Math.min(
-      Math.abs(left),
-      Math.abs(left + right) / 2,
-      /\p{sc=Latin}{3}/u.test(next.text) ? Math.abs(right) : INDENT * 2,
-    ) <
-      INDENT * line.size
+    (Math.abs(left) < indent ||
+      Math.abs(left + right) / 2 < indent ||
+      (Math.abs(right) < indent && /\p{sc=Latin}{3}/u.test(next.text)))
   );
 }
 
@@ -74,15 +79,15 @@ function areRowsOfTable(line: Line, next: Line): boolean {
     const [upper, lower] = [line[side], next[side]];
     if (!isCell(upper) || !isCell(lower) || upper === lower) return false;
     return (
-      ENDS_IN_SUM.test(upper.text) ||
-      ENDS_IN_SUM.test(lower.text) ||
+      endsInSum(upper) ||
+      endsInSum(lower) ||
       (side === "before" && unicode`^\p{Lu}\D*$`.test(lower.text))
     );
   });
 }
 
 /** Whether a line was broken by the margin, and not because it was finished. */
-function runsOn(line: Line, next: Line, paragraph: Line[]): boolean {
+function runsOn(line: Line, next: Line): boolean {
   const { text } = line;
   if (/^[-–•·▪■●○*»>] |^\d\d?\) /.test(next.text) || (isField(next) && /[.:]$|: /.test(text)))
     return false;
@@ -92,15 +97,14 @@ function runsOn(line: Line, next: Line, paragraph: Line[]): boolean {
     text.length < FULL_LINE
   )
     return false;
-  if (ENDS_IN_SUM.test(text) && ENDS_IN_SUM.test(next.text)) return false;
-  if (/^\d{2,4}\b/.test(next.text) && ENDS_IN_IBAN.test(text) && text.length > FULL_LINE)
+  if (endsInSum(line) && endsInSum(next)) return false;
+  if (text.length > FULL_LINE && /^\d{2,4}\b/.test(next.text) && ENDS_IN_IBAN.test(text))
     return true;
-  if (startsMidSentence(next))
+  if (next.startsMidSentence)
     return (!text.endsWith(":") || text.length > FULL_LINE / 2) && !areRowsOfTable(line, next);
 
   const words = text.split(" ");
-  if (words.length > 2 && meansInAnyLanguage(foldWord(words.at(-1) ?? ""), ...LOOSE_ENDS))
-    return true;
+  if (words.length > 2 && meansInAnyLanguage(foldWord(words.at(-1) ?? ""), LOOSE_ENDS)) return true;
   if (Math.min(line.size, next.size) > LARGE_PRINT && text.length < 1.5 * FULL_LINE)
     return (
       Math.abs(line.size - next.size) < 0.12 * line.size &&
@@ -109,27 +113,24 @@ function runsOn(line: Line, next: Line, paragraph: Line[]): boolean {
     );
   if (words.length < 4) return false;
   if (
-    /(?:\p{sc=Latin}[,-]| \d\d?\.?)$/u.test(text) &&
+    /(?:\p{sc=Latin}[,-]| \d\d?\.?)$/u.test(text.slice(-4)) &&
     unicode` \p{Ll}+ .*\p{Ll}`.test(text) &&
     !isField(line)
   )
     return !isSalutation(next);
 
-  const margin = Math.max(next.right, ...paragraph.slice(-3).map(({ right }) => right));
-  const isFull = line.right + (`${next.text} `.indexOf(" ") + INDENT) * line.size > margin;
   const isLong =
-    text.length >
-    (line.box && unicode`\p{Ll}\.(?: |$)`.test(next.text) ? FULL_LINE / 2 : FULL_LINE);
-  return (
-    isFull &&
-    (paragraph.length > 1 ? Boolean(line.box) || isLong : isLong && !ENDS_IN_SUM.test(text)) &&
-    !isSalutation(next)
-  );
+    text.length > FULL_LINE ||
+    (line.box && text.length > FULL_LINE / 2 && unicode`\p{Ll}\.(?: |$)`.test(next.text));
+  if (line.paragraph.length > 1 ? !line.box && !isLong : !isLong || endsInSum(line)) return false;
+  const margin = Math.max(next.right, ...line.paragraph.slice(-3).map(({ right }) => right));
+  const isFull = line.right + (`${next.text} `.indexOf(" ") + INDENT) * line.size > margin;
+  return isFull && !isSalutation(next);
 }
 
 /** Joins the lines of each paragraph, wherever they stand in the reading order. */
 export function findParagraphs(printed: PrintedLine[]): PrintedLine[][] {
-  const lines: (Line & { printed: PrintedLine })[] = printed.map((line) => ({
+  const lines: Line[] = printed.map((line) => ({
     text: line.text,
     size: line.size,
     box: line.box,
@@ -142,20 +143,16 @@ export function findParagraphs(printed: PrintedLine[]): PrintedLine[][] {
     below: undefined,
     before: undefined,
     after: undefined,
-    printed: line,
+    startsMidSentence: MID_SENTENCE.test(line.text),
+    paragraph: NO_LINES,
   }));
-  linkNeighbours<Line>(lines);
+  const fromTop = linkNeighbours(lines);
   const pitch = usualPitch(lines);
-  const paragraphOf = new Map<Line, typeof lines>();
-  for (const line of [...lines].sort((a, b) => a.top - b.top)) {
+  for (const line of fromTop) {
     const { above } = line;
-    const open = above?.below === line ? paragraphOf.get(above) : undefined;
-    const paragraph =
-      above && open && isSetUnder(above, line, pitch) && runsOn(above, line, open) ? open : [];
-    paragraph.push(line);
-    paragraphOf.set(line, paragraph);
+    const goesOn = above?.below === line && isSetUnder(above, line, pitch) && runsOn(above, line);
+    line.paragraph = goesOn ? above.paragraph : [];
+    line.paragraph.push(line);
   }
-  return Array.from(new Set(lines.map((line) => paragraphOf.get(line) ?? [])), (paragraph) =>
-    paragraph.map((line) => line.printed),
-  );
+  return [...new Set(lines.map((line) => line.paragraph))];
 }

@@ -2,8 +2,7 @@ import { firstIndexWhere } from "../../lib/firstIndexWhere";
 import { type Pausable, pausableMap } from "../../time/pausable";
 import { type ReadingContext, isMonthFirstIn } from "../dates/readingContext";
 import type { Language } from "../languages/language";
-import { LANGUAGES } from "../languages/languages";
-import { lexiconOf } from "../languages/lexicon";
+import { buildLexicon } from "../languages/lexicon";
 import { chooseLanguages } from "../text/chooseLanguages";
 import { splitWords } from "../text/splitWords";
 import { tagWords } from "../text/tagWords";
@@ -28,13 +27,17 @@ const SHORT_BLOCK = 6;
 const SAMPLE_WORDS = 300;
 const SECOND_LANGUAGE_SHARE = 0.7;
 
+/** Stands for a list that is handed out later. */
+const NONE_YET: never[] = [];
+
 function blockOf(paragraph: PrintedLine[], page: number, start: number): Block {
+  const lines: Block["lines"] = [];
   const block: Block = {
     page,
     text: "",
     start,
     end: start,
-    lines: [],
+    lines,
     size: 0,
     left: Number.POSITIVE_INFINITY,
     right: Number.NEGATIVE_INFINITY,
@@ -45,27 +48,27 @@ function blockOf(paragraph: PrintedLine[], page: number, start: number): Block {
     before: undefined,
     after: undefined,
     zone: "body",
-    words: [],
-    cues: [],
-    sentences: [],
+    words: NONE_YET,
+    cues: NONE_YET,
+    sentences: NONE_YET,
     isProse: false,
     isBareValue: false,
     hasPostcode: false,
     isAddress: false,
   };
-  for (const { text, size, box, left, right, top, bottom } of paragraph) {
+  paragraph.forEach(({ text, size, box, left, right, top, bottom }) => {
     // After a hyphen the line break stays, so that the two halves are read as one word.
     if (block.text) block.text += /\S-/.test(block.text.slice(-2)) ? "\n" : " ";
     block.text += text;
     const end = start + block.text.length;
-    block.lines.push({ text, size, box, left, right, top, bottom, start: end - text.length, end });
+    lines.push({ text, size, box, left, right, top, bottom, start: end - text.length, end });
     block.end = end;
     block.size += size * (text.length + 1);
     block.left = Math.min(block.left, left);
     block.right = Math.max(block.right, right);
     block.top = Math.min(block.top, top);
     block.bottom = Math.max(block.bottom, bottom);
-  }
+  });
   block.size /= block.text.length + 1;
   return block;
 }
@@ -76,12 +79,13 @@ function handOut<Key extends string, Item extends Span>(
   parts: (Span & Record<NoInfer<Key>, Item[]>)[],
   key: Key,
 ) {
-  let index = 0;
-  for (const part of parts) {
-    const list: Item[] = part[key];
-    for (let item = items[index]; item && item.start < part.end; item = items[++index])
-      list.push(item);
-  }
+  let to = 0;
+  parts.forEach((part) => {
+    const from = to;
+    while ((items[to]?.start ?? part.end) < part.end) to++;
+    const lists: Record<Key, Item[]> = part;
+    lists[key] = items.slice(from, to);
+  });
 }
 
 function endsAbbreviation(word: Word, cues: Cue[]): boolean {
@@ -95,8 +99,8 @@ const LOST_OPENING = /^[.!?] [|!] $/;
 
 /** A short block is one label or value, whatever dots it has. After "p.m." can come a time zone. */
 const startsSentence = ({ sentence, previous, raw, gap }: Word, block: Block) =>
-  (sentence > previous.sentence || (gap !== " " && LOST_OPENING.test(gap))) &&
   block.words.length > SHORT_BLOCK &&
+  (sentence > previous.sentence || (gap.length > 2 && LOST_OPENING.test(gap))) &&
   !endsAbbreviation(previous, block.cues) &&
   !(previous.ends.meridiem && /^[A-Z]{2,4}$/.test(raw));
 
@@ -108,7 +112,14 @@ function sentencesOf(block: Block): Sentence[] {
     if (to < all.length && to - from < LONGEST_SENTENCE && !startsSentence(next, block)) return;
     const words = all.slice(from, to);
     const isQuestion = next.gap.includes("?");
-    sentences.push({ block, start: words[0]?.start ?? end, end, words, cues: [], isQuestion });
+    sentences.push({
+      block,
+      start: words[0]?.start ?? end,
+      end,
+      words,
+      cues: NONE_YET,
+      isQuestion,
+    });
     from = to;
   });
   return sentences;
@@ -155,11 +166,7 @@ export function* parseDocument(
   pages: PageText[],
   { now, locale }: ReadingContext,
 ): Pausable<Document | undefined> {
-  // The word lists are built on first use, so this pauses after each.
-  for (const language of LANGUAGES) {
-    lexiconOf(language);
-    yield;
-  }
+  yield* buildLexicon();
 
   let start = 0;
   const blocks: Block[] = [];

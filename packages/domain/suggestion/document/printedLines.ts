@@ -29,7 +29,12 @@ const withoutLetterSpacing = (text: string) =>
       );
 
 /** Recognition reads the rules of a table as signs, and parts a colon from its label. */
-const tidy = (text: string) => withoutLetterSpacing(tidyLine(text).replace(/^[|:] ?| ?[|[]$/g, ""));
+const withoutRules = (text: string) =>
+  "|:".includes(text.charAt(0)) || "|[".includes(text.slice(-1))
+    ? text.replace(/^[|:] ?| ?[|[]$/g, "")
+    : text;
+
+const tidy = (text: string) => withoutLetterSpacing(withoutRules(tidyLine(text)));
 
 /** A text without boxes is laid out as on a typewriter. Tabs, bars and wide gaps part its cells. */
 function typedLines(text: string): PrintedLine[] {
@@ -38,7 +43,7 @@ function typedLines(text: string): PrintedLine[] {
     if (lines.length >= MAX_LINES) return;
     const top = index * PLAIN_LINE_PITCH;
     let right = 0;
-    for (const cell of row.match(/[^\s|]+(?:[^\S\t][^\s|]+)*/g) ?? []) {
+    row.match(/[^\s|]+(?:[^\S\t][^\s|]+)*/g)?.forEach((cell) => {
       const left = row.indexOf(cell, right);
       right = left + cell.length;
       if (hasLetterOrDigit(cell))
@@ -51,7 +56,7 @@ function typedLines(text: string): PrintedLine[] {
           top,
           bottom: top + 1,
         });
-    }
+    });
   });
   return lines;
 }

@@ -1,8 +1,10 @@
 import { LANGUAGES } from "../languages/languages";
-import { calendarWordsOf, foldWord, lexiconOf, meansInAnyLanguage } from "../languages/lexicon";
+import { anyEntryOf, calendarWordsOf, foldWord, meansInAnyLanguage } from "../languages/lexicon";
+import type { Word } from "./word";
 
 const DIGIT = /\d/;
-const NO_DIGIT = /\D/;
+const NUMBER = /^\d+$/;
+const PLAIN_LETTERS = /^[A-Za-z]+$/;
 const PREPOSITION_LETTERS = { min: 2, max: 4 };
 const SHORTEST_GLUED_NAME = 5;
 
@@ -21,17 +23,14 @@ function nameOfShape(shape: string): string | undefined {
   return namesByShape.get(shape);
 }
 
-function isKnown(letters: string): boolean {
-  const text = foldWord(letters);
-  return LANGUAGES.some((language) => lexiconOf(language).has(text));
-}
+const isKnown = (letters: string) => anyEntryOf(foldWord(letters)) !== undefined;
 
 /** Where "byfriday" or "ammontag" should have a space. */
 function lostSpaceIn(text: string, shape: string): number | undefined {
   const last = Math.min(PREPOSITION_LETTERS.max, text.length - SHORTEST_GLUED_NAME);
   for (let at = PREPOSITION_LETTERS.min; at <= last; at++)
-    if (nameOfShape(shape.slice(at)) && meansInAnyLanguage(text.slice(0, at), "by", "on"))
-      return isKnown(text) ? undefined : at;
+    if (nameOfShape(shape.slice(at)) && meansInAnyLanguage(text.slice(0, at), ["by", "on"]))
+      return at;
 }
 
 const asDigits = (letters: string) =>
@@ -58,27 +57,32 @@ const restoreDigits = (chunk: string): string =>
     return isKnown(mended.replace(/\d/g, "")) ? mended : letters;
   });
 
-const part = (written: string, text = foldWord(written) || written) => ({
+/** A word or a number, and how many characters it takes up. */
+export type ChunkPart = Pick<Word, "text" | "digits" | "entry"> & { length: number };
+
+const part = (written: string, text = foldWord(written) || written): ChunkPart => ({
   text,
   length: written.length,
+  digits: text < "a" && NUMBER.test(text) ? Number(text) : undefined,
+  entry: anyEntryOf(text),
 });
 
-function readLetters(chunk: string) {
-  const whole = part(chunk);
+function readLetters(chunk: string, whole: ChunkPart) {
   const { text } = whole;
   // Short words look like too many others: "mal" is not "Mai".
-  if (text.length <= 3) return [whole];
+  if (text.length <= 3 || whole.entry) return [whole];
   const shape = shapeOfLetters(text);
   const meant = nameOfShape(shape);
-  if (meant && !isKnown(text)) return [part(chunk, meant)];
+  if (meant) return [part(chunk, meant)];
   const at = lostSpaceIn(text, shape);
   return at ? [part(chunk.slice(0, at)), part(chunk.slice(at))] : [whole];
 }
 
-/** The words and numbers in a run of letters and digits, and how many characters each takes up. */
-export function readChunk(chunk: string): { text: string; length: number }[] {
-  if (!DIGIT.test(chunk)) return readLetters(chunk);
-  if (!NO_DIGIT.test(chunk)) return [part(chunk, chunk)];
+/** The words and numbers in a run of letters and digits. */
+export function readChunk(chunk: string): ChunkPart[] {
+  if (chunk < "A" && NUMBER.test(chunk)) return [part(chunk, chunk)];
+  if (PLAIN_LETTERS.test(chunk)) return readLetters(chunk, part(chunk, chunk.toLowerCase()));
+  if (!DIGIT.test(chunk)) return readLetters(chunk, part(chunk));
   const meant = nameOfShape(shapeOf(foldWord(chunk)));
   if (meant) return [part(chunk, meant)];
 

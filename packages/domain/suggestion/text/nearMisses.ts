@@ -1,6 +1,6 @@
 import { memoize } from "../../lib/memoize";
 import type { Language } from "../languages/language";
-import { calendarWordsOf, lexiconOf, means } from "../languages/lexicon";
+import { anyEntryOf, calendarWordsOf, entryIn, means, tagsIn } from "../languages/lexicon";
 import type { Word } from "./word";
 
 const MIN_LETTERS = 5;
@@ -27,23 +27,30 @@ const longNamesOf = memoize((language: Language) =>
 );
 
 const isDay = ({ digits = 0 }: Word) => digits >= 1 && digits <= 31;
-const followsPreposition = ({ previous }: Word, language: Language) =>
-  means(language, previous.text, "by", "on");
+
+function followsPreposition({ previous }: Word, language: Language): boolean {
+  const tags = tagsIn(language, previous.entry);
+  return tags.includes("by") || tags.includes("on");
+}
+
+/** The "th" of "14th" and the "de" of "14 de". */
+const linksDay = ({ previous, entry }: Word, language: Language) =>
+  isDay(previous) && tagsIn(language, entry).some((tag) => tag === "of" || tag === "ordinalEnding");
 
 /** The month or day that an unknown word is nearly, where its neighbours call for one. */
 function nearName(word: Word, language: Language): string | undefined {
   const { text, previous, next } = word;
   const isLed = followsPreposition(word, language);
-  const isAfterLink =
-    isDay(previous.previous) && means(language, previous.text, "of", "ordinalEnding");
-  const day = isAfterLink ? previous.previous : previous;
+  const day = linksDay(previous, language) ? previous.previous : previous;
   const canBeMonth = isDay(day) || (isLed && isDay(next));
-  const canBeDay = isLed || isDay(next) || !next.text || means(language, next.text, "at");
+  const canBeDay =
+    isLed || isDay(next) || !next.text || tagsIn(language, next.entry).includes("at");
   if (!canBeMonth && !canBeDay) return;
-  const [first, last] = [text[0], text.slice(-1)];
+  const first = text[0];
+  const last = text.at(-1);
   return longNamesOf(language).find((name) => {
     // One error can't change both ends of a word.
-    if (name[0] !== first && !name.endsWith(last)) return false;
+    if (name[0] !== first && name[name.length - 1] !== last) return false;
     if (Math.abs(name.length - text.length) > MAX_ERRORS) return false;
     if (means(language, name, "month")) {
       if (!canBeMonth) return false;
@@ -61,21 +68,28 @@ function nearName(word: Word, language: Language): string | undefined {
   });
 }
 
+function respell(word: Word, text: string | undefined) {
+  if (!text) return;
+  word.text = text;
+  word.entry = anyEntryOf(text);
+}
+
 /** Mends "14 Octoher", "am Montaq" and "by S April". */
 export function mendNearMisses(words: Word[], language: Language) {
-  const lexicon = lexiconOf(language);
   words.forEach((word) => {
     const { text, raw } = word;
     if (word.digits !== undefined) return;
-    if (text.length >= MIN_LETTERS && !lexicon.has(text))
-      word.text = nearName(word, language) ?? text;
+    if (text.length >= MIN_LETTERS && !entryIn(language, word.entry))
+      respell(word, nearName(word, language));
     const digits = raw.length <= 2 && LONE_DIGITS.get(raw);
     if (
       digits &&
       /\s$/.test(word.gap) &&
       means(language, word.next.text, "month") &&
       (followsPreposition(word, language) || text.startsWith("l"))
-    )
-      Object.assign(word, { digits, text: String(digits) });
+    ) {
+      word.digits = digits;
+      respell(word, String(digits));
+    }
   });
 }

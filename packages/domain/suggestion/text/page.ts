@@ -1,4 +1,3 @@
-import { groupNeighbours } from "../../lib/groupNeighbours";
 import type { Tag } from "../languages/language";
 import { type Span, type Word, isLowerCase, startsLine } from "./word";
 
@@ -30,13 +29,18 @@ export function hasSubjectLabel({ first }: Line): boolean {
 }
 
 function linesOf(text: string, words: Word[]): Line[] {
-  return groupNeighbours(words, (_, word) => !startsLine(word)).map((inLine) => {
-    const first = inLine[0];
-    const last = inLine.at(-1) ?? first;
+  const lines: Line[] = [];
+  let from = 0;
+  words.forEach((last, index) => {
+    if (!startsLine(last.next)) return;
+    const first = words[from] ?? last;
     const start = first.start - (first.gap.length - first.gap.lastIndexOf("\n") - 1);
     const end = last.end + last.next.gap.indexOf("\n");
-    return { start, end, text: text.slice(start, end), words: inLine, first, last };
+    const inLine = words.slice(from, index + 1);
+    lines.push({ start, end, text: text.slice(start, end), words: inLine, first, last });
+    from = index + 1;
   });
+  return lines;
 }
 
 export function pageOf(text: string, words: Word[], isChat: boolean): Page {

@@ -3,15 +3,16 @@ import { startsInLowerCase } from "../../text/letters";
 import { unicodeGlobal } from "../../text/unicodePattern";
 import type { Pausable } from "../../time/pausable";
 import { LANGUAGES } from "../languages/languages";
-import { calendarWordsOf } from "../languages/lexicon";
-import { readChunk, restoreNumbers } from "./misreads";
-import type { Word } from "./word";
+import { anyEntryOf, calendarWordsOf } from "../languages/lexicon";
+import { type ChunkPart, readChunk, restoreNumbers } from "./misreads";
+import { NO_TAGS, type Word } from "./word";
 
-const CHUNK = unicodeGlobal`[\p{L}\d][\p{L}\p{M}\d]*`;
-const NUMBER = /^\d+$/;
+// The "a-z" changes no match, but is much quicker to test for than any letter.
+const CHUNK = unicodeGlobal`[\p{L}\d][a-z]*[\p{L}\p{M}\d]*`;
 const LONGEST_WORD = 40;
 const JOINED_LENGTHS = { min: 5, max: 12 };
 const WORDS_BETWEEN_PAUSES = 500;
+const NOTHING: ChunkPart = { text: "", length: 0, digits: undefined, entry: undefined };
 
 let calendarWords: Set<string> | undefined;
 
@@ -33,20 +34,27 @@ function isRestOf(head: string, { text, raw, gap }: Word): boolean {
   );
 }
 
-const newWord = (text: string, raw: string, start: number, gap: string, edge?: Word) =>
+const newWord = (
+  { text, digits, entry }: ChunkPart,
+  raw: string,
+  start: number,
+  gap: string,
+  edge?: Word,
+) =>
   ({
     text,
     start,
     end: start + raw.length,
     raw,
-    digits: text < "a" && NUMBER.test(text) ? Number(text) : undefined,
+    digits,
+    entry,
     gap,
     line: -1,
     sentence: -1,
     previous: edge,
     next: edge,
-    is: {},
-    ends: {},
+    is: NO_TAGS,
+    ends: NO_TAGS,
     isTagged: false,
   }) as Word;
 
@@ -54,7 +62,7 @@ export function* splitWords(text: string): Pausable<Word[]> {
   const restored = restoreNumbers(text);
   // Most of a page's words come more than once.
   const partsOf = memoize(readChunk);
-  const edge = newWord("", "", text.length, "");
+  const edge = newWord(NOTHING, "", text.length, "");
   edge.previous = edge.next = edge;
   const words: Word[] = [];
   let previous = edge;
@@ -62,14 +70,15 @@ export function* splitWords(text: string): Pausable<Word[]> {
   let line = 0;
   let lineEnd = text.indexOf("\n");
 
-  function add(part: { text: string; length: number }) {
+  function add(part: ChunkPart) {
     const isFirst = previous === edge;
     const gap = isFirst ? `\n${text.slice(0, start)}` : text.slice(previous.end, start);
-    const word = newWord(part.text, text.slice(start, start + part.length), start, gap, edge);
+    const word = newWord(part, text.slice(start, start + part.length), start, gap, edge);
     for (; lineEnd >= 0 && lineEnd < start; line++) lineEnd = text.indexOf("\n", lineEnd + 1);
     start = word.end;
-    if (!isFirst && isRestOf(previous.text, word)) {
+    if (!isFirst && word.digits === undefined && isRestOf(previous.text, word)) {
       previous.text += word.text;
+      previous.entry = anyEntryOf(previous.text);
       previous.raw += gap + word.raw;
       previous.end = word.end;
       return;
@@ -82,11 +91,11 @@ export function* splitWords(text: string): Pausable<Word[]> {
   }
 
   yield;
-  let count = 0;
-  for (const chunk of restored.match(CHUNK) ?? []) {
+  const chunks = restored.match(CHUNK) ?? [];
+  for (let count = 1, chunk = chunks[0]; chunk; chunk = chunks[count++]) {
     start = restored.indexOf(chunk, start);
     partsOf(chunk).forEach(add);
-    if (++count % WORDS_BETWEEN_PAUSES === 0) yield;
+    if (count % WORDS_BETWEEN_PAUSES === 0) yield;
   }
   edge.gap = `${text.slice(start)}\n`;
   return words;

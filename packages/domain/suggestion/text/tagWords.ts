@@ -1,7 +1,7 @@
 import type { Language } from "../languages/language";
-import { type Entry, endingsOf, lexiconOf } from "../languages/lexicon";
+import { type Meanings, anyEntryOf, endingsOf, entryIn } from "../languages/lexicon";
 import { mendNearMisses } from "./nearMisses";
-import { type Word, isLowerCase, startsLine } from "./word";
+import { NO_TAGS, type Word, isLowerCase, startsLine } from "./word";
 
 const GAP_IN_PHRASE = /^[.'’`´/-]?\s?$|^ & $/;
 
@@ -9,7 +9,7 @@ function startsSentence(word: Word): boolean {
   const { previous, gap } = word;
   if (!previous.text) return true;
   if (gap.length <= 1 && gap !== "\n") return false;
-  if (/[!?;]\s|\n[^(£$€]/.test(gap)) return true;
+  if (gap.length > 1 && /[!?;]\s|\n[^(£$€]/.test(gap)) return true;
   if (isLowerCase(word)) return false;
   const isAbbreviation =
     (previous.text.length <= (isLowerCase(previous) ? 1 : 2) && !previous.ends.meridiem) ||
@@ -27,35 +27,39 @@ function startsSentence(word: Word): boolean {
   return gap.includes(".") || !(joiner || by || on || at);
 }
 
-function tag(first: Word, last: Word, { tags, values }: Entry) {
-  tags.forEach((name, index) => {
-    first.is[name] = { value: values[index] ?? "", last };
-    first.isTagged = true;
+function tag(first: Word, last: Word, { tags, values }: Meanings) {
+  if (tags.length === 0) return;
+  if (!first.isTagged) first.is = {};
+  if (last.ends === NO_TAGS) last.ends = {};
+  first.isTagged = true;
+  for (let at = 0, name = tags[0]; name; name = tags[++at]) {
+    first.is[name] = { value: values[at] ?? "", last };
     last.ends[name] ??= first;
-  });
+  }
 }
 
 /** Tags each phrase that starts with this word, from the shortest. */
-function lookUp(word: Word, lexicon: Map<string, Entry>) {
-  const endings = endingsOf(word.text, lexicon);
+function lookUp(word: Word, language: Language) {
+  const endings = endingsOf(language, word.text);
   if (endings) for (const ending of endings) tag(word, word, ending);
 
   let last = word;
   let phrase = word.text;
-  for (let entry = lexicon.get(phrase); entry; entry = lexicon.get(phrase)) {
+  let entry = entryIn(language, word.entry);
+  while (entry) {
     tag(word, last, entry);
     last = last.next;
     if (!entry.startsLonger || (last.gap !== " " && !GAP_IN_PHRASE.test(last.gap))) return;
     phrase += ` ${last.text}`;
+    entry = entryIn(language, anyEntryOf(phrase));
   }
 }
 
 /** Mends misread names, looks every word up in the language's file, and numbers the sentences. */
 export function tagWords(words: Word[], language: Language | undefined) {
   if (language) mendNearMisses(words, language);
-  const lexicon = language && lexiconOf(language);
   words.forEach((word) => {
-    if (lexicon) lookUp(word, lexicon);
+    if (language) lookUp(word, language);
     word.sentence = word.previous.sentence + (startsSentence(word) ? 1 : 0);
   });
 }

@@ -34,6 +34,6 @@ export const blank = (text: string): string => " ".repeat(text.length);
 
 /** Links and mail addresses are full of numbers and words that mean nothing. */
 export const blankLinks = (text: string): string =>
-  /[@/]|www\./i.test(text)
+  text.includes("@") || text.includes("/") || text.toLowerCase().includes("www.")
     ? text.replace(/\S{6,}/g, (chunk) => (LINK.test(chunk) ? blank(chunk) : chunk))
     : text;

@@ -1,5 +1,6 @@
 import { isAllCapitals } from "../../text/letters";
 import type { Tag } from "../languages/language";
+import type { Entry } from "../languages/lexicon";
 
 /** Offsets into the tidied text. */
 export type Span = { start: number; end: number };
@@ -12,6 +13,8 @@ export type Word = Span & {
   /** Without letter case, accents and misreads. */
   text: string;
   digits: number | undefined;
+  /** What the word lists have for `text`. */
+  entry: Entry | undefined;
   /** The spaces and punctuation in front of it. */
   gap: string;
   line: number;
@@ -25,6 +28,9 @@ export type Word = Span & {
   /** Whether any phrase starts here. Most words have none, and need no closer look. */
   isTagged: boolean;
 };
+
+/** The `is` and `ends` of all words that have no tags, as most have not. */
+export const NO_TAGS = Object.freeze({});
 
 /** Something read from a run of words, and the last of them. */
 export type Read<Value> = { value: Value; last: Word } | undefined;
