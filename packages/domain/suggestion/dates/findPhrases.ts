@@ -22,20 +22,20 @@ import {
   type Phrase,
   namesDay,
 } from "./phrase";
-import { readDayPart, readNamedDay, readOffset, readWeekday } from "./relativeDate";
+import { mayCountTime, readDayPart, readNamedDay, readOffset, readWeekday } from "./relativeDate";
 import { readWrittenDate } from "./writtenDate";
 
 type Reader = (word: Word, context: PartContext) => Part;
 
 /**
  * Digits are attached to what stands before them in "£4.10" and "KF-20". The articles "a" and "un"
- * are numbers too, but not spelt-out ones.
+ * are numbers too, but not spelt-out ones. A count may be one of days or hours.
  */
-type Kind = Tag | "digits" | "attachedDigits" | "speltOut";
+type Kind = Tag | "digits" | "attachedDigits" | "speltOut" | "count";
 
 /** In the order in which they are tried, each with the kinds of words that it can start on. */
 const READERS: [Reader, ...Kind[]][] = [
-  [readOffset, "digits", "attachedDigits", "number", "duration", "in", "within"],
+  [readOffset, "count", "duration", "in", "within"],
   [readNamedDay, "namedDay", "week", "periodEnd"],
   [readHoliday, "holiday", "which"],
   [readNthWeekday, "ordinal"],
@@ -69,9 +69,11 @@ const usesOf = memoize((kinds: number) => {
 function kindsOf(word: Word): number {
   let kinds = 0;
   if (word.isTagged) for (const tag in word.is) kinds |= BITS[tag as Tag] ?? 0;
-  if (word.digits !== undefined)
-    return kinds | (continuesSomething(word) ? BITS.attachedDigits : BITS.digits);
-  return kinds & BITS.number && word.text.length > 2 ? kinds | BITS.speltOut : kinds;
+  const lastOfNumber = word.digits === undefined ? word.isTagged && word.is.number?.last : word;
+  if (!lastOfNumber) return kinds;
+  if (mayCountTime(lastOfNumber)) kinds |= BITS.count;
+  if (word.digits === undefined) return word.text.length > 2 ? kinds | BITS.speltOut : kinds;
+  return kinds | (continuesSomething(word) ? BITS.attachedDigits : BITS.digits);
 }
 
 /** The "T" of "2027-09-10T12:00", and the "próximo" of "el próximo 3 de mayo". */
@@ -95,7 +97,7 @@ function readPart(first: Word, said: Parts, { now, language, isMonthFirst }: Dat
     const last = leads.length > 0 ? longestOf(core, leads) : isPassedOver(core, first) && core;
     if (!last || (last.next.gap !== " " && /[,;!?]|\.\n/.test(last.next.gap))) return;
     lead.at = false;
-    for (const kind of leads) lead[kind] ||= core.is[kind]?.last === last;
+    for (const kind of leads) if (core.is[kind]?.last === last) lead[kind] = true;
     core = last.next;
     kinds = kindsOf(core);
   }

@@ -58,6 +58,11 @@ export function readWeekday(first: Word, { lead, language, said }: PartContext):
   return { parts, last, isDoubtful: !isSure };
 }
 
+/** A unit or a spelt-out number follows it closely. Most numbers have neither. */
+export const mayCountTime = ({ next }: Word) =>
+  (next.isTagged && (next.is.unit || next.is.number)) ||
+  (next.digits !== undefined && next.next.is.unit);
+
 export function readLength(word: Word): Read<Offset> {
   const minutes = numberOf(word, "duration");
   if (minutes) return { value: { amount: minutes.value, unit: "minute" }, last: minutes.last };

@@ -2,7 +2,7 @@ import { type Pausable, pausableFlatMap, pausableMap } from "../../time/pausable
 import { findPhrases, isLedBy } from "../dates/findPhrases";
 import { isPartOfName } from "../dates/names";
 import { type Offset, type Phrase, namesDay } from "../dates/phrase";
-import { readLength } from "../dates/relativeDate";
+import { mayCountTime, readLength } from "../dates/relativeDate";
 import { runsTo } from "../dates/surroundings";
 import { type Context, inContext } from "../document/context";
 import { has, isWholly, named } from "../document/cues";
@@ -111,7 +111,7 @@ function findLengths(sentence: Sentence): When[] {
     const isCount =
       word.digits !== undefined || (word.isTagged && (word.is.number || word.is.unit));
     if (!isCount || word.start < (lengths.at(-1)?.end ?? 0)) return;
-    const length = readLength(word) ?? readDays(word);
+    const length = ((word.isTagged || mayCountTime(word)) && readLength(word)) || readDays(word);
     if (
       !length ||
       length.last.end > sentence.end ||

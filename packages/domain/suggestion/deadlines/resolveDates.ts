@@ -45,23 +45,30 @@ export function resolveDates(
 ): Pausable<ResolvedDate[]> {
   const timesByPage = groupBy(times, ({ sentence }) => sentence.block.page);
   const withAmount = new Set(background.amounts.map(({ sentence }) => sentence));
+  const cellsWithAmount = new Set(background.amounts.map(({ sentence }) => sentence.block));
   const schedule = findSchedule(mentions, background.amounts);
+  const dayAfter = (index: number) =>
+    mentions.slice(index + 1, index + 1 + NEIGHBOURS).find((each) => each.phrase);
   return pausableFlatMap<Mention, ResolvedDate>(mentions, (found, index) => {
     const { mention = found, isPaid = false, isOpen = false } = schedule.get(found) ?? {};
     const isScheduled = schedule.has(found);
     const { phrase, sentence, isField } = mention;
     const { first, last } = resolveMention(mention, now, background.written);
     if (!first) return [];
-    const row = isField ? rowOf(sentence.block).flatMap((cell) => cell.sentences) : [sentence];
-    const next = mentions.slice(index + 1, index + 1 + NEIGHBOURS).find((each) => each.phrase);
     const timesOnPage = timesByPage.get(sentence.block.page);
     const time =
-      timesOnPage && first >= now.date ? findTime(mention, timesOnPage, next) : undefined;
-    const parts = { ...phrase?.parts, ...time?.phrase.parts };
+      timesOnPage && first >= now.date
+        ? findTime(mention, timesOnPage, dayAfter(index))
+        : undefined;
+    const parts = time ? { ...phrase?.parts, ...time.phrase.parts } : (phrase?.parts ?? {});
     const facts = {
       isRange: Boolean(last),
       rangeDays: last ? daysBetween(first, last) : 0,
-      hasAmount: isScheduled || row.some((each) => withAmount.has(each)),
+      hasAmount:
+        isScheduled ||
+        (isField
+          ? rowOf(sentence.block).some((cell) => cellsWithAmount.has(cell))
+          : withAmount.has(sentence)),
       isScheduled,
       isPaid,
       isOpen,

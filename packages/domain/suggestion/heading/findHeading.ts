@@ -120,9 +120,9 @@ export function findHeadings(
       (isSubjectLabel(block.above) && !block.above?.after);
     const isBySalutation =
       salutation && (block.above === salutation || block === nearest || block === firstLine);
-    // Nothing else makes a line in ordinary print a heading.
-    if (size <= BOLD_PRINT && cues.length === 0 && !isLabelled && !isBySalutation) return [];
     const hasKind = namesKind(block);
+    // Nothing else makes a line in ordinary print a heading.
+    if (size <= BOLD_PRINT && !hasKind && !isLabelled && !isBySalutation) return [];
     // "Your rent account" is all a label's words, but stands where a heading does.
     const isSetAsHeading =
       salutation &&

@@ -1,5 +1,5 @@
 import { namesStreet } from "../document/address";
-import { has } from "../document/cues";
+import { has, occurs } from "../document/cues";
 import type { Block, Document } from "../document/document";
 import { walk, walkTo } from "../document/neighbours";
 import { ranked, tally, weighIfPromising } from "../document/weigh";
@@ -37,6 +37,16 @@ const isStreetLine = ({ text, below }: Block) =>
   !/^\d/.test(below.text) &&
   !has(below.cues, "postBox");
 
+/** What could say which party a block names. In a form, that stands a few rows further up. */
+const labelsOf = (block: Block) => [
+  block,
+  block.above,
+  block.before,
+  block.before?.text.endsWith(":")
+    ? walkTo(block.before, "above", ({ text }) => !text.endsWith(":"), 2 * LINE_GAP)
+    : undefined,
+];
+
 /** Who sent the document. */
 export function findSender(document: Document, salutation: Block | undefined): Name | undefined {
   const heading = lineAbove(salutation);
@@ -55,7 +65,19 @@ export function findSender(document: Document, salutation: Block | undefined): N
       .map(({ text }) => foldWord(text)),
   );
 
-  const names = blocks.flatMap((block) => {
+  const namesParties = occurs(document, "seller", "payee", "buyer");
+  // No other line gathers enough evidence.
+  const hasChance = (block: Block) =>
+    (namesParties &&
+      labelsOf(block).some((label) => label && has(label.cues, "seller", "payee"))) ||
+    block.top < top + TOP_LINES ||
+    block.size > LARGE_PRINT ||
+    has(block.cues, "legalForm", "organisation") ||
+    (web &&
+      block.page === blocks[0]?.page &&
+      block.words.some(({ text }) => text.length > 2 && web.includes(text)));
+
+  const names = blocks.filter(hasChance).flatMap((block) => {
     if (block.words.every(({ digits }) => digits !== undefined)) return [];
     if (block.zone === "recipient" && block.cues.length === 0) return [];
     const isInBody = block.page !== blocks[0]?.page || (block.zone === "body" && block.isProse);
@@ -102,10 +124,7 @@ export function findSender(document: Document, salutation: Block | undefined): N
       text: document.text.slice(name.start, name.end + 1).trim(),
     };
     const own = ownWords(name);
-    const labels = [block, block.above, block.before];
-    // In a form, the party is named a few rows further up.
-    if (block.before?.text.endsWith(":"))
-      labels.push(walkTo(block.before, "above", ({ text }) => !text.endsWith(":"), 2 * LINE_GAP));
+    const labels = namesParties ? labelsOf(block) : [];
     const isInHead = block.zone === "letterhead";
     const isOrganisation = has(cues, "organisation");
     const isRepeated = own.length > 0 && own.every(({ text }) => (counts.get(text) ?? 0) > 1);

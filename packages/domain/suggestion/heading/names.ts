@@ -95,7 +95,7 @@ function withInitial(word: Word, { words }: Document): Word {
 function unbroken(words: Word[], document: Document): Word[] {
   if (words.length < 2) return words;
   const letters = words.map(({ text }) => text).join("");
-  for (const first of document.words.filter(({ text }) => letters.startsWith(text))) {
+  for (const first of document.words.filter(({ text }) => text[0] === letters[0])) {
     const run: Word[] = [];
     let read = "";
     for (

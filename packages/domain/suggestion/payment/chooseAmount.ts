@@ -1,3 +1,4 @@
+import { firstIndexWhere } from "../../lib/firstIndexWhere";
 import { type Pausable, pausableMap } from "../../time/pausable";
 import { daysBetween } from "../../time/wallTime";
 import { isDiscount } from "../deadlines/dateRole";
@@ -28,8 +29,11 @@ export type Bill = {
 const FAR_DAYS = 120;
 
 /** The sums that go with a date: in its sentence, or else nearest in its row, or right above it. */
-export function amountsWith(date: WeighedDate, values: Amount[]): Amount[] {
+export function amountsWith(date: WeighedDate, all: Amount[]): Amount[] {
   const { block } = date.sentence;
+  const firstOn = (page: number) =>
+    firstIndexWhere(all, ({ sentence }) => sentence.block.page >= page);
+  const values = all.slice(firstOn(block.page), firstOn(block.page + 1));
   const said = values.filter(({ sentence }) => sentence === date.sentence);
   if (said.length > 0) return said;
   const distanceOf = (cell: typeof block) =>
@@ -121,6 +125,7 @@ export function* chooseAmount(
       date &&
       phrase &&
       !isRange &&
+      due.date > date.due.date &&
       daysBetween(date.due.date, due.date) > FAR_DAYS &&
       sentence !== date.sentence
         ? sentence
@@ -157,7 +162,7 @@ export function* chooseAmount(
       .map(({ key }) => Number(key)),
   );
   const today = document.now.date;
-  const dayOf = ({ due }: WeighedDate) => Math.max(0, daysBetween(today, due.date));
+  const dayOf = ({ due }: WeighedDate) => (due.date > today ? daysBetween(today, due.date) : 0);
   const payments = demands.filter(
     (other) => other === date || (other.action === "pay" && other.due.date >= today),
   );
@@ -279,7 +284,7 @@ export function* chooseAmount(
       remainder: result === "remainder" && !isDue && !hasSumDue,
     });
     const isAskedFor = isDue || isWithDate || has(close, "pay", "due");
-    return { score, isItem, isAskedFor, isDue: isDue || isWithDate, ...amount };
+    return Object.assign(amount, { score, isItem, isAskedFor, isDue: isDue || isWithDate });
   });
   const best = clearWinner(candidates);
   if (!best || isDoubtful(best, candidates, { document, dates, date })) return;

@@ -1,5 +1,6 @@
+import { distinctBy } from "../../lib/distinctBy";
 import { groupBy } from "../../lib/groupBy";
-import { type Pausable, pausableMap } from "../../time/pausable";
+import { type Pausable, pausableFlatMap, pausableMap } from "../../time/pausable";
 import { type Context, inContext } from "../document/context";
 import { has, isWholly, named, sentencesWith } from "../document/cues";
 import type { Cue, Document } from "../document/document";
@@ -124,6 +125,18 @@ function isInAddress({ sentence: { block }, start }: Code): boolean {
   return Boolean(isTown) && start > block.start && !has(block.cues, ...LABELS, "number", "quote");
 }
 
+/** Most numbers have neither a label nor a telling shape, and need no closer look. */
+const hasChance = (
+  { wide, isField, key, text, sentence: { block } }: Code & Context,
+  wanted: Cue[],
+) =>
+  wide.some(({ name }) => name === "number" || name === "quote" || LABELS.includes(name)) ||
+  (block.before && has(block.before.cues, "paymentReference")) ||
+  (isField && has(wanted, "number")) ||
+  block.text.includes("#") ||
+  checkDigitsOf(key) ||
+  NOTICE_CODE.test(text);
+
 function signsOf(
   code: Code & Context,
   wanted: Cue[],
@@ -223,12 +236,15 @@ export function* weighReferences(
   const counts = tally(codes.map(({ key }) => key));
   const cells = new Set(codes.map(({ sentence }) => sentence.block));
   const accountsByPage = groupBy(accounts, ({ sentence }) => sentence.block.page);
-  const wanted = askedFor(document);
+  const wanted = distinctBy(askedFor(document), ({ name, first }) => `${name} ${first.text}`);
 
   const asksForText =
     wanted.length === 0 &&
     sentencesWith(document, "paymentReference").some(({ cues }) => has(cues, "quote", "ask"));
-  const cases = yield* pausableMap(yield* inContext(codes, LABELS), (code) => ({
+  const candidates = yield* pausableFlatMap(yield* inContext(codes, LABELS), (code) =>
+    hasChance(code, wanted) ? code : [],
+  );
+  const cases = yield* pausableMap(candidates, (code) => ({
     code,
     signs: signsOf(code, wanted, accountsByPage.get(code.sentence.block.page) ?? [], document),
   }));
