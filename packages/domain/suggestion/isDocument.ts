@@ -7,6 +7,7 @@ import { hasIban, hasSum } from "./payment/withoutMoney";
 
 const LETTER_LINES = 8;
 const FULL_PAGE_WORDS = 150;
+const STARTS_AS_TEXT = unicode`^[\p{L}\d£$€]`;
 
 /** Letters, bills, notices and long receipts, as opposed to notes, lists, cards and labels. */
 export function isDocument(document: Document, hasChatClocks: boolean): boolean {
@@ -15,8 +16,7 @@ export function isDocument(document: Document, hasChatClocks: boolean): boolean 
   const salutation = findSalutation(document);
   const isLong = lines.length >= LETTER_LINES;
   const isFriendly = salutation === blocks[0] && !isLong;
-  const isList =
-    lines.filter(({ text }) => !unicode`^[\p{L}\d£$€]`.test(text)).length > lines.length / 2;
+  const isList = lines.filter(({ text }) => !STARTS_AS_TEXT.test(text)).length > lines.length / 2;
   const isChat = hasChatClocks && !blocks.some((each) => each.hasPostcode);
   const signs = [
     salutation,

@@ -107,9 +107,9 @@ function withoutYear(first: Word, context: PartContext): Part {
 /** "14.1.", "03/09/2027" and "2027-10-05", in the order of the device's region. */
 export function readNumericDate(word: Word, context: PartContext): Part {
   if (word.digits === undefined || !isSmall(word.next)) return;
+  if (!continuesSomething(word)) return withYear(word, context) ?? withoutYear(word, context);
   // "55201987/04.01.2027": a full date stands out from a number by its own separators.
   const standsOut =
-    /^[/-]$/.test(word.gap) && word.next.gap !== word.gap && word.next.next.text.length === 4;
-  if (continuesSomething(word)) return standsOut ? withYear(word, context) : undefined;
-  return withYear(word, context) ?? withoutYear(word, context);
+    word.next.next.text.length === 4 && word.next.gap !== word.gap && /^[/-]$/.test(word.gap);
+  return standsOut ? withYear(word, context) : undefined;
 }

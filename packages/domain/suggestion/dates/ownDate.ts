@@ -15,7 +15,7 @@ export function findOwnDate(
   phrases: Phrase[],
   now: WallClock,
 ): { phrase: Phrase; date: WallDate } | undefined {
-  for (const [index, phrase] of phrases.entries()) {
+  for (let index = 0, phrase = phrases[0]; phrase; phrase = phrases[++index]) {
     const due = phrase.parts.calendar?.year ? resolvePhrase(phrase.parts, now) : undefined;
     const before = phrases[index - 1];
     if (

@@ -34,11 +34,10 @@ function longestCueEndingOn({ ends }: Word): Cue | undefined {
 /** What the nearest words that have a meaning say about a date. */
 export function cueOf(phrase: Phrase): Cue | undefined {
   const isDeadline = isLedBy(phrase, "by");
-  for (const word of wordsBefore(phrase)) {
-    const cue = longestCueEndingOn(word);
-    if (cue === "replaced" && word.end < phrase.first.previous.end) break;
-    if (cue) return isDeadline && cue !== "aside" ? "deadline" : cue;
-  }
+  const nearest = wordsBefore(phrase).find(longestCueEndingOn);
+  const cue = nearest && longestCueEndingOn(nearest);
+  if (cue && (cue !== "replaced" || nearest.end >= phrase.first.previous.end))
+    return isDeadline && cue !== "aside" ? "deadline" : cue;
   if (isDeadline) return "deadline";
   // German and Dutch put the verb last: "am 3. Mai bezahlt", "am 3. Mai fällig".
   const { next } = phrase.last;
@@ -56,4 +55,4 @@ export function cueOf(phrase: Phrase): Cue | undefined {
 export const runsTo = ({ next }: Word, { first, core }: Pick<Phrase, "first" | "core">): boolean =>
   next.is.to
     ? next === first || next.is.to.last.next === first
-    : next === core && /^\.? ?[-–—] ?$/.test(next.gap);
+    : next === core && next.gap !== " " && /^\.? ?[-–—] ?$/.test(next.gap);

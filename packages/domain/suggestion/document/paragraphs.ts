@@ -103,15 +103,16 @@ function runsOn(line: Line, next: Line): boolean {
   if (next.startsMidSentence)
     return (!text.endsWith(":") || text.length > FULL_LINE / 2) && !areRowsOfTable(line, next);
 
-  const words = text.split(" ");
-  if (words.length > 2 && meansInAnyLanguage(foldWord(words.at(-1) ?? ""), LOOSE_ENDS)) return true;
+  const firstWords = text.split(" ", 4);
+  const lastWord = text.slice(text.lastIndexOf(" ") + 1);
+  if (firstWords.length > 2 && meansInAnyLanguage(foldWord(lastWord), LOOSE_ENDS)) return true;
   if (Math.min(line.size, next.size) > LARGE_PRINT && text.length < 1.5 * FULL_LINE)
     return (
       Math.abs(line.size - next.size) < 0.12 * line.size &&
       isAllCapitals(line.text) === isAllCapitals(next.text) &&
       !/\d\d/.test(text + next.text)
     );
-  if (words.length < 4) return false;
+  if (firstWords.length < 4) return false;
   if (
     /(?:\p{sc=Latin}[,-]| \d\d?\.?)$/u.test(text.slice(-4)) &&
     unicode` \p{Ll}+ .*\p{Ll}`.test(text) &&

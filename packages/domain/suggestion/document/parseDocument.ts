@@ -97,31 +97,30 @@ function endsAbbreviation(word: Word, cues: Cue[]): boolean {
 /** A camera reads the word "I" as a stroke, and the next one starts in lower case. */
 const LOST_OPENING = /^[.!?] [|!] $/;
 
-/** A short block is one label or value, whatever dots it has. After "p.m." can come a time zone. */
+/** After "p.m." can come a time zone. */
 const startsSentence = ({ sentence, previous, raw, gap }: Word, block: Block) =>
-  block.words.length > SHORT_BLOCK &&
   (sentence > previous.sentence || (gap.length > 2 && LOST_OPENING.test(gap))) &&
   !endsAbbreviation(previous, block.cues) &&
   !(previous.ends.meridiem && /^[A-Z]{2,4}$/.test(raw));
 
+function sentenceOf(block: Block, words: Word[], { end, next }: Word): Sentence {
+  const isQuestion = next.gap.includes("?");
+  return { block, start: words[0]?.start ?? end, end, words, cues: NONE_YET, isQuestion };
+}
+
 function sentencesOf(block: Block): Sentence[] {
+  const { words } = block;
   const sentences: Sentence[] = [];
   let from = 0;
-  block.words.forEach(({ end, next }, index, all) => {
-    const to = index + 1;
-    if (to < all.length && to - from < LONGEST_SENTENCE && !startsSentence(next, block)) return;
-    const words = all.slice(from, to);
-    const isQuestion = next.gap.includes("?");
-    sentences.push({
-      block,
-      start: words[0]?.start ?? end,
-      end,
-      words,
-      cues: NONE_YET,
-      isQuestion,
-    });
-    from = to;
-  });
+  // A short block is one label or value, whatever dots it has.
+  if (words.length > SHORT_BLOCK)
+    for (let at = 1, word = words[1]; word; word = words[++at])
+      if (at - from === LONGEST_SENTENCE || (word.gap !== " " && startsSentence(word, block))) {
+        sentences.push(sentenceOf(block, words.slice(from, at), word.previous));
+        from = at;
+      }
+  const last = words.at(-1);
+  if (last) sentences.push(sentenceOf(block, words.slice(from), last));
   return sentences;
 }
 

@@ -9,6 +9,7 @@ const CLOCK_LINE = new RegExp(
 const STAMP_LINE = new RegExp(String.raw`^\p{Lu}[\p{L}'’]{2,11},? ${CLOCK}$`, "u");
 const LAST_CLOCK = new RegExp(` ${CLOCK}[ ✓✔√]{0,4}$`);
 const TICKED_CLOCK = new RegExp(`${CLOCK} ?[✓✔√]{1,2}$`);
+const LONGEST_TICKED = "12:30 pm ✓✓".length;
 
 const minutesOf = (line: string) => {
   const [, hours, minutes] = /(\d\d?):(\d\d)/.exec(line) ?? [];
@@ -19,7 +20,7 @@ const minutesOf = (line: string) => {
 function isChat(lines: string[], hasStatusBar: boolean): boolean {
   const clocks = lines.filter((line) => CLOCK_LINE.test(line));
   const hasOddClock = clocks.some((clock) => minutesOf(clock) % 5 !== 0);
-  if (lines.some((line) => TICKED_CLOCK.test(line))) return true;
+  if (lines.some((line) => TICKED_CLOCK.test(line.slice(-LONGEST_TICKED)))) return true;
   if (hasStatusBar) return hasOddClock || clocks.length > 1;
   return hasOddClock && clocks.length > 1 && !lines.some((line) => /\b20\d\d\b/.test(line));
 }

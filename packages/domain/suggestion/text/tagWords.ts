@@ -32,9 +32,11 @@ function tag(first: Word, last: Word, { tags, values }: Meanings) {
   if (!first.isTagged) first.is = {};
   if (last.ends === NO_TAGS) last.ends = {};
   first.isTagged = true;
+  const { is } = first;
+  const { ends } = last;
   for (let at = 0, name = tags[0]; name; name = tags[++at]) {
-    first.is[name] = { value: values[at] ?? "", last };
-    last.ends[name] ??= first;
+    is[name] = { value: values[at] ?? "", last };
+    ends[name] ??= first;
   }
 }
 
@@ -49,7 +51,11 @@ function lookUp(word: Word, language: Language) {
   while (entry) {
     tag(word, last, entry);
     last = last.next;
-    if (!entry.startsLonger || (last.gap !== " " && !GAP_IN_PHRASE.test(last.gap))) return;
+    if (
+      !entry.startsLonger ||
+      (last.gap !== " " && last.gap !== "\n" && !GAP_IN_PHRASE.test(last.gap))
+    )
+      return;
     phrase += ` ${last.text}`;
     entry = entryIn(language, anyEntryOf(phrase));
   }
@@ -60,6 +66,6 @@ export function tagWords(words: Word[], language: Language | undefined) {
   if (language) mendNearMisses(words, language);
   words.forEach((word) => {
     if (language) lookUp(word, language);
-    word.sentence = word.previous.sentence + (startsSentence(word) ? 1 : 0);
+    word.sentence = word.previous.sentence + (word.gap !== " " && startsSentence(word) ? 1 : 0);
   });
 }

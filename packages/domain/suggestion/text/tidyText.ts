@@ -26,8 +26,12 @@ export const tidyLine = (line: string): string =>
 export const tidyMessage = (line: string): string => tidyLine(line).replace(MESSAGE_STAMP, "");
 
 /** The searched part of a text, with plain spaces and line ends, and no blank lines. */
-export const tidyText = (text: string): string =>
-  text.slice(0, SEARCHED_CHARACTERS).split(LINE_END).map(tidyMessage).filter(Boolean).join("\n");
+export function tidyText(text: string): string {
+  const searched = text.slice(0, SEARCHED_CHARACTERS);
+  const isTidy = !searched.includes(": ") && !UNTIDY.test(searched.replaceAll("\n", " "));
+  if (isTidy) return searched.trim();
+  return searched.split(LINE_END).map(tidyMessage).filter(Boolean).join("\n");
+}
 
 /** Spaces in place of text, so that everything else stays where it is. */
 export const blank = (text: string): string => " ".repeat(text.length);

@@ -15,7 +15,7 @@ export function isGreeting(words: Word[]): boolean {
 
 const saysNothing = ({ is, ends, digits, text, raw }: Word) =>
   digits !== undefined ||
-  (text.length < 3 && !/^[A-Z]{2}$/.test(raw) && text < "\u0250") ||
+  (text.length < 3 && !(raw.length === 2 && /^[A-Z]+$/.test(raw)) && text < "\u0250") ||
   ends.dateLabel ||
   is.shortWeekday ||
   is.month ||

@@ -48,8 +48,8 @@ export const textOfSpans = (text: string, spans: Span[]): string =>
   spans
     .map(({ start, end }) => text.slice(start, end))
     .join(" ")
-    .replace(unicodeGlobal`(\p{L})-\n(?=\p{Ll})`, "$1")
-    .replace(unicodeGlobal`(\p{L})-\n`, "$1-")
-    .replace(/\s+/g, " ")
+    .replace(unicodeGlobal`-\n(?<=\p{L}-\n)(?=\p{Ll})`, "")
+    .replace(unicodeGlobal`-\n(?<=\p{L}-\n)`, "-")
+    .replace(/\s{2,}|[^\S ]/g, " ")
     .replace(/\( /g, "(")
     .replace(/ \)/g, ")");
