@@ -1,6 +1,9 @@
 /**
  * What each piece of evidence adds to a candidate's score, or takes from it. A candidate is
  * believed from 4 points. `npm run -s suggest -- FILE --explain` shows these names for each one.
+ *
+ * Senders, headings and references that can't reach 4 with these weights are passed over early.
+ * After raising a weight, check those tests in `findSender`, `findHeadings` and `weighReferences`.
  */
 export const WEIGHTS = {
   /** Is this address the reader's? */
