@@ -60,8 +60,9 @@ export function readWeekday(first: Word, { lead, language, said }: PartContext):
 
 /** A unit or a spelt-out number follows it closely. Most numbers have neither. */
 export const mayCountTime = ({ next }: Word) =>
-  (next.isTagged && (next.is.unit || next.is.number)) ||
-  (next.digits !== undefined && next.next.is.unit);
+  next.digits === undefined
+    ? next.isTagged && (next.is.unit || next.is.number?.last.next.is.unit)
+    : next.next.is.unit;
 
 export function readLength(word: Word): Read<Offset> {
   const minutes = numberOf(word, "duration");
