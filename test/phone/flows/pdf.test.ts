@@ -1,8 +1,12 @@
+import { readFileSync } from "node:fs";
+
 import { expect, vi } from "vitest";
 
 import { LOCKED_PDF, pdfOf, scanOf } from "../../fakePdfs";
+import { PAINTER_IBAN, epcCode } from "../../letters";
 import { TWO_PAGE_BILL } from "../../twoPageBill";
-import { onBothPhones } from "../driver/phone";
+import { onBothPhones, onIphone } from "../driver/phone";
+import { clipboard } from "../native/clipboard";
 import { writeInto } from "../native/fileUris";
 import { linkToFile, openLink } from "../native/linking";
 import { shareToApp } from "../native/sharing";
@@ -24,6 +28,28 @@ onBothPhones(
     expect(await phone.textIn("Title")).toMatch(/^Birch Plumbing/);
     expect(await phone.picturesIn("View page 2")).toHaveLength(1);
     expect(await phone.files.list("media")).toContainEqual(expect.stringMatching(/\.pdf$/));
+  },
+);
+
+onIphone(
+  "Save doesn't wait for a code in the middle of a long PDF, which counts later",
+  async (phone) => {
+    let finishReading = () => {};
+    const slowCode = new Promise((resolve) => {
+      finishReading = () => resolve([epcCode("184.20", "20417")]);
+    });
+    vi.spyOn(phone.codeReader, "read").mockImplementation(async (uri) =>
+      readFileSync(new URL(uri), "utf8").includes("Slip") ? slowCode : [],
+    );
+    const pages = [FRONT, BACK, "Slip", "Terms", "Notes"];
+    await openLink(phone, linkToFile(phone, "Invoice.pdf", pdfOf(...pages)));
+    await phone.see(/Fri 5 Feb/);
+    await phone.tap("Save task");
+    await phone.see("Done");
+    finishReading();
+    await phone.wait(1000);
+    await phone.tap(/^Copy IBAN/);
+    expect(clipboard(phone).text).toBe(PAINTER_IBAN);
   },
 );
 

@@ -94,7 +94,9 @@ export function useDraft(source: DraftSource) {
     savedTitle: typed?.title ?? draft.title,
     hint: typed?.hint ?? (suggestion.hasUnclearRepeat ? ("unclearRepeat" as const) : undefined),
     /** The draft does not yet follow the latest text. */
-    isBehind: proposal.isBehind || found.isReading,
+    isBehind: proposal.isBehind || found.isReadingEnds,
+    /** Save doesn't wait for the codes in the middle of a long letter. They are read afterwards. */
+    hasUnreadCodes: found.isReading,
     /** What was shared or spoken. */
     text,
     setText,

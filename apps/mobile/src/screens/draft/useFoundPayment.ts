@@ -7,11 +7,16 @@ import type { DocumentFacts } from "@packages/domain/suggestion/readDocument";
 
 import { useCore } from "../../hooks/useCore";
 
+/** A payment code is nearly always on one of a letter's first or last pages. */
+const PAGES_AT_EACH_END = 2;
+
 /** A page's codes are read after its text, so that the title doesn't wait for them. */
 export function useFoundPayment(document: DocumentFacts | null, pages: Page[]) {
   const core = useCore();
   const [codes, setCodes] = useState<Record<string, string[]>>({});
-  const nextPath = pages.find(({ filePath, ocrLines }) => ocrLines && !codes[filePath])?.filePath;
+  const isUnread = ({ filePath, ocrLines }: Page) => ocrLines && !codes[filePath];
+  const ends = [...pages.slice(0, PAGES_AT_EACH_END), ...pages.slice(-PAGES_AT_EACH_END)];
+  const nextPath = [...ends, ...pages].find(isUnread)?.filePath;
 
   useEffect(() => {
     if (nextPath)
@@ -28,5 +33,5 @@ export function useFoundPayment(document: DocumentFacts | null, pages: Page[]) {
       ),
     [document, pages, codes],
   );
-  return { payment, isReading: nextPath !== undefined };
+  return { payment, isReading: nextPath !== undefined, isReadingEnds: ends.some(isUnread) };
 }

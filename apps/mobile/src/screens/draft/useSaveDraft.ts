@@ -28,7 +28,8 @@ export function useSaveDraft(
   const { run, isBusy } = useBusyRun();
   const [hasTried, setHasTried] = useState(false);
   const { memo, listId, day, queue } = route.params;
-  const { text, editedPages, isReading } = state;
+  const { text, editedPages } = state;
+  const isReading = state.isReading || state.hasUnreadCodes;
   const draft = { ...state.draft, title: state.savedTitle };
   const { error } = titleSchema.safeParse(draft.title);
 
