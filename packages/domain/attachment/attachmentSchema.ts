@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { paragraphsSchema } from "../text/typedText";
-import { recognizedLineSchema } from "./recognizedLine";
+import { type RecognizedLine, recognizedLineSchema } from "./recognizedLine";
 
 const READ_TEXT_MAX = 1_000_000;
 const readTextSchema = paragraphsSchema(READ_TEXT_MAX, "task.textTooLong");
@@ -25,7 +25,8 @@ export const attachmentDraftSchema = z.object({
   ocrText: readTextSchema.nullish(),
   /** For a task from a split: its own lines. `ocrText` then has the lines that went to no task. */
   partText: readTextSchema.nullish(),
-  ocrLines: ocrLinesSchema.nullish(),
+  /** A long letter has thousands. Their column checks them as they are stored, and once is enough. */
+  ocrLines: z.custom<RecognizedLine[]>(Array.isArray).nullish(),
   transcript: readTextSchema.nullish(),
   durationSec: z.int().nullish(),
   /** Given by Undo, so that a memo comes back in its old position. */

@@ -1,3 +1,4 @@
+import { groupBy } from "@packages/domain/lib/groupBy";
 import { eq, getTableColumns, inArray, notExists } from "drizzle-orm";
 
 import { readInBatches } from "../../store/batches";
@@ -14,7 +15,11 @@ export { textColumns };
 
 const TEXT_NAMES = Object.keys(textColumns) as (keyof AttachmentTexts)[];
 const valuesOf = (texts: TextsOfFile) => TEXT_NAMES.map((name) => texts[name] ?? null);
-const keyOf = (texts: TextsOfFile) => JSON.stringify([texts.filePath, valuesOf(texts)]);
+const isSame = (a: TextsOfFile, b: TextsOfFile) =>
+  TEXT_NAMES.every(
+    (name) =>
+      a[name] === b[name] || JSON.stringify(a[name] ?? null) === JSON.stringify(b[name] ?? null),
+  );
 
 /** Gives each the id of the row that has the same file and texts, which is added if there is none. */
 export async function withTextsIds<Owner extends TextsOfFile>(
@@ -25,17 +30,22 @@ export async function withTextsIds<Owner extends TextsOfFile>(
     owners.map((owner) => owner.filePath),
     (paths) => db.select().from(attachmentTexts).where(inArray(filePath, paths)),
   );
-  const ids = new Map(stored.map((row) => [keyOf(row), row.id]));
+  const byFile: Map<string, (TextsOfFile & { id: string })[]> = groupBy(
+    stored,
+    (row) => row.filePath,
+  );
   const newId = neighbouringIds();
   const added: (typeof attachmentTexts.$inferInsert)[] = [];
 
   function idFor(owner: Owner): string | null {
     if (valuesOf(owner).every((value) => value === null)) return null;
-    const key = keyOf(owner);
-    const textsId = ids.get(key) ?? newId();
-    if (!ids.has(key)) added.push({ ...owner, id: textsId });
-    ids.set(key, textsId);
-    return textsId;
+    const ofFile = byFile.get(owner.filePath) ?? [];
+    const same = ofFile.find((row) => isSame(row, owner));
+    if (same) return same.id;
+    const row = { ...owner, id: newId() };
+    added.push(row);
+    byFile.set(owner.filePath, [...ofFile, row]);
+    return row.id;
   }
 
   const linked = owners.map((owner) => ({ ...owner, textsId: idFor(owner) }));
