@@ -26,7 +26,7 @@ export async function insertRows<Table extends SQLiteTable>(
     const values = await mapInTurns(batch, (row) =>
       columns.map(({ key, column }) => {
         const value = row[key] === undefined ? (column.default ?? null) : row[key];
-        return value === null ? null : wellFormed(column.mapToDriverValue(value));
+        return value === null ? null : column.mapToDriverValue(wellFormed(value));
       }),
     );
     // Without a `where`, SQLite would take `on conflict` for part of a join.

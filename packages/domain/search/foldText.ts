@@ -1,4 +1,5 @@
-const PLAIN_ASCII = /^[\n -~]*$/;
+// A space or a comma between two such stretches joins them, so that a Greek sentence is one.
+const BEYOND_ASCII = /[^\n -~]+(?:[\n -~]{1,3}[^\n -~]+){0,100}/g;
 
 // Marks that writers leave out at will: accents, Hebrew and Arabic vowel points, the Hindi nukta,
 // and emoji presentation. Other marks make another word, as Japanese voicing and Thai vowels do.
@@ -28,9 +29,7 @@ const PLAIN_FORMS: Record<string, string> = {
 };
 const WITH_PLAIN_FORM = new RegExp(`[${Object.keys(PLAIN_FORMS).join("")}]`, "g");
 
-/** The form in which texts are compared: no letter case, no accents. */
-export function foldText(text: string): string {
-  if (PLAIN_ASCII.test(text)) return text.toLowerCase();
+function foldStretch(text: string): string {
   return (
     text
       .replace(UNSEEN, "")
@@ -49,3 +48,7 @@ export function foldText(text: string): string {
       .normalize("NFC")
   );
 }
+
+/** The form in which texts are compared: no letter case, no accents. Most of a text needs only the first. */
+export const foldText = (text: string): string =>
+  text.replace(BEYOND_ASCII, foldStretch).toLowerCase();
