@@ -38,17 +38,18 @@ export function useSelectionActions() {
   const selected = [...useSelection((selection) => selection.tasks).values()];
   const open = selected.filter((task) => task.status === "open");
 
-  function finish({ tasks, undo }: BulkChange, describe: (count: number) => string) {
-    endSelection();
+  function report({ tasks, undo }: BulkChange, describe: (count: number) => string) {
     if (tasks.length === 0) showToast({ message: t("selection.unchanged") });
     else showDueUndo(store, describe(tasks.length), tasks, undo);
   }
 
   async function apply(command: Command<BulkChange>, describe: (count: number) => string) {
     const change = await store.write(command);
-    // The list is read again first, so that its rows are drawn once and not twice.
-    await store.settled();
-    finish(change, describe);
+    // The list is read again first, so that its rows are drawn once. The toast shows meanwhile.
+    const listRead = store.settled();
+    report(change, describe);
+    await listRead;
+    endSelection();
   }
 
   const completeThese = (tasks: TaskSummary[]) =>
@@ -108,8 +109,9 @@ export function useSelectionActions() {
         ),
       ),
     restore: () =>
-      restoreTasks(idsOf(selected), (change) =>
-        finish(change, (count) => t("selection.restored", { count })),
-      ),
+      restoreTasks(idsOf(selected), (change) => {
+        endSelection();
+        report(change, (count) => t("selection.restored", { count }));
+      }),
   };
 }
