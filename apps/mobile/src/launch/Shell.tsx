@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
 
 import { appearanceSetting, languageSetting } from "@packages/core/rows/settings/displaySettings";
 import { KeyboardAvoidingView, View } from "react-native";
@@ -12,12 +12,20 @@ import { useHasOpenSheet } from "../state/sheets";
 import { Listeners } from "./Listeners";
 import { Presentation } from "./Presentation";
 
+function BehindSheets({ children }: { children: ReactNode }) {
+  // A collapsable view gets a native view only while hidden, so each sheet would re-attach all screens.
+  return (
+    <View collapsable={false} className="flex-1" aria-hidden={useHasOpenSheet()}>
+      {children}
+    </View>
+  );
+}
+
 export function Shell() {
   const { ports } = useCore();
   const [appearance] = useSetting(appearanceSetting);
   const [language] = useSetting(languageSetting);
   const [canNavigate, setCanNavigate] = useState(false);
-  const hasOpenSheet = useHasOpenSheet();
 
   if (!appearance || !language) return null;
   return (
@@ -25,10 +33,9 @@ export function Shell() {
       {/* Screens, sheets and the toast all make room for the keyboard here, once. */}
       <KeyboardAvoidingView behavior="padding" className="flex-1">
         <View className="flex-1 overflow-hidden web:overflow-clip">
-          {/* A collapsable view gets a native view only while hidden, so each sheet would re-attach all screens. */}
-          <View collapsable={false} className="flex-1" aria-hidden={hasOpenSheet}>
+          <BehindSheets>
             <Navigation onReady={setCanNavigate} />
-          </View>
+          </BehindSheets>
           <SheetHost />
           <ToastHost />
         </View>

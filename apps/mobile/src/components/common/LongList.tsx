@@ -8,6 +8,7 @@ import {
 } from "@shopify/flash-list";
 import { Platform } from "react-native";
 
+import { useCore } from "../../hooks/useCore";
 import { IsRowInSight } from "../../hooks/useDeferredOutOfSight";
 import { useWhileVisible } from "../../hooks/useWhileVisible";
 
@@ -35,6 +36,7 @@ type Props<Item> = FlashListProps<Item> & {
 
 /** A list that can grow: only the rows on screen are mounted. */
 export function LongList<Item>({ ref, subject, renderItem, ...props }: Props<Item>) {
+  const { store } = useCore();
   const ownRef = useRef<FlashListRef<Item>>(null);
   const list = ref ?? ownRef;
   const [settledOn, settleOn] = useState<string | undefined | null>(null);
@@ -46,9 +48,15 @@ export function LongList<Item>({ ref, subject, renderItem, ...props }: Props<Ite
   }, [subject, list]);
   useWhileVisible(
     useCallback(() => {
-      const timer = setTimeout(() => settleOn(subject), SETTLING_MS);
-      return () => clearTimeout(timer);
-    }, [subject]),
+      let isCurrent = true;
+      // Drawing them in the middle of a save would hold it up.
+      const settle = () => store.settled().then(() => isCurrent && settleOn(subject));
+      const timer = setTimeout(settle, SETTLING_MS);
+      return () => {
+        isCurrent = false;
+        clearTimeout(timer);
+      };
+    }, [store, subject]),
   );
   function onScroll() {
     scrolledAt.current = performance.now();

@@ -1,16 +1,20 @@
-import { useEffect, useRef } from "react";
+import { type ReactNode, type Ref, memo, useEffect, useRef } from "react";
 
 import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
 import { Pressable, StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+} from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { takeOverBackButton } from "../../device/backButton";
 import { useTranslator } from "../../hooks/useTranslator";
-import { type OpenSheet, closeSheet, forgetSheet } from "../../state/sheets";
+import { type OpenSheet, closeSheet, forgetSheet, topSheet, useSheets } from "../../state/sheets";
 import { oncePerDoubleTap } from "./doubleTap";
 
 const MOTION = { duration: 220 };
@@ -23,6 +27,51 @@ const Background = ({ style }: BottomSheetBackgroundProps) => (
 
 const Handle = () => <View className="my-2.5 h-1 w-10 self-center rounded-full bg-line" />;
 
+function Content({ id, children }: { id: number; children: ReactNode }) {
+  const isOnTop = useSheets(({ sheets }) => topSheet(sheets)?.id === id);
+  return (
+    <View collapsable={false} className={isOnTop ? "" : "pointer-events-none"}>
+      {children}
+    </View>
+  );
+}
+
+type PanelProps = {
+  ref: Ref<BottomSheet>;
+  id: number;
+  index: SharedValue<number>;
+  children: ReactNode;
+};
+
+/** Memoised, since a `BottomSheet` is slow to draw, and closing it changes none of its props. */
+const Panel = memo(function Panel({ ref, id, index, children }: PanelProps) {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <View className="w-full max-w-content flex-1" style={styles.passThrough}>
+      <BottomSheet
+        ref={ref}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animatedIndex={index}
+        animationConfigs={MOTION}
+        topInset={top + 24}
+        enablePanDownToClose
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        onClose={() => forgetSheet(id)}
+      >
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingBottom: bottom }}
+        >
+          <Content id={id}>{children}</Content>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+});
+
 export function SlidingSheet({
   sheet: { id, content, isClosing },
   isOnTop,
@@ -31,7 +80,6 @@ export function SlidingSheet({
   isOnTop: boolean;
 }) {
   const { t } = useTranslator();
-  const { top, bottom } = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
   const index = useSharedValue(-1);
   const dimming = useAnimatedStyle(() => ({ opacity: (index.get() + 1) * 0.45 }));
@@ -60,30 +108,9 @@ export function SlidingSheet({
           className="flex-1 bg-night"
         />
       </Animated.View>
-      <View className="w-full max-w-content flex-1" style={styles.passThrough}>
-        <BottomSheet
-          ref={sheet}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          animatedIndex={index}
-          animationConfigs={MOTION}
-          topInset={top + 24}
-          enablePanDownToClose
-          backgroundComponent={Background}
-          handleComponent={Handle}
-          onClose={() => forgetSheet(id)}
-        >
-          <BottomSheetScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ paddingBottom: bottom }}
-          >
-            <View collapsable={false} className={isOnTop ? "" : "pointer-events-none"}>
-              {content}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </View>
+      <Panel ref={sheet} id={id} index={index}>
+        {content}
+      </Panel>
     </View>
   );
 }

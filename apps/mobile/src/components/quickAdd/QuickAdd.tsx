@@ -1,3 +1,5 @@
+import { memo } from "react";
+
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Plus from "lucide-react-native/icons/plus";
 import { ScrollView, View } from "react-native";
@@ -14,7 +16,8 @@ import { DictateButton } from "../memo/DictateButton";
 import { EntryChips } from "./EntryChips";
 import { type QuickAddTarget, useQuickAdd } from "./useQuickAdd";
 
-export function QuickAdd(target: QuickAddTarget) {
+/** Memoised, so that a change to the tasks below does not draw it again. */
+export const QuickAdd = memo(function QuickAdd(target: QuickAddTarget) {
   const { t } = useTranslator();
   const field = useQuickAdd(target);
   const { text, error, day, lineCount, leftOut, entry, onChangeText, addAsOne, submit } = field;
@@ -100,4 +103,4 @@ export function QuickAdd(target: QuickAddTarget) {
       )}
     </View>
   );
-}
+});

@@ -1,25 +1,24 @@
 import { useSyncExternalStore } from "react";
 
-import { hasReminders } from "@packages/core/queries/reminder/remindedTasksQuery";
 import AlarmClockOff from "lucide-react-native/icons/alarm-clock-off";
 import BellOff from "lucide-react-native/icons/bell-off";
 
 import { useCore } from "../../hooks/useCore";
-import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { usePermission } from "../../hooks/usePermission";
 import { useTranslator } from "../../hooks/useTranslator";
 import { attempt } from "../../state/failures";
 import { Banner } from "../common/Banner";
+import { useHasReminders } from "./useHasReminders";
 
 /** Says so when a system setting keeps reminders from coming, or from coming on time. */
 export function ReminderBanner({ className = "mt-2" }: { className?: string }) {
   const { notifier, lifecycle } = useCore().ports;
   const { t } = useTranslator();
-  const isNeeded = useLiveQuery(hasReminders);
   const { state, openSettings } = usePermission("notifications");
   const isPunctual = useSyncExternalStore(lifecycle.onForegroundChange, notifier.isPunctual);
   const isDenied = state === "denied" || state === "unavailable";
-  if (!isNeeded || !(isDenied || (state === "granted" && !isPunctual))) return null;
+  const isNeeded = useHasReminders(isDenied || (state === "granted" && !isPunctual));
+  if (!isNeeded) return null;
 
   return (
     <Banner

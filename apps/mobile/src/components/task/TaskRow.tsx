@@ -47,6 +47,14 @@ function SwipeHint({ toward }: { toward: Side }) {
   );
 }
 
+const Title = memo(function Title({ text, pieces }: { text: string; pieces?: Match["title"] }) {
+  return (
+    <Text weight="medium" numberOfLines={2}>
+      {pieces ? <HighlightedText pieces={pieces} /> : text}
+    </Text>
+  );
+}, dequal);
+
 type Props = {
   task: TaskSummary & { match?: Match };
   now: Moment;
@@ -105,9 +113,7 @@ function SwipeableTaskRow({
             className={`flex-1 flex-row items-center gap-2 py-2.5 ${hasHandle ? "" : "pr-3"}`}
           >
             <View className="flex-1">
-              <Text weight="medium" numberOfLines={2}>
-                {match ? <HighlightedText pieces={match.title} /> : task.title}
-              </Text>
+              <Title text={task.title} pieces={match?.title} />
               <TaskFacts task={task} {...placing} />
               {match?.excerpts.map((excerpt) => (
                 <ExcerptLine key={excerpt.word} excerpt={excerpt} />
