@@ -42,6 +42,18 @@ const Dot = () => (
   </Text>
 );
 
+const ListName = memo(function ListName(list: TaskSummary["list"]) {
+  const { t } = useTranslator();
+  return (
+    <>
+      <ListDot colorHex={list.colorHex} />
+      <Text size="detail" tone="muted" numberOfLines={1} className="shrink">
+        {listLabel(list, t)}
+      </Text>
+    </>
+  );
+});
+
 /** The line under a task's title: its list, when it is due or was done, what it takes, and how it behaves. */
 export const TaskFacts = memo(function TaskFacts(props: Props) {
   const translator = useTranslator();
@@ -56,10 +68,7 @@ export const TaskFacts = memo(function TaskFacts(props: Props) {
     <View className="flex-row flex-wrap items-center gap-x-1.5">
       {!isInItsList && (
         <View className="max-w-full flex-row items-center gap-1.5">
-          <ListDot colorHex={task.list.colorHex} />
-          <Text size="detail" tone="muted" numberOfLines={1} className="shrink">
-            {listLabel(task.list, t)}
-          </Text>
+          <ListName {...task.list} />
           {when ? (
             <Text aria-hidden size="detail" tone="muted">
               ·
