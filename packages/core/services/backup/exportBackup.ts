@@ -8,11 +8,11 @@ import { writeSetting } from "../../rows/settings/setting";
 import { readFoundPaths } from "../../rows/sweep/sweepRows";
 import { MEDIA_FOLDER } from "../../store/mediaHolds";
 import { type Db, currentMoment } from "../../store/store";
+import { createWorkFolder } from "../../store/workFolder";
 import type { Core } from "../core";
 import { inspectDatabase, withDatabaseFile } from "./databaseFile";
 import type { OnProgress } from "./progress";
 import { shareArchive } from "./shareArchive";
-import { createWorkFolder } from "./workFolder";
 
 export type MadeBackup = {
   name: string;

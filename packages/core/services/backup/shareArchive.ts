@@ -9,9 +9,9 @@ import type { Instant } from "@packages/domain/time/wallTime";
 import type { FileWriter, Files } from "@packages/platform/files";
 import type { Ports } from "@packages/platform/ports";
 
+import { requireSpace } from "../../store/workFolder";
 import { sendNewFile } from "../send/sendFile";
 import { type OnProgress, trackProgress } from "./progress";
-import { requireSpace } from "./workFolder";
 import { createZip, sourceOf } from "./zipFile";
 
 /** `from` is a path in the app's folder, and `path` its name in the zip. */

@@ -6,12 +6,12 @@ import type { FileReader } from "@packages/platform/files";
 import { isDiskFull, isRefusal, refusal } from "../../lib/refusal";
 import { hasCode, readShape } from "../../queries/backup/databaseFaults";
 import { migrate } from "../../store/migrate";
+import { type WorkFolder, createWorkFolder, requireSpace } from "../../store/workFolder";
 import type { Core } from "../core";
 import { fillSearchIndex } from "../search/searchIndex";
 import { inspectDatabase, withDatabaseFile } from "./databaseFile";
 import { type OnProgress, totalSize, trackProgress } from "./progress";
 import { readArchive } from "./readArchive";
-import { type WorkFolder, createWorkFolder, requireSpace } from "./workFolder";
 import { type ZipEntry, checksumText } from "./zipFile";
 
 /** A backup that is unpacked and verified. Hand it to `restoreBackup`, or remove its folder. */

@@ -6,7 +6,7 @@ import { refusal } from "../../lib/refusal";
 import { readImportPreview } from "../../queries/import/importPreview";
 import { readTranslator } from "../../queries/settings/translator";
 import { currentMoment } from "../../store/store";
-import { createWorkFolder } from "../backup/workFolder";
+import { createWorkFolder } from "../../store/workFolder";
 import type { Core } from "../core";
 import { readFile } from "../send/sendFile";
 

@@ -3,9 +3,9 @@ import type { Ports } from "@packages/platform/ports";
 import { v4 as newId } from "uuid";
 
 import { createMediaHolds } from "../../store/mediaHolds";
+import { createWorkFolder } from "../../store/workFolder";
 import { inspectDatabase } from "../backup/databaseFile";
 import { shareArchive } from "../backup/shareArchive";
-import { createWorkFolder } from "../backup/workFolder";
 import type { Core } from "../core";
 import { openStore } from "../openStore";
 

@@ -2,7 +2,7 @@ import type { FileWriter } from "@packages/platform/files";
 import type { Ports } from "@packages/platform/ports";
 
 import { refusal } from "../../lib/refusal";
-import { createWorkFolder } from "../backup/workFolder";
+import { createWorkFolder } from "../../store/workFolder";
 import type { Core } from "../core";
 
 const MIME_TYPES = {

@@ -14,7 +14,7 @@ import { pendingErasures } from "../../rows/sweep/sweepTables";
 import { forgetOrphanedWork } from "../../rows/unsaved/unsavedRows";
 import { MEDIA_FOLDER } from "../../store/mediaHolds";
 import type { Db } from "../../store/store";
-import { removeLeftovers } from "../backup/workFolder";
+import { removeLeftovers } from "../../store/workFolder";
 import type { Core } from "../core";
 import type { Reconciler } from "../reconcile/reconcilerRunner";
 

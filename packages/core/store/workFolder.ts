@@ -2,8 +2,8 @@ import { giveWay } from "@packages/domain/time/giveWay";
 import type { Files } from "@packages/platform/files";
 import { v4 as newId } from "uuid";
 
-import { refusal } from "../../lib/refusal";
-import { MEDIA_FOLDER } from "../../store/mediaHolds";
+import { refusal } from "../lib/refusal";
+import { MEDIA_FOLDER } from "./mediaHolds";
 
 const ROOT = "backup";
 // Room for zip headers and the database's journal, and to keep the phone from filling up.
