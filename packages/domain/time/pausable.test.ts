@@ -21,6 +21,7 @@ it("lets other work in, which can stop it", async () => {
     }
   }
   const work = endless();
+  work.next();
   setImmediate(() => work.return());
   await withPauses(work);
   expect(cleanUp).toHaveBeenCalledOnce();
