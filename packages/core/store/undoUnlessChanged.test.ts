@@ -5,7 +5,7 @@ import { launchTestApp } from "../../../test/testApp";
 import { completeTask } from "../commands/task/completeTask";
 import { createTask } from "../commands/task/createTasks";
 import { editTask } from "../commands/task/editTask";
-import { postponeTask, undoPostpone } from "../commands/task/postponeTasks";
+import { postponeTask, saveDates } from "../commands/task/postponeTasks";
 import { findTask, readDueStates } from "../rows/task/taskRows";
 import { undoUnlessChanged } from "./undoUnlessChanged";
 
@@ -16,7 +16,7 @@ async function postponeAndThen(change) {
   const undo = undoUnlessChanged(
     store,
     (db) => readDueStates(db, before),
-    (tx) => undoPostpone(tx, before),
+    (tx) => saveDates(tx, before),
   );
   await write((tx) => change(tx, id));
   return { undo, dueDate: async () => (await read((db) => findTask(db, id))).due.date };

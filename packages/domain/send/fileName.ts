@@ -8,3 +8,6 @@ const NAME_MAX = 55;
 export const asFileName = (title: string): string =>
   truncate(asLine(title.replace(unicodeGlobal`[^\p{L}\p{M}\p{N}(),&+'_-]`, " ")), NAME_MAX) ||
   "Shuttertick";
+
+/** The same for a PDF's own name, without its extension. */
+export const asPdfName = (name: string): string => asFileName(name.replace(/\.pdf$/i, ""));

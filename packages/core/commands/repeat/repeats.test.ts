@@ -22,7 +22,7 @@ import { completeTask, reopenTask } from "../task/completeTask";
 import { deleteTasks, restoreTask } from "../task/deleteTasks";
 import { editTask } from "../task/editTask";
 import { catchUp, undoMoveInSeries } from "../task/moveInSeries";
-import { postponeTask, undoPostpone } from "../task/postponeTasks";
+import { postponeTask, saveDates } from "../task/postponeTasks";
 
 const rule = (unit, more) => ({ mode: "fixed", interval: 1, unit, ...more });
 
@@ -85,7 +85,7 @@ describe("a fixed repeat", () => {
     const { app, id, open } = await startSeries("2027-01-31T08:00", rule("month"));
     const before = await open();
     const moves = await app.write((tx) => postponeTask(tx, id, dueFromText("2027-03-05")));
-    await app.write((tx) => undoPostpone(tx, moves));
+    await app.write((tx) => saveDates(tx, moves));
     expect(await open()).toEqual(before);
   });
 

@@ -42,7 +42,7 @@ export const sameTimeOn = (date: WallDate, task: Pick<Task, "due" | "repeatRule"
   time: task.repeatRule?.times?.[0] ?? task.due?.time ?? null,
 });
 
-/** Gives the task as it was, for `undoPostpone`. */
+/** Gives the task as it was, which an Undo hands to `saveDates`. */
 export async function postponeTask(tx: Tx, taskId: string, to: Due): Promise<DatedTask[]> {
   const task = await requireTask(tx.db, taskId);
   if (task.status !== "open") throw refusal("due.notOpen");
@@ -65,5 +65,3 @@ export async function moveOverdueToToday(tx: Tx): Promise<DatedTask[]> {
   );
   return overdue;
 }
-
-export const undoPostpone = (tx: Tx, before: DatedTask[]): Promise<void> => saveDates(tx, before);

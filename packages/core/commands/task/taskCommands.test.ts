@@ -12,7 +12,7 @@ import { completeTask, reopenTask } from "./completeTask";
 import { createTask, createTasks } from "./createTasks";
 import { deleteTasks, restoreTask } from "./deleteTasks";
 import { editTask } from "./editTask";
-import { moveOverdueToToday, undoPostpone } from "./postponeTasks";
+import { moveOverdueToToday, saveDates } from "./postponeTasks";
 import { readDoneState, undoReopen } from "./undoReopen";
 
 const read = (app, id) => app.read((db) => findTask(db, id));
@@ -98,7 +98,7 @@ describe("changing a task", () => {
 
     const before = await app.write(moveOverdueToToday);
     await expectDues(["2027-01-07", "2027-01-07T16:00", "2027-01-07T08:00"], [1, 1, 0]);
-    await app.write((tx) => undoPostpone(tx, before));
+    await app.write((tx) => saveDates(tx, before));
     await expectDues(dues, [0, 0, 0]);
   });
 

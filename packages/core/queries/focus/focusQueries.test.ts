@@ -6,7 +6,7 @@ import { unlockPro } from "../../../../test/unlockPro";
 import { completeTask, reopenTask } from "../../commands/task/completeTask";
 import { createTasks } from "../../commands/task/createTasks";
 import { deleteTasks } from "../../commands/task/deleteTasks";
-import { postponeTask, undoPostpone } from "../../commands/task/postponeTasks";
+import { postponeTask, saveDates } from "../../commands/task/postponeTasks";
 import { readFocus, readFocusRound } from "./focusQueries";
 
 it("follows its tasks through Done, Postpone, Skip, Undo and deletion", async () => {
@@ -36,7 +36,7 @@ it("follows its tasks through Done, Postpone, Skip, Undo and deletion", async ()
     counts: { done: 1, postponed: 1, skipped: 1 },
   });
 
-  await app.write((tx) => undoPostpone(tx, before));
+  await app.write((tx) => saveDates(tx, before));
   expect(await standing()).toMatchObject({ task: { id: call }, handled: 1 });
   await app.write((tx) => reopenTask(tx, form));
   const { task } = await standing();

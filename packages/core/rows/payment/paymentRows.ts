@@ -21,10 +21,9 @@ export const findPayment = async (db: Db, taskId: string): Promise<Payment | nul
   (await readPaymentsByTask(db, [taskId])).get(taskId) ?? null;
 
 export async function insertPayments(
-  { db, changed }: Tx,
+  { db }: Tx,
   owners: { id: string; payment: Payment | null }[],
 ): Promise<void> {
   const rows = owners.flatMap(({ id, payment }) => (payment ? { ...payment, taskId: id } : []));
   await insertRows(db, payments, rows);
-  for (const { taskId } of rows) changed.taskTexts.add(taskId);
 }

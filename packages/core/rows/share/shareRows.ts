@@ -1,6 +1,6 @@
 import { and, eq, inArray } from "drizzle-orm";
 
-import { batches } from "../../store/batches";
+import { isAmong } from "../../store/isAmong";
 import type { Db, Tx } from "../../store/store";
 import type { SharePayload } from "./sharePayloadSchema";
 import { type Share, shareChanges, shareTicks, shares } from "./shareTables";
@@ -17,10 +17,10 @@ export async function updateShare({ db }: Tx, id: string, patch: Partial<Share>)
 }
 
 export async function forgetTicks({ db }: Tx, shareId: string, tickIds: string[]): Promise<void> {
-  for (const ids of batches(tickIds))
+  if (tickIds.length > 0)
     await db
       .delete(shareTicks)
-      .where(and(eq(shareTicks.shareId, shareId), inArray(shareTicks.id, ids)));
+      .where(and(eq(shareTicks.shareId, shareId), isAmong(shareTicks.id, tickIds)));
 }
 
 /** A list has one link at most. */

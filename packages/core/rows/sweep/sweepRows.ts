@@ -12,8 +12,8 @@ export async function insertErasures({ db }: Tx, rows: PendingErasure[]): Promis
 }
 
 export async function forgetErasures({ db }: Tx, subjects: string[]): Promise<void> {
-  for (const batch of batches(subjects))
-    await db.delete(pendingErasures).where(isAmong(pendingErasures.subject, batch));
+  if (subjects.length > 0)
+    await db.delete(pendingErasures).where(isAmong(pendingErasures.subject, subjects));
 }
 
 /** For files that are given up on purpose. The next sweep erases those that nothing else uses. */
@@ -38,6 +38,5 @@ export async function insertFoundFiles({ db }: Tx, paths: string[]): Promise<voi
 }
 
 export async function forgetFoundFiles({ db }: Tx, paths: string[]): Promise<void> {
-  for (const batch of batches(paths))
-    await db.delete(foundFiles).where(isAmong(foundFiles.path, batch));
+  if (paths.length > 0) await db.delete(foundFiles).where(isAmong(foundFiles.path, paths));
 }

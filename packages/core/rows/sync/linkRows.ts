@@ -5,7 +5,7 @@ import type { WallDate } from "@packages/domain/time/wallTime";
 import { type SQL, and, eq, getTableColumns, gt, inArray, isNull, ne, or, sql } from "drizzle-orm";
 
 import { asOneColumn } from "../../store/asOneColumn";
-import { batches, readInBatches } from "../../store/batches";
+import { readInBatches } from "../../store/batches";
 import { insertRows } from "../../store/insertRows";
 import { isAmong } from "../../store/isAmong";
 import type { Db, Tx } from "../../store/store";
@@ -106,7 +106,8 @@ export async function endLinks(tx: Tx, links: Link[]): Promise<void> {
 
 /** For tasks that go with their list, or many at once. Their items go only after a question. */
 export async function noteDeletedInBulk({ db }: Tx, deleted: { id: string }[]): Promise<void> {
-  for (const ids of batches(deleted.map(({ id }) => id)))
+  const ids = deleted.map(({ id }) => id);
+  if (ids.length > 0)
     await db
       .update(syncLinks)
       .set({ state: "deletedInBulk" })

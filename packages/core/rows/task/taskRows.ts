@@ -93,12 +93,11 @@ export async function insertTasks(tx: Tx, added: NewTask[]): Promise<void> {
 
 /** Erases tasks at once, bypassing Recently deleted. */
 export async function eraseTasks(tx: Tx, targets: Pick<Task, "id" | "listId">[]): Promise<void> {
-  for (const ids of batches(targets.map((task) => task.id)))
-    await tx.db.delete(tasks).where(isAmong(tasks.id, ids));
-  for (const { listId } of targets) {
-    tx.changed.lists.add(listId);
-    tx.changed.mayHaveUnusedTexts = true;
-  }
+  if (targets.length === 0) return;
+  const ids = targets.map((task) => task.id);
+  await tx.db.delete(tasks).where(isAmong(tasks.id, ids));
+  tx.changed.mayHaveUnusedTexts = true;
+  for (const { listId } of targets) tx.changed.lists.add(listId);
 }
 
 /** Erases those in Recently deleted that match, which no list shows. Their files go with the next sweep. */
@@ -152,6 +151,6 @@ export async function updateTasks(
 
 /** Neither search nor a link shows how long an event lasts, so no change is noted. */
 export async function clearEventMinutes(db: Db, taskIds: string[]): Promise<void> {
-  for (const ids of batches(taskIds))
-    await db.update(tasks).set({ eventMinutes: null }).where(isAmong(tasks.id, ids));
+  if (taskIds.length > 0)
+    await db.update(tasks).set({ eventMinutes: null }).where(isAmong(tasks.id, taskIds));
 }

@@ -2,7 +2,7 @@ import { PAGES_MAX } from "@packages/domain/attachment/page";
 import { PHOTO_SIDE } from "@packages/domain/attachment/photoSize";
 import { PDF_MAX_MB } from "@packages/domain/pdf/pdfFile";
 import { readPdfPage } from "@packages/domain/pdf/readPdfPage";
-import { asFileName } from "@packages/domain/send/fileName";
+import { asPdfName } from "@packages/domain/send/fileName";
 import type { ReceivedFile } from "@packages/platform/files";
 
 import { isDiskFull, refusal } from "../../lib/refusal";
@@ -63,7 +63,7 @@ export async function readPdf(
       return { images: [], pageCount };
     }
     // Another app chose the name, and it becomes a file's name again when the original is shared.
-    const originalName = `${asFileName(file.name.replace(/\.pdf$/i, ""))}.pdf`;
+    const originalName = `${asPdfName(file.name)}.pdf`;
     const original = { originalPath: core.media.newPath("pdf"), originalName };
     await files.adopt(file.uri, original.originalPath);
     return { images: drawn.map((image) => ({ ...image, ...original })), pageCount };

@@ -13,7 +13,7 @@ import { kill, launchOn, relaunch } from "../../../../test/testApp";
 import { completeTask } from "../../commands/task/completeTask";
 import { createTask, createTasks } from "../../commands/task/createTasks";
 import { editTask } from "../../commands/task/editTask";
-import { postponeTask, undoPostpone } from "../../commands/task/postponeTasks";
+import { postponeTask, saveDates } from "../../commands/task/postponeTasks";
 import { answerInBackground, answerNotification } from "./answerNotification";
 import { showTaskNotification } from "./showTaskNotification";
 
@@ -181,7 +181,7 @@ describe("a notification's buttons", () => {
     const moves = await app.write((tx) => postponeTask(tx, id, dueFromText("2027-01-07T13:00")));
     expect(moves).toMatchObject([{ due: { time: "10:00" } }]);
     expect((await pendingTimes(app))[0]).toBe("2027-01-07T13:00");
-    await app.write((tx) => undoPostpone(tx, moves));
+    await app.write((tx) => saveDates(tx, moves));
     expect((await pendingTimes(app))[0]).toBe("2027-01-07T10:12");
   });
 

@@ -11,7 +11,7 @@ import { completeTask } from "../../commands/task/completeTask";
 import { createTask } from "../../commands/task/createTasks";
 import { deleteTasks, restoreTask } from "../../commands/task/deleteTasks";
 import { editTask } from "../../commands/task/editTask";
-import { postponeTask, undoPostpone } from "../../commands/task/postponeTasks";
+import { postponeTask, saveDates } from "../../commands/task/postponeTasks";
 import { reminders } from "../../rows/reminder/reminderTables";
 import { answerNotification } from "./answerNotification";
 
@@ -26,7 +26,7 @@ const ACTS = {
   async postpone(tx, { id, status, due: before }, { due }) {
     if (status !== "open" || !isLater(due, before, tx.now)) return;
     const moves = await postponeTask(tx, id, due);
-    return (later) => undoPostpone(later, moves);
+    return (later) => saveDates(later, moves);
   },
   async remove(tx, task) {
     await deleteTasks(tx, [task]);

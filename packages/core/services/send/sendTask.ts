@@ -1,5 +1,5 @@
 import { paymentToMake } from "@packages/domain/payment/discount";
-import { asFileName } from "@packages/domain/send/fileName";
+import { asFileName, asPdfName } from "@packages/domain/send/fileName";
 import { writePagesPdf } from "@packages/domain/send/pagesPdf";
 import { describeTask } from "@packages/i18n/describeTask";
 import type { FileWriter } from "@packages/platform/files";
@@ -36,7 +36,7 @@ export function sendPagesAsPdf(core: Core, task: TaskDetail, withMarks: boolean)
 }
 
 export const sendOriginal = (core: Core, path: string, name: string) =>
-  sendNewFile(core.ports, asFileName(name.replace(/\.pdf$/i, "")), "pdf", copyOf(core, path));
+  sendNewFile(core.ports, asPdfName(name), "pdf", copyOf(core, path));
 
 export async function sendAsText({ store, ports }: Core, task: TaskDetail): Promise<void> {
   const translator = await store.read((db) => readTranslator(db, ports.region()));

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 
-import { postponeTask, undoPostpone } from "@packages/core/commands/task/postponeTasks";
+import { postponeTask, saveDates } from "@packages/core/commands/task/postponeTasks";
 import { findTask } from "@packages/core/rows/task/taskRows";
 import type { Due } from "@packages/domain/due/due";
 import { coversMissed, occurrencesUpTo } from "@packages/domain/repeat/occurrences";
@@ -33,7 +33,7 @@ export function usePostpone(taskId: string) {
     attempt(async () => {
       const before = await store.write((tx) => postponeTask(tx, taskId, due));
       const message = t("due.postponed", { when: formats.due(due, today) });
-      showDueUndo(store, message, before, (tx) => undoPostpone(tx, before));
+      showDueUndo(store, message, before, (tx) => saveDates(tx, before));
     });
 
   /** What becomes of a repeat's dates on the way to that one. */

@@ -1,4 +1,4 @@
-import { moveOverdueToToday, undoPostpone } from "@packages/core/commands/task/postponeTasks";
+import { moveOverdueToToday, saveDates } from "@packages/core/commands/task/postponeTasks";
 
 import { showDueUndo } from "../../components/due/showDueUndo";
 import { useCore } from "../../hooks/useCore";
@@ -14,6 +14,6 @@ export function useMoveOverdue() {
     run(async () => {
       const before = await store.write(moveOverdueToToday);
       const message = t("today.moved", { count: before.length });
-      showDueUndo(store, message, before, (tx) => undoPostpone(tx, before));
+      showDueUndo(store, message, before, (tx) => saveDates(tx, before));
     });
 }
