@@ -6,7 +6,8 @@ import type { Moment } from "../time/timeZone";
 /** What a task's pages said when the newest were added. A date counts only if it is on one of those. */
 export async function suggestFromPages(pages: Page[], addedAt: Moment, locale: string) {
   const context = { now: addedAt, locale };
-  const { due, document } = await withPauses(findSuggestion(pages.map(textOfPage), context));
+  const suggestion = await withPauses(findSuggestion(pages.map(textOfPage), context));
+  const { due } = suggestion;
   const isNew = due && (pages[due.page]?.createdAt ?? 0) >= addedAt.instant;
-  return { found: isNew ? due : null, document };
+  return { ...suggestion, found: isNew ? due : null };
 }

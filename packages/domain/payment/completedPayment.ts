@@ -1,15 +1,19 @@
+import type { Instant } from "../time/wallTime";
 import { EMPTY_PAYMENT, PAYMENT_FIELDS, type Payment, type PaymentField } from "./paymentSchema";
 
 /**
- * Fills in what a payment lacks from the pages at `newPaths`, or gives null if they add nothing.
- * Where they contradict a page that is no longer among `paths`, that was another bill, and all that
+ * Fills in what a payment lacks from the pages that were added `since`, or gives null if they add
+ * nothing. Where they contradict a page that is no longer there, that was another bill, and all that
  * was read on it goes.
  */
 export function completedPayment(
   before: Payment | null,
   found: Payment,
-  { paths, newPaths }: { paths: string[]; newPaths: string[] },
+  pages: { filePath: string; createdAt: Instant }[],
+  since: Instant,
 ): Payment | null {
+  const paths = pages.map(({ filePath }) => filePath);
+  const newPaths = pages.flatMap(({ filePath, createdAt }) => (createdAt >= since ? filePath : []));
   const payment = { ...(before ?? EMPTY_PAYMENT), sources: { ...before?.sources } };
   const isNew = (field: PaymentField) => newPaths.includes(found.sources[field]?.filePath ?? "");
   const ofLostPages = PAYMENT_FIELDS.filter((field) => {

@@ -9,7 +9,7 @@ import { withoutMoney } from "../suggestion/payment/withoutMoney";
 import { findSuggestion, suggestTask } from "../suggestion/suggestTask";
 import { titleSchema } from "../task/taskSchema";
 import { MAX_TITLE, shorten } from "../text/shorten";
-import { type Pausable, atOnce } from "../time/pausable";
+import { type Pausable, atOnce, pausableMap } from "../time/pausable";
 import type { blockSchema } from "./blockSchema";
 import { type FoundBlock, findBlocks } from "./findBlocks";
 import { type LetterBlock, findLetterBlocks } from "./letterBlocks";
@@ -83,22 +83,26 @@ const blockOfLetter = (
  * An item without a date gets the one that was chosen for the whole, or else its heading's.
  * `wholeDue` is no choice where it is merely the first date in the text.
  */
-export function startBlocks(
+export function* findStartBlocks(
   lines: TextLine[],
   context: ReadingContext,
   wholeDue?: Due | null,
-): Block[] {
-  const { items, letter } = atOnce(cutUp(lines, context));
-  if (letter) return letter.map(blockOfLetter);
-  const isChosen =
-    wholeDue && !isSameDue(wholeDue, dateIn(textOfLines(lines), context)?.due ?? null);
+): Pausable<Block[]> {
+  const { items, letter } = yield* cutUp(lines, context);
+  if (letter) return yield* pausableMap(letter, blockOfLetter);
+  const whole = wholeDue && (yield* findSuggestion([{ text: textOfLines(lines) }], context));
+  const isChosen = whole && !isSameDue(wholeDue, whole.due?.due ?? null);
   let headingDue: Due | undefined;
-  return items.map(({ isHeading, isSelected, lines }, id) => {
+  return yield* pausableMap(items, ({ isHeading, isSelected, lines }, id) => {
     if (isHeading) headingDue = dateIn(textOfBlock({ lines }), context)?.due ?? headingDue;
     const listDue = isChosen ? wholeDue : headingDue;
     return withSuggestion({ id, lines, isSelected, listDue, edits: {} }, context);
   });
 }
+
+/** The same without pauses. */
+export const startBlocks = (lines: TextLine[], context: ReadingContext, wholeDue?: Due | null) =>
+  atOnce(findStartBlocks(lines, context, wholeDue));
 
 /** Lays earlier work over a fresh start. A block whose text has been corrected since begins anew. */
 export function resumeBlocks(fresh: Block[], earlier: Block[], context: ReadingContext): Block[] {

@@ -1,16 +1,14 @@
 import { textOfPage } from "@packages/domain/attachment/page";
 import { textOfLines } from "@packages/domain/attachment/recognizedLine";
-import { completedPayment } from "@packages/domain/payment/completedPayment";
 import { paymentByDue } from "@packages/domain/paymentCode/paymentByDue";
 import { suggestPayment } from "@packages/domain/paymentCode/suggestPayment";
 import type { PageText } from "@packages/domain/suggestion/document/document";
-import { findSuggestion } from "@packages/domain/suggestion/suggestTask";
+import { type Suggestion, findSuggestion } from "@packages/domain/suggestion/suggestTask";
 import { withPauses } from "@packages/domain/time/pausable";
 import type { WallDate } from "@packages/domain/time/wallTime";
 
-import { setPayment } from "../../commands/payment/paymentCommands";
 import { withTimeout } from "../../lib/withTimeout";
-import { type TaskDetail, readTaskDetail } from "../../queries/task/taskDetailQuery";
+import type { TaskDetail } from "../../queries/task/taskDetailQuery";
 import type { Attachment } from "../../rows/attachment/attachmentTables";
 import { currentMoment } from "../../store/store";
 import type { Core } from "../core";
@@ -28,17 +26,13 @@ export async function readCodes(core: Core, filePath: string): Promise<string[]>
   return codes === "timeout" ? [] : codes;
 }
 
-async function suggestFor(
-  core: Core,
-  { pages, due }: TaskDetail,
-  texts: PageText[],
-  day: WallDate,
-) {
+const suggestOn = ({ ports }: Core, texts: PageText[], date: WallDate) =>
+  withPauses(findSuggestion(texts, { now: { date, time: "00:00" }, locale: ports.region().tag }));
+
+async function paymentFrom(core: Core, { pages, due }: TaskDetail, suggestion: Suggestion) {
   const coded = [];
   for (const { filePath } of pages)
     coded.push({ filePath, codes: await readCodes(core, filePath) });
-  const context = { now: { date: day, time: "00:00" }, locale: core.ports.region().tag };
-  const suggestion = await withPauses(findSuggestion(texts, context));
   const payment = suggestPayment(suggestion.document, coded);
   return payment && paymentByDue(payment, suggestion.due, due);
 }
@@ -58,26 +52,19 @@ export async function readPaymentOf(core: Core, task: TaskDetail) {
   const texts = [];
   for (const page of task.pages) texts.push(await readIfOld(core, page));
   // As of its due day, the next instalment is the task's own.
-  return suggestFor(core, task, texts, (task.due ?? currentMoment(core.ports.clock)).date);
+  const { date } = task.due ?? currentMoment(core.ports.clock);
+  return paymentFrom(core, task, await suggestOn(core, texts, date));
 }
 
-/** For pages that were read after Save, or added `since`: fills in what the task's payment lacks. */
-export async function completePayment(core: Core, taskId: string, since: number): Promise<void> {
-  const task = await core.store.read((db) => readTaskDetail(db, taskId));
-  const today = currentMoment(core.ports.clock).date;
-  // The plan must hold the date that is about to be offered, even if the task is due later.
-  const day = task?.due && task.due.date < today ? task.due.date : today;
-  const found = task && (await suggestFor(core, task, task.pages.map(textOfPage), day));
-  if (!found) return;
-  const newPaths = task.pages
-    .filter(({ createdAt }) => createdAt >= since)
-    .map(({ filePath }) => filePath);
-
-  await core.store.write(async (tx) => {
-    const latest = await readTaskDetail(tx.db, taskId);
-    if (latest?.status !== "open") return;
-    const paths = latest.pages.map(({ filePath }) => filePath);
-    const payment = completedPayment(latest.payment, found, { paths, newPaths });
-    if (payment) await setPayment(tx, taskId, payment);
-  });
+/** The same from a `suggestion` that was made for its pages on `day`. */
+export async function readPaymentWith(
+  core: Core,
+  task: TaskDetail,
+  suggestion: Suggestion,
+  day: WallDate,
+) {
+  // A reading knows only the instalments ahead, and an overdue task is for one that has passed.
+  const passed = suggestion.document?.payment && task.due && task.due.date < day && task.due.date;
+  const own = passed ? await suggestOn(core, task.pages.map(textOfPage), passed) : suggestion;
+  return paymentFrom(core, task, own);
 }

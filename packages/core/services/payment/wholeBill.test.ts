@@ -11,13 +11,13 @@ import { TAX_BILL } from "../../../../test/letters";
 import { driveSync } from "../../../../test/sync/syncingApp";
 import { launchTestApp, sweepTwice } from "../../../../test/testApp";
 import { followUp } from "../../commands/followUp/followUp";
-import { acceptDateOffer } from "../../commands/reading/acceptDateOffer";
 import { dateSelected } from "../../commands/selection/changeSelected";
 import { deleteTasks, restoreTask } from "../../commands/task/deleteTasks";
 import { readTaskDetail } from "../../queries/task/taskDetailQuery";
 import { saveMarkup } from "../markup/saveMarkup";
 import { addPages } from "../page/addPages";
 import { readPdf } from "../pdf/readPdf";
+import { acceptDateOffer } from "../reading/acceptDateOffer";
 import { sendOriginal, sendPagesAsPdf } from "../send/sendTask";
 
 async function openOne(app) {
@@ -35,7 +35,7 @@ async function launchWithBill() {
   const { images } = await readPdf(app, { uri, name: "Tax.pdf", mimeType: "", size: 1 });
   await addPages(app, { taskId }, images);
   await app.runner.settle();
-  await app.write((tx) => acceptDateOffer(tx, taskId, "en-GB"));
+  await acceptDateOffer(app, taskId);
   const { payment, due } = await openOne(app);
   await app.editTask("Tax", { repeatRule: onDates(instalmentsLeft(payment, due)) });
   return app;

@@ -1,17 +1,17 @@
-import type { Page } from "@packages/domain/attachment/page";
 import { suggestFromPages } from "@packages/domain/draft/suggestFromPages";
 import { isSameDue } from "@packages/domain/due/due";
+import { completedPayment } from "@packages/domain/payment/completedPayment";
 import { momentAt } from "@packages/domain/time/timeZone";
 import { and, eq, isNull, notExists } from "drizzle-orm";
 
-import { readPages } from "../../queries/page/pageQueries";
+import { setPayment } from "../../commands/payment/paymentCommands";
+import { type TaskDetail, readTaskDetail } from "../../queries/task/taskDetailQuery";
 import { attachments } from "../../rows/attachment/attachmentTables";
 import { dropDateOffer, noteSender } from "../../rows/reading/readingRows";
 import { dateOffers, owedReadings } from "../../rows/reading/readingTables";
-import { findTask } from "../../rows/task/taskRows";
 import type { Db } from "../../store/store";
 import type { Core } from "../core";
-import { completePayment } from "../payment/readPayment";
+import { readPaymentWith } from "../payment/readPayment";
 
 function readReadyOffers(db: Db) {
   const unreadPages = db
@@ -25,21 +25,27 @@ function readReadyOffers(db: Db) {
     .where(and(isNull(dateOffers.due), notExists(unreadPages)));
 }
 
-const wordsOf = (pages: Page[]) => pages.map(({ id, ocrText }) => `${id} ${ocrText}`).join();
+const wordsOf = ({ pages }: TaskDetail) => pages.map(({ id, ocrText }) => `${id} ${ocrText}`).join();
 
+/** Searches the pages that the task got `since` then, for its payment too. */
 async function offerDate(core: Core, offer: typeof dateOffers.$inferSelect): Promise<void> {
   const { ports, store } = core;
   const { taskId, since } = offer;
-  await completePayment(core, taskId, since);
   // Outside the transaction, since a long letter would keep every screen waiting.
-  const pages = await store.read((db) => readPages(db, { taskId }));
+  const read = await store.read((db) => readTaskDetail(db, taskId));
+  if (!read) return;
   const addedAt = momentAt(since, ports.clock.timeZone());
-  const { found, document } = await suggestFromPages(pages, addedAt, ports.region().tag);
+  const { found, ...suggestion } = await suggestFromPages(read.pages, addedAt, ports.region().tag);
+  const foundPayment = await readPaymentWith(core, read, suggestion, addedAt.date);
+
   const isOutdated = await store.write(async (tx) => {
-    if (wordsOf(await readPages(tx.db, { taskId })) !== wordsOf(pages)) return true;
-    const task = await findTask(tx.db, taskId);
-    await noteSender(tx, taskId, document?.sender);
-    if (!found || isSameDue(found.due, task?.due ?? null)) await dropDateOffer(tx, taskId);
+    const task = await readTaskDetail(tx.db, taskId);
+    if (!task) return false;
+    if (wordsOf(task) !== wordsOf(read)) return true;
+    const payment = foundPayment && completedPayment(task.payment, foundPayment, task.pages, since);
+    if (payment && task.status === "open") await setPayment(tx, taskId, payment);
+    await noteSender(tx, taskId, suggestion.document?.sender);
+    if (!found || isSameDue(found.due, task.due)) await dropDateOffer(tx, taskId);
     else
       await tx.db.update(dateOffers).set({ due: found.due }).where(eq(dateOffers.taskId, taskId));
     return false;

@@ -9,12 +9,14 @@ import {
   type Block,
   type BlockValues,
   addBlock,
+  findStartBlocks,
   joinWithAbove,
   resumeBlocks,
   separateLines,
-  startBlocks,
   withPageNumbers,
 } from "@packages/domain/split/splitBlocks";
+import { giveWay } from "@packages/domain/time/giveWay";
+import { withPauses } from "@packages/domain/time/pausable";
 
 import { useCore } from "../../hooks/useCore";
 
@@ -30,18 +32,17 @@ export const sizeOf = ({ width, height }: Page) => ({
 const linesOf = ({ ocrLines, ocrText }: Page) =>
   ocrLines && ocrText ? correctedLines(ocrLines, ocrText) : (ocrLines ?? []);
 
-/** The pages' blocks, and what can be done to them. A page that brings no lines is read first. */
+/**
+ * The pages' blocks, and what can be done to them. They are found once the screen shows, since a
+ * long letter takes a while. A page that brings no lines is read first.
+ */
 export function useBlocks(pages: Page[], due?: Due | null) {
   const core = useCore();
   const { clock, region } = core.ports;
   const [context] = useState(() => ({ now: currentMoment(clock), locale: region().tag }));
-  const [blocks, setBlocks] = useState(() =>
-    startBlocks(withPageNumbers(pages.map(linesOf)), context, due),
-  );
+  const [blocks, setBlocks] = useState<Block[]>([]);
   const hasLines = pages.every((page) => page.ocrLines);
-  const [status, setStatus] = useState<"reading" | "read" | "unreadable">(
-    hasLines ? "read" : "reading",
-  );
+  const [status, setStatus] = useState<"reading" | "read" | "unreadable">("reading");
   const [isTouched, setIsTouched] = useState(false);
 
   useEffect(() => {
@@ -49,17 +50,19 @@ export function useBlocks(pages: Page[], due?: Due | null) {
     let isWanted = true;
     async function readAll() {
       const linesByPage: TextLine[][] = [];
-      for (const page of pages)
-        if (isWanted)
-          linesByPage.push(
-            page.ocrLines ? linesOf(page) : await readPhoto(core, { ...page, ...sizeOf(page) }),
-          );
-      return withPageNumbers(linesByPage);
+      for (const page of pages) {
+        await giveWay();
+        if (!isWanted) return [];
+        linesByPage.push(
+          page.ocrLines ? linesOf(page) : await readPhoto(core, { ...page, ...sizeOf(page) }),
+        );
+      }
+      return withPauses(findStartBlocks(withPageNumbers(linesByPage), context, due));
     }
     readAll().then(
-      (lines) => {
+      (found) => {
         if (!isWanted) return;
-        setBlocks(startBlocks(lines, context, due));
+        setBlocks(found);
         setStatus("read");
       },
       () => isWanted && setStatus("unreadable"),
@@ -96,5 +99,14 @@ export function useBlocks(pages: Page[], due?: Due | null) {
     setIsTouched(true);
   }
 
-  return { blocks, status, isTouched, actions, resume, readAgain: () => setStatus("reading") };
+  return {
+    blocks,
+    status,
+    isTouched,
+    actions,
+    resume,
+    /** Earlier work is laid over the fresh blocks, so it waits for them. */
+    canResume: !hasLines || status !== "reading",
+    readAgain: () => setStatus("reading"),
+  };
 }

@@ -22,7 +22,7 @@ export function useSplit(pages: Page[], base: SplitBase, onSaved: () => void) {
   const { t } = useTranslator();
   const run = useSingleRun();
   const list = useRef<FlashListRef<Block>>(null);
-  const { isTouched, resume, ...state } = useBlocks(pages, base.due);
+  const { isTouched, resume, canResume, ...state } = useBlocks(pages, base.due);
   const { blocks } = state;
   const shown = useMemo(() => blocks.filter((block) => !block.isFolded), [blocks]);
   const [pickedListId, setListId] = useState<string>();
@@ -36,6 +36,7 @@ export function useSplit(pages: Page[], base: SplitBase, onSaved: () => void) {
       () => (isTouched ? { blocks, listId: pickedListId } : undefined),
       [isTouched, blocks, pickedListId],
     ),
+    isOnHold: !canResume,
     resume(kept) {
       resume(kept.blocks);
       setListId(kept.listId);
