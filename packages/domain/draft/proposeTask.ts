@@ -1,6 +1,7 @@
 import { allDay, dueToText } from "../due/due";
 import { distinctBy } from "../lib/distinctBy";
 import type { ReadingContext } from "../suggestion/dates/readingContext";
+import { hasIban, hasSum } from "../suggestion/payment/withoutMoney";
 import { type Suggestion, suggestTask } from "../suggestion/suggestTask";
 
 const LINK = /\w:\/\/|\w\.[a-z]{2}/i;
@@ -10,6 +11,15 @@ const lettersOf = (text = "") => text.toLowerCase().replace(/[\s.,:;!?]/g, "");
 const saysItAll = (text: string, { title, due }: Suggestion): boolean =>
   !LINK.test(text) &&
   lettersOf(text).replace(lettersOf(due?.phrase), "") === lettersOf(title?.text);
+
+/** Its items add up to the amount, and can't all be told from other numbers. */
+const isAboutMoney = (text: string, { document }: Suggestion): boolean =>
+  document !== null &&
+  (document.kind === "bill" ||
+    document.payment !== null ||
+    document.hasNothingToPay ||
+    hasSum(text) ||
+    hasIban(text));
 
 /** The page names the task best, but the person who wrote the caption knows when it is due. */
 function withCaption(ofPages: Suggestion, ofCaption: Suggestion): Suggestion {
@@ -46,5 +56,7 @@ export function proposeTask(text: string, ofPages: Suggestion | null, context: R
     due: suggestion.due?.due ?? (context.day ? allDay(context.day) : null),
     repeatRule: suggestion.due?.repeatRule ?? ofPages?.due?.repeatRule ?? null,
     notes: text && (ofPages || !saysItAll(text, ofText)) ? text : undefined,
+    /** The text is a bill, or a letter with sums, which a calendar should not get. */
+    isPrivate: isAboutMoney(text, ofText),
   };
 }

@@ -1,4 +1,5 @@
 import type { Repeating } from "../repeat/occurrences";
+import { syncedPart } from "../task/privateNotes";
 import type { TaskStatus } from "../task/taskSchema";
 import { type Instant, type WallDate, addDays } from "../time/wallTime";
 import type { Synced } from "./syncedSchema";
@@ -94,7 +95,7 @@ export const ownerOf = ({ origin, stamp }: Link): Owner =>
 /** As far as its item can hold them: an event without a whole mark is never done. */
 export const valuesOf = (task: SyncTask, kind: SyncKind, stamp?: string | null): SyncValues => ({
   title: task.title,
-  notes: task.notes,
+  notes: syncedPart(task.notes),
   due: task.due,
   isDone: task.status === "done" && (kind === "reminders" || Boolean(stamp)),
 });

@@ -94,10 +94,11 @@ export async function planSameEntries(
     const theirs = readValues(item.values, now.zone);
     const task = !item.mark && waiting.get(titleAndTime(theirs))?.shift();
     if (!task) return [];
-    const joined = [task.notes, theirs.notes].filter(Boolean).join("\n\n");
+    const ours = valuesOf(task, kind);
+    const joined = [ours.notes, theirs.notes].filter(Boolean).join("\n\n");
     const { notes } = readValues({ ...theirs, notes: joined }, now.zone);
-    const toApp = task.notes.includes(theirs.notes) ? {} : { notes };
-    const synced = syncedAs({ ...valuesOf(task, kind), ...toApp }, item.values, now.zone);
+    const toApp = ours.notes.includes(theirs.notes) ? {} : { notes };
+    const synced = syncedAs({ ...ours, ...toApp }, item.values, now.zone);
     const link = linkOf(
       sides,
       { link: newLink(kind, task.id, "both", synced), task, item },

@@ -1,7 +1,7 @@
 import { groupBy } from "../lib/groupBy";
 import { seriesOf, stepsBetween } from "../repeat/instanceIds";
 import { successorSlot } from "../repeat/occurrences";
-import { type Link, type SyncTask, hasTask, newLink } from "./link";
+import { type Link, type SyncTask, hasTask, newLink, valuesOf } from "./link";
 import { syncedAs } from "./mergeValues";
 import type { Operation, Schedule } from "./operation";
 import type { Pairing } from "./pairUp";
@@ -18,12 +18,7 @@ function scheduleOf({ now }: Sides, { values, editedAt, mark }: MarkedItem): Sch
 
 /** A task that was only just made counts as unedited, so that it takes all from its item. */
 function linkTo(sides: Sides, item: MarkedItem, task: SyncTask, schedule?: Schedule): Link {
-  const made = schedule && {
-    title: task.title,
-    notes: task.notes,
-    due: schedule.due,
-    isDone: false,
-  };
+  const made = schedule && { ...valuesOf(task, sides.kind), due: schedule.due, isDone: false };
   const link = newLink(sides.kind, task.id, "app", made && syncedAs(made, made, sides.now.zone));
   return linkOf(sides, { link, item, task }, "linked");
 }

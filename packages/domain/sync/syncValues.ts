@@ -1,4 +1,5 @@
 import { type Due, isSameDue } from "../due/due";
+import { asAllSynced } from "../task/privateNotes";
 import { NOTES_MAX, TITLE_MAX } from "../task/taskSchema";
 import { asLine, asParagraphs, truncate } from "../text/typedText";
 import { wallClockAt } from "../time/timeZone";
@@ -18,7 +19,7 @@ const fitTitle = (text: string): string => truncate(asLine(text), TITLE_MAX) || 
 /** An item's values as a task in `zone` would hold them. */
 export const readValues = (values: ItemValues, zone: string): SyncValues => ({
   title: fitTitle(values.title),
-  notes: asParagraphs(values.notes.slice(0, NOTES_MAX)).replace(/\p{Cs}/gu, ""),
+  notes: asAllSynced(asParagraphs(values.notes.slice(0, NOTES_MAX)).replace(/\p{Cs}/gu, "")),
   due: dueIn(values.due, zone),
   isDone: values.isDone,
 });

@@ -1,6 +1,8 @@
 import { type SyncTask, valuesOf } from "@packages/domain/sync/link";
 import type { Operation } from "@packages/domain/sync/operation";
 import { agree, isEmpty } from "@packages/domain/sync/syncValues";
+import { withSyncedPart } from "@packages/domain/task/privateNotes";
+import { NOTES_MAX } from "@packages/domain/task/taskSchema";
 
 import { endLinks, saveLinks } from "../../rows/sync/linkRows";
 import { searchOtherStoreAgain } from "../../rows/sync/syncSettings";
@@ -12,14 +14,16 @@ import { completeTask, continueSeries, reopenTask } from "../task/completeTask";
 import { deleteTasks } from "../task/deleteTasks";
 import { editTask } from "../task/editTask";
 
-async function takeEdits(tx: Tx, operation: Operation<"editTask">): Promise<void> {
-  const { link, task, item, toApp, isZoneShift, eventMinutes } = operation;
+async function takeEdits(tx: Tx, operation: Operation<"editTask">, task: Task): Promise<void> {
+  const { link, item, toApp, isZoneShift, eventMinutes } = operation;
   const { isDone, ...edit } = toApp;
   await saveLinks(tx, [link]);
   if (eventMinutes !== task.eventMinutes)
     await updateTasks(tx, [task], { eventMinutes, ...UNEDITED });
   if (isZoneShift) return updateTasks(tx, [task], { due: edit.due, ...UNEDITED });
 
+  if (edit.notes !== undefined)
+    edit.notes = withSyncedPart(task.notes, edit.notes).slice(0, NOTES_MAX);
   if (!isEmpty(edit)) await editTask(tx, task.id, edit, "sync");
   if (isDone)
     await completeTask(tx, task.id, { source: "sync", at: item.completedAt ?? undefined });
@@ -60,7 +64,7 @@ export async function followItems(tx: Tx, operations: TaskOperation[]): Promise<
   for (const operation of operations) {
     const task = await findTask(tx.db, operation.task.id);
     if (!task || !isAsPlanned(operation.task, task)) continue;
-    if (operation.type === "editTask") await takeEdits(tx, operation);
+    if (operation.type === "editTask") await takeEdits(tx, operation, task);
     if (operation.type === "linkInstance") await linkInstance(tx, operation);
     if (operation.type === "continueRepeat") await continueRepeat(tx, operation, task);
     if (operation.type === "deleteTask") {

@@ -25,7 +25,8 @@ function readReadyOffers(db: Db) {
     .where(and(isNull(dateOffers.due), notExists(unreadPages)));
 }
 
-const wordsOf = ({ pages }: TaskDetail) => pages.map(({ id, ocrText }) => `${id} ${ocrText}`).join();
+const wordsOf = ({ pages }: TaskDetail) =>
+  pages.map(({ id, ocrText }) => `${id} ${ocrText}`).join();
 
 /** Searches the pages that the task got `since` then, for its payment too. */
 async function offerDate(core: Core, offer: typeof dateOffers.$inferSelect): Promise<void> {

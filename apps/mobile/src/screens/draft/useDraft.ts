@@ -2,9 +2,9 @@ import { useState } from "react";
 
 import { findListOfSender } from "@packages/core/queries/reading/readingQueries";
 import { currentMoment } from "@packages/core/store/store";
+import { draftNotes } from "@packages/domain/draft/draftNotes";
 import { dueKindOf } from "@packages/domain/draft/dueKind";
 import { INBOX_ID } from "@packages/domain/list/builtIns";
-import { withoutPayment } from "@packages/domain/payment/withoutPayment";
 import { paymentByDue, paymentForDate } from "@packages/domain/paymentCode/paymentByDue";
 import type { TaskDraft } from "@packages/domain/task/taskSchema";
 import { v4 as newId } from "uuid";
@@ -24,7 +24,7 @@ export type DraftState = ReturnType<typeof useDraft>;
 /** The person's choices override the suggestion, so a late suggestion never replaces them. */
 export function useDraft(source: DraftSource) {
   const { clock } = useCore().ports;
-  const locale = useTranslator().region.tag;
+  const { t, region } = useTranslator();
   const [{ id, now }] = useState(() => ({
     id: source.id ?? newId(),
     now: source.now ?? currentMoment(clock),
@@ -34,7 +34,7 @@ export function useDraft(source: DraftSource) {
   const { memo, listId, day } = source;
   const text = editedText ?? source.text ?? "";
 
-  const context = { now, locale, day };
+  const context = { now, locale: region.tag, day };
   const paging = useDraftPages(id, source.editedPages);
   const { pages, editedPages, isReading } = paging;
   const proposal = useProposal({ text, pages, isReading }, context);
@@ -49,7 +49,7 @@ export function useDraft(source: DraftSource) {
     payment = found.payment && paymentByDue(found.payment, suggestion.due, due),
   } = chosen;
   // What was spoken stays with its memo.
-  const notes = memo ? undefined : proposal.notes;
+  const notes = memo ? undefined : draftNotes(proposal, payment, t("draft.notSynced"));
 
   const draft = {
     id,
@@ -59,7 +59,7 @@ export function useDraft(source: DraftSource) {
     payment,
     reminders: typed?.reminders,
     listId: typed?.listId ?? listId ?? senderListId ?? INBOX_ID,
-    notes: notes && payment ? withoutPayment(notes, payment) : notes,
+    notes,
     ...chosen,
     repeatRule: due && repeatRule,
   } satisfies TaskDraft;
