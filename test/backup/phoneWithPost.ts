@@ -35,6 +35,7 @@ const TAX = {
     { date: "2027-02-15", amount: "120.00", reference: "K-1", sources: {} },
     { date: "2027-05-17", amount: "118.50", reference: "K-2", sources: {} },
   ],
+  instalmentDate: "2027-02-15",
 };
 
 /** Its pages are read after Save, so it has a sender, a payment and a date that waits for a yes. */

@@ -1,4 +1,6 @@
 import type { Instant } from "../time/wallTime";
+import { fieldsReadOn, withoutValuesOn } from "./pageValues";
+import { paymentOn } from "./paymentOn";
 import { EMPTY_PAYMENT, PAYMENT_FIELDS, type Payment, type PaymentField } from "./paymentSchema";
 
 /**
@@ -14,21 +16,14 @@ export function completedPayment(
 ): Payment | null {
   const paths = pages.map(({ filePath }) => filePath);
   const newPaths = pages.flatMap(({ filePath, createdAt }) => (createdAt >= since ? filePath : []));
-  const payment = { ...(before ?? EMPTY_PAYMENT), sources: { ...before?.sources } };
+  const known = before ?? EMPTY_PAYMENT;
   const isNew = (field: PaymentField) => newPaths.includes(found.sources[field]?.filePath ?? "");
-  const ofLostPages = PAYMENT_FIELDS.filter((field) => {
-    const source = payment.sources[field];
-    return source?.filePath && !paths.includes(source.filePath);
-  });
+  const isLost = (path: string) => !paths.includes(path);
   // A name can be written in many ways.
-  const differs = (field: PaymentField) => field !== "payee" && found[field] !== payment[field];
-  if (ofLostPages.filter(isNew).some(differs)) {
-    for (const field of ofLostPages) {
-      payment[field] = null;
-      payment.sources[field] = undefined;
-    }
-    if (ofLostPages.includes("amount")) payment.instalments = [];
-  }
+  const differs = (field: PaymentField) => field !== "payee" && found[field] !== known[field];
+  const isAnotherBill = fieldsReadOn(known, isLost).filter(isNew).some(differs);
+  const kept = isAnotherBill ? withoutValuesOn(known, isLost) : known;
+  const payment = { ...kept, sources: { ...kept.sources } };
 
   const lacking = PAYMENT_FIELDS.filter((field) => !payment[field] && isNew(field));
   for (const field of lacking) {
@@ -37,7 +32,18 @@ export function completedPayment(
   }
   const hasNewAmount = lacking.includes("amount");
   if (hasNewAmount) payment.currency = found.currency;
-  if ((hasNewAmount || !before) && payment.instalments.length === 0)
+  if ((hasNewAmount || !before) && payment.instalments.length === 0) {
     payment.instalments = found.instalments;
+    payment.instalmentDate = found.instalmentDate;
+  } else if (lacking.includes("reference"))
+    payment.instalments = payment.instalments.map((instalment) => {
+      if (instalment.reference) return instalment;
+      const { reference, sources } = paymentOn(found, instalment.date);
+      return {
+        ...instalment,
+        reference,
+        sources: { ...instalment.sources, reference: sources.reference },
+      };
+    });
   return lacking.length > 0 ? payment : null;
 }

@@ -6,6 +6,7 @@ import {
   type Payment,
   type PaymentField,
   VALUE_SCHEMAS,
+  isEmptyPayment,
   paymentSchema,
 } from "./paymentSchema";
 
@@ -24,12 +25,14 @@ export function editedPayment(before: Payment | null, typed: TypedPayment) {
     if (data !== payment[field]) payment.sources[field] = undefined;
     payment[field] = data;
   }
-  const { amount, iban, accountNumber, reference } = payment;
-  // Instalments often share one reference. A misread one must not come back with the next.
-  for (const instalment of payment.instalments)
-    if (before?.reference && instalment.reference === before.reference) {
+  const { reference, instalments } = payment;
+  // Instalments often share one reference. A misread one must not come back with the next, and
+  // one that was missing from all of them must not be typed again.
+  const former = before?.reference ?? null;
+  if (reference !== former && (former || instalments.every((each) => !each.reference)))
+    for (const instalment of instalments.filter((each) => each.reference === former)) {
       instalment.reference = reference;
-      if (reference !== before.reference) instalment.sources.reference = undefined;
+      instalment.sources.reference = undefined;
     }
-  return { payment, errors, isEmpty: !(amount || iban || accountNumber || reference) };
+  return { payment, errors, isEmpty: isEmptyPayment(payment) };
 }

@@ -1,4 +1,3 @@
-import type { Due } from "../due/due";
 import type { WallDate } from "../time/wallTime";
 import type { Payment } from "./paymentSchema";
 
@@ -14,17 +13,20 @@ export function paymentOn(payment: Payment, date: WallDate): Payment {
   const own = payment.instalments.find((instalment) => instalment.date === date);
   return {
     ...payment,
+    instalmentDate: date,
     amount: own?.amount ?? null,
     reference: own?.reference ?? null,
     sources: { ...payment.sources, amount: own?.sources.amount, reference: own?.sources.reference },
   };
 }
 
-/** The dates of a plan from the instalment that the payment is for, which may have been postponed. */
-export function instalmentsLeft(payment: Payment, due: Due | null): WallDate[] {
-  const own = payment.instalments.findLastIndex(
-    ({ date, amount }) =>
-      due && (date === due.date || (date < due.date && amount === payment.amount)),
-  );
-  return payment.instalments.slice(Math.max(own, 0)).map(({ date }) => date);
-}
+/** The dates of a plan from the instalment that the payment is for. */
+export const instalmentsLeft = ({ instalments, instalmentDate }: Payment): WallDate[] =>
+  instalments.map(({ date }) => date).filter((date) => date >= (instalmentDate ?? date));
+
+/** The payment as one that stands alone. */
+export const withoutPlan = (payment: Payment): Payment => ({
+  ...payment,
+  instalments: [],
+  instalmentDate: null,
+});

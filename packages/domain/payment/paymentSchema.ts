@@ -75,8 +75,10 @@ export const instalmentsSchema = z.array(
 
 export const paymentSchema = valuesSchema.extend({
   sources: sourcesSchema,
-  /** Each date of a plan. `amount` and `reference` above are those of the task's own date. */
+  /** Each date of a plan. */
   instalments: instalmentsSchema,
+  /** The one that `amount` and `reference` are for, wherever the task's due date has moved since. */
+  instalmentDate: wallDateSchema.nullable(),
 });
 export type Payment = z.infer<typeof paymentSchema>;
 
@@ -91,4 +93,13 @@ export const EMPTY_PAYMENT: Payment = {
   reference: null,
   sources: {},
   instalments: [],
+  instalmentDate: null,
 };
+
+/** A payee or a currency alone is nothing to pay with. */
+export const isEmptyPayment = ({
+  amount,
+  iban,
+  accountNumber,
+  reference,
+}: PaymentValues): boolean => !(amount || iban || accountNumber || reference);

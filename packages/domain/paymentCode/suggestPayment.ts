@@ -93,5 +93,6 @@ export function suggestPayment(document: DocumentFacts | null, pages: CodedPage[
       ...withItsCodes(fromPrint(sum, pages)),
       date: date.value,
     })),
+    instalmentDate: plan[0]?.date.value ?? null,
   });
 }

@@ -1,5 +1,7 @@
 import { attachmentDraftSchema } from "@packages/domain/attachment/attachmentSchema";
 import { PAGES_MAX, type Page, type PageOwner } from "@packages/domain/attachment/page";
+import { fieldsReadOn, withoutValuesOn } from "@packages/domain/payment/pageValues";
+import { type Payment, isEmptyPayment } from "@packages/domain/payment/paymentSchema";
 import { eq } from "drizzle-orm";
 
 import { refusal } from "../../lib/refusal";
@@ -8,10 +10,12 @@ import { deleteAttachments, insertAttachments } from "../../rows/attachment/atta
 import { attachments } from "../../rows/attachment/attachmentTables";
 import { draftPages } from "../../rows/draft/draftTables";
 import { isWaitingImage } from "../../rows/draft/waitingImage";
+import { findPayment } from "../../rows/payment/paymentRows";
 import { oweReading, reconsiderDateOffer } from "../../rows/reading/readingRows";
 import { recordChanges } from "../../rows/task/taskHistory";
 import { touchTask } from "../../rows/task/taskRows";
 import type { Tx } from "../../store/store";
+import { setPayment } from "../payment/paymentCommands";
 
 type Change = { pages: Page[]; added: Page[]; removed: Page[] };
 
@@ -36,17 +40,34 @@ async function writeTaskPages(tx: Tx, taskId: string, { pages, added, removed }:
   if (removed.length > 0) await reconsiderDateOffer(tx, taskId);
 }
 
+/**
+ * A page that is taken out of a letter may have been another bill's, so what was read on it goes too.
+ * Without any page, a payment is still that of one bill. A replacement is judged once it is read.
+ */
+async function dropValuesOfRemoved(tx: Tx, taskId: string, payment: Payment, change: Change) {
+  const { pages, added, removed } = change;
+  const isRemoved = (path: string) => removed.some(({ filePath }) => filePath === path);
+  if (pages.length === 0 || added.length > 0 || fieldsReadOn(payment, isRemoved).length === 0)
+    return;
+  const rest = withoutValuesOn(payment, isRemoved);
+  await setPayment(tx, taskId, isEmptyPayment(rest) ? null : rest);
+}
+
 export function requireRoomFor(pageCount: number): void {
   if (pageCount > PAGES_MAX) throw refusal("page.tooMany", { max: PAGES_MAX });
 }
 
-/** Adds, removes and reorders pages, which are told apart by their ids. Gives them as they were. */
+/** What `restorePages` puts back. Only a task has a payment. */
+export type PagesBefore = { pages: Page[]; payment: Payment | null };
+
+/** Adds, removes and reorders pages, which are told apart by their ids. */
 export async function changePages(
   tx: Tx,
   owner: PageOwner,
   edit: (pages: Page[]) => Page[],
-): Promise<Page[]> {
+): Promise<PagesBefore> {
   const before = await readPages(tx.db, owner);
+  const payment = "taskId" in owner ? await findPayment(tx.db, owner.taskId) : null;
   const pages = edit([...before]);
   requireRoomFor(pages.length);
   const isNotIn = (others: Page[]) => (page: Page) => !others.some(({ id }) => id === page.id);
@@ -58,7 +79,14 @@ export async function changePages(
 
   if ("draftId" in owner) await writeDraftPages(tx, owner.draftId, change);
   else await writeTaskPages(tx, owner.taskId, change);
+  if ("taskId" in owner && payment) await dropValuesOfRemoved(tx, owner.taskId, payment, change);
   for (const { filePath, ocrLines } of change.added)
     if (!ocrLines && !isWaitingImage(filePath)) await oweReading(tx, filePath);
-  return before;
+  return { pages: before, payment };
+}
+
+/** The Undo of `changePages`, and of what reading the new pages has done since. */
+export async function restorePages(tx: Tx, owner: PageOwner, before: PagesBefore): Promise<void> {
+  await changePages(tx, owner, () => before.pages);
+  if ("taskId" in owner) await setPayment(tx, owner.taskId, before.payment);
 }

@@ -101,10 +101,10 @@ it("an overdue bill that is made to repeat on its instalments keeps a corrected 
   });
   const due = allDay("2027-01-07");
   await write((tx) => editTask(tx, id, { repeatRule: null, due }));
-  const repeatRule = onDates(instalmentsLeft(await paymentOf(id), due));
+  const repeatRule = onDates(instalmentsLeft(await paymentOf(id)));
   await write((tx) => editTask(tx, id, { repeatRule }));
   expect(await paymentOf(id)).toMatchObject({ amount: "111.00" });
   const second = await paymentOf(await pay(id));
   expect(second).toMatchObject({ amount: "99.00" });
-  expect(instalmentsLeft(second, allDay("2027-01-20"))).toEqual(["2027-01-15"]);
+  expect(instalmentsLeft(second)).toEqual(["2027-01-15"]);
 });

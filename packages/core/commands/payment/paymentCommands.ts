@@ -20,5 +20,5 @@ export async function setPayment(tx: Tx, taskId: string, input: Payment | null) 
 /** For a task that moves to another date of its series, as opposed to being postponed. */
 export async function followInstalment(tx: Tx, taskId: string, date: WallDate): Promise<void> {
   const payment = await findPayment(tx.db, taskId);
-  if (payment) await setPayment(tx, taskId, paymentOn(payment, date));
+  if (payment?.instalments.length) await setPayment(tx, taskId, paymentOn(payment, date));
 }

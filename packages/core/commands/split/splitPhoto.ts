@@ -1,5 +1,5 @@
 import type { AttachmentDraft } from "@packages/domain/attachment/attachmentSchema";
-import { hasInstalmentOn, paymentOn } from "@packages/domain/payment/paymentOn";
+import { hasInstalmentOn, paymentOn, withoutPlan } from "@packages/domain/payment/paymentOn";
 import { withoutPayment } from "@packages/domain/payment/withoutPayment";
 import type { SplitPart } from "@packages/domain/split/splitBlocks";
 import type { FullDraft, TaskDraft } from "@packages/domain/task/taskSchema";
@@ -29,7 +29,7 @@ export async function splitPhoto(
     const date = part.listDue?.date;
     if (payment && date && hasInstalmentOn(payment, date))
       // The rest of the plan are tasks of their own now.
-      return { ...paymentOn(payment, date), instalments: [] };
+      return withoutPlan(paymentOn(payment, date));
     return part === main ? payment : null;
   }
   const draftOf = (part: SplitPart): FullDraft & Pick<TaskDraft, "dueKind"> => ({

@@ -10,6 +10,7 @@ import { backdateTasks } from "../../rows/sync/syncTasks";
 import { UNEDITED, findTask, updateTasks } from "../../rows/task/taskRows";
 import type { Task } from "../../rows/task/taskTables";
 import type { Tx } from "../../store/store";
+import { followInstalment } from "../payment/paymentCommands";
 import { completeTask, continueSeries, reopenTask } from "../task/completeTask";
 import { deleteTasks } from "../task/deleteTasks";
 import { editTask } from "../task/editTask";
@@ -36,6 +37,7 @@ async function linkInstance(
   tx: Tx,
   { link, task, schedule }: Omit<Operation<"linkInstance">, "type">,
 ) {
+  if (schedule?.repeatSlot) await followInstalment(tx, task.id, schedule.repeatSlot.date);
   if (schedule) await updateTasks(tx, [task], schedule);
   await saveLinks(tx, [{ ...link, taskId: task.id }]);
   await searchOtherStoreAgain(tx, link.kind);

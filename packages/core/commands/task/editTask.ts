@@ -39,8 +39,13 @@ export async function editTask(
   const { repeatRule = task.repeatRule } = patch;
   const isRescheduled = !isSameDue(due, task.due);
   const isNewRule = JSON.stringify(repeatRule) !== JSON.stringify(task.repeatRule);
+  const payment = isRescheduled || isNewRule ? await findPayment(tx.db, taskId) : null;
   if (isRescheduled || isNewRule)
     patch.repeatSlot = repeatRule && due && slotAfterEdit(task, repeatRule, due);
+  // A bill that starts to repeat on its instalments stays the one that it was, even if it was postponed.
+  const ownDate = !isRescheduled && payment?.instalmentDate;
+  if (ownDate && patch.repeatSlot && repeatRule?.dates?.includes(ownDate))
+    patch.repeatSlot = { ...patch.repeatSlot, date: ownDate };
   // An event has a date. Without one this is an ordinary task, which can be overdue later on.
   if (!due) patch.eventMinutes = null;
 
@@ -58,11 +63,8 @@ export async function editTask(
   await updateTask(tx, task, patch);
   const date = (patch.repeatSlot ?? (isRescheduled ? due : null))?.date;
   const hasMoved = task.repeatSlot ? date !== task.repeatSlot.date : due?.date !== task.due?.date;
-  if (date && hasMoved) {
-    const payment = await findPayment(tx.db, taskId);
-    if (payment && (repeatRule?.dates || hasInstalmentOn(payment, date)))
-      await followInstalment(tx, taskId, date);
-  }
+  if (date && hasMoved && payment && (repeatRule?.dates || hasInstalmentOn(payment, date)))
+    await followInstalment(tx, taskId, date);
   if (reminders) await replaceReminders(tx, taskId, reminders);
   else if (due && !task.due && source !== "sync") await giveDefaultReminders(tx, [taskId]);
   await recordChanges(

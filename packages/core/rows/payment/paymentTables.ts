@@ -19,4 +19,5 @@ export const payments = sqliteTable("payments", {
   reference: text("reference"),
   sources: jsonColumn("sources", () => sourcesSchema).notNull(),
   instalments: jsonColumn("instalments", () => instalmentsSchema).notNull(),
+  instalmentDate: text("instalment_date"),
 });

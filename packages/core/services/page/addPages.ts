@@ -1,6 +1,6 @@
-import type { Page, PageOwner } from "@packages/domain/attachment/page";
+import type { PageOwner } from "@packages/domain/attachment/page";
 
-import { changePages, requireRoomFor } from "../../commands/page/changePages";
+import { type PagesBefore, changePages, requireRoomFor } from "../../commands/page/changePages";
 import { readPages } from "../../queries/page/pageQueries";
 import { oweDateOffer } from "../../rows/reading/readingRows";
 import type { Core } from "../core";
@@ -25,13 +25,13 @@ export async function addPages(core: Core, owner: PageOwner, images: PageImage[]
   if (failures.length > 0) throw failures[0];
 }
 
-/** The old page stays until the new one is stored. Gives the pages as they were. */
+/** The old page stays until the new one is stored. */
 export async function replacePage(
   core: Core,
   owner: PageOwner,
   id: string,
   image: PageImage,
-): Promise<Page[]> {
+): Promise<PagesBefore> {
   const page = await storedPage(core, image);
   return core.store.write(async (tx) => {
     if ("taskId" in owner) await oweDateOffer(tx, owner.taskId, tx.now.instant);

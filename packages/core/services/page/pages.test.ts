@@ -6,7 +6,7 @@ import { exportBytes, importBytes } from "../../../../test/backup/backupDriver";
 import { launchTestApp, relaunch, sweepTwice } from "../../../../test/testApp";
 import { saveDraft } from "../../commands/draft/saveDraft";
 import { createList } from "../../commands/list/createList";
-import { changePages } from "../../commands/page/changePages";
+import { changePages, restorePages } from "../../commands/page/changePages";
 import { completeWithProof } from "../../commands/proof/proofCommands";
 import { completeTask } from "../../commands/task/completeTask";
 import { createTask } from "../../commands/task/createTasks";
@@ -60,7 +60,7 @@ describe("a task's pages", () => {
     const before = await replacePage(app, owner, second.id, ...(await shoot(app, "delta")));
     expect(await textsOf(app, owner)).toEqual(["gamma", "delta", "alpha"]);
     expect(await search(app, "beta")).toEqual([]);
-    await app.write((tx) => changePages(tx, owner, () => before));
+    await app.write((tx) => restorePages(tx, owner, before));
 
     await app.write((tx) => completeTask(tx, owner.taskId));
     const { successorId } = await app.read((db) => readTaskDetail(db, owner.taskId));

@@ -1,5 +1,6 @@
 import { textOfPage } from "@packages/domain/attachment/page";
 import { textOfLines } from "@packages/domain/attachment/recognizedLine";
+import { allDay } from "@packages/domain/due/due";
 import { paymentByDue } from "@packages/domain/paymentCode/paymentByDue";
 import { suggestPayment } from "@packages/domain/paymentCode/suggestPayment";
 import type { PageText } from "@packages/domain/suggestion/document/document";
@@ -29,12 +30,16 @@ export async function readCodes(core: Core, filePath: string): Promise<string[]>
 const suggestOn = ({ ports }: Core, texts: PageText[], date: WallDate) =>
   withPauses(findSuggestion(texts, { now: { date, time: "00:00" }, locale: ports.region().tag }));
 
-async function paymentFrom(core: Core, { pages, due }: TaskDetail, suggestion: Suggestion) {
+/** A task that is postponed is still for the same instalment. */
+const paydayOf = ({ payment, due }: TaskDetail) =>
+  payment?.instalmentDate ? allDay(payment.instalmentDate) : due;
+
+async function paymentFrom(core: Core, task: TaskDetail, suggestion: Suggestion) {
   const coded = [];
-  for (const { filePath } of pages)
+  for (const { filePath } of task.pages)
     coded.push({ filePath, codes: await readCodes(core, filePath) });
   const payment = suggestPayment(suggestion.document, coded);
-  return payment && paymentByDue(payment, suggestion.due, due);
+  return payment && paymentByDue(payment, suggestion.due, paydayOf(task));
 }
 
 /** Version 1.0.0 kept too little of a page's layout, so such a page is read again, unless it was corrected. */
@@ -64,7 +69,8 @@ export async function readPaymentWith(
   day: WallDate,
 ) {
   // A reading knows only the instalments ahead, and an overdue task is for one that has passed.
-  const passed = suggestion.document?.payment && task.due && task.due.date < day && task.due.date;
-  const own = passed ? await suggestOn(core, task.pages.map(textOfPage), passed) : suggestion;
+  const { date = day } = paydayOf(task) ?? {};
+  const hasPassed = suggestion.document?.payment && date < day;
+  const own = hasPassed ? await suggestOn(core, task.pages.map(textOfPage), date) : suggestion;
   return paymentFrom(core, task, own);
 }

@@ -1,13 +1,12 @@
 import { writeFileSync } from "node:fs";
 
 import { allDay } from "@packages/domain/due/due";
-import { instalmentsLeft } from "@packages/domain/payment/paymentOn";
-import { onDates } from "@packages/domain/repeat/repeatRule";
 import { expect, it } from "vitest";
 
 import { exportBytes, importBytes } from "../../../../test/backup/backupDriver";
 import { pdfOf, scanOf } from "../../../../test/fakePdfs";
 import { TAX_BILL } from "../../../../test/letters";
+import { openTask, remindOfAllInstalments } from "../../../../test/oneTaskSteps";
 import { driveSync } from "../../../../test/sync/syncingApp";
 import { launchTestApp, sweepTwice } from "../../../../test/testApp";
 import { followUp } from "../../commands/followUp/followUp";
@@ -20,12 +19,6 @@ import { readPdf } from "../pdf/readPdf";
 import { acceptDateOffer } from "../reading/acceptDateOffer";
 import { sendOriginal, sendPagesAsPdf } from "../send/sendTask";
 
-async function openOne(app) {
-  const [{ id }, ...others] = await driveSync(app).openTasks();
-  expect(others).toEqual([]);
-  return app.read((db) => readTaskDetail(db, id));
-}
-
 /** A PDF of two pages that repeats on its three instalments. */
 async function launchWithBill() {
   const app = driveSync(await launchTestApp());
@@ -36,8 +29,7 @@ async function launchWithBill() {
   await addPages(app, { taskId }, images);
   await app.runner.settle();
   await acceptDateOffer(app, taskId);
-  const { payment, due } = await openOne(app);
-  await app.editTask("Tax", { repeatRule: onDates(instalmentsLeft(payment, due)) });
+  await remindOfAllInstalments(app);
   return app;
 }
 
@@ -48,12 +40,12 @@ it.each(["calendar", "reminders"])(
     await app.start(kind);
     app.system.edit(app.item("Tax").id, { due: allDay("2027-01-12") });
     await app.sync();
-    expect(await openOne(app)).toMatchObject({
+    expect(await openTask(app)).toMatchObject({
       due: allDay("2027-01-12"),
       payment: { amount: "101.00" },
     });
     await app.tick();
-    expect(await openOne(app)).toMatchObject({
+    expect(await openTask(app)).toMatchObject({
       due: allDay("2027-02-15"),
       payment: { amount: "99.00" },
     });
@@ -62,19 +54,19 @@ it.each(["calendar", "reminders"])(
 
 it("a marked bill stays whole through a repeat, a deletion, a backup and a follow up", async () => {
   const app = await launchWithBill();
-  const first = await openOne(app);
+  const first = await openTask(app);
   const marks = [{ kind: "arrow", color: "red", width: 4, from: [0, 0], to: [90, 90] }];
   await saveMarkup(app, first.pages[1].id, marks, () => app.ports.photos.shoot("marked"));
   await app.write((tx) => dateSelected(tx, [first.id], "2027-01-08"));
   await app.tick();
-  const second = await openOne(app);
+  const second = await openTask(app);
   await app.write((tx) => deleteTasks(tx, [first, second]));
 
   const other = await launchTestApp();
   await importBytes(other, await exportBytes(app));
   const later = driveSync(await sweepTwice(other));
   await later.write((tx) => restoreTask(tx, second.id));
-  expect(await openOne(later)).toMatchObject({
+  expect(await openTask(later)).toMatchObject({
     pages: second.pages,
     payment: { ...second.payment, amount: "99.00" },
     steps: [{ title: "File it", isDone: false }],

@@ -1,9 +1,14 @@
-import { changePages, requireRoomFor } from "@packages/core/commands/page/changePages";
+import {
+  type PagesBefore,
+  changePages,
+  requireRoomFor,
+  restorePages,
+} from "@packages/core/commands/page/changePages";
 import { readPages } from "@packages/core/queries/page/pageQueries";
 import type { Core } from "@packages/core/services/core";
 import type { Db } from "@packages/core/store/store";
 import { undoUnlessChanged } from "@packages/core/store/undoUnlessChanged";
-import type { Page, PageOwner } from "@packages/domain/attachment/page";
+import type { PageOwner } from "@packages/domain/attachment/page";
 import { i18n } from "@packages/i18n/translate";
 
 import { openScreen } from "../../navigation/routes";
@@ -17,12 +22,17 @@ export const startAddingPage = (owner: PageOwner, pageCount: number) =>
   });
 
 /** The Undo toast for pages that were just changed. */
-export function offerPagesBack({ store }: Core, owner: PageOwner, before: Page[], message: string) {
+export function offerPagesBack(
+  { store }: Core,
+  owner: PageOwner,
+  before: PagesBefore,
+  message: string,
+) {
   const readState = async (db: Db) =>
     (await readPages(db, owner)).map(({ id, markupJson }) => ({ id, markupJson }));
   showUndo(
     message,
-    undoUnlessChanged(store, readState, (tx) => changePages(tx, owner, () => before)),
+    undoUnlessChanged(store, readState, (tx) => restorePages(tx, owner, before)),
   );
 }
 
@@ -35,7 +45,7 @@ export const removePage = (core: Core, owner: PageOwner, id: string) =>
       core,
       owner,
       before,
-      i18n.t(before.length > 1 ? "page.removed" : "task.photoRemoved"),
+      i18n.t(before.pages.length > 1 ? "page.removed" : "task.photoRemoved"),
     );
   });
 

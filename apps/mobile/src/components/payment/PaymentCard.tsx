@@ -35,7 +35,7 @@ export function PaymentCard({ task, payment: stored }: Props) {
   const isOpen = task.status === "open";
   const { date: today } = useNow();
   const payment = paymentToMake(stored, task, today);
-  const dates = instalmentsLeft(stored, task.due);
+  const dates = instalmentsLeft(stored);
   // A repeat of another kind is the person's own choice.
   const offersInstalments =
     isOpen && dates.length > 1 && (!task.repeatRule || task.repeatRule.dates);

@@ -29,7 +29,7 @@ export function useAddPage({ route, navigation }: ScreenProps<"AddPage">) {
       core,
       owner,
       before,
-      t(before.length > 1 ? "page.replaced" : "task.photoReplaced"),
+      t(before.pages.length > 1 ? "page.replaced" : "task.photoReplaced"),
     );
   };
 
