@@ -91,6 +91,13 @@ export function findComingOccurrence(task: Repeating, occurrence: Occurrence): D
 export const ifComing = (task: Repeating | null, occurrence?: Occurrence | null) =>
   task && occurrence && findComingOccurrence(task, occurrence) ? occurrence : undefined;
 
+/**
+ * For a tick on the task's own screen, which shows only its own date and sum. It covers a chore's
+ * missed days up to the notification that opened the screen, but never the next rent or instalment.
+ */
+export const ifCovered = (task: Repeating, occurrence?: Occurrence) =>
+  task.repeatRule && coversMissed(task.repeatRule) ? ifComing(task, occurrence) : undefined;
+
 /** Where the next instance goes when this one is done on `doneOn`, up to `occurrence`. Null at the end. */
 export function successorSlot(
   { due, repeatRule, repeatSlot }: Omit<Repeating, "successorId">,
@@ -138,8 +145,10 @@ export const occurrencesUpTo = (task: Repeating, to: Due): Due[] =>
 const rhythmOf = (rule: RepeatRule | null) =>
   JSON.stringify({ ...rule, until: undefined, count: undefined });
 
-/** A new due date or rhythm moves the whole series. A new end leaves it where it is. */
+/** A new day or rhythm moves the whole series. A new end leaves it where it is, and a new time on its days. */
 export function slotAfterEdit(task: Repeating, rule: RepeatRule, due: Due): RepeatSlot {
-  const stays = isSameDue(due, task.due) && rhythmOf(rule) === rhythmOf(task.repeatRule);
-  return slotFor(rule, (stays && task.repeatSlot) || due, task.repeatSlot);
+  const { repeatSlot: slot } = task;
+  const keepsDays = due.date === task.due?.date && rhythmOf(rule) === rhythmOf(task.repeatRule);
+  if (!slot || !keepsDays) return slotFor(rule, due, slot);
+  return slotFor(rule, isSameDue(due, task.due) ? slot : { ...slot, time: due.time }, slot);
 }

@@ -4,7 +4,8 @@ import { DATES_MAX, type RepeatRule } from "../repeat/repeatRule";
 /** A task's rule for use on any day: its end date becomes a number of times, and a list of dates goes. */
 export function undatedRule(task: Repeating): RepeatRule | null {
   const { repeatRule } = task;
-  if (!repeatRule || repeatRule.dates) return null;
+  // An older instance that was reopened has handed its series on.
+  if (!repeatRule || repeatRule.dates || task.successorId) return null;
   const { until, ...rule } = repeatRule;
   if (!until) return rule;
   const onSchedule: Repeating = { ...task, repeatRule: { ...repeatRule, mode: "fixed" } };

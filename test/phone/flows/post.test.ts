@@ -4,6 +4,7 @@ import { HOSPITAL_LETTER, TAX_BILL } from "../../letters";
 import { onBothPhones } from "../driver/phone";
 import { addTask, backToTabs, photograph } from "../driver/steps";
 import { camera } from "../native/camera";
+import { tapNotification } from "../native/notifications/responses";
 import { shareToApp } from "../native/sharing";
 
 const FINE = `Northbrook Council
@@ -28,6 +29,24 @@ onBothPhones("a bill that is read after Save offers its instalments on the task"
   await phone.tap("Done");
   await phone.see(/15 Feb.*£99\.00/);
 });
+
+onBothPhones(
+  "Done on an overdue instalment doesn't settle the one whose reminder opened it",
+  async (phone) => {
+    await phone.open();
+    await photograph(phone, TAX_BILL);
+    await phone.type("Title", "Council tax");
+    await phone.tap(/^Remind me of all 3 instalments/);
+    await phone.tap("Save task");
+    await phone.wait(1000);
+    phone.kill();
+    await phone.waitUntil("2027-02-15T09:05");
+    await tapNotification(phone, "Council tax");
+    await phone.see("£101.00");
+    await phone.tap("Done");
+    await phone.see(/^Council tax.*£99\.00/);
+  },
+);
 
 onBothPhones("a task's menu follows a page that is read while it is open", async (phone) => {
   const { recognize } = phone.recognizer;

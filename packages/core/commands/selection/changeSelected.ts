@@ -10,7 +10,7 @@ import type { Command, Tx } from "../../store/store";
 import { giveDefaultReminders } from "../reminder/giveDefaultReminders";
 import { completeOpenTasks, reopenTasks } from "../task/completeTask";
 import { deleteTasks, restoreTasks } from "../task/deleteTasks";
-import { postponedTo, sameTimeOn, saveDates } from "../task/postponeTasks";
+import { movedTo, postponedTo, sameTimeOn, saveDates } from "../task/postponeTasks";
 
 /** The tasks that were changed, as they were. Those to which a change does not apply are left out. */
 export type BulkChange = { tasks: Task[]; undo: Command<unknown> };
@@ -37,9 +37,9 @@ export async function dateSelected(
     date ? due?.date !== date : due && !repeatRule,
   );
   const withNewDate = (task: Task) => {
-    if (!date) return { ...task, due: null, eventMinutes: null };
-    const due = sameTimeOn(date, task);
-    return task.due && isLater(due, task.due, tx.now) ? postponedTo(task, due) : { ...task, due };
+    const due = date === null ? null : sameTimeOn(date, task);
+    const isPostponed = due && task.due && isLater(due, task.due, tx.now);
+    return isPostponed ? postponedTo(task, due) : movedTo(task, due);
   };
   await saveDates(tx, tasks.map(withNewDate));
   await giveDefaultReminders(

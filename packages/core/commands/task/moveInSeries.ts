@@ -74,4 +74,5 @@ export async function undoMoveInSeries(tx: Tx, before: BeforeMove): Promise<void
     steps.flatMap((step) => (step.isDone ? step.id : [])),
   );
   if (task.status === "deleted") await restoreTask(tx, id);
+  await updateTask(tx, task, { isUntouchedSuccessor: before.isUntouchedSuccessor });
 }

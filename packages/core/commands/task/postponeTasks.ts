@@ -12,11 +12,14 @@ import { type Task, tasks } from "../../rows/task/taskTables";
 import type { Tx } from "../../store/store";
 import { giveDefaultReminders } from "../reminder/giveDefaultReminders";
 
-const DATE_KEYS = ["due", "postponedCount", "eventMinutes"] as const;
+const DATE_KEYS = ["due", "postponedCount", "eventMinutes", "isUntouchedSuccessor"] as const;
 
 type DatedTask = Pick<Task, "id" | "listId" | (typeof DATE_KEYS)[number]> & { isPostponed?: true };
 
-/** A repeat's slot is left alone, so neither a postponement nor its Undo shifts the series. */
+/**
+ * A repeat's slot is left alone, so neither a postponement nor its Undo shifts the series. After the
+ * Undo a successor is untouched again, so that it still goes with the Undo of the tick that made it.
+ */
 export async function saveDates(tx: Tx, dated: DatedTask[]): Promise<void> {
   await updateEachTask(tx, dated, [...DATE_KEYS]);
   await recordChanges(
@@ -29,9 +32,15 @@ export async function saveDates(tx: Tx, dated: DatedTask[]): Promise<void> {
   );
 }
 
-export const postponedTo = (task: DatedTask, due: Due): DatedTask => ({
+export const movedTo = (task: DatedTask, due: Due | null): DatedTask => ({
   ...task,
   due,
+  eventMinutes: due && task.eventMinutes,
+  isUntouchedSuccessor: false,
+});
+
+export const postponedTo = (task: DatedTask, due: Due): DatedTask => ({
+  ...movedTo(task, due),
   postponedCount: task.postponedCount + 1,
   isPostponed: true,
 });
@@ -54,9 +63,9 @@ export async function postponeTask(tx: Tx, taskId: string, to: Due): Promise<Dat
 
 export async function moveOverdueToToday(tx: Tx): Promise<DatedTask[]> {
   const { date } = tx.now;
-  const { id, listId, due, repeatRule, postponedCount, eventMinutes } = tasks;
+  const { id, listId, due, repeatRule, postponedCount, eventMinutes, isUntouchedSuccessor } = tasks;
   const overdue = await tx.db
-    .select({ id, listId, due, repeatRule, postponedCount, eventMinutes })
+    .select({ id, listId, due, repeatRule, postponedCount, eventMinutes, isUntouchedSuccessor })
     .from(tasks)
     .where(toDoBefore(date, date));
   await saveDates(

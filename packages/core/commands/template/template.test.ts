@@ -11,7 +11,7 @@ import { readTemplateDetail, readTemplates } from "../../queries/template/templa
 import { lists } from "../../rows/list/listTables";
 import { tasks } from "../../rows/task/taskTables";
 import { createList } from "../list/createList";
-import { completeTask } from "../task/completeTask";
+import { completeTask, reopenTask } from "../task/completeTask";
 import { createTasks } from "../task/createTasks";
 import { takeBackTasks } from "../task/takeBackTasks";
 import {
@@ -149,17 +149,38 @@ it("keeps all of a task but its files, and says when it had some", async () => {
   });
 });
 
+it("makes no second series of an older instance that was reopened", async () => {
+  const { app, listId } = await launch();
+  const repeatRule = { mode: "fixed", unit: "month", interval: 1 };
+  const ids = await app.write(async (tx) => {
+    const [id] = await createTasks(tx, [
+      { title: "Rent", listId, repeatRule, due: { date: "2027-01-08", time: null } },
+    ]);
+    await completeTask(tx, id);
+    await completeTask(tx, (await readTaskDetail(tx.db, id)).successorId);
+    await reopenTask(tx, id);
+    return applyTemplate(tx, (await saveListAsTemplate(tx, listId, "Bills")).templateId);
+  });
+  const made = await app.read((db) => Promise.all(ids.map((id) => readTaskDetail(db, id))));
+  expect(made).toHaveLength(2);
+  expect(made.filter((task) => task.repeatRule)).toHaveLength(1);
+});
+
 it("keeps the rent's sum, but neither that of one instalment nor a reduced one", async () => {
   const { app, listId } = await launch();
   const sum = { amount: "99.00", reference: "Flat 4", sources: {} };
   const rent = { ...EMPTY_PAYMENT, ...sum, payee: "Quill" };
   const plan = { ...rent, instalments: [{ ...sum, date: "2027-01-15" }] };
+  const slips = {
+    ...plan,
+    instalments: [...plan.instalments, { ...sum, reference: "Rate 2", date: "2027-02-15" }],
+  };
   const source = { filePath: "media/fine.jpg", boxes: [], discountEnds: "2027-01-15" };
   const fine = { ...rent, sources: { amount: source } };
   const ids = await app.write(async (tx) => {
     await createTasks(
       tx,
-      [rent, plan, fine].map((payment) => ({ title: "Pay", listId, payment })),
+      [rent, plan, slips, fine].map((payment) => ({ title: "Pay", listId, payment })),
     );
     return applyTemplate(tx, (await saveListAsTemplate(tx, listId, "Bills")).templateId);
   });
@@ -167,6 +188,7 @@ it("keeps the rent's sum, but neither that of one instalment nor a reduced one",
     await app.read((db) => Promise.all(ids.map((id) => readTaskDetail(db, id)))),
   ).toMatchObject([
     { payment: rent },
+    { payment: { ...rent, amount: null } },
     { payment: { ...EMPTY_PAYMENT, payee: "Quill" } },
     { payment: { ...rent, amount: null } },
   ]);

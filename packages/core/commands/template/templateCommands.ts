@@ -19,7 +19,7 @@ import { ORDER_BY, toDoIn } from "../../queries/list/listQueries";
 import { requirePro } from "../../queries/pro/proGate";
 import { findTemplate } from "../../queries/template/templateQueries";
 import { withParts } from "../../rows/content/taskParts";
-import { tasks } from "../../rows/task/taskTables";
+import { selectTasks } from "../../rows/task/taskRows";
 import { type Template, templates } from "../../rows/template/templateTables";
 import type { Db, Tx } from "../../store/store";
 import { createTasks } from "../task/createTasks";
@@ -104,9 +104,7 @@ export async function applyTemplate(tx: Tx, id: string): Promise<string[]> {
 
 /** The list's open tasks. The earliest due date becomes the template's first day. */
 export async function saveListAsTemplate(tx: Tx, listId: string, name: string) {
-  const open = await tx.db
-    .select()
-    .from(tasks)
+  const open = await selectTasks(tx.db)
     .where(toDoIn(listId, tx.now.date))
     .orderBy(ORDER_BY.manual)
     .limit(TEMPLATE_ITEMS_MAX + 1);

@@ -1,5 +1,5 @@
 import type { TaskDetail } from "@packages/core/queries/task/taskDetailQuery";
-import { type Occurrence, ifComing } from "@packages/domain/repeat/occurrences";
+import { type Occurrence, ifCovered } from "@packages/domain/repeat/occurrences";
 
 import { useRestoreTasks } from "../../components/list/useRestoreTasks";
 import { useCompletion } from "../../components/task/useCompletion";
@@ -10,7 +10,7 @@ export function useTaskActions({ task, occurrence, onFinished }: TaskActionsProp
   const restore = useRestoreTasks();
   const { complete, reopen } = useCompletion();
   const finish = async () => {
-    if (await complete(task, ifComing(task, occurrence))) onFinished();
+    if (await complete(task, ifCovered(task, occurrence))) onFinished();
   };
   return { finish, restore: () => restore([task.id]), reopen: () => reopen(task) };
 }
