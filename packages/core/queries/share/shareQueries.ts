@@ -26,19 +26,19 @@ const isLaterDose = sql`coalesce(substr(${tasks.due}, 12) > json_extract(${tasks
 
 /**
  * The open tasks that a link shows. A repeat's successor waits for its day, or the item that was just
- * ticked would seem to be open again. A day's later dose waits for its time. So do one that follows
- * another on the same day, and a task whose date was last changed by a skip.
+ * ticked would seem to be open again, and so does a repeat that was skipped. A day's later dose waits
+ * for its time, as does one that follows another on the same day.
  */
 export const toDoOnLink = (listId: string, now: WallClock) =>
   and(
     toDoIn(listId, now.date),
-    sql`(${tasks.seriesPosition} = 1 or ${tasks.due} is null or ${tasks.due} <= ${dueToText(now)}
+    sql`(${tasks.due} is null or ${tasks.due} <= ${dueToText(now)}
+      or (${tasks.seriesPosition} = 1 and (${tasks.repeatRule} is null or not ${wasSkipped}))
       or (${tasks.due} < ${addDays(now.date, 1)} and not ${isLaterDose} and not exists (
         select 1 from ${tasks} earlier
         where earlier.series_id = ${tasks}.series_id
           and earlier.series_position = ${tasks}.series_position - 1
           and earlier.due_at >= ${now.date})))`,
-    sql`(${tasks.repeatRule} is null or ${tasks.due} <= ${dueToText(now)} or not ${wasSkipped})`,
   );
 
 const selectShares = (db: Db) =>

@@ -86,6 +86,38 @@ test("a dose that is skipped leaves the link until the next is due", async () =>
   expect(await app.tickAllOpen()).toBe(1);
 });
 
+test("a chore that is skipped or caught up is on the link for the whole of its day", async () => {
+  const app = await shareRepeat(every("day"));
+  const shown = async () => (await app.server.view(app.shareId)).items.length;
+  await app.write((tx) => skipOccurrence(tx, app.ids[0]));
+  await comeBackAfter(app, 14 * 60 * MINUTE_MS);
+  expect(await shown()).toBe(0);
+  await comeBackAfter(app, 2 * 60 * MINUTE_MS);
+  expect(await shown()).toBe(1);
+
+  app.ports.clock.advance(DAY_MS);
+  await app.write((tx) => catchUp(tx, app.ids[0]));
+  await app.comeBack();
+  expect(await shown()).toBe(1);
+});
+
+test.each([
+  ["after", "done"],
+  ["before", "open"],
+])("a tick ahead of time that was made %s Catch up leaves the chore %s", async (when, status) => {
+  const app = await shareRepeat(every("day"));
+  app.ports.network.setOnline(false);
+  app.ports.clock.advance(2 * DAY_MS - 3 * 60 * MINUTE_MS);
+  const steps = [() => app.write((tx) => catchUp(tx, app.ids[0])), () => app.tickAllOpen()];
+  for (const step of when === "after" ? steps : steps.reverse()) {
+    await step();
+    app.ports.clock.advance(10 * MINUTE_MS);
+  }
+  app.ports.network.setOnline(true);
+  await app.runner.settle();
+  expect(await app.statuses()).toEqual([status]);
+});
+
 test("the evening's dose waits for its time also after a tick that covered yesterday's", async () => {
   const app = await shareRepeat(TWICE_A_DAY, "2027-01-03");
   await app.tickAllOpen();
