@@ -1,20 +1,22 @@
 import { paymentCell, repeatCell, stepsCell } from "@packages/domain/import/csv/ownCells";
 import { groupBy } from "@packages/domain/lib/groupBy";
-import { paymentToMake } from "@packages/domain/payment/discount";
+import { undatedPayment } from "@packages/domain/template/undatedPayment";
 import { mapInTurns } from "@packages/domain/time/giveWay";
 import { type Moment, momentAt } from "@packages/domain/time/timeZone";
 import { describeRepeat } from "@packages/i18n/describeRepeat";
 import { listLabel } from "@packages/i18n/listLabel";
 import type { Translator } from "@packages/i18n/translator";
-import { and, desc, eq, getTableColumns, ne } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, not, or } from "drizzle-orm";
 
 import { readLists } from "../../rows/list/listRows";
 import { lists } from "../../rows/list/listTables";
 import { payments } from "../../rows/payment/paymentTables";
 import { type Step, steps } from "../../rows/step/stepTables";
+import { repeatingColumns } from "../../rows/task/taskRows";
 import { type Task, tasks } from "../../rows/task/taskTables";
 import { asOneColumn } from "../../store/asOneColumn";
 import type { Db } from "../../store/store";
+import { isPastEvent } from "../task/importedEvents";
 
 const COLUMNS = [
   "title",
@@ -47,24 +49,23 @@ export async function readExportRows(
     db.select({ payment: packedPayment.column }).from(payments),
   );
   const paymentsOf = groupBy(allPayments, ({ taskId }) => taskId);
-  const { id, status, title, due, notes, repeatRule, repeatSlot, completedAt } = tasks;
+  const { id, status, title, notes, completedAt } = tasks;
   const fields = {
     id,
     status,
     listId: tasks.listId,
     title,
-    due,
     notes,
-    repeatRule,
-    repeatSlot,
     completedAt,
+    ...repeatingColumns,
   };
   const packed = asOneColumn<Pick<Task, keyof typeof fields>>(fields);
+  const isToDo = and(eq(status, "open"), not(isPastEvent(today)));
   const query = db
     .select({ task: packed.column })
     .from(tasks)
     .innerJoin(lists, eq(lists.id, tasks.listId))
-    .where(and(ne(tasks.status, "deleted"), listId ? eq(tasks.listId, listId) : undefined))
+    .where(and(or(eq(status, "done"), isToDo), listId ? eq(tasks.listId, listId) : undefined))
     .orderBy(desc(tasks.status), lists.sortIndex, tasks.sortIndex);
 
   return {
@@ -76,10 +77,14 @@ export async function readExportRows(
       task.due?.time ?? "",
       names.get(task.listId) ?? "",
       task.notes,
-      task.repeatRule ? repeatCell(describeRepeat(task.repeatRule, translator), task) : "",
+      // An older instance that was reopened is to do just once.
+      task.repeatRule && !(task.status === "open" && task.successorId)
+        ? repeatCell(describeRepeat(task.repeatRule, translator), task)
+        : "",
       stepsCell(stepsOf.get(task.id) ?? []),
       (paymentsOf.get(task.id) ?? [])
-        .map((own) => paymentCell(paymentToMake(own, task, today)))
+        // The cell can't say which date an amount is for.
+        .map((own) => paymentCell(task.status === "open" ? undatedPayment(own) : own))
         .join(),
       task.completedAt === null ? "" : momentAt(task.completedAt, zone).date,
     ]),

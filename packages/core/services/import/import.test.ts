@@ -2,9 +2,10 @@ import { EMPTY_PAYMENT } from "@packages/domain/payment/paymentSchema";
 import { describe, expect, it } from "vitest";
 
 import { BIN_CALENDAR, largeFiles } from "../../../../test/import/importFiles";
+import { importFile } from "../../../../test/import/importSteps";
 import { PAINTER_IBAN } from "../../../../test/letters";
 import { launchTestApp } from "../../../../test/testApp";
-import { addImported, takeBackImport } from "../../commands/import/addImported";
+import { takeBackImport } from "../../commands/import/addImported";
 import { createList } from "../../commands/list/createList";
 import { shareList } from "../../commands/share/shareCommands";
 import { completeTask } from "../../commands/task/completeTask";
@@ -16,12 +17,6 @@ import { readLists } from "../../rows/list/listRows";
 import { tasks } from "../../rows/task/taskTables";
 import { exportCsv } from "./exportCsv";
 import { previewImport, takeImportFile } from "./previewImport";
-
-async function importFile(app, name, content, onAdded?) {
-  const preview = await previewImport(app, name, Buffer.from(content));
-  const fresh = preview.tasks.filter(({ isKnown }) => !isKnown);
-  return app.write((tx) => addImported(tx, fresh, preview.reminding, onAdded));
-}
 
 const listNames = async (app) => (await app.read(readLists)).map(({ name }) => name);
 const openTasks = (app) =>

@@ -45,9 +45,11 @@ function entryOf(item: Component, changes: Component[], context: CalendarContext
   const moved = changes
     .flatMap((change) => (isClosed(change) ? [] : readItem(change, [], context)))
     .map((task) => ({ ...task, title: task.title || title }));
-  const [first, ...laterParts] = [...readItem(item, replaced, context), ...moved].sort((a, b) =>
-    dueText(a) < dueText(b) ? -1 : 1,
-  );
+  // Moves that have passed count too, so that the series is known again on a later day.
+  const starts = [item, ...changes].map((each) => propertyOf(each, "dtstart")?.[3]).join();
+  const [first, ...laterParts] = [...readItem(item, replaced, context), ...moved]
+    .map((task) => (changes[0] ? { ...task, writtenDate: starts } : task))
+    .sort((a, b) => (dueText(a) < dueText(b) ? -1 : 1));
   if (!first) return { ...ids, state: "past", task: importedTask({ title }) };
   return { ...ids, state: "open", task: laterParts[0] ? { ...first, laterParts } : first };
 }

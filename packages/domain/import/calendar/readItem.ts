@@ -89,14 +89,13 @@ export function readItem(
     ? schedulesOf(item, time, replaced, context)
     : [{ due: null, repeatRule: null, isWhole: false }];
 
-  return schedules.map(({ due, repeatRule, isWhole = true }) =>
+  return schedules.map(({ isWhole = true, ...schedule }) =>
     importedTask({
       title: textOf(item, "summary"),
       notes: paragraphs([textOf(item, "description"), textOf(item, "url")]),
-      due,
-      repeatRule,
+      ...schedule,
       isEvent,
-      writtenDate: time ? dueToText(time.local) : "",
+      writtenDate: time ? dueToText(time.written) : "",
       extras: extrasOf({
         date: !time && dated && String(dated[3]).replace(/^[-T:]+$/, ""),
         zone: time?.unknownZone,

@@ -2,7 +2,7 @@ import ICAL from "ical.js";
 
 import { type Due, allDay, dueFromText, dueToText, isOverdue } from "../../due/due";
 import { DATES_MAX, type RepeatRule, onDates } from "../../repeat/repeatRule";
-import { slotFor, slotsAfter } from "../../repeat/seriesDates";
+import { type RepeatSlot, slotFor, slotsAfter } from "../../repeat/seriesDates";
 import type { Moment } from "../../time/timeZone";
 import { type WallDate, addDays, daysBetween } from "../../time/wallTime";
 import type { Schedule } from "../entry/entry";
@@ -19,6 +19,9 @@ type Series = {
   /** An event goes on from its next date, while a to-do stays overdue. */
   skipsPast?: boolean;
 };
+
+/** Only a rule of ours gives more than the date and time. */
+type Listed = Due & Partial<RepeatSlot>;
 
 /** How far ahead a series is written out when no rule of ours can hold it. */
 const LISTED_DAYS = 5 * 365;
@@ -48,11 +51,7 @@ function* byOurRule(rule: RepeatRule, start: Due, from: WallDate) {
 
 const isByDays = ({ freq }: Recur) => freq === "DAILY" || freq === "WEEKLY";
 
-function* byLibrary(
-  recur: Recur,
-  start: Due,
-  from: WallDate,
-): Generator<Due & { passed?: number }> {
+function* byLibrary(recur: Recur, start: Due, from: WallDate): Generator<Listed> {
   const { time } = start;
   // The library visits each day since the start, so whole periods are skipped for it.
   const period = 7 * recur.interval;
@@ -80,6 +79,12 @@ function isSafeToList(recur: Recur): boolean {
   return !(parts.BYMONTHDAY || parts.BYYEARDAY || /\d/.test(String(parts.BYDAY)));
 }
 
+/** A series on the 30th returns to that day, even if its next date is 28 February. */
+function slotKeeping({ date, anchorDay }: Listed, rule: RepeatRule, due: Due): RepeatSlot {
+  const slot = slotFor(rule, due);
+  return anchorDay && date === due.date ? { ...slot, anchorDay } : slot;
+}
+
 function follow(recur: Recur, series: Series, now: Moment) {
   const { start, toLocal, without = [], skipsPast } = series;
   const until = lastDay(recur, series, now.zone);
@@ -101,7 +106,9 @@ function follow(recur: Recur, series: Series, now: Moment) {
       const count = rule.count && rule.count - (each.passed ?? 0);
       const ends = { ...(until && { until }), ...(count && { count }) };
       const repeatRule = localRule({ ...rule, ...ends }, each, toLocal);
-      if (repeatRule) return { due, repeatRule: count === 1 ? null : repeatRule, isWhole: true };
+      if (repeatRule && count === 1) return { due, repeatRule: null, isWhole: true };
+      if (repeatRule)
+        return { due, repeatRule, repeatSlot: slotKeeping(each, repeatRule, due), isWhole: true };
     }
     if (first && (due.date > horizon || dates.size === DATES_MAX)) {
       isWhole = false;

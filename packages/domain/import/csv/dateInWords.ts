@@ -32,7 +32,7 @@ export function readDateInWords(
     const hasStarted = !COUNTS_AHEAD.test(text) && daysBetween(now.date, due.date) > START_DAYS_MAX;
     const start = hasStarted ? readOn(addToDate(now.date, -1, "year")).due : due;
     const next = catchUpSlot({ due: start, repeatRule, repeatSlot: null, successorId: null }, now);
-    return { due: next ? dueOfSlot(next) : due, repeatRule };
+    return next ? { due: dueOfSlot(next), repeatRule, repeatSlot: next } : { due, repeatRule };
   }
 
   // In a list of tasks, a day that has just gone by is overdue, and not next year's.

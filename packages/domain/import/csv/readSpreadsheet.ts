@@ -59,11 +59,10 @@ export function readSpreadsheet(table: Table, context: ImportContext): Source {
     const coded = readRepeatCell(cell, due);
     if (coded) return coded;
     const read = readWords(cell);
-    if (read?.repeatRule)
-      return {
-        ...read,
-        due: due ? { ...due, time: due.time ?? read.due?.time ?? null } : read.due,
-      };
+    if (!read?.repeatRule) return;
+    if (!due) return { repeatSlot: null, ...read };
+    const time = due.time ?? read.due?.time ?? null;
+    return { due: { ...due, time }, repeatRule: read.repeatRule, repeatSlot: null };
   }
 
   const otherCells = (row: Row) =>
@@ -98,6 +97,7 @@ export function readSpreadsheet(table: Table, context: ImportContext): Source {
       payment,
       due,
       repeatRule: schedule?.repeatRule ?? null,
+      repeatSlot: schedule?.repeatSlot && { ...schedule.repeatSlot, time: due?.time ?? null },
       ...repeating,
       writtenDate: due && !ambiguousDate && readFull(dateCell) ? dueToText(due) : dateCell,
       extras: unread.concat(otherCells(row)),

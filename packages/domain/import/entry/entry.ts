@@ -34,7 +34,11 @@ export type ExtraKind = (typeof EXTRA_KINDS)[number];
 /** What a task has no field for, or what wasn't understood. It goes into the notes. */
 export type Extra = { kind: ExtraKind; text: string };
 
-export type Schedule = { due: Due | null; repeatRule: RepeatRule | null };
+export type Schedule = {
+  due: Due | null;
+  repeatRule: RepeatRule | null;
+  repeatSlot?: RepeatSlot | null;
+};
 
 export type ImportedTask = Schedule & {
   title: string;
@@ -44,9 +48,8 @@ export type ImportedTask = Schedule & {
   steps: StepContent[];
   payment?: Payment;
   extras: Extra[];
-  /** Its date, in a form that is the same on whichever day the file is read. */
+  /** Its date, in a form that is the same whenever and wherever the file is read. */
   writtenDate: string;
-  repeatSlot?: RepeatSlot | null;
   isEvent?: boolean;
   /** For a calendar's series with moved occurrences: the parts that come after this one. */
   laterParts?: ImportedTask[];

@@ -1,4 +1,3 @@
-import { dueToText } from "../../due/due";
 import { groupBy } from "../../lib/groupBy";
 import { DATES_MAX, onDates } from "../../repeat/repeatRule";
 import { type Extra, type ImportedTask, paragraphs } from "./entry";
@@ -25,6 +24,13 @@ function asRepeat(events: [ImportedTask, ...ImportedTask[]]): ImportedTask[] {
   );
   const notes = merged(events, ({ notes: text }) => (text ? [{ text }] : []));
   const extras = merged(events, (event) => event.extras);
+  // The last event is the one that stays as the others pass.
+  const writtenDate = String(
+    events
+      .map((event) => event.writtenDate)
+      .sort()
+      .at(-1),
+  );
 
   return Array.from({ length: Math.ceil(all.length / DATES_MAX) }, (_, index) => {
     const dates = all.slice(index * DATES_MAX, (index + 1) * DATES_MAX);
@@ -34,8 +40,7 @@ function asRepeat(events: [ImportedTask, ...ImportedTask[]]): ImportedTask[] {
       extras,
       due: { date: String(dates[0]), time },
       repeatRule: dates.length > 1 ? onDates(dates) : null,
-      // The last date is the one that stays as the others pass.
-      writtenDate: dueToText({ date: String(dates.at(-1)), time }),
+      writtenDate,
     };
   });
 }
