@@ -15,7 +15,9 @@ import { buildSync } from "esbuild";
 const ON_THE_PHONE = `
   import { AbortController } from "abort-controller/dist/abort-controller";
   import { TextDecoder } from "expo/src/winter/TextDecoder";
-  import { createZip, sourceOf, walkZip } from "./packages/core/services/backup/zipFile";
+  import { createZip } from "./packages/core/services/backup/createZip";
+  import { walkZip } from "./packages/core/services/backup/walkZip";
+  import { sourceOf } from "./packages/core/services/backup/zipFile";
 
   Object.assign(globalThis, { AbortController, TextDecoder });
   const into = (all) => (bytes) => bytes.forEach((byte) => all.push(byte));

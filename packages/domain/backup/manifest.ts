@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { mapInTurns } from "../time/giveWay";
+import { giveWay, mapInTurns } from "../time/giveWay";
 
 /** Goes up when the zip's layout changes. The database carries its own version. */
 export const BACKUP_FORMAT = 1;
@@ -25,7 +25,7 @@ const manifestSchema = manifestHeadSchema.extend({
   createdAt: z.iso.datetime(),
   /** Null when the app that made the backup could not read its own database. */
   counts: countsSchema.nullable(),
-  entries: z.array(z.unknown()),
+  entries: z.custom<unknown[]>(Array.isArray),
 });
 
 const entrySchema = z.object({
@@ -44,6 +44,7 @@ export async function parseManifest(json: unknown): Promise<Manifest | null> {
   const manifest = manifestSchema.safeParse(json).data;
   if (!manifest) return null;
   const parsed = await mapInTurns(manifest.entries, (entry) => entrySchema.safeParse(entry).data);
+  await giveWay();
   const entries = parsed.filter((entry) => entry !== undefined);
   const paths = new Set(entries.map(({ path }) => path));
   return paths.size === parsed.length ? { ...manifest, entries } : null;

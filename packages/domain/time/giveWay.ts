@@ -33,3 +33,24 @@ export async function mapInTurns<Item, Result>(
   }
   return results;
 }
+
+export async function flatMapInTurns<Item, Result>(
+  items: Iterable<Item>,
+  convert: (item: Item) => Result[],
+): Promise<Result[]> {
+  const results: Result[] = [];
+  await mapInTurns(items, (item) => results.push(...convert(item)));
+  return results;
+}
+
+/** `groupBy` in the same way. */
+export async function groupInTurns<Item, Key>(items: Item[], keyOf: (item: Item) => Key) {
+  const groups = new Map<Key, [Item, ...Item[]]>();
+  await mapInTurns(items, (item) => {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  });
+  return groups;
+}

@@ -216,6 +216,19 @@ describe("an import that fails changes nothing", () => {
     expect(readdirSync(new URL(await app.ports.files.uriOf("backup")))).toEqual([]);
   });
 
+  it("when a photo in it is damaged, though the phone's own is sound and isn't copied", async () => {
+    const { app } = await twoPhones();
+    const own = await exportBytes(app);
+    const openWriter = vi.spyOn(app.ports.files, "openWriter");
+    await importBytes(app, own);
+    expect(openWriter.mock.calls.join()).not.toContain("media/");
+
+    const files = await unzip(own);
+    const photo = files[aPhoto(files)];
+    const last = own.indexOf(photo) + photo.length - 1;
+    await expect(importBytes(app, own.with(last, own[last] ^ 1))).rejects.toThrow("backup.damaged");
+  });
+
   it("wherever the file is cut", async () => {
     const { app, bytes, before } = await twoPhones();
     const lengths = fc.sample(fc.nat(bytes.length - 1), 200);

@@ -1,4 +1,5 @@
 import { isMediaPath } from "@packages/domain/backup/manifest";
+import { mapInTurns } from "@packages/domain/time/giveWay";
 import type { SqlConnection } from "@packages/platform/database";
 import type { Ports } from "@packages/platform/ports";
 
@@ -30,7 +31,7 @@ export async function inspectDatabase(db: Db) {
   if (await hasFaults(db)) throw refusal("backup.damaged");
   for (const column of CHECKED_COLUMNS) await parseEveryValue(db, column);
   const mediaPaths = [...(await readMediaPaths(db))];
-  if (!mediaPaths.every(isMediaPath)) throw refusal("backup.damaged");
+  if ((await mapInTurns(mediaPaths, isMediaPath)).includes(false)) throw refusal("backup.damaged");
   const shareIds = (await readShares(db)).map(({ id }) => id);
   return { counts: await readCounts(db), mediaPaths, shareIds };
 }

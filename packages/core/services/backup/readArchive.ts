@@ -7,11 +7,12 @@ import {
   parseManifest,
 } from "@packages/domain/backup/manifest";
 import { parseJson } from "@packages/domain/text/parseJson";
+import { giveWay, mapInTurns } from "@packages/domain/time/giveWay";
 import type { FileReader } from "@packages/platform/files";
 
 import { refusal } from "../../lib/refusal";
 import type { OnProgress } from "./progress";
-import { type ZipEntry, walkZip } from "./zipFile";
+import { type ZipEntry, walkZip } from "./walkZip";
 
 // Room for a quarter of a million files.
 const MAX_MANIFEST_BYTES = 32_000_000;
@@ -33,6 +34,7 @@ async function readJson(entry: ZipEntry): Promise<unknown> {
   await entry.read((bytes) => {
     text += decoder.decode(bytes, { stream: true });
   });
+  await giveWay();
   return parseJson(text);
 }
 
@@ -69,9 +71,13 @@ export async function readArchive(file: FileReader, onProgress?: OnProgress) {
   const manifest = nearest && (await readManifest(nearest));
   if (!manifest) throw refusal(database ? "backup.damaged" : "backup.notABackup");
 
-  const listed = new Map(manifest.entries.map((entry) => [root + fingerprint(entry), entry.path]));
-  const isWhole = [...listed.keys()].every((wanted) => inZip.has(wanted));
-  if (!isWhole || !database || listed.get(fingerprint(database)) !== DATABASE_PATH)
+  const listed = new Map<string, string>();
+  await mapInTurns(manifest.entries, (entry) => {
+    const wanted = root + fingerprint(entry);
+    if (!inZip.has(wanted)) throw refusal("backup.damaged");
+    listed.set(wanted, entry.path);
+  });
+  if (!database || listed.get(fingerprint(database)) !== DATABASE_PATH)
     throw refusal("backup.damaged");
 
   return {

@@ -11,8 +11,9 @@ import type { Ports } from "@packages/platform/ports";
 
 import { requireSpace } from "../../store/workFolder";
 import { sendNewFile } from "../send/sendFile";
+import { createZip } from "./createZip";
 import { type OnProgress, trackProgress } from "./progress";
-import { createZip, sourceOf } from "./zipFile";
+import { sourceOf } from "./zipFile";
 
 /** `from` is a path in the app's folder, and `path` its name in the zip. */
 type Contents = {
@@ -65,6 +66,7 @@ async function writeArchive(
   }
   await giveWay();
   const text = JSON.stringify(manifest, null, 2);
+  await giveWay();
   await zip.add(MANIFEST_PATH, sourceOf(new TextEncoder().encode(text)));
   await zip.finish();
   return { size, missingFiles: parts.length - manifest.entries.length };

@@ -1,4 +1,5 @@
 import { type Counts, DATABASE_PATH, type ManifestEntry } from "@packages/domain/backup/manifest";
+import { isSameBytes } from "@packages/domain/bytes/isSameBytes";
 import { giveWay } from "@packages/domain/time/giveWay";
 import type { Instant } from "@packages/domain/time/wallTime";
 import type { FileReader } from "@packages/platform/files";
@@ -12,7 +13,8 @@ import { fillSearchIndex } from "../search/searchIndex";
 import { inspectDatabase, withDatabaseFile } from "./databaseFile";
 import { type OnProgress, totalSize, trackProgress } from "./progress";
 import { readArchive } from "./readArchive";
-import { type ZipEntry, checksumText } from "./zipFile";
+import type { ZipEntry } from "./walkZip";
+import { checksumText } from "./zipFile";
 
 /** A backup that is unpacked and verified. Hand it to `restoreBackup`, or remove its folder. */
 export type StagedBackup = {
@@ -70,8 +72,7 @@ async function unpack(
     await advance(entry.size);
   }
   const fresh = media.filter(({ path }) => !onPhone.has(path));
-  const largestOnPhone = ofSameSize.reduce((most, { size }) => Math.max(most, size), 0);
-  await requireSpace(files, totalSize(fresh) + largestOnPhone + 2 * database.size);
+  await requireSpace(files, totalSize(fresh) + 2 * database.size);
 
   async function extract(entry: ZipEntry): Promise<void> {
     const path = folder.pathOf(entry.path);
@@ -79,12 +80,25 @@ async function unpack(
     const save = (bytes: Uint8Array) => writer.write(bytes).then(() => advance(bytes.length));
     await entry.read(save, { checkCrc32: false }).finally(writer.close);
     if (!(await isIntact(path, entry))) throw refusal("backup.damaged");
-    if (onPhone.has(entry.path)) await files.remove(path);
+  }
+
+  /** The zip's copy isn't needed, but whoever tries a backup must learn that it is damaged. */
+  async function compare(entry: ZipEntry): Promise<void> {
+    const own = await files.openReader(entry.path);
+    if (!own) throw new Error(`${entry.path} is gone`);
+    let offset = 0;
+    const check = async (bytes: Uint8Array) => {
+      if (!isSameBytes(bytes, await own.read(offset, bytes.length)))
+        throw refusal("backup.damaged");
+      offset += bytes.length;
+      await advance(bytes.length);
+    };
+    await entry.read(check, { checkCrc32: false }).finally(own.close);
   }
 
   await extract(database);
   const { counts, mediaPaths, shareIds } = await checkDatabase(core, folder.pathOf(DATABASE_PATH));
-  await walkMedia(extract);
+  await walkMedia((entry) => (onPhone.has(entry.path) ? compare(entry) : extract(entry)));
 
   const missingFiles = mediaPaths.filter((path) => !inBackup.has(path)).length;
   return {
