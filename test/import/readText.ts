@@ -18,7 +18,7 @@ export const readingOf = (file: string | Uint8Array, context?: Partial<ImportCon
 export async function tasksOf(...input: Parameters<typeof readingOf>) {
   const reading = await readingOf(...input);
   if ("fault" in reading) throw new Error(reading.fault);
-  return groupEvents(reading.tasks).map((task) => ({
+  return (await groupEvents(reading.tasks)).map((task) => ({
     ...task,
     due: task.due && dueToText(task.due),
   }));

@@ -155,3 +155,11 @@ it("joins a line that is folded inside a character", async () => {
 it("refuses a file that is cut off", async () => {
   expect(await readingOf(BIN_CALENDAR.slice(0, -40))).toEqual({ fault: "cutOff" });
 });
+
+it("reads a long file's folded lines whole, wherever they stand", async () => {
+  const titles = Array.from({ length: 1000 }, (_, index) => `Café ${index}: größer`);
+  const items = titles.map(
+    (title) => `SUMMARY:${title.replace(/./g, "$&\r\n ")} | DTSTART:20270201`,
+  );
+  expect((await tasksOf(events(...items))).map(({ title }) => title)).toEqual(titles);
+});

@@ -1,11 +1,11 @@
 import { memoize } from "../lib/memoize";
-import { giveWay, mapInTurns } from "../time/giveWay";
-import { joinSplitCharacters } from "./calendar/parseCalendar";
+import { flatMapInTurns, giveWay, groupInTurns } from "../time/giveWay";
 import { isCalendar, readCalendar } from "./calendar/readCalendar";
 import { parseTable } from "./csv/parseTable";
 import { readSpreadsheet } from "./csv/readSpreadsheet";
 import { isTickTick, readTickTick } from "./csv/readTickTick";
 import { isTodoist, readTodoist } from "./csv/readTodoist";
+import { decodeText } from "./decodeText";
 import type { Entry, ImportContext, ImportFault, ImportedTask, Source } from "./entry/entry";
 import { fitListName, fitTask } from "./entry/fitTask";
 import { nestEntries } from "./entry/nestEntries";
@@ -18,17 +18,9 @@ export type Reading = Omit<Source, "entries"> & {
   pastCount: number;
 };
 
-function decode(bytes: Uint8Array): string | undefined {
-  try {
-    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
-  } catch {
-    return;
-  }
-}
-
 async function sourceOf(bytes: Uint8Array, context: ImportContext): Promise<Source | ImportFault> {
   if (isTooLarge(bytes.length)) return { fault: "tooLarge" };
-  const text = decode(joinSplitCharacters(bytes))?.replace(/\r\r\n|\r\n?/g, "\n");
+  const text = await decodeText(bytes);
   if (text === undefined || text.includes("\0")) return { fault: "notUtf8" };
   if (!text.trim()) return { fault: "empty" };
   await giveWay();
@@ -36,6 +28,7 @@ async function sourceOf(bytes: Uint8Array, context: ImportContext): Promise<Sour
 
   const table = await parseTable(text);
   if ("fault" in table) return table;
+  await giveWay();
   if (isTickTick(table)) return readTickTick(table, context);
   if (isTodoist(table)) return readTodoist(table, context);
   return readSpreadsheet(table, context);
@@ -57,23 +50,24 @@ export async function readImport(
     await giveWay();
   }
 
-  const topLevel = nestEntries(entries);
-  const inState = (wanted: Entry["state"]) => topLevel.filter(({ state }) => state === wanted);
+  const byState = await groupInTurns(nestEntries(entries), ({ state }) => state);
   const listName = memoize(fitListName);
-  const fitted = await mapInTurns(inState("open"), ({ task }) =>
-    Object.assign(fitTask(task), { list: listName(task.list) }),
-  );
-  const tasks = fitted.filter(({ title, due, steps }) => title || due || steps.length > 0);
-  if (new Set(tasks.map(({ list }) => list)).size > IMPORT_MAX_LISTS)
-    return { fault: "tooManyLists" };
+  const lists = new Set<string>();
+  const tasks = await flatMapInTurns(byState.get("open") ?? [], ({ task }) => {
+    const fitted = Object.assign(fitTask(task), { list: listName(task.list) });
+    if (!fitted.title && !fitted.due && fitted.steps.length === 0) return [];
+    lists.add(fitted.list);
+    return [fitted];
+  });
+  if (lists.size > IMPORT_MAX_LISTS) return { fault: "tooManyLists" };
 
   const { name, ambiguousDate } = source;
   return {
     tasks,
     name,
     ambiguousDate,
-    doneCount: inState("done").length,
-    pastCount: inState("past").length,
+    doneCount: byState.get("done")?.length ?? 0,
+    pastCount: byState.get("past")?.length ?? 0,
   };
 }
 

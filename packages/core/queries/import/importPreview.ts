@@ -8,7 +8,7 @@ import { groupEvents } from "@packages/domain/import/entry/groupEvents";
 import { type Reading, listNameOfFile } from "@packages/domain/import/readImport";
 import { DAY_MINUTES, NO_REMINDERS } from "@packages/domain/reminder/reminderSet";
 import type { TaskDraft } from "@packages/domain/task/taskSchema";
-import { giveWay, mapInTurns } from "@packages/domain/time/giveWay";
+import { mapInTurns } from "@packages/domain/time/giveWay";
 import type { Translate } from "@packages/i18n/translate";
 
 import { readLists } from "../../rows/list/listRows";
@@ -42,8 +42,7 @@ export async function readTargetLists(db: Db, tasks: ImportedTask[]) {
 }
 
 export async function readImportPreview(db: Db, reading: Reading, fileName: string, t: Translate) {
-  await giveWay();
-  const grouped = groupEvents(reading.tasks);
+  const grouped = await groupEvents(reading.tasks);
   const needsList = grouped.length > 1 && !grouped.some(({ list }) => list);
   const usualList =
     (needsList && (fitListName(reading.name ?? "") || listNameOfFile(fileName))) || "Inbox";

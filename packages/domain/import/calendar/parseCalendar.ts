@@ -15,19 +15,22 @@ const USED =
   /^(?:uid|summary|description|location|url|categories|priority|status|completed|percent-complete|related-to|sequence|dtstart|dtend|due|rrule|rdate|exdate|recurrence-id|method|tzid|tzoffsetfrom|tzoffsetto|x-wr-calname|x-microsoft-cdo-alldayevent)[;:]/i;
 const BOUNDARY = /^(begin|end):\s*(v[a-z]+|standard|daylight)\s*$/i;
 const UNESCAPED_BREAK = /\n(?![\w-]+[;:]|$)/g;
+const LINE_START = /\n[\w-]+[;:]/g;
+const PIECE_CHARACTERS = 20_000;
 
-const [CR, LF] = [13, 10];
-const isInsideCharacter = (byte = 0) => byte >> 6 === 0b10;
-
-/** RFC 5545 lets a long line be folded between the bytes of one character. */
-export function joinSplitCharacters(bytes: Uint8Array): Uint8Array {
-  const folds = new Set<number>();
-  for (let at = bytes.indexOf(LF); at >= 0; at = bytes.indexOf(LF, at + 1)) {
-    if (!isInsideCharacter(bytes[at + 2]) || Number(bytes[at + 1]) > 32) continue;
-    folds.add(at).add(at + 1);
-    if (bytes[at - 1] === CR) folds.add(at - 1);
+/** Unfolded. A large file is worked through piece by piece. */
+function* linesOf(text: string): Generator<string> {
+  for (let start = 0, end = 0; start < text.length; start = end) {
+    LINE_START.lastIndex = start + PIECE_CHARACTERS;
+    end = LINE_START.exec(text)?.index ?? text.length;
+    yield* text
+      .slice(start, end)
+      .replace(/\n{2,}/g, "\n")
+      .replace(/\n[ \t]/g, "")
+      .replace(UNESCAPED_BREAK, "\\n")
+      .trim()
+      .split("\n");
   }
-  return folds.size > 0 ? bytes.filter((_, at) => !folds.has(at)) : bytes;
 }
 
 function asWritten(line: string): Property {
@@ -55,12 +58,7 @@ function parseProperty(line: string, [owner]: Component): Property {
 export async function parseCalendar(text: string): Promise<Component[] | undefined> {
   const all: Component[] = [];
   const open: Component[] = [];
-  const unfolded = text
-    .replace(/\n{2,}/g, "\n")
-    .replace(/\n[ \t]/g, "")
-    .replace(UNESCAPED_BREAK, "\\n");
-
-  await mapInTurns(unfolded.trim().split("\n"), (line) => {
+  await mapInTurns(linesOf(text), (line) => {
     const owner = open.at(-1);
     if (owner && USED.test(line)) {
       owner[1].push(parseProperty(line.trimEnd(), owner));

@@ -1,5 +1,6 @@
 import { dueToText } from "../../due/due";
 import { groupBy } from "../../lib/groupBy";
+import { giveWay, groupInTurns } from "../../time/giveWay";
 import type { Moment } from "../../time/timeZone";
 import {
   type Entry,
@@ -52,8 +53,12 @@ function entryOf(item: Component, changes: Component[], context: CalendarContext
   return { ...ids, state: "open", task: laterParts[0] ? { ...first, laterParts } : first };
 }
 
-function* entriesOf(items: Component[], context: CalendarContext): Generator<Entry> {
-  for (const related of groupBy(items, (item) => textOf(item, "uid") || item).values()) {
+/** Each group is the items that share an id. */
+function* entriesOf(
+  groups: Iterable<[Component, ...Component[]]>,
+  context: CalendarContext,
+): Generator<Entry> {
+  for (const related of groups) {
     if (related.length === 1) {
       yield entryOf(related[0], [], context);
       continue;
@@ -73,11 +78,14 @@ export async function readCalendar(text: string, now: Moment): Promise<Source | 
   const [calendar] = components ?? [];
   if (!components || !calendar) return { fault: "cutOff" };
 
+  await giveWay();
   const items = components.filter(([name]) => name === "vevent" || name === "vtodo");
   if (/^cancel$/i.test(textOf(calendar, "method")))
     return { entries: items.map(() => ({ state: "done", task: importedTask({}) })) };
+  const groups = await groupInTurns(items, (item) => textOf(item, "uid") || item);
+  await giveWay();
   return {
     name: textOf(calendar, "x-wr-calname"),
-    entries: entriesOf(items, { now, readTimes: createTimeReader(components, now.zone) }),
+    entries: entriesOf(groups.values(), { now, readTimes: createTimeReader(components, now.zone) }),
   };
 }

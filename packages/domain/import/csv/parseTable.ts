@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 
-import { giveWay, isTurnOver, mapInTurns } from "../../time/giveWay";
+import { flatMapInTurns, giveWay, isTurnOver } from "../../time/giveWay";
 import type { ImportFault } from "../entry/entry";
 import { COLUMNS, TODOIST_COLUMNS, columnKey } from "./columns";
 
@@ -79,9 +79,7 @@ export async function parseTable(text: string): Promise<Table | ImportFault> {
   // Empty rows, ruled lines and a repeated header are no tasks.
   const isTask = (row: Row) =>
     row.some((cell, column) => /[^\s`*=_-]/.test(cell) && cell !== header[column]);
-  const rows = (
-    await mapInTurns(data.slice(index + 1), (row) => (isTask(row) ? [row] : []))
-  ).flat();
+  const rows = await flatMapInTurns(data.slice(index + 1), (row) => (isTask(row) ? [row] : []));
   return {
     header,
     keys: header.map(columnKey),

@@ -1,6 +1,7 @@
 import { dueToText } from "../../due/due";
 import { groupBy } from "../../lib/groupBy";
 import { DATES_MAX, onDates } from "../../repeat/repeatRule";
+import { flatMapInTurns, groupInTurns } from "../../time/giveWay";
 import { type Extra, type ImportedTask, paragraphs } from "./entry";
 
 /** What all the events say is kept once, and the rest with the dates that it is for. */
@@ -41,13 +42,12 @@ function asRepeat(events: [ImportedTask, ...ImportedTask[]]): ImportedTask[] {
 }
 
 /** Events with the same title and time of day become one task that repeats on their dates. */
-export function groupEvents(tasks: ImportedTask[]): ImportedTask[] {
-  const groups = groupBy(
-    tasks.flatMap((task) => (task.laterParts ? [task, ...task.laterParts] : task)),
-    (task) =>
-      task.isEvent && task.due && (!task.repeatRule || task.repeatRule.dates)
-        ? `${task.due.time} ${task.title.toLowerCase()}`
-        : task,
+export async function groupEvents(tasks: ImportedTask[]): Promise<ImportedTask[]> {
+  const parts = await flatMapInTurns(tasks, (task) => [task, ...(task.laterParts ?? [])]);
+  const groups = await groupInTurns(parts, (task) =>
+    task.isEvent && task.due && (!task.repeatRule || task.repeatRule.dates)
+      ? `${task.due.time} ${task.title.toLowerCase()}`
+      : task,
   );
-  return [...groups.values()].flatMap(asRepeat);
+  return flatMapInTurns(groups.values(), asRepeat);
 }
