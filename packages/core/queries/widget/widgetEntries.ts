@@ -40,13 +40,24 @@ const COLUMNS = {
 };
 type ShownTask = Pick<TaskSummary, keyof typeof COLUMNS>;
 
+const TEXTS_KEPT = 500;
+
+// Each change asks for hundreds of these, nearly all as before.
+const keptTexts = memoize(
+  ({ t }: Translator) => ({
+    complete: memoize((title) => t("task.complete", { title }), TEXTS_KEPT),
+    toDo: memoize((count: number) => t("today.toDo", { count }), TEXTS_KEPT),
+  }),
+  1,
+);
+
 const midnightAfter = (date: WallDate) => wallToMillis({ date: addDays(date, 1), time: "00:00" });
 
 function rowOf(
   task: ShownTask,
   due: Due,
   today: WallDate,
-  { t, formats }: Translator,
+  translator: Translator,
 ): Omit<WidgetRow, "isLate"> {
   const target = { taskId: task.id, occurrence: occurrenceOf(due) };
   const short = shorten(task.title);
@@ -54,11 +65,11 @@ function rowOf(
   return {
     ...target,
     title,
-    detail: formats.due(due, today, "short"),
+    detail: translator.formats.due(due, today, "short"),
     isCounted: due.date <= today,
     link: taskLink("task", task.id, target.occurrence),
     proofLink: task.requireProof ? taskLink("proof", task.id, target.occurrence) : null,
-    tickLabel: t("task.complete", { title }),
+    tickLabel: keptTexts(translator).complete(title),
     notificationPrefix: notificationIdPrefix(target),
   };
 }
@@ -81,12 +92,12 @@ const hasDoneTasks = async (db: Db) =>
   (await db.select({ id: tasks.id }).from(tasks).where(eq(tasks.status, "done")).limit(1)).length >
   0;
 
-const countOf = (count: number, hasDoneAny: boolean, { t }: Translator): WidgetCount => ({
+const countOf = (count: number, hasDoneAny: boolean, translator: Translator): WidgetCount => ({
   figure: String(count),
   summary:
     count > 0
-      ? t("today.toDo", { count })
-      : t(hasDoneAny ? "widgets.allDone" : "widgets.nothingDue"),
+      ? keptTexts(translator).toDo(count)
+      : translator.t(hasDoneAny ? "widgets.allDone" : "widgets.nothingDue"),
 });
 
 const minutesAfter = (due: Due | null, minutes: number): number[] =>
