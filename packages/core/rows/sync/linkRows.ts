@@ -2,7 +2,19 @@ import { type Link, type Linked, asUnlinked, newLink } from "@packages/domain/sy
 import type { SyncKind } from "@packages/domain/sync/systemItem";
 import { mapInTurns } from "@packages/domain/time/giveWay";
 import type { WallDate } from "@packages/domain/time/wallTime";
-import { type SQL, and, eq, getTableColumns, gt, inArray, isNull, ne, or, sql } from "drizzle-orm";
+import {
+  type SQL,
+  and,
+  eq,
+  getTableColumns,
+  gt,
+  inArray,
+  isNotNull,
+  isNull,
+  ne,
+  or,
+  sql,
+} from "drizzle-orm";
 
 import { asOneColumn } from "../../store/asOneColumn";
 import { readInBatches } from "../../store/batches";
@@ -112,4 +124,14 @@ export async function noteDeletedInBulk({ db }: Tx, deleted: { id: string }[]): 
       .update(syncLinks)
       .set({ state: "deletedInBulk" })
       .where(and(isAmong(syncLinks.taskId, ids), eq(syncLinks.state, "linked")));
+}
+
+/** For tasks whose making is undone. What the app wrote for them goes without a question. */
+export async function takeBackItems({ db }: Tx, taken: { id: string }[]): Promise<void> {
+  const ids = taken.map(({ id }) => id);
+  const isTheApps = and(eq(syncLinks.origin, "app"), isNotNull(syncLinks.stamp));
+  await db
+    .update(syncLinks)
+    .set({ state: "removing", restsFrom: null })
+    .where(and(isAmong(syncLinks.taskId, ids), eq(syncLinks.state, "linked"), isTheApps));
 }

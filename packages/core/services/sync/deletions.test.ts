@@ -9,6 +9,7 @@ import { refundPro, unlockPro } from "../../../../test/unlockPro";
 import { eraseDeletedTasks } from "../../commands/review/eraseDeleted";
 import { switchSyncOff } from "../../commands/sync/chooseSync";
 import { restoreTask } from "../../commands/task/deleteTasks";
+import { takeBackTasks } from "../../commands/task/takeBackTasks";
 import { readSyncStatus } from "../../queries/sync/syncQueries";
 
 const titles = (count) => Array.from({ length: count }, (_, index) => `Event ${index}`);
@@ -194,4 +195,22 @@ describe("after a confirmed deletion", () => {
     await app.sync();
     expect((await app.question()).entries).toMatchObject([{ title: "Event 1" }]);
   });
+});
+
+it("Undo of an import takes its events back unasked, but asks about the user's own", async () => {
+  const app = await launchSyncing();
+  app.addEvent("Dentist", "2027-01-20");
+  const ids = [];
+  for (const title of [...titles(7), "Dentist"]) ids.push(await app.addTask(title, "2027-01-20"));
+  await app.sync();
+  expect(app.inSystem()).toHaveLength(8);
+
+  await app.write((tx) => takeBackTasks(tx, ids));
+  await app.sync();
+  expect(app.inSystem()).toEqual(["Dentist 2027-01-20"]);
+  expect(await app.question()).toMatchObject({ state: "taskDeleted", owner: "user" });
+
+  await app.write((tx) => restoreTask(tx, ids[0]));
+  await app.sync();
+  expect(app.inSystem()).toContain("Event 0 2027-01-20");
 });
