@@ -23,6 +23,19 @@ it("a letter gives its sender's number, address, site and mail, and not the fax 
   ]);
 });
 
+it.each([
+  ["a British", "fr-FR", HOSPITAL_LETTER, "tel:+441632960417"],
+  ["a German", "es-ES", painterBill(), "tel:+498999998271"],
+  [
+    "an Austrian",
+    "fr-FR",
+    painterBill("AT61 1904 3002 3457 3201").replace("089", "0316"),
+    "tel:+4331699998271",
+  ],
+])("%s letter's national number gets its country's code in %s", (_, locale, letter, url) => {
+  expect(urls(contactsOf(letter, locale))[0]).toBe(url);
+});
+
 it("an emergency line, a registered office, a box number and an ombudsman give nothing", () => {
   const bill = `Larkfield Energy
 PO Box 12, Northbrook NB1 9ZZ

@@ -12,6 +12,7 @@ import type { Contact } from "./contact";
 import { CALLING, OTHER_NUMBER, OTHER_PURPOSE } from "./contactWords";
 import { findAddress } from "./findAddress";
 import { type Link, findLinks } from "./findLinks";
+import { countriesOf } from "./letterCountry";
 
 /** Later pages are small print, with the numbers of other bodies. */
 const CONTACT_PAGES = 2;
@@ -25,9 +26,9 @@ const SENTENCE_END = unicode`(?<=\p{Ll}{3}|\d)[.!] (?=\p{Lu})`;
 const asLabel = (cell?: Block) =>
   cell && !cell.isProse && !/\d{4}/.test(cell.text) ? cell.text : "";
 
-function mentionsIn(block: Block, locale: string): Mention[] {
+function mentionsIn(block: Block, locale: string, origins: string[]): Mention[] {
   const { text, before } = block;
-  return findLinks(text, locale).map((link, index, all) => {
+  return findLinks(text, locale, origins).map((link, index, all) => {
     const heading = asLabel(neighbourOf(block, "above", 1.5));
     const isBeside = before && before.zone !== "recipient" && block.left - before.right < 20;
     const opening =
@@ -82,8 +83,9 @@ export function* findContacts(pages: PageText[], context: ReadingContext): Pausa
 
   const sender = namesIn(findSender(document, salutation)?.words);
   const reader = namesIn(blocks.find(({ zone, words }) => zone === "recipient" && words[1])?.words);
+  const origins = countriesOf(document);
   const found = yield* pausableFlatMap(blocks, (block) =>
-    block.zone === "recipient" ? [] : mentionsIn(block, context.locale),
+    block.zone === "recipient" ? [] : mentionsIn(block, context.locale, origins),
   );
   const mentions = found.filter((mention) => !OTHER_PURPOSE.test(mention.context));
 

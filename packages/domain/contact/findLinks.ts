@@ -15,8 +15,8 @@ const DATE =
 
 const digitsOf = (text: string) => text.replace(/\D/g, "");
 
-function findNumbers(text: string, locale: string): Link[] {
-  const country = locale.slice(-2);
+/** The numbers that could be dialled in `country`. From abroad, each needs that country's code. */
+function numbersIn(text: string, country: string, isAbroad: boolean): Link[] {
   const found = findPhoneNumbersInText(text, {
     defaultCountry: isSupportedCountry(country) ? country : undefined,
     // Also numbers of the right length in a range that the library doesn't know yet.
@@ -38,11 +38,21 @@ function findNumbers(text: string, locale: string): Link[] {
     if (!(isInternational || isWhole) || isPartOfLonger || digits.length < 7 || DATE.test(written))
       return [];
     // A national number is dialled as it is written, since a letter may come from another country.
-    const target = isInternational
-      ? number.number
-      : digits.slice(0, -(number.ext?.length ?? 0) || undefined);
+    const target =
+      isInternational || isAbroad
+        ? number.number
+        : digits.slice(0, -(number.ext?.length ?? 0) || undefined);
     return { kind: "phone", label: written, text: written, target, start, end } as const;
   });
+}
+
+function findNumbers(text: string, locale: string, origins: string[]): Link[] {
+  const home = locale.slice(-2);
+  const origin = origins.find((country) => isSupportedCountry(country)) ?? home;
+  return [
+    ...numbersIn(text, home, false),
+    ...(origin === home ? [] : numbersIn(text, origin, true)),
+  ];
 }
 
 const findAddresses = (text: string): Link[] =>
@@ -59,10 +69,13 @@ const findAddresses = (text: string): Link[] =>
     return [{ kind: "web", label, text: href, target: href, start, end }];
   });
 
-/** The phone numbers, web and mail addresses in a line or a paragraph, in their order. */
-export const findLinks = (text: string, locale: string): Link[] =>
+/**
+ * The phone numbers, web and mail addresses in a line or a paragraph, in their order. A number that
+ * can't be one of the phone's country may be from the first real country among `origins`.
+ */
+export const findLinks = (text: string, locale: string, origins: string[] = []): Link[] =>
   [
-    ...(MAY_HOLD_NUMBER.test(text) ? findNumbers(text, locale) : []),
+    ...(MAY_HOLD_NUMBER.test(text) ? findNumbers(text, locale, origins) : []),
     ...(MAY_HOLD_ADDRESS.test(text) ? findAddresses(text) : []),
   ]
     .sort((a, b) => a.start - b.start)
