@@ -1,3 +1,4 @@
+import { editedPayment } from "@packages/domain/payment/editedPayment";
 import { EMPTY_PAYMENT } from "@packages/domain/payment/paymentSchema";
 import { expect, it } from "vitest";
 
@@ -7,6 +8,7 @@ import { PAINTER_IBAN, epcCode, painterBill } from "../../../../test/letters";
 import { launchSharingApp } from "../../../../test/share/launchSharingApp";
 import { driveSync } from "../../../../test/sync/syncingApp";
 import { launchTestApp } from "../../../../test/testApp";
+import { setPayment } from "../../commands/payment/paymentCommands";
 import { createTask } from "../../commands/task/createTasks";
 import { readTaskDetail } from "../../queries/task/taskDetailQuery";
 import { storePhoto } from "../media/storePhoto";
@@ -45,6 +47,26 @@ it("a page that is added later fills in what the payment lacks, and changes noth
     amount: "500.00",
     iban: PAINTER_IBAN,
     reference: "RE 2027-0388",
+  });
+});
+
+it("a code that is read after Save beats the print and tells of it, but leaves what was typed", async () => {
+  const app = await launchTestApp({ locale: "de-DE" });
+  const addPage = async (taskId, words) => {
+    app.ports.clock.advance(1000);
+    await addPages(app, { taskId }, [{ uri: await app.ports.photos.shoot(words) }]);
+    await app.runner.settle();
+    return (await detailOf(app, taskId)).payment;
+  };
+  const taskId = await app.write((tx) => createTask(tx, { title: "Maler" }));
+  const printed = await addPage(taskId, painterBill());
+  const { payment } = editedPayment(printed, { reference: "Flur" });
+  await app.write((tx) => setPayment(tx, taskId, payment));
+
+  expect(await addPage(taskId, `Anlage\n${qrCode(epcCode("1142.60", "RE 1"))}`)).toMatchObject({
+    amount: "1142.60",
+    reference: "Flur",
+    sources: { amount: { isFromCode: true, printed: "1124.60" } },
   });
 });
 
