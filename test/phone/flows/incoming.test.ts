@@ -1,5 +1,6 @@
 import { expect } from "vitest";
 
+import { painterBill } from "../../letters";
 import { onAndroid, onBothPhones, onIphone } from "../driver/phone";
 import { addTask, sharePhotos } from "../driver/steps";
 import { photoOf } from "../native/camera";
@@ -30,6 +31,15 @@ onBothPhones("a shared photo starts a closed app, is read, and arrives once", as
 
   await phone.restart();
   expect(await phone.picturesIn("Pay rent")).toHaveLength(1);
+});
+
+onAndroid("a shared bill's text stands below the line that keeps it from sync", async (phone) => {
+  await shareToApp(phone, { text: painterBill() });
+  await phone.tap("Save task");
+  await phone.see("Done");
+  expect(await phone.textIn("Notes")).toMatch(
+    /^— Shuttertick doesn’t sync the text below —\nMaler/,
+  );
 });
 
 onBothPhones("shared text reaches an app that is in the background", async (phone) => {
