@@ -5,8 +5,10 @@ import { neighbourOf, walk } from "../document/neighbours";
 // In line heights.
 export const ROW_GAP = 2.5;
 
+export type Result = "sum" | "remainder";
+
 /** How the last sum of a column follows from those above it. `cents` are the sums by their cells. */
-export function resultOf(cell: Block, cents: Map<Block, number>): "sum" | "remainder" | undefined {
+export function resultOf(cell: Block, cents: Map<Block, number>): Result | undefined {
   const below = neighbourOf(cell, "below", ROW_GAP);
   if (below && cents.has(below)) return;
   const column = walk(cell, "above", ROW_GAP).flatMap((above) => cents.get(above) ?? []);

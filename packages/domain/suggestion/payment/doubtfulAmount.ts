@@ -7,16 +7,7 @@ import { isSmallPrint } from "../document/zones";
 import { ROW_GAP } from "./columns";
 import type { Amount } from "./findAmounts";
 import { looseLabels } from "./looseLabels";
-
-export type WeighedAmount = Amount & {
-  score: number;
-  /** The document says to pay it, or gives it the proposed date. A mere total is not asked for. */
-  isAskedFor: boolean;
-  /** It is called due, or has the proposed date. */
-  isDue: boolean;
-  /** One of a column, with no label of its own. */
-  isItem: boolean;
-};
+import type { WeighedAmount } from "./weighAmounts";
 
 /** A sum with less may have won only because the right one was missed. */
 const SURE = 6.5;
