@@ -5,6 +5,7 @@ import { dueToText } from "@packages/domain/due/due";
 import type { PageText } from "@packages/domain/suggestion/document/document";
 import { type Suggestion, suggestTask } from "@packages/domain/suggestion/suggestTask";
 import { widthOf } from "@packages/domain/suggestion/text/photoBoxes";
+import { expect } from "vitest";
 
 /** A Wednesday, a week after the letters below were written. */
 export const TODAY = "2027-03-10";
@@ -64,6 +65,19 @@ export function readLetter(
 /** "03-24" or "04-08T10:20", since every test's year is the same. */
 export const dayOf = ({ due }: Pick<Suggestion, "due">): string | null =>
   due && dueToText(due.due).replace("2027-", "");
+
+/** `expected` is the date, the amount and perhaps the reference, with "-" for none. */
+export function checkLetter(
+  language: keyof typeof FRAMES,
+  heading: string,
+  body: string,
+  expected: string,
+) {
+  const suggestion = readLetter(language, heading, body);
+  const { amount, reference } = suggestion.document?.payment ?? {};
+  const found = [dayOf(suggestion), amount?.value, reference?.value].map((value) => value ?? "-");
+  expect(found.slice(0, expected.split(" ").length).join(" ")).toBe(expected);
+}
 
 const [COLUMN, ROW, LETTER] = [12, 32, 12];
 const SIZES: Record<string, number> = { "#": 1.7, "*": 1.1, "~": 0.75, _: 0.4 };

@@ -4,6 +4,7 @@ import { clearWinner } from "../document/weigh";
 import type { Bill } from "./bill";
 import { isDoubtful, isMisread } from "./doubtfulAmount";
 import type { Amount } from "./findAmounts";
+import { carriedToEnd } from "./runningTotal";
 import { sumsByDate } from "./sumsByDate";
 import { isWorkedOut, surveySums } from "./surveySums";
 import { weighAmounts } from "./weighAmounts";
@@ -13,12 +14,14 @@ export function* chooseAmount(
   bill: Bill,
   date: WeighedDate | undefined,
 ): Pausable<Amount | undefined> {
-  const { document, amounts, dates } = bill;
+  const { amounts } = bill;
   const survey = yield* surveySums(bill, date);
   const candidates = yield* weighAmounts(bill, survey, sumsByDate(bill, date, survey.sums));
-  const best = clearWinner(candidates);
-  if (!best || isDoubtful(best, candidates, { document, dates, date })) return;
+  const winner = clearWinner(candidates);
+  if (!winner) return;
+  const { best, all } = carriedToEnd(winner, candidates, amounts);
+  if (isDoubtful(best, all, bill, date)) return;
   // A sum that follows from those before it was read rightly.
   const earlier = amounts.filter(({ start }) => start < best.start).slice(-3);
-  return isWorkedOut(best, earlier) || !isMisread(best, candidates) ? best : undefined;
+  return isWorkedOut(best, earlier) || !isMisread(best, all) ? best : undefined;
 }

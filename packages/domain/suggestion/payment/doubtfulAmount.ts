@@ -1,16 +1,15 @@
 import type { WeighedDate } from "../deadlines/weighDates";
 import { has, named } from "../document/cues";
 import type { Document, Value } from "../document/document";
-import { walk } from "../document/neighbours";
 import { ENOUGH } from "../document/weigh";
 import { isSmallPrint } from "../document/zones";
-import { ROW_GAP } from "./columns";
+import type { Bill } from "./bill";
 import type { Amount } from "./findAmounts";
-import { looseLabels } from "./looseLabels";
-import type { WeighedAmount } from "./weighAmounts";
+import { hasFeeOnTop, standsInForMissingSum } from "./missingSum";
+import { isSubtotal } from "./runningTotal";
+import { isPart } from "./surveySums";
+import { SURE, type WeighedAmount } from "./weighAmounts";
 
-/** A sum with less may have won only because the right one was missed. */
-const SURE = 6.5;
 /** Sums whose scores are closer than this are about as likely. */
 const NEAR = 1.5;
 /** Closer than this, chance decides between them. */
@@ -60,34 +59,27 @@ function isForOtherThanTotal({ close, wide, sentence }: WeighedDate, total: Amou
   return namesShare && !has([...total.wide, ...nearby], "share", "instalment");
 }
 
-/** A deposit or a late fee stands under it, and what that comes to was not read. */
-function isSubtotal({ sentence, isField, key }: Amount, all: Amount[]): boolean {
-  if (!isField) return false;
-  const under = walk(sentence.block, "below", ROW_GAP);
-  const last = all.findLast((sum) => under.includes(sum.sentence.block));
-  return (
-    last?.isField === true &&
-    has(last.close, "share", "received", "fee") &&
-    !has(last.close, "included", "threat", "condition") &&
-    !all.some((sum) => sum.key === key && sum.start >= last.start)
-  );
-}
-
 /** Whether the document gives reason to think that another sum than the best one is meant. */
 export function isDoubtful(
   best: WeighedAmount,
   all: WeighedAmount[],
-  { document, dates, date }: { document: Document; dates: Value[]; date: WeighedDate | undefined },
+  bill: Bill,
+  date: WeighedDate | undefined,
 ): boolean {
+  const { document, amounts, dates } = bill;
   const rivals = all.filter(({ key, score }) => key !== best.key && score >= ENOUGH);
+  const hasRivalWithin = (margin: number) =>
+    rivals.some(({ score, isAskedFor }) => isAskedFor && score > best.score - margin);
   if (all.some((other) => other.key !== best.key && isOneOfTwo(best, other, dates))) return true;
-  if (hasMoreOnTop(best, document) || (date && !best.isDue && isForOtherThanTotal(date, best)))
-    return true;
-  if (!best.isAskedFor && isSubtotal(best, all)) return true;
-  if (rivals.some(({ score, isAskedFor }) => isAskedFor && score > best.score - LEVEL)) return true;
-  if (best.score >= SURE) return false;
-  const hasRival = rivals.some(({ score, isAskedFor }) => isAskedFor && score > best.score - NEAR);
-  if (hasRival || best.isItem || (!best.isField && isSmallPrint(best.sentence.block))) return true;
-  // The figure beside "Amount due" was not read, and a total need not be the same.
-  return !best.isAskedFor && looseLabels(document, all).some(({ cues }) => has(cues, "amountDue"));
+  if (hasMoreOnTop(best, document) || hasFeeOnTop(best, all)) return true;
+  if (date && !best.isDue && isForOtherThanTotal(date, best)) return true;
+  if (!best.isAskedFor && isSubtotal(best, amounts)) return true;
+  if (hasRivalWithin(LEVEL) || standsInForMissingSum(best, rivals, bill, date)) return true;
+  return (
+    best.score < SURE &&
+    (hasRivalWithin(NEAR) ||
+      best.isItem ||
+      (isPart(best) && !best.isDue) ||
+      (!best.isField && isSmallPrint(best.sentence.block)))
+  );
 }

@@ -17,6 +17,7 @@ export const AMOUNT = new RegExp(
   String.raw`(?=[-£$€\d]|[A-Ze][A-Zur])(-|(?<=\n)- )?(?:(${CURRENCY}) ?(-)?|(?<![\w.,/'’]|\S-))(${WHOLE})(?:[.,](\d\d|[-–]{1,2}))?(?![.,/:-]?\d| ?%| ?(?:[ap]m|Uhr|uur)\b)(?: ?(${CURRENCY})(?! ?\d+[.,]\d))?( ?CR\b)?`,
   "g",
 );
+const ANY_CURRENCY = new RegExp(CURRENCY);
 /** Part of a currency, or cents. */
 const MAY_HAVE_SUM = /[£$€]|[.,](?:\d\d|[-–])|[ACEFGUe][ABHSUru]/;
 const LABELS: CueName[] = [
@@ -36,6 +37,22 @@ const LABELS: CueName[] = [
   "pay",
 ];
 
+/** What follows "£16" in "£16B.27", and "£163" in "£163. 27". */
+const REST_OF_FIGURE =
+  /^(?:[.,]?[A-Za-z?!|]{1,2}[.,]?\d|[A-Za-z]\b|(?:[.,] | [.,])\d\d(?![.,/:]?\d))/;
+
+/** A piece of a figure that recognition broke, which would pass for a smaller sum. */
+function isFragment({ start, end, match }: Value & { match: RegExpExecArray }, text: string) {
+  const { 2: signBefore, 4: whole = "", 5: cents, 6: signAfter } = match;
+  if (!cents && !signAfter) return REST_OF_FIGURE.test(text.slice(end, end + 6));
+  // "€1,45?.76".
+  if (/^[A-Za-z?!|][.,]\d/.test(text.slice(end, end + 3))) return true;
+  if (signBefore) return false;
+  // "1?3,27 €" and "163, 27 €".
+  const before = text.slice(Math.max(0, start - 3), start);
+  return /[?!]$/.test(before) || (!cents && whole.length === 2 && /\d[.,] $/.test(before));
+}
+
 /** Sums of money: numbers with a currency or with two places that are not part of a date or a time. */
 export function* findAmounts(document: Document, dates: Span[]): Pausable<Amount[]> {
   const isDate = coverageOf(document, dates);
@@ -52,6 +69,7 @@ export function* findAmounts(document: Document, dates: Span[]): Pausable<Amount
     } = value.match;
     const currency = before ?? after;
     if (!currency && (!cents || isDate(value))) return [];
+    if (isFragment(value, document.text)) return [];
     const sum = Number(`${whole.replace(/\D/g, "")}.${Number(cents) ? cents : 0}`);
     return {
       start: value.start,
@@ -74,6 +92,8 @@ export function* findAmounts(document: Document, dates: Span[]): Pausable<Amount
     return { ...amount, close };
   });
 }
+
+export const namesCurrency = (text: string): boolean => ANY_CURRENCY.test(text);
 
 /** "Up to £1,000" and "from £60" are not prices. */
 export const isBound = ({ close, start }: Amount): boolean =>
@@ -113,7 +133,7 @@ const DOLLARS = {
 
 /** The amount's own currency, or else the first that the document names. */
 export function currencyOf(amount: Amount, { text }: Document): string | null {
-  const sign = (amount.currency ?? new RegExp(CURRENCY).exec(text)?.[0])?.toUpperCase();
+  const sign = (amount.currency ?? ANY_CURRENCY.exec(text)?.[0])?.toUpperCase();
   if (sign === "$")
     return (
       /\b(?:CAD|AUD)\b/.exec(text)?.[0] ??

@@ -1,19 +1,15 @@
-import { has, isWholly } from "../document/cues";
+import { blocksWith, isWholly } from "../document/cues";
 import type { Block, Document } from "../document/document";
 import type { Amount } from "./findAmounts";
 
 /** In line heights. On a curled page, the two ends of a row lie up to this far apart. */
 const DRIFT = 1.5;
 
-/** The cells such as "Total" and "Balance due" for which no sum was found. */
-export function looseLabels({ blocks }: Document, amounts: Amount[]): Block[] {
+/** The cells with words such as "Total", "Balance due" and "incl. VAT" that are no other cell's label. */
+export function unusedLabels(document: Document, amounts: Amount[]): Block[] {
   const used = new Set(amounts.map(({ label }) => label[0]));
-  return blocks.filter(
-    (block) =>
-      !block.isProse &&
-      has(block.cues, "total", "amountDue") &&
-      isWholly(block, "total", "amountDue", "amount") &&
-      !used.has(block.words[0]),
+  return blocksWith(document, "total", "amountDue", "included").filter(
+    ({ isProse, words }) => !isProse && !used.has(words[0]),
   );
 }
 
@@ -22,7 +18,9 @@ export function withLooseLabels(document: Document, amounts: Amount[]): Amount[]
   const isAlone = ({ sentence: { block } }: Amount) =>
     block.isBareValue && !block.before && !block.after && block.lines[0]?.box;
   if (!amounts.some(isAlone)) return amounts;
-  const labels = looseLabels(document, amounts).filter(({ after }) => !after);
+  const labels = unusedLabels(document, amounts).filter(
+    (label) => !label.after && isWholly(label, "total", "amountDue", "amount"),
+  );
   const byNeighbour = new Map(
     labels.flatMap((label) => [
       [label.words.at(-1)?.next, label] as const,

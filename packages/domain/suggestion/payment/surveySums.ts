@@ -31,10 +31,10 @@ const FAR_DAYS = 120;
 
 export const centsOf = (key: string): number => Math.round(Number(key) * 100);
 
-export const isTotal = ({ close, isField }: Amount): boolean =>
+export const isTotal = ({ close, isField }: Pick<Amount, "close" | "isField">): boolean =>
   has(close, "total") || (isField && has(close, "included") && has(close, "part", "amount", "fee"));
 
-export const isPart = ({ close }: Amount): boolean =>
+export const isPart = ({ close }: Pick<Amount, "close">): boolean =>
   has(close, "part") && !has(close, "included", "amountDue");
 
 /** In running text, a sum that follows from two just before it is what they come to. */

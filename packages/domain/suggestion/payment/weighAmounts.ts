@@ -18,9 +18,13 @@ export type WeighedAmount = Amount & {
   isAskedFor: boolean;
   /** It is called due, or has the proposed date. */
   isDue: boolean;
+  isWithDate: boolean;
   /** One of a column, with no label of its own. */
   isItem: boolean;
 };
+
+/** A sum with less may have won only because the right one was missed. */
+export const SURE = 6.5;
 
 /** What several kinds of signs ask about a sum. */
 type Role = ReturnType<typeof roleOf>;
@@ -172,8 +176,9 @@ export function weighAmounts(
         onlySumOfMessage: asksForTransfer && counts.size === 1 && currency,
       }),
     ]);
-    const isDue = role.isCalledDue || role.isWithDate;
+    const { isWithDate } = role;
+    const isDue = role.isCalledDue || isWithDate;
     const isAskedFor = isDue || has(close, "pay", "due");
-    return Object.assign(amount, { score, isItem: layout.inColumn, isAskedFor, isDue });
+    return Object.assign(amount, { score, isItem: layout.inColumn, isAskedFor, isDue, isWithDate });
   });
 }

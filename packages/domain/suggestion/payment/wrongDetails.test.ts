@@ -1,14 +1,6 @@
 import { describe, expect, it } from "vitest";
 
-import { dayOf, drawnPage, read, readLetter } from "../../../../test/suggestion/letters";
-
-/** `expected` is the date, the amount and perhaps the reference, with "-" for none. */
-function check(language, heading, body, expected) {
-  const suggestion = readLetter(language, heading, body);
-  const { amount, reference } = suggestion.document?.payment ?? {};
-  const found = [dayOf(suggestion), amount?.value, reference?.value].map((value) => value ?? "-");
-  expect(found.slice(0, expected.split(" ").length).join(" ")).toBe(expected);
-}
+import { checkLetter as check, dayOf, drawnPage, read } from "../../../../test/suggestion/letters";
 
 describe("a table of payments gives the next open one", () => {
   it.each([
