@@ -2,10 +2,32 @@ import { firstIndexWhere } from "../../lib/firstIndexWhere";
 import type { WeighedDate } from "../deadlines/weighDates";
 import { has, isWholly } from "../document/cues";
 import type { Block } from "../document/document";
-import { neighbourOf, rowOf, walk } from "../document/neighbours";
+import { neighbourOf, rowOf, walk, walkTo } from "../document/neighbours";
 import { isLowerCase } from "../text/word";
 import { ROW_GAP } from "./columns";
 import type { Amount } from "./findAmounts";
+
+/** Where dates and sums take turns, the end of their run shows which comes first in each pair. */
+function partnerOf(date: Block, isSum: (cell: Block | undefined) => boolean): Block | undefined {
+  const isLikeDate = (cell: Block) => cell.isBareValue && cell.words.length === date.words.length;
+  // A text without layout gives each cell of a table a line of its own.
+  if (
+    !date.lines[0]?.box &&
+    !date.before &&
+    !date.after &&
+    isSum(date.above) &&
+    isSum(date.below)
+  ) {
+    const end = walkTo(
+      date,
+      "below",
+      ({ below }) => !below || !(isSum(below) || isLikeDate(below)),
+    );
+    return !date.isBareValue || isSum(end) ? date.below : date.above;
+  }
+  const last = walk(date, "after").findLast((cell) => isSum(cell) || isLikeDate(cell));
+  return last && (isSum(last) ? date.after : date.before);
+}
 
 /** The sums that go with a date: in its sentence, or else nearest in its row, or right above it. */
 export function amountsWith(date: WeighedDate, all: Amount[]): Amount[] {
@@ -14,7 +36,9 @@ export function amountsWith(date: WeighedDate, all: Amount[]): Amount[] {
     firstIndexWhere(all, ({ sentence }) => sentence.block.page >= page);
   const values = all.slice(firstOn(block.page), firstOn(block.page + 1));
   const said = values.filter(({ sentence }) => sentence === date.sentence);
-  if (said.length > 0) return said;
+  // A table's row that has run into the sentence above it: "… as follows: 15 March £50".
+  const following = said.filter(({ start }) => start === date.end + 1);
+  if (said.length > 0) return following.length > 0 ? following : said;
   const distanceOf = (cell: typeof block) =>
     Math.max(cell.left - block.right, block.left - cell.right);
   const row = date.isField ? rowOf(block).sort((a, b) => distanceOf(a) - distanceOf(b)) : [];
@@ -38,11 +62,7 @@ export function amountsWith(date: WeighedDate, all: Amount[]): Amount[] {
   const stacked = [neighbourOf(block, "above", runsOn ? ROW_GAP : 1.5), under].filter(
     (cell) => cell?.isBareValue && !endsTable(cell),
   );
-  // Where dates and sums take turns in a row, its end shows which comes first in each pair.
-  const last = walk(block, "after").findLast(
-    (cell) => isSum(cell) || (cell.isBareValue && cell.words.length === block.words.length),
-  );
-  const partner = last && (isSum(last) ? block.after : block.before);
+  const partner = partnerOf(block, isSum);
   const paired = date.isField && partner?.isBareValue ? [partner] : [];
   const cell = [...paired, ...row, ...stacked].find(isSum);
   return values.filter(({ sentence }) => sentence.block === cell);

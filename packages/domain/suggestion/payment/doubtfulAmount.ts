@@ -59,6 +59,12 @@ function isForOtherThanTotal({ close, wide, sentence }: WeighedDate, total: Amou
   return namesShare && !has([...total.wide, ...nearby], "share", "instalment");
 }
 
+/** The date has one sum of its own, and not the several items of a total. */
+function isDateForOther(best: WeighedAmount, all: WeighedAmount[]): boolean {
+  const [own, ...more] = all.filter(({ isWithDate }) => isWithDate);
+  return own !== undefined && own.key !== best.key && own.score >= ENOUGH && more.length === 0;
+}
+
 /** Whether the document gives reason to think that another sum than the best one is meant. */
 export function isDoubtful(
   best: WeighedAmount,
@@ -73,6 +79,7 @@ export function isDoubtful(
   if (all.some((other) => other.key !== best.key && isOneOfTwo(best, other, dates))) return true;
   if (hasMoreOnTop(best, document) || hasFeeOnTop(best, all)) return true;
   if (date && !best.isDue && isForOtherThanTotal(date, best)) return true;
+  if (isDateForOther(best, all)) return true;
   if (!best.isAskedFor && isSubtotal(best, amounts)) return true;
   if (hasRivalWithin(LEVEL) || standsInForMissingSum(best, rivals, bill, date)) return true;
   return (

@@ -53,6 +53,18 @@ function isFragment({ start, end, match }: Value & { match: RegExpExecArray }, t
   return /[?!]$/.test(before) || (!cents && whole.length === 2 && /\d[.,] $/.test(before));
 }
 
+/** Without its accent, the "dû" of "total dû" is also the "du" of "total du mois". */
+function withoutFalseDue(cue: Cue): Cue {
+  const { raw, next } = cue.last;
+  const leadsToNoun =
+    cue.name === "amountDue" &&
+    raw === "du" &&
+    next.gap === " " &&
+    /^[a-zé]{4}/.test(next.raw) &&
+    !next.is.by;
+  return leadsToNoun ? { ...cue, name: cue.first.text === "montant" ? "amount" : "total" } : cue;
+}
+
 /** Sums of money: numbers with a currency or with two places that are not part of a date or a time. */
 export function* findAmounts(document: Document, dates: Span[]): Pausable<Amount[]> {
   const isDate = coverageOf(document, dates);
@@ -82,6 +94,7 @@ export function* findAmounts(document: Document, dates: Span[]): Pausable<Amount
   });
   // "Per day" goes with the sum before it, even where another follows at once.
   return withLooseLabels(document, yield* inContext(amounts, LABELS)).map((amount, index) => {
+    if (document.language.code === "fr") amount.close = amount.close.map(withoutFalseDue);
     if (!has(amount.wide, "rate")) return amount;
     const follows = (sum: Span | undefined, { name, start }: Cue) =>
       name === "rate" && start - 1 === sum?.end;

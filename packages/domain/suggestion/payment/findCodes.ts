@@ -2,6 +2,7 @@ import { unicode } from "../../text/unicodePattern";
 import { type Pausable, pausableFlatMap } from "../../time/pausable";
 import { blocksWith, has, named } from "../document/cues";
 import { type Document, type Value, coverageOf, findValues, valueAt } from "../document/document";
+import { hasOwnValue } from "../document/labels";
 import { neighbourOf } from "../document/neighbours";
 import type { CueName } from "../languages/postWords";
 import { type Span, type Word, isLowerCase } from "../text/word";
@@ -79,7 +80,7 @@ function findTexts(document: Document): Span[] {
 function* findPlainCodes(document: Document, isTaken: (span: Span) => boolean): Pausable<Span[]> {
   const isFreeNumber = (word: Word) => word.digits !== undefined && !isTaken(word);
   const blocks = document.blocks.filter(
-    ({ zone, words }) => zone !== "recipient" && words.some(isFreeNumber),
+    (block) => (block.zone !== "recipient" || hasOwnValue(block)) && block.words.some(isFreeNumber),
   );
   return yield* pausableFlatMap(
     yield* findValues(document, blocks, CODE),

@@ -78,6 +78,9 @@ const namesPart = ({ cues }: Sentence) =>
     ({ start }) => !named(cues, "received").some((cue) => cue.start === start),
   );
 
+const setsTimeLimit = ({ words }: Sentence) =>
+  words.some(({ is, next }) => (is.by || is.within) && (next.digits || next.next.digits));
+
 /** Whether there is nothing to pay by hand: it is paid, collected, in credit or mere information. */
 export function isSettled(
   document: Document,
@@ -117,7 +120,9 @@ export function isSettled(
   const requests = stating("ask").filter(
     (each) =>
       (has(each.cues, "pay", "amountDue") || (has(each.cues, "reach") && withAmount.has(each))) &&
-      !has(each.cues, "collects", "debit", "noAction", "quote") &&
+      !has(each.cues, "collects", "debit", "noAction") &&
+      // "Please quote this number when you pay" asks for no money.
+      (!has(each.cues, "quote") || withAmount.has(each) || setsTimeLimit(each)) &&
       // "Total to pay" labels a sum, however that is paid.
       !(has(each.cues, "total", "amount") && isWholly(each, "total", "amount", "amountDue")),
   );
@@ -199,9 +204,8 @@ export function isSettled(
         ({ cues }) => has(cues, "ask") && has(cues, "pay") && !has(cues, "collects", "debit"),
       ),
       asksToPay: requests.length > 0,
-      asksToPayByDate: requests.some(({ words }) =>
-        words.some(({ is, next }) => (is.by || is.within) && (next.digits || next.next.digits)),
-      ),
+      asksToPayByDate: requests.some(setsTimeLimit),
+      debitFailed: has(heading, "noDebit") && requests.some(setsTimeLimit),
     },
   );
   return score >= ENOUGH;

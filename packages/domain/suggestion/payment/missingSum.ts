@@ -13,9 +13,11 @@ import { SURE, type WeighedAmount } from "./weighAmounts";
 // Where the right sum was not read, the next best one wins. These are the gaps that it leaves.
 
 /** The labels such as "Balance due" that have no figure. */
-function blankLabels({ document, amounts }: Bill): Block[] {
+function blankLabels({ document, amounts, dates }: Bill): Block[] {
   const cells = new Set(amounts.map(({ sentence }) => sentence.block));
   const hasSum = (row: Block | undefined) => row && rowOf(row).some((cell) => cells.has(cell));
+  // "To pay by" has its value where it has a date.
+  const dated = new Set(dates.flatMap(({ label, sentence }) => [label[0], sentence.words[0]]));
   // With other words in it, it may be a heading, unless it goes on a table of sums.
   const isLabel = (block: Block) =>
     isWholly(block, "total", "amountDue", "amount") ||
@@ -26,6 +28,7 @@ function blankLabels({ document, amounts }: Bill): Block[] {
   return unusedLabels(document, amounts).filter(
     (block) =>
       !cells.has(block) &&
+      (!dated.has(block.words[0]) || has(block.cues, "amount") || !has(block.cues, "due")) &&
       !(block.after && cells.has(block.after)) &&
       (has(block.cues, "amountDue") || isTotal({ close: block.cues, isField: true })) &&
       !isPart({ close: block.cues }) &&

@@ -7,14 +7,13 @@ import { blocksWith, has, named, occurs } from "../document/cues";
 import { type Document, type Value, sourceOf } from "../document/document";
 import { headOf } from "../document/labels";
 import { rowOf, walk } from "../document/neighbours";
-import { clearWinner, ranked } from "../document/weigh";
 import { isFieldLabel } from "../heading/findHeading";
 import { type Name, nameFrom } from "../heading/names";
 import { type Span, isLowerCase } from "../text/word";
 import { amountsWith } from "./amountsWith";
 import type { Bill } from "./bill";
-import { checkDigitsOf } from "./checkDigits";
 import { chooseAmount } from "./chooseAmount";
+import { chooseReference } from "./chooseReference";
 import { findAccount, findIbanShapes } from "./findAccount";
 import { type Amount, currencyOf } from "./findAmounts";
 import type { Instalment, PaymentReading, Sourced } from "./paymentReading";
@@ -107,40 +106,6 @@ export function findInstalments(
     : [];
 }
 
-/** Its check digits fail, or a camera may have taken a 0 for an O, which nothing would notice. */
-const isDoubtful = ({ key, text, sentence }: Reference) =>
-  checkDigitsOf(key) === "wrong" || (sentence.block.lines[0]?.box && /O\d|\d[OIl]/.test(text));
-
-/** Where each slip has a reference of its own, a date's is the nearest one beside or below it. */
-function referenceFor(
-  date: WeighedDate | undefined,
-  references: Reference[],
-): Reference | undefined {
-  const [best, ...others] = ranked(references);
-  const equals = best
-    ? [
-        best,
-        ...others.filter(
-          ({ key, score }) => key.length === best.key.length && score >= best.score - 1,
-        ),
-      ]
-    : [];
-  const from = date?.sentence.block;
-  const distanceOf = ({ sentence: { block } }: Reference) =>
-    from && block.page === from.page && block.bottom > from.top
-      ? 3 * (block.top - from.top) + Math.max(0, block.left - from.right, from.left - block.right)
-      : Number.POSITIVE_INFINITY;
-  const isOnSlips =
-    equals.some(({ key }) => key !== best?.key) && equals.every(({ score }) => score >= 9);
-  const reference = isOnSlips
-    ? equals
-        .filter((each) => Number.isFinite(distanceOf(each)))
-        .sort((a, b) => distanceOf(a) - distanceOf(b))[0]
-    : clearWinner(references);
-  if (!reference || isDoubtful(reference)) return;
-  return isOnSlips ? { ...reference, isForOnePayment: true } : reference;
-}
-
 /** A row can give one sum two dates, each under its own head: "Due" and "Late after". */
 function isSamePayment(a: WeighedDate, b: WeighedDate, amounts: Amount[]): boolean {
   const [first, second] = [a.sentence.block, b.sentence.block];
@@ -160,7 +125,7 @@ function readPlan(
       !instalments.slice(0, index).some((each) => isSamePayment(each, date, amounts)),
   );
   if (dates.length < 2) return [];
-  const quoted = dates.map((date) => referenceFor(date, references));
+  const quoted = dates.map((date) => chooseReference(date, references, instalments));
   return dates.map((date, index) => {
     const [own, ...more] = index === 0 ? [amount] : amountsWith(date, amounts);
     const reference = quoted[index];
@@ -247,7 +212,7 @@ export function* readPayment(
     sortCode: sourcedKey(sortCode),
     routingNumber: sourcedKey(routingNumber),
     accountNumber: sourcedKey(accountNumber),
-    reference: sourcedText(referenceFor(date, references)),
+    reference: sourcedText(chooseReference(date, references, bill.instalments)),
   };
   return {
     // Any letter has a reference, and many an account at their foot.

@@ -116,6 +116,11 @@ function isItem({ close, isField, sentence }: Amount, cells: Survey["cells"]): b
   );
 }
 
+/** Under "Amount", with "Currency" beside that or, in a text without layout, in the same line. */
+const isOnSlip = ({ close, isField, sentence: { block } }: Amount) =>
+  has(close, "amount") &&
+  (has(block.above?.before?.cues ?? [], "slip") || (isField && has(close, "slip")));
+
 /** Where and how it is printed. `oldPrices` are the cells that stand there only for comparison. */
 function layoutSigns(amount: Amount, role: Role, survey: Survey, oldPrices: Set<Block>) {
   const { block } = amount.sentence;
@@ -126,7 +131,7 @@ function layoutSigns(amount: Amount, role: Role, survey: Survey, oldPrices: Set<
   const hasLabelAbove = !block.lines[0]?.box && above && !above.isBareValue && !above.after;
   return {
     totalLabel: (isCalledTotal && !isCalledDue) || (result === "sum" && !before && !hasLabelAbove),
-    onSlip: above?.before && has(above.before.cues, "slip") && has(amount.close, "amount"),
+    onSlip: isOnSlip(amount),
     largePrint: block.size > LARGE_PRINT,
     smallPrint: !amount.isField && !isWithDate && isSmallPrint(block),
     oldPrice: oldPrices.has(block),

@@ -2,8 +2,8 @@ import { distinctBy } from "../../lib/distinctBy";
 import { groupBy } from "../../lib/groupBy";
 import { type Pausable, pausableFlatMap, pausableMap } from "../../time/pausable";
 import { type Context, inContext } from "../document/context";
-import { has, isWholly, named, sentencesWith } from "../document/cues";
-import type { Cue, Document } from "../document/document";
+import { blocksWith, has, isWholly, named, sentencesWith } from "../document/cues";
+import type { Block, Cue, Document, Sentence } from "../document/document";
 import { rowOf } from "../document/neighbours";
 import { tally, weigh } from "../document/weigh";
 import { type Span, overlap } from "../text/word";
@@ -24,6 +24,8 @@ const QUOTE_REACH = 45;
 const ACCOUNT_REACH = 5;
 /** "En el concepto" still opens its sentence. */
 const OPENING_WORDS = 2;
+/** A single label seldom has so many. */
+const HEAD_WORDS = 5;
 /** An Italian pagoPA notice, and a Belgian structured message. */
 const NOTICE_CODE = /^(?:\d{4} ){4}\d\d$|^\d{3}\/\d{4}\/\d{5}$/;
 
@@ -40,13 +42,14 @@ const sortOf = ({ name }: Cue) =>
   name === "bill" ? "invoiceNumber" : ACCOUNTS.includes(name) ? "customerNumber" : name;
 
 /** The cues that say what a code is: right before it, or in the cell that labels it. */
-function labelsOf({ close, start, end, sentence }: Code & Context): Cue[] {
+function labelsOf({ close, start, end, sentence, isField }: Code & Context): Cue[] {
   const labels = named(close, "number", ...LABELS);
   if (labels.length === 0) return labels;
   const numberBefore = sentence.words.findLast(
     (word) => word.digits !== undefined && word.end <= start,
   );
-  const from = Math.max(start - LABEL_REACH, numberBefore?.end ?? 0);
+  // A field's label can have a remark in it: "Reference (please quote) 4471".
+  const from = Math.max(isField ? 0 : start - LABEL_REACH, numberBefore?.end ?? 0);
   return labels.filter(
     (cue) =>
       !overlap(cue, sentence) ||
@@ -70,8 +73,12 @@ function followsOpeningLabel({ sentence: { cues, words }, start }: Code): boolea
   );
 }
 
+/** In the head of a bill, "Quote ref:" labels the number of an estimate and asks for nothing. */
+const namesEstimate = (block: Block | undefined) =>
+  block?.zone === "information" && /^quote \w+\.?(?::|$)/i.test(block.text);
+
 /** The numbers that the document asks the payer to quote: "please quote the invoice number". */
-const askedFor = (document: Document): Cue[] =>
+const askedFor = (document: Document, givesCode: (request: Cue) => boolean): Cue[] =>
   sentencesWith(document, "quote", "paymentReference").flatMap(({ cues, block }) => {
     const [request] = named(cues, "quote", "paymentReference");
     const isAboutPaying =
@@ -84,7 +91,7 @@ const askedFor = (document: Document): Cue[] =>
         "reference",
         "paymentReference",
       );
-    if (!isAboutPaying) return [];
+    if (!isAboutPaying || givesCode(request) || namesEstimate(block)) return [];
     // "Invoice" and "account" name a number only beside that word.
     const isNumber = ({ name, start, end }: Cue) =>
       (name !== "bill" && !ACCOUNTS.includes(name)) ||
@@ -119,10 +126,30 @@ const askedFor = (document: Document): Cue[] =>
       .slice(0, 1);
   });
 
+/** A request, or a field for the transfer's text. Some languages use its word for a table's head. */
+const asksForReference = ({ cues, block }: Sentence) =>
+  !namesEstimate(block) &&
+  (has(cues, "quote", "ask") || (!block.isProse && !has(cues, "furniture")));
+
+const labelsBillNumber = (document: Document) =>
+  blocksWith(document, "invoiceNumber", "bill").some(
+    ({ cues, isProse }) =>
+      !isProse && (has(cues, "invoiceNumber", "number") || cues[0]?.last.next.gap.includes(":")),
+  );
+
 /** The postcode in "Salem Oregon 97301", which has a street above it. */
 function isInAddress({ sentence: { block }, start }: Code): boolean {
   const isTown = block.hasPostcode || (block.above?.isAddress && /^\D+ \d{4,5}$/.test(block.text));
   return Boolean(isTown) && start > block.start && !has(block.cues, ...LABELS, "number", "quote");
+}
+
+/** A row of values that has become one line, under a line of heads of which any may be its own. */
+function isRunTogether({ label, start, end, sentence: { block } }: Code & Context): boolean {
+  return (
+    label.length >= HEAD_WORDS &&
+    label === block.above?.words &&
+    block.words.some((word) => word.digits !== undefined && !overlap(word, { start, end }))
+  );
 }
 
 /** Most numbers have neither a label nor a telling shape, and need no closer look. */
@@ -188,13 +215,22 @@ function signsOf(
     named(wanted, "number").some(({ first }) =>
       labelWords.some((word) => word.text === first.text),
     );
+  // A mere "No." is the bill's own.
+  const hasBareLabel =
+    isNumbered &&
+    isField &&
+    !sort &&
+    labelWords.length <= 1 &&
+    labelWords.every(({ text }) => text.startsWith("n")) &&
+    block.zone !== "footer";
+  const allSorts = hasBareLabel ? [...sorts, "invoiceNumber"] : sorts;
   return {
     paymentLabel:
       fillsItsField ||
       has(/["“„«‘]/.test(text.slice(start - 2, start)) ? wide : labels, "paymentReference"),
     checkDigits: checkDigitsOf(code.key),
     noticeCode: NOTICE_CODE.test(code.text),
-    askedFor: isAskedByLabel || wanted.some((cue) => sorts.includes(sortOf(cue))),
+    askedFor: isAskedByLabel || wanted.some((cue) => allSorts.includes(sortOf(cue))),
     askedForByName: wanted.some(({ first }) =>
       names.some((name) => name.first.text.slice(0, 5) === first.text.slice(0, 5)),
     ),
@@ -203,13 +239,7 @@ function signsOf(
     onlyQuoted: isQuoted && !isAboutPaying && labels.length === 0 && !has(close, "ask"),
     withPayment: (isQuoted || sorts.includes("reference")) && isAboutPaying,
     invoiceNumber: sort === "invoiceNumber",
-    bareNumberLabel:
-      isNumbered &&
-      isField &&
-      !sort &&
-      labelWords.length <= 1 &&
-      labelWords.every(({ text }) => text.startsWith("n")) &&
-      block.zone !== "footer",
+    bareNumberLabel: hasBareLabel,
     otherLabel: isAskedByLabel || (sort && sort !== "invoiceNumber"),
     numbered: isNumbered,
     inHeading: block.zone === "heading",
@@ -217,8 +247,11 @@ function signsOf(
       accounts.some((account) => account.start === start) ||
       /[£$€]/.test(text.charAt(start - 1)) ||
       isInAddress(code) ||
+      namesEstimate(block) ||
+      namesEstimate(block.before) ||
       (has(named(labels, ...LABELS).slice(-1), ...OTHER_LABELS) && !isAskedByLabel) ||
       (has(labels, "account") && has(wide, "sortCode", "routingNumber") && !isQuoted),
+    runTogether: isRunTogether(code) && !NOTICE_CODE.test(code.text),
     anotherBill: has(close, "previous"),
     endsIban: has(labels, "account") && accounts.some(({ key }) => key.endsWith(code.key)),
   };
@@ -236,11 +269,16 @@ export function* weighReferences(
   const counts = tally(codes.map(({ key }) => key));
   const cells = new Set(codes.map(({ sentence }) => sentence.block));
   const accountsByPage = groupBy(accounts, ({ sentence }) => sentence.block.page);
-  const wanted = distinctBy(askedFor(document), ({ name, first }) => `${name} ${first.text}`);
+  const starts = new Set(codes.map(({ start }) => start));
+  // "Quoting QN4091" asks for that code, and for no other number that its sentence names.
+  const givesCode = ({ name, last }: Cue) => name === "quote" && starts.has(last.next.start);
+  const wanted = distinctBy(
+    askedFor(document, givesCode),
+    ({ name, first }) => `${name} ${first.text}`,
+  );
 
-  const asksForText =
-    wanted.length === 0 &&
-    sentencesWith(document, "paymentReference").some(({ cues }) => has(cues, "quote", "ask"));
+  const saysWhatToQuote =
+    wanted.length > 0 || sentencesWith(document, "paymentReference").some(asksForReference);
   const candidates = yield* pausableFlatMap(yield* inContext(codes, LABELS), (code) =>
     hasChance(code, wanted) ? code : [],
   );
@@ -262,7 +300,7 @@ export function* weighReferences(
       code,
       Object.assign(signs, {
         notWhatIsAsked:
-          asksForText &&
+          saysWhatToQuote &&
           !(
             signs.askedFor ||
             signs.quoted ||
@@ -272,7 +310,11 @@ export function* weighReferences(
             signs.noticeCode
           ),
         onlyLabelled:
-          labelled.size === 1 && signs.otherLabel && code.sentence.block.zone !== "footer",
+          labelled.size === 1 &&
+          signs.otherLabel &&
+          code.sentence.block.zone !== "footer" &&
+          // Then it is the only one because the bill's own was not read.
+          !labelsBillNumber(document),
         repeated: (counts.get(code.key) ?? 0) > 1,
         inColumn:
           !isLabelled && [above, below].some((cell) => cell && cells.has(cell) && cell.isBareValue),

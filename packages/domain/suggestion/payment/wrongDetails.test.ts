@@ -1023,3 +1023,54 @@ describe("what only looks like an offer, an old payment or an old price", () => 
     ],
   ])("%s, %s: %s", check);
 });
+
+describe("a table that has lost its layout", () => {
+  it.each([
+    [
+      "en",
+      "Penalty notice",
+      "Postage\n£15.00\nReduced fine, pay by 17/03/2027\n£44.00\nFull fine, pay by 07/05/2027\n£57.00",
+      "03-17 44.00",
+    ],
+    [
+      "en",
+      "Your payment plan",
+      "You have paid £200.00 of £640.00, and so the balance of £440.00 is to be paid as follows:\nfirst by 15/03/2027 £150.00\nthen by 15/04/2027 £290.00",
+      "03-15 150.00",
+    ],
+    [
+      "de",
+      "Rechnung",
+      "Total CHF 300.00\nZahlbar bis 02.04.2027\n\nZahlteil\nWährung Betrag\nCHF 200.00",
+      "04-02 200.00",
+    ],
+  ])("in %s, under %j: %j", check);
+});
+
+describe("a debit that failed is to pay by hand, although the next one will be collected", () => {
+  it.each([
+    [
+      "fr",
+      "Rejet de votre prélèvement",
+      "Merci de régler 71,30 € avant le 20 mars en indiquant votre numéro de contrat.\n\nLa mensualité suivante sera prélevée le 1er avril.",
+      "03-20 71.30",
+    ],
+    [
+      "nl",
+      "Automatische incasso mislukt",
+      "Maak € 71,30 uiterlijk 20 maart over onder vermelding van 50448120.\n\nDe premie van april schrijven wij gewoon af.",
+      "03-20 71.30",
+    ],
+  ])("in %s", check);
+});
+
+it('tells the "du" of "total du mois" from "total dû"', () => {
+  const bill = (rows) => `${rows}\n\nÀ régler avant le 26/03/2027.`;
+  check(
+    "fr",
+    "Facture",
+    bill("Total du mois   104,70 €\n\n\n\n\nNet à payer   87,15 €"),
+    "03-26 87.15",
+  );
+  check("fr", "Facture", bill("Total   104,70 €\n\n\n\n\nTotal du   87,15 €"), "03-26 87.15");
+});

@@ -199,7 +199,7 @@ export const post: PostWords = {
   paymentReference: `betalingskenmerk, betaalkenmerk, betalingsreferentie, onder vermelding van,
     o.v.v., ovv, mededeling, als omschrijving, met omschrijving, met kenmerk, bij de omschrijving,
     onder vermelding van uw kenmerk, vermeld uw kenmerk`,
-  reference: "kenmerk, referentie, ref, uw kenmerk is, uw referentie is",
+  reference: "kenmerk, referentie, ref, uw kenmerk is, uw referentie is, omschrijving",
   quote: "vermeld*, onder vermelding van, o.v.v., ovv, noem, zet, gebruik, gebruikt, schrijf",
   number: "nummer, nr, no",
   invoiceNumber: "factuurnummer, factuurnr, notanummer, notanr, declaratienummer",
