@@ -95,6 +95,30 @@ I allow my child to visit the castle on 9 February.`);
   ]);
 });
 
+it.each([
+  [
+    "Could you pay less?",
+    "Our fixed tariff would save a home like yours a good deal of money,\nand you may join it until 15 January. Your meter is read on 31 March.",
+    ["Could you pay less?", "Your meter is read"],
+  ],
+  [
+    "Come to the fair!",
+    "The stalls open on 9 February. Please bring your cakes by 8 February.",
+    ["Come to the fair!", "Come to the fair! Please bring your cakes"],
+  ],
+  [
+    "Library",
+    "The new shelves in the reading room have now been built and painted,\nbut all borrowed books must come back by 15 January.",
+    ["Library: All borrowed books must come back"],
+  ],
+])("makes titles that read well under %j", (heading, body, titles) => {
+  const letter = linesOf(
+    `Dear parents,\n\nHere is our news for the first weeks of the new year.\n\n${heading}\n${body}\n\nThe office is closed on 4 May for a day of staff training.`,
+  );
+  const found = tasksOf(startBlocks(letter, contextIn("en-GB"))).map(([title]) => title);
+  expect(found.slice(0, titles.length)).toEqual(titles);
+});
+
 it("keeps sums and accounts out of titles and notes", () => {
   const letter = linesOf(`Dear parents,
 

@@ -1,6 +1,6 @@
 import type { ReadingContext } from "../suggestion/dates/readingContext";
 import { has } from "../suggestion/document/cues";
-import { type Block, lettered } from "../suggestion/document/document";
+import { type Block, type Sentence, lettered } from "../suggestion/document/document";
 import { gapBetween, walk } from "../suggestion/document/neighbours";
 import { LARGE_PRINT } from "../suggestion/document/zones";
 import { withoutMoney } from "../suggestion/payment/withoutMoney";
@@ -17,6 +17,7 @@ const SECTION_PARAGRAPHS = 3;
 // In line heights.
 const PARAGRAPH_GAP = 2.6;
 const SLACK = 0.2;
+const BUT_OR = /^(?:but|or|aber|oder|mais|ou|pero|oppure|maar)$/;
 
 const isParagraph = (block: Block) => block.isProse || /\D[.!?]$|\d{4}[.!]$/.test(block.text);
 
@@ -69,15 +70,22 @@ export function headingOf(block: Block): Block | undefined {
   return isOwn && isHeading(nearest) ? nearest : undefined;
 }
 
+/** Past the "and" or "but" that tied these words to the rest of their sentence. */
+function startOf({ start }: Span, { words }: Sentence): number {
+  const first = words.find((word) => word.start === start);
+  const isTie = first && (first.is.and || BUT_OR.test(first.text));
+  return isTie ? first.next.start : start;
+}
+
 /** What a passage says: its sentence, or the clause with the date if that is too long. */
 function ownWordsOf({ block, date, ...passage }: Passage, context: ReadingContext) {
   const { sentence, clause } = date;
   const says = (span: Span, atLeast = 1) =>
     lettered(sentence.words).filter((word) => overlap(word, span) && !overlap(word, date)).length >=
     atLeast;
-  const textOf = ({ start, end }: Span) =>
+  const textOf = (span: Span) =>
     block.text
-      .slice(start - block.start, end - block.start)
+      .slice(startOf(span, sentence) - block.start, span.end - block.start)
       .replace(unicodeGlobal`-\n(?=\p{Ll})|\n|[\s,;]+$`, "");
   const part = {
     start: Math.max(passage.start, sentence.start),
@@ -113,8 +121,14 @@ export function titleOf(passage: Passage, naming: Naming, context: ReadingContex
     : !own.isWhole || passage.date.action === "pay";
   if (letterTitle && saysLittle) return letterTitle;
   if (!heading) return fitted(own.text || passage.block.text);
-  // A trip gets its heading alone, and the deadline for its form says which it is.
   const name = heading.text.replace(/\n|:$/g, "");
+  // A question is answered first. What follows it in a sentence of its own is other news.
+  if (name.endsWith("?") && own.isWhole && passage.date.sentence !== section[0]?.date.sentence)
+    return fitted(own.text);
+  // A trip gets its heading alone, and the deadline for its form says which it is.
   const event = section.find(({ date }) => !date.isLimit);
-  return fitted(passage === event || !own.text ? name : `${name}: ${own.text}`);
+  // "You may join it" means nothing without the rest of its advert.
+  const isScrap = !own.isWhole && has(passage.date.wide, "offer", "may");
+  if (passage === event || !own.text || isScrap) return fitted(name);
+  return fitted(`${name}${/[?!…]$/.test(name) ? "" : ":"} ${own.text}`);
 }
