@@ -3,6 +3,7 @@ import { daysBetween } from "../../time/wallTime";
 import type { Page } from "../text/page";
 import { findOwnDate } from "./ownDate";
 import type { DateContext, Phrase } from "./phrase";
+import { endsProhibition } from "./prohibition";
 import { resolvePhrase } from "./resolvePhrase";
 import { cueOf, runsTo } from "./surroundings";
 import { type Verdict, verdictOn } from "./verdicts";
@@ -35,7 +36,7 @@ export function judgePhrases(page: Page, phrases: Phrase[], { now }: DateContext
     // The year of "1 October to 31 December 2026" is that of its start too.
     if (rangeDays[index] && (found[index + 1]?.due ?? due).date < now.date) return "none";
     const isAside = cue === "replaced" || (cue === "aside" && page.lines.length > 2);
-    if (isAside) return "aside";
+    if (isAside || endsProhibition(phrase)) return "aside";
 
     const start = found[index - 1];
     // The end of a time to pay in, or of a permit that is running, is a deadline.

@@ -1,6 +1,7 @@
 import { type Pausable, pausableMap } from "../../time/pausable";
 import { daysBetween } from "../../time/wallTime";
 import { isLedBy } from "../dates/findPhrases";
+import { endsProhibition } from "../dates/prohibition";
 import { has, isDenied, named } from "../document/cues";
 import type { Cue, Document } from "../document/document";
 import { ENOUGH, evidenceOf, scoreOf, tally, weighEvidence } from "../document/weigh";
@@ -186,6 +187,7 @@ function signsAgainst(
       !calledDue &&
       !has(wide, "negation") &&
       !has(leadIn, ...DEADLINE_VERBS),
+    prohibition: phrase && isLimit && endsProhibition(phrase),
     aside: has(wide, "aside") || has(nearby, "aside"),
     otherBusiness: isVisit && !good.fitsHeading && has(heading, "bill", "reminder", "amountDue"),
     nothingToDo: isSettled && !isStillAsked,

@@ -142,6 +142,7 @@ export const WEIGHTS = {
     offer: -3,
     advert: -6,
     notBefore: -8,
+    prohibition: -12,
     aside: -3.5,
     otherBusiness: -3.5,
     nothingToDo: -3,

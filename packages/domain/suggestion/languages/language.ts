@@ -82,6 +82,15 @@ type Vocabulary = RepeatWords & {
   aside: Words;
   /** The first day on which something can be done, which gives way to the last. */
   notBefore: Words;
+  /** These ask the reader not to do something: "please don't". */
+  doNot: Words;
+  /** So do these where they open a clause, or stand beside a date after one of `please`. */
+  not: Words;
+  please: Words;
+  /** Beside one of these, a "not" forbids nothing: "don't forget", */
+  stillAsked: Words;
+  /** nor does it after one of these. */
+  if: Words;
   openingHours: Words;
   /** These mean opening hours only straight before a day or time. */
   open: Words;
