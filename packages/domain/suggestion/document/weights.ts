@@ -230,6 +230,7 @@ export const WEIGHTS = {
     repeated: 0.5,
     aboveFooter: 1,
     readersOwn: -10,
+    besideDebit: -4,
     forOtherUse: -4,
   },
 
@@ -240,6 +241,7 @@ export const WEIGHTS = {
     noticeCode: 6,
     askedFor: 4,
     askedForByName: 1.5,
+    askedForInFull: 1,
     quoted: 4,
     onlyQuoted: -1,
     withPayment: 3,

@@ -18,9 +18,9 @@ export function* chooseAmount(
   const survey = yield* surveySums(bill, date);
   const candidates = yield* weighAmounts(bill, survey, sumsByDate(bill, date, survey.sums));
   const winner = clearWinner(candidates);
-  if (!winner) return;
-  const { best, all } = carriedToEnd(winner, candidates, amounts);
-  if (isDoubtful(best, all, bill, date)) return;
+  const carried = winner && carriedToEnd(winner, candidates, amounts);
+  if (!carried || isDoubtful(carried.best, carried.all, bill, date)) return;
+  const { best, all } = carried;
   // A sum that follows from those before it was read rightly.
   const earlier = amounts.filter(({ start }) => start < best.start).slice(-3);
   return isWorkedOut(best, earlier) || !isMisread(best, all) ? best : undefined;

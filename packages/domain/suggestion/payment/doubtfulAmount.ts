@@ -6,7 +6,7 @@ import { isSmallPrint } from "../document/zones";
 import type { Bill } from "./bill";
 import type { Amount } from "./findAmounts";
 import { hasFeeOnTop, standsInForMissingSum } from "./missingSum";
-import { isSubtotal } from "./runningTotal";
+import { isOneRowOfMany, isSubtotal, opensRowOfTotals } from "./runningTotal";
 import { isPart } from "./surveySums";
 import { SURE, type WeighedAmount } from "./weighAmounts";
 
@@ -65,6 +65,13 @@ function isDateForOther(best: WeighedAmount, all: WeighedAmount[]): boolean {
   return own !== undefined && own.key !== best.key && own.score >= ENOUGH && more.length === 0;
 }
 
+/** "Including VAT" labels a total, or else the tax in a larger sum. */
+const isTaxOrNet = (sum: Amount, all: Amount[]) =>
+  isPart(sum) ||
+  (has(sum.close, "part") &&
+    !has(sum.close, "total") &&
+    all.some(({ key }) => Number(key) > Number(sum.key)));
+
 /** Whether the document gives reason to think that another sum than the best one is meant. */
 export function isDoubtful(
   best: WeighedAmount,
@@ -80,13 +87,14 @@ export function isDoubtful(
   if (hasMoreOnTop(best, document) || hasFeeOnTop(best, all)) return true;
   if (date && !best.isDue && isForOtherThanTotal(date, best)) return true;
   if (isDateForOther(best, all)) return true;
-  if (!best.isAskedFor && isSubtotal(best, amounts)) return true;
+  if (!best.isAskedFor && (isSubtotal(best, amounts) || opensRowOfTotals(best, all))) return true;
+  if (!best.isDue && best.score <= SURE && isOneRowOfMany(best, amounts)) return true;
   if (hasRivalWithin(LEVEL) || standsInForMissingSum(best, rivals, bill, date)) return true;
   return (
     best.score < SURE &&
     (hasRivalWithin(NEAR) ||
       best.isItem ||
-      (isPart(best) && !best.isDue) ||
+      (!best.isDue && isTaxOrNet(best, all)) ||
       (!best.isField && isSmallPrint(best.sentence.block)))
   );
 }

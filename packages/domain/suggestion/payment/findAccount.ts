@@ -10,9 +10,14 @@ import type { CueName } from "../languages/postWords";
 
 /** `key` is the number as a bank's form takes it. */
 export type AccountNumber = Value & { key: string };
+type WeighedAccount = AccountNumber & { score: number };
 
 const IBAN_START = /[A-Z1l]{2}(?<![A-Z\d]{2}(?<!IBAN)..) ?[\dOIl]{2}(?=[A-Za-z\d ]{11})/g;
 const SHORTEST_IBAN = 15;
+const MAX_LETTERS = 6;
+const MISREAD_SIGNS = 3;
+/** Accounts whose scores are closer than this are about as likely. */
+const NEAR = 2;
 const PLACES: Record<string, string> = { "0-9": "0", "A-Z": "A" };
 const LABELS: CueName[] = ["ownAccount", "otherAccount", "sortCode", "routingNumber", "account"];
 
@@ -57,11 +62,9 @@ export function* findIbanShapes(document: Document): Pausable<AccountNumber[]> {
   });
 }
 
-function* choose(
-  document: Document,
-  accounts: AccountNumber[],
-): Pausable<AccountNumber | undefined> {
-  if (accounts.length === 0) return;
+/** The accounts that may be the one to pay into, best first. */
+function* rank(document: Document, accounts: AccountNumber[]): Pausable<WeighedAccount[]> {
+  if (accounts.length === 0) return [];
   const counts = tally(accounts.map(({ key }) => key));
   const found = yield* inContext(accounts, LABELS);
   const own = new Set(
@@ -81,6 +84,10 @@ function* choose(
 
       aboveFooter: sentence.block.zone !== "footer",
       readersOwn: own.has(key),
+      // "The debit from … came back."
+      besideDebit:
+        has(sentence.cues, "debit", "noDebit") &&
+        !has(wide, "pay", "ask", "payee", "quote", "paymentReference"),
       forOtherUse: has(
         [
           ...close,
@@ -91,7 +98,20 @@ function* choose(
     });
     return { ...account, score };
   });
-  return ranked(candidates)[0];
+  return ranked(candidates);
+}
+
+/** Also with a misread digit, but neither a masked one, a creditor's ID nor a tax number and its next words. */
+const couldBeIban = ({ key }: AccountNumber) =>
+  isIban(key) || (!/XX|ZZZ/.test(key) && key.replace(/\d/g, "").length <= MAX_LETTERS);
+
+/** Where the best one was misread, only itself from another place will do, or one that is about as good. */
+function chooseIban(shapes: WeighedAccount[]): AccountNumber | undefined {
+  const [best] = shapes;
+  if (!best) return;
+  const isSame = (key: string) =>
+    Array.from(key).filter((sign, place) => sign !== best.key[place]).length <= MISREAD_SIGNS;
+  return shapes.find(({ key, score }) => isIban(key) && (score > best.score - NEAR || isSame(key)));
 }
 
 function* labelled(
@@ -120,14 +140,13 @@ function* labelled(
 
 /** The account to pay into: an IBAN, and a British or American bank's code with an account number. */
 export function* findAccount(document: Document, ibanShapes: AccountNumber[]) {
-  const ibans = ibanShapes.filter(({ key }) => isIban(key));
   const sortCodes = yield* labelled(document, /\b\d\d-?\s?\d\d-?\s?\d\d\b/g, "sortCode");
   const routingNumbers = (yield* labelled(document, /\b\d{9}\b/g, "routingNumber")).filter(
     ({ key }) => isRoutingNumber(key),
   );
-  const iban = yield* choose(document, ibans);
-  const sortCode = yield* choose(document, sortCodes);
-  const routingNumber = yield* choose(document, routingNumbers);
+  const iban = chooseIban(yield* rank(document, ibanShapes.filter(couldBeIban)));
+  const [sortCode] = yield* rank(document, sortCodes);
+  const [routingNumber] = yield* rank(document, routingNumbers);
   const bank = (sortCode ?? routingNumber)?.sentence.block;
   if (!bank) return { iban };
 

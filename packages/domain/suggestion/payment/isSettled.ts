@@ -119,7 +119,8 @@ export function isSettled(
 
   const requests = stating("ask").filter(
     (each) =>
-      (has(each.cues, "pay", "amountDue") || (has(each.cues, "reach") && withAmount.has(each))) &&
+      (has(each.cues, "pay", "amountDue") ||
+        (has(each.cues, "reach", "send") && withAmount.has(each))) &&
       !has(each.cues, "collects", "debit", "noAction") &&
       // "Please quote this number when you pay" asks for no money.
       (!has(each.cues, "quote") || withAmount.has(each) || setsTimeLimit(each)) &&

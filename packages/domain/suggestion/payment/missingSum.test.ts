@@ -37,6 +37,13 @@ describe("a total that goes on gives way to the last one, or to none", () => {
     ],
     ["en", "Total   £100.00\nYour cheque   -£30.00", "-"],
     ["en", "Total   £100.00\nPrevious balance   £30.00", "-"],
+    ["de", "Summe   2.900,00 €   210,00 €\nIhr Teil steht rechts.", "-"],
+    [
+      "en",
+      "We billed £80.00 and £20.00, so £100.00. After your transfer of £30.00 it comes to £70.00.",
+      "70.00",
+    ],
+    ["de", "Heizung   90,00 €\ninkl. MwSt   14,37 €", "-"],
     ["en", "Total   £100.00\nLast year   £90.00", "100.00"],
     ["en", "Amount due   £100.00\nGift to our fund   £5.00\nTotal   £105.00", "100.00"],
     ["en", "Amount due   £120.00\nGas total   £70.00\nPower total   £50.00", "120.00"],

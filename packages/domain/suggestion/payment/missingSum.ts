@@ -73,9 +73,10 @@ export function standsInForMissingSum(
   date: WeighedDate | undefined,
 ): boolean {
   if (best.isWithDate || has(best.close, "minimum")) return false;
-  if (date && (isWholeOfPlan(best, date, bill) || (!best.isDue && hasLostItsSum(date, bill))))
-    return true;
-  return isBeatenByBlank(best, rivals, bill);
+  if (date && isWholeOfPlan(best, date, bill)) return true;
+  // What is called due is mostly what the date's sentence repeats.
+  const mayDiffer = date && (!best.isDue || has(date.wide, "instalment", "share"));
+  return (mayDiffer && hasLostItsSum(date, bill)) || isBeatenByBlank(best, rivals, bill);
 }
 
 /** A fee that has been charged follows a bare price, which is then not all. */

@@ -11,6 +11,7 @@ import type { WeighedAmount } from "./weighAmounts";
 const MAX_ROWS = 4;
 /** Enough for that many rows of several columns. */
 const MAX_SUMS = 16;
+const MAX_TOTALS = 5;
 // In line heights.
 const TABLE_GAP = 3.5;
 
@@ -35,50 +36,46 @@ function sumsAfter(total: Amount, amounts: Amount[]): Amount[] {
 const comesOff = ({ key, close }: Amount) =>
   Number(key) < 0 || has(close, "received", "share", "credit", "paid");
 
-/** What it does to the total above it, in cents. A `part` can be a tax or a payment on account. */
+/** What it can do to the total before it, in cents. A tax is a `part`, and so is a sum on account. */
 function effectsOf(sum: Amount): number[] {
   const cents = Math.abs(centsOf(sum.key));
-  return comesOff(sum) ? [-cents] : has(sum.close, "part") ? [cents, -cents] : [cents];
+  return comesOff(sum) ? [-cents] : has(sum.close, "part", "pay") ? [cents, -cents] : [cents];
+}
+
+/** Whether `next`, which the sums `between` lead to from a total, is the one to pay instead. */
+function takesOver(next: WeighedAmount, total: WeighedAmount, between: Amount[]): boolean {
+  if (next.score < ENOUGH || has(next.wide, "condition", "unless", "discount")) return false;
+  // What is due grows by a fee, but not by the instalments to come or by a donation.
+  return (
+    next.isDue || !total.isDue || (isTotal(next) && between.some(({ close }) => has(close, "fee")))
+  );
 }
 
 /** The later sum that this one goes into, as "Total" does into "Balance" by way of "Paid". */
-function nextTotal(
-  total: WeighedAmount,
-  all: WeighedAmount[],
-  amounts: Amount[],
-): WeighedAmount | undefined {
+function nextTotal(total: WeighedAmount, all: WeighedAmount[], amounts: Amount[]) {
   const sums = sumsAfter(total, amounts);
   let results = [centsOf(total.key)];
   for (const [index, sum] of sums.entries()) {
-    const next =
-      index > 0 && results.includes(centsOf(sum.key)) && all.find((each) => each === sum);
-    if (next) {
-      // What is due grows by a fee, but not by the instalments to come or by a donation.
-      const takesOver =
-        next.isDue ||
-        (isTotal(next) &&
-          (!total.isDue || sums.slice(0, index).some(({ close }) => has(close, "fee"))));
-      const isCertain = next.score >= ENOUGH && !has(next.wide, "condition", "unless", "discount");
-      return takesOver && isCertain ? next : undefined;
-    }
+    const isResult = index > 0 && results.includes(centsOf(sum.key));
+    const next = isResult && all.find((each) => each === sum);
+    if (next) return takesOver(next, total, sums.slice(0, index)) ? next : undefined;
     results = results.flatMap((result) => effectsOf(sum).map((effect) => result + effect));
   }
 }
 
-/** The sums without the totals on the way to the last one, which takes over the best one's score. */
-export function carriedToEnd(
-  best: WeighedAmount,
-  all: WeighedAmount[],
-  amounts: Amount[],
-): { best: WeighedAmount; all: WeighedAmount[] } {
-  const next = !best.isWithDate && nextTotal(best, all, amounts);
-  if (!next) return { best, all };
-  next.score = best.score;
-  return carriedToEnd(
-    next,
-    all.filter(({ key }) => key !== best.key),
-    amounts,
-  );
+/**
+ * The last total that the best sum goes into, with that one's score, and all sums but the totals on
+ * the way. Nothing for a long running balance.
+ */
+export function carriedToEnd(best: WeighedAmount, all: WeighedAmount[], amounts: Amount[]) {
+  let carried = { best, all };
+  for (let count = 0; count < MAX_TOTALS; count++) {
+    const total = carried.best;
+    const next = !total.isWithDate && nextTotal(total, carried.all, amounts);
+    if (!next) return carried;
+    next.score = best.score;
+    carried = { best: next, all: carried.all.filter(({ key }) => key !== total.key) };
+  }
 }
 
 /** A payment, a fee or an old balance follows it, and what that comes to was not read. */
@@ -93,3 +90,22 @@ export function isSubtotal(total: Amount, amounts: Amount[]): boolean {
     change && !amounts.some(({ key, start }) => key === total.key && start >= change.start),
   );
 }
+
+/** A row of totals has one for each column, and its label stands beside the first. */
+export function opensRowOfTotals(total: WeighedAmount, all: WeighedAmount[]): boolean {
+  const { block } = total.sentence;
+  const next = all[all.indexOf(total) + 1];
+  if (!total.isField || !next || next.key === total.key || next.isOldPrice) return false;
+  const cell = next.sentence.block;
+  return cell === block
+    ? next.start === total.end + 1
+    : cell === block.after && cell.isBareValue && total.label === block.before?.words;
+}
+
+/** A mere line of a table, which goes on with sums that may be asked for just as well. */
+export const isOneRowOfMany = (sum: Amount, amounts: Amount[]): boolean =>
+  sum.isField &&
+  !isTotal(sum) &&
+  sumsAfter(sum, amounts).some(
+    ({ key, close }) => key !== sum.key && !has(close, "fee", "threat", "part", "included"),
+  );

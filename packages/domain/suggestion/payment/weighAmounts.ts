@@ -21,6 +21,7 @@ export type WeighedAmount = Amount & {
   isWithDate: boolean;
   /** One of a column, with no label of its own. */
   isItem: boolean;
+  isOldPrice: boolean;
 };
 
 /** A sum with less may have won only because the right one was missed. */
@@ -184,6 +185,13 @@ export function weighAmounts(
     const { isWithDate } = role;
     const isDue = role.isCalledDue || isWithDate;
     const isAskedFor = isDue || has(close, "pay", "due");
-    return Object.assign(amount, { score, isItem: layout.inColumn, isAskedFor, isDue, isWithDate });
+    return Object.assign(amount, {
+      score,
+      isItem: layout.inColumn,
+      isOldPrice: layout.oldPrice,
+      isAskedFor,
+      isDue,
+      isWithDate,
+    });
   });
 }

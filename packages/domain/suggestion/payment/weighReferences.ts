@@ -234,6 +234,10 @@ function signsOf(
     askedForByName: wanted.some(({ first }) =>
       names.some((name) => name.first.text.slice(0, 5) === first.text.slice(0, 5)),
     ),
+    // "Our reference", and not "Client's reference".
+    askedForInFull: wanted.some(({ first: { text, previous } }) =>
+      names.some(({ first }) => first.text === text && first.previous.text === previous.text),
+    ),
     quoted: isQuoted,
     // "Under", "add" and "state" come before many a number.
     onlyQuoted: isQuoted && !isAboutPaying && labels.length === 0 && !has(close, "ask"),
@@ -291,6 +295,8 @@ export function* weighReferences(
       .filter(({ signs }) => (signs.otherLabel || signs.invoiceNumber) && !signs.notAReference)
       .map(({ code }) => code.key),
   );
+  // Where the bill's own number has a label, another is the only one because that was not read.
+  const hasOneNumber = labelled.size === 1 && !labelsBillNumber(document);
   return yield* pausableMap(cases, ({ code, signs }) => {
     const { above, below, before, cues } = code.sentence.block;
     const isLabelled = has(cues.concat(before?.cues ?? []), ...LABELS);
@@ -309,12 +315,7 @@ export function* weighReferences(
             signs.checkDigits ||
             signs.noticeCode
           ),
-        onlyLabelled:
-          labelled.size === 1 &&
-          signs.otherLabel &&
-          code.sentence.block.zone !== "footer" &&
-          // Then it is the only one because the bill's own was not read.
-          !labelsBillNumber(document),
+        onlyLabelled: hasOneNumber && signs.otherLabel && code.sentence.block.zone !== "footer",
         repeated: (counts.get(code.key) ?? 0) > 1,
         inColumn:
           !isLabelled && [above, below].some((cell) => cell && cells.has(cell) && cell.isBareValue),

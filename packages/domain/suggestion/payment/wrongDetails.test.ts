@@ -1,6 +1,12 @@
 import { describe, expect, it } from "vitest";
 
-import { checkLetter as check, dayOf, drawnPage, read } from "../../../../test/suggestion/letters";
+import {
+  checkLetter as check,
+  dayOf,
+  drawnPage,
+  read,
+  readLetter,
+} from "../../../../test/suggestion/letters";
 
 describe("a table of payments gives the next open one", () => {
   it.each([
@@ -1074,3 +1080,27 @@ it('tells the "du" of "total du mois" from "total dû"', () => {
   );
   check("fr", "Facture", bill("Total   104,70 €\n\n\n\n\nTotal du   87,15 €"), "03-26 87.15");
 });
+
+describe("no other account stands in for one that was misread", () => {
+  const [PAYEE, MISREAD, OTHER] = [
+    "DE89 3704 0044 0532 0130 00",
+    "DE89 3704 0044 0532 0180 00",
+    "DE02 1203 0000 0000 2020 51",
+  ];
+  it.each([
+    [`Die Lastschrift von ${OTHER} kam zurück.`, undefined],
+    [`Für Kautionen führen wir ${OTHER}.`, undefined],
+    [`IBAN ${PAYEE}`, PAYEE.replaceAll(" ", "")],
+  ])("%s", (rest, iban) => {
+    const body = `Bitte überweisen Sie 20,00 € bis 02.04.2027 auf ${MISREAD}.\n\n\n\n\n\n${rest}`;
+    expect(readLetter("de", "Rechnung", body).document?.payment?.iban?.value).toBe(iban);
+  });
+});
+
+it("asks for the rest of a bill that an insurer has settled in part", () =>
+  check(
+    "en",
+    "Your account",
+    "Your insurer has now settled the claim.\n\nPlease send us the last £86.20 by 19 March.",
+    "03-19 86.20",
+  ));

@@ -93,7 +93,7 @@ export const post: PostWords = {
     schadedatum, afgegeven, behandeling van, aanvraag van, besluit van, getekend op`,
   previous: "vorig, vorige, eerder, eerdere, laatste betaling, afgelopen jaar",
   next: `volgende factuur, volgende nota, volgende afrekening, volgend jaar, nieuwe termijnbedrag,
-    nieuw termijnbedrag, voortaan, volgende controle`,
+    nieuw termijnbedrag, voortaan, volgende controle, volgende facturen`,
   starts:
     "vanaf, met ingang, ingangsdatum, gaat in, ingaan, stijgt, verandert, wijzigt, begint, start",
   ends: `verloopt, verlopen, geldig tot, eindigt, einddatum, loopt af, afloopt, loopt tot, vast tot,
@@ -169,7 +169,7 @@ export const post: PostWords = {
     uw deel, over te maken, totaal verschuldigd, achterstallig bedrag, vordering, te voldoen voor,
     te betalen op, te betalen uiterlijk, te betalen voor`,
   total: `totaal, totaalbedrag, totale, factuurbedrag, factuurtotaal, notabedrag, eindbedrag, saldo,
-    jaarpremie, in totaal, samen, totaalprijs`,
+    jaarpremie, in totaal, samen, totaalprijs, eindsaldo`,
   amount: "bedrag, het bedrag, kosten, kost, prijs, *bijdrage, premie, *bedrag",
   part: `subtotaal, btw, b.t.w., excl, exclusief, ex, netto, aanbetaling, voorschot*, al betaald,
     stukprijs, verzendkosten, waarde, grondslag, vergoed, hoofdsom, gedeclareerd, reeds ontvangen,
@@ -190,7 +190,7 @@ export const post: PostWords = {
 
   payee: "t.n.v., tnv, ten name van, op naam van, begunstigde, rekeninghouder",
   ownAccount: `uw rekening*, je rekening*, jouw rekening*, uw iban, je iban, uw bankrekening*,
-    van rekening*`,
+    van rekening*, bij ons bekend*`,
   otherAccount: "giften, oude",
   sortCode: "sort code",
   routingNumber: "routing",
