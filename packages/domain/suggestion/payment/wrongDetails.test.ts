@@ -1,14 +1,12 @@
 import { describe, expect, it } from "vitest";
 
-import { dayOf, drawnPage, read, readLetter } from "../../../../test/suggestion/letters";
-
-/** `expected` is the date, the amount and perhaps the reference, with "-" for none. */
-function check(language, heading, body, expected) {
-  const suggestion = readLetter(language, heading, body);
-  const { amount, reference } = suggestion.document?.payment ?? {};
-  const found = [dayOf(suggestion), amount?.value, reference?.value].map((value) => value ?? "-");
-  expect(found.slice(0, expected.split(" ").length).join(" ")).toBe(expected);
-}
+import {
+  checkLetter as check,
+  dayOf,
+  drawnPage,
+  read,
+  readLetter,
+} from "../../../../test/suggestion/letters";
 
 describe("a table of payments gives the next open one", () => {
   it.each([
@@ -1031,3 +1029,78 @@ describe("what only looks like an offer, an old payment or an old price", () => 
     ],
   ])("%s, %s: %s", check);
 });
+
+describe("a table that has lost its layout", () => {
+  it.each([
+    [
+      "en",
+      "Penalty notice",
+      "Postage\n£15.00\nReduced fine, pay by 17/03/2027\n£44.00\nFull fine, pay by 07/05/2027\n£57.00",
+      "03-17 44.00",
+    ],
+    [
+      "en",
+      "Your payment plan",
+      "You have paid £200.00 of £640.00, and so the balance of £440.00 is to be paid as follows:\nfirst by 15/03/2027 £150.00\nthen by 15/04/2027 £290.00",
+      "03-15 150.00",
+    ],
+    [
+      "de",
+      "Rechnung",
+      "Total CHF 300.00\nZahlbar bis 02.04.2027\n\nZahlteil\nWährung Betrag\nCHF 200.00",
+      "04-02 200.00",
+    ],
+  ])("in %s, under %j: %j", check);
+});
+
+describe("a debit that failed is to pay by hand, although the next one will be collected", () => {
+  it.each([
+    [
+      "fr",
+      "Rejet de votre prélèvement",
+      "Merci de régler 71,30 € avant le 20 mars en indiquant votre numéro de contrat.\n\nLa mensualité suivante sera prélevée le 1er avril.",
+      "03-20 71.30",
+    ],
+    [
+      "nl",
+      "Automatische incasso mislukt",
+      "Maak € 71,30 uiterlijk 20 maart over onder vermelding van 50448120.\n\nDe premie van april schrijven wij gewoon af.",
+      "03-20 71.30",
+    ],
+  ])("in %s", check);
+});
+
+it('tells the "du" of "total du mois" from "total dû"', () => {
+  const bill = (rows) => `${rows}\n\nÀ régler avant le 26/03/2027.`;
+  check(
+    "fr",
+    "Facture",
+    bill("Total du mois   104,70 €\n\n\n\n\nNet à payer   87,15 €"),
+    "03-26 87.15",
+  );
+  check("fr", "Facture", bill("Total   104,70 €\n\n\n\n\nTotal du   87,15 €"), "03-26 87.15");
+});
+
+describe("no other account stands in for one that was misread", () => {
+  const [PAYEE, MISREAD, OTHER] = [
+    "DE89 3704 0044 0532 0130 00",
+    "DE89 3704 0044 0532 0180 00",
+    "DE02 1203 0000 0000 2020 51",
+  ];
+  it.each([
+    [`Die Lastschrift von ${OTHER} kam zurück.`, undefined],
+    [`Für Kautionen führen wir ${OTHER}.`, undefined],
+    [`IBAN ${PAYEE}`, PAYEE.replaceAll(" ", "")],
+  ])("%s", (rest, iban) => {
+    const body = `Bitte überweisen Sie 20,00 € bis 02.04.2027 auf ${MISREAD}.\n\n\n\n\n\n${rest}`;
+    expect(readLetter("de", "Rechnung", body).document?.payment?.iban?.value).toBe(iban);
+  });
+});
+
+it("asks for the rest of a bill that an insurer has settled in part", () =>
+  check(
+    "en",
+    "Your account",
+    "Your insurer has now settled the claim.\n\nPlease send us the last £86.20 by 19 March.",
+    "03-19 86.20",
+  ));
