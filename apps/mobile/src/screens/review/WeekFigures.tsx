@@ -18,7 +18,7 @@ export function WeekFigures({ week: { count, proofCount, days } }: { week: Week 
         </Text>
         <Text size="detail" tone="muted" maxFontSizeMultiplier={1.3}>
           {t("review.done", { count })}
-          {proofCount > 0 && ` · ${t("review.withProof", { count: proofCount })}`}
+          {proofCount > 0 && ` ·\u00a0${t("review.withProof", { count: proofCount })}`}
         </Text>
       </View>
       <View aria-hidden className="min-h-18 flex-row items-end gap-1">
