@@ -19,9 +19,7 @@ import type { TaskSummary } from "../task/taskSummary";
 
 const MAX_EXCERPTS = 2;
 
-/** `word` is the one that the excerpt was chosen for. */
 export type Excerpt = {
-  word: string;
   source: AttachmentKind | "notes" | "steps" | "payment";
   pieces: Piece[];
 };
@@ -85,7 +83,7 @@ export async function describeMatches(
       if (!holder) continue;
       const line = excerptAround(holder.text, word, holder.searched);
       const pieces = highlightMatches(line, words);
-      excerpts.push({ word: word.join(), source: holder.source, pieces });
+      excerpts.push({ source: holder.source, pieces });
       unshown = missingFrom(line, unshown);
     }
     return { ...task, match: { title: highlightMatches(task.title, words), excerpts } };

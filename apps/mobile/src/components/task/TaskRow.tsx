@@ -12,6 +12,7 @@ import Animated from "react-native-reanimated";
 
 import { useDeferredOutOfSight } from "../../hooks/useDeferredOutOfSight";
 import { type RowSelection, selectionHandlers, useRowSelection } from "../../hooks/useRowSelection";
+import { useStable } from "../../hooks/useStable";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { openSheet } from "../../state/sheets";
@@ -21,10 +22,8 @@ import { Tap } from "../common/Tap";
 import { Text } from "../common/Text";
 import { PostponeSheet } from "../due/PostponeSheet";
 import { DragHandle } from "../sortable/DragHandle";
-import { ExcerptLine } from "./ExcerptLine";
-import { HighlightedText } from "./HighlightedText";
+import { RowMatch, RowTexts } from "./RowTexts";
 import { SelectBox } from "./SelectBox";
-import { TaskFacts } from "./TaskFacts";
 import { TaskTiles } from "./TaskTiles";
 import { TickCircle } from "./TickCircle";
 import { useCompletion } from "./useCompletion";
@@ -47,16 +46,8 @@ function SwipeHint({ toward }: { toward: Side }) {
   );
 }
 
-const Title = memo(function Title({ text, pieces }: { text: string; pieces?: Match["title"] }) {
-  return (
-    <Text weight="medium" numberOfLines={2}>
-      {pieces ? <HighlightedText pieces={pieces} /> : text}
-    </Text>
-  );
-}, dequal);
-
 type Props = {
-  task: TaskSummary & { match?: Match };
+  task: TaskSummary;
   now: Moment;
   /** Under a heading that names the day, only the time is shown. */
   isUnderItsDay?: boolean;
@@ -67,7 +58,7 @@ type Props = {
 };
 
 function SwipeableTaskRow({
-  task: { match, ...task },
+  task,
   selection,
   isMovable,
   ...placing
@@ -112,13 +103,7 @@ function SwipeableTaskRow({
             onAccessibilityAction={postpone}
             className={`flex-1 flex-row items-center gap-2 py-2.5 ${hasHandle ? "" : "pr-3"}`}
           >
-            <View className="flex-1">
-              <Title text={task.title} pieces={match?.title} />
-              <TaskFacts task={task} {...placing} />
-              {match?.excerpts.map((excerpt) => (
-                <ExcerptLine key={excerpt.word} excerpt={excerpt} />
-              ))}
-            </View>
+            <RowTexts task={task} {...placing} />
             <TaskTiles task={task} />
           </Tap>
           {hasHandle && <DragHandle id={task.id} name={task.title} />}
@@ -135,7 +120,15 @@ const styles = StyleSheet.create({
 // Each answer of a query is made of new objects, and a tick changes only one of them.
 const MemoisedTaskRow = memo(SwipeableTaskRow, dequal);
 
-export function TaskRow(props: Props) {
-  const selection = useRowSelection(props.task);
-  return <MemoisedTaskRow {...useDeferredOutOfSight({ ...props, selection })} />;
+export function TaskRow({
+  task: { match, ...task },
+  ...props
+}: Props & { task: { match?: Match } }) {
+  const selection = useRowSelection(task);
+  const shown = useDeferredOutOfSight({ row: { ...props, task, selection }, match });
+  return (
+    <RowMatch value={useStable(shown.match)}>
+      <MemoisedTaskRow {...shown.row} />
+    </RowMatch>
+  );
 }
