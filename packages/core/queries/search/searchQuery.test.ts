@@ -13,6 +13,7 @@ import { createTasks } from "../../commands/task/createTasks";
 import { deleteTasks } from "../../commands/task/deleteTasks";
 import { editTask } from "../../commands/task/editTask";
 import { requireTask } from "../../rows/task/taskRows";
+import { createMatchMemory } from "./matchMemory";
 import { searchTasks } from "./searchQuery";
 
 async function appWith(drafts) {
@@ -141,4 +142,30 @@ it("finds a task by its payment, for as long as it has that", async () => {
   expect([excerpt.source, shown(excerpt.pieces)]).toEqual(["payment", "Birch Ltd BP-[20417]"]);
   await app.write((tx) => setPayment(tx, ids[0], null));
   expect(await find("20417")).toEqual([]);
+});
+
+it("finds the same with a match memory, while the words and the tasks change", async () => {
+  const { app, ids } = await appWith([
+    { title: "Call Müller" },
+    { title: "Call the mill", notes: "About the mules" },
+    { title: "Muesli" },
+  ]);
+  const { findMatches, noteChange } = createMatchMemory();
+  app.store.onChange(noteChange);
+  async function expectSame(...queries) {
+    for (const query of queries) {
+      const search = (findIds) =>
+        app.read((db) => searchTasks(db, query, ["open", "done"], 20, undefined, findIds));
+      expect(await search(findMatches), query).toEqual(await search());
+    }
+  }
+
+  await expectSame("m", "mu", "mü", "mül", "mul", "mule", "mule c", "mule", "", "mue", "call");
+  await app.write((tx) => completeTask(tx, ids[0]));
+  await expectSame("call");
+  await app.write((tx) => editTask(tx, ids[2], { title: "Call about muesli" }));
+  await expectSame("call", "call gas");
+  const photo = { kind: "photo", filePath: "media/a.jpg", ocrText: "Gas" };
+  await app.write((tx) => addAttachment(tx, ids[1], photo));
+  await expectSame("call gas");
 });
