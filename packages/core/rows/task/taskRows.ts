@@ -140,12 +140,12 @@ export async function updateTasks(
   targets: Pick<Task, "id" | "listId">[],
   patch: Omit<SQLiteUpdateSetSource<typeof tasks>, "title" | "notes">,
 ): Promise<void> {
-  for (const ids of batches(targets.map((task) => task.id))) {
-    await tx.db
-      .update(tasks)
-      .set({ updatedAt: tx.now.instant, isUntouchedSuccessor: false, ...patch })
-      .where(isAmong(tasks.id, ids));
-  }
+  if (targets.length === 0) return;
+  const ids = targets.map((task) => task.id);
+  await tx.db
+    .update(tasks)
+    .set({ updatedAt: tx.now.instant, isUntouchedSuccessor: false, ...patch })
+    .where(isAmong(tasks.id, ids));
   for (const { listId } of targets) tx.changed.lists.add(listId);
   if (typeof patch.listId === "string") tx.changed.lists.add(patch.listId);
 }
