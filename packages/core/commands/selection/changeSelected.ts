@@ -2,7 +2,7 @@ import { isLater } from "@packages/domain/due/postponeOptions";
 import type { WallDate } from "@packages/domain/time/wallTime";
 
 import { requireList } from "../../rows/list/listRows";
-import { findTasks, updateEachTask } from "../../rows/task/manyTasks";
+import { type TaskRef, findTaskRefs, findTasks, updateEachTask } from "../../rows/task/manyTasks";
 import { recordForEach } from "../../rows/task/taskHistory";
 import { updateTasks } from "../../rows/task/taskRows";
 import type { Task } from "../../rows/task/taskTables";
@@ -13,13 +13,14 @@ import { deleteTasks, restoreTasks } from "../task/deleteTasks";
 import { postponedTo, sameTimeOn, saveDates } from "../task/postponeTasks";
 
 /** The tasks that were changed, as they were. Those to which a change does not apply are left out. */
-export type BulkChange = { tasks: Task[]; undo: Command<unknown> };
+export type BulkChange = { tasks: TaskRef[]; undo: Command<unknown> };
 
-const idsOf = (tasks: Task[]) => tasks.map((task) => task.id);
+const idsOf = (tasks: TaskRef[]) => tasks.map((task) => task.id);
 
 export async function completeSelected(tx: Tx, ids: string[]): Promise<BulkChange> {
-  const tasks = await findTasks(tx.db, ids, ["open"]);
-  await completeOpenTasks(tx, tasks);
+  const tasks = await findTaskRefs(tx.db, ids, ["open"]);
+  const repeating = await findTasks(tx.db, idsOf(tasks.filter((task) => task.repeats)), ["open"]);
+  await completeOpenTasks(tx, [...repeating, ...tasks.filter((task) => !task.repeats)]);
   return { tasks, undo: (later) => reopenTasks(later, idsOf(tasks)) };
 }
 
@@ -49,14 +50,14 @@ export async function dateSelected(
   return { tasks, undo: (later) => saveDates(later, tasks) };
 }
 
-async function moveTo(tx: Tx, tasks: Task[], listId: string): Promise<void> {
+async function moveTo(tx: Tx, tasks: TaskRef[], listId: string): Promise<void> {
   await requireList(tx.db, listId);
   await updateTasks(tx, tasks, { listId });
   await recordForEach(tx, tasks, { kind: "moved" });
 }
 
 export async function moveSelected(tx: Tx, ids: string[], listId: string): Promise<BulkChange> {
-  const living = await findTasks(tx.db, ids, ["open", "done"]);
+  const living = await findTaskRefs(tx.db, ids, ["open", "done"]);
   const tasks = living.filter((task) => task.listId !== listId);
   await moveTo(tx, tasks, listId);
   async function undo(later: Tx) {
@@ -69,7 +70,7 @@ export async function moveSelected(tx: Tx, ids: string[], listId: string): Promi
 }
 
 export async function deleteSelected(tx: Tx, ids: string[]): Promise<BulkChange> {
-  const tasks = await findTasks(tx.db, ids, ["open", "done"]);
+  const tasks = await findTaskRefs(tx.db, ids, ["open", "done"]);
   await deleteTasks(tx, tasks);
   return { tasks, undo: (later) => restoreTasks(later, idsOf(tasks)) };
 }

@@ -6,7 +6,7 @@ import type { Instant } from "@packages/domain/time/wallTime";
 
 import { findOpenInstance } from "../../queries/repeat/findOpenInstance";
 import { findUntouchedSuccessors } from "../../queries/repeat/successorQueries";
-import { findTasks, updateEachTask } from "../../rows/task/manyTasks";
+import { type TaskRef, findTasks, updateEachTask } from "../../rows/task/manyTasks";
 import { recordChanges, recordForEach } from "../../rows/task/taskHistory";
 import { UNEDITED, eraseTasks, noteDoneAgain, updateTasks } from "../../rows/task/taskRows";
 import type { Task } from "../../rows/task/taskTables";
@@ -29,7 +29,7 @@ export type Completion = {
  */
 async function saveCompletion(
   tx: Tx,
-  targets: Task[],
+  targets: TaskRef[],
   at: Instant | null,
   successorIds: Map<string, string | null>,
 ): Promise<void> {
@@ -72,12 +72,15 @@ export async function continueSeries(
   return successions[0]?.id;
 }
 
+/** A task that repeats must be given whole. */
 export async function completeOpenTasks(
   tx: Tx,
-  open: Task[],
+  open: (Task | TaskRef)[],
   { source = "app", at = tx.now.instant, ...completion }: Completion = {},
 ): Promise<void> {
-  const successions = open.flatMap((task) => successionOf(tx, task, { ...completion, at }));
+  const successions = open.flatMap((task) =>
+    "repeatRule" in task ? successionOf(tx, task, { ...completion, at }) : [],
+  );
   await createSuccessors(tx, successions);
   await saveCompletion(tx, open, at, new Map(successions.map(({ task, id }) => [task.id, id])));
   await recordChanges(

@@ -1,5 +1,5 @@
 import type { TaskStatus } from "@packages/domain/task/taskSchema";
-import { sql } from "drizzle-orm";
+import { isNotNull, sql } from "drizzle-orm";
 
 import { batches, readInBatches } from "../../store/batches";
 import { isAmong } from "../../store/isAmong";
@@ -15,6 +15,21 @@ export async function findTasks(
 ): Promise<Task[]> {
   const found = await readInBatches(taskIds, (ids) =>
     selectTasks(db).where(isAmong(tasks.id, ids)),
+  );
+  return found.filter((task) => statuses.includes(task.status));
+}
+
+/** Enough for `updateTasks`. Whole rows take several times as long to read. */
+export type TaskRef = Pick<Task, "id" | "listId">;
+
+/** Like `findTasks`, for a change that doesn't depend on what the tasks hold. */
+export async function findTaskRefs(db: Db, taskIds: string[], statuses: TaskStatus[]) {
+  const { id, listId, status, repeatRule } = tasks;
+  const found = await readInBatches(taskIds, (ids) =>
+    db
+      .select({ id, listId, status, repeats: isNotNull(repeatRule).mapWith(Boolean) })
+      .from(tasks)
+      .where(isAmong(id, ids)),
   );
   return found.filter((task) => statuses.includes(task.status));
 }
