@@ -9,8 +9,9 @@ import { seriesOf } from "@packages/domain/repeat/instanceIds";
 import { firstDue, slotFor } from "@packages/domain/repeat/seriesDates";
 import type { ChangeSource } from "@packages/domain/task/taskHistory";
 import { type TaskDraft, taskDraftSchema } from "@packages/domain/task/taskSchema";
-import { and, eq, inArray, min } from "drizzle-orm";
+import { min, sql } from "drizzle-orm";
 
+import { openIn } from "../../queries/list/listQueries";
 import { requirePro } from "../../queries/pro/proGate";
 import { insertWholeTasks } from "../../rows/content/taskParts";
 import { lists } from "../../rows/list/listTables";
@@ -31,13 +32,21 @@ async function alreadySaved(db: Db, drafts: TaskDraft[]): Promise<Set<string>> {
   return new Set(saved.map((task) => task.id));
 }
 
-async function topSortIndex(db: Db, listIds: string[]): Promise<number> {
-  const [top] = await db
-    .select({ sortIndex: min(tasks.sortIndex) })
+/** For the Inbox and each of these lists that exists, the `sortIndex` of its first open task. */
+async function readListTops(db: Db, listIds: string[]): Promise<Map<string, number | null>> {
+  const top = db
+    .select({ top: min(tasks.sortIndex) })
     .from(tasks)
-    .where(and(inArray(tasks.listId, [...new Set(listIds)]), eq(tasks.status, "open")));
-  return top?.sortIndex ?? 0;
+    .where(openIn(lists.id));
+  const rows = await db
+    .select({ id: lists.id, top: sql<number | null>`${top}` })
+    .from(lists)
+    .where(isAmong(lists.id, [...new Set([INBOX_ID, ...listIds])]));
+  return new Map(rows.map(({ id, top }) => [id, top]));
 }
+
+/** Loads and compiles the check of a draft, which would hold up the first save after a launch. */
+export const warmUpSaving = (): void => void taskDraftSchema.parse({ title: "Warm up" });
 
 /** Puts the tasks, in order, at the top of their lists. One whose list is gone goes to the Inbox. */
 export async function createTasks(
@@ -46,10 +55,14 @@ export async function createTasks(
   source: ChangeSource = "app",
 ): Promise<string[]> {
   const newId = neighbouringIds();
-  const knownLists = new Set(
-    (await tx.db.select({ id: lists.id }).from(lists)).map((list) => list.id),
-  );
-  const defaults = await readDefaultReminders(tx.db);
+  const [listTops, defaults, saved] = await Promise.all([
+    readListTops(
+      tx.db,
+      input.flatMap((draft) => draft.listId ?? []),
+    ),
+    readDefaultReminders(tx.db),
+    alreadySaved(tx.db, input),
+  ]);
   const documentDefaults: Partial<Record<DueKind, ReminderSet>> = {};
   for (const { dueKind } of input)
     if (dueKind) documentDefaults[dueKind] ??= await readDefaultReminders(tx.db, dueKind);
@@ -60,7 +73,7 @@ export async function createTasks(
     const usual = (dueKind && documentDefaults[dueKind]) ?? defaults;
     // What sync brings in is already announced by the app that it came from.
     const reminders = draft.reminders ?? (due && source !== "sync" ? usual : NO_REMINDERS);
-    return { ...draft, id, due, reminders, listId: knownLists.has(listId) ? listId : INBOX_ID };
+    return { ...draft, id, due, reminders, listId: listTops.has(listId) ? listId : INBOX_ID };
   });
   await requireProForCustom(
     tx.db,
@@ -68,13 +81,11 @@ export async function createTasks(
     defaults,
   );
   if (drafts.some((draft) => draft.place)) await requirePro(tx.db, "places");
-  const saved = await alreadySaved(tx.db, input);
   const fresh = drafts.filter((draft) => !saved.has(draft.id));
-  const firstIndex =
-    (await topSortIndex(
-      tx.db,
-      fresh.map((draft) => draft.listId),
-    )) - fresh.length;
+  const tops = [...new Set(fresh.map((draft) => draft.listId))].flatMap(
+    (listId) => listTops.get(listId) ?? [],
+  );
+  const firstIndex = (tops.length > 0 ? Math.min(...tops) : 0) - fresh.length;
 
   await insertWholeTasks(
     tx,

@@ -25,8 +25,7 @@ import type { Db, Tx } from "../../store/store";
 import { createTasks } from "../task/createTasks";
 
 async function openTemplate(db: Db, id: string): Promise<Template> {
-  await requirePro(db, "templates");
-  const template = await findTemplate(db, id);
+  const [template] = await Promise.all([findTemplate(db, id), requirePro(db, "templates")]);
   if (!template) throw refusal("template.gone");
   return template;
 }

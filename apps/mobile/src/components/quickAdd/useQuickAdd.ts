@@ -1,6 +1,6 @@
 import { useMemo, useState } from "react";
 
-import { createTasks } from "@packages/core/commands/task/createTasks";
+import { createTasks, warmUpSaving } from "@packages/core/commands/task/createTasks";
 import { describeFailure } from "@packages/core/lib/refusal";
 import { readTypingContext } from "@packages/core/queries/quickAdd/typingContext";
 import { forgetWork } from "@packages/core/rows/unsaved/unsavedRows";
@@ -109,7 +109,7 @@ export function useQuickAdd({ now, listId, date, isScreenLoading }: QuickAddTarg
     },
     /** Keeps the words of the date, the repeat and the warning in the title. */
     dismiss: () => setDismissed(entry),
-    onFocus: () => void warmUpReader(context),
+    onFocus: () => void warmUpReader(context).then(warmUpSaving),
     onChangeText: changeText,
     addAsOne: () => add(() => [{ title: text, due: null, listId }]),
     submit() {
