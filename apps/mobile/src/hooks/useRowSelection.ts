@@ -8,6 +8,12 @@ import { select, toggleSelected, useSelection } from "../state/selection";
 /** Set by `Selectable`. Elsewhere, rows can't be selected. */
 export const SelectableScreenId = createContext<string | null>(null);
 
+/** For a part of a `Selectable`. A selection on another screen doesn't draw it again. */
+export function useIsSelectingHere(): boolean {
+  const screenId = use(SelectableScreenId);
+  return useSelection((selection) => screenId !== null && selection.screenId === screenId);
+}
+
 export type RowSelection = ReturnType<typeof useRowSelection>;
 
 export function useRowSelection(task: TaskSummary) {

@@ -1,14 +1,14 @@
 import { View } from "react-native";
 
 import { SectionLabel } from "../../components/common/SectionLabel";
+import { useIsSelectingHere } from "../../hooks/useRowSelection";
 import { useTranslator } from "../../hooks/useTranslator";
-import { useIsSelecting } from "../../state/selection";
 import { useMoveOverdue } from "./useMoveOverdue";
 
 export function OverdueHeading() {
   const { t } = useTranslator();
   const moveAll = useMoveOverdue();
-  const isSelecting = useIsSelecting();
+  const isSelecting = useIsSelectingHere();
   // It stays as high as its button, so that the rows don't move when a selection hides that.
   return (
     <View className="min-h-11 justify-end">
