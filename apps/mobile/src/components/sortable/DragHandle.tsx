@@ -1,6 +1,5 @@
 import { use, useMemo } from "react";
 
-import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { scheduleOnRN } from "react-native-worklets";
 
@@ -38,15 +37,13 @@ export function DragHandle({ id, name }: { id: string; name: string }) {
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false}>
-        <Tap
-          aria-label={t("lists.move", { name })}
-          onPress={() => offerMoves(id, name)}
-          className="grow items-center justify-center rounded-full"
-        >
-          <RowGlyph name="grip" color={faint} size={22} />
-        </Tap>
-      </View>
+      <Tap
+        aria-label={t("lists.move", { name })}
+        onPress={() => offerMoves(id, name)}
+        className="items-center justify-center rounded-full"
+      >
+        <RowGlyph name="grip" color={faint} size={22} />
+      </Tap>
     </GestureDetector>
   );
 }
