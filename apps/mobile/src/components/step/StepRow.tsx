@@ -12,7 +12,7 @@ import { IconButton } from "../common/IconButton";
 import { Input } from "../common/Input";
 import { Tap } from "../common/Tap";
 import { MoveSheet } from "../sortable/MoveSheet";
-import { TickCircle } from "../task/TickCircle";
+import { TickBox } from "../task/TickBox";
 import { useStep } from "./useSteps";
 
 type Props = Step & { count: number; isArranging: boolean; readOnly: boolean };
@@ -36,7 +36,7 @@ export const StepRow = memo(function StepRow({ count, isArranging, readOnly, ...
         onPress={toggle}
         className="justify-center"
       >
-        <TickCircle isTicked={isDone} />
+        <TickBox isTicked={isDone} />
       </Tap>
       <View className="flex-1">
         <Input

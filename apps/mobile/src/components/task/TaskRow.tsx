@@ -23,9 +23,8 @@ import { Text } from "../common/Text";
 import { PostponeSheet } from "../due/PostponeSheet";
 import { DragHandle } from "../sortable/DragHandle";
 import { RowMatch, RowTexts } from "./RowTexts";
-import { SelectBox } from "./SelectBox";
 import { TaskTiles } from "./TaskTiles";
-import { TickCircle } from "./TickCircle";
+import { TickBox } from "./TickBox";
 import { useCompletion } from "./useCompletion";
 import { type Side, useSwipe } from "./useSwipe";
 
@@ -70,6 +69,7 @@ function SwipeableTaskRow({
   const { onLongPress, toggle } = selectionHandlers(task, selection);
   const hasHandle = isMovable && !isSelecting;
   const isOpen = task.status === "open";
+  const isTicked = isSelecting ? isSelected : !isOpen;
   const tickLabel = isOpen ? "task.complete" : "task.reopenNamed";
   const tick = () => (isOpen ? complete(task) : reopen(task));
   const open = () => openScreen("TaskDetail", { taskId: task.id });
@@ -85,16 +85,12 @@ function SwipeableTaskRow({
         <Animated.View style={[styles.face, { backgroundColor: card }, swipe.style]}>
           <Tap
             role="checkbox"
-            aria-checked={isSelecting ? isSelected : !isOpen}
+            aria-checked={isTicked}
             aria-label={t(isSelecting ? "selection.named" : tickLabel, { title: task.title })}
             onPress={swipe.unlessSwiping(toggle ?? tick)}
             className="justify-center pr-3 pl-3.5"
           >
-            {isSelecting ? (
-              <SelectBox isSelected={isSelected} />
-            ) : (
-              <TickCircle isTicked={!isOpen} />
-            )}
+            <TickBox isTicked={isTicked} means={isSelecting ? "selected" : "done"} />
           </Tap>
           <Tap
             onPress={swipe.unlessSwiping(toggle ?? open)}

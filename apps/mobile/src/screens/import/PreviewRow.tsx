@@ -7,7 +7,7 @@ import { View } from "react-native";
 
 import { Tap } from "../../components/common/Tap";
 import { Text } from "../../components/common/Text";
-import { SelectBox } from "../../components/task/SelectBox";
+import { TickBox } from "../../components/task/TickBox";
 import { useTranslator } from "../../hooks/useTranslator";
 
 type Props = {
@@ -42,7 +42,7 @@ export const PreviewRow = memo(function PreviewRow({
       onPress={() => onTick(index, !isChosen)}
       className="mb-2 flex-row items-center gap-3 rounded-lg bg-card px-3.5 py-3 shadow-soft"
     >
-      <SelectBox isSelected={isChosen} />
+      <TickBox means="selected" isTicked={isChosen} />
       <View className="flex-1">
         <Text weight="medium" numberOfLines={2}>
           {task.title}

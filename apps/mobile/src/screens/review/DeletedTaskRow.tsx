@@ -6,8 +6,8 @@ import { Card } from "../../components/common/Card";
 import { IconButton } from "../../components/common/IconButton";
 import { Tap } from "../../components/common/Tap";
 import { Text } from "../../components/common/Text";
-import { SelectBox } from "../../components/task/SelectBox";
 import { TaskTiles } from "../../components/task/TaskTiles";
+import { TickBox } from "../../components/task/TickBox";
 import { selectionHandlers, useRowSelection } from "../../hooks/useRowSelection";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
@@ -29,7 +29,7 @@ export function DeletedTaskRow({ task, daysLeft, onRestore }: Props) {
           onPress={toggle}
           className="items-end justify-center"
         >
-          <SelectBox isSelected={isSelected} />
+          <TickBox means="selected" isTicked={isSelected} />
         </Tap>
       )}
       <Tap

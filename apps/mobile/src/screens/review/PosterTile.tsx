@@ -5,7 +5,7 @@ import { Image } from "expo-image";
 import { View } from "react-native";
 
 import { Text } from "../../components/common/Text";
-import { TickCircle } from "../../components/task/TickCircle";
+import { TickBox } from "../../components/task/TickBox";
 import { useMediaUri } from "../../hooks/useMediaUri";
 import { useTranslator } from "../../hooks/useTranslator";
 import { TitleTile } from "./TitleTile";
@@ -21,7 +21,7 @@ function CroppedPhoto({ path, task: { id, title }, onPhotoSettled }: Props & { p
     if (isMissing) onPhotoSettled(id);
   }, [isMissing, id, onPhotoSettled]);
 
-  if (isMissing) return <TickCircle isTicked />;
+  if (isMissing) return <TickBox isTicked />;
   return (
     <Image
       source={uri}

@@ -16,7 +16,7 @@ import { Tap } from "../../components/common/Tap";
 import { Text } from "../../components/common/Text";
 import { DueSheet } from "../../components/due/DueSheet";
 import { RepeatSheet } from "../../components/repeat/RepeatSheet";
-import { SelectBox } from "../../components/task/SelectBox";
+import { TickBox } from "../../components/task/TickBox";
 import { TitleInput } from "../../components/task/TitleInput";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openSheet } from "../../state/sheets";
@@ -110,7 +110,7 @@ export const BlockCard = memo(function BlockCard(props: Props) {
         onPress={() => props.actions.toggle(id)}
         className={`flex-row gap-3 px-3 py-2.5 ${isSelected ? "" : "flex-1"}`}
       >
-        <SelectBox isSelected={isSelected} />
+        <TickBox means="selected" isTicked={isSelected} />
         {!isSelected && (
           <View className="flex-1">
             <Text tone="muted" numberOfLines={2}>

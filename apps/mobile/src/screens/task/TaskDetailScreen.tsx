@@ -20,7 +20,7 @@ import { PaymentCard } from "../../components/payment/PaymentCard";
 import { CatchUpBanner } from "../../components/repeat/CatchUpBanner";
 import { SendSheet } from "../../components/send/SendSheet";
 import { FOLDED_STEPS, StepsCard } from "../../components/step/StepsCard";
-import { TickCircle } from "../../components/task/TickCircle";
+import { TickBox } from "../../components/task/TickBox";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useNow } from "../../hooks/useNow";
 import { useTranslator } from "../../hooks/useTranslator";
@@ -81,7 +81,7 @@ export function TaskDetailScreen({ route, navigation }: ScreenProps<"TaskDetail"
         {isDeleted && <Banner icon={Trash} message={t("task.isDeleted")} />}
         {task.completedAt !== null && (
           <View className="flex-row items-center gap-2 px-1">
-            <TickCircle isTicked />
+            <TickBox isTicked />
             <Text weight="semibold" tone="done" className="shrink">
               {t("task.completedAt", {
                 when: formats.due(momentAt(task.completedAt, now.zone), now.date),
