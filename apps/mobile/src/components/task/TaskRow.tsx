@@ -12,6 +12,7 @@ import Animated from "react-native-reanimated";
 
 import { useDeferredOutOfSight } from "../../hooks/useDeferredOutOfSight";
 import { type RowSelection, selectionHandlers, useRowSelection } from "../../hooks/useRowSelection";
+import { useStable } from "../../hooks/useStable";
 import { useTranslator } from "../../hooks/useTranslator";
 import { openScreen } from "../../navigation/routes";
 import { openSheet } from "../../state/sheets";
@@ -21,12 +22,9 @@ import { Tap } from "../common/Tap";
 import { Text } from "../common/Text";
 import { PostponeSheet } from "../due/PostponeSheet";
 import { DragHandle } from "../sortable/DragHandle";
-import { ExcerptLine } from "./ExcerptLine";
-import { HighlightedText } from "./HighlightedText";
-import { SelectBox } from "./SelectBox";
-import { TaskFacts } from "./TaskFacts";
+import { RowMatch, RowTexts } from "./RowTexts";
 import { TaskTiles } from "./TaskTiles";
-import { TickCircle } from "./TickCircle";
+import { TickBox } from "./TickBox";
 import { useCompletion } from "./useCompletion";
 import { type Side, useSwipe } from "./useSwipe";
 
@@ -47,16 +45,8 @@ function SwipeHint({ toward }: { toward: Side }) {
   );
 }
 
-const Title = memo(function Title({ text, pieces }: { text: string; pieces?: Match["title"] }) {
-  return (
-    <Text weight="medium" numberOfLines={2}>
-      {pieces ? <HighlightedText pieces={pieces} /> : text}
-    </Text>
-  );
-}, dequal);
-
 type Props = {
-  task: TaskSummary & { match?: Match };
+  task: TaskSummary;
   now: Moment;
   /** Under a heading that names the day, only the time is shown. */
   isUnderItsDay?: boolean;
@@ -67,7 +57,7 @@ type Props = {
 };
 
 function SwipeableTaskRow({
-  task: { match, ...task },
+  task,
   selection,
   isMovable,
   ...placing
@@ -79,6 +69,7 @@ function SwipeableTaskRow({
   const { onLongPress, toggle } = selectionHandlers(task, selection);
   const hasHandle = isMovable && !isSelecting;
   const isOpen = task.status === "open";
+  const isTicked = isSelecting ? isSelected : !isOpen;
   const tickLabel = isOpen ? "task.complete" : "task.reopenNamed";
   const tick = () => (isOpen ? complete(task) : reopen(task));
   const open = () => openScreen("TaskDetail", { taskId: task.id });
@@ -94,16 +85,12 @@ function SwipeableTaskRow({
         <Animated.View style={[styles.face, { backgroundColor: card }, swipe.style]}>
           <Tap
             role="checkbox"
-            aria-checked={isSelecting ? isSelected : !isOpen}
+            aria-checked={isTicked}
             aria-label={t(isSelecting ? "selection.named" : tickLabel, { title: task.title })}
             onPress={swipe.unlessSwiping(toggle ?? tick)}
             className="justify-center pr-3 pl-3.5"
           >
-            {isSelecting ? (
-              <SelectBox isSelected={isSelected} />
-            ) : (
-              <TickCircle isTicked={!isOpen} />
-            )}
+            <TickBox isTicked={isTicked} means={isSelecting ? "selected" : "done"} />
           </Tap>
           <Tap
             onPress={swipe.unlessSwiping(toggle ?? open)}
@@ -112,13 +99,7 @@ function SwipeableTaskRow({
             onAccessibilityAction={postpone}
             className={`flex-1 flex-row items-center gap-2 py-2.5 ${hasHandle ? "" : "pr-3"}`}
           >
-            <View className="flex-1">
-              <Title text={task.title} pieces={match?.title} />
-              <TaskFacts task={task} {...placing} />
-              {match?.excerpts.map((excerpt) => (
-                <ExcerptLine key={excerpt.word} excerpt={excerpt} />
-              ))}
-            </View>
+            <RowTexts task={task} {...placing} />
             <TaskTiles task={task} />
           </Tap>
           {hasHandle && <DragHandle id={task.id} name={task.title} />}
@@ -135,7 +116,15 @@ const styles = StyleSheet.create({
 // Each answer of a query is made of new objects, and a tick changes only one of them.
 const MemoisedTaskRow = memo(SwipeableTaskRow, dequal);
 
-export function TaskRow(props: Props) {
-  const selection = useRowSelection(props.task);
-  return <MemoisedTaskRow {...useDeferredOutOfSight({ ...props, selection })} />;
+export function TaskRow({
+  task: { match, ...task },
+  ...props
+}: Props & { task: { match?: Match } }) {
+  const selection = useRowSelection(task);
+  const shown = useDeferredOutOfSight({ row: { ...props, task, selection }, match });
+  return (
+    <RowMatch value={useStable(shown.match)}>
+      <MemoisedTaskRow {...shown.row} />
+    </RowMatch>
+  );
 }
