@@ -1,6 +1,8 @@
 import { has } from "../document/cues";
 import type { Block } from "../document/document";
 import { neighbourOf, walk } from "../document/neighbours";
+import { overlap } from "../text/word";
+import type { Amount } from "./findAmounts";
 
 // In line heights.
 export const ROW_GAP = 2.5;
@@ -39,5 +41,18 @@ export function isInOldColumn(cell: Block, cents: Map<Block, number>): boolean {
           !has(head.cues, "newPrice", "total", "amountDue", "minimum"))
       );
     }),
+  );
+}
+
+/** One of a column of sums, with no label beside it. */
+export function isItem({ close, isField, sentence }: Amount, cells: Map<Block, number>): boolean {
+  const { block } = sentence;
+  const { before } = block;
+  return (
+    isField &&
+    !close.some((cue) => overlap(cue, sentence) || (before && overlap(cue, before))) &&
+    [neighbourOf(block, "above", ROW_GAP), neighbourOf(block, "below", ROW_GAP)].some(
+      (cell) => cell && cells.has(cell) && cell.isBareValue,
+    )
   );
 }

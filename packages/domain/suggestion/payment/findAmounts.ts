@@ -122,11 +122,9 @@ export function isHypothetical({ isField, close, wide }: Amount): boolean {
   return isOpen && !has(wide, "pay", "due", "reach", "send");
 }
 
-/** What the document's fields call due. */
-export const sumsDue = (amounts: Amount[]): number[] =>
-  amounts
-    .filter(({ close, isField }) => isField && has(close, "amountDue") && !has(close, "previous"))
-    .map(({ key }) => Number(key));
+/** A field of the document calls it due. */
+export const isSumDue = ({ close, isField }: Amount): boolean =>
+  isField && has(close, "amountDue") && !has(close, "previous");
 
 const CODES: Record<string, string> = {
   "£": "GBP",

@@ -14,7 +14,7 @@ import { neighbourOf } from "../document/neighbours";
 import { ENOUGH, weigh } from "../document/weigh";
 import { LINE_GAP } from "../document/zones";
 import type { CueName } from "../languages/postWords";
-import { type Amount, sumsDue } from "./findAmounts";
+import { type Amount, isSumDue } from "./findAmounts";
 import {
   givesTimeToPay,
   isAboutEarlierYear,
@@ -88,7 +88,7 @@ export function isSettled(
   amounts: Amount[],
   written: WallDate | undefined,
 ): boolean {
-  const sums = sumsDue(amounts);
+  const sums = amounts.filter(isSumDue).map(({ key }) => Number(key));
   const lastTotal = amounts.findLast(
     ({ close, isField }) =>
       isField && has(close, "total") && !has(close, "previous", "part", "fee"),

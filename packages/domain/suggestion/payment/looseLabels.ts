@@ -8,7 +8,7 @@ const DRIFT = 1.5;
 /** The cells with words such as "Total", "Balance due" and "incl. VAT" that are no other cell's label. */
 export function unusedLabels(document: Document, amounts: Amount[]): Block[] {
   const used = new Set(amounts.map(({ label }) => label[0]));
-  return blocksWith(document, "total", "amountDue", "included").filter(
+  return blocksWith(document, "total", "amountDue", "minimum", "included").filter(
     ({ isProse, words }) => !isProse && !used.has(words[0]),
   );
 }

@@ -17,6 +17,7 @@ describe("a label without its figure speaks against weaker sums", () => {
     ["en", "Total charges   £90.00\n\nAmount due   £#~", "-"],
     ["en", "Your share, March   £60.00\n\nYour share, April   £30.00\n\nAmount due", "-"],
     ["de", "Summe   100,00 €\nMwSt   19,00 €\nEndpreis inkl. MwSt:", "-"],
+    ["en", "New balance   £900.00\n\nMinimum payment due", "-"],
     ["en", "Amount due   £90.00\n\nPayment slip\nAmount due", "90.00"],
     ["en", "Total   £90.00\n\nFinding it hard to pay?\nCall us.", "90.00"],
   ])("in %s: %j", checkSum);

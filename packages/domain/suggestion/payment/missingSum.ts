@@ -1,5 +1,5 @@
 import type { WeighedDate } from "../deadlines/weighDates";
-import { has, isWholly, named } from "../document/cues";
+import { has, isWholly, named, occurs } from "../document/cues";
 import type { Block } from "../document/document";
 import { neighbourOf, rowOf } from "../document/neighbours";
 import { isSmallPrint } from "../document/zones";
@@ -20,7 +20,7 @@ function blankLabels({ document, amounts, dates }: Bill): Block[] {
   const dated = new Set(dates.flatMap(({ label, sentence }) => [label[0], sentence.words[0]]));
   // With other words in it, it may be a heading, unless it goes on a table of sums.
   const isLabel = (block: Block) =>
-    isWholly(block, "total", "amountDue", "amount") ||
+    isWholly(block, "total", "amountDue", "amount", "minimum") ||
     (!/[.?!]$/.test(block.text) &&
       (block.text.endsWith(":") ||
         namesCurrency(block.text) ||
@@ -30,7 +30,7 @@ function blankLabels({ document, amounts, dates }: Bill): Block[] {
       !cells.has(block) &&
       (!dated.has(block.words[0]) || has(block.cues, "amount") || !has(block.cues, "due")) &&
       !(block.after && cells.has(block.after)) &&
-      (has(block.cues, "amountDue") || isTotal({ close: block.cues, isField: true })) &&
+      (has(block.cues, "amountDue", "minimum") || isTotal({ close: block.cues, isField: true })) &&
       !isPart({ close: block.cues }) &&
       !has(block.cues, "previous", "next", "threat") &&
       isLabel(block),
@@ -41,11 +41,13 @@ function blankLabels({ document, amounts, dates }: Bill): Block[] {
 function isBeatenByBlank(best: WeighedAmount, rivals: WeighedAmount[], bill: Bill): boolean {
   const isRequested =
     best.isDue || (best.isAskedFor && (best.score >= SURE || has(best.wide, "ask")));
-  // Of several sums that are called due, each may be for one part of the bill.
-  if (isRequested && !rivals.some(({ isDue }) => isDue)) return false;
+  // Of several sums that are called due, each may be for one part. A minimum beats them all.
+  const mayBeMore = rivals.some(({ isDue }) => isDue) || occurs(bill.document, "minimum");
+  if (isRequested && !mayBeMore) return false;
   return blankLabels(bill).some(
     ({ cues, start }) =>
-      has(cues, "amountDue") || (!isRequested && (start > best.start || !isTotal(best))),
+      has(cues, "amountDue", "minimum") ||
+      (!isRequested && (start > best.start || !has(best.close, "total"))),
   );
 }
 

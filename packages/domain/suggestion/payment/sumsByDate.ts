@@ -10,6 +10,8 @@ import type { Amount } from "./findAmounts";
 export type SumsByDate = {
   date: WeighedDate | undefined;
   isInstalment: boolean;
+  /** It is open and ahead, and the rest of its plan is paid. */
+  isLastInstalment: boolean;
   asksForShare: boolean;
   withDate: Amount[];
   /** Where the date has no sum: the only one of the next sentence, if it is the first price. */
@@ -60,6 +62,8 @@ export function sumsByDate(
   return {
     date,
     isInstalment,
+    isLastInstalment:
+      Boolean(date?.isOpen && dayOf(date) > 0) && dates.some(({ isPaid }) => isPaid),
     asksForShare: date !== undefined && isForShareAlone(date),
     withDate,
     priceAfterDate: date && withDate.length === 0 ? priceAfter(date, sums) : undefined,

@@ -6,8 +6,8 @@ import { type Block, type Sentence, isProse } from "../document/document";
 import { tally } from "../document/weigh";
 import { isSmallPrint } from "../document/zones";
 import type { Bill } from "./bill";
-import { type Result, resultOf } from "./columns";
-import { type Amount, isBound, isHypothetical, sumsDue } from "./findAmounts";
+import { type Result, isItem, resultOf } from "./columns";
+import { type Amount, isBound, isHypothetical, isSumDue } from "./findAmounts";
 
 /** What a bill's sums show when they are taken together. */
 export type Survey = {
@@ -106,7 +106,8 @@ export function* surveySums(
     counts,
     cells,
     results,
-    hasSumDue: sumsDue(sums).length > 0,
+    // The rows under the head "Outstanding" are parts of what is due.
+    hasSumDue: sums.some((sum) => isSumDue(sum) && !isItem(sum, cells)),
     largestTotal: Math.max(...totals.map(({ key }) => Number(key))),
     onlyPrice: onlyKeyOf(
       certain.filter((sum) => isCalledPrice(sum) || results.get(sum) || counts.size === 1),

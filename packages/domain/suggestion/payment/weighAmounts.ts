@@ -2,12 +2,11 @@ import { type Pausable, pausableMap } from "../../time/pausable";
 import { isDiscount } from "../deadlines/dateRole";
 import { has } from "../document/cues";
 import type { Block } from "../document/document";
-import { neighbourOf } from "../document/neighbours";
 import { evidenceOf, weighEvidence } from "../document/weigh";
 import { LARGE_PRINT, isSmallPrint } from "../document/zones";
 import { overlap } from "../text/word";
 import type { Bill } from "./bill";
-import { ROW_GAP, isInOldColumn } from "./columns";
+import { isInOldColumn, isItem } from "./columns";
 import { type Amount, isHypothetical } from "./findAmounts";
 import type { SumsByDate } from "./sumsByDate";
 import { type Survey, isPart, isTotal, isWorkedOut } from "./surveySums";
@@ -87,7 +86,7 @@ function dateSigns(amount: Amount, role: Role, survey: Survey, byDate: SumsByDat
     inClauseOfDate: role.isInClause,
     priceAfterDate: amount === byDate.priceAfterDate,
     shareOfDate: role.isShareDue,
-    instalmentOfDate: isWithDate && isInstalment,
+    instalmentOfDate: isWithDate && (isInstalment || byDate.isLastInstalment),
     discountOfDate:
       date &&
       isDiscount(date) &&
@@ -102,19 +101,6 @@ function dateSigns(amount: Amount, role: Role, survey: Survey, byDate: SumsByDat
       (byDate.withLaterDate.has(amount) ||
         (survey.results.get(amount) && above && byDate.laterCells.has(above))),
   };
-}
-
-/** One of a column of sums, with no label beside it. */
-function isItem({ close, isField, sentence }: Amount, cells: Survey["cells"]): boolean {
-  const { block } = sentence;
-  const { before } = block;
-  return (
-    isField &&
-    !close.some((cue) => overlap(cue, sentence) || (before && overlap(cue, before))) &&
-    [neighbourOf(block, "above", ROW_GAP), neighbourOf(block, "below", ROW_GAP)].some(
-      (cell) => cell && cells.has(cell) && cell.isBareValue,
-    )
-  );
 }
 
 /** Under "Amount", with "Currency" beside that or, in a text without layout, in the same line. */

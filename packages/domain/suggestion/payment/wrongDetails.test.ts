@@ -12,6 +12,12 @@ describe("a table of payments gives the next open one", () => {
   it.each([
     [
       "en",
+      "Invoice",
+      "Tuition   £200.00\nLunches   £100.00\nTotal     £300.00\n\n\n\n15 Feb 2027   £160.00   Paid\n15 Mar 2027   £140.00   To pay",
+      "03-15 140.00",
+    ],
+    [
+      "en",
       "Your payment plan",
       "Balance   £300.00\n\nDate          Amount    Status\n15 Feb 2027   £50.00    Paid\n15 Mar 2027   £60.00    To pay\n15 Apr 2027   £240.00   To pay",
       "03-15 60.00",
@@ -1103,4 +1109,12 @@ it("asks for the rest of a bill that an insurer has settled in part", () =>
     "Your account",
     "Your insurer has now settled the claim.\n\nPlease send us the last £86.20 by 19 March.",
     "03-19 86.20",
+  ));
+
+it('takes the total of a column headed "Outstanding"', () =>
+  check(
+    "en",
+    "Payment reminder",
+    "Invoice   Outstanding\n4401      £79.90\n4402      £49.95\nTotal     £129.85\n\nPlease pay by 19 March.",
+    "03-19 129.85",
   ));

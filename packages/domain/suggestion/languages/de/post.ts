@@ -278,7 +278,7 @@ export const post: PostWords = {
     zuschläge, einzelpreis, versandkosten, versicherungssumme, selbstbeteiligung, franchise,
     messbetrag, gezahlt, geleistet*, ihrer kosten, gesamtkosten, angezahlt, vorschuss, lohnanteil,
     arbeitskosten, hauptforderung, nettobeitrag, nettoprämie, nettopreis, nettoentgelt,
-    versicherungssteuer, bezahlte gebühren, gezahlte gebühren`,
+    versicherungssteuer, bezahlte gebühren, gezahlte gebühren, nach abzug`,
   included: "inkl, inklusive, einschließlich, einschl, incl, darin, davon, hiervon",
   plus: "plus, zzgl, zuzüglich",
   share: "anzahlung*, hälfte, erste rate, ersten rate, erster teilbetrag, erste teilbetrag",

@@ -335,7 +335,7 @@ export const post: PostWords = {
     payments and credits, amount paid, total paid, payment received, payments received, adjustments,
     billed, current charges, new charges, already paid, deposit paid, paid to date, plan paid,
     insurance paid, insurer paid, goods, carriage, fee paid, fees paid, you have paid, you've paid,
-    have already paid, part payment, partial payment`,
+    have already paid, part payment, partial payment, after deducting`,
   included: "incl, including, inc, includes, inclusive, with tax, of which, made up of",
   plus: "plus",
   share: "deposit, pay half, first half, first payment, first instalment, first installment",

@@ -189,7 +189,7 @@ export const post: PostWords = {
   amount: "importo, somma, quota, costo, prezzo, premio, contributo, euro, ammonta, pari a, costa",
   part: `subtotale, imponibile, iva, i.v.a., imposta, imposte, netto, ritenuta, acconto, caparra,
     versato, prezzo unitario, franchigia, massimale, capitale, totale merce, parziale, già versat*,
-    anticipo, sorte capitale, diritti pagati, spese pagate, ha già pagato`,
+    anticipo, sorte capitale, diritti pagati, spese pagate, ha già pagato, detratt*`,
   included: "inclus*, compres*, comprensiv*, incl, ivato, di cui",
   plus: "più, oltre",
   share: "acconto, caparra, metà, prima rata",
