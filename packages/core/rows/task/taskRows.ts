@@ -2,7 +2,7 @@ import { type SQL, and, eq, getTableColumns, max, sql } from "drizzle-orm";
 import type { SQLiteUpdateSetSource } from "drizzle-orm/sqlite-core";
 
 import { refusal } from "../../lib/refusal";
-import { batches, readInBatches } from "../../store/batches";
+import { readInBatches } from "../../store/batches";
 import { insertRows } from "../../store/insertRows";
 import { isAmong } from "../../store/isAmong";
 import type { Db, Tx } from "../../store/store";
