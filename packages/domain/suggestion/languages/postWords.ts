@@ -90,6 +90,8 @@ export type PostWords = {
   collects: string;
   /** and as something that failed or that is only suggested. */
   noDebit: string;
+  /** Those of `collects` that are said of other things too: "we take your privacy seriously". */
+  takes?: string;
   /** Leaves this bill out of what was just said. */
   notThis: string;
   method: string;

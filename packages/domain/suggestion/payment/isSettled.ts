@@ -78,6 +78,14 @@ const namesPart = ({ cues }: Sentence) =>
     ({ start }) => !named(cues, "received").some((cue) => cue.start === start),
   );
 
+/** Without a sum or a day, "we take" needs a word for money. "We take card payments" is only an offer. */
+const takesMoney = ({ words, cues }: Sentence) =>
+  !has(cues, "takes") ||
+  words.some(({ digits }) => digits !== undefined) ||
+  has(cues, "debit", "ownAccount", "account") ||
+  (has(cues, "pay", "amount", "amountDue", "total", "bill", "instalment") &&
+    !has(cues, "checkout"));
+
 const setsTimeLimit = ({ words }: Sentence) =>
   words.some(({ is, next }) => (is.by || is.within) && (next.digits || next.next.digits));
 
@@ -132,7 +140,9 @@ export function isSettled(
     "settled",
     { start: 0, end: 0 },
     {
-      willBeCollected: stating("collects").some(({ cues }) => !has(cues, "next")),
+      willBeCollected: stating("collects").some(
+        (each) => !has(each.cues, "next") && takesMoney(each),
+      ),
       paysByDebit:
         stating("debit").some((each) => isMethod(each) || isArranged(each)) ||
         has(heading, "debit"),

@@ -1118,3 +1118,18 @@ it('takes the total of a column headed "Outstanding"', () =>
     "Invoice   Outstanding\n4401      £79.90\n4402      £49.95\nTotal     £129.85\n\nPlease pay by 19 March.",
     "03-19 129.85",
   ));
+
+describe('"we take" and "we collect" settle a bill only where they mean its money', () => {
+  it.each([
+    ["We take cards over the phone, and cash or cheques at the depot.", "03-26 87.15"],
+    ["We take payment by card at reception.", "03-26 87.15"],
+    ["We take your privacy seriously.", "03-26 87.15"],
+    ["Your old boiler will be collected by our driver.", "03-26 87.15"],
+    ["We will take the money from your bank account.", "- -"],
+    ["We will take the payment on the due date.", "- -"],
+    ["We'll collect it as usual.", "- -"],
+    ["We will collect £87.15 from your card.", "- -"],
+  ])("%s", (sentence, expected) =>
+    check("en", "Invoice", `Total   £87.15\n\nDue date: 26 March 2027\n\n${sentence}`, expected),
+  );
+});

@@ -255,7 +255,11 @@ export const post: PostWords = {
 
   debit: `direct debit, direct debits, autopay, auto pay, automatic payment, automatic payments,
     auto-debit, bank draft, continuous payment, card on file, recurring payment`,
-  collects: `will collect, we'll collect, will be collected, will be taken, we will take,
+  takes: `we take, we will take, we'll take, will be taken, we collect, will collect, we'll collect,
+    will be collected, is collected, are collected, will go out, goes out on, comes out of`,
+  collects: `we take it, we will take it, we'll take it, we will take this, we'll take this,
+    will collect it, we'll collect it, will collect this, we'll collect this, it will be taken,
+    this will be taken, it will be collected, this will be collected, will collect, we'll collect, will be collected, will be taken, we will take,
     we'll take, will be debited, will debit, will be drafted, will draft, will be withdrawn,
     will be deducted, will be charged to, will charge your, will be automatically,
     will automatically be, paid automatically, collected automatically, you pay by direct debit,
