@@ -62,12 +62,18 @@ export function* findBlocks(
 ): Pausable<FoundBlock[]> {
   const lines = withoutListMarks(recognized).filter((line) => hasLetterOrDigit(line.text));
   const widest = Math.max(...lines.map(widthOf));
-  const continuations = new Set(findContinuations(lines));
+  const continuations = new Set<Line>();
+  for (const onPage of groupNeighbours(lines, (above, line) => above.page === line.page)) {
+    yield;
+    for (const line of findContinuations(onPage)) continuations.add(line);
+  }
+  yield;
   const long = lines.filter((line) => !line.hasBullet && wordCount(line) > ITEM_WORDS_MAX);
   const hasSentences =
     continuations.size > 0 || lines.some(({ text }) => /[a-z][.,]$|: /.test(text));
   const blocks: [Line, ...Line[]][] = [];
   for (const line of lines) {
+    yield;
     const last = blocks.at(-1);
     const goesOn = continuations.has(line) || PRICE_OR_PHONE.test(line.text);
     // Among bare items, the longest looks like a full line of a paragraph.
