@@ -1,6 +1,7 @@
 import { expect } from "vitest";
 
-import { onBothPhones } from "../driver/phone";
+import { onBothPhones, onIphone } from "../driver/phone";
+import { addTask } from "../driver/steps";
 
 function setKeyboard(phone, change) {
   const endCoordinates = { screenX: 0, screenY: 550, width: 390, height: 294 };
@@ -26,4 +27,15 @@ onBothPhones("rows past the edge, and covered screens, catch up with a change", 
   await setKeyboard(phone, "Hide");
   await phone.tap("Back");
   await phone.see("Calendar");
+});
+
+onIphone("a covered search follows a task that gets another title", async (phone) => {
+  await phone.open();
+  for (const title of ["Call Ada", "Call Bob"]) await addTask(phone, title);
+  await phone.tap("Search");
+  await phone.type("Search all tasks", "call");
+  await phone.tap(/^Call Ada/);
+  await phone.type("Title", "Visit Ada");
+  await phone.tap("Back");
+  expect(phone.all("checkbox")).toEqual(["Complete Call Bob"]);
 });

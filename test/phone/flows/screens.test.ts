@@ -54,3 +54,12 @@ onAndroid("Back closes a sheet, then its screen, then the app", async (phone) =>
   await phone.pressBack();
   expect(phone.lifecycle.isForeground()).toBe(false);
 });
+
+onBothPhones("a task is dragged by its handle", async (phone) => {
+  await phone.open();
+  for (const title of ["Sweep", "Dust"]) await addTask(phone, title);
+  await phone.tap("Lists");
+  await phone.tap(/^Inbox/);
+  await phone.drag("Move Dust", { x: 0, y: 80 });
+  expect(phone.all("checkbox")).toEqual(["Complete Sweep", "Complete Dust"]);
+});

@@ -43,6 +43,7 @@ export default turboModule("ReanimatedModule", (phone, app) => {
       "unmarkNodeAsRemovable",
     ),
     ...ignored("configureLayoutAnimationBatch", "setShouldAnimateExitingForTag"),
+    ...ignored("runCSSTransition", "unregisterCSSTransition"),
   });
 
   return {
