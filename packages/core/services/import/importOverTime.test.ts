@@ -39,11 +39,15 @@ describe("the same calendar again", () => {
     },
   );
 
-  it("is offered once it moves a date", async () => {
+  it.each([
+    ["moves a date", [WEEKLY, MOVED]],
+    ["strikes a date", [`${WEEKLY} | EXDATE;VALUE=DATE:20270330`]],
+    ["has another rhythm", [WEEKLY.replace("WEEKLY", "WEEKLY;INTERVAL=2")]],
+  ])("is offered once it %s", async (_, events) => {
     const app = await launch();
     await importFile(app, "bins.ics", calendarFile("VEVENT", WEEKLY));
     goTo(app, "2027-01-21");
-    const { taskIds } = await importFile(app, "bins.ics", calendarFile("VEVENT", WEEKLY, MOVED));
+    const { taskIds } = await importFile(app, "bins.ics", calendarFile("VEVENT", ...events));
     expect(taskIds).toHaveLength(1);
   });
 

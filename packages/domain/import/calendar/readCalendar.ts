@@ -11,7 +11,7 @@ import {
 } from "../entry/entry";
 import { createTimeReader } from "./calendarTimes";
 import { type Component, parseCalendar, propertiesOf, propertyOf, textOf } from "./parseCalendar";
-import { type CalendarContext, readItem } from "./readItem";
+import { type CalendarContext, readItem, writtenSeries } from "./readItem";
 
 export const isCalendar = (text: string): boolean =>
   /^ *begin:v(?:calendar|event|todo)\s*$/im.test(text.slice(0, 1000).split('"', 1).join());
@@ -47,9 +47,10 @@ function entryOf(item: Component, changes: Component[], context: CalendarContext
     .flatMap((change) => (isClosed(change) ? [] : readItem(change, [], context)))
     .map((task) => ({ ...task, title: task.title || title }));
   // Moves that have passed count too, so that the series is known again on a later day.
-  const starts = [item, ...changes].map((each) => propertyOf(each, "dtstart")?.[3]).join();
+  const starts = [item, ...changes].map((each) => propertyOf(each, "dtstart")?.[3]);
+  const writtenDate = [...starts, ...writtenSeries(item)].join();
   const [first, ...laterParts] = [...readItem(item, replaced, context), ...moved]
-    .map((task) => (changes[0] ? { ...task, writtenDate: starts } : task))
+    .map((task) => (changes[0] ? { ...task, writtenDate } : task))
     .sort((a, b) => (dueText(a) < dueText(b) ? -1 : 1));
   if (!first) return { ...ids, state: "past", task: importedTask({ title }) };
   return { ...ids, state: "open", task: laterParts[0] ? { ...first, laterParts } : first };

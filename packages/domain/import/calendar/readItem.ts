@@ -71,6 +71,12 @@ function schedulesOf(
   return [...(series ? [series] : []), ...listed(added.filter(isLeft))];
 }
 
+/** What the file says of a series' dates, after its start. */
+export const writtenSeries = (item: Component): string[] =>
+  ["rrule", "exdate", "rdate"].flatMap((name) =>
+    propertiesOf(item, name).map((property) => property.slice(3).join()),
+  );
+
 /**
  * An event or to-do as tasks: none when it has passed, and several when no one repeat holds its
  * dates. `replaced` names the occurrences that have an item of their own.
@@ -95,7 +101,7 @@ export function readItem(
       notes: paragraphs([textOf(item, "description"), textOf(item, "url")]),
       ...schedule,
       isEvent,
-      writtenDate: time ? dueToText(time.written) : "",
+      writtenDate: time ? [dueToText(time.written), ...writtenSeries(item)].join() : "",
       extras: extrasOf({
         date: !time && dated && String(dated[3]).replace(/^[-T:]+$/, ""),
         zone: time?.unknownZone,
