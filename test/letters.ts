@@ -73,3 +73,13 @@ There are many hats in the hall that nobody has asked for.
 
 Book fair
 The fair opens on 1 March, and every sale helps our library.`;
+
+export const REDUCED_FINE = `Northbrook Council
+1 Market Square, Northbrook NB1 1AA
+
+Penalty charge notice
+Date of issue: 4 January 2027
+
+Dear Mr Example,
+The charge is £70.00. It is reduced to £35.00 if paid within 14 days.
+Yours sincerely`;

@@ -1,84 +1,92 @@
 import type { Instant } from "../time/wallTime";
-import { fieldsReadOn, withoutValuesOn } from "./pageValues";
-import { paymentOn } from "./paymentOn";
-import { EMPTY_PAYMENT, PAYMENT_FIELDS, type Payment, type PaymentField } from "./paymentSchema";
+import { type Values, fieldsOfLostPages, needsLostPages } from "./pageValues";
+import { withoutPlan } from "./paymentOn";
+import {
+  EMPTY_PAYMENT,
+  PAYMENT_FIELDS,
+  type Payment,
+  type PaymentField,
+  type ValueSource,
+  isEmptyPayment,
+} from "./paymentSchema";
 
 const SUM_FIELDS: PaymentField[] = ["amount", "reference"];
 
-/** A payment, or one of its instalments. */
-type Values = Partial<Payment> & Pick<Payment, "amount" | "sources">;
+/** The files of a task's pages. `heir` takes over what was read on a lost page, and is not read again. */
+type Pages = { paths: string[]; newPaths: string[]; heir?: string };
 
-/** Puts what a payment code says in place of what was read from the print. Typed values stay. */
-function withCode<Read extends Values>(read: Read, found?: Values): Read {
-  if (!found) return read;
-  // A code for another sum belongs to another instalment.
-  const isSameSum = [null, found.amount, found.sources.amount?.printed].includes(read.amount);
-  let values = read;
+/** A code on a new page beats the print. One for another sum belongs to another instalment. */
+function isBeaten(known: Values, found: Values, field: PaymentField, { newPaths }: Pages) {
+  const source = known.sources[field];
+  if (!source || source.codePath || !newPaths.includes(found.sources[field]?.codePath ?? ""))
+    return false;
+  const isSameSum = [null, found.amount, found.sources.amount?.printed].includes(known.amount);
+  return isSameSum || !SUM_FIELDS.includes(field);
+}
+
+function completed<Each extends Values>(
+  known: Each,
+  found: Values | undefined,
+  pages: Pages,
+): Each {
+  const values = { ...known, sources: { ...known.sources } };
+  const lost = fieldsOfLostPages(known, pages.paths);
+  function set(field: PaymentField, value: string | null, source?: ValueSource) {
+    Object.assign(values, { [field]: value });
+    values.sources[field] = source;
+  }
   for (const field of PAYMENT_FIELDS) {
-    const [before, source] = [read.sources[field], found.sources[field]];
-    const beatsPrint = before && !before.isFromCode && source?.isFromCode;
-    if (beatsPrint && (isSameSum || !SUM_FIELDS.includes(field)))
-      values = {
-        ...values,
-        [field]: found[field],
-        sources: { ...values.sources, [field]: source },
-      };
+    const [value, source] = [found?.[field], found?.sources[field]];
+    const isNew = pages.newPaths.includes(source?.codePath ?? source?.filePath ?? "");
+    const isWanted = known[field] ? found && isBeaten(known, found, field, pages) : isNew;
+    if (value && (isWanted || lost.includes(field))) set(field, value, source);
+    else if (!lost.includes(field)) continue;
+    else if (known[field] && pages.heir) {
+      const { discountEnds } = known.sources[field] ?? {};
+      values.sources[field] = { filePath: pages.heir, boxes: [], discountEnds };
+    } else set(field, null);
   }
   return values;
 }
 
 /**
- * Fills in what a payment lacks from the pages that were added `since`, or gives null if they add
- * nothing. Where they contradict a page that is no longer there, that was another bill, and all that
- * was read on it goes. A payment code that was not read before beats the print.
+ * A task's payment after its pages have changed. `found` is what they say now. Those that were added
+ * `since` fill in what it lacks, and what was read on a page that is gone is taken from the others.
+ * What was typed stays.
  */
 export function completedPayment(
   before: Payment | null,
-  found: Payment,
-  pages: { filePath: string; createdAt: Instant }[],
+  found: Payment | null,
+  taskPages: { filePath: string; createdAt: Instant }[],
   since: Instant,
 ): Payment | null {
-  const paths = pages.map(({ filePath }) => filePath);
-  const newPaths = pages.flatMap(({ filePath, createdAt }) => (createdAt >= since ? filePath : []));
   const known = before ?? EMPTY_PAYMENT;
-  const isNew = (field: PaymentField) => newPaths.includes(found.sources[field]?.filePath ?? "");
-  const isLost = (path: string) => !paths.includes(path);
-  // A name can be written in many ways.
-  const differs = (field: PaymentField) => field !== "payee" && found[field] !== known[field];
-  const isAnotherBill = fieldsReadOn(known, isLost).filter(isNew).some(differs);
-  const kept = isAnotherBill ? withoutValuesOn(known, isLost) : known;
-  const payment = { ...kept, sources: { ...kept.sources } };
-
-  const lacking = PAYMENT_FIELDS.filter((field) => !payment[field] && isNew(field));
-  for (const field of lacking) {
-    payment[field] = found[field];
-    payment.sources[field] = found.sources[field];
-  }
-  const hasNewAmount = lacking.includes("amount");
-  if (hasNewAmount) payment.currency = found.currency;
-  if ((hasNewAmount || !before) && payment.instalments.length === 0) {
-    payment.instalments = found.instalments;
-    payment.instalmentDate = found.instalmentDate;
-  } else if (lacking.includes("reference"))
-    payment.instalments = payment.instalments.map((instalment) => {
-      if (instalment.reference) return instalment;
-      const { reference, sources } = paymentOn(found, instalment.date);
-      return {
-        ...instalment,
-        reference,
-        sources: { ...instalment.sources, reference: sources.reference },
-      };
-    });
-
-  const coded = withCode(payment, found);
-  if (coded.amount !== payment.amount) coded.currency = found.currency;
-  const instalments = payment.instalments.map((each) =>
-    withCode(
-      each,
-      found.instalments.find(({ date }) => date === each.date),
-    ),
+  const paths = taskPages.map(({ filePath }) => filePath);
+  const newPaths = taskPages.flatMap(({ filePath, createdAt }) =>
+    createdAt >= since ? filePath : [],
   );
-  const isBeaten =
-    coded !== payment || instalments.some((each) => !payment.instalments.includes(each));
-  return lacking.length > 0 || isBeaten ? { ...coded, instalments } : null;
+  // A new photo may miss a value, but only another bill has another. A name can be written in many ways.
+  const isAnotherBill = fieldsOfLostPages(known, paths).some(
+    (field) => field !== "payee" && found?.[field] && found[field] !== known[field],
+  );
+  const pages = { paths, newPaths, heir: isAnotherBill ? undefined : paths[0] };
+
+  const payment = completed(known, found ?? undefined, pages);
+  if (isEmptyPayment(payment)) return needsLostPages(known, paths) ? null : before;
+  const hasNewAmount = payment.amount !== null && payment.amount !== known.amount;
+  if (found && hasNewAmount) payment.currency = found.currency;
+
+  const isPlanLost = known.instalments.some((each) =>
+    fieldsOfLostPages(each, paths).includes("amount"),
+  );
+  const takesPlan = known.instalments.length > 0 ? isPlanLost : hasNewAmount || !before;
+  const { instalments: plan, instalmentDate } = takesPlan && found?.instalments[0] ? found : known;
+  const instalments = plan.map((each) => {
+    const onItsDate = ({ date }: typeof each) => date === each.date;
+    const own = known.instalments.find(onItsDate);
+    return own ? completed(own, found?.instalments.find(onItsDate), pages) : each;
+  });
+  return isPlanLost && instalments.every(({ amount }) => !amount)
+    ? withoutPlan(payment)
+    : { ...payment, instalments, instalmentDate };
 }

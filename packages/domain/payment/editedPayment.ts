@@ -34,5 +34,11 @@ export function editedPayment(before: Payment | null, typed: TypedPayment) {
       instalment.reference = reference;
       instalment.sources.reference = undefined;
     }
+  const own = instalments.find(({ date }) => date === payment.instalmentDate);
+  for (const field of ["amount", "reference"] as const)
+    if (own && payment[field] !== before?.[field]) {
+      own[field] = payment[field];
+      own.sources[field] = undefined;
+    }
   return { payment, errors, isEmpty: isEmptyPayment(payment) };
 }

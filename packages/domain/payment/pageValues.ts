@@ -1,29 +1,24 @@
-import { withoutPlan } from "./paymentOn";
 import { PAYMENT_FIELDS, type Payment, type PaymentField } from "./paymentSchema";
 
-/** Tells pages by their files. */
-type PageTest = (filePath: string) => boolean;
+/** A payment, or one of its instalments. */
+export type Values = Partial<Payment> & Pick<Payment, "amount" | "reference" | "sources">;
 
-/** A value that was typed is on no page. */
-export const fieldsReadOn = (
-  { sources }: Pick<Payment, "sources">,
-  isOn: PageTest,
-): PaymentField[] =>
-  PAYMENT_FIELDS.filter((field) => {
-    const filePath = sources[field]?.filePath;
-    return filePath && isOn(filePath);
+/** The fields that were read on a page, or from its code, whose file is not among `paths`. */
+export const fieldsOfLostPages = ({ sources }: Values, paths: string[]): PaymentField[] =>
+  PAYMENT_FIELDS.filter((field) =>
+    [sources[field]?.filePath, sources[field]?.codePath].some(
+      (path) => path && !paths.includes(path),
+    ),
+  );
+
+export const needsLostPages = (payment: Payment, paths: string[]): boolean =>
+  [payment, ...payment.instalments].some((values) => fieldsOfLostPages(values, paths).length > 0);
+
+/** Empties those fields. Their sources stay, to say that the remaining pages may fill them. */
+export function withoutLostValues(payment: Payment, paths: string[]): Payment {
+  const emptied = <Each extends Values>(values: Each): Each => ({
+    ...values,
+    ...Object.fromEntries(fieldsOfLostPages(values, paths).map((field) => [field, null])),
   });
-
-function without<Values extends Pick<Payment, "sources">>(values: Values, isOn: PageTest): Values {
-  const fields = fieldsReadOn(values, isOn);
-  const all = (value: unknown) => Object.fromEntries(fields.map((field) => [field, value]));
-  return { ...values, ...all(null), sources: { ...values.sources, ...all(undefined) } };
-}
-
-/** A payment without what was read on some pages. The plan goes with the amount. */
-export function withoutValuesOn(payment: Payment, isOn: PageTest): Payment {
-  const rest = without(payment, isOn);
-  return rest.amount === payment.amount
-    ? { ...rest, instalments: rest.instalments.map((instalment) => without(instalment, isOn)) }
-    : withoutPlan(rest);
+  return { ...emptied(payment), instalments: payment.instalments.map(emptied) };
 }

@@ -56,7 +56,8 @@ const sourceSchema = z.object({
   /** The page's file, which stays the same wherever the page goes. A shared text has none. */
   filePath: z.string().optional(),
   boxes: z.array(recognizedLineSchema.shape.box),
-  isFromCode: z.boolean().optional(),
+  /** The file of the page with the payment code that gave the value. */
+  codePath: z.string().optional(),
   /** What the print says, where the payment code says something else. */
   printed: z.string().optional(),
   /** The last day on which this reduced amount is enough. */

@@ -25,7 +25,7 @@ export function paymentByDue(
   return due ? paymentForDate(payment, due) : payment;
 }
 
-/** Also for a payment that was checked by hand. A sum that was typed has no source, and so no discount. */
+/** A sum that was typed has no source, and so no discount. */
 export function paymentForDate(payment: Payment, { date }: Due): Payment {
   if (hasInstalmentOn(payment, date)) return paymentOn(payment, date);
   return date > (payment.sources.amount?.discountEnds ?? date) ? withoutAmount(payment) : payment;

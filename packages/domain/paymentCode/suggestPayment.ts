@@ -49,7 +49,7 @@ function withCodes(values: Payment, codes: Code[], fields: readonly PaymentField
     merged[field] = code[field];
     merged.sources[field] = {
       ...((isSame || differs) && source ? source : { filePath: code.filePath, boxes: [] }),
-      isFromCode: true,
+      codePath: code.filePath,
       ...(differs && { printed }),
     };
   }
@@ -57,13 +57,15 @@ function withCodes(values: Payment, codes: Code[], fields: readonly PaymentField
 }
 
 /** The slips that have this sum's amount and reference or, failing that, one of them. */
-function codesFor({ amount, reference }: Payment, codes: Code[]): Code[] {
+function codesFor({ amount, reference }: Payment, codes: Code[], isReferenceEnough: boolean) {
   const ofAmount = codes.filter((code) => amount && code.amount === amount);
   const ofReference = codes.filter(
     (code) => reference && compact(code.reference) === compact(reference),
   );
   const ofBoth = ofAmount.filter((code) => ofReference.includes(code));
-  return [ofBoth, ofAmount, ofReference].find((found) => found.length > 0) ?? [];
+  return (
+    [ofBoth, ofAmount, isReferenceEnough ? ofReference : []].find((found) => found.length > 0) ?? []
+  );
 }
 
 /** What a document's print and its payment codes say together. A code beats the print. */
@@ -81,7 +83,11 @@ export function suggestPayment(document: DocumentFacts | null, pages: CodedPage[
   const { currency = null, ...read } = document?.payment ?? {};
   const plan = document?.instalments ?? [];
   function withItsCodes(values: Payment) {
-    const own = codesFor(values, codes);
+    // A reference that several instalments share doesn't tell which one a code is for.
+    const isShared =
+      plan.filter(({ reference }) => compact(reference?.value) === compact(values.reference))
+        .length > 1;
+    const own = codesFor(values, codes, !isShared);
     // Beside a plan, a code that fits no instalment is for the whole sum.
     const fitting = own.length > 0 || plan.length > 0 ? own : codes;
     const withSum = withCodes(values, fitting, SUM_FIELDS);

@@ -1,21 +1,11 @@
 import { expect } from "vitest";
 
-import { HOSPITAL_LETTER, TAX_BILL } from "../../letters";
+import { HOSPITAL_LETTER, REDUCED_FINE, TAX_BILL } from "../../letters";
 import { onBothPhones } from "../driver/phone";
 import { addTask, backToTabs, photograph } from "../driver/steps";
 import { camera } from "../native/camera";
 import { tapNotification } from "../native/notifications/responses";
 import { shareToApp } from "../native/sharing";
-
-const FINE = `Northbrook Council
-1 Market Square, Northbrook NB1 1AA
-
-Penalty charge notice
-Date of issue: 4 January 2027
-
-Dear Mr Example,
-The charge is £70.00. It is reduced to £35.00 if paid within 14 days.
-Yours sincerely`;
 
 onBothPhones("a bill that is read after Save offers its instalments on the task", async (phone) => {
   await phone.open();
@@ -68,7 +58,7 @@ onBothPhones("a task's menu follows a page that is read while it is open", async
 
 onBothPhones("a reduced fine is neither shown nor passed on once it is too late", async (phone) => {
   phone.billing.grant();
-  await shareToApp(phone, { text: FINE });
+  await shareToApp(phone, { text: REDUCED_FINE });
   await phone.tap("Save task");
   await backToTabs(phone);
   await phone.see(/£35\.00/);

@@ -2,6 +2,7 @@ import type { SplitBase } from "@packages/core/commands/split/splitPhoto";
 import type { Completion } from "@packages/core/commands/task/completeTask";
 import type { AttachmentDraft } from "@packages/domain/attachment/attachmentSchema";
 import type { Page, PageOwner } from "@packages/domain/attachment/page";
+import type { PaymentChoices } from "@packages/domain/draft/draftPayment";
 import type { Occurrence } from "@packages/domain/repeat/occurrences";
 import type { TaskDraft } from "@packages/domain/task/taskSchema";
 import type { Moment } from "@packages/domain/time/timeZone";
@@ -37,6 +38,7 @@ export type DraftSource = {
   id?: string;
   now?: Moment;
   chosen?: Partial<TaskDraft>;
+  paymentChoices?: PaymentChoices;
   editedText?: string;
   editedPages?: Record<string, string>;
 };

@@ -1,7 +1,7 @@
 import { attachmentDraftSchema } from "@packages/domain/attachment/attachmentSchema";
 import { PAGES_MAX, type Page, type PageOwner } from "@packages/domain/attachment/page";
-import { fieldsReadOn, withoutValuesOn } from "@packages/domain/payment/pageValues";
-import { type Payment, isEmptyPayment } from "@packages/domain/payment/paymentSchema";
+import { needsLostPages, withoutLostValues } from "@packages/domain/payment/pageValues";
+import type { Payment } from "@packages/domain/payment/paymentSchema";
 import { eq } from "drizzle-orm";
 
 import { refusal } from "../../lib/refusal";
@@ -11,9 +11,9 @@ import { attachments } from "../../rows/attachment/attachmentTables";
 import { draftPages } from "../../rows/draft/draftTables";
 import { isWaitingImage } from "../../rows/draft/waitingImage";
 import { findPayment } from "../../rows/payment/paymentRows";
-import { oweReading, reconsiderDateOffer } from "../../rows/reading/readingRows";
+import { oweDateOffer, oweReading, reconsiderDateOffer } from "../../rows/reading/readingRows";
 import { recordChanges } from "../../rows/task/taskHistory";
-import { touchTask } from "../../rows/task/taskRows";
+import { requireTask, touchTask } from "../../rows/task/taskRows";
 import type { Tx } from "../../store/store";
 import { setPayment } from "../payment/paymentCommands";
 
@@ -41,20 +41,40 @@ async function writeTaskPages(tx: Tx, taskId: string, { pages, added, removed }:
 }
 
 /**
- * A page that is taken out of a letter may have been another bill's, so what was read on it goes too.
- * Without any page, a payment is still that of one bill. A replacement is judged once it is read.
+ * A page that is taken out of a letter may have been another bill's, so its values go at once, and
+ * the other pages are read for them. Where no page stays, the payment is still that of one bill.
  */
-async function dropValuesOfRemoved(tx: Tx, taskId: string, payment: Payment, change: Change) {
-  const { pages, added, removed } = change;
-  const isRemoved = (path: string) => removed.some(({ filePath }) => filePath === path);
-  if (pages.length === 0 || added.length > 0 || fieldsReadOn(payment, isRemoved).length === 0)
-    return;
-  const rest = withoutValuesOn(payment, isRemoved);
-  await setPayment(tx, taskId, isEmptyPayment(rest) ? null : rest);
+async function dropLostValues(tx: Tx, taskId: string, payment: Payment, { pages, added }: Change) {
+  const paths = pages.map(({ filePath }) => filePath);
+  if (pages.length === added.length || !needsLostPages(payment, paths)) return;
+  if ((await requireTask(tx.db, taskId)).status !== "open") return;
+  await setPayment(tx, taskId, withoutLostValues(payment, paths));
+  await oweDateOffer(tx, taskId, tx.now.instant);
 }
 
 export function requireRoomFor(pageCount: number): void {
   if (pageCount > PAGES_MAX) throw refusal("page.tooMany", { max: PAGES_MAX });
+}
+
+async function writePages(
+  tx: Tx,
+  owner: PageOwner,
+  before: Page[],
+  pages: Page[],
+): Promise<Change> {
+  requireRoomFor(pages.length);
+  const isNotIn = (others: Page[]) => (page: Page) => !others.some(({ id }) => id === page.id);
+  const change = {
+    pages,
+    added: pages.filter(isNotIn(before)),
+    removed: before.filter(isNotIn(pages)),
+  };
+
+  if ("draftId" in owner) await writeDraftPages(tx, owner.draftId, change);
+  else await writeTaskPages(tx, owner.taskId, change);
+  for (const { filePath, ocrLines } of change.added)
+    if (!ocrLines && !isWaitingImage(filePath)) await oweReading(tx, filePath);
+  return change;
 }
 
 /** What `restorePages` puts back. Only a task has a payment. */
@@ -66,27 +86,16 @@ export async function changePages(
   owner: PageOwner,
   edit: (pages: Page[]) => Page[],
 ): Promise<PagesBefore> {
-  const before = await readPages(tx.db, owner);
-  const payment = "taskId" in owner ? await findPayment(tx.db, owner.taskId) : null;
-  const pages = edit([...before]);
-  requireRoomFor(pages.length);
-  const isNotIn = (others: Page[]) => (page: Page) => !others.some(({ id }) => id === page.id);
-  const change = {
-    pages,
-    added: pages.filter(isNotIn(before)),
-    removed: before.filter(isNotIn(pages)),
-  };
-
-  if ("draftId" in owner) await writeDraftPages(tx, owner.draftId, change);
-  else await writeTaskPages(tx, owner.taskId, change);
-  if ("taskId" in owner && payment) await dropValuesOfRemoved(tx, owner.taskId, payment, change);
-  for (const { filePath, ocrLines } of change.added)
-    if (!ocrLines && !isWaitingImage(filePath)) await oweReading(tx, filePath);
-  return { pages: before, payment };
+  const pages = await readPages(tx.db, owner);
+  const change = await writePages(tx, owner, pages, edit([...pages]));
+  if ("draftId" in owner) return { pages, payment: null };
+  const payment = await findPayment(tx.db, owner.taskId);
+  if (payment && change.removed.length > 0) await dropLostValues(tx, owner.taskId, payment, change);
+  return { pages, payment };
 }
 
-/** The Undo of `changePages`, and of what reading the new pages has done since. */
+/** The Undo of `changePages`, and of what reading the pages has done since. */
 export async function restorePages(tx: Tx, owner: PageOwner, before: PagesBefore): Promise<void> {
-  await changePages(tx, owner, () => before.pages);
+  await writePages(tx, owner, await readPages(tx.db, owner), before.pages);
   if ("taskId" in owner) await setPayment(tx, owner.taskId, before.payment);
 }

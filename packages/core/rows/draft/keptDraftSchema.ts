@@ -1,4 +1,5 @@
 import { attachmentDraftSchema } from "@packages/domain/attachment/attachmentSchema";
+import { paymentChoicesSchema } from "@packages/domain/draft/draftPayment";
 import { taskContentSchema } from "@packages/domain/task/taskSchema";
 import { z } from "zod";
 
@@ -15,6 +16,7 @@ export const keptDraftSchema = z.object({
   day: z.string().optional(),
   /** What is still being typed may be empty or too long. */
   chosen: taskContentSchema.extend({ title: z.string(), notes: z.string() }).partial(),
+  paymentChoices: paymentChoicesSchema.optional(),
   editedText: z.string().optional(),
   /** Corrections of recognised text, by the page's id. */
   editedPages: z.record(z.string(), z.string()).optional(),

@@ -3,8 +3,9 @@ import { editedPayment } from "@packages/domain/payment/editedPayment";
 import { describe, expect, it } from "vitest";
 
 import { exportBytes, importBytes } from "../../../../test/backup/backupDriver";
+import { qrCode } from "../../../../test/fakeCodeReader";
 import { moveByCsv } from "../../../../test/import/importSteps";
-import { TAX_BILL } from "../../../../test/letters";
+import { TAX_BILL, epcCode } from "../../../../test/letters";
 import {
   addBill,
   addPage,
@@ -62,6 +63,48 @@ it("a sharper photo leaves a postponed instalment its sum", async () => {
   await app.runner.settle();
   expect(await payAll(app)).toEqual(["2027-01-22 101.00", "2027-02-15 99.00", "2027-03-15 98.00"]);
 });
+
+it("a revised plan brings its own sums", async () => {
+  const { app, id } = await launchWithPlan();
+  const { pages } = await openTask(app);
+  const revised = TAX_BILL.replace("99.00", "80.00").replace("98.00", "70.00");
+  await replacePage(app, { taskId: id }, pages[0].id, await shoot(app, revised));
+  await app.runner.settle();
+  expect(await payAll(app)).toEqual(["2027-01-15 101.00", "2027-02-15 80.00", "2027-03-15 70.00"]);
+});
+
+it("a corrected sum comes back with its instalment", async () => {
+  const app = await launch();
+  const id = await addBill(app, TAX_BILL);
+  const { payment } = editedPayment((await openTask(app)).payment, { amount: "107" });
+  await app.write((tx) => setPayment(tx, id, payment));
+  await app.editTask("Bill", { due: allDay("2027-02-15") });
+  await app.editTask("Bill", { due: allDay("2027-01-15") });
+  expect((await openTask(app)).payment.amount).toBe("107.00");
+});
+
+it.each([
+  ["298.00", ""],
+  ["298.00", "48211937"],
+  ["101.00", "48211937"],
+])(
+  "a code for %s with the reference %j changes no other instalment's sum",
+  async (sum, reference) => {
+    const code = qrCode(epcCode(sum, reference));
+    const words = `${TAX_BILL.replaceAll("£", "€")}\nPayment reference: 48211937\n${code}`;
+    const { app } = await launchWithPlan(words);
+    for (const [day, amount] of [
+      ["01-10", "101.00"],
+      ["02-10", "99.00"],
+      ["03-20", "98.00"],
+    ]) {
+      goTo(app, `2027-${day}T10:00`);
+      await addPage(app, `Thank you\n${code}`);
+      expect((await openTask(app)).payment.amount).toBe(amount);
+      await app.tick();
+    }
+  },
+);
 
 describe("a reference that the plan lacked reaches the next instalment", () => {
   it("when it is typed", async () => {

@@ -68,8 +68,8 @@ export async function readPaymentWith(
   suggestion: Suggestion,
   day: WallDate,
 ) {
-  // A reading knows only the instalments ahead, and an overdue task is for one that has passed.
-  const { date = day } = paydayOf(task) ?? {};
+  // A reading knows only the instalments ahead, and the task's own may have passed or be the last.
+  const { date = day } = task.payment?.instalments[0] ?? task.due ?? {};
   const hasPassed = suggestion.document?.payment && date < day;
   const own = hasPassed ? await suggestOn(core, task.pages.map(textOfPage), date) : suggestion;
   return paymentFrom(core, task, own);

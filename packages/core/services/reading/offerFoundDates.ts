@@ -43,8 +43,10 @@ async function offerDate(core: Core, offer: typeof dateOffers.$inferSelect): Pro
     const task = await readTaskDetail(tx.db, taskId);
     if (!task) return false;
     if (wordsOf(task) !== wordsOf(read)) return true;
-    const payment = foundPayment && completedPayment(task.payment, foundPayment, task.pages, since);
-    if (payment && task.status === "open") await setPayment(tx, taskId, payment);
+    const payment = completedPayment(task.payment, foundPayment, task.pages, since);
+    const isChanged = JSON.stringify(payment) !== JSON.stringify(task.payment);
+    if (isChanged && task.status === "open" && task.pages.length > 0)
+      await setPayment(tx, taskId, payment);
     await noteSender(tx, taskId, suggestion.document?.sender);
     if (!found || isSameDue(found.due, task.due)) await dropDateOffer(tx, taskId);
     else

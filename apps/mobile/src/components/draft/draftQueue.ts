@@ -13,6 +13,7 @@ const sourceOfDraft = (draft: KeptDraft): DraftSource =>
     listId: draft.listId,
     day: draft.day,
     chosen: draft.chosen,
+    paymentChoices: draft.paymentChoices,
     editedText: draft.editedText,
     editedPages: draft.editedPages,
   }) satisfies Record<keyof KeptDraft, unknown>;

@@ -48,7 +48,7 @@ export function PaymentCard({ task, payment: stored }: Props) {
   const numbers = task.pages.flatMap(({ filePath }, index) =>
     sources.some((source) => source.filePath === filePath) ? index + 1 : [],
   );
-  const origin = sources.some(({ isFromCode }) => isFromCode)
+  const origin = sources.some(({ codePath }) => codePath)
     ? t("payment.readFromCode")
     : numbers.length > 0 &&
       t("payment.readFrom", { count: numbers.length, pages: numbers.join(", ") });

@@ -12,7 +12,7 @@ export function ValueOrigin({ field, source, pages }: Props) {
   const translator = useTranslator();
   const { t } = translator;
   if (!source) return null;
-  const { filePath, boxes, isFromCode, printed } = source;
+  const { filePath, boxes, codePath, printed } = source;
   const index = pages.findIndex((page) => page.filePath === filePath);
   const page = boxes.length > 0 && pages[index];
   const label = t("payment.excerpt", { name: t(`payment.field.${field}`), number: index + 1 });
@@ -20,7 +20,7 @@ export function ValueOrigin({ field, source, pages }: Props) {
   return (
     <>
       {page && <PageExcerpt page={page} boxes={boxes} label={label} />}
-      {isFromCode && (printed || !page) && (
+      {codePath && (printed || !page) && (
         <Text size="detail" tone={printed ? "danger" : "muted"}>
           {printed
             ? t("payment.printed", { value: shownValue(field, printed, translator) })

@@ -10,8 +10,8 @@ import { usePro } from "../pro/usePro";
 export function SplitTaskRow({ task }: { task: TaskDetail }) {
   const { t } = useTranslator();
   const { withPro } = usePro();
-  const split = () =>
-    openScreen("Split", { pages: task.pages, base: { listId: task.listId, due: task.due } });
+  const { listId, due, payment } = task;
+  const split = () => openScreen("Split", { pages: task.pages, base: { listId, due, payment } });
   return (
     <Row
       icon={Scissors}

@@ -9,7 +9,11 @@ import { editPayment } from "../../components/payment/editPayment";
 import { useTranslator } from "../../hooks/useTranslator";
 import type { DraftState } from "./useDraft";
 
-export function DraftPaymentRow({ state: { draft, pages, choose } }: { state: DraftState }) {
+export function DraftPaymentRow({
+  state: { draft, pages, correctPayment },
+}: {
+  state: DraftState;
+}) {
   const { t, money } = useTranslator();
   const { payment } = draft;
   if (!payment) return null;
@@ -21,9 +25,7 @@ export function DraftPaymentRow({ state: { draft, pages, choose } }: { state: Dr
       label={t("payment.toPay")}
       value={payment.amount ? money.shown(payment.amount, payment.currency) : t("payment.noAmount")}
       detail={differs ? t("payment.differs") : undefined}
-      onPress={() =>
-        editPayment({ payment, pages, onSave: (edited) => choose({ payment: edited }) })
-      }
+      onPress={() => editPayment({ payment, pages, onSave: correctPayment })}
     >
       <Icon as={ChevronRight} tone="muted" />
     </Row>

@@ -5,7 +5,7 @@ import { currentMoment } from "@packages/core/store/store";
 import { draftNotes } from "@packages/domain/draft/draftNotes";
 import { dueKindOf } from "@packages/domain/draft/dueKind";
 import { INBOX_ID } from "@packages/domain/list/builtIns";
-import { paymentByDue, paymentForDate } from "@packages/domain/paymentCode/paymentByDue";
+import type { Payment } from "@packages/domain/payment/paymentSchema";
 import type { TaskDraft } from "@packages/domain/task/taskSchema";
 import { v4 as newId } from "uuid";
 
@@ -14,6 +14,7 @@ import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useTranslator } from "../../hooks/useTranslator";
 import type { DraftSource } from "../../navigation/routes";
 import { useDraftPages } from "./useDraftPages";
+import { useDraftPayment } from "./useDraftPayment";
 import { useFoundPayment } from "./useFoundPayment";
 import { useKeptDraft } from "./useKeptDraft";
 import { useProposal } from "./useProposal";
@@ -46,8 +47,10 @@ export function useDraft(source: DraftSource) {
   const {
     due = typed?.due ?? proposal.due,
     repeatRule = typed?.repeatRule ?? proposal.repeatRule,
-    payment = found.payment && paymentByDue(found.payment, suggestion.due, due),
   } = chosen;
+  const bill = useDraftPayment(found.payment, suggestion, due, source.paymentChoices);
+  const { choices: paymentChoices } = bill;
+  const { payment = bill.payment } = chosen;
   // What was spoken stays with its memo.
   const notes = memo ? undefined : draftNotes(proposal, payment, t("draft.notSynced"));
 
@@ -61,27 +64,35 @@ export function useDraft(source: DraftSource) {
     listId: typed?.listId ?? listId ?? senderListId ?? INBOX_ID,
     notes,
     ...chosen,
-    repeatRule: due && repeatRule,
+    repeatRule: due && bill.followingPlan(repeatRule),
   } satisfies TaskDraft;
 
   const isTouched =
-    editedText !== undefined || editedPages !== undefined || Object.keys(chosen).length > 0;
+    editedText !== undefined ||
+    editedPages !== undefined ||
+    Object.keys(chosen).length > 0 ||
+    paymentChoices.corrections.length > 0;
   useKeptDraft(
     draft.title,
-    { id, now, memo, text: source.text, listId, day, chosen, editedText, editedPages },
+    {
+      id,
+      now,
+      memo,
+      text: source.text,
+      listId,
+      day,
+      chosen,
+      paymentChoices,
+      editedText,
+      editedPages,
+    },
     isTouched || pages.length > 0 || Boolean(memo),
   );
 
-  const choose = (change: Partial<TaskDraft>) =>
-    setChosen((before) => ({
-      ...before,
-      ...(before.payment &&
-        change.due &&
-        change.due.date !== due?.date && {
-          payment: paymentForDate(before.payment, change.due),
-        }),
-      ...change,
-    }));
+  function choose(change: Partial<TaskDraft>) {
+    setChosen((before) => ({ ...before, ...change }));
+    bill.noteDue(change.due);
+  }
 
   return {
     ...paging,
@@ -105,6 +116,10 @@ export function useDraft(source: DraftSource) {
     canEditText: Boolean(source.text) && pages.length === 0 && chosen.notes === undefined,
     isListAsLastTime: !chosen.listId && draft.listId === senderListId && senderListId !== INBOX_ID,
     isTouched,
+    instalmentDates: bill.instalmentDates,
     choose,
+    /** Null removes it. */
+    correctPayment: (edited: Payment | null) =>
+      edited ? bill.correct(edited) : choose({ payment: null }),
   };
 }
