@@ -19,6 +19,14 @@ function checksumOf(path: string): number {
   return sum;
 }
 
+export function hasBytes(path: string, offset: number, bytes: Uint8Array): boolean {
+  const file = fs.openSync(path, "r");
+  const own = Buffer.alloc(bytes.length);
+  const size = fs.readSync(file, own, 0, own.length, offset);
+  fs.closeSync(file);
+  return own.subarray(0, size).equals(bytes);
+}
+
 /** Real files under `root`, with a free space that tests set. Like a phone's, its calls block. */
 export function createNodeFiles(root: string): NodeFiles {
   let free = 64 * 1024 ** 3;
@@ -34,6 +42,7 @@ export function createNodeFiles(root: string): NodeFiles {
     uriOf: async (path) => (fs.existsSync(at(path)) ? pathToFileURL(at(path)).href : null),
     sizeOf: async (path) => sizeOf(path),
     checksumOf: async (path) => checksumOf(at(path)),
+    hasBytes: async (path, offset, bytes) => hasBytes(at(path), offset, bytes),
     async openReader(path) {
       const size = sizeOf(path);
       if (size === null) return null;

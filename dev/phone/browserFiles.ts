@@ -78,6 +78,11 @@ export function createBrowserFiles(isStorageLow: () => boolean): Files {
       const file = await (await handleAt(path)).getFile();
       return crc32.buf(new Uint8Array(await file.arrayBuffer())) >>> 0;
     },
+    async hasBytes(path, offset, bytes) {
+      const file = await (await handleAt(path)).getFile();
+      const own = new Uint8Array(await file.slice(offset, offset + bytes.length).arrayBuffer());
+      return bytes.every((byte, index) => byte === own[index]);
+    },
     async openReader(path) {
       const file = await fileAt(path);
       return file && readerOf(file);

@@ -28,6 +28,8 @@ export type Files = {
   sizeOf(path: string): Promise<number | null>;
   /** The CRC-32 of a file that is there, from 0 to 2³² - 1. */
   checksumOf(path: string): Promise<number>;
+  /** Whether a file that is there has these bytes from `offset` on. */
+  hasBytes(path: string, offset: number, bytes: Uint8Array): Promise<boolean>;
   /** Null when the file is missing. */
   openReader(path: string): Promise<FileReader | null>;
   /** Starts the file afresh. */

@@ -44,6 +44,16 @@ contract("a checksum is the CRC-32 of zip files, without a sign", async ({ files
   await expect(files.checksumOf("missing")).rejects.toThrow();
 });
 
+contract("bytes are compared with a part of a file", async ({ files }) => {
+  await save(files, "digits", "123456789");
+  const has = (offset, text) => files.hasBytes("digits", offset, new TextEncoder().encode(text));
+  expect([await has(2, "345"), await has(2, "346"), await has(7, "890")]).toEqual([
+    true,
+    false,
+    false,
+  ]);
+});
+
 contract("what is missing is no error", async ({ files }) => {
   for (const ask of [files.uriOf, files.sizeOf, files.openReader])
     expect(await ask("no/such")).toBeNull();

@@ -53,6 +53,7 @@ export const createFiles = (): Files => ({
   uriOf: async (path) => existing(path)?.uri ?? null,
   sizeOf: async (path) => existing(path)?.size ?? null,
   checksumOf: (path) => fileFacts().crc32Of(fileAt(path).uri),
+  hasBytes: (path, offset, bytes) => fileFacts().hasBytes(fileAt(path).uri, offset, bytes),
   async openReader(path) {
     const file = existing(path);
     return file && readerOf(file);

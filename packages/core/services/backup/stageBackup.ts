@@ -1,5 +1,4 @@
 import { type Counts, DATABASE_PATH, type ManifestEntry } from "@packages/domain/backup/manifest";
-import { isSameBytes } from "@packages/domain/bytes/isSameBytes";
 import { giveWay } from "@packages/domain/time/giveWay";
 import type { Instant } from "@packages/domain/time/wallTime";
 import type { FileReader } from "@packages/platform/files";
@@ -84,16 +83,13 @@ async function unpack(
 
   /** The zip's copy isn't needed, but whoever tries a backup must learn that it is damaged. */
   async function compare(entry: ZipEntry): Promise<void> {
-    const own = await files.openReader(entry.path);
-    if (!own) throw new Error(`${entry.path} is gone`);
     let offset = 0;
     const check = async (bytes: Uint8Array) => {
-      if (!isSameBytes(bytes, await own.read(offset, bytes.length)))
-        throw refusal("backup.damaged");
+      if (!(await files.hasBytes(entry.path, offset, bytes))) throw refusal("backup.damaged");
       offset += bytes.length;
       await advance(bytes.length);
     };
-    await entry.read(check, { checkCrc32: false }).finally(own.close);
+    await entry.read(check, { checkCrc32: false });
   }
 
   await extract(database);
