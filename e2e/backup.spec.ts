@@ -7,7 +7,9 @@ import { expect, test } from "./support/test";
 
 const outcome = (app) => app.screen.getByRole("alert");
 const canvas = (app) => app.screen.getByRole("img", { name: /^Photo with/ });
-const rowsBesidesLastBackup = (files) => rowsIn(files).filter(({ key }) => key !== "lastBackupAt");
+// A restore forgets which unused files the sweep had noticed, if it had run by then.
+const rowsToRestore = (files) =>
+  rowsIn(files).filter(({ key, table }) => key !== "lastBackupAt" && table !== "pending_erasures");
 
 async function openBackup(app) {
   await app.button("Settings").click();
@@ -92,8 +94,8 @@ test("check 9: after a reinstall, a backup brings back all lists, tasks, photos 
   await fresh.button("Replace").click();
   await expect(outcome(fresh)).toContainText("Backup restored");
 
-  const restoredRows = rowsBesidesLastBackup(await unzip(await download(fresh)));
-  expect(restoredRows).toEqual(rowsBesidesLastBackup(await unzip(backup)));
+  const restoredRows = rowsToRestore(await unzip(await download(fresh)));
+  expect(restoredRows).toEqual(rowsToRestore(await unzip(backup)));
   expect(Object.keys(await mediaHashes(fresh))).toHaveLength(13);
   expect(await mediaHashes(fresh)).toEqual(await mediaHashes(app));
 
