@@ -23,6 +23,9 @@ export const ORDER_BY = {
   due: sql`${tasks.due} nulls last, ${tasks.sortIndex}, ${tasks}.rowid`,
 } satisfies Record<TaskOrder, unknown>;
 
+/** Whichever of the two the list has, so that its tasks can be read together with it. */
+const IN_ITS_ORDER = sql`iif(${lists.taskOrder} = 'due', ${tasks.due}, null) nulls last, ${ORDER_BY.manual}`;
+
 export type CountedList = List & { openCount: number; overdueCount: number; linkCount: number };
 
 export function readCountedLists(db: Db, today: WallDate): Promise<CountedList[]> {
@@ -53,22 +56,21 @@ export async function readListDetail(
   isDoneShown = false,
 ) {
   const isDone = and(eq(tasks.listId, listId), eq(tasks.status, "done"));
-  const [list] = await db
-    .select({
-      ...getTableColumns(lists),
-      openCount: db.$count(tasks, toDoIn(listId, today)),
-      doneCount: db.$count(tasks, isDone),
-    })
-    .from(lists)
-    .where(eq(lists.id, listId));
-  if (!list) return null;
-  const open = selectTaskSummaries(db)
-    .where(toDoIn(listId, today))
-    .orderBy(ORDER_BY[list.taskOrder]);
-  const doneTasks = isDoneShown
-    ? await selectTaskSummaries(db).where(isDone).orderBy(desc(tasks.completedAt)).limit(limit)
-    : [];
-  return { ...list, tasks: await open.limit(limit), doneTasks };
+  const [[list], open, doneTasks] = await Promise.all([
+    db
+      .select({
+        ...getTableColumns(lists),
+        openCount: db.$count(tasks, toDoIn(listId, today)),
+        doneCount: db.$count(tasks, isDone),
+      })
+      .from(lists)
+      .where(eq(lists.id, listId)),
+    selectTaskSummaries(db).where(toDoIn(listId, today)).orderBy(IN_ITS_ORDER).limit(limit),
+    isDoneShown
+      ? selectTaskSummaries(db).where(isDone).orderBy(desc(tasks.completedAt)).limit(limit)
+      : [],
+  ]);
+  return list ? { ...list, tasks: open, doneTasks } : null;
 }
 
 export type ListDetail = NonNullable<Awaited<ReturnType<typeof readListDetail>>>;
