@@ -27,3 +27,8 @@ it("keeps a course's length in a template, and none of its dates", () => {
   });
   expect(undatedRule({ ...task, repeatRule: onDates(["2027-01-08", "2027-02-01"]) })).toBeNull();
 });
+
+it("gives a repeat its time also where the item has no day", () => {
+  const bins = { ...readTypedItem("Bins out every Tuesday 7pm", context), offsetDays: null };
+  expect(dueOfItem(bins, "2027-01-08")).toEqual({ date: "2027-01-12", time: "19:00" });
+});

@@ -53,7 +53,8 @@ export function dueOfItem(
   { offsetDays, time, repeatRule }: TemplateItem,
   start: WallDate,
 ): Due | null {
-  if (offsetDays === null) return null;
-  const due = { date: addDays(start, offsetDays), time };
+  // A repeat needs a date.
+  if (offsetDays === null && !repeatRule) return null;
+  const due = { date: addDays(start, offsetDays ?? 0), time };
   return repeatRule ? firstDue(repeatRule, due) : due;
 }

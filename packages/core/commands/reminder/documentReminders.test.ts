@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 
 import { launchTestApp } from "../../../../test/testApp";
+import { unlockPro } from "../../../../test/unlockPro";
 import { readReminders } from "../../rows/reminder/reminderRows";
 import { createTask } from "../task/createTasks";
 import { setDefaultReminders } from "./setReminderSettings";
@@ -24,4 +25,21 @@ it("documents warn earlier than the default, and follow it until they are set th
 
   const custom = { offsets: [45], nagEveryMinutes: null };
   await expect(write((tx) => setDefaultReminders(tx, custom, "deadline"))).rejects.toThrow("pro.");
+});
+
+it("after a refund, a document can be saved with a part of its custom default", async () => {
+  const app = await launchTestApp();
+  await unlockPro(app);
+  const remindersAt = (...offsets) => ({ offsets, nagEveryMinutes: null });
+  await app.write((tx) => setDefaultReminders(tx, remindersAt(0, 2 * DAY), "deadline"));
+  app.ports.billing.refund();
+  await app.runner.reconcile(["purchase"]);
+  const draft = {
+    title: "Bill",
+    due: { date: "2027-01-26", time: null },
+    reminders: remindersAt(2 * DAY),
+  };
+  const id = await app.write((tx) => createTask(tx, { ...draft, dueKind: "deadline" }));
+  expect(await app.read((db) => readReminders(db, id))).toEqual(draft.reminders);
+  await expect(app.write((tx) => createTask(tx, draft))).rejects.toThrow("pro.");
 });

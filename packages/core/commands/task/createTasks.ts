@@ -1,4 +1,5 @@
 import { allDay } from "@packages/domain/due/due";
+import { groupBy } from "@packages/domain/lib/groupBy";
 import { INBOX_ID } from "@packages/domain/list/builtIns";
 import {
   type DueKind,
@@ -66,20 +67,22 @@ export async function createTasks(
   const documentDefaults: Partial<Record<DueKind, ReminderSet>> = {};
   for (const { dueKind } of input)
     if (dueKind) documentDefaults[dueKind] ??= await readDefaultReminders(tx.db, dueKind);
+  const usualFor = (kind?: DueKind) => (kind && documentDefaults[kind]) ?? defaults;
   const drafts = input.map((each) => {
     const { id = newId(), listId, dueKind, ...draft } = taskDraftSchema.parse(each);
     const { repeatRule } = draft;
     const due = draft.due ?? (repeatRule && firstDue(repeatRule, allDay(tx.now.date), tx.now));
-    const usual = (dueKind && documentDefaults[dueKind]) ?? defaults;
     // What sync brings in is already announced by the app that it came from.
-    const reminders = draft.reminders ?? (due && source !== "sync" ? usual : NO_REMINDERS);
+    const reminders =
+      draft.reminders ?? (due && source !== "sync" ? usualFor(dueKind) : NO_REMINDERS);
     return { ...draft, id, due, reminders, listId: listTops.has(listId) ? listId : INBOX_ID };
   });
-  await requireProForCustom(
-    tx.db,
-    input.flatMap((draft) => draft.reminders ?? []),
-    defaults,
-  );
+  for (const [kind, ofKind] of groupBy(input, (draft) => draft.dueKind))
+    await requireProForCustom(
+      tx.db,
+      ofKind.flatMap((draft) => draft.reminders ?? []),
+      usualFor(kind),
+    );
   if (drafts.some((draft) => draft.place)) await requirePro(tx.db, "places");
   const fresh = drafts.filter((draft) => !saved.has(draft.id));
   const tops = [...new Set(fresh.map((draft) => draft.listId))].flatMap(
