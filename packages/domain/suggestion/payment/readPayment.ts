@@ -3,7 +3,7 @@ import type { Pausable } from "../../time/pausable";
 import { daysBetween } from "../../time/wallTime";
 import { isDiscount } from "../deadlines/dateRole";
 import type { WeighedDate } from "../deadlines/weighDates";
-import { blocksWith, has, named, occurs } from "../document/cues";
+import { blocksWith, has, named, occurs, sentencesWith } from "../document/cues";
 import { type Document, type Value, sourceOf } from "../document/document";
 import { headOf } from "../document/labels";
 import { rowOf, walk } from "../document/neighbours";
@@ -114,9 +114,28 @@ function isSamePayment(a: WeighedDate, b: WeighedDate, amounts: Amount[]): boole
   return !has(b.close, "instalment") && sum !== undefined && sum === amountsWith(b, amounts)[0];
 }
 
+/** Paying at once can bring a discount, and paying in parts a fee. */
+const LEAST_SHARE_AT_ONCE = 0.85;
+
+/** Among a plan's dates, the one for paying it all instead: "£298 by 20 January, or in instalments". */
+function findPaymentInFull(document: Document, dates: WeighedDate[], plan: Instalment[]): number {
+  const isChoice = sentencesWith(document, "instalment").some(({ cues }) => has(cues, "or", "may"));
+  if (!isChoice || plan.length < 3) return -1;
+  const sums = plan.map(({ amount }) => Number(amount?.value));
+  const total = sums.reduce((all, sum) => all + sum);
+  const isPart = (date: WeighedDate) => has(date.close, "instalment", "share", "part");
+  return dates.findIndex((date, index) => {
+    const sum = sums[index] ?? 0;
+    const standsApart = dates.every(
+      (other) => other === date || isPart(other) || other.isField !== date.isField,
+    );
+    return !isPart(date) && standsApart && sum >= LEAST_SHARE_AT_ONCE * (total - sum);
+  });
+}
+
 /** Each instalment with its own sum and reference, or none. `amount` is the first one's. */
 function readPlan(
-  { instalments, amounts }: Bill,
+  { document, instalments, amounts }: Bill,
   amount: Amount | undefined,
   references: Reference[],
 ): Instalment[] {
@@ -126,7 +145,7 @@ function readPlan(
   );
   if (dates.length < 2) return [];
   const quoted = dates.map((date) => chooseReference(date, references, instalments));
-  return dates.map((date, index) => {
+  const plan = dates.map((date, index) => {
     const [own, ...more] = index === 0 ? [amount] : amountsWith(date, amounts);
     const reference = quoted[index];
     const isTaken =
@@ -137,6 +156,9 @@ function readPlan(
       reference: isTaken ? null : sourcedText(reference),
     };
   });
+  // Whoever pays it all by the proposed date owes no instalment.
+  const inFull = findPaymentInFull(document, dates, plan);
+  return inFull === 0 ? [] : plan.filter((_, index) => index !== inFull);
 }
 
 /** Who is named as the account's holder, with the legal form that a bank checks. Otherwise the sender. */

@@ -22,7 +22,8 @@ export const post: PostWords = {
   receipt: `factura simplificada, ticket, tique, justificante de pago, comprobante de pago, recibí,
     nota de crédito, nota de abono, factura rectificativa, presupuesto, albarán, extracto, nómina,
     acuse de recibo, confirmación de pago, certificado de donación, aviso de abono, resultados,
-    resumen anual, confirmación de baja, confirmación de su baja, confirmación de tu baja`,
+    resumen anual, confirmación de baja, confirmación de su baja, confirmación de tu baja,
+    justificante de transferencia`,
   notice:
     "aviso, notificación, comunicación, comunicado, información, circular, resolución, certificado",
 

@@ -27,7 +27,8 @@ export const post: PostWords = {
     bon de livraison, bon de commande, relevé de compte, bulletin de paie, facture acquittée,
     relevé de prestations, reçu fiscal, accusé de réception, attestation de paiement,
     avis de remboursement, avis de virement, relevé annuel, décompte de remboursement, résultats,
-    confirmation de résiliation, confirmation de votre résiliation`,
+    confirmation de résiliation, confirmation de votre résiliation,
+    confirmation de virement`,
   notice: "avis, notification, information, confirmation, relevé, échéancier, rappel, décision",
 
   pay: `payer, payez, paiement, paiements, payable, payables, régler, réglez, règlement, verser,

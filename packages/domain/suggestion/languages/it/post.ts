@@ -23,7 +23,8 @@ export const post: PostWords = {
   receipt: `ricevuta, scontrino, documento commerciale, quietanza, nota di credito, preventivo,
     documento di trasporto, busta paga, conferma di pagamento, attestazione di pagamento,
     avviso di accredito, avviso di rimborso, referto, esito, rendiconto annuale, cedolino,
-    conferma di recesso, conferma del recesso, conferma di disdetta, conferma della disdetta`,
+    conferma di recesso, conferma del recesso, conferma di disdetta, conferma della disdetta,
+    conferma bonifico, conferma di bonifico`,
   notice:
     "avviso, comunicazione, informativa, conferma, circolare, notifica, promemoria, estratto conto",
 

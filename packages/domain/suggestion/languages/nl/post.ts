@@ -23,7 +23,8 @@ export const post: PostWords = {
     offerte, pakbon, rekeningafschrift, loonstrook, jaaropgave, ontvangstbevestiging,
     uitkeringsspecificatie, betaalspecificatie, jaaroverzicht, pensioenoverzicht, uitslag,
     declaratieoverzicht, bevestiging opzegging, bevestiging van uw opzegging,
-    bevestiging van je opzegging`,
+    bevestiging van je opzegging,
+    bevestiging overboeking`,
   notice:
     "bericht, mededeling, kennisgeving, informatie, *bevestiging, *overzicht, besluit, herinnering",
 
