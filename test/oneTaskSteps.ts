@@ -1,6 +1,6 @@
 import { editTask } from "@packages/core/commands/task/editTask";
 import { readTaskDetail } from "@packages/core/queries/task/taskDetailQuery";
-import { addPages } from "@packages/core/services/page/addPages";
+import { addPages, replacePage } from "@packages/core/services/page/addPages";
 import { acceptDateOffer } from "@packages/core/services/reading/acceptDateOffer";
 import { dueToText } from "@packages/domain/due/due";
 import { instalmentsLeft } from "@packages/domain/payment/paymentOn";
@@ -30,6 +30,13 @@ export async function openTask(app) {
 export async function addPage(app, words) {
   app.ports.clock.advance(60_000);
   await addPages(app, { taskId: (await openTask(app)).id }, [await shoot(app, words)]);
+  await app.runner.settle();
+}
+
+export async function replaceFirstPage(app, words) {
+  app.ports.clock.advance(60_000);
+  const { id, pages } = await openTask(app);
+  await replacePage(app, { taskId: id }, pages[0].id, await shoot(app, words));
   await app.runner.settle();
 }
 

@@ -21,8 +21,17 @@ export const paymentChoicesSchema = z.object({
 });
 export type PaymentChoices = z.infer<typeof paymentChoicesSchema>;
 
-export function correctionOf(shown: Payment, edited: Payment): z.infer<typeof correctionSchema> {
-  const changed = PAYMENT_FIELDS.filter((field) => edited[field] !== shown[field]);
+/** The form fills in the `usualCurrency` where none was read. That is no choice, unless a sum is typed with it. */
+export function correctionOf(
+  shown: Payment,
+  edited: Payment,
+  usualCurrency?: string,
+): z.infer<typeof correctionSchema> {
+  const isFilledIn =
+    !shown.currency && edited.currency === usualCurrency && edited.amount === shown.amount;
+  const changed = PAYMENT_FIELDS.filter(
+    (field) => edited[field] !== shown[field] && !(field === "currency" && isFilledIn),
+  );
   const typed = Object.fromEntries(changed.map((field) => [field, edited[field] ?? ""]));
   return { instalmentDate: shown.instalmentDate, typed };
 }
@@ -35,6 +44,9 @@ export function draftPayment(read: Payment | null, choices: PaymentChoices, due:
   let payment = read;
   for (const { instalmentDate, typed } of choices.corrections) {
     const edited = editedPayment(payment && onInstalment(payment, instalmentDate), typed);
+    // Also where it equals what was read: a reduced sum that is typed doesn't run out.
+    for (const field of PAYMENT_FIELDS)
+      if (field in typed) edited.payment.sources[field] = undefined;
     payment = edited.isEmpty ? null : edited.payment;
   }
   if (!payment) return null;

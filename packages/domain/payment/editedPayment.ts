@@ -5,6 +5,7 @@ import {
   PAYMENT_FIELDS,
   type Payment,
   type PaymentField,
+  SUM_FIELDS,
   VALUE_SCHEMAS,
   isEmptyPayment,
   paymentSchema,
@@ -35,7 +36,7 @@ export function editedPayment(before: Payment | null, typed: TypedPayment) {
       instalment.sources.reference = undefined;
     }
   const own = instalments.find(({ date }) => date === payment.instalmentDate);
-  for (const field of ["amount", "reference"] as const)
+  for (const field of SUM_FIELDS)
     if (own && payment[field] !== before?.[field]) {
       own[field] = payment[field];
       own.sources[field] = undefined;

@@ -1,15 +1,22 @@
 import type { WallDate } from "../time/wallTime";
-import type { Payment } from "./paymentSchema";
+import { type Payment, SUM_FIELDS } from "./paymentSchema";
 
 export const hasInstalmentOn = ({ instalments }: Payment, date: WallDate): boolean =>
   instalments.some((instalment) => instalment.date === date);
 
+function carriedOver(payment: Payment): Payment {
+  const sources = { ...payment.sources };
+  for (const field of SUM_FIELDS)
+    if (payment[field]) sources[field] = { boxes: [], ...sources[field], isCarriedOver: true };
+  return { ...payment, sources };
+}
+
 /**
- * The payment for another date of its series. Rent stays as it is. Of a plan, each instalment has
- * its own amount and reference, or none.
+ * The payment for another date of its series. Rent stays as it is until a new bill is added. Of a
+ * plan, each instalment has its own amount and reference, or none.
  */
 export function paymentOn(payment: Payment, date: WallDate): Payment {
-  if (payment.instalments.length === 0) return payment;
+  if (payment.instalments.length === 0) return carriedOver(payment);
   const own = payment.instalments.find((instalment) => instalment.date === date);
   return {
     ...payment,

@@ -52,6 +52,9 @@ export type PaymentValues = z.infer<typeof valuesSchema>;
 export type PaymentField = keyof PaymentValues;
 export const PAYMENT_FIELDS = valuesSchema.keyof().options;
 
+/** Those that can change from one date to the next. */
+export const SUM_FIELDS = ["amount", "reference"] as const;
+
 const sourceSchema = z.object({
   /** The page's file, which stays the same wherever the page goes. A shared text has none. */
   filePath: z.string().optional(),
@@ -60,10 +63,12 @@ const sourceSchema = z.object({
   codePath: z.string().optional(),
   /** What the print says, where the payment code says something else. */
   printed: z.string().optional(),
+  /** It was read on a page that is gone, or is that of a repeat's earlier date. A new bill overrules it. */
+  isCarriedOver: z.boolean().optional(),
   /** The last day on which this reduced amount is enough. */
   discountEnds: wallDateSchema.optional(),
 });
-/** Where a value was read. One that was typed has none. */
+/** Where a value was read. One that was typed for this date has none. */
 export type ValueSource = z.infer<typeof sourceSchema>;
 
 export const sourcesSchema = z.partialRecord(valuesSchema.keyof(), sourceSchema.optional());

@@ -4,6 +4,7 @@ import {
   type Payment,
   type PaymentField,
   type PaymentValues,
+  SUM_FIELDS,
   VALUE_SCHEMAS,
   paymentSchema,
 } from "../payment/paymentSchema";
@@ -18,7 +19,6 @@ export type CodedPage = { filePath: string; codes: string[] };
 type Code = PaymentValues & { filePath: string };
 
 const ACCOUNT_FIELDS = ["currency", "payee", "iban"] as const;
-const SUM_FIELDS = ["amount", "reference"] as const;
 
 const compact = (text?: string | null) => text?.replaceAll(" ", "").toUpperCase() ?? "";
 

@@ -14,14 +14,13 @@ import {
   openTask,
   payAll,
   remindOfAllInstalments,
-  shoot,
+  replaceFirstPage,
 } from "../../../../test/oneTaskSteps";
 import { reinstall } from "../../../../test/sync/syncingApp";
 import { setPayment } from "../../commands/payment/paymentCommands";
 import { skipOccurrence } from "../../commands/task/moveInSeries";
 import { postponeTask } from "../../commands/task/postponeTasks";
 import { findDateOffer } from "../../queries/reading/readingQueries";
-import { replacePage } from "../page/addPages";
 
 const EQUAL_SUMS = TAX_BILL.replace(/£\d+\.00/g, "£99.00");
 
@@ -58,18 +57,30 @@ it("a sharper photo leaves a postponed instalment its sum", async () => {
   const { app, id } = await launchWithPlan();
   await app.write((tx) => postponeTask(tx, id, allDay("2027-01-22")));
   goTo(app, "2027-01-18T10:00");
-  const { pages } = await openTask(app);
-  await replacePage(app, { taskId: id }, pages[0].id, await shoot(app, TAX_BILL));
-  await app.runner.settle();
+  await replaceFirstPage(app, TAX_BILL);
   expect(await payAll(app)).toEqual(["2027-01-22 101.00", "2027-02-15 99.00", "2027-03-15 98.00"]);
 });
 
+it.each([
+  ["Please pay £298.00 in full by 10 January 2027, or in instalments:", []],
+  ["Please pay £290.00 by 10 January 2027.\n\nAlternatively, you can pay in instalments.\n", []],
+  [
+    "Please pay £298.00 in full by 20 January 2027, or in instalments:",
+    ["101.00", "99.00", "98.00"],
+  ],
+  [
+    "You can pay these instalments online:\nInstalment due 10 January 2027: £298.00",
+    ["298.00", "101.00", "99.00", "98.00"],
+  ],
+])("paying it all is not one of the instalments: %j", async (words, sums) => {
+  const app = await launch();
+  await addBill(app, TAX_BILL.replace("Please pay these instalments by bank transfer:", words));
+  expect((await openTask(app)).payment.instalments.map(({ amount }) => amount)).toEqual(sums);
+});
+
 it("a revised plan brings its own sums", async () => {
-  const { app, id } = await launchWithPlan();
-  const { pages } = await openTask(app);
-  const revised = TAX_BILL.replace("99.00", "80.00").replace("98.00", "70.00");
-  await replacePage(app, { taskId: id }, pages[0].id, await shoot(app, revised));
-  await app.runner.settle();
+  const { app } = await launchWithPlan();
+  await replaceFirstPage(app, TAX_BILL.replace("99.00", "80.00").replace("98.00", "70.00"));
   expect(await payAll(app)).toEqual(["2027-01-15 101.00", "2027-02-15 80.00", "2027-03-15 70.00"]);
 });
 

@@ -1,11 +1,13 @@
 import { textOfPage } from "@packages/domain/attachment/page";
 import { textOfLines } from "@packages/domain/attachment/recognizedLine";
 import { allDay } from "@packages/domain/due/due";
+import { EMPTY_PAYMENT } from "@packages/domain/payment/paymentSchema";
 import { paymentByDue } from "@packages/domain/paymentCode/paymentByDue";
 import { suggestPayment } from "@packages/domain/paymentCode/suggestPayment";
 import type { PageText } from "@packages/domain/suggestion/document/document";
 import { type Suggestion, findSuggestion } from "@packages/domain/suggestion/suggestTask";
 import { withPauses } from "@packages/domain/time/pausable";
+import type { Moment } from "@packages/domain/time/timeZone";
 import type { WallDate } from "@packages/domain/time/wallTime";
 
 import { withTimeout } from "../../lib/withTimeout";
@@ -62,7 +64,7 @@ export async function readPaymentOf(core: Core, task: TaskDetail) {
 }
 
 /** The same from a `suggestion` that was made for its pages on `day`. */
-export async function readPaymentWith(
+async function readPaymentWith(
   core: Core,
   task: TaskDetail,
   suggestion: Suggestion,
@@ -73,4 +75,27 @@ export async function readPaymentWith(
   const hasPassed = suggestion.document?.payment && date < day;
   const own = hasPassed ? await suggestOn(core, task.pages.map(textOfPage), date) : suggestion;
   return paymentFrom(core, task, own);
+}
+
+/**
+ * What a task's pages say about paying, now that it got some `since` then. The older ones may be a
+ * bill that is dealt with: last month's, or that of a follow-up, which has no payment on purpose.
+ */
+export async function readPaymentAnew(
+  core: Core,
+  task: TaskDetail,
+  suggestion: Suggestion,
+  since: Moment,
+) {
+  const { pages, payment } = task;
+  const older = pages.filter(({ createdAt }) => createdAt < since.instant);
+  const added = pages.filter((page) => !older.includes(page));
+  const readOnly = (some: Attachment[]) => readPaymentOf(core, { ...task, pages: some });
+  const hasBoth = older.length > 0 && added.length > 0;
+
+  const own = hasBoth && payment?.sources.amount?.isCarriedOver ? await readOnly(added) : null;
+  if (own?.amount) return own;
+  if (suggestion.document?.hasNothingToPay) return EMPTY_PAYMENT;
+  const found = await readPaymentWith(core, task, suggestion, since.date);
+  return found && hasBoth && !payment && (await readOnly(older)) ? null : found;
 }

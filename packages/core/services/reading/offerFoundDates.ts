@@ -11,7 +11,7 @@ import { dropDateOffer, noteSender } from "../../rows/reading/readingRows";
 import { dateOffers, owedReadings } from "../../rows/reading/readingTables";
 import type { Db } from "../../store/store";
 import type { Core } from "../core";
-import { readPaymentWith } from "../payment/readPayment";
+import { readPaymentAnew } from "../payment/readPayment";
 
 function readReadyOffers(db: Db) {
   const unreadPages = db
@@ -37,7 +37,7 @@ async function offerDate(core: Core, offer: typeof dateOffers.$inferSelect): Pro
   if (!read) return;
   const addedAt = momentAt(since, ports.clock.timeZone());
   const { found, ...suggestion } = await suggestFromPages(read.pages, addedAt, ports.region().tag);
-  const foundPayment = await readPaymentWith(core, read, suggestion, addedAt.date);
+  const foundPayment = await readPaymentAnew(core, read, suggestion, addedAt);
 
   const isOutdated = await store.write(async (tx) => {
     const task = await readTaskDetail(tx.db, taskId);

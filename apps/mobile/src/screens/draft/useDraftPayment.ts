@@ -6,10 +6,13 @@ import {
   draftPayment,
 } from "@packages/domain/draft/draftPayment";
 import type { Due } from "@packages/domain/due/due";
+import { usualCurrency } from "@packages/domain/payment/accountKind";
 import type { Payment } from "@packages/domain/payment/paymentSchema";
 import { paymentByDue } from "@packages/domain/paymentCode/paymentByDue";
 import { type RepeatRule, onDates } from "@packages/domain/repeat/repeatRule";
 import type { Suggestion } from "@packages/domain/suggestion/suggestTask";
+
+import { useTranslator } from "../../hooks/useTranslator";
 
 /** The payment that was `found`, for the draft's date and with the person's corrections. */
 export function useDraftPayment(
@@ -18,6 +21,7 @@ export function useDraftPayment(
   due: Due | null,
   kept?: PaymentChoices,
 ) {
+  const currency = usualCurrency(useTranslator().region.tag);
   const [choices, setChoices] = useState(kept ?? { corrections: [] });
   const payment = draftPayment(found && paymentByDue(found, suggestion.due, null), choices, due);
   const plan = suggestion.document?.instalments.map(({ date }) => date.value) ?? [];
@@ -42,7 +46,7 @@ export function useDraftPayment(
       if (payment)
         setChoices({
           ...choices,
-          corrections: [...choices.corrections, correctionOf(payment, edited)],
+          corrections: [...choices.corrections, correctionOf(payment, edited, currency)],
         });
     },
   };
