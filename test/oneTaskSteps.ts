@@ -1,3 +1,4 @@
+import { changePages } from "@packages/core/commands/page/changePages";
 import { editTask } from "@packages/core/commands/task/editTask";
 import { readTaskDetail } from "@packages/core/queries/task/taskDetailQuery";
 import { addPages, replacePage } from "@packages/core/services/page/addPages";
@@ -38,6 +39,17 @@ export async function replaceFirstPage(app, words) {
   const { id, pages } = await openTask(app);
   await replacePage(app, { taskId: id }, pages[0].id, await shoot(app, words));
   await app.runner.settle();
+}
+
+/** Gives what an Undo needs. */
+export async function removePage(app, index) {
+  app.ports.clock.advance(60_000);
+  const { id: taskId } = await openTask(app);
+  const before = await app.write((tx) =>
+    changePages(tx, { taskId }, (pages) => pages.toSpliced(index, 1)),
+  );
+  await app.runner.settle();
+  return before;
 }
 
 /** A task called "Bill" with that page, its payment and its date. */

@@ -2,6 +2,7 @@ import type { Instant } from "../time/wallTime";
 import { type Values, fieldsOfLostPages, needsLostPages } from "./pageValues";
 import { withoutPlan } from "./paymentOn";
 import {
+  ACCOUNT_FIELDS,
   EMPTY_PAYMENT,
   PAYMENT_FIELDS,
   type Payment,
@@ -43,6 +44,14 @@ function isAnotherBill(known: Payment, found: Payment, pages: Pages): boolean {
   return isNextBill || telling.some((field) => found[field] !== known[field]);
 }
 
+/** Of what was carried over, another bill leaves a typed reference, and the account unless it has one. */
+function outlastsBill(known: Values, found: Values | undefined, field: PaymentField): boolean {
+  const { filePath, wasTyped } = known.sources[field] ?? {};
+  if (field === "amount") return false;
+  if (field === "reference") return Boolean(wasTyped);
+  return Boolean(filePath) && !ACCOUNT_FIELDS.some((each) => found?.[each]);
+}
+
 function completed<Each extends Values>(
   known: Each,
   found: Values | undefined,
@@ -64,7 +73,8 @@ function completed<Each extends Values>(
       ? isOnNewPage(source, pages)
       : found && isBeaten(known, found, field, pages);
     if (value && (isWanted || isLost)) set(field, value, source);
-    else if (isOtherBill && (isLost || isCarriedOver)) set(field, null);
+    else if (isOtherBill && (isLost || (isCarriedOver && !outlastsBill(known, found, field))))
+      set(field, null);
     else if (isLost) {
       const kept = known[field] ?? null;
       set(field, kept, kept ? { boxes: [], isCarriedOver: true, discountEnds } : undefined);

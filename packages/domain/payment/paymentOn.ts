@@ -1,13 +1,18 @@
 import type { WallDate } from "../time/wallTime";
-import { type Payment, SUM_FIELDS } from "./paymentSchema";
+import { PAYMENT_FIELDS, type Payment, SUM_FIELDS } from "./paymentSchema";
 
 export const hasInstalmentOn = ({ instalments }: Payment, date: WallDate): boolean =>
   instalments.some((instalment) => instalment.date === date);
 
-function carriedOver(payment: Payment): Payment {
+/** Marks what a new bill may overrule: all that was read, and a typed amount or reference. */
+export function carriedOver(payment: Payment): Payment {
   const sources = { ...payment.sources };
   for (const field of SUM_FIELDS)
-    if (payment[field]) sources[field] = { boxes: [], ...sources[field], isCarriedOver: true };
+    if (payment[field]) sources[field] ??= { boxes: [], wasTyped: true };
+  for (const field of PAYMENT_FIELDS) {
+    const source = sources[field];
+    if (source) sources[field] = { ...source, isCarriedOver: true };
+  }
   return { ...payment, sources };
 }
 

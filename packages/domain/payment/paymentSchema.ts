@@ -55,6 +55,8 @@ export const PAYMENT_FIELDS = valuesSchema.keyof().options;
 /** Those that can change from one date to the next. */
 export const SUM_FIELDS = ["amount", "reference"] as const;
 
+export const ACCOUNT_FIELDS = ["iban", "sortCode", "routingNumber", "accountNumber"] as const;
+
 const sourceSchema = z.object({
   /** The page's file, which stays the same wherever the page goes. A shared text has none. */
   filePath: z.string().optional(),
@@ -65,6 +67,8 @@ const sourceSchema = z.object({
   printed: z.string().optional(),
   /** It was read on a page that is gone, or is that of a repeat's earlier date. A new bill overrules it. */
   isCarriedOver: z.boolean().optional(),
+  /** For one that is carried over. */
+  wasTyped: z.boolean().optional(),
   /** The last day on which this reduced amount is enough. */
   discountEnds: wallDateSchema.optional(),
 });

@@ -18,7 +18,7 @@ export type CodedPage = { filePath: string; codes: string[] };
 
 type Code = PaymentValues & { filePath: string };
 
-const ACCOUNT_FIELDS = ["currency", "payee", "iban"] as const;
+const RECIPIENT_FIELDS = ["currency", "payee", "iban"] as const;
 
 const compact = (text?: string | null) => text?.replaceAll(" ", "").toUpperCase() ?? "";
 
@@ -91,7 +91,7 @@ export function suggestPayment(document: DocumentFacts | null, pages: CodedPage[
     // Beside a plan, a code that fits no instalment is for the whole sum.
     const fitting = own.length > 0 || plan.length > 0 ? own : codes;
     const withSum = withCodes(values, fitting, SUM_FIELDS);
-    return withCodes(withSum, own.length > 0 ? own : codes, ACCOUNT_FIELDS);
+    return withCodes(withSum, own.length > 0 ? own : codes, RECIPIENT_FIELDS);
   }
   return paymentSchema.parse({
     ...withItsCodes({ ...fromPrint(read, pages), currency }),

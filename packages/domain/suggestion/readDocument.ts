@@ -5,7 +5,7 @@ import { type DueCandidate, offeredDates } from "./deadlines/offeredDates";
 import { findOwnDate } from "./deadlines/ownDate";
 import { resolveDates } from "./deadlines/resolveDates";
 import { weighDates } from "./deadlines/weighDates";
-import { blocksWith, has, named } from "./document/cues";
+import { blocksWith, has, named, occurs } from "./document/cues";
 import type { Document, Source, Zone } from "./document/document";
 import { findSalutation, markZones } from "./document/zones";
 import { type Title, documentTitles } from "./heading/documentTitle";
@@ -30,6 +30,7 @@ export type DocumentFacts = {
   ownDate: string | null;
   /** It is about money, but that is paid, collected by direct debit or in credit. */
   hasNothingToPay: boolean;
+  isInCredit: boolean;
   /** For the proposed date. Only a document that must be paid by hand has one. */
   payment: PaymentReading | null;
   /** From the proposed one on. Empty where there is only one sum to pay. */
@@ -124,6 +125,7 @@ export function* readDocument(
         (isBill ||
           has(heading, "receipt") ||
           amounts.some(({ wide }) => has(wide, "collects", "credit", "total"))),
+      isInCredit: isSettled && isBill && occurs(document, "credit"),
       ...(mustPay
         ? yield* readPayment(bill, chosen, sender, days)
         : { payment: null, instalments: [] }),

@@ -78,6 +78,20 @@ it.each([
   expect((await openTask(app)).payment.instalments.map(({ amount }) => amount)).toEqual(sums);
 });
 
+it.each(["200.00", "100.00"])(
+  "a last payment of %s is the balance, and not all of it",
+  async (sum) => {
+    const app = await launch();
+    const words = `You may pay in instalments:
+First instalment due 15 January 2027: £50.00
+Second instalment due 15 February 2027: £50.00
+Balance due 15 March 2027: £${sum}`;
+    await addBill(app, TAX_BILL.replace(/Please pay these.*98\.00/s, words));
+    await remindOfAllInstalments(app);
+    expect((await payAll(app)).at(-1)).toBe(`2027-03-15 ${sum}`);
+  },
+);
+
 it("a revised plan brings its own sums", async () => {
   const { app } = await launchWithPlan();
   await replaceFirstPage(app, TAX_BILL.replace("99.00", "80.00").replace("98.00", "70.00"));

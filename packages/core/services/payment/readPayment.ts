@@ -1,13 +1,11 @@
 import { textOfPage } from "@packages/domain/attachment/page";
 import { textOfLines } from "@packages/domain/attachment/recognizedLine";
-import { allDay } from "@packages/domain/due/due";
-import { EMPTY_PAYMENT } from "@packages/domain/payment/paymentSchema";
+import { type Due, allDay } from "@packages/domain/due/due";
 import { paymentByDue } from "@packages/domain/paymentCode/paymentByDue";
 import { suggestPayment } from "@packages/domain/paymentCode/suggestPayment";
 import type { PageText } from "@packages/domain/suggestion/document/document";
 import { type Suggestion, findSuggestion } from "@packages/domain/suggestion/suggestTask";
 import { withPauses } from "@packages/domain/time/pausable";
-import type { Moment } from "@packages/domain/time/timeZone";
 import type { WallDate } from "@packages/domain/time/wallTime";
 
 import { withTimeout } from "../../lib/withTimeout";
@@ -29,19 +27,25 @@ export async function readCodes(core: Core, filePath: string): Promise<string[]>
   return codes === "timeout" ? [] : codes;
 }
 
-const suggestOn = ({ ports }: Core, texts: PageText[], date: WallDate) =>
+export const suggestOn = ({ ports }: Core, texts: PageText[], date: WallDate) =>
   withPauses(findSuggestion(texts, { now: { date, time: "00:00" }, locale: ports.region().tag }));
 
 /** A task that is postponed is still for the same instalment. */
 const paydayOf = ({ payment, due }: TaskDetail) =>
   payment?.instalmentDate ? allDay(payment.instalmentDate) : due;
 
-async function paymentFrom(core: Core, task: TaskDetail, suggestion: Suggestion) {
+/** With their payment codes. */
+export async function paymentFrom(
+  core: Core,
+  pages: Attachment[],
+  suggestion: Suggestion,
+  due: Due | null,
+) {
   const coded = [];
-  for (const { filePath } of task.pages)
+  for (const { filePath } of pages)
     coded.push({ filePath, codes: await readCodes(core, filePath) });
   const payment = suggestPayment(suggestion.document, coded);
-  return payment && paymentByDue(payment, suggestion.due, paydayOf(task));
+  return payment && paymentByDue(payment, suggestion.due, due);
 }
 
 /** Version 1.0.0 kept too little of a page's layout, so such a page is read again, unless it was corrected. */
@@ -60,11 +64,11 @@ export async function readPaymentOf(core: Core, task: TaskDetail) {
   for (const page of task.pages) texts.push(await readIfOld(core, page));
   // As of its due day, the next instalment is the task's own.
   const { date } = task.due ?? currentMoment(core.ports.clock);
-  return paymentFrom(core, task, await suggestOn(core, texts, date));
+  return paymentFrom(core, task.pages, await suggestOn(core, texts, date), paydayOf(task));
 }
 
 /** The same from a `suggestion` that was made for its pages on `day`. */
-async function readPaymentWith(
+export async function readPaymentWith(
   core: Core,
   task: TaskDetail,
   suggestion: Suggestion,
@@ -74,28 +78,5 @@ async function readPaymentWith(
   const { date = day } = task.payment?.instalments[0] ?? task.due ?? {};
   const hasPassed = suggestion.document?.payment && date < day;
   const own = hasPassed ? await suggestOn(core, task.pages.map(textOfPage), date) : suggestion;
-  return paymentFrom(core, task, own);
-}
-
-/**
- * What a task's pages say about paying, now that it got some `since` then. The older ones may be a
- * bill that is dealt with: last month's, or that of a follow-up, which has no payment on purpose.
- */
-export async function readPaymentAnew(
-  core: Core,
-  task: TaskDetail,
-  suggestion: Suggestion,
-  since: Moment,
-) {
-  const { pages, payment } = task;
-  const older = pages.filter(({ createdAt }) => createdAt < since.instant);
-  const added = pages.filter((page) => !older.includes(page));
-  const readOnly = (some: Attachment[]) => readPaymentOf(core, { ...task, pages: some });
-  const hasBoth = older.length > 0 && added.length > 0;
-
-  const own = hasBoth && payment?.sources.amount?.isCarriedOver ? await readOnly(added) : null;
-  if (own?.amount) return own;
-  if (suggestion.document?.hasNothingToPay) return EMPTY_PAYMENT;
-  const found = await readPaymentWith(core, task, suggestion, since.date);
-  return found && hasBoth && !payment && (await readOnly(older)) ? null : found;
+  return paymentFrom(core, task.pages, own, paydayOf(task));
 }

@@ -3,8 +3,15 @@ import { describe, expect, it } from "vitest";
 
 import { qrCode } from "../../../../test/fakeCodeReader";
 import { PAINTER_IBAN, epcCode, painterBill } from "../../../../test/letters";
-import { addBill, addPage, launch, openTask, shoot } from "../../../../test/oneTaskSteps";
-import { changePages, restorePages } from "../../commands/page/changePages";
+import {
+  addBill,
+  addPage,
+  launch,
+  openTask,
+  removePage,
+  shoot,
+} from "../../../../test/oneTaskSteps";
+import { restorePages } from "../../commands/page/changePages";
 import { replacePage } from "../page/addPages";
 
 const OTHER_IBAN = "DE02120300000000202051";
@@ -17,14 +24,7 @@ async function launchWithBill(words) {
   const app = await launch({ locale: "de-DE" });
   const owner = { taskId: await addBill(app, words) };
   const paymentNow = async () => (await openTask(app)).payment;
-  async function remove(index) {
-    app.ports.clock.advance(60_000);
-    const before = await app.write((tx) =>
-      changePages(tx, owner, (pages) => pages.toSpliced(index, 1)),
-    );
-    await app.runner.settle();
-    return before;
-  }
+  const remove = (index) => removePage(app, index);
   async function replace(index, words) {
     app.ports.clock.advance(60_000);
     const { pages } = await openTask(app);

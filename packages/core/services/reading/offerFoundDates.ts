@@ -1,6 +1,5 @@
 import { suggestFromPages } from "@packages/domain/draft/suggestFromPages";
 import { isSameDue } from "@packages/domain/due/due";
-import { completedPayment } from "@packages/domain/payment/completedPayment";
 import { momentAt } from "@packages/domain/time/timeZone";
 import { and, eq, isNull, notExists } from "drizzle-orm";
 
@@ -11,7 +10,7 @@ import { dropDateOffer, noteSender } from "../../rows/reading/readingRows";
 import { dateOffers, owedReadings } from "../../rows/reading/readingTables";
 import type { Db } from "../../store/store";
 import type { Core } from "../core";
-import { readPaymentAnew } from "../payment/readPayment";
+import { followPages } from "../payment/followPages";
 
 function readReadyOffers(db: Db) {
   const unreadPages = db
@@ -37,13 +36,13 @@ async function offerDate(core: Core, offer: typeof dateOffers.$inferSelect): Pro
   if (!read) return;
   const addedAt = momentAt(since, ports.clock.timeZone());
   const { found, ...suggestion } = await suggestFromPages(read.pages, addedAt, ports.region().tag);
-  const foundPayment = await readPaymentAnew(core, read, suggestion, addedAt);
+  const changePayment = await followPages(core, read, suggestion, addedAt);
 
   const isOutdated = await store.write(async (tx) => {
     const task = await readTaskDetail(tx.db, taskId);
     if (!task) return false;
     if (wordsOf(task) !== wordsOf(read)) return true;
-    const payment = completedPayment(task.payment, foundPayment, task.pages, since);
+    const payment = changePayment(task.payment);
     const isChanged = JSON.stringify(payment) !== JSON.stringify(task.payment);
     if (isChanged && task.status === "open" && task.pages.length > 0)
       await setPayment(tx, taskId, payment);

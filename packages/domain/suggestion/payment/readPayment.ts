@@ -129,7 +129,10 @@ function findPaymentInFull(document: Document, dates: WeighedDate[], plan: Insta
     const standsApart = dates.every(
       (other) => other === date || isPart(other) || other.isField !== date.isField,
     );
-    return !isPart(date) && standsApart && sum >= LEAST_SHARE_AT_ONCE * (total - sum);
+    const share = Math.round((100 * sum) / (total - sum)) / 100;
+    // On the last date, that much is the balance.
+    const isWhole = share >= LEAST_SHARE_AT_ONCE && share <= 1 && index < dates.length - 1;
+    return isWhole && !isPart(date) && standsApart;
   });
 }
 
