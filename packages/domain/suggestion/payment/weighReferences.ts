@@ -3,13 +3,20 @@ import { groupBy } from "../../lib/groupBy";
 import { type Pausable, pausableFlatMap, pausableMap } from "../../time/pausable";
 import { type Context, inContext } from "../document/context";
 import { blocksWith, has, isWholly, named, sentencesWith } from "../document/cues";
-import type { Block, Cue, Document, Sentence } from "../document/document";
+import type { Cue, Document } from "../document/document";
 import { rowOf } from "../document/neighbours";
 import { tally, weigh } from "../document/weigh";
 import { type Span, overlap } from "../text/word";
 import { checkDigitsOf } from "./checkDigits";
 import type { AccountNumber } from "./findAccount";
 import { type Code, LABELS, NUMBER_LABELS, OTHER_LABELS, findCodes } from "./findCodes";
+import {
+  ACCOUNTS,
+  LABEL_REACH,
+  askedFor,
+  asksForReference,
+  namesEstimate,
+} from "./referenceRequests";
 
 export type Reference = Code & {
   score: number;
@@ -18,7 +25,6 @@ export type Reference = Code & {
 };
 
 // In letters.
-const LABEL_REACH = 14;
 const QUOTE_REACH = 45;
 // In line heights.
 const ACCOUNT_REACH = 5;
@@ -35,9 +41,7 @@ const OTHER_SHAPE =
 
 const isSeason = (text: string) =>
   /^20\d\d[/-]20\d\d$/.test(text) && Number(text.slice(5)) === Number(text.slice(0, 4)) + 1;
-/** These stand before "number" and name none. */
-const POSSESSIVE = /^(?:your|(?:ihr|dein|unser)er?|[nv]otre|[nv](?:ue|o)str[oa]|[st]uo|jouw|onze)$/;
-const ACCOUNTS = ["account", "ownAccount"];
+
 const sortOf = ({ name }: Cue) =>
   name === "bill" ? "invoiceNumber" : ACCOUNTS.includes(name) ? "customerNumber" : name;
 
@@ -72,64 +76,6 @@ function followsOpeningLabel({ sentence: { cues, words }, start }: Code): boolea
     !words.some((word) => isBetween(word) && (word.digits !== undefined || word.is.and))
   );
 }
-
-/** In the head of a bill, "Quote ref:" labels the number of an estimate and asks for nothing. */
-const namesEstimate = (block: Block | undefined) =>
-  block?.zone === "information" && /^quote \w+\.?(?::|$)/i.test(block.text);
-
-/** The numbers that the document asks the payer to quote: "please quote the invoice number". */
-const askedFor = (document: Document, givesCode: (request: Cue) => boolean): Cue[] =>
-  sentencesWith(document, "quote", "paymentReference").flatMap(({ cues, block }) => {
-    const [request] = named(cues, "quote", "paymentReference");
-    const isAboutPaying =
-      request &&
-      has(
-        [...block.cues, ...(block.above?.cues ?? [])],
-        "pay",
-        "payee",
-        "due",
-        "reference",
-        "paymentReference",
-      );
-    if (!isAboutPaying || givesCode(request) || namesEstimate(block)) return [];
-    // "Invoice" and "account" name a number only beside that word.
-    const isNumber = ({ name, start, end }: Cue) =>
-      (name !== "bill" && !ACCOUNTS.includes(name)) ||
-      named(cues, "number").some((cue) => cue.start <= end + 1 && cue.end >= start - LABEL_REACH);
-    const distanceOf = ({ start }: Cue) => Math.abs(start - request.end);
-    const isRuledOut = ({ first }: Cue) =>
-      named(cues, "negation").some(({ last }) => last.next.next === first);
-    // Any word can name a number: "your plot number", "il numero dell'avviso".
-    const others = named(cues, "number")
-      .flatMap(({ first, last: { next } }) =>
-        next.is.of || /^['’]$/.test(next.next.gap) ? [first.previous, next.next] : [first.previous],
-      )
-      .filter(
-        ({ text, is }) => text.length > (is.common || is.joiner ? 3 : 2) && !POSSESSIVE.test(text),
-      )
-      .map(
-        (word): Cue => ({
-          name: "number",
-          first: word,
-          last: word,
-          start: word.start,
-          end: word.end,
-        }),
-      )
-      .filter((other) => !named(cues, ...LABELS, "ownAccount").some((cue) => overlap(cue, other)));
-    const unusual = named(cues, "otherNumber")
-      .filter(({ last }) => /(?:number|nummer)$/.test(last.text) && !last.next.digits)
-      .map((cue): Cue => ({ ...cue, name: "number" }));
-    return [...named(cues, ...NUMBER_LABELS, "ownAccount"), ...others, ...unusual]
-      .filter((cue) => isNumber(cue) && !isRuledOut(cue))
-      .sort((a, b) => distanceOf(a) - distanceOf(b))
-      .slice(0, 1);
-  });
-
-/** A request, or a field for the transfer's text. Some languages use its word for a table's head. */
-const asksForReference = ({ cues, block }: Sentence) =>
-  !namesEstimate(block) &&
-  (has(cues, "quote", "ask") || (!block.isProse && !has(cues, "furniture")));
 
 const labelsBillNumber = (document: Document) =>
   blocksWith(document, "invoiceNumber", "bill").some(
