@@ -6,7 +6,7 @@ import { type Moment, momentAt } from "@packages/domain/time/timeZone";
 import { describeRepeat } from "@packages/i18n/describeRepeat";
 import { listLabel } from "@packages/i18n/listLabel";
 import type { Translator } from "@packages/i18n/translator";
-import { and, desc, eq, getTableColumns, not, or } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, or } from "drizzle-orm";
 
 import { readLists } from "../../rows/list/listRows";
 import { lists } from "../../rows/list/listTables";
@@ -16,7 +16,7 @@ import { repeatingColumns } from "../../rows/task/taskRows";
 import { type Task, tasks } from "../../rows/task/taskTables";
 import { asOneColumn } from "../../store/asOneColumn";
 import type { Db } from "../../store/store";
-import { isPastEvent } from "../task/importedEvents";
+import { toDoIn } from "../list/listQueries";
 
 const COLUMNS = [
   "title",
@@ -60,12 +60,16 @@ export async function readExportRows(
     ...repeatingColumns,
   };
   const packed = asOneColumn<Pick<Task, keyof typeof fields>>(fields);
-  const isToDo = and(eq(status, "open"), not(isPastEvent(today)));
   const query = db
     .select({ task: packed.column })
     .from(tasks)
     .innerJoin(lists, eq(lists.id, tasks.listId))
-    .where(and(or(eq(status, "done"), isToDo), listId ? eq(tasks.listId, listId) : undefined))
+    .where(
+      and(
+        or(eq(status, "done"), toDoIn(lists.id, today)),
+        listId ? eq(tasks.listId, listId) : undefined,
+      ),
+    )
     .orderBy(desc(tasks.status), lists.sortIndex, tasks.sortIndex);
 
   return {
