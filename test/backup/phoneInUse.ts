@@ -21,9 +21,10 @@ import { currentMoment } from "@packages/core/store/store";
 import { textOfLines } from "@packages/domain/attachment/recognizedLine";
 import { dueFromText } from "@packages/domain/due/due";
 import { INBOX_ID, PRESET_COLORS } from "@packages/domain/list/builtIns";
-import { addBlock, partsOf, startBlocks } from "@packages/domain/split/splitBlocks";
+import { addBlock, partsOf } from "@packages/domain/split/splitBlocks";
 import { MINUTE_MS } from "@packages/domain/time/wallTime";
 
+import { startBlocks } from "../startBlocks";
 import type { TestPorts } from "../testPorts";
 import { type App, DAILY, add, present, switchSyncOn, tick } from "./fixtureSteps";
 import { FENCE_MARKS, addMedia } from "./household";

@@ -1,8 +1,9 @@
 import { expect, it } from "vitest";
 
+import { startBlocks } from "../../../test/startBlocks";
 import { dueToText } from "../due/due";
 import { atOnce } from "../time/pausable";
-import { countDates, partsOf, resumeBlocks, startBlocks, withPageNumbers } from "./splitBlocks";
+import { countDates, partsOf, resumeBlocks, withPageNumbers } from "./splitBlocks";
 
 const contextIn = (locale) => ({ now: { date: "2027-01-07", time: "09:30" }, locale });
 

@@ -1,15 +1,9 @@
 import { expect, it } from "vitest";
 
+import { startBlocks } from "../../../test/startBlocks";
 import { correctedLines } from "../attachment/correctedLines";
 import { dueFromText, dueToText } from "../due/due";
-import {
-  addBlock,
-  joinWithAbove,
-  partsOf,
-  resumeBlocks,
-  separateLines,
-  startBlocks,
-} from "./splitBlocks";
+import { addBlock, joinWithAbove, partsOf, resumeBlocks, separateLines } from "./splitBlocks";
 
 const CONTEXT = { now: { date: "2027-01-07", time: "09:30" }, locale: "en-GB" };
 

@@ -9,7 +9,7 @@ import { withoutMoney } from "../suggestion/payment/withoutMoney";
 import { findSuggestion, suggestTask } from "../suggestion/suggestTask";
 import { titleSchema } from "../task/taskSchema";
 import { MAX_TITLE, shorten } from "../text/shorten";
-import { type Pausable, atOnce, pausableMap } from "../time/pausable";
+import { type Pausable, pausableMap } from "../time/pausable";
 import type { blockSchema } from "./blockSchema";
 import { type FoundBlock, findBlocks } from "./findBlocks";
 import { type LetterBlock, findLetterBlocks } from "./letterBlocks";
@@ -99,10 +99,6 @@ export function* findStartBlocks(
     return withSuggestion({ id, lines, isSelected, listDue, edits: {} }, context);
   });
 }
-
-/** The same without pauses. */
-export const startBlocks = (lines: TextLine[], context: ReadingContext, wholeDue?: Due | null) =>
-  atOnce(findStartBlocks(lines, context, wholeDue));
 
 /** Lays earlier work over a fresh start. A block whose text has been corrected since begins anew. */
 export function resumeBlocks(fresh: Block[], earlier: Block[], context: ReadingContext): Block[] {

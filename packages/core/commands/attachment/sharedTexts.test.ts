@@ -1,9 +1,10 @@
 import { readFileSync } from "node:fs";
 
-import { partsOf, startBlocks } from "@packages/domain/split/splitBlocks";
+import { partsOf } from "@packages/domain/split/splitBlocks";
 import { expect, it } from "vitest";
 
 import { onDisk } from "../../../../test/backup/backupDriver";
+import { startBlocks } from "../../../../test/startBlocks";
 import { launchTestApp } from "../../../../test/testApp";
 import { unlockPro } from "../../../../test/unlockPro";
 import { searchTasks } from "../../queries/search/searchQuery";

@@ -3,11 +3,12 @@ import { readFile } from "node:fs/promises";
 import { allDay } from "@packages/domain/due/due";
 import { EMPTY_PAYMENT } from "@packages/domain/payment/paymentSchema";
 import { suggestPayment } from "@packages/domain/paymentCode/suggestPayment";
-import { partsOf, startBlocks } from "@packages/domain/split/splitBlocks";
+import { partsOf } from "@packages/domain/split/splitBlocks";
 import { suggestTask } from "@packages/domain/suggestion/suggestTask";
 import { expect, it } from "vitest";
 
 import { TAX_BILL, painterBill } from "../../../../test/letters";
+import { startBlocks } from "../../../../test/startBlocks";
 import { launchTestApp, sweepTwice } from "../../../../test/testApp";
 import { unlockPro } from "../../../../test/unlockPro";
 import { readTaskDetail } from "../../queries/task/taskDetailQuery";
